@@ -1,0 +1,41 @@
+import type { z } from 'zod'
+
+export const roles = ['tenant', 'owner', 'staff'] as const
+export type Role = (typeof roles)[number]
+
+/** `signed-in` also admits someone who has not picked a role yet. */
+export type Access = 'public' | 'signed-in' | readonly Role[]
+
+/** One HTTP call. The server validates and documents it from this, and the app types it from this. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+  path: string
+  summary: string
+  access: Access
+  /** A create answers 201 and honours `Idempotency-Key`. */
+  creates?: true
+  /** The media type of an answer that is not JSON. */
+  produces?: string
+  params?: z.ZodType
+  query?: z.ZodType
+  body?: z.ZodType
+  response: z.ZodType
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition
+
+/** A record after it has crossed the network, where every instant is an ISO string. */
+export type Json<T> = T extends Date
+  ? string
+  : T extends object
+    ? { [K in keyof T]: Json<T[K]> }
+    : T
+
+/** The record that the app receives for a response schema. */
+export type Received<S extends z.ZodType> = Json<z.output<S>>
+
+export type ResponseOf<E extends Endpoint> = Received<E['response']>
+
+/** What a caller sends as one part of a request, or `unknown` when the call has no such part. */
+export type SentPart<E, Part extends 'params' | 'query' | 'body'> =
+  E extends Record<Part, infer S extends z.ZodType> ? z.input<S> : unknown

@@ -1,0 +1,41 @@
+import { z } from 'zod'
+
+import { endpoint, type Received } from './endpoint'
+
+export const MAX_PHOTO_BYTES = 2 * 1024 * 1024
+export const MAX_PHOTO_SIDE = 1600
+
+export const photo = z.object({
+  /** Cache by this: the urls of a private photo change on every read. */
+  id: z.string(),
+  url: z.string(),
+  thumbUrl: z.string(),
+  width: z.number(),
+  height: z.number(),
+  order: z.number()
+})
+export type Photo = Received<typeof photo>
+
+const PHOTO_PATH = /\/media\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?:[/?]|$)/
+
+/** A url from `POST /media`, read as the id of the photo that it names. */
+export const photoReference = z
+  .string()
+  .max(500)
+  .transform((url) => PHOTO_PATH.exec(url)?.[1])
+  .pipe(z.string('Upload the photo first, and give the url that comes back'))
+
+export const photoList = (max: number) =>
+  z
+    .array(photoReference)
+    .max(max, `Add at most ${max} photos`)
+    .refine((ids) => new Set(ids).size === ids.length, 'The same photo is there twice')
+
+export const uploadPhoto = endpoint({
+  method: 'POST',
+  path: '/media',
+  summary: 'Upload a JPEG, PNG or WebP photo of up to 2 MB, as the multipart field `file`',
+  access: 'signed-in',
+  creates: true,
+  response: photo
+})
