@@ -1,0 +1,5 @@
+export { geocode } from './geocode'
+export { placeKey } from './keys'
+export { nearestPlace } from './nearest'
+export { resolvePlace, type PlaceFilter, type ResolvedPlace } from './resolve'
+export { suggestPlaces } from './suggest'
