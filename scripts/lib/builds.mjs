@@ -1,0 +1,88 @@
+import { createHash } from 'node:crypto'
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
+
+import { expoEnvironment, root, runTool } from './run.mjs'
+
+const filesIn = (folder, options) =>
+  existsSync(join(root, folder))
+    ? readdirSync(join(root, folder), options)
+        .map((name) => join(root, folder, name))
+        .filter((path) => statSync(path).isFile())
+    : []
+
+function fingerprint(folders) {
+  const sources = folders.flatMap((folder) => filesIn(folder, { recursive: true }))
+  const hash = createHash('sha1')
+  for (const path of [...filesIn('.'), ...sources]) {
+    if (/\.(test\.tsx?|md|log|tgz)$/.test(path)) continue
+    hash.update(path).update(readFileSync(path))
+  }
+  return hash.digest('hex')
+}
+
+async function buildServer() {
+  const { build } = await import('esbuild')
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['server/cli/main.ts'],
+    outfile: 'dist/cli.cjs',
+    tsconfig: 'tsconfig.server.json',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    packages: 'external',
+    banner: { js: '#!/usr/bin/env node' }
+  })
+}
+
+function buildWeb() {
+  const args = ['export', '--platform', 'web', '--output-dir', 'dist/web']
+  runTool('expo/bin/cli', args, expoEnvironment)
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
+  for (const path of filesIn('dist/web', { recursive: true })) {
+    if (!/\.(js|css|ttf)$/.test(path)) continue
+    writeFileSync(`${path}.gz`, gzipSync(readFileSync(path), { level: 9 }))
+    writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path), brotli))
+  }
+}
+
+const targets = {
+  server: {
+    label: 'the server',
+    output: 'dist/cli.cjs',
+    sources: ['contract', 'server'],
+    build: buildServer
+  },
+  web: {
+    label: 'the app for the web (a minute or two)',
+    output: 'dist/web/index.html',
+    sources: [
+      'app',
+      'assets',
+      'components',
+      'constants',
+      'contract',
+      'hooks',
+      'lib',
+      'public',
+      'utils'
+    ],
+    build: buildWeb
+  }
+}
+
+/** Builds each named target whose sources changed since its last build. */
+export async function ensureBuilt(names = Object.keys(targets)) {
+  mkdirSync(join(root, '.cache'), { recursive: true })
+  for (const name of names) {
+    const { label, output, sources, build } = targets[name]
+    const stamp = join(root, '.cache', `${name}.built`)
+    const built = readFileSync(stamp, { encoding: 'utf8', flag: 'a+' })
+    if (built === fingerprint(sources) && existsSync(join(root, output))) continue
+    console.log(`Building ${label}…`)
+    await build()
+    writeFileSync(stamp, fingerprint(sources))
+  }
+}

@@ -1,0 +1,45 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
+import type { Pool } from 'pg'
+
+/** What a raw query gives on both drivers. */
+interface RowsResult extends PgQueryResultHKT {
+  type: Record<'rows', this['row'][]>
+}
+export type Db = PgDatabase<RowsResult>
+
+export const drizzleOptions = { casing: 'snake_case' } as const
+
+/** Runs several SQL statements at once, which a query with parameters cannot. */
+export type RunScript = (script: string) => Promise<unknown>
+
+export interface Database {
+  db: Db
+  /** Null on the embedded database. */
+  pool: Pool | null
+  transaction<Result>(work: (db: Db, runScript: RunScript) => Promise<Result>): Promise<Result>
+  close(): Promise<void>
+}
+
+/** The row of a statement that always gives one, such as an insert. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('The statement returned no row')
+  return row
+}
+
+/** The constraint that a failed statement broke, if that is why it failed. */
+export const brokenConstraint = (error: unknown): string | undefined =>
+  (error as { cause?: { constraint?: string } }).cause?.constraint
+
+/**
+ * Builds a Drizzle query once for each connection rather than once for each call, which costs more
+ * than running a simple one. `.prepare('name')` also reuses the plan; `.prepare('')` plans afresh,
+ * which a query needs when its best plan depends on its values.
+ */
+export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
+  const queries = new WeakMap<Db, Query>()
+  return (db) => {
+    const query = queries.get(db) ?? build(db)
+    queries.set(db, query)
+    return query
+  }
+}

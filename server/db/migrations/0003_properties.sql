@@ -1,0 +1,26 @@
+create table properties (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references users,
+  title text not null,
+  type text not null check (type in ('pg', 'flat', 'house', 'mansion')),
+  description text not null,
+  address text not null,
+  area text,
+  city text not null,
+  postal_code text not null,
+  lat double precision not null,
+  lng double precision not null,
+  rent_monthly bigint not null,
+  nightly_rate bigint,
+  deposit bigint not null,
+  amenities text[] not null,
+  bedrooms integer not null,
+  status text not null check (status in ('draft', 'available', 'unavailable')),
+  verified boolean not null default false,
+  slot_start text not null default '09:00',
+  slot_end text not null default '20:00',
+  cover_photo_id uuid,
+  created_at timestamptz(3) not null,
+  archived_at timestamptz(3)
+);
+create index properties_by_owner on properties (owner_id, created_at, id);

@@ -1,0 +1,48 @@
+import DataLoader from 'dataloader'
+import { eq, sql } from 'drizzle-orm'
+import { LRUCache } from 'lru-cache'
+
+import type { Caller, Context } from '../../context'
+import { sessions, users } from '../../db/schema/accounts'
+import { unauthorized } from '../../errors'
+import { readAccessToken, type AccessClaims } from './tokens'
+
+export interface SignIn {
+  caller: Caller
+  expiresAt: number
+}
+
+export type Authenticate = (token: unknown) => Promise<SignIn>
+
+export function createAuthenticator(ctx: Context): Authenticate {
+  const verified = new LRUCache<string, AccessClaims>({ max: 20_000 })
+
+  const { id, role, name, phone, ownerId } = users
+  const callersOf = ctx.db
+    .select({ id, role, name, phone, ownerId, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')}::uuid[])`)
+    .prepare('callers_of_sessions')
+
+  // Requests that arrive together share one query. Nothing is cached, so no access outlives its end.
+  const callers = new DataLoader<string, Caller | undefined>(
+    async (sessionIds) => {
+      const rows = await callersOf.execute({ sessionIds: [...new Set(sessionIds)] })
+      const bySession = new Map(rows.map((row) => [row.sessionId, row]))
+      return sessionIds.map((sessionId) => bySession.get(sessionId))
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) }
+  )
+
+  return async (token) => {
+    if (typeof token !== 'string') throw unauthorized()
+    const claims = verified.get(token) ?? (await readAccessToken(ctx, token))
+    if (!claims || claims.expiresAt <= ctx.clock.now().getTime()) throw unauthorized()
+    verified.set(token, claims)
+
+    const caller = await callers.load(claims.sessionId)
+    if (!caller) throw unauthorized()
+    return { caller, expiresAt: claims.expiresAt }
+  }
+}

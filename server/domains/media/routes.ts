@@ -1,0 +1,82 @@
+import fastifyMultipart from '@fastify/multipart'
+import type { FastifyInstance } from 'fastify'
+import { z } from 'zod'
+
+import { endpoint } from '@/contract/endpoint'
+import { idParams } from '@/contract/fields'
+import { MAX_PHOTO_BYTES, uploadPhoto } from '@/contract/media'
+import { HOUR } from '@/contract/time'
+
+import { invalid, notFound } from '../../errors'
+import { route, type Domain, type Route } from '../../http/route'
+import { spend, type RateLimit } from '../../rate-limits'
+import { prepareImage } from './images'
+import {
+  dropUnattachedPhotos,
+  fileKey,
+  isPublic,
+  removeFiles,
+  storePhoto,
+  type PhotoSize
+} from './service'
+import { isSignedFor, presentPhoto } from './urls'
+
+const uploadLimit: RateLimit = {
+  name: 'uploads',
+  max: 600,
+  window: HOUR,
+  message: 'You have uploaded a lot of photos. Try again later.'
+}
+
+const noFile = () => invalid('file', 'Send one photo as the multipart field "file"')
+
+const photoRoute = (path: string, size: PhotoSize): Route =>
+  route(
+    endpoint({
+      method: 'GET',
+      path,
+      summary: `Open a ${size === 'full' ? 'photo' : 'thumbnail'}: a listing's, or any by signed url`,
+      access: 'public',
+      produces: 'image/jpeg',
+      params: idParams,
+      query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+      response: z.string()
+    }),
+    async (ctx, { params: { id }, query, reply }) => {
+      const isSigned = isSignedFor(ctx, id, query)
+      const mayOpen = isSigned || (await isPublic(ctx, id))
+      const bytes = mayOpen && (await ctx.storage.get(fileKey(id, size)))
+      if (!bytes) throw notFound()
+      reply.header('cache-control', isSigned ? 'private, max-age=600' : 'public, max-age=604800')
+      return bytes
+    }
+  )
+
+// The file is read before the handler runs, so that a slow upload never holds a transaction open.
+async function acceptUploads(scope: FastifyInstance): Promise<void> {
+  await scope.register(fastifyMultipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 }
+  })
+  scope.addHook('preValidation', async (request) => {
+    if (request.method !== 'POST') return
+    try {
+      request.body = await (await request.file())?.toBuffer()
+    } catch (error) {
+      throw error instanceof scope.multipartErrors.RequestFileTooLargeError ? error : noFile()
+    }
+  })
+}
+
+export const media: Domain = {
+  setUp: acceptUploads,
+  routes: [
+    route(uploadPhoto, async (ctx, { user, request }) => {
+      if (!Buffer.isBuffer(request.body)) throw noFile()
+      await spend(ctx, uploadLimit, user.id)
+      return presentPhoto(ctx, await storePhoto(ctx, user.id, await prepareImage(request.body)))
+    }),
+    photoRoute('/media/:id', 'full'),
+    photoRoute('/media/:id/thumb', 'thumb')
+  ],
+  jobs: [removeFiles, dropUnattachedPhotos]
+}

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto'
+
+import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
+
+import { after, DAY, HOUR } from '@/contract/time'
+
+import { inTransaction, type Context } from '../../context'
+import { builtOnce, onlyRow } from '../../db/database'
+import { photos, type PhotoRow } from '../../db/schema/media'
+import { invalid } from '../../errors'
+import { job, recurringJob, schedule } from '../../jobs/job'
+import type { PreparedImage } from './images'
+
+/** Long enough for a half-written listing to be picked up again. */
+const UNATTACHED_LIFE = 30 * DAY
+
+export type PhotoSize = 'full' | 'thumb'
+export const fileKey = (id: string, size: PhotoSize): string => `${id}-${size}.jpg`
+
+export interface PhotoParent {
+  type: NonNullable<PhotoRow['parentType']>
+  id: string
+}
+
+export async function storePhoto(
+  ctx: Context,
+  uploaderId: string,
+  { full, thumb, width, height }: PreparedImage
+): Promise<PhotoRow> {
+  const id = randomUUID()
+  await Promise.all([
+    ctx.storage.put(fileKey(id, 'full'), full),
+    ctx.storage.put(fileKey(id, 'thumb'), thumb)
+  ])
+  const values = { id, uploaderId, width, height, createdAt: ctx.clock.now() }
+  return onlyRow(await ctx.db.insert(photos).values(values).returning())
+}
+
+/**
+ * Attaches the uploader's own photos in the given order, from `firstOrder` on. One that is already
+ * on this parent is only reordered. Call it in the transaction that writes the parent.
+ */
+export async function attachPhotos(
+  ctx: Context,
+  uploaderId: string,
+  parent: PhotoParent,
+  ids: string[],
+  firstOrder = 0
+): Promise<PhotoRow[]> {
+  if (!ids.length) return []
+  const order = sql`array_position(${sql.param(ids)}::uuid[], ${photos.id}) - 1 + ${firstOrder}`
+  const attached = await ctx.db
+    .update(photos)
+    .set({ parentType: parent.type, parentId: parent.id, order })
+    .where(
+      and(
+        inArray(photos.id, ids),
+        eq(photos.uploaderId, uploaderId),
+        or(isNull(photos.parentId), eq(photos.parentId, parent.id))
+      )
+    )
+    .returning()
+  if (attached.length < ids.length) {
+    throw invalid('photos', 'One of the photos is no longer available. Add it again.', 'photo_gone')
+  }
+  return attached.sort((left, right) => left.order - right.order)
+}
+
+const byParent = builtOnce((db) =>
+  db
+    .select()
+    .from(photos)
+    .where(eq(photos.parentId, sql.placeholder('parentId')))
+    .orderBy(photos.order)
+    .prepare('photos_of_parent')
+)
+
+export const photosOf = (ctx: Context, parentId: string): Promise<PhotoRow[]> =>
+  byParent(ctx.db).execute({ parentId })
+
+const listingPhoto = builtOnce((db) =>
+  db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.id, sql.placeholder('id')), eq(photos.parentType, 'property')))
+    .prepare('listing_photo')
+)
+
+export const isPublic = async (ctx: Context, id: string): Promise<boolean> =>
+  (await listingPhoto(ctx.db).execute({ id })).length > 0
+
+export const removeFiles = job<{ ids: string[] }>(
+  'media.remove-files',
+  async (ctx, { ids }) => {
+    for (const id of ids) {
+      await ctx.storage.remove(fileKey(id, 'full'))
+      await ctx.storage.remove(fileKey(id, 'thumb'))
+    }
+  },
+  { callsOut: true }
+)
+
+/** Deletes the photos that match. Their files go after the commit. */
+export function deletePhotos(ctx: Context, matching: SQL): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const deleted = await tx.db.delete(photos).where(matching).returning({ id: photos.id })
+    if (deleted.length) await schedule(tx, removeFiles, { ids: deleted.map(({ id }) => id) })
+  })
+}
+
+export const dropUnattachedPhotos = recurringJob('media.drop-unattached', HOUR, (ctx) => {
+  const isOld = lte(photos.createdAt, after(ctx.clock.now(), -UNATTACHED_LIFE))
+  return deletePhotos(ctx, sql`${isNull(photos.parentId)} and ${isOld}`)
+})

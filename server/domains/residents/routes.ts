@@ -1,0 +1,3 @@
+import type { Domain } from '../../http/route'
+
+export const residents: Domain = { routes: [] }

@@ -1,0 +1,92 @@
+import fastifySwagger from '@fastify/swagger'
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply
+} from 'fastify'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import type { z } from 'zod'
+
+import { version } from '@/package.json'
+
+import type { Context } from '../context'
+import type { Authenticate } from '../domains/auth/authenticate'
+import { invalidInput, notFound } from '../errors'
+import { toApiError } from './failures'
+import { mount } from './mount'
+import type { Domain } from './route'
+import { serveWebApp } from './web-app'
+
+export const MAX_BODY_BYTES = 64 * 1024
+
+function refuse(error: unknown, reply: FastifyReply): FastifyReply {
+  const refusal = toApiError(error, reply.log)
+  const { retryAfterSeconds } = refusal.details
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds)
+  return reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.toBody()))
+}
+
+const withoutBlanks = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
+
+function speakZod(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const parsed = schema.safeParse(
+      httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {})
+    )
+    if (parsed.success) return { value: parsed.data }
+    // An id that cannot exist is as missing as one that does not.
+    return { error: httpPart === 'params' ? notFound() : invalidInput(parsed.error) }
+  })
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer))
+  )
+
+  // Many clients send the JSON content type with an action that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null, {}))
+  )
+}
+
+/** Builds the HTTP app without listening. */
+export async function buildApp(
+  ctx: Context,
+  domains: Domain[],
+  authenticate: Authenticate
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: (error, _request, reply) => refuse(error, reply)
+  })
+  app.decorateRequest('caller', null)
+  app.setErrorHandler((error, _request, reply) => refuse(error, reply))
+  app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply))
+  speakZod(app)
+
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Rental Booking Platform', version },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } }
+    },
+    transform: jsonSchemaTransform
+  })
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+
+  for (const { routes, setUp } of domains) {
+    await app.register(async (scope) => {
+      await setUp?.(scope, ctx)
+      for (const each of routes) mount(scope, ctx, authenticate, each)
+    })
+  }
+  await serveWebApp(app)
+  return app
+}

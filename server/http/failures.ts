@@ -1,0 +1,18 @@
+import type { FastifyError } from 'fastify'
+import type { Logger } from 'pino'
+
+import { ApiError, notFound } from '../errors'
+
+/** Turns anything thrown into the refusal that the caller sees, logging what we did not expect. */
+export function toApiError(error: unknown, log: Pick<Logger, 'error'>): ApiError {
+  if (error instanceof ApiError) return error
+  const { statusCode = 500, code, message } = error as FastifyError
+  if (statusCode === 404) return notFound()
+  if (code === 'FST_REQ_FILE_TOO_LARGE') {
+    return new ApiError(413, 'too_large', 'That photo is over 2 MB')
+  }
+  if (statusCode === 413) return new ApiError(413, 'too_large', 'The request is too large')
+  if (statusCode < 500) return new ApiError(400, 'invalid', message)
+  log.error({ err: error }, 'A request failed')
+  return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.')
+}

@@ -1,0 +1,75 @@
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
+
+import type { Endpoint } from '@/contract/endpoint'
+import { errorBody } from '@/contract/errors'
+
+import type { Caller, Context } from '../context'
+import type { Authenticate } from '../domains/auth/authenticate'
+import { requireRole } from './guard'
+import { once } from './idempotency'
+import type { Route } from './route'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null
+  }
+}
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, body, response, creates, produces } = endpoint
+  const success = produces ? { content: { [produces]: { schema: response } } } : response
+  return {
+    summary,
+    description: `Open to: ${[access].flat().join(', ')}`,
+    security: access === 'public' ? [] : [{ accessToken: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { [creates ? 201 : 200]: success, '4xx': errorBody }
+  }
+}
+
+/** Adds a route with its sign-in guard, validation, idempotency and OpenAPI entry. */
+export function mount(
+  scope: FastifyInstance,
+  base: Context,
+  authenticate: Authenticate,
+  { endpoint, handle }: Route
+): void {
+  const { method, path, access, creates, produces } = endpoint
+
+  // Runs before the body is read, so that a stranger cannot make the server buffer an upload.
+  async function guard(request: FastifyRequest): Promise<void> {
+    if (access === 'public') return
+    const token = request.headers.authorization?.replace(/^bearer +/i, '')
+    request.caller = (await authenticate(token)).caller
+    requireRole(request.caller, access)
+  }
+
+  scope.route({
+    method,
+    url: path,
+    schema: schemaOf(endpoint),
+    onRequest: guard,
+    async handler(request, reply) {
+      const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
+      const ctx = origin === base.origin ? base : { ...base, origin }
+      const { caller: user, params, query, body } = request
+      const run = (within: Context): unknown =>
+        handle(within, { user, params, query, body, request, reply } as never)
+
+      const key = request.headers['idempotency-key']
+      if (creates && user && typeof key === 'string') {
+        const answer = await once(ctx, { userId: user.id, route: request.url, key }, async (tx) =>
+          endpoint.response.parse(await run(tx))
+        )
+        return reply.code(201).type('application/json').send(answer)
+      }
+
+      const answer = await run(ctx)
+      if (produces) reply.type(produces)
+      if (creates) reply.code(201)
+      return answer
+    }
+  })
+}

@@ -1,0 +1,90 @@
+import type { Server, Socket } from 'socket.io'
+import { z } from 'zod'
+
+import { SOCKET_UNAUTHORIZED, socketEvents } from '@/contract/realtime'
+
+import type { Context } from '../context'
+import type { Authenticate, SignIn } from '../domains/auth/authenticate'
+import { invalidInput, unauthorized } from '../errors'
+import { sessionRoom, userRoom, type Realtime } from '../gateways/realtime'
+import { toApiError } from './failures'
+import { requireRole } from './guard'
+import type { SocketRoute } from './route'
+
+const renewal = z.object({ token: z.string() })
+
+export const realtimeOver = (io: Server): Realtime => ({
+  emit: (rooms, event, payload) => void io.to(rooms).emit(event, payload),
+  disconnect: (room) => io.in(room).disconnectSockets(true)
+})
+
+function parse<Payload>(schema: z.ZodType<Payload>, input: unknown): Payload {
+  const parsed = schema.safeParse(input ?? {})
+  if (!parsed.success) throw invalidInput(parsed.error)
+  return parsed.data
+}
+
+export function serveSockets(
+  io: Server,
+  base: Context,
+  routes: SocketRoute[],
+  authenticate: Authenticate
+): void {
+  const byEvent = new Map(routes.map((each) => [each.event, each]))
+
+  function serve(socket: Socket): void {
+    let { token } = socket.handshake.auth
+    let expiry: NodeJS.Timeout | undefined
+    let queue = Promise.resolve()
+    const { caller, expiresAt } = socket.data as SignIn
+    const origin = base.config.publicUrl ?? `http://${socket.handshake.headers.host}`
+
+    function closeAt(instant: number): void {
+      clearTimeout(expiry)
+      expiry = setTimeout(() => socket.disconnect(true), instant - base.clock.now().getTime())
+    }
+
+    async function renew(input: unknown): Promise<unknown> {
+      const fresh = parse(renewal, input).token
+      const signIn = await authenticate(fresh)
+      if (signIn.caller.sessionId !== caller.sessionId) throw unauthorized()
+      token = fresh
+      if (socket.connected) closeAt(signIn.expiresAt)
+      return { ok: true }
+    }
+
+    async function handle({ access, payload, handle }: SocketRoute, input: unknown) {
+      const { caller: user } = await authenticate(token)
+      requireRole(user, access)
+      return handle({ ...base, origin }, { user, payload: parse(payload, input), socket } as never)
+    }
+
+    socket.onAny((event: string, ...args: unknown[]) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined
+      const known = byEvent.get(event)
+      if (!known && event !== socketEvents.renewToken) return
+      // One at a time, so that what a person sends in order is stored in order.
+      queue = queue
+        .then(() => (known ? handle(known, args[0]) : renew(args[0])))
+        .catch((error) => toApiError(error, base.log).toBody())
+        .then(acknowledge as (answer: unknown) => void)
+    })
+    socket.on('disconnect', () => clearTimeout(expiry))
+    void socket.join([userRoom(caller.id), sessionRoom(caller.sessionId)])
+    closeAt(expiresAt)
+  }
+
+  io.use((socket, next) => {
+    authenticate(socket.handshake.auth.token).then(
+      (signIn) => {
+        socket.data = signIn
+        next()
+      },
+      (error) => {
+        const { status, code } = toApiError(error, base.log)
+        next(new Error(status === 401 ? SOCKET_UNAUTHORIZED : code))
+      }
+    )
+  })
+  io.on('connection', serve)
+}
