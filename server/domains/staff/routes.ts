@@ -1,3 +1,8 @@
-import type { Domain } from '../../http/route'
+import { listStaff } from '@/contract/staff'
 
-export const staff: Domain = { routes: [] }
+import { route, type Domain } from '../../http/route'
+import { pageOfStaff } from './queries'
+
+export const staff: Domain = {
+  routes: [route(listStaff, (ctx, { user, query }) => pageOfStaff(ctx, user.id, query))]
+}
