@@ -1,0 +1,6 @@
+export * from './amenities'
+export * from './availability'
+export * from './endpoints'
+export * from './inputs'
+export * from './records'
+export * from './search'
