@@ -1,0 +1,79 @@
+import { rupees } from '../money'
+import { dayOf, MINUTE, type Instant } from '../time'
+import type { Stay, StayUnit } from './stays'
+
+export const bookingStatuses = [
+  'pending_payment',
+  'confirmed',
+  'active',
+  'completed',
+  'cancelled',
+  'failed'
+] as const
+export type BookingStatus = (typeof bookingStatuses)[number]
+
+/** `resident` is someone whom the owner added, and who pays outside the app. */
+export const bookingSources = ['app', 'resident'] as const
+
+export const bookingPeriods = ['upcoming', 'active', 'past'] as const
+export type BookingPeriod = (typeof bookingPeriods)[number]
+
+export const HOLD_MINUTES = 15
+export const HOLD = HOLD_MINUTES * MINUTE
+export const MAX_LIVE_HOLDS = 3
+
+export interface BookingState extends Stay {
+  status: BookingStatus
+  source: (typeof bookingSources)[number]
+  /** Null once the booking is paid, cancelled or released. */
+  holdExpiresAt: Instant | null
+}
+
+export const isHeld = ({ holdExpiresAt }: BookingState, now: Instant): boolean =>
+  holdExpiresAt !== null && new Date(holdExpiresAt) > new Date(now)
+
+/** The status of a stay that needs no more payment. */
+export function statusByCalendar({ startDate, endDate }: Stay, today: string): BookingStatus {
+  if (today > endDate) return 'completed'
+  return today >= startDate ? 'active' : 'confirmed'
+}
+
+/** The stored status can lag behind the clock. This one cannot. */
+export function statusAt(booking: BookingState, now: Instant): BookingStatus {
+  const { status } = booking
+  if (status === 'pending_payment') return isHeld(booking, now) ? status : 'failed'
+  if (status === 'confirmed' || status === 'active') return statusByCalendar(booking, dayOf(now))
+  return status
+}
+
+const tenantMay = {
+  pay: isHeld,
+  cancel: (booking: BookingState, now: Instant): boolean =>
+    isHeld(booking, now) || statusAt(booking, now) === 'confirmed'
+}
+
+export const canTenant = (
+  action: keyof typeof tenantMay,
+  booking: BookingState,
+  now: Instant
+): boolean => booking.source === 'app' && tenantMay[action](booking, now)
+
+export interface Price {
+  /** For one month or one night. */
+  rent: number
+  deposit: number
+  total: number
+}
+
+export function priceOf(
+  listing: { rentMonthly: number; nightlyRate: number | null; deposit: number },
+  unit: StayUnit,
+  quantity: number
+): Price {
+  const rent = (unit === 'night' && listing.nightlyRate) || listing.rentMonthly
+  return { rent, deposit: listing.deposit, total: rent * quantity + listing.deposit }
+}
+
+/** What one payment usually carries, by Razorpay's published limits. */
+export const UPI_LIMIT = rupees(1_00_000)
+export const CARD_LIMIT = rupees(5_00_000)

@@ -1,0 +1,89 @@
+import { and, eq, inArray, not, sql } from 'drizzle-orm'
+
+import { bedsOf, freeBed, packIntoBeds, type Stay } from '@/contract/bookings/stays'
+
+import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { bookings, type BookingRow } from '../../db/schema/bookings'
+import { properties, type PropertyRow } from '../../db/schema/properties'
+import { conflict, found, type ApiError } from '../../errors'
+import { bookingStatusAt, isLiveBooking } from './conditions'
+
+export type LiveStay = Pick<
+  BookingRow,
+  'id' | 'tenantId' | 'bed' | 'startDate' | 'endDate' | 'holdExpiresAt'
+>
+
+export const datesUnavailable = (): ApiError =>
+  conflict('dates_unavailable', 'These dates are unavailable')
+
+const propertyForUpdate = builtOnce((db) =>
+  db
+    .select()
+    .from(properties)
+    .where(eq(properties.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_property_beds')
+)
+
+/** Every change to a property's bookings and payments takes this lock first, so they take turns. */
+export const lockBeds = async (tx: Context, propertyId: string): Promise<PropertyRow> =>
+  found(await propertyForUpdate(tx.db).execute({ id: propertyId }))
+
+export function liveStays(ctx: Context, propertyId: string): Promise<LiveStay[]> {
+  const { id, tenantId, bed, startDate, endDate, holdExpiresAt } = bookings
+  return ctx.db
+    .select({ id, tenantId, bed, startDate, endDate, holdExpiresAt })
+    .from(bookings)
+    .where(and(eq(bookings.propertyId, propertyId), isLiveBooking(ctx.clock.now())))
+}
+
+/** Lapsed holds and ended stays still count in the overlap constraint until this runs. */
+async function vacateBeds(tx: Context, propertyId: string): Promise<void> {
+  const now = tx.clock.now()
+  await tx.db
+    .update(bookings)
+    .set({ status: bookingStatusAt(now), holdsBed: false, holdExpiresAt: null })
+    .where(and(eq(bookings.propertyId, propertyId), bookings.holdsBed, not(isLiveBooking(now))))
+}
+
+/** A bed that is free for the whole stay, if there is one. The property must be locked. */
+export async function findBed(
+  tx: Context,
+  property: PropertyRow,
+  stay: Stay
+): Promise<number | null> {
+  const bed = freeBed(await liveStays(tx, property.id), bedsOf(property), stay)
+  if (bed) await vacateBeds(tx, property.id)
+  return bed
+}
+
+export const hasLiveBookings = async (ctx: Context, propertyId: string): Promise<boolean> =>
+  (await liveStays(ctx, propertyId)).length > 0
+
+/**
+ * Renumbers the live bookings into the first `beds` beds, or answers false when they cannot fit.
+ * A bed number names no real bed, so no one has to move. The property must be locked.
+ */
+export async function fitBookingsInto(
+  tx: Context,
+  propertyId: string,
+  beds: number
+): Promise<boolean> {
+  const stays = await liveStays(tx, propertyId)
+  if (stays.every(({ bed }) => bed <= beds)) return true
+  const packed = packIntoBeds(stays, beds)
+  if (!packed) return false
+
+  await vacateBeds(tx, propertyId)
+  // The overlap constraint is checked row by row, so all step aside before any moves.
+  const ids = stays.map(({ id }) => id)
+  await tx.db
+    .update(bookings)
+    .set({ bed: sql`-${bookings.bed}` })
+    .where(inArray(bookings.id, ids))
+  for (const { id, bed } of packed) {
+    await tx.db.update(bookings).set({ bed }).where(eq(bookings.id, id))
+  }
+  return true
+}
