@@ -1,0 +1,146 @@
+import { z } from 'zod'
+
+import type { Received } from '../endpoint'
+import { photo } from '../media'
+import { ticketCategories } from '../ticket-categories'
+import { entryPermissions, eventKinds, holdUps, ticketStatuses, urgencies } from './terms'
+
+const status = z.enum(ticketStatuses)
+const maybeText = z.string().nullable()
+
+/** A ticket as lists show it. */
+export const ticketSummary = z.object({
+  id: z.string(),
+  /** Counts up from 1 for each owner. */
+  number: z.number(),
+  propertyId: z.string(),
+  propertyTitle: z.string(),
+  bookingId: maybeText,
+  tenantId: maybeText,
+  category: z.enum(ticketCategories),
+  description: z.string(),
+  /** What residents see of a common-area ticket. */
+  title: maybeText,
+  room: maybeText,
+  urgency: z.enum(urgencies),
+  status,
+  assigneeId: maybeText,
+  assigneeName: maybeText,
+  waitingOn: z.enum(holdUps).nullable(),
+  repairAt: z.date().nullable(),
+  rating: z.number().nullable(),
+  parentId: maybeText,
+  /** How many residents' reports follow this ticket. */
+  reportCount: z.number(),
+  /** The ticket that "Not fixed" opened from this one, and the other way round. */
+  followUpId: maybeText,
+  followUpOfId: maybeText,
+  /** Always false for a tenant, since it speaks of other people's tickets. */
+  isRepeat: z.boolean(),
+  cover: photo.pick({ id: true, thumbUrl: true }).nullable(),
+  createdAt: z.date(),
+  dueAt: z.date(),
+  completedAt: z.date().nullable()
+})
+export type TicketSummary = Received<typeof ticketSummary>
+
+const eventDetails = z
+  .object({
+    urgency: z.enum(urgencies),
+    dueAt: z.string(),
+    waitingOn: z.enum(holdUps).nullable(),
+    waitingUntil: maybeText,
+    repairAt: maybeText,
+    partsCost: z.number(),
+    labourCost: z.number(),
+    rating: z.number(),
+    /** How many of a completion's photos were taken before the work. */
+    beforeCount: z.number()
+  })
+  .partial()
+export type EventDetails = z.output<typeof eventDetails>
+
+export const ticketEvent = z.object({
+  id: z.string(),
+  ticketId: z.string(),
+  kind: z.enum(eventKinds),
+  /** Null when a rule acted, as in an automatic assignment. */
+  actorId: maybeText,
+  actorName: maybeText,
+  fromStatus: status.nullable(),
+  toStatus: status,
+  assigneeId: maybeText,
+  assigneeName: maybeText,
+  note: maybeText,
+  private: z.boolean(),
+  details: eventDetails,
+  at: z.date()
+})
+export type TicketEvent = Received<typeof ticketEvent>
+
+export const ticketPhoto = photo.extend({
+  eventId: z.string(),
+  stage: z.enum(['fault', 'progress', 'before', 'after'])
+})
+export type TicketPhoto = Received<typeof ticketPhoto>
+
+const contact = z.object({ id: z.string(), name: z.string(), phone: maybeText })
+export type TicketContact = Received<typeof contact>
+
+const report = ticketSummary
+  .pick({ id: true, number: true, room: true, description: true })
+  .extend({ tenantName: z.string() })
+
+/** The optional fields are for the owner and the assignee, and never reach a tenant. */
+export const ticket = ticketSummary.extend({
+  ownerId: z.string(),
+  place: z.object({ address: z.string(), lat: z.number(), lng: z.number() }),
+  entryPermission: z.enum(entryPermissions).nullable(),
+  entryHours: z.object({ from: z.string(), to: z.string() }).nullable(),
+  waitingUntil: maybeText,
+  parentTitle: maybeText,
+  events: z.array(ticketEvent),
+  photos: z.array(ticketPhoto),
+  partsCost: z.number().optional(),
+  labourCost: z.number().optional(),
+  people: z
+    .object({ owner: contact, tenant: contact.nullable(), assignee: contact.nullable() })
+    .optional(),
+  reports: z.array(report).optional()
+})
+export type Ticket = Received<typeof ticket>
+
+export const MAX_OVERDUE_COUNT = 100
+
+export const ticketCounts = z.object({
+  submitted: z.number(),
+  assigned: z.number(),
+  in_progress: z.number(),
+  completed: z.number(),
+  cancelled: z.number(),
+  open: z.number(),
+  /** Stops at `MAX_OVERDUE_COUNT`. */
+  overdue: z.number()
+})
+export type TicketCounts = Received<typeof ticketCounts>
+
+export const candidate = z.object({
+  id: z.string(),
+  name: z.string(),
+  isOwner: z.boolean(),
+  trades: z.array(z.enum(ticketCategories)),
+  /** Whether one of their trades is the category asked for. */
+  fits: z.boolean(),
+  openCount: z.number()
+})
+export type Candidate = Received<typeof candidate>
+
+/** A property on which the caller may raise a ticket. */
+export const site = z.object({
+  id: z.string(),
+  title: z.string(),
+  /** The room on the tenant's booking. */
+  room: maybeText,
+  commonFaults: z.array(z.object({ id: z.string(), title: z.string(), myTicketId: maybeText }))
+})
+export type Site = Received<typeof site>

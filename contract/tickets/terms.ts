@@ -1,0 +1,55 @@
+export const openStatuses = ['submitted', 'assigned', 'in_progress'] as const
+export const ticketStatuses = [...openStatuses, 'completed', 'cancelled'] as const
+export type TicketStatus = (typeof ticketStatuses)[number]
+
+/** From most to least urgent. */
+export const urgencies = ['emergency', 'normal', 'low'] as const
+export type Urgency = (typeof urgencies)[number]
+
+export const entryPermissions = ['call_first', 'when_home', 'if_away'] as const
+export type EntryPermission = (typeof entryPermissions)[number]
+
+export const holdUps = ['part', 'tenant', 'owner'] as const
+export type HoldUp = (typeof holdUps)[number]
+
+/** Only `status` moves a ticket. Every other event has its status as both `from` and `to`. */
+export const eventKinds = [
+  'status',
+  'reassigned',
+  'note',
+  'triaged',
+  'waiting',
+  'repair_time',
+  'costs',
+  'grouped',
+  'ungrouped',
+  'rated',
+  'not_fixed'
+] as const
+export type EventKind = (typeof eventKinds)[number]
+
+export const STATUS_LABELS: Record<TicketStatus, string> = {
+  submitted: 'Submitted',
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  cancelled: 'Cancelled'
+}
+
+export const URGENCY_LABELS: Record<Urgency, string> = {
+  emergency: 'Emergency',
+  normal: 'Normal',
+  low: 'Low'
+}
+
+export const ENTRY_LABELS: Record<EntryPermission, string> = {
+  call_first: 'Call before coming',
+  when_home: 'Only when someone is home',
+  if_away: 'May enter if nobody is home'
+}
+
+export const HOLD_UP_LABELS: Record<HoldUp, string> = {
+  part: 'Waiting on a part',
+  tenant: 'Waiting on the tenant',
+  owner: 'Waiting on the owner'
+}

@@ -1,0 +1,91 @@
+import { sql } from 'drizzle-orm'
+import { bigint, boolean, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+
+import { ticketCategories } from '@/contract/ticket-categories'
+import type { EventDetails } from '@/contract/tickets/records'
+import {
+  entryPermissions,
+  eventKinds,
+  holdUps,
+  ticketStatuses,
+  urgencies
+} from '@/contract/tickets/terms'
+
+import { instant, paise, primaryId, sequence } from './columns'
+
+/** The migration holds the expression. */
+const sortKey = () =>
+  bigint({ mode: 'number' })
+    .notNull()
+    .generatedAlwaysAs(sql``)
+
+export const ticketBooks = pgTable('ticket_books', {
+  ownerId: uuid().primaryKey(),
+  lastNumber: integer().notNull().default(0)
+})
+
+export const tickets = pgTable('tickets', {
+  id: primaryId(),
+  ownerId: uuid().notNull(),
+  number: integer().notNull(),
+  propertyId: uuid().notNull(),
+  bookingId: uuid(),
+  tenantId: uuid(),
+  category: text({ enum: ticketCategories }).notNull(),
+  description: text().notNull(),
+  title: text(),
+  room: text(),
+  urgency: text({ enum: urgencies }).notNull().default('normal'),
+  entryPermission: text({ enum: entryPermissions }),
+  entryFrom: text(),
+  entryTo: text(),
+  status: text({ enum: ticketStatuses }).notNull(),
+  assigneeId: uuid(),
+  waitingOn: text({ enum: holdUps }),
+  waitingUntil: date(),
+  repairAt: instant(),
+  partsCost: paise().notNull().default(0),
+  labourCost: paise().notNull().default(0),
+  rating: integer(),
+  parentId: uuid(),
+  reportCount: integer().notNull().default(0),
+  followUpId: uuid(),
+  followUpOfId: uuid(),
+  isRepeat: boolean().notNull().default(false),
+  coverPhotoId: uuid(),
+  createdAt: instant().notNull(),
+  dueAt: instant().notNull(),
+  /** The first assignment. */
+  assignedAt: instant(),
+  completedAt: instant(),
+  /** When it was completed or cancelled. */
+  closedAt: instant(),
+  inboxOrder: sortKey(),
+  taskOrder: sortKey()
+})
+export type TicketRow = typeof tickets.$inferSelect
+export type NewTicketRow = typeof tickets.$inferInsert
+
+export const ticketEvents = pgTable('ticket_events', {
+  id: primaryId(),
+  sequence: sequence(),
+  ticketId: uuid().notNull(),
+  actorId: uuid(),
+  kind: text({ enum: eventKinds }).notNull(),
+  fromStatus: text({ enum: ticketStatuses }),
+  toStatus: text({ enum: ticketStatuses }).notNull(),
+  /** Who held the ticket once this had happened. */
+  assigneeId: uuid(),
+  note: text(),
+  private: boolean().notNull().default(false),
+  photoIds: uuid().array().notNull().default([]),
+  details: jsonb().$type<EventDetails>().notNull().default({}),
+  at: instant().notNull()
+})
+export type TicketEventRow = typeof ticketEvents.$inferSelect
+
+export const ticketTallies = pgTable('ticket_tallies', {
+  ownerId: uuid().notNull(),
+  status: text({ enum: ticketStatuses }).notNull(),
+  count: integer().notNull()
+})
