@@ -12,8 +12,6 @@ export const MAX_BEDROOMS = 500
 export const EARLIEST_VISIT = '09:00'
 export const LATEST_VISIT_END = '20:00'
 
-const price = (label: string) => paise.min(100, `The ${label} must be at least ₹1`)
-
 export const degrees = (label: string, limit: number) =>
   z
     .number(`Give the ${label} as a number`)
@@ -44,8 +42,9 @@ export const listingFields = {
     .pipe(z.string().regex(/^[1-9]\d{5}$/, PIN_CODE_MESSAGE)),
   lat: degrees('latitude', 90),
   lng: degrees('longitude', 180),
-  rentMonthly: price('rent'),
-  nightlyRate: price('nightly rate').nullable(),
+  rentMonthly: paise.min(100, 'The rent must be at least ₹1'),
+  /** Kept only for a mansion, which without one is let by the month alone. */
+  nightlyRate: paise.nullable(),
   deposit: paise,
   amenities: amenityList,
   bedrooms: z

@@ -1,3 +1,31 @@
-import type { Domain } from '../../http/route'
+import {
+  createProperty,
+  deleteProperty,
+  getProperty,
+  listOwnProperties,
+  mapProperties,
+  searchProperties,
+  updateProperty
+} from '@/contract/properties'
 
-export const properties: Domain = { routes: [] }
+import { OK, route, type Domain } from '../../http/route'
+import { listOwn, readProperty } from './queries'
+import { pinsInView, search } from './search-service'
+import { createListing, deleteListing, updateListing } from './service'
+
+export const properties: Domain = {
+  routes: [
+    route(searchProperties, (ctx, { query }) => search(ctx, query)),
+    route(mapProperties, (ctx, { query }) => pinsInView(ctx, query)),
+    route(getProperty, (ctx, { user, params }) => readProperty(ctx, user.id, params.id)),
+    route(listOwnProperties, (ctx, { user, query }) => listOwn(ctx, user.id, query)),
+    route(createProperty, (ctx, { user, body }) => createListing(ctx, user.id, body)),
+    route(updateProperty, (ctx, { user, params, body }) =>
+      updateListing(ctx, user.id, params.id, body)
+    ),
+    route(deleteProperty, async (ctx, { user, params }) => {
+      await deleteListing(ctx, user.id, params.id)
+      return OK
+    })
+  ]
+}

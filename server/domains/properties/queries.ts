@@ -1,0 +1,109 @@
+import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+
+import type { Page, PageQuery } from '@/contract/paging'
+import type { property } from '@/contract/properties'
+
+import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
+import { users } from '../../db/schema/accounts'
+import { bookings } from '../../db/schema/bookings'
+import { photos } from '../../db/schema/media'
+import { properties, type PropertyRow } from '../../db/schema/properties'
+import { found } from '../../errors'
+import { presentPhoto } from '../media/urls'
+import { holdsBedAt } from './occupancy'
+import { momentOf, presentSummary, summaryRow, type Summary } from './summaries'
+
+export type Detail = z.output<typeof property>
+
+export const ownedBy = (ownerId: string): SQL =>
+  sql`${eq(properties.ownerId, ownerId)} and ${isNull(properties.archivedAt)}`
+
+const gallery = sql<Parameters<typeof presentPhoto>[1][] | null>`(
+  select json_agg(json_build_object(
+    'id', ${photos.id}, 'parentType', ${photos.parentType}, 'width', ${photos.width},
+    'height', ${photos.height}, 'order', ${photos.order}) order by ${photos.order})
+  from ${photos} where ${photos.parentId} = ${properties.id})`
+
+const detailOf = builtOnce((db) =>
+  db
+    .select({
+      summary: summaryRow,
+      gallery,
+      description: properties.description,
+      slotStart: properties.slotStart,
+      slotEnd: properties.slotEnd,
+      ownerName: users.name
+    })
+    .from(properties)
+    .innerJoin(users, eq(users.id, properties.ownerId))
+    .where(
+      and(
+        eq(properties.id, sql.placeholder('id')),
+        isNull(properties.archivedAt),
+        or(sql`${properties.listed}`, eq(properties.ownerId, sql.placeholder('readerId')))
+      )
+    )
+    .prepare('property_detail')
+)
+
+export async function readProperty(ctx: Context, readerId: string, id: string): Promise<Detail> {
+  const moment = momentOf(ctx)
+  const { summary, gallery, ...rest } = found(
+    await detailOf(ctx.db).execute({ id, readerId, ...moment })
+  )
+  return Object.assign(presentSummary(ctx, summary, moment), rest, {
+    photos: (gallery ?? []).map((photo) => presentPhoto(ctx, photo))
+  })
+}
+
+export const newestCursor = z.tuple([cursorInstant, cursorId])
+
+export async function listOwn(
+  ctx: Context,
+  ownerId: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<Summary>> {
+  const moment = momentOf(ctx)
+  const last = readCursor(newestCursor, cursor)
+  const isOlder =
+    last && sql`(${properties.createdAt}, ${properties.id}) < (${last[0]}, ${last[1]})`
+  const rows = await ctx.db
+    .select({ summary: summaryRow })
+    .from(properties)
+    .where(and(ownedBy(ownerId), isOlder))
+    .orderBy(desc(properties.createdAt), desc(properties.id))
+    .limit(limit + 1)
+    .execute({ ...moment })
+  const summaries = rows.map(({ summary }) => presentSummary(ctx, summary, moment))
+  return toPage(summaries, limit, ({ createdAt, id }) => [createdAt, id])
+}
+
+/** Bookings take this lock too, so none can arrive between a check and the change it allows. */
+export const lockOwn = async (tx: Context, ownerId: string, id: string): Promise<PropertyRow> =>
+  found(
+    await tx.db
+      .select()
+      .from(properties)
+      .where(and(eq(properties.id, id), ownedBy(ownerId)))
+      .for('no key update')
+  )
+
+/** Whether a booking is active, confirmed or held. */
+export async function hasLiveBookings(ctx: Context, propertyId: string): Promise<boolean> {
+  const { now, today } = momentOf(ctx)
+  const live = await ctx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.propertyId, propertyId),
+        holdsBedAt(new Date(now)),
+        sql`${bookings.endDate} >= ${today}`
+      )
+    )
+    .limit(1)
+  return live.length > 0
+}

@@ -1,0 +1,141 @@
+import { createHash } from 'node:crypto'
+
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { LRUCache } from 'lru-cache'
+
+import { DEFAULT_PAGE_SIZE } from '@/contract/paging'
+import type { PropertyPin, PropertyType, SearchOrder } from '@/contract/properties'
+
+import type { Context } from '../../context'
+import { builtOnce, type Db } from '../../db/database'
+import { bookings } from '../../db/schema/bookings'
+import { properties } from '../../db/schema/properties'
+import type { PlaceFilter } from '../places'
+import { holdsBedAt } from './occupancy'
+import { momentOf, summaryRow, type Moment, type SummaryRow } from './summaries'
+
+const { placeholder: given } = sql
+const { id, title, type, lat, lng, rentMonthly, createdAt, nightlyRate } = properties
+
+const lastDay = sql`case when ${type} = 'mansion' and ${nightlyRate} is not null
+  then ${given('moveIn')}::date else ${given('monthEnd')}::date end`
+
+/** Each filter's condition, under the name of the value that switches it on. */
+const conditions = {
+  type: sql`${type} = ${given('type')}`,
+  types: sql`${type} = any(${given('types')})`,
+  minRent: sql`${rentMonthly} >= ${given('minRent')}`,
+  maxRent: sql`${rentMonthly} <= ${given('maxRent')}`,
+  amenityKeys: sql`${properties.amenityKeys} @> ${given('amenityKeys')}`,
+  verified: sql`${properties.verified}`,
+  south: sql`${lat} between ${given('south')} and ${given('north')}
+    and ${lng} between ${given('west')} and ${given('east')}`,
+  // The SQL form of the contract's `freeBeds`; a test holds the two together.
+  moveIn: sql`${properties.status} = 'available' and (
+    select count(distinct ${bookings.bed}) from ${bookings}
+    where ${bookings.propertyId} = ${id} and ${holdsBedAt(given('now'))}
+      and ${bookings.endDate} >= ${given('moveIn')} and ${bookings.startDate} <= ${lastDay}
+  ) < case when ${type} = 'pg' then ${properties.bedrooms} else 1 end`,
+  olderThan: sql`(${createdAt}, ${id}) < (${given('olderThan')}, ${given('lastId')})`,
+  dearerThan: sql`(${rentMonthly}, ${id}) > (${given('dearerThan')}, ${given('lastId')})`
+}
+type Condition = keyof typeof conditions
+const conditionNames = Object.keys(conditions) as Condition[]
+
+/** With these, the best index depends on the values, so the query is planned afresh each time. */
+const PLANNED_AFRESH: Condition[] = ['types', 'minRent', 'maxRent', 'amenityKeys', 'south']
+
+const orderings: Record<SearchOrder, SQL> = {
+  newest: sql`${createdAt} desc, ${id} desc`,
+  cheapest: sql`${rentMonthly}, ${id}`
+}
+
+export interface Criteria extends Moment {
+  type?: PropertyType
+  types?: PropertyType[]
+  minRent?: number
+  maxRent?: number
+  amenityKeys?: string[]
+  verified?: true
+  south?: number
+  moveIn?: string
+  monthEnd?: string
+  olderThan?: string
+  dearerThan?: number
+  lastId?: string
+}
+
+export interface Search {
+  /** A listing must fit one of them. None means anywhere. */
+  places: PlaceFilter[]
+  criteria: Criteria
+  order: SearchOrder
+  limit: number
+}
+
+type PlaceKey = keyof PlaceFilter
+const keysOf = (place: PlaceFilter): PlaceKey[] => Object.keys(place) as PlaceKey[]
+
+const fits = (place: PlaceFilter, index: number): SQL =>
+  and(...keysOf(place).map((key) => eq(properties[key], given(key + index)))) ?? sql`true`
+
+/** One ordered branch for each place, where an OR across them could use no index's order. */
+function matches({ places, order, limit }: Search, active: Condition[]): SQL {
+  const placeTests = (places.length ? places : [{}]).map(fits)
+  const branches = placeTests.map((inPlace, index) => {
+    const notYetListed = placeTests.slice(0, index).map((earlier) => sql`(${earlier}) is not true`)
+    const filters = active.map((name) => conditions[name])
+    return sql`(select * from ${properties}
+      where ${and(sql`${properties.listed}`, inPlace, ...notYetListed, ...filters)}
+      order by ${orderings[order]} limit ${sql.raw(String(limit))})`
+  })
+  return sql`(select * from (${sql.join(branches, sql` union all `)}) as ${properties}
+    order by ${orderings[order]} limit ${sql.raw(String(limit))}) as ${properties}`
+}
+
+type Finder<Row> = (ctx: Context, search: Search) => Promise<Row[]>
+
+/** Builds a query once for each shape of search, and reuses its plan where one plan suits all. */
+function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
+  const build = (db: Db, search: Search, active: Condition[], shape: string) => {
+    // Every connection keeps its named plans for good, so only the common shapes get one.
+    const reusesPlan =
+      search.limit === DEFAULT_PAGE_SIZE + 1 &&
+      search.places.length <= 2 &&
+      !active.some((name) => PLANNED_AFRESH.includes(name))
+    const name = `${kind}_${createHash('sha1').update(shape).digest('hex')}`
+    return db
+      .select({ row })
+      .from(matches(search, active))
+      .orderBy(orderings[search.order])
+      .prepare(reusesPlan ? name : '')
+  }
+  const queriesOf = builtOnce(() => new LRUCache<string, ReturnType<typeof build>>({ max: 2000 }))
+
+  return async ({ db }, search) => {
+    const { places, criteria, order, limit } = search
+    const active = conditionNames.filter((name) => criteria[name] !== undefined)
+    const shape = [order, limit, active, ...places.map(keysOf)].join('|')
+    const query = queriesOf(db).get(shape) ?? build(db, search, active, shape)
+    queriesOf(db).set(shape, query)
+
+    const values: Record<string, unknown> = { ...criteria }
+    places.forEach((place, index) => {
+      for (const key of keysOf(place)) values[key + index] = place[key]
+    })
+    return (await query.execute(values)).map((result) => result.row as Row)
+  }
+}
+
+export const findSummaries = finderOf<SummaryRow>('summaries', summaryRow)
+
+export const findPins = finderOf(
+  'pins',
+  sql<PropertyPin>`json_build_object(
+    'id', ${id}, 'title', ${title}, 'lat', ${lat}, 'lng', ${lng}, 'rentMonthly', ${rentMonthly})`
+)
+
+export async function hasListingsIn(ctx: Context, places: PlaceFilter[]): Promise<boolean> {
+  const criteria = momentOf(ctx)
+  return (await findPins(ctx, { places, criteria, order: 'newest', limit: 1 })).length > 0
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod'
+
+import type { Page, PageQuery } from '@/contract/paging'
+import {
+  amenityKey,
+  lastDayOfStay,
+  MAX_MAP_PINS,
+  type PropertyPin,
+  type SearchFilters,
+  type SearchOrder
+} from '@/contract/properties'
+
+import type { Context } from '../../context'
+import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
+import { invalid } from '../../errors'
+import { resolvePlace, type PlaceFilter } from '../places'
+import { newestCursor } from './queries'
+import { findPins, findSummaries, hasListingsIn, type Criteria } from './search-queries'
+import { momentOf, presentSummary, type Summary } from './summaries'
+
+const cheapestCursor = z.tuple([cursorNumber, cursorId])
+
+function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
+  const { type: types = [], amenities = [], minRent, maxRent, availableFrom, bounds } = filters
+  if ((minRent ?? 0) > (maxRent ?? Infinity)) {
+    throw invalid('maxRent', 'The highest rent is below the lowest')
+  }
+  const { now, today } = momentOf(ctx)
+  const moveIn = availableFrom && availableFrom < today ? today : availableFrom
+  return {
+    now,
+    today,
+    type: types.length === 1 ? types[0] : undefined,
+    types: types.length > 1 ? types : undefined,
+    minRent,
+    maxRent,
+    amenityKeys: amenities.length ? amenities.map(amenityKey) : undefined,
+    verified: filters.verified || undefined,
+    moveIn,
+    monthEnd: moveIn && lastDayOfStay(moveIn, 'month', 1),
+    ...bounds
+  }
+}
+
+function positionOf(order: SearchOrder, cursor: string | undefined): Partial<Criteria> {
+  if (order === 'newest') {
+    const [olderThan, lastId] = readCursor(newestCursor, cursor) ?? []
+    return { olderThan, lastId }
+  }
+  const [dearerThan, lastId] = readCursor(cheapestCursor, cursor) ?? []
+  return { dearerThan, lastId }
+}
+
+/** Takes the text at its word, and as a typo only when no listing at all is in such a place. */
+async function findInPlace<Row>(
+  ctx: Context,
+  text: string | undefined,
+  find: (places: PlaceFilter[]) => Promise<Row[]>
+): Promise<{ rows: Row[]; correctedTo: string | null }> {
+  const { asTyped, guess } = resolvePlace(text ?? '')
+  const rows = await find(asTyped)
+  if (rows.length || !guess || (await hasListingsIn(ctx, asTyped))) {
+    return { rows, correctedTo: null }
+  }
+  return { rows: await find(guess.filters), correctedTo: guess.label }
+}
+
+export async function search(
+  ctx: Context,
+  query: SearchFilters & PageQuery & { sort: SearchOrder }
+): Promise<Page<Summary> & { correctedTo: string | null }> {
+  const { sort: order, limit } = query
+  const criteria = Object.assign(criteriaOf(ctx, query), positionOf(order, query.cursor))
+  const { rows, correctedTo } = await findInPlace(ctx, query.q, (places) =>
+    findSummaries(ctx, { places, criteria, order, limit: limit + 1 })
+  )
+  const { items, nextCursor } = toPage(
+    rows.map((row) => presentSummary(ctx, row, criteria)),
+    limit,
+    ({ createdAt, rentMonthly, id }) => [order === 'newest' ? createdAt : rentMonthly, id]
+  )
+  return { items, nextCursor, correctedTo }
+}
+
+export async function pinsInView(
+  ctx: Context,
+  filters: SearchFilters
+): Promise<{ items: PropertyPin[]; hasMore: boolean }> {
+  const criteria = criteriaOf(ctx, filters)
+  const { rows } = await findInPlace(ctx, filters.q, (places) =>
+    findPins(ctx, { places, criteria, order: 'newest', limit: MAX_MAP_PINS + 1 })
+  )
+  return { items: rows.slice(0, MAX_MAP_PINS), hasMore: rows.length > MAX_MAP_PINS }
+}

@@ -1,0 +1,131 @@
+import { and, eq, notInArray, sql } from 'drizzle-orm'
+
+import type { Point } from '@/contract/geo'
+import { listingProblems, type ListingChanges, type NewListing } from '@/contract/properties'
+import { HOUR } from '@/contract/time'
+
+import { announce } from '../../announce'
+import { inTransaction, type Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { photos } from '../../db/schema/media'
+import { properties, type PropertyRow } from '../../db/schema/properties'
+import { conflict, invalid } from '../../errors'
+import { spend, type RateLimit } from '../../rate-limits'
+import { attachPhotos, deletePhotos, photosOf } from '../media/service'
+import { geocode, placeKey } from '../places'
+import { withSearchKeys } from './keys'
+import { hasLiveBookings, lockOwn, readProperty, type Detail } from './queries'
+
+const LOCATION_FIELDS = ['address', 'area', 'city', 'postalCode', 'lat', 'lng'] as const
+
+const newListingLimit: RateLimit = {
+  name: 'listings',
+  max: 5000,
+  window: HOUR,
+  message: 'You have added a lot of listings. Try again later.'
+}
+
+function requireSound(listing: Parameters<typeof listingProblems>[0]): void {
+  const [problem] = listingProblems(listing)
+  if (problem) throw invalid(...problem)
+}
+
+/** The pin that was given, or else the centre of the address's area. */
+function pinOf(address: Parameters<typeof geocode>[0], { lat, lng }: Partial<Point>): Point {
+  if (lat !== undefined && lng !== undefined) return { lat, lng }
+  if (lat !== lng) throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng')
+  const match = geocode(address)
+  if (!match) throw invalid('lat', 'We could not find this address. Give its lat and lng.')
+  return { lat: match.lat, lng: match.lng }
+}
+
+const nightlyRateOf = ({ type, nightlyRate }: Pick<PropertyRow, 'type' | 'nightlyRate'>) =>
+  (type === 'mansion' && nightlyRate) || null
+
+export function createListing(ctx: Context, ownerId: string, input: NewListing): Promise<Detail> {
+  const { photos: photoIds, status = photoIds.length ? 'available' : 'draft', ...fields } = input
+  requireSound({ ...input, status })
+  const values = withSearchKeys({
+    ...fields,
+    ...pinOf(input, input),
+    ownerId,
+    status,
+    nightlyRate: nightlyRateOf(input),
+    coverPhotoId: photoIds[0],
+    createdAt: ctx.clock.now()
+  })
+
+  return inTransaction(ctx, async (tx) => {
+    await spend(tx, newListingLimit, ownerId)
+    const { id } = onlyRow(
+      await tx.db.insert(properties).values(values).returning({ id: properties.id })
+    )
+    await attachPhotos(tx, ownerId, { type: 'property', id }, photoIds)
+    announce(tx, [ownerId], { topic: 'property', id })
+    return readProperty(tx, ownerId, id)
+  })
+}
+
+async function replacePhotos(tx: Context, listing: PropertyRow, ids: string[]): Promise<void> {
+  await attachPhotos(tx, listing.ownerId, { type: 'property', id: listing.id }, ids)
+  await deletePhotos(tx, sql`${and(eq(photos.parentId, listing.id), notInArray(photos.id, ids))}`)
+}
+
+async function requireBookingsFit(tx: Context, was: PropertyRow, next: PropertyRow): Promise<void> {
+  if (next.type !== was.type && (await hasLiveBookings(tx, was.id))) {
+    throw conflict('type_is_fixed', 'The type cannot change while this listing has bookings.')
+  }
+}
+
+export function updateListing(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { photos: photoIds, ...changes }: ListingChanges
+): Promise<Detail> {
+  return inTransaction(ctx, async (tx) => {
+    const was = await lockOwn(tx, ownerId, id)
+    const next = { ...was, ...changes }
+    requireSound({ ...next, photos: photoIds ?? (await photosOf(tx, id)) })
+    await requireBookingsFit(tx, was, next)
+
+    const pin = placeKey(next.city) === was.cityKey ? next : pinOf(next, changes)
+    const hasMoved = LOCATION_FIELDS.some((field) => next[field] !== was[field])
+    const values = withSearchKeys({
+      ...changes,
+      city: next.city,
+      area: next.area,
+      amenities: next.amenities,
+      lat: pin.lat,
+      lng: pin.lng,
+      nightlyRate: nightlyRateOf(next),
+      verified: was.verified && !hasMoved,
+      coverPhotoId: photoIds ? (photoIds[0] ?? null) : was.coverPhotoId
+    })
+    await tx.db.update(properties).set(values).where(eq(properties.id, id))
+    if (photoIds) await replacePhotos(tx, was, photoIds)
+
+    announce(tx, [ownerId], { topic: 'property', id })
+    return readProperty(tx, ownerId, id)
+  })
+}
+
+/** The row stays, so that past bookings, tickets and chats still say which home they were about. */
+export async function archiveListing(tx: Context, listing: PropertyRow): Promise<void> {
+  const { id, ownerId } = listing
+  await tx.db.update(properties).set({ archivedAt: tx.clock.now() }).where(eq(properties.id, id))
+  announce(tx, [ownerId], { topic: 'property', id })
+}
+
+export function deleteListing(ctx: Context, ownerId: string, id: string): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const listing = await lockOwn(tx, ownerId, id)
+    if (await hasLiveBookings(tx, id)) {
+      throw conflict(
+        'has_live_bookings',
+        'This listing has an active or upcoming booking, so it cannot be deleted. Mark it unavailable to stop new ones.'
+      )
+    }
+    await archiveListing(tx, listing)
+  })
+}
