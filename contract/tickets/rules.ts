@@ -5,6 +5,7 @@ import { openStatuses, STATUS_LABELS, urgencies, type TicketStatus, type Urgency
 export const MAX_TICKET_PHOTOS = 5
 export const MAX_TICKET_TEXT = 1000
 export const MAX_TICKETS_AT_ONCE = 100
+export const MAX_NOTES = 200
 export const VERDICT_DAYS = 7
 export const REPEAT_DAYS = 60
 export const REPEAT_FAULTS = 3

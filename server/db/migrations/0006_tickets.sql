@@ -69,13 +69,13 @@ create table tickets (
   check ((status = 'completed') = (completed_at is not null)),
   check ((status in ('completed', 'cancelled')) = (closed_at is not null))
 );
-create index tickets_inbox on tickets (owner_id, inbox_order, number) where parent_id is null;
-create index tickets_inbox_by_status on tickets (owner_id, status, inbox_order, number)
+create index tickets_inbox on tickets (owner_id, inbox_order, number, id) where parent_id is null;
+create index tickets_inbox_by_status on tickets (owner_id, status, inbox_order, number, id)
   where parent_id is null;
 create index tickets_open_by_due_time on tickets (owner_id, due_at)
   where parent_id is null and closed_at is null;
 create index tickets_by_tenant on tickets (tenant_id, inbox_order) where tenant_id is not null;
-create index tickets_by_assignee on tickets (assignee_id, task_order, number)
+create index tickets_by_assignee on tickets (assignee_id, task_order, number, id)
   where assignee_id is not null;
 create index tickets_by_property on tickets (property_id, category, created_at);
 create index tickets_by_parent on tickets (parent_id) where parent_id is not null;
@@ -102,6 +102,7 @@ create table ticket_events (
 );
 create index ticket_events_in_order on ticket_events (ticket_id, sequence);
 create index ticket_events_by_actor on ticket_events (actor_id);
+create index ticket_events_by_assignee on ticket_events (assignee_id) where assignee_id is not null;
 
 -- The inbox's counts, kept by trigger so that reading them costs the same for every owner.
 create table ticket_tallies (

@@ -1,0 +1,175 @@
+import { z } from 'zod'
+
+import { endpoint, roles } from '../endpoint'
+import { done, idParams } from '../fields'
+import { pageOf } from '../paging'
+import { ticketCategory } from '../ticket-categories'
+import * as inputs from './inputs'
+import { candidate, site, ticket, ticketCounts, ticketSummary } from './records'
+
+/** A call that acts on one ticket and answers with a ticket. */
+const onTicket = { method: 'POST', params: idParams, response: ticket } as const
+
+export const createTicket = endpoint({
+  method: 'POST',
+  path: '/tickets',
+  summary: 'Report a fault where you live, or on a property that you own',
+  access: ['tenant', 'owner'],
+  creates: true,
+  body: inputs.newTicket,
+  response: ticket
+})
+
+export const listTickets = endpoint({
+  method: 'GET',
+  path: '/tickets',
+  summary: 'List your tickets, most pressing first. The first page brings counts, except for staff',
+  access: roles,
+  query: inputs.ticketQuery,
+  response: pageOf(ticketSummary).extend({ counts: ticketCounts.optional() })
+})
+
+export const countTickets = endpoint({
+  method: 'GET',
+  path: '/tickets/counts',
+  summary: 'Count your tickets by status',
+  access: ['owner'],
+  response: ticketCounts
+})
+
+export const listSites = endpoint({
+  method: 'GET',
+  path: '/tickets/properties',
+  summary: 'List where you can raise a ticket, with the open common-area faults there',
+  access: ['tenant', 'owner'],
+  response: pageOf(site)
+})
+
+export const listCandidates = endpoint({
+  method: 'GET',
+  path: '/tickets/assignees',
+  summary: 'List who can take a ticket, with their open load, best fit first',
+  access: ['owner'],
+  query: z.object({ category: ticketCategory.optional() }),
+  response: pageOf(candidate)
+})
+
+export const getTicket = endpoint({
+  ...onTicket,
+  method: 'GET',
+  path: '/tickets/:id',
+  summary: 'Read a ticket with its timeline and photos',
+  access: roles
+})
+
+export const assignTicket = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/assign',
+  summary: 'Give a ticket to one of your staff, or to yourself',
+  access: ['owner'],
+  body: inputs.assignment
+})
+
+export const assignTickets = endpoint({
+  method: 'POST',
+  path: '/tickets/assign',
+  summary: 'Give several tickets to one person: all of them, or none',
+  access: ['owner'],
+  body: inputs.bulkAssignment,
+  response: done
+})
+
+export const changeTicketStatus = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/status',
+  summary: 'Start, complete or cancel a ticket. An owner who cancels gives the reason as `note`',
+  access: roles,
+  body: inputs.statusChange
+})
+
+export const fixTicketMyself = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/fixed-myself',
+  summary: 'Take a ticket and walk it to completed, with an event for each step',
+  access: ['owner'],
+  body: inputs.completion
+})
+
+export const addTicketNote = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/notes',
+  summary: 'Add a note or photos. A private one is for the owner and the assignee alone',
+  access: roles,
+  body: inputs.newNote
+})
+
+export const triageTicket = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/urgency',
+  summary: 'Change a ticket’s urgency, its due time, or both',
+  access: ['owner'],
+  body: inputs.triage
+})
+
+export const setTicketHoldUp = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/waiting',
+  summary: 'Say what a ticket is waiting on and until when, or that it no longer waits',
+  access: ['owner', 'staff'],
+  body: inputs.holdUp
+})
+
+export const setRepairTime = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/repair-time',
+  summary: 'Set or clear the time of the repair',
+  access: ['owner', 'staff'],
+  body: inputs.repairTime
+})
+
+export const setTicketCosts = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/costs',
+  summary: 'Correct the costs of a completed ticket',
+  access: ['owner'],
+  body: inputs.costs
+})
+
+export const groupTickets = endpoint({
+  method: 'POST',
+  path: '/tickets/group',
+  summary: 'Group reports of one fault under a new or existing ticket of your own',
+  access: ['owner'],
+  body: inputs.grouping,
+  response: ticket
+})
+
+export const ungroupTicket = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/ungroup',
+  summary: 'Take a report out of its group',
+  access: ['owner']
+})
+
+export const sayMeToo = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/me-too',
+  summary: 'Join a common-area fault where you live, and get your own ticket that follows it',
+  access: ['tenant']
+})
+
+export const rateTicket = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/rating',
+  summary: 'Rate a completed repair',
+  access: ['tenant'],
+  body: inputs.verdict
+})
+
+export const sayNotFixed = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/not-fixed',
+  summary: 'Say that a completed repair did not hold, and get the linked ticket that this opens',
+  access: ['tenant'],
+  body: inputs.complaint
+})

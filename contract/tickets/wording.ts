@@ -1,0 +1,60 @@
+import { formatRupees } from '../money'
+import { formatDay, formatDayAndTime } from '../time'
+import type { EventDetails } from './records'
+import {
+  HOLD_UP_LABELS,
+  URGENCY_LABELS,
+  type EventKind,
+  type HoldUp,
+  type TicketStatus
+} from './terms'
+
+export const ticketLink = (id: string): string => `/tickets/${id}`
+
+/** "204" reads as "Room 204", while "Kitchen" stays as it is. */
+export const roomLabel = (room: string): string =>
+  /^[a-z]?[\s-]?\d+[\s-]?[a-z]?$/i.test(room) ? `Room ${room}` : room
+
+/** "Sunrise PG · Room 204" */
+export const placeLabel = (propertyTitle: string, room: string | null): string =>
+  room ? `${propertyTitle} · ${roomLabel(room)}` : propertyTitle
+
+export const holdUpLabel = (waitingOn: HoldUp, until?: string | null): string =>
+  HOLD_UP_LABELS[waitingOn] + (until ? `, expected ${formatDay(until, 'ddd D MMM')}` : '')
+
+export interface Happening {
+  kind: EventKind
+  toStatus: TicketStatus
+  assigneeName: string | null
+  details: EventDetails
+}
+
+const STATUS_HEADLINES: Record<TicketStatus, string> = {
+  submitted: 'Submitted',
+  assigned: 'Assigned',
+  in_progress: 'Work started',
+  completed: 'Completed',
+  cancelled: 'Cancelled'
+}
+
+const HEADLINES: Record<EventKind, (event: Happening) => string> = {
+  status: ({ toStatus, assigneeName }) =>
+    toStatus === 'assigned' ? `Assigned to ${assigneeName}` : STATUS_HEADLINES[toStatus],
+  reassigned: ({ assigneeName }) => `Reassigned to ${assigneeName}`,
+  note: () => 'Note',
+  triaged: ({ details: { urgency = 'normal', dueAt = 0 } }) =>
+    `${URGENCY_LABELS[urgency]}, due ${formatDayAndTime(dueAt)}`,
+  waiting: ({ details: { waitingOn, waitingUntil } }) =>
+    waitingOn ? holdUpLabel(waitingOn, waitingUntil) : 'No longer waiting',
+  repair_time: ({ details: { repairAt } }) =>
+    repairAt ? `Repair set for ${formatDayAndTime(repairAt)}` : 'Repair time removed',
+  costs: ({ details: { partsCost = 0, labourCost = 0 } }) =>
+    `Parts ${formatRupees(partsCost)}, labour ${formatRupees(labourCost)}`,
+  grouped: () => 'Joined a common-area repair',
+  ungrouped: () => 'Now handled on its own',
+  rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,
+  not_fixed: () => 'Reported as not fixed'
+}
+
+/** One line for the timeline and for notifications. */
+export const headlineOf = (event: Happening): string => HEADLINES[event.kind](event)

@@ -1,0 +1,114 @@
+import { and, eq } from 'drizzle-orm'
+
+import type { Grouping } from '@/contract/tickets/inputs'
+import { repairSteps } from '@/contract/tickets/rules'
+import { urgencies } from '@/contract/tickets/terms'
+
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { conflict, found, notFound } from '../../errors'
+import { insist, lockBook, lockFor, lockTickets, type Viewer } from './access'
+import { catchUp, leaveGroup, personWithId, recountReports } from './groups'
+import { openTicket } from './opening'
+import { isOpenCommonFault, staysOf } from './site-queries'
+import { assignStep, moveStep } from './steps'
+import { follow, record, reportsUnder } from './timeline'
+
+const leading = (rows: TicketRow[], rank: (row: TicketRow) => number): TicketRow =>
+  onlyRow([...rows].sort((left, right) => rank(left) - rank(right)))
+
+/** Takes the reports' urgency and due time, but none of their words or photos. */
+function openParent(
+  tx: Context,
+  owner: Viewer,
+  reports: TicketRow[],
+  title = ''
+): Promise<TicketRow> {
+  const { propertyId, category } = onlyRow(reports)
+  const { urgency } = leading(reports, (report) => urgencies.indexOf(report.urgency))
+  const { dueAt } = leading(reports, (report) => report.dueAt.getTime())
+  const fault = { ownerId: owner.id, propertyId, category, urgency, dueAt }
+  return openTicket(tx, owner, { ...fault, title, description: title })
+}
+
+/** No ticket goes backwards, so a group starts from the report that has got furthest. */
+async function advanceTo(
+  tx: Context,
+  owner: Viewer,
+  parent: TicketRow,
+  { assigneeId, status }: TicketRow
+): Promise<TicketRow> {
+  const now = tx.clock.now()
+  const assigned =
+    assigneeId && !parent.assigneeId
+      ? await record(tx, owner, parent, assignStep(parent, await personWithId(tx, assigneeId), now))
+      : parent
+  return status === 'in_progress' && assigned.status !== status
+    ? record(tx, owner, assigned, moveStep(status, now))
+    : assigned
+}
+
+export async function group(tx: Context, owner: Viewer, sent: Grouping): Promise<TicketRow> {
+  const reports = await lockTickets(tx, owner, sent.ticketIds)
+  const existing = sent.parentId ? await lockFor(tx, owner, 'assign', sent.parentId) : null
+  for (const report of reports) insist(tx, owner, 'group', report)
+  if (existing?.tenantId) {
+    throw conflict('not_a_group', 'Group them under a ticket of your own, not a tenant’s')
+  }
+  const { propertyId } = existing ?? onlyRow(reports)
+  if (reports.some((report) => report.propertyId !== propertyId)) {
+    throw conflict('different_properties', 'Only tickets on one property can be grouped')
+  }
+
+  const parent = await advanceTo(
+    tx,
+    owner,
+    existing ?? (await openParent(tx, owner, reports, sent.title)),
+    leading(reports, ({ status }) => -repairSteps.indexOf(status))
+  )
+  const changes = { parentId: parent.id }
+  for (const report of reports) {
+    await catchUp(tx, owner, await follow(tx, owner, report, { kind: 'grouped', changes }), parent)
+  }
+  await recountReports(tx, parent.id)
+  return parent
+}
+
+export async function ungroup(tx: Context, owner: Viewer, id: string): Promise<void> {
+  const report = await lockFor(tx, owner, 'ungroup', id)
+  await leaveGroup(tx, report)
+  await record(tx, owner, report, { kind: 'ungrouped' })
+}
+
+/** Gives the resident's own ticket under this fault, opening it the first time. */
+export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): Promise<TicketRow> {
+  const fault = () =>
+    tx.db
+      .select()
+      .from(tickets)
+      .where(and(eq(tickets.id, id), isOpenCommonFault))
+  const { ownerId, propertyId } = found(await fault())
+  const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
+  if (!stay) throw notFound()
+
+  await lockBook(tx, ownerId)
+  const parent = found(await fault())
+  const theirs = (await reportsUnder(tx, id)).find(({ tenantId }) => tenantId === tenant.id)
+  if (theirs) return theirs
+
+  const report = await openTicket(tx, tenant, {
+    ownerId,
+    propertyId,
+    bookingId: stay.id,
+    tenantId: tenant.id,
+    room: stay.room,
+    category: parent.category,
+    urgency: parent.urgency,
+    description: `Me too: ${parent.title}`,
+    parentId: id
+  })
+  await catchUp(tx, null, report, parent)
+  await recountReports(tx, id)
+  return report
+}

@@ -1,0 +1,63 @@
+import { eq, sql } from 'drizzle-orm'
+
+import { announce } from '../../announce'
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { users } from '../../db/schema/accounts'
+import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { tellFormerAssignee } from './notices'
+import {
+  assignStep,
+  holdUpStep,
+  moveStep,
+  repairTimeStep,
+  type Actor,
+  type Person,
+  type Step
+} from './steps'
+import { follow } from './timeline'
+
+export const personWithId = async (tx: Context, id: string): Promise<Person> =>
+  onlyRow(
+    await tx.db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, id))
+  )
+
+export async function recountReports(tx: Context, parentId: string): Promise<void> {
+  const { ownerId, assigneeId } = onlyRow(
+    await tx.db
+      .update(tickets)
+      .set({ reportCount: sql`(select count(*) from tickets where parent_id = ${parentId})` })
+      .where(eq(tickets.id, parentId))
+      .returning()
+  )
+  announce(tx, [ownerId, assigneeId], { topic: 'ticket', id: parentId })
+}
+
+export async function leaveGroup(tx: Context, { id, parentId }: TicketRow): Promise<void> {
+  if (!parentId) return
+  await tx.db.update(tickets).set({ parentId: null }).where(eq(tickets.id, id))
+  await recountReports(tx, parentId)
+}
+
+/** Brings a report that has just joined level with its group, one event for each difference. */
+export async function catchUp(
+  tx: Context,
+  actor: Actor,
+  joined: TicketRow,
+  { assigneeId, status, waitingOn, waitingUntil, repairAt }: TicketRow
+): Promise<void> {
+  const now = tx.clock.now()
+  const steps: Step[] = []
+  if (assigneeId && assigneeId !== joined.assigneeId) {
+    steps.push(assignStep(joined, await personWithId(tx, assigneeId), now))
+    await tellFormerAssignee(tx, joined)
+  }
+  if (status === 'in_progress' && joined.status !== status) steps.push(moveStep(status, now))
+  if (waitingOn !== joined.waitingOn || waitingUntil !== joined.waitingUntil) {
+    steps.push(holdUpStep({ waitingOn, waitingUntil }))
+  }
+  if (repairAt?.getTime() !== joined.repairAt?.getTime()) steps.push(repairTimeStep(repairAt))
+
+  let report = joined
+  for (const step of steps) report = await follow(tx, actor, report, step)
+}

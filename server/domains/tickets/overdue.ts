@@ -1,0 +1,20 @@
+import { eq } from 'drizzle-orm'
+
+import { isOverdue } from '@/contract/tickets/rules'
+
+import { announce } from '../../announce'
+import type { Context } from '../../context'
+import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { job, schedule } from '../../jobs/job'
+import { briefing, notify } from './notices'
+
+export const flagOverdue = job<{ id: string }>('tickets.flag-overdue', async (tx, { id }) => {
+  const [ticket] = await tx.db.select().from(tickets).where(eq(tickets.id, id))
+  if (!ticket || ticket.parentId || !isOverdue(ticket, tx.clock.now())) return
+  await notify(tx, ticket.ownerId, ticket, await briefing(tx, ticket, 'overdue', 'Overdue'))
+  announce(tx, [ticket.ownerId, ticket.assigneeId], { topic: 'ticket', id })
+})
+
+/** One job a ticket, so the owner hears once for each due time that passes. */
+export const watchDueTime = (tx: Context, { id, dueAt }: TicketRow): Promise<void> =>
+  schedule(tx, flagOverdue, { id }, { at: dueAt, key: id })

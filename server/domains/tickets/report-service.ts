@@ -1,0 +1,121 @@
+import { and, eq, isNull, ne } from 'drizzle-orm'
+
+import type { Complaint, NewTicket, Verdict } from '@/contract/tickets/inputs'
+import { HOUR } from '@/contract/time'
+
+import type { Context } from '../../context'
+import { properties } from '../../db/schema/properties'
+import type { TicketRow } from '../../db/schema/tickets'
+import { conflict, found } from '../../errors'
+import { spend, type RateLimit } from '../../rate-limits'
+import { automaticAssignee } from '../staff/queries'
+import { insist, lockFor, lockTicket, visibleTicket, type Viewer } from './access'
+import { openTicket, type Fault } from './opening'
+import { staysOf } from './site-queries'
+import { assignStep, type Person } from './steps'
+import { record } from './timeline'
+
+const NEW_TICKETS: RateLimit = {
+  name: 'new-tickets',
+  max: 300,
+  window: HOUR,
+  message: 'That is a lot of tickets at once. Try again in a while.'
+}
+
+const isListed = (id: string) => and(eq(properties.id, id), isNull(properties.archivedAt))
+
+const assignByRule = async (
+  tx: Context,
+  ticket: TicketRow,
+  assignee?: Person
+): Promise<TicketRow> =>
+  assignee ? record(tx, null, ticket, assignStep(ticket, assignee, tx.clock.now())) : ticket
+
+type Origin = Omit<Fault, 'category' | 'description' | 'urgency'>
+
+async function ownersOrigin(tx: Context, owner: Viewer, sent: NewTicket): Promise<Origin> {
+  const { propertyId, room, title } = sent
+  found(
+    await tx.db
+      .select({ id: properties.id })
+      .from(properties)
+      .where(and(isListed(propertyId), eq(properties.ownerId, owner.id)))
+  )
+  return { ownerId: owner.id, propertyId, room, title }
+}
+
+async function tenantsOrigin(tx: Context, tenant: Viewer, sent: NewTicket): Promise<Origin> {
+  const { propertyId, entryPermission, entryHours } = sent
+  const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
+  if (!stay) {
+    found(
+      await tx.db
+        .select({ id: properties.id })
+        .from(properties)
+        .where(and(isListed(propertyId), ne(properties.status, 'draft')))
+    )
+    throw conflict('no_active_booking', 'You can report a fault only where your booking is active')
+  }
+  return {
+    ownerId: stay.ownerId,
+    propertyId,
+    bookingId: stay.id,
+    tenantId: tenant.id,
+    room: sent.room === undefined ? stay.room : sent.room,
+    entryPermission,
+    entryFrom: entryHours?.from,
+    entryTo: entryHours?.to
+  }
+}
+
+export async function raiseTicket(tx: Context, user: Viewer, sent: NewTicket): Promise<TicketRow> {
+  const { category, description, urgency, photos } = sent
+  const origin = await (user.role === 'owner' ? ownersOrigin : tenantsOrigin)(tx, user, sent)
+  await spend(tx, NEW_TICKETS, user.id)
+  const assignee = await automaticAssignee(tx, origin.ownerId, category)
+  const ticket = await openTicket(tx, user, { ...origin, category, description, urgency }, photos)
+  return assignByRule(tx, ticket, assignee)
+}
+
+export async function rate(
+  tx: Context,
+  tenant: Viewer,
+  id: string,
+  { rating, note }: Verdict
+): Promise<TicketRow> {
+  const ticket = await lockFor(tx, tenant, 'rate', id)
+  const changes = { rating }
+  return record(tx, tenant, ticket, { kind: 'rated', changes, details: changes, note })
+}
+
+/** Gives the id of the one linked ticket, however often it is asked for. */
+export async function reopen(
+  tx: Context,
+  tenant: Viewer,
+  id: string,
+  { note, photos }: Complaint
+): Promise<{ id: string }> {
+  const { ownerId, propertyId, category } = await visibleTicket(tx, tenant, id)
+  const assignee = await automaticAssignee(tx, ownerId, category)
+  const ticket = await lockTicket(tx, tenant, id)
+  if (ticket.followUpId) return { id: ticket.followUpId }
+  insist(tx, tenant, 'sayNotFixed', ticket)
+  if (!(await tx.db.$count(properties, isListed(propertyId)))) {
+    throw conflict('property_gone', 'The owner no longer manages this property here')
+  }
+
+  const { bookingId, tenantId, room, urgency, entryPermission, entryFrom, entryTo } = ticket
+  const fault: Fault = {
+    ...{ ownerId, propertyId, bookingId, tenantId, category, room, urgency },
+    ...{ entryPermission, entryFrom, entryTo },
+    description: note ?? ticket.description,
+    followUpOfId: id
+  }
+  const followUp = await openTicket(tx, tenant, fault, photos)
+  await record(tx, tenant, ticket, {
+    kind: 'not_fixed',
+    changes: { followUpId: followUp.id },
+    note
+  })
+  return assignByRule(tx, followUp, assignee)
+}

@@ -1,0 +1,81 @@
+import { eq } from 'drizzle-orm'
+
+import type { EventKind } from '@/contract/tickets/terms'
+
+import { announce } from '../../announce'
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
+import { attachPhotos } from '../media/service'
+import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
+import type { Actor, Step } from './steps'
+
+/** What a group's reports copy from the ticket that they follow. */
+const FOLLOWED: EventKind[] = ['status', 'reassigned', 'waiting', 'repair_time', 'note']
+
+export async function writeEvent(
+  tx: Context,
+  actor: Actor,
+  before: TicketRow | null,
+  ticket: TicketRow,
+  { id, kind, note, photoIds = [], details, private: isPrivate }: Step
+): Promise<void> {
+  if (actor) await attachPhotos(tx, actor.id, { type: 'ticket', id: ticket.id }, photoIds)
+  await tx.db.insert(ticketEvents).values({
+    id,
+    ticketId: ticket.id,
+    actorId: actor?.id,
+    kind,
+    fromStatus: before?.status,
+    toStatus: ticket.status,
+    assigneeId: ticket.assigneeId,
+    note,
+    private: isPrivate,
+    photoIds,
+    details,
+    at: tx.clock.now()
+  })
+  const team = [ticket.ownerId, ticket.assigneeId, before?.assigneeId]
+  announce(tx, isPrivate ? team : [...team, ticket.tenantId], { topic: 'ticket', id: ticket.id })
+}
+
+/** Applies a step to one ticket and tells its tenant. For a report that follows its group. */
+export async function follow(
+  tx: Context,
+  actor: Actor,
+  before: TicketRow,
+  step: Step
+): Promise<TicketRow> {
+  const ticket = step.changes
+    ? onlyRow(
+        await tx.db.update(tickets).set(step.changes).where(eq(tickets.id, before.id)).returning()
+      )
+    : before
+  await writeEvent(tx, actor, before, ticket, step)
+  await tellTenant(tx, ticket, actor, step)
+  return ticket
+}
+
+export const reportsUnder = (tx: Context, parentId: string): Promise<TicketRow[]> =>
+  tx.db.select().from(tickets).where(eq(tickets.parentId, parentId)).orderBy(tickets.number)
+
+/** Every change to a ticket goes through here, with its owner's book locked. */
+export async function record(
+  tx: Context,
+  actor: Actor,
+  before: TicketRow,
+  step: Step
+): Promise<TicketRow> {
+  const ticket = await follow(tx, actor, before, step)
+  await tellTeam(tx, ticket, actor, step)
+  if (step.assignee && actor) await tellFormerAssignee(tx, before)
+
+  // Photos stay behind, since they may show one resident's room.
+  const { kind, changes, assignee, note, details } = step
+  if (ticket.reportCount && FOLLOWED.includes(kind) && !step.private && (changes || note)) {
+    for (const report of await reportsUnder(tx, ticket.id)) {
+      await follow(tx, actor, report, { kind, changes, assignee, note, details })
+    }
+  }
+  return ticket
+}
