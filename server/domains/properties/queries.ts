@@ -8,12 +8,10 @@ import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
-import { bookings } from '../../db/schema/bookings'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
 import { presentPhoto } from '../media/urls'
-import { holdsBedAt } from './occupancy'
 import { momentOf, presentSummary, summaryRow, type Summary } from './summaries'
 
 export type Detail = z.output<typeof property>
@@ -90,20 +88,3 @@ export const lockOwn = async (tx: Context, ownerId: string, id: string): Promise
       .where(and(eq(properties.id, id), ownedBy(ownerId)))
       .for('no key update')
   )
-
-/** Whether a booking is active, confirmed or held. */
-export async function hasLiveBookings(ctx: Context, propertyId: string): Promise<boolean> {
-  const { now, today } = momentOf(ctx)
-  const live = await ctx.db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.propertyId, propertyId),
-        holdsBedAt(new Date(now)),
-        sql`${bookings.endDate} >= ${today}`
-      )
-    )
-    .limit(1)
-  return live.length > 0
-}

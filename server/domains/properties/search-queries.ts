@@ -11,7 +11,7 @@ import { builtOnce, type Db } from '../../db/database'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import type { PlaceFilter } from '../places'
-import { holdsBedAt } from './occupancy'
+import { isLive } from './occupancy'
 import { momentOf, summaryRow, type Moment, type SummaryRow } from './summaries'
 
 const { placeholder: given } = sql
@@ -30,10 +30,10 @@ const conditions = {
   verified: sql`${properties.verified}`,
   south: sql`${lat} between ${given('south')} and ${given('north')}
     and ${lng} between ${given('west')} and ${given('east')}`,
-  // The SQL form of the contract's `freeBeds`; a test holds the two together.
+  // The SQL form of the contract's `freeBed`; a test holds the two together.
   moveIn: sql`${properties.status} = 'available' and (
     select count(distinct ${bookings.bed}) from ${bookings}
-    where ${bookings.propertyId} = ${id} and ${holdsBedAt(given('now'))}
+    where ${bookings.propertyId} = ${id} and ${isLive}
       and ${bookings.endDate} >= ${given('moveIn')} and ${bookings.startDate} <= ${lastDay}
   ) < case when ${type} = 'pg' then ${properties.bedrooms} else 1 end`,
   olderThan: sql`(${createdAt}, ${id}) < (${given('olderThan')}, ${given('lastId')})`,

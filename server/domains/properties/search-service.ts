@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
+import { endOfStay } from '@/contract/bookings/stays'
 import type { Page, PageQuery } from '@/contract/paging'
 import {
   amenityKey,
-  lastDayOfStay,
   MAX_MAP_PINS,
   type PropertyPin,
   type SearchFilters,
@@ -37,7 +37,7 @@ function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
     amenityKeys: amenities.length ? amenities.map(amenityKey) : undefined,
     verified: filters.verified || undefined,
     moveIn,
-    monthEnd: moveIn && lastDayOfStay(moveIn, 'month', 1),
+    monthEnd: moveIn && endOfStay(moveIn, 'month', 1),
     ...bounds
   }
 }

@@ -1,5 +1,6 @@
 import { and, eq, notInArray, sql } from 'drizzle-orm'
 
+import { bedsOf } from '@/contract/bookings/stays'
 import type { Point } from '@/contract/geo'
 import { listingProblems, type ListingChanges, type NewListing } from '@/contract/properties'
 import { HOUR } from '@/contract/time'
@@ -11,10 +12,11 @@ import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, invalid } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
+import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
 import { attachPhotos, deletePhotos, photosOf } from '../media/service'
 import { geocode, placeKey } from '../places'
 import { withSearchKeys } from './keys'
-import { hasLiveBookings, lockOwn, readProperty, type Detail } from './queries'
+import { lockOwn, readProperty, type Detail } from './queries'
 
 const LOCATION_FIELDS = ['address', 'area', 'city', 'postalCode', 'lat', 'lng'] as const
 
@@ -74,6 +76,9 @@ async function replacePhotos(tx: Context, listing: PropertyRow, ids: string[]): 
 async function requireBookingsFit(tx: Context, was: PropertyRow, next: PropertyRow): Promise<void> {
   if (next.type !== was.type && (await hasLiveBookings(tx, was.id))) {
     throw conflict('type_is_fixed', 'The type cannot change while this listing has bookings.')
+  }
+  if (bedsOf(next) < bedsOf(was) && !(await fitBookingsInto(tx, was.id, bedsOf(next)))) {
+    throw conflict('too_few_beds', 'The current and upcoming bookings need more beds than that.')
   }
 }
 

@@ -1,21 +1,22 @@
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
-import { availabilityOf, type Occupancy, type propertySummary } from '@/contract/properties'
+import type { BedStay } from '@/contract/bookings/stays'
+import { availabilityOf, type propertySummary } from '@/contract/properties'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { publicUrls } from '../media/urls'
-import { holdsBedAt } from './occupancy'
+import { isLive } from './occupancy'
 
 export type Summary = z.output<typeof propertySummary>
 
 export type SummaryRow = Omit<Summary, 'createdAt' | 'cover' | 'availability'> & {
   createdAt: string
   coverPhotoId: string | null
-  occupied: Occupancy[] | null
+  occupied: BedStay[] | null
 }
 
 // prettier-ignore
@@ -35,8 +36,7 @@ const occupied = sql`(
   select json_agg(json_build_object(
     'bed', ${bookings.bed}, 'startDate', ${bookings.startDate}, 'endDate', ${bookings.endDate}))
   from ${bookings}
-  where ${bookings.propertyId} = ${properties.id} and ${holdsBedAt(sql.placeholder('now'))}
-    and ${bookings.endDate} >= ${sql.placeholder('today')})`
+  where ${bookings.propertyId} = ${properties.id} and ${isLive})`
 
 /** One JSON value a row: Node reads that several times faster than twenty typed columns. */
 export const summaryRow = sql<SummaryRow>`(
