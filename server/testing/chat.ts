@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { inTransaction } from '../context'
+import { appendMessage } from '../domains/chat/message-queries'
 import { addListing } from './listings'
 
 /** A tenant and an owner with an empty conversation about the owner's listing. */
@@ -24,4 +26,14 @@ export async function history(person, id) {
     cursor = page.nextCursor
   } while (cursor)
   return all.reverse()
+}
+
+/** Appends messages "Message 1", "Message 2" and so on, past the rate limit and with no events. */
+export function addMessages(server, conversationId, sender, count, from = 1) {
+  return inTransaction(server.ctx, async (tx) => {
+    for (let number = from; number < from + count; number++) {
+      const content = { clientId: randomUUID(), body: `Message ${number}`, photoId: null }
+      await appendMessage(tx, { conversationId, userId: sender.id }, content)
+    }
+  })
 }

@@ -62,7 +62,7 @@ const present = (
 ): ConversationView => ({
   ...row,
   unreadCount,
-  other: { ...other, name: other.name || 'Deleted account' },
+  other,
   lastMessage: last && {
     senderId: last.senderId,
     position: row.lastPosition,

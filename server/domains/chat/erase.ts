@@ -1,11 +1,11 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { eq, inArray } from 'drizzle-orm'
+
+import { chatLink } from '@/contract/chat'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { conversationMembers as members, conversations, messages } from '../../db/schema/chat'
-import { photos } from '../../db/schema/media'
-import { deletePhotos } from '../media/service'
-import { dropNotice } from './notices'
+import { forgetNotifications } from '../erasure/notifications'
 
 /**
  * Erases what a person wrote and closes their conversations. The other side keeps its own messages.
@@ -21,20 +21,17 @@ export async function eraseChats(tx: Context, user: { id: string }): Promise<voi
     .set({ closed: true })
     .where(inArray(conversations.id, theirs))
     .returning()
-
   await tx.db
     .update(messages)
     .set({ body: '', photoId: null })
     .where(eq(messages.senderId, user.id))
-  await deletePhotos(
-    tx,
-    sql`${and(eq(photos.uploaderId, user.id), eq(photos.parentType, 'message'))}`
-  )
 
-  for (const { id, tenantId, ownerId } of closed) {
-    const otherId = user.id === tenantId ? ownerId : tenantId
-    await dropNotice(tx, { userId: otherId, conversationId: id })
-    announce(tx, [otherId], { topic: 'conversation', id })
-    announce(tx, [otherId], { topic: 'notification' })
-  }
+  const others = closed.map(({ tenantId, ownerId }) => (user.id === tenantId ? ownerId : tenantId))
+  await forgetNotifications(
+    tx,
+    others,
+    closed.map(({ id }) => chatLink(id))
+  )
+  announce(tx, others, { topic: 'conversation' })
+  announce(tx, others, { topic: 'notification' })
 }

@@ -22,7 +22,7 @@ const dropping = builtOnce((db) =>
   db.delete(notifications).where(isTheNotice).prepare('drop_chat_notice')
 )
 
-export async function dropNotice(ctx: Context, { userId, conversationId }: Side): Promise<void> {
+async function dropNotice(ctx: Context, { userId, conversationId }: Side): Promise<void> {
   await dropping(ctx.db).execute({ userId, link: chatLink(conversationId) })
 }
 
