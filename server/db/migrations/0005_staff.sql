@@ -32,3 +32,7 @@ create table invitations (
 );
 create index invitations_by_owner on invitations (owner_id, kind, sequence);
 create index invitations_by_expiry on invitations (expires_at);
+
+-- These links end in the id of the person whom the notification names.
+create index notifications_about_person on notifications (right(link, 36))
+  where category = 'account';

@@ -14,3 +14,12 @@ export async function forgetNotifications(
         and ${notifications.link} = any(${sql.param(links)}::text[])`
   )
 }
+
+/** The link of an `account` notification that names a person, by which their deletion finds it. */
+export const linkAbout = (path: string, userId: string): string => `${path}?about=${userId}`
+
+export async function forgetNotificationsAbout(ctx: Context, userId: string): Promise<void> {
+  await ctx.db
+    .delete(notifications)
+    .where(sql`${notifications.category} = 'account' and right(${notifications.link}, 36) = ${userId}`)
+}

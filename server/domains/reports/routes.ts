@@ -1,3 +1,20 @@
-import type { Domain } from '../../http/route'
+import { exportMaintenanceReport, getMaintenanceReport, reportFileName } from '@/contract/reports'
+import { monthOf } from '@/contract/time'
 
-export const reports: Domain = { routes: [] }
+import { route, type Domain } from '../../http/route'
+import { toCsv } from './csv'
+import { reportOn } from './service'
+
+export const reports: Domain = {
+  routes: [
+    route(getMaintenanceReport, (ctx, { user, query }) =>
+      reportOn(ctx, user.id, query.month ?? monthOf(ctx.clock.now()))
+    ),
+
+    route(exportMaintenanceReport, async (ctx, { user, query, reply }) => {
+      const report = await reportOn(ctx, user.id, query.month ?? monthOf(ctx.clock.now()))
+      reply.header('content-disposition', `attachment; filename="${reportFileName(report.month)}"`)
+      return toCsv(report, report.jobs)
+    })
+  ]
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod'
+
+import { endpoint, type Received } from './endpoint'
+import { month } from './fields'
+import { ticketCategory } from './ticket-categories'
+import { addMonths } from './time'
+
+export const TREND_MONTHS = 6
+
+export const shiftMonth = (from: string, months: number): string =>
+  addMonths(`${from}-01`, months).slice(0, 7)
+
+const spending = z.object({ jobs: z.number(), parts: z.number(), labour: z.number() })
+export type Spending = Received<typeof spending>
+
+export const totalOf = ({ parts, labour }: Pick<Spending, 'parts' | 'labour'>): number =>
+  parts + labour
+
+/** Tickets grouped under a parent count once, as that parent. */
+export const maintenanceReport = z.object({
+  month: z.string(),
+  opened: z.number(),
+  /** Completed or cancelled in the month. */
+  closed: z.number(),
+  completed: z.number(),
+  /** Still open when their due time came, in the month. */
+  overdue: z.number(),
+  /** From opening to first assignment, of those opened in the month. */
+  medianSecondsToAssign: z.number().nullable(),
+  /** From opening to completion, of those completed in the month. */
+  medianSecondsToFix: z.number().nullable(),
+  /** Of the jobs completed in the month, as are the three lists below. */
+  cost: spending,
+  byProperty: z.array(spending.extend({ propertyId: z.string(), title: z.string() })),
+  byCategory: z.array(spending.extend({ category: ticketCategory })),
+  byStaff: z.array(
+    z.object({
+      assigneeId: z.string(),
+      name: z.string(),
+      jobs: z.number(),
+      ratedJobs: z.number(),
+      /** Out of 5. A group's rating is the mean of its reporters'. */
+      rating: z.number().nullable()
+    })
+  ),
+  /** This month and those before it, oldest first. */
+  trend: z.array(z.object({ month: z.string(), opened: z.number(), closed: z.number() }))
+})
+export type MaintenanceReport = Received<typeof maintenanceReport>
+
+const monthQuery = z.object({ month: month.optional() })
+
+export const getMaintenanceReport = endpoint({
+  method: 'GET',
+  path: '/reports/maintenance',
+  summary: 'Sum up a month of maintenance, this month unless one is given',
+  access: ['owner'],
+  query: monthQuery,
+  response: maintenanceReport
+})
+
+export const exportMaintenanceReport = endpoint({
+  method: 'GET',
+  path: '/reports/maintenance.csv',
+  summary: 'The same report for a spreadsheet, with a line for each completed job',
+  access: ['owner'],
+  produces: 'text/csv',
+  query: monthQuery,
+  response: z.string()
+})
+
+export const reportFileName = (reportMonth: string): string => `maintenance-${reportMonth}.csv`

@@ -1,0 +1,35 @@
+import { and, eq, isNull } from 'drizzle-orm'
+
+import type { InvitationKind } from '@/contract/invitations'
+
+import type { Caller, Context } from '../../context'
+import { users } from '../../db/schema/accounts'
+import { properties } from '../../db/schema/properties'
+import { liveBookingReason } from '../bookings/erase'
+
+type Person = Pick<Caller, 'id' | 'role'>
+
+async function staffObstacle(ctx: Context, { id, role }: Person): Promise<string | null> {
+  if (role === 'staff') return 'You already work for another owner. Ask them to remove you first.'
+  if (await ctx.db.$count(properties, and(eq(properties.ownerId, id), isNull(properties.archivedAt)))) {
+    return 'You have listings of your own. Delete them first, or be invited on another number.'
+  }
+  if (await ctx.db.$count(users, eq(users.ownerId, id))) {
+    return 'You have staff of your own. Remove them first, or be invited on another number.'
+  }
+  const booking = await liveBookingReason(ctx, id)
+  return booking && `A staff account cannot hold bookings. ${booking}`
+}
+
+const residentObstacle = ({ role }: Person): string | null =>
+  role === 'owner' || role === 'staff'
+    ? `Only a tenant can be a resident, and this is ${role === 'owner' ? 'an owner’s' : 'a staff'} account. Ask to be added on another number.`
+    : null
+
+/** Why this person cannot accept such an invitation now, or null when they can. */
+export const obstacleTo = async (
+  ctx: Context,
+  person: Person,
+  kind: InvitationKind
+): Promise<string | null> =>
+  kind === 'staff' ? staffObstacle(ctx, person) : residentObstacle(person)

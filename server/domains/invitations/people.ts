@@ -1,0 +1,23 @@
+import { and, inArray, isNull, sql } from 'drizzle-orm'
+
+import type { Context } from '../../context'
+import { users, type UserRow } from '../../db/schema/accounts'
+import { found } from '../../errors'
+
+/**
+ * Locks these accounts, owners first as everywhere, and reads them afresh, since a role may have
+ * changed after the request was let in. A deleted account is "Not found".
+ */
+export async function lockPeople<const Ids extends string[]>(
+  ctx: Context,
+  ...ids: Ids
+): Promise<{ [Index in keyof Ids]: UserRow }> {
+  const rows = await ctx.db
+    .select()
+    .from(users)
+    .where(and(inArray(users.id, ids), isNull(users.deletedAt)))
+    .orderBy(sql`${users.role} is distinct from 'owner'`, users.id)
+    .for('no key update')
+  const inOrderAsked = ids.map((id) => found(rows.filter((row) => row.id === id)))
+  return inOrderAsked as { [Index in keyof Ids]: UserRow }
+}

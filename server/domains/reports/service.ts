@@ -1,0 +1,70 @@
+import { totalOf, type MaintenanceReport, type Spending } from '@/contract/reports'
+
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { completedJobs, countOverdue, medianWaits, trendUpTo, type CompletedJob } from './queries'
+
+type Group = [CompletedJob, ...CompletedJob[]]
+
+function groupsOf(jobs: CompletedJob[], key: 'propertyId' | 'category' | 'assigneeId'): Group[] {
+  const groups = new Map<string, Group>()
+  for (const job of jobs) {
+    const group = groups.get(job[key])
+    if (group) group.push(job)
+    else groups.set(job[key], [job])
+  }
+  return [...groups.values()]
+}
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0)
+
+const spendingOn = (jobs: CompletedJob[]): Spending => ({
+  jobs: jobs.length,
+  parts: sum(jobs.map((job) => job.parts)),
+  labour: sum(jobs.map((job) => job.labour))
+})
+
+const dearestFirst = (left: Spending, right: Spending): number =>
+  totalOf(right) - totalOf(left) || right.jobs - left.jobs
+
+function recordOf(jobs: Group): MaintenanceReport['byStaff'][number] {
+  const ratings = jobs.flatMap((job) => job.rating ?? [])
+  return {
+    assigneeId: jobs[0].assigneeId,
+    name: jobs[0].assigneeName,
+    jobs: jobs.length,
+    ratedJobs: ratings.length,
+    rating: ratings.length ? Math.round((sum(ratings) / ratings.length) * 100) / 100 : null
+  }
+}
+
+export async function reportOn(
+  ctx: Context,
+  ownerId: string,
+  month: string
+): Promise<MaintenanceReport & { jobs: CompletedJob[] }> {
+  const [trend, overdue, waits, jobs] = await Promise.all([
+    trendUpTo(ctx, ownerId, month),
+    countOverdue(ctx, ownerId, month),
+    medianWaits(ctx, ownerId, month),
+    completedJobs(ctx, ownerId, month)
+  ])
+  return {
+    ...onlyRow(trend.slice(-1)),
+    ...waits,
+    completed: jobs.length,
+    overdue,
+    cost: spendingOn(jobs),
+    byProperty: groupsOf(jobs, 'propertyId')
+      .map((group) => ({ propertyId: group[0].propertyId, title: group[0].title, ...spendingOn(group) }))
+      .sort(dearestFirst),
+    byCategory: groupsOf(jobs, 'category')
+      .map((group) => ({ category: group[0].category, ...spendingOn(group) }))
+      .sort(dearestFirst),
+    byStaff: groupsOf(jobs, 'assigneeId')
+      .map(recordOf)
+      .sort((left, right) => right.jobs - left.jobs),
+    trend,
+    jobs
+  }
+}
