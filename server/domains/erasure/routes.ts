@@ -1,3 +1,13 @@
-import type { Domain } from '../../http/route'
+import { deleteMe } from '@/contract/accounts'
 
-export const erasure: Domain = { routes: [] }
+import { OK, route, type Domain } from '../../http/route'
+import { deleteAccount } from './service'
+
+export const erasure: Domain = {
+  routes: [
+    route(deleteMe, async (ctx, { user }) => {
+      await deleteAccount(ctx, user)
+      return OK
+    })
+  ]
+}

@@ -1,0 +1,68 @@
+import { eq, or, sql } from 'drizzle-orm'
+
+import { inTransaction, type Caller, type Context } from '../../context'
+import { users, type UserRow } from '../../db/schema/accounts'
+import { photos } from '../../db/schema/media'
+import { notifications } from '../../db/schema/notifications'
+import { properties } from '../../db/schema/properties'
+import { idempotencyKeys } from '../../db/schema/system'
+import { conflict } from '../../errors'
+import { endAllSessions } from '../auth/sessions'
+import { eraseBookings, liveBookingReason } from '../bookings/erase'
+import { eraseChats } from '../chat/erase'
+import { lockPeople } from '../invitations/people'
+import { deletePhotos } from '../media/service'
+import { eraseListings } from '../properties/erase'
+import { eraseStaff } from '../staff/erase'
+import { eraseTickets } from '../tickets/erase'
+import { eraseVisits } from '../visits/erase'
+import { forgetNotificationsAbout } from './notifications'
+
+export const DELETED_NAME = 'Deleted user'
+
+// Staff come before tickets, which they hand over, and listings after all that points at them.
+const AREAS = [eraseStaff, eraseVisits, eraseTickets, eraseChats, eraseBookings, eraseListings]
+
+/** Once these locks are held, no booking can begin for this person or in their properties. */
+async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {
+  await tx.db
+    .select({ id: properties.id })
+    .from(properties)
+    .where(eq(properties.ownerId, id))
+    .orderBy(properties.id)
+    .for('no key update')
+  const [user] = await lockPeople(tx, id, ownerId ?? id)
+  return user
+}
+
+/** Answers kept for repeated requests can quote this person, whoever asked. A week's worth exist. */
+async function forgetAnswers(tx: Context, { id, phone }: UserRow): Promise<void> {
+  const quoted = [id, phone ?? id].map((word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`)
+  await tx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, id), ...quoted))
+}
+
+/** The row stays, with nothing personal in it, because bookings and payments point at it. */
+export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const user = await lockAccount(tx, caller)
+    const reason = await liveBookingReason(tx, user.id)
+    if (reason) throw conflict('account_in_use', reason)
+
+    for (const erase of AREAS) await erase(tx, user)
+    await deletePhotos(tx, eq(photos.uploaderId, user.id))
+    await forgetAnswers(tx, user)
+    await forgetNotificationsAbout(tx, user.id)
+    await tx.db.delete(notifications).where(eq(notifications.userId, user.id))
+    await endAllSessions(tx, user.id)
+    await tx.db
+      .update(users)
+      .set({
+        name: DELETED_NAME,
+        phone: null,
+        email: null,
+        unprovenPhone: null,
+        deletedAt: tx.clock.now()
+      })
+      .where(eq(users.id, user.id))
+  })
+}
