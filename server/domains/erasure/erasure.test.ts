@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto'
+
+import { sql } from 'drizzle-orm'
+import { describe, expect, it } from 'vitest'
+
+import { DAY } from '@/contract/time'
+
+import { payments } from '../../db/schema/bookings'
+import { say } from '../../testing/chat'
+import { onPostgres } from '../../testing/database'
+import { addListing } from '../../testing/listings'
+import { act, repair } from '../../testing/tickets'
+import { useServer } from '../../testing/use-server'
+import { fileKey } from '../media/service'
+
+const server = useServer()
+
+/** Every text, array and JSON column of the database that holds one of these words. */
+async function columnsHolding(words) {
+  const { db } = server.ctx
+  const { rows: columns } = await db.execute(sql`
+    select table_name, column_name from information_schema.columns
+    where table_schema = 'public'
+      and data_type in ('text', 'character varying', 'ARRAY', 'json', 'jsonb', 'tsvector')`)
+  const searches = columns.map(
+    ({ table_name: table, column_name: column }) => sql`
+      select ${`${table}.${column}`}::text as place from ${sql.identifier(table)}
+      where ${sql.identifier(column)}::text ~* ${words.join('|')}`
+  )
+  const { rows } = await db.execute(sql.join(searches, sql` union `))
+  return rows.map(({ place }) => place).sort()
+}
+
+let households = 0
+const once = () => ({ 'idempotency-key': randomUUID() })
+
+/** Three people who have used every feature, each signing all that they write with one word. */
+async function livedIn() {
+  households += 1
+  async function signed(role, label) {
+    const word = `zq${label}${households}x`
+    const person = await server.person(role, { name: `Name ${word}`, email: `${word}@example.in` })
+    return { ...person, word, traces: [word, person.phone.slice(3)], photo: await person.upload() }
+  }
+  const [owner, tenant, staff] = [
+    await signed('owner', 'owner'),
+    await signed('tenant', 'tenant'),
+    await signed(null, 'staff')
+  ]
+  const words = ({ word }) => `Written by ${word}`
+  const listing = await addListing(server, owner, {
+    type: 'pg',
+    title: words(owner),
+    description: words(owner),
+    address: words(owner)
+  })
+  const propertyId = listing.id
+  const join = async (person, path, body) => {
+    const { id } = await owner.post(path, { ...body, name: person.name, phone: person.phone }, once())
+    return person.post(`/me/invitations/${id}/accept`)
+  }
+  await join(staff, '/staff')
+  const stay = { propertyId, startDate: '2026-01-01', endDate: '2027-01-06' }
+  await join(tenant, '/residents', stay)
+  await owner.post('/staff', { name: tenant.name, phone: tenant.phone }, once())
+  await owner.post('/staff', { name: 'Someone', phone: (await server.person('tenant')).phone })
+
+  const fault = { propertyId, category: 'plumbing', description: words(tenant), room: tenant.word }
+  const fixed = await tenant.post('/tickets', { ...fault, photos: [tenant.photo.url] }, once())
+  await repair(owner, staff, fixed, { note: words(staff), photos: [staff.photo.url] })
+  await act(tenant, fixed, 'rating', { rating: 1, note: words(tenant) })
+  const open = await act(tenant, fixed, 'not-fixed', { note: words(tenant) })
+  await act(owner, open, 'assign', { assigneeId: staff.id })
+  for (const person of [owner, tenant, staff]) await act(person, open, 'notes', { note: words(person) })
+  const grouped = await tenant.post('/tickets', fault)
+  await owner.post('/tickets/group', { ticketIds: [grouped.id], title: words(owner) })
+
+  const visit = (slotStart) =>
+    tenant.post('/visits', { propertyId, slotStart, note: words(tenant) }, once())
+  const declined = await visit('2027-01-09T05:30:00Z')
+  await owner.post(`/visits/${declined.id}/decline`, { reason: words(owner) })
+  await owner.post(`/visits/${(await visit('2027-01-12T05:30:00Z')).id}/confirm`, {})
+
+  const conversation = await tenant.post('/conversations', { propertyId }, once())
+  for (const person of [tenant, owner]) {
+    const socket = await person.connect()
+    await say(socket, conversation.id, words(person))
+    socket.close()
+  }
+  server.clock.advance(DAY)
+  return { owner, tenant, staff, open }
+}
+
+describe('deleting an account', () => {
+  it.each(['tenant', 'owner', 'staff'])('leaves no trace of a %s in any column', async (role) => {
+    const people = await livedIn()
+    const { traces, photo, ...person } = people[role]
+    expect((await columnsHolding(traces)).length).toBeGreaterThan(5)
+
+    await person.delete('/me')
+    await server.runJobs()
+
+    expect(await columnsHolding(traces)).toEqual([])
+    await expect(server.ctx.storage.get(fileKey(photo.id, 'full'))).resolves.toBeFalsy()
+    const other = role === 'tenant' ? people.owner : people.tenant
+    for (const path of ['/bookings', '/visits', '/conversations', `/tickets/${people.open.id}`]) {
+      expect((await other.try.get(path)).status).toBe(200)
+    }
+    expect(await columnsHolding([other.word])).toContain('ticket_events.note')
+    expect((await people.owner.try.get('/me')).status).toBe(role === 'owner' ? 401 : 200)
+    if (role === 'owner') expect((await people.staff.get('/me')).role).toBeNull()
+    if (role === 'staff') {
+      expect((await people.owner.get(`/tickets/${people.open.id}`)).assigneeId).toBe(people.owner.id)
+    }
+  })
+
+  it('ends sign-ins and sockets, and lets the phone sign up afresh', async () => {
+    const signIn = async (identifier) => {
+      await server.anonymous.post('/auth/otp/request', { identifier })
+      return server.anonymous.post('/auth/otp/verify', { identifier, code: '000000' })
+    }
+    const tenant = await server.person('tenant')
+    const { refreshToken } = await signIn(tenant.phone)
+    const socket = await tenant.connect()
+    const closed = new Promise((resolve) => socket.once('disconnect', resolve))
+
+    await tenant.delete('/me')
+
+    expect(await closed).toBe('io server disconnect')
+    expect((await server.anonymous.try.post('/auth/refresh', { refreshToken })).status).toBe(401)
+    const { user } = await signIn(tenant.phone)
+    expect([user.id === tenant.id, user.role, user.name]).toEqual([false, null, ''])
+  })
+
+  async function aboutToBook() {
+    const [owner, tenant] = [await server.person('owner'), await server.person('tenant')]
+    const { id: propertyId } = await addListing(server, owner)
+    const stay = { propertyId, startDate: '2027-02-01', unit: 'month', quantity: 1 }
+    return { owner, tenant, stay }
+  }
+
+  it('is refused to both sides while a booking or refund is live, then keeps the payment', async () => {
+    const { owner, tenant, stay } = await aboutToBook()
+    const { id } = await tenant.post('/bookings', stay)
+    const { providerOrderId } = await tenant.post(`/bookings/${id}/pay`)
+    await tenant.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
+    const expectRefusal = async (reason) => {
+      for (const person of [tenant, owner]) await expect(person.delete('/me')).rejects.toThrow(reason)
+    }
+
+    await expectRefusal(/409.*booking/)
+    await tenant.post(`/bookings/${id}/cancel`, {})
+    await expectRefusal(/409.*refund/)
+    await server.runJobs()
+    await tenant.delete('/me')
+
+    expect(await server.ctx.db.select().from(payments)).toContainEqual(
+      expect.objectContaining({ bookingId: id, status: 'refunded', amount: 4_500_000 })
+    )
+  })
+
+  it.runIf(onPostgres).each(['tenant', 'owner'])('never lets a booking race a %s out', async (role) => {
+    for (let round = 0; round < 5; round++) {
+      const { stay, ...people } = await aboutToBook()
+      await Promise.all([people.tenant.get('/me'), people.owner.get('/me')])
+      const answers = await Promise.all([
+        people[role].try.delete('/me'),
+        people.tenant.try.post('/bookings', stay)
+      ])
+      expect(answers.map(({ status }) => Math.floor(status / 100)).sort()).toEqual([2, 4])
+    }
+  })
+})
