@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { personName } from './accounts'
 import { phone } from './contacts'
 import { endpoint } from './endpoint'
-import { day, id, idParams, optionalText } from './fields'
+import { day, idParams, optionalText } from './fields'
 import { sentInvitation } from './invitations'
 import { addMonths } from './time'
 
@@ -12,7 +12,7 @@ const MAX_YEARS_PAST = 20
 const MAX_YEARS_AHEAD = 5
 
 export const newResident = z.object({
-  propertyId: id,
+  propertyId: z.guid('Choose the property').toLowerCase(),
   phone,
   name: personName,
   room: optionalText(40),

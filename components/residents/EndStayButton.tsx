@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { ChoiceChips } from '@/components/common/Chip'
+import { DayPicker } from '@/components/common/DayPicker'
+import { Sheet } from '@/components/common/Sheet'
+import { Text } from '@/components/common/Text'
+import type { BookingStatus } from '@/contract/bookings/rules'
+import type { Stay } from '@/contract/bookings/stays'
+import { dayOf, formatDay } from '@/contract/time'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useNow } from '@/hooks/common/useNow'
+import { useEndStayMutation } from '@/lib/api/invitations'
+import { toast } from '@/lib/toast'
+
+interface Props {
+  booking: Stay & { id: string; source: string; status: BookingStatus }
+}
+
+const WHEN = [
+  { value: false, label: 'Now' },
+  { value: true, label: 'On a later day' }
+]
+
+/** Shows only for a resident whose stay is not over. */
+export function EndStayButton({ booking }: Props): ReactElement | null {
+  const { id, startDate, endDate } = booking
+  const sheet = useDisclosure()
+  const today = dayOf(useNow())
+  const earliest = startDate > today ? startDate : today
+  const [later, setLater] = useState(false)
+  const [lastDay, setLastDay] = useState(earliest)
+  const [endStay] = useEndStayMutation()
+  if (booking.source !== 'resident' || !['confirmed', 'active'].includes(booking.status)) return null
+
+  async function end(): Promise<void> {
+    await endStay({ id, lastDay: later ? lastDay : undefined }).unwrap()
+    sheet.onClose()
+    toast.success(later ? `The stay ends on ${formatDay(lastDay)}` : 'The stay has ended')
+  }
+
+  return (
+    <>
+      <Button needsNetwork variant="outline" icon="exit-outline" label="End stay" onPress={sheet.open} />
+      <Sheet {...sheet} title="End this stay" subtitle={`It now runs until ${formatDay(endDate)}.`}
+        footer={<Button needsNetwork variant="danger" label={later ? `End on ${formatDay(lastDay)}` : 'End now'} onPress={end} />}>
+        <ChoiceChips label="When" options={WHEN} value={later} onChange={setLater} />
+        {later && <DayPicker label="Last day" value={lastDay} onChange={setLastDay} min={earliest} max={endDate} />}
+        <Text variant="detail">
+          The bed becomes free, and they can raise no new tickets. Their open tickets stay open.
+        </Text>
+      </Sheet>
+    </>
+  )
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Button, ButtonRow } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
+import { Card } from '@/components/common/Card'
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import { IconTile } from '@/components/common/Icon'
+import { IconLine } from '@/components/common/Row'
+import { Text } from '@/components/common/Text'
+import { formatPhone } from '@/contract/contacts'
+import type { ReceivedInvitation } from '@/contract/invitations'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useMe } from '@/hooks/common/useMe'
+import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '@/lib/api/invitations'
+import { toast } from '@/lib/toast'
+
+import { datesOfStay, placeOfStay } from './stayWording'
+import { describeTrades } from './trades'
+
+export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactElement {
+  const { id, ownerName, ownerPhone, trades, stay, obstacle } = invitation
+  const { role } = useMe()
+  const roleChange = useDisclosure()
+  const declining = useDisclosure()
+  const [acceptInvitation] = useAcceptInvitationMutation()
+  const [decline] = useDeclineInvitationMutation()
+  const losesRole = role !== null && !stay
+
+  async function accept(): Promise<void> {
+    await acceptInvitation({ id }).unwrap()
+    toast.success(stay ? 'Your stay is confirmed' : `You joined ${ownerName}’s staff`)
+  }
+
+  return (
+    <Card
+      actions={
+        <ButtonRow>
+          <Button small needsNetwork variant="outline" label="Decline" onPress={declining.open} />
+          <Button small needsNetwork label="Accept" disabled={!!obstacle} onPress={losesRole ? roleChange.open : accept} />
+        </ButtonRow>
+      }>
+      <View className="flex-row items-center gap-3 pb-1">
+        <IconTile name={stay ? 'home' : 'construct'} tone="info" size={44} />
+        <Text variant="strong" className="flex-1">
+          {ownerName} {stay ? 'added you as a resident' : 'invited you to join their staff'}
+        </Text>
+      </View>
+      {stay && <IconLine icon="location-outline" text={placeOfStay(stay)} />}
+      {stay && <IconLine icon="calendar-outline" text={datesOfStay(stay)} />}
+      {trades.length > 0 && <IconLine icon="hammer-outline" text={describeTrades(trades)} />}
+      {!!ownerPhone && <IconLine icon="call-outline" text={formatPhone(ownerPhone)} />}
+      {obstacle ? (
+        <Callout tone="warning" message={obstacle} />
+      ) : (
+        <Text className="text-sm">
+          {stay
+            ? 'Accept to report repairs here. There is nothing to pay in the app.'
+            : 'Accept to get their repair jobs in My Tasks.'}
+        </Text>
+      )}
+
+      <ConfirmDialog {...roleChange} needsNetwork title="Switch to a staff account?"
+        message={`You will see only the jobs that ${ownerName} gives you, and no longer your ${role} tabs. Only they can switch you back.`}
+        confirmLabel="Join staff" onConfirm={accept} />
+      <ConfirmDialog {...declining} danger needsNetwork title="Decline this invitation?" message={`${ownerName} will be told, and can invite you again.`}
+        confirmLabel="Yes, decline" onConfirm={() => decline({ id })} />
+    </Card>
+  )
+}

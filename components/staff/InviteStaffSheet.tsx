@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { FormChips } from '@/components/common/FormFields'
+import { Sheet } from '@/components/common/Sheet'
+import { inviteStaff } from '@/contract/invitations'
+import { useApiForm } from '@/hooks/common/useApiForm'
+import type { Disclosure } from '@/hooks/common/useDisclosure'
+import { useInviteStaffMutation } from '@/lib/api/invitations'
+
+import { announceInvited } from './invitationMessage'
+import { InviteeFields } from './InviteeFields'
+import { TRADE_OPTIONS } from './trades'
+
+export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>): ReactElement {
+  const [invite] = useInviteStaffMutation()
+  const form = useApiForm({
+    schema: inviteStaff.body,
+    defaultValues: { name: '', phone: '', trades: [] },
+    async onSubmit(invitee): Promise<void> {
+      announceInvited(await invite(invitee).unwrap())
+      onClose()
+      form.discard()
+    }
+  })
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title="Invite staff" subtitle="They see only the tickets that you give them."
+      offlineReason="Reconnect to send this invitation."
+      footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
+      <InviteeFields form={form} />
+      <FormChips multiple form={form} name="trades" label="Trades" options={TRADE_OPTIONS} />
+    </Sheet>
+  )
+}

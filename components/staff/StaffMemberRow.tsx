@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react'
+
+import { Avatar } from '@/components/common/Avatar'
+import { Button } from '@/components/common/Button'
+import { MultiChips } from '@/components/common/Chip'
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import { Field } from '@/components/common/Field'
+import { IconButton } from '@/components/common/IconButton'
+import { Row } from '@/components/common/Row'
+import { Sheet } from '@/components/common/Sheet'
+import { formatPhone } from '@/contract/contacts'
+import type { StaffMember } from '@/contract/staff'
+import { useRemoveStaffMemberMutation, useUpdateStaffMemberMutation } from '@/lib/api/staff'
+import { callPhone } from '@/lib/device/otherApps'
+import { toast } from '@/lib/toast'
+
+import { describeTrades, TRADE_OPTIONS } from './trades'
+
+export function StaffMemberRow({ member }: { member: StaffMember }): ReactElement {
+  const { id: userId, name, phone } = member
+  const [showing, setShowing] = useState<'details' | 'removal'>()
+  const [trades, setTrades] = useState(member.trades)
+  const [update] = useUpdateStaffMemberMutation()
+  const [removeMember] = useRemoveStaffMemberMutation()
+  const close = (): void => setShowing(undefined)
+
+  function openDetails(): void {
+    setTrades(member.trades)
+    setShowing('details')
+  }
+
+  async function save(): Promise<void> {
+    await update({ userId, trades }).unwrap()
+    close()
+  }
+
+  async function remove(): Promise<void> {
+    await removeMember({ userId }).unwrap()
+    toast.success(`${name} was removed`)
+  }
+
+  return (
+    <>
+      <Row title={name} detail={describeTrades(member.trades)} leading={<Avatar name={name} size={44} />} onPress={openDetails}
+        trailing={phone ? <IconButton variant="soft" icon="call-outline" label={`Call ${name}`} onPress={() => callPhone(phone)} /> : undefined} />
+      <Sheet visible={showing === 'details'} onClose={close} title={name} subtitle={phone ? formatPhone(phone) : undefined}
+        offlineReason="Reconnect to change your staff."
+        footer={<Button needsNetwork label="Save trades" onPress={save} />}>
+        <Field label="Trades" hint="When you assign a ticket, people with its trade come first.">
+          <MultiChips label="Trades" options={TRADE_OPTIONS} value={trades} onChange={setTrades} />
+        </Field>
+        <Row tone="danger" icon="person-remove-outline" title="Remove from staff" onPress={() => setShowing('removal')} />
+      </Sheet>
+      <ConfirmDialog danger needsNetwork visible={showing === 'removal'} onClose={close} title={`Remove ${name}?`}
+        message="They lose access at once, and their open tickets pass to you. Their finished work stays in your reports."
+        confirmLabel="Remove" onConfirm={remove} />
+    </>
+  )
+}
