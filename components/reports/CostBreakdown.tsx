@@ -20,14 +20,19 @@ export function CostBreakdown({ report }: { report: MaintenanceReport }): ReactE
   const lines =
     view === 'property'
       ? byProperty.map((line) => ({ ...line, key: line.propertyId }))
-      : byCategory.map((line) => ({ ...line, key: line.category, title: CATEGORY_LABELS[line.category] }))
+      : byCategory.map((line) => ({
+          ...line,
+          key: line.category,
+          title: CATEGORY_LABELS[line.category]
+        }))
 
   return (
     <Section ruled title="Cost">
       <View>
         <Text variant="display">{formatRupees(totalOf(cost))}</Text>
         <Text variant="detail">
-          {formatRupees(cost.parts)} parts and {formatRupees(cost.labour)} labour, on {plural(cost.jobs, 'job')}
+          {formatRupees(cost.parts)} parts and {formatRupees(cost.labour)} labour, on{' '}
+          {plural(cost.jobs, 'job')}
         </Text>
       </View>
       <Segments label="Cost" options={VIEWS} value={view} onChange={setView} />
@@ -35,12 +40,16 @@ export function CostBreakdown({ report }: { report: MaintenanceReport }): ReactE
         <View accessible key={line.key} className="gap-1.5">
           <View className="flex-row items-end justify-between gap-3">
             <Text className="shrink text-sm">
-              {line.title} <Text variant="detail">· {plural(line.jobs, 'job').replace(' ', '\u00A0')}</Text>
+              {line.title}{' '}
+              <Text variant="detail">· {plural(line.jobs, 'job').replace(' ', '\u00A0')}</Text>
             </Text>
             <Text variant="label">{formatRupees(totalOf(line))}</Text>
           </View>
           <View className="h-2 overflow-hidden rounded-full bg-surface">
-            <View className="h-2 rounded-full bg-ink" style={{ width: `${(100 * totalOf(line)) / (totalOf(cost) || 1)}%` }} />
+            <View
+              className="h-2 rounded-full bg-ink"
+              style={{ width: `${(100 * totalOf(line)) / (totalOf(cost) || 1)}%` }}
+            />
           </View>
         </View>
       ))}

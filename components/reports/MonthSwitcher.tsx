@@ -15,11 +15,24 @@ interface Props {
 
 export const MonthSwitcher = ({ month, latest, onChange }: Props): ReactElement => (
   <View className="flex-row items-center gap-2">
-    <IconButton variant="soft" icon="chevron-back" label="Previous month" onPress={() => onChange(shiftMonth(month, -1))} />
+    <IconButton
+      variant="soft"
+      icon="chevron-back"
+      label="Previous month"
+      onPress={() => onChange(shiftMonth(month, -1))}
+    />
     <View aria-live="polite" className="flex-1 items-center">
-      <Text variant="title" className="text-center">{monthName(month)}</Text>
+      <Text variant="title" className="text-center">
+        {monthName(month)}
+      </Text>
       {month === latest && <Text variant="caption">So far</Text>}
     </View>
-    <IconButton variant="soft" icon="chevron-forward" label="Next month" disabled={month >= latest} onPress={() => onChange(shiftMonth(month, 1))} />
+    <IconButton
+      variant="soft"
+      icon="chevron-forward"
+      label="Next month"
+      disabled={month >= latest}
+      onPress={() => onChange(shiftMonth(month, 1))}
+    />
   </View>
 )

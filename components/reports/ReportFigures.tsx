@@ -14,9 +14,21 @@ interface FigureProps {
 }
 
 const Figure = ({ label, value, alarming = false }: FigureProps): ReactElement => (
-  <View accessible role="group" aria-label={`${label}: ${value}`} className={cn('flex-1 rounded-2xl p-3', alarming ? 'bg-danger-soft' : 'bg-surface')}>
-    <Text variant="display" tone={alarming ? 'danger' : undefined} maxFontSizeMultiplier={1.2} className="text-2xl">{value}</Text>
-    <Text variant="detail" tone={alarming ? 'danger' : undefined}>{label}</Text>
+  <View
+    accessible
+    role="group"
+    aria-label={`${label}: ${value}`}
+    className={cn('flex-1 rounded-2xl p-3', alarming ? 'bg-danger-soft' : 'bg-surface')}>
+    <Text
+      variant="display"
+      tone={alarming ? 'danger' : undefined}
+      maxFontSizeMultiplier={1.2}
+      className="text-2xl">
+      {value}
+    </Text>
+    <Text variant="detail" tone={alarming ? 'danger' : undefined}>
+      {label}
+    </Text>
   </View>
 )
 

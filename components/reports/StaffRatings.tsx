@@ -10,7 +10,11 @@ import type { MaintenanceReport } from '@/contract/reports'
 import { plural } from '@/utils/text'
 
 const Stars = ({ rating }: { rating: number }): ReactElement => (
-  <View accessible role="img" aria-label={`Rated ${rating.toFixed(1)} out of 5`} className="flex-row items-center gap-1">
+  <View
+    accessible
+    role="img"
+    aria-label={`Rated ${rating.toFixed(1)} out of 5`}
+    className="flex-row items-center gap-1">
     <Icon name="star" size={16} color="warning" />
     <Text variant="strong">{rating.toFixed(1)}</Text>
   </View>
@@ -20,8 +24,13 @@ export const StaffRatings = ({ report }: { report: MaintenanceReport }): ReactEl
   <Section ruled title="Who did the work" className="gap-1">
     <Rows>
       {report.byStaff.map(({ assigneeId, name, jobs, ratedJobs, rating }) => (
-        <Row key={assigneeId} leading={<Avatar name={name} />} title={name}
-          detail={`${plural(jobs, 'job')}, ${ratedJobs || 'none'} rated`} trailing={rating !== null && <Stars rating={rating} />} />
+        <Row
+          key={assigneeId}
+          leading={<Avatar name={name} />}
+          title={name}
+          detail={`${plural(jobs, 'job')}, ${ratedJobs || 'none'} rated`}
+          trailing={rating !== null && <Stars rating={rating} />}
+        />
       ))}
     </Rows>
   </Section>

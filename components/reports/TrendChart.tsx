@@ -26,17 +26,31 @@ export function TrendChart({ report: { trend, month: shown }, onSelect }: Props)
     <View className="gap-2">
       <View role="group" aria-label="Tickets by month" className="flex-row">
         {trend.map((point) => (
-          <Touchable key={point.month} aria-label={`${monthName(point.month)}: ${point.opened} opened, ${point.closed} closed`} onPress={() => onSelect(point.month)}
-            className={cn('min-w-0 flex-1 justify-end gap-1 rounded-xl py-2', point.month === shown && 'bg-surface')}>
+          <Touchable
+            key={point.month}
+            aria-label={`${monthName(point.month)}: ${point.opened} opened, ${point.closed} closed`}
+            onPress={() => onSelect(point.month)}
+            className={cn(
+              'min-w-0 flex-1 justify-end gap-1 rounded-xl py-2',
+              point.month === shown && 'bg-surface'
+            )}>
             <View className="flex-row items-end justify-center gap-0.5">
               {SERIES.map(({ key, fill }) => (
                 <View key={key} className="min-w-4 items-center">
-                  <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-[11px]">{point[key]}</Text>
-                  <View className={cn('w-4 rounded-t', fill)} style={{ height: Math.max(2, (point[key] / most) * TALLEST) }} />
+                  <Text variant="caption" maxFontSizeMultiplier={1.1} className="text-[11px]">
+                    {point[key]}
+                  </Text>
+                  <View
+                    className={cn('w-4 rounded-t', fill)}
+                    style={{ height: Math.max(2, (point[key] / most) * TALLEST) }}
+                  />
                 </View>
               ))}
             </View>
-            <Text variant="caption" maxFontSizeMultiplier={1.2} className={cn('text-center', point.month === shown && 'font-bold text-ink')}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.2}
+              className={cn('text-center', point.month === shown && 'font-bold text-ink')}>
               {monthName(point.month, 'MMM')}
             </Text>
           </Touchable>

@@ -31,7 +31,8 @@ export function EndStayButton({ booking }: Props): ReactElement | null {
   const [later, setLater] = useState(false)
   const [lastDay, setLastDay] = useState(earliest)
   const [endStay] = useEndStayMutation()
-  if (booking.source !== 'resident' || !['confirmed', 'active'].includes(booking.status)) return null
+  if (booking.source !== 'resident' || !['confirmed', 'active'].includes(booking.status))
+    return null
 
   async function end(): Promise<void> {
     await endStay({ id, lastDay: later ? lastDay : undefined }).unwrap()
@@ -41,11 +42,35 @@ export function EndStayButton({ booking }: Props): ReactElement | null {
 
   return (
     <>
-      <Button needsNetwork variant="outline" icon="exit-outline" label="End stay" onPress={sheet.open} />
-      <Sheet {...sheet} title="End this stay" subtitle={`It now runs until ${formatDay(endDate)}.`}
-        footer={<Button needsNetwork variant="danger" label={later ? `End on ${formatDay(lastDay)}` : 'End now'} onPress={end} />}>
+      <Button
+        needsNetwork
+        variant="outline"
+        icon="exit-outline"
+        label="End stay"
+        onPress={sheet.open}
+      />
+      <Sheet
+        {...sheet}
+        title="End this stay"
+        subtitle={`It now runs until ${formatDay(endDate)}.`}
+        footer={
+          <Button
+            needsNetwork
+            variant="danger"
+            label={later ? `End on ${formatDay(lastDay)}` : 'End now'}
+            onPress={end}
+          />
+        }>
         <ChoiceChips label="When" options={WHEN} value={later} onChange={setLater} />
-        {later && <DayPicker label="Last day" value={lastDay} onChange={setLastDay} min={earliest} max={endDate} />}
+        {later && (
+          <DayPicker
+            label="Last day"
+            value={lastDay}
+            onChange={setLastDay}
+            min={earliest}
+            max={endDate}
+          />
+        )}
         <Text variant="detail">
           The bed becomes free, and they can raise no new tickets. Their open tickets stay open.
         </Text>

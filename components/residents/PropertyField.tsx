@@ -14,11 +14,22 @@ interface Props {
 }
 
 export const PropertyField = ({ properties, value, onChange, error }: Props): ReactElement => (
-  <UnfoldingField label="Property" icon="business-outline" placeholder="Choose the property" chosen={properties.find(({ id }) => id === value)?.title} error={error}>
+  <UnfoldingField
+    label="Property"
+    icon="business-outline"
+    placeholder="Choose the property"
+    chosen={properties.find(({ id }) => id === value)?.title}
+    error={error}>
     {(fold) => (
       <Rows>
         {properties.map(({ id, title, area, city }) => (
-          <Row key={id} title={title} detail={area ?? city} trailing={id === value && <Icon name="checkmark" />} onPress={over(() => onChange(id), fold)} />
+          <Row
+            key={id}
+            title={title}
+            detail={area ?? city}
+            trailing={id === value && <Icon name="checkmark" />}
+            onPress={over(() => onChange(id), fold)}
+          />
         ))}
       </Rows>
     )}

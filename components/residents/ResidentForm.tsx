@@ -49,26 +49,62 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
   })
 
   return (
-    <Screen title="Add resident" offlineReason="Reconnect to send this invitation."
+    <Screen
+      title="Add resident"
+      offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
       <Text className="text-muted">
-        For someone who already lives in your property. Once they accept, they take a bed and can report repairs. Their rent stays outside the app.
+        For someone who already lives in your property. Once they accept, they take a bed and can
+        report repairs. Their rent stays outside the app.
       </Text>
       <WaitingResidents />
-      <Controller control={form.control} name="propertyId"
+      <Controller
+        control={form.control}
+        name="propertyId"
         render={({ field, fieldState }) => (
-          <PropertyField properties={properties} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )} />
+          <PropertyField
+            properties={properties}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
       <InviteeFields form={form} />
-      <FormText form={form} name="room" label="Room (optional)" icon="bed-outline" placeholder="204" />
-      <Controller control={form.control} name="startDate"
+      <FormText
+        form={form}
+        name="room"
+        label="Room (optional)"
+        icon="bed-outline"
+        placeholder="204"
+      />
+      <Controller
+        control={form.control}
+        name="startDate"
         render={({ field, fieldState }) => (
-          <DayField label="Living there from" hint="Today is fine if you do not have the date." value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )} />
-      <Controller control={form.control} name="endDate"
+          <DayField
+            label="Living there from"
+            hint="Today is fine if you do not have the date."
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="endDate"
         render={({ field, fieldState }) => (
-          <DayField label="Last day" hint="You can end the stay sooner." min={today} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )} />
+          <DayField
+            label="Last day"
+            hint="You can end the stay sooner."
+            min={today}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
     </Screen>
   )
 }

@@ -8,7 +8,12 @@ import { WaitingResidents } from './WaitingResidents'
 
 export const ResidentsPanel = (): ReactElement => (
   <View className="rounded-2xl border border-line px-3">
-    <Row icon="person-add-outline" title="Add resident" detail="Someone who already lives there" onPress={() => openLink('/residents/new')} />
+    <Row
+      icon="person-add-outline"
+      title="Add resident"
+      detail="Someone who already lives there"
+      onPress={() => openLink('/residents/new')}
+    />
     <WaitingResidents />
   </View>
 )

@@ -8,7 +8,11 @@ import { Section } from '@/components/common/Section'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import type { StaffMember } from '@/contract/staff'
-import { CATEGORY_LABELS, ticketCategories, type TicketCategory } from '@/contract/ticket-categories'
+import {
+  CATEGORY_LABELS,
+  ticketCategories,
+  type TicketCategory
+} from '@/contract/ticket-categories'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSetAssignmentRuleMutation } from '@/lib/api/staff'
 
@@ -45,16 +49,37 @@ export function AssignmentRules({ team }: { team: StaffMember[] }): ReactElement
         {ticketCategories.map((each) => {
           const assignee = assigneeOf(each)
           return (
-            <Row key={each} icon={CATEGORY_ICONS[each]} tone={assignee && 'info'} title={CATEGORY_LABELS[each]}
-              detail={assignee ? `Goes to ${assignee.name}` : 'Off'} onPress={() => edit(each)} />
+            <Row
+              key={each}
+              icon={CATEGORY_ICONS[each]}
+              tone={assignee && 'info'}
+              title={CATEGORY_LABELS[each]}
+              detail={assignee ? `Goes to ${assignee.name}` : 'Off'}
+              onPress={() => edit(each)}
+            />
           )
         })}
       </Rows>
-      <Sheet {...sheet} title={`${CATEGORY_LABELS[category]} tickets`} subtitle={current ? `New ones go to ${current.name}` : 'New ones wait for you'}>
+      <Sheet
+        {...sheet}
+        title={`${CATEGORY_LABELS[category]} tickets`}
+        subtitle={current ? `New ones go to ${current.name}` : 'New ones wait for you'}>
         <Rows>
-          <Row icon="hand-left-outline" title={BY_HAND} trailing={tickIf(!current)} onPress={() => choose(null)} />
+          <Row
+            icon="hand-left-outline"
+            title={BY_HAND}
+            trailing={tickIf(!current)}
+            onPress={() => choose(null)}
+          />
           {tradeFirst.map(({ id, name, trades }) => (
-            <Row key={id} leading={<Avatar name={name} />} title={name} detail={describeTrades(trades)} trailing={tickIf(id === current?.id)} onPress={() => choose(id)} />
+            <Row
+              key={id}
+              leading={<Avatar name={name} />}
+              title={name}
+              detail={describeTrades(trades)}
+              trailing={tickIf(id === current?.id)}
+              onPress={() => choose(id)}
+            />
           ))}
         </Rows>
       </Sheet>

@@ -37,7 +37,13 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
       actions={
         <ButtonRow>
           <Button small needsNetwork variant="outline" label="Decline" onPress={declining.open} />
-          <Button small needsNetwork label="Accept" disabled={!!obstacle} onPress={losesRole ? roleChange.open : accept} />
+          <Button
+            small
+            needsNetwork
+            label="Accept"
+            disabled={!!obstacle}
+            onPress={losesRole ? roleChange.open : accept}
+          />
         </ButtonRow>
       }>
       <View className="flex-row items-center gap-3 pb-1">
@@ -60,11 +66,23 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
         </Text>
       )}
 
-      <ConfirmDialog {...roleChange} needsNetwork title="Switch to a staff account?"
+      <ConfirmDialog
+        {...roleChange}
+        needsNetwork
+        title="Switch to a staff account?"
         message={`You will see only the jobs that ${ownerName} gives you, and no longer your ${role} tabs. Only they can switch you back.`}
-        confirmLabel="Join staff" onConfirm={accept} />
-      <ConfirmDialog {...declining} danger needsNetwork title="Decline this invitation?" message={`${ownerName} will be told, and can invite you again.`}
-        confirmLabel="Yes, decline" onConfirm={() => decline({ id })} />
+        confirmLabel="Join staff"
+        onConfirm={accept}
+      />
+      <ConfirmDialog
+        {...declining}
+        danger
+        needsNetwork
+        title="Decline this invitation?"
+        message={`${ownerName} will be told, and can invite you again.`}
+        confirmLabel="Yes, decline"
+        onConfirm={() => decline({ id })}
+      />
     </Card>
   )
 }

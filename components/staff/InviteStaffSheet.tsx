@@ -25,7 +25,11 @@ export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>)
   })
 
   return (
-    <Sheet visible={visible} onClose={onClose} title="Invite staff" subtitle="They see only the tickets that you give them."
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Invite staff"
+      subtitle="They see only the tickets that you give them."
       offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
       <InviteeFields form={form} />

@@ -3,12 +3,31 @@ import type { Control, Path } from 'react-hook-form'
 
 import { FormText } from '@/components/common/FormFields'
 
-export function InviteeFields<Values extends { name: string; phone: string }>({ form }: { form: { control: Control<Values> } }): ReactElement {
+export function InviteeFields<Values extends { name: string; phone: string }>({
+  form
+}: {
+  form: { control: Control<Values> }
+}): ReactElement {
   return (
     <>
-      <FormText form={form} name={'name' as Path<Values>} label="Name" icon="person-outline" autoCapitalize="words" autoComplete="off" />
-      <FormText form={form} name={'phone' as Path<Values>} label="Phone number" icon="call-outline" placeholder="98765 43210" keyboardType="phone-pad" autoComplete="off"
-        hint="They see your invitation when they sign in with this number." />
+      <FormText
+        form={form}
+        name={'name' as Path<Values>}
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormText
+        form={form}
+        name={'phone' as Path<Values>}
+        label="Phone number"
+        icon="call-outline"
+        placeholder="98765 43210"
+        keyboardType="phone-pad"
+        autoComplete="off"
+        hint="They see your invitation when they sign in with this number."
+      />
     </>
   )
 }

@@ -29,12 +29,28 @@ export function SentInvitationCard({ invitation }: { invitation: SentInvitation 
       className="gap-1"
       actions={
         <ButtonRow>
-          <Button small needsNetwork variant="soft" label="Withdraw" spokenLabel={`Withdraw ${name}’s invitation`} onPress={withdraw} />
-          <Button small variant="outline" icon="share-outline" label="Share" spokenLabel={`Share ${name}’s invitation`} onPress={() => shareInvitation(invitation)} />
+          <Button
+            small
+            needsNetwork
+            variant="soft"
+            label="Withdraw"
+            spokenLabel={`Withdraw ${name}’s invitation`}
+            onPress={withdraw}
+          />
+          <Button
+            small
+            variant="outline"
+            icon="share-outline"
+            label="Share"
+            spokenLabel={`Share ${name}’s invitation`}
+            onPress={() => shareInvitation(invitation)}
+          />
         </ButtonRow>
       }>
       <View className="flex-row items-baseline justify-between gap-3">
-        <Text variant="strong" className="shrink">{name}</Text>
+        <Text variant="strong" className="shrink">
+          {name}
+        </Text>
         <Text variant="caption">Expires {formatInIndia(expiresAt, 'D MMM')}</Text>
       </View>
       <IconLine icon="call-outline" text={formatPhone(phone)} />

@@ -41,19 +41,49 @@ export function StaffMemberRow({ member }: { member: StaffMember }): ReactElemen
 
   return (
     <>
-      <Row title={name} detail={describeTrades(member.trades)} leading={<Avatar name={name} size={44} />} onPress={openDetails}
-        trailing={phone ? <IconButton variant="soft" icon="call-outline" label={`Call ${name}`} onPress={() => callPhone(phone)} /> : undefined} />
-      <Sheet visible={showing === 'details'} onClose={close} title={name} subtitle={phone ? formatPhone(phone) : undefined}
+      <Row
+        title={name}
+        detail={describeTrades(member.trades)}
+        leading={<Avatar name={name} size={44} />}
+        onPress={openDetails}
+        trailing={
+          phone ? (
+            <IconButton
+              variant="soft"
+              icon="call-outline"
+              label={`Call ${name}`}
+              onPress={() => callPhone(phone)}
+            />
+          ) : undefined
+        }
+      />
+      <Sheet
+        visible={showing === 'details'}
+        onClose={close}
+        title={name}
+        subtitle={phone ? formatPhone(phone) : undefined}
         offlineReason="Reconnect to change your staff."
         footer={<Button needsNetwork label="Save trades" onPress={save} />}>
         <Field label="Trades" hint="When you assign a ticket, people with its trade come first.">
           <MultiChips label="Trades" options={TRADE_OPTIONS} value={trades} onChange={setTrades} />
         </Field>
-        <Row tone="danger" icon="person-remove-outline" title="Remove from staff" onPress={() => setShowing('removal')} />
+        <Row
+          tone="danger"
+          icon="person-remove-outline"
+          title="Remove from staff"
+          onPress={() => setShowing('removal')}
+        />
       </Sheet>
-      <ConfirmDialog danger needsNetwork visible={showing === 'removal'} onClose={close} title={`Remove ${name}?`}
+      <ConfirmDialog
+        danger
+        needsNetwork
+        visible={showing === 'removal'}
+        onClose={close}
+        title={`Remove ${name}?`}
         message="They lose access at once, and their open tickets pass to you. Their finished work stays in your reports."
-        confirmLabel="Remove" onConfirm={remove} />
+        confirmLabel="Remove"
+        onConfirm={remove}
+      />
     </>
   )
 }

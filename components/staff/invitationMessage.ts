@@ -9,7 +9,9 @@ export function shareInvitation({ name, phone, stay }: SentInvitation): Promise<
   const offer = stay
     ? `I have added you as a resident of ${stay.propertyTitle}, so you can report repairs from your phone.`
     : 'I have invited you to my maintenance team.'
-  return shareText(`Hi ${name}, ${offer} Sign in with ${formatPhone(phone)} to accept: ${API_URL}/app/`)
+  return shareText(
+    `Hi ${name}, ${offer} Sign in with ${formatPhone(phone)} to accept: ${API_URL}/app/`
+  )
 }
 
 export function announceInvited(invitation: SentInvitation): void {

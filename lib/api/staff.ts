@@ -1,4 +1,9 @@
-import { listStaff, removeStaffMember, setAssignmentRule, updateStaffMember } from '@/contract/staff'
+import {
+  listStaff,
+  removeStaffMember,
+  setAssignmentRule,
+  updateStaffMember
+} from '@/contract/staff'
 
 import { api, read, write } from './base'
 

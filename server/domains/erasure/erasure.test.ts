@@ -56,7 +56,11 @@ async function livedIn() {
   })
   const propertyId = listing.id
   const join = async (person, path, body) => {
-    const { id } = await owner.post(path, { ...body, name: person.name, phone: person.phone }, once())
+    const { id } = await owner.post(
+      path,
+      { ...body, name: person.name, phone: person.phone },
+      once()
+    )
     return person.post(`/me/invitations/${id}/accept`)
   }
   await join(staff, '/staff')
@@ -71,7 +75,8 @@ async function livedIn() {
   await act(tenant, fixed, 'rating', { rating: 1, note: words(tenant) })
   const open = await act(tenant, fixed, 'not-fixed', { note: words(tenant) })
   await act(owner, open, 'assign', { assigneeId: staff.id })
-  for (const person of [owner, tenant, staff]) await act(person, open, 'notes', { note: words(person) })
+  for (const person of [owner, tenant, staff])
+    await act(person, open, 'notes', { note: words(person) })
   const grouped = await tenant.post('/tickets', fault)
   await owner.post('/tickets/group', { ticketIds: [grouped.id], title: words(owner) })
 
@@ -110,7 +115,9 @@ describe('deleting an account', () => {
     expect((await people.owner.try.get('/me')).status).toBe(role === 'owner' ? 401 : 200)
     if (role === 'owner') expect((await people.staff.get('/me')).role).toBeNull()
     if (role === 'staff') {
-      expect((await people.owner.get(`/tickets/${people.open.id}`)).assigneeId).toBe(people.owner.id)
+      expect((await people.owner.get(`/tickets/${people.open.id}`)).assigneeId).toBe(
+        people.owner.id
+      )
     }
   })
 
@@ -145,7 +152,8 @@ describe('deleting an account', () => {
     const { providerOrderId } = await tenant.post(`/bookings/${id}/pay`)
     await tenant.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
     const expectRefusal = async (reason) => {
-      for (const person of [tenant, owner]) await expect(person.delete('/me')).rejects.toThrow(reason)
+      for (const person of [tenant, owner])
+        await expect(person.delete('/me')).rejects.toThrow(reason)
     }
 
     await expectRefusal(/409.*booking/)
@@ -159,15 +167,18 @@ describe('deleting an account', () => {
     )
   })
 
-  it.runIf(onPostgres).each(['tenant', 'owner'])('never lets a booking race a %s out', async (role) => {
-    for (let round = 0; round < 5; round++) {
-      const { stay, ...people } = await aboutToBook()
-      await Promise.all([people.tenant.get('/me'), people.owner.get('/me')])
-      const answers = await Promise.all([
-        people[role].try.delete('/me'),
-        people.tenant.try.post('/bookings', stay)
-      ])
-      expect(answers.map(({ status }) => Math.floor(status / 100)).sort()).toEqual([2, 4])
+  it.runIf(onPostgres).each(['tenant', 'owner'])(
+    'never lets a booking race a %s out',
+    async (role) => {
+      for (let round = 0; round < 5; round++) {
+        const { stay, ...people } = await aboutToBook()
+        await Promise.all([people.tenant.get('/me'), people.owner.get('/me')])
+        const answers = await Promise.all([
+          people[role].try.delete('/me'),
+          people.tenant.try.post('/bookings', stay)
+        ])
+        expect(answers.map(({ status }) => Math.floor(status / 100)).sort()).toEqual([2, 4])
+      }
     }
-  })
+  )
 })

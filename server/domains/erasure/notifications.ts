@@ -21,5 +21,7 @@ export const linkAbout = (path: string, userId: string): string => `${path}?abou
 export async function forgetNotificationsAbout(ctx: Context, userId: string): Promise<void> {
   await ctx.db
     .delete(notifications)
-    .where(sql`${notifications.category} = 'account' and right(${notifications.link}, 36) = ${userId}`)
+    .where(
+      sql`${notifications.category} = 'account' and right(${notifications.link}, 36) = ${userId}`
+    )
 }

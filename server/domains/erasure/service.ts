@@ -8,20 +8,19 @@ import { properties } from '../../db/schema/properties'
 import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
 import { endAllSessions } from '../auth/sessions'
-import { eraseBookings, liveBookingReason } from '../bookings/erase'
+import { liveBookingReason } from '../bookings/erase'
 import { eraseChats } from '../chat/erase'
 import { lockPeople } from '../invitations/people'
 import { deletePhotos } from '../media/service'
 import { eraseListings } from '../properties/erase'
 import { eraseStaff } from '../staff/erase'
 import { eraseTickets } from '../tickets/erase'
-import { eraseVisits } from '../visits/erase'
 import { forgetNotificationsAbout } from './notifications'
 
 export const DELETED_NAME = 'Deleted user'
 
 // Staff come before tickets, which they hand over, and listings after all that points at them.
-const AREAS = [eraseStaff, eraseVisits, eraseTickets, eraseChats, eraseBookings, eraseListings]
+const AREAS = [eraseStaff, eraseTickets, eraseChats, eraseListings]
 
 /** Once these locks are held, no booking can begin for this person or in their properties. */
 async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {
@@ -37,7 +36,9 @@ async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRo
 
 /** Answers kept for repeated requests can quote this person, whoever asked. A week's worth exist. */
 async function forgetAnswers(tx: Context, { id, phone }: UserRow): Promise<void> {
-  const quoted = [id, phone ?? id].map((word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`)
+  const quoted = [id, phone ?? id].map(
+    (word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`
+  )
   await tx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, id), ...quoted))
 }
 

@@ -11,7 +11,9 @@ type Person = Pick<Caller, 'id' | 'role'>
 
 async function staffObstacle(ctx: Context, { id, role }: Person): Promise<string | null> {
   if (role === 'staff') return 'You already work for another owner. Ask them to remove you first.'
-  if (await ctx.db.$count(properties, and(eq(properties.ownerId, id), isNull(properties.archivedAt)))) {
+  if (
+    await ctx.db.$count(properties, and(eq(properties.ownerId, id), isNull(properties.archivedAt)))
+  ) {
     return 'You have listings of your own. Delete them first, or be invited on another number.'
   }
   if (await ctx.db.$count(users, eq(users.ownerId, id))) {

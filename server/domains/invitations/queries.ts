@@ -33,7 +33,11 @@ export const addressedTo = (phone: string | null): SQL => eq(invitations.phone, 
 
 const isWaiting = (ctx: Context): SQL => gt(invitations.expiresAt, ctx.clock.now())
 
-async function waiting(ctx: Context, filter: SQL | undefined, limit: number): Promise<Invitation[]> {
+async function waiting(
+  ctx: Context,
+  filter: SQL | undefined,
+  limit: number
+): Promise<Invitation[]> {
   const rows = await ctx.db
     .select({
       row: invitations,

@@ -76,8 +76,10 @@ export async function medianWaits(
   return { medianSecondsToAssign: assign, medianSecondsToFix: fix }
 }
 
-export interface CompletedJob
-  extends Pick<TicketRow, 'number' | 'propertyId' | 'room' | 'category' | 'createdAt'> {
+export interface CompletedJob extends Pick<
+  TicketRow,
+  'number' | 'propertyId' | 'room' | 'category' | 'createdAt'
+> {
   title: string
   assigneeId: string
   assigneeName: string

@@ -96,7 +96,9 @@ describe('against a naive model', () => {
     return sorted.length ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2000 : null
   }
   const near = (value, within) =>
-    value === null ? null : expect.toSatisfy((got) => got !== null && Math.abs(got - value) <= within)
+    value === null
+      ? null
+      : expect.toSatisfy((got) => got !== null && Math.abs(got - value) <= within)
 
   function model(rows, month, now) {
     const inMonth = (instant) => instant && india.format(instant).startsWith(month)
@@ -104,15 +106,21 @@ describe('against a naive model', () => {
     const opened = jobs.filter((job) => inMonth(job.createdAt))
     const done = jobs.filter((job) => inMonth(job.completedAt))
     const starsOf = (job) =>
-      rows.filter((row) => [row.id, row.parentId].includes(job.id)).flatMap((row) => row.rating ?? [])
+      rows
+        .filter((row) => [row.id, row.parentId].includes(job.id))
+        .flatMap((row) => row.rating ?? [])
     const spent = (some) => ({
       jobs: some.length,
       parts: sumBy(some, 'partsCost'),
       labour: sumBy(some, 'labourCost')
     })
     const listed = (key, sum) =>
-      Object.entries(mapValues(groupBy(done, key), sum)).map(([id, sums]) => ({ [key]: id, ...sums }))
-    const waits = (some, until) => some.flatMap((job) => (job[until] ? job[until] - job.createdAt : []))
+      Object.entries(mapValues(groupBy(done, key), sum)).map(([id, sums]) => ({
+        [key]: id,
+        ...sums
+      }))
+    const waits = (some, until) =>
+      some.flatMap((job) => (job[until] ? job[until] - job.createdAt : []))
     return {
       opened: opened.length,
       closed: jobs.filter((job) => inMonth(job.closedAt)).length,
@@ -154,7 +162,10 @@ describe('against a naive model', () => {
       completedAt: told.status === 'completed' ? closedAt : null
     }
     const follower = { ...job, parentId: job.id, tenantId: tenant.id }
-    return [job, ...(told.reports ?? []).map((rating) => ({ ...follower, id: randomUUID(), rating }))]
+    return [
+      job,
+      ...(told.reports ?? []).map((rating) => ({ ...follower, id: randomUUID(), rating }))
+    ]
   }
 
   it('gives the same figures for random histories, month by month in India', async () => {
@@ -163,26 +174,34 @@ describe('against a naive model', () => {
     server.clock.advance(6 * DAY)
 
     await fc.assert(
-      fc.asyncProperty(fc.array(story, { minLength: 1, maxLength: 40, size: 'max' }), async (stories) => {
-        const owner = await server.person('owner')
-        const listings = [await addListing(server, owner), await addListing(server, owner)]
-        const workers = [owner, await server.person('staff', { ownerId: owner.id })]
-        const rows = stories.flatMap((told) => rowsOf(told, { owner, tenant, listings, workers }))
-        const numbered = rows.map((row, index) => ({ ...row, number: index + 1 }))
-        await server.ctx.db.insert(tickets).values(numbered)
+      fc.asyncProperty(
+        fc.array(story, { minLength: 1, maxLength: 40, size: 'max' }),
+        async (stories) => {
+          const owner = await server.person('owner')
+          const listings = [await addListing(server, owner), await addListing(server, owner)]
+          const workers = [owner, await server.person('staff', { ownerId: owner.id })]
+          const rows = stories.flatMap((told) => rowsOf(told, { owner, tenant, listings, workers }))
+          const numbered = rows.map((row, index) => ({ ...row, number: index + 1 }))
+          await server.ctx.db.insert(tickets).values(numbered)
 
-        const { trend } = await owner.get('/reports/maintenance')
-        for (const month of months) {
-          const report = await owner.get(`/reports/maintenance?month=${month}`)
-          const { byProperty, byCategory, byStaff, ...totals } = model(rows, month, server.clock.now())
-          expect(report).toMatchObject(totals)
-          expect(trend).toContainEqual({ month, opened: totals.opened, closed: totals.closed })
-          for (const [name, lines] of Object.entries({ byProperty, byCategory, byStaff })) {
-            expect(report[name]).toHaveLength(lines.length)
-            for (const line of lines) expect(report[name]).toContainEqual(expect.objectContaining(line))
+          const { trend } = await owner.get('/reports/maintenance')
+          for (const month of months) {
+            const report = await owner.get(`/reports/maintenance?month=${month}`)
+            const { byProperty, byCategory, byStaff, ...totals } = model(
+              rows,
+              month,
+              server.clock.now()
+            )
+            expect(report).toMatchObject(totals)
+            expect(trend).toContainEqual({ month, opened: totals.opened, closed: totals.closed })
+            for (const [name, lines] of Object.entries({ byProperty, byCategory, byStaff })) {
+              expect(report[name]).toHaveLength(lines.length)
+              for (const line of lines)
+                expect(report[name]).toContainEqual(expect.objectContaining(line))
+            }
           }
         }
-      }),
+      ),
       { numRuns: 20 }
     )
   })

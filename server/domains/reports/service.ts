@@ -56,7 +56,11 @@ export async function reportOn(
     overdue,
     cost: spendingOn(jobs),
     byProperty: groupsOf(jobs, 'propertyId')
-      .map((group) => ({ propertyId: group[0].propertyId, title: group[0].title, ...spendingOn(group) }))
+      .map((group) => ({
+        propertyId: group[0].propertyId,
+        title: group[0].title,
+        ...spendingOn(group)
+      }))
       .sort(dearestFirst),
     byCategory: groupsOf(jobs, 'category')
       .map((group) => ({ category: group[0].category, ...spendingOn(group) }))

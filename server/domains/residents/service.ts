@@ -26,7 +26,10 @@ export function invite(
     const property = await lockBeds(tx, resident.propertyId)
     if (property.ownerId !== ownerId || property.archivedAt) throw notFound()
     if (property.status === 'draft') {
-      throw conflict('listing_draft', 'Residents cannot see a draft. Make the listing available or unavailable first.')
+      throw conflict(
+        'listing_draft',
+        'Residents cannot see a draft. Make the listing available or unavailable first.'
+      )
     }
     if (await staysThere(tx, resident.phone, resident)) {
       throw conflict('already_resident', 'This person already has a booking there for these dates')

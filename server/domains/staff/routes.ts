@@ -6,7 +6,12 @@ import {
   listSentInvitations,
   withdrawInvitation
 } from '@/contract/invitations'
-import { listStaff, removeStaffMember, setAssignmentRule, updateStaffMember } from '@/contract/staff'
+import {
+  listStaff,
+  removeStaffMember,
+  setAssignmentRule,
+  updateStaffMember
+} from '@/contract/staff'
 
 import { OK, route, type Domain } from '../../http/route'
 import { accept, pageOfReceived } from '../invitations/invitee-service'

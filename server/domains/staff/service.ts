@@ -89,7 +89,9 @@ export function setRule(
     announce(tx, [ownerId], { topic: 'staff' })
     if (!assigneeId) {
       const { ownerId: ruleOwner, category: ruleCategory } = assignmentRules
-      await tx.db.delete(assignmentRules).where(and(eq(ruleOwner, ownerId), eq(ruleCategory, category)))
+      await tx.db
+        .delete(assignmentRules)
+        .where(and(eq(ruleOwner, ownerId), eq(ruleCategory, category)))
       return
     }
     if (!(await holdStaffMember(tx, ownerId, assigneeId))) {

@@ -12,10 +12,12 @@ import { useServer } from '../../testing/use-server'
 
 const server = useServer()
 
-const invite = (owner, { phone }, more = {}) => owner.post('/staff', { phone, name: 'Ravi', ...more })
+const invite = (owner, { phone }, more = {}) =>
+  owner.post('/staff', { phone, name: 'Ravi', ...more })
 const answer = (person, { id }, how = 'accept') => person.try.post(`/me/invitations/${id}/${how}`)
 const items = async (person, path) => (await person.get(path)).items
-const kindsHeardBy = async (person) => (await items(person, '/notifications')).map(({ kind }) => kind)
+const kindsHeardBy = async (person) =>
+  (await items(person, '/notifications')).map(({ kind }) => kind)
 
 describe('an owner inviting staff', () => {
   it('reaches a number typed any way, whose holder accepts at first sign-in', async () => {
