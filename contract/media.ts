@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { endpoint, type Received } from './endpoint'
+import { idParams } from './fields'
 
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024
 export const MAX_PHOTO_SIDE = 1600
@@ -39,3 +40,18 @@ export const uploadPhoto = endpoint({
   creates: true,
   response: photo
 })
+
+const photoFile = (path: string, summary: string) =>
+  endpoint({
+    method: 'GET',
+    path,
+    summary,
+    access: 'public',
+    produces: 'image/jpeg',
+    params: idParams,
+    query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+    response: z.string()
+  })
+
+export const openPhoto = photoFile('/media/:id', 'Open a listing’s photo, or any by its signed url')
+export const openThumbnail = photoFile('/media/:id/thumb', 'Open a photo’s thumbnail')

@@ -1,11 +1,10 @@
 import DataLoader from 'dataloader'
 import { eq, sql } from 'drizzle-orm'
-import { LRUCache } from 'lru-cache'
 
 import type { Caller, Context } from '../../context'
 import { sessions, users } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
-import { readAccessToken, type AccessClaims } from './tokens'
+import { accessTokenReader } from './tokens'
 
 export interface SignIn {
   caller: Caller
@@ -15,7 +14,7 @@ export interface SignIn {
 export type Authenticate = (token: unknown) => Promise<SignIn>
 
 export function createAuthenticator(ctx: Context): Authenticate {
-  const verified = new LRUCache<string, AccessClaims>({ max: 20_000 })
+  const readAccessToken = accessTokenReader(ctx)
 
   const { id, role, name, phone, ownerId } = users
   const callersOf = ctx.db
@@ -36,13 +35,9 @@ export function createAuthenticator(ctx: Context): Authenticate {
   )
 
   return async (token) => {
-    if (typeof token !== 'string') throw unauthorized()
-    const claims = verified.get(token) ?? (await readAccessToken(ctx, token))
-    if (!claims || claims.expiresAt <= ctx.clock.now().getTime()) throw unauthorized()
-    verified.set(token, claims)
-
-    const caller = await callers.load(claims.sessionId)
-    if (!caller) throw unauthorized()
+    const claims = readAccessToken(token)
+    const caller = claims && (await callers.load(claims.sessionId))
+    if (!claims || !caller) throw unauthorized()
     return { caller, expiresAt: claims.expiresAt }
   }
 }

@@ -14,9 +14,9 @@ import { makeAccessToken, makeRefreshToken, readRefreshToken } from './tokens'
 const IDLE_LIFE = 90 * DAY
 const REPEAT_WINDOW = MINUTE
 
-async function tokensFor(ctx: Context, session: typeof sessions.$inferSelect): Promise<Tokens> {
+function tokensFor(ctx: Context, session: typeof sessions.$inferSelect): Tokens {
   return {
-    accessToken: await makeAccessToken(ctx, session.userId, session.id),
+    accessToken: makeAccessToken(ctx.config.signingSecret, session, ctx.clock.now()),
     refreshToken: makeRefreshToken(ctx, { sessionId: session.id, generation: session.generation })
   }
 }

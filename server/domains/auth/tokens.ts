@@ -1,41 +1,53 @@
-import { jwtVerify, SignJWT } from 'jose'
+import { createSigner, createVerifier } from 'fast-jwt'
 
 import { MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { equalInConstantTime, sign } from '../../signing'
 
-export const ACCESS_TOKEN_LIFE = 15 * MINUTE
+const ACCESS_TOKEN_LIFE = 15 * MINUTE
 
-export interface AccessClaims {
+interface AccessClaims {
   sessionId: string
   expiresAt: number
 }
 
-export interface RefreshClaims {
+interface RefreshClaims {
   sessionId: string
   generation: number
 }
 
-const keyOf = (ctx: Context): Buffer => Buffer.from(sign(ctx.config.signingSecret, 'access-token'))
+const keyFrom = (secret: string): string => sign(secret, 'access-token')
 
 /** It names no role: that is read on each request, so that a change takes effect at once. */
-export function makeAccessToken(ctx: Context, userId: string, sessionId: string): Promise<string> {
-  const now = ctx.clock.now()
-  return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setIssuedAt(now)
-    .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFE))
-    .sign(keyOf(ctx))
+export function makeAccessToken(
+  secret: string,
+  session: { id: string; userId: string },
+  now: Date
+): string {
+  const iat = Math.floor(now.getTime() / SECOND)
+  const claims = {
+    sub: session.userId,
+    sid: session.id,
+    iat,
+    exp: iat + ACCESS_TOKEN_LIFE / SECOND
+  }
+  return createSigner({ key: keyFrom(secret), algorithm: 'HS256' })(claims)
 }
 
-export function readAccessToken(ctx: Context, token: string): Promise<AccessClaims | undefined> {
-  const options = { algorithms: ['HS256'], currentDate: ctx.clock.now() }
-  return jwtVerify<{ sid: string; exp: number }>(token, keyOf(ctx), options).then(
-    ({ payload }) => ({ sessionId: payload.sid, expiresAt: payload.exp * SECOND }),
-    () => undefined
-  )
+/** Gives the claims of a token that is genuine and, by our clock, still alive. */
+export function accessTokenReader(ctx: Context): (token: unknown) => AccessClaims | undefined {
+  const key = keyFrom(ctx.config.signingSecret)
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true })
+  return (token) => {
+    try {
+      const { sid, exp } = verify(token as string)
+      const expiresAt = exp * SECOND
+      return expiresAt > ctx.clock.now().getTime() ? { sessionId: sid, expiresAt } : undefined
+    } catch {
+      return undefined
+    }
+  }
 }
 
 /** Derived rather than stored, so that a repeated refresh can be given the same token again. */

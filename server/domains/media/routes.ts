@@ -1,10 +1,7 @@
 import fastifyMultipart from '@fastify/multipart'
 import type { FastifyInstance } from 'fastify'
-import { z } from 'zod'
 
-import { endpoint } from '@/contract/endpoint'
-import { idParams } from '@/contract/fields'
-import { MAX_PHOTO_BYTES, uploadPhoto } from '@/contract/media'
+import { MAX_PHOTO_BYTES, openPhoto, openThumbnail, uploadPhoto } from '@/contract/media'
 import { HOUR } from '@/contract/time'
 
 import { invalid, notFound } from '../../errors'
@@ -30,27 +27,15 @@ const uploadLimit: RateLimit = {
 
 const noFile = () => invalid('file', 'Send one photo as the multipart field "file"')
 
-const photoRoute = (path: string, size: PhotoSize): Route =>
-  route(
-    endpoint({
-      method: 'GET',
-      path,
-      summary: `Open a ${size === 'full' ? 'photo' : 'thumbnail'}: a listing's, or any by signed url`,
-      access: 'public',
-      produces: 'image/jpeg',
-      params: idParams,
-      query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
-      response: z.string()
-    }),
-    async (ctx, { params: { id }, query, reply }) => {
-      const isSigned = isSignedFor(ctx, id, query)
-      const mayOpen = isSigned || (await isPublic(ctx, id))
-      const bytes = mayOpen && (await ctx.storage.get(fileKey(id, size)))
-      if (!bytes) throw notFound()
-      reply.header('cache-control', isSigned ? 'private, max-age=600' : 'public, max-age=604800')
-      return bytes
-    }
-  )
+const photoRoute = (endpoint: typeof openPhoto, size: PhotoSize): Route =>
+  route(endpoint, async (ctx, { params: { id }, query, reply }) => {
+    const isSigned = isSignedFor(ctx, id, query)
+    const mayOpen = isSigned || (await isPublic(ctx, id))
+    const bytes = mayOpen && (await ctx.storage.get(fileKey(id, size)))
+    if (!bytes) throw notFound()
+    reply.header('cache-control', isSigned ? 'private, max-age=600' : 'public, max-age=604800')
+    return bytes
+  })
 
 // The file is read before the handler runs, so that a slow upload never holds a transaction open.
 async function acceptUploads(scope: FastifyInstance): Promise<void> {
@@ -75,8 +60,8 @@ export const media: Domain = {
       await spend(ctx, uploadLimit, user.id)
       return presentPhoto(ctx, await storePhoto(ctx, user.id, await prepareImage(request.body)))
     }),
-    photoRoute('/media/:id', 'full'),
-    photoRoute('/media/:id/thumb', 'thumb')
+    photoRoute(openPhoto, 'full'),
+    photoRoute(openThumbnail, 'thumb')
   ],
   jobs: [removeFiles, dropUnattachedPhotos]
 }
