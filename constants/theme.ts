@@ -7,6 +7,7 @@ export const colors = {
   outline: '#878e9c',
   line: '#e5e7eb',
   surface: '#f3f4f6',
+  lamp: '#f9c45c',
   link: '#1d5bd6',
   info: '#1d4fbf',
   'info-soft': '#e6eeff',

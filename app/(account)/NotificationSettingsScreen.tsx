@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react'
+
+import { notificationKinds } from '@/components/account/notificationKinds'
+import { OfflineNote } from '@/components/common/Callout'
+import { Rows, SwitchRow } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import { Text } from '@/components/common/Text'
+import type { NotificationSettings } from '@/contract/notifications'
+import { useMe } from '@/hooks/common/useMe'
+import { useOnline } from '@/hooks/common/useOnline'
+import { useUpdateMeMutation } from '@/lib/api/account'
+import { announceFailure } from '@/lib/failures'
+
+interface Setting {
+  category: keyof NotificationSettings
+  label: string
+  detail: string
+}
+
+const SETTINGS: Setting[] = [
+  { category: 'tickets', label: 'Maintenance', detail: 'Tickets, progress and notes' },
+  { category: 'visits', label: 'Visits', detail: 'Requests, answers and reminders' },
+  { category: 'bookings', label: 'Bookings', detail: 'Payments, cancellations and refunds' },
+  { category: 'chat', label: 'Chats', detail: 'New messages' }
+]
+
+function SettingSwitch({ category, label, detail }: Setting): ReactElement {
+  const saved = useMe().notificationSettings[category]
+  const [updateMe] = useUpdateMeMutation()
+  const [saving, setSaving] = useState<boolean>()
+
+  function change(wanted: boolean): void {
+    setSaving(wanted)
+    updateMe({ notificationSettings: { [category]: wanted } })
+      .unwrap()
+      .catch((error: unknown) => announceFailure(error, () => change(wanted)))
+      .finally(() => setSaving(undefined))
+  }
+
+  return (
+    <SwitchRow
+      label={label}
+      detail={detail}
+      icon={notificationKinds[category].icon}
+      value={saving ?? saved}
+      disabled={!useOnline()}
+      onChange={change}
+    />
+  )
+}
+
+export default function NotificationSettingsScreen(): ReactElement {
+  const { role } = useMe()
+  return (
+    <Screen title="Notification settings">
+      <OfflineNote reason="Reconnect to change these." />
+      <Rows>
+        {SETTINGS.filter(({ category }) => role !== 'staff' || category === 'tickets').map(
+          (setting) => (
+            <SettingSwitch key={setting.category} {...setting} />
+          )
+        )}
+      </Rows>
+      <Text variant="detail">
+        What you switch off still reaches your notification list, without an alert.
+      </Text>
+    </Screen>
+  )
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { DeleteAccountRow, SignOutRow } from '@/components/account/LeaveRows'
+import { NameRow } from '@/components/account/NameRow'
+import { roleLooks } from '@/components/account/roles'
+import { Avatar } from '@/components/common/Avatar'
+import { Badge } from '@/components/common/Badge'
+import { Row, Rows } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import { Section } from '@/components/common/Section'
+import { Text } from '@/components/common/Text'
+import { OwnerProfileRows } from '@/components/staff/OwnerProfileRows'
+import { PendingInvitations } from '@/components/staff/PendingInvitations'
+import { formatPhone } from '@/contract/contacts'
+import { formatInIndia } from '@/contract/time'
+import { useMe } from '@/hooks/common/useMe'
+import { openLink } from '@/lib/navigation'
+
+export default function ProfileScreen(): ReactElement {
+  const { name, role, phone, email, createdAt } = useMe()
+  return (
+    <Screen title="Profile" className="gap-5">
+      <View className="items-center gap-2">
+        <Avatar name={name} size={112} />
+        <Text variant="title" className="text-center text-2xl">
+          {name}
+        </Text>
+        {role && (
+          <Badge
+            icon="shield-checkmark"
+            label={`${roleLooks[role].label} since ${formatInIndia(createdAt, 'MMM YYYY')}`}
+            className="self-center"
+          />
+        )}
+      </View>
+      <PendingInvitations />
+      {role === 'owner' && <OwnerProfileRows />}
+      <Section ruled title="Your details" className="gap-1">
+        <Rows>
+          <NameRow name={name} />
+          <Row
+            icon="call-outline"
+            title="Phone"
+            detail={phone && formatPhone(phone)}
+            onPress={() => openLink('/profile/phone')}
+          />
+          <Row
+            icon="mail-outline"
+            title="E-mail"
+            detail={email ?? 'Add one as a second way to sign in'}
+            onPress={() => openLink('/profile/email')}
+          />
+        </Rows>
+      </Section>
+      <Section ruled title="Settings" className="gap-1">
+        <Rows>
+          <Row
+            icon="notifications-outline"
+            title="Notification settings"
+            onPress={() => openLink('/profile/notifications')}
+          />
+          <SignOutRow />
+          <DeleteAccountRow />
+        </Rows>
+      </Section>
+    </Screen>
+  )
+}

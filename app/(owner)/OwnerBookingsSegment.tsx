@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react'
+
+import { EmptyState } from '@/components/common/EmptyState'
+
+export default function OwnerBookingsSegment(): ReactElement {
+  return <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+}

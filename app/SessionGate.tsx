@@ -1,0 +1,37 @@
+import { useEffect, type ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { Waiting } from '@/components/common/QueryState'
+import { Screen } from '@/components/common/Screen'
+import { useAppSelector } from '@/hooks/common/useAppSelector'
+import { useMeQuery } from '@/lib/api/account'
+import { followChanges } from '@/lib/liveUpdates'
+import { signOut } from '@/lib/session/lifecycle'
+
+import { OnboardingScreen } from './(auth)/OnboardingScreen'
+import { ProvePhoneScreen } from './(auth)/ProvePhoneScreen'
+import { SignInScreen } from './(auth)/SignInScreen'
+import { RoleNavigator } from './navigation/RoleNavigator'
+
+function SignedIn(): ReactElement {
+  const user = useAppSelector((state) => state.session.user)
+  const me = useMeQuery()
+  useEffect(() => followChanges(), [])
+
+  if (!user) {
+    return (
+      <Screen footer={<Button variant="link" label="Sign out" onPress={signOut} />}>
+        <Waiting query={me} />
+      </Screen>
+    )
+  }
+  if (!user.role) return <OnboardingScreen />
+  if (!user.phone) return <ProvePhoneScreen />
+  return <RoleNavigator key={user.role} role={user.role} />
+}
+
+/** Shows sign-in, onboarding or the role's tabs, whichever the account is ready for. */
+export function SessionGate(): ReactElement {
+  const userId = useAppSelector((state) => state.session.userId)
+  return userId ? <SignedIn key={userId} /> : <SignInScreen />
+}

@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react'
+
+import type { Role } from '@/contract/endpoint'
+
+/** On the web, each screen is downloaded apart from the first load. */
+export type LoadScreen = () => Promise<{ default: ComponentType }>
+
+/** What fills a tab, or one segment of a tab. */
+export interface Pane {
+  load: LoadScreen
+  /** The live number on its badge. */
+  useCount?: () => number | undefined
+}
+
+export interface StackScreen {
+  /** Such as `/tickets/:id`. Two roles can have different screens at one path. */
+  path: string
+  roles: readonly Role[]
+  /** For the browser's tab and history. */
+  title: string
+  load: LoadScreen
+}
+
+export interface Area {
+  screens: StackScreen[]
+  /** Runs for as long as someone with one of these roles is signed in. */
+  background?: { roles: readonly Role[]; useWork: () => void }[]
+}

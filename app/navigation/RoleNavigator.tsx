@@ -1,0 +1,97 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import noop from 'lodash/noop'
+import { useEffect, useMemo, type ReactElement } from 'react'
+import { Platform } from 'react-native'
+
+import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
+import { Screen } from '@/components/common/Screen'
+import { colors } from '@/constants/theme'
+import type { Role } from '@/contract/endpoint'
+import { LINK_BASE } from '@/lib/device/incomingLinks'
+import { connectNavigator, navigationRef, TABS_ROUTE } from '@/lib/navigation'
+import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
+
+import { areas } from '../areas'
+import { FloatingTabBar } from './FloatingTabBar'
+import { LazyScreen, preload } from './LazyScreen'
+import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
+import { segmentsOf, tabsByRole } from './tabs'
+import { TabScene } from './TabScene'
+
+const Stack = createNativeStackNavigator()
+const Tabs = createBottomTabNavigator()
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } }
+
+const RoleTabs = ({ role }: { role: Role }): ReactElement => (
+  <Tabs.Navigator
+    screenOptions={{ headerShown: false }}
+    tabBar={(bar) => <FloatingTabBar tabs={tabsByRole[role]} {...bar} />}>
+    {tabsByRole[role].map((tab) => (
+      <Tabs.Screen
+        key={tab.label}
+        name={tab.label}
+        initialParams={segmentsOf(tab).map(({ name }) => ({ segment: name }))[0]}>
+        {() => <TabScene tab={tab} />}
+      </Tabs.Screen>
+    ))}
+  </Tabs.Navigator>
+)
+
+const NotFoundScreen = (): ReactElement => (
+  <Screen title="Rental Platform">
+    <EmptyState {...NOT_FOUND} />
+  </Screen>
+)
+
+function Background({ useWork }: { useWork: () => void }): null {
+  useWork()
+  return null
+}
+
+export function RoleNavigator({ role }: { role: Role }): ReactElement {
+  const paths = useMemo(() => linkConfigFor(role), [role])
+  const linking = useMemo(
+    // Only a browser's address bar is left to React Navigation. A phone's links go through
+    // `openLink`, which holds them until someone has signed in.
+    () => ({ enabled: Platform.OS === 'web', prefixes: [], config: { ...paths, path: LINK_BASE } }),
+    [paths]
+  )
+
+  useEffect(() => () => connectNavigator(null), [])
+
+  function onReady(): void {
+    connectNavigator(paths)
+    resumeInterruptedPick().catch(noop)
+    if (Platform.OS !== 'web') return
+    // Downloaded now, every screen still opens when the connection drops.
+    const screens = [...tabsByRole[role].flatMap((tab) => [...tab.panes]), ...screensFor(role)]
+    for (const { load } of screens) preload(load).catch(noop)
+  }
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={TABS_ROUTE}>{() => <RoleTabs role={role} />}</Stack.Screen>
+        {screensFor(role).map(({ path, title, load }) => (
+          <Stack.Screen key={path} name={path} options={{ title }}>
+            {() => <LazyScreen load={load} />}
+          </Stack.Screen>
+        ))}
+        <Stack.Screen
+          name={NOT_FOUND_ROUTE}
+          component={NotFoundScreen}
+          options={{ title: 'Not found' }}
+        />
+      </Stack.Navigator>
+      {areas
+        .flatMap((area) => area.background ?? [])
+        .filter((work) => work.roles.includes(role))
+        .map(({ useWork }, index) => (
+          <Background key={index} useWork={useWork} />
+        ))}
+    </NavigationContainer>
+  )
+}

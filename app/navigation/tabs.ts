@@ -1,0 +1,75 @@
+import type { Role } from '@/contract/endpoint'
+
+import { profilePane } from '../areas/account'
+import { dashboardPane, ownerBookingsPane, staysPane } from '../areas/bookings'
+import { chatsPane } from '../areas/chat'
+import { explorePane, ownListingsPane } from '../areas/listings'
+import { tasksPane, tenantTicketsPane, ticketInboxPane } from '../areas/tickets'
+import type { Pane } from '../areas/types'
+import { myVisitsPane, visitRequestsPane } from '../areas/visits'
+
+export interface Segment extends Pane {
+  /** Its part of the path. */
+  name: string
+  label: string
+}
+
+export interface Tab {
+  label: string
+  icon:
+    | 'search'
+    | 'calendar'
+    | 'chatbubbles'
+    | 'construct'
+    | 'person'
+    | 'stats-chart'
+    | 'business'
+    | 'file-tray-full'
+  /** With several segments, each one's name follows this. */
+  path: string
+  panes: [Pane] | [Segment, Segment, ...Segment[]]
+}
+
+const chats: Tab = { label: 'Chats', icon: 'chatbubbles', path: '/chats', panes: [chatsPane] }
+const profile: Tab = { label: 'Profile', icon: 'person', path: '/profile', panes: [profilePane] }
+
+export const tabsByRole: Record<Role, Tab[]> = {
+  tenant: [
+    { label: 'Explore', icon: 'search', path: '/explore', panes: [explorePane] },
+    {
+      label: 'Bookings',
+      icon: 'calendar',
+      path: '/',
+      panes: [
+        { name: 'bookings', label: 'Stays', ...staysPane },
+        { name: 'my-visits', label: 'Visits', ...myVisitsPane }
+      ]
+    },
+    chats,
+    { label: 'Maintenance', icon: 'construct', path: '/maintenance', panes: [tenantTicketsPane] },
+    profile
+  ],
+  owner: [
+    { label: 'Dashboard', icon: 'stats-chart', path: '/dashboard', panes: [dashboardPane] },
+    { label: 'Properties', icon: 'business', path: '/properties', panes: [ownListingsPane] },
+    {
+      label: 'Requests',
+      icon: 'file-tray-full',
+      path: '/requests/',
+      panes: [
+        { name: 'visits', label: 'Visits', ...visitRequestsPane },
+        { name: 'bookings', label: 'Bookings', ...ownerBookingsPane },
+        { name: 'maintenance', label: 'Maintenance', ...ticketInboxPane }
+      ]
+    },
+    chats,
+    profile
+  ],
+  staff: [{ label: 'My Tasks', icon: 'construct', path: '/tasks', panes: [tasksPane] }, profile]
+}
+
+export const segmentsOf = ({ panes }: Tab): Segment[] => (panes.length === 1 ? [] : panes)
+
+/** A tab's panes never change, so their hooks always run in the same order. */
+export const usePaneCounts = ({ panes }: Tab): number[] =>
+  panes.map((pane) => pane.useCount?.() ?? 0)

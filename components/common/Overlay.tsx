@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Dimensions, KeyboardAvoidingView } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import Modal from 'react-native-modal'
+
+import { colors } from '@/constants/theme'
+import { MODAL_MILLISECONDS, useModalTurn } from '@/hooks/common/useModalTurn'
+import { toast } from '@/lib/toast'
+
+import { ToastHost } from './ToastHost'
+
+interface Props {
+  visible: boolean
+  onClose: () => void
+  label: string
+  entrance: 'slide' | 'fade'
+  children: ReactNode
+}
+
+/** What sheets, dialogs and the photo viewer share. Android's back button and Escape close it. */
+export function Overlay({ visible, onClose, label, entrance, children }: Props): ReactElement {
+  const slides = entrance === 'slide'
+  return (
+    <Modal
+      isVisible={useModalTurn(visible)}
+      aria-label={label}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={toast.handOver}
+      animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={MODAL_MILLISECONDS}
+      animationOutTiming={MODAL_MILLISECONDS}
+      backdropTransitionInTiming={MODAL_MILLISECONDS}
+      backdropTransitionOutTiming={MODAL_MILLISECONDS}
+      backdropColor={colors.night}
+      backdropOpacity={0.5}
+      deviceHeight={Dimensions.get('screen').height}
+      statusBarTranslucent
+      style={{ margin: 0 }}>
+      <GestureHandlerRootView pointerEvents="box-none" style={{ flex: 1 }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: slides ? 'flex-end' : 'center' }}>
+          {children}
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}

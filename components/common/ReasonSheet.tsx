@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { z } from 'zod'
+
+import { text } from '@/contract/fields'
+import { settled } from '@/hooks/common/useAction'
+import { useApiForm } from '@/hooks/common/useApiForm'
+
+import { Button } from './Button'
+import { ChoiceChips } from './Chip'
+import { FormText } from './FormFields'
+import { Sheet } from './Sheet'
+
+interface Props {
+  visible: boolean
+  onClose: () => void
+  title: string
+  subtitle?: string
+  presets: readonly string[]
+  confirmLabel: string
+  danger?: boolean
+  optional?: boolean
+  maxLength?: number
+  /** The sheet closes when this succeeds. Otherwise it keeps what was typed. */
+  onConfirm: (reason: string) => unknown
+  children?: ReactNode
+}
+
+export function ReasonSheet({
+  presets,
+  confirmLabel,
+  danger,
+  optional = false,
+  maxLength = 300,
+  onConfirm,
+  children,
+  ...sheet
+}: Props): ReactElement {
+  const form = useApiForm({
+    schema: z.object({ reason: text('a reason', { min: optional ? 0 : 1, max: maxLength }) }),
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }): Promise<void> {
+      await settled(onConfirm(reason.trim()))
+      sheet.onClose()
+      form.discard()
+    }
+  })
+  const reason = useWatch({ control: form.control, name: 'reason' })
+
+  return (
+    <Sheet
+      {...sheet}
+      offlineReason="Reconnect to send this."
+      footer={
+        <Button
+          needsNetwork
+          variant={danger ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={form.submit}
+        />
+      }>
+      <ChoiceChips
+        label="Quick answers"
+        options={presets.map((preset) => ({ value: preset, label: preset }))}
+        value={reason}
+        onChange={(preset) => form.setValue('reason', preset, { shouldValidate: true })}
+      />
+      <FormText
+        form={form}
+        name="reason"
+        label={optional ? 'Reason (optional)' : 'Reason'}
+        placeholder="Pick one above, or write your own"
+        multiline
+        inputClassName="min-h-20"
+      />
+      {children}
+    </Sheet>
+  )
+}

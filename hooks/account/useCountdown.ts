@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react'
+
+import { SECOND } from '@/contract/time'
+
+/** Whole seconds left, and the function that starts counting. True to the clock after a pause. */
+export function useCountdown(
+  initialSeconds = 0
+): [secondsLeft: number, start: (seconds: number) => void] {
+  const [end, setEnd] = useState(() => Date.now() + initialSeconds * SECOND)
+  const [left, setLeft] = useState(initialSeconds)
+  const running = left > 0
+
+  useEffect(() => {
+    if (!running) return
+    const timer = setInterval(
+      () => setLeft(Math.max(0, Math.ceil((end - Date.now()) / SECOND))),
+      SECOND / 4
+    )
+    return () => clearInterval(timer)
+  }, [end, running])
+
+  function start(seconds: number): void {
+    setEnd(Date.now() + seconds * SECOND)
+    setLeft(seconds)
+  }
+  return [left, start]
+}

@@ -1,0 +1,1 @@
+export const originOfServer = (): string => window.location.origin

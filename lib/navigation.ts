@@ -1,0 +1,61 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  StackActions,
+  type LinkingOptions,
+  type ParamListBase
+} from '@react-navigation/native'
+import isEqual from 'lodash/isEqual'
+
+export const TABS_ROUTE = 'tabs'
+
+export type LinkConfig = NonNullable<LinkingOptions<ParamListBase>['config']>
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>()
+
+let config: LinkConfig | null = null
+let waitingLink: string | null = null
+
+function go(link: string, move: typeof StackActions.push): void {
+  if (!config || !navigationRef.isReady()) {
+    waitingLink = link
+    return
+  }
+  const state = getStateFromPath(link, config)
+  const target = state && findFocusedRoute(state)
+  if (!target) return
+  const { name, params } = target
+  const current = navigationRef.getCurrentRoute()
+
+  if (state.routes.at(-1)?.name === TABS_ROUTE) {
+    navigationRef.dispatch(StackActions.popTo(TABS_ROUTE, { screen: name, params }))
+  } else if (current?.name !== name || !isEqual(current.params, params)) {
+    navigationRef.dispatch(move(name, params))
+  }
+}
+
+/** Opens a path such as `/tickets/<id>`. One that comes before sign-in is opened after it. */
+export const openLink = (link: string): void => go(link, StackActions.push)
+
+/** The same, in place of the current screen, so that Back skips a finished form. */
+export const replaceLink = (link: string): void => go(link, StackActions.replace)
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.dispatch(CommonActions.goBack())
+}
+
+export function currentLink(): string | null {
+  const state = navigationRef.isReady() && navigationRef.getRootState()
+  return config && state ? getPathFromState(state, config) : null
+}
+
+/** The navigator calls this with its paths once it is ready, and with null when it goes. */
+export function connectNavigator(paths: LinkConfig | null): void {
+  config = paths
+  const link = waitingLink
+  waitingLink = null
+  if (link) openLink(link)
+}

@@ -1,0 +1,126 @@
+import noop from 'lodash/noop'
+
+import type { Photo } from '@/contract/media'
+import { HOUR } from '@/contract/time'
+import { openSettings } from '@/lib/device/settings'
+import { deleteStagedFile } from '@/lib/device/stagedFiles'
+import { currentLink, openLink } from '@/lib/navigation'
+import { discardDraft, readDraft, saveDraft } from '@/lib/offline/drafts'
+import { guardSignIn } from '@/lib/session/credentials'
+import { toast } from '@/lib/toast'
+
+import { interruptedImages, pickImages, type PhotoSource } from './picker'
+import { stagePhoto, uploadStaged, type StagedPhoto } from './staging'
+
+/** The server clears away uploads that nothing was attached to, so an old one is sent again. */
+const UPLOAD_KEEPS = 12 * HOUR
+const OPEN_PICKER = 'open-picker'
+
+export interface DraftPhoto extends StagedPhoto {
+  /** The server's copy: a fresh upload, or a photo that the record already had. */
+  uploaded?: Photo
+  /** Absent on a photo that the record already had, which has no file on this device. */
+  local?: true
+  uploadedAt?: number
+}
+
+/** Where picked photos go. */
+export interface PhotoSlot {
+  key: string
+  max: number
+  /** The record's present photos, which the draft starts from. */
+  existing: DraftPhoto[]
+}
+
+const running = new Map<string, Promise<Photo>>()
+const preparing = new Map<string, Promise<void>>()
+
+export const photoDraftKey = (key: string): string => `photos:${key}`
+
+export const photosIn = ({ key, existing }: PhotoSlot): DraftPhoto[] =>
+  readDraft<DraftPhoto[]>(photoDraftKey(key)) ?? existing
+
+export const setPhotos = ({ key }: PhotoSlot, photos: DraftPhoto[]): void =>
+  saveDraft(photoDraftKey(key), photos)
+
+export async function uploadDraftPhoto(slot: PhotoSlot, photo: DraftPhoto): Promise<Photo> {
+  const { id, uploaded, uploadedAt = Date.now() } = photo
+  if (uploaded && Date.now() - uploadedAt < UPLOAD_KEEPS) return uploaded
+
+  const upload = running.get(id) ?? uploadStaged(id).finally(() => running.delete(id))
+  running.set(id, upload)
+  const result = { uploaded: await upload, uploadedAt: Date.now() }
+  const photos = photosIn(slot)
+  if (photos.some((each) => each.id === id)) {
+    setPhotos(
+      slot,
+      photos.map((each) => (each.id === id ? { ...each, ...result } : each))
+    )
+  }
+  return result.uploaded
+}
+
+/** Waits for every photo to be on the server, and gives their urls in order. */
+export async function uploadDraft(slot: PhotoSlot): Promise<string[]> {
+  await preparing.get(slot.key)
+  const uploads = await Promise.all(photosIn(slot).map((photo) => uploadDraftPhoto(slot, photo)))
+  return uploads.map(({ url }) => url)
+}
+
+async function addImages(slot: PhotoSlot, uris: string[]): Promise<void> {
+  const ensureSameSignIn = guardSignIn()
+  for (const uri of uris) {
+    if (photosIn(slot).length >= slot.max) return toast.info(`You can add up to ${slot.max} photos`)
+    const staged = await stagePhoto(uri).catch(announceUnreadable)
+    if (!staged) continue
+    ensureSameSignIn()
+    const photo: DraftPhoto = { ...staged, local: true }
+    setPhotos(slot, [...photosIn(slot), photo])
+    // A failure shows on the photo's own tile, with Retry.
+    uploadDraftPhoto(slot, photo).catch(noop)
+  }
+}
+
+const announceUnreadable = (): void =>
+  toast.error('That file could not be read as a photo', { body: 'Try a JPEG or a PNG.' })
+
+export async function pickIntoDraft(slot: PhotoSlot, source: PhotoSource): Promise<void> {
+  saveDraft(OPEN_PICKER, { slot, link: currentLink() })
+  const uris = await pickImages(source, slot.max - photosIn(slot).length)
+    .catch(announceUnreadable)
+    .finally(() => discardDraft(OPEN_PICKER))
+  if (uris === 'denied') {
+    return toast.error('The camera is switched off for this app', {
+      body: 'Allow it in Settings, choose from your library, or go on without photos.',
+      action: { label: 'Open Settings', onPress: openSettings }
+    })
+  }
+  const adding = addImages(slot, uris ?? []).finally(() => preparing.delete(slot.key))
+  preparing.set(slot.key, adding)
+  await adding
+}
+
+/** After Android closed the app behind the camera: reopens the form, with the photo in it. */
+export async function resumeInterruptedPick(): Promise<void> {
+  const interrupted = readDraft<{ slot: PhotoSlot; link: string | null }>(OPEN_PICKER)
+  if (!interrupted) return
+  discardDraft(OPEN_PICKER)
+  const uris = await interruptedImages()
+  if (uris.length > 0 && interrupted.link) openLink(interrupted.link)
+  await addImages(interrupted.slot, uris)
+}
+
+export function removeFromDraft(slot: PhotoSlot, id: string): void {
+  setPhotos(
+    slot,
+    photosIn(slot).filter((photo) => photo.id !== id)
+  )
+  void deleteStagedFile(id)
+}
+
+/** Empties the draft and hands its photos over, files and all. */
+export function takeDraft(slot: PhotoSlot): DraftPhoto[] {
+  const photos = photosIn(slot)
+  discardDraft(photoDraftKey(slot.key))
+  return photos
+}

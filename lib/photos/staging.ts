@@ -1,0 +1,74 @@
+import { nanoid } from '@reduxjs/toolkit'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import debounce from 'lodash/debounce'
+
+import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE, uploadPhoto, type Photo } from '@/contract/media'
+import { SECOND } from '@/contract/time'
+import { API_URL } from '@/lib/api/address'
+import { NO_CONNECTION } from '@/lib/api/errors'
+import { readReply } from '@/lib/api/transport'
+import { sizeOfFile, stageFile, uploadStagedFile } from '@/lib/device/stagedFiles'
+import { isOnline } from '@/lib/offline/connectivity'
+import { withAuthorization } from '@/lib/session/credentials'
+import { store } from '@/lib/store'
+
+import { uploadEnded, uploadProgressed } from './uploadsSlice'
+
+const QUALITIES = [0.8, 0.6, 0.4, 0.2]
+const STALL_TIMEOUT = 30 * SECOND
+
+/** A compressed photo in a file on this device. */
+export interface StagedPhoto {
+  id: string
+  width: number
+  height: number
+}
+
+/** Turns any picked image into an upright JPEG that the server will take, and keeps it in a file. */
+export async function stagePhoto(uri: string): Promise<StagedPhoto> {
+  const context = ImageManipulator.manipulate(uri)
+  // Decoding applies the EXIF orientation, so only this image knows which side is the longer.
+  let image = await context.renderAsync()
+  const scale = MAX_PHOTO_SIDE / Math.max(image.width, image.height)
+  if (scale < 1) {
+    const scaled = (side: number): number => Math.max(1, Math.round(side * scale))
+    context.resize({ width: scaled(image.width), height: scaled(image.height) })
+    image.release()
+    image = await context.renderAsync()
+  }
+  try {
+    for (const compress of QUALITIES) {
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress })
+      if ((await sizeOfFile(saved.uri)) > MAX_PHOTO_BYTES) continue
+      const id = nanoid()
+      await stageFile(id, saved.uri)
+      return { id, width: saved.width, height: saved.height }
+    }
+    throw new Error('The photo cannot be made small enough')
+  } finally {
+    image.release()
+    context.release()
+  }
+}
+
+/** Uploads a staged photo and leaves its file in place. Rejects with an `ApiError`. */
+export async function uploadStaged(id: string): Promise<Photo> {
+  if (!isOnline()) throw NO_CONNECTION
+  const abort = new AbortController()
+  const giveUpIfStalled = debounce(() => abort.abort(), STALL_TIMEOUT)
+  const onProgress = (fraction: number): void => {
+    giveUpIfStalled()
+    store.dispatch(uploadProgressed({ id, fraction }))
+  }
+  onProgress(0)
+  try {
+    return await withAuthorization(async (headers) => {
+      const upload = { url: API_URL + uploadPhoto.path, headers, signal: abort.signal, onProgress }
+      const reply = await uploadStagedFile(id, upload).catch(() => Promise.reject(NO_CONNECTION))
+      return readReply(reply) as Photo
+    })
+  } finally {
+    giveUpIfStalled.cancel()
+    store.dispatch(uploadEnded(id))
+  }
+}
