@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { endpoint, type Received } from '../endpoint'
-import { idParams } from '../fields'
+import { done, idParams } from '../fields'
 
 export const paymentStatuses = ['created', 'paid', 'failed', 'refunded'] as const
 
@@ -48,3 +48,41 @@ export const payForBooking = endpoint({
 
 /** What the last page of a checkout posts to the sheet that shows it. */
 export const CHECKOUT_FINISHED = 'checkout:finished'
+
+const checkoutLink = {
+  access: 'public',
+  params: idParams,
+  query: z.object({ signature: z.string().max(100).default('') }),
+  produces: 'text/html; charset=utf-8',
+  response: z.string()
+} as const
+
+export const openCheckout = endpoint({
+  ...checkoutLink,
+  method: 'GET',
+  path: '/payments/:id/checkout',
+  summary: 'The page behind `checkoutUrl`, which opens Razorpay’s checkout'
+})
+
+const formField = z.string().max(500).optional()
+
+export const returnFromCheckout = endpoint({
+  ...checkoutLink,
+  method: 'POST',
+  path: '/payments/:id/callback',
+  summary: 'Where Razorpay’s checkout posts its result, as a form',
+  body: z.object({
+    razorpay_payment_id: formField,
+    razorpay_signature: formField,
+    'error[code]': formField
+  })
+})
+export type CheckoutResult = z.output<typeof returnFromCheckout.body>
+
+export const receiveWebhook = endpoint({
+  method: 'POST',
+  path: '/webhooks/razorpay',
+  summary: 'Razorpay’s events, signed in `X-Razorpay-Signature`',
+  access: 'public',
+  response: done
+})

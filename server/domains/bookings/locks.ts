@@ -1,7 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import type { PropertyRow } from '../../db/schema/properties'
@@ -13,15 +12,19 @@ export interface LockedBooking {
   property: PropertyRow
 }
 
-/** Reads a booking under its property's lock. One that `access` filters out is "Not found". */
-export async function lockBooking(tx: Context, id: string, access?: SQL): Promise<LockedBooking> {
-  const read = (): Promise<BookingRow[]> =>
-    tx.db
+/** A booking that `access` filters out is "Not found". */
+export const findBooking = async (ctx: Context, id: string, access?: SQL): Promise<BookingRow> =>
+  found(
+    await ctx.db
       .select()
       .from(bookings)
       .where(and(eq(bookings.id, id), access))
-  const property = await lockBeds(tx, found(await read()).propertyId)
-  return { property, booking: onlyRow(await read()) }
+  )
+
+/** Reads a booking under its property's lock. */
+export async function lockBooking(tx: Context, id: string, access?: SQL): Promise<LockedBooking> {
+  const property = await lockBeds(tx, (await findBooking(tx, id, access)).propertyId)
+  return { property, booking: await findBooking(tx, id) }
 }
 
 /** False when the account was deleted, or took another role, while the request waited. */

@@ -1,3 +1,69 @@
-import type { Domain } from '../../http/route'
+import fastifyFormbody from '@fastify/formbody'
 
-export const payments: Domain = { routes: [] }
+import { abandonPayment } from '@/contract/bookings'
+import { getIncome, listIncomeEntries } from '@/contract/bookings/income'
+import {
+  openCheckout,
+  payForBooking,
+  receiveWebhook,
+  returnFromCheckout
+} from '@/contract/bookings/payments'
+
+import { OK, route, type Domain } from '../../http/route'
+import { readBooking } from '../bookings/queries'
+import { finishCheckout, paymentPath, showCheckout, signedOrder } from './checkout'
+import { incomeOf, pageOfIncomeEntries } from './income'
+import { abandon, startPayment } from './orders'
+import { sendPage } from './pages'
+import { reconcileOrder } from './reconcile'
+import { sendRefund } from './refunds'
+import { handleWebhook } from './webhook'
+
+export const payments: Domain = {
+  async setUp(scope) {
+    await scope.register(fastifyFormbody)
+    // A webhook's signature covers its exact bytes, and no other route here reads JSON.
+    scope.removeContentTypeParser('application/json')
+    scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
+      done(null, bytes)
+    )
+  },
+
+  routes: [
+    route(payForBooking, async (ctx, { user, params }) => {
+      const { id, providerOrderId } = await startPayment(ctx, user, params.id)
+      return { providerOrderId, checkoutUrl: ctx.origin + paymentPath(ctx, id, 'checkout') }
+    }),
+
+    route(abandonPayment, async (ctx, { user, params }) => {
+      await abandon(ctx, user, params.id)
+      return readBooking(ctx, user, params.id)
+    }),
+
+    route(openCheckout, async (ctx, { params, query, reply }) => {
+      const order = await signedOrder(ctx, params.id, query.signature)
+      return sendPage(reply, await showCheckout(ctx, order))
+    }),
+
+    route(returnFromCheckout, async (ctx, { params, query, body, reply }) => {
+      const order = await signedOrder(ctx, params.id, query.signature)
+      return sendPage(reply, await finishCheckout(ctx, order, body))
+    }),
+
+    route(receiveWebhook, async (ctx, { request }) => {
+      await handleWebhook(ctx, request.body, request.headers['x-razorpay-signature'])
+      return OK
+    }),
+
+    route(getIncome, async (ctx, { user }) => ({
+      items: await incomeOf(ctx, user.id),
+      nextCursor: null
+    })),
+
+    route(listIncomeEntries, (ctx, { user, params, query }) =>
+      pageOfIncomeEntries(ctx, user.id, params.month, query)
+    )
+  ],
+
+  jobs: [reconcileOrder, sendRefund]
+}

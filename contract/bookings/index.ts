@@ -1,0 +1,151 @@
+import { z } from 'zod'
+
+import { endpoint, type Received } from '../endpoint'
+import { day, id, idParams } from '../fields'
+import { pageOf, pageQuery } from '../paging'
+import { payment, paymentStatuses } from './payments'
+import { bookingPeriods, bookingSources, bookingStatuses } from './rules'
+import { MAX_QUANTITY, stayUnits } from './stays'
+
+const contact = z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() })
+
+const pricedStay = z.object({
+  startDate: z.string(),
+  endDate: z.string(),
+  unit: z.enum(stayUnits),
+  quantity: z.number(),
+  /** For one month or one night. */
+  rent: z.number(),
+  deposit: z.number(),
+  total: z.number()
+})
+export type PricedStay = Received<typeof pricedStay>
+
+const bookedProperty = z.object({
+  id: z.string(),
+  title: z.string(),
+  type: z.string(),
+  address: z.string(),
+  area: z.string().nullable(),
+  city: z.string(),
+  cover: z.object({ id: z.string(), url: z.string(), thumbUrl: z.string() }).nullable()
+})
+export type BookedProperty = Received<typeof bookedProperty>
+
+export const booking = pricedStay.extend({
+  id: z.string(),
+  propertyId: z.string(),
+  tenantId: z.string(),
+  status: z.enum(bookingStatuses),
+  source: z.enum(bookingSources),
+  room: z.string().nullable(),
+  /** Set only while the dates are held unpaid. */
+  holdExpiresAt: z.date().nullable(),
+  /** By the server's clock, so that a phone whose clock is wrong still counts down rightly. */
+  readAt: z.date(),
+  createdAt: z.date(),
+  property: bookedProperty,
+  tenant: contact.extend({ email: z.string().nullable() }),
+  /** The phone is given only for a confirmed or active booking. */
+  owner: contact,
+  /** Of the payment that confirmed the booking, or else of the latest attempt. */
+  paymentStatus: z.enum(paymentStatuses).nullable(),
+  /** Every attempt, oldest first. */
+  payments: z.array(payment)
+})
+export type Booking = Received<typeof booking>
+
+const stayRequest = z
+  .object({
+    startDate: day,
+    unit: z.enum(stayUnits, 'Book by month or by night'),
+    quantity: z
+      .union(
+        [z.number(), z.string().regex(/^\d+$/).transform(Number)],
+        'Give the length of the stay'
+      )
+      .pipe(z.int('Give the length as a whole number'))
+  })
+  .check(({ value: { unit, quantity }, issues }) => {
+    const most = MAX_QUANTITY[unit]
+    if (quantity >= 1 && quantity <= most) return
+    const message = `Book from 1 to ${most} ${unit}s`
+    issues.push({ code: 'custom', input: quantity, path: ['quantity'], message })
+  })
+export type StayRequest = z.output<typeof stayRequest>
+
+export const getBookingOptions = endpoint({
+  method: 'GET',
+  path: '/properties/:id/booking-options',
+  summary: 'Read what a listing is let by, and every run of days on which a bed is free',
+  access: ['tenant'],
+  params: idParams,
+  response: z.object({
+    property: bookedProperty,
+    today: z.string(),
+    rates: z.array(z.object({ unit: z.enum(stayUnits), rent: z.number() })),
+    free: z.array(z.object({ from: z.string(), to: z.string().nullable() }))
+  })
+})
+export type BookingOptions = Received<typeof getBookingOptions.response>
+
+export const getQuote = endpoint({
+  method: 'GET',
+  path: '/properties/:id/quote',
+  summary: 'Price a stay without holding it',
+  access: ['tenant'],
+  params: idParams,
+  query: stayRequest,
+  response: pricedStay
+})
+
+export const createBooking = endpoint({
+  method: 'POST',
+  path: '/bookings',
+  summary: 'Hold dates for 15 minutes, at the price that the server works out',
+  access: ['tenant'],
+  creates: true,
+  body: stayRequest.safeExtend({ propertyId: id }),
+  response: booking
+})
+
+export const listBookings = endpoint({
+  method: 'GET',
+  path: '/bookings',
+  summary: 'List your bookings, or those of your properties, by start date',
+  access: ['tenant', 'owner'],
+  query: pageQuery.extend({
+    period: z.enum(bookingPeriods).optional(),
+    status: z.enum(bookingStatuses).optional(),
+    propertyId: id.optional()
+  }),
+  response: pageOf(booking)
+})
+export type BookingsQuery = z.output<typeof listBookings.query>
+
+export const getBooking = endpoint({
+  method: 'GET',
+  path: '/bookings/:id',
+  summary: 'Read a booking with its payments and refunds',
+  access: ['tenant', 'owner', 'staff'],
+  params: idParams,
+  response: booking
+})
+
+export const cancelBooking = endpoint({
+  method: 'POST',
+  path: '/bookings/:id/cancel',
+  summary: 'Cancel a booking before it starts, and refund what was paid',
+  access: ['tenant'],
+  params: idParams,
+  response: booking
+})
+
+export const abandonPayment = endpoint({
+  method: 'POST',
+  path: '/bookings/:id/pay/cancel',
+  summary: 'Say that the payment sheet was closed. The dates stay held until the hold ends',
+  access: ['tenant'],
+  params: idParams,
+  response: booking
+})

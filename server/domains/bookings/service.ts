@@ -1,0 +1,92 @@
+import { and, eq, gt, sql } from 'drizzle-orm'
+
+import type { StayRequest } from '@/contract/bookings'
+import { canTenant, HOLD, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
+import { after } from '@/contract/time'
+
+import { inTransaction, type Caller, type Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { bookings, type BookingRow } from '../../db/schema/bookings'
+import { conflict, forbidden } from '../../errors'
+import { refundBooking } from '../payments/refunds'
+import { datesUnavailable, findBed, lockBeds } from './beds'
+import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
+import { lockBooking, lockTenant } from './locks'
+import { noticeCancelled } from './notices'
+import { isBookingOf } from './queries'
+import { priceStay, requireBookable } from './quotes'
+
+const holdsOfTenant = builtOnce((db) =>
+  db
+    .select({ id: bookings.id, propertyId: bookings.propertyId })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.tenantId, sql.placeholder('tenantId')),
+        gt(bookings.holdExpiresAt, sql`${sql.placeholder('now')}`)
+      )
+    )
+    .prepare('holds_of_tenant')
+)
+
+/** Releases the tenant's hold on this property, and refuses when they hold too many others. */
+async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string): Promise<void> {
+  const holds = await holdsOfTenant(tx.db).execute({ tenantId, now: tx.clock.now().toISOString() })
+  const here = holds.find((hold) => hold.propertyId === propertyId)
+  if (here) {
+    await changeBooking(tx, here.id, { status: 'failed', ...BED_RELEASED })
+  } else if (holds.length >= MAX_LIVE_HOLDS) {
+    throw conflict(
+      'too_many_holds',
+      `You already hold ${MAX_LIVE_HOLDS} unpaid bookings. Pay for one or cancel one first.`
+    )
+  }
+}
+
+export function holdDates(
+  ctx: Context,
+  tenantId: string,
+  { propertyId, ...request }: StayRequest & { propertyId: string }
+): Promise<BookingRow> {
+  return inTransaction(ctx, async (tx) => {
+    const property = requireBookable(await lockBeds(tx, propertyId))
+    const stay = priceStay(tx, property, request)
+    if (!(await lockTenant(tx, tenantId))) throw forbidden()
+    await makeRoomForHold(tx, tenantId, propertyId)
+    const bed = await findBed(tx, property, stay)
+    if (!bed) throw datesUnavailable()
+
+    return addBookingRow(tx, {
+      ...stay,
+      propertyId,
+      tenantId,
+      ownerId: property.ownerId,
+      bed,
+      status: 'pending_payment',
+      holdsBed: true,
+      holdExpiresAt: after(tx.clock.now(), HOLD)
+    })
+  })
+}
+
+function whyNotCancellable(booking: BookingRow, now: Date): string {
+  if (booking.source === 'resident') return 'Ask the owner to end your stay'
+  const status = statusAt(booking, now)
+  if (status === 'cancelled') return 'This booking is already cancelled'
+  if (status === 'failed') return 'This booking was never paid, and its dates are already free'
+  return 'A booking can be cancelled only before it starts'
+}
+
+export function cancel(ctx: Context, tenant: Caller<'tenant'>, id: string): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const locked = await lockBooking(tx, id, isBookingOf(tenant))
+    const now = tx.clock.now()
+    if (!canTenant('cancel', locked.booking, now)) {
+      throw conflict('cannot_cancel', whyNotCancellable(locked.booking, now))
+    }
+    await changeBooking(tx, id, { status: 'cancelled', ...BED_RELEASED })
+    if (locked.booking.status !== 'confirmed') return
+    await refundBooking(tx, id)
+    await noticeCancelled(tx, locked)
+  })
+}

@@ -1,0 +1,85 @@
+import { eq } from 'drizzle-orm'
+
+import type { CheckoutResult } from '@/contract/bookings/payments'
+import { isHeld } from '@/contract/bookings/rules'
+import { SECOND } from '@/contract/time'
+
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
+import { users } from '../../db/schema/accounts'
+import { bookings, type PaymentRow } from '../../db/schema/bookings'
+import { properties } from '../../db/schema/properties'
+import { invalid, notFound } from '../../errors'
+import { paymentGateway } from '../../gateways/payment'
+import { equalInConstantTime, sign } from '../../signing'
+import { endAttempt, PAYMENT_CANCELLED, syncIfReachable } from './orders'
+import { checkoutPage, resultPage, type HtmlPage } from './pages'
+import { readPayment } from './queries'
+import { PAYMENT_FAILED } from './settlement'
+
+// A WebView cannot send the access token, so these two addresses carry a signature instead.
+const signatureOf = (ctx: Context, id: string): string =>
+  sign(ctx.config.signingSecret, 'checkout', id)
+
+export const paymentPath = (ctx: Context, id: string, step: 'checkout' | 'callback'): string =>
+  `/payments/${id}/${step}?signature=${signatureOf(ctx, id)}`
+
+export function signedOrder(ctx: Context, id: string, signature: string): Promise<PaymentRow> {
+  if (!equalInConstantTime(signature, signatureOf(ctx, id))) throw notFound()
+  return readPayment(ctx, id)
+}
+
+const outcomeOf = ({ paidAt, status }: PaymentRow): Parameters<typeof resultPage>[0] => {
+  if (paidAt) return 'paid'
+  return status === 'created' ? 'checking' : 'failed'
+}
+
+export async function showCheckout(ctx: Context, order: PaymentRow): Promise<HtmlPage> {
+  if (order.status !== 'created') return resultPage(outcomeOf(order), order.bookingId)
+  const { booking, title, prefill } = onlyRow(
+    await ctx.db
+      .select({
+        booking: bookings,
+        title: properties.title,
+        prefill: { name: users.name, contact: users.phone, email: users.email }
+      })
+      .from(bookings)
+      .innerJoin(properties, eq(properties.id, bookings.propertyId))
+      .innerJoin(users, eq(users.id, bookings.tenantId))
+      .where(eq(bookings.id, order.bookingId))
+  )
+  const now = ctx.clock.now()
+  if (!isHeld(booking, now)) return resultPage('closed', booking.id)
+
+  const { keyId, checkoutScript } = paymentGateway(ctx)
+  return checkoutPage(checkoutScript, {
+    key: keyId,
+    order_id: order.providerOrderId,
+    amount: order.amount,
+    currency: order.currency,
+    description: title,
+    prefill: Object.fromEntries(Object.entries(prefill).filter(([, value]) => value)),
+    timeout: Math.ceil((Number(booking.holdExpiresAt) - Number(now)) / SECOND),
+    // Razorpay's `handler` does not work in a WebView.
+    callback_url: ctx.origin + paymentPath(ctx, order.id, 'callback'),
+    redirect: true,
+    webview_intent: true,
+    retry: { enabled: false }
+  })
+}
+
+/** A signed result proves only an authorisation, so the capture is still read from Razorpay. */
+export async function finishCheckout(
+  ctx: Context,
+  order: PaymentRow,
+  { razorpay_payment_id: paymentId, razorpay_signature: signature = '', ...rest }: CheckoutResult
+): Promise<HtmlPage> {
+  if (!paymentId) {
+    await endAttempt(ctx, order, rest['error[code]'] ? PAYMENT_FAILED : PAYMENT_CANCELLED)
+  } else if (!paymentGateway(ctx).isCheckoutSigned(order.providerOrderId, paymentId, signature)) {
+    throw invalid('razorpay_signature', 'This result was not signed by Razorpay')
+  } else if (order.providerPaymentId !== paymentId) {
+    await syncIfReachable(ctx, order)
+  }
+  return resultPage(outcomeOf(await readPayment(ctx, order.id)), order.bookingId)
+}

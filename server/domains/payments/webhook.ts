@@ -1,0 +1,38 @@
+import type { Context } from '../../context'
+import { invalid } from '../../errors'
+import { paymentGateway, providerEvent, type ProviderRefund } from '../../gateways/payment'
+import { findPayment } from './queries'
+import { pursueRefund, recordRefund } from './refunds'
+import { recordPayments } from './settlement'
+
+async function hearOfRefund(ctx: Context, refund: ProviderRefund): Promise<void> {
+  const payment = await findPayment(ctx, 'providerPaymentId', refund.payment_id)
+  if (!payment) return
+  if (refund.status === 'processed' && refund.amount === payment.amount) {
+    await recordRefund(ctx, payment, { status: 'processed', refund })
+  } else if (refund.status !== 'pending' && payment.refundStatus === 'pending') {
+    await pursueRefund(ctx, payment.id)
+  }
+}
+
+/**
+ * Never calls Razorpay back, to answer inside its 5 seconds. Events of other kinds or other orders
+ * are accepted and ignored, since refusing them would get the webhook disabled.
+ */
+export async function handleWebhook(
+  ctx: Context,
+  body: unknown,
+  signature: unknown
+): Promise<void> {
+  const isSigned =
+    Buffer.isBuffer(body) &&
+    typeof signature === 'string' &&
+    paymentGateway(ctx).isWebhookSigned(body, signature)
+  if (!isSigned) throw invalid('X-Razorpay-Signature', 'This event was not signed by Razorpay')
+
+  const { payment, refund } = providerEvent.safeParse(JSON.parse(String(body))).data?.payload ?? {}
+  if (refund) return hearOfRefund(ctx, refund.entity)
+  if (!payment?.entity.order_id) return
+  const order = await findPayment(ctx, 'providerOrderId', payment.entity.order_id)
+  if (order) await recordPayments(ctx, order, [payment.entity])
+}
