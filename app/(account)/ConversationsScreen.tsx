@@ -1,12 +1,35 @@
 import type { ReactElement } from 'react'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { ConversationRow } from '@/components/chat/ConversationRow'
+import type { EmptyStateProps } from '@/components/common/EmptyState'
+import { EndlessList } from '@/components/common/EndlessList'
 import { Screen } from '@/components/common/Screen'
+import { useMe } from '@/hooks/common/useMe'
+import { useNow } from '@/hooks/common/useNow'
+import { useConversationsInfiniteQuery } from '@/lib/api/chat'
+import { openLink } from '@/lib/navigation'
+
+const FOR_TENANT: Partial<EmptyStateProps> = {
+  message: 'Open a listing and choose Chat with owner to ask about it.',
+  action: { label: 'Explore homes', onPress: () => openLink('/explore') }
+}
+
+const FOR_OWNER: Partial<EmptyStateProps> = {
+  message: 'Questions about your listings arrive here. You can also write to anyone who has booked.'
+}
 
 export default function ConversationsScreen(): ReactElement {
+  const nextStep = useMe().role === 'tenant' ? FOR_TENANT : FOR_OWNER
+  const now = useNow()
   return (
-    <Screen title="Chats">
-      <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+    <Screen title="Chats" scroll={false}>
+      <EndlessList
+        ruled
+        skeleton="rows"
+        query={useConversationsInfiniteQuery()}
+        renderItem={(conversation) => <ConversationRow conversation={conversation} now={now} />}
+        empty={{ icon: 'chatbubbles-outline', title: 'No chats yet', ...nextStep }}
+      />
     </Screen>
   )
 }

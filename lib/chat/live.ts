@@ -1,0 +1,47 @@
+import throttle from 'lodash/throttle'
+
+import { chatEvents, type Message } from '@/contract/chat'
+import { api, tagsChanged } from '@/lib/api/base'
+import { socket } from '@/lib/socket'
+import { store } from '@/lib/store'
+
+import { outbox, replaceOutbox } from './sending'
+import { forgetThreads, messagesArrived, receive } from './threads'
+
+const BURST_MILLISECONDS = 300
+
+/** Sends the queue and takes in messages on any screen, until the result is called. */
+export function followChats(): () => void {
+  const touched = new Set<string>()
+  const refreshTouched = throttle(() => {
+    const tags = [...touched].flatMap((id) => tagsChanged({ topic: 'conversation', id }))
+    touched.clear()
+    store.dispatch(api.util.invalidateTags(tags))
+  }, BURST_MILLISECONDS)
+
+  const touch = ({ conversationId }: { conversationId: string }): void => {
+    touched.add(conversationId)
+    refreshTouched()
+  }
+  const onMessage = (message: Message): void => {
+    receive(message)
+    touch(message)
+  }
+  const wake = (): void => outbox().wake()
+
+  const stopConfirming = messagesArrived.listen((messages) => {
+    const { userId } = store.getState().session
+    for (const { senderId, clientId } of messages)
+      if (senderId === userId) outbox().confirm(clientId)
+  })
+  socket.on('connect', wake).on(chatEvents.new, onMessage).on(chatEvents.read, touch)
+  wake()
+
+  return () => {
+    socket.off('connect', wake).off(chatEvents.new, onMessage).off(chatEvents.read, touch)
+    stopConfirming()
+    refreshTouched.cancel()
+    replaceOutbox()
+    forgetThreads()
+  }
+}
