@@ -36,3 +36,11 @@ export async function repair(owner, assignee, ticket, completion = {}) {
   await act(assignee, ticket, 'status', { status: 'in_progress' })
   return act(assignee, ticket, 'status', { status: 'completed', ...completion })
 }
+
+/** As `act`, but gives the HTTP status whatever it is. */
+export const tryTo = async (person, ticket, action, body = {}) =>
+  (await person.try.post(`/tickets/${ticket.id}/${action}`, body)).status
+
+/** The person's notifications, oldest first. */
+export const inboxOf = async (person) =>
+  (await person.get('/notifications?limit=100')).items.reverse()

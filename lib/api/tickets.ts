@@ -1,0 +1,78 @@
+import type { Endpoint } from '@/contract/endpoint'
+import * as calls from '@/contract/tickets/endpoints'
+import type { Ticket } from '@/contract/tickets/records'
+
+import { api, list, read, tagsChanged, write } from './base'
+
+export const ticketReads = api.injectEndpoints({
+  endpoints: (build) => ({
+    tickets: list(build, calls.listTickets, 'ticket'),
+    ticket: read(build, calls.getTicket, 'ticket'),
+    ticketCounts: read(build, calls.countTickets, 'ticket'),
+    ticketSites: read(build, calls.listSites, 'ticket', 'booking', 'property'),
+    ticketCandidates: read(build, calls.listCandidates, 'ticket', 'staff')
+  })
+})
+
+/** Shows the ticket that comes back at once, so that no screen offers a step already taken. */
+function change<E extends Endpoint>(
+  build: Parameters<typeof write>[0],
+  endpoint: E
+): ReturnType<typeof write<E>> {
+  return {
+    ...write(build, endpoint),
+    invalidatesTags: (_answer: unknown, _error: unknown, args: unknown) =>
+      tagsChanged({ topic: 'ticket', id: (args as { id?: string }).id }),
+    async onQueryStarted(_args, { dispatch, queryFulfilled }) {
+      const ticket = (await queryFulfilled.catch(() => undefined))?.data as Ticket | undefined
+      if (!ticket) return
+      dispatch(ticketReads.util.updateQueryData('ticket', { id: ticket.id }, () => ticket))
+    }
+  }
+}
+
+const ticketWrites = api.injectEndpoints({
+  endpoints: (build) => ({
+    createTicket: change(build, calls.createTicket),
+    assignTicket: change(build, calls.assignTicket),
+    assignTickets: write(build, calls.assignTickets, 'ticket'),
+    changeTicketStatus: change(build, calls.changeTicketStatus),
+    fixTicketMyself: change(build, calls.fixTicketMyself),
+    addTicketNote: change(build, calls.addTicketNote),
+    triageTicket: change(build, calls.triageTicket),
+    setTicketHoldUp: change(build, calls.setTicketHoldUp),
+    setRepairTime: change(build, calls.setRepairTime),
+    setTicketCosts: change(build, calls.setTicketCosts),
+    groupTickets: change(build, calls.groupTickets),
+    ungroupTicket: change(build, calls.ungroupTicket),
+    sayMeToo: change(build, calls.sayMeToo),
+    rateTicket: change(build, calls.rateTicket),
+    sayNotFixed: change(build, calls.sayNotFixed)
+  })
+})
+
+export const {
+  useTicketsInfiniteQuery,
+  useTicketQuery,
+  useTicketCountsQuery,
+  useTicketSitesQuery,
+  useTicketCandidatesQuery
+} = ticketReads
+
+export const {
+  useCreateTicketMutation,
+  useAssignTicketMutation,
+  useAssignTicketsMutation,
+  useChangeTicketStatusMutation,
+  useFixTicketMyselfMutation,
+  useAddTicketNoteMutation,
+  useTriageTicketMutation,
+  useSetTicketHoldUpMutation,
+  useSetRepairTimeMutation,
+  useSetTicketCostsMutation,
+  useGroupTicketsMutation,
+  useUngroupTicketMutation,
+  useSayMeTooMutation,
+  useRateTicketMutation,
+  useSayNotFixedMutation
+} = ticketWrites
