@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { endpoint, type Received } from './endpoint'
 import { optionalText, text } from './fields'
+import { boundsAround, type Bounds } from './map'
 import { pageOf } from './paging'
 
 export const MAX_PLACE_TEXT = 200
@@ -19,6 +20,15 @@ export const place = z.object({
   lng: z.number()
 })
 export type Place = Received<typeof place>
+
+const VIEW_RADIUS_KM = { city: 12, area: 2, 'postal-code': 3 } satisfies Record<
+  Place['kind'],
+  number
+>
+
+/** What a map should show of a place. */
+export const boundsOfPlace = (shown: Place): Bounds =>
+  boundsAround(shown, VIEW_RADIUS_KM[shown.kind])
 
 /** From best to worst. None is exact: the index knows neighbourhoods, not buildings. */
 export const precisions = ['area', 'postal-code', 'city', 'district'] as const

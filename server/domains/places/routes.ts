@@ -1,3 +1,29 @@
-import type { Domain } from '../../http/route'
+import { getMapSettings, getMapTile } from '@/contract/map'
+import { geocodeAddress, getNearestPlace, listPlaces } from '@/contract/places'
 
-export const places: Domain = { routes: [] }
+import { route, type Domain } from '../../http/route'
+import { geocode } from './geocode'
+import { nearestPlace } from './nearest'
+import { suggestPlaces } from './suggest'
+import { readTile } from './tiles'
+
+const TILE_HEADERS = {
+  'cache-control': 'public, max-age=604800',
+  // The map in an Android WebView is a page from another origin.
+  'cross-origin-resource-policy': 'cross-origin'
+}
+
+export const places: Domain = {
+  routes: [
+    route(listPlaces, (_ctx, { query }) => ({ items: suggestPlaces(query.q), nextCursor: null })),
+    route(geocodeAddress, (_ctx, { query }) => ({ match: geocode(query) })),
+    route(getNearestPlace, (_ctx, { query }) => ({ place: nearestPlace(query) })),
+    route(getMapSettings, ({ config: { mapTileUrl, mapTileCredit } }) => ({
+      streetTiles: mapTileUrl ? { url: mapTileUrl, credit: mapTileCredit } : null
+    })),
+    route(getMapTile, (_ctx, { params: { layer, z, x, y }, reply }) => {
+      reply.headers(TILE_HEADERS)
+      return readTile(layer, z, x, y)
+    })
+  ]
+}
