@@ -5,6 +5,26 @@ import { text } from '../fields'
 export const MAX_AMENITIES = 40
 export const MAX_AMENITY_LENGTH = 40
 
+/** Offered in the editor and the filters, commonest first. An owner may add others. */
+export const commonAmenities = [
+  'Wi-Fi',
+  'Furnished',
+  'Parking',
+  'AC',
+  'Hot water',
+  'Power backup',
+  'Lift',
+  'Security',
+  'Balcony',
+  'Housekeeping',
+  'Meals',
+  'Laundry',
+  'Pets allowed',
+  'Gym',
+  'Garden',
+  'Pool'
+] as const
+
 /** What spellings of one amenity share: "Wi-Fi", "wifi" and " WI FI" agree. */
 export const amenityKey = (name: string): string =>
   name.toLowerCase().replace(/[\s,._\-‐-―]/g, '') || name
