@@ -19,7 +19,7 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>()
 let config: LinkConfig | null = null
 let waitingLink: string | null = null
 
-function go(link: string, move: typeof StackActions.push): void {
+function go(link: string, move: 'push' | 'replace'): void {
   if (!config || !navigationRef.isReady()) {
     waitingLink = link
     return
@@ -33,15 +33,15 @@ function go(link: string, move: typeof StackActions.push): void {
   if (state.routes.at(-1)?.name === TABS_ROUTE) {
     navigationRef.dispatch(StackActions.popTo(TABS_ROUTE, { screen: name, params }))
   } else if (current?.name !== name || !isEqual(current.params, params)) {
-    navigationRef.dispatch(move(name, params))
+    navigationRef.dispatch(StackActions[move](name, params))
   }
 }
 
 /** Opens a path such as `/tickets/<id>`. One that comes before sign-in is opened after it. */
-export const openLink = (link: string): void => go(link, StackActions.push)
+export const openLink = (link: string): void => go(link, 'push')
 
 /** The same, in place of the current screen, so that Back skips a finished form. */
-export const replaceLink = (link: string): void => go(link, StackActions.replace)
+export const replaceLink = (link: string): void => go(link, 'replace')
 
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.dispatch(CommonActions.goBack())

@@ -17,11 +17,12 @@ function patternOf(tab: Tab): string {
 
 export function linkConfigFor(role: Role): LinkConfig {
   const tabs = Object.fromEntries(tabsByRole[role].map((tab) => [tab.label, patternOf(tab)]))
+  const tabsPath = { path: '', screens: tabs }
   return {
     // Back from a screen that was opened cold leads to the tabs.
     initialRouteName: TABS_ROUTE,
     screens: {
-      [TABS_ROUTE]: { path: '', screens: tabs },
+      [TABS_ROUTE]: tabsPath,
       ...Object.fromEntries(screensFor(role).map(({ path }) => [path, path])),
       [NOT_FOUND_ROUTE]: '*'
     }

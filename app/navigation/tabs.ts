@@ -68,7 +68,8 @@ export const tabsByRole: Record<Role, Tab[]> = {
   staff: [{ label: 'My Tasks', icon: 'construct', path: '/tasks', panes: [tasksPane] }, profile]
 }
 
-export const segmentsOf = ({ panes }: Tab): Segment[] => (panes.length === 1 ? [] : panes)
+export const segmentsOf = ({ panes }: Tab): Segment[] =>
+  panes.filter((pane): pane is Segment => 'name' in pane)
 
 /** A tab's panes never change, so their hooks always run in the same order. */
 export const usePaneCounts = ({ panes }: Tab): number[] =>

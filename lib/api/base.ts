@@ -81,7 +81,10 @@ export const list = <E extends Endpoint>(
       initialPageParam: '',
       getNextPageParam: (page) => (page as Page<unknown>).nextCursor
     },
-    query: ({ queryArg, pageParam }) => ({ endpoint, args: { ...queryArg, cursor: pageParam } }),
+    query: ({ queryArg, pageParam }) => ({
+      endpoint,
+      args: { ...(queryArg as object), cursor: pageParam }
+    }),
     providesTags: (_answer, _error, args) => tagsProvided(follows, args)
   })
 

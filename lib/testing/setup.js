@@ -1,10 +1,77 @@
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock')
-)
+/* eslint-env jest */
+// Stand-ins for everything that has native code. Expo's file system brings its own, in memory.
+import { configure } from '@testing-library/react-native'
+
+configure({ asyncUtilTimeout: 10_000 })
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
 )
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 )
+// Nothing of the app's own is animated with it, and Gesture Handler does without.
+jest.mock('react-native-reanimated', () => ({}))
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60)
+  }
+})
+
+// The real ones set state when a font or an animation is ready, which no test waits for.
+jest.mock('@expo/vector-icons/Ionicons', () => () => null)
+jest.mock('react-native-modal', () => {
+  const { Modal } = require('react-native')
+  return ({ isVisible, onBackButtonPress, children }) =>
+    isVisible ? <Modal onRequestClose={onBackButtonPress}>{children}</Modal> : null
+})
+
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react').createElement('Image', props), {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn()
+  })
+}))
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map()
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key)
+  }
+})
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getPendingResultAsync: jest.fn(async () => null)
+}))
+
+jest.mock('expo-image-manipulator', () => require('./images').manipulator)
+jest.mock('expo-notifications', () => require('./notifications').notifications)
+jest.mock('socket.io-client', () => ({ io: () => require('./socket').socket }))
+
+jest.mock('@bugsnag/expo', () => ({
+  start: jest.fn(),
+  isStarted: jest.fn(() => false),
+  notify: jest.fn()
+}))
+
+// A screen is rendered without a navigator, so its links are recorded instead.
+jest.mock('@/lib/navigation', () => ({
+  ...jest.requireActual('@/lib/navigation'),
+  openLink: jest.fn(),
+  replaceLink: jest.fn(),
+  goBack: jest.fn()
+}))

@@ -1,2 +1,1 @@
-// Jest stands this in for every stylesheet.
-module.exports = {}
+// Jest maps every stylesheet here.
