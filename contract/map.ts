@@ -42,6 +42,11 @@ export function projectToTiles({ lat, lng }: Point, zoom: number): { x: number; 
   return { x: (lng / 360 + 0.5) * 2 ** zoom, y: (0.5 - mercator / (2 * Math.PI)) * 2 ** zoom }
 }
 
+export function pointAtTiles({ x, y }: { x: number; y: number }, zoom: number): Point {
+  const mercator = (0.5 - y / 2 ** zoom) * 2 * Math.PI
+  return { lat: (Math.atan(Math.sinh(mercator)) * 180) / Math.PI, lng: (x / 2 ** zoom - 0.5) * 360 }
+}
+
 export const tileLayerNames = ['country', 'towns', 'names'] as const
 export type TileLayerName = (typeof tileLayerNames)[number]
 

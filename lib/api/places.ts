@@ -18,6 +18,5 @@ export const {
   useGeocodeQuery,
   useLazyGeocodeQuery,
   useNearestPlaceQuery,
-  useLazyNearestPlaceQuery,
   useMapSettingsQuery
 } = placesApi

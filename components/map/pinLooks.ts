@@ -1,0 +1,79 @@
+import { colors, shadows, sizes } from '@/constants/theme'
+
+// These styles are written so that both React Native and the DOM can read them.
+const BUBBLE = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: 22,
+  boxShadow: shadows.raised
+} as const
+
+export const PIN_TEXT = { fontSize: 13, fontWeight: '700' } as const
+
+/** A pin is small, and the clear box around it takes the thumb. */
+export const PIN_TARGET = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  minWidth: sizes.touchTarget + 4,
+  height: sizes.touchTarget + 4
+} as const
+
+export const HERE_DOT = {
+  ...BUBBLE,
+  width: 20,
+  height: 20,
+  borderWidth: 3,
+  borderColor: colors.white,
+  backgroundColor: colors.link
+} as const
+
+export interface PinLook {
+  text: string
+  /** What a screen reader says. */
+  label: string
+  isSelected: boolean
+  color: string
+  bubble: Record<string, string | number>
+}
+
+export const priceLook = (price: string, isSelected: boolean): PinLook => ({
+  text: price,
+  label: price,
+  isSelected,
+  color: colors.ink,
+  bubble: {
+    ...BUBBLE,
+    height: 30,
+    paddingLeft: 10,
+    paddingRight: 10,
+    borderWidth: 1,
+    borderColor: isSelected ? colors.ink : colors.outline,
+    backgroundColor: isSelected ? colors.lamp : colors.white
+  }
+})
+
+export function clusterLook(count: number, isSelected: boolean): PinLook {
+  const diameter = count < 10 ? 36 : count < 100 ? 40 : 44
+  return {
+    text: String(count),
+    label: `${count} listings`,
+    isSelected,
+    color: isSelected ? colors.ink : colors.white,
+    bubble: {
+      ...BUBBLE,
+      width: diameter,
+      height: diameter,
+      borderWidth: 2,
+      borderColor: isSelected ? colors.ink : colors.white,
+      backgroundColor: isSelected ? colors.lamp : colors.ink
+    }
+  }
+}
+
+export const MARKER = {
+  label: 'Property pin',
+  width: 36,
+  height: 46,
+  outline: 'M18 44.5C14 38 2 29 2 18a16 16 0 1 1 32 0c0 11-12 20-16 26.5Z',
+  house: 'M18 9.5l-8.5 7.5H12v8h4v-5h4v5h4v-8h2.5Z'
+} as const

@@ -1,0 +1,2 @@
+/** A browser reads the tiles from the server. */
+export const useTileFolder = (): string | null => null

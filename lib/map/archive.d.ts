@@ -1,0 +1,4 @@
+declare module '*.zip' {
+  const assetId: number
+  export default assetId
+}
