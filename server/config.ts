@@ -14,4 +14,11 @@ export interface Config {
   signingSecret: string
   /** Null in a demo, which pays through its own simulator. */
   razorpay: RazorpaySettings | null
+  /** The proxies whose word on the caller's address is believed. */
+  trustedProxies: string | false
+  /** For one signed-in person. Null in a demo, which has no such limit. */
+  requestsAMinute: number | null
+  /** The operator's own street tiles, in place of the bundled ones. */
+  mapTileUrl: string | null
+  mapTileCredit: string | null
 }

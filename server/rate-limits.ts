@@ -3,9 +3,9 @@ import { inArray, lte, sql } from 'drizzle-orm'
 import { after, HOUR, SECOND } from '@/contract/time'
 
 import type { Context } from './context'
-import { onlyRow } from './db/database'
+import { builtOnce, onlyRow } from './db/database'
 import { rateLimits } from './db/schema/system'
-import { tooMany } from './errors'
+import { tooMany, type ApiError } from './errors'
 import { recurringJob } from './jobs/job'
 import { sign } from './signing'
 
@@ -20,26 +20,54 @@ export interface RateLimit {
 const keyOf = (ctx: Context, limit: RateLimit, subject: string): string =>
   sign(ctx.config.signingSecret, 'rate-limit', limit.name, subject)
 
+const { placeholder } = sql
+const hasLapsed = lte(rateLimits.resetsAt, sql`${placeholder('now')}`)
+
+// In key order, so that two servers that count the same subjects cannot deadlock.
+const addUses = builtOnce((db) =>
+  db
+    .insert(rateLimits)
+    .select(
+      sql`select * from unnest(${placeholder('keys')}::text[], ${placeholder('counts')}::int[],
+        ${placeholder('resets')}::timestamptz[]) order by 1`
+    )
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`excluded.count + case when ${hasLapsed} then 0 else ${rateLimits.count} end`,
+        resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`
+      }
+    })
+    .returning()
+    .prepare('add_uses')
+)
+
+export interface Use {
+  limit: RateLimit
+  subject: string
+  count: number
+}
+
+/** Counts the uses, and gives the totals so far in each one's window. */
+export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { resetsAt: Date })[]> {
+  const now = ctx.clock.now()
+  const byKey = new Map(uses.map((use) => [keyOf(ctx, use.limit, use.subject), use]))
+  const totals = await addUses(ctx.db).execute({
+    now: now.toISOString(),
+    keys: [...byKey.keys()],
+    counts: uses.map(({ count }) => count),
+    resets: uses.map(({ limit }) => after(now, limit.window).toISOString())
+  })
+  return totals.map(({ key, count, resetsAt }) => ({ ...(byKey.get(key) as Use), count, resetsAt }))
+}
+
+export const refusalFor = (ctx: Context, { message }: RateLimit, until: Date): ApiError =>
+  tooMany(message, Math.ceil((until.getTime() - ctx.clock.now().getTime()) / SECOND))
+
 /** Counts one use and refuses past the limit. A transaction that rolls back takes its count with it. */
 export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
-  const now = ctx.clock.now()
-  const lapsed = lte(rateLimits.resetsAt, now)
-  const { count, resetsAt } = onlyRow(
-    await ctx.db
-      .insert(rateLimits)
-      .values({ key: keyOf(ctx, limit, subject), count: 1, resetsAt: after(now, limit.window) })
-      .onConflictDoUpdate({
-        target: rateLimits.key,
-        set: {
-          count: sql`case when ${lapsed} then 1 else ${rateLimits.count} + 1 end`,
-          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`
-        }
-      })
-      .returning()
-  )
-  if (count > limit.max) {
-    throw tooMany(limit.message, Math.ceil((resetsAt.getTime() - now.getTime()) / SECOND))
-  }
+  const { count, resetsAt } = onlyRow(await countUses(ctx, [{ limit, subject, count: 1 }]))
+  if (count > limit.max) throw refusalFor(ctx, limit, resetsAt)
 }
 
 export async function forgive(ctx: Context, limits: RateLimit[], subject: string): Promise<void> {

@@ -3,10 +3,11 @@ import type { AddressInfo } from 'node:net'
 import { Server as SocketServer } from 'socket.io'
 
 import type { Context } from './context'
-import { createAuthenticator } from './domains/auth/authenticate'
+import { localRealtime, sharedRealtime } from './gateways/realtime'
 import { buildApp, MAX_BODY_BYTES } from './http/app'
+import { createGuard } from './http/guard'
 import type { Domain } from './http/route'
-import { realtimeOver, serveSockets } from './http/sockets'
+import { serveSockets } from './http/sockets'
 import { createJobRunner, type JobRunner } from './jobs/runner'
 
 export type Parts = Pick<
@@ -37,7 +38,7 @@ export async function startServer({
   beforeListening,
   ...parts
 }: Parts): Promise<RunningServer> {
-  const { config, database } = parts
+  const { config, database, log } = parts
   const io = new SocketServer({
     transports: ['websocket'],
     serveClient: false,
@@ -46,25 +47,28 @@ export async function startServer({
   const ctx: Context = {
     ...parts,
     db: database.db,
-    realtime: realtimeOver(io),
+    realtime: database.openPool
+      ? // One connection listens and one publishes, which keeps events in order.
+        sharedRealtime(io, database.openPool(2), log)
+      : localRealtime(io),
     origin: config.publicUrl ?? '',
     ownOrigin: '',
     wakeJobs: () => jobs.wake(),
     pendingEffects: null
   }
 
-  const authenticate = createAuthenticator(ctx)
+  const guard = createGuard(ctx)
   const jobs = await createJobRunner(
     ctx,
     domains.flatMap((domain) => domain.jobs ?? [])
   )
-  const app = await buildApp(ctx, domains, authenticate)
+  const app = await buildApp(ctx, domains, guard)
   io.attach(app.server)
   serveSockets(
     io,
     ctx,
     domains.flatMap((domain) => domain.sockets ?? []),
-    authenticate
+    guard
   )
   app.addHook('preClose', async () => void io.engine.close())
 
@@ -80,6 +84,8 @@ export async function startServer({
     async close() {
       await jobs.stop()
       await app.close()
+      guard.stop()
+      await ctx.realtime.close()
       await database.close()
     }
   }

@@ -14,8 +14,8 @@ export type RunScript = (script: string) => Promise<unknown>
 
 export interface Database {
   db: Db
-  /** Null on the embedded database. */
-  pool: Pool | null
+  /** Opens connections apart from those that serve requests. Null on the embedded database. */
+  openPool: ((size: number) => Pool) | null
   transaction<Result>(work: (db: Db, runScript: RunScript) => Promise<Result>): Promise<Result>
   close(): Promise<void>
 }

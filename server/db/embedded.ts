@@ -17,7 +17,7 @@ export async function openEmbedded(
   return {
     client,
     db: dbOver(client),
-    pool: null,
+    openPool: null,
     transaction: (work) =>
       client.transaction((tx) => work(dbOver(tx), (script) => tx.exec(script))),
     close: () => client.close()

@@ -22,6 +22,9 @@ export async function migrate(database: Database): Promise<void> {
       select pg_advisory_xact_lock(hashtext('rental-platform migrations'));
       create table if not exists migrations (name text primary key)`)
     const applied = new Set((await db.select().from(migrations)).map(({ name }) => name))
+    if ([...applied].some((name) => !known.some((each) => each.name === name))) {
+      throw new Error('A later version of rental-platform has used it. Upgrade this one.')
+    }
     for (const { name, script } of known.filter(({ name }) => !applied.has(name))) {
       await runScript(script)
       await db.insert(migrations).values({ name })

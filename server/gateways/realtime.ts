@@ -1,7 +1,76 @@
+import { createAdapter } from '@socket.io/postgres-adapter'
+import type { Pool } from 'pg'
+import type { Logger } from 'pino'
+import type { Server } from 'socket.io'
+
 export interface Realtime {
   emit(rooms: string[], event: string, payload: unknown): void
   disconnect(room: string): void
+  close(): Promise<void>
 }
 
 export const userRoom = (userId: string): string => `user:${userId}`
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`
+
+/** Reaches the sockets of this process alone. */
+export const localRealtime = (io: Server): Realtime => ({
+  emit: (rooms, event, payload) => void io.local.to(rooms).emit(event, payload),
+  disconnect: (room) => io.local.in(room).disconnectSockets(true),
+  close: async () => {}
+})
+
+type Order = ['emit', ...Parameters<Realtime['emit']>] | ['disconnect', string]
+
+const RELAY_EVENT = 'relay'
+const BATCH_MILLISECONDS = 10
+
+/**
+ * Reaches the sockets of every server on the database. The adapter's own broadcast waits for one
+ * NOTIFY each, even for a socket in this process; so we deliver here at once and relay in batches.
+ */
+export function sharedRealtime(io: Server, pool: Pool, log: Logger): Realtime {
+  const local = localRealtime(io)
+  const waiting: Order[] = []
+  let hasListened = false
+
+  const listening = {
+    query: pool.query.bind(pool),
+    async connect() {
+      const client = await pool.connect()
+      // The adapter never gives back a connection that it lost.
+      client.once('end', () => client.release(true))
+      // Events were missed in the meantime. An app that reconnects reads everything again.
+      if (hasListened) io.sockets.sockets.forEach((socket) => socket.conn.close())
+      hasListened = true
+      return client
+    }
+  }
+  const errorHandler = (error: Error) => log.warn({ err: error }, 'Relaying socket events failed')
+  io.adapter(createAdapter(listening as unknown as Pool, { errorHandler }))
+
+  function obey(order: Order): void {
+    if (order[0] === 'emit') local.emit(order[1], order[2], order[3])
+    else local.disconnect(order[1])
+  }
+  io.on(RELAY_EVENT, (batch: string) => (JSON.parse(batch) as Order[]).forEach(obey))
+
+  function relayWaiting(): void {
+    if (waiting.length) io.serverSideEmit(RELAY_EVENT, JSON.stringify(waiting.splice(0)))
+  }
+  function give(order: Order): void {
+    obey(order)
+    if (waiting.push(order) === 1) setTimeout(relayWaiting, BATCH_MILLISECONDS)
+  }
+
+  return {
+    emit: (...args) => give(['emit', ...args]),
+    disconnect: (room) => give(['disconnect', room]),
+    async close() {
+      relayWaiting()
+      await io.sockets.adapter.close()
+      // Queued behind what was just published, which ending the pool would otherwise drop.
+      await pool.query('select').catch(errorHandler)
+      await pool.end()
+    }
+  }
+}

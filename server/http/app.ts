@@ -8,12 +8,14 @@ import Fastify, {
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import type { z } from 'zod'
 
+import { MINUTE } from '@/contract/time'
 import { version } from '@/package.json'
 
 import type { Context } from '../context'
-import type { Authenticate } from '../domains/auth/authenticate'
 import { invalidInput, notFound } from '../errors'
 import { toApiError } from './failures'
+import type { Guard } from './guard'
+import { securityHeaders } from './headers'
 import { mount } from './mount'
 import type { Domain } from './route'
 import { serveWebApp } from './web-app'
@@ -54,21 +56,39 @@ function speakZod(app: FastifyInstance): void {
   )
 }
 
+/** Logs the route and not the URL, whose query may hold a search or a signature. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', ({ log, method, routeOptions, caller }, reply, done) => {
+    const ms = Math.round(reply.elapsedTime)
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, userId: caller?.id })
+    done()
+  })
+}
+
 /** Builds the HTTP app without listening. */
 export async function buildApp(
   ctx: Context,
   domains: Domain[],
-  authenticate: Authenticate
+  guard: Guard
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    // Long enough for a photo on a poor connection.
+    requestTimeout: 2 * MINUTE,
+    trustProxy: ctx.config.trustedProxies,
     frameworkErrors: (error, _request, reply) => refuse(error, reply)
   })
   app.decorateRequest('caller', null)
   app.setErrorHandler((error, _request, reply) => refuse(error, reply))
   app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply))
+  const headers = securityHeaders(ctx.config)
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers)
+    done()
+  })
+  if (ctx.log.isLevelEnabled('info')) logRequests(app)
   speakZod(app)
 
   await app.register(fastifySwagger, {
@@ -84,9 +104,9 @@ export async function buildApp(
   for (const { routes, setUp } of domains) {
     await app.register(async (scope) => {
       await setUp?.(scope, ctx)
-      for (const each of routes) mount(scope, ctx, authenticate, each)
+      for (const each of routes) mount(scope, ctx, guard, each)
     })
   }
-  await serveWebApp(app)
+  await serveWebApp(app, ctx.config)
   return app
 }

@@ -1,10 +1,32 @@
 import type { Access } from '@/contract/endpoint'
 
-import type { Caller } from '../context'
+import type { Context } from '../context'
+import { createAuthenticator, type SignIn } from '../domains/auth/authenticate'
 import { forbidden } from '../errors'
+import { createRequestMeter } from './request-meter'
 
-export function requireRole({ role }: Caller, access: Exclude<Access, 'public'>): void {
-  if (access === 'signed-in') return
-  if (!role) throw forbidden('Finish setting up your account first')
-  if (!access.includes(role)) throw forbidden()
+/** What every request and socket event passes first. */
+export interface Guard {
+  /** Checks the token, the person's rate and their role. */
+  admit(token: unknown, access: Exclude<Access, 'public'>): Promise<SignIn>
+  admitStranger(address: string): void
+  stop(): void
+}
+
+export function createGuard(ctx: Context): Guard {
+  const authenticate = createAuthenticator(ctx)
+  const meter = createRequestMeter(ctx)
+  return {
+    async admit(token, access) {
+      const signIn = await authenticate(token)
+      const { id, role } = signIn.caller
+      meter.countPerson(id)
+      if (access === 'signed-in') return signIn
+      if (!role) throw forbidden('Finish setting up your account first')
+      if (!access.includes(role)) throw forbidden()
+      return signIn
+    },
+    admitStranger: meter.countAddress,
+    stop: meter.stop
+  }
 }

@@ -4,8 +4,7 @@ import type { Endpoint } from '@/contract/endpoint'
 import { errorBody } from '@/contract/errors'
 
 import type { Caller, Context } from '../context'
-import type { Authenticate } from '../domains/auth/authenticate'
-import { requireRole } from './guard'
+import type { Guard } from './guard'
 import { once } from './idempotency'
 import type { Route } from './route'
 
@@ -33,24 +32,23 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 export function mount(
   scope: FastifyInstance,
   base: Context,
-  authenticate: Authenticate,
+  guard: Guard,
   { endpoint, handle }: Route
 ): void {
   const { method, path, access, creates, produces } = endpoint
 
   // Runs before the body is read, so that a stranger cannot make the server buffer an upload.
-  async function guard(request: FastifyRequest): Promise<void> {
-    if (access === 'public') return
+  async function admit(request: FastifyRequest): Promise<void> {
+    if (access === 'public') return guard.admitStranger(request.ip)
     const token = request.headers.authorization?.replace(/^bearer +/i, '')
-    request.caller = (await authenticate(token)).caller
-    requireRole(request.caller, access)
+    request.caller = (await guard.admit(token, access)).caller
   }
 
   scope.route({
     method,
     url: path,
     schema: schemaOf(endpoint),
-    onRequest: guard,
+    onRequest: admit,
     async handler(request, reply) {
       const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
       const ctx = origin === base.origin ? base : { ...base, origin }

@@ -4,19 +4,18 @@ import { z } from 'zod'
 import { SOCKET_UNAUTHORIZED, socketEvents } from '@/contract/realtime'
 
 import type { Context } from '../context'
-import type { Authenticate, SignIn } from '../domains/auth/authenticate'
+import type { SignIn } from '../domains/auth/authenticate'
 import { invalidInput, unauthorized } from '../errors'
-import { sessionRoom, userRoom, type Realtime } from '../gateways/realtime'
+import { sessionRoom, userRoom } from '../gateways/realtime'
 import { toApiError } from './failures'
-import { requireRole } from './guard'
+import type { Guard } from './guard'
 import type { SocketRoute } from './route'
 
-const renewal = z.object({ token: z.string() })
+const MAX_WAITING_EVENTS = 500
 
-export const realtimeOver = (io: Server): Realtime => ({
-  emit: (rooms, event, payload) => void io.to(rooms).emit(event, payload),
-  disconnect: (room) => io.in(room).disconnectSockets(true)
-})
+type Acknowledge = (answer: unknown) => void
+
+const renewal = z.object({ token: z.string() })
 
 function parse<Payload>(schema: z.ZodType<Payload>, input: unknown): Payload {
   const parsed = schema.safeParse(input ?? {})
@@ -24,18 +23,14 @@ function parse<Payload>(schema: z.ZodType<Payload>, input: unknown): Payload {
   return parsed.data
 }
 
-export function serveSockets(
-  io: Server,
-  base: Context,
-  routes: SocketRoute[],
-  authenticate: Authenticate
-): void {
+export function serveSockets(io: Server, base: Context, routes: SocketRoute[], guard: Guard): void {
   const byEvent = new Map(routes.map((each) => [each.event, each]))
 
   function serve(socket: Socket): void {
     let { token } = socket.handshake.auth
     let expiry: NodeJS.Timeout | undefined
     let queue = Promise.resolve()
+    let waiting = 0
     const { caller, expiresAt } = socket.data as SignIn
     const origin = base.config.publicUrl ?? `http://${socket.handshake.headers.host}`
 
@@ -46,7 +41,7 @@ export function serveSockets(
 
     async function renew(input: unknown): Promise<unknown> {
       const fresh = parse(renewal, input).token
-      const signIn = await authenticate(fresh)
+      const signIn = await guard.admit(fresh, 'signed-in')
       if (signIn.caller.sessionId !== caller.sessionId) throw unauthorized()
       token = fresh
       if (socket.connected) closeAt(signIn.expiresAt)
@@ -54,20 +49,24 @@ export function serveSockets(
     }
 
     async function handle({ access, payload, handle }: SocketRoute, input: unknown) {
-      const { caller: user } = await authenticate(token)
-      requireRole(user, access)
+      const { caller: user } = await guard.admit(token, access)
       return handle({ ...base, origin }, { user, payload: parse(payload, input), socket } as never)
     }
 
     socket.onAny((event: string, ...args: unknown[]) => {
-      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined
+      const acknowledge =
+        typeof args.at(-1) === 'function' ? (args.pop() as Acknowledge) : undefined
       const known = byEvent.get(event)
       if (!known && event !== socketEvents.renewToken) return
+      if (++waiting > MAX_WAITING_EVENTS) return void socket.disconnect(true)
       // One at a time, so that what a person sends in order is stored in order.
       queue = queue
         .then(() => (known ? handle(known, args[0]) : renew(args[0])))
         .catch((error) => toApiError(error, base.log).toBody())
-        .then(acknowledge as (answer: unknown) => void)
+        .then((answer) => {
+          waiting--
+          acknowledge?.(answer)
+        })
     })
     socket.on('disconnect', () => clearTimeout(expiry))
     void socket.join([userRoom(caller.id), sessionRoom(caller.sessionId)])
@@ -75,7 +74,7 @@ export function serveSockets(
   }
 
   io.use((socket, next) => {
-    authenticate(socket.handshake.auth.token).then(
+    guard.admit(socket.handshake.auth.token, 'signed-in').then(
       (signIn) => {
         socket.data = signIn
         next()

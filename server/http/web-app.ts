@@ -1,13 +1,15 @@
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 
+import type { Config } from '../config'
 import { notFound } from '../errors'
 import { packagePath } from '../paths'
+import { webAppPolicy } from './headers'
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}[.@]/
 
 /** Serves the app's web build under /app/. A path that is no file is one of the app's screens. */
-export async function serveWebApp(app: FastifyInstance): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
   const hidden = { schema: { hide: true } }
   app.get('/', hidden, (_request, reply) => reply.redirect('/app/'))
 
@@ -16,14 +18,13 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
       await scope.register(fastifyStatic, {
         root: packagePath('dist/web'),
         preCompressed: true,
-        cacheControl: false,
-        setHeaders(response, path) {
-          const isImmutable = HAS_CONTENT_HASH.test(path)
-          response.setHeader(
-            'cache-control',
-            isImmutable ? 'max-age=31536000, immutable' : 'no-cache'
-          )
-        }
+        cacheControl: false
+      })
+      const policy = webAppPolicy(config)
+      scope.addHook('onSend', async ({ url }, reply) => {
+        const isImmutable = reply.statusCode < 400 && HAS_CONTENT_HASH.test(url.split('?')[0] ?? '')
+        reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache')
+        reply.header('content-security-policy', policy)
       })
       scope.setNotFoundHandler((request, reply) => {
         if (request.method !== 'GET' || /^[^?]*\.\w+(\?|$)/.test(request.url)) throw notFound()

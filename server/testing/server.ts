@@ -25,7 +25,7 @@ export async function startTestServer({ now, seeded = false, change = () => ({})
   const clock = movableClock(now)
   const folder = await mkdtemp(join(tmpdir(), 'rental-test-'))
   const parts = {
-    ...(await demoParts(await cloneDatabase(), { host: '127.0.0.1', port: 0 })),
+    ...(await demoParts(await cloneDatabase(), { HOST: '127.0.0.1', PORT: 0 })),
     clock,
     log: createLog('error'),
     storage: folderStorage(folder),

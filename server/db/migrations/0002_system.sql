@@ -32,3 +32,10 @@ create table idempotency_keys (
   primary key (user_id, route, key)
 );
 create index idempotency_keys_by_age on idempotency_keys (created_at);
+
+-- Socket.IO's adapter passes events that are too large for NOTIFY through this table.
+create unlogged table socket_io_attachments (
+  id bigserial primary key,
+  created_at timestamptz default now(),
+  payload bytea
+);

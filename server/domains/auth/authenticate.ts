@@ -11,9 +11,7 @@ export interface SignIn {
   expiresAt: number
 }
 
-export type Authenticate = (token: unknown) => Promise<SignIn>
-
-export function createAuthenticator(ctx: Context): Authenticate {
+export function createAuthenticator(ctx: Context): (token: unknown) => Promise<SignIn> {
   const readAccessToken = accessTokenReader(ctx)
 
   const { id, role, name, phone, ownerId } = users

@@ -4,7 +4,7 @@ import { after, DAY, HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { oneTimeCodes } from '../../db/schema/accounts'
-import { invalid } from '../../errors'
+import { ApiError, invalid } from '../../errors'
 import { recurringJob } from '../../jobs/job'
 import { forgive, spend, type RateLimit } from '../../rate-limits'
 import { sign } from '../../signing'
@@ -58,7 +58,10 @@ export async function sendCode(
     .insert(oneTimeCodes)
     .values({ key, ...fresh })
     .onConflictDoUpdate({ target: oneTimeCodes.key, set: fresh })
-  await ctx.codeSender.send(use.identifier, code)
+  await ctx.codeSender.send(use.identifier, code).catch((error) => {
+    ctx.log.error({ err: error }, 'A code could not be sent')
+    throw new ApiError(503, 'not_sent', 'We could not send the code. Try again in a moment.')
+  })
   return { identifier: use.identifier, expiresInSeconds: CODE_LIFE / SECOND }
 }
 

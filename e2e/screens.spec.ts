@@ -1,0 +1,104 @@
+/*
+ * Opens every screen over the demo data. Each file in screens/ lists an area's screens as
+ *   name   the picture's name
+ *   as     'tenant', 'owner', 'staff', another phone number, or null for no one
+ *   path   a link, or a function that finds one given that person's API client and the server
+ *   steps  optional: what to do on the page next, such as opening a sheet
+ *   shows  optional: text that says the screen is ready
+ *   docs   true if the docs show its picture
+ * All share one server, so they should leave its data as they find it.
+ */
+import { readdirSync } from 'node:fs'
+import { basename, join } from 'node:path'
+
+import AxeBuilder from '@axe-core/playwright'
+import { eq } from 'drizzle-orm'
+
+import { users } from '@/server/db/schema/accounts'
+import { demoAccounts } from '@/server/demo/people'
+import { startTestServer } from '@/server/testing/server'
+
+import { savePictures, settle } from './support/pictures'
+import { test as base, expect } from './support/test'
+
+const SMALL_PHONE = { width: 320, height: 640 }
+const takesPictures = process.env.npm_lifecycle_event === 'screens'
+
+const test = base.extend({
+  demo: [
+    async ({}, provide) => {
+      const server = await startTestServer({ seeded: true })
+      await server.runJobs()
+      await provide(server)
+      await server.close()
+    },
+    { scope: 'worker', timeout: 300_000 }
+  ],
+  server: ({ demo }, provide) => provide(demo)
+})
+
+async function personFor(server, who) {
+  const phone = demoAccounts.find(({ role }) => role === who)?.phone ?? who
+  const [user] = await server.ctx.db.select().from(users).where(eq(users.phone, phone))
+  return user ? server.as(user) : { phone }
+}
+
+/** Text and controls that run off the side of the screen, outside anything that scrolls sideways. */
+const cutOff = (page) =>
+  page.evaluate(() => {
+    const scrollsSideways = (node) =>
+      node &&
+      (/auto|scroll/.test(getComputedStyle(node).overflowX) ||
+        node.matches('.leaflet-container') ||
+        scrollsSideways(node.parentElement))
+    return [...document.querySelectorAll('[dir=auto], [role=button], button, input, textarea')]
+      .filter((node) => !node.closest('[aria-hidden=true]') && !scrollsSideways(node))
+      .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
+      .map((node) => node.textContent || node.ariaLabel)
+  })
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze()
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`)
+}
+
+for (const file of readdirSync(join(__dirname, 'screens'))) {
+  const area = basename(file, '.ts')
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const screens = require(`./screens/${file}`).default
+
+  test(`the ${area} screens fit a small phone and pass axe`, async ({ server, openApp }) => {
+    test.setTimeout(screens.length * 40_000)
+    const visitors = new Map()
+    const pictures = savePictures(area)
+
+    for (const screen of screens) {
+      const { name, as, path, steps, shows } = screen
+      if (!visitors.has(as)) {
+        const person = as && (await personFor(server, as))
+        const options = { deviceScaleFactor: takesPictures ? 2 : 1, reducedMotion: 'reduce' }
+        visitors.set(as, { person, page: await openApp(person, '/', options) })
+      }
+      const { person, page } = visitors.get(as)
+
+      await test.step(name, async () => {
+        await page.setViewportSize({ width: 390, height: 844 })
+        await page.goto(`/app${typeof path === 'string' ? path : await path(person, server)}`)
+        await steps?.(page, person, server)
+        if (shows)
+          await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible()
+        if (takesPictures) await pictures.add(page, screen)
+
+        await page.setViewportSize(SMALL_PHONE)
+        await settle(page)
+        expect.soft(await cutOff(page), `${name} at 320 points`).toEqual([])
+        expect.soft(await seriousViolations(page), `${name} under axe`).toEqual([])
+      })
+    }
+  })
+}
