@@ -1,0 +1,180 @@
+import { NavigationContext } from '@react-navigation/native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+
+import { chatEvents, getConversation, listMessages, MAX_MESSAGE_LENGTH } from '@/contract/chat'
+import { uploadPhoto } from '@/contract/media'
+import { followChats } from '@/lib/chat/live'
+import { endSession } from '@/lib/session/lifecycle'
+import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
+import { serveThread } from '@/lib/testing/chat'
+
+import ThreadScreen from './ThreadScreen'
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+
+const inFront = { isFocused: () => true, addListener: () => () => {} }
+
+function LiveThread() {
+  useEffect(() => followChats(), [])
+  return (
+    <NavigationContext value={inFront}>
+      <ThreadScreen />
+    </NavigationContext>
+  )
+}
+
+async function openThread(as = 'tenant') {
+  const view = await renderScreen(<LiveThread />, { as, params: { id: 'chat-1' } })
+  await screen.findByText('Sunny 2 BHK')
+  return view
+}
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+const bodies = ({ messages }) => messages.map(({ body }) => body)
+
+async function write(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text)
+  await press('Send')
+}
+
+test('a message written offline shows "sending", then "sent", then "read"', async () => {
+  const other = { id: 'owner-1', name: 'Omkar Owner', readUpTo: 0 }
+  const thread = serveThread({ other })
+  await openThread()
+  await setNetwork(false)
+  await write('  Is it still free?\n')
+  expect(screen.getByText('sending')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
+
+  await setNetwork(true)
+  await screen.findByText('sent')
+  expect(bodies(thread)).toEqual(['Is it still free?'])
+
+  other.readUpTo = 1
+  await server.push(chatEvents.read, { conversationId: 'chat-1' })
+  await screen.findByText('read')
+
+  await press('Open listing Sunny 2 BHK')
+  expect(openedLinks()).toEqual(['/properties/home-1'])
+})
+
+test('a refusal gives its reason, holds back what follows, and Retry sends both in order', async () => {
+  const thread = serveThread()
+  server.onEvent(chatEvents.send, () => ({ error: { code: 'refused', message: 'Not just now' } }))
+  await openThread()
+  await write('A')
+  await write('B')
+  expect(screen.getByText('not sent')).toBeOnTheScreen()
+  expect(screen.getByText('waiting')).toBeOnTheScreen()
+  expect(screen.getAllByText('Not just now')).not.toHaveLength(0)
+
+  thread.acceptSends()
+  await press('Retry')
+  await waitFor(() => expect(screen.getAllByText('sent')).toHaveLength(2))
+  expect(bodies(thread)).toEqual(['A', 'B'])
+})
+
+test('text over the limit is kept, with the reason, and cannot be sent', async () => {
+  const thread = serveThread()
+  const tooLong = 'a'.repeat(MAX_MESSAGE_LENGTH + 1)
+  await openThread()
+  await write(tooLong)
+  expect(screen.getByRole('alert')).toHaveTextContent(/2,?000/)
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(tooLong)
+  expect(thread.messages).toEqual([])
+})
+
+test('each photo goes as its own message, uploaded once, with the text on the last', async () => {
+  const thread = serveThread()
+  await openThread()
+  willPick('library', 'one.jpg', 'two.jpg')
+  await press('Choose photos')
+  await screen.findByLabelText('Remove photo 2')
+  await write('This tap')
+
+  await waitFor(() => expect(bodies(thread)).toEqual(['', 'This tap']))
+  expect(thread.messages.map(({ imageUrl }) => imageUrl.at(-1))).toEqual(['1', '2'])
+  expect(server.callsTo(uploadPhoto)).toHaveLength(2)
+  expect(screen.queryByLabelText('Remove photo 1')).toBeNull()
+})
+
+test('what was missed arrives after a reconnect, and when a later message shows the gap', async () => {
+  const thread = serveThread()
+  thread.store('owner-1', { body: 'First' })
+  await openThread()
+  await screen.findByText('First')
+
+  await setNetwork(false)
+  thread.store('owner-1', { body: 'While offline' })
+  await setNetwork(true)
+  await screen.findByText('While offline')
+
+  thread.store('owner-1', { body: 'Lost on the way' })
+  await server.push(chatEvents.new, thread.store('owner-1', { body: 'Last' }))
+  await screen.findByText('Lost on the way')
+  await waitFor(() => expect(thread.reads.at(-1)).toBe(4))
+})
+
+test('nothing is marked read while the app is in the background', async () => {
+  const thread = serveThread()
+  const listeners = new Set()
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener)
+    return { remove: () => listeners.delete(listener) }
+  })
+  const become = (state) =>
+    act(async () => {
+      AppState.currentState = state
+      listeners.forEach((listener) => listener(state))
+    })
+  await openThread()
+  await become('background')
+  await server.push(chatEvents.new, thread.store('owner-1', { body: 'Hello?' }))
+  await screen.findByText('Hello?')
+  expect(thread.reads).toEqual([])
+
+  await become('active')
+  expect(thread.reads).toEqual([1])
+})
+
+test('messages that fail to load offer Retry, and never look like an empty thread', async () => {
+  const thread = serveThread()
+  const message = thread.store('owner-1', { body: 'Hello' })
+  server.on(listMessages, refusal(500))
+  await openThread()
+  await screen.findByText('This did not load')
+
+  server.on(listMessages, { items: [message] })
+  await press('Retry')
+  await screen.findByText('Hello')
+})
+
+test('the next person to sign in neither sees nor sends the queue of the last', async () => {
+  const thread = serveThread()
+  const view = await openThread()
+  await setNetwork(false)
+  await write('Private')
+  view.unmount()
+  await act(endSession)
+  await setNetwork(true)
+
+  await openThread({ id: 'tenant-2' })
+  await screen.findByText('Say hello to Omkar Owner')
+  expect(thread.messages).toEqual([])
+})
+
+test('a closed conversation can be read but not written to', async () => {
+  serveThread({ closed: true, listing: null }).store('owner-1', { body: '' })
+  await openThread()
+  await screen.findByText('Message deleted')
+  expect(screen.getByText('No longer listed')).toBeOnTheScreen()
+  expect(screen.queryByLabelText('Message')).toBeNull()
+})
+
+test('someone else’s conversation is "Not found"', async () => {
+  server.on(getConversation, refusal(404))
+  await renderScreen(<LiveThread />, { params: { id: 'chat-1' } })
+  expect(await screen.findByText('Not found')).toBeOnTheScreen()
+})
