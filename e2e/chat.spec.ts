@@ -118,7 +118,7 @@ test('a lost reply to a token refresh keeps the sign-in and the queue, photo and
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible()
   await write(page, 'This tap')
   await write(page, 'It drips')
-  await page.waitForFunction(() => /body.{1,8}It drips/.test(JSON.stringify(localStorage)))
+  await page.waitForFunction(() => /body\W+It drips/.test(JSON.stringify(localStorage)))
   await page.reload()
   await expect(bubbles(page).getByText('sending')).toHaveCount(2)
 
