@@ -46,6 +46,12 @@ async function faultyNetwork(page) {
   return network
 }
 
+async function heapMegabytes(page) {
+  await page.requestGC()
+  const devtools = await page.context().newCDPSession(page)
+  return (await devtools.send('Runtime.getHeapUsage')).usedSize / 2 ** 20
+}
+
 async function openThread(server, openApp) {
   const pair = await addConversation(server)
   const page = await openApp(pair.tenant, `/chats/${pair.id}`)
@@ -67,10 +73,16 @@ test('acceptance 10: a message written offline shows "sending", then is delivere
   await page.context().setOffline(false)
   await expect(bubble(page, 'Is it still free?')).toContainText('sent')
 
+  // The owner has only seen the list, and answers from it offline.
   await expect(ownerPage.getByLabel('Chats, 1')).toBeVisible()
-  await ownerPage.getByRole('button', { name: /^Asha Tenant, 1 unread.*Is it still free/ }).click()
-  await expect(bubble(page, 'Is it still free?')).toContainText('read')
+  const row = ownerPage.getByRole('button', { name: /^Asha Tenant, 1 unread.*Is it still free/ })
+  await expect(row).toBeVisible()
+  await ownerPage.context().setOffline(true)
+  await row.click()
+  await expect(bubble(ownerPage, 'Is it still free?')).toBeVisible()
   await write(ownerPage, 'Yes, it is')
+  await ownerPage.context().setOffline(false)
+  await expect(bubble(page, 'Is it still free?')).toContainText('read')
   await expect(bubble(page, 'Yes, it is')).toBeVisible()
   await expect.poll(() => owner.get('/conversations/unread')).toEqual({ count: 0 })
 })
@@ -141,7 +153,7 @@ test('a lost reply to a token refresh keeps the sign-in and the queue, photo and
   await expect(page.getByRole('img', { name: 'Photo, 1 of 1' })).toBeVisible()
 })
 
-test('1,000 messages missed offline scroll back with no gap and a flat number of rows', async ({
+test('1,000 messages missed offline scroll back with no gap and flat rows and memory', async ({
   server,
   openApp
 }) => {
@@ -153,6 +165,7 @@ test('1,000 messages missed offline scroll back with no gap and a flat number of
   await page.context().setOffline(false)
   await expect(bubble(page, 'Message 1000')).toBeInViewport()
 
+  const heapBefore = await heapMegabytes(page)
   const { seen, mostMounted } = await page.getByTestId('transcript').evaluate(async (list) => {
     const scroller = [list, ...list.querySelectorAll('div')].find(
       (each) => getComputedStyle(each).overflowY === 'auto'
@@ -173,7 +186,13 @@ test('1,000 messages missed offline scroll back with no gap and a flat number of
   })
   expect(seen).toBe(1000)
   expect(mostMounted).toBeLessThan(70)
+console.log(mostMounted, heapBefore, await heapMegabytes(page))
+  expect((await heapMegabytes(page)) - heapBefore).toBeLessThan(5)
 
   await page.getByRole('button', { name: 'Go to the newest message' }).click()
+  await expect(bubble(page, 'Message 1000')).toBeInViewport()
+
+  // A keyboard takes the lower part of the screen.
+  await page.setViewportSize({ width: 390, height: 420 })
   await expect(bubble(page, 'Message 1000')).toBeInViewport()
 })

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
-import { Text } from '@/components/common/Text'
 import { colors } from '@/constants/theme'
 import { hasOlder, loadOlder, type Thread } from '@/lib/chat/threads'
 
@@ -19,8 +18,6 @@ export const EarlierMessages = ({ id, thread }: { id: string; thread: Thread }):
         label={thread.older === 'failed' ? 'Retry earlier messages' : 'Earlier messages'}
         onPress={() => loadOlder(id)}
       />
-    ) : (
-      <Text variant="caption">Start of the conversation</Text>
-    )}
+    ) : null}
   </View>
 )

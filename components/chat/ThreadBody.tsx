@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { EmptyState, ErrorState } from '@/components/common/EmptyState'
+import { ErrorState } from '@/components/common/EmptyState'
 import { colors } from '@/constants/theme'
 import type { Conversation } from '@/contract/chat'
 import { useQueue } from '@/hooks/chat/useQueue'
@@ -14,10 +14,11 @@ import { useOnline } from '@/hooks/common/useOnline'
 import { rowsOf } from '@/lib/chat/rows'
 import { catchUp } from '@/lib/chat/threads'
 
+import { Greeting } from './Greeting'
 import { Transcript } from './Transcript'
 
 export function ThreadBody({ conversation }: { conversation: Conversation }): ReactElement {
-  const { id, other, closed, lastMessage, tenantId } = conversation
+  const { id, other, closed, lastMessage } = conversation
   const { id: userId } = useMe()
   const thread = useThread(id, closed)
   const queue = useQueue(id)
@@ -43,16 +44,7 @@ export function ThreadBody({ conversation }: { conversation: Conversation }): Re
       </>
     )
   }
-  if (!lastMessage) {
-    const topics = userId === tenantId ? 'Ask about the rent, the rules or a visit.' : undefined
-    return (
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={`Say hello to ${other.name}`}
-        message={topics}
-      />
-    )
-  }
+  if (!lastMessage) return <Greeting conversation={conversation} />
   if (thread.error) return <ErrorState error={thread.error} onRetry={retry} />
   return <ActivityIndicator aria-label="Loading" color={colors.ink} className="flex-1" />
 }

@@ -7,12 +7,7 @@ import {
 
 import { api, list, read, write } from './base'
 
-export const {
-  useConversationsInfiniteQuery,
-  useConversationQuery,
-  useUnreadMessagesQuery,
-  useOpenConversationMutation
-} = api.injectEndpoints({
+export const chatApi = api.injectEndpoints({
   endpoints: (build) => ({
     conversations: list(build, listConversations, 'conversation'),
     conversation: read(build, getConversation, 'conversation'),
@@ -20,3 +15,10 @@ export const {
     openConversation: write(build, openConversation, 'conversation')
   })
 })
+
+export const {
+  useConversationsInfiniteQuery,
+  useConversationQuery,
+  useUnreadMessagesQuery,
+  useOpenConversationMutation
+} = chatApi

@@ -12,7 +12,7 @@ import { openLink } from '@/lib/navigation'
 const STRIP = 'flex-row items-center gap-3 border-b border-line px-4 py-2'
 
 /** The listing that the conversation is about. */
-export function ListingStrip({ conversation }: { conversation: Conversation }): ReactElement {
+export function AboutListing({ conversation }: { conversation: Conversation }): ReactElement {
   const { listing, propertyId, propertyTitle } = conversation
   const facts = (
     <>

@@ -1,0 +1,16 @@
+import type { Conversation } from '@/contract/chat'
+import { chatApi, useConversationQuery } from '@/lib/api/chat'
+
+type Result = Pick<ReturnType<typeof useConversationQuery>, 'error' | 'isFetching' | 'refetch'> & {
+  currentData?: Conversation
+}
+
+/** Its row in the list stands in until it is read, so it opens at once, and offline too. */
+export function useConversation(id: string): Result {
+  const query = useConversationQuery({ id })
+  const listed = chatApi.endpoints.conversations
+    .useInfiniteQueryState()
+    .data?.pages.flatMap(({ items }) => items)
+    .find((each) => each.id === id)
+  return { ...query, currentData: query.currentData ?? listed }
+}
