@@ -3,12 +3,14 @@ import { z } from 'zod'
 import { endpoint, type Received } from './endpoint'
 import { month } from './fields'
 import { ticketCategory } from './ticket-categories'
-import { addMonths } from './time'
 
 export const TREND_MONTHS = 6
 
-export const shiftMonth = (from: string, months: number): string =>
-  addMonths(`${from}-01`, months).slice(0, 7)
+export function shiftMonth(from: string, months: number): string {
+  const first = new Date(`${from}-01`)
+  first.setUTCMonth(first.getUTCMonth() + months)
+  return first.toISOString().slice(0, 7)
+}
 
 const spending = z.object({ jobs: z.number(), parts: z.number(), labour: z.number() })
 export type Spending = Received<typeof spending>

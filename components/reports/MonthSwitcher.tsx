@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { shiftMonth } from '@/contract/reports'
 
-import { monthName } from './wording'
+import { monthName } from './months'
 
 interface Props {
   month: string
@@ -25,7 +25,7 @@ export const MonthSwitcher = ({ month, latest, onChange }: Props): ReactElement 
       <Text variant="title" className="text-center">
         {monthName(month)}
       </Text>
-      {month === latest && <Text variant="caption">So far</Text>}
+      <Text variant="caption">{month === latest ? 'So far' : 'Whole month'}</Text>
     </View>
     <IconButton
       variant="soft"

@@ -5,7 +5,7 @@ import { Text } from '@/components/common/Text'
 import type { MaintenanceReport } from '@/contract/reports'
 import { cn } from '@/utils/classes'
 
-import { formatWait } from './wording'
+import { formatWait } from './formatWait'
 
 interface FigureProps {
   label: string

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/common/Touchable'
 import type { MaintenanceReport } from '@/contract/reports'
 import { cn } from '@/utils/classes'
 
-import { monthName } from './wording'
+import { monthName } from './months'
 
 const TALLEST = 96
 const SERIES = [
@@ -15,19 +15,22 @@ const SERIES = [
 ] as const
 
 interface Props {
-  report: MaintenanceReport
+  trend: MaintenanceReport['trend']
+  month: string
   onSelect: (month: string) => void
 }
 
 /** Opened beside closed, month by month, so that a growing backlog shows. */
-export function TrendChart({ report: { trend, month: shown }, onSelect }: Props): ReactElement {
+export function TrendChart({ trend, month: shown, onSelect }: Props): ReactElement {
   const most = Math.max(1, ...trend.flatMap(({ opened, closed }) => [opened, closed]))
   return (
     <View className="gap-2">
-      <View role="group" aria-label="Tickets by month" className="flex-row">
+      <View role="radiogroup" aria-label="Tickets by month" className="flex-row">
         {trend.map((point) => (
           <Touchable
             key={point.month}
+            role="radio"
+            aria-checked={point.month === shown}
             aria-label={`${monthName(point.month)}: ${point.opened} opened, ${point.closed} closed`}
             onPress={() => onSelect(point.month)}
             className={cn(

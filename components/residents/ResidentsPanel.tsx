@@ -6,14 +6,18 @@ import { openLink } from '@/lib/navigation'
 
 import { WaitingResidents } from './WaitingResidents'
 
+export const AddResidentRow = (): ReactElement => (
+  <Row
+    icon="person-add-outline"
+    title="Add resident"
+    detail="Someone who already lives there"
+    onPress={() => openLink('/residents/new')}
+  />
+)
+
 export const ResidentsPanel = (): ReactElement => (
   <View className="rounded-2xl border border-line px-3">
-    <Row
-      icon="person-add-outline"
-      title="Add resident"
-      detail="Someone who already lives there"
-      onPress={() => openLink('/residents/new')}
-    />
+    <AddResidentRow />
     <WaitingResidents />
   </View>
 )

@@ -13,6 +13,7 @@ import type { ReceivedInvitation } from '@/contract/invitations'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '@/lib/api/invitations'
+import { openLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
 import { datesOfStay, placeOfStay } from './stayWording'
@@ -28,7 +29,8 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
   const losesRole = role !== null && !stay
 
   async function accept(): Promise<void> {
-    await acceptInvitation({ id }).unwrap()
+    const { bookingId } = await acceptInvitation({ id }).unwrap()
+    if (bookingId) openLink(`/bookings/${bookingId}`)
     toast.success(stay ? 'Your stay is confirmed' : `You joined ${ownerName}’s staff`)
   }
 

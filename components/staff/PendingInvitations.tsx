@@ -1,4 +1,21 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
-/** The invitations that wait for this person's phone, in onboarding and in Profile. */
-export const PendingInvitations = (): ReactElement | null => null
+import type { InvitationKind } from '@/contract/invitations'
+import { useMyInvitationsQuery } from '@/lib/api/invitations'
+
+import { InvitationCard } from './InvitationCard'
+
+/** The invitations that wait for this person's phone. It takes no room when there are none. */
+export function PendingInvitations({ kind }: { kind?: InvitationKind }): ReactElement | null {
+  const { data } = useMyInvitationsQuery()
+  const waiting = data?.items.filter((each) => !kind || each.kind === kind)
+  if (!waiting?.length) return null
+  return (
+    <View className="gap-3">
+      {waiting.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+    </View>
+  )
+}

@@ -1,11 +1,14 @@
 import {
   listStaff,
+  MAX_STAFF,
   removeStaffMember,
   setAssignmentRule,
   updateStaffMember
 } from '@/contract/staff'
 
 import { api, read, write } from './base'
+
+export const WHOLE_TEAM = { limit: MAX_STAFF }
 
 const staffApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,7 +1,7 @@
 import { deleteMe } from '@/contract/accounts'
 
 import { OK, route, type Domain } from '../../http/route'
-import { deleteAccount } from './service'
+import { deleteAccount, forgetAnswers } from './service'
 
 export const erasure: Domain = {
   routes: [
@@ -9,5 +9,6 @@ export const erasure: Domain = {
       await deleteAccount(ctx, user)
       return OK
     })
-  ]
+  ],
+  jobs: [forgetAnswers]
 }

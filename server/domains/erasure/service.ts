@@ -7,6 +7,7 @@ import { notifications } from '../../db/schema/notifications'
 import { properties } from '../../db/schema/properties'
 import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
+import { job, schedule } from '../../jobs/job'
 import { endAllSessions } from '../auth/sessions'
 import { liveBookingReason } from '../bookings/erase'
 import { eraseChats } from '../chat/erase'
@@ -34,13 +35,19 @@ async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRo
   return user
 }
 
-/** Answers kept for repeated requests can quote this person, whoever asked. A week's worth exist. */
-async function forgetAnswers(tx: Context, { id, phone }: UserRow): Promise<void> {
-  const quoted = [id, phone ?? id].map(
-    (word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`
-  )
-  await tx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, id), ...quoted))
-}
+/**
+ * Answers kept for repeated requests can quote this person, whoever asked. Finding them reads a
+ * week's worth, which the request should not hold its locks for.
+ */
+export const forgetAnswers = job<Pick<UserRow, 'id' | 'phone'>>(
+  'erasure.forget-answers',
+  async (tx, { id, phone }) => {
+    const quoted = [id, phone ?? id].map(
+      (word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`
+    )
+    await tx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, id), ...quoted))
+  }
+)
 
 /** The row stays, with nothing personal in it, because bookings and payments point at it. */
 export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
@@ -51,7 +58,7 @@ export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
 
     for (const erase of AREAS) await erase(tx, user)
     await deletePhotos(tx, eq(photos.uploaderId, user.id))
-    await forgetAnswers(tx, user)
+    await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
     await forgetNotificationsAbout(tx, user.id)
     await tx.db.delete(notifications).where(eq(notifications.userId, user.id))
     await endAllSessions(tx, user.id)

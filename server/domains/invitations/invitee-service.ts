@@ -1,12 +1,13 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
 
 import { announce } from '../../announce'
 import { inTransaction, type Caller, type Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
+import { invitations } from '../../db/schema/staff'
 import { conflict } from '../../errors'
 import { lockBeds } from '../bookings/beds'
 import { moveIn } from '../residents/service'
@@ -14,19 +15,19 @@ import { welcomeStaffMember } from '../staff/service'
 import { obstacleTo } from './obstacles'
 import { lockPeople } from './people'
 import {
-  addressedTo,
   pageOfInvitations,
   readInvitation,
   takeInvitation,
   type Invitation
 } from './queries'
+import { dropInvitations } from './service'
 
 export async function pageOfReceived(
   ctx: Context,
   caller: Caller,
   query: PageQuery
 ): Promise<Page<Invitation & { obstacle: string | null }>> {
-  const { items, nextCursor } = await pageOfInvitations(ctx, addressedTo(caller.phone), query)
+  const { items, nextCursor } = await pageOfInvitations(ctx, { phone: caller.phone }, query)
   const obstacles = new Map<InvitationKind, string | null>()
   for (const kind of new Set(items.map((item) => item.kind))) {
     obstacles.set(kind, await obstacleTo(ctx, caller, kind))
@@ -37,31 +38,40 @@ export async function pageOfReceived(
   }
 }
 
+const takeRole = builtOnce((db) =>
+  db
+    .update(users)
+    .set({
+      role: sql`${sql.placeholder('role')}`,
+      ownerId: sql`${sql.placeholder('ownerId')}`,
+      name: sql`${sql.placeholder('name')}`
+    })
+    .where(eq(users.id, sql.placeholder('id')))
+    .returning()
+    .prepare('take_invited_role')
+)
+
 export function accept(
   ctx: Context,
   caller: Caller,
   id: string
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, stay } = await readInvitation(tx, id, addressedTo(caller.phone))
+    const { ownerId, stay } = await readInvitation(tx, { phone: caller.phone }, id)
     if (stay) await lockBeds(tx, stay.propertyId)
     const [, person] = await lockPeople(tx, ownerId, caller.id)
-    const invitation = await takeInvitation(tx, id, addressedTo(person.phone))
+    const invitation = await takeInvitation(tx, { phone: person.phone }, id)
     const obstacle = await obstacleTo(tx, person, invitation.kind)
     if (obstacle) throw conflict('cannot_accept', obstacle)
 
-    const role = stay ? ({ role: 'tenant' } as const) : ({ role: 'staff', ownerId } as const)
-    const user = onlyRow(
-      await tx.db
-        .update(users)
-        .set({ ...role, name: person.name || invitation.name })
-        .where(eq(users.id, person.id))
-        .returning()
-    )
+    const role = stay ? { role: 'tenant', ownerId: null } : { role: 'staff', ownerId }
+    const name = person.name || invitation.name
+    const user = onlyRow(await takeRole(tx.db).execute({ ...role, name, id: person.id }))
     announce(tx, [user.id], { topic: 'me' })
     announce(tx, [ownerId, user.id], { topic: 'invitation' })
 
     if (stay) return { ...user, bookingId: await moveIn(tx, user, stay) }
+    if (person.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, user.id))
     await welcomeStaffMember(tx, user, invitation)
     return { ...user, bookingId: null }
   })

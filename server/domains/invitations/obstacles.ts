@@ -9,16 +9,21 @@ import { liveBookingReason } from '../bookings/erase'
 
 type Person = Pick<Caller, 'id' | 'role'>
 
-async function staffObstacle(ctx: Context, { id, role }: Person): Promise<string | null> {
-  if (role === 'staff') return 'You already work for another owner. Ask them to remove you first.'
-  if (
-    await ctx.db.$count(properties, and(eq(properties.ownerId, id), isNull(properties.archivedAt)))
-  ) {
+async function ownerObstacle(ctx: Context, id: string): Promise<string | null> {
+  const listings = and(eq(properties.ownerId, id), isNull(properties.archivedAt))
+  if (await ctx.db.$count(properties, listings)) {
     return 'You have listings of your own. Delete them first, or be invited on another number.'
   }
-  if (await ctx.db.$count(users, eq(users.ownerId, id))) {
-    return 'You have staff of your own. Remove them first, or be invited on another number.'
-  }
+  return (await ctx.db.$count(users, eq(users.ownerId, id)))
+    ? 'You have staff of your own. Remove them first, or be invited on another number.'
+    : null
+}
+
+async function staffObstacle(ctx: Context, { id, role }: Person): Promise<string | null> {
+  if (role === null) return null
+  if (role === 'staff') return 'You already work for another owner. Ask them to remove you first.'
+  const business = role === 'owner' && (await ownerObstacle(ctx, id))
+  if (business) return business
   const booking = await liveBookingReason(ctx, id)
   return booking && `A staff account cannot hold bookings. ${booking}`
 }

@@ -1,13 +1,11 @@
-import { and, count, desc, eq, gt, isNull, lt, ne, type SQL } from 'drizzle-orm'
+import { and, count, desc, eq, getTableColumns, lt, ne, sql, type SQL } from 'drizzle-orm'
 
-import type { InvitationKind } from '@/contract/invitations'
+import { invitationKinds, type InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow, type Db } from '../../db/database'
 import { cursorNumber, readCursor, toPage } from '../../db/paging'
-import { users } from '../../db/schema/accounts'
-import { properties } from '../../db/schema/properties'
 import { invitations, type InvitationRow } from '../../db/schema/staff'
 import { found } from '../../errors'
 
@@ -19,83 +17,159 @@ export interface Stay {
   endDate: string
 }
 
-export interface Invitation extends InvitationRow {
+interface DescribedRow extends InvitationRow {
   ownerName: string
   ownerPhone: string | null
+  propertyTitle: string | null
+  /** The account that has proven this phone. No answer to the owner may depend on it. */
+  holderId: string | null
+}
+
+export interface Invitation extends DescribedRow {
   stay: Stay | null
 }
 
-export const sentBy = (ownerId: string, kind?: InvitationKind): SQL | undefined =>
-  and(eq(invitations.ownerId, ownerId), kind && eq(invitations.kind, kind))
+export type Draft = Omit<typeof invitations.$inferInsert, 'createdAt' | 'expiresAt'>
 
-/** Someone with no proven phone matches no invitation. */
-export const addressedTo = (phone: string | null): SQL => eq(invitations.phone, phone ?? '')
+/** The owner who sent it, or whoever has proven the phone that it waits for. */
+export type Party = { ownerId: string } | { phone: string | null }
 
-const isWaiting = (ctx: Context): SQL => gt(invitations.expiresAt, ctx.clock.now())
+const { placeholder } = sql
 
-async function waiting(
-  ctx: Context,
-  filter: SQL | undefined,
-  limit: number
-): Promise<Invitation[]> {
-  const rows = await ctx.db
-    .select({
-      row: invitations,
-      ownerName: users.name,
-      ownerPhone: users.phone,
-      propertyTitle: properties.title
-    })
-    .from(invitations)
-    .innerJoin(users, eq(users.id, invitations.ownerId))
-    .leftJoin(properties, eq(properties.id, invitations.propertyId))
-    .where(and(filter, isWaiting(ctx), isNull(properties.archivedAt)))
-    .orderBy(desc(invitations.sequence))
-    .limit(limit)
-
-  return rows.map(({ row, propertyTitle, ...owner }) => {
-    const { propertyId, room, startDate, endDate } = row
-    const hasStay = propertyId && propertyTitle && startDate && endDate
-    const stay = hasStay ? { propertyId, propertyTitle, room, startDate, endDate } : null
-    return { ...row, ...owner, stay }
-  })
+const described = {
+  ...getTableColumns(invitations),
+  ownerName: sql<string>`(select name from users where id = invitations.owner_id)`,
+  ownerPhone: sql<string | null>`(select phone from users where id = invitations.owner_id)`,
+  propertyTitle: sql<string | null>`(
+    select title from properties where id = invitations.property_id)`,
+  holderId: sql<string | null>`(select id from users where phone = invitations.phone)`
 }
 
-export const readInvitation = async (
+function withStay(row: DescribedRow): Invitation {
+  const { propertyId, propertyTitle, room, startDate, endDate } = row
+  const hasStay = propertyId && propertyTitle && startDate && endDate
+  return { ...row, stay: hasStay ? { propertyId, propertyTitle, room, startDate, endDate } : null }
+}
+
+const isWaiting = sql`${invitations.expiresAt} > ${placeholder('now')} and (
+  select archived_at from properties where id = invitations.property_id) is null`
+
+const now = (ctx: Context): string => ctx.clock.now().toISOString()
+
+/** The statements by which one side reaches its waiting invitations, and no others. */
+function statementsFor(db: Db, side: 'ownerId' | 'phone') {
+  const theirs = and(eq(invitations[side], placeholder(side)), isWaiting)
+  const thisOne = and(theirs, eq(invitations.id, placeholder('id')))
+  const ofKinds = sql`${invitations.kind} = any(${placeholder('kinds')}::text[])`
+  return {
+    page: db
+      .select(described)
+      .from(invitations)
+      .where(and(theirs, ofKinds, lt(invitations.sequence, placeholder('before'))))
+      .orderBy(desc(invitations.sequence))
+      .limit(placeholder('limit'))
+      .prepare(`invitations_by_${side}`),
+    read: db.select(described).from(invitations).where(thisOne).prepare(`invitation_by_${side}`),
+    take: db
+      .delete(invitations)
+      .where(thisOne)
+      .returning(described)
+      .prepare(`take_invitation_by_${side}`)
+  }
+}
+
+const statements = builtOnce((db) => ({
+  sender: statementsFor(db, 'ownerId'),
+  invitee: statementsFor(db, 'phone')
+}))
+
+async function run(
   ctx: Context,
-  id: string,
-  access: SQL | undefined
-): Promise<Invitation> => found(await waiting(ctx, and(eq(invitations.id, id), access), 1))
+  party: Party,
+  statement: 'page' | 'read' | 'take',
+  values: object
+): Promise<Invitation[]> {
+  const side = statements(ctx.db)['ownerId' in party ? 'sender' : 'invitee']
+  return (await side[statement].execute({ ...values, ...party, now: now(ctx) })).map(withStay)
+}
 
 export async function pageOfInvitations(
   ctx: Context,
-  access: SQL | undefined,
-  { cursor, limit }: PageQuery
+  party: Party,
+  { cursor, limit, kind }: PageQuery & { kind?: InvitationKind }
 ): Promise<Page<Invitation>> {
   const before = readCursor(cursorNumber, cursor) ?? Number.MAX_SAFE_INTEGER
-  const rows = await waiting(ctx, and(access, lt(invitations.sequence, before)), limit + 1)
+  const kinds = kind ? [kind] : invitationKinds
+  const rows = await run(ctx, party, 'page', { before, kinds, limit: limit + 1 })
   return toPage(rows, limit, (row) => row.sequence)
 }
 
+export const readInvitation = async (ctx: Context, party: Party, id: string): Promise<Invitation> =>
+  found(await run(ctx, party, 'read', { id }))
+
 /** Deletes it, so that of two answers that race only one gets it. */
-export async function takeInvitation(
+export const takeInvitation = async (ctx: Context, party: Party, id: string): Promise<Invitation> =>
+  found(await run(ctx, party, 'take', { id }))
+
+export const deleteInvitations = (
   ctx: Context,
-  id: string,
-  access: SQL | undefined
+  matching: SQL | undefined
+): Promise<Pick<Invitation, 'ownerId' | 'holderId'>[]> =>
+  ctx.db
+    .delete(invitations)
+    .where(matching)
+    .returning({ ownerId: described.ownerId, holderId: described.holderId })
+
+const ofOwnerAndKind = and(
+  eq(invitations.ownerId, placeholder('ownerId')),
+  eq(invitations.kind, placeholder('kind'))
+)
+
+const deleteEarlier = builtOnce((db) =>
+  db
+    .delete(invitations)
+    .where(and(ofOwnerAndKind, eq(invitations.phone, placeholder('phone'))))
+    .prepare('delete_earlier_invitation')
+)
+
+const insertInvitation = builtOnce((db) =>
+  db
+    .insert(invitations)
+    .values({
+      kind: placeholder('kind'),
+      ownerId: placeholder('ownerId'),
+      phone: placeholder('phone'),
+      name: placeholder('name'),
+      trades: sql`${placeholder('trades')}`,
+      propertyId: placeholder('propertyId'),
+      startDate: sql`${placeholder('startDate')}`,
+      endDate: sql`${placeholder('endDate')}`,
+      room: placeholder('room'),
+      createdAt: sql`${placeholder('now')}`,
+      expiresAt: placeholder('expiresAt')
+    })
+    .returning(described)
+    .prepare('insert_invitation')
+)
+
+/** A second invitation of one kind to one number replaces the first, under a new id. */
+export async function storeInvitation(
+  tx: Context,
+  { trades = [], propertyId = null, startDate = null, endDate = null, room = null, ...rest }: Draft,
+  expiresAt: Date
 ): Promise<Invitation> {
-  const invitation = await readInvitation(ctx, id, access)
-  found(await ctx.db.delete(invitations).where(eq(invitations.id, id)).returning())
-  return invitation
+  const values = { ...rest, trades, propertyId, startDate, endDate, room, expiresAt, now: now(tx) }
+  await deleteEarlier(tx.db).execute(values)
+  return withStay(onlyRow(await insertInvitation(tx.db).execute(values)))
 }
 
-export async function countWaitingForOthers(
-  ctx: Context,
-  { ownerId, kind, phone }: Pick<InvitationRow, 'ownerId' | 'kind' | 'phone'>
-): Promise<number> {
-  const others = and(sentBy(ownerId, kind), isWaiting(ctx), ne(invitations.phone, phone))
-  return onlyRow(await ctx.db.select({ total: count() }).from(invitations).where(others)).total
-}
+const waitingForOthers = builtOnce((db) =>
+  db
+    .select({ total: count() })
+    .from(invitations)
+    .where(and(ofOwnerAndKind, isWaiting, ne(invitations.phone, placeholder('phone'))))
+    .prepare('invitations_waiting_for_others')
+)
 
-export async function holderOf(ctx: Context, phone: string): Promise<string | undefined> {
-  const [holder] = await ctx.db.select({ id: users.id }).from(users).where(eq(users.phone, phone))
-  return holder?.id
-}
+export const countWaitingForOthers = async (ctx: Context, draft: Draft): Promise<number> =>
+  onlyRow(await waitingForOthers(ctx.db).execute({ ...draft, now: now(ctx) })).total

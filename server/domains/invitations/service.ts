@@ -1,27 +1,18 @@
-import { and, lte, type SQL } from 'drizzle-orm'
+import { lte, type SQL } from 'drizzle-orm'
 
 import { INVITATION_DAYS } from '@/contract/invitations'
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { announce } from '../../announce'
 import { inTransaction, type Caller, type Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import type { UserRow } from '../../db/schema/accounts'
 import { invitations } from '../../db/schema/staff'
 import { conflict, forbidden, invalid } from '../../errors'
 import { push } from '../../gateways/push'
 import { recurringJob } from '../../jobs/job'
 import { spend, type RateLimit } from '../../rate-limits'
 import { forgetNotifications, linkAbout } from '../erasure/notifications'
-import { lockPeople } from './people'
-import {
-  addressedTo,
-  countWaitingForOthers,
-  holderOf,
-  readInvitation,
-  sentBy,
-  takeInvitation,
-  type Invitation
-} from './queries'
+import { countWaitingForOthers, deleteInvitations, storeInvitation, takeInvitation, type Draft, type Invitation } from './queries'
 
 const dailyLimit: RateLimit = {
   name: 'invitations',
@@ -36,8 +27,6 @@ const sameNumberLimit: RateLimit = {
   window: DAY,
   message: 'You have invited this number too often today'
 }
-
-type Draft = Omit<typeof invitations.$inferInsert, 'createdAt' | 'expiresAt'>
 
 /** How many may wait at once, and what to say past that. */
 interface Quota {
@@ -56,57 +45,46 @@ function inviteeNotice({ ownerName, stay }: Invitation): { title: string; body: 
     : { title: 'Invitation to join a team', body: `${ownerName} invited you to join their staff.` }
 }
 
-/** A second invitation of one kind to one number replaces the first, under a new id. */
-export function sendInvitation(ctx: Context, draft: Draft, quota: Quota): Promise<Invitation> {
-  const { ownerId, kind, phone } = draft
-  return inTransaction(ctx, async (tx) => {
-    const [owner] = await lockPeople(tx, ownerId)
-    if (owner.role !== 'owner') throw forbidden()
-    if (!owner.phone) throw conflict('phone_unproven', 'Confirm your own phone number first')
-    if (owner.phone === phone) throw invalid('phone', 'That is your own number')
-    if ((await countWaitingForOthers(tx, draft)) >= quota.places) {
-      throw conflict('too_many_invitations', quota.whenFull)
-    }
-    await spend(tx, dailyLimit, ownerId)
-    await spend(tx, sameNumberLimit, ownerId + phone)
+/** The owner's row must be locked, so that the quota holds. */
+export async function sendInvitation(
+  tx: Context,
+  owner: UserRow,
+  invitee: Omit<Draft, 'ownerId'>,
+  quota: Quota
+): Promise<Invitation> {
+  const draft = { ...invitee, ownerId: owner.id }
+  if (owner.role !== 'owner') throw forbidden()
+  if (!owner.phone) throw conflict('phone_unproven', 'Confirm your own phone number first')
+  if (owner.phone === draft.phone) throw invalid('phone', 'That is your own number')
+  if ((await countWaitingForOthers(tx, draft)) >= quota.places) {
+    throw conflict('too_many_invitations', quota.whenFull)
+  }
+  await spend(tx, dailyLimit, owner.id)
+  await spend(tx, sameNumberLimit, owner.id + draft.phone)
 
-    const createdAt = tx.clock.now()
-    const expiresAt = after(createdAt, INVITATION_DAYS * DAY)
-    await tx.db.delete(invitations).where(and(sentBy(ownerId, kind), addressedTo(phone)))
-    const { id } = onlyRow(
-      await tx.db
-        .insert(invitations)
-        .values({ ...draft, createdAt, expiresAt })
-        .returning()
-    )
-    const invitation = await readInvitation(tx, id, sentBy(ownerId))
-
-    const holderId = await holderOf(tx, phone)
-    if (holderId) {
-      await push(tx).notify(holderId, {
-        category: 'account',
-        kind: `invitation.${kind}`,
-        link: noticeLink(ownerId),
-        ...inviteeNotice(invitation)
-      })
-    }
-    announce(tx, [ownerId, holderId], { topic: 'invitation' })
-    return invitation
-  })
+  const invitation = await storeInvitation(tx, draft, after(tx.clock.now(), INVITATION_DAYS * DAY))
+  if (invitation.holderId) {
+    await push(tx).notify(invitation.holderId, {
+      category: 'account',
+      kind: `invitation.${draft.kind}`,
+      link: noticeLink(owner.id),
+      ...inviteeNotice(invitation)
+    })
+  }
+  announce(tx, [owner.id, invitation.holderId], { topic: 'invitation' })
+  return invitation
 }
 
 /** Deletes the invitations that match, and tells the open apps of both sides. */
 export async function dropInvitations(ctx: Context, matching: SQL | undefined): Promise<void> {
-  const dropped = await ctx.db.delete(invitations).where(matching).returning()
-  for (const { ownerId, phone } of dropped) {
-    announce(ctx, [ownerId, await holderOf(ctx, phone)], { topic: 'invitation' })
+  for (const { ownerId, holderId } of await deleteInvitations(ctx, matching)) {
+    announce(ctx, [ownerId, holderId], { topic: 'invitation' })
   }
 }
 
 export function withdraw(ctx: Context, ownerId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { phone } = await takeInvitation(tx, id, sentBy(ownerId))
-    const holderId = await holderOf(tx, phone)
+    const { holderId } = await takeInvitation(tx, { ownerId }, id)
     if (holderId) await forgetNotifications(tx, [holderId], [noticeLink(ownerId)])
     announce(tx, [holderId], { topic: 'notification' })
     announce(tx, [ownerId, holderId], { topic: 'invitation' })
@@ -115,7 +93,7 @@ export function withdraw(ctx: Context, ownerId: string, id: string): Promise<voi
 
 export function decline(ctx: Context, caller: Caller, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, name, stay } = await takeInvitation(tx, id, addressedTo(caller.phone))
+    const { ownerId, name, stay } = await takeInvitation(tx, { phone: caller.phone }, id)
     await push(tx).notify(ownerId, {
       category: 'account',
       kind: 'invitation.declined',

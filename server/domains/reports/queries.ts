@@ -1,101 +1,97 @@
-import { and, eq, gte, isNull, lt, sql, type Column, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm'
 
 import { shiftMonth, TREND_MONTHS, type MaintenanceReport } from '@/contract/reports'
 import { instantAt } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 
-// Each query reads one index range of one owner, so older history adds nothing to its cost.
+// Each part reads one index range of one owner, so older history adds nothing to its cost.
 
-const startOf = (month: string): Date => instantAt(`${month}-01`)
+const { placeholder } = sql
+const { number, propertyId, room, category, createdAt, dueAt, closedAt, completedAt } = tickets
 
-const jobsOf = (ownerId: string, instant: Column, month: string): SQL | undefined =>
+const startOf = (month: string): string => instantAt(`${month}-01`).toISOString()
+
+const spanOf = (month: string): Record<'start' | 'end', string> => ({
+  start: startOf(month),
+  end: startOf(shiftMonth(month, 1))
+})
+
+const jobsBy = (instant: Column, from = 'start'): SQL | undefined =>
   and(
-    eq(tickets.ownerId, ownerId),
+    eq(tickets.ownerId, placeholder('ownerId')),
     isNull(tickets.parentId),
-    gte(instant, startOf(month)),
-    lt(instant, startOf(shiftMonth(month, 1)))
+    sql`${instant} >= ${placeholder(from)} and ${instant} < ${placeholder('end')}`
   )
 
-export async function trendUpTo(
-  ctx: Context,
-  ownerId: string,
-  last: string
-): Promise<MaintenanceReport['trend']> {
+/** Counts by the month's place in the trend, from 1. */
+const monthlyCounts = (instant: Column): SQL<Record<number, number> | null> => sql`(
+  select json_object_agg(place, total) from (
+    select width_bucket(${instant}, ${placeholder('starts')}::timestamptz[]) as place,
+      count(*) as total
+    from ${tickets} where ${jobsBy(instant, 'trendStart')} group by place) as months)`
+
+const medianWait = (until: Column, inMonth: Column): SQL<number | null> => sql`(
+  select round(percentile_cont(0.5) within group (
+    order by extract(epoch from ${until} - ${createdAt})))
+  from ${tickets} where ${jobsBy(inMonth)})`
+
+const figures = builtOnce((db) =>
+  db
+    .select({
+      opened: monthlyCounts(createdAt),
+      closed: monthlyCounts(closedAt),
+      overdue: sql<number>`(
+        select count(*)::int from ${tickets}
+        where ${jobsBy(dueAt)} and ${dueAt} < ${placeholder('now')}
+          and (${closedAt} is null or ${closedAt} > ${dueAt}))`,
+      medianSecondsToAssign: medianWait(tickets.assignedAt, createdAt),
+      medianSecondsToFix: medianWait(completedAt, closedAt)
+    })
+    .from(sql`(select) as one_row`)
+    .prepare('maintenance_figures')
+)
+
+type Figures = Pick<
+  MaintenanceReport,
+  'trend' | 'overdue' | 'medianSecondsToAssign' | 'medianSecondsToFix'
+>
+
+export async function figuresOf(ctx: Context, ownerId: string, last: string): Promise<Figures> {
   const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
     shiftMonth(last, index + 1 - TREND_MONTHS)
   )
-  const starts = months.map((month) => startOf(month).toISOString())
-  const end = startOf(shiftMonth(last, 1)).toISOString()
-  const countBy = (instant: Column): SQL => sql`(
-    select json_object_agg(place, total) from (
-      select width_bucket(${instant}, ${sql.param(starts)}::timestamptz[]) as place, count(*) as total
-      from ${tickets}
-      where ${tickets.ownerId} = ${ownerId} and ${tickets.parentId} is null
-        and ${instant} >= ${starts[0]} and ${instant} < ${end}
-      group by place) as months)`
-
-  type Counts = Record<number, number> | null
-  const { rows } = await ctx.db.execute<{ opened: Counts; closed: Counts }>(
-    sql`select ${countBy(tickets.createdAt)} as opened, ${countBy(tickets.closedAt)} as closed`
+  const starts = months.map(startOf)
+  const now = ctx.clock.now().toISOString()
+  const { opened, closed, ...ofTheMonth } = onlyRow(
+    await figures(ctx.db).execute({ ownerId, now, starts, trendStart: starts[0], ...spanOf(last) })
   )
-  const { opened, closed } = onlyRow(rows)
-  return months.map((month, index) => ({
+  const trend = months.map((month, index) => ({
     month,
     opened: opened?.[index + 1] ?? 0,
     closed: closed?.[index + 1] ?? 0
   }))
-}
-
-export async function countOverdue(ctx: Context, ownerId: string, month: string): Promise<number> {
-  const { dueAt, closedAt } = tickets
-  const missedItsTime = sql`(${closedAt} is null or ${closedAt} > ${dueAt})`
-  const isPast = lt(dueAt, ctx.clock.now())
-  return ctx.db.$count(tickets, and(jobsOf(ownerId, dueAt, month), isPast, missedItsTime))
-}
-
-export async function medianWaits(
-  ctx: Context,
-  ownerId: string,
-  month: string
-): Promise<Pick<MaintenanceReport, 'medianSecondsToAssign' | 'medianSecondsToFix'>> {
-  const medianUntil = (until: Column, inMonth: Column): SQL => sql`(
-    select round(percentile_cont(0.5) within group (
-      order by extract(epoch from ${until} - ${tickets.createdAt})))
-    from ${tickets} where ${jobsOf(ownerId, inMonth, month)})`
-
-  const { rows } = await ctx.db.execute<Record<'assign' | 'fix', number | null>>(
-    sql`select ${medianUntil(tickets.assignedAt, tickets.createdAt)} as assign,
-               ${medianUntil(tickets.completedAt, tickets.closedAt)} as fix`
-  )
-  const { assign, fix } = onlyRow(rows)
-  return { medianSecondsToAssign: assign, medianSecondsToFix: fix }
+  return { ...ofTheMonth, trend }
 }
 
 export interface CompletedJob extends Pick<
   TicketRow,
-  'number' | 'propertyId' | 'room' | 'category' | 'createdAt'
+  'number' | 'propertyId' | 'room' | 'category' | 'createdAt' | 'completedAt'
 > {
   title: string
   assigneeId: string
   assigneeName: string
-  completedAt: Date | null
   parts: number
   labour: number
   rating: number | null
 }
 
-export function completedJobs(
-  ctx: Context,
-  ownerId: string,
-  month: string
-): Promise<CompletedJob[]> {
-  const { number, propertyId, room, category, createdAt, completedAt } = tickets
-  return ctx.db
+const completed = builtOnce((db) =>
+  db
     .select({
       ...{ number, propertyId, room, category, createdAt, completedAt },
       title: properties.title,
@@ -110,6 +106,13 @@ export function completedJobs(
     .from(tickets)
     .innerJoin(properties, eq(properties.id, propertyId))
     .innerJoin(users, eq(users.id, tickets.assigneeId))
-    .where(and(jobsOf(ownerId, tickets.closedAt, month), eq(tickets.status, 'completed')))
+    .where(and(jobsBy(closedAt), sql`${tickets.status} = 'completed'`))
     .orderBy(number)
-}
+    .prepare('completed_jobs')
+)
+
+export const completedJobs = (
+  ctx: Context,
+  ownerId: string,
+  month: string
+): Promise<CompletedJob[]> => completed(ctx.db).execute({ ownerId, ...spanOf(month) })

@@ -2,7 +2,7 @@ import { totalOf, type MaintenanceReport, type Spending } from '@/contract/repor
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { completedJobs, countOverdue, medianWaits, trendUpTo, type CompletedJob } from './queries'
+import { completedJobs, figuresOf, type CompletedJob } from './queries'
 
 type Group = [CompletedJob, ...CompletedJob[]]
 
@@ -43,17 +43,14 @@ export async function reportOn(
   ownerId: string,
   month: string
 ): Promise<MaintenanceReport & { jobs: CompletedJob[] }> {
-  const [trend, overdue, waits, jobs] = await Promise.all([
-    trendUpTo(ctx, ownerId, month),
-    countOverdue(ctx, ownerId, month),
-    medianWaits(ctx, ownerId, month),
+  const [figures, jobs] = await Promise.all([
+    figuresOf(ctx, ownerId, month),
     completedJobs(ctx, ownerId, month)
   ])
   return {
-    ...onlyRow(trend.slice(-1)),
-    ...waits,
+    ...figures,
+    ...onlyRow(figures.trend.slice(-1)),
     completed: jobs.length,
-    overdue,
     cost: spendingOn(jobs),
     byProperty: groupsOf(jobs, 'propertyId')
       .map((group) => ({
@@ -68,7 +65,6 @@ export async function reportOn(
     byStaff: groupsOf(jobs, 'assigneeId')
       .map(recordOf)
       .sort((left, right) => right.jobs - left.jobs),
-    trend,
     jobs
   }
 }

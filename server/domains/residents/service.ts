@@ -10,6 +10,7 @@ import { conflict, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
 import { findBed, lockBeds } from '../bookings/beds'
 import { bookResident, endResidentStay } from '../bookings/residents'
+import { lockPeople } from '../invitations/people'
 import type { Invitation, Stay } from '../invitations/queries'
 import { sendInvitation } from '../invitations/service'
 import { staysThere } from './queries'
@@ -38,9 +39,11 @@ export function invite(
       const taken = property.type === 'pg' ? 'Every bed is taken' : 'It is already booked'
       throw conflict('dates_unavailable', `${taken} for part of these dates`)
     }
+    const [owner] = await lockPeople(tx, ownerId)
     return sendInvitation(
       tx,
-      { ...resident, ownerId, kind: 'resident' },
+      owner,
+      { ...resident, kind: 'resident' },
       {
         places: MAX_WAITING_RESIDENTS,
         whenFull: 'Too many residents have yet to answer. Withdraw some invitations first.'

@@ -1,15 +1,17 @@
+import { eq, or } from 'drizzle-orm'
+
 import type { Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
+import { invitations } from '../../db/schema/staff'
 import { push } from '../../gateways/push'
-import { addressedTo, sentBy } from '../invitations/queries'
 import { dropInvitations } from '../invitations/service'
 import { staffOf } from './queries'
 import { release } from './service'
 
 /** Ends every employment and invitation that this person is a side of, without naming them. */
 export async function eraseStaff(tx: Context, user: UserRow): Promise<void> {
-  await dropInvitations(tx, sentBy(user.id))
-  await dropInvitations(tx, addressedTo(user.phone))
+  const { ownerId, phone } = invitations
+  await dropInvitations(tx, or(eq(ownerId, user.id), eq(phone, user.phone ?? '')))
 
   if (user.ownerId) {
     await release(tx, user.ownerId, user.id)

@@ -9,9 +9,12 @@ import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
+import { notifications } from '../../db/schema/notifications'
 import { assignmentRules, staffTrades } from '../../db/schema/staff'
 
 const employer = sql.placeholder('ownerId')
+const member = sql.placeholder('userId')
+const category = sql.placeholder('category')
 
 const team = builtOnce((db) =>
   db
@@ -51,22 +54,30 @@ export interface Assignee {
   name: string
 }
 
+const memberForShare = builtOnce((db) =>
+  db
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(and(eq(users.id, member), eq(users.ownerId, employer)))
+    .for('share')
+    .prepare('hold_staff_member')
+)
+
 /**
  * This person if they work for the owner. They cannot be removed until the transaction ends, so
  * call it before locking a ticket.
  */
-export async function holdStaffMember(
+export const holdStaffMember = async (
   ctx: Context,
   ownerId: string,
   userId: string
-): Promise<Assignee | undefined> {
-  const [member] = await ctx.db
-    .select({ id: users.id, name: users.name })
-    .from(users)
-    .where(and(eq(users.id, userId), eq(users.ownerId, ownerId)))
-    .for('share')
-  return member
-}
+): Promise<Assignee | undefined> => (await memberForShare(ctx.db).execute({ ownerId, userId }))[0]
+
+const thisRule = and(eq(assignmentRules.ownerId, employer), eq(assignmentRules.category, category))
+
+const ruleFor = builtOnce((db) =>
+  db.select().from(assignmentRules).where(thisRule).prepare('assignment_rule')
+)
 
 /** Who the owner's rule gives a new ticket to, if anyone, held as by `holdStaffMember`. */
 export async function automaticAssignee(
@@ -74,9 +85,38 @@ export async function automaticAssignee(
   ownerId: string,
   category: TicketCategory
 ): Promise<Assignee | undefined> {
-  const [rule] = await ctx.db
-    .select({ assigneeId: assignmentRules.assigneeId })
-    .from(assignmentRules)
-    .where(and(eq(assignmentRules.ownerId, ownerId), eq(assignmentRules.category, category)))
+  const [rule] = await ruleFor(ctx.db).execute({ ownerId, category })
   return rule && holdStaffMember(ctx, ownerId, rule.assigneeId)
 }
+
+export const staffWrites = builtOnce((db) => ({
+  saveTrades: db
+    .insert(staffTrades)
+    .values({ userId: member, trades: sql`${sql.placeholder('trades')}` })
+    .onConflictDoUpdate({ target: staffTrades.userId, set: { trades: sql`excluded.trades` } })
+    .prepare('save_trades'),
+  saveRule: db
+    .insert(assignmentRules)
+    .values({ ownerId: employer, category, assigneeId: member })
+    .onConflictDoUpdate({
+      target: [assignmentRules.ownerId, assignmentRules.category],
+      set: { assigneeId: sql`excluded.assignee_id` }
+    })
+    .prepare('save_assignment_rule'),
+  clearRule: db.delete(assignmentRules).where(thisRule).prepare('clear_assignment_rule'),
+  endEmployment: db
+    .update(users)
+    .set({ role: null, ownerId: null })
+    .where(and(eq(users.id, member), eq(users.ownerId, employer)))
+    .returning({ id: users.id })
+    .prepare('end_employment'),
+  // Their notifications quote tickets that are no longer theirs to read.
+  forgetWork: db
+    .with(
+      db.$with('trades').as(db.delete(staffTrades).where(eq(staffTrades.userId, member))),
+      db.$with('rules').as(db.delete(assignmentRules).where(eq(assignmentRules.assigneeId, member)))
+    )
+    .delete(notifications)
+    .where(and(eq(notifications.userId, member), eq(notifications.category, 'tickets')))
+    .prepare('forget_staff_work')
+}))

@@ -15,7 +15,7 @@ import {
 
 import { OK, route, type Domain } from '../../http/route'
 import { accept, pageOfReceived } from '../invitations/invitee-service'
-import { pageOfInvitations, sentBy } from '../invitations/queries'
+import { pageOfInvitations } from '../invitations/queries'
 import { decline, dropExpiredInvitations, withdraw } from '../invitations/service'
 import { pageOfStaff } from './queries'
 import { dismiss, invite, setRule, setTrades } from './service'
@@ -38,7 +38,7 @@ const teamRoutes = [
 
 const invitationRoutes = [
   route(listSentInvitations, (ctx, { user, query }) =>
-    pageOfInvitations(ctx, sentBy(user.id, query.kind), query)
+    pageOfInvitations(ctx, { ownerId: user.id }, query)
   ),
   route(withdrawInvitation, async (ctx, { user, params }) => {
     await withdraw(ctx, user.id, params.id)

@@ -1,4 +1,3 @@
-import { and, eq } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { inviteStaff } from '@/contract/invitations'
@@ -7,17 +6,15 @@ import type { TicketCategory } from '@/contract/ticket-categories'
 
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
-import { users, type UserRow } from '../../db/schema/accounts'
-import { notifications } from '../../db/schema/notifications'
-import { assignmentRules, staffTrades } from '../../db/schema/staff'
+import type { UserRow } from '../../db/schema/accounts'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
 import { linkAbout } from '../erasure/notifications'
 import { lockPeople } from '../invitations/people'
-import { sentBy, type Invitation } from '../invitations/queries'
-import { dropInvitations, sendInvitation } from '../invitations/service'
+import type { Invitation } from '../invitations/queries'
+import { sendInvitation } from '../invitations/service'
 import { passTicketsToOwner } from '../tickets/hand-over'
-import { holdStaffMember, staffOf } from './queries'
+import { holdStaffMember, staffOf, staffWrites } from './queries'
 
 export function invite(
   ctx: Context,
@@ -25,13 +22,14 @@ export function invite(
   invitee: z.output<typeof inviteStaff.body>
 ): Promise<Invitation> {
   return inTransaction(ctx, async (tx) => {
-    await lockPeople(tx, ownerId)
+    const [owner] = await lockPeople(tx, ownerId)
     const team = await staffOf(tx, ownerId)
     const member = team.find(({ phone }) => phone === invitee.phone)
     if (member) throw conflict('already_staff', `${member.name} is already on your staff`)
     return sendInvitation(
       tx,
-      { ...invitee, ownerId, kind: 'staff' },
+      owner,
+      { ...invitee, kind: 'staff' },
       {
         places: MAX_STAFF - team.length,
         whenFull: `A team has at most ${MAX_STAFF} people, counting those invited`
@@ -40,21 +38,13 @@ export function invite(
   })
 }
 
-async function saveTrades(ctx: Context, userId: string, trades: TicketCategory[]): Promise<void> {
-  await ctx.db
-    .insert(staffTrades)
-    .values({ userId, trades })
-    .onConflictDoUpdate({ target: staffTrades.userId, set: { trades } })
-}
-
 /** For someone whose account has just become a staff account. */
 export async function welcomeStaffMember(
   tx: Context,
   member: UserRow,
   { ownerId, trades }: Invitation
 ): Promise<void> {
-  await saveTrades(tx, member.id, trades)
-  await dropInvitations(tx, sentBy(member.id))
+  await staffWrites(tx.db).saveTrades.execute({ userId: member.id, trades })
   await push(tx).notify(ownerId, {
     category: 'account',
     kind: 'staff.joined',
@@ -73,7 +63,7 @@ export function setTrades(
 ): Promise<StaffMember> {
   return inTransaction(ctx, async (tx) => {
     if (!(await holdStaffMember(tx, ownerId, userId))) throw notFound()
-    await saveTrades(tx, userId, trades)
+    await staffWrites(tx.db).saveTrades.execute({ userId, trades })
     announce(tx, [ownerId], { topic: 'staff' })
     return found((await staffOf(tx, ownerId)).filter(({ id }) => id === userId))
   })
@@ -87,42 +77,20 @@ export function setRule(
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     announce(tx, [ownerId], { topic: 'staff' })
-    if (!assigneeId) {
-      const { ownerId: ruleOwner, category: ruleCategory } = assignmentRules
-      await tx.db
-        .delete(assignmentRules)
-        .where(and(eq(ruleOwner, ownerId), eq(ruleCategory, category)))
-      return
-    }
-    if (!(await holdStaffMember(tx, ownerId, assigneeId))) {
+    const { saveRule, clearRule } = staffWrites(tx.db)
+    if (assigneeId && !(await holdStaffMember(tx, ownerId, assigneeId))) {
       throw invalid('assigneeId', 'Choose someone who is on your staff')
     }
-    await tx.db
-      .insert(assignmentRules)
-      .values({ ownerId, category, assigneeId })
-      .onConflictDoUpdate({
-        target: [assignmentRules.ownerId, assignmentRules.category],
-        set: { assigneeId }
-      })
+    await (assigneeId ? saveRule : clearRule).execute({ ownerId, category, userId: assigneeId })
   })
 }
 
 /** Ends the employment. Access is read afresh for each request, so it ends with the commit. */
 export async function release(tx: Context, ownerId: string, userId: string): Promise<void> {
-  found(
-    await tx.db
-      .update(users)
-      .set({ role: null, ownerId: null })
-      .where(and(eq(users.id, userId), eq(users.ownerId, ownerId)))
-      .returning()
-  )
-  await tx.db.delete(staffTrades).where(eq(staffTrades.userId, userId))
-  await tx.db.delete(assignmentRules).where(eq(assignmentRules.assigneeId, userId))
+  const { endEmployment, forgetWork } = staffWrites(tx.db)
+  found(await endEmployment.execute({ ownerId, userId }))
   await passTicketsToOwner(tx, ownerId, userId)
-  // These quote tickets that are no longer theirs to read.
-  await tx.db
-    .delete(notifications)
-    .where(and(eq(notifications.userId, userId), eq(notifications.category, 'tickets')))
+  await forgetWork.execute({ userId })
   announce(tx, [userId], { topic: 'me' })
   announce(tx, [userId], { topic: 'invitation' })
   announce(tx, [ownerId], { topic: 'staff' })

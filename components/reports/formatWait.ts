@@ -1,8 +1,3 @@
-import { formatDay } from '@/contract/time'
-
-export const monthName = (month: string, pattern = 'MMMM YYYY'): string =>
-  formatDay(`${month}-01`, pattern)
-
 const oneDecimal = (value: number): number => Math.round(value * 10) / 10
 
 /** "25 min", "3.5 h", "2.1 days", or a dash when nothing was measured. */

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { EmptyState } from '@/components/common/EmptyState'
+import { QueryState } from '@/components/common/QueryState'
+import { Rows } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import { Section } from '@/components/common/Section'
+import { AssignmentRules } from '@/components/staff/AssignmentRules'
+import { InviteStaffSheet } from '@/components/staff/InviteStaffSheet'
+import { SentInvitationCard } from '@/components/staff/SentInvitationCard'
+import { StaffMemberRow } from '@/components/staff/StaffMemberRow'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useSentInvitationsInfiniteQuery } from '@/lib/api/invitations'
+import { useTeamQuery, WHOLE_TEAM } from '@/lib/api/staff'
+
+export default function StaffScreen(): ReactElement {
+  const inviting = useDisclosure()
+  const teamQuery = useTeamQuery(WHOLE_TEAM)
+  const sent = useSentInvitationsInfiniteQuery({ kind: 'staff', ...WHOLE_TEAM })
+  const invited = sent.data?.pages[0]?.items ?? []
+
+  return (
+    <Screen
+      title="Staff"
+      className="gap-5"
+      onRefresh={() => Promise.all([teamQuery.refetch(), sent.refetch()])}
+      offlineReason="Reconnect to change your staff."
+      footer={
+        <Button needsNetwork icon="person-add" label="Invite staff" onPress={inviting.open} />
+      }>
+      <QueryState query={teamQuery} skeleton="rows">
+        {({ items: team }) => (
+          <>
+            {team.length + invited.length === 0 && !sent.isLoading && (
+              <EmptyState
+                icon="people-outline"
+                title="No staff yet"
+                message="Invite your plumber, electrician or caretaker by phone number, then give them tickets."
+              />
+            )}
+            {team.length > 0 && (
+              <Section title="Your team" className="gap-1">
+                <Rows>
+                  {team.map((member) => (
+                    <StaffMemberRow key={member.id} member={member} />
+                  ))}
+                </Rows>
+              </Section>
+            )}
+            {invited.length > 0 && (
+              <Section ruled={team.length > 0} title="Yet to accept">
+                {invited.map((invitation) => (
+                  <SentInvitationCard key={invitation.id} invitation={invitation} />
+                ))}
+              </Section>
+            )}
+            {team.length > 0 && <AssignmentRules team={team} />}
+          </>
+        )}
+      </QueryState>
+      <InviteStaffSheet {...inviting} />
+    </Screen>
+  )
+}
