@@ -5,14 +5,14 @@ import { QueryScreen, Screen } from '@/components/common/Screen'
 import { ResidentForm } from '@/components/residents/ResidentForm'
 import { MAX_PAGE_SIZE } from '@/contract/paging'
 import { useParams } from '@/hooks/common/useParams'
-import { useOwnListingsInfiniteQuery } from '@/lib/api/listings'
+import { useOwnPropertiesInfiniteQuery } from '@/lib/api/properties'
 import { openLink } from '@/lib/navigation'
 
 const TITLE = 'Add resident'
 
 export default function AddResidentScreen(): ReactElement {
   const { propertyId } = useParams<{ propertyId?: string }>()
-  const query = useOwnListingsInfiniteQuery({ limit: MAX_PAGE_SIZE })
+  const query = useOwnPropertiesInfiniteQuery({ limit: MAX_PAGE_SIZE })
   const { hasNextPage, isSuccess, isFetching, fetchNextPage } = query
 
   useEffect(() => {

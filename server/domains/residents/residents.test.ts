@@ -94,6 +94,15 @@ describe('someone added as a resident', () => {
     expect((await late.get('/me/invitations')).items).toEqual([])
   })
 
+  it('is told when someone else has taken the last bed', async () => {
+    const { add } = await ownerOf()
+    const [first, second] = [await server.person(null), await server.person(null)]
+    const sent = [await add(first), await add(second)]
+    await accept(first, sent[0])
+
+    expect((await accept(second, sent[1])).body.error.message).toContain('No bed is free')
+  })
+
   it.runIf(onPostgres)('gets one of the beds, or keeps the invitation and no role', async () => {
     const { add } = await ownerOf({ type: 'pg', bedrooms: 2 })
     const people = await Promise.all(Array.from({ length: 5 }, () => server.person(null)))

@@ -6,7 +6,7 @@ import { dayOf, formatDay } from '@/contract/time'
 import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import type { BookingRow } from '../../db/schema/bookings'
-import { conflict, invalid, notFound } from '../../errors'
+import { ApiError, conflict, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
 import { findBed, lockBeds } from '../bookings/beds'
 import { bookResident, endResidentStay } from '../bookings/residents'
@@ -60,7 +60,10 @@ export async function moveIn(tx: Context, tenant: UserRow, stay: Stay): Promise<
   if (await staysThere(tx, tenant.phone ?? '', stay)) {
     throw conflict('already_resident', 'You already have a booking there for these dates')
   }
-  const booking = await bookResident(tx, { ...stay, tenantId: tenant.id })
+  const booking = await bookResident(tx, { ...stay, tenantId: tenant.id }).catch((error) => {
+    const isFull = error instanceof ApiError && error.code === 'dates_unavailable'
+    throw isFull ? conflict(error.code, 'No bed is free for these dates now. Ask the owner.') : error
+  })
   await push(tx).notify(booking.ownerId, {
     category: 'bookings',
     kind: 'resident.joined',
