@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { listSentInvitations } from '@/contract/invitations'
+import { listOwnProperties } from '@/contract/properties'
+import { inviteResident } from '@/contract/residents'
+import { renderScreen, server } from '@/lib/testing'
+import { invitation, pageWith } from '@/lib/testing/invitations'
+
+import AddResidentScreen from './AddResidentScreen'
+
+const pg = { id: '5b0f6d2e-3f0b-4c57-9d3a-0c1e2f3a4b5c', title: 'Sunrise PG', status: 'available' }
+const draft = { id: 'draft', title: 'Half-written flat', status: 'draft' }
+
+test('asks for a listing when the owner has only drafts', async () => {
+  server.on(listOwnProperties, pageWith(draft))
+  await renderScreen(<AddResidentScreen />, { as: 'owner' })
+
+  expect(await screen.findByText('Add the property first')).toBeOnTheScreen()
+})
+
+test('finds a property on a later page, and keeps it for the next resident', async () => {
+  server.on(listOwnProperties, ({ cursor }) =>
+    cursor ? pageWith(pg) : { items: [draft], nextCursor: 'next' }
+  )
+  server.on(listSentInvitations, pageWith())
+  server.on(inviteResident, invitation())
+  await renderScreen(<AddResidentScreen />, { as: 'owner' })
+
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Meera')
+  await userEvent.paste(screen.getByLabelText('Phone number'), '91609 12345')
+  await userEvent.press(screen.getByRole('button', { name: 'Send invitation' }))
+
+  expect(await screen.findByText('Meera is invited')).toBeOnTheScreen()
+  expect(server.callsTo(inviteResident)).toMatchObject([{ propertyId: pg.id, name: 'Meera' }])
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('')
+  expect(screen.getByRole('button', { name: 'Property: Sunrise PG' })).toBeOnTheScreen()
+})

@@ -1,0 +1,81 @@
+import { screen, userEvent } from '@testing-library/react-native'
+import { Share } from 'react-native'
+
+import { inviteStaff, listSentInvitations } from '@/contract/invitations'
+import { listStaff, removeStaffMember, setAssignmentRule, updateStaffMember } from '@/contract/staff'
+import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { invitation, pageWith } from '@/lib/testing/invitations'
+
+import StaffScreen from './StaffScreen'
+
+const ravi = {
+  id: 'ravi',
+  name: 'Ravi Kumar',
+  phone: '+919000000003',
+  trades: ['plumbing'],
+  automaticFor: []
+}
+
+const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }))
+
+async function openWith(team, invited = []) {
+  server.on(listStaff, pageWith(...team))
+  server.on(listSentInvitations, pageWith(...invited))
+  await renderScreen(<StaffScreen />, { as: 'owner' })
+}
+
+test('keeps what was typed when an invitation is refused', async () => {
+  server.on(inviteStaff, refusal(400, 'Refused', { phone: 'That is your own number' }))
+  await openWith([])
+  expect(await screen.findByText('No staff yet')).toBeOnTheScreen()
+
+  await press('Invite staff')
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Suresh')
+  await userEvent.paste(screen.getByLabelText('Phone number'), '90000 00002')
+  await press('Electrical', 'checkbox')
+  await press('Send invitation')
+
+  expect(await screen.findByText('That is your own number')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Suresh')
+  expect(server.callsTo(inviteStaff)).toEqual([
+    { name: 'Suresh', phone: '90000 00002', trades: ['electrical'] }
+  ])
+})
+
+test('passes an invitation on through the phone’s share sheet, also offline', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
+  await openWith([], [invitation()])
+  await screen.findByText('Yet to accept')
+  await setNetwork(false)
+
+  await press('Share Meera’s invitation')
+
+  expect(share.mock.calls[0][0].message).toContain('Sign in with +91 91609 12345')
+  expect(screen.getByRole('button', { name: 'Withdraw Meera’s invitation' })).toBeDisabled()
+})
+
+test('sets a rule and trades, and asks before removing someone', async () => {
+  server.on(setAssignmentRule, { category: 'cleaning', assigneeId: 'ravi' })
+  server.on(updateStaffMember, ravi)
+  server.on(removeStaffMember, { ok: true })
+  await openWith([ravi])
+
+  await press(/Ravi Kumar Plumbing/)
+  await press('Appliance', 'checkbox')
+  await press('Save trades')
+  expect(server.callsTo(updateStaffMember)).toEqual([
+    { userId: 'ravi', trades: ['plumbing', 'appliance'] }
+  ])
+
+  await press(/Cleaning Off/)
+  await screen.findByText('Cleaning tickets')
+  await userEvent.press(screen.getAllByRole('button', { name: /Ravi Kumar Plumbing/ }).at(-1))
+  expect(server.callsTo(setAssignmentRule)).toEqual([{ category: 'cleaning', assigneeId: 'ravi' }])
+
+  await press(/Ravi Kumar Plumbing/)
+  await press(/Remove from staff/)
+  expect(server.callsTo(removeStaffMember)).toEqual([])
+  await press('Remove')
+  expect(await screen.findByText('Ravi Kumar was removed')).toBeOnTheScreen()
+})
