@@ -58,7 +58,7 @@ export function accept(
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
     const { ownerId, stay } = await readInvitation(tx, { phone: caller.phone }, id)
-    if (stay) await lockBeds(tx, stay.propertyId)
+    const property = stay && (await lockBeds(tx, stay.propertyId))
     const [, person] = await lockPeople(tx, ownerId, caller.id)
     const invitation = await takeInvitation(tx, { phone: person.phone }, id)
     const obstacle = await obstacleTo(tx, person, invitation.kind)
@@ -70,7 +70,7 @@ export function accept(
     announce(tx, [user.id], { topic: 'me' })
     announce(tx, [ownerId, user.id], { topic: 'invitation' })
 
-    if (stay) return { ...user, bookingId: await moveIn(tx, user, stay) }
+    if (property) return { ...user, bookingId: await moveIn(tx, user, property, stay) }
     if (person.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, user.id))
     await welcomeStaffMember(tx, user, invitation)
     return { ...user, bookingId: null }

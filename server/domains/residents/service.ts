@@ -1,19 +1,29 @@
 import type { z } from 'zod'
 
+import { bedsOf, freeBed, overlap, type Stay as Dates } from '@/contract/bookings/stays'
 import { MAX_WAITING_RESIDENTS, stayProblem, type newResident } from '@/contract/residents'
 import { dayOf, formatDay } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import type { BookingRow } from '../../db/schema/bookings'
-import { ApiError, conflict, invalid, notFound } from '../../errors'
+import type { PropertyRow } from '../../db/schema/properties'
+import { conflict, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
-import { findBed, lockBeds } from '../bookings/beds'
+import { liveStays, lockBeds, type LiveStay } from '../bookings/beds'
 import { bookResident, endResidentStay } from '../bookings/residents'
 import { lockPeople } from '../invitations/people'
 import type { Invitation, Stay } from '../invitations/queries'
 import { sendInvitation } from '../invitations/service'
-import { staysThere } from './queries'
+
+const QUOTA = {
+  places: MAX_WAITING_RESIDENTS,
+  whenFull: 'Too many residents have yet to answer. Withdraw some invitations first.'
+}
+
+/** Unpaid holds are left out, because the owner is not shown who holds them. */
+const staysThere = (stays: LiveStay[], tenantId: string | null, dates: Dates): boolean =>
+  stays.some((stay) => stay.tenantId === tenantId && !stay.holdExpiresAt && overlap(stay, dates))
 
 export function invite(
   ctx: Context,
@@ -32,38 +42,35 @@ export function invite(
         'Residents cannot see a draft. Make the listing available or unavailable first.'
       )
     }
-    if (await staysThere(tx, resident.phone, resident)) {
+    const [owner] = await lockPeople(tx, ownerId)
+    const invitation = await sendInvitation(tx, owner, { ...resident, kind: 'resident' }, QUOTA)
+
+    // Checked last, once the number's holder is known. A refusal takes the invitation back.
+    const stays = await liveStays(tx, property.id)
+    if (staysThere(stays, invitation.holderId, resident)) {
       throw conflict('already_resident', 'This person already has a booking there for these dates')
     }
-    if (!(await findBed(tx, property, resident))) {
+    if (!freeBed(stays, bedsOf(property), resident)) {
       const taken = property.type === 'pg' ? 'Every bed is taken' : 'It is already booked'
       throw conflict('dates_unavailable', `${taken} for part of these dates`)
     }
-    const [owner] = await lockPeople(tx, ownerId)
-    return sendInvitation(
-      tx,
-      owner,
-      { ...resident, kind: 'resident' },
-      {
-        places: MAX_WAITING_RESIDENTS,
-        whenFull: 'Too many residents have yet to answer. Withdraw some invitations first.'
-      }
-    )
+    return invitation
   })
 }
 
 /** Turns an accepted invitation into a booking, and gives its id. The property must be locked. */
-export async function moveIn(tx: Context, tenant: UserRow, stay: Stay): Promise<string> {
+export async function moveIn(tx: Context, tenant: UserRow, property: PropertyRow, stay: Stay): Promise<string> {
   if (stay.endDate < dayOf(tx.clock.now())) {
     throw conflict('stay_ended', 'These dates have passed. Ask the owner to add you again.')
   }
-  if (await staysThere(tx, tenant.phone ?? '', stay)) {
+  const stays = await liveStays(tx, property.id)
+  if (staysThere(stays, tenant.id, stay)) {
     throw conflict('already_resident', 'You already have a booking there for these dates')
   }
-  const booking = await bookResident(tx, { ...stay, tenantId: tenant.id }).catch((error) => {
-    const isFull = error instanceof ApiError && error.code === 'dates_unavailable'
-    throw isFull ? conflict(error.code, 'No bed is free for these dates now. Ask the owner.') : error
-  })
+  if (!freeBed(stays, bedsOf(property), stay)) {
+    throw conflict('dates_unavailable', 'No bed is free for these dates now. Ask the owner.')
+  }
+  const booking = await bookResident(tx, { ...stay, tenantId: tenant.id })
   await push(tx).notify(booking.ownerId, {
     category: 'bookings',
     kind: 'resident.joined',
