@@ -112,7 +112,9 @@ test('an owner adds a resident, who accepts and raises a ticket, and then ends t
     .toMatchObject([{ room: '204', status: 'submitted' }])
 
   await button(office, 'Back').click()
-  await button(office, /Meera Pillai/).first().click()
+  await button(office, /Meera Pillai/)
+    .first()
+    .click()
   await button(office, 'End stay').click()
   await button(office, 'End now').click()
   await expect(phone.getByText('Your stay has ended')).toBeVisible()

@@ -2,7 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
 import { inviteStaff, listSentInvitations } from '@/contract/invitations'
-import { listStaff, removeStaffMember, setAssignmentRule, updateStaffMember } from '@/contract/staff'
+import {
+  listStaff,
+  removeStaffMember,
+  setAssignmentRule,
+  updateStaffMember
+} from '@/contract/staff'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
 

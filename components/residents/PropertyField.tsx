@@ -4,10 +4,9 @@ import type { ReactElement } from 'react'
 import { Icon } from '@/components/common/Icon'
 import { UnfoldingField } from '@/components/common/PickerFields'
 import { Row, Rows } from '@/components/common/Row'
-import type { PropertySummary } from '@/contract/properties/records'
 
 interface Props {
-  properties: PropertySummary[]
+  properties: { id: string; title: string; area?: string | null; city?: string }[]
   value: string
   onChange: (propertyId: string) => void
   error?: string

@@ -14,12 +14,7 @@ import { moveIn } from '../residents/service'
 import { welcomeStaffMember } from '../staff/service'
 import { obstacleTo } from './obstacles'
 import { lockPeople } from './people'
-import {
-  pageOfInvitations,
-  readInvitation,
-  takeInvitation,
-  type Invitation
-} from './queries'
+import { pageOfInvitations, readInvitation, takeInvitation, type Invitation } from './queries'
 import { dropInvitations } from './service'
 
 export async function pageOfReceived(

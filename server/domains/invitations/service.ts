@@ -12,7 +12,14 @@ import { push } from '../../gateways/push'
 import { recurringJob } from '../../jobs/job'
 import { spend, type RateLimit } from '../../rate-limits'
 import { forgetNotifications, linkAbout } from '../erasure/notifications'
-import { countWaitingForOthers, deleteInvitations, storeInvitation, takeInvitation, type Draft, type Invitation } from './queries'
+import {
+  countWaitingForOthers,
+  deleteInvitations,
+  storeInvitation,
+  takeInvitation,
+  type Draft,
+  type Invitation
+} from './queries'
 
 const dailyLimit: RateLimit = {
   name: 'invitations',

@@ -59,7 +59,12 @@ export function invite(
 }
 
 /** Turns an accepted invitation into a booking, and gives its id. The property must be locked. */
-export async function moveIn(tx: Context, tenant: UserRow, property: PropertyRow, stay: Stay): Promise<string> {
+export async function moveIn(
+  tx: Context,
+  tenant: UserRow,
+  property: PropertyRow,
+  stay: Stay
+): Promise<string> {
   if (stay.endDate < dayOf(tx.clock.now())) {
     throw conflict('stay_ended', 'These dates have passed. Ask the owner to add you again.')
   }
