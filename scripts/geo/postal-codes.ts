@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { spellingOf } from '@/server/domains/places/spelling'
 
-import { packageFile } from './sources'
+import { officeName, packageFile } from './sources'
 import { spellingsOf, stateNames, type BigCity, type Entry } from './towns'
 
 interface PostalCode {
@@ -28,7 +28,7 @@ function readPostalCodes(): Map<string, PostalCode> {
       offices: [],
       regions: []
     }
-    entry.offices.push(spellingOf(office.replace(/\s*\(.*|\s+(?:[HSB]\.?O|G\.?P\.?O)\.?$/, '')))
+    entry.offices.push(spellingOf(officeName(office)))
     entry.regions.push(spellingOf(taluk), spellingOf(districtName))
     codes.set(code, entry)
   }

@@ -16,3 +16,7 @@ export function readOwnList<Row>(name: string): Row[] {
 }
 
 export const splitCell = (cell: string): string[] => cell.split('|').filter(Boolean)
+
+/** A post office's name without its rank or district: "Baner S.O (Pune)" is Baner. */
+export const officeName = (office: string): string =>
+  office.replace(/\s*\(.*|\s+(?:[HSB]\.?O|G\.?P\.?O)\b.*/, '')

@@ -95,10 +95,12 @@ export function toPlace(locality: Locality): Place {
   return { kind, name, city, state, postalCode, label: labelOf(locality), lat, lng }
 }
 
-/** The middle of a PIN code's known neighbourhoods, or failing that of its town. */
-export function centreOf({ areas, town }: PostalCodeEntry): Point {
-  const points = areas.length > 0 ? areas : [town]
+export function middleOf(points: readonly Point[]): Point {
   const mean = (axis: keyof Point): number =>
     Number((points.reduce((sum, point) => sum + point[axis], 0) / points.length).toFixed(4))
   return { lat: mean('lat'), lng: mean('lng') }
 }
+
+/** The middle of a PIN code's known neighbourhoods, or failing that of its town. */
+export const centreOf = ({ areas, town }: PostalCodeEntry): Point =>
+  middleOf(areas.length > 0 ? areas : [town])

@@ -3,16 +3,18 @@ import type { AddressParts, GeocodeMatch, Precision } from '@/contract/places'
 
 import {
   centreOf,
+  isWellKnown,
   labelOf,
   localitiesSpelled,
+  middleOf,
   postalCodes,
   type Locality,
   type PostalCodeEntry
 } from './gazetteer'
-import { placeKey } from './keys'
+import { isBigCity, placeKey, takeState } from './keys'
 import { isOneTypoFrom, searchNames } from './name-search'
-import { isInMetroOf } from './resolve'
-import { spellingOf, takePostalCode } from './spelling'
+import { isInMetroOf, SIDES } from './resolve'
+import { spellingOf, takePostalCode, wordsOf } from './spelling'
 
 const MAX_KM_FROM_AREA_TO_CODE = 5
 const MAX_KM_FROM_TOWN_TO_CODE = { inTown: 60, inDistrict: 150 }
@@ -52,60 +54,70 @@ function findTown(city: string, code: PostalCodeEntry | undefined): Locality | u
   return candidates.find((town) => fitsCode(town, code)) ?? exact[0]
 }
 
+/** The last part of an address that names a town, or a big city at the very end of it. */
+function townInAddress(address: string): string | undefined {
+  const isTown = (text: string): boolean => named(text)[0]?.kind === 'city'
+  const { words } = takeState(wordsOf(address))
+  const ending = [words.slice(-2), words.slice(-1)].find(isBigCity)
+  return address.split(/[,\n]/).findLast(isTown) ?? ending?.join(' ')
+}
+
+function areaNamed(text: string, town: Locality): Locality | undefined {
+  const near = (name: string): Locality[] =>
+    named(name).filter((each) => each.kind === 'area' && isInMetroOf(each, town))
+  const matches = near(text)
+  if (matches.length > 0) return matches.find(({ city }) => city === town.city) ?? matches[0]
+
+  // Andheri lies between Andheri East and Andheri West.
+  const sides = SIDES.flatMap((side) => near(`${text} ${side}`))
+  const [side] = sides
+  return side && { ...side, ...middleOf(sides), name: side.name.replace(/ \w+$/, '') }
+}
+
 function findArea(
   { area, address }: AddressParts,
-  town: Locality | undefined,
+  town: Locality,
   code: PostalCodeEntry | undefined
 ): Locality | undefined {
-  const isHere = (locality: Locality): boolean =>
-    locality.kind === 'area' && (!town || isInMetroOf(locality, town))
   // Only a whole part counts, because "Whitefield Main Road" runs far from Whitefield. When the
   // area is given, the address is not read at all: its landmarks may lie elsewhere.
-  const parts = area
-    ? [area]
-    : takePostalCode(address ?? '')
-        .rest.split(/[,\n]/)
-        .reverse()
-  for (const part of parts) {
-    const matches = named(part).filter(isHere)
-    if (matches.length === 1 || (town && matches.length > 0)) {
-      return matches.find(({ city }) => city === town?.city) ?? matches[0]
-    }
+  if (!area) {
+    const parts = takePostalCode(address ?? '').rest.split(/[,\n]/)
+    return parts.map((part) => areaNamed(part, town)).findLast(Boolean)
   }
-  if (!area || !town) return undefined
   const isLong = spellingOf(area).length >= MIN_LENGTH_TO_TRUST_A_TYPO
-  return misspelled(area).find((guess) =>
-    code ? code.areas.includes(guess) : isLong && isHere(guess)
-  )
+  const isLikely = (guess: Locality): boolean =>
+    code
+      ? code.areas.includes(guess)
+      : isLong && guess.kind === 'area' && isWellKnown(guess) && isInMetroOf(guess, town)
+  return areaNamed(area, town) ?? misspelled(area).find(isLikely)
 }
 
 /** The finest point that every part of the address agrees with. */
 export function geocode(parts: AddressParts): GeocodeMatch | null {
   const { postalCode } = takePostalCode(parts.postalCode || parts.address || '')
   const code = postalCodes.get(postalCode ?? '')
-  const townInAddress = takePostalCode(parts.address ?? '')
-    .rest.split(',')
-    .findLast((part) => named(part)[0]?.kind === 'city')
-  const cityText = parts.city || townInAddress
+  const cityText = parts.city || townInAddress(takePostalCode(parts.address ?? '').rest)
   const namedTown = cityText ? findTown(cityText, code) : undefined
   if (namedTown && code && !fitsCode(namedTown, code)) {
     return townAnswer(namedTown, `PIN code ${postalCode} is near ${code.town.name}. Check it.`)
   }
 
   const town = namedTown ?? code?.town
-  // An unknown town has its own Ashok Nagar.
-  const area = town || !cityText ? findArea(parts, town, code) : undefined
+  // An area alone is no answer: every town has its MG Road and its Ashok Nagar.
+  if (!town) return null
+
+  const area = findArea(parts, town, code)
   const codeAreas = code?.areas ?? []
   const [codeArea] = codeAreas
   if (area) {
     const agrees = codeAreas.some((other) => distanceKm(other, area) <= MAX_KM_FROM_AREA_TO_CODE)
-    if (!town || !codeArea || agrees) return answer(area, 'area', labelOf(area))
+    if (!codeArea || agrees) return answer(area, 'area', labelOf(area))
     return townAnswer(
       town,
       `PIN code ${postalCode} is ${codeArea.name}, not ${area.name}. Check it.`
     )
   }
   if (code && codeArea) return answer(centreOf(code), 'postal-code', labelOf(codeArea))
-  if (namedTown) return townAnswer(namedTown)
-  return code ? { ...townAnswer(code.town), precision: code.inTown ? 'city' : 'district' } : null
+  return { ...townAnswer(town), precision: namedTown || code?.inTown ? 'city' : 'district' }
 }

@@ -10,7 +10,7 @@ const known = (words: string[]): Locality | undefined => localitiesSpelled(words
 const knownArea = (words: string[]): Locality | undefined =>
   localitiesSpelled(words.join('')).find(({ kind }) => kind === 'area')
 
-function isBigCity(words: string[]): boolean {
+export function isBigCity(words: string[]): boolean {
   const locality = known(words)
   return locality?.kind === 'city' && isWellKnown(locality)
 }
@@ -33,7 +33,7 @@ export function takeState(allWords: string[]): { words: string[]; state: string 
 }
 
 /** The place that the words name, allowing for a block or sector of it. */
-export function localityNamed(words: string[]): Locality | undefined {
+function localityNamed(words: string[]): Locality | undefined {
   return known(words) ?? knownArea(words.join(' ').replace(SUBDIVISION, '').split(' '))
 }
 

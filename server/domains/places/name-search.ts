@@ -13,6 +13,8 @@ interface Term {
 }
 
 const MIN_TYPO_LENGTH = 4
+// So that "b" does not offer Mumbai.
+const MIN_ALIAS_LENGTH = 3
 const BONUS = { exact: 10, shortExact: 2, prefix: 0, typo: -0.5, partial: -1 }
 
 const namesOf = (locality: Locality): string[] => [locality.name, ...locality.aliases]
@@ -25,7 +27,9 @@ function termsOf(locality: Locality): Term[] {
     partial
   })
   const spellings = namesOf(locality).map(spellingOf)
-  const terms = spellings.map((spelling) => term(spelling))
+  const terms = spellings.map((spelling, at) =>
+    term(spelling, at === 0 ? 1 : Math.min(MIN_ALIAS_LENGTH, spelling.length))
+  )
   if (isWellKnown(locality)) {
     const words = wordsOf(locality.name)
     terms.push(...words.slice(1).map((_, at) => term(words.slice(at + 1).join(''), 2, true)))

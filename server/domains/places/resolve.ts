@@ -21,7 +21,7 @@ export interface ResolvedPlace {
 
 const MAX_FILTERS = 8
 const MAX_WORDS = 12
-const SIDES = ['east', 'west']
+export const SIDES = ['east', 'west']
 const SAME_METRO_KM = 45
 
 const isTown = (key: string): boolean => localitiesSpelled(key).some(({ kind }) => kind === 'city')
