@@ -1,12 +1,47 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
+import { Feed } from '@/components/listings/explore/Feed'
+import { FilterSheet } from '@/components/listings/explore/FilterSheet'
+import { MapResults } from '@/components/listings/explore/MapResults'
+import { PlaceSearch } from '@/components/listings/explore/PlaceSearch'
+import { QuickFilters } from '@/components/listings/explore/QuickFilters'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useSearch } from '@/hooks/listings/useSearch'
+import { countFilters } from '@/lib/listings/search'
 
 export default function ExploreScreen(): ReactElement {
+  const { typed, settled, change } = useSearch()
+  const [onMap, setOnMap] = useState(false)
+  const sheet = useDisclosure()
+
   return (
-    <Screen title="Explore">
-      <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+    <Screen
+      title="Explore"
+      scroll={false}
+      actions={
+        <Button
+          small
+          variant="soft"
+          icon={onMap ? 'list' : 'map-outline'}
+          label={onMap ? 'List' : 'Map'}
+          onPress={() => setOnMap(!onMap)}
+          className="rounded-full px-4"
+        />
+      }>
+      <View className="z-10 gap-2 px-4 pb-1">
+        <PlaceSearch
+          text={typed.text}
+          onChangeText={(text) => change({ text, near: null })}
+          filterCount={countFilters(typed.filters)}
+          onOpenFilters={sheet.open}
+        />
+        <QuickFilters search={typed} onChange={change} />
+      </View>
+      {onMap ? <MapResults search={settled} /> : <Feed search={settled} onChange={change} />}
+      <FilterSheet {...sheet} filters={typed.filters} onApply={(filters) => change({ filters })} />
     </Screen>
   )
 }

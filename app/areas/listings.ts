@@ -3,4 +3,25 @@ import type { Area, Pane } from './types'
 export const explorePane: Pane = { load: () => import('../(tenant)/ExploreScreen') }
 export const ownListingsPane: Pane = { load: () => import('../(owner)/OwnListingsScreen') }
 
-export const listingsArea: Area = { screens: [] }
+export const listingsArea: Area = {
+  screens: [
+    {
+      path: '/properties/new',
+      roles: ['owner'],
+      title: 'New listing',
+      load: () => import('../(owner)/NewListingScreen')
+    },
+    {
+      path: '/properties/:id',
+      roles: ['tenant', 'owner'],
+      title: 'Property',
+      load: () => import('../(account)/ListingScreen')
+    },
+    {
+      path: '/properties/:id/edit',
+      roles: ['owner'],
+      title: 'Edit listing',
+      load: () => import('../(owner)/EditListingScreen')
+    }
+  ]
+}

@@ -37,3 +37,11 @@ export const searchFilters = z.object({
   bounds: boundsParameter.optional()
 })
 export type SearchFilters = z.output<typeof searchFilters>
+
+export const budgetProblem = (budget: {
+  minRent?: number | null
+  maxRent?: number | null
+}): string | undefined =>
+  (budget.minRent ?? 0) > (budget.maxRent ?? Infinity)
+    ? 'The maximum rent is below the minimum'
+    : undefined

@@ -4,6 +4,7 @@ import { endOfStay } from '@/contract/bookings/stays'
 import type { Page, PageQuery } from '@/contract/paging'
 import {
   amenityKey,
+  budgetProblem,
   MAX_MAP_PINS,
   type PropertyPin,
   type SearchFilters,
@@ -22,9 +23,8 @@ const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
 function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
   const { type: types = [], amenities = [], minRent, maxRent, availableFrom, bounds } = filters
-  if ((minRent ?? 0) > (maxRent ?? Infinity)) {
-    throw invalid('maxRent', 'The highest rent is below the lowest')
-  }
+  const problem = budgetProblem(filters)
+  if (problem) throw invalid('maxRent', problem)
   const { now, today } = momentOf(ctx)
   const moveIn = availableFrom && availableFrom < today ? today : availableFrom
   return {

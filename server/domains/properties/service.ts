@@ -10,7 +10,7 @@ import { inTransaction, type Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
-import { conflict, invalid } from '../../errors'
+import { ApiError, conflict, invalid } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
 import { attachPhotos, deletePhotos, photosOf } from '../media/service'
@@ -73,12 +73,23 @@ async function replacePhotos(tx: Context, listing: PropertyRow, ids: string[]): 
   await deletePhotos(tx, sql`${and(eq(photos.parentId, listing.id), notInArray(photos.id, ids))}`)
 }
 
+const fieldConflict = (field: string, code: string, message: string): ApiError =>
+  new ApiError(409, code, message, { fields: { [field]: message } })
+
 async function requireBookingsFit(tx: Context, was: PropertyRow, next: PropertyRow): Promise<void> {
   if (next.type !== was.type && (await hasLiveBookings(tx, was.id))) {
-    throw conflict('type_is_fixed', 'The type cannot change while this listing has bookings.')
+    throw fieldConflict(
+      'type',
+      'type_is_fixed',
+      'The type cannot change while this listing has bookings.'
+    )
   }
   if (bedsOf(next) < bedsOf(was) && !(await fitBookingsInto(tx, was.id, bedsOf(next)))) {
-    throw conflict('too_few_beds', 'The current and upcoming bookings need more beds than that.')
+    throw fieldConflict(
+      'bedrooms',
+      'too_few_beds',
+      'The current and upcoming bookings need more beds than that.'
+    )
   }
 }
 

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { IconButton } from '@/components/common/IconButton'
+import { QueryScreen, Screen, ScrollBody } from '@/components/common/Screen'
+import { Gallery } from '@/components/listings/detail/Gallery'
+import { Overview } from '@/components/listings/detail/Overview'
+import { ManageListing, OwnerSummary } from '@/components/listings/detail/OwnerActions'
+import { Particulars } from '@/components/listings/detail/Particulars'
+import { MeetTheOwner, VisitOrBook } from '@/components/listings/detail/TenantActions'
+import { useMe } from '@/hooks/common/useMe'
+import { useParams } from '@/hooks/common/useParams'
+import { usePropertyQuery } from '@/lib/api/properties'
+import { goBack } from '@/lib/navigation'
+
+export default function ListingScreen(): ReactElement {
+  const me = useMe()
+  const { id } = useParams<{ id: string }>()
+  const query = usePropertyQuery({ id })
+  const isTenant = me.role === 'tenant'
+
+  return (
+    <QueryScreen
+      title="Property"
+      query={query}
+      skeleton="photos"
+      gone={{ message: 'The owner may have taken this listing down.' }}>
+      {(listing) => {
+        const isOwn = listing.ownerId === me.id
+        const footer = isTenant ? (
+          <VisitOrBook listing={listing} />
+        ) : (
+          isOwn && <ManageListing listing={listing} />
+        )
+        return (
+          <Screen
+            scroll={false}
+            footer={footer}
+            offlineReason={isTenant ? 'Reconnect to visit or book.' : undefined}>
+            <IconButton
+              variant="onPhoto"
+              icon="chevron-back"
+              label="Back"
+              onPress={goBack}
+              className="absolute left-3 top-3 z-10"
+            />
+            <ScrollBody aboveFooter={!!footer} onRefresh={query.refetch} className="gap-0 p-0">
+              <Gallery listing={listing} />
+              <View className="gap-5 p-4">
+                <Overview listing={listing} />
+                {isTenant && <MeetTheOwner listing={listing} />}
+                {isOwn && <OwnerSummary listing={listing} />}
+                <Particulars listing={listing} />
+              </View>
+            </ScrollBody>
+          </Screen>
+        )
+      }}
+    </QueryScreen>
+  )
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Icon, type IconName } from '@/components/common/Icon'
+import { IconLine } from '@/components/common/Row'
+import { Text } from '@/components/common/Text'
+import { formatRupees } from '@/contract/money'
+import type { Property } from '@/contract/properties'
+import { placeOf, rentUnitOf, sizeOf, TYPE_NAMES } from '@/lib/listings/wording'
+
+import { ListingBadges } from '../ListingBadges'
+import { TYPE_ICONS } from '../options'
+
+interface TileProps {
+  icon: IconName
+  label: string
+  value: string
+}
+
+const FactTile = ({ icon, label, value }: TileProps): ReactElement => (
+  <View className="grow rounded-2xl bg-surface p-3">
+    <View className="items-start pb-1.5">
+      <Icon name={icon} />
+    </View>
+    <Text variant="caption">{label}</Text>
+    <Text variant="label">{value}</Text>
+  </View>
+)
+
+export const Overview = ({ listing }: { listing: Property }): ReactElement => (
+  <View className="gap-3">
+    <ListingBadges listing={listing} />
+    <View className="gap-1">
+      <Text variant="title" role="heading">
+        {listing.title}
+      </Text>
+      <IconLine icon="location-outline" text={placeOf(listing)} />
+    </View>
+    <View>
+      <Text variant="display">
+        {formatRupees(listing.rentMonthly)}
+        <Text className="font-normal tracking-normal text-muted"> {rentUnitOf(listing)}</Text>
+      </Text>
+      {!!listing.nightlyRate && (
+        <Text className="text-muted">or {formatRupees(listing.nightlyRate)} a night</Text>
+      )}
+    </View>
+    <View className="flex-row flex-wrap gap-2">
+      <FactTile icon={TYPE_ICONS[listing.type]} label="Type" value={TYPE_NAMES[listing.type]} />
+      <FactTile icon="bed-outline" label="Size" value={sizeOf(listing)} />
+      <FactTile
+        icon="wallet-outline"
+        label="Deposit"
+        value={listing.deposit ? formatRupees(listing.deposit) : 'None'}
+      />
+    </View>
+  </View>
+)

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/common/Avatar'
+import { Button, ButtonRow } from '@/components/common/Button'
+import { Section } from '@/components/common/Section'
+import { Text } from '@/components/common/Text'
+import type { Property } from '@/contract/properties'
+import { useOpenChat } from '@/hooks/chat/useOpenChat'
+import { openLink } from '@/lib/navigation'
+
+export function MeetTheOwner({ listing }: { listing: Property }): ReactElement {
+  const chat = useOpenChat({ propertyId: listing.id })
+  return (
+    <Section ruled className="flex-row flex-wrap items-center">
+      <Avatar name={listing.ownerName} size={44} />
+      <View className="grow basis-28">
+        <Text variant="strong" className="leading-5">
+          {listing.ownerName}
+        </Text>
+        <Text variant="detail">Owner</Text>
+      </View>
+      <Button
+        small
+        needsNetwork
+        variant="soft"
+        icon="chatbubble-outline"
+        label="Chat with owner"
+        onPress={chat.run}
+        className="grow"
+      />
+    </Section>
+  )
+}
+
+export function VisitOrBook({ listing: { id, status } }: { listing: Property }): ReactElement {
+  const isClosed = status !== 'available'
+  return (
+    <>
+      {isClosed && (
+        <Text variant="detail" className="text-center">
+          The owner is not taking visits or bookings for now.
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          needsNetwork
+          variant="outline"
+          label="Schedule visit"
+          disabled={isClosed}
+          onPress={() => openLink(`/properties/${id}/visit`)}
+        />
+        <Button
+          needsNetwork
+          label="Book now"
+          disabled={isClosed}
+          onPress={() => openLink(`/properties/${id}/book`)}
+        />
+      </ButtonRow>
+    </>
+  )
+}

@@ -1,0 +1,88 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { Text } from '@/components/common/Text'
+import { ResultsMap } from '@/components/map/ResultsMap'
+import { shadows } from '@/constants/theme'
+import { boundsOf, INDIA, type Bounds } from '@/contract/map'
+import { boundsOfPlace } from '@/contract/places'
+import { MAX_MAP_PINS } from '@/contract/properties'
+import { useBottomSpace } from '@/hooks/common/useBottomSpace'
+import { useDebounced } from '@/hooks/common/useDebounced'
+import { usePlaceSuggestionsQuery } from '@/lib/api/places'
+import { usePropertyPinsQuery, useSearchPropertiesInfiniteQuery } from '@/lib/api/properties'
+import {
+  boundsNear,
+  boundsText,
+  filterArgs,
+  listArgs,
+  NO_MATCH,
+  type Search
+} from '@/lib/listings/search'
+import { shortRupees } from '@/lib/listings/wording'
+
+import { PinCards } from './PinCards'
+
+const NOTICE_SPACE = 44
+
+/** The tenant's surroundings, or else the first results, or else the place that was typed. */
+function useFrame(search: Search): Bounds {
+  const results = useSearchPropertiesInfiniteQuery(listArgs(search)).data?.pages[0]?.items
+  const { q } = filterArgs(search)
+  const place = usePlaceSuggestionsQuery(q ? { q } : skipToken).currentData?.items[0]
+  return boundsNear(search) ?? boundsOf(results ?? []) ?? (place ? boundsOfPlace(place) : INDIA)
+}
+
+export function MapResults({ search }: { search: Search }): ReactElement {
+  const bottom = useBottomSpace()
+  const [view, setView] = useState<string>()
+  const [tapped, setTapped] = useState<string[]>([])
+  const bounds = useDebounced(view, 150)
+  const { data, error, isFetching, refetch } = usePropertyPinsQuery(
+    bounds ? { ...filterArgs(search), bounds } : skipToken
+  )
+  const pins = useMemo(
+    () =>
+      (data?.items ?? []).map(({ id, lat, lng, rentMonthly }) => ({
+        id,
+        lat,
+        lng,
+        label: shortRupees(rentMonthly)
+      })),
+    [data]
+  )
+  const selected = tapped.filter((id) => pins.some((pin) => pin.id === id))
+  const notice = data?.hasMore
+    ? `Showing ${MAX_MAP_PINS} homes. Zoom in to see the rest.`
+    : data?.items.length === 0 && !isFetching && NO_MATCH
+
+  return (
+    <View className="mt-2 flex-1">
+      <ResultsMap
+        pins={pins}
+        frame={useFrame(search)}
+        here={search.near?.point}
+        selectedId={selected[0]}
+        insets={{ top: NOTICE_SPACE, bottom }}
+        onViewChange={(next) => setView(boundsText(next))}
+        onSelect={setTapped}
+      />
+      <View pointerEvents="box-none" className="absolute left-4 right-4 top-3 items-center">
+        {error ? (
+          <Button small icon="refresh" label="Homes did not load. Retry" onPress={refetch} />
+        ) : (
+          !!notice && (
+            <View className="rounded-full bg-ink px-4 py-2" style={{ boxShadow: shadows.raised }}>
+              <Text variant="label" aria-live="polite" className="text-center text-white">
+                {notice}
+              </Text>
+            </View>
+          )
+        )}
+      </View>
+      {selected.length > 0 && <PinCards key={selected[0]} ids={selected} bottom={bottom} />}
+    </View>
+  )
+}
