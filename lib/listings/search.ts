@@ -1,3 +1,5 @@
+import round from 'lodash/round'
+
 import { paise } from '@/contract/fields'
 import type { Point } from '@/contract/geo'
 import { boundsAround, type Bounds } from '@/contract/map'
@@ -55,8 +57,9 @@ export const budgetErrors = (budget: Budget): BudgetErrors => ({
   maxRent: amountError(budget.maxRent) ?? budgetProblem(budget)
 })
 
+/** Centred to about 100 m, so that the request does not give away the tenant's doorstep. */
 export const boundsNear = ({ near }: Search): Bounds | null =>
-  near && boundsAround(near.point, NEAR_ME_KM)
+  near && boundsAround({ lat: round(near.point.lat, 3), lng: round(near.point.lng, 3) }, NEAR_ME_KM)
 
 export const boundsText = ({ south, west, north, east }: Bounds): string =>
   [south, west, north, east].map((degrees) => degrees.toFixed(5)).join()

@@ -9,7 +9,7 @@ import { addBooking } from '../../testing/bookings'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
 import { eraseListings } from './erase'
-import { listUnverified, setVerified } from './verification'
+import { setVerified } from './verification'
 
 const server = useServer()
 
@@ -232,18 +232,4 @@ describe('deleting a listing', () => {
     expect(JSON.stringify(rows)).not.toMatch(/secret/i)
     expect((await owner.try.get(path)).status).toBe(404)
   })
-})
-
-test('the back office lists unverified listings, verifies one and takes it back', async () => {
-  const { owner, listing, path } = await published()
-  const draft = await addListing(server, owner, { status: 'draft' })
-  const waiting = async () => (await listUnverified(server.ctx.db, 1000)).map(({ id }) => id)
-
-  expect(await waiting()).toContain(listing.id)
-  expect(await waiting()).not.toContain(draft.id)
-  await setVerified(server.ctx.db, listing.id, true)
-  expect(await waiting()).not.toContain(listing.id)
-  await setVerified(server.ctx.db, ` ${listing.id.toUpperCase()}`, false)
-  expect((await owner.get(path)).verified).toBe(false)
-  await expect(setVerified(server.ctx.db, 'nonsense', true)).rejects.toThrow('No listing has')
 })

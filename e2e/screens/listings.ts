@@ -1,0 +1,105 @@
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+const searchBox = (page) => page.getByRole('searchbox')
+
+async function searchFor(page, place) {
+  await searchBox(page).fill(place)
+  await searchBox(page).press('Enter')
+}
+
+const scrollTo = (text) => (page) =>
+  page.getByText(text, { exact: true }).evaluate((node) => node.scrollIntoView({ block: 'start' }))
+
+const firstOf =
+  (list, rest = '') =>
+  async (person) =>
+    `/properties/${(await person.get(list)).items[0].id}${rest}`
+
+const aFlat = firstOf('/properties?q=Indiranagar&type=flat')
+const editOwn = firstOf('/me/properties', '/edit')
+
+export default [
+  { name: 'explore', as: 'tenant', path: '/explore', shows: 'Verified', docs: true },
+  {
+    name: 'explore-suggestions',
+    as: 'tenant',
+    path: '/explore',
+    steps: (page) => searchBox(page).fill('kor'),
+    shows: 'Showing homes in'
+  },
+  {
+    name: 'explore-no-match',
+    as: 'tenant',
+    path: '/explore',
+    steps: (page) => searchFor(page, 'Shillong'),
+    shows: 'No properties match'
+  },
+  {
+    name: 'explore-map',
+    as: 'tenant',
+    path: '/explore',
+    async steps(page) {
+      await searchFor(page, 'Bengaluru')
+      await page.getByText('Homes in Bengaluru').waitFor()
+      await button(page, 'Map').click()
+      await button(page, '₹48k').click()
+    },
+    shows: '3 BHK with a lake view',
+    docs: true
+  },
+  {
+    name: 'explore-filters',
+    as: 'tenant',
+    path: '/explore',
+    async steps(page) {
+      await button(page, 'Filters').click()
+      await page.getByRole('textbox', { name: 'Maximum' }).fill('40,000')
+      await page.getByRole('dialog').getByRole('checkbox', { name: 'Flat' }).click()
+    },
+    docs: true
+  },
+  { name: 'property', as: 'tenant', path: aFlat, shows: 'Book now', docs: true },
+  { name: 'property-location', as: 'tenant', path: aFlat, steps: scrollTo('Amenities') },
+  {
+    name: 'property-mansion',
+    as: 'tenant',
+    path: firstOf('/properties?type=mansion'),
+    shows: 'a night'
+  },
+  { name: 'own-properties', as: 'owner', path: '/properties', shows: 'Edit', docs: true },
+  { name: 'own-property', as: 'owner', path: firstOf('/me/properties'), shows: 'Edit listing' },
+  {
+    name: 'delete-refused',
+    as: 'owner',
+    path: '/properties',
+    async steps(page) {
+      await button(page, 'Delete Gulmohar Co-living').click()
+      await button(page, 'Delete').click()
+    },
+    shows: 'cannot be deleted'
+  },
+  {
+    name: 'editor-errors',
+    as: 'owner',
+    path: '/properties/new',
+    steps: (page) => button(page, 'Next').click(),
+    shows: 'Enter a title'
+  },
+  { name: 'editor-address', as: 'owner', path: editOwn, steps: scrollTo('Street address') },
+  {
+    name: 'editor-photos',
+    as: 'owner',
+    path: editOwn,
+    steps: (page) => button(page, 'Next').click(),
+    shows: 'Cover',
+    docs: true
+  },
+  {
+    name: 'editor-hours',
+    as: 'owner',
+    path: editOwn,
+    async steps(page) {
+      await button(page, 'Next').click()
+      await scrollTo('Visiting hours')(page)
+    }
+  }
+]
