@@ -9,7 +9,7 @@ import { entryPermissions, holdUps, ticketStatuses, urgencies } from './terms'
 
 export const MAX_TITLE = 80
 export const MAX_ROOM = 40
-export const MAX_SEARCH = 100
+const MAX_SEARCH = 100
 export const NOBODY = 'none'
 
 const note = optionalText(MAX_TICKET_TEXT)
@@ -23,7 +23,6 @@ const ticketIds = z
   .transform((ids) => [...new Set(ids)])
 
 export const ticketTitle = text('a title', { max: MAX_TITLE })
-export const cancelReason = text('a reason', { max: MAX_TICKET_TEXT })
 
 export const newTicket = z.object({
   propertyId: z.guid('Choose the property').toLowerCase(),
@@ -42,6 +41,7 @@ export const newTicket = z.object({
   title: optionalText(MAX_TITLE)
 })
 export type NewTicket = z.output<typeof newTicket>
+export type TypedTicket = z.input<typeof newTicket>
 
 export const ticketQuery = pageQuery.extend({
   status: z

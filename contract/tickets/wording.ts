@@ -1,4 +1,5 @@
 import { formatRupees } from '../money'
+import { CATEGORY_LABELS, type TicketCategory } from '../ticket-categories'
 import { formatDay, formatDayAndTime } from '../time'
 import type { EventDetails } from './records'
 import {
@@ -10,6 +11,10 @@ import {
 } from './terms'
 
 export const ticketLink = (id: string): string => `/tickets/${id}`
+
+/** "Plumbing #12" */
+export const ticketName = (ticket: { category: TicketCategory; number: number }): string =>
+  `${CATEGORY_LABELS[ticket.category]} #${ticket.number}`
 
 /** "204" reads as "Room 204", while "Kitchen" stays as it is. */
 export const roomLabel = (room: string): string =>

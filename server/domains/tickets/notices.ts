@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm'
 
-import { CATEGORY_LABELS } from '@/contract/ticket-categories'
 import { POOR_RATING } from '@/contract/tickets/rules'
-import { headlineOf, placeLabel, ticketLink } from '@/contract/tickets/wording'
+import { headlineOf, placeLabel, ticketLink, ticketName } from '@/contract/tickets/wording'
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
@@ -33,9 +32,6 @@ export const notify = (tx: Context, to: string, ticket: TicketRow, notice: Notic
     link: ticketLink(ticket.id)
   })
 
-const nameOf = ({ category, number }: TicketRow): string =>
-  `${CATEGORY_LABELS[category]} #${number}`
-
 /** For someone who has not seen the ticket, or has many: where it is and what is wrong. */
 export async function briefing(
   tx: Context,
@@ -50,7 +46,7 @@ export async function briefing(
       .where(eq(properties.id, ticket.propertyId))
   )
   const body = `${placeLabel(title, ticket.room)}: ${ticket.title ?? ticket.description}`
-  return { kind, title: `${lead}: ${nameOf(ticket)}`, body }
+  return { kind, title: `${lead}: ${ticketName(ticket)}`, body }
 }
 
 export async function tellOwnerOfNew(tx: Context, ticket: TicketRow): Promise<void> {
@@ -74,7 +70,7 @@ function noticeOf(ticket: TicketRow, actor: Actor, step: Step): Notice {
       : headlineOf({ kind, toStatus, details, assigneeName: assignee?.name ?? null })
   return {
     kind: kind === 'status' ? toStatus : kind,
-    title: `${nameOf(ticket)}: ${headline}`,
+    title: `${ticketName(ticket)}: ${headline}`,
     body: note ?? ticket.title ?? ticket.description
   }
 }
@@ -119,7 +115,7 @@ export async function tellFormerAssignee(tx: Context, before: TicketRow): Promis
   if (!before.assigneeId || before.assigneeId === before.ownerId) return
   await notify(tx, before.assigneeId, before, {
     kind: 'unassigned',
-    title: `${nameOf(before)} is no longer yours`,
+    title: `${ticketName(before)} is no longer yours`,
     body: 'It has gone to someone else. There is nothing more for you to do.'
   })
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import type { TicketSummary } from '@/contract/tickets/records'
+import { ticketLink } from '@/contract/tickets/wording'
+import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
+import { openLink } from '@/lib/navigation'
+
+export const openCompletion = (id: string, { myself = false } = {}): void =>
+  openLink(`${ticketLink(id)}/complete${myself ? '?by=myself' : ''}`)
+
+interface Props {
+  /** One that is assigned or in progress. */
+  ticket: TicketSummary
+  /** In a list, where a screen reader also needs the ticket's number. */
+  small?: boolean
+}
+
+export function NextStepButton({ ticket: { id, number, status }, small }: Props): ReactElement {
+  const [changeStatus] = useChangeTicketStatusMutation()
+  const isStarted = status === 'in_progress'
+  const label = isStarted ? 'Complete' : 'Start work'
+  return (
+    <Button
+      needsNetwork
+      small={small}
+      icon={isStarted ? 'checkmark-circle' : 'play'}
+      label={label}
+      spokenLabel={small ? `${label} #${number}` : undefined}
+      onPress={() => (isStarted ? openCompletion(id) : changeStatus({ id, status: 'in_progress' }))}
+    />
+  )
+}

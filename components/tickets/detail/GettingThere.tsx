@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+
+import { Avatar } from '@/components/common/Avatar'
+import { IconButton } from '@/components/common/IconButton'
+import { Row, Rows } from '@/components/common/Row'
+import type { Ticket, TicketContact } from '@/contract/tickets/records'
+import { ENTRY_LABELS } from '@/contract/tickets/terms'
+import { useMe } from '@/hooks/common/useMe'
+import { callPhone, openDirections } from '@/lib/device/otherApps'
+import { formatHours } from '@/lib/tickets/phrases'
+
+function Contact({
+  person: { name, phone },
+  part
+}: {
+  person: TicketContact
+  part: string
+}): ReactElement {
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name || 'Deleted account'}
+      detail={part}
+      trailing={
+        !!phone && (
+          <IconButton
+            variant="soft"
+            icon="call"
+            label={`Call ${name}`}
+            onPress={() => callPhone(phone)}
+          />
+        )
+      }
+    />
+  )
+}
+
+/** The address, how to get in and whom to call. A tenant sees only what they said about entry. */
+export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement {
+  const me = useMe()
+  const { place, people, entryPermission, entryHours } = ticket
+  const contacts = [
+    { part: 'Tenant', person: people?.tenant },
+    { part: 'Assignee', person: people?.assignee },
+    { part: 'Owner', person: people?.owner }
+  ]
+  return (
+    <Rows>
+      {people && (
+        <Row
+          icon="location-outline"
+          title={ticket.propertyTitle}
+          detail={place.address}
+          trailing={
+            <IconButton
+              variant="soft"
+              icon="navigate"
+              label="Directions"
+              onPress={() => openDirections(place)}
+            />
+          }
+        />
+      )}
+      {entryPermission && (
+        <Row
+          icon="key-outline"
+          title={ENTRY_LABELS[entryPermission]}
+          detail={entryHours ? `Preferred hours: ${formatHours(entryHours)}` : 'At any hour'}
+        />
+      )}
+      {contacts.map(
+        ({ part, person }) =>
+          person && person.id !== me.id && <Contact key={part} person={person} part={part} />
+      )}
+    </Rows>
+  )
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { IconTile } from '@/components/common/Icon'
+import { IconLine } from '@/components/common/Row'
+import { Text } from '@/components/common/Text'
+import { colors, tones } from '@/constants/theme'
+import type { Ticket } from '@/contract/tickets/records'
+import { isOpen, repairSteps } from '@/contract/tickets/rules'
+import { STATUS_LABELS } from '@/contract/tickets/terms'
+import { useMe } from '@/hooks/common/useMe'
+import { useNow } from '@/hooks/common/useNow'
+import { formatMoment, holdUpPhrase, standingPhrase } from '@/lib/tickets/phrases'
+
+import { STATUS_LOOKS } from '../looks'
+
+function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
+  const reached = repairSteps.indexOf(status)
+  const { tone } = STATUS_LOOKS[status]
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Progress"
+      aria-valuemin={1}
+      aria-valuemax={repairSteps.length}
+      aria-valuenow={reached + 1}
+      aria-valuetext={STATUS_LABELS[status]}
+      className="flex-row gap-1">
+      {repairSteps.map((step, index) => (
+        <View key={step} className="grow gap-1.5">
+          <View
+            className="h-1.5 rounded-full"
+            style={{ backgroundColor: index <= reached ? colors[tones[tone].text] : colors.line }}
+          />
+          <Text
+            variant="caption"
+            tone={step === status ? tone : undefined}
+            maxFontSizeMultiplier={1}
+            className={step === status ? 'text-[11px] font-bold' : 'text-[11px] font-normal'}>
+            {STATUS_LABELS[step]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+/** Where the repair stands, what it waits on and when someone is coming. */
+export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
+  const me = useMe()
+  const now = useNow()
+  const { status, repairAt, waitingOn, waitingUntil, events } = ticket
+  const { icon, tone } = STATUS_LOOKS[status]
+  const lastMove = events.findLast(({ kind }) => kind === 'status' || kind === 'reassigned')
+  return (
+    <View className="gap-3 rounded-2xl border border-line p-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile name={icon} tone={tone} />
+        <View className="flex-1">
+          <Text variant="strong" role="status">
+            {standingPhrase(ticket, me)}
+          </Text>
+          {lastMove && <Text variant="detail">{formatMoment(lastMove.at, now)}</Text>}
+        </View>
+      </View>
+      {status === 'cancelled' ? (
+        !!lastMove?.note && <Text>{lastMove.note}</Text>
+      ) : (
+        <Track ticket={ticket} />
+      )}
+      {isOpen(status) && !!repairAt && (
+        <IconLine icon="calendar" tone="info" text={`Repair: ${formatMoment(repairAt, now)}`} />
+      )}
+      {waitingOn && (
+        <IconLine
+          icon="pause-circle"
+          tone="warning"
+          text={holdUpPhrase(waitingOn, me.role, waitingUntil)}
+        />
+      )}
+    </View>
+  )
+}

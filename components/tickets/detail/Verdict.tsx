@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { Text } from '@/components/common/Text'
+import { TextField } from '@/components/common/TextField'
+import type { Ticket } from '@/contract/tickets/records'
+import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { ticketLink } from '@/contract/tickets/wording'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useDraft } from '@/hooks/common/useDraft'
+import { useAllowed } from '@/hooks/tickets/useAllowed'
+import { useRateTicketMutation, useSayNotFixedMutation } from '@/lib/api/tickets'
+import { openLink } from '@/lib/navigation'
+import { toast } from '@/lib/toast'
+
+import { WritingSheet, type Writing } from '../sheets/WritingSheet'
+import { Stars } from '../Stars'
+
+function Rating({ id }: { id: string }): ReactElement {
+  const [rate] = useRateTicketMutation()
+  const [rating, setRating] = useState(0)
+  const [note, setNote, discardNote] = useDraft(`ticket-rating:${id}`, '')
+
+  async function send(): Promise<void> {
+    await rate({ id, rating, note }).unwrap()
+    discardNote()
+    toast.success('Thanks for your rating')
+  }
+
+  return (
+    <>
+      <Text variant="heading" role="heading" aria-level={2} className="text-center">
+        How was the repair?
+      </Text>
+      <Stars value={rating} onChange={setRating} />
+      {rating > 0 && (
+        <>
+          <TextField
+            label="Anything to add? (optional)"
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_TICKET_TEXT}
+          />
+          <Button needsNetwork label="Send rating" onPress={send} />
+        </>
+      )}
+    </>
+  )
+}
+
+/** The tenant's last word on a completed repair: stars, or "Not fixed". */
+export function Verdict({ ticket }: { ticket: Ticket }): ReactElement {
+  const { id } = ticket
+  const may = useAllowed(ticket)
+  const complaint = useDisclosure()
+  const [sayNotFixed] = useSayNotFixedMutation()
+
+  async function complain(writing: Writing): Promise<void> {
+    const followUp = await sayNotFixed({ id, ...writing }).unwrap()
+    openLink(ticketLink(followUp.id))
+  }
+
+  return (
+    <>
+      {may('sayNotFixed') && (
+        <View className="gap-2 rounded-2xl bg-surface p-4">
+          {may('rate') && <Rating id={id} />}
+          <View className="flex-row flex-wrap items-center justify-center">
+            <Text variant="detail">Is the problem still there?</Text>
+            <Button small variant="dangerLink" label="Not fixed" onPress={complaint.open} />
+          </View>
+        </View>
+      )}
+      <WritingSheet
+        {...complaint}
+        mayBeEmpty
+        title="Not fixed?"
+        subtitle="This opens a linked ticket and tells the owner"
+        draftKey={`ticket-not-fixed:${id}`}
+        label="What is still wrong? (optional)"
+        sendLabel="Open a new ticket"
+        onSend={complain}
+      />
+    </>
+  )
+}

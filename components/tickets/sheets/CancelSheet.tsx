@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+
+import { ReasonSheet } from '@/components/common/ReasonSheet'
+import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { useMe } from '@/hooks/common/useMe'
+import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
+import { plural } from '@/utils/text'
+
+import type { TicketSheetProps } from './types'
+
+const OWNERS_REASONS = [
+  'Already reported',
+  'No fault found',
+  'Fixed by the tenant',
+  'Not ours to repair'
+]
+const TENANTS_REASONS = ['It works again', 'I fixed it myself', 'Sent by mistake']
+
+export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
+  const { id, number, reportCount, tenantId } = ticket
+  const isOwner = useMe().role === 'owner'
+  const [changeStatus] = useChangeTicketStatusMutation()
+  const consequence = reportCount
+    ? `This also cancels ${plural(reportCount, 'report')}. Residents see your reason.`
+    : `This cannot be undone.${isOwner && tenantId ? ' The tenant sees your reason.' : ''}`
+  return (
+    <ReasonSheet
+      {...sheet}
+      danger
+      title={`Cancel #${number}?`}
+      subtitle={consequence}
+      presets={isOwner ? OWNERS_REASONS : TENANTS_REASONS}
+      optional={!isOwner}
+      maxLength={MAX_TICKET_TEXT}
+      confirmLabel="Cancel ticket"
+      onConfirm={(note) => changeStatus({ id, status: 'cancelled', note })}
+    />
+  )
+}

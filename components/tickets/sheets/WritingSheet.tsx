@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { ChoiceChips } from '@/components/common/Chip'
+import { PhotoPicker } from '@/components/common/PhotoPicker'
+import { Sheet } from '@/components/common/Sheet'
+import { TextField } from '@/components/common/TextField'
+import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { useDraft } from '@/hooks/common/useDraft'
+import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+
+import type { Showing } from './types'
+
+export interface Writing {
+  note: string
+  photos: string[]
+}
+
+interface Props extends Showing {
+  title: string
+  subtitle?: string
+  /** The words and photos stay on the device under this key until they are sent. */
+  draftKey: string
+  label: string
+  presets?: readonly string[]
+  mayBeEmpty?: boolean
+  sendLabel: string
+  onSend: (writing: Writing) => Promise<unknown>
+  /** Stands above the words. */
+  children?: ReactNode
+}
+
+export function WritingSheet({
+  draftKey,
+  label,
+  presets = [],
+  mayBeEmpty = false,
+  sendLabel,
+  onSend,
+  children,
+  ...sheet
+}: Props): ReactElement {
+  const [note, setNote, discardNote] = useDraft(draftKey, '')
+  const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
+  const isEmpty = !note.trim() && photos.photos.length === 0
+
+  async function send(): Promise<void> {
+    await onSend({ note, photos: await photos.upload() })
+    sheet.onClose()
+    discardNote()
+    photos.clear()
+  }
+
+  /** A preset stands in for another preset, but never for what someone has typed. */
+  const addPreset = (preset: string): void =>
+    setNote(note.trim() && !presets.includes(note) ? `${note.trimEnd()} ${preset}` : preset)
+
+  return (
+    <Sheet
+      {...sheet}
+      offlineReason="Reconnect to send this. What you write is kept."
+      footer={
+        <Button needsNetwork label={sendLabel} disabled={isEmpty && !mayBeEmpty} onPress={send} />
+      }>
+      {children}
+      <TextField
+        multiline
+        label={label}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAX_TICKET_TEXT}
+        inputClassName="min-h-20"
+      />
+      {presets.length > 0 && (
+        <ChoiceChips
+          scroll
+          label="Quick notes"
+          options={presets.map((preset) => ({ value: preset, label: preset }))}
+          value={note}
+          onChange={addPreset}
+        />
+      )}
+      <PhotoPicker draft={photos} label="Photos" />
+    </Sheet>
+  )
+}

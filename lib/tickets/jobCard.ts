@@ -1,0 +1,38 @@
+import { formatPhone } from '@/contract/contacts'
+import { CATEGORY_LABELS } from '@/contract/ticket-categories'
+import type { Ticket } from '@/contract/tickets/records'
+import { URGENCY_LABELS } from '@/contract/tickets/terms'
+import { placeLabel } from '@/contract/tickets/wording'
+import { formatDayAndTime } from '@/contract/time'
+
+import { entryPhrase } from './phrases'
+
+// Tenants often leave their number in the description: "call me on 98450 12345".
+const PHONE_NUMBER = /\+?\d(?:[\s().-]{0,2}\d){9,}/g
+
+const withoutPhones = (words: string): string => words.replace(PHONE_NUMBER, '[number removed]')
+
+/** Plain text for a tradesperson without the app. It takes no notes, costs or tenant's details. */
+export function jobCardOf(ticket: Ticket): string {
+  const { number, category, urgency, title, description, place, repairAt, dueAt, people } = ticket
+  const entry = entryPhrase(ticket)
+  const owner = people?.owner
+  const paragraphs = [
+    [
+      `Job #${number}: ${CATEGORY_LABELS[category]} (${URGENCY_LABELS[urgency].toLowerCase()})`,
+      title !== description && title,
+      withoutPhones(description)
+    ],
+    [
+      placeLabel(ticket.propertyTitle, ticket.room && withoutPhones(ticket.room)),
+      place.address,
+      `https://www.google.com/maps/search/?api=1&query=${place.lat},${place.lng}`
+    ],
+    [
+      repairAt ? `Come at: ${formatDayAndTime(repairAt)}` : `Due: ${formatDayAndTime(dueAt)}`,
+      entry && `Entry: ${entry}`,
+      owner?.phone && `Contact: ${owner.name}, ${formatPhone(owner.phone)}`
+    ]
+  ]
+  return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n')
+}
