@@ -10,7 +10,7 @@ import type { TicketSummary } from '@/contract/tickets/records'
 import { isOpen, isOverdue } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
 import { placeLabel, ticketLink } from '@/contract/tickets/wording'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { openLink } from '@/lib/navigation'
 import { duePhrase, formatMoment } from '@/lib/tickets/phrases'
 import { cn } from '@/utils/classes'
@@ -39,7 +39,7 @@ function timing(ticket: TicketSummary, now: number, showsDue: boolean): string |
 }
 
 export function TicketCard({ ticket, now, action, picked, onPick }: Props): ReactElement {
-  const { role } = useMe()
+  const { role } = useViewer()
   const { number, category, status, cover } = ticket
   const isPicking = picked !== undefined
   const name = `#${number} · ${CATEGORY_LABELS[category]}`

@@ -6,7 +6,7 @@ import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import type { Ticket } from '@/contract/tickets/records'
 import { placeLabel } from '@/contract/tickets/wording'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
 
 import { flagsOf, TicketFlags } from '../TicketFlags'
@@ -18,7 +18,7 @@ export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
   const { title, description, photos } = ticket
   const headline = title ?? description
   // The hold-up has a fuller line of its own, beneath the progress.
-  const flags = flagsOf({ ...ticket, waitingOn: null }, useMe().role, useNow())
+  const flags = flagsOf({ ...ticket, waitingOn: null }, useViewer().role, useNow())
   return (
     <View className="gap-3">
       <TicketFlags flags={flags} />

@@ -8,7 +8,7 @@ import { colors, tones } from '@/constants/theme'
 import type { Ticket } from '@/contract/tickets/records'
 import { isOpen, repairSteps } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
 import { formatMoment, holdUpPhrase, standingPhrase } from '@/lib/tickets/phrases'
 
@@ -48,7 +48,7 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
 
 /** Where the repair stands, what it waits on and when someone is coming. */
 export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
-  const me = useMe()
+  const me = useViewer()
   const now = useNow()
   const { status, repairAt, waitingOn, waitingUntil, events } = ticket
   const { icon, tone } = STATUS_LOOKS[status]

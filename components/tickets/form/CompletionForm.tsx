@@ -12,7 +12,7 @@ import type { Ticket } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS, obstacle } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useChangeTicketStatusMutation, useFixTicketMyselfMutation } from '@/lib/api/tickets'
@@ -36,7 +36,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
   const after = usePhotoDraft(`${draftKey}:after`, { max: MAX_TICKET_PHOTOS })
   const [changeStatus] = useChangeTicketStatusMutation()
   const [fixMyself] = useFixTicketMyselfMutation()
-  const refusal = obstacle(byMyself ? 'fixMyself' : 'complete', ticket, useMe().role, useNow())
+  const refusal = obstacle(byMyself ? 'fixMyself' : 'complete', ticket, useViewer().role, useNow())
 
   const form = useApiForm({
     schema,

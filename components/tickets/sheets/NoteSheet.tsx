@@ -8,7 +8,7 @@ import type { Role } from '@/contract/endpoint'
 import type { Ticket } from '@/contract/tickets/records'
 import { isForRole } from '@/contract/tickets/rules'
 import { useDraft } from '@/hooks/common/useDraft'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { useAddTicketNoteMutation } from '@/lib/api/tickets'
 
 import type { TicketSheetProps } from './types'
@@ -33,7 +33,7 @@ function readersOf({ reportCount, tenantId }: Ticket, isPrivate: boolean): strin
 
 export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id } = ticket
-  const { role } = useMe()
+  const { role } = useViewer()
   const isTeam = isForRole('writePrivately', role)
   const [addNote] = useAddTicketNoteMutation()
   // Kept with the words, so that a private draft never comes back as a shared one.

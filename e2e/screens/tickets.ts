@@ -1,0 +1,106 @@
+const INBOX = '/requests/maintenance'
+
+/** The path of the first ticket that a search for these words finds. */
+const ticketAbout =
+  (words, more = '') =>
+  async (person) => {
+    const { items } = await person.get(`/tickets?q=${encodeURIComponent(words)}`)
+    return `/tickets/${items[0].id}${more}`
+  }
+const tap =
+  (...names) =>
+  async (page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click()
+  }
+const leak = ticketAbout('pantry sink')
+
+async function selectTwo(page) {
+  await tap(/^More$/, 'Select several')(page)
+  for (const name of [/switchboard/, /water pump/])
+    await page.getByRole('checkbox', { name }).click()
+}
+
+export default [
+  { name: 'ticket-inbox', as: 'owner', path: INBOX, shows: 'Emergencies', docs: true },
+  {
+    name: 'ticket-assign',
+    as: 'owner',
+    path: INBOX,
+    steps: tap(/^Assign #/),
+    shows: 'Best fit',
+    docs: true
+  },
+  { name: 'ticket-filters', as: 'owner', path: INBOX, steps: tap('Filters'), shows: 'Unassigned' },
+  { name: 'ticket-selection', as: 'owner', path: INBOX, steps: selectTwo, shows: '2 selected' },
+  { name: 'ticket-owner', as: 'owner', path: leak, shows: 'Timeline', docs: true },
+  {
+    name: 'ticket-menu',
+    as: 'owner',
+    path: leak,
+    steps: tap('More actions'),
+    shows: 'Share a job card'
+  },
+  {
+    name: 'ticket-repair-time',
+    as: 'owner',
+    path: leak,
+    steps: tap(/^Repair time/),
+    shows: 'Set time'
+  },
+  {
+    name: 'ticket-urgency',
+    as: 'owner',
+    path: leak,
+    steps: tap(/^Due/),
+    shows: 'How urgent is it?'
+  },
+  {
+    name: 'ticket-grouping',
+    as: 'owner',
+    path: leak,
+    steps: tap('More actions', 'Group under'),
+    shows: 'The lift is out of order'
+  },
+  {
+    name: 'ticket-group',
+    as: 'owner',
+    path: ticketAbout('water pump'),
+    steps: (page) => page.getByText('Timeline').scrollIntoViewIfNeeded(),
+    shows: 'Reported by',
+    docs: true
+  },
+  {
+    name: 'ticket-timeline',
+    as: 'owner',
+    path: ticketAbout('sparked'),
+    steps: (page) => page.getByRole('listitem').last().scrollIntoViewIfNeeded(),
+    shows: 'Before',
+    docs: true
+  },
+  { name: 'ticket-new-by-owner', as: 'owner', path: '/tickets/new', shows: 'Create ticket' },
+  { name: 'tasks', as: 'staff', path: '/tasks', shows: 'Start work', docs: true },
+  { name: 'task', as: 'staff', path: leak, shows: 'Start work', docs: true },
+  { name: 'task-note', as: 'staff', path: leak, steps: tap('Add a note'), shows: 'Nobody home' },
+  {
+    name: 'task-hold-up',
+    as: 'staff',
+    path: ticketAbout('geyser'),
+    steps: tap(/^Hold-up/),
+    shows: 'No longer waiting'
+  },
+  {
+    name: 'task-completion',
+    as: 'staff',
+    path: ticketAbout('geyser', '/complete'),
+    shows: 'Before photos'
+  },
+  { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: 'Rate the repair', docs: true },
+  { name: 'ticket-new', as: 'tenant', path: '/tickets/new', shows: 'Me too', docs: true },
+  {
+    name: 'ticket-verdict',
+    as: 'tenant',
+    path: ticketAbout('washbasin'),
+    shows: 'How was the repair?',
+    docs: true
+  }
+]
