@@ -10,6 +10,7 @@ const chromiumOnPath = (process.env.PATH ?? '')
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   globalSetup: './server/testing/global-setup.ts',
   fullyParallel: true,
   workers: process.env.CI ? 2 : 1,

@@ -16,6 +16,8 @@ export interface Endpoint {
   creates?: true
   /** The media type of an answer that is not JSON. */
   produces?: string
+  /** Takes one file as the multipart field `file`. */
+  uploads?: true
   params?: z.ZodType
   query?: z.ZodType
   body?: z.ZodType

@@ -38,6 +38,7 @@ export const uploadPhoto = endpoint({
   summary: 'Upload a JPEG, PNG or WebP photo of up to 2 MB, as the multipart field `file`',
   access: 'signed-in',
   creates: true,
+  uploads: true,
   response: photo
 })
 

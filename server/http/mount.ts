@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
+import { z } from 'zod'
 
 import type { Endpoint } from '@/contract/endpoint'
 import { errorBody } from '@/contract/errors'
@@ -14,8 +15,15 @@ declare module 'fastify' {
   }
 }
 
+// For OpenAPI alone: the route reads the file itself.
+const uploadBody = z.any().meta({
+  type: 'object',
+  required: ['file'],
+  properties: { file: { type: 'string', format: 'binary' } }
+})
+
 function schemaOf(endpoint: Endpoint): FastifySchema {
-  const { summary, access, params, query, body, response, creates, produces } = endpoint
+  const { summary, access, params, query, body, response, creates, produces, uploads } = endpoint
   const success = produces ? { content: { [produces]: { schema: response } } } : response
   return {
     summary,
@@ -24,6 +32,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(uploads && { consumes: ['multipart/form-data'], body: uploadBody }),
     response: { [creates ? 201 : 200]: success, '4xx': errorBody }
   }
 }

@@ -18,14 +18,14 @@ import { cloneDatabase } from './database'
 const NAMES = { tenant: 'Asha Tenant', owner: 'Omkar Owner', staff: 'Sunil Staff' }
 
 /**
- * A demo-mode server on its own database. `now` stops its clock there, `seeded` adds the demo data,
+ * A demo-mode server on its own database, unless given one. `now` stops its clock there, `seeded` adds the demo data,
  * and `change` receives the parts and returns those to replace. Jobs run only in `runJobs`.
  */
-export async function startTestServer({ now, seeded = false, change = () => ({}) } = {}) {
+export async function startTestServer({ now, seeded = false, database, change = () => ({}) } = {}) {
   const clock = movableClock(now)
   const folder = await mkdtemp(join(tmpdir(), 'rental-test-'))
   const parts = {
-    ...(await demoParts(await cloneDatabase(), { HOST: '127.0.0.1', PORT: 0 })),
+    ...(await demoParts(database ?? (await cloneDatabase()), { HOST: '127.0.0.1', PORT: 0 })),
     clock,
     log: createLog('error'),
     storage: folderStorage(folder),
