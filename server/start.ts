@@ -82,8 +82,10 @@ export async function startServer({
     ctx,
     jobs,
     async close() {
-      await jobs.stop()
-      await app.close()
+      // A connection that was busy at first would otherwise be kept alive after its answer.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 50)
+      await Promise.all([jobs.stop(), app.close()])
+      clearInterval(sweep)
       guard.stop()
       await ctx.realtime.close()
       await database.close()

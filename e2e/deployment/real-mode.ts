@@ -34,6 +34,7 @@ async function startPostOffice() {
   }).listen(0, '127.0.0.1')
   const mail = new SMTPServer({
     allowInsecureAuth: true,
+    disabledCommands: ['STARTTLS'],
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
     onRcptTo: ({ address }, _session, done) =>
