@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { IconButton } from '@/components/common/IconButton'
-import { QueryScreen, Screen, ScrollBody } from '@/components/common/Screen'
+import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Gallery } from '@/components/listings/detail/Gallery'
 import { Overview } from '@/components/listings/detail/Overview'
 import { ManageListing, OwnerSummary } from '@/components/listings/detail/OwnerActions'
@@ -11,7 +10,7 @@ import { MeetTheOwner, VisitOrBook } from '@/components/listings/detail/TenantAc
 import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
 import { usePropertyQuery } from '@/lib/api/properties'
-import { goBack } from '@/lib/navigation'
+import { TYPE_NAMES } from '@/lib/listings/wording'
 
 export default function ListingScreen(): ReactElement {
   const me = useMe()
@@ -34,25 +33,18 @@ export default function ListingScreen(): ReactElement {
         )
         return (
           <Screen
-            scroll={false}
+            title={`${TYPE_NAMES[listing.type]} in ${listing.area ?? listing.city}`}
+            onRefresh={query.refetch}
+            className="gap-0 p-0"
             footer={footer}
             offlineReason={isTenant ? 'Reconnect to visit or book.' : undefined}>
-            <IconButton
-              variant="onPhoto"
-              icon="chevron-back"
-              label="Back"
-              onPress={goBack}
-              className="absolute left-3 top-3 z-10"
-            />
-            <ScrollBody aboveFooter={!!footer} onRefresh={query.refetch} className="gap-0 p-0">
-              <Gallery listing={listing} />
-              <View className="gap-5 p-4">
-                <Overview listing={listing} />
-                {isTenant && <MeetTheOwner listing={listing} />}
-                {isOwn && <OwnerSummary listing={listing} />}
-                <Particulars listing={listing} />
-              </View>
-            </ScrollBody>
+            <Gallery listing={listing} />
+            <View className="gap-5 p-4">
+              <Overview listing={listing} />
+              {isTenant && <MeetTheOwner listing={listing} />}
+              {isOwn && <OwnerSummary listing={listing} />}
+              <Particulars listing={listing} />
+            </View>
           </Screen>
         )
       }}

@@ -8,17 +8,9 @@ import {
 } from '@/contract/properties'
 import { TYPE_NAMES } from '@/lib/listings/wording'
 
-export const TYPE_ICONS: Record<PropertyType, IconName> = {
-  pg: 'people-outline',
-  flat: 'business-outline',
-  house: 'home-outline',
-  mansion: 'diamond-outline'
-}
-
 export const typeOptions: Option<PropertyType>[] = propertyTypes.map((value) => ({
   value,
-  label: TYPE_NAMES[value],
-  icon: TYPE_ICONS[value]
+  label: TYPE_NAMES[value]
 }))
 
 const AMENITY_ICONS: Record<(typeof commonAmenities)[number], IconName> = {

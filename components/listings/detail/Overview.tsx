@@ -5,11 +5,17 @@ import { Icon, type IconName } from '@/components/common/Icon'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { formatRupees } from '@/contract/money'
-import type { Property } from '@/contract/properties'
+import type { Property, PropertyType } from '@/contract/properties'
 import { placeOf, rentUnitOf, sizeOf, TYPE_NAMES } from '@/lib/listings/wording'
 
 import { ListingBadges } from '../ListingBadges'
-import { TYPE_ICONS } from '../options'
+
+const TYPE_ICONS: Record<PropertyType, IconName> = {
+  pg: 'people-outline',
+  flat: 'business-outline',
+  house: 'home-outline',
+  mansion: 'diamond-outline'
+}
 
 interface TileProps {
   icon: IconName
@@ -31,7 +37,7 @@ export const Overview = ({ listing }: { listing: Property }): ReactElement => (
   <View className="gap-3">
     <ListingBadges listing={listing} />
     <View className="gap-1">
-      <Text variant="title" role="heading">
+      <Text variant="title" role="heading" aria-level={2}>
         {listing.title}
       </Text>
       <IconLine icon="location-outline" text={placeOf(listing)} />

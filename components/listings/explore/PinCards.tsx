@@ -40,7 +40,7 @@ export function PinCards({ ids, bottom }: { ids: string[]; bottom: number }): Re
   const width = Math.max(0, rowWidth - 24 - (ids.length > 1 ? PEEK : 0))
   return (
     <View
-      className="absolute left-0 right-0 pb-3"
+      className="absolute left-0 right-0 pb-7"
       style={{ bottom }}
       onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
       <FlatList

@@ -10,9 +10,10 @@ import { inTransaction, type Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
-import { ApiError, conflict, invalid } from '../../errors'
+import { ApiError, conflict, forbidden, invalid } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
+import { lockPeople } from '../invitations/people'
 import { attachPhotos, deletePhotos, photosOf } from '../media/service'
 import { geocode, placeKey } from '../places'
 import { withSearchKeys } from './keys'
@@ -58,6 +59,9 @@ export function createListing(ctx: Context, ownerId: string, input: NewListing):
   })
 
   return inTransaction(ctx, async (tx) => {
+    // Holding the owner's row keeps a listing from outliving an account that is being deleted.
+    const [owner] = await lockPeople(tx, ownerId)
+    if (owner.role !== 'owner') throw forbidden()
     await spend(tx, newListingLimit, ownerId)
     const { id } = onlyRow(
       await tx.db.insert(properties).values(values).returning({ id: properties.id })

@@ -1,0 +1,83 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import * as Location from 'expo-location'
+
+import { listPlaces } from '@/contract/places'
+import { mapProperties, searchProperties } from '@/contract/properties'
+import { openedLinks, renderScreen, server } from '@/lib/testing'
+import { listingWith } from '@/lib/testing/listings'
+
+import ExploreScreen from './ExploreScreen'
+
+jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn(), Accuracy: {} }))
+jest.mock('@/components/map/ResultsMap', () => ({
+  ResultsMap({ frame, onViewChange }) {
+    jest.requireActual('react').useEffect(() => onViewChange(frame))
+    return null
+  }
+}))
+
+const button = (name) => screen.findByRole('button', { name })
+const lastSearch = () => server.callsTo(searchProperties).at(-1)
+
+beforeEach(async () => {
+  server.on(searchProperties, { items: [listingWith()], nextCursor: null, correctedTo: null })
+  server.on(listPlaces, { items: [] })
+  await renderScreen(<ExploreScreen />)
+})
+
+test('a card says all that the listing offers, and opens it', async () => {
+  await userEvent.press(
+    await button(
+      'Sunny 2 BHK, Flat · 2 bedrooms, Baner, Pune, ₹1,50,000 a month, Available now, Verified'
+    )
+  )
+  expect(openedLinks()).toEqual(['/properties/listing-1'])
+})
+
+test('typing searches once, when it pauses', async () => {
+  for (const text of ['P', 'Pu', 'Pun', 'Pune'])
+    fireEvent.changeText(screen.getByRole('searchbox'), text)
+  await screen.findByText('Homes in Pune')
+  expect(server.callsTo(searchProperties).map(({ q }) => q)).toEqual([undefined, 'Pune'])
+})
+
+test('the sheet refuses a budget that is upside down, then sends every filter', async () => {
+  await userEvent.press(await button('Filters'))
+  fireEvent.changeText(await screen.findByLabelText('Minimum'), '20,000')
+  fireEvent.changeText(screen.getByLabelText('Maximum'), '₹ 10000')
+  await userEvent.press(await button('Show homes'))
+  expect(screen.getByText('The maximum rent is below the minimum')).toBeOnTheScreen()
+
+  fireEvent(screen.getByLabelText('Rent from'), 'valueChange', 2)
+  fireEvent(screen.getByLabelText('Verified only'), 'valueChange', true)
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Wi-Fi' }))
+  await userEvent.press(screen.getByRole('checkbox', { name: 'AC' }))
+  await userEvent.press(await button('Show homes'))
+  await userEvent.press(await button('Newest first'))
+
+  await waitFor(() =>
+    expect(lastSearch()).toEqual({
+      minRent: '500000',
+      maxRent: '1000000',
+      verified: 'true',
+      amenities: 'AC,Wi-Fi',
+      sort: 'cheapest'
+    })
+  )
+})
+
+test('with location denied, the search stays with typed places', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Near me' }))
+  await screen.findByText(/Type a city, area or PIN code instead/)
+  expect(screen.getByRole('checkbox', { name: 'Near me' })).not.toBeChecked()
+  expect(server.callsTo(searchProperties)).toEqual([{ sort: 'newest' }])
+})
+
+test('the map asks for what is in view, and says when there is more', async () => {
+  server.on(mapProperties, { items: [listingWith()], hasMore: true })
+  await button(/^Sunny 2 BHK/)
+  await userEvent.press(await button('Map'))
+  await screen.findByText('Showing 500 homes. Zoom in to see the rest.')
+  expect(server.callsTo(mapProperties)).toEqual([{ bounds: '18.56100,73.78100,18.56100,73.78100' }])
+})
