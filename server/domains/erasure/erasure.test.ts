@@ -15,13 +15,12 @@ import { fileKey } from '../media/service'
 
 const server = useServer()
 
-/** Every text, array and JSON column of the database that holds one of these words. */
+/** Every column of the database that holds one of these words. */
 async function columnsHolding(words) {
   const { db } = server.ctx
   const { rows: columns } = await db.execute(sql`
     select table_name, column_name from information_schema.columns
-    where table_schema = 'public'
-      and data_type in ('text', 'character varying', 'ARRAY', 'json', 'jsonb', 'tsvector')`)
+    where table_schema not in ('pg_catalog', 'information_schema')`)
   const searches = columns.map(
     ({ table_name: table, column_name: column }) => sql`
       select ${`${table}.${column}`}::text as place from ${sql.identifier(table)}
@@ -86,6 +85,16 @@ async function livedIn() {
   await owner.post(`/visits/${declined.id}/decline`, { reason: words(owner) })
   await owner.post(`/visits/${(await visit('2027-01-12T05:30:00Z')).id}/confirm`, {})
 
+  const paid = await tenant.post(
+    '/bookings',
+    { propertyId, startDate: '2027-02-01', unit: 'month', quantity: 1 },
+    once()
+  )
+  const { providerOrderId } = await tenant.post(`/bookings/${paid.id}/pay`)
+  await tenant.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
+  await tenant.post(`/bookings/${paid.id}/cancel`, {})
+  await server.runJobs()
+
   const conversation = await tenant.post('/conversations', { propertyId }, once())
   for (const person of [tenant, owner]) {
     const socket = await person.connect()
@@ -97,7 +106,7 @@ async function livedIn() {
 }
 
 describe('deleting an account', () => {
-  it.each(['tenant', 'owner', 'staff'])('leaves no trace of a %s in any column', async (role) => {
+  it.each(['tenant', 'owner', 'staff'])('leaves no trace of the %s in any column', async (role) => {
     const people = await livedIn()
     const { traces, photo, ...person } = people[role]
     expect((await columnsHolding(traces)).length).toBeGreaterThan(5)
@@ -168,7 +177,7 @@ describe('deleting an account', () => {
   })
 
   it.runIf(onPostgres).each(['tenant', 'owner'])(
-    'never lets a booking race a %s out',
+    'never lets a booking race the %s out',
     async (role) => {
       for (let round = 0; round < 5; round++) {
         const { stay, ...people } = await aboutToBook()
