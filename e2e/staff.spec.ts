@@ -43,7 +43,7 @@ test('an owner invites a plumber, who joins at onboarding, gets a ticket by rule
   await expect(heading(office, 'Yet to accept')).toBeHidden()
 
   await button(office, /^Plumbing/).click()
-  await button(office.getByRole('dialog'), /Basavaraj Patil/).click()
+  await office.getByRole('radio', { name: /Basavaraj Patil/ }).click()
   await expect(text(office, 'Goes to Basavaraj Patil')).toBeVisible()
   const ticket = await report()
   await expect(text(phone, LEAK.description).first()).toBeVisible()
@@ -105,8 +105,8 @@ test('an owner adds a resident, who accepts and raises a ticket, and then ends t
   await phone.goto('/app/maintenance')
   await button(phone, 'New ticket').first().click()
   await phone.getByRole('radio', { name: 'Plumbing' }).click()
-  await phone.getByLabel('Description').fill(LEAK.description)
-  await button(phone, /^(Submit|Send)/).click()
+  await phone.getByLabel('What is wrong?').fill(LEAK.description)
+  await button(phone, 'Submit ticket').click()
   await expect
     .poll(async () => (await owner.get('/tickets')).items)
     .toMatchObject([{ room: '204', status: 'submitted' }])

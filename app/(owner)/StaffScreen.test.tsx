@@ -74,8 +74,7 @@ test('sets a rule and trades, and asks before removing someone', async () => {
   ])
 
   await press(/Cleaning Off/)
-  await screen.findByText('Cleaning tickets')
-  await userEvent.press(screen.getAllByRole('button', { name: /Ravi Kumar Plumbing/ }).at(-1))
+  await press(/Ravi Kumar/, 'radio')
   expect(server.callsTo(setAssignmentRule)).toEqual([{ category: 'cleaning', assigneeId: 'ravi' }])
 
   await press(/Ravi Kumar Plumbing/)

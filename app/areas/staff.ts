@@ -17,6 +17,12 @@ export const staffArea: Area = {
       load: () => import('../(account)/InvitationsScreen')
     },
     {
+      path: '/residents/new',
+      roles: ['owner'],
+      title: 'Add resident',
+      load: () => import('../(owner)/AddResidentScreen')
+    },
+    {
       path: '/reports/maintenance',
       roles: ['owner'],
       title: 'Maintenance report',

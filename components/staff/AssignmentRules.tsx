@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy'
 import { useState, type ReactElement } from 'react'
 
-import { Avatar } from '@/components/common/Avatar'
-import { Icon } from '@/components/common/Icon'
 import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
+import { CATEGORY_ICONS } from '@/components/tickets/looks'
+import { OptionRows } from '@/components/tickets/OptionRows'
 import type { StaffMember } from '@/contract/staff'
 import {
   CATEGORY_LABELS,
@@ -15,13 +15,11 @@ import {
 } from '@/contract/ticket-categories'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSetAssignmentRuleMutation } from '@/lib/api/staff'
+import { announceFailure } from '@/lib/failures'
 
 import { describeTrades } from './trades'
 
-const BY_HAND = 'I assign these myself'
-
-const tickIf = (chosen: boolean): ReactElement | null =>
-  chosen ? <Icon name="checkmark-circle" size={24} /> : null
+const BY_HAND = { value: null, label: 'I assign these myself' }
 
 export function AssignmentRules({ team }: { team: StaffMember[] }): ReactElement {
   const sheet = useDisclosure()
@@ -30,16 +28,17 @@ export function AssignmentRules({ team }: { team: StaffMember[] }): ReactElement
   const assigneeOf = (each: TicketCategory): StaffMember | undefined =>
     team.find(({ automaticFor }) => automaticFor.includes(each))
   const current = assigneeOf(category)
-  const tradeFirst = sortBy(team, ({ trades }) => !trades.includes(category))
+  const people = sortBy(team, ({ trades }) => !trades.includes(category)).map(({ id, name, trades }) => ({ value: id, label: name, detail: describeTrades(trades) }))
 
   function edit(each: TicketCategory): void {
     setCategory(each)
     sheet.open()
   }
 
-  async function choose(assigneeId: string | null): Promise<void> {
-    await setRule({ category, assigneeId }).unwrap()
-    sheet.onClose()
+  function choose(assigneeId: string | null): void {
+    setRule({ category, assigneeId })
+      .unwrap()
+      .then(sheet.onClose, (error) => announceFailure(error, () => choose(assigneeId)))
   }
 
   return (
@@ -64,24 +63,12 @@ export function AssignmentRules({ team }: { team: StaffMember[] }): ReactElement
         {...sheet}
         title={`${CATEGORY_LABELS[category]} tickets`}
         subtitle={current ? `New ones go to ${current.name}` : 'New ones wait for you'}>
-        <Rows>
-          <Row
-            icon="hand-left-outline"
-            title={BY_HAND}
-            trailing={tickIf(!current)}
-            onPress={() => choose(null)}
-          />
-          {tradeFirst.map(({ id, name, trades }) => (
-            <Row
-              key={id}
-              leading={<Avatar name={name} />}
-              title={name}
-              detail={describeTrades(trades)}
-              trailing={tickIf(id === current?.id)}
-              onPress={() => choose(id)}
-            />
-          ))}
-        </Rows>
+        <OptionRows<string | null>
+          label="Who gets them"
+          options={[BY_HAND, ...people]}
+          value={current?.id ?? null}
+          onChange={choose}
+        />
       </Sheet>
     </Section>
   )

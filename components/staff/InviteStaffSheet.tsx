@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { FormChips } from '@/components/common/FormFields'
 import { Sheet } from '@/components/common/Sheet'
+import { CATEGORY_OPTIONS } from '@/components/tickets/looks'
 import { inviteStaff } from '@/contract/invitations'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import type { Disclosure } from '@/hooks/common/useDisclosure'
@@ -10,7 +11,6 @@ import { useInviteStaffMutation } from '@/lib/api/invitations'
 
 import { announceInvited } from './invitationMessage'
 import { InviteeFields } from './InviteeFields'
-import { TRADE_OPTIONS } from './trades'
 
 export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>): ReactElement {
   const [invite] = useInviteStaffMutation()
@@ -33,7 +33,7 @@ export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>)
       offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
       <InviteeFields form={form} />
-      <FormChips multiple form={form} name="trades" label="Trades" options={TRADE_OPTIONS} />
+      <FormChips multiple form={form} name="trades" label="Trades" options={CATEGORY_OPTIONS} />
     </Sheet>
   )
 }

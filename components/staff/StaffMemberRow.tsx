@@ -8,13 +8,14 @@ import { Field } from '@/components/common/Field'
 import { IconButton } from '@/components/common/IconButton'
 import { Row } from '@/components/common/Row'
 import { Sheet } from '@/components/common/Sheet'
+import { CATEGORY_OPTIONS } from '@/components/tickets/looks'
 import { formatPhone } from '@/contract/contacts'
 import type { StaffMember } from '@/contract/staff'
 import { useRemoveStaffMemberMutation, useUpdateStaffMemberMutation } from '@/lib/api/staff'
 import { callPhone } from '@/lib/device/otherApps'
 import { toast } from '@/lib/toast'
 
-import { describeTrades, TRADE_OPTIONS } from './trades'
+import { describeTrades } from './trades'
 
 export function StaffMemberRow({ member }: { member: StaffMember }): ReactElement {
   const { id: userId, name, phone } = member
@@ -65,7 +66,7 @@ export function StaffMemberRow({ member }: { member: StaffMember }): ReactElemen
         offlineReason="Reconnect to change your staff."
         footer={<Button needsNetwork label="Save trades" onPress={save} />}>
         <Field label="Trades" hint="When you assign a ticket, people with its trade come first.">
-          <MultiChips label="Trades" options={TRADE_OPTIONS} value={trades} onChange={setTrades} />
+          <MultiChips label="Trades" options={CATEGORY_OPTIONS} value={trades} onChange={setTrades} />
         </Field>
         <Row
           tone="danger"

@@ -1,13 +1,4 @@
-import {
-  CATEGORY_LABELS,
-  ticketCategories,
-  type TicketCategory
-} from '@/contract/ticket-categories'
-
-export const TRADE_OPTIONS = ticketCategories.map((value) => ({
-  value,
-  label: CATEGORY_LABELS[value]
-}))
+import { CATEGORY_LABELS, type TicketCategory } from '@/contract/ticket-categories'
 
 export const describeTrades = (trades: TicketCategory[]): string =>
   trades.map((trade) => CATEGORY_LABELS[trade]).join(', ') || 'No trades set'
