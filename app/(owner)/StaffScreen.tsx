@@ -6,6 +6,7 @@ import { QueryState } from '@/components/common/QueryState'
 import { Rows } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
+import { Text } from '@/components/common/Text'
 import { AssignmentRules } from '@/components/staff/AssignmentRules'
 import { InviteStaffSheet } from '@/components/staff/InviteStaffSheet'
 import { SentInvitationCard } from '@/components/staff/SentInvitationCard'
@@ -41,6 +42,7 @@ export default function StaffScreen(): ReactElement {
             )}
             {team.length > 0 && (
               <Section title="Your team" className="gap-1">
+                <Text variant="detail">Tap someone to set their trades or remove them.</Text>
                 <Rows>
                   {team.map((member) => (
                     <StaffMemberRow key={member.id} member={member} />

@@ -37,7 +37,7 @@ export const ReportFigures = ({ report }: { report: MaintenanceReport }): ReactE
     <View className="flex-row gap-2">
       <Figure label="Opened" value={report.opened} />
       <Figure label="Closed" value={report.closed} />
-      <Figure label="Fell overdue" value={report.overdue} alarming={report.overdue > 0} />
+      <Figure label="Overdue" value={report.overdue} alarming={report.overdue > 0} />
     </View>
     <View className="flex-row gap-2">
       <Figure label="Median to assign" value={formatWait(report.medianSecondsToAssign)} />

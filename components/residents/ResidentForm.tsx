@@ -53,9 +53,8 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
       title="Add resident"
       offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
-      <Text className="text-muted">
-        For someone who already lives in your property. Once they accept, they take a bed and can
-        report repairs. Their rent stays outside the app.
+      <Text variant="detail">
+        Once they accept, they take a bed and can report repairs. Their rent stays outside the app.
       </Text>
       <WaitingResidents />
       <Controller
@@ -71,13 +70,7 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
         )}
       />
       <InviteeFields form={form} />
-      <FormText
-        form={form}
-        name="room"
-        label="Room (optional)"
-        icon="bed-outline"
-        placeholder="204"
-      />
+      <FormText form={form} name="room" label="Room (optional)" icon="bed-outline" />
       <Controller
         control={form.control}
         name="startDate"

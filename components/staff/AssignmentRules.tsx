@@ -28,7 +28,9 @@ export function AssignmentRules({ team }: { team: StaffMember[] }): ReactElement
   const assigneeOf = (each: TicketCategory): StaffMember | undefined =>
     team.find(({ automaticFor }) => automaticFor.includes(each))
   const current = assigneeOf(category)
-  const people = sortBy(team, ({ trades }) => !trades.includes(category)).map(({ id, name, trades }) => ({ value: id, label: name, detail: describeTrades(trades) }))
+  const people = sortBy(team, ({ trades }) => !trades.includes(category)).map(
+    ({ id, name, trades }) => ({ value: id, label: name, detail: describeTrades(trades) })
+  )
 
   function edit(each: TicketCategory): void {
     setCategory(each)

@@ -23,7 +23,6 @@ export function InviteeFields<Values extends { name: string; phone: string }>({
         name={'phone' as Path<Values>}
         label="Phone number"
         icon="call-outline"
-        placeholder="98765 43210"
         keyboardType="phone-pad"
         autoComplete="off"
         hint="They see your invitation when they sign in with this number."

@@ -66,7 +66,12 @@ export function StaffMemberRow({ member }: { member: StaffMember }): ReactElemen
         offlineReason="Reconnect to change your staff."
         footer={<Button needsNetwork label="Save trades" onPress={save} />}>
         <Field label="Trades" hint="When you assign a ticket, people with its trade come first.">
-          <MultiChips label="Trades" options={CATEGORY_OPTIONS} value={trades} onChange={setTrades} />
+          <MultiChips
+            label="Trades"
+            options={CATEGORY_OPTIONS}
+            value={trades}
+            onChange={setTrades}
+          />
         </Field>
         <Row
           tone="danger"

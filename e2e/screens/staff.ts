@@ -20,7 +20,12 @@ async function inviteWithLongNames({ phone, name }, server) {
   const title = 'Sri Lakshmi Venkateshwara Luxury Paying Guest Accommodation for Gents'
   const { id: propertyId } = await addListing(server, owner, { title, status: 'unavailable' })
   const startDate = dayOf(server.clock.now())
-  const stay = { propertyId, room: 'Second floor, rear', startDate, endDate: addDays(startDate, 99) }
+  const stay = {
+    propertyId,
+    room: 'Second floor, rear',
+    startDate,
+    endDate: addDays(startDate, 99)
+  }
   await owner.post('/residents', { phone, name, ...stay })
   await owner.post('/staff', { phone, name, trades: ['plumbing', 'electrical', 'appliance'] })
   return '/invitations'
@@ -45,7 +50,13 @@ export default [
     steps: tap(/^Suresh Babu/, 'Remove from staff'),
     shows: 'Remove Suresh Babu?'
   },
-  { name: 'staff-invitation', as: demoInvitees.staff.phone, path: '/', shows: 'Accept', docs: true },
+  {
+    name: 'staff-invitation',
+    as: demoInvitees.staff.phone,
+    path: '/',
+    shows: 'Accept',
+    docs: true
+  },
   { name: 'invitations', as: '+919000070026', path: inviteWithLongNames, shows: 'Accept' },
   { name: 'no-invitations', as: 'owner', path: '/invitations', shows: 'No invitations' },
   { name: 'add-resident', ...onResident, shows: 'Yet to accept', docs: true },
@@ -67,5 +78,12 @@ export default [
     shows: 'Median to fix',
     docs: true
   },
-  { name: 'report-costs', ...onReport, steps: scrollTo(/labour, on/) }
+  {
+    name: 'report-costs',
+    ...onReport,
+    async steps(page) {
+      await tap('Previous month')(page)
+      await scrollTo(/labour, on/)(page)
+    }
+  }
 ]

@@ -23,7 +23,7 @@ const summary = (report: MaintenanceReport): Cell[][] => [
   ['Opened', report.opened],
   ['Closed', report.closed],
   ['Completed', report.completed],
-  ['Fell overdue', report.overdue],
+  ['Overdue', report.overdue],
   ['Median hours to assign', hours(report.medianSecondsToAssign)],
   ['Median hours to fix', hours(report.medianSecondsToFix)],
   ['Total cost (₹)', totalOf(report.cost) / 100]
