@@ -60,6 +60,7 @@ jest.mock('expo-image-picker', () => ({
 
 jest.mock('expo-image-manipulator', () => require('./images').manipulator)
 jest.mock('expo-notifications', () => require('./notifications').notifications)
+jest.mock('react-native-maps', () => require('./maps').maps)
 jest.mock('socket.io-client', () => ({ io: () => require('./socket').socket }))
 
 jest.mock('@bugsnag/expo', () => ({

@@ -1,0 +1,59 @@
+import { act, screen } from '@testing-library/react-native'
+import * as Location from 'expo-location'
+
+import { getNearestPlace } from '@/contract/places'
+import { renderScreen, server, setNetwork } from '@/lib/testing'
+
+import { useNearMe } from './useNearMe'
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn()
+}))
+
+const point = { lat: 18.561234, lng: 73.786789 }
+const place = { label: 'Baner, Pune' }
+const rendered = jest.fn()
+const nearMe = () => rendered.mock.lastCall[0]
+const locate = () => act(() => nearMe().locate())
+
+function Probe() {
+  rendered(useNearMe())
+  return null
+}
+
+beforeEach(async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true })
+  Location.getCurrentPositionAsync
+    .mockReset()
+    .mockResolvedValue({ coords: { latitude: point.lat, longitude: point.lng } })
+  server.on(getNearestPlace, { place })
+  await renderScreen(<Probe />)
+})
+
+it('names the place, and tells the server only roughly where the phone is', async () => {
+  expect(await locate()).toEqual({ point, place })
+  expect(server.callsTo(getNearestPlace)).toEqual([{ lat: '18.561', lng: '73.787' }])
+})
+
+it('still gives the point offline', async () => {
+  await setNetwork(false)
+  expect(await locate()).toEqual({ point, place: null })
+})
+
+it('offers Settings and typing when permission is denied', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+  expect(await locate()).toBeNull()
+  expect(nearMe()).toMatchObject({ denied: true, locating: false })
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled()
+  expect(screen.getByText('Type a city, area or PIN code instead.')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen()
+})
+
+it('says so when the phone cannot tell', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are off'))
+  expect(await locate()).toBeNull()
+  expect(nearMe()).toMatchObject({ denied: false, locating: false })
+  expect(screen.getByText('Could not find your location')).toBeOnTheScreen()
+})

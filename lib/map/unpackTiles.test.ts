@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { zipSync } from 'fflate'
+
+import { unpackTiles } from './unpackTiles'
+
+const mockAsset = { downloadAsync: jest.fn() }
+jest.mock('expo-asset', () => ({ Asset: { fromModule: () => mockAsset } }))
+
+function bundle(hash, tiles) {
+  const archive = new File(Paths.cache, `${hash}.zip`)
+  archive.create()
+  archive.write(zipSync(tiles))
+  mockAsset.hash = hash
+  mockAsset.downloadAsync.mockReset().mockResolvedValue({ localUri: archive.uri })
+}
+
+const read = async (path) => [...(await new File(path).bytes())]
+
+it('unpacks each version of the tiles once', async () => {
+  bundle('first', { 'names/4/11/7.png': new Uint8Array([1]) })
+  const folder = await unpackTiles()
+  expect(await unpackTiles()).toBe(folder)
+  expect(mockAsset.downloadAsync).toHaveBeenCalledTimes(1)
+  expect(await read(`${folder}/names/4/11/7.png`)).toEqual([1])
+
+  bundle('second', { 'names/4/11/7.png': new Uint8Array([2]) })
+  expect(await read(`${await unpackTiles()}/names/4/11/7.png`)).toEqual([2])
+})
+
+it('starts again after a copy that was cut short', async () => {
+  bundle('third', { 'a.png': new Uint8Array([1]), 'b.png': new Uint8Array([2]) })
+  new File(new Directory(Paths.cache, 'map-tiles-third'), 'a.png').create({ intermediates: true })
+  const folder = await unpackTiles()
+  expect([await read(`${folder}/a.png`), await read(`${folder}/b.png`)]).toEqual([[1], [2]])
+})
