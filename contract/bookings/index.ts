@@ -74,6 +74,8 @@ const stayRequest = z
   })
 export type StayRequest = z.output<typeof stayRequest>
 
+const rate = z.object({ unit: z.enum(stayUnits), rent: z.number() })
+
 export const getBookingOptions = endpoint({
   method: 'GET',
   path: '/properties/:id/booking-options',
@@ -83,7 +85,7 @@ export const getBookingOptions = endpoint({
   response: z.object({
     property: bookedProperty,
     today: z.string(),
-    rates: z.array(z.object({ unit: z.enum(stayUnits), rent: z.number() })),
+    rates: z.tuple([rate], rate),
     free: z.array(z.object({ from: z.string(), to: z.string().nullable() }))
   })
 })

@@ -7,7 +7,7 @@ import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, found, type ApiError } from '../../errors'
-import { bookingStatusAt, isLiveBooking } from './conditions'
+import { bookingStatusAt, isLiveBooking, momentAt } from './conditions'
 
 export type LiveStay = Pick<
   BookingRow,
@@ -30,13 +30,24 @@ const propertyForUpdate = builtOnce((db) =>
 export const lockBeds = async (tx: Context, propertyId: string): Promise<PropertyRow> =>
   found(await propertyForUpdate(tx.db).execute({ id: propertyId }))
 
-export function liveStays(ctx: Context, propertyId: string): Promise<LiveStay[]> {
+const staysWithBeds = builtOnce((db) => {
   const { id, tenantId, bed, startDate, endDate, holdExpiresAt } = bookings
-  return ctx.db
-    .select({ id, tenantId, bed, startDate, endDate, holdExpiresAt })
+  const isLive = sql<boolean>`${isLiveBooking()}`
+  return db
+    .select({ id, tenantId, bed, startDate, endDate, holdExpiresAt, isLive })
     .from(bookings)
-    .where(and(eq(bookings.propertyId, propertyId), isLiveBooking(ctx.clock.now())))
-}
+    .where(and(eq(bookings.propertyId, sql.placeholder('propertyId')), bookings.holdsBed))
+    .prepare('stays_with_beds')
+})
+
+const storedStays = (
+  ctx: Context,
+  propertyId: string
+): Promise<(LiveStay & { isLive: boolean })[]> =>
+  staysWithBeds(ctx.db).execute({ propertyId, ...momentAt(ctx.clock.now()) })
+
+export const liveStays = async (ctx: Context, propertyId: string): Promise<LiveStay[]> =>
+  (await storedStays(ctx, propertyId)).filter(({ isLive }) => isLive)
 
 /** Lapsed holds and ended stays still count in the overlap constraint until this runs. */
 async function vacateBeds(tx: Context, propertyId: string): Promise<void> {
@@ -53,8 +64,10 @@ export async function findBed(
   property: PropertyRow,
   stay: Stay
 ): Promise<number | null> {
-  const bed = freeBed(await liveStays(tx, property.id), bedsOf(property), stay)
-  if (bed) await vacateBeds(tx, property.id)
+  const stored = await storedStays(tx, property.id)
+  const live = stored.filter(({ isLive }) => isLive)
+  const bed = freeBed(live, bedsOf(property), stay)
+  if (bed && live.length < stored.length) await vacateBeds(tx, property.id)
   return bed
 }
 

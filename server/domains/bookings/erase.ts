@@ -2,9 +2,10 @@ import { and, eq, ne, or, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { bookings, payments } from '../../db/schema/bookings'
+import { forgetNotifications } from '../erasure/notifications'
 import { isLiveBooking } from './conditions'
 
-/** Why this account cannot be deleted yet, or null. Bookings hold no personal details to erase. */
+/** Why this account cannot be deleted yet, or null. */
 export async function liveBookingReason(ctx: Context, userId: string): Promise<string | null> {
   const isTheirs = or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId))
   const [live] = await ctx.db
@@ -26,4 +27,17 @@ export async function liveBookingReason(ctx: Context, userId: string): Promise<s
     .where(and(isTheirs, ne(payments.refundStatus, 'processed')))
     .limit(1)
   return refunds.length ? 'A refund is still on its way. Try again once it has been made.' : null
+}
+
+/** Bookings and payments hold nothing personal, but their notices quote an owner's titles. */
+export async function eraseBookings(tx: Context, user: { id: string }): Promise<void> {
+  const theirs = await tx.db
+    .select({ id: bookings.id, tenantId: bookings.tenantId })
+    .from(bookings)
+    .where(eq(bookings.ownerId, user.id))
+  await forgetNotifications(
+    tx,
+    theirs.map(({ tenantId }) => tenantId),
+    theirs.map(({ id }) => `/bookings/${id}`)
+  )
 }

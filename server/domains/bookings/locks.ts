@@ -1,6 +1,7 @@
-import { and, eq, type SQL } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
+import { builtOnce, type Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import type { PropertyRow } from '../../db/schema/properties'
@@ -12,27 +13,44 @@ export interface LockedBooking {
   property: PropertyRow
 }
 
-/** A booking that `access` filters out is "Not found". */
-export const findBooking = async (ctx: Context, id: string, access?: SQL): Promise<BookingRow> =>
-  found(
-    await ctx.db
-      .select()
-      .from(bookings)
-      .where(and(eq(bookings.id, id), access))
-  )
+/** The values that a booking must have, such as its tenant's id. Any other is "Not found". */
+type Access = Partial<Pick<BookingRow, 'tenantId' | 'ownerId' | 'source'>>
 
-/** Reads a booking under its property's lock. */
-export async function lockBooking(tx: Context, id: string, access?: SQL): Promise<LockedBooking> {
-  const property = await lockBeds(tx, (await findBooking(tx, id, access)).propertyId)
-  return { property, booking: await findBooking(tx, id) }
+const id = sql.placeholder('id')
+const selectBooking = (db: Db) => db.select().from(bookings).where(eq(bookings.id, id))
+
+const bookingById = builtOnce((db) => selectBooking(db).prepare('booking_by_id'))
+const bookingForUpdate = builtOnce((db) =>
+  selectBooking(db).for('no key update').prepare('lock_booking')
+)
+
+export async function findBooking(ctx: Context, id: string, access: Access): Promise<BookingRow> {
+  const rows = await bookingById(ctx.db).execute({ id })
+  const names = Object.keys(access) as (keyof Access)[]
+  return found(rows.filter((row) => names.every((name) => row[name] === access[name])))
 }
 
-/** False when the account was deleted, or took another role, while the request waited. */
-export async function lockTenant(tx: Context, id: string): Promise<boolean> {
-  const [account] = await tx.db
+/** Takes the property's lock, and then the booking's own, which keeps the calendar job off it. */
+export async function lockBooking(
+  tx: Context,
+  id: string,
+  access: Access = {}
+): Promise<LockedBooking> {
+  const property = await lockBeds(tx, (await findBooking(tx, id, access)).propertyId)
+  return { property, booking: found(await bookingForUpdate(tx.db).execute({ id })) }
+}
+
+const accountForUpdate = builtOnce((db) =>
+  db
     .select({ role: users.role, deletedAt: users.deletedAt })
     .from(users)
     .where(eq(users.id, id))
     .for('no key update')
+    .prepare('lock_tenant')
+)
+
+/** False when the account was deleted, or took another role, while the request waited. */
+export async function lockTenant(tx: Context, id: string): Promise<boolean> {
+  const [account] = await accountForUpdate(tx.db).execute({ id })
   return account?.role === 'tenant' && !account.deletedAt
 }

@@ -1,47 +1,79 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { alias, type PgTable } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
-import type { booking as bookingSchema, BookedProperty } from '@/contract/bookings'
+import { booking as bookingSchema, type BookedProperty } from '@/contract/bookings'
+import { payment, type Payment } from '@/contract/bookings/payments'
 import { isHeld, statusAt } from '@/contract/bookings/rules'
+import type { Json } from '@/contract/endpoint'
 
 import type { Context } from '../../context'
-import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
+import { users } from '../../db/schema/accounts'
+import { bookings, payments } from '../../db/schema/bookings'
+import { properties } from '../../db/schema/properties'
 import { publicUrls } from '../media/urls'
 
 export type BookingAnswer = z.input<typeof bookingSchema>
 
 type PropertyColumns = Omit<BookedProperty, 'cover'> & { coverPhotoId: string | null }
 
-export interface JoinedBooking extends Pick<BookingAnswer, 'tenant' | 'owner'> {
-  booking: BookingRow
+export type StoredBooking = Json<Omit<BookingAnswer, 'property' | 'readAt' | 'paymentStatus'>> & {
   property: PropertyColumns
 }
+
+/** The columns of `table` that are named in `fields`, as arguments of `json_build_object`. */
+const pairs = (table: PgTable, fields: string[]): SQL =>
+  sql.join(
+    Object.entries(getTableColumns(table))
+      .filter(([name]) => fields.includes(name))
+      .map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+    sql`, `
+  )
+
+export const owners = alias(users, 'owners')
+const { shape } = bookingSchema
+
+/** One JSON value a row, which Node reads several times faster than forty typed columns. */
+export const storedBooking = sql<StoredBooking>`json_build_object(
+  ${pairs(bookings, Object.keys(shape))},
+  'property', json_build_object(
+    ${pairs(properties, [...Object.keys(shape.property.shape), 'coverPhotoId'])}),
+  'tenant', json_build_object(${pairs(users, Object.keys(shape.tenant.shape))}),
+  'owner', json_build_object(${pairs(owners, Object.keys(shape.owner.shape))}),
+  'payments', array(
+    select json_build_object(${pairs(payments, Object.keys(payment.shape))})
+    from ${payments} where ${payments.bookingId} = ${bookings.id} order by ${payments.sequence}))`
 
 export const presentProperty = (ctx: Context, property: PropertyColumns): BookedProperty => ({
   ...property,
   cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
 })
 
-export function presentBooking(
-  ctx: Context,
-  { booking, property, tenant, owner }: JoinedBooking,
-  attempts: PaymentRow[]
-): BookingAnswer {
-  const now = ctx.clock.now()
-  const status = statusAt(booking, now)
-  const held = isHeld(booking, now)
+const dateOrNull = (instant: string | null): Date | null => (instant ? new Date(instant) : null)
+
+const presentPayment = (stored: Payment, held: boolean): z.input<typeof payment> => ({
+  ...stored,
   // An order cannot be withdrawn, so one left open when the hold ended simply reads as failed.
-  const payments = attempts.map((each) =>
-    each.status === 'created' && !held ? { ...each, status: 'failed' as const } : each
-  )
+  status: stored.status === 'created' && !held ? 'failed' : stored.status,
+  paidAt: dateOrNull(stored.paidAt),
+  refundedAt: dateOrNull(stored.refundedAt)
+})
+
+export function presentBooking(ctx: Context, stored: StoredBooking): BookingAnswer {
+  const now = ctx.clock.now()
+  const status = statusAt(stored, now)
+  const held = isHeld(stored, now)
+  const attempts = stored.payments.map((each) => presentPayment(each, held))
+  const { owner } = stored
   return {
-    ...booking,
+    ...stored,
     status,
-    holdExpiresAt: held ? booking.holdExpiresAt : null,
+    holdExpiresAt: held ? dateOrNull(stored.holdExpiresAt) : null,
+    createdAt: new Date(stored.createdAt),
     readAt: now,
-    property: presentProperty(ctx, property),
-    tenant,
+    property: presentProperty(ctx, stored.property),
     owner: status === 'confirmed' || status === 'active' ? owner : { ...owner, phone: null },
-    paymentStatus: (payments.find(({ isIncome }) => isIncome) ?? payments.at(-1))?.status ?? null,
-    payments
+    paymentStatus: (attempts.find(({ isIncome }) => isIncome) ?? attempts.at(-1))?.status ?? null,
+    payments: attempts
   }
 }

@@ -1,5 +1,4 @@
 import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm'
-import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
 import type { BookingsQuery } from '@/contract/bookings'
@@ -11,31 +10,17 @@ import type { Caller, Context } from '../../context'
 import { builtOnce, type Db } from '../../db/database'
 import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
-import { bookings, payments } from '../../db/schema/bookings'
+import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { found, notFound } from '../../errors'
-import { bookingStatusAt, isActiveBooking, isLiveBooking } from './conditions'
-import { presentBooking, type BookingAnswer, type JoinedBooking } from './present'
+import { bookingStatusAt, isActiveBooking, isLiveBooking, momentAt } from './conditions'
+import { owners, presentBooking, storedBooking, type BookingAnswer } from './present'
 
-const owners = alias(users, 'owners')
 const { placeholder } = sql
 
-const selectJoined = (db: Db) =>
+const selectBookings = (db: Db) =>
   db
-    .select({
-      booking: bookings,
-      property: {
-        id: properties.id,
-        title: properties.title,
-        type: properties.type,
-        address: properties.address,
-        area: properties.area,
-        city: properties.city,
-        coverPhotoId: properties.coverPhotoId
-      },
-      tenant: { id: users.id, name: users.name, phone: users.phone, email: users.email },
-      owner: { id: owners.id, name: owners.name, phone: owners.phone }
-    })
+    .select({ stored: storedBooking })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, bookings.propertyId))
     .innerJoin(users, eq(users.id, bookings.tenantId))
@@ -44,73 +29,70 @@ const selectJoined = (db: Db) =>
 const partyColumn = { tenant: bookings.tenantId, owner: bookings.ownerId }
 type Party = Caller<keyof typeof partyColumn>
 
-export const isBookingOf = (user: Party): SQL => eq(partyColumn[user.role], user.id)
-
 const bookingOf = (role: Party['role']) =>
   builtOnce((db) =>
-    selectJoined(db)
+    selectBookings(db)
       .where(and(eq(bookings.id, placeholder('id')), eq(partyColumn[role], placeholder('userId'))))
       .prepare(`booking_of_${role}`)
   )
 const bookingByRole = { tenant: bookingOf('tenant'), owner: bookingOf('owner') }
 
-const paymentsOfBookings = builtOnce((db) =>
-  db
-    .select()
-    .from(payments)
-    .where(sql`${payments.bookingId} = any(${placeholder('ids')}::uuid[])`)
-    .orderBy(payments.sequence)
-    .prepare('payments_of_bookings')
-)
+export async function readBooking(ctx: Context, user: Caller, id: string): Promise<BookingAnswer> {
+  if (user.role !== 'tenant' && user.role !== 'owner') throw notFound()
+  const { stored } = found(await bookingByRole[user.role](ctx.db).execute({ id, userId: user.id }))
+  return presentBooking(ctx, stored)
+}
 
-async function withPayments(ctx: Context, rows: JoinedBooking[]): Promise<BookingAnswer[]> {
-  if (!rows.length) return []
-  const ids = `{${rows.map(({ booking }) => booking.id).join()}}`
-  const all = await paymentsOfBookings(ctx.db).execute({ ids })
-  return rows.map((row) =>
-    presentBooking(
-      ctx,
-      row,
-      all.filter(({ bookingId }) => bookingId === row.booking.id)
-    )
+const inPeriod: Record<BookingPeriod, SQL | undefined> = {
+  upcoming: and(isLiveBooking(), not(isActiveBooking())),
+  active: isActiveBooking(),
+  past: not(isLiveBooking())
+}
+
+/** Upcoming stays come soonest first, and all others latest first. */
+function listQuery(name: string, role: Party['role'], given: BookingsQuery) {
+  const { period, status, propertyId, cursor } = given
+  const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
+  const seen = sql`(${placeholder('seenDay')}::date, ${placeholder('seenId')}::uuid)`
+  return builtOnce((db) =>
+    selectBookings(db)
+      .where(
+        and(
+          eq(partyColumn[role], placeholder('userId')),
+          period && inPeriod[period],
+          status && eq(bookingStatusAt(), placeholder('status')),
+          propertyId ? eq(bookings.propertyId, placeholder('propertyId')) : undefined,
+          cursor ? sql`(${bookings.startDate}, ${bookings.id}) ${beyond} ${seen}` : undefined
+        )
+      )
+      .orderBy(direction(bookings.startDate), direction(bookings.id))
+      .limit(placeholder('limit'))
+      .prepare(name)
   )
 }
 
-export async function readBooking(ctx: Context, user: Caller, id: string): Promise<BookingAnswer> {
-  if (user.role !== 'tenant' && user.role !== 'owner') throw notFound()
-  const rows = await bookingByRole[user.role](ctx.db).execute({ id, userId: user.id })
-  return found(await withPayments(ctx, rows))
-}
-
-const inPeriod: Record<BookingPeriod, (now: Date) => SQL | undefined> = {
-  upcoming: (now) => and(isLiveBooking(now), not(isActiveBooking(now))),
-  active: isActiveBooking,
-  past: (now) => not(isLiveBooking(now))
-}
+/** One statement for each set of filters that is in use. */
+const listQueries = new Map<string, ReturnType<typeof listQuery>>()
 
 const cursorKey = z.tuple([day, cursorId])
 
-/** Upcoming stays come soonest first, and all others latest first. */
 export async function pageOfBookings(
   ctx: Context,
   user: Party,
-  { period, status, propertyId, cursor, limit }: BookingsQuery
+  query: BookingsQuery
 ): Promise<Page<BookingAnswer>> {
-  const now = ctx.clock.now()
-  const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
-  const seen = readCursor(cursorKey, cursor)
-  const rows = await selectJoined(ctx.db)
-    .where(
-      and(
-        isBookingOf(user),
-        period && inPeriod[period](now),
-        status && eq(bookingStatusAt(now), status),
-        propertyId ? eq(bookings.propertyId, propertyId) : undefined,
-        seen && sql`(${bookings.startDate}, ${bookings.id}) ${beyond} (${seen[0]}, ${seen[1]})`
-      )
-    )
-    .orderBy(direction(bookings.startDate), direction(bookings.id))
-    .limit(limit + 1)
-  const page = toPage(rows, limit, ({ booking }) => [booking.startDate, booking.id])
-  return { ...page, items: await withPayments(ctx, page.items) }
+  const { period, status, propertyId, cursor, limit } = query
+  const [seenDay, seenId] = readCursor(cursorKey, cursor) ?? []
+  const name = ['bookings', user.role, period, !status, !propertyId, !cursor].join('_')
+  const statement = listQueries.get(name) ?? listQuery(name, user.role, query)
+  listQueries.set(name, statement)
+
+  const rows = await statement(ctx.db).execute({
+    ...momentAt(ctx.clock.now()),
+    ...{ status, propertyId, seenDay, seenId },
+    userId: user.id,
+    limit: limit + 1
+  })
+  const page = toPage(rows, limit, ({ stored }) => [stored.startDate, stored.id])
+  return { ...page, items: page.items.map(({ stored }) => presentBooking(ctx, stored)) }
 }

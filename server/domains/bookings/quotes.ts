@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { BookingOptions, PricedStay, StayRequest } from '@/contract/bookings'
 import { priceOf } from '@/contract/bookings/rules'
@@ -8,11 +8,13 @@ import {
   lastStartDate,
   MAX_MONTHS_AHEAD,
   stayOf,
-  unitsOf
+  unitsOf,
+  type StayUnit
 } from '@/contract/bookings/stays'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { liveStays } from './beds'
@@ -27,8 +29,16 @@ export function requireBookable(property: PropertyRow): PropertyRow {
   throw conflict('listing_unavailable', 'This listing is unavailable, and takes no bookings now')
 }
 
+const listingById = builtOnce((db) =>
+  db
+    .select()
+    .from(properties)
+    .where(eq(properties.id, sql.placeholder('id')))
+    .prepare('listing_to_book')
+)
+
 const bookableListing = async (ctx: Context, id: string): Promise<PropertyRow> =>
-  requireBookable(found(await ctx.db.select().from(properties).where(eq(properties.id, id))))
+  requireBookable(found(await listingById(ctx.db).execute({ id })))
 
 export function priceStay(
   ctx: Context,
@@ -63,10 +73,12 @@ export async function bookingOptions(
   const taken = (await liveStays(ctx, propertyId)).filter(
     (stay) => !(stay.holdExpiresAt && stay.tenantId === tenantId)
   )
+  const [shortest, ...longer] = unitsOf(property)
+  const rateBy = (unit: StayUnit) => ({ unit, rent: priceOf(property, unit, 1).rent })
   return {
     property: presentProperty(ctx, property),
     today,
-    rates: unitsOf(property).map((unit) => ({ unit, rent: priceOf(property, unit, 1).rent })),
+    rates: [rateBy(shortest), ...longer.map(rateBy)],
     free: freeWindows(taken, bedsOf(property), today)
   }
 }

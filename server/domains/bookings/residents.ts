@@ -1,11 +1,9 @@
-import { and, eq } from 'drizzle-orm'
-
 import { statusAt, statusByCalendar } from '@/contract/bookings/rules'
 import type { Stay } from '@/contract/bookings/stays'
 import { addDays, dayOf, daysBetween } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { bookings, type BookingRow } from '../../db/schema/bookings'
+import type { BookingRow } from '../../db/schema/bookings'
 import { conflict, invalid, notFound } from '../../errors'
 import { datesUnavailable, findBed, lockBeds } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
@@ -66,8 +64,7 @@ export function endResidentStay(
   { bookingId, ownerId, lastDay }: { bookingId: string; ownerId: string; lastDay?: string }
 ): Promise<BookingRow> {
   return inTransaction(ctx, async (tx) => {
-    const isTheirResident = and(eq(bookings.ownerId, ownerId), eq(bookings.source, 'resident'))
-    const { booking } = await lockBooking(tx, bookingId, isTheirResident)
+    const { booking } = await lockBooking(tx, bookingId, { ownerId, source: 'resident' })
     const today = dayOf(tx.clock.now())
     if (!['confirmed', 'active'].includes(statusAt(booking, tx.clock.now()))) {
       throw conflict('stay_ended', 'This stay has already ended')

@@ -29,7 +29,7 @@ export const bookings: Domain = {
     route(getBooking, (ctx, { user, params }) => readBooking(ctx, user, params.id)),
 
     route(cancelBooking, async (ctx, { user, params }) => {
-      await cancel(ctx, user, params.id)
+      await cancel(ctx, user.id, params.id)
       return readBooking(ctx, user, params.id)
     }),
 

@@ -4,7 +4,7 @@ import type { StayRequest } from '@/contract/bookings'
 import { canTenant, HOLD, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
 import { after } from '@/contract/time'
 
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { conflict, forbidden } from '../../errors'
@@ -13,7 +13,6 @@ import { datesUnavailable, findBed, lockBeds } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
 import { lockBooking, lockTenant } from './locks'
 import { noticeCancelled } from './notices'
-import { isBookingOf } from './queries'
 import { priceStay, requireBookable } from './quotes'
 
 const holdsOfTenant = builtOnce((db) =>
@@ -77,9 +76,9 @@ function whyNotCancellable(booking: BookingRow, now: Date): string {
   return 'A booking can be cancelled only before it starts'
 }
 
-export function cancel(ctx: Context, tenant: Caller<'tenant'>, id: string): Promise<void> {
+export function cancel(ctx: Context, tenantId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const locked = await lockBooking(tx, id, isBookingOf(tenant))
+    const locked = await lockBooking(tx, id, { tenantId })
     const now = tx.clock.now()
     if (!canTenant('cancel', locked.booking, now)) {
       throw conflict('cannot_cancel', whyNotCancellable(locked.booking, now))

@@ -57,6 +57,7 @@ export async function showCheckout(ctx: Context, order: PaymentRow): Promise<Htm
     order_id: order.providerOrderId,
     amount: order.amount,
     currency: order.currency,
+    name: 'Rental Platform',
     description: title,
     prefill: Object.fromEntries(Object.entries(prefill).filter(([, value]) => value)),
     timeout: Math.ceil((Number(booking.holdExpiresAt) - Number(now)) / SECOND),

@@ -16,6 +16,7 @@ import { properties } from '../../db/schema/properties'
 type Entry = z.input<typeof incomeEntry>
 
 const { placeholder } = sql
+const NIL_ID = '00000000-0000-0000-0000-000000000000'
 const NO_MONEY = { amount: 0, deposits: 0 }
 const movedAt = { payment: payments.paidAt, refund: payments.refundedAt }
 
@@ -67,24 +68,16 @@ export async function incomeOf(ctx: Context, ownerId: string): Promise<MonthlyIn
   })
 }
 
-const cursorKey = z.tuple([cursorInstant, cursorId, incomeEntry.shape.kind])
-const keyOf = ({ at, id, kind }: Entry): string[] => [at.toISOString(), id, kind]
-
-export async function pageOfIncomeEntries(
-  ctx: Context,
-  ownerId: string,
-  month: string,
-  { cursor, limit }: PageQuery
-): Promise<Page<Entry>> {
-  const seen = readCursor(cursorKey, cursor)
-
-  async function entriesOf(kind: Entry['kind']): Promise<Entry[]> {
-    const at = movedAt[kind]
-    const rows = await ctx.db
+const entriesInMonth = builtOnce((db) => {
+  const entries = (kind: Entry['kind'], at: PgColumn = movedAt[kind]) => {
+    const kindText = sql.raw(`'${kind}'::text`)
+    const seen = sql`(${placeholder('at')}::timestamptz, ${placeholder('id')}::uuid, ${placeholder('kind')}::text)`
+    return db
       .select({
-        id: payments.id,
+        at: sql`${at}`.mapWith(payments.paidAt).as('moved_at'),
+        paymentId: sql<string>`${payments.id}`.as('payment_id'),
+        kind: sql<Entry['kind']>`${kindText}`.as('kind'),
         bookingId: payments.bookingId,
-        at: sql`${at}`.mapWith(at),
         amount: payments.amount,
         tenantName: users.name,
         propertyTitle: properties.title
@@ -95,23 +88,41 @@ export async function pageOfIncomeEntries(
       .innerJoin(properties, eq(properties.id, bookings.propertyId))
       .where(
         and(
-          eq(payments.ownerId, ownerId),
+          eq(payments.ownerId, placeholder('ownerId')),
           payments.isIncome,
-          gte(at, startOf(month)),
-          lt(at, startOf(shiftMonth(month, 1))),
-          seen && sql`(${at}, ${payments.id}, ${kind}::text) < (${seen[0]}, ${seen[1]}, ${seen[2]})`
+          gte(at, sql`${placeholder('from')}`),
+          lt(at, sql`${placeholder('until')}`),
+          sql`(${at}, ${payments.id}, ${kindText}) < ${seen}`
         )
       )
       .orderBy(desc(at), desc(payments.id))
-      .limit(limit + 1)
-    return rows.map((row) => ({
-      ...row,
-      kind,
-      amount: kind === 'refund' ? -row.amount : row.amount
-    }))
+      .limit(placeholder('limit'))
   }
+  return entries('payment')
+    .unionAll(entries('refund'))
+    .orderBy(sql`1 desc, 2 desc, 3 desc`)
+    .prepare('income_entries')
+})
 
-  const entries = (await Promise.all([entriesOf('payment'), entriesOf('refund')])).flat()
-  entries.sort((one, other) => (keyOf(one).join() < keyOf(other).join() ? 1 : -1))
-  return toPage(entries, limit, keyOf)
+const cursorKey = z.tuple([cursorInstant, cursorId, incomeEntry.shape.kind])
+
+export async function pageOfIncomeEntries(
+  ctx: Context,
+  ownerId: string,
+  month: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<Entry>> {
+  const from = startOf(month).toISOString()
+  const until = startOf(shiftMonth(month, 1)).toISOString()
+  const [at, id, kind] = readCursor(cursorKey, cursor) ?? [until, NIL_ID, '']
+  const values = { ownerId, from, until, at, id, kind, limit: limit + 1 }
+  const rows = await entriesInMonth(ctx.db).execute(values)
+  const page = toPage(rows, limit, (row) => [row.at, row.paymentId, row.kind])
+  const items = page.items.map((row) => ({
+    ...row,
+    // A payment and its refund share one row.
+    id: `${row.kind}-${row.paymentId}`,
+    amount: row.kind === 'refund' ? -row.amount : row.amount
+  }))
+  return { ...page, items }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { canTenant } from '@/contract/bookings/rules'
 
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
 import { ApiError, conflict } from '../../errors'
 import {
@@ -13,7 +13,6 @@ import {
 } from '../../gateways/payment'
 import { changeBooking } from '../bookings/changes'
 import { findBooking, lockBooking } from '../bookings/locks'
-import { isBookingOf } from '../bookings/queries'
 import { addPayment, attemptsOf } from './queries'
 import { syncOrder, watchOrder } from './reconcile'
 import { recordFailure } from './settlement'
@@ -35,22 +34,24 @@ function requirePayable(ctx: Context, booking: BookingRow): void {
 }
 
 /** An earlier attempt may have been paid without our hearing of it, and no one may pay twice. */
-async function checkEarlierAttempts(ctx: Context, bookingId: string): Promise<void> {
-  const unpaid = (await attemptsOf(ctx, bookingId)).filter(({ paidAt }) => !paidAt)
+async function checkEarlierAttempts(ctx: Context, attempts: PaymentRow[]): Promise<void> {
+  const unpaid = attempts.filter(({ paidAt }) => !paidAt)
   const reported = await Promise.all(unpaid.map((order) => syncOrder(ctx, order)))
   if (reported.flat().some(({ status }) => status === 'authorized')) {
     throw conflict('payment_in_progress', 'Your bank is still confirming your last payment')
   }
 }
 
-async function openOrder(ctx: Context, tenant: Caller<'tenant'>, id: string): Promise<PaymentRow> {
-  const access = isBookingOf(tenant)
-  requirePayable(ctx, await findBooking(ctx, id, access))
-  await checkEarlierAttempts(ctx, id)
-  const booking = await findBooking(ctx, id, access)
+async function openOrder(ctx: Context, tenantId: string, id: string): Promise<PaymentRow> {
+  const booking = await findBooking(ctx, id, { tenantId })
   requirePayable(ctx, booking)
+  let attempts = await attemptsOf(ctx, id)
+  if (attempts.length) {
+    await checkEarlierAttempts(ctx, attempts)
+    requirePayable(ctx, await findBooking(ctx, id, { tenantId }))
+    attempts = await attemptsOf(ctx, id)
+  }
 
-  const attempts = await attemptsOf(ctx, id)
   const stillOpen = openAttempt(attempts)
   if (stillOpen) return stillOpen
   if (attempts.length >= MAX_ATTEMPTS) {
@@ -63,7 +64,8 @@ async function openOrder(ctx: Context, tenant: Caller<'tenant'>, id: string): Pr
   const providerOrderId = await paymentGateway(ctx).createOrder({ amount, receipt, bookingId: id })
 
   return inTransaction(ctx, async (tx) => {
-    requirePayable(tx, (await lockBooking(tx, id)).booking)
+    const locked = await lockBooking(tx, id)
+    requirePayable(tx, locked.booking)
     const openedMeanwhile = openAttempt(await attemptsOf(tx, id))
     if (openedMeanwhile) return openedMeanwhile
     const order = await addPayment(tx, {
@@ -76,7 +78,8 @@ async function openOrder(ctx: Context, tenant: Caller<'tenant'>, id: string): Pr
       providerOrderId,
       status: 'created'
     })
-    await changeBooking(tx, id, { status: 'pending_payment' })
+    if (locked.booking.status === 'failed')
+      await changeBooking(tx, id, { status: 'pending_payment' })
     await watchOrder(tx, order)
     return order
   })
@@ -100,10 +103,10 @@ function inPlainWords(ctx: Context, error: unknown): unknown {
 
 export const startPayment = (
   ctx: Context,
-  tenant: Caller<'tenant'>,
+  tenantId: string,
   bookingId: string
 ): Promise<PaymentRow> =>
-  openOrder(ctx, tenant, bookingId).catch((error) => {
+  openOrder(ctx, tenantId, bookingId).catch((error) => {
     throw inPlainWords(ctx, error)
   })
 
@@ -122,8 +125,8 @@ export async function endAttempt(ctx: Context, order: PaymentRow, reason: string
   await recordFailure(ctx, order, reason)
 }
 
-export async function abandon(ctx: Context, tenant: Caller<'tenant'>, id: string): Promise<void> {
-  await findBooking(ctx, id, isBookingOf(tenant))
+export async function abandon(ctx: Context, tenantId: string, id: string): Promise<void> {
+  await findBooking(ctx, id, { tenantId })
   const order = openAttempt(await attemptsOf(ctx, id))
   if (order) await endAttempt(ctx, order, PAYMENT_CANCELLED)
 }

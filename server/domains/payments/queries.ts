@@ -1,23 +1,38 @@
-import { eq, type SQL } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { payments, type PaymentRow } from '../../db/schema/bookings'
 
-const paymentsWhere = (ctx: Context, condition: SQL): Promise<PaymentRow[]> =>
-  ctx.db.select().from(payments).where(condition).orderBy(payments.sequence)
+function lookUpBy(column: 'id' | 'bookingId' | 'providerOrderId' | 'providerPaymentId') {
+  const query = builtOnce((db) =>
+    db
+      .select()
+      .from(payments)
+      .where(eq(payments[column], sql.placeholder('value')))
+      .orderBy(payments.sequence)
+      .prepare(`payments_by_${column}`)
+  )
+  return (ctx: Context, value: string): Promise<PaymentRow[]> => query(ctx.db).execute({ value })
+}
 
-export const attemptsOf = (ctx: Context, bookingId: string): Promise<PaymentRow[]> =>
-  paymentsWhere(ctx, eq(payments.bookingId, bookingId))
+const paymentsBy = {
+  id: lookUpBy('id'),
+  providerOrderId: lookUpBy('providerOrderId'),
+  providerPaymentId: lookUpBy('providerPaymentId')
+}
+
+/** A booking's payments, oldest first. */
+export const attemptsOf = lookUpBy('bookingId')
 
 export const findPayment = async (
   ctx: Context,
-  by: 'id' | 'providerOrderId' | 'providerPaymentId',
+  by: keyof typeof paymentsBy,
   value: string
-): Promise<PaymentRow | undefined> => (await paymentsWhere(ctx, eq(payments[by], value)))[0]
+): Promise<PaymentRow | undefined> => (await paymentsBy[by](ctx, value))[0]
 
 export const readPayment = async (ctx: Context, id: string): Promise<PaymentRow> =>
-  onlyRow(await paymentsWhere(ctx, eq(payments.id, id)))
+  onlyRow(await paymentsBy.id(ctx, id))
 
 export const addPayment = async (
   tx: Context,

@@ -31,12 +31,12 @@ export const payments: Domain = {
 
   routes: [
     route(payForBooking, async (ctx, { user, params }) => {
-      const { id, providerOrderId } = await startPayment(ctx, user, params.id)
+      const { id, providerOrderId } = await startPayment(ctx, user.id, params.id)
       return { providerOrderId, checkoutUrl: ctx.origin + paymentPath(ctx, id, 'checkout') }
     }),
 
     route(abandonPayment, async (ctx, { user, params }) => {
-      await abandon(ctx, user, params.id)
+      await abandon(ctx, user.id, params.id)
       return readBooking(ctx, user, params.id)
     }),
 
