@@ -20,6 +20,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    serviceWorkers: 'block',
     hasTouch: true,
     isMobile: true,
     locale: 'en-IN',

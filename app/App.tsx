@@ -17,9 +17,10 @@ import { store } from '@/lib/store'
 
 import { SessionGate } from './SessionGate'
 
-startCrashReports()
 void SplashScreen.preventAutoHideAsync()
 const sessionStarted = startSession().catch(reportCrash)
+// Bugsnag uses NetInfo, which would probe Google if the session had not set it up first.
+startCrashReports()
 
 const Crashed = ({ resetErrorBoundary }: FallbackProps): ReactElement => (
   <EmptyState

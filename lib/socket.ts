@@ -12,6 +12,7 @@ import { currentCredentials, guardSignIn, renewTokens, tokensRenewed } from './s
 
 const ACKNOWLEDGEMENT_TIMEOUT = 10 * SECOND
 const PAUSE_AFTER_REFUSAL = 3 * SECOND
+const STATUS_OF_CODE: Record<string, number> = { server_error: 500, too_many: 429 }
 
 /** One socket for the app's whole life, so that listeners outlast reconnects and sign-ins. */
 export const socket = io(API_URL, {
@@ -22,7 +23,7 @@ export const socket = io(API_URL, {
 
 /**
  * Sends an event and resolves with its acknowledgement. Rejects with an `ApiError`: status 0 when
- * none came, 500 for the server's own fault and 400 for any other refusal.
+ * none came, 500 for the server's own fault, 429 for too many events and 400 for any other refusal.
  */
 export async function emit<Answer>(event: string, payload: unknown): Promise<Answer> {
   if (!socket.connected) throw NO_CONNECTION
@@ -32,7 +33,7 @@ export async function emit<Answer>(event: string, payload: unknown): Promise<Ans
     .catch(() => Promise.reject(NO_CONNECTION))
     .finally(guardSignIn())
   const refusal = errorBody.safeParse(answer).data?.error
-  if (refusal) throw { ...refusal, status: refusal.code === 'internal' ? 500 : 400 }
+  if (refusal) throw { ...refusal, status: STATUS_OF_CODE[refusal.code] ?? 400 }
   return answer as Answer
 }
 

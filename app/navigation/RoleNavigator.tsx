@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/Screen'
 import { colors } from '@/constants/theme'
 import type { Role } from '@/contract/endpoint'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
+import { prepareOfflineStart } from '@/lib/device/offlineStart'
 import { connectNavigator, navigationRef, TABS_ROUTE } from '@/lib/navigation'
 import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
@@ -65,10 +66,8 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
   function onReady(): void {
     connectNavigator(paths)
     resumeInterruptedPick().catch(noop)
-    if (Platform.OS !== 'web') return
-    // Downloaded now, every screen still opens when the connection drops.
     const screens = [...tabsByRole[role].flatMap((tab) => [...tab.panes]), ...screensFor(role)]
-    for (const { load } of screens) preload(load).catch(noop)
+    prepareOfflineStart(screens.map(({ load }) => () => preload(load)))
   }
 
   return (

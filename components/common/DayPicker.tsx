@@ -22,6 +22,8 @@ export interface DayPickerProps {
   max?: string
   /** Struck through, and not to be picked. */
   isTaken?: (day: string) => boolean
+  /** Lets a taken day be picked all the same, for a screen that then explains. */
+  allowsTaken?: boolean
   /** Tinted, such as the rest of a stay. */
   isMarked?: (day: string) => boolean
 }
@@ -45,6 +47,7 @@ export function DayPicker({
   min = '2000-01-01',
   max = '2099-12-31',
   isTaken,
+  allowsTaken = false,
   isMarked
 }: DayPickerProps): ReactElement {
   const today = dayOf(useNow())
@@ -58,9 +61,9 @@ export function DayPicker({
       <Touchable
         key={day}
         role="radio"
-        aria-label={formatDay(day, 'dddd D MMMM YYYY')}
+        aria-label={formatDay(day, 'dddd D MMMM YYYY') + (taken ? ', taken' : '')}
         aria-checked={chosen}
-        disabled={taken || day < min || day > max}
+        disabled={(taken && !allowsTaken) || day < min || day > max}
         onPress={() => onChange(day)}
         className="min-w-0 flex-1 items-center justify-center">
         <View
@@ -72,7 +75,7 @@ export function DayPicker({
           )}>
           <Text
             maxFontSizeMultiplier={1.3}
-            className={cn(taken && 'line-through', chosen && 'font-bold text-white')}>
+            className={cn(taken && 'text-muted line-through', chosen && 'font-bold text-white')}>
             {formatDay(day, 'D')}
           </Text>
         </View>

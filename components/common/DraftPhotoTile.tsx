@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { useAction } from '@/hooks/common/useAction'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
+import { useOnline } from '@/hooks/common/useOnline'
 import type { PhotoDraft } from '@/hooks/common/usePhotoDraft'
 import type { DraftPhoto } from '@/lib/photos/photoDraft'
 import { cn } from '@/utils/classes'
@@ -38,6 +39,8 @@ interface Props {
 export function DraftPhotoTile({ draft, photo, index, reorderable }: Props): ReactElement {
   const sent = useAppSelector((state) => state.uploads[photo.id])
   const retry = useAction(() => draft.retry(photo))
+  const online = useOnline()
+  const unsent = sent === undefined && !photo.uploaded
   const name = `photo ${index + 1}`
   const frame = { label: `Photo ${index + 1}`, className: 'absolute inset-0' }
   const percent = Math.round((sent ?? 0) * 100)
@@ -60,7 +63,10 @@ export function DraftPhotoTile({ draft, photo, index, reorderable }: Props): Rea
           </View>
         </View>
       )}
-      {sent === undefined && !photo.uploaded && (
+      {unsent && !online && (
+        <Badge icon="cloud-offline" label="Saved" className="absolute left-1.5 top-2" />
+      )}
+      {unsent && online && (
         <Touchable
           aria-label={`Retry ${name}`}
           onPress={retry.run}

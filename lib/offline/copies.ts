@@ -54,14 +54,18 @@ export function dropCopy(cacheKey: string): void {
 }
 
 export async function openCopies(userId: string): Promise<void> {
-  const stored = await AsyncStorage.getItem(STORAGE_KEY)
-  const saved: { owner: string; copies: [string, unknown][] } | null = JSON.parse(stored ?? 'null')
+  const saved: { owner: string; copies: [string, unknown][] } | null = await AsyncStorage.getItem(
+    STORAGE_KEY
+  )
+    .then((stored) => JSON.parse(stored ?? 'null'))
+    .catch(() => null)
   const own = saved?.owner === userId ? saved.copies : []
   owner = userId
   copies = new Map(own.map(([key, answer]) => [key, JSON.stringify(answer)]))
 }
 
 export async function eraseCopies(): Promise<void> {
+  owner = null
   copies.clear()
   persist.cancel()
   await AsyncStorage.removeItem(STORAGE_KEY)

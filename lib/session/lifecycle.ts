@@ -87,7 +87,7 @@ export async function startSession(): Promise<void> {
   const credentials = await restoreCredentials().catch(() => null)
   if (credentials?.userId !== store.getState().session.userId) await eraseDevice()
   if (credentials) {
-    await openCopies(credentials.userId).catch(eraseCopies)
+    await openCopies(credentials.userId)
     store.dispatch(signedIn(credentials.userId))
   }
   checkServer()

@@ -1,0 +1,119 @@
+import { MINUTE } from '@/contract/time'
+import { push } from '@/server/gateways/push'
+
+import { signIn } from './support/sign-in'
+import { expect, test } from './support/test'
+
+const button = (scope, name) => scope.getByRole('button', { name })
+const code = (page) => page.getByLabel('Code', { exact: true })
+const tab = (page, name) => page.getByRole('tab', { name })
+
+const notify = (server, person, fields) =>
+  push(server.ctx).notify(person.id, {
+    category: 'visits',
+    kind: 'visit.confirmed',
+    body: 'Saturday at 10:00 am',
+    link: '/profile/notifications',
+    ...fields
+  })
+
+test('a newcomer signs up by e-mail, proves a phone, changes their details and deletes the account', async ({
+  server,
+  openApp
+}) => {
+  const neighbour = await server.person('tenant')
+  const page = await openApp(null)
+  await signIn(page, ' Kavya.Menon@Example.com ')
+
+  await button(page, 'Continue').click()
+  await expect(page.getByText('Choose tenant or owner')).toBeVisible()
+  await page.getByRole('radio', { name: 'Owner' }).click()
+  await page.getByLabel('Full name').fill('Kavya Menon')
+  await page.getByLabel('Phone number').fill('091609 12345')
+  await button(page, 'Continue').click()
+
+  await expect(page.getByText('+91 91609 12345')).toBeVisible()
+  await expect(tab(page, 'Profile')).toBeHidden()
+  await code(page).fill('000000')
+  await tab(page, 'Profile').click()
+  await expect(button(page, /^E-mail/)).toContainText('kavya.menon@example.com')
+
+  await button(page, /^Name/).click()
+  await page.getByLabel('Full name').fill('Kavya M. Menon')
+  await button(page, 'Save').click()
+  await expect(button(page, /^Name/)).toContainText('Kavya M. Menon')
+
+  await button(page, /^Phone/).click()
+  await page.getByLabel('Phone number').fill(neighbour.phone)
+  await button(page, 'Send code').click()
+  await code(page).fill('000000')
+  await expect(page.getByRole('alert')).toContainText('another account')
+  await button(page, 'Change').click()
+  await page.getByLabel('Phone number').fill('+91 91609-54321')
+  await button(page, 'Send code').click()
+  await code(page).fill('000000')
+  await expect(button(page, /^Phone/)).toContainText('+91 91609 54321')
+
+  await button(page, 'Delete account').click()
+  await button(page.getByRole('dialog'), 'Delete').click()
+  await expect(page.getByText('Your account is deleted')).toBeVisible()
+  await signIn(page, '9160954321')
+  await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible()
+})
+
+test.describe('with a clock to move', () => {
+  test.use({ serverOptions: { now: '2027-01-06T04:30:00Z' } })
+
+  test('wrong codes end in a countdown, and then the link that was opened is shown', async ({
+    server,
+    openApp
+  }) => {
+    const tenant = await server.person('tenant')
+    const page = await openApp(null, '/notifications')
+    await page.getByLabel('Phone or e-mail').fill(tenant.phone)
+    await button(page, 'Send code').click()
+    for (const digit of '12345') {
+      await code(page).fill(digit.repeat(6))
+      await expect(page.getByText('That code is wrong or has expired')).toBeVisible()
+    }
+    await code(page).fill('000000')
+    await expect(page.getByText(/Too many tries. Try again in 1[45]:\d\d/)).toBeVisible()
+    await expect(button(page, 'Verify')).toBeDisabled()
+
+    await page.clock.fastForward(10 * MINUTE)
+    await expect(page.getByText(/Try again in [34]:\d\d/)).toBeVisible()
+    await page.clock.fastForward(5 * MINUTE)
+    server.clock.advance(15 * MINUTE + 1)
+    await button(page, 'Resend code').click()
+    await expect(page.getByText('New code sent')).toBeVisible()
+    await code(page).fill('000000')
+    await expect(page.getByText('No notifications yet')).toBeVisible()
+    await button(page, 'Back').click()
+    await expect(tab(page, 'Explore')).toHaveAttribute('aria-selected', 'true')
+  })
+})
+
+test('a notification shows as a toast, on the bell and in the list, unless it is switched off', async ({
+  server,
+  openApp
+}) => {
+  const tenant = await server.person('tenant')
+  const page = await openApp(tenant, '/profile')
+  await expect.poll(() => server.ctx.sockets.of('/').sockets.size).toBe(1)
+
+  await notify(server, tenant, { title: 'Visit confirmed' })
+  await expect(page.getByRole('status')).toContainText('Visit confirmed')
+  await expect(button(page, 'Notifications, 1')).toBeVisible()
+  await button(page, 'Open').click()
+  await page.getByRole('switch', { name: 'Visits' }).click()
+  await expect.poll(async () => (await tenant.get('/me')).notificationSettings.visits).toBe(false)
+  await button(page, 'Back').click()
+
+  await notify(server, tenant, { title: 'Visit declined' })
+  await notify(server, tenant, { title: 'Repair completed', category: 'tickets' })
+  await button(page, 'Notifications, 1').click()
+  await expect(button(page, /^Unread/)).toHaveText([/Repair completed/])
+  await expect(button(page, /^Visit declined/)).toBeVisible()
+  await button(page, 'Mark all as read').click()
+  await expect(button(page, /^Unread/)).toBeHidden()
+})
