@@ -11,7 +11,7 @@ const ICONS = join(__dirname, 'assets/generated')
 const UNUSED = [
   /zod\/v4\/locales\/(?!en\.js)/,
   /zod\/v4\/(core\/(compile|serialize|json-schema-generator)|classic\/(from-json|deserialize))/,
-  /libphonenumber-js\/es6\/(legacy|findNumbers|AsYouType|PhoneNumberMatcher|\w+InText)/
+  /libphonenumber-js\/.*(legacy|findNumbers|AsYouType|PhoneNumberMatcher|InText)/
 ]
 const UNUSED_ON_WEB = [
   // Only NativeWind's phone runtime needs it.

@@ -17,6 +17,15 @@ const notify = (server, person, fields) =>
     ...fields
   })
 
+/** Resolves once the server has admitted the page's socket, which Socket.IO says with packet 40. */
+const reloadUntilLive = (page) =>
+  new Promise((resolve, reject) => {
+    page.on('websocket', (socket) =>
+      socket.on('framereceived', ({ payload }) => payload.startsWith('40') && resolve())
+    )
+    page.reload().catch(reject)
+  })
+
 test('a newcomer signs up by e-mail, proves a phone, changes their details and deletes the account', async ({
   server,
   openApp
@@ -99,7 +108,7 @@ test('a notification shows as a toast, on the bell and in the list, unless it is
 }) => {
   const tenant = await server.person('tenant')
   const page = await openApp(tenant, '/profile')
-  await expect.poll(() => server.ctx.sockets.of('/').sockets.size).toBe(1)
+  await reloadUntilLive(page)
 
   await notify(server, tenant, { title: 'Visit confirmed' })
   await expect(page.getByRole('status')).toContainText('Visit confirmed')

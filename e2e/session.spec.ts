@@ -84,11 +84,11 @@ test('the app starts with no network, stays readable, and catches up when it is 
   server,
   openApp
 }) => {
-  const { tenant, report, property } = await addHousehold(server)
+  const { tenant, report, listing: home } = await addHousehold(server)
   await report()
   const first = await openApp(tenant, '/explore', { serviceWorkers: 'allow' })
   const context = first.context()
-  const listing = (page) => page.getByText(property.title).filter({ visible: true }).first()
+  const listing = (page) => page.getByText(home.title).filter({ visible: true }).first()
   await expect(listing(first)).toBeVisible()
   await tab(first, 'Bookings').click()
   await expect(listing(first)).toBeVisible()

@@ -64,6 +64,11 @@ export async function openCopies(userId: string): Promise<void> {
   copies = new Map(own.map(([key, answer]) => [key, JSON.stringify(answer)]))
 }
 
+export function dropAllCopies(): void {
+  copies.clear()
+  persist()
+}
+
 export async function eraseCopies(): Promise<void> {
   owner = null
   copies.clear()

@@ -15,7 +15,7 @@ import { eraseSharedFiles } from '@/lib/device/share'
 import { eraseStagedFiles } from '@/lib/device/stagedFiles'
 import { openLink } from '@/lib/navigation'
 import { onlineChanged, watchConnectivity } from '@/lib/offline/connectivity'
-import { eraseCopies, openCopies } from '@/lib/offline/copies'
+import { dropAllCopies, eraseCopies, openCopies } from '@/lib/offline/copies'
 import { store } from '@/lib/store'
 import { toast } from '@/lib/toast'
 
@@ -69,6 +69,21 @@ export async function signIn(identifier: string, code: string): Promise<void> {
   call(registerDevice, { token: `${Platform.OS}:${nanoid()}` }).catch(noop)
 }
 
+/** What one role could read, the next may not: removed staff must not keep their tasks. */
+function forgetEachPastRole(): void {
+  let before = store.getState().session.user
+  store.subscribe(() => {
+    const { user } = store.getState().session
+    const roleEnded = user && before?.role && user.role !== before.role
+    before = user
+    if (!roleEnded) return
+    forgetAddress()
+    dropAllCopies()
+    store.dispatch(api.util.resetApiState())
+    void clearReminders()
+  })
+}
+
 function checkServer(): void {
   call(getHealth, undefined).then((health) => store.dispatch(serverChecked(health)), noop)
 }
@@ -90,6 +105,7 @@ export async function startSession(): Promise<void> {
     await openCopies(credentials.userId)
     store.dispatch(signedIn(credentials.userId))
   }
+  forgetEachPastRole()
   checkServer()
   onlineChanged.listen((online) => online && checkServer())
 }
