@@ -1,4 +1,5 @@
 import './global.css'
+import './lib/plainSchemas'
 
 import { registerRootComponent } from 'expo'
 

@@ -67,7 +67,13 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
     connectNavigator(paths)
     resumeInterruptedPick().catch(noop)
     const screens = [...tabsByRole[role].flatMap((tab) => [...tab.panes]), ...screensFor(role)]
-    prepareOfflineStart(screens.map(({ load }) => () => preload(load)))
+    prepareOfflineStart(
+      screens.map(
+        ({ load }) =>
+          () =>
+            preload(load)
+      )
+    )
   }
 
   return (

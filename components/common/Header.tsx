@@ -56,7 +56,7 @@ export function Header({ title, subtitle, actions, onBack = goBack }: HeaderProp
           </Text>
         )}
       </View>
-      <View className="min-w-11 grow flex-row justify-end">{actions}</View>
+      <View className="grow flex-row justify-end">{actions || <View className="w-11" />}</View>
     </View>
   )
 }

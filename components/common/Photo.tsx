@@ -57,6 +57,8 @@ export function Photo({
       {source && (
         <Image
           source={source}
+          placeholder={photo && size === 'full' ? sourceOf(photo, 'thumb') : undefined}
+          placeholderContentFit={fit}
           recyclingKey={source.cacheKey}
           accessibilityLabel={label}
           accessible={!!label}

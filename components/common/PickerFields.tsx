@@ -8,6 +8,7 @@ import { formatTimeOfDay } from '@/utils/time'
 import { DayPicker, type DayPickerProps } from './DayPicker'
 import { Field, fieldBox, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
+import { Revealed } from './Scroller'
 import { Text } from './Text'
 import { TimePicker, type TimePickerProps } from './TimePicker'
 import { Touchable } from './Touchable'
@@ -40,7 +41,7 @@ export function UnfoldingField({
         <Text className={cn('flex-1', !chosen && 'text-muted')}>{chosen || placeholder}</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </Touchable>
-      {open && children(() => setOpen(false))}
+      {open && <Revealed>{children(() => setOpen(false))}</Revealed>}
     </Field>
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Platform, RefreshControl, ScrollView, View } from 'react-native'
+import { Platform, RefreshControl, View } from 'react-native'
 
 import { useBottomSpace } from '@/hooks/common/useBottomSpace'
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh'
@@ -8,6 +8,7 @@ import { cn } from '@/utils/classes'
 import { Footer, type FooterProps } from './Footer'
 import { Header, type HeaderProps } from './Header'
 import { answerOf, Waiting, type Query, type WaitingProps } from './QueryState'
+import { Scroller } from './Scroller'
 
 interface BodyProps {
   onRefresh?: () => unknown
@@ -26,14 +27,13 @@ export function ScrollBody({
   const pull = usePullToRefresh(onRefresh)
   const bottomSpace = useBottomSpace()
   return (
-    <ScrollView
+    <Scroller
       // In a browser, the keyboard can scroll only what can take the focus.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pull} />}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: aboveFooter ? 0 : bottomSpace }}>
       <View className={cn('grow gap-4 p-4', className)}>{children}</View>
-    </ScrollView>
+    </Scroller>
   )
 }
 

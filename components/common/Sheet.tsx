@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { Animated, ScrollView, View } from 'react-native'
+import { Animated, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -9,6 +9,7 @@ import { cn } from '@/utils/classes'
 import { Footer, type FooterProps } from './Footer'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
+import { Scroller } from './Scroller'
 import { Text } from './Text'
 
 const DRAG_TO_CLOSE = 80
@@ -75,12 +76,9 @@ function Panel({
         {fill ? (
           <View className="flex-1">{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="shrink grow-0"
-            contentContainerClassName="gap-4 px-4 pb-5 pt-2">
-            {children}
-          </ScrollView>
+          <Scroller className="shrink grow-0">
+            <View className="gap-4 px-4 pb-5 pt-2">{children}</View>
+          </Scroller>
         )}
         <Footer {...footer} />
       </View>

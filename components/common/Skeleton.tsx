@@ -46,7 +46,12 @@ export const Skeleton = ({
   shape?: SkeletonShape
   count?: number
 }): ReactElement => (
-  <View accessible aria-busy role="progressbar" aria-label="Loading" className="gap-3 overflow-hidden">
+  <View
+    accessible
+    aria-busy
+    role="progressbar"
+    aria-label="Loading"
+    className="gap-3 overflow-hidden">
     {times(count, (index) => (
       <View key={index} style={{ opacity: 1 - index * 0.2 }}>
         {shapes[shape]}
