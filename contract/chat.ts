@@ -68,8 +68,7 @@ export interface ReadMark {
 
 /** One line that stands for a message, in a list or a notice. */
 export function previewOf(body: string, hasPhoto: boolean): string {
-  const line = [...body.replace(/\s+/g, ' ')]
-  const short = line.length > 120 ? `${line.slice(0, 119).join('')}…` : line.join('')
+  const short = body.replace(/\s+/g, ' ').replace(/^(.{119}).{2,}$/u, '$1…')
   return short || (hasPhoto ? 'Photo' : 'Message deleted')
 }
 

@@ -9,6 +9,9 @@ const bubbles = (page) => page.getByTestId('message')
 const bubble = (page, text) => bubbles(page).filter({ has: page.getByText(text, { exact: true }) })
 const bodies = async (person, id) => (await history(person, id)).map(({ body }) => body)
 
+const savedOnDevice = (page, pattern) =>
+  expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(pattern)
+
 async function write(page, text) {
   await composer(page).fill(text)
   await page.getByRole('button', { name: 'Send', exact: true }).click()
@@ -98,7 +101,7 @@ test('A, B and C queued offline outlive a restart and a lost acknowledgement', a
   await network.cut()
   for (const text of ['A', 'B', 'C']) await write(page, text)
   await composer(page).fill('Half a thou')
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Half a thou'))
+  await savedOnDevice(page, /Half a thou/)
 
   await page.reload()
   await expect(bubbles(page).getByText('sending')).toHaveCount(3)
@@ -130,7 +133,7 @@ test('a lost reply to a token refresh keeps the sign-in and the queue, photo and
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible()
   await write(page, 'This tap')
   await write(page, 'It drips')
-  await page.waitForFunction(() => /body\W+It drips/.test(JSON.stringify(localStorage)))
+  await savedOnDevice(page, /body\W+It drips/)
   await page.reload()
   await expect(bubbles(page).getByText('sending')).toHaveCount(2)
 
@@ -186,7 +189,6 @@ test('1,000 messages missed offline scroll back with no gap and flat rows and me
   })
   expect(seen).toBe(1000)
   expect(mostMounted).toBeLessThan(70)
-console.log(mostMounted, heapBefore, await heapMegabytes(page))
   expect((await heapMegabytes(page)) - heapBefore).toBeLessThan(5)
 
   await page.getByRole('button', { name: 'Go to the newest message' }).click()

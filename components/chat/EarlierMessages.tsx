@@ -9,7 +9,7 @@ import { hasOlder, loadOlder, type Thread } from '@/lib/chat/threads'
 export const EarlierMessages = ({ id, thread }: { id: string; thread: Thread }): ReactElement => (
   <View className="h-14 items-center justify-center px-4">
     {thread.older === 'loading' ? (
-      <ActivityIndicator aria-label="Loading earlier messages" color={colors.ink} />
+      <ActivityIndicator aria-busy aria-label="Loading earlier messages" color={colors.ink} />
     ) : hasOlder(thread) ? (
       <Button
         small

@@ -46,5 +46,5 @@ export function ThreadBody({ conversation }: { conversation: Conversation }): Re
   }
   if (!lastMessage) return <Greeting conversation={conversation} />
   if (thread.error) return <ErrorState error={thread.error} onRetry={retry} />
-  return <ActivityIndicator aria-label="Loading" color={colors.ink} className="flex-1" />
+  return <ActivityIndicator aria-busy aria-label="Loading" color={colors.ink} className="flex-1" />
 }

@@ -56,11 +56,17 @@ const selectConversations = (db: Db) =>
 
 type Row = Awaited<ReturnType<typeof selectConversations>>[number]
 
+// Field by field, because spreading the rows is several times slower, which shows in a full page.
 const present = (
   ctx: Context,
   { row, unreadCount, other, last, property }: Row
 ): ConversationView => ({
-  ...row,
+  id: row.id,
+  propertyId: row.propertyId,
+  tenantId: row.tenantId,
+  ownerId: row.ownerId,
+  lastMessageAt: row.lastMessageAt,
+  closed: row.closed,
   unreadCount,
   other,
   lastMessage: last && {
@@ -70,7 +76,11 @@ const present = (
   },
   propertyTitle: property.title,
   listing: property.isListed
-    ? { ...property, cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null }
+    ? {
+        place: property.place,
+        rentMonthly: property.rentMonthly,
+        cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
+      }
     : null
 })
 
