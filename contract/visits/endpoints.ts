@@ -1,0 +1,205 @@
+import { z } from 'zod'
+
+import { endpoint } from '../endpoint'
+import { day, id, idParams } from '../fields'
+import { pageOf } from '../paging'
+import {
+  availabilityChanges,
+  ownerAvailability,
+  visitSettings,
+  visitSettingsChanges
+} from './availability'
+import {
+  acceptance,
+  cancellation,
+  confirmation,
+  feedbackInput,
+  refusal,
+  signalInput,
+  timeRequest,
+  visitQuery,
+  visitRequest
+} from './inputs'
+import { agenda, slotDays, visit, visitFunnel, visitSummary } from './records'
+import { visitRoles } from './rules'
+
+/** App to server. The socket then hears when that listing's slots change, until it watches another. */
+export const WATCH_SLOTS = 'slots:watch'
+export const slotWatch = z.object({ propertyId: id })
+
+export const listSlots = endpoint({
+  method: 'GET',
+  path: '/properties/:id/slots',
+  summary: 'List all of one day’s free visit slots',
+  access: visitRoles,
+  params: idParams,
+  query: z.object({ date: day }),
+  response: pageOf(z.object({ start: z.date() }))
+})
+
+export const getSlotDays = endpoint({
+  method: 'GET',
+  path: '/properties/:id/slot-days',
+  summary: 'Read the free visit slots of all 14 days',
+  access: visitRoles,
+  params: idParams,
+  response: slotDays
+})
+
+export const requestVisit = endpoint({
+  method: 'POST',
+  path: '/visits',
+  summary: 'Ask for a visit, with up to two backup times',
+  access: ['tenant'],
+  creates: true,
+  body: visitRequest,
+  response: visit
+})
+
+export const listVisits = endpoint({
+  method: 'GET',
+  path: '/visits',
+  summary: 'List your visits: pending and then confirmed, soonest first, and then the rest',
+  access: visitRoles,
+  query: visitQuery,
+  response: pageOf(visitSummary)
+})
+
+export const getAgenda = endpoint({
+  method: 'GET',
+  path: '/me/agenda',
+  summary: 'Read your coming visits in brief, and how many wait for you',
+  access: visitRoles,
+  response: agenda
+})
+
+const onVisit = { method: 'POST', params: idParams, response: visit } as const
+
+export const getVisit = endpoint({
+  ...onVisit,
+  method: 'GET',
+  path: '/visits/:id',
+  summary: 'Read a visit with its history',
+  access: visitRoles
+})
+
+export const confirmVisit = endpoint({
+  ...onVisit,
+  path: '/visits/:id/confirm',
+  summary: 'Confirm a request, naming the time if it came with backups',
+  access: ['owner'],
+  body: confirmation
+})
+
+export const declineVisit = endpoint({
+  ...onVisit,
+  path: '/visits/:id/decline',
+  summary: 'Decline a request with a reason, and offer up to three other times',
+  access: ['owner'],
+  body: refusal
+})
+
+export const cancelVisit = endpoint({
+  ...onVisit,
+  path: '/visits/:id/cancel',
+  summary: 'Cancel a visit. An owner gives a reason, and may offer other times',
+  access: visitRoles,
+  body: cancellation
+})
+
+export const rescheduleVisit = endpoint({
+  ...onVisit,
+  path: '/visits/:id/reschedule',
+  summary: 'Ask for another time. A confirmed time stands until the new request is confirmed',
+  access: ['tenant'],
+  creates: true,
+  body: timeRequest
+})
+
+export const acceptOtherTime = endpoint({
+  ...onVisit,
+  path: '/visits/:id/accept',
+  summary: 'Take a time that the owner offered, which makes a confirmed visit',
+  access: ['tenant'],
+  creates: true,
+  body: acceptance
+})
+
+export const sendVisitSignal = endpoint({
+  ...onVisit,
+  path: '/visits/:id/signal',
+  summary: 'Say that you are on your way or running late',
+  access: visitRoles,
+  body: signalInput
+})
+
+export const recordNoShow = endpoint({
+  ...onVisit,
+  path: '/visits/:id/no-show',
+  summary: 'Record that the other person did not come',
+  access: visitRoles
+})
+
+export const retractNoShow = endpoint({
+  ...recordNoShow,
+  method: 'DELETE',
+  summary: 'Take back a no-show that you recorded'
+})
+
+export const giveVisitFeedback = endpoint({
+  ...onVisit,
+  path: '/visits/:id/feedback',
+  summary: 'Say whether you are interested after a visit',
+  access: ['tenant'],
+  body: feedbackInput
+})
+
+export const getVisitCalendar = endpoint({
+  method: 'GET',
+  path: '/visits/:id/calendar.ics',
+  summary: 'Download a visit that has been confirmed as a calendar file',
+  access: visitRoles,
+  params: idParams,
+  produces: 'text/calendar; charset=utf-8',
+  response: z.string()
+})
+
+export const getAvailability = endpoint({
+  method: 'GET',
+  path: '/me/availability',
+  summary: 'Read when you take visits, and the confirmed visits that collide with that',
+  access: ['owner'],
+  response: ownerAvailability
+})
+
+export const changeAvailability = endpoint({
+  ...getAvailability,
+  method: 'PATCH',
+  summary: 'Change when you take visits. Confirmed visits that collide are listed, not cancelled',
+  body: availabilityChanges
+})
+
+export const getVisitSettings = endpoint({
+  method: 'GET',
+  path: '/properties/:id/visit-settings',
+  summary: 'Read a listing’s visiting hours, meeting instructions and automatic confirmation',
+  access: ['owner'],
+  params: idParams,
+  response: visitSettings
+})
+
+export const changeVisitSettings = endpoint({
+  ...getVisitSettings,
+  method: 'PATCH',
+  summary: 'Change a listing’s visit settings. Confirmed visits that collide are listed',
+  body: visitSettingsChanges
+})
+
+export const getVisitFunnel = endpoint({
+  method: 'GET',
+  path: '/properties/:id/visit-funnel',
+  summary: 'Count how far the last year’s requests for a listing got',
+  access: ['owner'],
+  params: idParams,
+  response: visitFunnel
+})

@@ -1,0 +1,135 @@
+import { z } from 'zod'
+
+import type { Received } from '../endpoint'
+import { property } from '../properties'
+import { endingNames, signals, visitRoles, visitStatuses } from './rules'
+
+export const visitEventKinds = [
+  'requested',
+  'move_requested',
+  'confirmed',
+  'auto_confirmed',
+  'offer_taken',
+  'time_lost',
+  'done',
+  'no_show',
+  'interested',
+  'not_interested',
+  ...signals,
+  ...endingNames
+] as const
+
+export const visitEvent = z.object({
+  kind: z.enum(visitEventKinds),
+  /** Null when the clock or another visit caused it. */
+  by: z.enum(visitRoles).nullable(),
+  at: z.string(),
+  times: z.array(z.string()).optional(),
+  text: z.string().optional()
+})
+export type VisitEvent = z.output<typeof visitEvent>
+
+export const visitedProperty = property.pick({
+  id: true,
+  title: true,
+  address: true,
+  area: true,
+  city: true,
+  lat: true,
+  lng: true,
+  slotStart: true,
+  slotEnd: true,
+  cover: true
+})
+export type VisitedProperty = Received<typeof visitedProperty>
+
+const relatedVisit = z.object({
+  id: z.string(),
+  status: z.enum(visitStatuses),
+  slotStart: z.date()
+})
+
+export const visitSummary = z.object({
+  id: z.string(),
+  propertyId: z.string(),
+  tenantId: z.string(),
+  ownerId: z.string(),
+  /** While pending, the earliest choice that is still open. */
+  slotStart: z.date(),
+  note: z.string().nullable(),
+  status: z.enum(visitStatuses),
+  reason: z.string().nullable(),
+  ending: z.enum(endingNames).nullable(),
+  /** A request's open times, in the tenant's order of preference. Only the owner sees `rivals`. */
+  choices: z.array(z.object({ start: z.date(), rivals: z.number().optional() })),
+  /** The times that the owner offered instead, while they lie ahead. */
+  otherTimes: z.array(z.date()),
+  /** It fell through lately, and the tenant has not asked again. */
+  needsNewTime: z.boolean(),
+  replacesId: z.string().nullable(),
+  /** The tenant's other live visit to this listing: the one being moved, or its successor. */
+  related: relatedVisit.nullable(),
+  property: visitedProperty,
+  /** The other person. Their phone shows only once the visit is confirmed. */
+  counterpart: z.object({ name: z.string(), phone: z.string().nullable() }),
+  /** For the owner: how often this tenant failed to come to their other visits. */
+  earlierNoShows: z.number().optional(),
+  /** The latest word from each side on the day. */
+  signals: z.object({ tenant: z.enum(signals).nullable(), owner: z.enum(signals).nullable() }),
+  /** Who was recorded as not having come. */
+  noShows: z.array(z.enum(visitRoles)),
+  feedback: z.object({ interested: z.boolean(), reason: z.string().nullable() }).nullable(),
+  createdAt: z.date()
+})
+export type VisitSummary = Received<typeof visitSummary>
+
+export const visit = visitSummary.extend({
+  /** Shown once the visit is confirmed. */
+  meetingInstructions: z.string().nullable(),
+  /** Oldest first, including that of the visits which this one replaced. */
+  history: z.array(visitEvent),
+  /** For the tenant of a visit that fell through: what is free now. */
+  alternatives: z.object({ offered: z.array(z.date()), nearest: z.array(z.date()) }).nullable()
+})
+export type Visit = Received<typeof visit>
+
+export const appointment = z.object({
+  visitId: z.string(),
+  status: z.enum(['pending', 'confirmed']),
+  start: z.date(),
+  propertyId: z.string(),
+  title: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  /** The other person's name. */
+  name: z.string()
+})
+export type Appointment = Received<typeof appointment>
+
+export const agenda = z.object({
+  /** Coming confirmed visits, soonest first. A tenant's also has each time that they asked for. */
+  appointments: z.array(appointment),
+  /** What waits for you: an owner's unanswered requests, or a tenant's visits that fell through. */
+  waitingCount: z.number()
+})
+export type Agenda = Received<typeof agenda>
+
+export const slotDays = z.object({
+  property: visitedProperty,
+  takesVisits: z.boolean(),
+  autoConfirm: z.boolean(),
+  /** Each free slot's start as HH:mm in India. */
+  days: z.array(z.object({ date: z.string(), times: z.array(z.string()) }))
+})
+export type SlotDays = Received<typeof slotDays>
+
+export const FUNNEL_DAYS = 365
+
+export const visitFunnel = z.object({
+  requests: z.number(),
+  confirmed: z.number(),
+  attended: z.number(),
+  booked: z.number(),
+  medianAnswerMinutes: z.number().nullable()
+})
+export type VisitFunnel = Received<typeof visitFunnel>

@@ -1,0 +1,170 @@
+import { EARLIEST_VISIT, LATEST_VISIT_END } from '../properties'
+import { addDays, DAY, dayOf, instantAt, MINUTE, weekdayOf, type Instant } from '../time'
+
+export const SLOT_MINUTES = 30
+export const SLOT_LENGTH = SLOT_MINUTES * MINUTE
+export const PICKER_DAYS = 14
+
+/** From one HH:mm up to another. */
+export interface Hours {
+  from: string
+  to: string
+}
+export const FULL_DAY: Hours = { from: EARLIEST_VISIT, to: LATEST_VISIT_END }
+
+/** These hours are closed on each day from `date` to `lastDate`. */
+export interface Block extends Hours {
+  date: string
+  lastDate: string
+}
+
+export interface OwnerRules {
+  /** Sunday first. Null is a day off. */
+  weekly: (Hours | null)[]
+  blocks: Block[]
+  noticeMinutes: number
+  travelMinutes: number
+}
+
+export const NO_RULES: OwnerRules = {
+  weekly: Array.from({ length: 7 }, () => FULL_DAY),
+  blocks: [],
+  noticeMinutes: 0,
+  travelMinutes: 0
+}
+
+/** All that decides whether a time is free at one listing. */
+export interface Diary {
+  now: Instant
+  listing: { id: string; slotStart: string; slotEnd: string }
+  rules: OwnerRules
+  /** The owner's confirmed visits, at any of their listings. */
+  ownerVisits: { start: Instant; propertyId: string }[]
+  /** The starts of the tenant's confirmed visits, with any owner. */
+  tenantVisits: Instant[]
+}
+
+export const obstacleMessages = {
+  not_a_slot: 'Visits start on the hour or half hour, from 9:00 am to 7:30 pm India time.',
+  past: 'That time has passed.',
+  too_far: `Pick a time in the next ${PICKER_DAYS} days.`,
+  outside_hours: 'That time is outside the visiting hours.',
+  blocked: 'That time is blocked.',
+  short_notice: 'The owner needs more notice than that.',
+  taken: 'That time has gone to another visit.',
+  travel: 'That leaves too little time to travel from or to another visit.',
+  tenant_busy: 'The tenant has another visit at that time.'
+} as const
+export type Obstacle = keyof typeof obstacleMessages
+
+const millis = (instant: Instant): number =>
+  typeof instant === 'number' ? instant : new Date(instant).getTime()
+
+const offsetOf = (time: string): number =>
+  (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE
+
+type Span = readonly [from: number, to: number]
+const spanOf = ({ from, to }: Hours): Span => [offsetOf(from), offsetOf(to)]
+const holds = ([from, to]: Span, offset: number): boolean =>
+  offset >= from && offset + SLOT_LENGTH <= to
+const overlaps = ([from, to]: Span, offset: number): boolean =>
+  offset < to && offset + SLOT_LENGTH > from
+
+const FULL_SPAN = spanOf(FULL_DAY)
+const OFFSETS = Array.from({ length: DAY / SLOT_LENGTH }, (_, index) => index * SLOT_LENGTH).filter(
+  (offset) => holds(FULL_SPAN, offset)
+)
+const GRID = OFFSETS.map((offset) => ({
+  offset,
+  time: new Date(offset).toISOString().slice(11, 16)
+}))
+
+/** The HH:mm at which a slot can start. */
+export const SLOT_TIMES = GRID.map(({ time }) => time)
+
+/** Today in India and the 13 days after it. */
+export function pickerDays(now: Instant): string[] {
+  const today = dayOf(now)
+  return Array.from({ length: PICKER_DAYS }, (_, index) => addDays(today, index))
+}
+
+/** The starts that confirmed visits rule out, each with its most direct cause. */
+function busyStarts({ listing, rules, ownerVisits, tenantVisits }: Diary): Map<number, Obstacle> {
+  const busy = new Map<number, Obstacle>()
+  const reach = Math.ceil(rules.travelMinutes / SLOT_MINUTES)
+  for (const { start, propertyId } of ownerVisits) {
+    if (propertyId === listing.id) continue
+    for (let step = -reach; step <= reach; step++) {
+      busy.set(millis(start) + step * SLOT_LENGTH, 'travel')
+    }
+  }
+  for (const start of tenantVisits) busy.set(millis(start), 'tenant_busy')
+  for (const { start } of ownerVisits) busy.set(millis(start), 'taken')
+  return busy
+}
+
+export interface SlotRule {
+  /** Why a visit cannot start then, or null when it can. */
+  obstacleTo(start: Instant): Obstacle | null
+  /** The picker's days, each with the HH:mm of its free slots. */
+  freeDays(): { date: string; times: string[] }[]
+}
+
+/** The one rule for offering a time and for refusing it. */
+export function slotRule(diary: Diary): SlotRule {
+  const { listing, rules } = diary
+  const now = millis(diary.now)
+  const dates = pickerDays(now)
+  const midnight = instantAt(dayOf(now)).getTime()
+  const firstWeekday = weekdayOf(dayOf(now))
+  const listingHours = spanOf({ from: listing.slotStart, to: listing.slotEnd })
+  const busy = busyStarts(diary)
+  const days = dates.map((date, index) => {
+    const hours = rules.weekly[(firstWeekday + index) % 7]
+    const blocks = rules.blocks.filter((block) => block.date <= date && date <= block.lastDate)
+    return { hours: hours && spanOf(hours), blocks: blocks.map(spanOf) }
+  })
+
+  function obstacleTo(instant: Instant): Obstacle | null {
+    const start = millis(instant)
+    if (start <= now) return 'past'
+    const offset = (start - midnight) % DAY
+    if (offset % SLOT_LENGTH || !holds(FULL_SPAN, offset)) return 'not_a_slot'
+    const day = days[Math.floor((start - midnight) / DAY)]
+    if (!day) return 'too_far'
+    if (!day.hours || !holds(day.hours, offset) || !holds(listingHours, offset)) {
+      return 'outside_hours'
+    }
+    if (day.blocks.some((block) => overlaps(block, offset))) return 'blocked'
+    if (start < now + rules.noticeMinutes * MINUTE) return 'short_notice'
+    return busy.get(start) ?? null
+  }
+
+  const freeDays = (): ReturnType<SlotRule['freeDays']> =>
+    dates.map((date, index) => ({
+      date,
+      times: GRID.filter(({ offset }) => !obstacleTo(midnight + index * DAY + offset)).map(
+        ({ time }) => time
+      )
+    }))
+
+  return { obstacleTo, freeDays }
+}
+
+/** Notice protects the owner, so it never stands in the way of a time that they chose. */
+export const withoutNotice = (diary: Diary): Diary => ({
+  ...diary,
+  rules: { ...diary.rules, noticeMinutes: 0 }
+})
+
+/** The free slots closest to a time that fell through, in order of time. */
+export function nearestFree(diary: Diary, wanted: Instant, count: number): Date[] {
+  const gap = (start: Date): number => Math.abs(start.getTime() - millis(wanted))
+  return slotRule(diary)
+    .freeDays()
+    .flatMap(({ date, times }) => times.map((time) => instantAt(date, time)))
+    .filter((start) => gap(start) > 0)
+    .sort((a, b) => gap(a) - gap(b))
+    .slice(0, count)
+    .sort((a, b) => a.getTime() - b.getTime())
+}

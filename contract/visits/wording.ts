@@ -1,0 +1,25 @@
+import { dayOf, formatDayAndTime, formatTime, type Instant } from '../time'
+import type { ReminderKind, VisitSide } from './rules'
+
+/** "Sat 9 Jan, 10:00 am or 11:30 am or Sun 10 Jan, 9:00 am" */
+export const listTimes = (times: Instant[]): string =>
+  times
+    .map((time, index) => {
+      const previous = times[index - 1]
+      return previous && dayOf(previous) === dayOf(time) ? formatTime(time) : formatDayAndTime(time)
+    })
+    .join(' or ')
+
+/** The same words reach the in-app list and the phone's own notification. */
+export function reminderText(
+  kind: ReminderKind,
+  side: VisitSide,
+  { start, title, name }: { start: Instant; title: string; name: string }
+): { title: string; body: string } {
+  const time = `${formatTime(start)} IST`
+  return {
+    title: kind === 'day' ? `Visit tomorrow at ${time}` : `Visit soon, at ${time}`,
+    body:
+      side === 'owner' ? `${name} is coming to see ${title}.` : `${name} will show you ${title}.`
+  }
+}

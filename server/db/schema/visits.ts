@@ -1,0 +1,48 @@
+import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+
+import { endingNames, visitStatuses, type OwnerRules, type VisitEvent } from '@/contract/visits'
+
+import { instant, primaryId, sequence } from './columns'
+
+export const visits = pgTable('visits', {
+  id: primaryId(),
+  sequence: sequence(),
+  propertyId: uuid().notNull(),
+  ownerId: uuid().notNull(),
+  tenantId: uuid().notNull(),
+  slotStart: instant().notNull(),
+  note: text(),
+  status: text({ enum: visitStatuses }).notNull(),
+  reason: text(),
+  ending: text({ enum: endingNames }),
+  /** A pending request's open times, in the tenant's order of preference. */
+  choices: instant().array().notNull().default([]),
+  otherTimes: instant().array().notNull().default([]),
+  /** A request's last choice, a confirmed visit's end, or the moment that it fell through. */
+  liveUntil: instant().notNull(),
+  /** When it moves from the tenant's upcoming visits to their past ones. */
+  listedUntil: instant().notNull(),
+  replacesId: uuid(),
+  /** Shared by a visit and all that replace it. */
+  calendarUid: uuid().notNull(),
+  nudged: boolean().notNull().default(false),
+  tenantAbsent: boolean().notNull().default(false),
+  ownerAbsent: boolean().notNull().default(false),
+  history: jsonb().$type<VisitEvent[]>().notNull(),
+  createdAt: instant().notNull(),
+  /** When the owner, in person, confirmed or declined it. */
+  answeredAt: instant(),
+  confirmedAt: instant()
+})
+export type VisitRow = Omit<typeof visits.$inferSelect, 'sequence'>
+
+export const ownerAvailability = pgTable('owner_availability', {
+  ownerId: uuid().primaryKey(),
+  rules: jsonb().$type<OwnerRules>().notNull()
+})
+
+export const visitSettings = pgTable('visit_settings', {
+  propertyId: uuid().primaryKey(),
+  autoConfirm: boolean().notNull().default(false),
+  meetingInstructions: text()
+})

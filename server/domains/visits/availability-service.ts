@@ -1,0 +1,136 @@
+import { and, eq } from 'drizzle-orm'
+import type { z } from 'zod'
+
+import { dayOf } from '@/contract/time'
+import { collision, slotRule, withoutNotice } from '@/contract/visits'
+import type {
+  AvailabilityChanges,
+  OwnerRules,
+  VisitSettings,
+  VisitSettingsChanges
+} from '@/contract/visits'
+
+import { announce } from '../../announce'
+import { inTransaction, type Context } from '../../context'
+import { properties } from '../../db/schema/properties'
+import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
+import { found } from '../../errors'
+import { lockOwn, ownedBy } from '../properties/queries'
+import { readAgenda } from './agenda-queries'
+import { lockOwner } from './change-queries'
+import { readRules } from './diary-queries'
+import { announceSlots } from './notices'
+
+type Collision = z.output<typeof collision>
+
+/** The confirmed visits that these rules would refuse if they were asked for now. */
+async function collisionsWith(
+  ctx: Context,
+  ownerId: string,
+  rules: OwnerRules
+): Promise<Collision[]> {
+  const { appointments } = await readAgenda(ctx, { id: ownerId, role: 'owner' })
+  const now = ctx.clock.now()
+  return appointments.flatMap((entry) => {
+    const ownerVisits = appointments.filter((other) => other !== entry)
+    const listing = { ...entry, id: entry.propertyId }
+    const rule = slotRule(withoutNotice({ now, listing, rules, ownerVisits, tenantVisits: [] }))
+    const obstacle = rule.obstacleTo(entry.start)
+    const cause = collision.shape.cause.options.find((option) => option === obstacle)
+    return cause ? { ...entry, cause } : []
+  })
+}
+
+export async function collisionsAt(
+  ctx: Context,
+  { id, ownerId }: { id: string; ownerId: string }
+): Promise<Collision[]> {
+  const all = await collisionsWith(ctx, ownerId, await readRules(ctx, ownerId))
+  return all.filter(({ propertyId }) => propertyId === id)
+}
+
+type Availability = OwnerRules & { collisions: Collision[] }
+
+function withoutPastBlocks(ctx: Context, rules: OwnerRules): OwnerRules {
+  const today = dayOf(ctx.clock.now())
+  const blocks = rules.blocks
+    .filter(({ lastDate }) => lastDate >= today)
+    .sort((a, b) => (a.date + a.from).localeCompare(b.date + b.from))
+  return { ...rules, blocks }
+}
+
+export async function readAvailability(ctx: Context, ownerId: string): Promise<Availability> {
+  const rules = withoutPastBlocks(ctx, await readRules(ctx, ownerId))
+  return { ...rules, collisions: await collisionsWith(ctx, ownerId, rules) }
+}
+
+export const saveAvailability = (
+  ctx: Context,
+  ownerId: string,
+  changes: AvailabilityChanges
+): Promise<Availability> =>
+  inTransaction(ctx, async (tx) => {
+    await lockOwner(tx, ownerId)
+    const rules = withoutPastBlocks(tx, { ...(await readRules(tx, ownerId)), ...changes })
+    await tx.db
+      .insert(ownerAvailability)
+      .values({ ownerId, rules })
+      .onConflictDoUpdate({ target: ownerAvailability.ownerId, set: { rules } })
+    announceSlots(tx, ownerId)
+    return { ...rules, collisions: await collisionsWith(tx, ownerId, rules) }
+  })
+
+type Settings = Omit<VisitSettings, 'collisions'> & { collisions: Collision[] }
+
+export async function readSettings(ctx: Context, ownerId: string, id: string): Promise<Settings> {
+  const { autoConfirm, ...settings } = found(
+    await ctx.db
+      .select({
+        title: properties.title,
+        hours: { from: properties.slotStart, to: properties.slotEnd },
+        autoConfirm: visitSettings.autoConfirm,
+        meetingInstructions: visitSettings.meetingInstructions
+      })
+      .from(properties)
+      .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
+      .where(and(eq(properties.id, id), ownedBy(ownerId)))
+  )
+  const collisions = await collisionsAt(ctx, { id, ownerId })
+  return { ...settings, autoConfirm: autoConfirm ?? false, collisions }
+}
+
+export const saveSettings = (
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { hours, ...changes }: VisitSettingsChanges
+): Promise<Settings> =>
+  inTransaction(ctx, async (tx) => {
+    await lockOwn(tx, ownerId, id)
+    await lockOwner(tx, ownerId)
+    if (hours) {
+      const values = { slotStart: hours.from, slotEnd: hours.to }
+      await tx.db.update(properties).set(values).where(eq(properties.id, id))
+      announce(tx, [ownerId], { topic: 'property', id })
+    }
+    const values = { propertyId: id, ...changes }
+    await tx.db
+      .insert(visitSettings)
+      .values(values)
+      .onConflictDoUpdate({ target: visitSettings.propertyId, set: values })
+    if (changes.meetingInstructions !== undefined) await announceToVisitors(tx, id)
+    announceSlots(tx, ownerId)
+    return readSettings(tx, ownerId, id)
+  })
+
+async function announceToVisitors(tx: Context, propertyId: string): Promise<void> {
+  const visitors = await tx.db
+    .select({ id: visits.tenantId })
+    .from(visits)
+    .where(and(eq(visits.propertyId, propertyId), eq(visits.status, 'confirmed')))
+  announce(
+    tx,
+    visitors.map(({ id }) => id),
+    { topic: 'visit' }
+  )
+}

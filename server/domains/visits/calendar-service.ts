@@ -1,0 +1,66 @@
+import { and, eq, isNotNull } from 'drizzle-orm'
+import ical, { ICalAlarmType, ICalCalendarMethod, ICalEventStatus } from 'ical-generator'
+
+import { after, SECOND } from '@/contract/time'
+import { reminderLeads, SLOT_LENGTH, visitPath } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import { visits } from '../../db/schema/visits'
+import { conflict } from '../../errors'
+import type { Party } from './guards'
+import { recordOf } from './record-queries'
+
+/**
+ * The calendar entry as it stands now, whichever of its visits is asked for. SEQUENCE counts the
+ * confirmations and cancellations so far, so a calendar always takes the newer file.
+ */
+export async function calendarFile(ctx: Context, user: Party, id: string): Promise<string> {
+  const { tenantId, calendarUid, place, meetingInstructions, name, phone } = await recordOf(
+    ctx,
+    user,
+    id
+  )
+  const confirmations = await ctx.db
+    .select()
+    .from(visits)
+    .where(
+      and(
+        eq(visits.tenantId, tenantId),
+        eq(visits.calendarUid, calendarUid),
+        isNotNull(visits.confirmedAt)
+      )
+    )
+    .orderBy(visits.sequence)
+  const current = confirmations.at(-1)
+  if (!current) throw conflict('never_confirmed', 'This visit has not been confirmed.')
+
+  const cancellations = confirmations.filter(({ ending }) => ending && ending !== 'moved')
+  const isCancelled = current.status === 'cancelled'
+  const lines = isCancelled
+    ? [current.reason]
+    : [[name, phone].filter(Boolean).join(', '), meetingInstructions, current.note]
+
+  const calendar = ical({
+    prodId: { company: 'Rental Platform', product: 'Visits' },
+    method: ICalCalendarMethod.PUBLISH
+  })
+  calendar.createEvent({
+    id: calendarUid,
+    sequence: confirmations.length - 1 + cancellations.length,
+    stamp: ctx.clock.now(),
+    start: current.slotStart,
+    end: after(current.slotStart, SLOT_LENGTH),
+    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    summary: `Visit: ${place.title}`,
+    description: lines.filter(Boolean).join('\n\n'),
+    location: {
+      title: [place.address, place.area, place.city].filter(Boolean).join(', '),
+      geo: { lat: place.lat, lon: place.lng }
+    },
+    url: `${ctx.origin}/app${visitPath(current.id)}`,
+    alarms: isCancelled
+      ? []
+      : [{ type: ICalAlarmType.display, trigger: reminderLeads.hour / SECOND }]
+  })
+  return `${calendar.toString()}\r\n`
+}

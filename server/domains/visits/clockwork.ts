@@ -1,0 +1,67 @@
+import { after, dayOf, HOUR } from '@/contract/time'
+import { reminderLeads, remindersFor, visitRoles, type ReminderKind } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import type { VisitRow } from '../../db/schema/visits'
+import { job, schedule } from '../../jobs/job'
+import { lockStoredVisit, saveVisits, type NamedVisit } from './change-queries'
+import * as notices from './notices'
+import { asOf } from './states'
+
+const NUDGE_LEAD = 3 * HOUR
+
+interface Moment {
+  at: Date
+  prompt?: ReminderKind | 'nudge'
+}
+
+/** When the clock next matters to a visit, in order. */
+function momentsOf({ status, slotStart, liveUntil, nudged }: VisitRow): Moment[] {
+  if (status === 'pending') {
+    const nudge: Moment = { at: after(slotStart, -NUDGE_LEAD), prompt: 'nudge' }
+    return [...(nudged ? [] : [nudge]), { at: slotStart }]
+  }
+  if (status !== 'confirmed') return []
+  return [
+    { at: after(slotStart, -reminderLeads.day), prompt: 'day' },
+    { at: after(slotStart, -reminderLeads.hour), prompt: 'hour' },
+    { at: liveUntil }
+  ]
+}
+
+/** Each visit has one job, for its next moment, so its reminders follow every change. */
+export async function windClock(tx: Context, visit: VisitRow, now: Date): Promise<void> {
+  const next = momentsOf(visit).find(({ at }) => at > now)
+  const payload = { id: visit.id, since: now.toISOString() }
+  if (next) await schedule(tx, tick, payload, { at: next.at, key: visit.id })
+}
+
+async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promise<void> {
+  const isNoLongerTomorrow = kind === 'day' && dayOf(visit.slotStart) === dayOf(tx.clock.now())
+  if (isNoLongerTomorrow || visit.slotStart <= tx.clock.now()) return
+  const sides = visitRoles.filter((side) => remindersFor[side].includes(kind))
+  await notices.tell(tx, visit, ...sides.map((side) => notices.reminder(visit, kind, side)))
+}
+
+export const tick = job<{ id: string; since: string }>('visits.tick', async (tx, { id, since }) => {
+  const stored = await lockStoredVisit(tx, null, id)
+  const now = tx.clock.now()
+  let visit = asOf(stored, now)
+
+  if (visit.status !== stored.status) {
+    const words = visit.status === 'done' ? [notices.howWasIt(visit)] : notices.fellThrough(visit)
+    await notices.tell(tx, visit, ...words)
+  }
+
+  // A late job sends only the newest prompt, and none once the visit has begun.
+  const due = momentsOf(visit).findLast(({ at }) => at > new Date(since) && at <= now)?.prompt
+  if (due === 'nudge') {
+    visit = { ...visit, nudged: true }
+    await notices.tell(tx, visit, notices.unanswered(visit))
+  } else if (due) {
+    await remind(tx, visit, due)
+  }
+
+  if (visit !== stored) await saveVisits(tx, visit)
+  await windClock(tx, visit, now)
+})

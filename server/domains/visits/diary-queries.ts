@@ -1,0 +1,103 @@
+import { eq, sql, type SQL } from 'drizzle-orm'
+
+import { after } from '@/contract/time'
+import { NO_RULES, SLOT_LENGTH, SLOT_MINUTES, MAX_TRAVEL_MINUTES } from '@/contract/visits'
+import type { Diary, OwnerRules } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { properties, type PropertyRow } from '../../db/schema/properties'
+import { ownerAvailability, visitSettings } from '../../db/schema/visits'
+import { found } from '../../errors'
+
+const { placeholder } = sql
+
+export const placeColumns = {
+  id: properties.id,
+  title: properties.title,
+  address: properties.address,
+  area: properties.area,
+  city: properties.city,
+  lat: properties.lat,
+  lng: properties.lng,
+  slotStart: properties.slotStart,
+  slotEnd: properties.slotEnd,
+  coverPhotoId: properties.coverPhotoId
+}
+export type Place = Pick<PropertyRow, keyof typeof placeColumns>
+
+export interface ListingDiary extends Diary {
+  now: Date
+  listing: Place
+  ownerId: string
+  /** Whether anyone but its owner may see it. */
+  listed: boolean
+  archived: boolean
+  takesVisits: boolean
+  autoConfirm: boolean
+}
+
+const startInMillis: SQL = sql`extract(epoch from slot_start) * 1000`
+
+const diaryOf = builtOnce((db) =>
+  db
+    .select({
+      listing: placeColumns,
+      ownerId: properties.ownerId,
+      listed: properties.listed,
+      archived: sql<boolean>`${properties.archivedAt} is not null`,
+      status: properties.status,
+      autoConfirm: visitSettings.autoConfirm,
+      rules: ownerAvailability.rules,
+      ownerVisits: sql<Diary['ownerVisits'] | null>`(
+        select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id))
+        from visits
+        where owner_id = ${properties.ownerId} and status in ('confirmed', 'done')
+          and slot_start >= ${placeholder('since')})`,
+      tenantVisits: sql<number[] | null>`(
+        select json_agg(${startInMillis}) from visits
+        where tenant_id = ${placeholder('tenantId')} and status = 'confirmed'
+          and listed_until > ${placeholder('now')})`
+    })
+    .from(properties)
+    .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
+    .leftJoin(ownerAvailability, eq(ownerAvailability.ownerId, properties.ownerId))
+    .where(eq(properties.id, placeholder('propertyId')))
+    .prepare('visit_diary')
+)
+
+const LONGEST_REACH = (MAX_TRAVEL_MINUTES / SLOT_MINUTES + 1) * SLOT_LENGTH
+
+/** Under the owner's and the tenant's locks, it stays true until the transaction ends. */
+export async function readDiary(
+  ctx: Context,
+  propertyId: string,
+  tenantId: string | null
+): Promise<ListingDiary> {
+  const now = ctx.clock.now()
+  const { status, ...row } = found(
+    await diaryOf(ctx.db).execute({
+      propertyId,
+      tenantId,
+      now: now.toISOString(),
+      since: after(now, -LONGEST_REACH).toISOString()
+    })
+  )
+  return {
+    ...row,
+    now,
+    takesVisits: row.listed && status === 'available',
+    autoConfirm: row.autoConfirm ?? false,
+    rules: row.rules ?? NO_RULES,
+    ownerVisits: row.ownerVisits ?? [],
+    tenantVisits: row.tenantVisits ?? []
+  }
+}
+
+export async function readRules(ctx: Context, ownerId: string): Promise<OwnerRules> {
+  const [row] = await ctx.db
+    .select()
+    .from(ownerAvailability)
+    .where(eq(ownerAvailability.ownerId, ownerId))
+  return row?.rules ?? NO_RULES
+}

@@ -1,0 +1,51 @@
+import { and, eq, sql } from 'drizzle-orm'
+
+import { after, DAY } from '@/contract/time'
+import { FUNNEL_DAYS, type VisitFunnel } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { properties } from '../../db/schema/properties'
+import { found } from '../../errors'
+
+const { placeholder } = sql
+
+// A visit and those that replace it count once, as does a tenant who came twice and then booked.
+const figures = sql<VisitFunnel>`(
+  select json_build_object(
+    'requests', count(distinct calendar_uid),
+    'confirmed', count(distinct calendar_uid) filter (where confirmed_at is not null),
+    'attended', count(distinct calendar_uid) filter (where attended),
+    'booked', count(distinct tenant_id) filter (where attended and exists (
+      select from bookings
+      where bookings.property_id = asked.property_id and bookings.tenant_id = asked.tenant_id
+        and bookings.status in ('confirmed', 'active', 'completed')
+        and bookings.created_at >= asked.created_at)),
+    'medianAnswerMinutes', round(percentile_cont(0.5) within group (
+      order by extract(epoch from answered_at - created_at) / 60)))
+  from (
+    select *, status in ('confirmed', 'done') and live_until <= ${placeholder('now')}
+      and not tenant_absent and not owner_absent as attended
+    from visits
+    where property_id = ${placeholder('id')} and created_at > ${placeholder('since')}) as asked)`
+
+const funnelOf = builtOnce((db) =>
+  db
+    .select({ figures })
+    .from(properties)
+    .where(
+      and(
+        eq(properties.id, placeholder('id')),
+        eq(properties.ownerId, placeholder('ownerId')),
+        sql`${properties.archivedAt} is null`
+      )
+    )
+    .prepare('visit_funnel')
+)
+
+export async function readFunnel(ctx: Context, ownerId: string, id: string): Promise<VisitFunnel> {
+  const now = ctx.clock.now()
+  const since = after(now, -FUNNEL_DAYS * DAY).toISOString()
+  const rows = await funnelOf(ctx.db).execute({ id, ownerId, since, now: now.toISOString() })
+  return found(rows).figures
+}

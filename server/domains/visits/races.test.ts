@@ -1,0 +1,140 @@
+import { eq, inArray } from 'drizzle-orm'
+import { describe, expect, it } from 'vitest'
+
+import { brokenConstraint } from '../../db/database'
+import { notifications } from '../../db/schema/notifications'
+import { visits } from '../../db/schema/visits'
+import { onPostgres } from '../../testing/database'
+import { addListing } from '../../testing/listings'
+import { useServer } from '../../testing/use-server'
+import { noticeKinds, visitScene } from '../../testing/visits'
+
+const server = useServer()
+
+const many = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)))
+const tally = (values) =>
+  values.reduce((counts, value) => ({ ...counts, [value]: (counts[value] ?? 0) + 1 }), {})
+const stored = (list) =>
+  server.ctx.db
+    .select()
+    .from(visits)
+    .where(
+      inArray(
+        visits.id,
+        list.map(({ id }) => id)
+      )
+    )
+
+it('refuses, in the database itself, two confirmed visits that overlap', async () => {
+  const { tenant, at, book } = await visitScene(server)
+  const elsewhere = await visitScene(server)
+  await book(at('10:00'))
+  const sameOwner = await book(at('11:00'), { by: await server.person('tenant') })
+  const sameTenant = await elsewhere.book(at('12:00'), { by: tenant })
+  const overlap = ({ id }) =>
+    server.ctx.db
+      .update(visits)
+      .set({ slotStart: new Date(at('10:15')) })
+      .where(eq(visits.id, id))
+      .catch(brokenConstraint)
+  expect(await overlap(sameOwner)).toBe('visits_one_at_a_time_for_owner')
+  expect(await overlap(sameTenant)).toBe('visits_one_at_a_time_for_tenant')
+})
+
+it('cancels a deleted listing’s coming visits, and tells each tenant once', async () => {
+  const { owner, tenant, listing, at, book } = await visitScene(server)
+  const { id } = await book(at('10:00'))
+  const move = await tenant.post(`/visits/${id}/reschedule`, { slotStart: at('16:00') })
+  await owner.delete(`/properties/${listing.id}`)
+  expect((await stored([{ id }, move])).map(({ status, reason }) => [status, reason])).toEqual(
+    Array(2).fill(['cancelled', 'The listing has been removed.'])
+  )
+  expect(await noticeKinds(tenant)).toEqual(['confirmed', 'cancelled'])
+})
+
+describe.runIf(onPostgres)('at the same moment', () => {
+  it('one of 200 confirmations takes the half hour, and each tenant is told once', async () => {
+    const { owner, at, ask } = await visitScene(server)
+    const listings = await many(9, () => addListing(server, owner))
+    const requests = await many(200, async (index) =>
+      ask(at('10:00'), {
+        by: await server.person('tenant'),
+        at: listings[index % 9],
+        backups: index % 2 ? [at('15:00')] : []
+      })
+    )
+
+    const answers = await many(200, (index) =>
+      owner.try.post(`/visits/${requests[index].id}/confirm`, { slotStart: at('10:00') })
+    )
+    expect(tally(answers.map(({ status }) => status))).toEqual({ 200: 1, 409: 199 })
+
+    const winner = answers.findIndex(({ status }) => status === 200)
+    const rows = await stored(requests)
+    requests.forEach(({ id }, index) => {
+      const { status, slotStart } = rows.find((row) => row.id === id)
+      const lost = index % 2 ? ['pending', at('15:00')] : ['declined', at('10:00')]
+      const expected = index === winner ? ['confirmed', at('10:00')] : lost
+      expect([status, slotStart.toISOString()]).toEqual(expected)
+    })
+    const tenantIds = requests.map(({ tenantId }) => tenantId)
+    const told = await server.ctx.db
+      .select()
+      .from(notifications)
+      .where(inArray(notifications.userId, tenantIds))
+    expect(told.map(({ userId }) => userId).sort()).toEqual(tenantIds.sort())
+  }, 120_000)
+
+  it('owners who share tenants double-book no one and never deadlock', async () => {
+    const scenes = await many(6, () => visitScene(server))
+    const { at } = scenes[0]
+    const times = ['10:00', '10:30', '11:00'].map((time) => at(time))
+    const pairs = scenes.flatMap((host) => scenes.map(({ tenant }) => ({ host, tenant })))
+    const requests = await many(pairs.length, (index) =>
+      pairs[index].host.ask(times[0], { by: pairs[index].tenant, backups: times.slice(1) })
+    )
+
+    const answers = await many(pairs.length * 3, (turn) => {
+      const index = (turn * 7) % pairs.length
+      const slotStart = times[Math.floor(turn / pairs.length)]
+      return pairs[index].host.owner.try.post(`/visits/${requests[index].id}/confirm`, {
+        slotStart
+      })
+    })
+    expect(Object.keys(tally(answers.map(({ status }) => status)))).toEqual(['200', '409'])
+
+    const rows = await stored(requests)
+    const held = rows.filter(({ status }) => status === 'confirmed')
+    for (const row of rows.filter(({ status }) => status === 'pending')) {
+      const busy = held.filter(
+        (each) => each.ownerId === row.ownerId || each.tenantId === row.tenantId
+      )
+      for (const { slotStart } of busy) expect(row.choices).not.toContainEqual(slotStart)
+    }
+    expect(held).toHaveLength(answers.filter(({ status }) => status === 200).length)
+  }, 120_000)
+
+  it('a tenant’s requests keep to one a property and ten in all', async () => {
+    const { owner, tenant, at } = await visitScene(server)
+    const listings = await many(15, () => addListing(server, owner))
+    const answers = await many(30, (index) =>
+      tenant.try.post('/visits', { propertyId: listings[index % 15].id, slotStart: at('10:00') })
+    )
+    const made = answers.filter(({ status }) => status === 201)
+    expect(tally(answers.map(({ status }) => status))).toEqual({ 201: 10, 409: 20 })
+    expect(new Set(made.map(({ body }) => body.propertyId)).size).toBe(10)
+  })
+
+  it('no request outlives the deletion of its listing', async () => {
+    const { owner, listing, at } = await visitScene(server)
+    const tenants = await many(20, () => server.person('tenant'))
+    await Promise.all(tenants.map((each) => each.accessToken()))
+    const answers = await many(20, (index) =>
+      index === 8
+        ? owner.try.delete(`/properties/${listing.id}`)
+        : tenants[index].try.post('/visits', { propertyId: listing.id, slotStart: at('10:00') })
+    )
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([])
+    expect((await owner.get('/visits?status=pending')).items).toEqual([])
+  })
+})

@@ -1,0 +1,126 @@
+import { after, DAY, type Instant } from '@/contract/time'
+import { endings, signals, SLOT_LENGTH } from '@/contract/visits'
+import type { Ending, Signal, VisitEvent, VisitSide, VisitSummary } from '@/contract/visits'
+
+import type { VisitRow } from '../../db/schema/visits'
+
+/** How long a visit that fell through stays among the tenant's upcoming ones, asking for a time. */
+const SECOND_CHANCE = 2 * DAY
+const MAX_HISTORY = 60
+
+const stockReasons: Partial<Record<Ending, string>> = {
+  slot_lost: 'The time went to another visit.',
+  tenant_busy: 'Another of the tenant’s visits was confirmed for the same time.',
+  expired: 'The request was not answered in time.',
+  moved: 'Moved to another time.'
+}
+
+export const isSameTime = (a: Instant, b: Instant): boolean => +new Date(a) === +new Date(b)
+const earliest = (times: Date[]): Date => new Date(Math.min(...times.map(Number)))
+const latest = (times: Date[]): Date => new Date(Math.max(...times.map(Number)))
+
+export interface Happening extends Pick<VisitEvent, 'kind' | 'by'> {
+  at: Date
+  times?: Date[]
+  text?: string | null
+}
+
+export function withEvent<V extends Pick<VisitRow, 'history'>>(visit: V, happening: Happening): V {
+  const { kind, by, at, times, text } = happening
+  const event: VisitEvent = {
+    kind,
+    by,
+    at: at.toISOString(),
+    ...(times?.length && { times: times.map((time) => time.toISOString()) }),
+    ...(text && { text })
+  }
+  return { ...visit, history: [...visit.history, event].slice(-MAX_HISTORY) }
+}
+
+type Waiting = Pick<VisitRow, 'status' | 'choices' | 'slotStart' | 'liveUntil' | 'listedUntil'>
+
+export const waitingOn = (choices: Date[]): Waiting => ({
+  status: 'pending',
+  choices,
+  slotStart: earliest(choices),
+  liveUntil: latest(choices),
+  listedUntil: after(latest(choices), SECOND_CHANCE)
+})
+
+export function confirmed<V extends VisitRow>(
+  visit: V,
+  start: Date,
+  how: Pick<Happening, 'kind' | 'by' | 'at'>
+): V {
+  const end = after(start, SLOT_LENGTH)
+  return {
+    ...withEvent(visit, { ...how, times: [start] }),
+    status: 'confirmed',
+    choices: [],
+    slotStart: start,
+    liveUntil: end,
+    listedUntil: end,
+    confirmedAt: how.at
+  }
+}
+
+export interface Closing extends Omit<Happening, 'kind'> {
+  kind: Ending
+}
+
+/** `times` are those offered instead. */
+export function ended<V extends VisitRow>(visit: V, closing: Closing): V {
+  const { kind, at, times = [], text } = closing
+  const { status, wantsNewTime } = endings[kind]
+  return {
+    ...withEvent(visit, closing),
+    status,
+    ending: kind,
+    reason: text ?? stockReasons[kind] ?? null,
+    choices: [],
+    otherTimes: times,
+    liveUntil: at,
+    listedUntil: wantsNewTime ? latest([after(at, SECOND_CHANCE), ...times]) : at
+  }
+}
+
+/** What the clock has made of a stored visit, whether or not a job has written that down yet. */
+export function asOf<V extends VisitRow>(visit: V, now: Date): V {
+  const { status, slotStart, liveUntil: at } = visit
+  if (status === 'confirmed' && at <= now) {
+    return { ...withEvent(visit, { kind: 'done', by: null, at }), status: 'done' }
+  }
+  if (status !== 'pending' || slotStart > now) return visit
+  const open = visit.choices.filter((choice) => choice > now)
+  return open.length
+    ? { ...visit, ...waitingOn(open) }
+    : ended({ ...visit, slotStart: at }, { kind: 'expired', by: null, at })
+}
+
+const CONFIRMATIONS: VisitEvent['kind'][] = ['confirmed', 'auto_confirmed', 'offer_taken']
+
+/** The newest event that matches since this visit, not one that it replaced, was confirmed. */
+function lastSinceConfirmed(
+  { history, confirmedAt }: VisitRow,
+  matches: (event: VisitEvent) => boolean
+): VisitEvent | undefined {
+  if (!confirmedAt) return undefined
+  const event = history.findLast((each) => matches(each) || CONFIRMATIONS.includes(each.kind))
+  return event && matches(event) ? event : undefined
+}
+
+export function signalOf(visit: VisitRow, side: VisitSide): Signal | null {
+  const kinds: readonly string[] = signals
+  const event = lastSinceConfirmed(visit, ({ kind, by }) => by === side && kinds.includes(kind))
+  return signals.find((signal) => signal === event?.kind) ?? null
+}
+
+export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
+  const event = lastSinceConfirmed(visit, ({ kind }) => kind.endsWith('interested'))
+  return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
+}
+
+export function cameWithBackups({ history }: VisitRow): boolean {
+  const request = history.findLast(({ kind }) => kind === 'requested' || kind === 'move_requested')
+  return (request?.times?.length ?? 0) > 1
+}
