@@ -187,10 +187,10 @@ const updateVisits = builtOnce((db) =>
     .prepare('save_visits')
 )
 
+/** It names no visit, since one's change shows on others too, as a rival or as a successor. */
 function announceVisits(tx: Context, changed: VisitRow[]): void {
-  for (const { id, ownerId, tenantId } of changed) {
-    announce(tx, [ownerId, tenantId], { topic: 'visit', id })
-  }
+  const people = new Set(changed.flatMap(({ ownerId, tenantId }) => [ownerId, tenantId]))
+  announce(tx, [...people], { topic: 'visit' })
 }
 
 export async function saveVisits(tx: Context, ...changed: VisitRow[]): Promise<void> {
