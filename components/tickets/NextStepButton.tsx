@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import type { TicketSummary } from '@/contract/tickets/records'
 import { ticketLink } from '@/contract/tickets/wording'
+import { useMe } from '@/hooks/common/useMe'
 import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
 
@@ -16,10 +17,12 @@ interface Props {
   small?: boolean
 }
 
-export function NextStepButton({ ticket: { id, number, status }, small }: Props): ReactElement {
+export function NextStepButton({ ticket, small }: Props): ReactElement {
+  const { id, number, status, assigneeId } = ticket
+  const start = useMe().id === assigneeId ? 'Start work' : 'Mark as started'
   const [changeStatus] = useChangeTicketStatusMutation()
   const isStarted = status === 'in_progress'
-  const label = isStarted ? 'Complete' : 'Start work'
+  const label = isStarted ? 'Complete' : start
   return (
     <Button
       needsNetwork

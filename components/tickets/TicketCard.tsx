@@ -16,10 +16,10 @@ import { duePhrase, formatMoment } from '@/lib/tickets/phrases'
 import { cn } from '@/utils/classes'
 import { formatAgo } from '@/utils/time'
 
-import { CATEGORY_ICONS, STATUS_LOOKS } from './looks'
+import { CATEGORY_ICONS, CATEGORY_TONES, STATUS_LOOKS } from './looks'
 import { flagsOf, TicketFlags } from './TicketFlags'
 
-const THUMBNAIL = 64
+const THUMBNAIL = 60
 
 interface Props {
   ticket: TicketSummary
@@ -62,7 +62,7 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
         aria-label={spoken.join(', ')}
         onPress={isPicking ? onPick : open}
         onLongPress={onPick}
-        className="gap-2.5 p-3">
+        className="gap-2 px-3 pb-2.5 pt-3">
         <View className="flex-row gap-3">
           {cover ? (
             <Photo
@@ -72,7 +72,11 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
               style={{ width: THUMBNAIL, height: THUMBNAIL }}
             />
           ) : (
-            <IconTile name={CATEGORY_ICONS[category]} size={THUMBNAIL} />
+            <IconTile
+              name={CATEGORY_ICONS[category]}
+              tone={CATEGORY_TONES[category]}
+              size={THUMBNAIL}
+            />
           )}
           <View className="flex-1 gap-0.5">
             <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -113,7 +117,7 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
           <StatusLine ticket={ticket} />
           {!!when && <Text variant="caption">{when}</Text>}
         </Touchable>
-        {action && <View className="max-w-[55%] py-1.5">{action}</View>}
+        {action && <View className="max-w-[55%] py-1">{action}</View>}
       </View>
     </View>
   )

@@ -27,6 +27,14 @@ export const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
   other: 'hammer-outline'
 }
 
+export const CATEGORY_TONES: Record<TicketCategory, Tone> = {
+  plumbing: 'info',
+  electrical: 'warning',
+  appliance: 'accent',
+  cleaning: 'success',
+  other: 'neutral'
+}
+
 export const STATUS_LOOKS: Record<TicketStatus, Look> = {
   submitted: { icon: 'paper-plane', tone: 'warning' },
   assigned: { icon: 'person', tone: 'info' },

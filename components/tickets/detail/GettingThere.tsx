@@ -4,6 +4,7 @@ import { Avatar } from '@/components/common/Avatar'
 import { IconButton } from '@/components/common/IconButton'
 import { Row, Rows } from '@/components/common/Row'
 import type { Ticket, TicketContact } from '@/contract/tickets/records'
+import { isOpen } from '@/contract/tickets/rules'
 import { ENTRY_LABELS } from '@/contract/tickets/terms'
 import { useMe } from '@/hooks/common/useMe'
 import { callPhone, openDirections } from '@/lib/device/otherApps'
@@ -36,7 +37,7 @@ function Contact({
 }
 
 /** The address, how to get in and whom to call. A tenant sees only what they said about entry. */
-export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement {
+export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | null {
   const me = useMe()
   const { place, people, entryPermission, entryHours } = ticket
   const contacts = [
@@ -44,6 +45,8 @@ export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement {
     { part: 'Assignee', person: people?.assignee },
     { part: 'Owner', person: people?.owner }
   ]
+  const showsEntry = entryPermission && isOpen(ticket.status)
+  if (!people && !showsEntry) return null
   return (
     <Rows>
       {people && (
@@ -61,7 +64,7 @@ export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement {
           }
         />
       )}
-      {entryPermission && (
+      {showsEntry && (
         <Row
           icon="key-outline"
           title={ENTRY_LABELS[entryPermission]}

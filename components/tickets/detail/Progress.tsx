@@ -28,7 +28,7 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
       aria-valuetext={STATUS_LABELS[status]}
       className="flex-row gap-1">
       {repairSteps.map((step, index) => (
-        <View key={step} className="grow gap-1.5">
+        <View key={step} className="flex-1 gap-1.5">
           <View
             className="h-1.5 rounded-full"
             style={{ backgroundColor: index <= reached ? colors[tones[tone].text] : colors.line }}
@@ -36,6 +36,7 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
           <Text
             variant="caption"
             tone={step === status ? tone : undefined}
+            numberOfLines={1}
             maxFontSizeMultiplier={1}
             className={step === status ? 'text-[11px] font-bold' : 'text-[11px] font-normal'}>
             {STATUS_LABELS[step]}

@@ -75,7 +75,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         form={form}
         name="note"
         label="What was done? (optional)"
-        placeholder="Replaced the washer and tested it"
+        placeholder="e.g. Replaced the washer and tested it"
         hint={tenantId || reportCount ? 'Whoever reported it sees this' : undefined}
         inputClassName="min-h-20"
       />

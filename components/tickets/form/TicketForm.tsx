@@ -93,14 +93,14 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
         form={form}
         name="description"
         label="What is wrong?"
-        placeholder="The kitchen tap has been dripping since Monday"
+        placeholder="e.g. The kitchen tap has been dripping since Monday"
       />
       <PhotoPicker draft={photos} label="Photos (optional)" />
       <FormText
         form={form}
         name="room"
         label="Room or spot (optional)"
-        placeholder="204, kitchen, terrace"
+        placeholder="e.g. 204 or Kitchen"
         maxLength={MAX_ROOM}
       />
       {!isTenant && (
@@ -108,7 +108,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
           form={form}
           name="title"
           label="Title that residents see (optional)"
-          placeholder="The lift is out of order"
+          placeholder="e.g. The lift is out of order"
           hint="Give a common-area fault a title, and residents can tap “Me too” instead of reporting it again."
           maxLength={MAX_TITLE}
         />

@@ -96,7 +96,7 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
           form={form}
           name="title"
           label="Title that residents see"
-          placeholder="The water pump has failed"
+          placeholder="e.g. The water pump has failed"
           maxLength={MAX_TITLE}
         />
       )}
