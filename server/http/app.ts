@@ -78,7 +78,8 @@ export async function buildApp(
     // Long enough for a photo on a poor connection.
     requestTimeout: 2 * MINUTE,
     trustProxy: ctx.config.trustedProxies,
-    frameworkErrors: (error, _request, reply) => refuse(error, reply)
+    // An address that the router cannot read names nothing.
+    frameworkErrors: (_error, _request, reply) => refuse(notFound(), reply)
   })
   app.decorateRequest('caller', null)
   app.setErrorHandler((error, _request, reply) => refuse(error, reply))

@@ -56,7 +56,7 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
 
 export async function endSession(ctx: Context, refreshToken: string): Promise<void> {
   const claims = readRefreshToken(ctx, refreshToken)
-  if (!claims) return
+  if (!claims) throw unauthorized()
   await ctx.db.delete(sessions).where(eq(sessions.id, claims.sessionId))
   afterCommit(ctx, () => ctx.realtime.disconnect(sessionRoom(claims.sessionId)))
 }
