@@ -1,12 +1,53 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { CountTile } from '@/components/bookings/CountTile'
+import { IncomeChart } from '@/components/bookings/IncomeChart'
+import { OccupancyCard } from '@/components/bookings/OccupancyCard'
+import { QueryState } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
+import { everythingChanged } from '@/lib/api/base'
+import { useIncomeQuery, useOccupancyQuery } from '@/lib/api/bookings'
+import { useTicketCountsQuery } from '@/lib/api/tickets'
+import { store } from '@/lib/store'
 
 export default function DashboardScreen(): ReactElement {
+  const income = useIncomeQuery()
+  const occupancy = useOccupancyQuery()
+  const tickets = useTicketCountsQuery().data
+
+  function refresh(): unknown {
+    store.dispatch(everythingChanged())
+    return income.refetch()
+  }
+
   return (
-    <Screen title="Dashboard">
-      <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+    <Screen title="Dashboard" onRefresh={refresh} className="gap-3 pt-1">
+      <View className="flex-row gap-3">
+        <CountTile
+          label="Pending visits"
+          count={undefined}
+          icon="calendar"
+          tone="info"
+          link="/requests/visits"
+        />
+        <CountTile
+          label="Open tickets"
+          count={tickets?.open}
+          alert={tickets?.overdue ? `${tickets.overdue} overdue` : undefined}
+          icon="construct"
+          tone="warning"
+          link="/requests/maintenance"
+        />
+      </View>
+      <QueryState query={income}>
+        {({ items }) => (
+          <>
+            <IncomeChart months={items} />
+            <QueryState query={occupancy}>{(shares) => <OccupancyCard {...shares} />}</QueryState>
+          </>
+        )}
+      </QueryState>
     </Screen>
   )
 }

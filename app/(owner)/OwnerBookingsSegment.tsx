@@ -1,7 +1,30 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { BookingCard } from '@/components/bookings/BookingCard'
+import { BookingList } from '@/components/bookings/BookingList'
+import { Counterpart } from '@/components/bookings/Counterpart'
+import { ResidentsPanel } from '@/components/residents/ResidentsPanel'
+import type { Booking } from '@/contract/bookings'
+
+const renderBooking = (booking: Booking): ReactElement => (
+  <BookingCard
+    booking={booking}
+    footer={
+      <View className="-mb-3 border-t border-line">
+        <Counterpart booking={booking} />
+      </View>
+    }
+  />
+)
 
 export default function OwnerBookingsSegment(): ReactElement {
-  return <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+  return (
+    <BookingList
+      path="/requests/bookings"
+      header={<ResidentsPanel />}
+      empty={{ message: 'Bookings of your listings show here, with the tenant’s contact.' }}
+      renderItem={renderBooking}
+    />
+  )
 }

@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { BookingCard } from '@/components/bookings/BookingCard'
+import { BookingList } from '@/components/bookings/BookingList'
+import { PendingInvitations } from '@/components/staff/PendingInvitations'
+import { openLink } from '@/lib/navigation'
 
 export default function StaysSegment(): ReactElement {
-  return <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+  return (
+    <BookingList
+      path="/bookings"
+      header={<PendingInvitations kind="resident" />}
+      empty={{
+        message: 'Find a place that you like, and book it in a minute.',
+        action: { label: 'Explore places', onPress: () => openLink('/explore') }
+      }}
+      renderItem={(booking) => <BookingCard booking={booking} />}
+    />
+  )
 }

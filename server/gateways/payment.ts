@@ -53,15 +53,16 @@ export class ProviderUnavailable extends Error {}
 export const hexSignature = (secret: string, message: string | Buffer): string =>
   createHmac('sha256', secret).update(message).digest('hex')
 
+export const simulatorKeys = (signingSecret: string): Omit<RazorpaySettings, 'apiUrl'> => ({
+  keyId: 'rzp_test_simulator',
+  keySecret: sign(signingSecret, 'simulator key'),
+  webhookSecret: sign(signingSecret, 'simulator webhook')
+})
+
 export function razorpaySettings({ config, ownOrigin }: Context): RazorpaySettings {
   if (config.razorpay) return config.razorpay
   if (!config.demo) throw new Error('Razorpay is not configured')
-  return {
-    apiUrl: ownOrigin + SIMULATOR_PATH,
-    keyId: 'rzp_test_simulator',
-    keySecret: sign(config.signingSecret, 'simulator key'),
-    webhookSecret: sign(config.signingSecret, 'simulator webhook')
-  }
+  return { apiUrl: ownOrigin + SIMULATOR_PATH, ...simulatorKeys(config.signingSecret) }
 }
 
 export interface PaymentGateway {

@@ -126,6 +126,8 @@ describe('the checkout page', () => {
     const { keySecret, webhookSecret } = razorpaySettings(server.ctx)
     for (const text of ['<b>', keySecret, webhookSecret]) expect(html).not.toContain(text)
     expect(response.headers.get('content-security-policy')).toContain("frame-ancestors 'self'")
+    // Razorpay checks which site opened it, but must not learn the signed address.
+    expect(response.headers.get('referrer-policy')).toBe('strict-origin')
   })
 
   it('opens only with its signature, and only while the dates are held', async () => {

@@ -30,13 +30,7 @@ const policy = (nonce: string): string =>
 
 export function sendPage(reply: FastifyReply, { body, script, library }: HtmlPage): string {
   const nonce = randomBytes(16).toString('base64')
-  reply.raw.removeHeader('x-frame-options')
-  reply.headers({
-    'content-security-policy': policy(nonce),
-    // Razorpay checks which site opened it, but must not learn the signed address.
-    'referrer-policy': 'strict-origin',
-    'cache-control': 'no-store'
-  })
+  reply.header('content-security-policy', policy(nonce))
   return `<!doctype html>
 <html lang="en">
 <head>

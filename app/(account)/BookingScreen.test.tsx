@@ -1,0 +1,94 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { File, Paths } from 'expo-file-system'
+import * as Print from 'expo-print'
+import * as Sharing from 'expo-sharing'
+
+import { cancelBooking, getBooking } from '@/contract/bookings'
+import { renderScreen, server } from '@/lib/testing'
+import { bookingWith, paymentWith, place } from '@/lib/testing/bookings'
+
+import BookingScreen from './BookingScreen'
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }))
+const offers = (name) => screen.queryByRole('button', { name }) !== null
+
+async function open(booking, as = 'tenant') {
+  server.on(getBooking, booking)
+  await renderScreen(<BookingScreen />, { as, params: { id: booking.id } })
+  await screen.findByText('Move-in')
+}
+
+it('cancels after asking, and follows the refund', async () => {
+  const cancelled = (refund) =>
+    bookingWith({
+      status: 'cancelled',
+      payments: [paymentWith({ refundReason: 'cancelled', ...refund })]
+    })
+  await open(bookingWith())
+  server.on(
+    cancelBooking,
+    () => (server.on(getBooking, cancelled({ refundStatus: 'requested' })), {})
+  )
+  await press('Cancel booking')
+  await screen.findByText(/You get all of ₹45,000 back/)
+  await press('Yes, cancel')
+  await screen.findByText('Refund of ₹45,000 requested')
+  expect(offers('Cancel booking')).toBe(false)
+
+  server.on(
+    getBooking,
+    cancelled({ refundStatus: 'processed', refundedAt: '2027-01-06T19:00:00Z' })
+  )
+  await server.push('changed', { topic: 'booking', id: 'booking-1' })
+  await screen.findByText('Refund of ₹45,000 made on 7 Jan 2027')
+})
+
+it('shares a PDF receipt in which a title stays text', async () => {
+  const printed = new File(Paths.cache, 'printed.pdf')
+  printed.create({ overwrite: true })
+  Print.printToFileAsync.mockResolvedValue({ uri: printed.uri })
+  await open(bookingWith({ property: { ...place, title: '<img src=x> & co' } }))
+  await press('Share receipt')
+
+  await waitFor(() =>
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/receipt-BOOKING-\.pdf$/),
+      expect.objectContaining({ mimeType: 'application/pdf' })
+    )
+  )
+  const [[{ html }]] = Print.printToFileAsync.mock.calls
+  for (const text of [
+    '&lt;img src=x&gt; &amp; co',
+    'Total paid ₹45,000',
+    '6 Jan 2027, 10:01 am IST',
+    'pay_1'
+  ]) {
+    expect(html).toContain(text)
+  }
+})
+
+it.each([
+  [
+    'a stay that has begun',
+    'tenant',
+    { status: 'active', startDate: '2027-01-06' },
+    ['Share receipt']
+  ],
+  ['a lapsed hold', 'tenant', { status: 'failed', payments: [] }, ['Book again']],
+  ['a paid booking', 'owner', {}, ['Share receipt', 'Call Asha Tenant']],
+  ['a resident’s stay', 'tenant', { source: 'resident', payments: [] }, []],
+  [
+    'a resident’s stay',
+    'owner',
+    { source: 'resident', payments: [] },
+    ['Call Asha Tenant', 'End stay']
+  ]
+])('on %s, offers the %s only what they may do', async (_name, role, fields, expected) => {
+  await open(bookingWith(fields), role)
+  expect(
+    ['Cancel booking', 'Share receipt', 'Book again', 'Call Asha Tenant', 'End stay'].filter(offers)
+  ).toEqual(expected)
+})

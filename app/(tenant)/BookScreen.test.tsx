@@ -1,0 +1,65 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { createBooking, getBookingOptions, getQuote } from '@/contract/bookings'
+import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { heldBooking, place } from '@/lib/testing/bookings'
+
+import BookScreen from './BookScreen'
+
+const OPTIONS = {
+  property: place,
+  today: '2027-06-01',
+  rates: [{ unit: 'month', rent: 1_500_000 }],
+  free: [{ from: '2027-06-20', to: null }]
+}
+
+const button = (name) => screen.findByRole('button', { name })
+
+async function open(options = OPTIONS) {
+  server.on(getBookingOptions, options)
+  // Not the listed rent, so that a price worked out on the phone would show.
+  server.on(getQuote, ({ unit, quantity }) => {
+    const [rent, deposit] = [4_000_000, 3_000_000]
+    return { unit, quantity: Number(quantity), rent, deposit, total: rent * quantity + deposit }
+  })
+  await renderScreen(<BookScreen />, { params: { id: place.id } })
+}
+
+it('starts on the first free day, shows the server’s price, and sends none', async () => {
+  server.on(createBooking, heldBooking())
+  await open()
+  await button('Pay ₹70,000')
+  expect(screen.queryByText(/UPI usually carries/)).toBeNull()
+  await userEvent.press(await button('Increase Months'))
+  await screen.findByText('UPI usually carries at most ₹1,00,000. Pay by card or netbanking.')
+
+  await setNetwork(false)
+  expect(await button('Pay ₹1,10,000')).toBeDisabled()
+  await setNetwork(true)
+  await userEvent.press(await button('Pay ₹1,10,000'))
+  expect(server.callsTo(createBooking)).toEqual([
+    { propertyId: place.id, startDate: '2027-06-20', unit: 'month', quantity: 2 }
+  ])
+  expect(openedLinks()).toEqual(['/bookings/booking-1/pay'])
+})
+
+it('says that taken dates are unavailable, and offers the next free day', async () => {
+  await open()
+  await userEvent.press(await screen.findByRole('radio', { name: 'Tuesday 15 June 2027, taken' }))
+  expect(screen.getByText('These dates are unavailable')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull()
+  await userEvent.press(await button('Start on 20 Jun 2027'))
+  expect(await button('Pay ₹70,000')).toBeEnabled()
+})
+
+it('books a mansion by the night, until the morning after the last', async () => {
+  await open({ ...OPTIONS, rates: [{ unit: 'night', rent: 4_000_000 }, ...OPTIONS.rates] })
+  await userEvent.press(await button('Increase Nights'))
+  await screen.findByText('₹40,000 × 2 nights')
+  expect(screen.getByText('20 Jun – 22 Jun 2027')).toBeOnTheScreen()
+})
+
+it('says so when the listing takes no bookings', async () => {
+  await open(refusal(409, 'This listing is unavailable'))
+  expect(await screen.findByText('This listing is unavailable')).toBeOnTheScreen()
+})

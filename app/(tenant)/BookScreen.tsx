@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+
+import { StayForm } from '@/components/bookings/StayForm'
+import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
+import { QueryScreen, Screen } from '@/components/common/Screen'
+import { useParams } from '@/hooks/common/useParams'
+import { useBookingOptionsQuery } from '@/lib/api/bookings'
+import { messageOf, statusOf } from '@/lib/api/errors'
+
+export default function BookScreen(): ReactElement {
+  const query = useBookingOptionsQuery({ id: useParams().id })
+  if (statusOf(query.error) === 409) {
+    return (
+      <Screen title="Book now">
+        <EmptyState
+          icon="calendar-outline"
+          title="Not open for booking"
+          message={messageOf(query.error)}
+          action={NOT_FOUND.action}
+        />
+      </Screen>
+    )
+  }
+  return (
+    <QueryScreen title="Book now" query={query}>
+      {(options) => <StayForm options={options} />}
+    </QueryScreen>
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/common/Avatar'
+import { IconButton } from '@/components/common/IconButton'
+import { Row } from '@/components/common/Row'
+import type { Booking } from '@/contract/bookings'
+import { formatPhone } from '@/contract/contacts'
+import { useOpenChat } from '@/hooks/chat/useOpenChat'
+import { useMe } from '@/hooks/common/useMe'
+import { useOnline } from '@/hooks/common/useOnline'
+import { callPhone } from '@/lib/device/otherApps'
+
+/** The other side of a booking, and the ways to reach them. */
+export function Counterpart({ booking }: { booking: Booking }): ReactElement {
+  const { propertyId, tenantId } = booking
+  const isOwner = useMe().role === 'owner'
+  const online = useOnline()
+  const { name, phone } = isOwner ? booking.tenant : booking.owner
+  const chat = useOpenChat(isOwner ? { propertyId, tenantId } : { propertyId })
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name}
+      detail={phone && formatPhone(phone)}
+      trailing={
+        <View className="flex-row gap-1.5">
+          <IconButton
+            variant="soft"
+            icon="chatbubble-outline"
+            label={`Chat with ${name}`}
+            disabled={!online}
+            onPress={chat.run}
+          />
+          {!!phone && (
+            <IconButton
+              variant="soft"
+              icon="call-outline"
+              label={`Call ${name}`}
+              onPress={() => callPhone(phone)}
+            />
+          )}
+        </View>
+      }
+    />
+  )
+}

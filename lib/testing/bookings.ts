@@ -1,0 +1,62 @@
+export const place = {
+  id: 'flat-1',
+  title: 'Sunny 2 BHK',
+  type: 'flat',
+  address: '12, 5th Cross',
+  area: 'Koramangala',
+  city: 'Bengaluru',
+  cover: null
+}
+
+export const paymentWith = (fields = {}) => ({
+  id: 'payment-1',
+  bookingId: 'booking-1',
+  amount: 4_500_000,
+  currency: 'INR',
+  providerOrderId: 'order_1',
+  providerPaymentId: 'pay_1',
+  status: 'paid',
+  failureReason: null,
+  isIncome: true,
+  paidAt: '2027-01-06T04:31:00.000Z',
+  refundStatus: null,
+  refundReason: null,
+  refundedAt: null,
+  ...fields
+})
+
+/** Confirmed and paid, unless `fields` say otherwise. */
+export const bookingWith = (fields = {}) => ({
+  id: 'booking-1',
+  propertyId: place.id,
+  tenantId: 'tenant-1',
+  startDate: '2027-02-01',
+  endDate: '2027-02-28',
+  unit: 'month',
+  quantity: 1,
+  rent: 1_500_000,
+  deposit: 3_000_000,
+  total: 4_500_000,
+  status: 'confirmed',
+  source: 'app',
+  room: null,
+  holdExpiresAt: null,
+  readAt: '2027-01-06T04:35:00.000Z',
+  createdAt: '2027-01-06T04:30:00.000Z',
+  property: place,
+  tenant: { id: 'tenant-1', name: 'Asha Tenant', phone: '+919876543210', email: null },
+  owner: { id: 'owner-1', name: 'Omkar Owner', phone: '+919876500000' },
+  paymentStatus: 'paid',
+  payments: [paymentWith()],
+  ...fields
+})
+
+/** Unpaid, with ten minutes of its hold left by the server's clock. */
+export const heldBooking = (fields = {}) =>
+  bookingWith({
+    status: 'pending_payment',
+    holdExpiresAt: '2027-01-06T04:45:00.000Z',
+    paymentStatus: null,
+    payments: [],
+    ...fields
+  })
