@@ -14,8 +14,8 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
 const checkout = (page) => page.frameLocator('iframe[title="Razorpay checkout"]')
 
-async function pickJune(page, day) {
-  await button(page, 'Next month').click()
+async function pickJune(page, day, turn = 'Next month') {
+  await button(page, turn).click()
   await page.getByRole('radio', { name: new RegExp(` ${day} June 2027`) }).click()
 }
 
@@ -31,8 +31,11 @@ async function cast(server) {
 
 test('a payment confirms the booking and raises the income, and cancelling refunds it', async ({
   server,
-  openApp
+  openApp,
+  allowedErrors
 }) => {
+  // Playwright puts its own scripts into every frame, and the receipt's frame allows none.
+  allowedErrors.push(/Blocked script execution in 'about:srcdoc'/)
   const { owner, listing, tenant } = await cast(server)
   const dashboard = await openApp(owner, '/dashboard')
   await expect(dashboard.getByRole('radio', { name: 'May 2027: ₹0' })).toBeChecked()
@@ -79,7 +82,7 @@ test('another tenant is told that taken dates are unavailable, and cannot open t
   await tenant.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
 
   const page = await openApp(rival, `/properties/${listing.id}/book`)
-  await pickJune(page, 15)
+  await pickJune(page, 15, 'Previous month')
   await expect(page.getByRole('alert')).toContainText('These dates are unavailable')
   await expect(page.getByRole('button', { name: /^Pay/ })).toHaveCount(0)
   await button(page, 'Start on 1 Jul 2027').click()
