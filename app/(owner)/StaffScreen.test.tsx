@@ -66,18 +66,18 @@ test('sets a rule and trades, and asks before removing someone', async () => {
   server.on(removeStaffMember, { ok: true })
   await openWith([ravi])
 
-  await press(/Ravi Kumar Plumbing/)
+  await press(/^Ravi Kumar/)
   await press('Appliance', 'checkbox')
   await press('Save trades')
   expect(server.callsTo(updateStaffMember)).toEqual([
     { userId: 'ravi', trades: ['plumbing', 'appliance'] }
   ])
 
-  await press(/Cleaning Off/)
+  await press(/^Cleaning/)
   await press(/Ravi Kumar/, 'radio')
   expect(server.callsTo(setAssignmentRule)).toEqual([{ category: 'cleaning', assigneeId: 'ravi' }])
 
-  await press(/Ravi Kumar Plumbing/)
+  await press(/^Ravi Kumar/)
   await press(/Remove from staff/)
   expect(server.callsTo(removeStaffMember)).toEqual([])
   await press('Remove')
