@@ -52,6 +52,7 @@ test('an owner invites a plumber, who joins at onboarding, gets a ticket by rule
   await button(office, 'Remove from staff').click()
   await button(office, /^Remove$/).click()
 
+  await expect(text(office, 'Basavaraj Patil was removed')).toBeVisible()
   await expect(heading(phone, 'About you')).toBeVisible()
   await expect(phone.getByText(LEAK.description)).toHaveCount(0)
   await expect(button(office, /^Plumbing/)).toContainText('Off')

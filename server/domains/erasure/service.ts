@@ -9,19 +9,20 @@ import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
 import { job, schedule } from '../../jobs/job'
 import { endAllSessions } from '../auth/sessions'
-import { liveBookingReason } from '../bookings/erase'
+import { eraseBookings, liveBookingReason } from '../bookings/erase'
 import { eraseChats } from '../chat/erase'
 import { lockPeople } from '../invitations/people'
 import { deletePhotos } from '../media/service'
 import { eraseListings } from '../properties/erase'
 import { eraseStaff } from '../staff/erase'
 import { eraseTickets } from '../tickets/erase'
+import { eraseVisits } from '../visits/erase'
 import { forgetNotificationsAbout } from './notifications'
 
 export const DELETED_NAME = 'Deleted user'
 
 // Staff come before tickets, which they hand over, and listings after all that points at them.
-const AREAS = [eraseStaff, eraseTickets, eraseChats, eraseListings]
+const AREAS = [eraseStaff, eraseTickets, eraseVisits, eraseChats, eraseBookings, eraseListings]
 
 /** Once these locks are held, no booking can begin for this person or in their properties. */
 async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {

@@ -12,6 +12,7 @@ import { conflict } from '../../errors'
 import { lockBeds } from '../bookings/beds'
 import { moveIn } from '../residents/service'
 import { welcomeStaffMember } from '../staff/service'
+import { withdrawVisitsOf } from '../visits/erase'
 import { obstacleTo } from './obstacles'
 import { lockPeople } from './people'
 import { pageOfInvitations, readInvitation, takeInvitation, type Invitation } from './queries'
@@ -67,6 +68,7 @@ export function accept(
 
     if (property) return { ...user, bookingId: await moveIn(tx, user, property, stay) }
     if (person.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, user.id))
+    if (person.role === 'tenant') await withdrawVisitsOf(tx, user.id)
     await welcomeStaffMember(tx, user, invitation)
     return { ...user, bookingId: null }
   })

@@ -12,6 +12,7 @@ import { conflict, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
 import { liveStays, lockBeds, type LiveStay } from '../bookings/beds'
 import { bookResident, endResidentStay } from '../bookings/residents'
+import { linkAbout } from '../erasure/notifications'
 import { lockPeople } from '../invitations/people'
 import type { Invitation, Stay } from '../invitations/queries'
 import { sendInvitation } from '../invitations/service'
@@ -77,11 +78,11 @@ export async function moveIn(
   }
   const booking = await bookResident(tx, { ...stay, tenantId: tenant.id })
   await push(tx).notify(booking.ownerId, {
-    category: 'bookings',
+    category: 'account',
     kind: 'resident.joined',
     title: 'Resident confirmed',
     body: `${tenant.name} confirmed their stay at ${stay.propertyTitle}.`,
-    link: `/bookings/${booking.id}`
+    link: linkAbout(`/bookings/${booking.id}`, tenant.id)
   })
   return booking.id
 }

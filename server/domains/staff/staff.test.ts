@@ -138,6 +138,19 @@ describe('someone invited', () => {
     const { body } = await answer(tenant, await invite(owner, tenant))
     expect(body).toMatchObject({ role: 'staff', name: tenant.name })
   })
+
+  it('leaves behind no visit or invitation that their new role could not answer for', async () => {
+    const [owner, landlord] = [await server.person('owner'), await server.person('owner')]
+    const [tenant, idleOwner] = [await server.person('tenant'), await server.person('owner')]
+    const { id: propertyId } = await addListing(server, landlord)
+    const visit = await tenant.post('/visits', { propertyId, slotStart: '2027-01-09T05:30:00Z' })
+    await invite(idleOwner, landlord)
+
+    for (const person of [tenant, idleOwner]) await answer(person, await invite(owner, person))
+
+    expect((await landlord.get(`/visits/${visit.id}`)).status).toBe('cancelled')
+    expect(await items(landlord, '/me/invitations')).toEqual([])
+  })
 })
 
 describe('an owner managing staff', () => {
