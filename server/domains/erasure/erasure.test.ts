@@ -19,11 +19,11 @@ const server = useServer()
 async function columnsHolding(words) {
   const { db } = server.ctx
   const { rows: columns } = await db.execute(sql`
-    select table_name, column_name from information_schema.columns
+    select table_schema, table_name, column_name from information_schema.columns
     where table_schema not in ('pg_catalog', 'information_schema')`)
   const searches = columns.map(
-    ({ table_name: table, column_name: column }) => sql`
-      select ${`${table}.${column}`}::text as place from ${sql.identifier(table)}
+    ({ table_schema: schema, table_name: table, column_name: column }) => sql`
+      select ${`${table}.${column}`}::text as place from ${sql.identifier(schema)}.${sql.identifier(table)}
       where ${sql.identifier(column)}::text ~* ${words.join('|')}`
   )
   const { rows } = await db.execute(sql.join(searches, sql` union `))
