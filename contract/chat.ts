@@ -106,7 +106,8 @@ export type Conversation = Received<typeof conversation>
 export const openConversation = endpoint({
   method: 'POST',
   path: '/conversations',
-  summary: 'Open the conversation about a listing. An owner names a tenant who has booked it',
+  summary:
+    'Open the conversation about a listing. An owner names a tenant who has booked it or asked to visit',
   access: chatRoles,
   creates: true,
   body: z.object({ propertyId: id, tenantId: id.optional() }),

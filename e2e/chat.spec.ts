@@ -1,6 +1,7 @@
 import { HOUR } from '@/contract/time'
 import { addConversation, addMessages, history, say } from '@/server/testing/chat'
 import { jpeg } from '@/server/testing/images'
+import { addListing } from '@/server/testing/listings'
 
 import { expect, test } from './support/test'
 
@@ -66,7 +67,10 @@ test('acceptance 10: a message written offline shows "sending", then is delivere
   server,
   openApp
 }) => {
-  const { owner, page } = await openThread(server, openApp)
+  const [tenant, owner] = await Promise.all([server.person('tenant'), server.person('owner')])
+  const page = await openApp(tenant, `/properties/${(await addListing(server, owner)).id}`)
+  await page.getByRole('button', { name: 'Chat with owner' }).click()
+  await expect(page.getByText('Say hello to Omkar Owner')).toBeVisible()
   const ownerPage = await openApp(owner, '/chats')
   await expect(ownerPage.getByText('No chats yet')).toBeVisible()
 
@@ -160,8 +164,9 @@ test('1,000 messages missed offline scroll back with no gap and flat rows and me
   server,
   openApp
 }) => {
-  const { owner, id, page } = await openThread(server, openApp)
-  await say(await owner.connect(), id, 'Message 1')
+  const { tenant, owner, id, page } = await openThread(server, openApp)
+  const asOwner = await owner.connect()
+  await say(asOwner, id, 'Message 1')
   await expect(bubble(page, 'Message 1')).toBeVisible()
   await page.context().setOffline(true)
   await addMessages(server, id, owner, 999, 2)
@@ -191,10 +196,16 @@ test('1,000 messages missed offline scroll back with no gap and flat rows and me
   expect(mostMounted).toBeLessThan(70)
   expect((await heapMegabytes(page)) - heapBefore).toBeLessThan(5)
 
-  await page.getByRole('button', { name: 'Go to the newest message' }).click()
-  await expect(bubble(page, 'Message 1000')).toBeInViewport()
+  // One that comes meanwhile neither moves the reader nor counts as read.
+  await say(asOwner, id, 'Newest')
+  const goToNewest = page.getByRole('button', { name: 'Go to the newest message, 1' })
+  await expect(goToNewest).toBeVisible()
+  await expect(bubble(page, 'Message 1')).toBeAttached()
+  await goToNewest.click()
+  await expect(bubble(page, 'Newest')).toBeInViewport()
+  await expect.poll(() => tenant.get('/conversations/unread')).toEqual({ count: 0 })
 
   // A keyboard takes the lower part of the screen.
   await page.setViewportSize({ width: 390, height: 420 })
-  await expect(bubble(page, 'Message 1000')).toBeInViewport()
+  await expect(bubble(page, 'Newest')).toBeInViewport()
 })

@@ -15,7 +15,7 @@ const FOR_TENANT: Partial<EmptyStateProps> = {
 }
 
 const FOR_OWNER: Partial<EmptyStateProps> = {
-  message: 'Questions about your listings arrive here. You can also write to anyone who has booked.'
+  message: 'When a tenant asks about one of your listings, it will show here.'
 }
 
 export default function ConversationsScreen(): ReactElement {

@@ -76,6 +76,17 @@ test('a refusal gives its reason, holds back what follows, and Retry sends both 
   expect(bodies(thread)).toEqual(['A', 'B'])
 })
 
+test('a fault on the server is tried again without troubling the sender', async () => {
+  const thread = serveThread()
+  server.onEvent(chatEvents.send, () => {
+    thread.acceptSends()
+    return { error: { code: 'server_error', message: 'Something went wrong on our side.' } }
+  })
+  await openThread()
+  await write('A')
+  expect(await screen.findByText('sent')).toBeOnTheScreen()
+})
+
 test('text over the limit is kept, with the reason, and cannot be sent', async () => {
   const thread = serveThread()
   const tooLong = 'a'.repeat(MAX_MESSAGE_LENGTH + 1)
@@ -162,6 +173,14 @@ test('the next person to sign in neither sees nor sends the queue of the last', 
 
   await openThread({ id: 'tenant-2' })
   await screen.findByText('Say hello to Omkar Owner')
+  expect(thread.messages).toEqual([])
+})
+
+test('a suggested first message is put in the box, not sent', async () => {
+  const thread = serveThread()
+  await openThread()
+  await press('Is it still available?')
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Is it still available?')
   expect(thread.messages).toEqual([])
 })
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
+import { ScrollBody } from '@/components/common/Screen'
 import type { Conversation } from '@/contract/chat'
 import { useDraft } from '@/hooks/common/useDraft'
 import { composerKey } from '@/lib/chat/sending'
@@ -14,15 +15,15 @@ export function Greeting({ conversation }: { conversation: Conversation }): Reac
   const { id, other, ownerId } = conversation
   const [typed, type] = useDraft(composerKey(id), '')
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollBody aboveFooter>
       <EmptyState icon="chatbubbles-outline" title={`Say hello to ${other.name}`} />
       {other.id === ownerId && !typed && (
-        <View className="items-end gap-2 px-4 pb-3">
+        <View className="items-end gap-2">
           {OPENERS.map((text) => (
             <Button key={text} small variant="outline" label={text} onPress={() => type(text)} />
           ))}
         </View>
       )}
-    </ScrollView>
+    </ScrollBody>
   )
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { View, type NativeScrollEvent } from 'react-native'
+import { Platform, View, type NativeScrollEvent } from 'react-native'
 
 import { IconButton } from '@/components/common/IconButton'
 import { PhotoViewer } from '@/components/common/PhotoViewer'
@@ -47,6 +47,7 @@ export function Transcript({ conversation, thread, rows }: Props): ReactElement 
       <FlashList
         ref={list}
         testID="transcript"
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => ((row.message ?? row.queued).photo ? 'photo' : 'text')}

@@ -9,6 +9,7 @@ import { addBooking } from '../../testing/bookings'
 import { addConversation, history, say } from '../../testing/chat'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
+import { visitScene } from '../../testing/visits'
 import { eraseChats } from './erase'
 
 const server = useServer()
@@ -88,7 +89,16 @@ describe('an owner', () => {
     ])
   })
 
-  test('can write first only to a tenant who booked their own listing', async () => {
+  test('can write first to a tenant once they ask to visit', async () => {
+    const { owner, tenant, listing, ask, at } = await visitScene(server)
+    const open = () =>
+      owner.try.post('/conversations', { propertyId: listing.id, tenantId: tenant.id })
+    expect((await open()).status).toBe(404)
+    await ask(at('10:00'))
+    expect((await open()).status).toBe(201)
+  })
+
+  test('can write first to a tenant who booked their own listing', async () => {
     const [tenant, stranger, owner, rival] = await Promise.all(
       ['tenant', 'tenant', 'owner', 'owner'].map((role) => server.person(role))
     )

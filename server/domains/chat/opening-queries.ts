@@ -6,6 +6,7 @@ import { users } from '../../db/schema/accounts'
 import { bookings } from '../../db/schema/bookings'
 import { conversationMembers as members, conversations } from '../../db/schema/chat'
 import { properties } from '../../db/schema/properties'
+import { visits } from '../../db/schema/visits'
 import { found } from '../../errors'
 import { isListed } from './conversation-queries'
 
@@ -15,9 +16,9 @@ const tenantId = sql`${placeholder('tenantId')}::uuid`
 const propertyId = sql`${placeholder('propertyId')}::uuid`
 const now = sql`${placeholder('now')}::timestamptz`
 
-/** A tenant may write about any listing that they can see. An owner, only to someone they know. */
+/** A tenant may write about any listing that they can see. An owner needs their booking or visit. */
 function mayOpen(db: Db): SQL | undefined {
-  const between = (table: typeof bookings | typeof conversations): SQL =>
+  const between = (table: typeof bookings | typeof visits | typeof conversations): SQL =>
     exists(
       db
         .select({ id: table.id })
@@ -36,7 +37,7 @@ function mayOpen(db: Db): SQL | undefined {
     eq(properties.id, propertyId),
     ne(properties.ownerId, tenantId),
     sql`${openerId} = case when ${placeholder('asTenant')} then ${tenantId} else ${properties.ownerId} end`,
-    or(and(otherRemains, or(isEnquiry, between(bookings))), between(conversations))
+    or(and(otherRemains, or(isEnquiry, between(bookings), between(visits))), between(conversations))
   )
 }
 
