@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { listConversations } from '@/contract/chat'
+import { listConversations, listMessages } from '@/contract/chat'
 import { composerKey, QUEUE_KEY } from '@/lib/chat/sending'
 import { saveDraft } from '@/lib/offline/drafts'
 import { openedLinks, renderScreen, server } from '@/lib/testing'
@@ -17,8 +17,10 @@ test('a row says what needs attention: unread, then a draft, a queued message or
     conversationWith({ id: 'mine', lastMessage: lastMessage('tenant-1') })
   ]
   server.on(listConversations, { items, nextCursor: null })
+  server.on(listMessages, { items: [] })
   await renderScreen(<ConversationsScreen />)
   await row(/You, See you then/)
+  await waitFor(() => expect(server.callsTo(listMessages)).toMatchObject([{ id: 'theirs' }]))
 
   await act(async () => ['theirs', 'mine'].forEach((id) => saveDraft(composerKey(id), 'And')))
   await row(/Draft, And/)

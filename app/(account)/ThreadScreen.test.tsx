@@ -12,7 +12,7 @@ import { serveThread } from '@/lib/testing/chat'
 
 import ThreadScreen from './ThreadScreen'
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 
 const inFront = { isFocused: () => true, addListener: () => () => {} }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Avatar } from '@/components/common/Avatar'
@@ -12,6 +12,7 @@ import { useQueue } from '@/hooks/chat/useQueue'
 import { useDraft } from '@/hooks/common/useDraft'
 import type { Queued } from '@/lib/chat/outbox'
 import { composerKey } from '@/lib/chat/sending'
+import { prefetchUnread } from '@/lib/chat/threads'
 import { openLink } from '@/lib/navigation'
 import { cn } from '@/utils/classes'
 import { formatNearDay } from '@/utils/time'
@@ -45,6 +46,7 @@ interface Props {
 
 export function ConversationRow({ conversation, now }: Props): ReactElement {
   const { id, other, propertyTitle, unreadCount } = conversation
+  useEffect(() => prefetchUnread(conversation), [conversation])
   const [typed] = useDraft(composerKey(id), '')
   const { lead, tone, text } = summarise(conversation, useQueue(id), typed)
   const when = formatWhen(conversation.lastMessageAt, now)

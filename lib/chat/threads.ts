@@ -1,4 +1,4 @@
-import { listMessages, type Message } from '@/contract/chat'
+import { listMessages, type Conversation, type Message } from '@/contract/chat'
 import { call } from '@/lib/api/call'
 import { SIGNED_OUT } from '@/lib/api/errors'
 import { keepCopy, readCopy } from '@/lib/offline/copies'
@@ -13,7 +13,7 @@ export interface Thread {
   messages: HeldMessage[]
   /** Whether `messages` says anything yet: an empty list may only be an unread one. */
   known: boolean
-  /** Why the newest messages could not be read, until they are. */
+  /** Why the newest messages could not be read, until the next try. */
   error?: unknown
   older: 'idle' | 'loading' | 'failed'
 }
@@ -54,9 +54,10 @@ export async function catchUp(id: string): Promise<void> {
   if (running) return void (running.again = true)
   const run = { again: false }
   catchingUp.set(id, run)
+  if (threadOf(id).error) update(id, { error: undefined })
   try {
     const page = await readPage(id)
-    update(id, { messages: caughtUp(threadOf(id).messages, page), known: true, error: undefined })
+    update(id, { messages: caughtUp(threadOf(id).messages, page), known: true })
     messagesArrived.emit(page)
   } catch (error) {
     if (error === SIGNED_OUT) return
@@ -65,6 +66,13 @@ export async function catchUp(id: string): Promise<void> {
     catchingUp.delete(id)
   }
   if (run.again) await catchUp(id)
+}
+
+/** Unread messages are fetched ahead, so that they open at once, and offline too. */
+export function prefetchUnread({ id, unreadCount, lastMessage }: Conversation): void {
+  if (unreadCount === 0) return
+  const newestHeld = threadOf(id).messages.at(-1)?.position ?? 0
+  if (newestHeld < (lastMessage?.position ?? 0)) void catchUp(id)
 }
 
 /** Takes a message from the socket, and fetches whatever it shows to have been missed. */
