@@ -57,7 +57,7 @@ test('a new owner adds a flat with three photos, and a tenant finds it by its ci
   await expect(page.getByRole('alert')).toHaveCount(0)
 
   await page.getByText('The pin is in the middle of the area').scrollIntoViewIfNeeded()
-  const pin = button(page, 'Property pin')
+  const pin = page.getByRole('img', { name: 'Property pin' })
   await pin.hover()
   const { x, y, width, height } = await pin.boundingBox()
   await page.mouse.down()
@@ -108,9 +108,9 @@ test('a draft survives a failed upload and a restart', async ({
   await fill(page, FLAT)
   await button(page, 'Next').click()
   await choosePhotos(page, 100, 200)
+  await expect(button(page, 'Retry photo 2')).toBeVisible()
   await button(page, 'Save listing').click()
   await expect(page.getByText('The server had a problem')).toBeVisible()
-  await expect(button(page, 'Retry photo 2')).toBeVisible()
 
   await page.reload()
   await expect(page.getByText('Picked up where you left off')).toBeVisible()

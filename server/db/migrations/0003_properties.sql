@@ -25,7 +25,12 @@ create table properties (
   city_key text not null,
   area_key text,
   amenity_keys text[] not null,
-  listed boolean not null generated always as (status <> 'draft' and archived_at is null) stored
+  listed boolean not null generated always as (status <> 'draft' and archived_at is null) stored,
+  -- A grid of half degrees. Unlike lat and lng, the place within a cell is close to independent of
+  -- the cell, so the planner's estimates hold and it reads a cell in order.
+  cell integer not null generated always as (floor(lat * 2) * 1000 + floor(lng * 2)) stored,
+  lat_in_cell double precision not null generated always as (lat * 2 - floor(lat * 2)) stored,
+  lng_in_cell double precision not null generated always as (lng * 2 - floor(lng * 2)) stored
 );
 create index properties_by_owner on properties (owner_id, created_at, id);
 create index properties_unverified on properties (created_at, id) where listed and not verified;
@@ -35,18 +40,23 @@ create index properties_unverified on properties (created_at, id) where listed a
 create index properties_newest on properties (created_at, id, type, rent_monthly, lat, lng)
   where listed;
 create index properties_newest_in_city
-  on properties (city_key, created_at, id, type, rent_monthly, verified) where listed;
+  on properties (city_key, created_at, id, type, rent_monthly, verified, lat, lng) where listed;
 create index properties_newest_in_area
   on properties (area_key, created_at, id, city_key, type, rent_monthly, verified) where listed;
 create index properties_newest_in_postal_code
   on properties (postal_code, created_at, id, type, rent_monthly, verified) where listed;
-create index properties_cheapest on properties (rent_monthly, id, type, lat, lng) where listed;
+create index properties_newest_in_cell
+  on properties (cell, created_at, id, lat_in_cell, lng_in_cell, type, rent_monthly, verified)
+  where listed;
+create index properties_cheapest on properties (rent_monthly, id) where listed;
 create index properties_cheapest_in_city
   on properties (city_key, rent_monthly, id, type, verified) where listed;
 create index properties_cheapest_in_area
   on properties (area_key, rent_monthly, id, city_key, type, verified) where listed;
 create index properties_cheapest_in_postal_code
   on properties (postal_code, rent_monthly, id, type, verified) where listed;
+create index properties_cheapest_in_cell
+  on properties (cell, rent_monthly, id, lat_in_cell, lng_in_cell, type, verified) where listed;
 
 -- Type and rent go together: in order of rent, a city's first mansion comes after all of its flats.
 create index properties_newest_of_type
@@ -59,4 +69,6 @@ create index properties_cheapest_of_type_in_city
   on properties (city_key, type, rent_monthly, id, verified) where listed;
 
 create index properties_by_amenity on properties using gin (amenity_keys) where listed;
-create index properties_by_position on properties (lat, lng) where listed;
+
+-- An area all but names its city. Taken as independent, the two would seem to match almost nothing.
+create statistics properties_area_and_city (dependencies, mcv) on area_key, city_key from properties;

@@ -11,6 +11,7 @@ import { builtOnce, type Db } from '../../db/database'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import type { PlaceFilter } from '../places'
+import type { CellFilter } from './grid'
 import { isLive } from './occupancy'
 import { momentOf, summaryRow, type Moment, type SummaryRow } from './summaries'
 
@@ -65,25 +66,34 @@ export interface Criteria extends Moment {
   lastId?: string
 }
 
+export type Region = PlaceFilter | CellFilter
+
 export interface Search {
   /** A listing must fit one of them. None means anywhere. */
-  places: PlaceFilter[]
+  places: Region[]
   criteria: Criteria
   order: SearchOrder
   limit: number
 }
 
-type PlaceKey = keyof PlaceFilter
-const keysOf = (place: PlaceFilter): PlaceKey[] => Object.keys(place) as PlaceKey[]
+const isCell = (place: Region): place is CellFilter => 'cell' in place
 
-const fits = (place: PlaceFilter, index: number): SQL =>
-  and(...keysOf(place).map((key) => eq(properties[key], given(key + index)))) ?? sql`true`
+const cellTest = (index: number): SQL => sql`${properties.cell} = ${given(`cell${index}`)}
+  and ${properties.latInCell} between ${given(`south${index}`)} and ${given(`north${index}`)}
+  and ${properties.lngInCell} between ${given(`west${index}`)} and ${given(`east${index}`)}`
+
+function fits(place: Region, index: number): SQL {
+  if (isCell(place)) return cellTest(index)
+  const keys = Object.keys(place) as (keyof PlaceFilter)[]
+  return and(...keys.map((key) => eq(properties[key], given(key + index)))) ?? sql`true`
+}
 
 /** One ordered branch for each place, where an OR across them could use no index's order. */
 function matches({ places, order, limit }: Search, active: Condition[]): SQL {
   const placeTests = (places.length ? places : [{}]).map(fits)
   const branches = placeTests.map((inPlace, index) => {
-    const notYetListed = placeTests.slice(0, index).map((earlier) => sql`(${earlier}) is not true`)
+    const overlapping = places.some(isCell) ? [] : placeTests.slice(0, index)
+    const notYetListed = overlapping.map((earlier) => sql`(${earlier}) is not true`)
     const filters = active.map((name) => conditions[name])
     return sql`(select * from ${properties}
       where ${and(sql`${properties.listed}`, inPlace, ...notYetListed, ...filters)}
@@ -102,6 +112,7 @@ function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
     const reusesPlan =
       search.limit === DEFAULT_PAGE_SIZE + 1 &&
       search.places.length <= 2 &&
+      !search.places.some(isCell) &&
       !active.some((name) => PLANNED_AFRESH.includes(name))
     const name = `${kind}_${createHash('sha1').update(shape).digest('hex')}`
     return db
@@ -115,13 +126,13 @@ function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
   return async ({ db }, search) => {
     const { places, criteria, order, limit } = search
     const active = conditionNames.filter((name) => criteria[name] !== undefined)
-    const shape = [order, limit, active, ...places.map(keysOf)].join('|')
+    const shape = [order, limit, active, ...places.map(Object.keys)].join('|')
     const query = queriesOf(db).get(shape) ?? build(db, search, active, shape)
     queriesOf(db).set(shape, query)
 
     const values: Record<string, unknown> = { ...criteria }
     places.forEach((place, index) => {
-      for (const key of keysOf(place)) values[key + index] = place[key]
+      for (const [key, value] of Object.entries(place)) values[key + index] = value
     })
     return (await query.execute(values)).map((result) => result.row as Row)
   }

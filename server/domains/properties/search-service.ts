@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { endOfStay } from '@/contract/bookings/stays'
+import type { Bounds } from '@/contract/map'
 import type { Page, PageQuery } from '@/contract/paging'
 import {
   amenityKey,
@@ -14,15 +15,22 @@ import {
 import type { Context } from '../../context'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invalid } from '../../errors'
-import { resolvePlace, type PlaceFilter } from '../places'
+import { resolvePlace } from '../places'
+import { cellsOf } from './grid'
 import { newestCursor } from './queries'
-import { findPins, findSummaries, hasListingsIn, type Criteria } from './search-queries'
+import {
+  findPins,
+  findSummaries,
+  hasListingsIn,
+  type Criteria,
+  type Region
+} from './search-queries'
 import { momentOf, presentSummary, type Summary } from './summaries'
 
 const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
 function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
-  const { type: types = [], amenities = [], minRent, maxRent, availableFrom, bounds } = filters
+  const { type: types = [], amenities = [], minRent, maxRent, availableFrom } = filters
   const problem = budgetProblem(filters)
   if (problem) throw invalid('maxRent', problem)
   const { now, today } = momentOf(ctx)
@@ -37,8 +45,7 @@ function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
     amenityKeys: amenities.length ? amenities.map(amenityKey) : undefined,
     verified: filters.verified || undefined,
     moveIn,
-    monthEnd: moveIn && endOfStay(moveIn, 'month', 1),
-    ...bounds
+    monthEnd: moveIn && endOfStay(moveIn, 'month', 1)
   }
 }
 
@@ -54,10 +61,14 @@ function positionOf(order: SearchOrder, cursor: string | undefined): Partial<Cri
 /** Takes the text at its word, and as a typo only when no listing at all is in such a place. */
 async function findInPlace<Row>(
   ctx: Context,
-  text: string | undefined,
-  find: (places: PlaceFilter[]) => Promise<Row[]>
+  { q, bounds }: SearchFilters,
+  findIn: (places: Region[], within?: Bounds) => Promise<Row[]>
 ): Promise<{ rows: Row[]; correctedTo: string | null }> {
-  const { asTyped, guess } = resolvePlace(text ?? '')
+  const cells = !q && bounds && cellsOf(bounds)
+  if (cells) return { rows: await findIn(cells), correctedTo: null }
+
+  const find = (places: Region[]): Promise<Row[]> => findIn(places, bounds)
+  const { asTyped, guess } = resolvePlace(q ?? '')
   const rows = await find(asTyped)
   if (rows.length || !guess || (await hasListingsIn(ctx, asTyped))) {
     return { rows, correctedTo: null }
@@ -71,8 +82,8 @@ export async function search(
 ): Promise<Page<Summary> & { correctedTo: string | null }> {
   const { sort: order, limit } = query
   const criteria = Object.assign(criteriaOf(ctx, query), positionOf(order, query.cursor))
-  const { rows, correctedTo } = await findInPlace(ctx, query.q, (places) =>
-    findSummaries(ctx, { places, criteria, order, limit: limit + 1 })
+  const { rows, correctedTo } = await findInPlace(ctx, query, (places, within) =>
+    findSummaries(ctx, { places, criteria: { ...criteria, ...within }, order, limit: limit + 1 })
   )
   const { items, nextCursor } = toPage(
     rows.map((row) => presentSummary(ctx, row, criteria)),
@@ -87,8 +98,13 @@ export async function pinsInView(
   filters: SearchFilters
 ): Promise<{ items: PropertyPin[]; hasMore: boolean }> {
   const criteria = criteriaOf(ctx, filters)
-  const { rows } = await findInPlace(ctx, filters.q, (places) =>
-    findPins(ctx, { places, criteria, order: 'newest', limit: MAX_MAP_PINS + 1 })
+  const { rows } = await findInPlace(ctx, filters, (places, within) =>
+    findPins(ctx, {
+      places,
+      criteria: { ...criteria, ...within },
+      order: 'newest',
+      limit: MAX_MAP_PINS + 1
+    })
   )
   return { items: rows.slice(0, MAX_MAP_PINS), hasMore: rows.length > MAX_MAP_PINS }
 }

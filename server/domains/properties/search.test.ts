@@ -200,3 +200,24 @@ test('the map gives the pins in view, up to 500, and says when there are more', 
   expect(await pins('bounds=29,69,31,70.0095')).toEqual([10, false])
   expect(await pins('bounds=30.1,69,31,71')).toEqual([0, false])
 })
+
+test('any bounds, across the grid’s edges too, give exactly the listings inside', async () => {
+  // Steps of 0.05° land on the edges of cells and of bounds alike, on both sides of zero.
+  const degrees = fc.integer({ min: -14, max: 14 }).map((steps) => steps / 20)
+  const listings = []
+  for (const point of fc.sample(fc.record({ lat: degrees, lng: degrees }), 60)) {
+    listings.push(await addListing(server, owner, point))
+  }
+  const edges = fc.tuple(degrees, degrees).map((pair) => pair.sort((one, other) => one - other))
+
+  await fc.assert(
+    fc.asyncProperty(edges, edges, async ([south, north], [west, east]) => {
+      const inside = listings.filter(
+        ({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east
+      )
+      const found = await everyPage({ bounds: [south, west, north, east].join(), limit: 20 })
+      expect(idsOf(found).sort()).toEqual(idsOf(inside).sort())
+    }),
+    { numRuns: 60 }
+  )
+})
