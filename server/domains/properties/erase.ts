@@ -24,5 +24,5 @@ export async function eraseListings(tx: Context, owner: { id: string }): Promise
       coverPhotoId: null
     })
     .where(eq(properties.ownerId, owner.id))
-  for (const listing of open) await archiveListing(tx, { ...listing, title: 'Removed listing' })
+  for (const listing of open) await archiveListing(tx, listing)
 }

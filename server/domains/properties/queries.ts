@@ -11,8 +11,9 @@ import { users } from '../../db/schema/accounts'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
+import { momentAt } from '../bookings/conditions'
 import { presentPhoto } from '../media/urls'
-import { momentOf, presentSummary, summaryRow, type Summary } from './summaries'
+import { presentSummary, summaryRow, type Summary } from './summaries'
 
 export type Detail = z.output<typeof property>
 
@@ -48,7 +49,7 @@ const detailOf = builtOnce((db) =>
 )
 
 export async function readProperty(ctx: Context, readerId: string, id: string): Promise<Detail> {
-  const moment = momentOf(ctx)
+  const moment = momentAt(ctx.clock.now())
   const { summary, gallery, ...rest } = found(
     await detailOf(ctx.db).execute({ id, readerId, ...moment })
   )
@@ -64,7 +65,7 @@ export async function listOwn(
   ownerId: string,
   { cursor, limit }: PageQuery
 ): Promise<Page<Summary>> {
-  const moment = momentOf(ctx)
+  const moment = momentAt(ctx.clock.now())
   const last = readCursor(newestCursor, cursor)
   const isOlder =
     last && sql`(${properties.createdAt}, ${properties.id}) < (${last[0]}, ${last[1]})`

@@ -10,10 +10,10 @@ import type { Context } from '../../context'
 import { builtOnce, type Db } from '../../db/database'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
+import { isLiveBooking, momentAt } from '../bookings/conditions'
 import type { PlaceFilter } from '../places'
 import type { CellFilter } from './grid'
-import { isLive } from './occupancy'
-import { momentOf, summaryRow, type Moment, type SummaryRow } from './summaries'
+import { summaryRow, type Moment, type SummaryRow } from './summaries'
 
 const { placeholder: given } = sql
 const { id, title, type, lat, lng, rentMonthly, createdAt, nightlyRate } = properties
@@ -34,7 +34,7 @@ const conditions = {
   // The SQL form of the contract's `freeBed`; a test holds the two together.
   moveIn: sql`${properties.status} = 'available' and (
     select count(distinct ${bookings.bed}) from ${bookings}
-    where ${bookings.propertyId} = ${id} and ${isLive}
+    where ${bookings.propertyId} = ${id} and ${isLiveBooking()}
       and ${bookings.endDate} >= ${given('moveIn')} and ${bookings.startDate} <= ${lastDay}
   ) < case when ${type} = 'pg' then ${properties.bedrooms} else 1 end`,
   olderThan: sql`(${createdAt}, ${id}) < (${given('olderThan')}, ${given('lastId')})`,
@@ -147,6 +147,6 @@ export const findPins = finderOf(
 )
 
 export async function hasListingsIn(ctx: Context, places: PlaceFilter[]): Promise<boolean> {
-  const criteria = momentOf(ctx)
+  const criteria = momentAt(ctx.clock.now())
   return (await findPins(ctx, { places, criteria, order: 'newest', limit: 1 })).length > 0
 }

@@ -15,6 +15,7 @@ import {
 import type { Context } from '../../context'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invalid } from '../../errors'
+import { momentAt } from '../bookings/conditions'
 import { resolvePlace } from '../places'
 import { cellsOf } from './grid'
 import { newestCursor } from './queries'
@@ -25,7 +26,7 @@ import {
   type Criteria,
   type Region
 } from './search-queries'
-import { momentOf, presentSummary, type Summary } from './summaries'
+import { presentSummary, type Summary } from './summaries'
 
 const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
@@ -33,7 +34,7 @@ function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
   const { type: types = [], amenities = [], minRent, maxRent, availableFrom } = filters
   const problem = budgetProblem(filters)
   if (problem) throw invalid('maxRent', problem)
-  const { now, today } = momentOf(ctx)
+  const { now, today } = momentAt(ctx.clock.now())
   const moveIn = availableFrom && availableFrom < today ? today : availableFrom
   return {
     now,

@@ -16,6 +16,7 @@ import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
 import { lockPeople } from '../invitations/people'
 import { attachPhotos, deletePhotos, photosOf } from '../media/service'
 import { geocode, placeKey } from '../places'
+import { announceSlots, cancelVisitsAt } from '../visits/listing-changes'
 import { withSearchKeys } from './keys'
 import { lockOwn, readProperty, type Detail } from './queries'
 
@@ -125,15 +126,16 @@ export function updateListing(
     await tx.db.update(properties).set(values).where(eq(properties.id, id))
     if (photoIds) await replacePhotos(tx, was, photoIds)
 
+    announceSlots(tx, ownerId)
     announce(tx, [ownerId], { topic: 'property', id })
     return readProperty(tx, ownerId, id)
   })
 }
 
 /** The row stays, so that past bookings, tickets and chats still say which home they were about. */
-export async function archiveListing(tx: Context, listing: PropertyRow): Promise<void> {
-  const { id, ownerId } = listing
+export async function archiveListing(tx: Context, { id, ownerId }: PropertyRow): Promise<void> {
   await tx.db.update(properties).set({ archivedAt: tx.clock.now() }).where(eq(properties.id, id))
+  await cancelVisitsAt(tx, { id, ownerId })
   announce(tx, [ownerId], { topic: 'property', id })
 }
 

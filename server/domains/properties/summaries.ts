@@ -3,13 +3,12 @@ import type { z } from 'zod'
 
 import type { BedStay } from '@/contract/bookings/stays'
 import { availabilityOf, type propertySummary } from '@/contract/properties'
-import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
+import { isLiveBooking, type momentAt } from '../bookings/conditions'
 import { publicUrls } from '../media/urls'
-import { isLive } from './occupancy'
 
 export type Summary = z.output<typeof propertySummary>
 
@@ -36,22 +35,14 @@ const occupied = sql`(
   select json_agg(json_build_object(
     'bed', ${bookings.bed}, 'startDate', ${bookings.startDate}, 'endDate', ${bookings.endDate}))
   from ${bookings}
-  where ${bookings.propertyId} = ${properties.id} and ${isLive})`
+  where ${bookings.propertyId} = ${properties.id} and ${isLiveBooking()})`
 
 /** One JSON value a row: Node reads that several times faster than twenty typed columns. */
 export const summaryRow = sql<SummaryRow>`(
   select row_to_json(summary) from (select ${columns}, ${occupied} as occupied) as summary)`
 
-export interface Moment {
-  now: string
-  today: string
-}
-
 /** The values of the placeholders in `summaryRow`. */
-export function momentOf(ctx: Context): Moment {
-  const now = ctx.clock.now()
-  return { now: now.toISOString(), today: dayOf(now) }
-}
+export type Moment = ReturnType<typeof momentAt>
 
 export const presentSummary = (ctx: Context, row: SummaryRow, { today }: Moment): Summary =>
   Object.assign(row, {
