@@ -1,8 +1,11 @@
 import type { Conversation } from '@/contract/chat'
 import { chatApi, useConversationQuery } from '@/lib/api/chat'
 
-type Result = Pick<ReturnType<typeof useConversationQuery>, 'error' | 'isFetching' | 'refetch'> & {
+interface Result {
   currentData?: Conversation
+  error?: unknown
+  isFetching: boolean
+  refetch: () => unknown
 }
 
 /** Its row in the list stands in until it is read, so it opens at once, and offline too. */
