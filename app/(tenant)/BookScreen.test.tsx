@@ -52,6 +52,20 @@ it('says that taken dates are unavailable, and offers the next free day', async 
   expect(await button('Pay ₹70,000')).toBeEnabled()
 })
 
+it('starts tomorrow, which can still be cancelled, and says how far a gap reaches', async () => {
+  await open({
+    ...OPTIONS,
+    free: [
+      { from: '2027-06-01', to: '2027-07-10' },
+      { from: '2027-09-01', to: null }
+    ]
+  })
+  await screen.findByText(/Cancel before 2 Jun 2027 for a full refund/)
+  await userEvent.press(await button('Increase Months'))
+  expect(screen.getByText('From 2 Jun 2027, it is free only until 10 Jul 2027.')).toBeOnTheScreen()
+  await button('Start on 1 Sep 2027')
+})
+
 it('books a mansion by the night, until the morning after the last', async () => {
   await open({ ...OPTIONS, rates: [{ unit: 'night', rent: 4_000_000 }, ...OPTIONS.rates] })
   await userEvent.press(await button('Increase Nights'))

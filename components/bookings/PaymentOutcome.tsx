@@ -30,7 +30,7 @@ export function outcomeOf(booking: Booking, isHeld: boolean, { step, error }: Ch
   if (!isAwaitingMoney(booking)) {
     return {
       title: 'Booking confirmed',
-      message: `You paid ${formatRupees(booking.total)}, and ${booking.owner.name} has been told.`,
+      message: `You paid ${formatRupees(booking.total)}. We have let ${booking.owner.name} know.`,
       mark: { name: 'checkmark-circle', tone: 'success' }
     }
   }

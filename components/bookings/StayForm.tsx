@@ -21,7 +21,7 @@ import {
   type StayUnit
 } from '@/contract/bookings/stays'
 import { formatRupees } from '@/contract/money'
-import { formatDay } from '@/contract/time'
+import { addDays, formatDay } from '@/contract/time'
 import { paymentLink } from '@/hooks/bookings/useCheckout'
 import { useCreateBookingMutation, useQuoteQuery } from '@/lib/api/bookings'
 import { datesOf, limitWarning } from '@/lib/bookings/wording'
@@ -35,20 +35,32 @@ const UNIT_WORDS = {
   night: { choice: 'By the night', start: 'Check-in date', length: 'Nights' }
 }
 
+function freeDayAfter(
+  day: string,
+  { free, today }: BookingOptions,
+  unit: StayUnit,
+  quantity: number
+): string | null {
+  const later = free.map(({ from, to }) => ({ from: from > day ? from : addDays(day, 1), to }))
+  const first = firstFreeDay(later, unit, quantity)
+  return first && first <= lastStartDate(today) ? first : null
+}
+
 export function StayForm({ options }: { options: BookingOptions }): ReactElement {
   const { property, today, rates, free } = options
   const [chosenUnit, setUnit] = useState<StayUnit>()
   const { unit, rent } = rates.find((rate) => rate.unit === chosenUnit) ?? rates[0]
   const [chosenQuantity, setQuantity] = useState(1)
   const quantity = Math.min(chosenQuantity, MAX_QUANTITY[unit])
-  const [chosenDay, setStartDate] = useState(() => firstFreeDay(free, unit) ?? today)
+  // Not today, since a stay that has begun cannot be cancelled.
+  const [chosenDay, setStartDate] = useState(() => freeDayAfter(today, options, unit, 1) ?? today)
   const startDate = chosenDay < today ? today : chosenDay
   const [jumps, setJumps] = useState(0)
 
   const stay = stayOf(startDate, unit, quantity)
   const isFree = fits(free, stay)
-  const later = free.filter(({ from }) => from > startDate && from <= lastStartDate(today))
-  const nextFreeDay = firstFreeDay(later, unit, quantity)
+  const nextFreeDay = freeDayAfter(startDate, options, unit, quantity)
+  const freeUntil = free.findLast(({ from, to }) => from <= startDate && to && to >= startDate)?.to
   const request = { startDate, unit, quantity }
   const quote = useQuoteQuery(isFree ? { id: property.id, ...request } : skipToken)
   // The last price stays while the next loads, so that the page does not jump under the finger.
@@ -82,7 +94,11 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
       <Callout
         tone="danger"
         title="These dates are unavailable"
-        message={`Some or all of ${datesOf({ ...stay, unit })} is taken.`}
+        message={
+          freeUntil
+            ? `From ${formatDay(startDate)}, it is free only until ${formatDay(freeUntil)}.`
+            : `${formatDay(startDate)} is already taken.`
+        }
       />
       {nextFreeDay && (
         <Button
