@@ -5,7 +5,7 @@ import * as Sharing from 'expo-sharing'
 
 import { cancelBooking, getBooking } from '@/contract/bookings'
 import { renderScreen, server } from '@/lib/testing'
-import { bookingWith, paymentWith, place } from '@/lib/testing/bookings'
+import { becomes, bookingWith, paymentWith, place } from '@/lib/testing/bookings'
 
 import BookingScreen from './BookingScreen'
 
@@ -38,11 +38,7 @@ it('cancels after asking, and follows the refund', async () => {
   await screen.findByText('Refund of ₹45,000 requested')
   expect(offers('Cancel booking')).toBe(false)
 
-  server.on(
-    getBooking,
-    cancelled({ refundStatus: 'processed', refundedAt: '2027-01-06T19:00:00Z' })
-  )
-  await server.push('changed', { topic: 'booking', id: 'booking-1' })
+  await becomes(cancelled({ refundStatus: 'processed', refundedAt: '2027-01-06T19:00:00Z' }))
   await screen.findByText('Refund of ₹45,000 made on 7 Jan 2027')
 })
 

@@ -4,7 +4,8 @@ import { Linking } from 'react-native'
 import { abandonPayment, createBooking, getBooking } from '@/contract/bookings'
 import { CHECKOUT_FINISHED, payForBooking } from '@/contract/bookings/payments'
 import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
-import { bookingWith, heldBooking, paymentWith } from '@/lib/testing/bookings'
+import { becomes, bookingWith, heldBooking, paymentWith } from '@/lib/testing/bookings'
+import { toast } from '@/lib/toast'
 
 import PaymentScreen from './PaymentScreen'
 
@@ -48,8 +49,7 @@ it('opens the checkout in a WebView, and confirms only on the server’s word', 
   await screen.findByText('Waiting for your bank')
   expect(screen.queryByTestId('checkout')).toBeNull()
 
-  server.on(getBooking, bookingWith())
-  await server.push('changed', { topic: 'booking', id: 'booking-1' })
+  await becomes(bookingWith())
   await screen.findByText('Booking confirmed')
   expect(server.callsTo(payForBooking)).toHaveLength(1)
 })
@@ -65,16 +65,16 @@ it('keeps web pages in the sheet, and hands UPI links to the phone', async () =>
   expect(['tez://upi/pay?am=1', intent, 'file:///data/x'].map(loads)).toEqual([false, false, false])
   expect(openURL.mock.calls).toEqual([['tez://upi/pay?am=1'], ['upi://pay?pa=a@b']])
 
+  const told = jest.spyOn(toast, 'error').mockImplementation(() => {})
   openURL.mockRejectedValue(new Error('No app'))
   await act(async () => void loads('phonepe://pay'))
-  expect(await screen.findAllByText('That app is not on this phone')).not.toEqual([])
+  expect(told).toHaveBeenCalledWith('That app is not on this phone', expect.anything())
 })
 
-it('closes the sheet by itself when a UPI app has paid and the page never returns', async () => {
+it('closes the sheet by itself when a UPI app has paid and the page never returns, socket or not', async () => {
   await open()
   await webView()
   server.on(getBooking, bookingWith())
-  await server.push('changed', { topic: 'booking', id: 'booking-1' })
   await screen.findByText('Booking confirmed')
   expect(screen.queryByTestId('checkout')).toBeNull()
 })

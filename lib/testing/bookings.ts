@@ -1,3 +1,17 @@
+import { act } from '@testing-library/react-native'
+
+import { getBooking } from '@/contract/bookings'
+import { everythingChanged } from '@/lib/api/base'
+import { store } from '@/lib/store'
+
+import { server } from './server'
+
+/** The booking changes on the server, and the app is told. */
+export function becomes(booking) {
+  server.on(getBooking, booking)
+  return act(async () => void store.dispatch(everythingChanged()))
+}
+
 export const place = {
   id: 'flat-1',
   title: 'Sunny 2 BHK',
