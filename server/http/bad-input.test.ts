@@ -64,10 +64,12 @@ const odd = fc.oneof(
 
 function fieldsOf(schema) {
   const described = schema && z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })
-  return Object.entries(described?.properties ?? {}).map(([name, field]) => {
-    const { format, type } = field.anyOf?.[0] ?? field
-    return { name, kind: name === 'cursor' ? name : (format ?? type) }
-  })
+  return Object.entries((described?.anyOf?.[0] ?? described)?.properties ?? {}).map(
+    ([name, field]) => {
+      const { format, type } = field.anyOf?.[0] ?? field
+      return { name, kind: name === 'cursor' ? name : (format ?? type) }
+    }
+  )
 }
 
 function expectHeld({ status, body }, sent, { mustRefuse }) {

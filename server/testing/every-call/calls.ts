@@ -28,6 +28,7 @@ const point = { lat: 12.9352, lng: 77.6245 }
 const flat = { title: 'Flat', type: 'flat', description: 'A flat.', bedrooms: 2, amenities: [] }
 const terms = { rentMonthly: 1_500_000, deposit: 0, status: 'available' }
 const resident = { phone: '$phone', name: 'Mani', startDate: '2026-06-01', endDate: '2027-05-31' }
+const slot = { slotStart: '2027-01-08T05:30:00Z' }
 const success = { outcome: 'success' }
 
 // prettier-ignore
@@ -66,6 +67,29 @@ export const calls = {
   'POST /properties': own(owner, { ...flat, ...place, ...point, ...terms, photos: ['$ownersUpload'] }),
   'PATCH /properties/:id': about(owner, '$listing', { title: 'Renamed', photos: ['$ownersUpload'] }),
   'DELETE /properties/:id': about(owner, '$listing'),
+
+  'GET /properties/:id/slots': own(both, { date: '2027-01-07' }, ['$listing']),
+  'GET /properties/:id/slot-days': own(both, undefined, ['$listing']),
+  'SOCKET slots:watch': own(both, { propertyId: '$listing' }),
+  'POST /visits': own(tenant, { ...slot, propertyId: '$listing' }),
+  'GET /visits': own(both),
+  'GET /me/agenda': own(both),
+  'GET /visits/:id': about(both, '$visit'),
+  'GET /visits/:id/calendar.ics': about(both, '$visit'),
+  'POST /visits/:id/confirm': about(owner, '$visitRequest'),
+  'POST /visits/:id/decline': about(owner, '$visitRequest', { reason: 'Away' }),
+  'POST /visits/:id/cancel': about(both, '$visit', { reason: 'Away' }),
+  'POST /visits/:id/reschedule': about(tenant, '$visit', slot),
+  'POST /visits/:id/accept': about(tenant, '$declinedVisit', slot),
+  'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
+  'POST /visits/:id/no-show': about(both, '$pastVisit'),
+  'DELETE /visits/:id/no-show': { ...about(owner, '$noShow'), refusal: [403, 404, 409] },
+  'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),
+  'GET /me/availability': own(owner),
+  'PATCH /me/availability': own(owner, { noticeMinutes: 60 }),
+  'GET /properties/:id/visit-settings': about(owner, '$listing'),
+  'PATCH /properties/:id/visit-settings': about(owner, '$listing', { autoConfirm: true }),
+  'GET /properties/:id/visit-funnel': about(owner, '$listing'),
 
   'GET /tickets': own(all),
   'GET /tickets/counts': own(owner),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { DAY } from '@/contract/time'
+
 import { push } from '../../gateways/push'
 import { addBooking } from '../bookings'
 import { addListing } from '../listings'
@@ -61,6 +63,18 @@ const makers = {
     return get('hold')
   },
 
+  visitRequest: (scene) => askForVisit(scene, '2027-01-07T05:30:00Z'),
+  visit: (scene) => bookVisit(scene, '2027-01-06T05:30:00Z'),
+  async declinedVisit({ owner, get }) {
+    const refusal = { reason: 'Away', otherTimes: ['2027-01-08T05:30:00Z'] }
+    return idOf(owner.post(`/visits/${await get('visitRequest')}/decline`, refusal))
+  },
+  async pastVisit(scene) {
+    scene.server.clock.advance(-DAY)
+    return bookVisit(scene, '2027-01-05T05:30:00Z').finally(() => scene.server.clock.advance(DAY))
+  },
+  noShow: async ({ owner, get }) => idOf(owner.post(`/visits/${await get('pastVisit')}/no-show`)),
+
   ticket: (scene) => idOf(report(scene)),
   task: async (scene) =>
     idOf(act(scene.owner, await report(scene), 'assign', { assigneeId: scene.staff.id })),
@@ -81,12 +95,29 @@ const makers = {
     (await tenant.post(`/me/invitations/${await get('stayInvitation')}/accept`)).bookingId
 }
 
+async function askForVisit({ server, owner, tenant }, slotStart) {
+  const propertyId = await idOf(addListing(server, owner))
+  return idOf(tenant.post('/visits', { propertyId, slotStart }))
+}
+
+const bookVisit = async (scene, slotStart) =>
+  idOf(scene.owner.post(`/visits/${await askForVisit(scene, slotStart)}/confirm`))
+
 const report = async ({ tenant, get }) =>
   tenant.post('/tickets', { ...LEAK, propertyId: await get('home') })
 
 /** What no stranger's answer may hold. */
 const PRIVATE_RECORDS = [
-  ...['tenant', 'staff', 'notification', 'draft', 'conversation', 'paidBooking'],
+  ...[
+    'tenant',
+    'staff',
+    'notification',
+    'draft',
+    'conversation',
+    'paidBooking',
+    'visitRequest',
+    'visit'
+  ],
   ...['ticket', 'task', 'repair', 'commonFault', 'invitation', 'stayInvitation']
 ]
 
