@@ -120,7 +120,7 @@ it.for(withInput)('$name refuses bad input clearly', async (operation) => {
 describe('a body that is not the JSON it claims to be', () => {
   it.for([
     ['cut short', '{"name": "Me', 400],
-    ['nested 30,000 deep', `{"name":${'['.repeat(30_000)}${']'.repeat(30_000)}}`, 400],
+    ['nested 30,000 deep', '['.repeat(30_000) + ']'.repeat(30_000), 400],
     ['poisoning a prototype', '{"__proto__": {"role": "owner"}}', 400],
     ['not UTF-8', Buffer.from([0x7b, 0xff, 0xfe, 0x7d]), 400],
     ['over 64 KB', JSON.stringify({ name: 'x'.repeat(70_000) }), 413]

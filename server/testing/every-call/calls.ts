@@ -70,7 +70,7 @@ export const calls = {
 
   'GET /properties/:id/slots': own(both, { date: '2027-01-07' }, ['$listing']),
   'GET /properties/:id/slot-days': own(both, undefined, ['$listing']),
-  'SOCKET slots:watch': own(both, { propertyId: '$listing' }),
+  'SOCKET slots:watch': own(tenant, { propertyId: '$listing' }),
   'POST /visits': own(tenant, { ...slot, propertyId: '$listing' }),
   'GET /visits': own(both),
   'GET /me/agenda': own(both),
@@ -83,7 +83,7 @@ export const calls = {
   'POST /visits/:id/accept': about(tenant, '$declinedVisit', slot),
   'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
   'POST /visits/:id/no-show': about(both, '$pastVisit'),
-  'DELETE /visits/:id/no-show': { ...about(owner, '$noShow'), refusal: [403, 404, 409] },
+  'DELETE /visits/:id/no-show': about(both, '$noShow'),
   'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),
   'GET /me/availability': own(owner),
   'PATCH /me/availability': own(owner, { noticeMinutes: 60 }),
