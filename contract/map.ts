@@ -56,12 +56,12 @@ export type TileLayerName = (typeof tileLayerNames)[number]
  */
 export const TILE_LAYERS = {
   country: { minZoom: 4, maxZoom: 8 },
-  towns: { minZoom: 9, maxZoom: 12 },
+  towns: { minZoom: 10, maxZoom: 12 },
   names: { minZoom: 4, maxZoom: 15 }
 } as const satisfies Record<TileLayerName, object>
 
 export const TILE_ARCHIVE = 'assets/map/tiles.zip'
-export const LAND_COLOR = '#f6f6f3'
+export const LAND_COLOR = '#ebf1e4'
 
 const tileNumber = z.coerce.number<number>().int().nonnegative()
 

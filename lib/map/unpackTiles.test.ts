@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto'
+
 import { Directory, File, Paths } from 'expo-file-system'
 import { zipSync } from 'fflate'
 
@@ -25,6 +27,12 @@ it('unpacks each version of the tiles once', async () => {
 
   bundle('second', { 'names/4/11/7.png': new Uint8Array([2]) })
   expect(await read(`${await unpackTiles()}/names/4/11/7.png`)).toEqual([2])
+})
+
+it('keeps a tile whole when it spans several steps', async () => {
+  const noise = createHash('shake256', { outputLength: 40_000 }).digest()
+  bundle('large', { 'noise.png': noise })
+  expect(await read(`${await unpackTiles()}/noise.png`)).toEqual([...noise])
 })
 
 it('starts again after a copy that was cut short', async () => {

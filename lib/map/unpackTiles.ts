@@ -1,11 +1,30 @@
 import { Asset } from 'expo-asset'
 import { Directory, File, Paths } from 'expo-file-system'
-import { unzipSync } from 'fflate'
-import chunk from 'lodash/chunk'
+import { Unzip, UnzipInflate } from 'fflate'
 
 import tileArchive from '@/assets/map/tiles.zip'
 
-const FILES_BETWEEN_FRAMES = 20
+// A dozen tiles or so.
+const BYTES_BETWEEN_FRAMES = 16_000
+
+/** Works in small steps, so that the screen stays alive meanwhile. */
+async function unzipInto(folder: Directory, archive: Uint8Array): Promise<void> {
+  const unzip = new Unzip((entry) => {
+    const file = new File(folder, entry.name)
+    file.create({ intermediates: true, overwrite: true })
+    entry.ondata = (error, part) => {
+      if (error) throw error
+      file.write(part, { append: true })
+    }
+    entry.start()
+  })
+  unzip.register(UnzipInflate)
+  for (let start = 0; start < archive.length; start += BYTES_BETWEEN_FRAMES) {
+    const end = start + BYTES_BETWEEN_FRAMES
+    unzip.push(archive.subarray(start, end), end >= archive.length)
+    await new Promise((resume) => setTimeout(resume))
+  }
+}
 
 /** Copies the tiles out of the app's bundle, once for each version of them, and gives their folder. */
 export async function unpackTiles(): Promise<string> {
@@ -16,15 +35,7 @@ export async function unpackTiles(): Promise<string> {
 
   if (!receipt.exists) {
     const { localUri, uri } = await asset.downloadAsync()
-    const tiles = unzipSync(await new File(localUri ?? uri).bytes())
-    for (const batch of chunk(Object.entries(tiles), FILES_BETWEEN_FRAMES)) {
-      for (const [path, image] of batch) {
-        const file = new File(folder, path)
-        file.create({ intermediates: true, overwrite: true })
-        file.write(image)
-      }
-      await new Promise((resume) => setTimeout(resume))
-    }
+    await unzipInto(folder, await new File(localUri ?? uri).bytes())
     receipt.create()
   }
   return folder.uri.replace(/\/$/, '')

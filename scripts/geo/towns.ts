@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst'
+
 import { distanceKm, type Point } from '@/contract/geo'
 import { spellingOf, withoutAccents } from '@/server/domains/places/spelling'
 
@@ -62,7 +64,7 @@ function readGeoNames(): Entry[] {
     const population = counted.find((other) => distanceKm(other, point) < SAME_TOWN_KM)?.population
     return {
       ...point,
-      name: withoutAccents(town.name).replace(/\s*[,(].*/, ''),
+      name: upperFirst(withoutAccents(town.name).replace(/\s*[,(].*/, '')),
       state,
       district: town.admin2,
       weight: Math.log10(Math.min(population || POPULATION.unknown, POPULATION.cap)),
