@@ -79,10 +79,15 @@ async function livedIn() {
   const grouped = await tenant.post('/tickets', fault)
   await owner.post('/tickets/group', { ticketIds: [grouped.id], title: words(owner) })
 
+  await owner.patch(`/properties/${propertyId}/visit-settings`, {
+    meetingInstructions: words(owner)
+  })
   const visit = (slotStart) =>
     tenant.post('/visits', { propertyId, slotStart, note: words(tenant) }, once())
   const declined = await visit('2027-01-09T05:30:00Z')
   await owner.post(`/visits/${declined.id}/decline`, { reason: words(owner) })
+  const calledOff = await visit('2027-01-11T05:30:00Z')
+  await tenant.post(`/visits/${calledOff.id}/cancel`, { reason: words(tenant) })
   await owner.post(`/visits/${(await visit('2027-01-12T05:30:00Z')).id}/confirm`, {})
 
   const paid = await tenant.post(
