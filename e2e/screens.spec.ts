@@ -22,18 +22,21 @@ import { savePictures, settle } from './support/pictures'
 import { test as base, expect } from './support/test'
 
 const SMALL_PHONE = { width: 320, height: 640 }
+// A Wednesday, just after noon in India, so that the pictures do not depend on the hour.
+const now = '2027-01-06T06:40:00Z'
 const takesPictures = process.env.npm_lifecycle_event === 'screens'
 
 const test = base.extend({
   demo: [
     async ({}, provide) => {
-      const server = await startTestServer({ seeded: true })
+      const server = await startTestServer({ seeded: true, now })
       await server.runJobs()
       await provide(server)
       await server.close()
     },
     { scope: 'worker', timeout: 300_000 }
   ],
+  serverOptions: { now },
   server: ({ demo }, provide) => provide(demo)
 })
 
