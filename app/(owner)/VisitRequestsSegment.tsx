@@ -1,7 +1,46 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { ChoiceChips } from '@/components/common/Chip'
+import { IconButton } from '@/components/common/IconButton'
+import { DayAgenda } from '@/components/visits/DayAgenda'
+import { DayGroupedList } from '@/components/visits/DayGroupedList'
+import { RequestInbox } from '@/components/visits/RequestInbox'
+import { openLink } from '@/lib/navigation'
+
+const VIEWS = [
+  { value: 'inbox', label: 'Inbox' },
+  { value: 'agenda', label: 'Agenda' },
+  { value: 'past', label: 'Past' }
+] as const
 
 export default function VisitRequestsSegment(): ReactElement {
-  return <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('inbox')
+  const header = (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
+      </View>
+      <IconButton
+        variant="soft"
+        icon="options-outline"
+        label="Availability"
+        onPress={() => openLink('/availability')}
+      />
+    </View>
+  )
+
+  if (view === 'inbox') return <RequestInbox header={header} />
+  if (view === 'agenda') return <DayAgenda header={header} />
+  return (
+    <DayGroupedList
+      view="past"
+      header={header}
+      empty={{
+        icon: 'time-outline',
+        title: 'No past visits',
+        message: 'Visits move here once they are over, declined or cancelled.'
+      }}
+    />
+  )
 }

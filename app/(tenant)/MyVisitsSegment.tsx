@@ -1,7 +1,37 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
-import { EmptyState } from '@/components/common/EmptyState'
+import { ChoiceChips } from '@/components/common/Chip'
+import type { EmptyStateProps } from '@/components/common/EmptyState'
+import { DayGroupedList } from '@/components/visits/DayGroupedList'
+import { openLink } from '@/lib/navigation'
+
+const VIEWS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' }
+] as const
+type View = (typeof VIEWS)[number]['value']
+
+const EMPTY: Record<View, EmptyStateProps> = {
+  upcoming: {
+    icon: 'calendar-outline',
+    title: 'No visits planned',
+    message: 'Find a place that you like and tap Schedule visit.',
+    action: { label: 'Explore homes', onPress: () => openLink('/explore') }
+  },
+  past: {
+    icon: 'time-outline',
+    title: 'No past visits',
+    message: 'Visits move here once they are over.'
+  }
+}
 
 export default function MyVisitsSegment(): ReactElement {
-  return <EmptyState icon="hourglass-outline" title="Nothing here yet" />
+  const [view, setView] = useState<View>('upcoming')
+  return (
+    <DayGroupedList
+      view={view}
+      empty={EMPTY[view]}
+      header={<ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />}
+    />
+  )
 }

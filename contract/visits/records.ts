@@ -84,6 +84,7 @@ export const visitSummary = z.object({
 export type VisitSummary = Received<typeof visitSummary>
 
 export const visit = visitSummary.extend({
+  wasConfirmed: z.boolean(),
   /** Shown once the visit is confirmed. */
   meetingInstructions: z.string().nullable(),
   /** Oldest first, including that of the visits which this one replaced. */

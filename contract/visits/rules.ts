@@ -49,15 +49,7 @@ interface ActionRule {
 }
 
 export type VisitAction =
-  | 'confirm'
-  | 'decline'
-  | 'cancel'
-  | 'reschedule'
-  | 'accept'
-  | 'signal'
-  | 'noShow'
-  | 'feedback'
-  | 'calendar'
+  'confirm' | 'decline' | 'cancel' | 'reschedule' | 'accept' | 'signal' | 'noShow' | 'feedback'
 
 const actionRules: Record<VisitAction, ActionRule> = {
   confirm: { by: ['owner'], from: ['pending'] },
@@ -77,8 +69,7 @@ const actionRules: Record<VisitAction, ActionRule> = {
     when: (start, now) => after(start, NO_SHOW_GRACE) <= now && now <= after(start, NO_SHOW_WINDOW),
     untimely: 'A no-show can be recorded from 15 minutes after the start, for 7 days.'
   },
-  feedback: { by: ['tenant'], from: ['done'] },
-  calendar: { by: visitRoles, from: ['confirmed'] }
+  feedback: { by: ['tenant'], from: ['done'] }
 }
 
 const stateMessages: Record<VisitStatus, string> = {

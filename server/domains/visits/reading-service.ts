@@ -78,6 +78,7 @@ export async function readVisit(ctx: Context, user: Party, id: string): Promise<
   return {
     ...summary,
     history: record.history,
+    wasConfirmed: record.confirmedAt !== null,
     meetingInstructions: (wasAgreed(record) && record.meetingInstructions) || null,
     alternatives: user.role === 'tenant' && mayTryAgain ? await alternativesTo(ctx, record) : null
   }

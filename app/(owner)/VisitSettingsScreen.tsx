@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react'
+import { Controller } from 'react-hook-form'
+
+import { Button } from '@/components/common/Button'
+import { FormSwitch, FormText } from '@/components/common/FormFields'
+import { Row } from '@/components/common/Row'
+import { QueryScreen, Screen } from '@/components/common/Screen'
+import { Section } from '@/components/common/Section'
+import { Collisions, CollisionSheet } from '@/components/visits/Collisions'
+import { HoursFields } from '@/components/visits/HoursFields'
+import { VisitFunnel } from '@/components/visits/VisitFunnel'
+import { visitSettingsChanges, type VisitSettings } from '@/contract/visits'
+import { useApiForm } from '@/hooks/common/useApiForm'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useParams } from '@/hooks/common/useParams'
+import { useChangeVisitSettingsMutation, useVisitSettingsQuery } from '@/lib/api/visits'
+import { goBack, openLink } from '@/lib/navigation'
+import { toast } from '@/lib/toast'
+
+const TITLE = 'Visit settings'
+
+function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactElement {
+  const { title, collisions, hours, autoConfirm, meetingInstructions } = saved
+  const [change, { data: answer }] = useChangeVisitSettingsMutation()
+  const sheet = useDisclosure()
+  const form = useApiForm({
+    schema: visitSettingsChanges.required(),
+    defaultValues: { hours, autoConfirm, meetingInstructions },
+    draftKey: `visit-settings:${id}`,
+    async onSubmit(values) {
+      const now = await change({ id, ...values }).unwrap()
+      toast.success('Visit settings saved')
+      if (now.collisions.length) sheet.open()
+      else goBack()
+    }
+  })
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={title}
+      offlineReason="Reconnect to save this."
+      footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
+      <Collisions collisions={collisions} />
+      <Section title="Visiting hours">
+        <Controller
+          control={form.control}
+          name="hours"
+          render={({ field }) => <HoursFields value={field.value} onChange={field.onChange} />}
+        />
+      </Section>
+      <FormSwitch
+        form={form}
+        name="autoConfirm"
+        label="Confirm automatically"
+        detail="A request for a free time is confirmed at once, and you are told."
+      />
+      <FormText
+        form={form}
+        name="meetingInstructions"
+        label="Meeting instructions"
+        hint="Visitors see this once their visit is confirmed."
+        placeholder="Which gate, where to park, whom to ask for"
+        multiline
+      />
+      <Row
+        icon="calendar-outline"
+        title="Your availability"
+        detail="Weekly hours, blocked dates, notice and travel time apply here too."
+        onPress={() => openLink('/availability')}
+      />
+      <Section ruled title="From request to booking">
+        <VisitFunnel propertyId={id} />
+      </Section>
+      <CollisionSheet {...sheet} collisions={answer?.collisions ?? collisions} />
+    </Screen>
+  )
+}
+
+export default function VisitSettingsScreen(): ReactElement {
+  const { id } = useParams()
+  return (
+    <QueryScreen title={TITLE} query={useVisitSettingsQuery({ id })} skeleton="rows">
+      {(saved) => <Editor id={id} saved={saved} />}
+    </QueryScreen>
+  )
+}

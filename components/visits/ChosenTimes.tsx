@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@/components/common/Button'
+import { IconLine } from '@/components/common/Row'
+import { Text } from '@/components/common/Text'
+import { dayAndTime } from '@/lib/visits/times'
+
+interface Props {
+  times: string[]
+  warning: string | undefined
+  isAddingBackup: boolean
+  /** Absent when no more backups can be offered. */
+  onToggleBackup?: () => void
+}
+
+/** The request so far, pinned above its button. */
+export function ChosenTimes({
+  times: [first, ...backups],
+  warning,
+  isAddingBackup,
+  onToggleBackup
+}: Props): ReactElement | null {
+  if (!first) return null
+  return (
+    <View className="gap-1" aria-live="polite">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="strong">{dayAndTime(first)}</Text>
+          {backups.map((start) => (
+            <Text key={start} variant="detail">
+              or {dayAndTime(start)}
+            </Text>
+          ))}
+          {isAddingBackup && (
+            <Text variant="detail" tone="info">
+              Tap a backup time, on any day
+            </Text>
+          )}
+        </View>
+        {onToggleBackup && (
+          <Button
+            small
+            variant="soft"
+            icon={isAddingBackup ? undefined : 'add'}
+            label={isAddingBackup ? 'Never mind' : 'Backup'}
+            spokenLabel={isAddingBackup ? undefined : 'Add a backup time'}
+            onPress={onToggleBackup}
+          />
+        )}
+      </View>
+      {!!warning && <IconLine icon="warning" tone="warning" text={warning} />}
+    </View>
+  )
+}

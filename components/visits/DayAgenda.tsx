@@ -1,0 +1,61 @@
+import countBy from 'lodash/countBy'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { EndlessList } from '@/components/common/EndlessList'
+import { Text } from '@/components/common/Text'
+import { dayOf, formatDay } from '@/contract/time'
+import { pickerDays } from '@/contract/visits'
+import { useNow } from '@/hooks/common/useNow'
+import { useAppointments } from '@/hooks/visits/useAgenda'
+import { useVisitsInfiniteQuery } from '@/lib/api/visits'
+import { plural } from '@/utils/text'
+
+import { AgendaEntry } from './AgendaEntry'
+import { DayStrip } from './DayStrip'
+import { TripLine } from './TripLine'
+
+/** One day of an owner's visits, across all of their listings. It opens on the next busy day. */
+export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
+  const now = useNow()
+  const appointments = useAppointments()
+  const [picked, setPicked] = useState<string>()
+  const date = picked ?? dayOf(appointments[0]?.start ?? now)
+  const counts = countBy(appointments, ({ start }) => dayOf(start))
+  const days = pickerDays(now).map((day, index) => {
+    const count = counts[day] ?? 0
+    const caption = index === 0 ? `${count} left` : plural(count, 'visit')
+    return { date: day, caption: count ? caption : 'Free', isEmpty: !count }
+  })
+
+  return (
+    <EndlessList
+      query={useVisitsInfiniteQuery({ date })}
+      skeleton="rows"
+      header={
+        <>
+          {header}
+          <DayStrip days={days} value={date} onChange={setPicked} />
+          <Text variant="heading" role="heading" aria-level={2}>
+            {formatDay(date, 'dddd, D MMMM')}
+          </Text>
+        </>
+      }
+      empty={{
+        icon: 'cafe-outline',
+        title: 'No visits on this day',
+        message: 'The visits that you confirm appear here, across all your properties.'
+      }}
+      renderItem={(visit, previous) => (
+        <View className="gap-2">
+          {previous && (
+            <View className="pl-14">
+              <TripLine from={previous} to={visit} />
+            </View>
+          )}
+          <AgendaEntry visit={visit} />
+        </View>
+      )}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import { otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useRecordNoShowMutation, useRetractNoShowMutation } from '@/lib/api/visits'
+import { firstName } from '@/lib/visits/wording'
+
+export function NoShowButton({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
+  const { id, noShows, counterpart } = visit
+  const [record] = useRecordNoShowMutation()
+  const [retract] = useRetractNoShowMutation()
+  const dialog = useDisclosure()
+  const name = firstName(counterpart.name)
+  const isRecorded = noShows.includes(otherSide(side))
+
+  return (
+    <>
+      <Button
+        small
+        needsNetwork
+        variant={isRecorded ? 'link' : 'dangerLink'}
+        label={isRecorded ? `${name} did come after all` : `${name} did not show up`}
+        onPress={isRecorded ? () => retract({ id }) : dialog.open}
+      />
+      <ConfirmDialog
+        {...dialog}
+        danger
+        needsNetwork
+        title="Record a no-show?"
+        message={`${name} will be told. You can take it back if they turn up.`}
+        confirmLabel="Record it"
+        onConfirm={() => record({ id })}
+      />
+    </>
+  )
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
+import { Screen } from '@/components/common/Screen'
+import { mayDo, type Visit } from '@/contract/visits'
+import { useNow } from '@/hooks/common/useNow'
+
+import { verdictLine } from './news'
+import { RequestedTimes } from './RequestedTimes'
+import { useAnswering } from './useAnswering'
+import { VisitBody } from './VisitBody'
+
+interface Props {
+  visit: Visit
+  onRefresh: () => unknown
+}
+
+export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
+  const answering = useAnswering()
+  const now = useNow()
+  const isRequest = mayDo('confirm', 'owner', visit, now)
+  const verdict = verdictLine(visit)
+
+  return (
+    <Screen
+      title={isRequest ? 'Visit request' : 'Visit'}
+      onRefresh={onRefresh}
+      footer={
+        mayDo('cancel', 'owner', visit, now) && (
+          <Button
+            needsNetwork
+            variant="soft"
+            label={isRequest ? 'Decline or offer other times' : 'Cancel visit'}
+            onPress={() => answering.decline(visit)}
+          />
+        )
+      }>
+      <VisitBody visit={visit} side="owner">
+        {isRequest && <RequestedTimes visit={visit} answering={answering} />}
+        {verdict && (
+          <Callout tone={verdict.tone ?? 'neutral'} icon={verdict.icon} message={verdict.text} />
+        )}
+      </VisitBody>
+      {answering.overlays}
+    </Screen>
+  )
+}

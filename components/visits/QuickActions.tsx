@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Icon, type IconName } from '@/components/common/Icon'
+import { Text } from '@/components/common/Text'
+import { Touchable } from '@/components/common/Touchable'
+import type { Visit, VisitSide } from '@/contract/visits'
+import { useOpenChat } from '@/hooks/chat/useOpenChat'
+import { useAction } from '@/hooks/common/useAction'
+import { useOnline } from '@/hooks/common/useOnline'
+import { callPhone, openDirections } from '@/lib/device/otherApps'
+import { shareCalendarFile } from '@/lib/visits/calendar'
+
+interface TileProps {
+  icon: IconName
+  label: string
+  onPress: () => unknown
+  disabled?: boolean
+}
+
+const Tile = ({ icon, label, onPress, disabled }: TileProps): ReactElement => (
+  <Touchable
+    disabled={disabled}
+    onPress={useAction(onPress).run}
+    className="flex-1 items-center gap-1 rounded-2xl border border-line py-3">
+    <Icon name={icon} size={22} />
+    <Text variant="caption" numberOfLines={1} className="font-semibold text-ink">
+      {label}
+    </Text>
+  </Touchable>
+)
+
+/** For a confirmed visit. Directions and Call work offline. */
+export function QuickActions({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
+  const { id, property, propertyId, tenantId, counterpart } = visit
+  const { phone } = counterpart
+  const isOffline = !useOnline()
+  const chat = useOpenChat({ propertyId, tenantId: side === 'owner' ? tenantId : undefined })
+  return (
+    <View className="flex-row gap-2">
+      <Tile icon="navigate" label="Directions" onPress={() => openDirections(property)} />
+      {!!phone && <Tile icon="call" label="Call" onPress={() => callPhone(phone)} />}
+      <Tile icon="chatbubble" label="Chat" disabled={isOffline} onPress={chat.run} />
+      <Tile
+        icon="calendar"
+        label="Calendar"
+        disabled={isOffline}
+        onPress={() => shareCalendarFile(id)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react'
+
+import { Button, ButtonRow } from '@/components/common/Button'
+import { signals, type Visit, type VisitSide } from '@/contract/visits'
+import { useSendVisitSignalMutation } from '@/lib/api/visits'
+import { toast } from '@/lib/toast'
+import { firstName, signalLabels } from '@/lib/visits/wording'
+
+const ICONS = { on_my_way: 'walk', running_late: 'time-outline' } as const
+
+export function SignalButtons({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
+  const [send] = useSendVisitSignalMutation()
+  return (
+    <ButtonRow>
+      {signals.map((signal) => {
+        const isSent = visit.signals[side] === signal
+        return (
+          <Button
+            key={signal}
+            needsNetwork
+            variant={signal === 'on_my_way' && !visit.signals[side] ? 'primary' : 'soft'}
+            icon={isSent ? 'checkmark' : ICONS[signal]}
+            label={signalLabels[signal]}
+            spokenLabel={isSent ? `${signalLabels[signal]}, sent` : undefined}
+            onPress={async () => {
+              await send({ id: visit.id, signal }).unwrap()
+              toast.success(`${firstName(visit.counterpart.name)} has been told`)
+            }}
+          />
+        )
+      })}
+    </ButtonRow>
+  )
+}

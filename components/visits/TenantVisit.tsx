@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react'
+
+import { Button, ButtonRow } from '@/components/common/Button'
+import { ReasonSheet } from '@/components/common/ReasonSheet'
+import { Screen } from '@/components/common/Screen'
+import { MAX_VISIT_TEXT, mayDo, type Visit } from '@/contract/visits'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useNow } from '@/hooks/common/useNow'
+import { useCancelVisitMutation } from '@/lib/api/visits'
+import { openLink } from '@/lib/navigation'
+
+import { Alternatives } from './Alternatives'
+import { Verdict } from './Verdict'
+import { VisitBody } from './VisitBody'
+
+const REASONS = ['My plans changed', 'I found another place', 'It is too far', 'I am unwell']
+
+interface Props {
+  visit: Visit
+  onRefresh: () => unknown
+}
+
+export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
+  const { id, propertyId, status, alternatives, related, ending, noShows } = visit
+  const [cancel] = useCancelVisitMutation()
+  const sheet = useDisclosure()
+  const now = useNow()
+  const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
+  const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
+  const sawIt = mayDo('feedback', 'tenant', visit, now) && !noShows.length
+
+  function footer(): ReactElement | undefined {
+    if (mayDo('cancel', 'tenant', visit, now)) {
+      return (
+        <ButtonRow>
+          <Button needsNetwork variant="soft" label={cancelLabel} onPress={sheet.open} />
+          <Button needsNetwork variant="outline" label="Reschedule" onPress={pickTime} />
+        </ButtonRow>
+      )
+    }
+    if (sawIt) {
+      return (
+        <Button
+          variant={visit.feedback?.interested === false ? 'outline' : 'primary'}
+          label="View listing and book"
+          onPress={() => openLink(`/properties/${propertyId}`)}
+        />
+      )
+    }
+    if (ending === 'withdrawn') {
+      return <Button label="Explore other homes" onPress={() => openLink('/explore')} />
+    }
+    if (related && !alternatives) return undefined
+    return <Button variant="outline" label="Pick another time" onPress={pickTime} />
+  }
+
+  return (
+    <Screen title="Visit" onRefresh={onRefresh} footer={footer()}>
+      <VisitBody visit={visit} side="tenant">
+        {alternatives && <Alternatives visit={visit} alternatives={alternatives} />}
+        {sawIt && <Verdict visit={visit} />}
+      </VisitBody>
+      <ReasonSheet
+        {...sheet}
+        danger
+        optional
+        title={cancelLabel}
+        subtitle={related?.status === 'confirmed' ? 'Your confirmed time stands.' : undefined}
+        presets={REASONS}
+        maxLength={MAX_VISIT_TEXT}
+        confirmLabel={cancelLabel}
+        onConfirm={(reason) => cancel({ id, reason })}
+      />
+    </Screen>
+  )
+}

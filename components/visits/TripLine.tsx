@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { IconLine } from '@/components/common/Row'
+import { dayOf } from '@/contract/time'
+import { tripBetween, type Stop, type VisitSummary } from '@/contract/visits'
+import { formatMinutes } from '@/lib/visits/times'
+import { formatGap, formatKm } from '@/lib/visits/wording'
+
+const stopOf = ({ property, propertyId, slotStart }: VisitSummary): Stop => ({
+  ...property,
+  propertyId,
+  start: slotStart
+})
+
+/** The journey between two visits of one day, when they are at different places. */
+export function TripLine({ from, to }: Record<'from' | 'to', VisitSummary>): ReactElement | null {
+  const isSameDay = dayOf(from.slotStart) === dayOf(to.slotStart)
+  if (!isSameDay || from.propertyId === to.propertyId || from.ending || to.ending) return null
+  const trip = tripBetween(stopOf(from), stopOf(to))
+  const journey = `${formatKm(trip.km)} · about ${formatMinutes(trip.minutesNeeded)}`
+  return (
+    <View className="-mt-1 px-3">
+      {trip.isTight ? (
+        <IconLine icon="warning" tone="warning" text={`${journey}, with ${formatGap(trip)}`} />
+      ) : (
+        <IconLine icon="car-outline" text={journey} />
+      )}
+    </View>
+  )
+}

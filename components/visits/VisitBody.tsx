@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/common/Avatar'
+import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
+import { Card } from '@/components/common/Card'
+import { Row } from '@/components/common/Row'
+import { Text } from '@/components/common/Text'
+import { formatPhone } from '@/contract/contacts'
+import { mayDo, otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { useNow } from '@/hooks/common/useNow'
+import { openLink } from '@/lib/navigation'
+import { shareCalendarFile } from '@/lib/visits/calendar'
+
+import { NoShowBadge } from './NoShowBadge'
+import { NoShowButton } from './NoShowButton'
+import { PlaceLine } from './PlaceLine'
+import { QuickActions } from './QuickActions'
+import { SignalButtons } from './SignalButtons'
+import { VisitHero } from './VisitHero'
+import { VisitHistory } from './VisitHistory'
+
+const ROLE_NAMES = { tenant: 'Tenant', owner: 'Owner' }
+
+function contactLine({ counterpart, status }: Visit, side: VisitSide): string {
+  const role = ROLE_NAMES[otherSide(side)]
+  if (counterpart.phone) return `${role} · ${formatPhone(counterpart.phone)}`
+  return status === 'pending' ? `${role} · Phone shows once confirmed` : role
+}
+
+/** A time that was confirmed and then called off, whose cancellation a calendar has yet to hear. */
+const mayBeInCalendar = ({ status, wasConfirmed, slotStart }: Visit, now: number): boolean =>
+  status === 'cancelled' && wasConfirmed && Date.parse(slotStart) > now
+
+interface Props {
+  visit: Visit
+  side: VisitSide
+  /** What this side should do next. */
+  children: ReactNode
+}
+
+/** What both people see of a visit. */
+export function VisitBody({ visit, side, children }: Props): ReactElement {
+  const { property, counterpart, status, note, meetingInstructions, earlierNoShows } = visit
+  const now = useNow()
+  const isComing = status === 'confirmed'
+  return (
+    <>
+      <VisitHero visit={visit} side={side} />
+      {children}
+      {mayDo('signal', side, visit, now) && <SignalButtons visit={visit} side={side} />}
+      {isComing && <QuickActions visit={visit} side={side} />}
+      <Card onPress={() => openLink(`/properties/${property.id}`)} className="p-3">
+        <PlaceLine property={property}>
+          <Text variant="detail">
+            {[property.address, property.area, property.city].filter(Boolean).join(', ')}
+          </Text>
+        </PlaceLine>
+      </Card>
+      {isComing && !!meetingInstructions && (
+        <Callout tone="info" icon="flag" title="Where to meet" message={meetingInstructions} />
+      )}
+      <View className="-mt-2 gap-2">
+        <Row
+          leading={<Avatar name={counterpart.name} size={44} />}
+          title={counterpart.name}
+          detail={contactLine(visit, side)}
+        />
+        <NoShowBadge count={earlierNoShows} />
+        {!!note && (
+          <Callout
+            tone="neutral"
+            icon="chatbox-ellipses-outline"
+            title={side === 'tenant' ? 'Your note' : 'Their note'}
+            message={note}
+          />
+        )}
+        {mayDo('noShow', side, visit, now) && <NoShowButton visit={visit} side={side} />}
+        {mayBeInCalendar(visit, now) && (
+          <Button
+            small
+            needsNetwork
+            variant="link"
+            label="Update my calendar"
+            onPress={() => shareCalendarFile(visit.id)}
+          />
+        )}
+      </View>
+      <VisitHistory visit={visit} side={side} />
+    </>
+  )
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react'
+
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import type { VisitSummary } from '@/contract/visits'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useChoiceCheck, type CheckChoice } from '@/hooks/visits/useChoiceCheck'
+import { useConfirmVisitMutation } from '@/lib/api/visits'
+import { toast } from '@/lib/toast'
+import { dayAndTime } from '@/lib/visits/times'
+
+import { RefusalSheet } from './RefusalSheet'
+
+export interface Answering {
+  check: CheckChoice
+  /** One tap, unless the journey from or to another visit needs a second look. */
+  confirm: (visit: VisitSummary, start: string) => unknown
+  /** Declines a request, or cancels a confirmed visit. */
+  decline: (visit: VisitSummary) => void
+  /** Render it once, outside any list. */
+  overlays: ReactElement
+}
+
+export function useAnswering(): Answering {
+  const check = useChoiceCheck()
+  const [confirmVisit] = useConfirmVisitMutation()
+  const [doubt, setDoubt] = useState<{ visit: VisitSummary; start: string; warning: string }>()
+  const [refused, setRefused] = useState<VisitSummary>()
+  const dialog = useDisclosure()
+  const sheet = useDisclosure()
+
+  async function send({ id, counterpart }: VisitSummary, slotStart: string): Promise<void> {
+    await confirmVisit({ id, slotStart }).unwrap()
+    toast.success('Visit confirmed', { body: `${counterpart.name}, ${dayAndTime(slotStart)}` })
+  }
+
+  return {
+    check,
+    confirm(visit, start) {
+      const { warning } = check(visit, start)
+      if (!warning) return send(visit, start)
+      setDoubt({ visit, start, warning })
+      return dialog.open()
+    },
+    decline(visit) {
+      setRefused(visit)
+      sheet.open()
+    },
+    overlays: (
+      <>
+        {doubt && (
+          <ConfirmDialog
+            {...dialog}
+            needsNetwork
+            title="Can you get there in time?"
+            message={`${doubt.visit.property.title} is ${doubt.warning}`}
+            confirmLabel="Confirm anyway"
+            onConfirm={() => send(doubt.visit, doubt.start)}
+          />
+        )}
+        {refused && <RefusalSheet key={refused.id} {...sheet} visit={refused} />}
+      </>
+    )
+  }
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react'
+
+import { dayOf, timeOf } from '@/contract/time'
+import type { SlotDays } from '@/contract/visits'
+
+export interface TimeChoice {
+  /** The day on show: the first with room, until another is picked. */
+  date: string
+  showDay: (date: string) => void
+  /** In the order that they were picked, and only those that are still free. */
+  times: string[]
+  /** Those that were picked and have gone since. */
+  lost: string[]
+  setTimes: (times: string[]) => void
+}
+
+export function useTimeChoice(days: SlotDays['days'] = []): TimeChoice {
+  const [shown, showDay] = useState<string>()
+  const [picked, setTimes] = useState<string[]>([])
+  const isFree = (start: string): boolean =>
+    days.some(({ date, times }) => date === dayOf(start) && times.includes(timeOf(start)))
+  const day =
+    days.find(({ date }) => date === shown) ?? days.find(({ times }) => times.length) ?? days[0]
+
+  return {
+    date: day?.date ?? '',
+    showDay,
+    times: picked.filter(isFree),
+    lost: picked.filter((start) => !isFree(start)),
+    setTimes
+  }
+}

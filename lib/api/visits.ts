@@ -1,0 +1,49 @@
+import * as visits from '@/contract/visits'
+
+import { api, list, read, write } from './base'
+
+export const visitsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    slotDays: read(build, visits.getSlotDays, 'slots', 'visit'),
+    agenda: read(build, visits.getAgenda, 'visit'),
+    visits: list(build, visits.listVisits, 'visit'),
+    visit: read(build, visits.getVisit, 'visit', 'slots'),
+    requestVisit: write(build, visits.requestVisit, 'visit'),
+    rescheduleVisit: write(build, visits.rescheduleVisit, 'visit'),
+    acceptOtherTime: write(build, visits.acceptOtherTime, 'visit'),
+    confirmVisit: write(build, visits.confirmVisit, 'visit'),
+    declineVisit: write(build, visits.declineVisit, 'visit'),
+    cancelVisit: write(build, visits.cancelVisit, 'visit'),
+    sendVisitSignal: write(build, visits.sendVisitSignal, 'visit'),
+    recordNoShow: write(build, visits.recordNoShow, 'visit'),
+    retractNoShow: write(build, visits.retractNoShow, 'visit'),
+    giveVisitFeedback: write(build, visits.giveVisitFeedback, 'visit'),
+    availability: read(build, visits.getAvailability, 'slots'),
+    changeAvailability: write(build, visits.changeAvailability, 'slots'),
+    visitSettings: read(build, visits.getVisitSettings, 'slots'),
+    changeVisitSettings: write(build, visits.changeVisitSettings, 'slots', 'property'),
+    visitFunnel: read(build, visits.getVisitFunnel, 'visit', 'booking')
+  })
+})
+
+export const {
+  useSlotDaysQuery,
+  useAgendaQuery,
+  useVisitsInfiniteQuery,
+  useVisitQuery,
+  useRequestVisitMutation,
+  useRescheduleVisitMutation,
+  useAcceptOtherTimeMutation,
+  useConfirmVisitMutation,
+  useDeclineVisitMutation,
+  useCancelVisitMutation,
+  useSendVisitSignalMutation,
+  useRecordNoShowMutation,
+  useRetractNoShowMutation,
+  useGiveVisitFeedbackMutation,
+  useAvailabilityQuery,
+  useChangeAvailabilityMutation,
+  useVisitSettingsQuery,
+  useChangeVisitSettingsMutation,
+  useVisitFunnelQuery
+} = visitsApi
