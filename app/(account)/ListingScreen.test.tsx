@@ -7,8 +7,6 @@ import { listingWith } from '@/lib/testing/listings'
 
 import ListingScreen from './ListingScreen'
 
-jest.mock('@/components/map/PinMap', () => ({ PinMap: () => null }))
-
 const button = (name) => screen.findByRole('button', { name })
 
 async function open(answer, as = 'tenant') {

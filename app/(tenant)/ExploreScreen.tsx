@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
@@ -40,7 +40,9 @@ export default function ExploreScreen(): ReactElement {
         />
         <QuickFilters search={typed} onChange={change} />
       </View>
-      {onMap ? <MapResults search={settled} /> : <Feed search={settled} onChange={change} />}
+      <View className="flex-1" onTouchStart={Keyboard.dismiss}>
+        {onMap ? <MapResults search={settled} /> : <Feed search={settled} onChange={change} />}
+      </View>
       <FilterSheet {...sheet} filters={typed.filters} onApply={(filters) => change({ filters })} />
     </Screen>
   )

@@ -1,8 +1,11 @@
+import noop from 'lodash/noop'
 import { useEffect, useState } from 'react'
 
 import { MAX_LISTING_PHOTOS, type Property } from '@/contract/properties'
+import { getVisitSettings } from '@/contract/visits'
 import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
 import { usePhotoDraft, type PhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { call } from '@/lib/api/call'
 import { isApiError, type ApiError } from '@/lib/api/errors'
 import { useLazyGeocodeQuery } from '@/lib/api/places'
 import { useCreatePropertyMutation, useUpdatePropertyMutation } from '@/lib/api/properties'
@@ -14,10 +17,11 @@ import {
   valuesOf,
   type ListingValues
 } from '@/lib/listings/form'
-import { goBack } from '@/lib/navigation'
+import { goBack, openLink } from '@/lib/navigation'
 import { readDraft } from '@/lib/offline/drafts'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
 import { toast } from '@/lib/toast'
+import { plural } from '@/utils/text'
 
 export type ListingForm = ApiForm<ListingValues>
 
@@ -38,6 +42,14 @@ const PIN_MISSING: ApiError = {
   code: 'invalid',
   message: NO_PIN,
   fields: { pin: NO_PIN }
+}
+
+async function warnOfCollisions(id: string): Promise<void> {
+  const { collisions } = await call(getVisitSettings, { id })
+  if (collisions.length === 0) return
+  toast.info(`Saved, with ${plural(collisions.length, 'confirmed visit')} outside the new hours`, {
+    action: { label: 'Review', onPress: () => openLink(`/properties/${id}/visit-settings`) }
+  })
 }
 
 /** Edits the listing, or adds one. What is typed and picked stays on the device until it is saved. */
@@ -67,6 +79,10 @@ export function useListingEditor(listing?: Property): ListingEditor {
     photos.clear()
     const isPublished = values.status === 'available' && listing?.status !== 'available'
     toast.success(isPublished ? 'Your listing is live' : 'Listing saved')
+    if (listing && (values.slotStart > listing.slotStart || values.slotEnd < listing.slotEnd)) {
+      // The listing's own screen shows them too, so a failure here loses nothing.
+      warnOfCollisions(listing.id).catch(noop)
+    }
     goBack()
   }
 

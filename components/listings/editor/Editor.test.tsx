@@ -3,12 +3,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import { uploadPhoto } from '@/contract/media'
 import { geocodeAddress } from '@/contract/places'
 import { createProperty, updateProperty } from '@/contract/properties'
+import { getVisitSettings } from '@/contract/visits'
 import { refusal, renderScreen, server, willPick } from '@/lib/testing'
 import { listingWith } from '@/lib/testing/listings'
 
 import { Editor } from './Editor'
-
-jest.mock('@/components/map/PinPicker', () => ({ PinPicker: () => null }))
 
 const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }))
@@ -93,6 +92,22 @@ test('an edit keeps the owner’s pin, and shows a refusal beside its field', as
   expect(await screen.findByText(message)).toBeOnTheScreen()
   expect(screen.getByLabelText('Beds')).toHaveDisplayValue('3')
   expect(server.callsTo(updateProperty)).toMatchObject([{ bedrooms: 3, lat: 18.561, lng: 73.781 }])
+})
+
+test('visiting hours must run forwards, and narrowing them warns of visits left outside', async () => {
+  server.on(updateProperty, listingWith())
+  server.on(getVisitSettings, { collisions: [{ id: 'visit-1' }] })
+  await open(listingWith())
+  await press('Next')
+  await press(/^Visits from/)
+  await press('8:00 pm', 'radio')
+  expect(await screen.findByText('Visiting hours must end after they start')).toBeOnTheScreen()
+
+  await press(/^Visits from/)
+  await press('11:00 am', 'radio')
+  await press('Save listing')
+  await screen.findByText('Saved, with 1 confirmed visit outside the new hours')
+  expect(server.callsTo(updateProperty)).toMatchObject([{ slotStart: '11:00', slotEnd: '20:00' }])
 })
 
 test('discarding a draft returns to the saved listing', async () => {

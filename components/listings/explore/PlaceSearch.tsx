@@ -61,7 +61,10 @@ export function PlaceSearch({
         icon="options-outline"
         label="Filters"
         count={filterCount}
-        onPress={onOpenFilters}
+        onPress={() => {
+          Keyboard.dismiss()
+          onOpenFilters()
+        }}
         className="h-12 w-12 rounded-2xl"
       />
       {places.length > 0 && (
