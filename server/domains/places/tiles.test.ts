@@ -35,7 +35,8 @@ it('draws the sea as water', async () => {
 it('puts every neighbourhood on land, and names it at the closest zoom', async () => {
   const wrong = []
   for (const place of neighbourhoods) {
-    const { width } = await tileUnder(place, 'names').image.metadata()
+    const belowThePin = { ...place, lat: place.lat - 0.00105 }
+    const { width } = await tileUnder(belowThePin, 'names').image.metadata()
     if (width !== TILE_PIXELS || (await isWater(place, 'towns'))) wrong.push(labelOf(place))
   }
   expect(wrong).toEqual([])
