@@ -2,24 +2,12 @@ import type { ExpoConfig } from 'expo/config'
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins'
 
 const INK = '#353949'
-const APP_ID = process.env.APP_ID ?? 'in.example.rentalplatform'
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/?$/
 
-const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? ''
-const androidMapKey = process.env.ANDROID_MAPS_API_KEY
-const isUnencrypted = serverUrl !== '' && !/^https:\/\//.test(serverUrl)
-
-// Expo reads this file before it makes any release bundle, so no such bundle can come to exist.
-if (process.env.NODE_ENV === 'production' && isUnencrypted) {
-  if (!LOOPBACK.test(serverUrl) && process.env.DEMO_BUILD !== '1') {
-    throw new Error(
-      `A release build needs an https:// server, but EXPO_PUBLIC_API_URL is ${serverUrl}. ` +
-        'To build for a demo server on your own network, set DEMO_BUILD=1.'
-    )
-  }
-}
-
-const config: ExpoConfig = {
+const configWith = ({
+  APP_ID: appId = 'in.example.rentalplatform',
+  ANDROID_MAPS_API_KEY: androidMapKey
+}: NodeJS.ProcessEnv): ExpoConfig => ({
   name: 'Rental Platform',
   slug: 'rental-platform',
   version: '0.1.0',
@@ -28,7 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // The payment page hands over to these UPI apps.
@@ -36,7 +24,7 @@ const config: ExpoConfig = {
     }
   },
   android: {
-    package: APP_ID,
+    package: appId,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: INK },
     // Drafts and offline copies belong to one sign-in on one phone.
     allowBackup: false,
@@ -68,11 +56,21 @@ const config: ExpoConfig = {
   ],
   experiments: { baseUrl: '/app' },
   extra: { hasAndroidMapKey: Boolean(androidMapKey) }
-}
-
-// Android's release builds block plain HTTP, which a demo server speaks.
-export default withAndroidManifest(config, (android) => {
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
-  application.$['android:usesCleartextTraffic'] = isUnencrypted ? 'true' : 'false'
-  return android
 })
+
+// A function, because Expo loads this file once before it has set NODE_ENV or read .env.
+export default function appConfig(_context: unknown, settings = process.env): ExpoConfig {
+  const { EXPO_PUBLIC_API_URL: server = '', NODE_ENV, DEMO_BUILD } = settings
+  const isUnencrypted = server !== '' && !server.startsWith('https://')
+  if (NODE_ENV === 'production' && isUnencrypted && !LOOPBACK.test(server) && DEMO_BUILD !== '1') {
+    throw new Error(
+      `A release build needs an https:// server, but EXPO_PUBLIC_API_URL is ${server}. ` +
+        'To build for a demo server on your own network, set DEMO_BUILD=1.'
+    )
+  }
+  return withAndroidManifest(configWith(settings), (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
+    application.$['android:usesCleartextTraffic'] = isUnencrypted ? 'true' : 'false'
+    return android
+  })
+}

@@ -1,4 +1,8 @@
 module.exports = (api) => {
   api.cache(true)
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] }
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Jest has no import(), with which the app loads its screens.
+    overrides: [{ test: (path) => /[\\/]app[\\/](areas|SessionGate)/.test(path), env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } } }]
+  }
 }

@@ -9,13 +9,13 @@ const ICONS = join(__dirname, 'assets/generated')
 
 // Metro keeps all that a library's index file names. The app runs none of these parts.
 const UNUSED = [
+  // NativeWind needs it only for `animate-` and `transition-` classes, which Tailwind has switched off.
+  /node_modules\/react-native-(reanimated|worklets)\//,
   /zod\/v4\/locales\/(?!en\.js)/,
   /zod\/v4\/(core\/(compile|serialize|json-schema-generator)|classic\/(from-json|deserialize))/,
   /libphonenumber-js\/.*(legacy|findNumbers|AsYouType|PhoneNumberMatcher|InText)/
 ]
 const UNUSED_ON_WEB = [
-  // Only NativeWind's phone runtime needs it.
-  /node_modules\/react-native-reanimated\//,
   /react-native-gesture-handler\/lib\/module\/web_hammer\//,
   /react-native-gesture-handler\/lib\/module\/components\/(Pressable|Drawer|Swipe|touchables)/,
   /@egjs\/hammerjs\//

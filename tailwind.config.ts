@@ -7,6 +7,8 @@ export default {
   presets: [require('nativewind/preset')],
   // The app is light only; under the default, NativeWind throws when the web build says so.
   darkMode: 'class',
+  // These would need Reanimated, which the bundles leave out.
+  corePlugins: { animation: false, transitionProperty: false },
   theme: {
     // In a browser, Tailwind paints every placeholder in gray-400.
     colors: { transparent: 'transparent', black: '#000000', gray: { 400: colors.muted }, ...colors }

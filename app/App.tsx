@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { KeyboardAvoidingView, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 
 import { EmptyState } from '@/components/common/EmptyState'
+import { GestureRoot } from '@/components/common/GestureRoot'
 import { DemoMarker, OfflineBanner } from '@/components/common/StatusStrips'
 import { ToastHost } from '@/components/common/ToastHost'
 import { reportCrash, startCrashReports } from '@/lib/device/crashReports'
@@ -42,7 +42,7 @@ export function App(): ReactElement {
 
   return (
     <Provider store={store}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           {/* One for every screen: it starts at the window's top, so it needs no offset. */}
@@ -62,7 +62,7 @@ export function App(): ReactElement {
           </KeyboardAvoidingView>
           <ToastHost />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   )
 }

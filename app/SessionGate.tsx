@@ -8,10 +8,13 @@ import { useMeQuery } from '@/lib/api/account'
 import { followChanges } from '@/lib/liveUpdates'
 import { signOut } from '@/lib/session/lifecycle'
 
-import { OnboardingScreen } from './(auth)/OnboardingScreen'
 import { ProvePhoneScreen } from './(auth)/ProvePhoneScreen'
 import { SignInScreen } from './(auth)/SignInScreen'
+import type { LoadScreen } from './areas/types'
+import { LazyScreen } from './navigation/LazyScreen'
 import { RoleNavigator } from './navigation/RoleNavigator'
+
+const loadOnboarding: LoadScreen = () => import('./(auth)/OnboardingScreen')
 
 function SignedIn(): ReactElement {
   const user = useAppSelector((state) => state.session.user)
@@ -25,7 +28,7 @@ function SignedIn(): ReactElement {
       </Screen>
     )
   }
-  if (!user.role) return <OnboardingScreen />
+  if (!user.role) return <LazyScreen load={loadOnboarding} />
   if (!user.phone) return <ProvePhoneScreen />
   return <RoleNavigator key={user.role} role={user.role} />
 }

@@ -15,7 +15,7 @@ import { useMe } from '@/hooks/common/useMe'
 import { useCompleteOnboardingMutation } from '@/lib/api/account'
 import { signOut } from '@/lib/session/lifecycle'
 
-export function OnboardingScreen(): ReactElement {
+export default function OnboardingScreen(): ReactElement {
   const me = useMe()
   const [complete] = useCompleteOnboardingMutation()
   const form = useApiForm({

@@ -1,6 +1,8 @@
+import ExploreScreen from '../(tenant)/ExploreScreen'
 import type { Area, Pane } from './types'
 
-export const explorePane: Pane = { load: () => import('../(tenant)/ExploreScreen') }
+/** Most starts end here, so it comes with a browser's first load. */
+export const explorePane: Pane = { load: async () => ({ default: ExploreScreen }) }
 export const ownListingsPane: Pane = { load: () => import('../(owner)/OwnListingsScreen') }
 
 export const listingsArea: Area = {

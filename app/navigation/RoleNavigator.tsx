@@ -16,7 +16,7 @@ import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
 import { FloatingTabBar } from './FloatingTabBar'
-import { LazyScreen, preload } from './LazyScreen'
+import { LazyScreen, screenOf } from './LazyScreen'
 import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
 import { segmentsOf, tabsByRole } from './tabs'
 import { TabScene } from './TabScene'
@@ -67,13 +67,8 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
     connectNavigator(paths)
     resumeInterruptedPick().catch(noop)
     const screens = [...tabsByRole[role].flatMap((tab) => [...tab.panes]), ...screensFor(role)]
-    prepareOfflineStart(
-      screens.map(
-        ({ load }) =>
-          () =>
-            preload(load)
-      )
-    )
+    for (const { load } of screens) screenOf(load)
+    prepareOfflineStart()
   }
 
   return (

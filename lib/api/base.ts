@@ -1,5 +1,6 @@
 import {
   createApi,
+  type BaseQueryApi,
   type BaseQueryFn,
   type EndpointBuilder,
   type InfiniteQueryDefinition,
@@ -10,26 +11,35 @@ import {
 import type { Endpoint, ResponseOf } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import { topics, type Change, type Topic } from '@/contract/realtime'
-import { readCopy } from '@/lib/offline/copies'
+import { readCopy, takeCopyFromLastRun } from '@/lib/offline/copies'
 
 import { send } from './call'
 import { statusOf, type ApiError } from './errors'
 import { sendOnce } from './idempotency'
 import type { ArgsOf } from './transport'
 
-type BaseQuery = BaseQueryFn<{ endpoint: Endpoint; args: unknown }, unknown, ApiError>
+type BaseQuery = BaseQueryFn<{ endpoint: Endpoint; args: unknown; isList?: true }, unknown, ApiError>
 type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
 type Tag = Topic | { type: Topic; id: string }
 type CacheState = { api: { queries: Record<string, { data?: unknown } | undefined> } }
 
-const baseQuery: BaseQuery = async ({ endpoint, args }, context) => {
+/** A list opens as it was left, until its answer comes. A record waits: a form may start from it. */
+function showLastRun({ queryCacheKey = '', dispatch }: BaseQueryApi): void {
+  const page = takeCopyFromLastRun(queryCacheKey)
+  if (!page) return
+  const patches = [{ op: 'replace', path: [], value: { pages: [page], pageParams: [''] } }]
+  dispatch({ type: api.internalActions.queryResultPatched.type, payload: { queryCacheKey, patches } })
+}
+
+const baseQuery: BaseQuery = async ({ endpoint, args, isList }, context) => {
+  const { queryCacheKey = '', getState } = context
+  const onScreen = (getState() as CacheState).api.queries[queryCacheKey]?.data
+  if (isList && !onScreen) showLastRun(context)
   try {
     return {
       data: await (endpoint.creates ? sendOnce(endpoint, args, context) : send(endpoint, args))
     }
   } catch (error) {
-    const { queryCacheKey = '', getState } = context
-    const onScreen = (getState() as CacheState).api.queries[queryCacheKey]?.data
     const copy = statusOf(error) === 0 && !onScreen && readCopy(queryCacheKey)
     return copy ? { data: copy } : { error: error as ApiError }
   }
@@ -83,6 +93,7 @@ export const list = <E extends Endpoint>(
     },
     query: ({ queryArg, pageParam }) => ({
       endpoint,
+      isList: true,
       args: { ...(queryArg as object), cursor: pageParam }
     }),
     providesTags: (_answer, _error, args) => tagsProvided(follows, args)

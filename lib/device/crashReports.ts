@@ -9,9 +9,8 @@ function keepOnlyCode(event: Event): void {
   event.breadcrumbs = []
   event.setUser(undefined, undefined, undefined)
   event.device.id = undefined
-  for (const section of ['error', 'Error', 'notify()', 'unhandledRejection handler']) {
-    event.clearMetadata(section)
-  }
+  const { metaData } = (event as Event & { toJSON(): { metaData: object } }).toJSON()
+  for (const section of Object.keys(metaData)) event.clearMetadata(section)
 }
 
 export function startCrashReports(apiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY): void {

@@ -1,2 +1,2 @@
 /** An installed app has all its code already. */
-export const prepareOfflineStart: (screens: (() => Promise<unknown>)[]) => void = () => {}
+export function prepareOfflineStart(): void {}

@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy'
 import throttle from 'lodash/throttle'
 
 // RTK Query drops an unwatched answer as soon as it is stale. Offline, stale beats nothing, so the
-// last answer to each query is also kept here, and read only when the server cannot be reached.
+// last answer to each query is also kept here, to be read when the server cannot be reached.
 
 const STORAGE_KEY = 'offline-copies'
 
@@ -18,6 +18,9 @@ type Copy = [cacheKey: string, json: string]
 let owner: string | null = null
 /** Oldest first. */
 let copies = new Map<string, string>()
+
+/** Read from disk at the start, and not asked for since. */
+let fromLastRun = new Set<string>()
 
 const sizeOf = (some: Copy[]): number => sumBy(some, ([key, json]) => key.length + json.length)
 const queryName = ([cacheKey]: Copy): string => cacheKey.split('(')[0] ?? ''
@@ -41,6 +44,10 @@ export function readCopy(cacheKey: string): unknown {
   return json && JSON.parse(json)
 }
 
+/** A copy that an earlier run of the app left, and only the first time that it is asked for. */
+export const takeCopyFromLastRun = (cacheKey: string): unknown =>
+  fromLastRun.delete(cacheKey) && readCopy(cacheKey)
+
 export function keepCopy(cacheKey: string, answer: unknown): void {
   if (!owner) return
   copies.delete(cacheKey)
@@ -62,6 +69,7 @@ export async function openCopies(userId: string): Promise<void> {
   const own = saved?.owner === userId ? saved.copies : []
   owner = userId
   copies = new Map(own.map(([key, answer]) => [key, JSON.stringify(answer)]))
+  fromLastRun = new Set(copies.keys())
 }
 
 export function dropAllCopies(): void {

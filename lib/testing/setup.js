@@ -76,3 +76,6 @@ jest.mock('@/lib/navigation', () => ({
   replaceLink: jest.fn(),
   goBack: jest.fn()
 }))
+
+// Animations end at once, instead of running on after their test.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true })

@@ -37,9 +37,17 @@ async function buildServer() {
   })
 }
 
+/** Keeps the code that later screens share out of the first load: see offlineStart.web.ts. */
+function postponeSharedCode(page) {
+  const script = /<script src="([^"]+__common[^"]+)" defer><\/script>/
+  const html = readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1">')
+  writeFileSync(page, html)
+}
+
 function buildWeb() {
   const args = ['export', '--platform', 'web', '--output-dir', 'dist/web']
   runTool('expo/bin/cli', args, expoEnvironment)
+  postponeSharedCode(join(root, 'dist/web/index.html'))
   const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
   for (const path of filesIn('dist/web', { recursive: true })) {
     if (!/\.(js|css|ttf)$/.test(path)) continue

@@ -1,0 +1,110 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { z } from 'zod'
+
+import NotificationsScreen from '@/app/(account)/NotificationsScreen'
+import { endpoint } from '@/contract/endpoint'
+import { paise, text } from '@/contract/fields'
+import { listNotifications } from '@/contract/notifications'
+import { useApiForm } from '@/hooks/common/useApiForm'
+import { api, write } from '@/lib/api/base'
+import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+
+import { Button } from './Button'
+import { DayPicker } from './DayPicker'
+import { FormRupees, FormText } from './FormFields'
+import { Screen } from './Screen'
+
+const create = endpoint({
+  method: 'POST',
+  path: '/things',
+  access: 'signed-in',
+  creates: true,
+  body: z.object({ title: text('a title', { max: 20 }), rent: paise })
+})
+const { useCreateMutation } = api.injectEndpoints({
+  endpoints: (build) => ({ create: write(build, create) })
+})
+
+function Form() {
+  const [onSubmit] = useCreateMutation()
+  const defaultValues = { title: '', rent: null }
+  const form = useApiForm({ schema: create.body, defaultValues, draftKey: 'thing', onSubmit })
+  return (
+    <Screen
+      offlineReason="Reconnect to save."
+      footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
+      <FormText form={form} name="title" label="Title" />
+      <FormRupees form={form} name="rent" label="Rent" />
+    </Screen>
+  )
+}
+
+const button = (name) => screen.findByRole('button', { name })
+const press = async (name) => userEvent.press(await button(name))
+
+async function fillForm(rent = '₹ 1,50,000') {
+  await renderScreen(<Form />)
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Sunny flat')
+  fireEvent.changeText(screen.getByLabelText('Rent'), rent)
+}
+
+describe('a form', () => {
+  it('names an unreadable amount, and sends nothing', async () => {
+    await fillForm('15k?')
+    await press('Save')
+    await screen.findByText('Enter an amount in rupees, such as 15,000')
+    expect(screen.getByLabelText('Rent')).toHaveDisplayValue('15k?')
+  })
+
+  it('shows the server’s refusal beside its field, and keeps the text for next time', async () => {
+    server.on(create, refusal(400, 'Check the form', { title: 'That title is taken' }))
+    await fillForm()
+    await press('Save')
+    await screen.findByText('That title is taken')
+    screen.unmount()
+    await renderScreen(<Form />)
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunny flat')
+  })
+
+  it('offers Retry after a 5xx, with the same idempotency key', async () => {
+    const keys = []
+    server.on(create, (_args, headers) =>
+      keys.push(headers['Idempotency-Key']) === 1 ? refusal(503, 'The server is busy') : {}
+    )
+    await fillForm()
+    await press('Save')
+    await screen.findByText('The server is busy')
+    await press('Retry')
+    await waitFor(() => expect(keys).toEqual([expect.any(String), keys[0]]))
+    expect(server.callsTo(create)[1]).toEqual({ title: 'Sunny flat', rent: 15_000_000 })
+  })
+
+  it('cannot be sent offline, and says why', async () => {
+    await fillForm()
+    await setNetwork(false)
+    expect(await button('Save')).toBeDisabled()
+    expect(screen.getByText('Reconnect to save.')).toBeOnTheScreen()
+  })
+})
+
+it('shows a list’s failure as an error with Retry, never as an empty list', async () => {
+  server.on(listNotifications, refusal(500))
+  await renderScreen(<NotificationsScreen />)
+  await screen.findByText('This did not load')
+  server.on(listNotifications, { items: [], nextCursor: null })
+  const retries = screen.getAllByRole('button', { name: 'Retry' })
+  expect(retries).toHaveLength(2)
+  await userEvent.press(retries[1])
+  await screen.findByText('No notifications yet')
+})
+
+it('lets a day be picked only within its limits, and when it is free', async () => {
+  const limits = { min: '2028-02-10', max: '2028-02-29', isTaken: (day) => day === '2028-02-14' }
+  const onChange = jest.fn()
+  await renderScreen(<DayPicker label="Day" value="2028-02-10" onChange={onChange} {...limits} />)
+  for (const name of [/ 9 February/, /14 February/, 'Tuesday 29 February 2028']) {
+    await userEvent.press(screen.getByRole('radio', { name }))
+  }
+  expect(onChange.mock.calls).toEqual([['2028-02-29']])
+  expect(await button('Next month')).toBeDisabled()
+})

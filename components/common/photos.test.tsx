@@ -1,0 +1,67 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import * as ImagePicker from 'expo-image-picker'
+import * as Linking from 'expo-linking'
+
+import { uploadPhoto } from '@/contract/media'
+import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { readDraft, saveDraft } from '@/lib/offline/drafts'
+import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
+import { openedLinks, refusal, renderScreen, server, willPick } from '@/lib/testing'
+
+import { PhotoPicker } from './PhotoPicker'
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
+
+const Form = () => <PhotoPicker label="Photos" draft={usePhotoDraft('form', { max: 2 })} />
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }))
+const drafted = () => readDraft('photos:form')
+const allUploaded = () => waitFor(() => expect(drafted().every((each) => each.uploaded)).toBe(true))
+
+it('shrinks the longer side to 1,600, enlarges nothing, and stops at the limit', async () => {
+  await renderScreen(<Form />)
+  willPick('library', '3000x4000.jpg', '640x480.jpg', 'third.jpg')
+  await press('Choose photos')
+  await screen.findByText('You can add up to 2 photos')
+  await allUploaded()
+  expect(drafted()).toMatchObject([
+    { width: 1200, height: 1600 },
+    { width: 640, height: 480 }
+  ])
+})
+
+it('keeps a photo whose upload failed, and shows the progress of its Retry', async () => {
+  server.on(uploadPhoto, refusal(500))
+  await renderScreen(<Form />)
+  willPick('camera', 'leak.jpg')
+  await press('Take photo')
+  await screen.findByRole('button', { name: 'Retry photo 1' })
+
+  let finish
+  server.on(uploadPhoto, () => new Promise((resolve) => (finish = resolve)))
+  await press('Retry photo 1')
+  await screen.findByLabelText('Uploading photo 1')
+  await act(async () => finish({ id: '1', url: '/media/1' }))
+  await allUploaded()
+  expect(screen.queryByLabelText(/Uploading|Retry/)).toBeNull()
+})
+
+it('offers Settings when the camera is denied', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  await renderScreen(<Form />)
+  await press('Take photo')
+  await press('Open Settings')
+  expect(Linking.openSettings).toHaveBeenCalled()
+})
+
+it('puts the photo in its form after the app was closed behind the camera', async () => {
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}))
+  await renderScreen(<Form />)
+  await press('Take photo')
+  saveDraft('open-picker', { ...readDraft('open-picker'), link: '/tickets/new' })
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///a.jpg' }] })
+  await act(resumeInterruptedPick)
+  await allUploaded()
+  expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen()
+  expect(openedLinks()).toEqual(['/tickets/new'])
+})
