@@ -3,6 +3,11 @@ module.exports = (api) => {
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
     // Jest has no import(), with which the app loads its screens.
-    overrides: [{ test: (path) => /[\\/]app[\\/](areas|SessionGate)/.test(path), env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } } }]
+    overrides: [
+      {
+        test: (path) => /[\\/]app[\\/](areas|SessionGate)/.test(path),
+        env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } }
+      }
+    ]
   }
 }

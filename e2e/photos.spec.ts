@@ -41,7 +41,9 @@ test('a camera photo arrives upright at 1200×1600, through a failed upload and 
   expect(photo).toMatchObject({ width: 1200, height: 1600 })
 
   const stored = await page.request.get(photo.url)
-  const pixels = await sharp(await stored.body()).raw().toBuffer()
+  const pixels = await sharp(await stored.body())
+    .raw()
+    .toBuffer()
   const isRedAt = (offset) => pixels.at(offset) > 200
   expect({ topRight: isRedAt(1199 * 3), bottomLeft: isRedAt(-1200 * 3) }).toEqual({
     topRight: true,

@@ -18,7 +18,11 @@ import { statusOf, type ApiError } from './errors'
 import { sendOnce } from './idempotency'
 import type { ArgsOf } from './transport'
 
-type BaseQuery = BaseQueryFn<{ endpoint: Endpoint; args: unknown; isList?: true }, unknown, ApiError>
+type BaseQuery = BaseQueryFn<
+  { endpoint: Endpoint; args: unknown; isList?: true },
+  unknown,
+  ApiError
+>
 type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
 type Tag = Topic | { type: Topic; id: string }
 type CacheState = { api: { queries: Record<string, { data?: unknown } | undefined> } }
@@ -28,7 +32,10 @@ function showLastRun({ queryCacheKey = '', dispatch }: BaseQueryApi): void {
   const page = takeCopyFromLastRun(queryCacheKey)
   if (!page) return
   const patches = [{ op: 'replace', path: [], value: { pages: [page], pageParams: [''] } }]
-  dispatch({ type: api.internalActions.queryResultPatched.type, payload: { queryCacheKey, patches } })
+  dispatch({
+    type: api.internalActions.queryResultPatched.type,
+    payload: { queryCacheKey, patches }
+  })
 }
 
 const baseQuery: BaseQuery = async ({ endpoint, args, isList }, context) => {

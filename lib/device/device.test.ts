@@ -47,7 +47,12 @@ it.each([
 ])('reads the link in %s', (url, link) => expect(linkIn(url)).toBe(link))
 
 it('replaces only its own reminders, and leaves out past ones', async () => {
-  const reminder = (title, hours) => ({ title, body: '', link: '/', at: new Date(Date.now() + hours * HOUR) })
+  const reminder = (title, hours) => ({
+    title,
+    body: '',
+    link: '/',
+    at: new Date(Date.now() + hours * HOUR)
+  })
   const scheduled = async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ content }) => content.title)
   void setReminders('repairs', [reminder('Repair', 1)])

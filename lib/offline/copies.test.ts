@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import fc from 'fast-check'
 
-import { dropAllCopies, eraseCopies, keepCopy, MAX_CHARACTERS, openCopies, readCopy } from './copies'
+import {
+  dropAllCopies,
+  eraseCopies,
+  keepCopy,
+  MAX_CHARACTERS,
+  openCopies,
+  readCopy
+} from './copies'
 
 beforeEach(() => openCopies('asha'))
 afterEach(eraseCopies)

@@ -112,7 +112,7 @@ export async function withAuthorization<Answer>(
   try {
     return await sendOnce()
   } catch (error) {
-    if (statusOf(error) !== 401) throw error
+    if (error === SIGNED_OUT || statusOf(error) !== 401) throw error
     await renewTokens(accessToken)
     ensureSameSignIn()
     return sendOnce()

@@ -7,9 +7,10 @@ export const MapResults = downloadedLater(() =>
   import('./MapResults').then((module) => ({ default: module.MapResults }))
 )
 
-const Sheet = downloadedLater(() =>
-  import('./FilterSheet').then((module) => ({ default: module.FilterSheet }))
-, () => null)
+const Sheet = downloadedLater(
+  () => import('./FilterSheet').then((module) => ({ default: module.FilterSheet })),
+  () => null
+)
 
 export const FilterSheet = (props: ComponentProps<typeof Sheet>): ReactElement | null =>
   props.visible ? <Sheet {...props} /> : null
