@@ -26,7 +26,11 @@ export default [
     path: book('q=Powai&type=flat'),
     steps: async (page) => {
       await press(page, 'Previous month')
-      await page.getByRole('radio', { name: /taken$/ }).last().click()
+      await page
+        .getByRole('radio', { name: /taken$/ })
+        .last()
+        .click()
+    },
     shows: 'These dates are unavailable'
   },
   {
