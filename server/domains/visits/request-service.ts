@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { HOUR } from '@/contract/time'
 import { isLive, MAX_PENDING_REQUESTS, withoutNotice, type TimeRequest } from '@/contract/visits'
 
@@ -13,7 +11,7 @@ import { distinctTimes, lockFor, requireFree, type Party } from './guards'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { takeSlot } from './settlement'
-import { confirmed, ended, isSameTime, waitingOn, withEvent } from './states'
+import { confirmed, ended, isSameTime, newVisit, withEvent } from './states'
 
 const requestLimit: RateLimit = {
   name: 'visit-requests',
@@ -51,37 +49,17 @@ function requireNoneLive(visits: NamedVisit[]): void {
   throw conflict('already_requested', `You already have ${has} this property.`)
 }
 
-function draft(
+const draft = (
   { listing, ownerId, now }: ListingDiary,
   tenantId: string,
   from: Names & Partial<NamedVisit>,
   choices: Date[]
-): NamedVisit {
-  const id = randomUUID()
-  return {
-    ...waitingOn(choices),
-    id,
-    listing,
-    propertyId: listing.id,
-    ownerId,
-    tenantId,
-    ownerName: from.ownerName,
-    tenantName: from.tenantName,
-    note: from.note ?? null,
-    replacesId: from.id ?? null,
-    calendarUid: from.calendarUid ?? id,
-    history: from.history ?? [],
-    reason: null,
-    ending: null,
-    otherTimes: [],
-    nudged: false,
-    tenantAbsent: false,
-    ownerAbsent: false,
-    createdAt: now,
-    answeredAt: null,
-    confirmedAt: null
-  }
-}
+): NamedVisit => ({
+  ...newVisit({ propertyId: listing.id, ownerId, tenantId }, choices, now, from),
+  listing,
+  ownerName: from.ownerName,
+  tenantName: from.tenantName
+})
 
 /** A new request takes the place of an unanswered one, and of any that asked for a new time. */
 async function supersede(tx: Context, { here, diary: { now } }: Standing): Promise<void> {

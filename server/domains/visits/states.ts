@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { after, DAY, type Instant } from '@/contract/time'
 import { endings, signals, SLOT_LENGTH } from '@/contract/visits'
 import type { Ending, Signal, VisitEvent, VisitSide, VisitSummary } from '@/contract/visits'
@@ -46,6 +48,34 @@ export const waitingOn = (choices: Date[]): Waiting => ({
   liveUntil: latest(choices),
   listedUntil: after(latest(choices), SECOND_CHANCE)
 })
+
+/** A pending visit. It takes over the note, the history and the calendar entry of `earlier`. */
+export function newVisit(
+  between: Pick<VisitRow, 'propertyId' | 'ownerId' | 'tenantId'>,
+  choices: Date[],
+  now: Date,
+  earlier: Partial<VisitRow>
+): VisitRow {
+  const id = randomUUID()
+  return {
+    ...between,
+    ...waitingOn(choices),
+    id,
+    note: earlier.note ?? null,
+    replacesId: earlier.id ?? null,
+    calendarUid: earlier.calendarUid ?? id,
+    history: earlier.history ?? [],
+    reason: null,
+    ending: null,
+    otherTimes: [],
+    nudged: false,
+    tenantAbsent: false,
+    ownerAbsent: false,
+    createdAt: now,
+    answeredAt: null,
+    confirmedAt: null
+  }
+}
 
 export function confirmed<V extends VisitRow>(
   visit: V,
