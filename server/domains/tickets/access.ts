@@ -1,20 +1,39 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
+import { and, sql, type SQL } from 'drizzle-orm'
 
 import type { Role } from '@/contract/endpoint'
 import { isForRole, obstacle, type TicketAction } from '@/contract/tickets/rules'
 
 import type { Caller, Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { builtOnce, type Db } from '../../db/database'
 import { ticketBooks, tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, found, notFound } from '../../errors'
 
 export type Viewer = Pick<Caller<Role>, 'id' | 'role' | 'name' | 'ownerId'>
 
-export function visibleTo({ id, role, ownerId }: Viewer): SQL {
-  if (role === 'tenant') return eq(tickets.tenantId, id)
-  if (role === 'owner') return eq(tickets.ownerId, id)
-  return sql`${tickets.assigneeId} = ${id} and ${tickets.ownerId} = ${ownerId}`
+function visibility(role: Role, id: unknown, employerId: unknown): SQL {
+  if (role === 'tenant') return sql`${tickets.tenantId} = ${id}`
+  if (role === 'owner') return sql`${tickets.ownerId} = ${id}`
+  return sql`${tickets.assigneeId} = ${id} and ${tickets.ownerId} = ${employerId}`
 }
+
+export const visibleTo = ({ id, role, ownerId }: Viewer): SQL => visibility(role, id, ownerId)
+
+/** `builtOnce` for a query that holds the access filter. Run it with `viewerValues`. */
+export function builtForEachRole<Query>(
+  build: (db: Db, isVisible: SQL, role: Role) => Query
+): (db: Db, viewer: Viewer) => Query {
+  const builtFor = (role: Role) =>
+    builtOnce((db) =>
+      build(db, visibility(role, sql.placeholder('viewerId'), sql.placeholder('employerId')), role)
+    )
+  const queries = { tenant: builtFor('tenant'), owner: builtFor('owner'), staff: builtFor('staff') }
+  return (db, { role }) => queries[role](db)
+}
+
+export const viewerValues = ({ id, ownerId }: Viewer): Record<string, string | null> => ({
+  viewerId: id,
+  employerId: ownerId
+})
 
 const bookLock = builtOnce((db) =>
   db
@@ -32,32 +51,43 @@ export async function lockBook(tx: Context, ownerId: string): Promise<void> {
   await bookLock(tx.db).execute({ ownerId })
 }
 
-const select = (tx: Context, viewer: Viewer, ids: string[]): Promise<TicketRow[]> =>
-  tx.db
-    .select()
-    .from(tickets)
-    .where(and(inArray(tickets.id, ids), visibleTo(viewer)))
-    .orderBy(tickets.number)
+const isAskedFor = sql`${tickets.id} = any(${sql.placeholder('ids')}::uuid[])`
+
+const visible = builtForEachRole((db, isVisible, role) =>
+  db.select().from(tickets).where(and(isAskedFor, isVisible)).prepare(`tickets_for_${role}`)
+)
 
 export const visibleTicket = async (tx: Context, viewer: Viewer, id: string): Promise<TicketRow> =>
-  found(await select(tx, viewer, [id]))
+  found(await visible(tx.db, viewer).execute({ ids: [id], ...viewerValues(viewer) }))
 
-/** The ticket as it stands once it is this transaction's turn. */
-export async function lockTicket(tx: Context, viewer: Viewer, id: string): Promise<TicketRow> {
-  const { ownerId } =
-    viewer.role === 'tenant'
-      ? await visibleTicket(tx, viewer, id)
-      : { ownerId: viewer.ownerId ?? viewer.id }
-  await lockBook(tx, ownerId)
-  return visibleTicket(tx, viewer, id)
-}
+// The subquery waits for the book. Locking the rows then reads them, and checks access, afresh.
+const visibleOnceLocked = builtForEachRole((db, isVisible, role) => {
+  const isTheirTurn = sql`exists (
+    select from ticket_books
+    where owner_id = (select owner_id from tickets where ${isAskedFor} and ${isVisible} limit 1)
+    for no key update)`
+  return db
+    .select()
+    .from(tickets)
+    .where(and(isAskedFor, isVisible, isTheirTurn))
+    .orderBy(tickets.number)
+    .for('no key update')
+    .prepare(`lock_tickets_for_${role}`)
+})
 
-export async function lockTickets(tx: Context, owner: Viewer, ids: string[]): Promise<TicketRow[]> {
-  await lockBook(tx, owner.id)
-  const rows = await select(tx, owner, ids)
+/** Tickets of one owner, as they stand once it is this transaction's turn. */
+export async function lockTickets(
+  tx: Context,
+  viewer: Viewer,
+  ids: string[]
+): Promise<TicketRow[]> {
+  const rows = await visibleOnceLocked(tx.db, viewer).execute({ ids, ...viewerValues(viewer) })
   if (rows.length < ids.length) throw notFound()
   return rows
 }
+
+export const lockTicket = async (tx: Context, viewer: Viewer, id: string): Promise<TicketRow> =>
+  found(await lockTickets(tx, viewer, [id]))
 
 export function insist(tx: Context, viewer: Viewer, action: TicketAction, ticket: TicketRow): void {
   if (!isForRole(action, viewer.role)) throw forbidden()

@@ -1,46 +1,91 @@
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
-import type { ticket as ticketRecord, TicketPhoto } from '@/contract/tickets/records'
+import type { TicketEvent, TicketPhoto, ticket as ticketRecord } from '@/contract/tickets/records'
+import { isOpen } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
-import { users } from '../../db/schema/accounts'
 import type { PhotoRow } from '../../db/schema/media'
 import { properties } from '../../db/schema/properties'
-import { ticketEvents, tickets, type TicketEventRow, type TicketRow } from '../../db/schema/tickets'
+import { tickets } from '../../db/schema/tickets'
 import { found } from '../../errors'
-import { photosOf } from '../media/service'
 import { presentPhoto } from '../media/urls'
-import { visibleTo, type Viewer } from './access'
+import { builtForEachRole, viewerValues, type Viewer } from './access'
 import { presentSummary, summaryColumns } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
-type TeamPart = Pick<TicketDetail, 'partsCost' | 'labourCost' | 'people' | 'reports'>
+type StoredEvent = TicketEvent & { photoIds: string[] }
+type StoredPhoto = Pick<PhotoRow, 'id' | 'parentType' | 'width' | 'height' | 'order'>
 
-const eventsOf = builtOnce((db) =>
-  db
+const eventsColumn = (withPrivate: boolean) => sql<StoredEvent[]>`(
+  select json_agg(event order by sequence) from (
+    select id, sequence, ticket_id as "ticketId", kind, actor_id as "actorId",
+      (select name from users where id = actor_id) as "actorName",
+      from_status as "fromStatus", to_status as "toStatus", assignee_id as "assigneeId",
+      (select name from users where id = ticket_events.assignee_id) as "assigneeName",
+      note, private, photo_ids as "photoIds", details, at
+    from ticket_events
+    where ticket_id = tickets.id ${withPrivate ? sql`` : sql`and not private`}) event)`
+
+const photosColumn = sql<StoredPhoto[] | null>`(
+  select json_agg(photo) from (
+    select id, parent_type as "parentType", width, height, "order"
+    from photos where parent_id = tickets.id) photo)`
+
+const contactColumn = (column: string) => sql`(
+  select json_build_object('id', id, 'name', name, 'phone', phone)
+  from users where id = tickets.${sql.raw(column)})`
+
+/** For the owner and the assignee. It is never even read for a tenant. */
+const teamColumn = sql<
+  Required<Pick<TicketDetail, 'partsCost' | 'labourCost' | 'people' | 'reports'>>
+>`
+  json_build_object(
+    'partsCost', tickets.parts_cost,
+    'labourCost', tickets.labour_cost,
+    'people', json_build_object(
+      'owner', ${contactColumn('owner_id')},
+      'tenant', ${contactColumn('tenant_id')},
+      'assignee', ${contactColumn('assignee_id')}),
+    'reports', (
+      select coalesce(json_agg(report order by number), '[]') from (
+        select id, number, room, description,
+          (select name from users where id = child.tenant_id) as "tenantName"
+        from tickets child where parent_id = tickets.id) report))`
+
+const detail = builtForEachRole((db, isVisible, role) => {
+  const { address, area, city, postalCode, lat, lng } = properties
+  const { ownerId, entryPermission, entryFrom, entryTo, waitingUntil } = tickets
+  return db
     .select({
-      ...getTableColumns(ticketEvents),
-      actorName: sql<string | null>`(select name from users where id = ticket_events.actor_id)`,
-      assigneeName: sql<
+      ...summaryColumns,
+      ...{ ownerId, entryPermission, entryFrom, entryTo, waitingUntil },
+      place: {
+        address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,
+        lat,
+        lng
+      },
+      parentTitle: sql<
         string | null
-      >`(select name from users where id = ticket_events.assignee_id)`
+      >`(select title from tickets parent where id = tickets.parent_id)`,
+      events: eventsColumn(role !== 'tenant'),
+      photos: photosColumn,
+      team: role === 'tenant' ? sql<null>`null` : teamColumn
     })
-    .from(ticketEvents)
-    .where(eq(ticketEvents.ticketId, sql.placeholder('id')))
-    .orderBy(ticketEvents.sequence)
-    .prepare('events_of_ticket')
-)
+    .from(tickets)
+    .innerJoin(properties, eq(properties.id, tickets.propertyId))
+    .where(and(eq(tickets.id, sql.placeholder('id')), isVisible))
+    .prepare(`ticket_for_${role}`)
+})
 
-function stageOf({ fromStatus, details }: TicketEventRow, position: number): TicketPhoto['stage'] {
+function stageOf({ fromStatus, details }: StoredEvent, position: number): TicketPhoto['stage'] {
   if (!fromStatus) return 'fault'
   if (details.beforeCount === undefined) return 'progress'
   return position < details.beforeCount ? 'before' : 'after'
 }
 
 /** A photo shows only through an event that the viewer may see. */
-const photosShownBy = (ctx: Context, events: TicketEventRow[], stored: PhotoRow[]): TicketPhoto[] =>
+const photosShownBy = (ctx: Context, events: StoredEvent[], stored: StoredPhoto[]): TicketPhoto[] =>
   events
     .flatMap((event) =>
       event.photoIds.flatMap((photoId, position) => {
@@ -51,76 +96,25 @@ const photosShownBy = (ctx: Context, events: TicketEventRow[], stored: PhotoRow[
     )
     .map((photo, order) => ({ ...photo, order }))
 
-function reportsOf(ctx: Context, parentId: string): Promise<TeamPart['reports']> {
-  const { id, number, room, description } = tickets
-  return ctx.db
-    .select({ id, number, room, description, tenantName: users.name })
-    .from(tickets)
-    .innerJoin(users, eq(users.id, tickets.tenantId))
-    .where(eq(tickets.parentId, parentId))
-    .orderBy(number)
-}
-
-async function teamPart(ctx: Context, viewer: Viewer, ticket: TicketRow): Promise<TeamPart> {
-  const { ownerId, tenantId, assigneeId, partsCost, labourCost } = ticket
-  const people = await ctx.db
-    .select({ id: users.id, name: users.name, phone: users.phone })
-    .from(users)
-    .where(inArray(users.id, [ownerId, tenantId ?? ownerId, assigneeId ?? ownerId]))
-  const person = (id: string | null) => people.find((each) => each.id === id) ?? null
-  const tenant = person(tenantId)
-  // Staff need the tenant's number only while there is work to do.
-  const hidesPhone = viewer.role === 'staff' && ticket.closedAt !== null
-  return {
-    partsCost,
-    labourCost,
-    people: {
-      owner: onlyRow(people.filter(({ id }) => id === ownerId)),
-      tenant: tenant && hidesPhone ? { ...tenant, phone: null } : tenant,
-      assignee: person(assigneeId)
-    },
-    reports: ticket.reportCount ? await reportsOf(ctx, ticket.id) : []
-  }
-}
-
 export async function readTicket(ctx: Context, viewer: Viewer, id: string): Promise<TicketDetail> {
-  const { address, area, city, postalCode, lat, lng } = properties
-  const { place, parentTitle, ...row } = found(
-    await ctx.db
-      .select({
-        ...getTableColumns(tickets),
-        ...summaryColumns,
-        place: {
-          address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,
-          lat,
-          lng
-        },
-        parentTitle: sql<
-          string | null
-        >`(select title from tickets parent where id = tickets.parent_id)`
-      })
-      .from(tickets)
-      .innerJoin(properties, eq(properties.id, tickets.propertyId))
-      .where(and(eq(tickets.id, id), visibleTo(viewer)))
-  )
-  const isTenant = viewer.role === 'tenant'
-  const events = (await eventsOf(ctx.db).execute({ id })).filter(
-    (event) => !(isTenant && event.private)
-  )
-  const hasPhotos = events.some(({ photoIds }) => photoIds.length)
-  const { partsCost, labourCost, ...shared } = row
-  const { entryFrom: from, entryTo: to } = row
-
-  return {
-    ...presentSummary(ctx, viewer.role, shared),
-    ownerId: row.ownerId,
-    place,
-    entryPermission: row.entryPermission,
-    entryHours: from && to ? { from, to } : null,
-    waitingUntil: row.waitingUntil,
-    parentTitle,
+  const {
     events,
-    photos: hasPhotos ? photosShownBy(ctx, events, await photosOf(ctx, id)) : [],
-    ...(!isTenant && (await teamPart(ctx, viewer, { ...shared, partsCost, labourCost })))
+    photos,
+    team,
+    entryFrom: from,
+    entryTo: to,
+    ...row
+  } = found(await detail(ctx.db, viewer).execute({ id, ...viewerValues(viewer) }))
+  // Staff need the tenant's number only while there is work to do.
+  if (viewer.role === 'staff' && !isOpen(row.status) && team?.people.tenant) {
+    team.people.tenant.phone = null
+  }
+  return {
+    ...row,
+    ...presentSummary(ctx, viewer.role, row),
+    ...team,
+    entryHours: from && to ? { from, to } : null,
+    events: events.map((event) => ({ ...event, at: new Date(event.at) })),
+    photos: photosShownBy(ctx, events, photos ?? [])
   }
 }

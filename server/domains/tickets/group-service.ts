@@ -1,11 +1,11 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { Grouping } from '@/contract/tickets/inputs'
 import { repairSteps } from '@/contract/tickets/rules'
 import { urgencies } from '@/contract/tickets/terms'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
 import { insist, lockBook, lockFor, lockTickets, type Viewer } from './access'
@@ -81,13 +81,17 @@ export async function ungroup(tx: Context, owner: Viewer, id: string): Promise<v
   await record(tx, owner, report, { kind: 'ungrouped' })
 }
 
+const commonFault = builtOnce((db) =>
+  db
+    .select()
+    .from(tickets)
+    .where(and(eq(tickets.id, sql.placeholder('id')), isOpenCommonFault))
+    .prepare('common_fault')
+)
+
 /** Gives the resident's own ticket under this fault, opening it the first time. */
 export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): Promise<TicketRow> {
-  const fault = () =>
-    tx.db
-      .select()
-      .from(tickets)
-      .where(and(eq(tickets.id, id), isOpenCommonFault))
+  const fault = (): Promise<TicketRow[]> => commonFault(tx.db).execute({ id })
   const { ownerId, propertyId } = found(await fault())
   const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
   if (!stay) throw notFound()

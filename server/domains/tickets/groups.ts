@@ -2,10 +2,11 @@ import { eq, sql } from 'drizzle-orm'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { tellFormerAssignee } from './notices'
+import { updateTicket } from './rows'
 import {
   assignStep,
   holdUpStep,
@@ -22,20 +23,24 @@ export const personWithId = async (tx: Context, id: string): Promise<Person> =>
     await tx.db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, id))
   )
 
+const recount = builtOnce((db) => {
+  const parentId = sql.placeholder('parentId')
+  return db
+    .update(tickets)
+    .set({ reportCount: sql`(select count(*) from tickets where parent_id = ${parentId})` })
+    .where(eq(tickets.id, parentId))
+    .returning({ ownerId: tickets.ownerId, assigneeId: tickets.assigneeId })
+    .prepare('recount_reports')
+})
+
 export async function recountReports(tx: Context, parentId: string): Promise<void> {
-  const { ownerId, assigneeId } = onlyRow(
-    await tx.db
-      .update(tickets)
-      .set({ reportCount: sql`(select count(*) from tickets where parent_id = ${parentId})` })
-      .where(eq(tickets.id, parentId))
-      .returning()
-  )
+  const { ownerId, assigneeId } = onlyRow(await recount(tx.db).execute({ parentId }))
   announce(tx, [ownerId, assigneeId], { topic: 'ticket', id: parentId })
 }
 
 export async function leaveGroup(tx: Context, { id, parentId }: TicketRow): Promise<void> {
   if (!parentId) return
-  await tx.db.update(tickets).set({ parentId: null }).where(eq(tickets.id, id))
+  await updateTicket(tx, { id, parentId: null })
   await recountReports(tx, parentId)
 }
 

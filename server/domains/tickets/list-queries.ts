@@ -1,17 +1,18 @@
-import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm'
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
+import type { Role } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import type { TicketQuery } from '@/contract/tickets/inputs'
 import type { TicketCounts } from '@/contract/tickets/records'
 
 import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import type { Db } from '../../db/database'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { tickets } from '../../db/schema/tickets'
-import type { Viewer } from './access'
+import { builtForEachRole, viewerValues, type Viewer } from './access'
 import { countsWithin, ownersCounts } from './count-queries'
-import { choiceOf, isNarrowed, scopeOf } from './filters'
+import { choiceOf, groupsOnce, isNarrowed, scopeOf } from './filters'
 import { presentSummary, summaryColumns, type Summary, type SummaryRow } from './summaries'
 
 /** Both sort keys put every open ticket below this and every closed one above. */
@@ -36,18 +37,16 @@ function pageWhere(
     .limit(placeholder('limit'))
 }
 
-const inInbox = and(eq(tickets.ownerId, placeholder('ownerId')), isNull(tickets.parentId))
-const inbox = builtOnce((db) => pageWhere(db, tickets.inboxOrder, inInbox).prepare('inbox'))
-const inboxByStatus = builtOnce((db) =>
-  pageWhere(
-    db,
-    tickets.inboxOrder,
-    and(inInbox, eq(tickets.status, placeholder('status')))
-  ).prepare('inbox_by_status')
-)
+const sortKeyFor = (role: Role) => (role === 'staff' ? tickets.taskOrder : tickets.inboxOrder)
 
-const isWholeInbox = (viewer: Viewer, query: TicketQuery): boolean =>
-  viewer.role === 'owner' && !isNarrowed(query)
+const unfiltered = (name: string, choice?: SQL) =>
+  builtForEachRole((db, isVisible, role) =>
+    pageWhere(db, sortKeyFor(role), and(isVisible, groupsOnce(role), choice)).prepare(
+      `${name}_for_${role}`
+    )
+  )
+const everyStatus = unfiltered('ticket_page')
+const oneStatus = unfiltered('ticket_page_by_status', eq(tickets.status, placeholder('status')))
 
 function rowsFor(
   ctx: Context,
@@ -57,15 +56,15 @@ function rowsFor(
   const { status } = query
   const start = status === 'closed' ? FIRST_CLOSED : 0
   const [order, number, id] = readCursor(cursorKey, query.cursor) ?? [start, 0, NIL]
-  const end = status === 'open' ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
-  const values = { ownerId: viewer.id, status, order, number, id, end, limit: query.limit + 1 }
+  const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
+  const values = { ...viewerValues(viewer), status, order, number, id, end, limit: query.limit + 1 }
   const choice = choiceOf(query, ctx.clock.now())
 
-  if (isWholeInbox(viewer, query) && !query.overdue) {
-    return (choice ? inboxByStatus : inbox)(ctx.db).execute(values)
+  if (!isNarrowed(query) && !query.overdue) {
+    return (choice ? oneStatus : everyStatus)(ctx.db, viewer).execute(values)
   }
-  const sortKey = viewer.role === 'staff' ? tickets.taskOrder : tickets.inboxOrder
-  return pageWhere(ctx.db, sortKey, and(scopeOf(viewer, query), choice)).execute(values)
+  const where = and(scopeOf(viewer, query), choice)
+  return pageWhere(ctx.db, sortKeyFor(viewer.role), where).execute(values)
 }
 
 function countsFor(
@@ -74,7 +73,7 @@ function countsFor(
   query: TicketQuery
 ): Promise<TicketCounts> | undefined {
   if (query.cursor || viewer.role === 'staff') return undefined
-  return isWholeInbox(viewer, query)
+  return viewer.role === 'owner' && !isNarrowed(query)
     ? ownersCounts(ctx, viewer.id)
     : countsWithin(ctx, scopeOf(viewer, query))
 }

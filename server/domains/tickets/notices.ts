@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import { POOR_RATING } from '@/contract/tickets/rules'
 import { headlineOf, placeLabel, ticketLink, ticketName } from '@/contract/tickets/wording'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import type { TicketRow } from '../../db/schema/tickets'
 import { push } from '../../gateways/push'
@@ -32,6 +32,14 @@ export const notify = (tx: Context, to: string, ticket: TicketRow, notice: Notic
     link: ticketLink(ticket.id)
   })
 
+const propertyTitle = builtOnce((db) =>
+  db
+    .select({ title: properties.title })
+    .from(properties)
+    .where(eq(properties.id, sql.placeholder('id')))
+    .prepare('title_of_tickets_property')
+)
+
 /** For someone who has not seen the ticket, or has many: where it is and what is wrong. */
 export async function briefing(
   tx: Context,
@@ -39,12 +47,7 @@ export async function briefing(
   kind: string,
   lead: string
 ): Promise<Notice> {
-  const { title } = onlyRow(
-    await tx.db
-      .select({ title: properties.title })
-      .from(properties)
-      .where(eq(properties.id, ticket.propertyId))
-  )
+  const { title } = onlyRow(await propertyTitle(tx.db).execute({ id: ticket.propertyId }))
   const body = `${placeLabel(title, ticket.room)}: ${ticket.title ?? ticket.description}`
   return { kind, title: `${lead}: ${ticketName(ticket)}`, body }
 }

@@ -4,11 +4,11 @@ import { dueTime, REPEAT_DAYS, REPEAT_FAULTS, roomKey } from '@/contract/tickets
 import { after, DAY } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { ticketBooks, tickets, type NewTicketRow, type TicketRow } from '../../db/schema/tickets'
-import { lockBook } from './access'
 import { tellOwnerOfNew } from './notices'
 import { watchDueTime } from './overdue'
+import { insertTicket } from './rows'
 import type { Person } from './steps'
 import { writeEvent } from './timeline'
 
@@ -18,21 +18,42 @@ export type Fault = Omit<NewTicketRow, 'number' | 'status' | 'createdAt' | 'dueA
 const spotOf = ({ title, room }: Pick<Fault, 'title' | 'room'>): string =>
   `${title ? 'common area' : 'room'} ${roomKey(room ?? null)}`
 
+const { placeholder } = sql
+
 /** Cancelled tickets and a group's duplicates are not faults of their own. */
-async function isRepeat(tx: Context, fault: Fault): Promise<boolean> {
-  if (fault.parentId) return false
-  const earlier = await tx.db
+const faultsSince = builtOnce((db) =>
+  db
     .select({ title: tickets.title, room: tickets.room })
     .from(tickets)
     .where(
       and(
-        eq(tickets.propertyId, fault.propertyId),
-        eq(tickets.category, fault.category),
-        gte(tickets.createdAt, after(tx.clock.now(), -REPEAT_DAYS * DAY)),
+        eq(tickets.propertyId, placeholder('propertyId')),
+        eq(tickets.category, placeholder('category')),
+        gte(tickets.createdAt, sql`${placeholder('since')}`),
         ne(tickets.status, 'cancelled'),
         isNull(tickets.parentId)
       )
     )
+    .prepare('faults_since')
+)
+
+/** Taking a number also locks the owner's book. */
+const nextNumber = builtOnce((db) =>
+  db
+    .insert(ticketBooks)
+    .values({ ownerId: placeholder('ownerId'), lastNumber: 1 })
+    .onConflictDoUpdate({
+      target: ticketBooks.ownerId,
+      set: { lastNumber: sql`${ticketBooks.lastNumber} + 1` }
+    })
+    .returning()
+    .prepare('next_ticket_number')
+)
+
+async function isRepeat(tx: Context, fault: Fault): Promise<boolean> {
+  if (fault.parentId) return false
+  const since = after(tx.clock.now(), -REPEAT_DAYS * DAY)
+  const earlier = await faultsSince(tx.db).execute({ ...fault, since })
   const spot = spotOf(fault)
   return earlier.filter((each) => spotOf(each) === spot).length + 1 >= REPEAT_FAULTS
 }
@@ -43,14 +64,7 @@ export async function openTicket(
   fault: Fault,
   photoIds: string[] = []
 ): Promise<TicketRow> {
-  await lockBook(tx, fault.ownerId)
-  const { lastNumber } = onlyRow(
-    await tx.db
-      .update(ticketBooks)
-      .set({ lastNumber: sql`${ticketBooks.lastNumber} + 1` })
-      .where(eq(ticketBooks.ownerId, fault.ownerId))
-      .returning()
-  )
+  const { lastNumber } = onlyRow(await nextNumber(tx.db).execute(fault))
   const now = tx.clock.now()
   const values: NewTicketRow = {
     dueAt: dueTime(now, fault.urgency),
@@ -61,7 +75,7 @@ export async function openTicket(
     coverPhotoId: photoIds[0],
     createdAt: now
   }
-  const ticket = onlyRow(await tx.db.insert(tickets).values(values).returning())
+  const ticket = await insertTicket(tx, values)
   await writeEvent(tx, reporter, null, ticket, { kind: 'status', photoIds })
   if (ticket.dueAt > now) await watchDueTime(tx, ticket)
   if (ticket.tenantId) await tellOwnerOfNew(tx, ticket)

@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm'
+import { count, sql } from 'drizzle-orm'
 
 import type { HoldUpChange, NewNote, Triage } from '@/contract/tickets/inputs'
 import { dueTimeOnChange, MAX_NOTES } from '@/contract/tickets/rules'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
+import { builtOnce, onlyRow } from '../../db/database'
 import { ticketEvents } from '../../db/schema/tickets'
 import { conflict, invalid } from '../../errors'
 import { insist, lockFor, lockTicket, type Viewer } from './access'
@@ -14,21 +15,28 @@ import { record } from './timeline'
 
 const STILL_TO_COME = 'Pick a time that is still to come'
 
+// Counted for each person, so that reaching the limit says nothing of others' private notes.
+const notesSoFar = builtOnce((db) => {
+  const isTheirs = sql`ticket_id = ${sql.placeholder('id')} and actor_id = ${sql.placeholder('actorId')}`
+  /** Null when no event has this id yet. */
+  const isOwnId = sql<boolean | null>`(
+    select (${isTheirs}) is true from ticket_events where id = ${sql.placeholder('clientId')})`
+  return db
+    .select({ written: count(), isOwnId })
+    .from(ticketEvents)
+    .where(isTheirs)
+    .prepare('notes_so_far')
+})
+
 export async function addNote(tx: Context, user: Viewer, id: string, sent: NewNote): Promise<void> {
   const ticket = await lockTicket(tx, user, id)
   if (sent.private) insist(tx, user, 'writePrivately', ticket)
-  const theirs = and(eq(ticketEvents.ticketId, id), eq(ticketEvents.actorId, user.id))
-
-  if (sent.clientId) {
-    const [earlier] = await tx.db
-      .select()
-      .from(ticketEvents)
-      .where(eq(ticketEvents.id, sent.clientId))
-    if (earlier?.ticketId === id && earlier.actorId === user.id) return
-    if (earlier) throw invalid('clientId', 'Use a new id for each note')
-  }
-  // Counted for each person, so that reaching it says nothing of other people's private notes.
-  if ((await tx.db.$count(ticketEvents, theirs)) >= MAX_NOTES) {
+  const { written, isOwnId } = onlyRow(
+    await notesSoFar(tx.db).execute({ id, actorId: user.id, clientId: sent.clientId ?? null })
+  )
+  if (isOwnId) return
+  if (isOwnId === false) throw invalid('clientId', 'Use a new id for each note')
+  if (written >= MAX_NOTES) {
     throw conflict('too_many_notes', `You can add at most ${MAX_NOTES} notes to one ticket`)
   }
   await record(tx, user, ticket, {

@@ -1,13 +1,16 @@
-import { eq } from 'drizzle-orm'
+import { randomUUID } from 'node:crypto'
+
+import { eq, sql } from 'drizzle-orm'
 
 import type { EventKind } from '@/contract/tickets/terms'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
-import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
+import { builtOnce } from '../../db/database'
+import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { attachPhotos } from '../media/service'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
+import { insertEvent, updateTicket } from './rows'
 import type { Actor, Step } from './steps'
 
 /** What a group's reports copy from the ticket that they follow. */
@@ -18,15 +21,15 @@ export async function writeEvent(
   actor: Actor,
   before: TicketRow | null,
   ticket: TicketRow,
-  { id, kind, note, photoIds = [], details, private: isPrivate }: Step
+  { id, kind, note = null, photoIds = [], details = {}, private: isPrivate = false }: Step
 ): Promise<void> {
   if (actor) await attachPhotos(tx, actor.id, { type: 'ticket', id: ticket.id }, photoIds)
-  await tx.db.insert(ticketEvents).values({
-    id,
+  await insertEvent(tx, {
+    id: id ?? randomUUID(),
     ticketId: ticket.id,
-    actorId: actor?.id,
+    actorId: actor?.id ?? null,
     kind,
-    fromStatus: before?.status,
+    fromStatus: before?.status ?? null,
     toStatus: ticket.status,
     assigneeId: ticket.assigneeId,
     note,
@@ -46,18 +49,23 @@ export async function follow(
   before: TicketRow,
   step: Step
 ): Promise<TicketRow> {
-  const ticket = step.changes
-    ? onlyRow(
-        await tx.db.update(tickets).set(step.changes).where(eq(tickets.id, before.id)).returning()
-      )
-    : before
+  const ticket = step.changes ? await updateTicket(tx, { ...step.changes, id: before.id }) : before
   await writeEvent(tx, actor, before, ticket, step)
   await tellTenant(tx, ticket, actor, step)
   return ticket
 }
 
+const reports = builtOnce((db) =>
+  db
+    .select()
+    .from(tickets)
+    .where(eq(tickets.parentId, sql.placeholder('parentId')))
+    .orderBy(tickets.number)
+    .prepare('reports_of_ticket')
+)
+
 export const reportsUnder = (tx: Context, parentId: string): Promise<TicketRow[]> =>
-  tx.db.select().from(tickets).where(eq(tickets.parentId, parentId)).orderBy(tickets.number)
+  reports(tx.db).execute({ parentId })
 
 /** Every change to a ticket goes through here, with its owner's book locked. */
 export async function record(
