@@ -40,8 +40,13 @@ interface CandidateProps {
 
 function CandidateRow({ person, isBest, hasIt, disabled, onPick }: CandidateProps): ReactElement {
   const { run } = useAction(onPick)
+  const name = person.isOwner ? 'Take it myself' : person.name
+  const mark = hasIt ? 'Has it now' : isBest && 'Best fit'
+  const trades = !person.isOwner && describeTrades(person.trades)
+  const load = person.openCount ? `${person.openCount} open` : 'Free'
   return (
     <Touchable
+      aria-label={[name, mark, trades, load].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={run}
       className="min-h-16 flex-row items-center gap-3 py-2.5">
@@ -49,14 +54,13 @@ function CandidateRow({ person, isBest, hasIt, disabled, onPick }: CandidateProp
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" className="shrink">
-            {person.isOwner ? 'Take it myself' : person.name}
+            {name}
           </Text>
-          {hasIt && <Badge label="Has it now" tone="info" />}
-          {isBest && !hasIt && <Badge label="Best fit" tone="success" />}
+          {!!mark && <Badge label={mark} tone={hasIt ? 'info' : 'success'} />}
         </View>
-        {!person.isOwner && <Text variant="detail">{describeTrades(person.trades)}</Text>}
+        {!!trades && <Text variant="detail">{trades}</Text>}
       </View>
-      <Text variant="detail">{person.openCount ? `${person.openCount} open` : 'Free'}</Text>
+      <Text variant="detail">{load}</Text>
     </Touchable>
   )
 }

@@ -3,26 +3,31 @@ import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { Site } from '@/contract/tickets/records'
 
 import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
-import { isActiveBooking } from '../bookings/conditions'
+import { isActiveBooking, momentAt } from '../bookings/conditions'
 import type { Viewer } from './access'
 
 const MAX_SITES = 500
 
 export type Stay = Pick<BookingRow, 'id' | 'ownerId' | 'propertyId' | 'room'> & { title: string }
 
-/** Where the tenant lives today, latest move first. */
-export function staysOf(ctx: Context, tenantId: string): Promise<Stay[]> {
+const activeStays = builtOnce((db) => {
   const { id, ownerId, propertyId, room } = bookings
-  return ctx.db
+  return db
     .select({ id, ownerId, propertyId, room, title: properties.title })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, propertyId))
-    .where(and(eq(bookings.tenantId, tenantId), isActiveBooking(ctx.clock.now())))
+    .where(and(eq(bookings.tenantId, sql.placeholder('tenantId')), isActiveBooking()))
     .orderBy(desc(bookings.startDate), id)
-}
+    .prepare('active_stays_of_tenant')
+})
+
+/** Where the tenant lives today, latest move first. */
+export const staysOf = (ctx: Context, tenantId: string): Promise<Stay[]> =>
+  activeStays(ctx.db).execute({ tenantId, ...momentAt(ctx.clock.now()) })
 
 async function placesOf(ctx: Context, viewer: Viewer): Promise<Omit<Site, 'commonFaults'>[]> {
   if (viewer.role === 'tenant') {

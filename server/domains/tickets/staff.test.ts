@@ -71,6 +71,22 @@ describe('a staff member', () => {
     ])
   })
 
+  test('races a reassignment with a completion: exactly one of them happens', async () => {
+    for (let round = 0; round < 10; round++) {
+      const ticket = await act(plumber, await task(), 'status', { status: 'in_progress' })
+      const answers = await Promise.all([
+        tryTo(owner, ticket, 'assign', { assigneeId: electrician.id }),
+        tryTo(plumber, ticket, 'status', { status: 'completed' })
+      ])
+      const { status, assigneeId, events } = await owner.get(`/tickets/${ticket.id}`)
+      expect([
+        [200, 404, 'in_progress', electrician.id],
+        [409, 200, 'completed', plumber.id]
+      ]).toContainEqual([...answers, status, assigneeId])
+      expect(events).toHaveLength(4)
+    }
+  })
+
   test('who is removed during an assignment is left holding nothing', async () => {
     const ticketIds = [(await task()).id, (await report()).id]
     await Promise.all([

@@ -1,0 +1,205 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import * as ImagePicker from 'expo-image-picker'
+import { Linking, Platform, Share } from 'react-native'
+
+import * as calls from '@/contract/tickets/endpoints'
+import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
+import { completedAgo, HOME, pageWith, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
+
+import TicketInboxSegment from '../(owner)/TicketInboxSegment'
+import NewTicketScreen from './NewTicketScreen'
+import TicketScreen from './TicketScreen'
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+
+const button = (name) => screen.queryByRole('button', { name })
+const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }))
+const type = async (label, words) =>
+  fireEvent.changeText(await screen.findByLabelText(label), words)
+
+async function open(as, fields = {}) {
+  const ticket = ticketWith(fields)
+  server.on(calls.getTicket, ticket)
+  await renderScreen(<TicketScreen />, { as, params: { id: ticket.id } })
+  await screen.findByText('Timeline')
+  return ticket
+}
+
+describe('a ticket’s screen', () => {
+  const STEPS = [
+    'Assign',
+    'Start work',
+    'Mark as started',
+    'Complete',
+    'More actions',
+    'Cancel ticket',
+    'Not fixed'
+  ]
+
+  test.each([
+    ['owner', 'submitted', {}, ['Assign', 'More actions']],
+    ['owner', 'assigned', WITH_SUNIL, ['Mark as started', 'More actions']],
+    ['owner', 'grouped', { ...WITH_SUNIL, parentId: 'pump' }, ['More actions']],
+    ['owner', 'completed', completedAgo(1), []],
+    ['staff', 'assigned', WITH_SUNIL, ['Start work']],
+    ['staff', 'started', { ...WITH_SUNIL, status: 'in_progress' }, ['Complete']],
+    ['tenant', 'submitted', {}, ['Cancel ticket']],
+    ['tenant', 'assigned', WITH_SUNIL, []],
+    ['tenant', 'just completed', completedAgo(167), ['Not fixed']],
+    ['tenant', 'completed over a week ago', completedAgo(169), []]
+  ])(
+    'offers the %s only the steps open to a ticket that is %s',
+    async (role, _state, fields, steps) => {
+      await open(role, fields)
+      expect(STEPS.filter(button)).toEqual(steps)
+    }
+  )
+
+  test('opens the phone’s dialler and maps for staff', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+    await open('staff', WITH_SUNIL)
+    await press('Call Asha Tenant')
+    await press('Directions')
+    expect(openURL.mock.calls.flat()).toEqual([
+      'tel:+919845012345',
+      expect.stringMatching(
+        Platform.OS === 'ios' ? /maps\.apple.*12\.9352,77\.6245/ : /^geo:12\.9352,77\.6245/
+      )
+    ])
+  })
+
+  test('hands the job card to the share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
+    await open('owner')
+    await press('More actions')
+    await press(/^Share a job card/)
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Job #7: Plumbing') })
+  })
+
+  test('tells staff that a task has gone to someone else', async () => {
+    await open('staff', WITH_SUNIL)
+    server.on(calls.getTicket, refusal(404, 'Not found'))
+    server.on(calls.changeTicketStatus, refusal(404, 'Not found'))
+    await press('Start work')
+    expect(await screen.findByText('This task is no longer yours')).toBeVisible()
+    expect(screen.queryByText('Asha Tenant')).toBeNull()
+  })
+
+  test('keeps a private note through a lost connection, and repeats it under one id', async () => {
+    const ticket = await open('owner')
+    await press('Add a note')
+    await press('Private', 'tab')
+    await type('Note', 'Pay no more than 500')
+    await setNetwork(false)
+    expect(button('Save private note')).toBeDisabled()
+    await setNetwork(true)
+
+    server.on(calls.addTicketNote, refusal(500, 'The server had a problem'))
+    await press('Save private note')
+    await screen.findAllByText('The server had a problem')
+    server.on(calls.addTicketNote, ticket)
+    await press('Save private note')
+    await waitFor(() => expect(button('Save private note')).toBeNull())
+
+    const [first, second] = server.callsTo(calls.addTicketNote)
+    expect(first).toMatchObject({
+      note: 'Pay no more than 500',
+      private: true,
+      clientId: expect.any(String)
+    })
+    expect(second).toEqual(first)
+  })
+})
+
+describe('the new-ticket form', () => {
+  async function fillIn() {
+    server.on(calls.listSites, pageWith(HOME))
+    server.on(calls.createTicket, ticketWith())
+    await renderScreen(<NewTicketScreen />, { as: 'tenant' })
+    await press('Plumbing', 'radio')
+    await type('What is wrong?', 'The kitchen tap drips all night')
+  }
+
+  async function submit() {
+    await press('Submit ticket')
+    await waitFor(() => expect(openedLinks()).toEqual(['/tickets/ticket-7']))
+    return server.callsTo(calls.createTicket)
+  }
+
+  test('sends a photo from the camera, with the booking’s room and the entry choices', async () => {
+    await fillIn()
+    willPick('camera', '3000x4000.jpg')
+    await press('Take photo')
+    await screen.findByText('1 of 5')
+    await press(/^Emergency/, 'radio')
+    await press('May enter if nobody is home', 'radio')
+    await press('Morning', 'radio')
+    expect(await submit()).toMatchObject([
+      {
+        propertyId: HOME.id,
+        room: '204',
+        urgency: 'emergency',
+        entryPermission: 'if_away',
+        entryHours: { from: '08:00', to: '12:00' },
+        photos: [expect.stringContaining('/media/')]
+      }
+    ])
+  })
+
+  test('offers Settings when the camera is denied, and goes without photos', async () => {
+    await fillIn()
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+    await press('Take photo')
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
+    expect(await submit()).toMatchObject([{ photos: [] }])
+  })
+
+  test('cannot be sent offline', async () => {
+    await fillIn()
+    await setNetwork(false)
+    expect(button('Submit ticket')).toBeDisabled()
+    expect(screen.getByText('Reconnect to send this. Your draft is kept.')).toBeVisible()
+  })
+
+  test('says what to do without an active booking', async () => {
+    server.on(calls.listSites, pageWith())
+    await renderScreen(<NewTicketScreen />, { as: 'tenant' })
+    expect(await screen.findByText('You need an active booking')).toBeVisible()
+  })
+})
+
+describe('the inbox', () => {
+  async function openInbox(...tickets) {
+    server.on(calls.listTickets, pageWith(...tickets))
+    server.on(calls.listSites, pageWith(HOME))
+    await renderScreen(<TicketInboxSegment />, { as: 'owner' })
+  }
+
+  test('assigns in two taps', async () => {
+    const sunil = {
+      id: 'staff-1',
+      name: 'Sunil Staff',
+      trades: ['plumbing'],
+      fits: true,
+      openCount: 2
+    }
+    server.on(calls.listCandidates, pageWith(sunil))
+    server.on(calls.assignTicket, ticketWith(WITH_SUNIL))
+    await openInbox(ticketWith())
+    await press('Assign #7')
+    await press('Sunil Staff, Best fit, Plumbing, 2 open')
+    expect(await screen.findByText('#7 assigned to Sunil Staff')).toBeOnTheScreen()
+    expect(server.callsTo(calls.listCandidates)[0]).toEqual({ category: 'plumbing' })
+    expect(server.callsTo(calls.assignTicket)).toEqual([{ id: 'ticket-7', assigneeId: 'staff-1' }])
+  })
+
+  test('starts selecting on a long press, and will not group across properties', async () => {
+    await openInbox(ticketWith(), ticketWith({ number: 8, propertyId: 'elsewhere' }))
+    fireEvent(await screen.findByRole('button', { name: /^#7 · / }), 'longPress')
+    await press(/^#8 · /, 'checkbox')
+    expect(screen.getByText('2 selected')).toBeVisible()
+    await press('Group')
+    expect(await screen.findByText(/on different properties/)).toBeVisible()
+  })
+})
