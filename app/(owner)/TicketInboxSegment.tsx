@@ -22,7 +22,7 @@ function emptyStateOf({ view, isFiltered, isSearching, clear }: Inbox): EmptySta
     return {
       icon: 'search-outline',
       title: 'No tickets match',
-      message: 'Try other words, or fewer filters.',
+      message: 'Search by number, room, words or a tenant’s name, or use fewer filters.',
       action: { label: 'Clear search and filters', variant: 'outline', onPress: clear }
     }
   }

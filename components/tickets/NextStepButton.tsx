@@ -19,7 +19,7 @@ interface Props {
 
 export function NextStepButton({ ticket, small }: Props): ReactElement {
   const { id, number, status, assigneeId } = ticket
-  const start = useMe().id === assigneeId ? 'Start work' : 'Mark as started'
+  const start = useMe().id === assigneeId ? 'Start work' : 'Mark started'
   const [changeStatus] = useChangeTicketStatusMutation()
   const isStarted = status === 'in_progress'
   const label = isStarted ? 'Complete' : start

@@ -9,7 +9,7 @@ import { CATEGORY_LABELS } from '@/contract/ticket-categories'
 import type { TicketSummary } from '@/contract/tickets/records'
 import { isOpen, isOverdue } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
-import { placeLabel, ticketLink } from '@/contract/tickets/wording'
+import { placeLabel, roomLabel, ticketLink } from '@/contract/tickets/wording'
 import { useViewer } from '@/hooks/tickets/useViewer'
 import { openLink } from '@/lib/navigation'
 import { duePhrase, formatMoment } from '@/lib/tickets/phrases'
@@ -88,9 +88,7 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
             <Text variant="strong" numberOfLines={2} className="leading-5">
               {fault}
             </Text>
-            <Text variant="detail" numberOfLines={2}>
-              {place}
-            </Text>
+            <Place ticket={ticket} />
           </View>
           {isPicking && (
             <Icon
@@ -122,6 +120,20 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
     </View>
   )
 }
+
+/** A long title gives way to the room, which is what tells one ticket from the next. */
+const Place = ({ ticket: { propertyTitle, room } }: { ticket: TicketSummary }): ReactElement => (
+  <View className="flex-row gap-1">
+    <Text variant="detail" numberOfLines={1} className="shrink">
+      {propertyTitle}
+    </Text>
+    {!!room && (
+      <Text variant="detail" numberOfLines={1} className="max-w-[60%] shrink-0">
+        · {roomLabel(room)}
+      </Text>
+    )}
+  </View>
+)
 
 function StatusLine({ ticket: { status } }: { ticket: TicketSummary }): ReactElement {
   const { icon, tone } = STATUS_LOOKS[status]

@@ -66,8 +66,7 @@ export default [
     as: 'owner',
     path: ticketAbout('water pump'),
     steps: (page) => page.getByText('Timeline').scrollIntoViewIfNeeded(),
-    shows: 'Reported by',
-    docs: true
+    shows: 'Reported by'
   },
   {
     name: 'ticket-timeline',
@@ -94,7 +93,7 @@ export default [
     path: ticketAbout('geyser', '/complete'),
     shows: 'Before photos'
   },
-  { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: 'Rate the repair', docs: true },
+  { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: 'Rate the repair' },
   { name: 'ticket-new', as: 'tenant', path: '/tickets/new', shows: 'Me too', docs: true },
   {
     name: 'ticket-verdict',

@@ -8,7 +8,7 @@ import { formatDayAndTime } from '@/contract/time'
 import { entryPhrase } from './phrases'
 
 // Tenants often leave their number in the description: "call me on 98450 12345".
-const PHONE_NUMBER = /\+?\d(?:[\s().-]{0,3}\d){9,}/g
+const PHONE_NUMBER = /\+?\d(?:[\s().-]{0,4}\d){9,}/g
 
 const withoutPhones = (words: string): string => words.replace(PHONE_NUMBER, '[number removed]')
 

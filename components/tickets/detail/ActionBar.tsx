@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useAllowed } from '@/hooks/tickets/useAllowed'
+import { useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useUngroupTicketMutation } from '@/lib/api/tickets'
 import { shareText } from '@/lib/device/share'
 import { jobCardOf } from '@/lib/tickets/jobCard'
@@ -88,7 +89,12 @@ function OwnersMenu({ ticket, show }: TicketPartProps): ReactElement {
 export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
   const { role } = useMe()
   const may = useAllowed(ticket)
-  const write = (): void => show('note')
+  const hasUnsent = useHasUnsentNote(ticket.id)
+  const writing = {
+    label: `${hasUnsent ? 'Finish your' : 'Add a'} ${role === 'tenant' ? 'comment' : 'note'}`,
+    onPress: () => show('note')
+  }
+  const writingIcon = hasUnsent ? 'chatbubble-ellipses' : 'chatbubble-outline'
 
   if (role === 'tenant') {
     return (
@@ -101,7 +107,7 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
             onPress={() => show('cancel')}
           />
         )}
-        <Button label="Add a comment" onPress={write} />
+        <Button {...writing} />
       </ButtonRow>
     )
   }
@@ -117,18 +123,10 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
   return (
     <View className="flex-row gap-2">
       {nextStep && (
-        <IconButton
-          variant="soft"
-          icon="chatbubble-outline"
-          label="Add a note"
-          onPress={write}
-          className={SIDE_BUTTON}
-        />
+        <IconButton variant="soft" icon={writingIcon} {...writing} className={SIDE_BUTTON} />
       )}
       <View className="flex-1">
-        {nextStep || (
-          <Button variant="outline" icon="chatbubble-outline" label="Add a note" onPress={write} />
-        )}
+        {nextStep || <Button variant="outline" icon={writingIcon} {...writing} />}
       </View>
       {may('cancel') && <OwnersMenu ticket={ticket} show={show} />}
     </View>

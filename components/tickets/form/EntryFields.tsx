@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 
+import { ChoiceChips } from '@/components/common/Chip'
 import { Field } from '@/components/common/Field'
 import type { TypedTicket } from '@/contract/tickets/inputs'
 import { ENTRY_LABELS, entryPermissions } from '@/contract/tickets/terms'
-import { ChoiceChips } from '@/components/common/Chip'
 import { formatHours } from '@/lib/tickets/phrases'
 
 import { OptionRows } from '../OptionRows'

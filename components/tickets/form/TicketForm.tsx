@@ -2,7 +2,9 @@ import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { FormChips, FormText } from '@/components/common/FormFields'
+import { IconButton } from '@/components/common/IconButton'
 import { PhotoPicker } from '@/components/common/PhotoPicker'
 import { IconLine } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
@@ -12,6 +14,7 @@ import type { Site } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS } from '@/contract/tickets/rules'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useCreateTicketMutation } from '@/lib/api/tickets'
@@ -49,10 +52,19 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
       replaceLink(ticketLink(ticket.id))
     }
   })
-  const [propertyId, urgency] = useWatch({ control: form.control, name: ['propertyId', 'urgency'] })
+  const [propertyId, urgency, description] = useWatch({
+    control: form.control,
+    name: ['propertyId', 'urgency', 'description']
+  })
+  const discarding = useDisclosure()
   // A draft can name a home that its author has since left, so the picker then shows again.
   const site = sites.find(({ id }) => id === propertyId)
   const { errors } = form.formState
+
+  function discard(): void {
+    form.discard()
+    photos.clear()
+  }
 
   function moveTo(id: string): void {
     const { room } = sites.find((each) => each.id === id) ?? {}
@@ -64,6 +76,11 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
     <Screen
       title={title}
       subtitle={only?.title}
+      actions={
+        (description !== '' || photos.photos.length > 0) && (
+          <IconButton icon="trash-outline" label="Discard draft" onPress={discarding.open} />
+        )
+      }
       className="gap-5"
       offlineReason="Reconnect to send this. Your draft is kept."
       footer={
@@ -115,6 +132,15 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
       )}
       <UrgencyChoice value={urgency} onChange={(next) => form.setValue('urgency', next)} />
       {isTenant && <EntryFields control={form.control} />}
+      <ConfirmDialog
+        {...discarding}
+        danger
+        title="Discard this draft?"
+        message="Its words and photos will be removed."
+        confirmLabel="Discard"
+        cancelLabel="Keep it"
+        onConfirm={discard}
+      />
     </Screen>
   )
 }

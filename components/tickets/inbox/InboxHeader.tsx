@@ -44,7 +44,6 @@ export function InboxHeader({
       <View className="flex-row items-center gap-2">
         <SearchBox
           label="Search tickets"
-          placeholder="Number, words or tenant"
           value={inbox.typed}
           onChangeText={inbox.search}
           className="flex-1"

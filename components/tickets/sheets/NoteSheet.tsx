@@ -8,6 +8,7 @@ import type { Role } from '@/contract/endpoint'
 import type { Ticket } from '@/contract/tickets/records'
 import { isForRole } from '@/contract/tickets/rules'
 import { useDraft } from '@/hooks/common/useDraft'
+import { noteDraftKey } from '@/hooks/tickets/useNoteDraft'
 import { useViewer } from '@/hooks/tickets/useViewer'
 import { useAddTicketNoteMutation } from '@/lib/api/tickets'
 
@@ -55,7 +56,7 @@ export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
     <WritingSheet
       {...sheet}
       title={isTeam ? 'Add a note' : 'Add a comment'}
-      draftKey={`ticket-note:${id}`}
+      draftKey={noteDraftKey(id)}
       label={isTeam ? 'Note' : 'Comment'}
       presets={PRESETS[role]}
       sendLabel={isPrivate ? 'Save private note' : 'Send'}
