@@ -166,7 +166,9 @@ describe('the new-ticket form', () => {
     expect(await screen.findByDisplayValue('The kitchen tap drips all night')).toBeVisible()
     await press('Discard draft')
     await press('Discard')
-    await waitFor(() => expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue(''))
+    screen.unmount()
+    await renderScreen(<NewTicketScreen />)
+    expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('')
     expect(screen.getByRole('radio', { name: 'Plumbing' })).not.toBeChecked()
   })
 

@@ -18,7 +18,7 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useCreateTicketMutation } from '@/lib/api/tickets'
-import { replaceLink } from '@/lib/navigation'
+import { goBack, replaceLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
 import { CATEGORY_OPTIONS } from '../looks'
@@ -64,6 +64,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
   function discard(): void {
     form.discard()
     photos.clear()
+    goBack()
   }
 
   function moveTo(id: string): void {
