@@ -34,7 +34,7 @@ export function OwnListingCard({ listing, onDelete }: Props): ReactElement {
             label="Edit"
             spokenLabel={`Edit ${title}`}
             onPress={() => openLink(`${link}/edit`)}
-            className="grow"
+            className="grow gap-1.5 px-2"
           />
           <Button
             small
@@ -43,7 +43,7 @@ export function OwnListingCard({ listing, onDelete }: Props): ReactElement {
             label="Visit settings"
             spokenLabel={`Visit settings of ${title}`}
             onPress={() => openLink(`${link}/visit-settings`)}
-            className="shrink grow"
+            className="shrink grow gap-1.5 px-2"
           />
           <IconButton
             variant="soft"
