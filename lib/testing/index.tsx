@@ -115,5 +115,7 @@ afterEach(async () => {
   setOnline(true)
   recheckConnection.cancel()
   server.reset()
+  // A frame that is still due when the file ends would fail the run.
+  await new Promise(requestAnimationFrame)
   expect({ unanswered: unanswered.splice(0) }).toEqual({ unanswered: [] })
 })
