@@ -6,6 +6,7 @@ import { IncomeChart } from '@/components/bookings/IncomeChart'
 import { OccupancyCard } from '@/components/bookings/OccupancyCard'
 import { QueryState } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
+import { useWaitingVisits } from '@/hooks/visits/useAgenda'
 import { everythingChanged } from '@/lib/api/base'
 import { useIncomeQuery, useOccupancyQuery } from '@/lib/api/bookings'
 import { useTicketCountsQuery } from '@/lib/api/tickets'
@@ -15,6 +16,7 @@ export default function DashboardScreen(): ReactElement {
   const income = useIncomeQuery()
   const occupancy = useOccupancyQuery()
   const tickets = useTicketCountsQuery().data
+  const visits = useWaitingVisits()
 
   function refresh(): unknown {
     store.dispatch(everythingChanged())
@@ -26,7 +28,7 @@ export default function DashboardScreen(): ReactElement {
       <View className="flex-row gap-3">
         <CountTile
           label="Pending visits"
-          count={undefined}
+          count={visits}
           icon="calendar"
           tone="info"
           link="/requests/visits"

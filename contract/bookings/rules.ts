@@ -29,8 +29,10 @@ export interface BookingState extends Stay {
   holdExpiresAt: Instant | null
 }
 
-export const isHeld = ({ holdExpiresAt }: BookingState, now: Instant): boolean =>
-  holdExpiresAt !== null && new Date(holdExpiresAt) > new Date(now)
+export const isHeld = (
+  { holdExpiresAt }: Pick<BookingState, 'holdExpiresAt'>,
+  now: Instant
+): boolean => holdExpiresAt !== null && new Date(holdExpiresAt) > new Date(now)
 
 /** The status of a stay that needs no more payment. */
 export function statusByCalendar({ startDate, endDate }: Stay, today: string): BookingStatus {

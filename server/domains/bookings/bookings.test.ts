@@ -133,6 +133,15 @@ describe('cancelling', () => {
   })
 })
 
+it('keeps a booking when its owner leaves, with nothing that names them or their listing', async () => {
+  const { listing, owner, tenant } = await scene()
+  const { read } = await book(tenant, listing)
+  server.clock.set(instantAt('2027-03-01'))
+  await owner.delete('/me')
+  expect(await read()).toMatchObject({ paymentStatus: 'paid', owner: { name: 'Deleted user' } })
+  expect(await titlesFor(tenant)).toEqual([])
+})
+
 describe('lists', () => {
   it('pages through equal days with no gap or repeat, soonest first when upcoming', async () => {
     const { listing, owner, tenant } = await scene({ type: 'pg', bedrooms: 5 })

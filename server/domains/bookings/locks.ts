@@ -1,12 +1,11 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq, inArray, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { builtOnce, type Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
-import type { PropertyRow } from '../../db/schema/properties'
+import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
-import { lockBeds } from './beds'
 
 export interface LockedBooking {
   booking: BookingRow
@@ -24,11 +23,27 @@ const bookingForUpdate = builtOnce((db) =>
   selectBooking(db).for('no key update').prepare('lock_booking')
 )
 
-export async function findBooking(ctx: Context, id: string, access: Access): Promise<BookingRow> {
-  const rows = await bookingById(ctx.db).execute({ id })
+const propertyForUpdate = builtOnce((db) =>
+  db
+    .select()
+    .from(properties)
+    .where(
+      inArray(
+        properties.id,
+        db.select({ id: bookings.propertyId }).from(bookings).where(eq(bookings.id, id))
+      )
+    )
+    .for('no key update')
+    .prepare('lock_property_of_booking')
+)
+
+function allowed(rows: BookingRow[], access: Access): BookingRow {
   const names = Object.keys(access) as (keyof Access)[]
   return found(rows.filter((row) => names.every((name) => row[name] === access[name])))
 }
+
+export const findBooking = async (ctx: Context, id: string, access: Access): Promise<BookingRow> =>
+  allowed(await bookingById(ctx.db).execute({ id }), access)
 
 /** Takes the property's lock, and then the booking's own, which keeps the calendar job off it. */
 export async function lockBooking(
@@ -36,8 +51,8 @@ export async function lockBooking(
   id: string,
   access: Access = {}
 ): Promise<LockedBooking> {
-  const property = await lockBeds(tx, (await findBooking(tx, id, access)).propertyId)
-  return { property, booking: found(await bookingForUpdate(tx.db).execute({ id })) }
+  const property = found(await propertyForUpdate(tx.db).execute({ id }))
+  return { property, booking: allowed(await bookingForUpdate(tx.db).execute({ id }), access) }
 }
 
 const accountForUpdate = builtOnce((db) =>

@@ -1,7 +1,7 @@
-import { and, eq, gt, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { StayRequest } from '@/contract/bookings'
-import { canTenant, HOLD, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
+import { canTenant, HOLD, isHeld, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
 import { after } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
@@ -15,22 +15,23 @@ import { lockBooking, lockTenant } from './locks'
 import { noticeCancelled } from './notices'
 import { priceStay, requireBookable } from './quotes'
 
-const holdsOfTenant = builtOnce((db) =>
+// Asking for holds in SQL would let the planner walk everyone's, by the calendar job's index.
+const bedsOfTenant = builtOnce((db) =>
   db
-    .select({ id: bookings.id, propertyId: bookings.propertyId })
+    .select({
+      id: bookings.id,
+      propertyId: bookings.propertyId,
+      holdExpiresAt: bookings.holdExpiresAt
+    })
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.tenantId, sql.placeholder('tenantId')),
-        gt(bookings.holdExpiresAt, sql`${sql.placeholder('now')}`)
-      )
-    )
-    .prepare('holds_of_tenant')
+    .where(and(eq(bookings.tenantId, sql.placeholder('tenantId')), bookings.holdsBed))
+    .prepare('beds_of_tenant')
 )
 
 /** Releases the tenant's hold on this property, and refuses when they hold too many others. */
 async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string): Promise<void> {
-  const holds = await holdsOfTenant(tx.db).execute({ tenantId, now: tx.clock.now().toISOString() })
+  const beds = await bedsOfTenant(tx.db).execute({ tenantId })
+  const holds = beds.filter((each) => isHeld(each, tx.clock.now()))
   const here = holds.find((hold) => hold.propertyId === propertyId)
   if (here) {
     await changeBooking(tx, here.id, { status: 'failed', ...BED_RELEASED })

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { beforeAll, describe, expect, it } from 'vitest'
 
 import { rupees } from '@/contract/money'
 import { DAY, HOUR, MINUTE } from '@/contract/time'
@@ -14,6 +14,9 @@ import { useBookings } from '../../testing/payments'
 const steps = useBookings()
 const { server, faults, scene, tryHold, hold, order, finish, attempt, book } = steps
 const { ledger, whileSlow, pass, deliver, incomeOf } = steps
+
+// Outages and refused refunds are logged as errors, and these tests bring them about.
+beforeAll(() => void (server.ctx.log.level = 'silent'))
 
 const TOTAL = rupees(45_000)
 const KEPT = { captured: [TOTAL], refunded: [] }
