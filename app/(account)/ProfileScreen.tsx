@@ -48,7 +48,7 @@ export default function ProfileScreen(): ReactElement {
           <Row
             icon="mail-outline"
             title="E-mail"
-            detail={email ?? 'Add one as a second way to sign in'}
+            detail={email ?? 'Add another way to sign in'}
             onPress={() => openLink('/profile/email')}
           />
         </Rows>

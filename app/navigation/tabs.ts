@@ -69,7 +69,7 @@ export const tabsByRole: Record<Role, Tab[]> = {
 }
 
 export const segmentsOf = ({ panes }: Tab): Segment[] =>
-  panes.filter((pane): pane is Segment => 'name' in pane)
+  panes.length > 1 ? (panes as Segment[]) : []
 
 /** A tab's panes never change, so their hooks always run in the same order. */
 export const usePaneCounts = ({ panes }: Tab): number[] =>

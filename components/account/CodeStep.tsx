@@ -76,14 +76,20 @@ export function CodeStep({ sentTo, onVerify, onResend, onChangeContact }: Props)
         disabled={refusal.mustWait || code.length < CODE_LENGTH}
         onPress={verify.run}
       />
-      <Button
-        small
-        needsNetwork
-        variant="link"
-        label={resendIn > 0 ? `Resend in ${formatCountdown(resendIn)}` : 'Resend code'}
-        disabled={resendIn > 0 || refusal.mustWait}
-        onPress={() => resend().catch(refusal.show)}
-      />
+      {resendIn > 0 ? (
+        <Text variant="detail" className="py-3 text-center">
+          Resend in {formatCountdown(resendIn)}
+        </Text>
+      ) : (
+        <Button
+          small
+          needsNetwork
+          variant="link"
+          label="Resend code"
+          disabled={refusal.mustWait}
+          onPress={() => resend().catch(refusal.show)}
+        />
+      )}
     </>
   )
 }

@@ -15,7 +15,7 @@ export const contactKinds = {
     field: {
       label: 'Phone or e-mail',
       icon: 'person-outline',
-      placeholder: '98765 43210',
+      placeholder: 'Mobile number or e-mail',
       inputMode: 'email',
       autoComplete: 'username'
     }
@@ -25,7 +25,7 @@ export const contactKinds = {
     field: {
       label: 'Phone number',
       icon: 'call-outline',
-      placeholder: '98765 43210',
+      placeholder: '10-digit mobile number',
       inputMode: 'tel',
       autoComplete: 'tel'
     }

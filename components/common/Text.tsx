@@ -29,7 +29,7 @@ export const Text = ({
 }: AppTextProps): ReactElement => (
   <NativeText
     maxFontSizeMultiplier={1.8}
-    className={cn('text-ink', variants[variant], className)}
+    className={cn('min-w-0 text-ink', variants[variant], className)}
     style={[tone && { color: colors[tones[tone].text] }, style]}
     {...props}
   />

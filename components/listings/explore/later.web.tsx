@@ -3,12 +3,12 @@ import type { ComponentProps, ReactElement } from 'react'
 
 import { downloadedLater } from '@/components/common/downloadedLater'
 
-export const MapResults = downloadedLater(() =>
-  import('./MapResults').then((module) => ({ default: module.MapResults }))
-)
+export const MapResults = downloadedLater(async () => ({
+  default: (await import('./MapResults')).MapResults
+}))
 
 const Sheet = downloadedLater(
-  () => import('./FilterSheet').then((module) => ({ default: module.FilterSheet })),
+  async () => ({ default: (await import('./FilterSheet')).FilterSheet }),
   () => null
 )
 
