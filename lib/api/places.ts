@@ -1,5 +1,5 @@
 import { getMapSettings } from '@/contract/map'
-import { geocodeAddress, getNearestPlace, listPlaces } from '@/contract/places'
+import { geocodeAddress, listPlaces } from '@/contract/places'
 
 import { api, read } from './base'
 
@@ -8,7 +8,6 @@ const placesApi = api.injectEndpoints({
   endpoints: (build) => ({
     placeSuggestions: read(build, listPlaces, 'me'),
     geocode: read(build, geocodeAddress, 'me'),
-    nearestPlace: read(build, getNearestPlace, 'me'),
     mapSettings: read(build, getMapSettings, 'me')
   })
 })
@@ -17,6 +16,5 @@ export const {
   usePlaceSuggestionsQuery,
   useGeocodeQuery,
   useLazyGeocodeQuery,
-  useNearestPlaceQuery,
   useMapSettingsQuery
 } = placesApi

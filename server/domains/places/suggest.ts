@@ -1,6 +1,7 @@
 import type { Place } from '@/contract/places'
 
 import {
+  addTo,
   centreOf,
   localities,
   localitiesSpelled,
@@ -21,6 +22,9 @@ const codesByInterest = [...postalCodes].sort(
   ([codeA, a], [codeB, b]) =>
     Number(b.areas.length > 0) - Number(a.areas.length > 0) || Number(codeA) - Number(codeB)
 )
+
+const codesByDistrict = new Map<string, typeof codesByInterest>()
+for (const entry of codesByInterest) addTo(codesByDistrict, entry[0].slice(0, 3), entry)
 
 function postalCodePlace([code, entry]: [string, PostalCodeEntry]): Place {
   const { town, areas } = entry
@@ -59,7 +63,7 @@ export function suggestPlaces(text: string): Place[] {
   const { postalCode, rest } = takePostalCode(text)
   const digits = postalCode ?? text.replace(/[\s-]/g, '')
   const codes = /^\d{3,6}$/.test(digits)
-    ? codesByInterest.filter(([code]) => code.startsWith(digits))
+    ? (codesByDistrict.get(digits.slice(0, 3)) ?? []).filter(([code]) => code.startsWith(digits))
     : []
   return codes.length > 0
     ? codes.slice(0, MAX_SUGGESTIONS).map(postalCodePlace)
