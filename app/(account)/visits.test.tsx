@@ -16,7 +16,10 @@ import VisitScreen from './VisitScreen'
 
 atTenOnWednesday()
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }))
+const press = async (role, name) => {
+  const control = await screen.findByRole(role, { name })
+  await act(async () => fireEvent.press(control))
+}
 const sent = (endpoint, ...calls) => waitFor(() => expect(server.callsTo(endpoint)).toEqual(calls))
 
 describe('the slot picker', () => {
@@ -50,7 +53,7 @@ describe('the slot picker', () => {
     })
     await open()
     await press('checkbox', '10:00 am')
-    fireEvent.changeText(screen.getByLabelText(/^Note/), 'With my sister')
+    await act(async () => fireEvent.changeText(screen.getByLabelText(/^Note/), 'With my sister'))
     await press('button', 'Request visit')
     expect(await screen.findByText('Thu 7 Jan, 10:00 am is no longer free.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Pick a time' })).toBeDisabled()
@@ -118,7 +121,7 @@ describe('the owner’s inbox', () => {
     await press('button', /^Confirm .* 2:00 pm/)
     await sent(api.confirmVisit, { id: 'visit-1', slotStart: at('14:00') })
     await press('button', /^Confirm .* 10:00 am/)
-    expect(await screen.findByText(/^Sunny 2 BHK is 14 km from your 10:30 am/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^This one is 14 km from your 10:30 am/)).toBeOnTheScreen()
     expect(server.callsTo(api.confirmVisit)).toHaveLength(1)
   })
 })

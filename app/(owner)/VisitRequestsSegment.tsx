@@ -23,7 +23,7 @@ export default function VisitRequestsSegment(): ReactElement {
       </View>
       <IconButton
         variant="soft"
-        icon="options-outline"
+        icon="settings-outline"
         label="Availability"
         onPress={() => openLink('/availability')}
       />

@@ -7,7 +7,11 @@ import { Text } from '@/components/common/Text'
 import { visitPath, type Visit } from '@/contract/visits'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useWatchedSlots } from '@/hooks/visits/useWatchedSlots'
-import { useAcceptOtherTimeMutation, useRequestVisitMutation } from '@/lib/api/visits'
+import {
+  useAcceptOtherTimeMutation,
+  useRequestVisitMutation,
+  useRescheduleVisitMutation
+} from '@/lib/api/visits'
 import { replaceLink } from '@/lib/navigation'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName, travelWarning } from '@/lib/visits/wording'
@@ -23,8 +27,14 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
   const { offered, nearest } = alternatives
   const [accept] = useAcceptOtherTimeMutation()
   const [request] = useRequestVisitMutation()
+  const [reschedule] = useRescheduleVisitMutation()
   const appointments = useAppointments()
   useWatchedSlots(propertyId)
+
+  const askFor = (slotStart: string): Promise<Visit> =>
+    related
+      ? reschedule({ id: related.id, slotStart, note }).unwrap()
+      : request({ propertyId, slotStart, note }).unwrap()
 
   const timeRow = (start: string, label: string, take: () => Promise<Visit>): ReactElement => (
     <Row
@@ -65,12 +75,10 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
           </Rows>
         </Section>
       )}
-      {!offered.length && !related && nearest.length > 0 && (
+      {!offered.length && nearest.length > 0 && (
         <Section title="Nearest free times" className="gap-0">
           <Rows>
-            {nearest.map((slotStart) =>
-              timeRow(slotStart, 'Request', () => request({ propertyId, slotStart, note }).unwrap())
-            )}
+            {nearest.map((slotStart) => timeRow(slotStart, 'Request', () => askFor(slotStart)))}
           </Rows>
         </Section>
       )}

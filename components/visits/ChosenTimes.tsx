@@ -4,11 +4,11 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
-import { dayAndTime } from '@/lib/visits/times'
+import { clockTime, dayAndTime } from '@/lib/visits/times'
 
 interface Props {
   times: string[]
-  warning: string | undefined
+  warningFor: (start: string) => string | undefined
   isAddingBackup: boolean
   /** Absent when no more backups can be offered. */
   onToggleBackup?: () => void
@@ -16,12 +16,15 @@ interface Props {
 
 /** The request so far, pinned above its button. */
 export function ChosenTimes({
-  times: [first, ...backups],
-  warning,
+  times,
+  warningFor,
   isAddingBackup,
   onToggleBackup
 }: Props): ReactElement | null {
+  const [first, ...backups] = times
   if (!first) return null
+  const tight = times.find(warningFor)
+  const warning = tight && `${backups.length ? `${clockTime(tight)}: ` : ''}${warningFor(tight)}`
   return (
     <View className="gap-1" aria-live="polite">
       <View className="flex-row items-center gap-2">

@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { Button } from '@/components/common/Button'
 import { EndlessList } from '@/components/common/EndlessList'
 import { Text } from '@/components/common/Text'
 import { dayOf, formatDay } from '@/contract/time'
@@ -9,6 +10,7 @@ import { pickerDays } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useVisitsInfiniteQuery } from '@/lib/api/visits'
+import { openLink } from '@/lib/navigation'
 import { plural } from '@/utils/text'
 
 import { AgendaEntry } from './AgendaEntry'
@@ -36,9 +38,17 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
         <>
           {header}
           <DayStrip days={days} value={date} onChange={setPicked} />
-          <Text variant="heading" role="heading" aria-level={2}>
-            {formatDay(date, 'dddd, D MMMM')}
-          </Text>
+          <View className="-my-1 flex-row items-center gap-2">
+            <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+              {formatDay(date, 'dddd, D MMM')}
+            </Text>
+            <Button
+              small
+              variant="link"
+              label="Edit hours"
+              onPress={() => openLink('/availability')}
+            />
+          </View>
         </>
       }
       empty={{

@@ -20,15 +20,16 @@ export function NoShowButton({ visit, side }: { visit: Visit; side: VisitSide })
       <Button
         small
         needsNetwork
-        variant={isRecorded ? 'link' : 'dangerLink'}
-        label={isRecorded ? `${name} did come after all` : `${name} did not show up`}
+        variant="soft"
+        icon={isRecorded ? 'arrow-undo-outline' : 'person-remove-outline'}
+        label={isRecorded ? 'Take back the no-show' : 'Record a no-show'}
         onPress={isRecorded ? () => retract({ id }) : dialog.open}
       />
       <ConfirmDialog
         {...dialog}
         danger
         needsNetwork
-        title="Record a no-show?"
+        title={`Did ${name} not come?`}
         message={`${name} will be told. You can take it back if they turn up.`}
         confirmLabel="Record it"
         onConfirm={() => record({ id })}

@@ -93,7 +93,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
           )}
           <ChosenTimes
             times={times}
-            warning={times.map(warningFor).find(Boolean)}
+            warningFor={warningFor}
             isAddingBackup={isAddingBackup}
             onToggleBackup={mayAddBackup ? () => setWantsBackup(!isAddingBackup) : undefined}
           />

@@ -40,7 +40,6 @@ export const RequestedTimes = ({
               spokenLabel={`Confirm ${visit.counterpart.name}, ${dayAndTime(start)}`}
               disabled={!!obstacle}
               onPress={() => confirm(visit, start)}
-              className="px-4"
             />
           </View>
           {rivals > 0 && (

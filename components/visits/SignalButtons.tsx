@@ -17,7 +17,9 @@ export function SignalButtons({ visit, side }: { visit: Visit; side: VisitSide }
         return (
           <Button
             key={signal}
+            small
             needsNetwork
+            className="min-h-12 rounded-2xl"
             variant={signal === 'on_my_way' && !visit.signals[side] ? 'primary' : 'soft'}
             icon={isSent ? 'checkmark' : ICONS[signal]}
             label={signalLabels[signal]}

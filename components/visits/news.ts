@@ -2,7 +2,7 @@ import type { IconName } from '@/components/common/Icon'
 import type { Tone } from '@/constants/theme'
 import { isLive, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
 import { dayAndTime } from '@/lib/visits/times'
-import { firstName, signalNews } from '@/lib/visits/wording'
+import { firstName } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
 
 export interface NewsLine {
@@ -14,10 +14,10 @@ export interface NewsLine {
 export function signalLine(visit: VisitSummary, side: VisitSide): NewsLine | undefined {
   const signal = visit.status === 'confirmed' && visit.signals[otherSide(side)]
   if (!signal) return undefined
-  const text = `${firstName(visit.counterpart.name)} is ${signalNews[signal].toLowerCase()}`
+  const name = firstName(visit.counterpart.name)
   return signal === 'on_my_way'
-    ? { icon: 'walk', tone: 'success', text }
-    : { icon: 'time', tone: 'warning', text }
+    ? { icon: 'walk', tone: 'success', text: `${name} is on the way` }
+    : { icon: 'time', tone: 'warning', text: `${name} is running late` }
 }
 
 export function moveLine({ status, related }: VisitSummary): NewsLine | undefined {
@@ -70,7 +70,7 @@ export const newsOf = (visit: VisitSummary, side: VisitSide): NewsLine[] =>
   [
     signalLine(visit, side),
     backupLine(visit),
-    (isLive(visit.status) || visit.ending === 'moved') && moveLine(visit),
+    (isLive(visit.status) || visit.needsNewTime || visit.ending === 'moved') && moveLine(visit),
     ...absenceLines(visit, side),
     verdictLine(visit),
     side === 'tenant' && nextStep(visit)

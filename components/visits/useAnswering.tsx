@@ -52,7 +52,7 @@ export function useAnswering(): Answering {
             {...dialog}
             needsNetwork
             title="Can you get there in time?"
-            message={`${doubt.visit.property.title} is ${doubt.warning}`}
+            message={`This one is ${doubt.warning}`}
             confirmLabel="Confirm anyway"
             onConfirm={() => send(doubt.visit, doubt.start)}
           />

@@ -157,14 +157,12 @@ export const withoutNotice = (diary: Diary): Diary => ({
   rules: { ...diary.rules, noticeMinutes: 0 }
 })
 
-/** The free slots closest to a time that fell through, in order of time. */
-export function nearestFree(diary: Diary, wanted: Instant, count: number): Date[] {
+/** The other free slots, those closest to a time that fell through first. */
+export function freeByNearness(diary: Diary, wanted: Instant): Date[] {
   const gap = (start: Date): number => Math.abs(start.getTime() - millis(wanted))
   return slotRule(diary)
     .freeDays()
     .flatMap(({ date, times }) => times.map((time) => instantAt(date, time)))
     .filter((start) => gap(start) > 0)
     .sort((a, b) => gap(a) - gap(b))
-    .slice(0, count)
-    .sort((a, b) => a.getTime() - b.getTime())
 }

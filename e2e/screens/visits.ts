@@ -138,7 +138,7 @@ export default [
   {
     name: 'visit-settings',
     as: 'owner',
-    path: listingPage('Jayanagar', 'visit-settings'),
+    path: listingPage('Whitefield', 'visit-settings'),
     steps: (page) => page.getByText('median time to answer').scrollIntoViewIfNeeded(),
     docs: true
   }

@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/theme'
 import { formatDayAndTime } from '@/contract/time'
 import { listTimes, tightestTrip } from '@/contract/visits'
 import type { Appointment, Collision, Ending, Signal, Stop, Trip } from '@/contract/visits'
-import type { VisitEvent, VisitSide, VisitSummary } from '@/contract/visits'
+import type { VisitEvent, VisitSide, VisitStatus, VisitSummary } from '@/contract/visits'
 
 import { clockTime, formatMinutes } from './times'
 
@@ -14,15 +14,16 @@ const statusLooks = {
   done: { label: 'Done', tone: 'info', icon: 'checkmark-done' }
 } as const satisfies Record<string, { label: string; tone: Tone; icon: string }>
 
-export const lookOf = ({ status }: Pick<VisitSummary, 'status'>) => statusLooks[status]
+// The visit goes ahead at its new time, so calling the old one cancelled would only alarm.
+const MOVED = { label: 'Moved', tone: 'neutral', icon: 'swap-horizontal' } as const
+
+type Look = (typeof statusLooks)[VisitStatus] | typeof MOVED
+
+export const lookOf = ({ status, ending }: VisitSummary): Look =>
+  ending === 'moved' ? MOVED : statusLooks[status]
 
 export const signalLabels: Record<Signal, string> = {
   on_my_way: 'On my way',
-  running_late: 'Running late'
-}
-
-export const signalNews: Record<Signal, string> = {
-  on_my_way: 'On the way',
   running_late: 'Running late'
 }
 
@@ -101,7 +102,7 @@ export function travelWarning(stop: Stop, others: Appointment[]): string | undef
   const { other, km, minutesNeeded, minutesFree } = trip
   const theirs = `your ${clockTime(other.start)} ${other.status === 'pending' ? 'request' : 'visit'}`
   if (minutesFree < 0) return `Same time as ${theirs} at ${other.title}.`
-  return `${formatKm(km)} from ${theirs} at ${other.title}: about ${formatMinutes(minutesNeeded)}, with ${formatGap(trip)}.`
+  return `${formatKm(km)} from ${theirs} at ${other.title}. That is about ${formatMinutes(minutesNeeded)}, with ${formatGap(trip)}.`
 }
 
 export const collisionCauses: Record<Collision['cause'], string> = {

@@ -41,7 +41,7 @@ async function collisionsWith(
   })
 }
 
-export async function collisionsAt(
+async function collisionsAt(
   ctx: Context,
   { id, ownerId }: { id: string; ownerId: string }
 ): Promise<Collision[]> {

@@ -28,6 +28,8 @@ export interface NamedVisit extends VisitRow {
   listing: Diary['listing'] & { title: string }
   tenantName: string
   ownerName: string
+  /** The confirmed time that this request would move. */
+  standsAt?: Date | null
 }
 
 const namedVisits = (db: Db, where: SQL | undefined) =>
@@ -41,7 +43,12 @@ const namedVisits = (db: Db, where: SQL | undefined) =>
         slotEnd: properties.slotEnd
       },
       tenantName: tenant.name,
-      ownerName: owner.name
+      ownerName: owner.name,
+      standsAt: sql`(
+        select slot_start from visits standing
+        where standing.id = ${visits.replacesId} and standing.status = 'confirmed')`.mapWith(
+        visits.slotStart
+      )
     })
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
@@ -199,7 +206,20 @@ export async function saveVisits(tx: Context, ...changed: VisitRow[]): Promise<v
   announceVisits(tx, changed)
 }
 
+// Drizzle's own encoding of a placeholder fails on null, so the values come encoded.
+const placeholders = Object.fromEntries(NAMES.map((name) => [name, sql`${placeholder(name)}`]))
+const insertVisit = builtOnce((db) =>
+  db
+    .insert(visits)
+    .values(placeholders as Record<keyof VisitRow, SQL>)
+    .prepare('add_visit')
+)
+
 export async function addVisit(tx: Context, visit: VisitRow): Promise<void> {
-  await tx.db.insert(visits).values(visit)
+  const values = NAMES.map((name) => [
+    name,
+    visit[name] === null ? null : columns[name].mapToDriverValue(visit[name])
+  ])
+  await insertVisit(tx.db).execute(Object.fromEntries(values))
   announceVisits(tx, [visit])
 }

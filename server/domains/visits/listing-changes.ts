@@ -6,7 +6,6 @@ import { lockOwner } from './change-queries'
 import { announceSlots, tell, withdrawn } from './notices'
 import { withdraw } from './withdrawal'
 
-export { collisionsAt } from './availability-service'
 export { announceSlots }
 
 /** Call it once the listing is archived, so that a request which waits on the lock finds it gone. */

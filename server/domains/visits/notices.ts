@@ -117,9 +117,10 @@ const NEAREST = 'Tap to see the nearest free times.'
 
 /** Who hears that a visit fell through, and in what words. */
 export function fellThrough(visit: NamedVisit): Notice[] {
-  const { ending, reason, status, otherTimes, tenantName } = visit
+  const { ending, reason, status, otherTimes, tenantName, standsAt, confirmedAt } = visit
+  const stands = standsAt && `The visit on ${formatDayAndTime(standsAt)} is still on.`
   const sentences = (...parts: (string | null)[]): string =>
-    [`${what(visit)}.`, ...parts].filter(Boolean).join(' ')
+    [`${what(visit)}.`, stands, ...parts].filter(Boolean).join(' ')
   const quoted = reason && `“${reason}”`
   const offer = otherTimes.length ? `Offered instead: ${listTimes(otherTimes)}.` : NEAREST
   const toTenant = (title: string, ...parts: (string | null)[]): Notice => ({
@@ -137,9 +138,11 @@ export function fellThrough(visit: NamedVisit): Notice[] {
 
   switch (ending) {
     case 'declined':
-      return [toTenant('Visit declined', quoted, offer)]
+      return [toTenant(stands ? 'New time declined' : 'Visit declined', quoted, offer)]
     case 'owner_cancelled':
-      return [toTenant('Visit cancelled by the owner', quoted, offer)]
+      return [
+        toTenant(`${confirmedAt ? 'Visit' : 'Request'} cancelled by the owner`, quoted, offer)
+      ]
     case 'slot_lost':
       return [toTenant('That time went to another visit', NEAREST)]
     case 'expired':
@@ -150,7 +153,7 @@ export function fellThrough(visit: NamedVisit): Notice[] {
         toOwner(`${tenantName} is no longer free`)
       ]
     case 'tenant_cancelled':
-      return [toOwner(`${tenantName} cancelled`, quoted)]
+      return [toOwner(`${tenantName} cancelled a ${confirmedAt ? 'visit' : 'request'}`, quoted)]
     default:
       return []
   }

@@ -2,13 +2,14 @@ import type { z } from 'zod'
 
 import type { Page } from '@/contract/paging'
 import { instantAt, SECOND } from '@/contract/time'
-import { endings, MAX_OTHER_TIMES, nearestFree, slotRule } from '@/contract/visits'
+import { endings, MAX_OTHER_TIMES, freeByNearness, slotRule, tightestTrip } from '@/contract/visits'
 import { visitRoles, withoutNotice } from '@/contract/visits'
 import type { slotDays, visit, VisitQuery, visitSummary } from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { notFound } from '../../errors'
 import { publicUrls } from '../media/urls'
+import { readAgenda } from './agenda-queries'
 import { readDiary, type Place } from './diary-queries'
 import type { Party } from './guards'
 import { pageOfRecords, recordOf, type VisitRecord } from './record-queries'
@@ -64,9 +65,16 @@ async function alternativesTo(
   const diary = await readDiary(ctx, lost.propertyId, lost.tenantId)
   if (!diary.takesVisits) return null
   const { obstacleTo } = slotRule(withoutNotice(diary))
+  const { appointments } = await readAgenda(ctx, { id: lost.tenantId, role: 'tenant' })
+  const fixed = appointments.filter(({ status }) => status === 'confirmed')
+  const isReachable = (start: Date): boolean =>
+    !tightestTrip({ ...lost.place, propertyId: lost.propertyId, start }, fixed)
   return {
     offered: lost.otherTimes.filter((time) => !obstacleTo(time)),
-    nearest: nearestFree(diary, lost.slotStart, MAX_OTHER_TIMES)
+    nearest: freeByNearness(diary, lost.slotStart)
+      .filter(isReachable)
+      .slice(0, MAX_OTHER_TIMES)
+      .sort((a, b) => +a - +b)
   }
 }
 

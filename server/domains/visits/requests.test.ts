@@ -173,6 +173,15 @@ describe('a decline', () => {
     expect(refusal(await accept(at('17:00')))).toEqual([409, 'not_on_offer'])
   })
 
+  it('suggests only times that the tenant can reach from their other visits', async () => {
+    const { owner, tenant, at, ask } = await visitScene(server)
+    await (await visitScene(server, WHITEFIELD)).book(at('10:00'), { by: tenant })
+    const { id } = await ask(at('11:00'))
+    await owner.post(`/visits/${id}/decline`, { reason: 'At work' })
+    const { alternatives } = await tenant.get(`/visits/${id}`)
+    expect(alternatives.nearest).toEqual([at('11:30'), at('12:00'), at('12:30')])
+  })
+
   it('cannot offer a time that the owner does not have', async () => {
     const { owner, at, ask, book } = await visitScene(server)
     await book(at('15:00'), { by: await server.person('tenant') })
@@ -193,6 +202,10 @@ describe('a reschedule', () => {
     const move = (slotStart) => tenant.post(`/visits/${id}/reschedule`, { slotStart })
     const refused = await move(at('12:00'))
     await owner.post(`/visits/${refused.id}/decline`, { reason: 'Lunch' })
+    expect((await visitNotices(tenant)).at(-1)).toMatchObject({
+      title: 'New time declined',
+      body: expect.stringContaining('The visit on Thu 7 Jan, 10:00 am is still on.')
+    })
     const dropped = await move(at('14:00'))
     const wanted = await move(at('16:00'))
     expect(wanted).toMatchObject({ replacesId: id, note: 'Two of us', related: { id } })

@@ -1,0 +1,81 @@
+import fc from 'fast-check'
+import { expect, it } from 'vitest'
+
+import { addDays, after, dayOf, instantAt, MINUTE, timeOf, weekdayOf } from '../time'
+import { SLOT_TIMES, slotRule } from './slots'
+import { tightestTrip } from './travel'
+
+const dateIn = fc.integer({ min: 0, max: 15 }).map((days) => addDays('2027-01-30', days))
+const hours = fc
+  .uniqueArray(fc.constantFrom(...SLOT_TIMES, '20:00'), { minLength: 2, maxLength: 2 })
+  .map((pair) => ({ from: pair.toSorted()[0], to: pair.toSorted()[1] }))
+const wideHours = fc.oneof(hours, fc.constant({ from: '09:00', to: '20:00' }))
+const start = fc.tuple(dateIn, fc.constantFrom(...SLOT_TIMES)).map((pair) => instantAt(...pair))
+
+const diaries = fc.record({
+  now: fc.nat(24 * 60).map((minutes) => after('2027-01-29T18:30:00Z', minutes * MINUTE)),
+  listing: wideHours.map(({ from, to }) => ({ id: 'here', slotStart: from, slotEnd: to })),
+  rules: fc.record({
+    weekly: fc.array(fc.option(wideHours), { minLength: 7, maxLength: 7 }),
+    blocks: fc.array(
+      fc
+        .tuple(dateIn, fc.nat(2), wideHours)
+        .map(([date, more, span]) => ({ date, lastDate: addDays(date, more), ...span })),
+      { maxLength: 3 }
+    ),
+    noticeMinutes: fc.nat(2000),
+    travelMinutes: fc.nat(180)
+  }),
+  ownerVisits: fc.array(fc.record({ start, propertyId: fc.constantFrom('here', 'there') })),
+  tenantVisits: fc.array(start)
+})
+
+/** The rules as the guide states them, slowly and with none of the real rule's arithmetic. */
+function isFree({ now, listing, rules, ownerVisits, tenantVisits }, date, from) {
+  const begins = instantAt(date, from)
+  const to = timeOf(after(begins, 30 * MINUTE))
+  const day = rules.weekly[weekdayOf(date)]
+  const minutesTo = (other) => Math.abs(other - begins) / MINUTE
+  return (
+    begins > now &&
+    minutesTo(now) >= rules.noticeMinutes &&
+    from >= listing.slotStart &&
+    to <= listing.slotEnd &&
+    day?.from <= from &&
+    to <= day.to &&
+    !rules.blocks.some((b) => b.date <= date && date <= b.lastDate && b.from < to && from < b.to) &&
+    tenantVisits.every((other) => minutesTo(other) >= 30) &&
+    ownerVisits.every(
+      ({ start, propertyId }) =>
+        minutesTo(start) >= 30 + (propertyId === 'here' ? 0 : rules.travelMinutes)
+    )
+  )
+}
+
+it('offers exactly the slots that the stated rules allow', () => {
+  fc.assert(
+    fc.property(diaries, (diary) => {
+      const expected = Array.from({ length: 14 }, (_, index) => {
+        const date = addDays(dayOf(diary.now), index)
+        return { date, times: SLOT_TIMES.filter((time) => isFree(diary, date, time)) }
+      })
+      expect(slotRule(diary).freeDays()).toEqual(expected)
+    })
+  )
+})
+
+it('calls 14 km too far for half an hour, but not for an hour or within one property', () => {
+  const stop = (propertyId, time, lng) => ({
+    propertyId,
+    lat: 12.95,
+    lng,
+    start: instantAt('2027-01-09', time)
+  })
+  const other = stop('there', '10:00', 77.75)
+  expect(tightestTrip(stop('here', '11:00', 77.62), [other])).toMatchObject({
+    minutesNeeded: 56,
+    minutesFree: 30
+  })
+  expect(tightestTrip(stop('here', '11:30', 77.62), [other])).toBeUndefined()
+  expect(tightestTrip(stop('there', '10:30', 77.75), [other])).toBeUndefined()
+})
