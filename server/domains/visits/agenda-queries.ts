@@ -1,11 +1,10 @@
-import { and, count, eq, gt, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Appointment, VisitSide } from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
-import { visits } from '../../db/schema/visits'
 
 const userId = sql.placeholder('userId')
 const now = sql.placeholder('now')
@@ -58,13 +57,4 @@ export async function readAgenda(
   const { entries, waitingCount } = onlyRow(await agendas[user.role](ctx.db).execute(values))
   const appointments = (entries ?? []).map((entry) => ({ ...entry, start: new Date(entry.start) }))
   return { appointments, waitingCount }
-}
-
-export async function countPendingVisits(ctx: Context, ownerId: string): Promise<number> {
-  const isPending = and(sql`${visits.status} = 'pending'`, gt(visits.liveUntil, ctx.clock.now()))
-  const rows = await ctx.db
-    .select({ pending: count() })
-    .from(visits)
-    .where(and(eq(visits.ownerId, ownerId), isPending))
-  return onlyRow(rows).pending
 }
