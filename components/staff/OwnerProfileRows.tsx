@@ -14,6 +14,12 @@ export function OwnerProfileRows(): ReactElement {
     <Section ruled title="Your business" className="gap-1">
       <Rows>
         <Row
+          icon="calendar-outline"
+          title="Visit availability"
+          detail="Weekly hours, blocked dates and notice"
+          onPress={() => openLink('/availability')}
+        />
+        <Row
           icon="people-outline"
           title="Staff"
           detail={size ? plural(size, 'person', 'people') : 'The people who do your repairs'}
