@@ -12,7 +12,7 @@ const renderBooking = (booking: Booking): ReactElement => (
     booking={booking}
     footer={
       <View className="-mb-3 border-t border-line">
-        <Counterpart booking={booking} />
+        <Counterpart narrow booking={booking} />
       </View>
     }
   />

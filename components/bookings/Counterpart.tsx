@@ -11,8 +11,14 @@ import { useMe } from '@/hooks/common/useMe'
 import { useOnline } from '@/hooks/common/useOnline'
 import { callPhone } from '@/lib/device/otherApps'
 
+interface Props {
+  booking: Booking
+  /** Leaves out the avatar, so that a phone number fits inside a card. */
+  narrow?: boolean
+}
+
 /** The other side of a booking, and the ways to reach them. */
-export function Counterpart({ booking }: { booking: Booking }): ReactElement {
+export function Counterpart({ booking, narrow = false }: Props): ReactElement {
   const { propertyId, tenantId } = booking
   const isOwner = useMe().role === 'owner'
   const online = useOnline()
@@ -20,7 +26,7 @@ export function Counterpart({ booking }: { booking: Booking }): ReactElement {
   const chat = useOpenChat(isOwner ? { propertyId, tenantId } : { propertyId })
   return (
     <Row
-      leading={<Avatar name={name} />}
+      leading={!narrow && <Avatar name={name} />}
       title={name}
       detail={phone && formatPhone(phone)}
       trailing={

@@ -23,7 +23,7 @@ export function IncomeChart({ months }: { months: MonthlyIncome[] }): ReactEleme
         <Text variant="detail">{`Income in ${monthName(month)}`}</Text>
         <Text variant="display">{formatRupees(amount)}</Text>
         <Text variant="detail">
-          {`Rent ${formatRupees(amount - deposits)} · Deposits ${formatRupees(deposits)}`}
+          {`Rent ${formatRupees(amount - deposits)} · Deposits\u00a0${formatRupees(deposits)}`}
           {refunded > 0 && `, after ${formatRupees(refunded)} refunded`}
         </Text>
       </View>
