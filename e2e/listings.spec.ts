@@ -180,16 +180,22 @@ test('the feed pages to its end with no repeat or gap, while listings arrive', a
     await addListing(server, owner, { title, createdAt })
   }
   const page = await openApp(await server.person('tenant'), '/explore')
-  await cards(page).first().hover()
+  await expect(cards(page).first()).toBeVisible()
   await addListing(server, owner, { title: 'Latecomer' })
 
   const seen = new Set()
   await expect
     .poll(
       async () => {
-        const labels = await cards(page).evaluateAll((nodes) => nodes.map((node) => node.ariaLabel))
+        // Scrolls only as far as the lowest card drawn, so that none goes by unseen.
+        const labels = await cards(page).evaluateAll((nodes) => {
+          const topOf = (node) => node.getBoundingClientRect().top
+          nodes
+            .toSorted((one, other) => topOf(other) - topOf(one))[0]
+            .scrollIntoView({ block: 'end' })
+          return nodes.map((node) => node.ariaLabel)
+        })
         for (const label of labels) seen.add(label.split(',')[0])
-        await page.mouse.wheel(0, 500)
         return [...seen].sort()
       },
       { intervals: [50], timeout: 40_000 }
