@@ -4,6 +4,7 @@ import { colors } from './constants/theme'
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- its types are not a module
   presets: [require('nativewind/preset')],
   // The app is light only; under the default, NativeWind throws when the web build says so.
   darkMode: 'class',

@@ -4,6 +4,7 @@ import { completeOnboarding, getMe, requestCode, verifyCode } from '@/contract/a
 import { listMyInvitations } from '@/contract/invitations'
 import { listNotifications } from '@/contract/notifications'
 import { getHealth } from '@/contract/system'
+import * as navigation from '@/lib/navigation'
 import { refusal, server, userWith } from '@/lib/testing'
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }))
@@ -12,7 +13,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn()
 }))
 // The tabs' own screens have their own tests.
-jest.mock('./areas', () => ({ areas: [require('./areas/account').accountArea] }))
+jest.mock('./areas', () => ({ areas: [jest.requireActual('./areas/account').accountArea] }))
 jest.mock('./navigation/TabScene', () => ({ TabScene: () => null }))
 jest.mock('./navigation/tabs', () => ({
   ...jest.requireActual('./navigation/tabs'),
@@ -23,7 +24,6 @@ const press = async (role, name) => userEvent.press(await screen.findByRole(role
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 
 it('takes a newcomer through sign-in and onboarding to the link that opened the app', async () => {
-  const navigation = require('@/lib/navigation')
   const real = jest.requireActual('@/lib/navigation')
   navigation.openLink.mockImplementation(real.openLink)
   navigation.goBack.mockImplementation(real.goBack)
@@ -36,7 +36,8 @@ it('takes a newcomer through sign-in and onboarding to the link that opened the 
   server.on(listNotifications, { items: [], nextCursor: null })
   server.on(completeOnboarding, ({ role, name }) => (user = { ...user, role, name }))
   server.on(verifyCode, refusal(429, 'Too many', undefined, { retryAfterSeconds: 600 }))
-  const { App } = require('./App')
+  // Loading it starts the session, so the server must be answering first.
+  const { App } = jest.requireActual('./App')
   render(<App />)
 
   await type('Phone or e-mail', '098765 43210')

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react'
+import { memo, useEffect, type ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { Waiting } from '@/components/common/QueryState'
@@ -16,6 +16,9 @@ import { RoleNavigator } from './navigation/RoleNavigator'
 
 const loadOnboarding: LoadScreen = () => import('./(auth)/OnboardingScreen')
 
+// Reading the account again must not render every open screen again.
+const RoleScreens = memo(RoleNavigator)
+
 function SignedIn(): ReactElement {
   const user = useAppSelector((state) => state.session.user)
   const me = useMeQuery()
@@ -30,7 +33,7 @@ function SignedIn(): ReactElement {
   }
   if (!user.role) return <LazyScreen load={loadOnboarding} />
   if (!user.phone) return <ProvePhoneScreen />
-  return <RoleNavigator key={user.role} role={user.role} />
+  return <RoleScreens key={user.role} role={user.role} />
 }
 
 /** Shows sign-in, onboarding or the role's tabs, whichever the account is ready for. */

@@ -1,4 +1,3 @@
-/* global caches, self */
 // Lets the web app open with no network. Its scripts and font are immutable, so the browser's own
 // cache has them; only the page itself needs keeping.
 const PAGE = self.registration.scope

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Dimensions, KeyboardAvoidingView } from 'react-native'
+import { Dimensions, KeyboardAvoidingView, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import Modal from 'react-native-modal'
 
@@ -35,6 +35,7 @@ export function Overlay({ visible, onClose, label, entrance, children }: Props):
       backdropTransitionOutTiming={MODAL_MILLISECONDS}
       backdropColor={colors.night}
       backdropOpacity={0.5}
+      deviceWidth={useWindowDimensions().width}
       deviceHeight={Dimensions.get('screen').height}
       statusBarTranslucent
       style={{ margin: 0 }}>

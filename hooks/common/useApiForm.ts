@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import cloneDeep from 'lodash/cloneDeep'
 import has from 'lodash/has'
+import mapValues from 'lodash/mapValues'
 import { useEffect } from 'react'
 import {
   useForm,
@@ -70,7 +71,8 @@ export function useApiForm<Values extends FieldValues>({
   }
 
   function discard(): void {
-    form.reset(defaultValues)
+    // A field with no default would fall back to the draft that it was mounted with.
+    form.reset({ ...mapValues(form.getValues(), () => null), ...defaultValues })
     if (draftKey) discardDraft(draftKey)
   }
 

@@ -1,4 +1,4 @@
-/* eslint-env jest */
+/* global jest */
 // Stand-ins for everything that has native code. Expo's file system brings its own, in memory.
 import { configure } from '@testing-library/react-native'
 
@@ -31,8 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@expo/vector-icons/Ionicons', () => () => null)
 jest.mock('react-native-modal', () => {
   const { Modal } = require('react-native')
-  return ({ isVisible, onBackButtonPress, children }) =>
-    isVisible ? <Modal onRequestClose={onBackButtonPress}>{children}</Modal> : null
+  return function InstantModal({ isVisible, onBackButtonPress, children }) {
+    return isVisible ? <Modal onRequestClose={onBackButtonPress}>{children}</Modal> : null
+  }
 })
 
 jest.mock('expo-image', () => ({
