@@ -125,7 +125,7 @@ test('a phone in New York picks India’s times, loses one, and takes an offer',
 
     await day(guest, /^Thursday 7 January, 21 free, you have another visit/).click()
     await slot(guest, '12:30 pm IST, Tight to reach').click()
-    await expect(text(guest, '14 km from your 12:00 pm IST visit at Lake view')).toBeVisible()
+    await expect(text(guest, '14 km from your 12:00 pm IST visit in Whitefield')).toBeVisible()
     await slot(guest, '9:00 am IST').click()
     await book(at('09:00'), { by: await server.person('tenant', { name: 'Early Bird' }) })
     await expect(text(guest, '9:00 am is no longer free')).toBeVisible()

@@ -7,8 +7,14 @@ import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
-import { at, atTenOnWednesday, farAppointment, haveAppointments } from '@/lib/testing/visits'
-import { slotDaysWithout, visitWith } from '@/lib/testing/visits'
+import {
+  at,
+  atTenOnWednesday,
+  farAppointment,
+  haveAppointments,
+  slotDaysWithout,
+  visitWith
+} from '@/lib/testing/visits'
 
 import VisitRequestsSegment from '../(owner)/VisitRequestsSegment'
 import ScheduleVisitScreen from '../(tenant)/ScheduleVisitScreen'

@@ -8,8 +8,15 @@ import { FormText } from '@/components/common/FormFields'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { dayOf } from '@/contract/time'
-import { listTimes, MAX_BACKUPS, SLOT_MINUTES, timeRequest, visitPath } from '@/contract/visits'
-import type { Appointment, SlotDays } from '@/contract/visits'
+import {
+  listTimes,
+  MAX_BACKUPS,
+  SLOT_MINUTES,
+  timeRequest,
+  visitPath,
+  type Appointment,
+  type SlotDays
+} from '@/contract/visits'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
@@ -39,17 +46,17 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
   const propertyId = property.id
   const [request] = useRequestVisitMutation()
   const [reschedule] = useRescheduleVisitMutation()
-  const choice = useTimeChoice(days)
-  const [wantsBackup, setWantsBackup] = useState(false)
-  const { times } = choice
-  const isAddingBackup = wantsBackup && times.length > 0
-
   const appointments = useAppointments()
   const elsewhere = appointments.filter((each) => each.propertyId !== propertyId)
   const here = appointments.filter((each) => each.propertyId === propertyId)
   const current = here.find(({ status }) => status === 'confirmed') ?? here[0]
   const warningFor = (start: string): string | undefined =>
     travelWarning({ ...property, propertyId, start }, elsewhere)
+
+  const choice = useTimeChoice(days, current && dayOf(current.start))
+  const [wantsBackup, setWantsBackup] = useState(false)
+  const { times } = choice
+  const isAddingBackup = wantsBackup && times.length > 0
 
   const form = useApiForm({
     schema: noteOnly,

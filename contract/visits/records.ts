@@ -100,6 +100,8 @@ export const appointment = z.object({
   start: z.date(),
   propertyId: z.string(),
   title: z.string(),
+  /** The neighbourhood, or else the city. */
+  area: z.string(),
   lat: z.number(),
   lng: z.number(),
   /** The other person's name. */

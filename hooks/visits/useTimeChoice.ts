@@ -4,7 +4,7 @@ import { dayOf, timeOf } from '@/contract/time'
 import type { SlotDays } from '@/contract/visits'
 
 export interface TimeChoice {
-  /** The day on show: the first with room, until another is picked. */
+  /** The day on show: the preferred one or the first with room, until another is picked. */
   date: string
   showDay: (date: string) => void
   /** In the order that they were picked, and only those that are still free. */
@@ -14,13 +14,17 @@ export interface TimeChoice {
   setTimes: (times: string[]) => void
 }
 
-export function useTimeChoice(days: SlotDays['days'] = []): TimeChoice {
+export function useTimeChoice(days: SlotDays['days'] = [], preferred?: string): TimeChoice {
   const [shown, showDay] = useState<string>()
   const [picked, setTimes] = useState<string[]>([])
   const isFree = (start: string): boolean =>
     days.some(({ date, times }) => date === dayOf(start) && times.includes(timeOf(start)))
+  const open = days.filter(({ times }) => times.length)
   const day =
-    days.find(({ date }) => date === shown) ?? days.find(({ times }) => times.length) ?? days[0]
+    days.find(({ date }) => date === shown) ??
+    open.find(({ date }) => date === preferred) ??
+    open[0] ??
+    days[0]
 
   return {
     date: day?.date ?? '',

@@ -40,6 +40,7 @@ export const farAppointment = (start, fields = {}) => ({
   start,
   propertyId: 'flat-2',
   title: 'Lake view',
+  area: 'Whitefield',
   lat: 12.9698,
   lng: 77.75,
   name: 'Farah Far',

@@ -1,6 +1,12 @@
 import { after } from '@/contract/time'
-import { reminderLeads, remindersFor, reminderText, visitPath } from '@/contract/visits'
-import type { Appointment, VisitSide } from '@/contract/visits'
+import {
+  reminderLeads,
+  remindersFor,
+  reminderText,
+  visitPath,
+  type Appointment,
+  type VisitSide
+} from '@/contract/visits'
 import type { Reminder } from '@/lib/device/reminders'
 
 export const remindersOf = (appointments: Appointment[], side: VisitSide): Reminder[] =>

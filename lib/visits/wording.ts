@@ -1,8 +1,19 @@
 import type { Tone } from '@/constants/theme'
 import { formatDayAndTime } from '@/contract/time'
-import { listTimes, tightestTrip } from '@/contract/visits'
-import type { Appointment, Collision, Ending, Signal, Stop, Trip } from '@/contract/visits'
-import type { VisitEvent, VisitSide, VisitStatus, VisitSummary } from '@/contract/visits'
+import {
+  listTimes,
+  tightestTrip,
+  type Appointment,
+  type Collision,
+  type Ending,
+  type Signal,
+  type Stop,
+  type Trip,
+  type VisitEvent,
+  type VisitSide,
+  type VisitStatus,
+  type VisitSummary
+} from '@/contract/visits'
 
 import { clockTime, formatMinutes } from './times'
 
@@ -101,8 +112,8 @@ export function travelWarning(stop: Stop, others: Appointment[]): string | undef
   if (!trip) return undefined
   const { other, km, minutesNeeded, minutesFree } = trip
   const theirs = `your ${clockTime(other.start)} ${other.status === 'pending' ? 'request' : 'visit'}`
-  if (minutesFree < 0) return `Same time as ${theirs} at ${other.title}.`
-  return `${formatKm(km)} from ${theirs} at ${other.title}. That is about ${formatMinutes(minutesNeeded)}, with ${formatGap(trip)}.`
+  if (minutesFree < 0) return `Same time as ${theirs} in ${other.area}.`
+  return `${formatKm(km)} from ${theirs} in ${other.area}. That is about ${formatMinutes(minutesNeeded)}, with ${formatGap(trip)}.`
 }
 
 export const collisionCauses: Record<Collision['cause'], string> = {

@@ -31,7 +31,8 @@ const agendaFor = (side: VisitSide) =>
         entries: sql<Entry[] | null>`(
           select json_agg(entry order by start) from (
             select v.id as "visitId", v.status, start, p.id as "propertyId", p.title, p.lat, p.lng,
-              p.slot_start as "slotStart", p.slot_end as "slotEnd", other.name
+              coalesce(p.area, p.city) as area, other.name,
+              p.slot_start as "slotStart", p.slot_end as "slotEnd"
             from visits v
             cross join unnest(case v.status when 'pending' then v.choices
               else array[v.slot_start] end) as start

@@ -2,12 +2,14 @@ import { and, eq } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import { dayOf } from '@/contract/time'
-import { collision, slotRule, withoutNotice } from '@/contract/visits'
-import type {
-  AvailabilityChanges,
-  OwnerRules,
-  VisitSettings,
-  VisitSettingsChanges
+import {
+  collision,
+  slotRule,
+  withoutNotice,
+  type AvailabilityChanges,
+  type OwnerRules,
+  type VisitSettings,
+  type VisitSettingsChanges
 } from '@/contract/visits'
 
 import { announce } from '../../announce'

@@ -1,8 +1,14 @@
 import { eq, sql, type SQL } from 'drizzle-orm'
 
 import { after } from '@/contract/time'
-import { NO_RULES, SLOT_LENGTH, SLOT_MINUTES, MAX_TRAVEL_MINUTES } from '@/contract/visits'
-import type { Diary, OwnerRules } from '@/contract/visits'
+import {
+  MAX_TRAVEL_MINUTES,
+  NO_RULES,
+  SLOT_LENGTH,
+  SLOT_MINUTES,
+  type Diary,
+  type OwnerRules
+} from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'

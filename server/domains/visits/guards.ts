@@ -1,5 +1,12 @@
-import { obstacleMessages, refusalOf, slotRule } from '@/contract/visits'
-import type { Diary, Obstacle, VisitAction, VisitSide } from '@/contract/visits'
+import {
+  obstacleMessages,
+  refusalOf,
+  slotRule,
+  type Diary,
+  type Obstacle,
+  type VisitAction,
+  type VisitSide
+} from '@/contract/visits'
 
 import type { Caller, Context } from '../../context'
 import { conflict, invalid } from '../../errors'

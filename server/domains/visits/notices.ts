@@ -1,7 +1,15 @@
 import { socketEvents, type Change } from '@/contract/realtime'
 import { formatDayAndTime, formatTime } from '@/contract/time'
-import { listTimes, otherSide, reminderText, visitPath } from '@/contract/visits'
-import type { FeedbackInput, ReminderKind, Signal, VisitSide } from '@/contract/visits'
+import {
+  listTimes,
+  otherSide,
+  reminderText,
+  visitPath,
+  type FeedbackInput,
+  type ReminderKind,
+  type Signal,
+  type VisitSide
+} from '@/contract/visits'
 
 import { emitToRooms } from '../../announce'
 import type { Context } from '../../context'

@@ -2,9 +2,19 @@ import type { z } from 'zod'
 
 import type { Page } from '@/contract/paging'
 import { instantAt, SECOND } from '@/contract/time'
-import { endings, MAX_OTHER_TIMES, freeByNearness, slotRule, tightestTrip } from '@/contract/visits'
-import { visitRoles, withoutNotice } from '@/contract/visits'
-import type { slotDays, visit, VisitQuery, visitSummary } from '@/contract/visits'
+import {
+  endings,
+  freeByNearness,
+  MAX_OTHER_TIMES,
+  slotRule,
+  tightestTrip,
+  visitRoles,
+  withoutNotice,
+  type slotDays,
+  type visit,
+  type VisitQuery,
+  type visitSummary
+} from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { notFound } from '../../errors'

@@ -4,8 +4,13 @@ import { z } from 'zod'
 import type { Json } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import { addDays, instantAt } from '@/contract/time'
-import { otherSide, visitRoles } from '@/contract/visits'
-import type { VisitQuery, VisitSide, VisitSummary } from '@/contract/visits'
+import {
+  otherSide,
+  visitRoles,
+  type VisitQuery,
+  type VisitSide,
+  type VisitSummary
+} from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { builtOnce, type Db } from '../../db/database'

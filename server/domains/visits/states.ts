@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto'
 
 import { after, DAY, type Instant } from '@/contract/time'
-import { endings, signals, SLOT_LENGTH } from '@/contract/visits'
-import type { Ending, Signal, VisitEvent, VisitSide, VisitSummary } from '@/contract/visits'
+import {
+  endings,
+  signals,
+  SLOT_LENGTH,
+  type Ending,
+  type Signal,
+  type VisitEvent,
+  type VisitSide,
+  type VisitSummary
+} from '@/contract/visits'
 
 import type { VisitRow } from '../../db/schema/visits'
 
