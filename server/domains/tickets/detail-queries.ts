@@ -11,7 +11,7 @@ import { tickets } from '../../db/schema/tickets'
 import { found } from '../../errors'
 import { presentPhoto } from '../media/urls'
 import { builtForEachRole, viewerValues, type Viewer } from './access'
-import { presentSummary, summaryColumns } from './summaries'
+import { presentSummary, summaryColumn } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
 type StoredEvent = TicketEvent & { photoIds: string[] }
@@ -58,7 +58,7 @@ const detail = builtForEachRole((db, isVisible, role) => {
   const { ownerId, entryPermission, entryFrom, entryTo, waitingUntil } = tickets
   return db
     .select({
-      ...summaryColumns,
+      summary: summaryColumn,
       ...{ ownerId, entryPermission, entryFrom, entryTo, waitingUntil },
       place: {
         address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,
@@ -98,6 +98,7 @@ const photosShownBy = (ctx: Context, events: StoredEvent[], stored: StoredPhoto[
 
 export async function readTicket(ctx: Context, viewer: Viewer, id: string): Promise<TicketDetail> {
   const {
+    summary,
     events,
     photos,
     team,
@@ -106,12 +107,12 @@ export async function readTicket(ctx: Context, viewer: Viewer, id: string): Prom
     ...row
   } = found(await detail(ctx.db, viewer).execute({ id, ...viewerValues(viewer) }))
   // Staff need the tenant's number only while there is work to do.
-  if (viewer.role === 'staff' && !isOpen(row.status) && team?.people.tenant) {
+  if (viewer.role === 'staff' && !isOpen(summary.status) && team?.people.tenant) {
     team.people.tenant.phone = null
   }
   return {
     ...row,
-    ...presentSummary(ctx, viewer.role, row),
+    ...presentSummary(ctx, viewer.role, summary),
     ...team,
     entryHours: from && to ? { from, to } : null,
     events: events.map((event) => ({ ...event, at: new Date(event.at) })),

@@ -13,7 +13,7 @@ import { tickets } from '../../db/schema/tickets'
 import { builtForEachRole, viewerValues, type Viewer } from './access'
 import { countsWithin, ownersCounts } from './count-queries'
 import { choiceOf, groupsOnce, isNarrowed, scopeOf } from './filters'
-import { presentSummary, summaryColumns, type Summary, type SummaryRow } from './summaries'
+import { presentSummary, summaryColumn, type StoredSummary, type Summary } from './summaries'
 
 /** Both sort keys put every open ticket below this and every closed one above. */
 const FIRST_CLOSED = 30_000_000_000
@@ -30,7 +30,7 @@ function pageWhere(
   const { number, id } = tickets
   const last = sql`(${placeholder('order')}, ${placeholder('number')}, ${placeholder('id')})`
   return db
-    .select({ ...summaryColumns, order })
+    .select({ summary: summaryColumn, order })
     .from(tickets)
     .where(and(where, sql`(${order}, ${number}, ${id}) > ${last}`, lt(order, placeholder('end'))))
     .orderBy(order, number, id)
@@ -52,7 +52,7 @@ function rowsFor(
   ctx: Context,
   viewer: Viewer,
   query: TicketQuery
-): Promise<(SummaryRow & { order: number })[]> {
+): Promise<{ summary: StoredSummary; order: number }[]> {
   const { status } = query
   const start = status === 'closed' ? FIRST_CLOSED : 0
   const [order, number, id] = readCursor(cursorKey, query.cursor) ?? [start, 0, NIL]
@@ -87,6 +87,14 @@ export async function pageOfTickets(
     rowsFor(ctx, viewer, query),
     countsFor(ctx, viewer, query)
   ])
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.order, row.number, row.id])
-  return { items: items.map((row) => presentSummary(ctx, viewer.role, row)), nextCursor, counts }
+  const { items, nextCursor } = toPage(rows, query.limit, ({ order, summary }) => [
+    order,
+    summary.number,
+    summary.id
+  ])
+  return {
+    items: items.map(({ summary }) => presentSummary(ctx, viewer.role, summary)),
+    nextCursor,
+    counts
+  }
 }
