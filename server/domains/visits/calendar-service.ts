@@ -1,14 +1,32 @@
-import { and, eq, isNotNull } from 'drizzle-orm'
+import { and, eq, isNotNull, sql } from 'drizzle-orm'
 import ical, { ICalAlarmType, ICalCalendarMethod, ICalEventStatus } from 'ical-generator'
 
 import { after, SECOND } from '@/contract/time'
 import { reminderLeads, SLOT_LENGTH, visitPath } from '@/contract/visits'
 
 import type { Context } from '../../context'
+import { builtOnce } from '../../db/database'
 import { visits } from '../../db/schema/visits'
 import { conflict } from '../../errors'
 import type { Party } from './guards'
 import { recordOf } from './record-queries'
+
+const { id, slotStart, status, ending, reason, note } = visits
+
+const confirmationsOf = builtOnce((db) =>
+  db
+    .select({ id, slotStart, status, ending, reason, note })
+    .from(visits)
+    .where(
+      and(
+        eq(visits.tenantId, sql.placeholder('tenantId')),
+        eq(visits.calendarUid, sql.placeholder('calendarUid')),
+        isNotNull(visits.confirmedAt)
+      )
+    )
+    .orderBy(visits.sequence)
+    .prepare('visit_confirmations')
+)
 
 /**
  * The calendar entry as it stands now, whichever of its visits is asked for. SEQUENCE counts the
@@ -20,17 +38,7 @@ export async function calendarFile(ctx: Context, user: Party, id: string): Promi
     user,
     id
   )
-  const confirmations = await ctx.db
-    .select()
-    .from(visits)
-    .where(
-      and(
-        eq(visits.tenantId, tenantId),
-        eq(visits.calendarUid, calendarUid),
-        isNotNull(visits.confirmedAt)
-      )
-    )
-    .orderBy(visits.sequence)
+  const confirmations = await confirmationsOf(ctx.db).execute({ tenantId, calendarUid })
   const current = confirmations.at(-1)
   if (!current) throw conflict('never_confirmed', 'This visit has not been confirmed.')
 

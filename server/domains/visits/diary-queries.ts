@@ -100,10 +100,15 @@ export async function readDiary(
   }
 }
 
-export async function readRules(ctx: Context, ownerId: string): Promise<OwnerRules> {
-  const [row] = await ctx.db
+const rulesOf = builtOnce((db) =>
+  db
     .select()
     .from(ownerAvailability)
-    .where(eq(ownerAvailability.ownerId, ownerId))
+    .where(eq(ownerAvailability.ownerId, placeholder('ownerId')))
+    .prepare('owner_rules')
+)
+
+export async function readRules(ctx: Context, ownerId: string): Promise<OwnerRules> {
+  const [row] = await rulesOf(ctx.db).execute({ ownerId })
   return row?.rules ?? NO_RULES
 }
