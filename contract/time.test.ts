@@ -1,3 +1,4 @@
+import dayjs from 'dayjs'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 
@@ -22,6 +23,14 @@ it('agrees with the time zone database about the day and time in India', () => {
 
 it('shows 03:30Z as nine in the morning', () => {
   expect(formatDayAndTime('2027-01-09T03:30:00Z')).toBe('Sat 9 Jan, 9:00 am')
+})
+
+it('adds months as Day.js does', () => {
+  fc.assert(
+    fc.property(instants.map(dayOf), fc.integer({ min: -240, max: 240 }), (day, months) => {
+      expect(addMonths(day, months)).toBe(dayjs.utc(day).add(months, 'month').format('YYYY-MM-DD'))
+    })
+  )
 })
 
 it('moves a day that a month lacks to its last', () => {

@@ -20,9 +20,13 @@ export const after = (instant: Instant, milliseconds: number): Date =>
 export const formatInIndia = (instant: Instant, pattern: string): string =>
   dayjs.utc(after(instant, INDIA_OFFSET)).format(pattern)
 
+const twoDigits = (value: number): string => (value < 10 ? '0' : '') + value
+
+const dayText = (date: Date, dayOfMonth = date.getUTCDate()): string =>
+  `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(dayOfMonth)}`
+
 /** The day in India, as YYYY-MM-DD. */
-export const dayOf = (instant: Instant): string =>
-  after(instant, INDIA_OFFSET).toISOString().slice(0, 10)
+export const dayOf = (instant: Instant): string => dayText(after(instant, INDIA_OFFSET))
 
 /** The month in India, as YYYY-MM. */
 export const monthOf = (instant: Instant): string => dayOf(instant).slice(0, 7)
@@ -34,14 +38,14 @@ export const timeOf = (instant: Instant): string =>
 /** The instant at which a clock in India shows this day and HH:mm. */
 export const instantAt = (day: string, time = '00:00'): Date => new Date(`${day}T${time}:00+05:30`)
 
-export const addDays = (day: string, days: number): string =>
-  after(day, days * DAY)
-    .toISOString()
-    .slice(0, 10)
+export const addDays = (day: string, days: number): string => dayText(after(day, days * DAY))
 
 /** A day that the later month lacks becomes that month's last. */
-export const addMonths = (day: string, months: number): string =>
-  dayjs.utc(day).add(months, 'month').format('YYYY-MM-DD')
+export function addMonths(day: string, months: number): string {
+  // Not Day.js, which took a fifth of a search's time.
+  const lastOfMonth = new Date(Date.UTC(+day.slice(0, 4), +day.slice(5, 7) + months, 0))
+  return dayText(lastOfMonth, Math.min(+day.slice(8), lastOfMonth.getUTCDate()))
+}
 
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY

@@ -24,8 +24,15 @@ export interface Context {
   /** Where this process reaches itself. */
   ownOrigin: string
   wakeJobs: () => void
-  /** What waits for the commit. Null outside a transaction. */
-  pendingEffects: (() => void)[] | null
+  /** Null outside a transaction. */
+  pending: Pending | null
+}
+
+interface Pending {
+  /** What the commit waits for. */
+  statements: Promise<unknown>[]
+  /** What waits for the commit. */
+  effects: (() => void)[]
 }
 
 /** Who is calling, read afresh from the database for each request. */
@@ -43,15 +50,27 @@ export async function inTransaction<Result>(
   ctx: Context,
   work: (tx: Context) => Promise<Result>
 ): Promise<Result> {
-  if (ctx.pendingEffects) return work(ctx)
-  const pendingEffects: (() => void)[] = []
-  const result = await ctx.database.transaction((db) => work({ ...ctx, db, pendingEffects }))
-  for (const effect of pendingEffects) effect()
+  if (ctx.pending) return work(ctx)
+  const pending: Pending = { statements: [], effects: [] }
+  const result = await ctx.database.transaction((db) =>
+    work({ ...ctx, db, pending }).finally(() => Promise.all(pending.statements))
+  )
+  for (const effect of pending.effects) effect()
   return result
+}
+
+/**
+ * For a statement, already sent, whose result the caller does not need. A transaction goes on
+ * without the round trip: its later statements still run after this one, and fail with it.
+ */
+export async function beforeCommit(ctx: Context, statement: Promise<unknown>): Promise<void> {
+  if (!ctx.pending) return void (await statement)
+  ctx.pending.statements.push(statement)
+  statement.catch(() => {})
 }
 
 /** No one may hear of a change that is then rolled back, or that they cannot read yet. */
 export function afterCommit(ctx: Context, effect: () => void): void {
-  if (ctx.pendingEffects) ctx.pendingEffects.push(effect)
+  if (ctx.pending) ctx.pending.effects.push(effect)
   else effect()
 }

@@ -1,4 +1,4 @@
-import { inArray, lte, sql } from 'drizzle-orm'
+import { lte, sql } from 'drizzle-orm'
 
 import { after, HOUR, SECOND } from '@/contract/time'
 
@@ -70,9 +70,15 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
   if (count > limit.max) throw refusalFor(ctx, limit, resetsAt)
 }
 
+const dropCounts = builtOnce((db) =>
+  db
+    .delete(rateLimits)
+    .where(sql`${rateLimits.key} = any(${placeholder('keys')}::text[])`)
+    .prepare('drop_counts')
+)
+
 export async function forgive(ctx: Context, limits: RateLimit[], subject: string): Promise<void> {
-  const keys = limits.map((limit) => keyOf(ctx, limit, subject))
-  await ctx.db.delete(rateLimits).where(inArray(rateLimits.key, keys))
+  await dropCounts(ctx.db).execute({ keys: limits.map((limit) => keyOf(ctx, limit, subject)) })
 }
 
 export const dropLapsedRateLimits = recurringJob('rate-limits.drop-lapsed', HOUR, async (ctx) => {

@@ -54,7 +54,7 @@ export async function startServer({
     origin: config.publicUrl ?? '',
     ownOrigin: '',
     wakeJobs: () => jobs.wake(),
-    pendingEffects: null
+    pending: null
   }
 
   const guard = createGuard(ctx)

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process'
+import { randomUUID } from 'node:crypto'
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -8,10 +9,15 @@ import { toSnakeCase } from 'drizzle-orm/casing'
 import { getTableConfig, PgTable } from 'drizzle-orm/pg-core'
 import { expect, it, onTestFinished } from 'vitest'
 
+import { inTransaction } from '../context'
+import { push } from '../gateways/push'
 import { useServer } from '../testing/use-server'
+import { brokenConstraint } from './database'
 import { lockFolder } from './folder-lock'
 import { claimDatabase } from './installation'
 import { migrate } from './migrate'
+import { updateRow } from './rows'
+import { users } from './schema/accounts'
 
 const server = useServer()
 
@@ -38,6 +44,20 @@ it('has every column that the Drizzle schema declares, with its type and nullabi
   const actual = rows.map(({ column }) => column)
   expect(declared.length).toBeGreaterThan(100)
   expect(declared.filter((column) => !actual.includes(column))).toEqual([])
+})
+
+it('undoes a transaction, with the true reason, when a statement that it did not wait for fails', async () => {
+  const tenant = await server.person('tenant')
+  const notice = { category: 'account', kind: 'test', title: 'Hello', body: '', link: '/' }
+  for (const carriesOn of [false, true]) {
+    const failure = await inTransaction(server.ctx, async (tx) => {
+      await updateRow(tx.db, users, tenant.id, { name: 'Renamed' })
+      await push(tx).notify(randomUUID(), notice)
+      if (carriesOn) await tx.db.select().from(users)
+    }).catch((error) => error)
+    expect(brokenConstraint(failure)).toBe('notifications_user_id_fkey')
+    expect((await tenant.get('/me')).name).toBe(tenant.name)
+  }
 })
 
 it('keeps a demo’s database from a real server', async () => {

@@ -1,4 +1,8 @@
+import { hash } from 'node:crypto'
+
+import { sql, type Placeholder } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
+import { LRUCache } from 'lru-cache'
 import type { Pool } from 'pg'
 
 /** What a raw query gives on both drivers. */
@@ -43,3 +47,24 @@ export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
     return query
   }
 }
+
+const queriesByShape = builtOnce(() => new LRUCache<string, object>({ max: 2000 }))
+
+/**
+ * `builtOnce` for a query whose SQL varies. `shape` must differ whenever the SQL does, and `build`
+ * is given a statement name for it.
+ */
+export function builtForShape<Query extends object>(
+  db: Db,
+  shape: string,
+  build: (name: string) => Query
+): Query {
+  const queries = queriesByShape(db)
+  const query = queries.get(shape) ?? build(hash('sha1', shape))
+  queries.set(shape, query)
+  return query as Query
+}
+
+/** The values of a prepared insert, each under its column's name. */
+export const placeholders = <Name extends string>(...names: Name[]): Record<Name, Placeholder> =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as never

@@ -9,6 +9,7 @@ function openPool(url: string, log: Logger, size: number): pg.Pool {
     connectionString: url,
     max: size,
     keepAlive: true,
+    pipeline: true,
     connectionTimeoutMillis: 20_000,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 600_000,
@@ -21,9 +22,33 @@ function openPool(url: string, log: Logger, size: number): pg.Pool {
   return pool
 }
 
+/** A connection on which statements that are sent without waiting leave in one write. */
+function sessionOn(client: pg.PoolClient) {
+  const { stream } = (client as unknown as pg.Client).connection
+  let begun: Promise<unknown> = Promise.resolve()
+
+  function send(statement: string | pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    if (!stream.writableCorked) {
+      stream.cork()
+      process.nextTick(() => stream.uncork())
+    }
+    return client.query(statement, values)
+  }
+
+  // BEGIN is not waited for, so each statement fails with it.
+  const query = async (...args: Parameters<typeof send>) =>
+    (await Promise.all([begun, send(...args)]))[1]
+
+  return {
+    query,
+    begin: () => void (begun = send('begin')).catch(() => {}),
+    db: drizzle({ client: { query } as pg.PoolClient, ...drizzleOptions }) as unknown as Db
+  }
+}
+
 export function connectToPostgres(url: string, log: Logger, poolSize = 16): Database {
   const pool = openPool(url, log, poolSize)
-  const dbOfClient = new WeakMap<pg.PoolClient, Db>()
+  const sessions = new WeakMap<pg.PoolClient, ReturnType<typeof sessionOn>>()
 
   return {
     db: drizzle(pool, drizzleOptions) as unknown as Db,
@@ -31,17 +56,17 @@ export function connectToPostgres(url: string, log: Logger, poolSize = 16): Data
     // Drizzle's own transaction never releases a connection on which BEGIN failed.
     async transaction(work) {
       const client = await pool.connect()
-      const db = dbOfClient.get(client) ?? (drizzle(client, drizzleOptions) as unknown as Db)
-      dbOfClient.set(client, db)
+      const session = sessions.get(client) ?? sessionOn(client)
+      sessions.set(client, session)
       let isBroken = false
       try {
-        await client.query('begin')
-        const result = await work(db, (script) => client.query(script))
-        const { command } = await client.query('commit')
+        session.begin()
+        const result = await work(session.db, session.query)
+        const { command } = await session.query('commit')
         if (command !== 'COMMIT') throw new Error('A statement in the transaction had failed')
         return result
       } catch (error) {
-        await client.query('rollback').catch(() => (isBroken = true))
+        await session.query('rollback').catch(() => (isBroken = true))
         throw error
       } finally {
         client.release(isBroken)

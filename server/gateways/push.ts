@@ -4,7 +4,7 @@ import { notification, type AppNotification } from '@/contract/notifications'
 import { socketEvents } from '@/contract/realtime'
 
 import { emitTo } from '../announce'
-import type { Context } from '../context'
+import { beforeCommit, type Context } from '../context'
 import { sessions, users } from '../db/schema/accounts'
 import { builtOnce } from '../db/database'
 import { notifications } from '../db/schema/notifications'
@@ -38,17 +38,19 @@ const storeNotification = builtOnce((db) =>
     .prepare('store_notification')
 )
 
+async function storeAndShow(ctx: Context, userId: string, payload: PushPayload): Promise<void> {
+  const now = ctx.clock.now().toISOString()
+  const [stored] = await storeNotification(ctx.db).execute({ ...payload, userId, now })
+  const isMuted = stored?.readAt
+  if (isMuted) emitTo(ctx, [userId], socketEvents.changed, { topic: 'notification' })
+  else emitTo(ctx, [userId], socketEvents.notification, notification.parse(stored))
+}
+
 /** The local gateway: stores in the caller's transaction, and shows it live after the commit. */
 export const push = (ctx: Context): PushGateway => ({
   async register(token, sessionId) {
     await ctx.db.update(sessions).set({ deviceToken: token }).where(eq(sessions.id, sessionId))
   },
 
-  async notify(userId, payload) {
-    const now = ctx.clock.now().toISOString()
-    const [stored] = await storeNotification(ctx.db).execute({ ...payload, userId, now })
-    const isMuted = stored?.readAt
-    if (isMuted) emitTo(ctx, [userId], socketEvents.changed, { topic: 'notification' })
-    else emitTo(ctx, [userId], socketEvents.notification, notification.parse(stored))
-  }
+  notify: (userId, payload) => beforeCommit(ctx, storeAndShow(ctx, userId, payload))
 })

@@ -6,7 +6,13 @@ import { isEmail } from '@/contract/contacts'
 
 import { announce } from '../../announce'
 import type { Caller, Context } from '../../context'
-import { brokenConstraint, builtOnce, onlyRow } from '../../db/database'
+import {
+  brokenConstraint,
+  builtForShape,
+  builtOnce,
+  onlyRow,
+  placeholders
+} from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { conflict, found } from '../../errors'
 
@@ -27,13 +33,15 @@ const contactKind = (identifier: string): 'email' | 'phone' =>
 /** The account that holds a proven phone or e-mail, created if there is none. */
 export async function accountFor(ctx: Context, identifier: string): Promise<UserRow> {
   const kind = contactKind(identifier)
-  return onlyRow(
-    await ctx.db
+  const upsert = builtForShape(ctx.db, `account by ${kind}`, (name) =>
+    ctx.db
       .insert(users)
-      .values({ [kind]: identifier, createdAt: ctx.clock.now() })
-      .onConflictDoUpdate({ target: users[kind], set: { [kind]: identifier } })
+      .values(placeholders(kind, 'createdAt'))
+      .onConflictDoUpdate({ target: users[kind], set: { [kind]: users[kind] } })
       .returning()
+      .prepare(name)
   )
+  return onlyRow(await upsert.execute({ [kind]: identifier, createdAt: ctx.clock.now() }))
 }
 
 // A request that was already under way must not write details back into a deleted account.

@@ -1,8 +1,9 @@
-import { and, eq, gt, lte } from 'drizzle-orm'
+import { and, eq, gt, lte, sql } from 'drizzle-orm'
 
 import { after, DAY, HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
+import { builtOnce, placeholders } from '../../db/database'
 import { oneTimeCodes } from '../../db/schema/accounts'
 import { ApiError, invalid } from '../../errors'
 import { recurringJob } from '../../jobs/job'
@@ -43,6 +44,31 @@ const keyOf = (ctx: Context, { identifier, forUserId = '' }: CodeUse): string =>
 const hashOf = (ctx: Context, key: string, code: string): string =>
   sign(ctx.config.signingSecret, 'code', key, code)
 
+const storeCode = builtOnce((db) =>
+  db
+    .insert(oneTimeCodes)
+    .values(placeholders('key', 'codeHash', 'expiresAt'))
+    .onConflictDoUpdate({
+      target: oneTimeCodes.key,
+      set: { codeHash: sql`excluded.code_hash`, expiresAt: sql`excluded.expires_at` }
+    })
+    .prepare('store_code')
+)
+
+const takeCode = builtOnce((db) =>
+  db
+    .delete(oneTimeCodes)
+    .where(
+      and(
+        eq(oneTimeCodes.key, sql.placeholder('key')),
+        eq(oneTimeCodes.codeHash, sql.placeholder('codeHash')),
+        gt(oneTimeCodes.expiresAt, sql`${sql.placeholder('now')}`)
+      )
+    )
+    .returning()
+    .prepare('take_code')
+)
+
 export async function sendCode(
   ctx: Context,
   use: CodeUse,
@@ -54,10 +80,7 @@ export async function sendCode(
   const key = keyOf(ctx, use)
   const code = ctx.codeSender.makeCode()
   const fresh = { codeHash: hashOf(ctx, key, code), expiresAt: after(ctx.clock.now(), CODE_LIFE) }
-  await ctx.db
-    .insert(oneTimeCodes)
-    .values({ key, ...fresh })
-    .onConflictDoUpdate({ target: oneTimeCodes.key, set: fresh })
+  await storeCode(ctx.db).execute({ key, ...fresh })
   await ctx.codeSender.send(use.identifier, code).catch((error) => {
     ctx.log.error({ err: error }, 'A code could not be sent')
     throw new ApiError(503, 'not_sent', 'We could not send the code. Try again in a moment.')
@@ -71,16 +94,8 @@ export async function redeemCode(ctx: Context, use: CodeUse, code: string): Prom
   for (const limit of guessLimits) await spend(ctx, limit, use.identifier)
 
   const key = keyOf(ctx, use)
-  const redeemed = await ctx.db
-    .delete(oneTimeCodes)
-    .where(
-      and(
-        eq(oneTimeCodes.key, key),
-        eq(oneTimeCodes.codeHash, hashOf(ctx, key, code)),
-        gt(oneTimeCodes.expiresAt, ctx.clock.now())
-      )
-    )
-    .returning()
+  const codeHash = hashOf(ctx, key, code)
+  const redeemed = await takeCode(ctx.db).execute({ key, codeHash, now: ctx.clock.now() })
   if (!redeemed.length) throw invalid('code', 'That code is wrong or has expired', 'wrong_code')
   await forgive(ctx, [...guessLimits, ...sendLimits], use.identifier)
 }

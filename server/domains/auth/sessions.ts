@@ -4,7 +4,7 @@ import type { Tokens } from '@/contract/accounts'
 import { after, DAY, HOUR, MINUTE } from '@/contract/time'
 
 import { afterCommit, type Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { insertRow } from '../../db/rows'
 import { sessions } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
 import { sessionRoom, userRoom } from '../../gateways/realtime'
@@ -23,7 +23,7 @@ function tokensFor(ctx: Context, session: typeof sessions.$inferSelect): Tokens 
 
 export async function openSession(ctx: Context, userId: string): Promise<Tokens> {
   const values = { userId, rotatedAt: ctx.clock.now() }
-  return tokensFor(ctx, onlyRow(await ctx.db.insert(sessions).values(values).returning()))
+  return tokensFor(ctx, await insertRow(ctx.db, sessions, values))
 }
 
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {

@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm'
-
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { insertRow, updateRow } from '../../db/rows'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 
 type Parties = Pick<BookingRow, 'id' | 'tenantId' | 'ownerId'>
@@ -23,12 +21,7 @@ export async function addBookingRow(
   tx: Context,
   values: Omit<typeof bookings.$inferInsert, 'createdAt'>
 ): Promise<BookingRow> {
-  const added = onlyRow(
-    await tx.db
-      .insert(bookings)
-      .values({ ...values, createdAt: tx.clock.now() })
-      .returning()
-  )
+  const added = await insertRow(tx.db, bookings, { ...values, createdAt: tx.clock.now() })
   announceBeds(tx, added)
   return added
 }
@@ -38,9 +31,7 @@ export async function changeBooking(
   id: string,
   change: Partial<BookingRow>
 ): Promise<BookingRow> {
-  const changed = onlyRow(
-    await tx.db.update(bookings).set(change).where(eq(bookings.id, id)).returning()
-  )
+  const changed = await updateRow(tx.db, bookings, id, change)
   if ('holdsBed' in change) announceBeds(tx, changed)
   else announceBooking(tx, changed)
   return changed

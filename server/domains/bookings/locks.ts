@@ -51,8 +51,11 @@ export async function lockBooking(
   id: string,
   access: Access = {}
 ): Promise<LockedBooking> {
-  const property = found(await propertyForUpdate(tx.db).execute({ id }))
-  return { property, booking: allowed(await bookingForUpdate(tx.db).execute({ id }), access) }
+  const [property, booking] = await Promise.all([
+    propertyForUpdate(tx.db).execute({ id }),
+    bookingForUpdate(tx.db).execute({ id })
+  ])
+  return { property: found(property), booking: allowed(booking, access) }
 }
 
 const accountForUpdate = builtOnce((db) =>

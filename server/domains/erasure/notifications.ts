@@ -9,6 +9,7 @@ export async function forgetNotifications(
   userIds: (string | null)[],
   links: string[]
 ): Promise<void> {
+  if (!links.length) return
   await ctx.db.delete(notifications).where(
     sql`${notifications.userId} = any(${sql.param([...new Set(userIds)])}::uuid[])
         and ${notifications.link} = any(${sql.param(links)}::text[])`

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
 
-import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
+import { builtOnce } from '../../db/database'
+import { insertRow } from '../../db/rows'
 import { photos, type PhotoRow } from '../../db/schema/media'
 import { invalid } from '../../errors'
 import { job, recurringJob, schedule } from '../../jobs/job'
@@ -33,8 +34,26 @@ export async function storePhoto(
     ctx.storage.put(fileKey(id, 'thumb'), thumb)
   ])
   const values = { id, uploaderId, width, height, createdAt: ctx.clock.now() }
-  return onlyRow(await ctx.db.insert(photos).values(values).returning())
+  return insertRow(ctx.db, photos, values)
 }
+
+const attaching = builtOnce((db) => {
+  const given = (name: string): SQL => sql`${sql.placeholder(name)}`
+  const [ids, parentId] = [sql`${given('ids')}::uuid[]`, given('parentId')]
+  const order = sql`array_position(${ids}, ${photos.id}) - 1 + ${given('firstOrder')}`
+  return db
+    .update(photos)
+    .set({ parentType: given('parentType'), parentId, order })
+    .where(
+      and(
+        sql`${photos.id} = any(${ids})`,
+        eq(photos.uploaderId, given('uploaderId')),
+        or(isNull(photos.parentId), eq(photos.parentId, parentId))
+      )
+    )
+    .returning()
+    .prepare('attach_photos')
+})
 
 /**
  * Attaches the uploader's own photos in the given order, from `firstOrder` on. One that is already
@@ -48,18 +67,8 @@ export async function attachPhotos(
   firstOrder = 0
 ): Promise<PhotoRow[]> {
   if (!ids.length) return []
-  const order = sql`array_position(${sql.param(ids)}::uuid[], ${photos.id}) - 1 + ${firstOrder}`
-  const attached = await ctx.db
-    .update(photos)
-    .set({ parentType: parent.type, parentId: parent.id, order })
-    .where(
-      and(
-        inArray(photos.id, ids),
-        eq(photos.uploaderId, uploaderId),
-        or(isNull(photos.parentId), eq(photos.parentId, parent.id))
-      )
-    )
-    .returning()
+  const values = { ids, firstOrder, uploaderId, parentType: parent.type, parentId: parent.id }
+  const attached = await attaching(ctx.db).execute(values)
   if (attached.length < ids.length) {
     throw invalid('photos', 'One of the photos is no longer available. Add it again.', 'photo_gone')
   }

@@ -1,11 +1,11 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { CheckoutResult } from '@/contract/bookings/payments'
 import { isHeld } from '@/contract/bookings/rules'
 import { SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type PaymentRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
@@ -34,20 +34,23 @@ const outcomeOf = ({ paidAt, status }: PaymentRow): Parameters<typeof resultPage
   return status === 'created' ? 'checking' : 'failed'
 }
 
+const purchaseOf = builtOnce((db) =>
+  db
+    .select({
+      booking: bookings,
+      title: properties.title,
+      prefill: { name: users.name, contact: users.phone, email: users.email }
+    })
+    .from(bookings)
+    .innerJoin(properties, eq(properties.id, bookings.propertyId))
+    .innerJoin(users, eq(users.id, bookings.tenantId))
+    .where(eq(bookings.id, sql.placeholder('bookingId')))
+    .prepare('purchase_of_order')
+)
+
 export async function showCheckout(ctx: Context, order: PaymentRow): Promise<HtmlPage> {
   if (order.status !== 'created') return resultPage(outcomeOf(order), order.bookingId)
-  const { booking, title, prefill } = onlyRow(
-    await ctx.db
-      .select({
-        booking: bookings,
-        title: properties.title,
-        prefill: { name: users.name, contact: users.phone, email: users.email }
-      })
-      .from(bookings)
-      .innerJoin(properties, eq(properties.id, bookings.propertyId))
-      .innerJoin(users, eq(users.id, bookings.tenantId))
-      .where(eq(bookings.id, order.bookingId))
-  )
+  const { booking, title, prefill } = onlyRow(await purchaseOf(ctx.db).execute(order))
   const now = ctx.clock.now()
   if (!isHeld(booking, now)) return resultPage('closed', booking.id)
 

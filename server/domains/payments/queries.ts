@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm'
 
-import type { Context } from '../../context'
+import { beforeCommit, type Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
+import { insertRow, updateRow } from '../../db/rows'
 import { payments, type PaymentRow } from '../../db/schema/bookings'
 
 function lookUpBy(column: 'id' | 'bookingId' | 'providerOrderId' | 'providerPaymentId') {
@@ -34,21 +35,13 @@ export const findPayment = async (
 export const readPayment = async (ctx: Context, id: string): Promise<PaymentRow> =>
   onlyRow(await paymentsBy.id(ctx, id))
 
-export const addPayment = async (
+export const addPayment = (
   tx: Context,
   values: Omit<typeof payments.$inferInsert, 'createdAt'>
-): Promise<PaymentRow> =>
-  onlyRow(
-    await tx.db
-      .insert(payments)
-      .values({ ...values, createdAt: tx.clock.now() })
-      .returning()
-  )
+): Promise<PaymentRow> => insertRow(tx.db, payments, { ...values, createdAt: tx.clock.now() })
 
-export async function changePayment(
+export const changePayment = (
   tx: Context,
   id: string,
   change: Partial<PaymentRow>
-): Promise<void> {
-  await tx.db.update(payments).set(change).where(eq(payments.id, id))
-}
+): Promise<void> => beforeCommit(tx, updateRow(tx.db, payments, id, change))

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Page, PageQuery } from '@/contract/paging'
@@ -17,8 +17,13 @@ import { presentSummary, summaryRow, type Summary } from './summaries'
 
 export type Detail = z.output<typeof property>
 
-export const ownedBy = (ownerId: string): SQL =>
+export const ownedBy = (ownerId: string | Placeholder): SQL =>
   sql`${eq(properties.ownerId, ownerId)} and ${isNull(properties.archivedAt)}`
+
+export const isOwnListing = and(
+  eq(properties.id, sql.placeholder('id')),
+  ownedBy(sql.placeholder('ownerId'))
+)
 
 const gallery = sql<Parameters<typeof presentPhoto>[1][] | null>`(
   select json_agg(json_build_object(
@@ -60,32 +65,36 @@ export async function readProperty(ctx: Context, readerId: string, id: string): 
 
 export const newestCursor = z.tuple([cursorInstant, cursorId])
 
+const ownPage = builtOnce((db) =>
+  db
+    .select({ summary: summaryRow })
+    .from(properties)
+    .where(
+      sql`${ownedBy(sql.placeholder('ownerId'))} and (${properties.createdAt}, ${properties.id})
+        < (${sql.placeholder('olderThan')}, ${sql.placeholder('lastId')})`
+    )
+    .orderBy(desc(properties.createdAt), desc(properties.id))
+    .limit(sql.placeholder('limit'))
+    .prepare('own_properties')
+)
+
 export async function listOwn(
   ctx: Context,
   ownerId: string,
   { cursor, limit }: PageQuery
 ): Promise<Page<Summary>> {
   const moment = momentAt(ctx.clock.now())
-  const last = readCursor(newestCursor, cursor)
-  const isOlder =
-    last && sql`(${properties.createdAt}, ${properties.id}) < (${last[0]}, ${last[1]})`
-  const rows = await ctx.db
-    .select({ summary: summaryRow })
-    .from(properties)
-    .where(and(ownedBy(ownerId), isOlder))
-    .orderBy(desc(properties.createdAt), desc(properties.id))
-    .limit(limit + 1)
-    .execute({ ...moment })
+  const [olderThan, lastId] = readCursor(newestCursor, cursor) ?? ['infinity', ownerId]
+  const page = { ownerId, olderThan, lastId, limit: limit + 1 }
+  const rows = await ownPage(ctx.db).execute({ ...page, ...moment })
   const summaries = rows.map(({ summary }) => presentSummary(ctx, summary, moment))
   return toPage(summaries, limit, ({ createdAt, id }) => [createdAt, id])
 }
 
+const ownForUpdate = builtOnce((db) =>
+  db.select().from(properties).where(isOwnListing).for('no key update').prepare('lock_own_property')
+)
+
 /** Bookings take this lock too, so none can arrive between a check and the change it allows. */
 export const lockOwn = async (tx: Context, ownerId: string, id: string): Promise<PropertyRow> =>
-  found(
-    await tx.db
-      .select()
-      .from(properties)
-      .where(and(eq(properties.id, id), ownedBy(ownerId)))
-      .for('no key update')
-  )
+  found(await ownForUpdate(tx.db).execute({ id, ownerId }))

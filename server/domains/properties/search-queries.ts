@@ -1,13 +1,10 @@
-import { createHash } from 'node:crypto'
-
 import { and, eq, sql, type SQL } from 'drizzle-orm'
-import { LRUCache } from 'lru-cache'
 
 import { DEFAULT_PAGE_SIZE } from '@/contract/paging'
 import type { PropertyPin, PropertyType, SearchOrder } from '@/contract/properties'
 
 import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { builtForShape, type Db } from '../../db/database'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { isLiveBooking, momentAt } from '../bookings/conditions'
@@ -107,28 +104,25 @@ type Finder<Row> = (ctx: Context, search: Search) => Promise<Row[]>
 
 /** Builds a query once for each shape of search, and reuses its plan where one plan suits all. */
 function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
-  const build = (db: Db, search: Search, active: Condition[], shape: string) => {
+  const build = (db: Db, search: Search, active: Condition[], name: string) => {
     // Every connection keeps its named plans for good, so only the common shapes get one.
     const reusesPlan =
       search.limit === DEFAULT_PAGE_SIZE + 1 &&
       search.places.length <= 2 &&
       !search.places.some(isCell) &&
       !active.some((name) => PLANNED_AFRESH.includes(name))
-    const name = `${kind}_${createHash('sha1').update(shape).digest('hex')}`
     return db
       .select({ row })
       .from(matches(search, active))
       .orderBy(orderings[search.order])
       .prepare(reusesPlan ? name : '')
   }
-  const queriesOf = builtOnce(() => new LRUCache<string, ReturnType<typeof build>>({ max: 2000 }))
 
   return async ({ db }, search) => {
     const { places, criteria, order, limit } = search
     const active = conditionNames.filter((name) => criteria[name] !== undefined)
-    const shape = [order, limit, active, ...places.map(Object.keys)].join('|')
-    const query = queriesOf(db).get(shape) ?? build(db, search, active, shape)
-    queriesOf(db).set(shape, query)
+    const shape = [kind, order, limit, active, ...places.map(Object.keys)].join('|')
+    const query = builtForShape(db, shape, (name) => build(db, search, active, name))
 
     const values: Record<string, unknown> = { ...criteria }
     places.forEach((place, index) => {

@@ -6,8 +6,8 @@ import { listingProblems, type ListingChanges, type NewListing } from '@/contrac
 import { HOUR } from '@/contract/time'
 
 import { announce } from '../../announce'
-import { inTransaction, type Context } from '../../context'
-import { onlyRow } from '../../db/database'
+import { beforeCommit, inTransaction, type Context } from '../../context'
+import { insertRow, updateRow } from '../../db/rows'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { ApiError, conflict, forbidden, invalid } from '../../errors'
@@ -64,9 +64,7 @@ export function createListing(ctx: Context, ownerId: string, input: NewListing):
     const [owner] = await lockPeople(tx, ownerId)
     if (owner.role !== 'owner') throw forbidden()
     await spend(tx, newListingLimit, ownerId)
-    const { id } = onlyRow(
-      await tx.db.insert(properties).values(values).returning({ id: properties.id })
-    )
+    const { id } = await insertRow(tx.db, properties, values)
     await attachPhotos(tx, ownerId, { type: 'property', id }, photoIds)
     announce(tx, [ownerId], { topic: 'property', id })
     return readProperty(tx, ownerId, id)
@@ -113,17 +111,14 @@ export function updateListing(
     const pin = placeKey(next.city) === was.cityKey ? next : pinOf(next, changes)
     const hasMoved = LOCATION_FIELDS.some((field) => next[field] !== was[field])
     const values = withSearchKeys({
-      ...changes,
-      city: next.city,
-      area: next.area,
-      amenities: next.amenities,
+      ...next,
       lat: pin.lat,
       lng: pin.lng,
       nightlyRate: nightlyRateOf(next),
       verified: was.verified && !hasMoved,
       coverPhotoId: photoIds ? (photoIds[0] ?? null) : was.coverPhotoId
     })
-    await tx.db.update(properties).set(values).where(eq(properties.id, id))
+    await beforeCommit(tx, updateRow(tx.db, properties, id, values))
     if (photoIds) await replacePhotos(tx, was, photoIds)
 
     announceSlots(tx, ownerId)
@@ -134,7 +129,7 @@ export function updateListing(
 
 /** The row stays, so that past bookings, tickets and chats still say which home they were about. */
 export async function archiveListing(tx: Context, { id, ownerId }: PropertyRow): Promise<void> {
-  await tx.db.update(properties).set({ archivedAt: tx.clock.now() }).where(eq(properties.id, id))
+  await beforeCommit(tx, updateRow(tx.db, properties, id, { archivedAt: tx.clock.now() }))
   await cancelVisitsAt(tx, { id, ownerId })
   announce(tx, [ownerId], { topic: 'property', id })
 }

@@ -10,22 +10,19 @@ import { conflict, forbidden, found, notFound } from '../../errors'
 
 export type Viewer = Pick<Caller<Role>, 'id' | 'role' | 'name' | 'ownerId'>
 
-function visibility(role: Role, id: unknown, employerId: unknown): SQL {
+/** The access filter. Run its query with `viewerValues`. */
+export function visibility(role: Role): SQL {
+  const [id, employerId] = [sql.placeholder('viewerId'), sql.placeholder('employerId')]
   if (role === 'tenant') return sql`${tickets.tenantId} = ${id}`
   if (role === 'owner') return sql`${tickets.ownerId} = ${id}`
   return sql`${tickets.assigneeId} = ${id} and ${tickets.ownerId} = ${employerId}`
 }
 
-export const visibleTo = ({ id, role, ownerId }: Viewer): SQL => visibility(role, id, ownerId)
-
-/** `builtOnce` for a query that holds the access filter. Run it with `viewerValues`. */
+/** `builtOnce` for a query that holds the access filter. */
 export function builtForEachRole<Query>(
   build: (db: Db, isVisible: SQL, role: Role) => Query
 ): (db: Db, viewer: Viewer) => Query {
-  const builtFor = (role: Role) =>
-    builtOnce((db) =>
-      build(db, visibility(role, sql.placeholder('viewerId'), sql.placeholder('employerId')), role)
-    )
+  const builtFor = (role: Role) => builtOnce((db) => build(db, visibility(role), role))
   const queries = { tenant: builtFor('tenant'), owner: builtFor('owner'), staff: builtFor('staff') }
   return (db, { role }) => queries[role](db)
 }

@@ -1,4 +1,4 @@
-import { count, eq, sql, type SQL } from 'drizzle-orm'
+import { count, eq, sql } from 'drizzle-orm'
 
 import { MAX_OVERDUE_COUNT, type TicketCounts } from '@/contract/tickets/records'
 import type { TicketStatus } from '@/contract/tickets/terms'
@@ -6,7 +6,8 @@ import type { TicketStatus } from '@/contract/tickets/terms'
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { tickets, ticketTallies } from '../../db/schema/tickets'
-import { isOverdueAt } from './filters'
+import { viewerValues, type Viewer } from './access'
+import { builtForFilters, isOverdue, matching, type Filters } from './filters'
 
 interface Tally {
   status: TicketStatus
@@ -41,13 +42,22 @@ export async function ownersCounts(ctx: Context, ownerId: string): Promise<Ticke
   return toCounts(tallies, tallies[0]?.overdue ?? 0)
 }
 
-export async function countsWithin(ctx: Context, scope: SQL | undefined): Promise<TicketCounts> {
-  const overdue = sql<number>`(count(*) filter (where ${isOverdueAt(ctx.clock.now())}))::int`
-  const tallies = await ctx.db
-    .select({ status: tickets.status, count: count(), overdue })
-    .from(tickets)
-    .where(scope)
-    .groupBy(tickets.status)
+export async function countsWithin(
+  ctx: Context,
+  viewer: Viewer,
+  scope: Filters
+): Promise<TicketCounts> {
+  const tallies = await builtForFilters(ctx.db, ['counts', viewer.role, scope], () =>
+    ctx.db
+      .select({
+        status: tickets.status,
+        count: count(),
+        overdue: sql<number>`(count(*) filter (where ${isOverdue}))::int`
+      })
+      .from(tickets)
+      .where(matching(viewer.role, scope))
+      .groupBy(tickets.status)
+  ).execute({ ...viewerValues(viewer), ...scope, now: ctx.clock.now() })
   return toCounts(
     tallies,
     tallies.reduce((sum, tally) => sum + tally.overdue, 0)

@@ -3,10 +3,10 @@ import { eq, sql } from 'drizzle-orm'
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
+import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { tellFormerAssignee } from './notices'
-import { updateTicket } from './rows'
 import {
   assignStep,
   holdUpStep,
@@ -40,7 +40,7 @@ export async function recountReports(tx: Context, parentId: string): Promise<voi
 
 export async function leaveGroup(tx: Context, { id, parentId }: TicketRow): Promise<void> {
   if (!parentId) return
-  await updateTicket(tx, { id, parentId: null })
+  await updateRow(tx.db, tickets, id, { parentId: null })
   await recountReports(tx, parentId)
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, lt, sql, type SQL } from 'drizzle-orm'
+import { and, lt, sql } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Role } from '@/contract/endpoint'
@@ -10,9 +10,9 @@ import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { tickets } from '../../db/schema/tickets'
-import { builtForEachRole, viewerValues, type Viewer } from './access'
+import { viewerValues, type Viewer } from './access'
 import { countsWithin, ownersCounts } from './count-queries'
-import { choiceOf, groupsOnce, isNarrowed, scopeOf } from './filters'
+import { builtForFilters, choiceOf, matching, scopeOf, type Filters } from './filters'
 import { presentSummary, summaryColumn, type StoredSummary, type Summary } from './summaries'
 
 /** Both sort keys put every open ticket below this and every closed one above. */
@@ -22,31 +22,23 @@ const cursorKey = z.tuple([cursorNumber, z.int32(), cursorId])
 
 const { placeholder } = sql
 
-function pageWhere(
-  db: Db,
-  order: typeof tickets.inboxOrder | typeof tickets.taskOrder,
-  where?: SQL
-) {
+function pageQuery(db: Db, role: Role, filters: Filters) {
+  const order = role === 'staff' ? tickets.taskOrder : tickets.inboxOrder
   const { number, id } = tickets
   const last = sql`(${placeholder('order')}, ${placeholder('number')}, ${placeholder('id')})`
   return db
     .select({ summary: summaryColumn, order })
     .from(tickets)
-    .where(and(where, sql`(${order}, ${number}, ${id}) > ${last}`, lt(order, placeholder('end'))))
+    .where(
+      and(
+        matching(role, filters),
+        sql`(${order}, ${number}, ${id}) > ${last}`,
+        lt(order, placeholder('end'))
+      )
+    )
     .orderBy(order, number, id)
     .limit(placeholder('limit'))
 }
-
-const sortKeyFor = (role: Role) => (role === 'staff' ? tickets.taskOrder : tickets.inboxOrder)
-
-const unfiltered = (name: string, choice?: SQL) =>
-  builtForEachRole((db, isVisible, role) =>
-    pageWhere(db, sortKeyFor(role), and(isVisible, groupsOnce(role), choice)).prepare(
-      `${name}_for_${role}`
-    )
-  )
-const everyStatus = unfiltered('ticket_page')
-const oneStatus = unfiltered('ticket_page_by_status', eq(tickets.status, placeholder('status')))
 
 function rowsFor(
   ctx: Context,
@@ -57,14 +49,11 @@ function rowsFor(
   const start = status === 'closed' ? FIRST_CLOSED : 0
   const [order, number, id] = readCursor(cursorKey, query.cursor) ?? [start, 0, NIL]
   const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
-  const values = { ...viewerValues(viewer), status, order, number, id, end, limit: query.limit + 1 }
-  const choice = choiceOf(query, ctx.clock.now())
-
-  if (!isNarrowed(query) && !query.overdue) {
-    return (choice ? oneStatus : everyStatus)(ctx.db, viewer).execute(values)
-  }
-  const where = and(scopeOf(viewer, query), choice)
-  return pageWhere(ctx.db, sortKeyFor(viewer.role), where).execute(values)
+  const filters = { ...scopeOf(query), ...choiceOf(query) }
+  const page = { order, number, id, end, limit: query.limit + 1, now: ctx.clock.now() }
+  return builtForFilters(ctx.db, ['page', viewer.role, filters], () =>
+    pageQuery(ctx.db, viewer.role, filters)
+  ).execute({ ...viewerValues(viewer), ...filters, ...page })
 }
 
 function countsFor(
@@ -73,9 +62,10 @@ function countsFor(
   query: TicketQuery
 ): Promise<TicketCounts> | undefined {
   if (query.cursor || viewer.role === 'staff') return undefined
-  return viewer.role === 'owner' && !isNarrowed(query)
+  const scope = scopeOf(query)
+  return viewer.role === 'owner' && !Object.keys(scope).length
     ? ownersCounts(ctx, viewer.id)
-    : countsWithin(ctx, scopeOf(viewer, query))
+    : countsWithin(ctx, viewer, scope)
 }
 
 export async function pageOfTickets(

@@ -5,10 +5,10 @@ import { after, DAY } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
+import { insertRow } from '../../db/rows'
 import { ticketBooks, tickets, type NewTicketRow, type TicketRow } from '../../db/schema/tickets'
 import { tellOwnerOfNew } from './notices'
 import { watchDueTime } from './overdue'
-import { insertTicket } from './rows'
 import type { Person } from './steps'
 import { writeEvent } from './timeline'
 
@@ -75,7 +75,7 @@ export async function openTicket(
     coverPhotoId: photoIds[0],
     createdAt: now
   }
-  const ticket = await insertTicket(tx, values)
+  const ticket = await insertRow(tx.db, tickets, values)
   await writeEvent(tx, reporter, null, ticket, { kind: 'status', photoIds })
   if (ticket.dueAt > now) await watchDueTime(tx, ticket)
   if (ticket.tenantId) await tellOwnerOfNew(tx, ticket)

@@ -5,12 +5,12 @@ import { eq, sql } from 'drizzle-orm'
 import type { EventKind } from '@/contract/tickets/terms'
 
 import { announce } from '../../announce'
-import type { Context } from '../../context'
+import { beforeCommit, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
-import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { insertRow, updateRow } from '../../db/rows'
+import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
 import { attachPhotos } from '../media/service'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
-import { insertEvent, updateTicket } from './rows'
 import type { Actor, Step } from './steps'
 
 /** What a group's reports copy from the ticket that they follow. */
@@ -24,7 +24,7 @@ export async function writeEvent(
   { id, kind, note = null, photoIds = [], details = {}, private: isPrivate = false }: Step
 ): Promise<void> {
   if (actor) await attachPhotos(tx, actor.id, { type: 'ticket', id: ticket.id }, photoIds)
-  await insertEvent(tx, {
+  const event = insertRow(tx.db, ticketEvents, {
     id: id ?? randomUUID(),
     ticketId: ticket.id,
     actorId: actor?.id ?? null,
@@ -38,6 +38,7 @@ export async function writeEvent(
     details,
     at: tx.clock.now()
   })
+  await beforeCommit(tx, event)
   const team = [ticket.ownerId, ticket.assigneeId, before?.assigneeId]
   announce(tx, isPrivate ? team : [...team, ticket.tenantId], { topic: 'ticket', id: ticket.id })
 }
@@ -49,7 +50,7 @@ export async function follow(
   before: TicketRow,
   step: Step
 ): Promise<TicketRow> {
-  const ticket = step.changes ? await updateTicket(tx, { ...step.changes, id: before.id }) : before
+  const ticket = step.changes ? await updateRow(tx.db, tickets, before.id, step.changes) : before
   await writeEvent(tx, actor, before, ticket, step)
   await tellTenant(tx, ticket, actor, step)
   return ticket

@@ -14,12 +14,14 @@ import {
 
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
+import { builtOnce } from '../../db/database'
+import { updateRow } from '../../db/rows'
 import { properties } from '../../db/schema/properties'
 import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
 import { found } from '../../errors'
-import { lockOwn, ownedBy } from '../properties/queries'
+import { lockPeople } from '../invitations/people'
+import { isOwnListing, lockOwn } from '../properties/queries'
 import { readAgenda } from './agenda-queries'
-import { lockOwner } from './change-queries'
 import { readRules } from './diary-queries'
 import { announceSlots } from './notices'
 
@@ -72,7 +74,7 @@ export const saveAvailability = (
   changes: AvailabilityChanges
 ): Promise<Availability> =>
   inTransaction(ctx, async (tx) => {
-    await lockOwner(tx, ownerId)
+    await lockPeople(tx, ownerId)
     const rules = withoutPastBlocks(tx, { ...(await readRules(tx, ownerId)), ...changes })
     await tx.db
       .insert(ownerAvailability)
@@ -84,18 +86,23 @@ export const saveAvailability = (
 
 type Settings = Omit<VisitSettings, 'collisions'> & { collisions: Collision[] }
 
+const settingsOfListing = builtOnce((db) =>
+  db
+    .select({
+      title: properties.title,
+      hours: { from: properties.slotStart, to: properties.slotEnd },
+      autoConfirm: visitSettings.autoConfirm,
+      meetingInstructions: visitSettings.meetingInstructions
+    })
+    .from(properties)
+    .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
+    .where(isOwnListing)
+    .prepare('visit_settings')
+)
+
 export async function readSettings(ctx: Context, ownerId: string, id: string): Promise<Settings> {
   const { autoConfirm, ...settings } = found(
-    await ctx.db
-      .select({
-        title: properties.title,
-        hours: { from: properties.slotStart, to: properties.slotEnd },
-        autoConfirm: visitSettings.autoConfirm,
-        meetingInstructions: visitSettings.meetingInstructions
-      })
-      .from(properties)
-      .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
-      .where(and(eq(properties.id, id), ownedBy(ownerId)))
+    await settingsOfListing(ctx.db).execute({ id, ownerId })
   )
   const collisions = await collisionsAt(ctx, { id, ownerId })
   return { ...settings, autoConfirm: autoConfirm ?? false, collisions }
@@ -109,10 +116,10 @@ export const saveSettings = (
 ): Promise<Settings> =>
   inTransaction(ctx, async (tx) => {
     await lockOwn(tx, ownerId, id)
-    await lockOwner(tx, ownerId)
+    await lockPeople(tx, ownerId)
     if (hours) {
       const values = { slotStart: hours.from, slotEnd: hours.to }
-      await tx.db.update(properties).set(values).where(eq(properties.id, id))
+      await updateRow(tx.db, properties, id, values)
       announce(tx, [ownerId], { topic: 'property', id })
     }
     const values = { propertyId: id, ...changes }

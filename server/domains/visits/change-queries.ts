@@ -5,8 +5,9 @@ import { after } from '@/contract/time'
 import { SLOT_LENGTH, SLOT_MINUTES, type Diary } from '@/contract/visits'
 
 import { announce } from '../../announce'
-import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { beforeCommit, type Context } from '../../context'
+import { builtForShape, builtOnce, type Db } from '../../db/database'
+import { insertRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits, type VisitRow } from '../../db/schema/visits'
@@ -87,8 +88,12 @@ export async function lockStoredVisit(
   userId: string | null,
   id: string
 ): Promise<NamedVisit> {
-  found(await peopleOfVisit(tx.db).execute({ id, userId }))
-  return found(await visitById(tx.db).execute({ id }))
+  const [people, visit] = await Promise.all([
+    peopleOfVisit(tx.db).execute({ id, userId }),
+    visitById(tx.db).execute({ id })
+  ])
+  found(people)
+  return found(visit)
 }
 
 export const lockVisit = async (tx: Context, userId: string, id: string): Promise<NamedVisit> =>
@@ -112,11 +117,6 @@ export async function lockForRequest(
   const [host, guest] = await peopleOfRequest(tx.db).execute({ tenantId, propertyId })
   if (host?.role !== 'owner' || guest?.role !== 'tenant' || guest.deletedAt) throw notFound()
   return { ownerName: host.name, tenantName: guest.name }
-}
-
-export async function lockOwner(tx: Context, ownerId: string): Promise<void> {
-  const people = await lockedPeople(tx.db, sql`array[${ownerId}]`)
-  found(people.filter(({ deletedAt }) => !deletedAt))
 }
 
 const isListedForTenant = sql`${visits.tenantId} = ${placeholder('tenantId')}
@@ -164,10 +164,18 @@ export async function lockRivals(
   return rows.map((row) => asOf(row, now))
 }
 
+/** The visits of one person or listing. */
+export type Among = ['tenantId' | 'ownerId' | 'propertyId', id: string]
+
 /** The visits among these that have not ended, or that still ask for a new time. */
-export async function lockUpcoming(tx: Context, among: SQL): Promise<NamedVisit[]> {
+export async function lockUpcoming(tx: Context, [column, id]: Among): Promise<NamedVisit[]> {
   const now = tx.clock.now()
-  const rows = await lockedVisits(tx.db, sql`${among} and ${visits.listedUntil} > ${now}`)
+  const rows = await builtForShape(tx.db, `upcoming visits by ${column}`, (name) =>
+    lockedVisits(
+      tx.db,
+      sql`${visits[column]} = ${placeholder('id')} and ${visits.listedUntil} > ${placeholder('now')}`
+    ).prepare(name)
+  ).execute({ id, now })
   return rows.map((row) => asOf(row, now))
 }
 
@@ -202,24 +210,12 @@ function announceVisits(tx: Context, changed: VisitRow[]): void {
 
 export async function saveVisits(tx: Context, ...changed: VisitRow[]): Promise<void> {
   if (!changed.length) return
-  await updateVisits(tx.db).execute({ ...asRows(changed), ids: changed.map(({ id }) => id) })
+  const values = { ...asRows(changed), ids: changed.map(({ id }) => id) }
+  await beforeCommit(tx, updateVisits(tx.db).execute(values))
   announceVisits(tx, changed)
 }
 
-// Drizzle's own encoding of a placeholder fails on null, so the values come encoded.
-const placeholders = Object.fromEntries(NAMES.map((name) => [name, sql`${placeholder(name)}`]))
-const insertVisit = builtOnce((db) =>
-  db
-    .insert(visits)
-    .values(placeholders as Record<keyof VisitRow, SQL>)
-    .prepare('add_visit')
-)
-
 export async function addVisit(tx: Context, visit: VisitRow): Promise<void> {
-  const values = NAMES.map((name) => [
-    name,
-    visit[name] === null ? null : columns[name].mapToDriverValue(visit[name])
-  ])
-  await insertVisit(tx.db).execute(Object.fromEntries(values))
+  await beforeCommit(tx, insertRow(tx.db, visits, visit))
   announceVisits(tx, [visit])
 }

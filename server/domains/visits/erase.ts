@@ -12,7 +12,7 @@ import { withdraw } from './withdrawal'
 /** For a tenant who takes another role. The caller holds their lock. */
 export async function withdrawVisitsOf(tx: Context, tenantId: string): Promise<void> {
   const reason = 'The tenant is no longer looking for a home.'
-  for (const visit of await withdraw(tx, eq(visits.tenantId, tenantId), reason)) {
+  for (const visit of await withdraw(tx, ['tenantId', tenantId], reason)) {
     await tell(tx, visit, withdrawn(visit, 'owner', true))
   }
 }
@@ -43,7 +43,7 @@ async function forgetWords(tx: Context, side: VisitSide, userId: string): Promis
 export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<void> {
   for (const side of visitRoles) {
     const reason = `The ${side} has closed their account.`
-    const cancelled = await withdraw(tx, eq(visits[`${side}Id`], id), reason)
+    const cancelled = await withdraw(tx, [`${side}Id`, id], reason)
     await forgetWords(tx, side, id)
     for (const visit of cancelled) {
       await tell(tx, visit, withdrawn(visit, otherSide(side), side === 'tenant'))

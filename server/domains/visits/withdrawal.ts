@@ -1,14 +1,12 @@
-import type { SQL } from 'drizzle-orm'
-
 import { isLive } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { lockUpcoming, saveVisits, type NamedVisit } from './change-queries'
+import { lockUpcoming, saveVisits, type Among, type NamedVisit } from './change-queries'
 import { announceSlots } from './notices'
 import { ended } from './states'
 
 /** Cancels the live visits among these, and gives those of which the other side should hear. */
-export async function withdraw(tx: Context, among: SQL, reason: string): Promise<NamedVisit[]> {
+export async function withdraw(tx: Context, among: Among, reason: string): Promise<NamedVisit[]> {
   const upcoming = await lockUpcoming(tx, among)
   const at = tx.clock.now()
   const live = upcoming.filter(({ status }) => isLive(status))
