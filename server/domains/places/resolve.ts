@@ -12,11 +12,16 @@ export interface PlaceFilter {
   postalCode?: string
 }
 
+interface Guess {
+  label: string
+  filters: PlaceFilter[]
+}
+
 export interface ResolvedPlace {
   /** The text taken at its word. A listing matches when it fits any of these. */
   asTyped: PlaceFilter[]
   /** What a typo or half a name probably meant, for when no listing fits `asTyped`. */
-  guess: { label: string; filters: PlaceFilter[] } | null
+  guess: () => Guess | null
 }
 
 const MAX_FILTERS = 8
@@ -85,7 +90,7 @@ function distinct(filters: PlaceFilter[]): PlaceFilter[] {
   return [...byContent.values()].slice(0, MAX_FILTERS)
 }
 
-function guessAt(text: string, asTyped: PlaceFilter[]): ResolvedPlace['guess'] {
+function guessAt(text: string, asTyped: PlaceFilter[]): Guess | null {
   const [best] = matchLocalities(text)
   if (!best || townsOfState(text)) return null
   const [key, bestCity] = [placeKey(best.name), placeKey(best.city)]
@@ -100,7 +105,7 @@ function guessAt(text: string, asTyped: PlaceFilter[]): ResolvedPlace['guess'] {
 /** Turns a search box's text into keys, whether or not the index has heard of the place. */
 export function resolvePlace(text: string): ResolvedPlace {
   const { postalCode, rest } = takePostalCode(text)
-  if (postalCode) return { asTyped: [{ postalCode }], guess: guessAt(rest, []) }
+  if (postalCode) return { asTyped: [{ postalCode }], guess: () => guessAt(rest, []) }
   const asTyped = distinct(readLiterally(text))
-  return { asTyped, guess: guessAt(text, asTyped) }
+  return { asTyped, guess: () => guessAt(text, asTyped) }
 }

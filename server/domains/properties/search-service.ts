@@ -71,10 +71,11 @@ async function findInPlace<Row>(
   const find = (places: Region[]): Promise<Row[]> => findIn(places, bounds)
   const { asTyped, guess } = resolvePlace(q ?? '')
   const rows = await find(asTyped)
-  if (rows.length || !guess || (await hasListingsIn(ctx, asTyped))) {
+  const meant = rows.length ? null : guess()
+  if (!meant || (await hasListingsIn(ctx, asTyped))) {
     return { rows, correctedTo: null }
   }
-  return { rows: await find(guess.filters), correctedTo: guess.label }
+  return { rows: await find(meant.filters), correctedTo: meant.label }
 }
 
 export async function search(
