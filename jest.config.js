@@ -33,4 +33,9 @@ const project = (platform) => ({
   ]
 })
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 }
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4)
+}

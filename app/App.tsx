@@ -12,13 +12,14 @@ import { DemoMarker, OfflineBanner } from '@/components/common/StatusStrips'
 import { ToastHost } from '@/components/common/ToastHost'
 import { reportCrash, startCrashReports } from '@/lib/device/crashReports'
 import { forgetAddress } from '@/lib/device/incomingLinks'
+import { requestFirstListings } from '@/lib/listings/firstPage'
 import { startSession } from '@/lib/session/lifecycle'
 import { store } from '@/lib/store'
 
 import { SessionGate } from './SessionGate'
 
 void SplashScreen.preventAutoHideAsync()
-const sessionStarted = startSession().catch(reportCrash)
+const sessionStarted = startSession().then(requestFirstListings).catch(reportCrash)
 // Bugsnag uses NetInfo, which would probe Google if the session had not set it up first.
 startCrashReports()
 

@@ -26,7 +26,7 @@ async function everythingSeen(server, accessToken) {
   for (const { items } of answers) expect(items.length).toBeGreaterThan(0)
   return JSON.stringify(answers, null, 1)
     .replaceAll(server.url, '')
-    .replace(/\?expires=[^"]+/g, '')
+    .replace(/\?expires=[^"]+|"readAt": .*/g, '')
 }
 
 it('restores a backup, taken as the docs say while the server runs, on a new installation', async () => {

@@ -1,6 +1,6 @@
 import { useDebounced } from '@/hooks/common/useDebounced'
 import { useDraft } from '@/hooks/common/useDraft'
-import { ANYWHERE, type Search } from '@/lib/listings/search'
+import { ANYWHERE, SEARCH_DRAFT, type Search } from '@/lib/listings/search'
 
 interface SearchState {
   /** As it is being typed. */
@@ -12,7 +12,7 @@ interface SearchState {
 
 /** The tenant's search, which the app remembers between visits. */
 export function useSearch(): SearchState {
-  const [typed, save] = useDraft('explore', ANYWHERE)
+  const [typed, save] = useDraft(SEARCH_DRAFT, ANYWHERE)
   const text = useDebounced(typed.text)
   return {
     typed,

@@ -10,7 +10,7 @@ import {
 
 import { api, list, read, write } from './base'
 
-const propertiesApi = api.injectEndpoints({
+export const propertiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchProperties: list(build, searchProperties, 'property'),
     propertyPins: read(build, mapProperties, 'property'),

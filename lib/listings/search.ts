@@ -7,6 +7,8 @@ import { budgetProblem, type PropertyType, type SearchOrder } from '@/contract/p
 
 const NEAR_ME_KM = 5
 
+export const SEARCH_DRAFT = 'explore'
+
 export const NO_MATCH = 'No properties match — widen filters'
 
 /** What the filter sheet sets. Rents are in paise. */
