@@ -36,10 +36,6 @@ function resolveRequest(context, name, platform) {
 
 const config = getDefaultConfig(__dirname)
 config.resolver.resolveRequest = resolveRequest
-// In a browser, a module runs when it is first used and not at the start.
-config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' }
-})
 
 module.exports = writeIconFont(__dirname, ICONS).then(() =>
   withNativeWind(config, {
