@@ -6,7 +6,7 @@ import Fastify, {
   type FastifyReply
 } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
-import type { z } from 'zod'
+import { z } from 'zod'
 
 import { MINUTE } from '@/contract/time'
 import { version } from '@/package.json'
@@ -41,11 +41,10 @@ function speakZod(app: FastifyInstance): void {
     // An id that cannot exist is as missing as one that does not.
     return { error: httpPart === 'params' ? notFound() : invalidInput(parsed.error) }
   })
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer))
-  )
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined
+    return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer))
+  })
 
   // Many clients send the JSON content type with an action that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error')

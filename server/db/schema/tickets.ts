@@ -82,7 +82,6 @@ export const ticketEvents = pgTable('ticket_events', {
   details: jsonb().$type<EventDetails>().notNull().default({}),
   at: instant().notNull()
 })
-export type TicketEventRow = typeof ticketEvents.$inferSelect
 
 export const ticketTallies = pgTable('ticket_tallies', {
   ownerId: uuid().notNull(),

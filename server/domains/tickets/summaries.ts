@@ -27,12 +27,12 @@ export const summaryColumn = sql<StoredSummary>`(
 
 const dateOrNull = (instant: string | null): Date | null => (instant ? new Date(instant) : null)
 
-export const presentSummary = (ctx: Context, role: Role, stored: StoredSummary): Summary => ({
-  ...stored,
-  isRepeat: stored.isRepeat && role !== 'tenant',
-  cover: stored.cover ? signedUrls(ctx, stored.cover) : null,
-  createdAt: new Date(stored.createdAt),
-  dueAt: new Date(stored.dueAt),
-  repairAt: dateOrNull(stored.repairAt),
-  completedAt: dateOrNull(stored.completedAt)
-})
+export const presentSummary = (ctx: Context, role: Role, stored: StoredSummary): Summary =>
+  Object.assign(stored, {
+    isRepeat: stored.isRepeat && role !== 'tenant',
+    cover: stored.cover ? signedUrls(ctx, stored.cover) : null,
+    createdAt: new Date(stored.createdAt),
+    dueAt: new Date(stored.dueAt),
+    repairAt: dateOrNull(stored.repairAt),
+    completedAt: dateOrNull(stored.completedAt)
+  })

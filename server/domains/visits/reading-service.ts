@@ -29,10 +29,8 @@ type Summary = z.output<typeof visitSummary>
 export type VisitDetail = z.output<typeof visit>
 type SlotDays = z.output<typeof slotDays>
 
-const presentPlace = (ctx: Context, place: Place): Summary['property'] => ({
-  ...place,
-  cover: place.coverPhotoId ? publicUrls(ctx, place.coverPhotoId) : null
-})
+const presentPlace = (ctx: Context, place: Place): Summary['property'] =>
+  Object.assign(place, { cover: place.coverPhotoId ? publicUrls(ctx, place.coverPhotoId) : null })
 
 const wasAgreed = ({ status }: VisitRecord): boolean => status === 'confirmed' || status === 'done'
 
@@ -40,9 +38,21 @@ const wantsNewTime = ({ ending }: VisitRecord): boolean =>
   ending !== null && endings[ending].wantsNewTime
 
 function summarise(ctx: Context, record: VisitRecord, now: Date): Summary {
-  const { demand, related } = record
+  const { id, propertyId, tenantId, ownerId, slotStart, note, status, reason, ending } = record
+  const { replacesId, earlierNoShows, createdAt, demand, related } = record
   return {
-    ...record,
+    id,
+    propertyId,
+    tenantId,
+    ownerId,
+    slotStart,
+    note,
+    status,
+    reason,
+    ending,
+    replacesId,
+    earlierNoShows,
+    createdAt,
     choices: record.choices.map((start) => ({
       start,
       rivals: demand ? (demand[+start / SECOND] ?? 1) - 1 : undefined

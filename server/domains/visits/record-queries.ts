@@ -92,17 +92,18 @@ const records = (db: Db, side: VisitSide, where: SQL, more: Record<string, SQL> 
 
 const toDate = (instant: string): Date => new Date(instant)
 
-const revive = ({ record }: { record: Json<VisitRecord> }): VisitRecord => ({
-  ...record,
-  slotStart: toDate(record.slotStart),
-  liveUntil: toDate(record.liveUntil),
-  listedUntil: toDate(record.listedUntil),
-  createdAt: toDate(record.createdAt),
-  answeredAt: record.answeredAt === null ? null : toDate(record.answeredAt),
-  confirmedAt: record.confirmedAt === null ? null : toDate(record.confirmedAt),
-  choices: record.choices.map(toDate),
-  otherTimes: record.otherTimes.map(toDate)
-})
+// In place, because copying forty fields for each row is slow.
+const revive = ({ record }: { record: Json<VisitRecord> }): VisitRecord =>
+  Object.assign(record, {
+    slotStart: toDate(record.slotStart),
+    liveUntil: toDate(record.liveUntil),
+    listedUntil: toDate(record.listedUntil),
+    createdAt: toDate(record.createdAt),
+    answeredAt: record.answeredAt === null ? null : toDate(record.answeredAt),
+    confirmedAt: record.confirmedAt === null ? null : toDate(record.confirmedAt),
+    choices: record.choices.map(toDate),
+    otherTimes: record.otherTimes.map(toDate)
+  })
 
 const bySide = <Query>(build: (side: VisitSide) => Query): Record<VisitSide, Query> =>
   Object.fromEntries(visitRoles.map((side) => [side, build(side)])) as Record<VisitSide, Query>
