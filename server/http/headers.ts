@@ -11,7 +11,7 @@ export const securityHeaders = ({ publicUrl }: Config): Record<string, string> =
 
 /** React Native for Web writes its styles inline, and a picked photo is a blob or data URL. */
 export function webAppPolicy({ mapTileUrl }: Config): string {
-  const tileOrigin = mapTileUrl ? new URL(mapTileUrl.replace('{s}', '*')).origin : ''
+  const tileOrigin = mapTileUrl ? new URL(mapTileUrl).origin : ''
   return [
     "default-src 'self'",
     "style-src 'self' 'unsafe-inline'",
