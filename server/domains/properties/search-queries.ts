@@ -18,27 +18,37 @@ const { id, title, type, lat, lng, rentMonthly, createdAt, nightlyRate } = prope
 const lastDay = sql`case when ${type} = 'mansion' and ${nightlyRate} is not null
   then ${given('moveIn')}::date else ${given('monthEnd')}::date end`
 
-/** Each filter's condition, under the name of the value that switches it on. */
+/** What the indexes can check of each filter, under the name of the value that switches it on. */
 const conditions = {
   type: sql`${type} = ${given('type')}`,
   types: sql`${type} = any(${given('types')})`,
   minRent: sql`${rentMonthly} >= ${given('minRent')}`,
   maxRent: sql`${rentMonthly} <= ${given('maxRent')}`,
-  amenityKeys: sql`${properties.amenityKeys} @> ${given('amenityKeys')}`,
+  // Of `= 0` the planner would expect almost no rows, and sort them rather than read in order.
+  amenityKeys: sql`(~amenity_bits) & amenity_bits_of(${given('amenityKeys')}) <= 0`,
   verified: sql`${properties.verified}`,
   south: sql`${lat} between ${given('south')} and ${given('north')}
     and ${lng} between ${given('west')} and ${given('east')}`,
+  olderThan: sql`(${createdAt}, ${id}) < (${given('olderThan')}, ${given('lastId')})`,
+  dearerThan: sql`(${rentMonthly}, ${id}) > (${given('dearerThan')}, ${given('lastId')})`
+}
+
+/** What needs the row itself. */
+const rowConditions = {
+  amenityKeys: sql`${properties.amenityKeys} @> ${given('amenityKeys')}`,
   // The SQL form of the contract's `freeBed`; a test holds the two together.
   moveIn: sql`${properties.status} = 'available' and (
     select count(distinct ${bookings.bed}) from ${bookings}
     where ${bookings.propertyId} = ${id} and ${isLiveBooking()}
       and ${bookings.endDate} >= ${given('moveIn')} and ${bookings.startDate} <= ${lastDay}
-  ) < case when ${type} = 'pg' then ${properties.bedrooms} else 1 end`,
-  olderThan: sql`(${createdAt}, ${id}) < (${given('olderThan')}, ${given('lastId')})`,
-  dearerThan: sql`(${rentMonthly}, ${id}) > (${given('dearerThan')}, ${given('lastId')})`
+  ) < case when ${type} = 'pg' then ${properties.bedrooms} else 1 end`
 }
-type Condition = keyof typeof conditions
-const conditionNames = Object.keys(conditions) as Condition[]
+
+type Condition = keyof typeof conditions | keyof typeof rowConditions
+const conditionNames = Object.keys({ ...conditions, ...rowConditions }) as Condition[]
+
+const among = (all: Partial<Record<Condition, SQL>>, active: Condition[]): SQL | undefined =>
+  and(...active.map((name) => all[name]))
 
 /** With these, the best index depends on the values, so the query is planned afresh each time. */
 const PLANNED_AFRESH: Condition[] = ['types', 'minRent', 'maxRent', 'amenityKeys', 'south']
@@ -85,19 +95,24 @@ function fits(place: Region, index: number): SQL {
   return and(...keys.map((key) => eq(properties[key], given(key + index)))) ?? sql`true`
 }
 
-/** One ordered branch for each place, where an OR across them could use no index's order. */
+/**
+ * The page's ids. Each place is a branch that walks its own index in order, which an OR across them
+ * could not. `offset 0` keeps the row's own conditions out of that walk until the rest have passed.
+ */
 function matches({ places, order, limit }: Search, active: Condition[]): SQL {
-  const placeTests = (places.length ? places : [{}]).map(fits)
-  const branches = placeTests.map((inPlace, index) => {
-    const overlapping = places.some(isCell) ? [] : placeTests.slice(0, index)
-    const notYetListed = overlapping.map((earlier) => sql`(${earlier}) is not true`)
-    const filters = active.map((name) => conditions[name])
-    return sql`(select * from ${properties}
-      where ${and(sql`${properties.listed}`, inPlace, ...notYetListed, ...filters)}
-      order by ${orderings[order]} limit ${sql.raw(String(limit))})`
+  const ordering = orderings[order]
+  const first = sql.raw(`limit ${limit}`)
+  const key = order === 'newest' ? createdAt : rentMonthly
+  const ofRow = among(rowConditions, active)
+  const branches = (places.length ? places : [{}]).map((place, index) => {
+    const where = and(sql`${properties.listed}`, fits(place, index), among(conditions, active))
+    const walk = sql`select ${id}, ${key} from ${properties} where ${where} order by ${ordering}`
+    if (!ofRow) return sql`(${walk} ${first})`
+    return sql`(select * from (${walk} offset 0) as candidate
+      where (select ${ofRow} from ${properties} where ${id} = candidate.id) ${first})`
   })
-  return sql`(select * from (${sql.join(branches, sql` union all `)}) as ${properties}
-    order by ${orderings[order]} limit ${sql.raw(String(limit))}) as ${properties}`
+  return sql`array(
+    select id from (${sql.join(branches, sql` union `)}) as ${properties} order by ${ordering} ${first})`
 }
 
 type Finder<Row> = (ctx: Context, search: Search) => Promise<Row[]>
@@ -113,7 +128,8 @@ function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
       !active.some((name) => PLANNED_AFRESH.includes(name))
     return db
       .select({ row })
-      .from(matches(search, active))
+      .from(properties)
+      .where(sql`${id} = any(${matches(search, active)})`)
       .orderBy(orderings[search.order])
       .prepare(reusesPlan ? name : '')
   }
