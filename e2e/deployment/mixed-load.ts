@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises'
 
 import { expect } from 'vitest'
 
-import { addDays, dayOf, instantAt } from '@/contract/time'
+import { addDays, dayOf, instantAt, SECOND } from '@/contract/time'
 import { addConversation, history } from '@/server/testing/chat'
 import { apiClient } from '@/server/testing/client'
 import { addListing } from '@/server/testing/listings'
@@ -17,16 +17,29 @@ import { addHousehold, LEAK } from '@/server/testing/tickets'
 let turn = 0
 export const interruptions = { count: 0 }
 
+const PATIENCE = 90 * SECOND
+
+/** Repeats failing work, and at last gives up with its error. */
+async function persistently(work) {
+  for (const giveUpAt = Date.now() + PATIENCE; ; await pause(50)) {
+    try {
+      return await work()
+    } catch (error) {
+      if (Date.now() > giveUpAt) throw error
+    }
+  }
+}
+
 /** Repeats a request, on either server and under one key, until it is answered. */
-async function insist(urls, person, path, body) {
+function insist(urls, person, path, body) {
   const headers = { 'idempotency-key': randomUUID() }
-  for (;;) {
+  return persistently(async () => {
     const client = apiClient(urls[turn++ % 2], person.accessToken)
     const answer = await client.try.post(path, body, headers).catch((error) => error)
     if (answer.status < 500) return answer
     if (answer.cause?.code !== 'ECONNREFUSED') interruptions.count++
-    await pause(30)
-  }
+    throw new Error(`${path} was not answered`, { cause: answer })
+  })
 }
 
 async function allOf(person, path) {
@@ -72,9 +85,6 @@ export async function repairs(setUp, urls) {
     }
   }
 }
-
-/** The set-up server loses its database too. */
-const persistently = (work) => work().catch(() => pause(100).then(() => persistently(work)))
 
 async function addRivals(setUp) {
   const owner = await setUp.person('owner')

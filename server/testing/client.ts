@@ -8,8 +8,9 @@ async function connect(url, token) {
   const socket = io(url, { transports: ['websocket'], auth: { token }, reconnection: false })
   const heard = []
   socket.onAny((event, payload) => heard.push({ event, payload }))
+  // A server that dies during the handshake causes only a disconnect.
   await new Promise((resolve, reject) =>
-    socket.once('connect', resolve).once('connect_error', reject)
+    socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject)
   )
   return Object.assign(socket, {
     /** Every payload of an event so far, or every `{ event, payload }` when none is named. */
