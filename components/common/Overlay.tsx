@@ -5,7 +5,6 @@ import Modal from 'react-native-modal'
 
 import { colors } from '@/constants/theme'
 import { MODAL_MILLISECONDS, useModalTurn } from '@/hooks/common/useModalTurn'
-import { toast } from '@/lib/toast'
 
 import { ToastHost } from './ToastHost'
 
@@ -26,7 +25,6 @@ export function Overlay({ visible, onClose, label, entrance, children }: Props):
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={toast.handOver}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
       animationOut={slides ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={MODAL_MILLISECONDS}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
@@ -57,6 +57,7 @@ const config: ToastConfig = {
   notice: ({ isVisible, props }) => (isVisible ? <NoticeCard {...(props as Notice)} /> : null)
 }
 
-export const ToastHost = (): ReactElement => (
-  <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + 12} />
-)
+export function ToastHost(): ReactElement {
+  useEffect(() => toast.handOver, [])
+  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + 12} />
+}

@@ -8,8 +8,10 @@ import { listNotifications } from '@/contract/notifications'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { api, write } from '@/lib/api/base'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { toast } from '@/lib/toast'
 
 import { Button } from './Button'
+import { ConfirmDialog } from './ConfirmDialog'
 import { DayPicker } from './DayPicker'
 import { FormRupees, FormText } from './FormFields'
 import { Screen } from './Screen'
@@ -107,4 +109,12 @@ it('lets a day be picked only within its limits, and when it is free', async () 
   }
   expect(onChange.mock.calls).toEqual([['2028-02-29']])
   expect(await button('Next month')).toBeDisabled()
+})
+
+it('keeps a dialog’s toast on show after the dialog has gone', async () => {
+  const question = { title: 'Sure?', confirmLabel: 'Yes', onConfirm: () => toast.success('Saved') }
+  await renderScreen(<ConfirmDialog visible onClose={jest.fn()} {...question} />)
+  await press('Yes')
+  screen.rerender(<Screen />)
+  expect(screen.getByText('Saved')).toBeOnTheScreen()
 })
