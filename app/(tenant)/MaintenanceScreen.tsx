@@ -46,7 +46,7 @@ export default function MaintenanceScreen(): ReactElement {
               small
               variant="soft"
               icon="star-outline"
-              label="Rate the repair"
+              label="Rate"
               spokenLabel={`Rate the repair #${ticket.number}`}
               onPress={() => openLink(ticketLink(ticket.id))}
             />

@@ -34,7 +34,7 @@ export function PhotoPicker({ draft, reorderable = false, ...field }: Props): Re
             icon="camera-outline"
             label="Take photo"
             onPress={() => draft.add('camera')}
-            className="min-h-12"
+            className="min-h-12 gap-1.5 px-1"
           />
           <Button
             small
@@ -42,7 +42,7 @@ export function PhotoPicker({ draft, reorderable = false, ...field }: Props): Re
             icon="images-outline"
             label="Choose photos"
             onPress={() => draft.add('library')}
-            className="min-h-12"
+            className="min-h-12 gap-1.5 px-1"
           />
         </ButtonRow>
       )}

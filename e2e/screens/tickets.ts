@@ -93,7 +93,7 @@ export default [
     path: ticketAbout('geyser', '/complete'),
     shows: 'Before photos'
   },
-  { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: 'Rate the repair' },
+  { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: /^Rate$/ },
   { name: 'ticket-new', as: 'tenant', path: '/tickets/new', shows: 'Me too', docs: true },
   {
     name: 'ticket-verdict',

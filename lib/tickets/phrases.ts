@@ -14,9 +14,9 @@ export function formatSpan(span: number): string {
   return plural(Math.floor(span / DAY), 'day')
 }
 
-/** "Tomorrow, 10:00 am" */
+/** "Tomorrow, 10:00 am", which never wraps within the time. */
 export const formatMoment = (instant: Instant, now: number): string =>
-  `${formatNearDay(dayOf(instant), now)}, ${formatTime(instant)}`
+  `${formatNearDay(dayOf(instant), now)}, ${formatTime(instant).replace(' ', '\u00a0')}`
 
 export function duePhrase(ticket: Pick<TicketSummary, 'status' | 'dueAt'>, now: number): string {
   const span = formatSpan(Math.abs(Date.parse(ticket.dueAt) - now))
