@@ -3,9 +3,9 @@ import { delimiter, join } from 'node:path'
 
 import { defineConfig } from '@playwright/test'
 
-const chromiumOnPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .map((folder) => join(folder, 'chromium'))
+// The headless shell runs these tests in half the time of the whole browser.
+const chromiumOnPath = ['chromium-headless-shell', 'chromium']
+  .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
   .find(existsSync)
 
 export default defineConfig({

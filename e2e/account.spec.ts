@@ -18,13 +18,17 @@ const notify = (server, person, fields) =>
   })
 
 /** Resolves once the server has admitted the page's socket, which Socket.IO says with packet 40. */
-const reloadUntilLive = (page) =>
-  new Promise((resolve, reject) => {
+async function reloadUntilLive(page) {
+  const address = page.url()
+  // So that the socket of the page being left is not taken for the new one's.
+  await page.goto('about:blank')
+  await new Promise((resolve, reject) => {
     page.on('websocket', (socket) =>
       socket.on('framereceived', ({ payload }) => payload.startsWith('40') && resolve())
     )
-    page.reload().catch(reject)
+    page.goto(address).catch(reject)
   })
+}
 
 test('a newcomer signs up by e-mail, proves a phone, changes their details and deletes the account', async ({
   server,
