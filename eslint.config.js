@@ -36,7 +36,18 @@ const zones = [
 ]
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', '.cache', '.data', 'test-results', 'ios', 'android'] },
+  {
+    ignores: [
+      'dist',
+      '.expo',
+      '.cache',
+      '.data',
+      'test-results',
+      'ios',
+      'android',
+      'assets/generated'
+    ]
+  },
   expo,
   {
     settings: {

@@ -10,11 +10,10 @@ import { signOut } from '@/lib/session/lifecycle'
 
 import { ProvePhoneScreen } from './(auth)/ProvePhoneScreen'
 import { SignInScreen } from './(auth)/SignInScreen'
-import type { LoadScreen } from './areas/types'
-import { LazyScreen } from './navigation/LazyScreen'
+import { later } from './later'
 import { RoleNavigator } from './navigation/RoleNavigator'
 
-const loadOnboarding: LoadScreen = () => import('./(auth)/OnboardingScreen')
+const OnboardingScreen = later('OnboardingScreen')
 
 // Reading the account again must not render every open screen again.
 const RoleScreens = memo(RoleNavigator)
@@ -31,7 +30,7 @@ function SignedIn(): ReactElement {
       </Screen>
     )
   }
-  if (!user.role) return <LazyScreen load={loadOnboarding} />
+  if (!user.role) return <OnboardingScreen />
   if (!user.phone) return <ProvePhoneScreen />
   return <RoleScreens key={user.role} role={user.role} />
 }

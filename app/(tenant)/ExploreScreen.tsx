@@ -4,12 +4,16 @@ import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { Screen } from '@/components/common/Screen'
 import { Feed } from '@/components/listings/explore/Feed'
-import { FilterSheet, MapResults } from '@/components/listings/explore/later'
 import { PlaceSearch } from '@/components/listings/explore/PlaceSearch'
 import { QuickFilters } from '@/components/listings/explore/QuickFilters'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSearch } from '@/hooks/listings/useSearch'
 import { countFilters } from '@/lib/listings/search'
+
+import { later, SheetStandin } from '../later'
+
+const FilterSheet = later('FilterSheet', SheetStandin)
+const MapResults = later('MapResults')
 
 export default function ExploreScreen(): ReactElement {
   const { typed, settled, change } = useSearch()

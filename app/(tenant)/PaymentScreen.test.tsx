@@ -9,8 +9,6 @@ import { toast } from '@/lib/toast'
 
 import PaymentScreen from './PaymentScreen'
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
-
 const CHECKOUT_PATH = '/payments/payment-1/checkout?signature=abc'
 const ORDER = { providerOrderId: 'order_1', checkoutUrl: `http://inside:3000${CHECKOUT_PATH}` }
 const failed = heldBooking({

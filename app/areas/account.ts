@@ -1,8 +1,9 @@
 import { roles } from '@/contract/endpoint'
 
+import { later } from '../later'
 import type { Area, Pane } from './types'
 
-export const profilePane: Pane = { load: () => import('../(account)/ProfileScreen') }
+export const profilePane: Pane = { Content: later('ProfileScreen') }
 
 export const accountArea: Area = {
   screens: [
@@ -10,19 +11,19 @@ export const accountArea: Area = {
       path: '/notifications',
       roles,
       title: 'Notifications',
-      load: () => import('../(account)/NotificationsScreen')
+      Content: later('NotificationsScreen')
     },
     {
       path: '/profile/notifications',
       roles,
       title: 'Notification settings',
-      load: () => import('../(account)/NotificationSettingsScreen')
+      Content: later('NotificationSettingsScreen')
     },
     {
       path: '/profile/:contact(phone|email)',
       roles,
       title: 'Contact details',
-      load: () => import('../(account)/ContactScreen')
+      Content: later('ContactScreen')
     }
   ]
 }

@@ -1,8 +1,10 @@
+import DashboardScreen from '../(owner)/DashboardScreen'
+import { later } from '../later'
 import type { Area, Pane } from './types'
 
-export const staysPane: Pane = { load: () => import('../(tenant)/StaysSegment') }
-export const ownerBookingsPane: Pane = { load: () => import('../(owner)/OwnerBookingsSegment') }
-export const dashboardPane: Pane = { load: () => import('../(owner)/DashboardScreen') }
+export const staysPane: Pane = { Content: later('StaysSegment') }
+export const ownerBookingsPane: Pane = { Content: later('OwnerBookingsSegment') }
+export const dashboardPane: Pane = { Content: DashboardScreen }
 
 export const bookingsArea: Area = {
   screens: [
@@ -10,25 +12,25 @@ export const bookingsArea: Area = {
       path: '/properties/:id/book',
       roles: ['tenant'],
       title: 'Book now',
-      load: () => import('../(tenant)/BookScreen')
+      Content: later('BookScreen')
     },
     {
       path: '/bookings/:id/pay',
       roles: ['tenant'],
       title: 'Payment',
-      load: () => import('../(tenant)/PaymentScreen')
+      Content: later('PaymentScreen')
     },
     {
       path: '/bookings/:id',
       roles: ['tenant', 'owner'],
       title: 'Booking',
-      load: () => import('../(account)/BookingScreen')
+      Content: later('BookingScreen')
     },
     {
       path: '/income/:month',
       roles: ['owner'],
       title: 'Payments',
-      load: () => import('../(owner)/IncomeMonthScreen')
+      Content: later('IncomeMonthScreen')
     }
   ]
 }

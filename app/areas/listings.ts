@@ -1,9 +1,9 @@
 import ExploreScreen from '../(tenant)/ExploreScreen'
+import { later } from '../later'
 import type { Area, Pane } from './types'
 
-/** Most starts end here, so it comes with a browser's first load. */
-export const explorePane: Pane = { load: async () => ({ default: ExploreScreen }) }
-export const ownListingsPane: Pane = { load: () => import('../(owner)/OwnListingsScreen') }
+export const explorePane: Pane = { Content: ExploreScreen }
+export const ownListingsPane: Pane = { Content: later('OwnListingsScreen') }
 
 export const listingsArea: Area = {
   screens: [
@@ -11,19 +11,19 @@ export const listingsArea: Area = {
       path: '/properties/new',
       roles: ['owner'],
       title: 'New listing',
-      load: () => import('../(owner)/NewListingScreen')
+      Content: later('NewListingScreen')
     },
     {
       path: '/properties/:id',
       roles: ['tenant', 'owner'],
       title: 'Property',
-      load: () => import('../(account)/ListingScreen')
+      Content: later('ListingScreen')
     },
     {
       path: '/properties/:id/edit',
       roles: ['owner'],
       title: 'Edit listing',
-      load: () => import('../(owner)/EditListingScreen')
+      Content: later('EditListingScreen')
     }
   ]
 }

@@ -1,32 +1,23 @@
 import { roles } from '@/contract/endpoint'
 
+import { later } from '../later'
 import type { Area } from './types'
 
 export const staffArea: Area = {
   screens: [
-    {
-      path: '/staff',
-      roles: ['owner'],
-      title: 'Staff',
-      load: () => import('../(owner)/StaffScreen')
-    },
-    {
-      path: '/invitations',
-      roles,
-      title: 'Invitations',
-      load: () => import('../(account)/InvitationsScreen')
-    },
+    { path: '/staff', roles: ['owner'], title: 'Staff', Content: later('StaffScreen') },
+    { path: '/invitations', roles, title: 'Invitations', Content: later('InvitationsScreen') },
     {
       path: '/residents/new',
       roles: ['owner'],
       title: 'Add resident',
-      load: () => import('../(owner)/AddResidentScreen')
+      Content: later('AddResidentScreen')
     },
     {
       path: '/reports/maintenance',
       roles: ['owner'],
       title: 'Maintenance report',
-      load: () => import('../(owner)/MaintenanceReportScreen')
+      Content: later('MaintenanceReportScreen')
     }
   ]
 }

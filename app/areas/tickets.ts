@@ -6,20 +6,19 @@ import {
 } from '@/hooks/tickets/useBadges'
 import { useTasksOffline } from '@/hooks/tickets/useTasksOffline'
 
+import TasksScreen from '../(staff)/TasksScreen'
+import { later } from '../later'
 import type { Area, Pane } from './types'
 
 export const tenantTicketsPane: Pane = {
-  load: () => import('../(tenant)/MaintenanceScreen'),
+  Content: later('MaintenanceScreen'),
   useCount: useTenantsTurnCount
 }
 export const ticketInboxPane: Pane = {
-  load: () => import('../(owner)/TicketInboxSegment'),
+  Content: later('TicketInboxSegment'),
   useCount: useUnassignedCount
 }
-export const tasksPane: Pane = {
-  load: () => import('../(staff)/TasksScreen'),
-  useCount: useUnstartedCount
-}
+export const tasksPane: Pane = { Content: TasksScreen, useCount: useUnstartedCount }
 
 export const ticketsArea: Area = {
   screens: [
@@ -27,19 +26,14 @@ export const ticketsArea: Area = {
       path: '/tickets/new',
       roles: ['tenant', 'owner'],
       title: 'New ticket',
-      load: () => import('../(account)/NewTicketScreen')
+      Content: later('NewTicketScreen')
     },
-    {
-      path: '/tickets/:id',
-      roles,
-      title: 'Ticket',
-      load: () => import('../(account)/TicketScreen')
-    },
+    { path: '/tickets/:id', roles, title: 'Ticket', Content: later('TicketScreen') },
     {
       path: '/tickets/:id/complete',
       roles: ['owner', 'staff'],
       title: 'Complete the job',
-      load: () => import('../(account)/CompleteTicketScreen')
+      Content: later('CompleteTicketScreen')
     }
   ],
   background: [{ roles: ['staff'], useWork: useTasksOffline }]

@@ -2,12 +2,9 @@ import type { ComponentType } from 'react'
 
 import type { Role } from '@/contract/endpoint'
 
-/** On the web, each screen is downloaded apart from the first load. */
-export type LoadScreen = () => Promise<{ default: ComponentType }>
-
 /** What fills a tab, or one segment of a tab. */
 export interface Pane {
-  load: LoadScreen
+  Content: ComponentType
   /** The live number on its badge. */
   useCount?: () => number | undefined
 }
@@ -18,7 +15,7 @@ export interface StackScreen {
   roles: readonly Role[]
   /** For the browser's tab and history. */
   title: string
-  load: LoadScreen
+  Content: ComponentType
 }
 
 export interface Area {

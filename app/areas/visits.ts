@@ -2,15 +2,13 @@ import { visitRoles } from '@/contract/visits'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
 import { useVisitReminders, useVisitsAtHand } from '@/hooks/visits/useVisitUpkeep'
 
+import { later } from '../later'
 import type { Area, Pane } from './types'
 
-export const myVisitsPane: Pane = {
-  load: () => import('../(tenant)/MyVisitsSegment'),
-  useCount: useWaitingVisits
-}
+export const myVisitsPane: Pane = { Content: later('MyVisitsSegment'), useCount: useWaitingVisits }
 
 export const visitRequestsPane: Pane = {
-  load: () => import('../(owner)/VisitRequestsSegment'),
+  Content: later('VisitRequestsSegment'),
   useCount: useWaitingVisits
 }
 
@@ -20,25 +18,20 @@ export const visitsArea: Area = {
       path: '/properties/:id/visit',
       roles: ['tenant'],
       title: 'Schedule visit',
-      load: () => import('../(tenant)/ScheduleVisitScreen')
+      Content: later('ScheduleVisitScreen')
     },
-    {
-      path: '/visits/:id',
-      roles: visitRoles,
-      title: 'Visit',
-      load: () => import('../(account)/VisitScreen')
-    },
+    { path: '/visits/:id', roles: visitRoles, title: 'Visit', Content: later('VisitScreen') },
     {
       path: '/availability',
       roles: ['owner'],
       title: 'Availability',
-      load: () => import('../(owner)/AvailabilityScreen')
+      Content: later('AvailabilityScreen')
     },
     {
       path: '/properties/:id/visit-settings',
       roles: ['owner'],
       title: 'Visit settings',
-      load: () => import('../(owner)/VisitSettingsScreen')
+      Content: later('VisitSettingsScreen')
     }
   ],
   background: [

@@ -9,17 +9,21 @@ import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { colors } from '@/constants/theme'
 import type { Role } from '@/contract/endpoint'
+import { SECOND } from '@/contract/time'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { prepareOfflineStart } from '@/lib/device/offlineStart'
 import { connectNavigator, navigationRef, TABS_ROUTE } from '@/lib/navigation'
 import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
+import { loadLaterScreens } from '../later'
 import { FloatingTabBar } from './FloatingTabBar'
-import { LazyScreen, screenOf } from './LazyScreen'
 import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
 import { segmentsOf, tabsByRole } from './tabs'
 import { TabScene } from './TabScene'
+
+/** Long enough for the first screen to have had the network to itself. */
+const HEAD_START = 2 * SECOND
 
 const Stack = createNativeStackNavigator()
 const Tabs = createBottomTabNavigator()
@@ -62,23 +66,23 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
   )
 
   useEffect(() => () => connectNavigator(null), [])
+  useEffect(() => {
+    const loadTheRest = (): void => void loadLaterScreens().then(prepareOfflineStart, noop)
+    const timer = setTimeout(loadTheRest, HEAD_START)
+    return () => clearTimeout(timer)
+  }, [])
 
   function onReady(): void {
     connectNavigator(paths)
     resumeInterruptedPick().catch(noop)
-    const screens = [...tabsByRole[role].flatMap((tab) => [...tab.panes]), ...screensFor(role)]
-    for (const { load } of screens) screenOf(load)
-    prepareOfflineStart()
   }
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={TABS_ROUTE}>{() => <RoleTabs role={role} />}</Stack.Screen>
-        {screensFor(role).map(({ path, title, load }) => (
-          <Stack.Screen key={path} name={path} options={{ title }}>
-            {() => <LazyScreen load={load} />}
-          </Stack.Screen>
+        {screensFor(role).map(({ path, title, Content }) => (
+          <Stack.Screen key={path} name={path} component={Content} options={{ title }} />
         ))}
         <Stack.Screen
           name={NOT_FOUND_ROUTE}

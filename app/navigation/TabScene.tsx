@@ -7,14 +7,13 @@ import { Segments } from '@/components/common/Segments'
 import { useParams } from '@/hooks/common/useParams'
 import { openLink } from '@/lib/navigation'
 
-import { LazyScreen } from './LazyScreen'
 import { segmentsOf, usePaneCounts, type Tab } from './tabs'
 
 function SegmentedScreen({ tab }: { tab: Tab }): ReactElement {
   const { segment: chosen } = useParams<{ segment: string }>()
   const counts = usePaneCounts(tab)
   const segments = segmentsOf(tab)
-  const { load } = segments.find(({ name }) => name === chosen) ?? tab.panes[0]
+  const { Content } = segments.find(({ name }) => name === chosen) ?? tab.panes[0]
   return (
     <Screen title={tab.label} scroll={false}>
       <View className="px-4 pb-2">
@@ -29,7 +28,7 @@ function SegmentedScreen({ tab }: { tab: Tab }): ReactElement {
           onChange={(name) => openLink(tab.path + name)}
         />
       </View>
-      <LazyScreen key={chosen} load={load} />
+      <Content />
     </Screen>
   )
 }
@@ -37,13 +36,10 @@ function SegmentedScreen({ tab }: { tab: Tab }): ReactElement {
 export function TabScene({ tab }: { tab: Tab }): ReactElement {
   // A browser would still let the keyboard reach the controls of a tab that lies beneath another.
   const hidden = !useIsFocused() && Platform.OS === 'web'
+  const [{ Content }] = tab.panes
   return (
     <View className="flex-1" style={{ display: hidden ? 'none' : 'flex' }}>
-      {tab.panes.length > 1 ? (
-        <SegmentedScreen tab={tab} />
-      ) : (
-        <LazyScreen load={tab.panes[0].load} />
-      )}
+      {tab.panes.length > 1 ? <SegmentedScreen tab={tab} /> : <Content />}
     </View>
   )
 }

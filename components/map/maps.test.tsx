@@ -20,7 +20,6 @@ jest.mock('expo-location', () => ({
 }))
 jest.mock('@/lib/map/unpackTiles', () => ({ unpackTiles: async () => 'file:///tiles' }))
 jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'file:///android_asset/www.bundle' }))
-jest.mock('@expo/dom-webview', () => jest.requireActual('@/lib/testing/maps').webView)
 
 const BENGALURU = boundsAround({ lat: 12.97, lng: 77.65 }, 14)
 const BANER = { lat: 18.56, lng: 73.786 }

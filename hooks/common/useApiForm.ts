@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod'
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema'
 import cloneDeep from 'lodash/cloneDeep'
 import has from 'lodash/has'
 import mapValues from 'lodash/mapValues'
@@ -41,7 +41,7 @@ export function useApiForm<Values extends FieldValues>({
   onSubmit
 }: Options<Values>): ApiForm<Values> {
   const form = useForm<Values>({
-    resolver: zodResolver(schema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(schema, undefined, { raw: true }),
     defaultValues: { ...defaultValues, ...(draftKey && readDraft<Partial<Values>>(draftKey)) }
   })
   const { subscribe } = form

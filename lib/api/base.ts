@@ -25,23 +25,27 @@ type BaseQuery = BaseQueryFn<
 >
 type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
 type Tag = Topic | { type: Topic; id: string }
-type CacheState = { api: { queries: Record<string, { data?: unknown } | undefined> } }
+type CacheState = {
+  api: { queries: Record<string, { data?: unknown; originalArgs?: unknown } | undefined> }
+}
 
 /** A list opens as it was left, until its answer comes. A record waits: a form may start from it. */
-function showLastRun({ queryCacheKey = '', dispatch }: BaseQueryApi): void {
+function showLastRun(
+  { queryCacheKey = '', endpoint, dispatch }: BaseQueryApi,
+  args: unknown
+): void {
   const page = takeCopyFromLastRun(queryCacheKey)
   if (!page) return
-  const patches = [{ op: 'replace', path: [], value: { pages: [page], pageParams: [''] } }]
-  dispatch({
-    type: api.internalActions.queryResultPatched.type,
-    payload: { queryCacheKey, patches }
-  })
+  const value = { pages: [page], pageParams: [''] }
+  const patches = [{ op: 'replace' as const, path: [], value }]
+  dispatch(api.util.patchQueryData(endpoint as never, args as never, patches))
 }
 
 const baseQuery: BaseQuery = async ({ endpoint, args, isList }, context) => {
   const { queryCacheKey = '', getState } = context
-  const onScreen = (getState() as CacheState).api.queries[queryCacheKey]?.data
-  if (isList && !onScreen) showLastRun(context)
+  const { data: onScreen, originalArgs } =
+    (getState() as CacheState).api.queries[queryCacheKey] ?? {}
+  if (isList && !onScreen) showLastRun(context, originalArgs)
   try {
     return {
       data: await (endpoint.creates ? sendOnce(endpoint, args, context) : send(endpoint, args))

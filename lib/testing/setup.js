@@ -62,6 +62,8 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => require('./images').manipulator)
 jest.mock('expo-notifications', () => require('./notifications').notifications)
 jest.mock('react-native-maps', () => require('./maps').maps)
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('@expo/dom-webview', () => require('./maps').webView)
 jest.mock('socket.io-client', () => ({ io: () => require('./socket').socket }))
 
 jest.mock('@bugsnag/expo', () => ({

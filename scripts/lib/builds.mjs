@@ -37,17 +37,9 @@ async function buildServer() {
   })
 }
 
-/** Keeps the code that later screens share out of the first load: see offlineStart.web.ts. */
-function postponeSharedCode(page) {
-  const script = /<script src="([^"]+__common[^"]+)" defer><\/script>/
-  const html = readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1">')
-  writeFileSync(page, html)
-}
-
 function buildWeb() {
   const args = ['export', '--platform', 'web', '--output-dir', 'dist/web']
   runTool('expo/bin/cli', args, expoEnvironment)
-  postponeSharedCode(join(root, 'dist/web/index.html'))
   for (const path of filesIn('dist/web', { recursive: true })) {
     if (!/\.(js|css|ttf)$/.test(path)) continue
     // Chromium then compiles it beside the download, and not function by function as it starts.
@@ -78,6 +70,7 @@ const targets = {
       'hooks',
       'lib',
       'public',
+      'scripts/lib',
       'utils'
     ],
     build: buildWeb

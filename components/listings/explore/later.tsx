@@ -1,2 +1,0 @@
-export { FilterSheet } from './FilterSheet'
-export { MapResults } from './MapResults'
