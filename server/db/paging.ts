@@ -9,6 +9,9 @@ export const cursorNumber = z.int()
 export const cursorId = z.guid()
 export const cursorInstant = z.iso.datetime().startsWith('2')
 
+/** Sorts before every other id. */
+export const NIL_ID = '00000000-0000-0000-0000-000000000000'
+
 /** The sort key of the last row that the caller has seen. */
 export function readCursor<Key>(key: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
   if (cursor === undefined) return undefined

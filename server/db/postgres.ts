@@ -10,6 +10,8 @@ function openPool(url: string, log: Logger, size: number): pg.Pool {
     max: size,
     keepAlive: true,
     pipeline: true,
+    // Compiling a query takes far longer than running any of ours.
+    options: '-c jit=off',
     connectionTimeoutMillis: 20_000,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 600_000,

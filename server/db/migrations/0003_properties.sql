@@ -59,22 +59,22 @@ create index properties_newest_in_postal_code
   include (amenity_bits) where listed;
 create index properties_newest_in_cell
   on properties (cell, created_at, id, lat_in_cell, lng_in_cell, type, rent_monthly, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, title, lat, lng) where listed;
 create index properties_cheapest
   on properties (rent_monthly, id, type, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 create index properties_cheapest_in_city
   on properties (city_key, rent_monthly, id, type, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 create index properties_cheapest_in_area
   on properties (area_key, rent_monthly, id, city_key, type, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 create index properties_cheapest_in_postal_code
   on properties (postal_code, rent_monthly, id, type, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 create index properties_cheapest_in_cell
   on properties (cell, rent_monthly, id, lat_in_cell, lng_in_cell, type, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at, title, lat, lng) where listed;
 
 -- Type and rent go together: in order of rent, a city's first mansion comes after all of its flats.
 create index properties_newest_of_type
@@ -85,10 +85,10 @@ create index properties_newest_of_type_in_city
   include (amenity_bits) where listed;
 create index properties_cheapest_of_type
   on properties (type, rent_monthly, id, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 create index properties_cheapest_of_type_in_city
   on properties (city_key, type, rent_monthly, id, verified)
-  include (amenity_bits) where listed;
+  include (amenity_bits, created_at) where listed;
 
 -- An area all but names its city. Taken as independent, the two would seem to match almost nothing.
 create statistics properties_area_and_city (dependencies, mcv) on area_key, city_key from properties;

@@ -28,7 +28,9 @@ create index bookings_by_tenant on bookings (tenant_id, start_date, id);
 create index bookings_by_owner on bookings (owner_id, start_date, id);
 create index bookings_by_property on bookings (property_id, tenant_id);
 create index bookings_live_by_owner on bookings (owner_id, start_date, id) where holds_bed;
-create index bookings_live_by_property on bookings (property_id, end_date) where holds_bed;
+-- It holds all that availability reads, so the planner prefers it to the constraint's slower index.
+create index bookings_live_by_property on bookings (property_id, end_date)
+  include (bed, start_date, hold_expires_at) where holds_bed;
 create index bookings_holds on bookings (hold_expires_at) where hold_expires_at is not null;
 create index bookings_starting on bookings (start_date) where status = 'confirmed';
 create index bookings_ending on bookings (end_date) where status = 'active';

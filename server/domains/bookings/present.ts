@@ -1,5 +1,5 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm'
-import { alias, type PgTable } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
 import { booking as bookingSchema, type BookedProperty } from '@/contract/bookings'
@@ -8,6 +8,7 @@ import { isHeld, statusAt } from '@/contract/bookings/rules'
 import type { Json } from '@/contract/endpoint'
 
 import type { Context } from '../../context'
+import { columnsNamed, dateOrNull, jsonListOf, jsonOf } from '../../db/json'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
@@ -21,35 +22,26 @@ export type StoredBooking = Json<Omit<BookingAnswer, 'property' | 'readAt' | 'pa
   property: PropertyColumns
 }
 
-/** The columns of `table` that are named in `fields`, as arguments of `json_build_object`. */
-const pairs = (table: PgTable, fields: string[]): SQL =>
-  sql.join(
-    Object.entries(getTableColumns(table))
-      .filter(([name]) => fields.includes(name))
-      .map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
-    sql`, `
-  )
-
 export const owners = alias(users, 'owners')
 const { shape } = bookingSchema
 
-/** One JSON value a row, which Node reads several times faster than forty typed columns. */
-export const storedBooking = sql<StoredBooking>`json_build_object(
-  ${pairs(bookings, Object.keys(shape))},
-  'property', json_build_object(
-    ${pairs(properties, [...Object.keys(shape.property.shape), 'coverPhotoId'])}),
-  'tenant', json_build_object(${pairs(users, Object.keys(shape.tenant.shape))}),
-  'owner', json_build_object(${pairs(owners, Object.keys(shape.owner.shape))}),
-  'payments', array(
-    select json_build_object(${pairs(payments, Object.keys(payment.shape))})
-    from ${payments} where ${payments.bookingId} = ${bookings.id} order by ${payments.sequence}))`
+export const storedBooking = jsonOf<StoredBooking>({
+  ...columnsNamed(bookings, Object.keys(shape)),
+  property: jsonOf(
+    columnsNamed(properties, [...Object.keys(shape.property.shape), 'coverPhotoId'])
+  ),
+  tenant: jsonOf(columnsNamed(users, Object.keys(shape.tenant.shape))),
+  owner: jsonOf(columnsNamed(owners, Object.keys(shape.owner.shape))),
+  payments: jsonListOf(
+    columnsNamed(payments, Object.keys(payment.shape)),
+    sql`from ${payments} where ${payments.bookingId} = ${bookings.id} order by ${payments.sequence}`
+  )
+})
 
 export const presentProperty = (ctx: Context, property: PropertyColumns): BookedProperty => ({
   ...property,
   cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
 })
-
-const dateOrNull = (instant: string | null): Date | null => (instant ? new Date(instant) : null)
 
 const presentPayment = (stored: Payment, held: boolean): z.input<typeof payment> => ({
   ...stored,

@@ -7,7 +7,7 @@ import { day } from '@/contract/fields'
 import type { Page } from '@/contract/paging'
 
 import type { Caller, Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { builtForShape, type Db } from '../../db/database'
 import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { bookings } from '../../db/schema/bookings'
@@ -29,17 +29,16 @@ const selectBookings = (db: Db) =>
 const partyColumn = { tenant: bookings.tenantId, owner: bookings.ownerId }
 type Party = Caller<keyof typeof partyColumn>
 
-const bookingOf = (role: Party['role']) =>
-  builtOnce((db) =>
+const bookingOf = (db: Db, role: Party['role']) =>
+  builtForShape(db, `booking of ${role}`, (name) =>
     selectBookings(db)
       .where(and(eq(bookings.id, placeholder('id')), eq(partyColumn[role], placeholder('userId'))))
-      .prepare(`booking_of_${role}`)
+      .prepare(name)
   )
-const bookingByRole = { tenant: bookingOf('tenant'), owner: bookingOf('owner') }
 
 export async function readBooking(ctx: Context, user: Caller, id: string): Promise<BookingAnswer> {
   if (user.role !== 'tenant' && user.role !== 'owner') throw notFound()
-  const { stored } = found(await bookingByRole[user.role](ctx.db).execute({ id, userId: user.id }))
+  const { stored } = found(await bookingOf(ctx.db, user.role).execute({ id, userId: user.id }))
   return presentBooking(ctx, stored)
 }
 
@@ -50,11 +49,12 @@ const inPeriod: Record<BookingPeriod, SQL | undefined> = {
 }
 
 /** Upcoming stays come soonest first, and all others latest first. */
-function listQuery(name: string, role: Party['role'], given: BookingsQuery) {
+function listQuery(db: Db, role: Party['role'], given: BookingsQuery) {
   const { period, status, propertyId, cursor } = given
   const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
   const seen = sql`(${placeholder('seenDay')}::date, ${placeholder('seenId')}::uuid)`
-  return builtOnce((db) =>
+  const shape = ['bookings', role, period, !status, !propertyId, !cursor].join()
+  return builtForShape(db, shape, (name) =>
     selectBookings(db)
       .where(
         and(
@@ -71,9 +71,6 @@ function listQuery(name: string, role: Party['role'], given: BookingsQuery) {
   )
 }
 
-/** One statement for each set of filters that is in use. */
-const listQueries = new Map<string, ReturnType<typeof listQuery>>()
-
 const cursorKey = z.tuple([day, cursorId])
 
 export async function pageOfBookings(
@@ -81,13 +78,9 @@ export async function pageOfBookings(
   user: Party,
   query: BookingsQuery
 ): Promise<Page<BookingAnswer>> {
-  const { period, status, propertyId, cursor, limit } = query
+  const { status, propertyId, cursor, limit } = query
   const [seenDay, seenId] = readCursor(cursorKey, cursor) ?? []
-  const name = ['bookings', user.role, period, !status, !propertyId, !cursor].join('_')
-  const statement = listQueries.get(name) ?? listQuery(name, user.role, query)
-  listQueries.set(name, statement)
-
-  const rows = await statement(ctx.db).execute({
+  const rows = await listQuery(ctx.db, user.role, query).execute({
     ...momentAt(ctx.clock.now()),
     ...{ status, propertyId, seenDay, seenId },
     userId: user.id,

@@ -8,7 +8,7 @@ import { addMonths, instantAt, monthOf } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
-import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
+import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
@@ -16,7 +16,6 @@ import { properties } from '../../db/schema/properties'
 type Entry = z.input<typeof incomeEntry>
 
 const { placeholder } = sql
-const NIL_ID = '00000000-0000-0000-0000-000000000000'
 const NO_MONEY = { amount: 0, deposits: 0 }
 const movedAt = { payment: payments.paidAt, refund: payments.refundedAt }
 

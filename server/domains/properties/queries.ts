@@ -6,6 +6,7 @@ import type { property } from '@/contract/properties'
 
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
+import { columnsNamed, jsonListOf, jsonOf } from '../../db/json'
 import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { photos } from '../../db/schema/media'
@@ -13,7 +14,7 @@ import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
 import { momentAt } from '../bookings/conditions'
 import { presentPhoto } from '../media/urls'
-import { presentSummary, summaryRow, type Summary } from './summaries'
+import { presentSummary, summaryFields, type Summary, type SummaryRow } from './summaries'
 
 export type Detail = z.output<typeof property>
 
@@ -25,11 +26,12 @@ export const isOwnListing = and(
   ownedBy(sql.placeholder('ownerId'))
 )
 
-const gallery = sql<Parameters<typeof presentPhoto>[1][] | null>`(
-  select json_agg(json_build_object(
-    'id', ${photos.id}, 'parentType', ${photos.parentType}, 'width', ${photos.width},
-    'height', ${photos.height}, 'order', ${photos.order}) order by ${photos.order})
-  from ${photos} where ${photos.parentId} = ${properties.id})`
+const summaryRow = jsonOf<SummaryRow>(summaryFields)
+
+const gallery = jsonListOf<Parameters<typeof presentPhoto>[1]>(
+  columnsNamed(photos, ['id', 'parentType', 'width', 'height', 'order']),
+  sql`from ${photos} where ${photos.parentId} = ${properties.id} order by ${photos.order}`
+)
 
 const detailOf = builtOnce((db) =>
   db
@@ -59,7 +61,7 @@ export async function readProperty(ctx: Context, readerId: string, id: string): 
     await detailOf(ctx.db).execute({ id, readerId, ...moment })
   )
   return Object.assign(presentSummary(ctx, summary, moment), rest, {
-    photos: (gallery ?? []).map((photo) => presentPhoto(ctx, photo))
+    photos: gallery.map((photo) => presentPhoto(ctx, photo))
   })
 }
 

@@ -1,16 +1,17 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import { DEFAULT_PAGE_SIZE } from '@/contract/paging'
 import type { PropertyPin, PropertyType, SearchOrder } from '@/contract/properties'
 
 import type { Context } from '../../context'
-import { builtForShape, type Db } from '../../db/database'
+import { builtForShape, onlyRow, type Db } from '../../db/database'
+import { jsonListOf, ONE_ROW } from '../../db/json'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { isLiveBooking, momentAt } from '../bookings/conditions'
 import type { PlaceFilter } from '../places'
 import type { CellFilter } from './grid'
-import { summaryRow, type Moment, type SummaryRow } from './summaries'
+import { summaryFields, type Moment, type SummaryRow } from './summaries'
 
 const { placeholder: given } = sql
 const { id, title, type, lat, lng, rentMonthly, createdAt, nightlyRate } = properties
@@ -96,29 +97,34 @@ function fits(place: Region, index: number): SQL {
 }
 
 /**
- * The page's ids. Each place is a branch that walks its own index in order, which an OR across them
+ * The page, with the `carried` columns. Each place is a branch that walks its own index in order, which an OR across them
  * could not. `offset 0` keeps the row's own conditions out of that walk until the rest have passed.
  */
-function matches({ places, order, limit }: Search, active: Condition[]): SQL {
+function matches(
+  { places, order, limit }: Search,
+  active: Condition[],
+  carried: SQLWrapper[]
+): SQL {
   const ordering = orderings[order]
   const first = sql.raw(`limit ${limit}`)
-  const key = order === 'newest' ? createdAt : rentMonthly
+  const columns = sql.join([...new Set([...carried, createdAt, rentMonthly])], sql`, `)
   const ofRow = among(rowConditions, active)
   const branches = (places.length ? places : [{}]).map((place, index) => {
     const where = and(sql`${properties.listed}`, fits(place, index), among(conditions, active))
-    const walk = sql`select ${id}, ${key} from ${properties} where ${where} order by ${ordering}`
+    const walk = sql`select ${columns} from ${properties} where ${where} order by ${ordering}`
     if (!ofRow) return sql`(${walk} ${first})`
     return sql`(select * from (${walk} offset 0) as candidate
       where (select ${ofRow} from ${properties} where ${id} = candidate.id) ${first})`
   })
-  return sql`array(
-    select id from (${sql.join(branches, sql` union `)}) as ${properties} order by ${ordering} ${first})`
+  return sql`from (${sql.join(branches, sql` union `)}) as ${properties} order by ${ordering} ${first}`
 }
+
+type PageSql<Row> = (search: Search, active: Condition[]) => SQL<Row[]>
 
 type Finder<Row> = (ctx: Context, search: Search) => Promise<Row[]>
 
 /** Builds a query once for each shape of search, and reuses its plan where one plan suits all. */
-function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
+function finderOf<Row>(kind: string, pageOf: PageSql<Row>): Finder<Row> {
   const build = (db: Db, search: Search, active: Condition[], name: string) => {
     // Every connection keeps its named plans for good, so only the common shapes get one.
     const reusesPlan =
@@ -127,10 +133,8 @@ function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
       !search.places.some(isCell) &&
       !active.some((name) => PLANNED_AFRESH.includes(name))
     return db
-      .select({ row })
-      .from(properties)
-      .where(sql`${id} = any(${matches(search, active)})`)
-      .orderBy(orderings[search.order])
+      .select({ rows: pageOf(search, active) })
+      .from(ONE_ROW)
       .prepare(reusesPlan ? name : '')
   }
 
@@ -144,16 +148,23 @@ function finderOf<Row>(kind: string, row: SQL<Row>): Finder<Row> {
     places.forEach((place, index) => {
       for (const [key, value] of Object.entries(place)) values[key + index] = value
     })
-    return (await query.execute(values)).map((result) => result.row as Row)
+    return onlyRow(await query.execute(values)).rows
   }
 }
 
-export const findSummaries = finderOf<SummaryRow>('summaries', summaryRow)
+export const findSummaries = finderOf<SummaryRow>('summaries', (search, active) =>
+  jsonListOf(
+    summaryFields,
+    sql`from ${properties} where ${id} = any(array(select id ${matches(search, active, [id])}))
+      order by ${orderings[search.order]}`
+  )
+)
 
-export const findPins = finderOf(
-  'pins',
-  sql<PropertyPin>`json_build_object(
-    'id', ${id}, 'title', ${title}, 'lat', ${lat}, 'lng', ${lng}, 'rentMonthly', ${rentMonthly})`
+/** The cells' indexes hold all of these, so a map's pins need no rows. */
+const pinFields = { id, title, lat, lng, rentMonthly }
+
+export const findPins = finderOf<PropertyPin>('pins', (search, active) =>
+  jsonListOf(pinFields, matches(search, active, Object.values(pinFields)))
 )
 
 export async function hasListingsIn(ctx: Context, places: PlaceFilter[]): Promise<boolean> {

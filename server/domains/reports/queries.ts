@@ -5,6 +5,7 @@ import { instantAt } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
+import { ONE_ROW } from '../../db/json'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
@@ -52,7 +53,7 @@ const figures = builtOnce((db) =>
       medianSecondsToAssign: medianWait(tickets.assignedAt, createdAt),
       medianSecondsToFix: medianWait(completedAt, closedAt)
     })
-    .from(sql`(select) as one_row`)
+    .from(ONE_ROW)
     .prepare('maintenance_figures')
 )
 

@@ -1,65 +1,59 @@
-import { count, eq, sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 
+import type { Role } from '@/contract/endpoint'
 import { MAX_OVERDUE_COUNT, type TicketCounts } from '@/contract/tickets/records'
 import type { TicketStatus } from '@/contract/tickets/terms'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
+import { jsonListOf, ONE_ROW } from '../../db/json'
 import { tickets, ticketTallies } from '../../db/schema/tickets'
-import { viewerValues, type Viewer } from './access'
-import { builtForFilters, isOverdue, matching, type Filters } from './filters'
+import { viewerValues, visibility, type Viewer } from './access'
+import { isOverdue, matching, type Filters } from './filters'
 
-interface Tally {
+export interface Tally {
   status: TicketStatus
   count: number
+  /** Of all statuses together. */
   overdue: number
 }
 
-function toCounts(tallies: Tally[], overdue: number): TicketCounts {
+export function toCounts(tallies: Tally[]): TicketCounts {
   const counts = { submitted: 0, assigned: 0, in_progress: 0, completed: 0, cancelled: 0 }
   for (const tally of tallies) counts[tally.status] = tally.count
   const open = counts.submitted + counts.assigned + counts.in_progress
-  return { ...counts, open, overdue: Math.min(overdue, MAX_OVERDUE_COUNT) }
+  return { ...counts, open, overdue: Math.min(tallies[0]?.overdue ?? 0, MAX_OVERDUE_COUNT) }
 }
-
-const keptTallies = builtOnce((db) => {
-  const ownerId = sql.placeholder('ownerId')
-  const overdue = sql<number>`(select count(*)::int from (
-    select from tickets
-    where owner_id = ${ownerId} and parent_id is null and closed_at is null
-      and due_at <= ${sql.placeholder('now')}
-    order by due_at limit ${sql.raw(String(MAX_OVERDUE_COUNT))}) capped)`
-  return db
-    .select({ status: ticketTallies.status, count: ticketTallies.count, overdue })
-    .from(ticketTallies)
-    .where(eq(ticketTallies.ownerId, ownerId))
-    .prepare('ticket_tallies')
-})
 
 /** All of an owner's tickets, at a cost that does not grow with them. */
-export async function ownersCounts(ctx: Context, ownerId: string): Promise<TicketCounts> {
-  const tallies = await keptTallies(ctx.db).execute({ ownerId, now: ctx.clock.now().toISOString() })
-  return toCounts(tallies, tallies[0]?.overdue ?? 0)
+const keptTallies = jsonListOf<Tally>(
+  {
+    status: ticketTallies.status,
+    count: ticketTallies.count,
+    overdue: sql`(select count(*) from (
+      select from ${tickets} where ${visibility('owner')} and ${isOverdue}
+      order by ${tickets.dueAt} limit ${sql.raw(String(MAX_OVERDUE_COUNT))}) capped)`
+  },
+  sql`from ${ticketTallies} where ${ticketTallies.ownerId} = ${sql.placeholder('viewerId')}`
+)
+
+export function talliesWithin(role: Role, scope: Filters): SQL<Tally[]> {
+  if (role === 'owner' && !Object.keys(scope).length) return keptTallies
+  return jsonListOf(
+    {
+      status: tickets.status,
+      count: sql`count(*)`,
+      overdue: sql`sum(count(*) filter (where ${isOverdue})) over ()`
+    },
+    sql`from ${tickets} where ${matching(role, scope)} group by ${tickets.status}`
+  )
 }
 
-export async function countsWithin(
-  ctx: Context,
-  viewer: Viewer,
-  scope: Filters
-): Promise<TicketCounts> {
-  const tallies = await builtForFilters(ctx.db, ['counts', viewer.role, scope], () =>
-    ctx.db
-      .select({
-        status: tickets.status,
-        count: count(),
-        overdue: sql<number>`(count(*) filter (where ${isOverdue}))::int`
-      })
-      .from(tickets)
-      .where(matching(viewer.role, scope))
-      .groupBy(tickets.status)
-  ).execute({ ...viewerValues(viewer), ...scope, now: ctx.clock.now() })
-  return toCounts(
-    tallies,
-    tallies.reduce((sum, tally) => sum + tally.overdue, 0)
-  )
+const talliesOfOwner = builtOnce((db) =>
+  db.select({ tallies: keptTallies }).from(ONE_ROW).prepare('ticket_tallies')
+)
+
+export async function ownersCounts(ctx: Context, owner: Viewer): Promise<TicketCounts> {
+  const values = { ...viewerValues(owner), now: ctx.clock.now() }
+  return toCounts(onlyRow(await talliesOfOwner(ctx.db).execute(values)).tallies)
 }

@@ -5,13 +5,14 @@ import type { TicketEvent, TicketPhoto, ticket as ticketRecord } from '@/contrac
 import { isOpen } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
+import { jsonOf } from '../../db/json'
 import type { PhotoRow } from '../../db/schema/media'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
 import { found } from '../../errors'
 import { presentPhoto } from '../media/urls'
 import { builtForEachRole, viewerValues, type Viewer } from './access'
-import { presentSummary, summaryColumn } from './summaries'
+import { presentSummary, summaryFields, type StoredSummary } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
 type StoredEvent = TicketEvent & { photoIds: string[] }
@@ -58,7 +59,7 @@ const detail = builtForEachRole((db, isVisible, role) => {
   const { ownerId, entryPermission, entryFrom, entryTo, waitingUntil } = tickets
   return db
     .select({
-      summary: summaryColumn,
+      summary: jsonOf<StoredSummary>(summaryFields),
       ...{ ownerId, entryPermission, entryFrom, entryTo, waitingUntil },
       place: {
         address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,

@@ -1,4 +1,4 @@
-import { and, lt, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Role } from '@/contract/endpoint'
@@ -7,65 +7,35 @@ import type { TicketQuery } from '@/contract/tickets/inputs'
 import type { TicketCounts } from '@/contract/tickets/records'
 
 import type { Context } from '../../context'
-import type { Db } from '../../db/database'
-import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
+import { onlyRow, type Db } from '../../db/database'
+import { jsonListOf, ONE_ROW } from '../../db/json'
+import { cursorId, cursorNumber, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { tickets } from '../../db/schema/tickets'
 import { viewerValues, type Viewer } from './access'
-import { countsWithin, ownersCounts } from './count-queries'
+import { talliesWithin, toCounts } from './count-queries'
 import { builtForFilters, choiceOf, matching, scopeOf, type Filters } from './filters'
-import { presentSummary, summaryColumn, type StoredSummary, type Summary } from './summaries'
+import { presentSummary, summaryFields, type StoredSummary, type Summary } from './summaries'
 
 /** Both sort keys put every open ticket below this and every closed one above. */
 const FIRST_CLOSED = 30_000_000_000
-const NIL = '00000000-0000-0000-0000-000000000000'
 const cursorKey = z.tuple([cursorNumber, z.int32(), cursorId])
 
 const { placeholder } = sql
 
-function pageQuery(db: Db, role: Role, filters: Filters) {
+/** `counted` is the scope of the counts that come with the page, if any do. */
+function pageQuery(db: Db, role: Role, filters: Filters, counted: Filters | null) {
   const order = role === 'staff' ? tickets.taskOrder : tickets.inboxOrder
-  const { number, id } = tickets
-  const last = sql`(${placeholder('order')}, ${placeholder('number')}, ${placeholder('id')})`
+  const key = sql`${order}, ${tickets.number}, ${tickets.id}`
+  const last = sql`${placeholder('order')}, ${placeholder('number')}, ${placeholder('id')}`
+  const page = sql`from ${tickets}
+    where ${matching(role, filters)} and (${key}) > (${last}) and ${order} < ${placeholder('end')}
+    order by ${key} limit ${placeholder('limit')}`
   return db
-    .select({ summary: summaryColumn, order })
-    .from(tickets)
-    .where(
-      and(
-        matching(role, filters),
-        sql`(${order}, ${number}, ${id}) > ${last}`,
-        lt(order, placeholder('end'))
-      )
-    )
-    .orderBy(order, number, id)
-    .limit(placeholder('limit'))
-}
-
-function rowsFor(
-  ctx: Context,
-  viewer: Viewer,
-  query: TicketQuery
-): Promise<{ summary: StoredSummary; order: number }[]> {
-  const { status } = query
-  const start = status === 'closed' ? FIRST_CLOSED : 0
-  const [order, number, id] = readCursor(cursorKey, query.cursor) ?? [start, 0, NIL]
-  const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
-  const filters = { ...scopeOf(query), ...choiceOf(query) }
-  const page = { order, number, id, end, limit: query.limit + 1, now: ctx.clock.now() }
-  return builtForFilters(ctx.db, ['page', viewer.role, filters], () =>
-    pageQuery(ctx.db, viewer.role, filters)
-  ).execute({ ...viewerValues(viewer), ...filters, ...page })
-}
-
-function countsFor(
-  ctx: Context,
-  viewer: Viewer,
-  query: TicketQuery
-): Promise<TicketCounts> | undefined {
-  if (query.cursor || viewer.role === 'staff') return undefined
-  const scope = scopeOf(query)
-  return viewer.role === 'owner' && !Object.keys(scope).length
-    ? ownersCounts(ctx, viewer.id)
-    : countsWithin(ctx, viewer, scope)
+    .select({
+      rows: jsonListOf<StoredSummary & { order: number }>({ ...summaryFields, order }, page),
+      tallies: counted ? talliesWithin(role, counted) : sql<null>`null`
+    })
+    .from(ONE_ROW)
 }
 
 export async function pageOfTickets(
@@ -73,18 +43,28 @@ export async function pageOfTickets(
   viewer: Viewer,
   query: TicketQuery
 ): Promise<Page<Summary> & { counts?: TicketCounts }> {
-  const [rows, counts] = await Promise.all([
-    rowsFor(ctx, viewer, query),
-    countsFor(ctx, viewer, query)
-  ])
-  const { items, nextCursor } = toPage(rows, query.limit, ({ order, summary }) => [
-    order,
-    summary.number,
-    summary.id
-  ])
+  const { status, cursor, limit } = query
+  const start = status === 'closed' ? FIRST_CLOSED : 0
+  const [order, number, id] = readCursor(cursorKey, cursor) ?? [start, 0, NIL_ID]
+  const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
+  const page = { order, number, id, end, limit: limit + 1, now: ctx.clock.now() }
+
+  const scope = scopeOf(query)
+  const filters = { ...scope, ...choiceOf(query) }
+  const counted = cursor || viewer.role === 'staff' ? null : scope
+  const statement = builtForFilters(
+    ctx.db,
+    [counted ? 'inbox' : 'page', viewer.role, filters],
+    () => pageQuery(ctx.db, viewer.role, filters, counted)
+  )
+  const { rows, tallies } = onlyRow(
+    await statement.execute({ ...viewerValues(viewer), ...filters, ...page })
+  )
+
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.order, row.number, row.id])
   return {
-    items: items.map(({ summary }) => presentSummary(ctx, viewer.role, summary)),
+    items: items.map((row) => presentSummary(ctx, viewer.role, row)),
     nextCursor,
-    counts
+    counts: tallies ? toCounts(tallies) : undefined
   }
 }

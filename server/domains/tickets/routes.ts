@@ -35,7 +35,7 @@ const whole = <Item>(items: Item[]) => ({ items, nextCursor: null })
 export const tickets: Domain = {
   routes: [
     route(calls.listTickets, (ctx, { user, query }) => pageOfTickets(ctx, user, query)),
-    route(calls.countTickets, (ctx, { user }) => ownersCounts(ctx, user.id)),
+    route(calls.countTickets, (ctx, { user }) => ownersCounts(ctx, user)),
     route(calls.getTicket, (ctx, { user, params }) => readTicket(ctx, user, params.id)),
     route(calls.listSites, (ctx, { user }) => sitesOf(ctx, user).then(whole)),
     route(calls.listCandidates, (ctx, { user, query }) =>

@@ -1,31 +1,24 @@
-import { getTableColumns, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { Role } from '@/contract/endpoint'
 import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 
 import type { Context } from '../../context'
+import { columnsNamed, dateOrNull } from '../../db/json'
 import { tickets } from '../../db/schema/tickets'
 import { signedUrls } from '../media/urls'
 
 export type Summary = z.output<typeof ticketSummary>
 export type StoredSummary = Omit<TicketSummary, 'cover'> & { cover: string | null }
 
-const storedFields = Object.entries(getTableColumns(tickets))
-  .filter(([name]) => name in ticketSummary.shape)
-  .map(([name, column]) => sql`${column} as ${sql.identifier(name)}`)
-
-/**
- * One JSON value, which is far cheaper to decode than a column for each field. Subqueries rather
- * than joins, so that the plan always walks the index and stops at the limit.
- */
-export const summaryColumn = sql<StoredSummary>`(
-  select row_to_json(summary) from (
-    select ${sql.join(storedFields, sql`, `)}, tickets.cover_photo_id as cover,
-      (select title from properties where id = tickets.property_id) as "propertyTitle",
-      (select name from users where id = tickets.assignee_id) as "assigneeName") summary)`
-
-const dateOrNull = (instant: string | null): Date | null => (instant ? new Date(instant) : null)
+/** Subqueries rather than joins, so that the plan always walks the index and stops at the limit. */
+export const summaryFields = {
+  ...columnsNamed(tickets, Object.keys(ticketSummary.shape)),
+  cover: tickets.coverPhotoId,
+  propertyTitle: sql`(select title from properties where id = tickets.property_id)`,
+  assigneeName: sql`(select name from users where id = tickets.assignee_id)`
+}
 
 export const presentSummary = (ctx: Context, role: Role, stored: StoredSummary): Summary =>
   Object.assign(stored, {

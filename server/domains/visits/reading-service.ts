@@ -22,7 +22,8 @@ import { publicUrls } from '../media/urls'
 import { readAgenda } from './agenda-queries'
 import { readDiary, type Place } from './diary-queries'
 import type { Party } from './guards'
-import { pageOfRecords, recordOf, type VisitRecord } from './record-queries'
+import { pageOfRecords } from './list-queries'
+import { recordOf, type VisitRecord } from './record-queries'
 import { asOf, feedbackOf, signalOf } from './states'
 
 type Summary = z.output<typeof visitSummary>

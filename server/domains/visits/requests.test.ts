@@ -267,10 +267,23 @@ describe('the list', () => {
     expect(await ids('status=declined')).toEqual([declined.id])
     expect(await ids('status=done')).toEqual([done.id])
     expect(await ids('date=2027-01-06')).toEqual([done.id])
+    expect(await ids('date=2027-01-07')).toEqual([confirmed.id])
     expect(await ids('view=upcoming')).toEqual([confirmed.id, soon.id, late.id])
     expect(await owner.get('/me/agenda')).toMatchObject({
       waitingCount: 2,
       appointments: [{ visitId: confirmed.id, start: at('09:30') }]
     })
+  })
+
+  it('keeps a request whose times are a fortnight apart, with no job having run', async () => {
+    const { owner, tenant, at, ask } = await visitScene(server)
+    server.clock.set(at('08:00', 0))
+    const { id } = await ask(at('09:00', 0), { backups: [at('19:30', 13)] })
+
+    server.clock.set(at('19:29', 13))
+    expect((await owner.get('/visits?status=pending')).items).toMatchObject([{ id }])
+    server.clock.set(at('19:29', 15))
+    const { items } = await tenant.get('/visits?view=upcoming')
+    expect(items).toMatchObject([{ id, needsNewTime: true }])
   })
 })
