@@ -48,6 +48,19 @@ export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
   }
 }
 
+interface Preparable<Result> {
+  prepare(name: string): { execute(values: { id: string }): Promise<Result> }
+}
+
+/** `builtOnce` for a statement whose only value is an id. */
+export function preparedForId<Result>(
+  name: string,
+  build: (db: Db, id: Placeholder) => Preparable<Result>
+): (ctx: { db: Db }, id: string) => Promise<Result> {
+  const statement = builtOnce((db) => build(db, sql.placeholder('id')).prepare(name))
+  return ({ db }, id) => statement(db).execute({ id })
+}
+
 const queriesByShape = builtOnce(() => new LRUCache<string, object>({ max: 2000 }))
 
 /**

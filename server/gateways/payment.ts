@@ -22,7 +22,6 @@ const entity = z.object({
   status: z.string(),
   created_at: unixTime
 })
-const collectionOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) })
 
 const providerPayment = entity.extend({
   order_id: z.string().nullable(),
@@ -33,6 +32,9 @@ export type ProviderPayment = z.output<typeof providerPayment>
 
 const providerRefund = entity.extend({ payment_id: z.string() })
 export type ProviderRefund = z.output<typeof providerRefund>
+
+const providerPayments = z.object({ items: z.array(providerPayment) })
+const providerRefunds = z.object({ items: z.array(providerRefund) })
 
 export const providerEvent = z.object({
   event: z.string(),
@@ -117,7 +119,7 @@ export function paymentGateway(ctx: Context): PaymentGateway {
       return (await call('/orders', entity, order)).id
     },
     paymentsOf: async (orderId) =>
-      (await call(`/orders/${orderId}/payments`, collectionOf(providerPayment))).items,
+      (await call(`/orders/${orderId}/payments`, providerPayments)).items,
 
     refund: (paymentId, amount, key) =>
       call(
@@ -127,7 +129,7 @@ export function paymentGateway(ctx: Context): PaymentGateway {
         { 'x-refund-idempotency': key }
       ),
     refundsOf: async (paymentId) =>
-      (await call(`/payments/${paymentId}/refunds?count=100`, collectionOf(providerRefund))).items,
+      (await call(`/payments/${paymentId}/refunds?count=100`, providerRefunds)).items,
 
     isCheckoutSigned: (orderId, paymentId, signature) =>
       equalInConstantTime(signature, hexSignature(keySecret, `${orderId}|${paymentId}`)),

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, ne, sql, sum } from 'drizzle-orm'
+import { and, desc, eq, gt, ne, sql, sum } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
@@ -20,8 +20,6 @@ const { placeholder } = sql
 const theirs = alias(members, 'theirs')
 const isMine = eq(members.userId, placeholder('userId'))
 
-export const isListed = sql<boolean>`(${ne(properties.status, 'draft')} and ${isNull(properties.archivedAt)})`
-
 const selectConversations = (db: Db) =>
   db
     .select({
@@ -35,7 +33,7 @@ const selectConversations = (db: Db) =>
         place: sql<string>`concat_ws(', ', ${properties.area}, ${properties.city})`,
         rentMonthly: properties.rentMonthly,
         coverPhotoId: properties.coverPhotoId,
-        isListed
+        isListed: properties.listed
       }
     })
     .from(members)

@@ -8,7 +8,6 @@ import { conversationMembers as members, conversations } from '../../db/schema/c
 import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
 import { found } from '../../errors'
-import { isListed } from './conversation-queries'
 
 const { placeholder } = sql
 const openerId = sql`${placeholder('openerId')}::uuid`
@@ -32,7 +31,7 @@ function mayOpen(db: Db): SQL | undefined {
       .from(users)
       .where(and(eq(users.id, otherId), isNull(users.deletedAt)))
   )
-  const isEnquiry = and(sql`${placeholder('asTenant')}::boolean`, isListed)
+  const isEnquiry = and(sql`${placeholder('asTenant')}::boolean`, properties.listed)
   return and(
     eq(properties.id, propertyId),
     ne(properties.ownerId, tenantId),

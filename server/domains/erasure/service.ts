@@ -1,9 +1,10 @@
 import { eq, or, sql } from 'drizzle-orm'
 
 import { inTransaction, type Caller, type Context } from '../../context'
+import { preparedForId } from '../../db/database'
+import { updateRow } from '../../db/rows'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { photos } from '../../db/schema/media'
-import { notifications } from '../../db/schema/notifications'
 import { properties } from '../../db/schema/properties'
 import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
@@ -17,21 +18,25 @@ import { eraseListings } from '../properties/erase'
 import { eraseStaff } from '../staff/erase'
 import { eraseTickets } from '../tickets/erase'
 import { eraseVisits } from '../visits/erase'
-import { forgetNotificationsAbout } from './notifications'
+import { forgetNotificationsOf } from './notifications'
 
 export const DELETED_NAME = 'Deleted user'
 
 // Staff come before tickets, which they hand over, and listings after all that points at them.
 const AREAS = [eraseStaff, eraseTickets, eraseVisits, eraseChats, eraseBookings, eraseListings]
 
-/** Once these locks are held, no booking can begin for this person or in their properties. */
-async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {
-  await tx.db
+const lockListings = preparedForId('lock_all_listings', (db, id) =>
+  db
     .select({ id: properties.id })
     .from(properties)
     .where(eq(properties.ownerId, id))
     .orderBy(properties.id)
     .for('no key update')
+)
+
+/** Once these locks are held, no booking can begin for this person or in their properties. */
+async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {
+  await lockListings(tx, id)
   const [user] = await lockPeople(tx, id, ownerId ?? id)
   return user
 }
@@ -60,18 +65,14 @@ export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
     for (const erase of AREAS) await erase(tx, user)
     await deletePhotos(tx, eq(photos.uploaderId, user.id))
     await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
-    await forgetNotificationsAbout(tx, user.id)
-    await tx.db.delete(notifications).where(eq(notifications.userId, user.id))
+    await forgetNotificationsOf(tx, user.id)
     await endAllSessions(tx, user.id)
-    await tx.db
-      .update(users)
-      .set({
-        name: DELETED_NAME,
-        phone: null,
-        email: null,
-        unprovenPhone: null,
-        deletedAt: tx.clock.now()
-      })
-      .where(eq(users.id, user.id))
+    await updateRow(tx.db, users, user.id, {
+      name: DELETED_NAME,
+      phone: null,
+      email: null,
+      unprovenPhone: null,
+      deletedAt: tx.clock.now()
+    })
   })
 }

@@ -1,14 +1,17 @@
 import { eq } from 'drizzle-orm'
 
 import type { Context } from '../../context'
+import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { ownedBy } from './queries'
 import { archiveListing } from './service'
 
-/** Archives an owner's listings and blanks all that they typed. Only the city and the money stay. */
-export async function eraseListings(tx: Context, owner: { id: string }): Promise<void> {
-  const open = await tx.db.select().from(properties).where(ownedBy(owner.id)).for('no key update')
-  await tx.db
+const lockOpenListings = preparedForId('lock_open_listings', (db, id) =>
+  db.select().from(properties).where(ownedBy(id)).for('no key update')
+)
+
+const blankListings = preparedForId('blank_listings', (db, id) =>
+  db
     .update(properties)
     .set({
       title: 'Removed listing',
@@ -23,6 +26,12 @@ export async function eraseListings(tx: Context, owner: { id: string }): Promise
       amenityKeys: [],
       coverPhotoId: null
     })
-    .where(eq(properties.ownerId, owner.id))
+    .where(eq(properties.ownerId, id))
+)
+
+/** Archives an owner's listings and blanks all that they typed. Only the city and the money stay. */
+export async function eraseListings(tx: Context, { id }: { id: string }): Promise<void> {
+  const open = await lockOpenListings(tx, id)
+  await blankListings(tx, id)
   for (const listing of open) await archiveListing(tx, listing)
 }

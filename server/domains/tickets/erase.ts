@@ -3,6 +3,7 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm'
 import { ticketLink } from '@/contract/tickets/wording'
 
 import type { Context } from '../../context'
+import { preparedForId } from '../../db/database'
 import type { UserRow } from '../../db/schema/accounts'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { forgetNotifications } from '../erasure/notifications'
@@ -14,41 +15,35 @@ import { record } from './timeline'
 
 const ERASED = 'Removed with the account that wrote it'
 
-/** Everyone who was ever told of a ticket that bears this person's name or words. */
-async function forgetWhatWasSaid(tx: Context, userId: string): Promise<void> {
-  const { rows } = await tx.db.execute<{ id: string; people: (string | null)[] }>(sql`
-    select ticket.id, array[ticket.owner_id, ticket.tenant_id] || array_agg(distinct event.assignee_id) as people
-    from tickets ticket join ticket_events event on event.ticket_id = ticket.id
-    where ticket.id in (
-      select ticket_id from ticket_events where actor_id = ${userId}
-      union select ticket_id from ticket_events where assignee_id = ${userId})
-    group by ticket.id`)
-  const links = rows.map(({ id }) => ticketLink(id))
-  await forgetNotifications(
-    tx,
-    rows.flatMap(({ people }) => people),
-    links
-  )
-}
+const person = sql.placeholder('id')
+const isTheirs = or(eq(tickets.tenantId, person), eq(tickets.ownerId, person))
 
-/** Removes this person's words from tickets, and cancels or hands over what they leave open. */
-export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
-  const theirs = or(eq(tickets.tenantId, user.id), eq(tickets.ownerId, user.id))
-  const wroteIt = or(
-    eq(tickets.tenantId, user.id),
-    and(eq(tickets.ownerId, user.id), isNull(tickets.tenantId))
-  )
-  const { ownerId } = tickets
-  const books = await tx.db.selectDistinct({ ownerId }).from(tickets).where(theirs).orderBy(ownerId)
-  for (const book of books) await lockBook(tx, book.ownerId)
-  if (user.ownerId) await lockBook(tx, user.ownerId)
+const booksOf = preparedForId('ticket_books_of_person', (db) =>
+  db
+    .selectDistinct({ ownerId: tickets.ownerId })
+    .from(tickets)
+    .where(isTheirs)
+    .orderBy(tickets.ownerId)
+)
 
-  await forgetWhatWasSaid(tx, user.id)
-  await tx.db
-    .update(ticketEvents)
-    .set({ note: null, photoIds: [] })
-    .where(eq(ticketEvents.actorId, user.id))
-  await tx.db
+/** The tickets that bear this person's name or words, with everyone who was ever told of each. */
+const ticketsNaming = preparedForId('tickets_naming_person', (db) =>
+  db
+    .select({
+      id: tickets.id,
+      people: sql<(string | null)[]>`array[owner_id, tenant_id] || array(
+        select distinct assignee_id from ticket_events where ticket_id = tickets.id)`
+    })
+    .from(tickets).where(sql`${tickets.id} = any(array(
+      select ticket_id from ticket_events where actor_id = ${person} or assignee_id = ${person}))`)
+)
+
+const blankNotes = preparedForId('blank_ticket_notes', (db) =>
+  db.update(ticketEvents).set({ note: null, photoIds: [] }).where(eq(ticketEvents.actorId, person))
+)
+
+const blankReports = preparedForId('blank_ticket_reports', (db) =>
+  db
     .update(tickets)
     .set({
       description: ERASED,
@@ -59,13 +54,36 @@ export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
       entryTo: null,
       coverPhotoId: null
     })
-    .where(wroteIt)
+    .where(
+      or(eq(tickets.tenantId, person), and(eq(tickets.ownerId, person), isNull(tickets.tenantId)))
+    )
+)
 
-  if (user.ownerId) await passTicketsToOwner(tx, user.ownerId, user.id)
-  for (const ticket of await tx.db
+const openTicketsOf = preparedForId('open_tickets_of_person', (db) =>
+  db
     .select()
     .from(tickets)
-    .where(and(theirs, isNull(tickets.closedAt)))) {
+    .where(and(isTheirs, isNull(tickets.closedAt)))
+)
+
+/** Removes this person's words from tickets, and cancels or hands over what they leave open. */
+export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
+  for (const book of await booksOf(tx, user.id)) await lockBook(tx, book.ownerId)
+  if (user.ownerId) await lockBook(tx, user.ownerId)
+
+  const [named] = await Promise.all([
+    ticketsNaming(tx, user.id),
+    blankNotes(tx, user.id),
+    blankReports(tx, user.id)
+  ])
+  await forgetNotifications(
+    tx,
+    named.flatMap(({ people }) => people),
+    named.map(({ id }) => ticketLink(id))
+  )
+
+  if (user.ownerId) await passTicketsToOwner(tx, user.ownerId, user.id)
+  for (const ticket of await openTicketsOf(tx, user.id)) {
     const isOwner = ticket.ownerId === user.id
     // An owner's grouped reports are cancelled with the ticket that they follow.
     if (isOwner && ticket.parentId) continue

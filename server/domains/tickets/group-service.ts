@@ -5,7 +5,7 @@ import { repairSteps } from '@/contract/tickets/rules'
 import { urgencies } from '@/contract/tickets/terms'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
+import { onlyRow, preparedForId } from '../../db/database'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
 import { insist, lockBook, lockFor, lockTickets, type Viewer } from './access'
@@ -81,23 +81,22 @@ export async function ungroup(tx: Context, owner: Viewer, id: string): Promise<v
   await record(tx, owner, report, { kind: 'ungrouped' })
 }
 
-const commonFault = builtOnce((db) =>
+// `is true` keeps the planner off the index of all open faults, which looks empty while it is new.
+const commonFault = preparedForId('common_fault', (db, id) =>
   db
     .select()
     .from(tickets)
-    .where(and(eq(tickets.id, sql.placeholder('id')), isOpenCommonFault))
-    .prepare('common_fault')
+    .where(and(eq(tickets.id, id), sql`${isOpenCommonFault} is true`))
 )
 
 /** Gives the resident's own ticket under this fault, opening it the first time. */
 export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): Promise<TicketRow> {
-  const fault = (): Promise<TicketRow[]> => commonFault(tx.db).execute({ id })
-  const { ownerId, propertyId } = found(await fault())
+  const { ownerId, propertyId } = found(await commonFault(tx, id))
   const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
   if (!stay) throw notFound()
 
   await lockBook(tx, ownerId)
-  const parent = found(await fault())
+  const parent = found(await commonFault(tx, id))
   const theirs = (await reportsUnder(tx, id)).find(({ tenantId }) => tenantId === tenant.id)
   if (theirs) return theirs
 

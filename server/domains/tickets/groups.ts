@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
+import { builtOnce, onlyRow, preparedForId } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
@@ -18,10 +18,12 @@ import {
 } from './steps'
 import { follow } from './timeline'
 
+const people = preparedForId('name_of_person', (db, id) =>
+  db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, id))
+)
+
 export const personWithId = async (tx: Context, id: string): Promise<Person> =>
-  onlyRow(
-    await tx.db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, id))
-  )
+  onlyRow(await people(tx, id))
 
 const recount = builtOnce((db) => {
   const parentId = sql.placeholder('parentId')

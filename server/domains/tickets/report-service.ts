@@ -1,12 +1,13 @@
-import { and, eq, isNull, ne } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 
 import type { Complaint, NewTicket, Verdict } from '@/contract/tickets/inputs'
 import { HOUR } from '@/contract/time'
 
 import type { Context } from '../../context'
+import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import type { TicketRow } from '../../db/schema/tickets'
-import { conflict, found } from '../../errors'
+import { conflict, notFound } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { automaticAssignee } from '../staff/queries'
 import { insist, lockFor, lockTicket, visibleTicket, type Viewer } from './access'
@@ -22,7 +23,12 @@ const NEW_TICKETS: RateLimit = {
   message: 'That is a lot of tickets at once. Try again in a while.'
 }
 
-const isListed = (id: string) => and(eq(properties.id, id), isNull(properties.archivedAt))
+const managedProperty = preparedForId('managed_property', (db, id) =>
+  db
+    .select({ ownerId: properties.ownerId, listed: properties.listed })
+    .from(properties)
+    .where(and(eq(properties.id, id), isNull(properties.archivedAt)))
+)
 
 const assignByRule = async (
   tx: Context,
@@ -35,12 +41,8 @@ type Origin = Omit<Fault, 'category' | 'description' | 'urgency'>
 
 async function ownersOrigin(tx: Context, owner: Viewer, sent: NewTicket): Promise<Origin> {
   const { propertyId, room, title } = sent
-  found(
-    await tx.db
-      .select({ id: properties.id })
-      .from(properties)
-      .where(and(isListed(propertyId), eq(properties.ownerId, owner.id)))
-  )
+  const [property] = await managedProperty(tx, propertyId)
+  if (property?.ownerId !== owner.id) throw notFound()
   return { ownerId: owner.id, propertyId, room, title }
 }
 
@@ -48,12 +50,8 @@ async function tenantsOrigin(tx: Context, tenant: Viewer, sent: NewTicket): Prom
   const { propertyId, entryPermission, entryHours } = sent
   const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
   if (!stay) {
-    found(
-      await tx.db
-        .select({ id: properties.id })
-        .from(properties)
-        .where(and(isListed(propertyId), ne(properties.status, 'draft')))
-    )
+    const [property] = await managedProperty(tx, propertyId)
+    if (!property?.listed) throw notFound()
     throw conflict('no_active_booking', 'You can report a fault only where your booking is active')
   }
   return {
@@ -100,7 +98,7 @@ export async function reopen(
   const ticket = await lockTicket(tx, tenant, id)
   if (ticket.followUpId) return { id: ticket.followUpId }
   insist(tx, tenant, 'sayNotFixed', ticket)
-  if (!(await tx.db.$count(properties, isListed(propertyId)))) {
+  if (!(await managedProperty(tx, propertyId)).length) {
     throw conflict('property_gone', 'The owner no longer manages this property here')
   }
 

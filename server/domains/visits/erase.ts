@@ -3,6 +3,7 @@ import { eq, inArray, sql } from 'drizzle-orm'
 import { otherSide, visitPath, visitRoles, type VisitSide } from '@/contract/visits'
 
 import type { Context } from '../../context'
+import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
 import { forgetNotifications } from '../erasure/notifications'
@@ -17,21 +18,39 @@ export async function withdrawVisitsOf(tx: Context, tenantId: string): Promise<v
   }
 }
 
-/** Blanks all that one side typed, and forgets the notifications that quoted it or named them. */
-async function forgetWords(tx: Context, side: VisitSide, userId: string): Promise<void> {
-  const theirs = await tx.db
-    .update(visits)
-    .set({
-      note: side === 'tenant' ? null : undefined,
-      reason: sql`case when not ${visits.history} @> jsonb_build_array(
+const blankingWordsOf = (side: VisitSide) =>
+  preparedForId(`blank_visit_words_of_${side}`, (db, userId) =>
+    db
+      .update(visits)
+      .set({
+        note: side === 'tenant' ? null : undefined,
+        reason: sql`case when not ${visits.history} @> jsonb_build_array(
         jsonb_build_object('by', ${side}::text, 'text', ${visits.reason})) then ${visits.reason} end`,
-      history: sql`(
+        history: sql`(
         select jsonb_agg(case event ->> 'by' when ${side} then event - 'text' else event end
           order by position)
         from jsonb_array_elements(${visits.history}) with ordinality as events(event, position))`
-    })
-    .where(eq(visits[`${side}Id`], userId))
-    .returning({ id: visits.id, otherId: visits[`${otherSide(side)}Id`] })
+      })
+      .where(eq(visits[`${side}Id`], userId))
+      .returning({ id: visits.id, otherId: visits[`${otherSide(side)}Id`] })
+  )
+const blankWords = { tenant: blankingWordsOf('tenant'), owner: blankingWordsOf('owner') }
+
+const dropSettings = preparedForId('drop_visit_settings', (db, id) => {
+  const listings = db
+    .select({ id: properties.id })
+    .from(properties)
+    .where(eq(properties.ownerId, id))
+  const rules = db.delete(ownerAvailability).where(eq(ownerAvailability.ownerId, id))
+  return db
+    .with(db.$with('rules').as(rules))
+    .delete(visitSettings)
+    .where(inArray(visitSettings.propertyId, listings))
+})
+
+/** Blanks all that one side typed, and forgets the notifications that quoted it or named them. */
+async function forgetWords(tx: Context, side: VisitSide, userId: string): Promise<void> {
+  const theirs = await blankWords[side](tx, userId)
   await forgetNotifications(
     tx,
     theirs.map(({ otherId }) => otherId),
@@ -49,10 +68,5 @@ export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<
       await tell(tx, visit, withdrawn(visit, otherSide(side), side === 'tenant'))
     }
   }
-  const listings = tx.db
-    .select({ id: properties.id })
-    .from(properties)
-    .where(eq(properties.ownerId, id))
-  await tx.db.delete(visitSettings).where(inArray(visitSettings.propertyId, listings))
-  await tx.db.delete(ownerAvailability).where(eq(ownerAvailability.ownerId, id))
+  await dropSettings(tx, id)
 }
