@@ -1,5 +1,6 @@
 /*
- * Opens every screen over the demo data. Each file in screens/ lists an area's screens as
+ * Opens every screen over the demo data, lengthened unless pictures are being taken.
+ * Each file in screens/ lists an area's screens as
  *   name   the picture's name
  *   as     'tenant', 'owner', 'staff', another phone number, or null for no one
  *   path   a link, or a function that finds one given that person's API client and the server
@@ -18,6 +19,7 @@ import { users } from '@/server/db/schema/accounts'
 import { demoAccounts } from '@/server/demo/people'
 import { startTestServer } from '@/server/testing/server'
 
+import { lengthenData } from './support/long-data'
 import { savePictures, settle } from './support/pictures'
 import { test as base, expect } from './support/test'
 
@@ -31,6 +33,7 @@ const test = base.extend({
     async ({}, provide) => {
       const server = await startTestServer({ seeded: true, now })
       await server.runJobs()
+      if (!takesPictures) await lengthenData(server)
       await provide(server)
       await server.close()
     },
@@ -58,6 +61,21 @@ const cutOff = (page) =>
       .filter((node) => !node.closest('[aria-hidden=true]') && !scrollsSideways(node))
       .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
       .map((node) => node.textContent || node.ariaLabel)
+  })
+
+const amountsOnTwoLines = (page) =>
+  page.evaluate(() => {
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
+    const broken = []
+    while (texts.nextNode()) {
+      for (const { 0: amount, index } of texts.currentNode.data.matchAll(/₹[\d,]*\d/g)) {
+        const range = new Range()
+        range.setStart(texts.currentNode, index)
+        range.setEnd(texts.currentNode, index + amount.length)
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(amount)
+      }
+    }
+    return broken
   })
 
 async function seriousViolations(page) {
@@ -100,6 +118,7 @@ for (const file of readdirSync(join(__dirname, 'screens'))) {
         await page.setViewportSize(SMALL_PHONE)
         await settle(page)
         expect.soft(await cutOff(page), `${name} at 320 points`).toEqual([])
+        expect.soft(await amountsOnTwoLines(page), `${name}’s amounts`).toEqual([])
         expect.soft(await seriousViolations(page), `${name} under axe`).toEqual([])
       })
     }

@@ -29,7 +29,8 @@ export const Text = ({
 }: AppTextProps): ReactElement => (
   <NativeText
     maxFontSizeMultiplier={1.8}
-    className={cn('min-w-0 text-ink', variants[variant], className)}
+    // As on a phone, text keeps within its parent, and gives way in a row only when told to.
+    className={cn('min-w-0 max-w-full shrink-0 text-ink', variants[variant], className)}
     style={[tone && { color: colors[tones[tone].text] }, style]}
     {...props}
   />

@@ -41,7 +41,7 @@ export default [
       await searchFor(page, 'Bengaluru')
       await page.getByText('Homes in Bengaluru').waitFor()
       await button(page, 'Map').click()
-      await button(page, '₹48k').click()
+      await button(page, /^₹48[kL]$/).click()
     },
     shows: '3 BHK with a lake view',
     docs: true
@@ -72,7 +72,7 @@ export default [
     as: 'owner',
     path: '/properties',
     async steps(page) {
-      await button(page, 'Delete Gulmohar Co-living').click()
+      await button(page, /^Delete Gulmohar Co-living/).click()
       await button(page, 'Delete').click()
     },
     shows: 'cannot be deleted'

@@ -48,7 +48,7 @@ export default [
     name: 'remove-staff',
     ...onStaff,
     steps: tap(/^Suresh Babu/, 'Remove from staff'),
-    shows: 'Remove Suresh Babu?'
+    shows: 'Remove Suresh Babu'
   },
   {
     name: 'staff-invitation',
