@@ -54,7 +54,6 @@ export type Property = Received<typeof property>
 
 export const propertyPin = propertySummary.pick({
   id: true,
-  title: true,
   lat: true,
   lng: true,
   rentMonthly: true

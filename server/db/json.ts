@@ -5,7 +5,7 @@ import type { PgTable } from 'drizzle-orm/pg-core'
 
 export type Fields = Record<string, SQLWrapper>
 
-const selecting = (fields: Fields): SQL =>
+export const selecting = (fields: Fields): SQL =>
   sql`select ${sql.join(
     Object.entries(fields).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`),
     sql`, `

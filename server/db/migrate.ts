@@ -7,7 +7,12 @@ import { migrations } from './schema/system'
 
 const FOLDER = packagePath('server/db/migrations')
 
-export async function readMigrations(): Promise<{ name: string; script: string }[]> {
+interface Migration {
+  name: string
+  script: string
+}
+
+export async function readMigrations(): Promise<Migration[]> {
   const names = (await readdir(FOLDER)).sort()
   return Promise.all(
     names.map(async (name) => ({ name, script: await readFile(join(FOLDER, name), 'utf8') }))
@@ -15,8 +20,8 @@ export async function readMigrations(): Promise<{ name: string; script: string }
 }
 
 /** Applies all that are missing or none. Servers that start together take turns on the lock. */
-export async function migrate(database: Database): Promise<void> {
-  const known = await readMigrations()
+export async function migrate(database: Database, only?: Migration[]): Promise<void> {
+  const known = only ?? (await readMigrations())
   await database.transaction(async (db, runScript) => {
     await runScript(`
       select pg_advisory_xact_lock(hashtext('rental-platform migrations'));

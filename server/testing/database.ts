@@ -57,11 +57,24 @@ export async function prepareTemplate() {
   }
 }
 
-export async function cloneDatabase() {
-  const template = await templateName()
-  if (!onPostgres) return openEmbedded({ loadDataDir: new Blob([readFileSync(dumpOf(template))]) })
-
+async function openOnPostgres(template) {
   const { url, drop } = await createPostgresDatabase(template)
   const database = connectToPostgres(url, log)
   return { ...database, url, close: () => database.close().then(drop) }
+}
+
+export async function cloneDatabase() {
+  const template = await templateName()
+  if (onPostgres) return openOnPostgres(template)
+  return openEmbedded({ loadDataDir: new Blob([readFileSync(dumpOf(template))]) })
+}
+
+/** An empty database as the version before this migration made it. */
+export async function databaseBefore(migration) {
+  const database = await (onPostgres ? openOnPostgres() : openEmbedded({}))
+  await migrate(
+    database,
+    (await readMigrations()).filter(({ name }) => name < migration)
+  )
+  return database
 }

@@ -1,9 +1,10 @@
+import chunk from 'lodash/chunk'
+
 import { properties } from '../db/schema/properties'
 import { withSearchKeys } from '../domains/properties/keys'
 
-/** An available flat in Koramangala, written straight to the database. */
-export async function addListing(server, owner, fields = {}) {
-  const values = withSearchKeys({
+const valuesOf = (server, owner, fields) =>
+  withSearchKeys({
     ownerId: owner.id,
     title: 'Sunny 2 BHK near Forum Mall',
     type: 'flat',
@@ -22,6 +23,24 @@ export async function addListing(server, owner, fields = {}) {
     createdAt: server.clock.now(),
     ...fields
   })
-  const [listing] = await server.ctx.db.insert(properties).values(values).returning()
-  return listing
+
+/** Available flats in Koramangala, but for the fields given, written straight to the database. */
+export async function addListings(server, owner, fieldsOfEach) {
+  const added = []
+  // One statement takes only so many values.
+  for (const some of chunk(fieldsOfEach, 500)) {
+    const rows = some.map((fields) => valuesOf(server, owner, fields))
+    added.push(...(await server.ctx.db.insert(properties).values(rows).returning()))
+  }
+  return added
+}
+
+export const addListing = async (server, owner, fields = {}) =>
+  (await addListings(server, owner, [fields]))[0]
+
+export const idsOf = (listings) => listings.map(({ id }) => id)
+
+export const inSearchOrder = {
+  newest: (one, other) => other.createdAt - one.createdAt || (one.id < other.id ? 1 : -1),
+  cheapest: (one, other) => one.rentMonthly - other.rentMonthly || (one.id < other.id ? -1 : 1)
 }

@@ -35,15 +35,6 @@ export const properties = pgTable('properties', {
   /** Whether anyone may find it. */
   listed: boolean()
     .notNull()
-    .generatedAlwaysAs(sql`status <> 'draft' and archived_at is null`),
-  cell: integer()
-    .notNull()
-    .generatedAlwaysAs(sql`floor(lat * 2) * 1000 + floor(lng * 2)`),
-  latInCell: doublePrecision()
-    .notNull()
-    .generatedAlwaysAs(sql`lat * 2 - floor(lat * 2)`),
-  lngInCell: doublePrecision()
-    .notNull()
-    .generatedAlwaysAs(sql`lng * 2 - floor(lng * 2)`)
+    .generatedAlwaysAs(sql`status <> 'draft' and archived_at is null`)
 })
 export type PropertyRow = typeof properties.$inferSelect

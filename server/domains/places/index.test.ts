@@ -57,7 +57,8 @@ describe('names', () => {
     check(places, ([area, city]) => {
       const listing = { areaKey: placeKey(area), cityKey: placeKey(city) }
       const fits = (filter) =>
-        Object.entries(filter).every(([key, value]) => listing[key] === value)
+        Object.values(listing).includes(filter.nameKey) ||
+        (filter.areaKey === listing.areaKey && filter.cityKey === listing.cityKey)
       for (const typed of [area, city, `${area}, ${city}`, `${area} ${city}`]) {
         expect(resolvePlace(typed).asTyped.some(fits), typed).toBe(true)
       }

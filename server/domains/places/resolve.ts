@@ -5,12 +5,10 @@ import { cutsOf, placeKey, takeState } from './keys'
 import { takePostalCode, wordsOf } from './spelling'
 import { matchLocalities, townsOfState } from './suggest'
 
-/** Fits a listing when every key that is given equals the listing's. */
-export interface PlaceFilter {
-  cityKey?: string
-  areaKey?: string
-  postalCode?: string
-}
+type AreaInCity = Record<'areaKey' | 'cityKey', string>
+
+/** A `nameKey` is that of a listing's city or of its area. */
+export type PlaceFilter = { nameKey: string } | AreaInCity | { postalCode: string }
 
 interface Guess {
   label: string
@@ -45,7 +43,7 @@ export function isInMetroOf(area: Locality, town: Locality): boolean {
   return isWellKnown(area) && distanceKm(area, town) < SAME_METRO_KM
 }
 
-function areaInCity(areaKey: string, cityKey: string): PlaceFilter[] {
+function areaInCity(areaKey: string, cityKey: string): AreaInCity[] {
   const [town] = localitiesSpelled(cityKey)
   const ownCities = localitiesSpelled(areaKey)
     .filter((area) => area.kind === 'area' && town && isInMetroOf(area, town))
@@ -55,10 +53,7 @@ function areaInCity(areaKey: string, cityKey: string): PlaceFilter[] {
   )
 }
 
-const eitherKind = (key: string): PlaceFilter[] => [
-  { cityKey: key },
-  ...withSides(key).map((areaKey) => ({ areaKey }))
-]
+const eitherKind = (key: string): PlaceFilter[] => withSides(key).map((nameKey) => ({ nameKey }))
 
 function readLiterally(text: string): PlaceFilter[] {
   const { words } = takeState(wordsOf(text))
@@ -94,8 +89,10 @@ function guessAt(text: string, asTyped: PlaceFilter[]): Guess | null {
   const [best] = matchLocalities(text)
   if (!best || townsOfState(text)) return null
   const [key, bestCity] = [placeKey(best.name), placeKey(best.city)]
-  const isAlreadyCovered = asTyped.some(
-    ({ cityKey = bestCity, areaKey = key }) => cityKey === bestCity && areaKey === key
+  const isAlreadyCovered = asTyped.some((filter) =>
+    'nameKey' in filter
+      ? [key, bestCity].includes(filter.nameKey)
+      : 'areaKey' in filter && filter.areaKey === key && filter.cityKey === bestCity
   )
   if (isAlreadyCovered) return null
   const filters = best.kind === 'city' ? eitherKind(key) : areaInCity(key, bestCity)

@@ -1,7 +1,6 @@
 import { z } from 'zod'
 
 import { endOfStay } from '@/contract/bookings/stays'
-import type { Bounds } from '@/contract/map'
 import type { Page, PageQuery } from '@/contract/paging'
 import {
   amenityKey,
@@ -16,22 +15,16 @@ import type { Context } from '../../context'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invalid } from '../../errors'
 import { momentAt } from '../bookings/conditions'
-import { resolvePlace } from '../places'
-import { cellsOf } from './grid'
+import { resolvePlace, type PlaceFilter } from '../places'
 import { newestCursor } from './queries'
-import {
-  findPins,
-  findSummaries,
-  hasListingsIn,
-  type Criteria,
-  type Region
-} from './search-queries'
+import { findPins, findSummaries, type Criteria } from './search-queries'
+import { regionOf, type Region } from './shelves'
 import { presentSummary, type Summary } from './summaries'
 
 const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
 function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
-  const { type: types = [], amenities = [], minRent, maxRent, availableFrom } = filters
+  const { type: types = [], amenities, minRent, maxRent, availableFrom, verified } = filters
   const problem = budgetProblem(filters)
   if (problem) throw invalid('maxRent', problem)
   const { now, today } = momentAt(ctx.clock.now())
@@ -39,12 +32,11 @@ function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
   return {
     now,
     today,
-    type: types.length === 1 ? types[0] : undefined,
-    types: types.length > 1 ? types : undefined,
+    types: types.length ? [...new Set(types)] : undefined,
     minRent,
     maxRent,
-    amenityKeys: amenities.length ? amenities.map(amenityKey) : undefined,
-    verified: filters.verified || undefined,
+    amenityKeys: amenities?.map(amenityKey),
+    verified,
     moveIn,
     monthEnd: moveIn && endOfStay(moveIn, 'month', 1)
   }
@@ -59,16 +51,18 @@ function positionOf(order: SearchOrder, cursor: string | undefined): Partial<Cri
   return { dearerThan, lastId }
 }
 
+async function hasListingsIn(ctx: Context, filters: PlaceFilter[]): Promise<boolean> {
+  const search = { region: regionOf(filters), criteria: momentAt(ctx.clock.now()), limit: 1 }
+  return (await findPins(ctx, { ...search, order: 'newest' })).length > 0
+}
+
 /** Takes the text at its word, and as a typo only when no listing at all is in such a place. */
 async function findInPlace<Row>(
   ctx: Context,
   { q, bounds }: SearchFilters,
-  findIn: (places: Region[], within?: Bounds) => Promise<Row[]>
+  findIn: (region: Region) => Promise<Row[]>
 ): Promise<{ rows: Row[]; correctedTo: string | null }> {
-  const cells = !q && bounds && cellsOf(bounds)
-  if (cells) return { rows: await findIn(cells), correctedTo: null }
-
-  const find = (places: Region[]): Promise<Row[]> => findIn(places, bounds)
+  const find = (filters: PlaceFilter[]): Promise<Row[]> => findIn(regionOf(filters, bounds))
   const { asTyped, guess } = resolvePlace(q ?? '')
   const rows = await find(asTyped)
   const meant = rows.length ? null : guess()
@@ -84,8 +78,8 @@ export async function search(
 ): Promise<Page<Summary> & { correctedTo: string | null }> {
   const { sort: order, limit } = query
   const criteria = Object.assign(criteriaOf(ctx, query), positionOf(order, query.cursor))
-  const { rows, correctedTo } = await findInPlace(ctx, query, (places, within) =>
-    findSummaries(ctx, { places, criteria: { ...criteria, ...within }, order, limit: limit + 1 })
+  const { rows, correctedTo } = await findInPlace(ctx, query, (region) =>
+    findSummaries(ctx, { region, criteria, order, limit: limit + 1 })
   )
   const { items, nextCursor } = toPage(
     rows.map((row) => presentSummary(ctx, row, criteria)),
@@ -100,13 +94,8 @@ export async function pinsInView(
   filters: SearchFilters
 ): Promise<{ items: PropertyPin[]; hasMore: boolean }> {
   const criteria = criteriaOf(ctx, filters)
-  const { rows } = await findInPlace(ctx, filters, (places, within) =>
-    findPins(ctx, {
-      places,
-      criteria: { ...criteria, ...within },
-      order: 'newest',
-      limit: MAX_MAP_PINS + 1
-    })
+  const { rows } = await findInPlace(ctx, filters, (region) =>
+    findPins(ctx, { region, criteria, order: 'newest', limit: MAX_MAP_PINS + 1 })
   )
   return { items: rows.slice(0, MAX_MAP_PINS), hasMore: rows.length > MAX_MAP_PINS }
 }

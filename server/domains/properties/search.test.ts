@@ -5,9 +5,8 @@ import { bedsOf, freeBed, stayOf, unitsOf } from '@/contract/bookings/stays'
 import { propertyStatuses, propertyTypes } from '@/contract/properties'
 import { addDays, after, MINUTE } from '@/contract/time'
 
-import { properties } from '../../db/schema/properties'
 import { addBooking } from '../../testing/bookings'
-import { addListing } from '../../testing/listings'
+import { addListing, addListings, idsOf, inSearchOrder } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
 
 const TODAY = '2027-01-06'
@@ -20,7 +19,6 @@ beforeAll(async () => {
 })
 
 const search = (query) => tenant.get(`/properties?${new URLSearchParams(query)}`)
-const idsOf = (listings) => listings.map(({ id }) => id)
 
 async function everyPage(query) {
   const items = []
@@ -41,7 +39,8 @@ describe('by place', () => {
       { city: 'Navgrahpur', area: 'Old Mill Lane', postalCode: '999001' },
       ['navgrahpur', 'old  mill lane', 'Old Mill Lane, Navgrahpur', '999 001']
     ],
-    [{ city: 'Twinpur', area: 'Twinpur' }, ['twinpur']]
+    [{ city: 'Twinpur', area: 'Twinpur' }, ['twinpur']],
+    [{ city: 'Bandra', area: 'Bandra West' }, ['bandra']]
   ])('%o is found once by %o', async (place, texts) => {
     const { id } = await addListing(server, owner, place)
     for (const q of texts) expect(idsOf((await search({ q })).items), q).toEqual([id])
@@ -99,7 +98,7 @@ test('the badge tells the truth', async () => {
 })
 
 test('any filters, order and page size give exactly the listings that fit', async () => {
-  const AMENITIES = ['Wi-Fi', 'Power backup', 'Lift']
+  const AMENITIES = ['Wi-Fi', 'Power backup', 'Roof terrace']
   const rent = fc.integer({ min: 1, max: 6 }).map((step) => step * 500_000)
   const samples = fc.sample(
     fc.record({
@@ -147,10 +146,6 @@ test('any filters, order and page size give exactly the listings that fit', asyn
   const canMoveIn = (listing, day) =>
     listing.status === 'available' &&
     freeBed(listing.taken, bedsOf(listing), stayOf(day, unitsOf(listing)[0], 1))
-  const orders = {
-    newest: (one, other) => other.createdAt - one.createdAt || (one.id < other.id ? 1 : -1),
-    cheapest: (one, other) => one.rentMonthly - other.rentMonthly || (one.id < other.id ? -1 : 1)
-  }
 
   await fc.assert(
     fc.asyncProperty(
@@ -167,7 +162,7 @@ test('any filters, order and page size give exactly the listings that fit', asyn
           .filter((each) => amenities.every((name) => each.amenities.includes(name)))
           .filter((each) => each.verified || !query.verified)
           .filter((each) => !query.availableFrom || canMoveIn(each, query.availableFrom))
-          .sort(orders[query.sort])
+          .sort(inSearchOrder[query.sort])
         const typed = amenities.join(', ').toUpperCase().replace('-', ' ')
         expect(idsOf(await everyPage({ ...query, q: 'testpur', amenities: typed }))).toEqual(
           idsOf(expected)
@@ -179,17 +174,12 @@ test('any filters, order and page size give exactly the listings that fit', asyn
 })
 
 test('the map gives the pins in view, up to 500, and says when there are more', async () => {
-  const { id, listed, ...template } = await addListing(server, owner, {
+  const row = Array.from({ length: 501 }, (_, index) => ({
+    type: index ? 'flat' : 'pg',
     lat: 30,
-    lng: 70,
-    type: 'pg'
-  })
-  const row = Array.from({ length: 500 }, (_, index) => ({
-    ...template,
-    type: 'flat',
-    lng: 70.001 + index / 1000
+    lng: 70 + index / 1000
   }))
-  await server.ctx.db.insert(properties).values(row)
+  await addListings(server, owner, row)
   const pins = async (query) => {
     const { items, hasMore } = await tenant.get(`/properties/map?${query}`)
     return [items.length, hasMore]
@@ -201,23 +191,29 @@ test('the map gives the pins in view, up to 500, and says when there are more', 
   expect(await pins('bounds=30.1,69,31,71')).toEqual([0, false])
 })
 
-test('any bounds, across the grid’s edges too, give exactly the listings inside', async () => {
-  // Steps of 0.05° land on the edges of cells and of bounds alike, on both sides of zero.
-  const degrees = fc.integer({ min: -14, max: 14 }).map((steps) => steps / 20)
-  const listings = []
-  for (const point of fc.sample(fc.record({ lat: degrees, lng: degrees }), 60)) {
-    listings.push(await addListing(server, owner, point))
-  }
-  const edges = fc.tuple(degrees, degrees).map((pair) => pair.sort((one, other) => one - other))
+// The steps land on the edges of cells and of bounds alike, on both sides of zero.
+test.each([320, 80, 20])(
+  'any bounds in steps of 1/%i° give exactly the listings inside',
+  async (steps) => {
+    const degrees = fc.integer({ min: -14, max: 14 }).map((count) => count / steps)
+    const points = fc.sample(fc.record({ lat: degrees, lng: degrees }), 60)
+    const amenities = [`Grid ${steps}`]
+    const listings = await addListings(
+      server,
+      owner,
+      points.map((point) => ({ ...point, amenities }))
+    )
+    const edges = fc.tuple(degrees, degrees).map((pair) => pair.sort((one, other) => one - other))
 
-  await fc.assert(
-    fc.asyncProperty(edges, edges, async ([south, north], [west, east]) => {
-      const inside = listings.filter(
-        ({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east
-      )
-      const found = await everyPage({ bounds: [south, west, north, east].join(), limit: 20 })
-      expect(idsOf(found).sort()).toEqual(idsOf(inside).sort())
-    }),
-    { numRuns: 60 }
-  )
-})
+    await fc.assert(
+      fc.asyncProperty(edges, edges, async ([south, north], [west, east]) => {
+        const inside = listings.filter(
+          ({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east
+        )
+        const found = await everyPage({ bounds: [south, west, north, east].join(), amenities })
+        expect(idsOf(found).sort()).toEqual(idsOf(inside).sort())
+      }),
+      { numRuns: 30 }
+    )
+  }
+)
