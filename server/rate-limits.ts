@@ -3,7 +3,7 @@ import { lte, sql } from 'drizzle-orm'
 import { after, HOUR, SECOND } from '@/contract/time'
 
 import type { Context } from './context'
-import { builtOnce, onlyRow } from './db/database'
+import { builtOnce, keyIsAmong, onlyRow } from './db/database'
 import { rateLimits } from './db/schema/system'
 import { tooMany, type ApiError } from './errors'
 import { recurringJob } from './jobs/job'
@@ -71,10 +71,7 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
 }
 
 const dropCounts = builtOnce((db) =>
-  db
-    .delete(rateLimits)
-    .where(sql`${rateLimits.key} = any(${placeholder('keys')}::text[])`)
-    .prepare('drop_counts')
+  db.delete(rateLimits).where(keyIsAmong(rateLimits.key, 'keys')).prepare('drop_counts')
 )
 
 export async function forgive(ctx: Context, limits: RateLimit[], subject: string): Promise<void> {

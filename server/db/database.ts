@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 
-import { sql, type Placeholder } from 'drizzle-orm'
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import { LRUCache } from 'lru-cache'
 import type { Pool } from 'pg'
@@ -81,3 +81,14 @@ export function builtForShape<Query extends object>(
 /** The values of a prepared insert, each under its column's name. */
 export const placeholders = <Name extends string>(...names: Name[]): Record<Name, Placeholder> =>
   Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as never
+
+/**
+ * The rows whose key is in the named list and that pass `check`. The subquery hides the list's length,
+ * for which a statement would be planned afresh each time. `is true` keeps the planner on the key's
+ * index, since the check's, such as one by owner, can hold any number of rows.
+ */
+export function keyIsAmong(key: Column, listName: string, check?: SQL): SQL {
+  const type = sql.raw(`${key.getSQLType()}[]`)
+  const isListed = sql`${key} = any((select ${sql.placeholder(listName)}::${type})::${type})`
+  return check ? sql`${isListed} and (${check}) is true` : isListed
+}

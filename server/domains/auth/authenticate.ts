@@ -1,7 +1,8 @@
 import DataLoader from 'dataloader'
-import { eq, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import type { Caller, Context } from '../../context'
+import { keyIsAmong } from '../../db/database'
 import { sessions, users } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
 import { accessTokenReader } from './tokens'
@@ -19,7 +20,7 @@ export function createAuthenticator(ctx: Context): (token: unknown) => Promise<S
     .select({ id, role, name, phone, ownerId, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')}::uuid[])`)
+    .where(keyIsAmong(sessions.id, 'sessionIds'))
     .prepare('callers_of_sessions')
 
   // Requests that arrive together share one query. Nothing is cached, so no access outlives its end.

@@ -1,7 +1,7 @@
-import { and, isNull, sql } from 'drizzle-orm'
+import { isNull, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { builtOnce, keyIsAmong } from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { found } from '../../errors'
 
@@ -9,7 +9,7 @@ const peopleForUpdate = builtOnce((db) =>
   db
     .select()
     .from(users)
-    .where(and(sql`${users.id} = any(${sql.placeholder('ids')}::uuid[])`, isNull(users.deletedAt)))
+    .where(keyIsAmong(users.id, 'ids', isNull(users.deletedAt)))
     .orderBy(sql`${users.role} is distinct from 'owner'`, users.id)
     .for('no key update')
     .prepare('lock_people')

@@ -1,9 +1,11 @@
+import { sql } from 'drizzle-orm'
 import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
 
 import { DAY, MINUTE } from '@/contract/time'
 
 import { jpeg, plainImage } from '../../testing/images'
+import { countingRowsOf } from '../../testing/rows-read'
 import { useServer } from '../../testing/use-server'
 import { attachPhotos, fileKey } from './service'
 
@@ -123,4 +125,22 @@ describe('attaching', () => {
     expect(await server.ctx.storage.get(fileKey(kept.id, 'full'))).toBeInstanceOf(Buffer)
     expect(await server.ctx.storage.get(fileKey(dropped.id, 'full'))).toBeNull()
   })
+})
+
+it('attaches photos without reading their uploader’s others', async () => {
+  const [earlier, owner] = [await server.person('owner'), await server.person('owner')]
+  const addPhotos = (uploader, parentType) =>
+    server.ctx.db.execute(sql`
+      insert into photos (id, uploader_id, parent_type, parent_id, width, height, created_at)
+      select gen_random_uuid(), ${uploader.id}, ${parentType}, ${parentType && uploader.id}, 1, 1, now()
+      from generate_series(1, 5000) returning id`)
+  await addPhotos(earlier, 'property')
+  // The statistics now say that this owner has no photos, and that hardly any are unattached.
+  await server.ctx.db.execute(sql`analyze photos`)
+  const ids = (await addPhotos(owner, null)).rows.slice(0, 5).map(({ id }) => id)
+
+  const { result, rowsRead } = await countingRowsOf(server.ctx, 'photos', (tx) =>
+    attachPhotos(tx, owner.id, { type: 'property', id: owner.id }, ids)
+  )
+  expect([result.map(({ id }) => id), rowsRead]).toEqual([ids, 5])
 })

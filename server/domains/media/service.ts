@@ -5,7 +5,7 @@ import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { builtOnce, keyIsAmong } from '../../db/database'
 import { insertRow } from '../../db/rows'
 import { photos, type PhotoRow } from '../../db/schema/media'
 import { invalid } from '../../errors'
@@ -41,16 +41,14 @@ const attaching = builtOnce((db) => {
   const given = (name: string): SQL => sql`${sql.placeholder(name)}`
   const [ids, parentId] = [sql`${given('ids')}::uuid[]`, given('parentId')]
   const order = sql`array_position(${ids}, ${photos.id}) - 1 + ${given('firstOrder')}`
+  const isAttachable = and(
+    eq(photos.uploaderId, given('uploaderId')),
+    or(isNull(photos.parentId), eq(photos.parentId, parentId))
+  )
   return db
     .update(photos)
     .set({ parentType: given('parentType'), parentId, order })
-    .where(
-      and(
-        sql`${photos.id} = any(${ids})`,
-        eq(photos.uploaderId, given('uploaderId')),
-        or(isNull(photos.parentId), eq(photos.parentId, parentId))
-      )
-    )
+    .where(keyIsAmong(photos.id, 'ids', isAttachable))
     .returning()
     .prepare('attach_photos')
 })

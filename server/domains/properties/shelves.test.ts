@@ -11,9 +11,9 @@ import {
 } from '@/contract/properties'
 import { after, MINUTE } from '@/contract/time'
 
-import { inTransaction } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { addListing, addListings, idsOf, inSearchOrder } from '../../testing/listings'
+import { countingRowsOf } from '../../testing/rows-read'
 import { useServer } from '../../testing/use-server'
 import { withSearchKeys } from './keys'
 import { search } from './search-service'
@@ -24,7 +24,7 @@ let owner
 beforeAll(async () => void (owner = await server.person('owner')))
 
 const pageOf = (query, ctx = server.ctx) => search(ctx, searchProperties.query.parse(query))
-const rowsOf = async (statement, ctx = server.ctx) => (await ctx.db.execute(statement)).rows
+const rowsOf = async (statement) => (await server.ctx.db.execute(statement)).rows
 
 test('after any changes, a listing is found by what it is now and not by what it was', async () => {
   const choices = {
@@ -100,21 +100,8 @@ describe('in a city of 4,000 listings', () => {
     listings = await addListings(server, owner, all)
   })
 
-  /** By any scan of the table or its indexes. */
-  async function entriesRead(tx) {
-    const [{ total }] = await rowsOf(
-      sql`select sum(pg_stat_get_xact_tuples_returned(oid))::int as total
-        from pg_class where relname like 'search_entries%'`,
-      tx
-    )
-    return total
-  }
-
   const measuredPage = (query) =>
-    inTransaction(server.ctx, async (tx) => {
-      const before = await entriesRead(tx)
-      return { ...(await pageOf(query, tx)), entriesRead: (await entriesRead(tx)) - before }
-    })
+    countingRowsOf(server.ctx, 'search_entries', (tx) => pageOf(query, tx))
 
   describe.each(['without', 'with'])('%s statistics', (state) => {
     beforeAll(async () => void (state === 'with' && (await rowsOf(sql`analyze`))))
@@ -137,13 +124,15 @@ describe('in a city of 4,000 listings', () => {
         .sort(inSearchOrder[sort])
 
       const pages = [await measuredPage(query)]
-      const cursor = pages[0].nextCursor
+      const cursor = pages[0].result.nextCursor
       if (cursor) pages.push(await measuredPage({ ...query, cursor }))
 
-      expect(idsOf(pages.flatMap(({ items }) => items))).toEqual(idsOf(expected.slice(0, 40)))
-      for (const page of pages) {
-        expect(page.entriesRead).toBeGreaterThanOrEqual(page.items.length)
-        expect(page.entriesRead).toBeLessThan(most)
+      expect(idsOf(pages.flatMap(({ result }) => result.items))).toEqual(
+        idsOf(expected.slice(0, 40))
+      )
+      for (const { result, rowsRead } of pages) {
+        expect(rowsRead).toBeGreaterThanOrEqual(result.items.length)
+        expect(rowsRead).toBeLessThan(most)
       }
     })
   })

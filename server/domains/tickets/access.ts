@@ -4,7 +4,7 @@ import type { Role } from '@/contract/endpoint'
 import { isForRole, obstacle, type TicketAction } from '@/contract/tickets/rules'
 
 import type { Caller, Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { builtOnce, keyIsAmong, type Db } from '../../db/database'
 import { ticketBooks, tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, found, notFound } from '../../errors'
 
@@ -48,10 +48,10 @@ export async function lockBook(tx: Context, ownerId: string): Promise<void> {
   await bookLock(tx.db).execute({ ownerId })
 }
 
-const isAskedFor = sql`${tickets.id} = any(${sql.placeholder('ids')}::uuid[])`
+const isAskedFor = (isVisible: SQL): SQL => keyIsAmong(tickets.id, 'ids', isVisible)
 
 const visible = builtForEachRole((db, isVisible, role) =>
-  db.select().from(tickets).where(and(isAskedFor, isVisible)).prepare(`tickets_for_${role}`)
+  db.select().from(tickets).where(isAskedFor(isVisible)).prepare(`tickets_for_${role}`)
 )
 
 export const visibleTicket = async (tx: Context, viewer: Viewer, id: string): Promise<TicketRow> =>
@@ -61,12 +61,12 @@ export const visibleTicket = async (tx: Context, viewer: Viewer, id: string): Pr
 const visibleOnceLocked = builtForEachRole((db, isVisible, role) => {
   const isTheirTurn = sql`exists (
     select from ticket_books
-    where owner_id = (select owner_id from tickets where ${isAskedFor} and ${isVisible} limit 1)
+    where owner_id = (select owner_id from tickets where ${isAskedFor(isVisible)} limit 1)
     for no key update)`
   return db
     .select()
     .from(tickets)
-    .where(and(isAskedFor, isVisible, isTheirTurn))
+    .where(and(isAskedFor(isVisible), isTheirTurn))
     .orderBy(tickets.number)
     .for('no key update')
     .prepare(`lock_tickets_for_${role}`)

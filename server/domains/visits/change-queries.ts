@@ -6,7 +6,7 @@ import { SLOT_LENGTH, SLOT_MINUTES, type Diary } from '@/contract/visits'
 
 import { announce } from '../../announce'
 import { beforeCommit, type Context } from '../../context'
-import { builtForShape, builtOnce, type Db } from '../../db/database'
+import { builtForShape, builtOnce, keyIsAmong, type Db } from '../../db/database'
 import { insertRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
@@ -198,7 +198,7 @@ const updateVisits = builtOnce((db) =>
       )
     )
     .from(givenRows)
-    .where(sql`${visits.id} = any(${placeholder('ids')}::uuid[]) and ${visits.id} = given.id`)
+    .where(sql`${keyIsAmong(visits.id, 'ids')} and ${visits.id} = given.id`)
     .prepare('save_visits')
 )
 
