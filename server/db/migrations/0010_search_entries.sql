@@ -25,6 +25,7 @@ end $$;
 create function shelf_of(place text, type text) returns bigint language sql immutable parallel safe
 return ('x' || left(md5(type || ' ' || place), 16))::bit(64)::bigint;
 
+-- Vacuumed often, since an index can answer alone only for the pages that a vacuum has seen.
 create table search_entries (
   shelf bigint not null,
   id uuid not null,
@@ -36,7 +37,7 @@ create table search_entries (
   beds_on_offer integer not null,
   is_let_by_night boolean not null,
   verified boolean not null
-);
+) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
 create function search_entries_of(listing properties) returns setof search_entries
 language sql immutable parallel safe
