@@ -10,7 +10,7 @@ const configWith = ({
 }: NodeJS.ProcessEnv): ExpoConfig => ({
   name: 'Rental Platform',
   slug: 'rental-platform',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'rentalplatform',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
