@@ -59,4 +59,7 @@ it('restores a backup, taken as the docs say while the server runs, on a new ins
   const fault = { category: 'other', title: 'Gate', description: 'The gate will not close' }
   const ticket = await owner.post('/tickets', { ...fault, propertyId: items[0].propertyId })
   expect(ticket.number).toBeGreaterThan(Math.max(...items.map(({ number }) => number)))
+
+  const { id } = await owner.patch(`/properties/${items[0].propertyId}`, { rentMonthly: 100 })
+  expect((await owner.get('/properties?maxRent=100')).items).toMatchObject([{ id }])
 })

@@ -12,6 +12,7 @@ import {
 import { after, MINUTE } from '@/contract/time'
 
 import { properties } from '../../db/schema/properties'
+import { onPostgres } from '../../testing/database'
 import { addListing, addListings, idsOf, inSearchOrder } from '../../testing/listings'
 import { countingRowsOf } from '../../testing/rows-read'
 import { useServer } from '../../testing/use-server'
@@ -61,6 +62,18 @@ test('after any changes, a listing is found by what it is now and not by what it
   await server.ctx.db.update(properties).set({ status: 'available' }).where(isIt)
   await server.ctx.db.delete(properties).where(isIt)
   expect(await rowsOf(sql`select id from search_entries`)).toEqual([])
+})
+
+test.runIf(onPostgres)('changes that race leave only the last one’s entries', async () => {
+  const { id } = await addListing(server, owner)
+  const rents = Array.from({ length: 40 }, (_, index) => 1000 + index)
+  await Promise.all(
+    rents.map((rent) => rowsOf(sql`update properties set rent_monthly = ${rent} where id = ${id}`))
+  )
+  const [last] = await rowsOf(sql`select rent_monthly from properties where id = ${id}`)
+  expect(await rowsOf(sql`select rent_monthly from search_entries where id = ${id}`)).toEqual(
+    Array(8).fill(last)
+  )
 })
 
 describe('amenities', () => {
