@@ -13,7 +13,6 @@ import type { Page } from '@/contract/paging'
 import { topics, type Change, type Topic } from '@/contract/realtime'
 import { readCopy, takeCopyFromLastRun } from '@/lib/offline/copies'
 
-import { send } from './call'
 import { statusOf, type ApiError } from './errors'
 import { sendOnce } from './idempotency'
 import type { ArgsOf } from './transport'
@@ -47,9 +46,7 @@ const baseQuery: BaseQuery = async ({ endpoint, args, isList }, context) => {
     (getState() as CacheState).api.queries[queryCacheKey] ?? {}
   if (isList && !onScreen) showLastRun(context, originalArgs)
   try {
-    return {
-      data: await (endpoint.creates ? sendOnce(endpoint, args, context) : send(endpoint, args))
-    }
+    return { data: await sendOnce(endpoint, args, context) }
   } catch (error) {
     const copy = statusOf(error) === 0 && !onScreen && readCopy(queryCacheKey)
     return copy ? { data: copy } : { error: error as ApiError }

@@ -22,6 +22,7 @@ export async function sendOnce(
   args: unknown,
   { getState, dispatch }: BaseQueryApi
 ): Promise<unknown> {
+  if (!endpoint.creates) return send(endpoint, args)
   const draftKey = `unanswered:${endpoint.path}:${JSON.stringify(args)}`
   const earlier = (getState() as { drafts: Drafts }).drafts[draftKey] as Unanswered | undefined
   const key = earlier && Date.now() - earlier.sentAt < HOUR ? earlier.key : nanoid()

@@ -1,0 +1,34 @@
+import { addListing } from '../../listings'
+import { about, idOf, naming, own, owner, signedIn, tenant } from '../shorthand'
+
+const resident = { phone: '$phone', name: 'Mani', startDate: '2026-06-01', endDate: '2027-05-31' }
+
+export const makers = {
+  invitation: async ({ server, owner }) =>
+    idOf(owner.post('/staff', { phone: server.newPhone(), name: 'Mani' })),
+  async stayInvitation({ server, owner, tenant }) {
+    const stay = { name: 'Asha', startDate: '2026-06-01', endDate: '2027-05-31' }
+    const propertyId = await idOf(addListing(server, owner))
+    return idOf(owner.post('/residents', { ...stay, propertyId, phone: tenant.phone }))
+  },
+  residence: async ({ tenant, get }) =>
+    (await tenant.post(`/me/invitations/${await get('stayInvitation')}/accept`)).bookingId
+}
+
+// prettier-ignore
+export const calls = {
+  'GET /staff': own(owner),
+  'POST /staff': own(owner, { phone: '$phone', name: 'Mani' }),
+  'PATCH /staff/:userId': about(owner, '$staff', { trades: ['plumbing'] }),
+  'DELETE /staff/:userId': about(owner, '$staff'),
+  'PUT /staff/rules/:category': { ...about(owner, 'plumbing', { assigneeId: '$staff' }), strangers: [400] },
+  'GET /invitations': own(owner),
+  'DELETE /invitations/:id': about(owner, '$invitation'),
+  'GET /me/invitations': signedIn(),
+  'POST /me/invitations/:id/accept': about(tenant, '$stayInvitation'),
+  'POST /me/invitations/:id/decline': about(tenant, '$stayInvitation'),
+  'GET /reports/maintenance': own(owner),
+  'GET /reports/maintenance.csv': own(owner),
+  'POST /residents': naming(owner, { ...resident, propertyId: '$home' }),
+  'POST /residents/:id/end': about(owner, '$residence')
+}

@@ -1,0 +1,54 @@
+import { DAY } from '@/contract/time'
+
+import { addListing } from '../../listings'
+import { about, both, idOf, own, owner, tenant } from '../shorthand'
+
+const slot = { slotStart: '2027-01-08T05:30:00Z' }
+
+async function askForVisit({ server, owner, tenant }, slotStart) {
+  const propertyId = await idOf(addListing(server, owner))
+  return idOf(tenant.post('/visits', { propertyId, slotStart }))
+}
+
+const bookVisit = async (scene, slotStart) =>
+  idOf(scene.owner.post(`/visits/${await askForVisit(scene, slotStart)}/confirm`))
+
+export const makers = {
+  visitRequest: (scene) => askForVisit(scene, '2027-01-07T05:30:00Z'),
+  visit: (scene) => bookVisit(scene, '2027-01-06T05:30:00Z'),
+  async declinedVisit({ owner, get }) {
+    const refusal = { reason: 'Away', otherTimes: ['2027-01-08T05:30:00Z'] }
+    return idOf(owner.post(`/visits/${await get('visitRequest')}/decline`, refusal))
+  },
+  async pastVisit(scene) {
+    scene.server.clock.advance(-DAY)
+    return bookVisit(scene, '2027-01-05T05:30:00Z').finally(() => scene.server.clock.advance(DAY))
+  },
+  noShow: async ({ owner, get }) => idOf(owner.post(`/visits/${await get('pastVisit')}/no-show`))
+}
+
+// prettier-ignore
+export const calls = {
+  'GET /properties/:id/slots': own(both, { date: '2027-01-07' }, ['$listing']),
+  'GET /properties/:id/slot-days': own(both, undefined, ['$listing']),
+  'SOCKET slots:watch': own(tenant, { propertyId: '$listing' }),
+  'POST /visits': own(tenant, { ...slot, propertyId: '$listing' }),
+  'GET /visits': own(both),
+  'GET /me/agenda': own(both),
+  'GET /visits/:id': about(both, '$visit'),
+  'GET /visits/:id/calendar.ics': about(both, '$visit'),
+  'POST /visits/:id/confirm': about(owner, '$visitRequest'),
+  'POST /visits/:id/decline': about(owner, '$visitRequest', { reason: 'Away' }),
+  'POST /visits/:id/cancel': about(both, '$visit', { reason: 'Away' }),
+  'POST /visits/:id/reschedule': about(tenant, '$visit', slot),
+  'POST /visits/:id/accept': about(tenant, '$declinedVisit', slot),
+  'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
+  'POST /visits/:id/no-show': about(both, '$pastVisit'),
+  'DELETE /visits/:id/no-show': about(both, '$noShow'),
+  'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),
+  'GET /me/availability': own(owner),
+  'PATCH /me/availability': own(owner, { noticeMinutes: 60 }),
+  'GET /properties/:id/visit-settings': about(owner, '$listing'),
+  'PATCH /properties/:id/visit-settings': about(owner, '$listing', { autoConfirm: true }),
+  'GET /properties/:id/visit-funnel': about(owner, '$listing')
+}
