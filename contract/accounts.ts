@@ -2,18 +2,17 @@ import { z } from 'zod'
 
 import { identifier, phone } from './contacts'
 import { endpoint, roles, type Received } from './endpoint'
-import { done, text } from './fields'
+import { digits, done, text } from './fields'
 import { notificationSettings } from './notifications'
 
 export const CODE_LENGTH = 6
 
 export const personName = text('a name', { max: 80 })
 
-export const oneTimeCode = z
-  .string('Enter the code')
-  .max(20, `The code has ${CODE_LENGTH} digits`)
-  .transform((typed) => typed.replace(/[\s-]/g, ''))
-  .pipe(z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `The code has ${CODE_LENGTH} digits`))
+export const oneTimeCode = digits(
+  new RegExp(`^\\d{${CODE_LENGTH}}$`),
+  `The code has ${CODE_LENGTH} digits`
+)
 
 export const user = z.object({
   id: z.string(),

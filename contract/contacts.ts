@@ -1,19 +1,16 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import { z } from 'zod'
 
-// Contact lists wrap a copied number in invisible direction marks.
-const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g
+import { readTyped } from './typed'
 
 function toE164(typed: string): string | null {
-  const number = parsePhoneNumberFromString(typed.replace(DIRECTION_MARKS, '').replace(/\s/g, ''), {
-    defaultCountry: 'IN',
-    extract: false
-  })
+  const compact = readTyped(typed).replace(/[ ()]/g, '')
+  const number = parsePhoneNumberFromString(compact, { defaultCountry: 'IN', extract: false })
   return number?.isValid() && !number.ext ? number.number : null
 }
 
 function toEmail(typed: string): string | null {
-  const address = typed.trim().toLowerCase()
+  const address = readTyped(typed).toLowerCase()
   return z.regexes.email.test(address) ? address : null
 }
 
@@ -27,7 +24,7 @@ export const phone = contact(toE164, 'Enter a valid phone number, such as 98765 
 
 /** A phone number or an e-mail address. */
 export const identifier = contact(
-  (typed) => (isEmail(typed) ? toEmail(typed) : toE164(typed)),
+  (typed) => (isEmail(readTyped(typed)) ? toEmail(typed) : toE164(typed)),
   'Enter a valid phone number or e-mail address'
 )
 

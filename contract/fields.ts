@@ -1,15 +1,16 @@
 import { z } from 'zod'
 
 import { MAX_PAISE } from './money'
+import { isBlank, parseCount, readDigits } from './typed'
 
 // PostgreSQL stores neither NUL nor, in JSON, half of a surrogate pair.
 const UNSTORABLE = /[\u0000\uD800-\uDFFF]/u
 
-/** Typed text, trimmed. `label` names it in messages, as in "Enter a reason". */
+/** Typed text, trimmed. Invisible marks alone count as blank. `label` names it in messages, as in "Enter a reason". */
 export const text = (label: string, { min = 1, max }: { min?: number; max: number }) =>
   z
     .string({ error: `Enter ${label}` })
-    .trim()
+    .overwrite((typed) => (isBlank(typed) ? '' : typed.trim()))
     .min(min, min > 1 ? `Write at least ${min} characters` : `Enter ${label}`)
     .max(max, `Keep it to ${max.toLocaleString('en-IN')} characters`)
     .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable characters')
@@ -19,6 +20,16 @@ export const optionalText = (max: number) =>
   text('some text', { min: 0, max })
     .transform((value) => value || null)
     .nullish()
+
+/** Digits in any Indian script, grouped or not, which must then match `pattern`. */
+export const digits = (pattern: RegExp, message: string) =>
+  z.string(message).max(100, message).transform(readDigits).pipe(z.string().regex(pattern, message))
+
+export const postalCode = digits(/^[1-9]\d{5}$/, 'Enter a 6-digit PIN code')
+
+/** A whole number, given as a number or as it was typed. Pipe it into its limits. */
+export const count = (message: string) =>
+  z.union([z.number(), z.string().transform(parseCount)], message).pipe(z.int(message))
 
 export const id = z.guid('This is not a valid id').toLowerCase()
 export const idParams = z.object({ id })

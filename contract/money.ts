@@ -1,3 +1,5 @@
+import { readTyped } from './typed'
+
 /** ₹100 crore: far above any rent, and 24 times it is still an exact JavaScript integer. */
 export const MAX_PAISE = 100_000_000_000
 
@@ -17,6 +19,6 @@ const TYPED_AMOUNT = /^(?:₹|rs\.?|inr)?(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\
 
 /** Reads an amount as people type it ("₹ 1,50,000", "15000.00", "Rs. 900/-") into paise. */
 export function parseRupees(typed: string): number | null {
-  const [, whole, fraction = ''] = TYPED_AMOUNT.exec(typed.replace(/\s/g, '')) ?? []
+  const [, whole, fraction = ''] = TYPED_AMOUNT.exec(readTyped(typed).replace(/ /g, '')) ?? []
   return whole ? Number(whole.replace(/,/g, '') + fraction.padEnd(2, '0')) : null
 }
