@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm'
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import { dayOf } from '@/contract/time'
 
@@ -24,6 +24,14 @@ export const isLiveBooking = at(
   ({ now, today }) => sql`(${bookings.holdsBed} and ${bookings.endDate} >= ${today}
     and (${bookings.holdExpiresAt} is null or ${bookings.holdExpiresAt} > ${now}))`
 )
+
+/** Live, and not the reader's own hold, which their next request releases. Give it `readerId`. */
+export const keepsBedFromReader = sql`(${isLiveBooking()} and (${bookings.holdExpiresAt} is null
+  or ${bookings.tenantId} is distinct from ${sql.placeholder('readerId')}::uuid))`
+
+export const readerHasBookingAt = (propertyId: SQLWrapper): SQL =>
+  sql`exists (select from ${bookings} where ${bookings.propertyId} = ${propertyId}
+    and ${bookings.tenantId} = ${sql.placeholder('readerId')})`
 
 /** The tenant lives there today. */
 export const isActiveBooking = at(

@@ -12,7 +12,7 @@ import { users } from '../../db/schema/accounts'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
-import { momentAt } from '../bookings/conditions'
+import { momentAt, readerHasBookingAt } from '../bookings/conditions'
 import { presentPhoto } from '../media/urls'
 import { presentSummary, summaryFields, type Summary, type SummaryRow } from './summaries'
 
@@ -49,7 +49,11 @@ const detailOf = builtOnce((db) =>
       and(
         eq(properties.id, sql.placeholder('id')),
         isNull(properties.archivedAt),
-        or(sql`${properties.listed}`, eq(properties.ownerId, sql.placeholder('readerId')))
+        or(
+          sql`${properties.listed}`,
+          eq(properties.ownerId, sql.placeholder('readerId')),
+          readerHasBookingAt(properties.id)
+        )
       )
     )
     .prepare('property_detail')
@@ -87,7 +91,7 @@ export async function listOwn(
 ): Promise<Page<Summary>> {
   const moment = momentAt(ctx.clock.now())
   const [olderThan, lastId] = readCursor(newestCursor, cursor) ?? ['infinity', ownerId]
-  const page = { ownerId, olderThan, lastId, limit: limit + 1 }
+  const page = { ownerId, readerId: ownerId, olderThan, lastId, limit: limit + 1 }
   const rows = await ownPage(ctx.db).execute({ ...page, ...moment })
   const summaries = rows.map(({ summary }) => presentSummary(ctx, summary, moment))
   return toPage(summaries, limit, ({ createdAt, id }) => [createdAt, id])
