@@ -12,8 +12,10 @@ export interface Endpoint {
   path: string
   summary: string
   access: Access
-  /** A create answers 201 and honours `Idempotency-Key`. */
+  /** A create answers 201. */
   creates?: true
+  /** A write that is harmless to repeat, or whose answer holds a secret. It takes no key. */
+  repeatable?: true
   /** The media type of an answer that is not JSON. */
   produces?: string
   /** Takes one file as the multipart field `file`. */
@@ -25,6 +27,10 @@ export interface Endpoint {
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition
+
+/** Whether the call honours `Idempotency-Key`, so that its answer outlives a lost reply. */
+export const takesKey = ({ method, access, repeatable }: Endpoint): boolean =>
+  method !== 'GET' && access !== 'public' && !repeatable
 
 /** A record after it has crossed the network, where every instant is an ISO string. */
 export type Json<T> = T extends Date

@@ -54,6 +54,7 @@ export const readNotification = endpoint({
   path: '/notifications/:id/read',
   summary: 'Mark one notification as read',
   access: 'signed-in',
+  repeatable: true,
   params: idParams,
   response: notification
 })
@@ -63,6 +64,7 @@ export const readAllNotifications = endpoint({
   path: '/notifications/read',
   summary: 'Mark all your notifications as read',
   access: 'signed-in',
+  repeatable: true,
   response: done
 })
 
@@ -71,6 +73,7 @@ export const registerDevice = endpoint({
   path: '/me/devices',
   summary: 'Register this sign-in’s device with the push gateway',
   access: 'signed-in',
+  repeatable: true,
   body: z.object({ token: text('a token', { max: 400 }) }),
   response: done
 })

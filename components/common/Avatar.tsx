@@ -14,18 +14,19 @@ const PALETTE: Tone[] = ['info', 'success', 'warning', 'accent']
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
   const tone =
     PALETTE[sum([...name].map((letter) => letter.charCodeAt(0))) % PALETTE.length] ?? 'neutral'
+  const initials = initialsOf(name)
   return (
     <View
       aria-hidden
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: colors[tones[tone].ground] }}>
-      {name ? (
+      {initials ? (
         <Text
           tone={tone}
           allowFontScaling={false}
           className="font-bold"
           style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}>
-          {initialsOf(name)}
+          {initials}
         </Text>
       ) : (
         <Icon name="person" size={size / 2} color={tones[tone].text} />

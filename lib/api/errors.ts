@@ -9,6 +9,18 @@ export const NO_CONNECTION: ApiError = {
   message: 'Could not reach the server. Check your connection.'
 }
 
+export const NOT_RECEIVED: ApiError = {
+  status: 0,
+  code: 'not_received',
+  message: 'That did not go through. Check your connection.'
+}
+
+export const NO_ANSWER_YET: ApiError = {
+  status: 0,
+  code: 'no_answer',
+  message: 'The server has not answered, so this may or may not have gone through.'
+}
+
 export const SIGNED_OUT: ApiError = {
   status: 401,
   code: 'signed_out',
@@ -30,6 +42,10 @@ export const statusOf = (error: unknown): number | undefined =>
 /** The same request may well succeed if it is sent again. */
 export const isTemporary = (error: unknown): boolean =>
   isApiError(error) && (error.status === 0 || error.status >= 500)
+
+/** No reply came from our own server, which may all the same have done the work. */
+export const isLostReply = (error: unknown): boolean =>
+  error === NO_CONNECTION || error === UNEXPECTED_ANSWER
 
 /** The record is missing, or is not this person's any more. */
 export const isGone = (error: unknown): boolean => [403, 404].includes(statusOf(error) ?? 0)

@@ -1,36 +1,54 @@
 import { nanoid } from '@reduxjs/toolkit'
 import type { BaseQueryApi } from '@reduxjs/toolkit/query'
 
-import type { Endpoint } from '@/contract/endpoint'
+import { takesKey, type Endpoint } from '@/contract/endpoint'
 import { HOUR } from '@/contract/time'
+import { isOnline } from '@/lib/offline/connectivity'
 import { draftSaved, type Drafts } from '@/lib/offline/draftsSlice'
 
 import { send } from './call'
-import { isTemporary } from './errors'
+import { isLostReply, isTemporary } from './errors'
+import { recoverAnswer } from './lostReplies'
+
+/** As long as a draft's uploads last, after which its request would differ anyway. */
+const KEY_KEEPS = 12 * HOUR
 
 interface Unanswered {
   key: string
   sentAt: number
 }
 
+async function sendWithKey(endpoint: Endpoint, args: unknown, key: string): Promise<unknown> {
+  const leavesDevice = isOnline()
+  try {
+    return await send(endpoint, args, { 'Idempotency-Key': key })
+  } catch (error) {
+    if (leavesDevice && isLostReply(error)) return recoverAnswer(endpoint, args, key)
+    throw error
+  }
+}
+
 /**
- * The same create keeps its Idempotency-Key until the server has answered it, so a double tap, a
- * retry, and a retry after a restart all take effect once.
+ * Sends a call so that a lost reply to a write ends as what really happened. The same create keeps
+ * its key until the server has answered it, so a double tap, a retry, and a retry after a restart
+ * all take effect once.
  */
 export async function sendOnce(
   endpoint: Endpoint,
   args: unknown,
   { getState, dispatch }: BaseQueryApi
 ): Promise<unknown> {
-  if (!endpoint.creates) return send(endpoint, args)
+  if (!takesKey(endpoint)) return send(endpoint, args)
+  if (!endpoint.creates) return sendWithKey(endpoint, args, nanoid())
+
   const draftKey = `unanswered:${endpoint.path}:${JSON.stringify(args)}`
   const earlier = (getState() as { drafts: Drafts }).drafts[draftKey] as Unanswered | undefined
-  const key = earlier && Date.now() - earlier.sentAt < HOUR ? earlier.key : nanoid()
+  const key = earlier && Date.now() - earlier.sentAt < KEY_KEEPS ? earlier.key : nanoid()
   const remember = (value?: Unanswered): unknown => dispatch(draftSaved({ key: draftKey, value }))
 
   remember({ key, sentAt: Date.now() })
   try {
-    const answer = await send(endpoint, args, { 'Idempotency-Key': key })
+    const answer = await sendWithKey(endpoint, args, key)
     remember()
     return answer
   } catch (error) {

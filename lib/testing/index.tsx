@@ -8,6 +8,7 @@ import { ToastHost } from '@/components/common/ToastHost'
 import { getMe, signOut, verifyCode } from '@/contract/accounts'
 import { uploadPhoto } from '@/contract/media'
 import { countUnreadNotifications, registerDevice } from '@/contract/notifications'
+import { getOutcome } from '@/contract/system'
 import * as navigation from '@/lib/navigation'
 import { recheckConnection, setOnline } from '@/lib/offline/connectivity'
 import { endSession, signIn } from '@/lib/session/lifecycle'
@@ -84,6 +85,7 @@ export const openedLinks = () => links
 function answerRoutineCalls() {
   let uploads = 0
   server.on(registerDevice, { ok: true })
+  server.on(getOutcome, { state: 'none' })
   server.on(signOut, { ok: true })
   server.on(countUnreadNotifications, { count: 0 })
   server.on(uploadPhoto, () => {

@@ -1,15 +1,28 @@
 import { and, eq, lte, sql } from 'drizzle-orm'
+import type { z } from 'zod'
 
-import { after, DAY, HOUR } from '@/contract/time'
+import { MAX_KEY_LENGTH, type getOutcome } from '@/contract/system'
+import { after, DAY, HOUR, MINUTE } from '@/contract/time'
 
 import { beforeCommit, inTransaction, type Context } from '../context'
-import { builtOnce, onlyRow, placeholders } from '../db/database'
+import { builtOnce, placeholders } from '../db/database'
 import { idempotencyKeys as keys } from '../db/schema/system'
-import { invalid } from '../errors'
+import { ApiError, invalid } from '../errors'
 import { recurringJob } from '../jobs/job'
 
-const MAX_KEY_LENGTH = 200
 const KEPT_FOR = 7 * DAY
+/** A key with no answer after this long was left by a server that died. */
+const ABANDONED_AFTER = MINUTE
+
+export interface KeyedWrite {
+  userId: string
+  method: string
+  path: string
+  key: string
+}
+
+/** Gives the answer as JSON. */
+type Work = (ctx: Context) => Promise<string>
 
 const statements = builtOnce((db) => {
   const given = placeholders('userId', 'route', 'key', 'createdAt')
@@ -22,7 +35,11 @@ const statements = builtOnce((db) => {
     take: db
       .insert(keys)
       .values(given)
-      .onConflictDoNothing()
+      .onConflictDoUpdate({
+        target: [keys.userId, keys.route, keys.key],
+        set: { createdAt: sql`excluded.created_at` },
+        setWhere: sql`${keys.response} is null and ${keys.createdAt} <= ${sql.placeholder('abandonedAt')}`
+      })
       .returning({ key: keys.key })
       .prepare('take_idempotency_key'),
     read: db.select().from(keys).where(thisKey).prepare('read_first_answer'),
@@ -30,33 +47,69 @@ const statements = builtOnce((db) => {
       .update(keys)
       .set({ response: sql`${sql.placeholder('answer')}::text::json` })
       .where(thisKey)
-      .prepare('keep_first_answer')
+      .prepare('keep_first_answer'),
+    release: db.delete(keys).where(thisKey).prepare('release_idempotency_key')
   }
 })
 
-/**
- * Creates at most once for a key, and gives the first answer as JSON each time. A simultaneous
- * repeat waits on the key's row; a failed create rolls the key back, so that it can be tried again.
- */
-export function once(
-  ctx: Context,
-  { userId, route: url, key }: { userId: string; route: string; key: string },
-  create: (tx: Context) => Promise<unknown>
-): Promise<string> {
+function valuesFor(ctx: Context, { userId, method, path, key }: KeyedWrite) {
   if (!key || key.length > MAX_KEY_LENGTH) {
     throw invalid('Idempotency-Key', `An Idempotency-Key has 1 to ${MAX_KEY_LENGTH} characters`)
   }
-  const values = { userId, route: url.replace(/\?.*/s, ''), key, createdAt: ctx.clock.now() }
-
-  return inTransaction(ctx, async (tx) => {
-    const { take, read, keep } = statements(tx.db)
-    const isFirst = (await take.execute(values)).length > 0
-    if (!isFirst) return JSON.stringify(onlyRow(await read.execute(values)).response)
-    const answer = JSON.stringify(await create(tx))
-    await beforeCommit(tx, keep.execute({ ...values, answer }))
-    return answer
-  })
+  const createdAt = ctx.clock.now()
+  const route = method === 'POST' ? path : `${method} ${path}`
+  return {
+    userId,
+    route,
+    key,
+    createdAt,
+    abandonedAt: after(createdAt, -ABANDONED_AFTER).toISOString()
+  }
 }
+
+export async function outcomeOf(
+  ctx: Context,
+  write: KeyedWrite
+): Promise<z.input<typeof getOutcome.response>> {
+  const values = valuesFor(ctx, write)
+  const [kept] = await statements(ctx.db).read.execute(values)
+  if (kept?.response) return { state: 'done', answer: kept.response }
+  return { state: kept && kept.createdAt > new Date(values.abandonedAt) ? 'running' : 'none' }
+}
+
+async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<string> {
+  const values = valuesFor(ctx, write)
+  const { take, keep } = statements(ctx.db)
+  if ((await take.execute(values)).length === 0) {
+    const { answer } = await outcomeOf(ctx, write)
+    if (answer) return JSON.stringify(answer)
+    throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
+      retryAfterSeconds: 1
+    })
+  }
+  const answer = await work(ctx)
+  await beforeCommit(ctx, keep.execute({ ...values, answer }))
+  return answer
+}
+
+/**
+ * Creates at most once for a key, and gives the first answer each time. A simultaneous repeat waits
+ * on the key's row; a failed create rolls the key back, so that it can be tried again.
+ */
+export const createOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
+  inTransaction(ctx, (tx) => runOnce(tx, write, work))
+
+/**
+ * The same for any other write, with no transaction around it: one may call Razorpay, or count a
+ * wrong code and then refuse.
+ */
+export const actOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
+  runOnce(ctx, write, () =>
+    work(ctx).catch(async (error: unknown) => {
+      await statements(ctx.db).release.execute(valuesFor(ctx, write))
+      throw error
+    })
+  )
 
 export const dropOldIdempotencyKeys = recurringJob('idempotency.drop-old', HOUR, async (ctx) => {
   await ctx.db.delete(keys).where(lte(keys.createdAt, after(ctx.clock.now(), -KEPT_FOR)))

@@ -1,12 +1,12 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 
-import type { Endpoint } from '@/contract/endpoint'
+import { takesKey, type Endpoint } from '@/contract/endpoint'
 import { errorBody } from '@/contract/errors'
 
 import type { Caller, Context } from '../context'
 import type { Guard } from './guard'
-import { once } from './idempotency'
+import { actOnce, createOnce } from './idempotency'
 import type { Route } from './route'
 
 declare module 'fastify' {
@@ -66,11 +66,15 @@ export function mount(
         handle(within, { user, params, query, body, request, reply } as never)
 
       const key = request.headers['idempotency-key']
-      if (creates && user && typeof key === 'string') {
-        const answer = await once(ctx, { userId: user.id, route: request.url, key }, async (tx) =>
-          endpoint.response.parse(await run(tx))
+      if (user && typeof key === 'string' && takesKey(endpoint)) {
+        const write = { userId: user.id, method, path: request.url.replace(/\?.*/s, ''), key }
+        const answer = await (creates ? createOnce : actOnce)(ctx, write, async (within) =>
+          JSON.stringify(endpoint.response.parse(await run(within)))
         )
-        return reply.code(201).type('application/json').send(answer)
+        return reply
+          .code(creates ? 201 : 200)
+          .type('application/json')
+          .send(answer)
       }
 
       const answer = await run(ctx)

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
 
-import { getHealth, getReadiness } from '@/contract/system'
+import { getHealth, getOutcome, getReadiness } from '@/contract/system'
 
 import { ApiError } from '../../errors'
-import { dropOldIdempotencyKeys } from '../../http/idempotency'
+import { dropOldIdempotencyKeys, outcomeOf } from '../../http/idempotency'
 import { route, type Domain } from '../../http/route'
 import { dropLapsedRateLimits } from '../../rate-limits'
 
@@ -15,7 +15,8 @@ export const system: Domain = {
         throw new ApiError(503, 'not_ready', 'The database cannot be reached')
       })
       return { status: 'ready' as const }
-    })
+    }),
+    route(getOutcome, (ctx, { user, query }) => outcomeOf(ctx, { userId: user.id, ...query }))
   ],
   jobs: [dropOldIdempotencyKeys, dropLapsedRateLimits]
 }

@@ -13,10 +13,11 @@ import * as bookings from './areas/bookings'
 import * as chat from './areas/chat'
 import * as listings from './areas/listings'
 import * as staff from './areas/staff'
+import * as system from './areas/system'
 import * as tickets from './areas/tickets'
 import * as visits from './areas/visits'
 
-const areas = [accounts, bookings, chat, listings, staff, tickets, visits]
+const areas = [accounts, bookings, chat, listings, staff, system, tickets, visits]
 
 export const calls = Object.assign({}, ...areas.map((area) => area.calls))
 
