@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { optionalText, paise, text, timeOfDay } from '../fields'
+import { count, optionalText, paise, postalCode, text, timeOfDay } from '../fields'
 import { photoList } from '../media'
 import { amenityList } from './amenities'
 import { propertyStatuses, propertyTypes, type PropertyStatus, type PropertyType } from './records'
@@ -24,8 +24,6 @@ const visitHour = timeOfDay
   )
   .refine((time) => /:[03]0$/.test(time), 'Pick a time on the hour or half hour')
 
-const PIN_CODE_MESSAGE = 'Enter a 6-digit PIN code'
-
 export const propertyType = z.enum(propertyTypes, 'Pick pg, flat, house or mansion')
 
 /** Each input's rule, for the editor's form and the server alike. */
@@ -36,10 +34,7 @@ export const listingFields = {
   address: text('the street address', { max: 300 }),
   area: optionalText(80),
   city: text('the city', { max: 80 }),
-  postalCode: z
-    .string(PIN_CODE_MESSAGE)
-    .transform((typed) => typed.replace(/[\s-]/g, ''))
-    .pipe(z.string().regex(/^[1-9]\d{5}$/, PIN_CODE_MESSAGE)),
+  postalCode,
   lat: degrees('latitude', 90),
   lng: degrees('longitude', 180),
   rentMonthly: paise.min(100, 'The rent must be at least ₹1'),
@@ -47,10 +42,9 @@ export const listingFields = {
   nightlyRate: paise.nullable(),
   deposit: paise,
   amenities: amenityList,
-  bedrooms: z
-    .int('Give a whole number')
-    .min(0, 'This cannot be negative')
-    .max(MAX_BEDROOMS, `Give at most ${MAX_BEDROOMS}`),
+  bedrooms: count('Give a whole number').pipe(
+    z.number().min(0, 'This cannot be negative').max(MAX_BEDROOMS, `Give at most ${MAX_BEDROOMS}`)
+  ),
   status: z.enum(propertyStatuses, 'Pick draft, available or unavailable'),
   slotStart: visitHour,
   slotEnd: visitHour,

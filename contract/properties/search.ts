@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { commaList, day, flag, paise, text } from '../fields'
+import { commaList, count, day, flag, paise, text } from '../fields'
 import { amenity } from './amenities'
 import { degrees, propertyType } from './inputs'
 
@@ -9,7 +9,7 @@ export const MAX_MAP_PINS = 500
 export const searchOrders = ['newest', 'cheapest'] as const
 export type SearchOrder = (typeof searchOrders)[number]
 
-const rentLimit = z.coerce.number<number>('Give the amount in whole paise').pipe(paise)
+const rentLimit = count('Give the amount in whole paise').pipe(paise)
 
 const BOUNDS_MESSAGE = 'Give bounds as south,west,north,east'
 const [latitude, longitude] = [degrees('latitude', 90), degrees('longitude', 180)]

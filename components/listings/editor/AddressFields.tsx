@@ -45,7 +45,6 @@ export function AddressFields({ form, verified }: Props): ReactElement {
         label="Street address"
         placeholder="Flat, building and street"
         autoCapitalize="words"
-        maxLength={300}
       />
       <FormText
         form={form}
@@ -54,7 +53,6 @@ export function AddressFields({ form, verified }: Props): ReactElement {
         hint="The neighbourhood that tenants search for."
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={80}
       />
       <View className="flex-row gap-3">
         <FormText
@@ -63,7 +61,6 @@ export function AddressFields({ form, verified }: Props): ReactElement {
           label="City"
           autoCapitalize="words"
           autoCorrect={false}
-          maxLength={80}
           className="flex-[3]"
         />
         <FormText
@@ -71,7 +68,6 @@ export function AddressFields({ form, verified }: Props): ReactElement {
           name="postalCode"
           label="PIN code"
           inputMode="numeric"
-          maxLength={10}
           className="flex-[2]"
         />
       </View>

@@ -33,6 +33,11 @@ async function published(fields = {}, photoCount = 1) {
 }
 
 describe('an owner adding a listing', () => {
+  test('may write its PIN code and beds in Indian digits', async () => {
+    const { listing } = await published({ postalCode: '\u200e४११ ०४५', bedrooms: '१२' })
+    expect(listing).toMatchObject({ postalCode: '411045', bedrooms: 12 })
+  })
+
   test('gets back every field, and a tenant reads the same', async () => {
     const fields = {
       type: 'mansion',

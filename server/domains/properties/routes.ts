@@ -15,8 +15,8 @@ import { createListing, deleteListing, updateListing } from './service'
 
 export const properties: Domain = {
   routes: [
-    route(searchProperties, (ctx, { query }) => search(ctx, query)),
-    route(mapProperties, (ctx, { query }) => pinsInView(ctx, query)),
+    route(searchProperties, (ctx, { user, query }) => search(ctx, query, user.id)),
+    route(mapProperties, (ctx, { user, query }) => pinsInView(ctx, query, user.id)),
     route(getProperty, (ctx, { user, params }) => readProperty(ctx, user.id, params.id)),
     route(listOwnProperties, (ctx, { user, query }) => listOwn(ctx, user.id, query)),
     route(createProperty, (ctx, { user, body }) => createListing(ctx, user.id, body)),

@@ -20,6 +20,8 @@ import type { Region } from './shelves'
 import { summaryFields, type Moment, type SummaryRow } from './summaries'
 
 export interface Criteria extends Moment {
+  /** Their own unpaid hold does not count against them. */
+  readerId?: string
   types?: readonly PropertyType[]
   minRent?: number
   maxRent?: number
@@ -49,6 +51,7 @@ function valuesOf({ region: { places, bounds = WORLD }, criteria, limit }: Searc
   return {
     now,
     today,
+    readerId: criteria.readerId ?? null,
     places,
     types,
     minRent,

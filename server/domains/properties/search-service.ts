@@ -23,7 +23,7 @@ import { presentSummary, type Summary } from './summaries'
 
 const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
-function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
+function criteriaOf(ctx: Context, filters: SearchFilters, readerId?: string): Criteria {
   const { type: types = [], amenities, minRent, maxRent, availableFrom, verified } = filters
   const problem = budgetProblem(filters)
   if (problem) throw invalid('maxRent', problem)
@@ -32,6 +32,7 @@ function criteriaOf(ctx: Context, filters: SearchFilters): Criteria {
   return {
     now,
     today,
+    readerId,
     types: types.length ? [...new Set(types)] : undefined,
     minRent,
     maxRent,
@@ -74,10 +75,11 @@ async function findInPlace<Row>(
 
 export async function search(
   ctx: Context,
-  query: SearchFilters & PageQuery & { sort: SearchOrder }
+  query: SearchFilters & PageQuery & { sort: SearchOrder },
+  readerId?: string
 ): Promise<Page<Summary> & { correctedTo: string | null }> {
   const { sort: order, limit } = query
-  const criteria = Object.assign(criteriaOf(ctx, query), positionOf(order, query.cursor))
+  const criteria = Object.assign(criteriaOf(ctx, query, readerId), positionOf(order, query.cursor))
   const { rows, correctedTo } = await findInPlace(ctx, query, (region) =>
     findSummaries(ctx, { region, criteria, order, limit: limit + 1 })
   )
@@ -91,9 +93,10 @@ export async function search(
 
 export async function pinsInView(
   ctx: Context,
-  filters: SearchFilters
+  filters: SearchFilters,
+  readerId: string
 ): Promise<{ items: PropertyPin[]; hasMore: boolean }> {
-  const criteria = criteriaOf(ctx, filters)
+  const criteria = criteriaOf(ctx, filters, readerId)
   const { rows } = await findInPlace(ctx, filters, (region) =>
     findPins(ctx, { region, criteria, order: 'newest', limit: MAX_MAP_PINS + 1 })
   )

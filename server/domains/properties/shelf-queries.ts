@@ -6,7 +6,7 @@ import { selecting } from '../../db/json'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { searchEntries as entries } from '../../db/schema/search'
-import { isLiveBooking } from '../bookings/conditions'
+import { keepsBedFromReader } from '../bookings/conditions'
 
 const { shelf, id, createdAt, rentMonthly, lat, lng } = entries
 
@@ -59,7 +59,7 @@ const hasAmenities = sql`(${wanted.amenityBits} >> 16 = 0 or ${wanted.amenityKey
 // The SQL form of the contract's `freeBed`; a test holds the two together.
 const hasFreeBed = sql`(${wanted.moveIn} is null or ${entries.bedsOnOffer} > (
   select count(distinct ${bookings.bed}) from ${bookings}
-  where ${bookings.propertyId} = ${id} and ${isLiveBooking()}
+  where ${bookings.propertyId} = ${id} and ${keepsBedFromReader}
     and ${bookings.endDate} >= ${wanted.moveIn} and ${bookings.startDate} <=
       case when ${entries.isLetByNight} then ${wanted.moveIn} else ${wanted.monthEnd} end))`
 

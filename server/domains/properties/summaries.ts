@@ -8,7 +8,7 @@ import type { Context } from '../../context'
 import { columnsNamed, jsonListOf } from '../../db/json'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
-import { isLiveBooking, type momentAt } from '../bookings/conditions'
+import { keepsBedFromReader, type momentAt } from '../bookings/conditions'
 import { publicUrls } from '../media/urls'
 
 export type Summary = z.output<typeof propertySummary>
@@ -25,7 +25,7 @@ export const summaryFields = {
   ...columnsNamed(properties, [...Object.keys(propertySummary.shape), 'coverPhotoId']),
   occupied: jsonListOf(
     { bed, startDate, endDate },
-    sql`from ${bookings} where ${bookings.propertyId} = ${properties.id} and ${isLiveBooking()}`
+    sql`from ${bookings} where ${bookings.propertyId} = ${properties.id} and ${keepsBedFromReader}`
   )
 }
 
