@@ -4,7 +4,6 @@ import {
   useUnassignedCount,
   useUnstartedCount
 } from '@/hooks/tickets/useBadges'
-import { useTasksOffline } from '@/hooks/tickets/useTasksOffline'
 
 import TasksScreen from '../(staff)/TasksScreen'
 import { later } from '../later'
@@ -35,6 +34,5 @@ export const ticketsArea: Area = {
       title: 'Complete the job',
       Content: later('CompleteTicketScreen')
     }
-  ],
-  background: [{ roles: ['staff'], useWork: useTasksOffline }]
+  ]
 }

@@ -20,7 +20,7 @@ function change<E extends Endpoint>(
   endpoint: E
 ): ReturnType<typeof write<E>> {
   return {
-    ...write(build, endpoint),
+    ...write(build, endpoint, 'ticket'),
     invalidatesTags: (_answer: unknown, _error: unknown, args: unknown) =>
       tagsChanged({ topic: 'ticket', id: (args as { id?: string }).id }),
     async onQueryStarted(_args, { dispatch, queryFulfilled }) {
