@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
 import { FormSwitch, FormText } from '@/components/common/FormFields'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Row } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
@@ -13,22 +14,32 @@ import { visitSettingsChanges, type VisitSettings } from '@/contract/visits'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useParams } from '@/hooks/common/useParams'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useChangeVisitSettingsMutation, useVisitSettingsQuery } from '@/lib/api/visits'
-import { goBack, openLink } from '@/lib/navigation'
+import { openLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
 const TITLE = 'Visit settings'
+
+const FIELD_NAMES = {
+  hours: 'visiting hours',
+  autoConfirm: 'automatic confirmation',
+  meetingInstructions: 'meeting instructions'
+}
 
 function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactElement {
   const { title, collisions, hours, autoConfirm, meetingInstructions } = saved
   const [change, { data: answer }] = useChangeVisitSettingsMutation()
   const sheet = useDisclosure()
+  const { goBack } = useScreenLinks()
+  const draftKey = `visit-settings:${id}`
   const form = useApiForm({
     schema: visitSettingsChanges.required(),
     defaultValues: { hours, autoConfirm, meetingInstructions },
-    draftKey: `visit-settings:${id}`,
-    async onSubmit(values) {
-      const now = await change({ id, ...values }).unwrap()
+    editsRecord: true,
+    draftKey,
+    async onSubmit(_values, changes) {
+      const now = await change({ id, ...changes }).unwrap()
       toast.success('Visit settings saved')
       if (now.collisions.length) sheet.open()
       else goBack()
@@ -41,6 +52,7 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
       subtitle={title}
       offlineReason="Reconnect to save this."
       footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
+      <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
       <Collisions collisions={collisions} />
       <Section title="Visiting hours">
         <Controller

@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from 'react'
 
 import { formatRupees, parseRupees } from '@/contract/money'
+import { isBlank } from '@/contract/typed'
 
 import { TextField, type TextFieldProps } from './TextField'
 
-type Paise = number | null | undefined
+/** Paise. Blank is null. Text that is no amount stays text, which a draft keeps and a schema refuses. */
+export type TypedAmount = number | string | null
 
 export interface RupeeFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
-  /** Paise. Blank is null, and text that is no amount is NaN, which every schema refuses. */
-  value: Paise
-  onChange: (paise: number | null) => void
+  value: TypedAmount | undefined
+  onChange: (amount: TypedAmount) => void
 }
 
-const toPaise = (typed: string): number | null =>
-  typed.trim() ? (parseRupees(typed) ?? NaN) : null
-const toText = (paise: Paise): string =>
-  typeof paise === 'number' && !Number.isNaN(paise) ? formatRupees(paise).replace('₹', '') : ''
+const toAmount = (typed: string): TypedAmount =>
+  isBlank(typed) ? null : (parseRupees(typed) ?? typed)
+const toText = (amount: TypedAmount | undefined): string =>
+  typeof amount === 'number' ? formatRupees(amount).replace('₹', '') : (amount ?? '')
 
 export function RupeeField({
   value,
@@ -26,8 +27,8 @@ export function RupeeField({
 }: RupeeFieldProps): ReactElement {
   const [typed, setTyped] = useState(toText(value))
   // What was typed stays as it is, unless the value has been set from outside.
-  const text = Object.is(toPaise(typed), value ?? null) ? typed : toText(value)
-  const unreadable = Number.isNaN(value)
+  const text = toAmount(typed) === (value ?? null) ? typed : toText(value)
+  const unreadable = typeof value === 'string'
 
   return (
     <TextField
@@ -37,10 +38,10 @@ export function RupeeField({
       error={error && (unreadable || !text ? 'Enter an amount in rupees, such as 15,000' : error)}
       onChangeText={(next) => {
         setTyped(next)
-        onChange(toPaise(next))
+        onChange(toAmount(next))
       }}
       onBlur={(event) => {
-        if (!unreadable) setTyped(toText(value))
+        setTyped(toText(value))
         onBlur?.(event)
       }}
       {...field}

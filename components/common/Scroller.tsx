@@ -3,26 +3,29 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native'
 
 import { sizes } from '@/constants/theme'
 
-const RevealContext = createContext<(top: number, height: number) => void>(() => {})
+/** Scrolls just far enough to show a view, or its top when it is too tall. */
+export const RevealContext = createContext<(view: View | null) => void>(() => {})
 
-/** A vertical ScrollView that can bring a `Revealed` part of its content into view. */
+/** A vertical ScrollView that can bring a part of its content into view. */
 export function Scroller({ children, ...props }: ScrollViewProps): ReactElement {
   const scroll = useRef<ScrollView>(null)
   const offset = useRef(0)
 
-  function reveal(top: number, height: number): void {
-    scroll.current?.getNativeScrollRef()?.measureInWindow((_x, frameTop, _width, frameHeight) => {
-      const hidden = top + height + sizes.gutter - (frameTop + frameHeight)
-      const distance = Math.min(hidden, top - frameTop)
-      if (distance > 0) scroll.current?.scrollTo({ y: offset.current + distance })
-    })
+  function reveal(view: View | null): void {
+    view?.measureInWindow((_x, top, _width, height) =>
+      scroll.current?.getNativeScrollRef()?.measureInWindow((_x, frameTop, _width, frameHeight) => {
+        const hiddenBelow = top + height + sizes.gutter - (frameTop + frameHeight)
+        const distance = Math.min(Math.max(hiddenBelow, 0), top - sizes.gutter - frameTop)
+        if (distance) scroll.current?.scrollTo({ y: Math.max(0, offset.current + distance) })
+      })
+    )
   }
 
   return (
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
+      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       {...props}>
       <RevealContext value={reveal}>{children}</RevealContext>
@@ -38,7 +41,7 @@ export function Revealed({ children }: { children: ReactNode }): ReactElement {
   function onLayout(): void {
     if (done.current) return
     done.current = true
-    view.current?.measureInWindow((_x, top, _width, height) => reveal(top, height))
+    reveal(view.current)
   }
   return (
     <View ref={view} onLayout={onLayout}>

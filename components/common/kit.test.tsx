@@ -5,8 +5,11 @@ import NotificationsScreen from '@/app/(account)/NotificationsScreen'
 import { endpoint } from '@/contract/endpoint'
 import { paise, text } from '@/contract/fields'
 import { listNotifications } from '@/contract/notifications'
+import { getOutcome } from '@/contract/system'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { api, write } from '@/lib/api/base'
+import { setOnline } from '@/lib/offline/connectivity'
+import { readDraft, saveDraft } from '@/lib/offline/drafts'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { toast } from '@/lib/toast'
 
@@ -14,6 +17,7 @@ import { Button } from './Button'
 import { ConfirmDialog } from './ConfirmDialog'
 import { DayPicker } from './DayPicker'
 import { FormRupees, FormText } from './FormFields'
+import { RestoredDraft } from './RestoredDraft'
 import { Screen } from './Screen'
 
 const create = endpoint({
@@ -27,16 +31,18 @@ const { useCreateMutation } = api.injectEndpoints({
   endpoints: (build) => ({ create: write(build, create) })
 })
 
-function Form() {
-  const [onSubmit] = useCreateMutation()
+function Form({ hidesRent = false }) {
+  const [save] = useCreateMutation()
+  const onSubmit = async (values) => toast.success(`Saved ${(await save(values).unwrap()).id}`)
   const defaultValues = { title: '', rent: null }
   const form = useApiForm({ schema: create.body, defaultValues, draftKey: 'thing', onSubmit })
   return (
     <Screen
       offlineReason="Reconnect to save."
       footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
+      <RestoredDraft draftKeys={['thing']} onDiscard={form.discard} />
       <FormText form={form} name="title" label="Title" />
-      <FormRupees form={form} name="rent" label="Rent" />
+      {!hidesRent && <FormRupees form={form} name="rent" label="Rent" />}
     </Screen>
   )
 }
@@ -81,11 +87,81 @@ describe('a form', () => {
     expect(server.callsTo(create)[1]).toEqual({ title: 'Sunny flat', rent: 15_000_000 })
   })
 
+  it('keeps an unreadable amount across a restart, says that it is a draft, and discards it', async () => {
+    await fillForm('400+150')
+    expect(screen.queryByText('Picked up where you left off')).toBeNull()
+    screen.unmount()
+    saveDraft('thing', JSON.parse(JSON.stringify(readDraft('thing'))))
+    await renderScreen(<Form />)
+    expect(screen.getByLabelText('Rent')).toHaveDisplayValue('400+150')
+
+    await press('Discard')
+    await press('Yes, discard')
+    expect(screen.getByLabelText('Rent')).toHaveDisplayValue('')
+    await waitFor(() => expect(screen.queryByText('Picked up where you left off')).toBeNull())
+  })
+
+  it('keeps no draft of a change that was typed back', async () => {
+    await fillForm('')
+    fireEvent.changeText(screen.getByLabelText('Title'), '')
+    expect(readDraft('thing')).toBeUndefined()
+  })
+
+  it('says a refusal whose field is not on the screen', async () => {
+    await fillForm('5k')
+    screen.rerender(<Form hidesRent />)
+    await press('Save')
+    expect(await screen.findByText('Give the amount in whole paise')).toBeOnTheScreen()
+  })
+
   it('cannot be sent offline, and says why', async () => {
     await fillForm()
     await setNetwork(false)
     expect(await button('Save')).toBeDisabled()
     expect(screen.getByText('Reconnect to save.')).toBeOnTheScreen()
+  })
+})
+
+describe('a lost reply', () => {
+  const loseReply = (meanwhile?) =>
+    server.on(create, () => {
+      meanwhile?.()
+      throw new TypeError('Network request failed')
+    })
+
+  it('ends as the success that it was, once the server has finished', async () => {
+    const outcomes = [{ state: 'running' }, { state: 'done', answer: { id: 7 } }]
+    server.on(getOutcome, () => outcomes.shift())
+    loseReply()
+    await fillForm()
+    await press('Save')
+    await screen.findByText('Saved 7', {}, { timeout: 10_000 })
+    expect(server.callsTo(create)).toHaveLength(1)
+    expect(server.callsTo(getOutcome)[0]).toMatchObject({ method: 'POST', path: '/things' })
+  })
+
+  it('waits out the outage, and empties the form that was opened again meanwhile', async () => {
+    server.on(getOutcome, { state: 'done', answer: { id: 7 } })
+    loseReply(() => setOnline(false))
+    await fillForm()
+    await press('Save')
+    await screen.findByText('No answer yet')
+    screen.unmount()
+    await renderScreen(<Form />)
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunny flat')
+
+    await setNetwork(true)
+    await screen.findByText('Saved 7')
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('')
+  })
+
+  it('offers Retry, and sends nothing by itself, when the request never arrived', async () => {
+    loseReply()
+    await fillForm()
+    await press('Save')
+    await screen.findByText('That did not go through. Check your connection.')
+    expect(await button('Retry')).toBeOnTheScreen()
+    expect(server.callsTo(create)).toHaveLength(1)
   })
 })
 

@@ -11,9 +11,10 @@ import type { Costs } from '@/contract/tickets/inputs'
 export const typedCosts = z.object({ partsCost: paise.nullable(), labourCost: paise.nullable() })
 type TypedCosts = z.input<typeof typedCosts>
 
-export const costsOf = ({ partsCost, labourCost }: TypedCosts): Costs => ({
-  partsCost: partsCost ?? 0,
-  labourCost: labourCost ?? 0
+/** A blank is nothing spent. A cost that is left out stays out, and so stays as it was saved. */
+export const costsOf = ({ partsCost, labourCost }: Partial<TypedCosts>): Costs => ({
+  partsCost: partsCost === null ? 0 : partsCost,
+  labourCost: labourCost === null ? 0 : labourCost
 })
 
 export function CostFields<Values extends FieldValues & TypedCosts>({

@@ -1,32 +1,44 @@
+import isEqual from 'lodash/isEqual'
+import map from 'lodash/map'
 import noop from 'lodash/noop'
+import omit from 'lodash/omit'
 import { useEffect, useState } from 'react'
+import type { FieldErrors } from 'react-hook-form'
 
+import type { Point } from '@/contract/geo'
 import { MAX_LISTING_PHOTOS, type Property } from '@/contract/properties'
 import { getVisitSettings } from '@/contract/visits'
 import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
 import { usePhotoDraft, type PhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { call } from '@/lib/api/call'
 import { isApiError, type ApiError } from '@/lib/api/errors'
 import { useLazyGeocodeQuery } from '@/lib/api/places'
 import { useCreatePropertyMutation, useUpdatePropertyMutation } from '@/lib/api/properties'
+import { firstMessage } from '@/lib/forms/errors'
 import {
   anyInFirstStep,
+  asShown,
   BLANK_LISTING,
   editorSchema,
+  LOCATION_FIELDS,
   pinFor,
   valuesOf,
   type ListingValues
 } from '@/lib/listings/form'
-import { goBack, openLink } from '@/lib/navigation'
+import { openLink } from '@/lib/navigation'
 import { readDraft } from '@/lib/offline/drafts'
-import { photoDraftKey } from '@/lib/photos/photoDraft'
+import { photoDraftKey, type DraftPhoto } from '@/lib/photos/photoDraft'
 import { toast } from '@/lib/toast'
 import { plural } from '@/utils/text'
+
+import { useSavedPhotosFollowed } from './useSavedPhotosFollowed'
 
 export type ListingForm = ApiForm<ListingValues>
 
 export interface ListingEditor {
   form: ListingForm
+  draftKey: string
   photos: PhotoDraft
   step: 1 | 2
   /** Whether it opened on work that was left unsaved. */
@@ -59,23 +71,54 @@ export function useListingEditor(listing?: Property): ListingEditor {
   const [step, setStep] = useState<1 | 2>(1)
   const [resumed, setResumed] = useState(hasDraft)
   const photos = usePhotoDraft(draftKey, { max: MAX_LISTING_PHOTOS, existing: listing?.photos })
+  useSavedPhotosFollowed(draftKey, listing?.photos)
+  const { goBack } = useScreenLinks()
   const [geocode] = useLazyGeocodeQuery()
   const [create] = useCreatePropertyMutation()
   const [update] = useUpdatePropertyMutation()
 
-  async function save({ pin, ...values }: ListingValues): Promise<void> {
+  async function locate(values: ListingValues): Promise<Point> {
     const { address, area, city, postalCode } = values
     const { match } = await geocode({ address, area, city, postalCode }, true).unwrap()
-    const point = pinFor({ ...values, pin }, match)?.point
+    const point = pinFor(values, match)?.point
     if (!point) throw PIN_MISSING
+    return point
+  }
 
-    const body = {
-      ...values,
-      ...point,
-      deposit: values.deposit ?? 0,
-      photos: await photos.upload()
+  async function add(values: ListingValues): Promise<Property> {
+    const fields = {
+      ...omit(values, 'pin'),
+      ...(await locate(values)),
+      deposit: values.deposit ?? 0
     }
-    await (listing ? update({ id: listing.id, ...body }) : create(body)).unwrap()
+    return create({ ...fields, photos: await photos.upload() }).unwrap()
+  }
+
+  /** Sends only what was changed here, so that it cannot undo a save made elsewhere. */
+  async function change(
+    { id, photos: saved }: Property,
+    values: ListingValues,
+    changes: Partial<ListingValues>
+  ): Promise<Property> {
+    const hasMoved = LOCATION_FIELDS.some((field) => field in changes)
+    const point = hasMoved ? await locate(values) : {}
+    const urls = await photos.upload()
+    const hasNewPhotos = !isEqual(
+      map(readDraft<DraftPhoto[]>(photoDraftKey(draftKey)) ?? saved, 'id'),
+      map(saved, 'id')
+    )
+    return update({
+      id,
+      ...omit(changes, 'pin'),
+      ...point,
+      deposit: changes.deposit === null ? 0 : changes.deposit,
+      nightlyRate: values.type === 'mansion' ? changes.nightlyRate : undefined,
+      photos: hasNewPhotos ? urls : undefined
+    }).unwrap()
+  }
+
+  async function save(values: ListingValues, changes: Partial<ListingValues>): Promise<void> {
+    await (listing ? change(listing, values, changes) : add(asShown(values)))
     photos.clear()
     const isPublished = values.status === 'available' && listing?.status !== 'available'
     toast.success(isPublished ? 'Your listing is live' : 'Listing saved')
@@ -89,16 +132,22 @@ export function useListingEditor(listing?: Property): ListingEditor {
   const form = useApiForm({
     schema: editorSchema(photos.photos),
     defaultValues: listing ? valuesOf(listing) : BLANK_LISTING,
+    editsRecord: !!listing,
     draftKey,
-    onSubmit: (values) =>
-      save(values).catch((error: unknown) => {
-        if (isApiError(error) && anyInFirstStep(error.fields ?? {})) {
-          setStep(1)
-          toast.error(error.message)
-        }
+    onSubmit: (values, changes) =>
+      save(values, changes).catch((error: unknown) => {
+        if (isApiError(error) && anyInFirstStep(error.fields ?? {})) setStep(1)
         throw error
       })
   })
+
+  async function next(): Promise<void> {
+    let errors: FieldErrors = {}
+    await form.handleSubmit(noop, (found) => (errors = found))()
+    if (anyInFirstStep(errors)) return form.showRefusal(firstMessage(errors))
+    form.clearErrors()
+    setStep(2)
+  }
 
   const { clearErrors } = form
   const photoCount = photos.photos.length
@@ -106,18 +155,11 @@ export function useListingEditor(listing?: Property): ListingEditor {
 
   return {
     form,
+    draftKey,
     photos,
     step,
     resumed,
-    next: () =>
-      form.handleSubmit(
-        () => setStep(2),
-        (errors) => {
-          if (anyInFirstStep(errors)) return
-          clearErrors()
-          setStep(2)
-        }
-      )(),
+    next,
     back() {
       if (step === 2) return setStep(1)
       if (hasDraft()) toast.info('Not saved yet', { body: 'Your work is kept on this device.' })

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick'
 import { z } from 'zod'
 
 import { distanceKm, type Point } from '@/contract/geo'
@@ -23,12 +24,19 @@ const editorFields = z
 
 export type ListingValues = z.input<typeof editorFields>
 
+/** Only a mansion shows its nightly rate, so for the rest whatever was typed there is left out. */
+export const asShown = (values: ListingValues): ListingValues =>
+  values.type === 'mansion' ? values : { ...values, nightlyRate: null }
+
 export const editorSchema = (photos: readonly unknown[]): z.ZodType<unknown, ListingValues> =>
-  editorFields.superRefine((values, { addIssue }) => {
-    for (const [field, message] of listingProblems({ ...values, photos })) {
-      addIssue({ code: 'custom', path: [field], message })
-    }
-  })
+  z.preprocess(
+    asShown,
+    editorFields.superRefine((values, { addIssue }) => {
+      for (const [field, message] of listingProblems({ ...values, photos })) {
+        addIssue({ code: 'custom', path: [field], message })
+      }
+    })
+  )
 
 const SECOND_STEP: string[] = ['photos', 'amenities', 'slotStart', 'slotEnd', 'status']
 
@@ -63,8 +71,11 @@ export const localityOf = ({ area, city, postalCode }: Locality): string =>
 export function valuesOf(listing: Property): ListingValues {
   const { lat, lng } = listing
   const pin = { lat, lng, locality: localityOf(listing) }
-  return editorFields.parse({ ...listing, pin, photos: null })
+  const fields = Object.keys(editorFields.shape) as (keyof ListingValues)[]
+  return pick({ ...listing, pin, photos: null }, fields)
 }
+
+export const LOCATION_FIELDS = ['address', 'area', 'city', 'postalCode', 'pin'] as const
 
 export interface ShownPin {
   point: Point

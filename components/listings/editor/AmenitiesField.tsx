@@ -7,6 +7,7 @@ import { MultiChips } from '@/components/common/Chip'
 import { IconButton } from '@/components/common/IconButton'
 import { TextField } from '@/components/common/TextField'
 import { amenityKey, commonAmenities, MAX_AMENITY_LENGTH } from '@/contract/properties'
+import { isBlank } from '@/contract/typed'
 import type { ListingForm } from '@/hooks/listings/useListingEditor'
 
 import { amenityOption } from '../options'
@@ -20,7 +21,7 @@ export function AmenitiesField({ form }: { form: ListingForm }): ReactElement {
   const offered = unionBy(commonAmenities.map(asChosen), chosen, amenityKey)
 
   function addTyped(): void {
-    if (typed.trim()) field.onChange(unionBy(chosen, [typed.trim()], amenityKey))
+    if (!isBlank(typed)) field.onChange(unionBy(chosen, [typed.trim()], amenityKey))
     setTyped('')
   }
 

@@ -1,43 +1,41 @@
 import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
-import { Callout } from '@/components/common/Callout'
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import type { Property } from '@/contract/properties'
-import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useListingEditor } from '@/hooks/listings/useListingEditor'
+import type { ListingValues } from '@/lib/listings/form'
+import { photoDraftKey } from '@/lib/photos/photoDraft'
 
 import { AddressFields } from './AddressFields'
 import { FactsFields } from './FactsFields'
 import { PublishFields } from './PublishFields'
 
-function ResumedNote({ onDiscard }: { onDiscard: () => void }): ReactElement {
-  const question = useDisclosure()
-  return (
-    <Callout icon="time" title="Picked up where you left off" message="This is not saved yet.">
-      <Button
-        small
-        variant="link"
-        label="Discard and start again"
-        onPress={question.open}
-        className="-my-2 -ml-2 self-start"
-      />
-      <ConfirmDialog
-        {...question}
-        danger
-        title="Discard your unsaved work?"
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        onConfirm={onDiscard}
-      />
-    </Callout>
-  )
+const FIELD_NAMES: Record<keyof ListingValues, string> = {
+  type: 'type',
+  title: 'title',
+  description: 'description',
+  bedrooms: 'rooms or beds',
+  rentMonthly: 'rent',
+  nightlyRate: 'nightly rate',
+  deposit: 'deposit',
+  address: 'address',
+  area: 'address',
+  city: 'address',
+  postalCode: 'address',
+  pin: 'pin',
+  photos: 'photos',
+  amenities: 'amenities',
+  slotStart: 'visiting hours',
+  slotEnd: 'visiting hours',
+  status: 'status'
 }
 
 export function Editor({ listing }: { listing?: Property }): ReactElement {
   const editor = useListingEditor(listing)
-  const { form, step } = editor
+  const { form, step, draftKey } = editor
+  const photosKey = photoDraftKey(draftKey)
   const frame = { title: listing ? 'Edit listing' : 'New listing', onBack: editor.back }
 
   // Each step has its own key, so that it opens scrolled to the top.
@@ -47,7 +45,13 @@ export function Editor({ listing }: { listing?: Property }): ReactElement {
       {...frame}
       subtitle="Step 1 of 2 · Details"
       footer={<Button label="Next" onPress={editor.next} />}>
-      {editor.resumed && <ResumedNote onDiscard={editor.startAgain} />}
+      {editor.resumed && (
+        <RestoredDraft
+          draftKeys={[draftKey, photosKey]}
+          names={listing && { ...FIELD_NAMES, [photosKey]: FIELD_NAMES.photos }}
+          onDiscard={editor.startAgain}
+        />
+      )}
       <FactsFields form={form} />
       <AddressFields form={form} verified={!!listing?.verified} />
     </Screen>

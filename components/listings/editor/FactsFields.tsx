@@ -6,6 +6,7 @@ import { Section } from '@/components/common/Section'
 import { Stepper } from '@/components/common/Stepper'
 import { TextField } from '@/components/common/TextField'
 import { MAX_BEDROOMS } from '@/contract/properties'
+import { isBlank, parseCount } from '@/contract/typed'
 import type { ListingForm } from '@/hooks/listings/useListingEditor'
 
 import { typeOptions } from '../options'
@@ -16,7 +17,7 @@ function SizeField({ form, isPg }: { form: ListingForm; isPg: boolean }): ReactE
     field: { ref, value, onChange },
     fieldState: { error }
   } = useController({ control: form.control, name: 'bedrooms' })
-  if (!isPg && !error) {
+  if (!isPg && !error && typeof value === 'number') {
     return (
       <Stepper
         label="Bedrooms"
@@ -31,12 +32,11 @@ function SizeField({ form, isPg }: { form: ListingForm; isPg: boolean }): ReactE
     <TextField
       ref={ref}
       label={isPg ? 'Beds' : 'Bedrooms'}
-      hint="Each bed is booked on its own."
+      hint={isPg ? 'Each bed is booked on its own.' : undefined}
       inputMode="numeric"
-      maxLength={3}
       value={value ? String(value) : ''}
       error={error?.message}
-      onChangeText={(typed) => onChange(Number(typed.replace(/\D/g, '')))}
+      onChangeText={(typed) => onChange(isBlank(typed) ? 0 : (parseCount(typed) ?? typed))}
     />
   )
 }

@@ -3,7 +3,7 @@ import sortedIndex from 'lodash/sortedIndex'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { RupeeField } from '@/components/common/RupeeField'
+import { RupeeField, type TypedAmount } from '@/components/common/RupeeField'
 import { Text } from '@/components/common/Text'
 import { colors, sizes } from '@/constants/theme'
 import { formatRupees, rupees } from '@/contract/money'
@@ -49,16 +49,25 @@ function RentSlider({ label, amount, onChange }: SliderProps): ReactElement {
   )
 }
 
+export type TypedBudget = Record<keyof Budget, TypedAmount>
+
+/** Unreadable text becomes NaN, which the budget's check refuses. */
+export const readBudget = ({ minRent, maxRent }: TypedBudget): Budget => ({
+  minRent: typeof minRent === 'string' ? NaN : minRent,
+  maxRent: typeof maxRent === 'string' ? NaN : maxRent
+})
+
 interface Props {
-  budget: Budget
+  budget: TypedBudget
   errors: BudgetErrors
-  onChange: (budget: Partial<Budget>) => void
+  onChange: (budget: Partial<TypedBudget>) => void
 }
 
 const limitOf = (amount: number): number | null => (amount > 0 && amount < Infinity ? amount : null)
 
 export function BudgetFields({ budget, errors, onChange }: Props): ReactElement {
-  const [min, max] = [budget.minRent || 0, budget.maxRent || Infinity]
+  const { minRent, maxRent } = readBudget(budget)
+  const [min, max] = [minRent || 0, maxRent || Infinity]
   const slideTo = (low: number, high: number): void =>
     onChange({ minRent: limitOf(low), maxRent: limitOf(high) })
 
@@ -70,7 +79,7 @@ export function BudgetFields({ budget, errors, onChange }: Props): ReactElement 
           placeholder="Any"
           value={budget.minRent}
           error={errors.minRent}
-          onChange={(minRent) => onChange({ minRent })}
+          onChange={(amount) => onChange({ minRent: amount })}
           className="flex-1"
         />
         <RupeeField
@@ -78,7 +87,7 @@ export function BudgetFields({ budget, errors, onChange }: Props): ReactElement 
           placeholder="Any"
           value={budget.maxRent}
           error={errors.maxRent}
-          onChange={(maxRent) => onChange({ maxRent })}
+          onChange={(amount) => onChange({ maxRent: amount })}
           className="flex-1"
         />
       </View>

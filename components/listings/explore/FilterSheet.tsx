@@ -10,12 +10,15 @@ import { lastStartDate } from '@/contract/bookings/stays'
 import { commonAmenities } from '@/contract/properties'
 import { dayOf } from '@/contract/time'
 import { useNow } from '@/hooks/common/useNow'
+import { useRefusalInView } from '@/hooks/common/useRefusalInView'
 import { budgetErrors, NO_FILTERS, type Filters } from '@/lib/listings/search'
 
 import { amenityOption, typeOptions } from '../options'
-import { BudgetFields } from './BudgetFields'
+import { BudgetFields, readBudget, type TypedBudget } from './BudgetFields'
 
 const amenityOptions = commonAmenities.map(amenityOption)
+
+type Edits = Partial<Omit<Filters, keyof TypedBudget> & TypedBudget>
 
 interface Props {
   visible: boolean
@@ -26,11 +29,13 @@ interface Props {
 
 export function FilterSheet({ visible, onClose, filters, onApply }: Props): ReactElement {
   const today = dayOf(useNow())
-  const [edits, setEdits] = useState<Partial<Filters>>({})
+  const [edits, setEdits] = useState<Edits>({})
   const [refused, setRefused] = useState(false)
   const shown = { ...filters, ...edits }
-  const errors = budgetErrors(shown)
-  const edit = (changes: Partial<Filters>): void => setEdits({ ...edits, ...changes })
+  const budget = readBudget(shown)
+  const errors = budgetErrors(budget)
+  const showRefusal = useRefusalInView()
+  const edit = (changes: Edits): void => setEdits({ ...edits, ...changes })
 
   function close(): void {
     setEdits({})
@@ -39,8 +44,12 @@ export function FilterSheet({ visible, onClose, filters, onApply }: Props): Reac
   }
 
   function apply(): void {
-    if (errors.minRent || errors.maxRent) return setRefused(true)
-    onApply(shown)
+    const refusal = errors.minRent ?? errors.maxRent
+    if (refusal) {
+      setRefused(true)
+      return showRefusal(refusal)
+    }
+    onApply({ ...shown, ...budget })
     close()
   }
 

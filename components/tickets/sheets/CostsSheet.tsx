@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useSetTicketCostsMutation } from '@/lib/api/tickets'
@@ -8,22 +9,22 @@ import { useSetTicketCostsMutation } from '@/lib/api/tickets'
 import { CostFields, costsOf, typedCosts } from '../CostFields'
 import { RECONNECT, type TicketSheetProps } from './types'
 
+const FIELD_NAMES = { partsCost: 'parts', labourCost: 'labour' }
+
 export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id, partsCost, labourCost } = ticket
   const [setCosts] = useSetTicketCostsMutation()
+  const draftKey = `ticket-costs:${id}`
   const form = useApiForm({
     schema: typedCosts,
-    defaultValues: { partsCost: null, labourCost: null },
-    async onSubmit(values): Promise<void> {
-      await setCosts({ id, ...costsOf(values) }).unwrap()
+    defaultValues: { partsCost: partsCost || null, labourCost: labourCost || null },
+    editsRecord: true,
+    draftKey,
+    async onSubmit(_values, changes): Promise<void> {
+      await setCosts({ id, ...costsOf(changes) }).unwrap()
       sheet.onClose()
     }
   })
-  const { reset } = form
-  useEffect(
-    () => reset({ partsCost: partsCost || null, labourCost: labourCost || null }),
-    [reset, partsCost, labourCost]
-  )
 
   return (
     <Sheet
@@ -32,6 +33,7 @@ export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement
       subtitle="The tenant never sees these"
       offlineReason={RECONNECT}
       footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
+      <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
       <CostFields form={form} />
     </Sheet>
   )
