@@ -4,8 +4,10 @@ import { identifier, phone } from './contacts'
 import { endpoint, roles, type Received } from './endpoint'
 import { digits, done, text } from './fields'
 import { notificationSettings } from './notifications'
+import { MINUTE } from './time'
 
 export const CODE_LENGTH = 6
+export const CODE_LIFE = 5 * MINUTE
 
 export const personName = text('a name', { max: 80 })
 
@@ -29,11 +31,19 @@ export const user = z.object({
 })
 export type User = Received<typeof user>
 
-const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() })
+const tokens = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Kept past sign-out and sent with codes, so that strangers cannot lock this device out. */
+  deviceKey: z.string()
+})
 export type Tokens = Received<typeof tokens>
 
-const codeRequest = z.object({ identifier })
-const codeEntry = z.object({ identifier, code: oneTimeCode })
+const codeRequest = z.object({
+  identifier,
+  deviceKey: text('a device key', { max: 200 }).optional()
+})
+const codeEntry = codeRequest.extend({ code: oneTimeCode })
 const codeSent = z.object({ identifier: z.string(), expiresInSeconds: z.number() })
 const refreshTokenBody = z.object({ refreshToken: z.string().max(200) })
 
@@ -70,6 +80,14 @@ export const signOut = endpoint({
   summary: 'End the sign-in that a refresh token belongs to',
   access: 'public',
   body: refreshTokenBody,
+  response: done
+})
+
+export const signOutOtherDevices = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out-others',
+  summary: 'End all of your sign-ins but this one',
+  access: 'signed-in',
   response: done
 })
 
@@ -128,8 +146,17 @@ export const requestContactCode = endpoint({
 export const verifyContactCode = endpoint({
   method: 'POST',
   path: '/me/contacts/verify',
-  summary: 'Add or replace a phone or e-mail with its code',
+  summary:
+    'Add or replace a phone or e-mail with its code, and read the account that you are now in',
   access: 'signed-in',
   body: codeEntry,
+  response: user
+})
+
+export const removeMyEmail = endpoint({
+  method: 'DELETE',
+  path: '/me/contacts/email',
+  summary: 'Remove your e-mail',
+  access: 'signed-in',
   response: user
 })

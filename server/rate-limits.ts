@@ -2,7 +2,7 @@ import { lte, sql } from 'drizzle-orm'
 
 import { after, HOUR, SECOND } from '@/contract/time'
 
-import type { Context } from './context'
+import { inTransaction, type Context } from './context'
 import { builtOnce, keyIsAmong, onlyRow } from './db/database'
 import { rateLimits } from './db/schema/system'
 import { tooMany, type ApiError } from './errors'
@@ -42,9 +42,12 @@ const addUses = builtOnce((db) =>
     .prepare('add_uses')
 )
 
-export interface Use {
+export interface Allowance {
   limit: RateLimit
   subject: string
+}
+
+export interface Use extends Allowance {
   count: number
 }
 
@@ -70,12 +73,48 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
   if (count > limit.max) throw refusalFor(ctx, limit, resetsAt)
 }
 
-const dropCounts = builtOnce((db) =>
-  db.delete(rateLimits).where(keyIsAmong(rateLimits.key, 'keys')).prepare('drop_counts')
-)
+const usesOf = (allowances: Allowance[], count: number): Use[] =>
+  allowances.map((allowance) => ({ ...allowance, count }))
 
-export async function forgive(ctx: Context, limits: RateLimit[], subject: string): Promise<void> {
-  await dropCounts(ctx.db).execute({ keys: limits.map((limit) => keyOf(ctx, limit, subject)) })
+/**
+ * Counts against every allowance or, when one is already spent, against none: a refused caller
+ * must not use up what others share. With a count of 0 it only checks.
+ */
+export function consumeAllowances(
+  ctx: Context,
+  allowances: Allowance[],
+  count: 0 | 1
+): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    const [longest] = (await countUses(tx, usesOf(allowances, count)))
+      .filter((total) => total.count - count >= total.limit.max)
+      .sort((one, other) => other.resetsAt.getTime() - one.resetsAt.getTime())
+    if (longest) throw refusalFor(tx, longest.limit, longest.resetsAt)
+  })
+}
+
+export async function refundAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
+  await countUses(ctx, usesOf(allowances, -1))
+}
+
+// Locked in key order, as `addUses` locks them.
+const dropCounts = builtOnce((db) => {
+  const { key } = rateLimits
+  const locked = db
+    .select({ key })
+    .from(rateLimits)
+    .where(keyIsAmong(key, 'keys'))
+    .orderBy(key)
+    .for('update')
+  return db
+    .delete(rateLimits)
+    .where(sql`${key} = any(array(${locked}))`)
+    .prepare('drop_counts')
+})
+
+export async function resetAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
+  const keys = allowances.map(({ limit, subject }) => keyOf(ctx, limit, subject))
+  await dropCounts(ctx.db).execute({ keys })
 }
 
 export const dropLapsedRateLimits = recurringJob('rate-limits.drop-lapsed', HOUR, async (ctx) => {

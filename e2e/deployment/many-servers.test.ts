@@ -25,6 +25,7 @@ it('starts three servers together on an empty database, and they act as one', as
   await expect.poll(() => ownerSocket.connected).toBe(false)
 
   const wrong = { identifier: '+919160900003', code: '123456' }
+  await first.anonymous.post('/auth/otp/request', wrong)
   const statuses = []
   for (const server of [first, second, third, first, second, third]) {
     statuses.push((await server.anonymous.try.post('/auth/otp/verify', wrong)).status)

@@ -13,7 +13,7 @@ const SECRET = 'credentials'
 // The server repeats its answer to a refresh for a minute, so a lost one is asked for again soon.
 const RETRY_PAUSES = [0.25, 1, 2, 4, 8, 15].map((seconds) => seconds * SECOND)
 
-export interface Credentials extends Tokens {
+export interface Credentials extends Omit<Tokens, 'deviceKey'> {
   userId: string
   /** When to renew the access token, by this device's clock, which may differ from the server's. */
   renewAt: number

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto'
-
 import { createTransport } from 'nodemailer'
 
 import { isEmail } from '@/contract/contacts'
@@ -10,13 +8,17 @@ import { isLoopback, type RealSettings } from '../settings'
 const TIMEOUT = 10 * SECOND
 
 export interface CodeSender {
-  makeCode(): string
+  /** `secret` is unguessable, in base64url. The same one always gives the same code. */
+  makeCode(secret: string): string
   /** `to` is an E.164 number or an e-mail address. */
   send(to: string, code: string): Promise<void>
 }
 
 const wording = (code: string): string =>
   `${code} is your Rental Booking code. It works for 5 minutes. Do not share it with anyone.`
+
+export const sixDigitsOf = (secret: string): string =>
+  String(Buffer.from(secret, 'base64url').readBigUInt64BE() % 1_000_000n).padStart(6, '0')
 
 /** Sends e-mail over SMTP, and SMS by posting `{ to, code, text }` to the operator's endpoint. */
 export function realCodeSender(
@@ -53,7 +55,7 @@ export function realCodeSender(
   }
 
   return {
-    makeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
+    makeCode: sixDigitsOf,
     send: (to, code) => (isEmail(to) ? mail : text)(to, code)
   }
 }

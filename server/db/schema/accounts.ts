@@ -33,5 +33,6 @@ export const sessions = pgTable('sessions', {
 export const oneTimeCodes = pgTable('one_time_codes', {
   key: text().primaryKey(),
   codeHash: text().notNull(),
+  seed: text(),
   expiresAt: instant().notNull()
 })

@@ -1,14 +1,17 @@
 import {
   completeOnboarding,
   getMe,
+  removeMyEmail,
   requestContactCode,
   updateMe,
   verifyContactCode
 } from '@/contract/accounts'
 
 import { route, type Domain } from '../../http/route'
+import { askerOf } from '../auth/allowances'
 import { redeemCode, sendCode } from '../auth/codes'
-import { onboard, readAccount, setContact, updateAccount } from './service'
+import { noteUnprovenPhone, removeEmail, setContact } from './contacts'
+import { onboard, readAccount, updateAccount } from './service'
 
 export const accounts: Domain = {
   routes: [
@@ -16,13 +19,21 @@ export const accounts: Domain = {
     route(updateMe, (ctx, { user, body }) => updateAccount(ctx, user.id, body)),
     route(completeOnboarding, (ctx, { user, body }) => onboard(ctx, user, body)),
 
-    route(requestContactCode, (ctx, { user, body: { identifier }, request }) =>
-      sendCode(ctx, { identifier, forUserId: user.id }, request.ip)
-    ),
+    route(requestContactCode, async (ctx, call) => {
+      const { user, body } = call
+      const use = { identifier: body.identifier, forUserId: user.id }
+      const sent = await sendCode(ctx, use, askerOf(call))
+      await noteUnprovenPhone(ctx, user, body.identifier)
+      return sent
+    }),
 
-    route(verifyContactCode, async (ctx, { user, body: { identifier, code } }) => {
-      await redeemCode(ctx, { identifier, forUserId: user.id }, code)
-      return setContact(ctx, user.id, identifier)
-    })
+    route(verifyContactCode, async (ctx, call) => {
+      const { user, body } = call
+      const use = { identifier: body.identifier, forUserId: user.id }
+      await redeemCode(ctx, use, body.code, askerOf(call))
+      return setContact(ctx, user, body.identifier)
+    }),
+
+    route(removeMyEmail, (ctx, { user }) => removeEmail(ctx, user))
   ]
 }

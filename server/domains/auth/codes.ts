@@ -1,35 +1,20 @@
+import { randomUUID } from 'node:crypto'
+
 import { and, eq, gt, lte, sql } from 'drizzle-orm'
 
-import { after, DAY, HOUR, MINUTE, SECOND } from '@/contract/time'
+import { CODE_LIFE } from '@/contract/accounts'
+import { isEmail } from '@/contract/contacts'
+import { after, HOUR, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { builtOnce, placeholders } from '../../db/database'
+import { builtOnce, onlyRow, placeholders } from '../../db/database'
 import { oneTimeCodes } from '../../db/schema/accounts'
 import { ApiError, invalid } from '../../errors'
 import { recurringJob } from '../../jobs/job'
-import { forgive, spend, type RateLimit } from '../../rate-limits'
-import { sign } from '../../signing'
-
-const CODE_LIFE = 5 * MINUTE
-
-const tooManyWrong = 'Too many wrong codes'
-const tooManySent = 'Too many codes were requested'
-
-const guessLimits: RateLimit[] = [
-  { name: 'guesses', max: 5, window: 15 * MINUTE, message: tooManyWrong },
-  { name: 'guesses-a-day', max: 20, window: DAY, message: tooManyWrong }
-]
-const sendLimits: RateLimit[] = [
-  { name: 'codes', max: 8, window: 15 * MINUTE, message: tooManySent },
-  { name: 'codes-a-day', max: 30, window: DAY, message: tooManySent }
-]
-// Many phones share one address on a mobile network, so this one is far looser.
-const addressLimit: RateLimit = {
-  name: 'codes-from-address',
-  max: 100,
-  window: HOUR,
-  message: tooManySent
-}
+import { consumeAllowances, refundAllowances, resetAllowances, spend } from '../../rate-limits'
+import { equalInConstantTime, sign } from '../../signing'
+import { allowancesOf, codesFromAddress, guessesAtNoCode, type Asker } from './allowances'
+import { assertCanReceiveTexts } from './textable'
 
 /** A code works only for the contact, and the use, that it was sent for. */
 export interface CodeUse {
@@ -44,60 +29,92 @@ const keyOf = (ctx: Context, { identifier, forUserId = '' }: CodeUse): string =>
 const hashOf = (ctx: Context, key: string, code: string): string =>
   sign(ctx.config.signingSecret, 'code', key, code)
 
-const storeCode = builtOnce((db) =>
-  db
-    .insert(oneTimeCodes)
-    .values(placeholders('key', 'codeHash', 'expiresAt'))
-    .onConflictDoUpdate({
-      target: oneTimeCodes.key,
-      set: { codeHash: sql`excluded.code_hash`, expiresAt: sql`excluded.expires_at` }
-    })
-    .prepare('store_code')
-)
+const codeFrom = (ctx: Context, seed: string): string =>
+  ctx.codeSender.makeCode(sign(ctx.config.signingSecret, 'code-seed', seed))
 
-const takeCode = builtOnce((db) =>
-  db
-    .delete(oneTimeCodes)
-    .where(
-      and(
-        eq(oneTimeCodes.key, sql.placeholder('key')),
-        eq(oneTimeCodes.codeHash, sql.placeholder('codeHash')),
-        gt(oneTimeCodes.expiresAt, sql`${sql.placeholder('now')}`)
-      )
-    )
-    .returning()
-    .prepare('take_code')
-)
+const statements = builtOnce((db) => {
+  const { key, codeHash, seed, expiresAt } = oneTimeCodes
+  const isLive = gt(expiresAt, sql`${sql.placeholder('now')}`)
+  const thisKey = eq(key, sql.placeholder('key'))
+  const canBeResent = sql`${isLive} and ${seed} is not null`
+  return {
+    store: db
+      .insert(oneTimeCodes)
+      .values(placeholders('key', 'codeHash', 'seed', 'expiresAt'))
+      .onConflictDoUpdate({
+        target: key,
+        set: {
+          codeHash: sql`case when ${canBeResent} then ${codeHash} else excluded.code_hash end`,
+          seed: sql`case when ${canBeResent} then ${seed} else excluded.seed end`,
+          expiresAt: sql`excluded.expires_at`
+        }
+      })
+      .returning({ seed: sql<string>`${seed}` })
+      .prepare('store_code'),
+    readLive: db
+      .select({ codeHash })
+      .from(oneTimeCodes)
+      .where(and(thisKey, isLive))
+      .prepare('read_live_code'),
+    take: db
+      .delete(oneTimeCodes)
+      .where(and(thisKey, eq(codeHash, sql.placeholder('codeHash'))))
+      .returning({ key })
+      .prepare('take_code')
+  }
+})
+
+/** A live code is given again, so that no one can spoil the holder's by asking for another. */
+async function issueCode(ctx: Context, use: CodeUse): Promise<string> {
+  const [key, seed, now] = [keyOf(ctx, use), randomUUID(), ctx.clock.now()]
+  const codeHash = hashOf(ctx, key, codeFrom(ctx, seed))
+  const values = { key, seed, codeHash, now, expiresAt: after(now, CODE_LIFE) }
+  return codeFrom(ctx, onlyRow(await statements(ctx.db).store.execute(values)).seed)
+}
 
 export async function sendCode(
   ctx: Context,
   use: CodeUse,
-  fromAddress: string
+  asker: Asker
 ): Promise<{ identifier: string; expiresInSeconds: number }> {
-  if (!ctx.config.demo) await spend(ctx, addressLimit, fromAddress)
-  for (const limit of sendLimits) await spend(ctx, limit, use.identifier)
+  const { identifier } = use
+  if (!isEmail(identifier)) await assertCanReceiveTexts(ctx, 'identifier', identifier)
+  if (!ctx.config.demo) await spend(ctx, codesFromAddress, asker.address)
+  const { sends } = await allowancesOf(ctx, identifier, asker)
+  await consumeAllowances(ctx, sends, 1)
 
-  const key = keyOf(ctx, use)
-  const code = ctx.codeSender.makeCode()
-  const fresh = { codeHash: hashOf(ctx, key, code), expiresAt: after(ctx.clock.now(), CODE_LIFE) }
-  await storeCode(ctx.db).execute({ key, ...fresh })
-  await ctx.codeSender.send(use.identifier, code).catch((error) => {
+  await ctx.codeSender.send(identifier, await issueCode(ctx, use)).catch(async (error) => {
     ctx.log.error({ err: error }, 'A code could not be sent')
+    // Someone who keeps trying through a gateway's outage must not be locked out after it.
+    await refundAllowances(ctx, sends)
     throw new ApiError(503, 'not_sent', 'We could not send the code. Try again in a moment.')
   })
-  return { identifier: use.identifier, expiresInSeconds: CODE_LIFE / SECOND }
+  return { identifier, expiresInSeconds: CODE_LIFE / SECOND }
 }
 
-/** Call it outside a transaction, so that a wrong guess stays counted. */
-export async function redeemCode(ctx: Context, use: CodeUse, code: string): Promise<void> {
-  // Counted before it is checked, so that simultaneous guesses cannot slip past the limit.
-  for (const limit of guessLimits) await spend(ctx, limit, use.identifier)
+const wrongCode = (): ApiError => invalid('code', 'That code is wrong or has expired', 'wrong_code')
 
+/** Call it outside a transaction, so that a wrong guess stays counted. */
+export async function redeemCode(
+  ctx: Context,
+  use: CodeUse,
+  code: string,
+  asker: Asker
+): Promise<void> {
+  const { readLive, take } = statements(ctx.db)
   const key = keyOf(ctx, use)
-  const codeHash = hashOf(ctx, key, code)
-  const redeemed = await takeCode(ctx.db).execute({ key, codeHash, now: ctx.clock.now() })
-  if (!redeemed.length) throw invalid('code', 'That code is wrong or has expired', 'wrong_code')
-  await forgive(ctx, [...guessLimits, ...sendLimits], use.identifier)
+  const [live] = await readLive.execute({ key, now: ctx.clock.now() })
+  if (!live) {
+    await spend(ctx, guessesAtNoCode, asker.address)
+    throw wrongCode()
+  }
+
+  const isRight = equalInConstantTime(hashOf(ctx, key, code), live.codeHash)
+  const { guesses, resetByRightCode } = await allowancesOf(ctx, use.identifier, asker)
+  // A right code waits its turn too, so that simultaneous guesses cannot slip past the limit.
+  await consumeAllowances(ctx, guesses, isRight ? 0 : 1)
+  if (!isRight || !(await take.execute({ key, ...live })).length) throw wrongCode()
+  await resetAllowances(ctx, resetByRightCode)
 }
 
 export const dropExpiredCodes = recurringJob('auth.drop-expired-codes', HOUR, async (ctx) => {

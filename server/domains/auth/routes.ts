@@ -1,16 +1,32 @@
-import { refreshTokens, requestCode, signOut, verifyCode } from '@/contract/accounts'
+import {
+  refreshTokens,
+  requestCode,
+  signOut,
+  signOutOtherDevices,
+  verifyCode
+} from '@/contract/accounts'
 
 import { OK, route, type Domain } from '../../http/route'
-import { accountFor } from '../accounts/service'
+import { accountFor } from '../accounts/holders'
+import { askerOf } from './allowances'
 import { dropExpiredCodes, redeemCode, sendCode } from './codes'
-import { dropIdleSessions, endSession, openSession, refreshSession } from './sessions'
+import {
+  dropIdleSessions,
+  endOtherSessions,
+  endSession,
+  openSession,
+  refreshSession
+} from './sessions'
 
 export const auth: Domain = {
   routes: [
-    route(requestCode, (ctx, { body, request }) => sendCode(ctx, body, request.ip)),
+    route(requestCode, (ctx, call) =>
+      sendCode(ctx, { identifier: call.body.identifier }, askerOf(call))
+    ),
 
-    route(verifyCode, async (ctx, { body: { identifier, code } }) => {
-      await redeemCode(ctx, { identifier }, code)
+    route(verifyCode, async (ctx, call) => {
+      const { identifier, code } = call.body
+      await redeemCode(ctx, { identifier }, code, askerOf(call))
       const user = await accountFor(ctx, identifier)
       return { ...(await openSession(ctx, user.id)), user }
     }),
@@ -19,6 +35,11 @@ export const auth: Domain = {
 
     route(signOut, async (ctx, { body }) => {
       await endSession(ctx, body.refreshToken)
+      return OK
+    }),
+
+    route(signOutOtherDevices, async (ctx, { user }) => {
+      await endOtherSessions(ctx, user)
       return OK
     })
   ],

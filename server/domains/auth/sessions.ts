@@ -1,23 +1,23 @@
-import { and, eq, gt, lte } from 'drizzle-orm'
+import { and, eq, gt, lte, ne } from 'drizzle-orm'
 
 import type { Tokens } from '@/contract/accounts'
-import { after, DAY, HOUR, MINUTE } from '@/contract/time'
+import { after, DAY, HOUR } from '@/contract/time'
 
-import { afterCommit, type Context } from '../../context'
+import { afterCommit, type Caller, type Context } from '../../context'
 import { insertRow } from '../../db/rows'
 import { sessions } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
 import { sessionRoom, userRoom } from '../../gateways/realtime'
 import { recurringJob } from '../../jobs/job'
-import { makeAccessToken, makeRefreshToken, readRefreshToken } from './tokens'
+import { makeAccessToken, makeDeviceKey, makeRefreshToken, readRefreshToken } from './tokens'
 
 const IDLE_LIFE = 90 * DAY
-const REPEAT_WINDOW = MINUTE
 
 function tokensFor(ctx: Context, session: typeof sessions.$inferSelect): Tokens {
   return {
     accessToken: makeAccessToken(ctx.config.signingSecret, session, ctx.clock.now()),
-    refreshToken: makeRefreshToken(ctx, { sessionId: session.id, generation: session.generation })
+    refreshToken: makeRefreshToken(ctx, { sessionId: session.id, generation: session.generation }),
+    deviceKey: makeDeviceKey(ctx, session.userId, session.id)
   }
 }
 
@@ -30,23 +30,23 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   const claims = readRefreshToken(ctx, refreshToken)
   if (!claims) throw unauthorized()
   const now = ctx.clock.now()
-  const at = (generation: number, rotatedWithin: number) =>
+  const at = (generation: number) =>
     and(
       eq(sessions.id, claims.sessionId),
       eq(sessions.generation, generation),
-      gt(sessions.rotatedAt, after(now, -rotatedWithin))
+      gt(sessions.rotatedAt, after(now, -IDLE_LIFE))
     )
 
   const generation = claims.generation + 1
   const [rotated] = await ctx.db
     .update(sessions)
     .set({ generation, rotatedAt: now })
-    .where(at(claims.generation, IDLE_LIFE))
+    .where(at(claims.generation))
     .returning()
   if (rotated) return tokensFor(ctx, rotated)
 
-  // The reply to the last refresh may have been lost on the way.
-  const [repeated] = await ctx.db.select().from(sessions).where(at(generation, REPEAT_WINDOW))
+  // The reply to the last refresh may have been lost, and the phone offline for days since.
+  const [repeated] = await ctx.db.select().from(sessions).where(at(generation))
   if (repeated) return tokensFor(ctx, repeated)
 
   // Any older token means that two parties hold this sign-in, and we cannot tell which is its owner.
@@ -64,6 +64,20 @@ export async function endSession(ctx: Context, refreshToken: string): Promise<vo
 export async function endAllSessions(ctx: Context, userId: string): Promise<void> {
   await ctx.db.delete(sessions).where(eq(sessions.userId, userId))
   afterCommit(ctx, () => ctx.realtime.disconnect(userRoom(userId)))
+}
+
+export async function endOtherSessions(ctx: Context, { id, sessionId }: Caller): Promise<void> {
+  const ended = await ctx.db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, id), ne(sessions.id, sessionId)))
+    .returning({ id: sessions.id })
+  afterCommit(ctx, () => ended.forEach((each) => ctx.realtime.disconnect(sessionRoom(each.id))))
+}
+
+/** Its tokens go on working, for the other account. Its sockets close, to join that one's room. */
+export async function moveSession(ctx: Context, sessionId: string, userId: string): Promise<void> {
+  await ctx.db.update(sessions).set({ userId }).where(eq(sessions.id, sessionId))
+  afterCommit(ctx, () => ctx.realtime.disconnect(sessionRoom(sessionId)))
 }
 
 export const dropIdleSessions = recurringJob('auth.drop-idle-sessions', HOUR, async (ctx) => {

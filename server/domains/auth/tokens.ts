@@ -59,3 +59,13 @@ export function readRefreshToken(ctx: Context, token: string): RefreshClaims | u
   const claims = { sessionId, generation: Number(generation) }
   return equalInConstantTime(token, makeRefreshToken(ctx, claims)) ? claims : undefined
 }
+
+/** Proof that a device has been signed in to this account. It names no one and grants no access. */
+export const makeDeviceKey = (ctx: Context, userId: string, deviceId: string): string =>
+  `${deviceId}.${sign(ctx.config.signingSecret, 'device-key', userId, deviceId)}`
+
+/** The device's id, if the key was made for this account. */
+export function readDeviceKey(ctx: Context, userId: string, key: string): string | undefined {
+  const [deviceId = ''] = key.split('.')
+  return equalInConstantTime(key, makeDeviceKey(ctx, userId, deviceId)) ? deviceId : undefined
+}

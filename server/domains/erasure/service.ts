@@ -1,6 +1,6 @@
 import { eq, or, sql } from 'drizzle-orm'
 
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { preparedForId } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { users, type UserRow } from '../../db/schema/accounts'
@@ -22,6 +22,8 @@ import { forgetNotificationsOf } from './notifications'
 
 export const DELETED_NAME = 'Deleted user'
 
+type Person = Pick<UserRow, 'id' | 'ownerId'>
+
 // Staff come before tickets, which they hand over, and listings after all that points at them.
 const AREAS = [eraseStaff, eraseTickets, eraseVisits, eraseChats, eraseBookings, eraseListings]
 
@@ -35,7 +37,7 @@ const lockListings = preparedForId('lock_all_listings', (db, id) =>
 )
 
 /** Once these locks are held, no booking can begin for this person or in their properties. */
-async function lockAccount(tx: Context, { id, ownerId }: Caller): Promise<UserRow> {
+async function lockAccount(tx: Context, { id, ownerId }: Person): Promise<UserRow> {
   await lockListings(tx, id)
   const [user] = await lockPeople(tx, id, ownerId ?? id)
   return user
@@ -56,9 +58,9 @@ export const forgetAnswers = job<Pick<UserRow, 'id' | 'phone'>>(
 )
 
 /** The row stays, with nothing personal in it, because bookings and payments point at it. */
-export function deleteAccount(ctx: Context, caller: Caller): Promise<void> {
+export function deleteAccount(ctx: Context, person: Person): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const user = await lockAccount(tx, caller)
+    const user = await lockAccount(tx, person)
     const reason = await liveBookingReason(tx, user.id)
     if (reason) throw conflict('account_in_use', reason)
 

@@ -38,6 +38,7 @@ export const calls = {
   'POST /auth/otp/verify': open({ identifier: '$codeSentTo', code: '000000' }),
   'POST /auth/refresh': open({ refreshToken: '$refreshToken' }),
   'POST /auth/sign-out': open({ refreshToken: '$refreshToken' }),
+  'POST /auth/sign-out-others': signedIn(),
 
   'GET /me': signedIn(),
   'PATCH /me': signedIn({ name: 'Meera' }),
@@ -45,6 +46,7 @@ export const calls = {
   'POST /me/onboarding': { ...own(['newcomer'], { role: 'tenant', name: 'Meera', phone: '$phone' }), refusal: [409] },
   'POST /me/contacts/request': signedIn({ identifier: '$phone' }),
   'POST /me/contacts/verify': { ...naming(tenant, { identifier: '$tenantsNewContact', code: '000000' }), refusal: [400, 429] },
+  'DELETE /me/contacts/email': signedIn(),
   'POST /me/devices': signedIn({ token: 'device' }),
   'POST /media': signedIn(),
   'GET /media/:id': signed(404, ['$tenantsPhoto']),
