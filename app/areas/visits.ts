@@ -1,6 +1,6 @@
 import { visitRoles } from '@/contract/visits'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
-import { useVisitReminders, useVisitsAtHand } from '@/hooks/visits/useVisitUpkeep'
+import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
 
 import { later } from '../later'
 import type { Area, Pane } from './types'
@@ -34,8 +34,5 @@ export const visitsArea: Area = {
       Content: later('VisitSettingsScreen')
     }
   ],
-  background: [
-    { roles: visitRoles, useWork: useVisitReminders },
-    { roles: ['tenant'], useWork: useVisitsAtHand }
-  ]
+  background: [{ roles: visitRoles, useWork: useVisitReminders }]
 }

@@ -14,13 +14,15 @@ import {
   cancellation,
   confirmation,
   feedbackInput,
+  keptVisits,
+  offerWithdrawal,
   refusal,
   signalInput,
   timeRequest,
   visitQuery,
   visitRequest
 } from './inputs'
-import { agenda, slotDays, visit, visitFunnel, visitSummary } from './records'
+import { agenda, slotDays, visit, visitFunnel, visitReview, visitSummary } from './records'
 import { visitRoles } from './rules'
 
 /** App to server. The socket then hears when that listing's slots change, until it watches another. */
@@ -125,6 +127,14 @@ export const acceptOtherTime = endpoint({
   body: acceptance
 })
 
+export const withdrawOffer = endpoint({
+  ...onVisit,
+  path: '/visits/:id/withdraw-offer',
+  summary: 'Take back one of the times that you offered, or all of them',
+  access: ['owner'],
+  body: offerWithdrawal
+})
+
 export const sendVisitSignal = endpoint({
   ...onVisit,
   path: '/visits/:id/signal',
@@ -143,7 +153,7 @@ export const recordNoShow = endpoint({
 export const retractNoShow = endpoint({
   ...recordNoShow,
   method: 'DELETE',
-  summary: 'Take back a no-show that you recorded'
+  summary: 'Take back a no-show that you recorded, at any time'
 })
 
 export const giveVisitFeedback = endpoint({
@@ -193,6 +203,23 @@ export const changeVisitSettings = endpoint({
   method: 'PATCH',
   summary: 'Change a listing’s visit settings. Confirmed visits that collide are listed',
   body: visitSettingsChanges
+})
+
+export const getVisitReview = endpoint({
+  method: 'GET',
+  path: '/properties/:id/visit-review',
+  summary: 'List the confirmed visits to keep or cancel since a listing was paused or booked',
+  access: ['owner'],
+  params: idParams,
+  response: visitReview
+})
+
+export const keepVisits = endpoint({
+  ...getVisitReview,
+  method: 'POST',
+  path: '/properties/:id/visit-review/keep',
+  summary: 'Keep some of those visits, which takes them off the list',
+  body: keptVisits
 })
 
 export const getVisitFunnel = endpoint({

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { day, id, instant, optionalText, text } from '../fields'
 import { pageQuery } from '../paging'
 import { MAX_BACKUPS, MAX_OTHER_TIMES, MAX_VISIT_TEXT, signals, visitStatuses } from './rules'
+import { PICKER_DAYS, SLOT_TIMES } from './slots'
 
 const times = (max: number) =>
   z.array(instant, 'Give a list of times').max(max, `Offer at most ${max} other times`).default([])
@@ -30,10 +31,22 @@ export type Cancellation = z.output<typeof cancellation>
 
 export const acceptance = z.object({ slotStart: instant })
 
+/** Without a time, it withdraws all that were offered. */
+export const offerWithdrawal = z.object({ slotStart: instant.optional() }).nullish()
+
+const MOST_CONFIRMED_VISITS = PICKER_DAYS * SLOT_TIMES.length
+
+export const keptVisits = z.object({
+  visitIds: z
+    .array(id, 'Give a list of visits')
+    .max(MOST_CONFIRMED_VISITS, `Give at most ${MOST_CONFIRMED_VISITS} visits`)
+})
+
 export const signalInput = z.object({ signal: z.enum(signals, 'Pick on_my_way or running_late') })
 
 export const feedbackInput = z.object({
   interested: z.boolean('Say whether you are interested'),
+  /** When it is left out, an unchanged verdict keeps its reason. */
   reason: optionalText(MAX_VISIT_TEXT)
 })
 export type FeedbackInput = z.output<typeof feedbackInput>

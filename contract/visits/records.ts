@@ -29,24 +29,31 @@ export const visitEvent = z.object({
 })
 export type VisitEvent = z.output<typeof visitEvent>
 
-export const visitedProperty = property.pick({
-  id: true,
-  title: true,
-  address: true,
-  area: true,
-  city: true,
-  lat: true,
-  lng: true,
-  slotStart: true,
-  slotEnd: true,
-  cover: true
-})
+export const visitedProperty = property
+  .pick({
+    id: true,
+    title: true,
+    address: true,
+    area: true,
+    city: true,
+    lat: true,
+    lng: true,
+    slotStart: true,
+    slotEnd: true,
+    cover: true
+  })
+  .extend({
+    /** The listing takes no new visits: it is unavailable, a draft or deleted. */
+    isPaused: z.boolean()
+  })
 export type VisitedProperty = Received<typeof visitedProperty>
 
 const relatedVisit = z.object({
   id: z.string(),
   status: z.enum(visitStatuses),
-  slotStart: z.date()
+  slotStart: z.date(),
+  /** A request's most preferred time that is still open, and otherwise `slotStart`. */
+  firstChoice: z.date()
 })
 
 export const visitSummary = z.object({
@@ -72,7 +79,7 @@ export const visitSummary = z.object({
   property: visitedProperty,
   /** The other person. Their phone shows only once the visit is confirmed. */
   counterpart: z.object({ name: z.string(), phone: z.string().nullable() }),
-  /** For the owner: how often this tenant failed to come to their other visits. */
+  /** For the owner: how often this tenant failed to come to their other visits in a year. */
   earlierNoShows: z.number().optional(),
   /** The latest word from each side on the day. */
   signals: z.object({ tenant: z.enum(signals).nullable(), owner: z.enum(signals).nullable() }),
@@ -87,6 +94,10 @@ export const visit = visitSummary.extend({
   wasConfirmed: z.boolean(),
   /** Shown once the visit is confirmed. */
   meetingInstructions: z.string().nullable(),
+  /** The owner has said that it is let, of this visit or a later one. */
+  homeIsLet: z.boolean(),
+  /** For the owner: the latest of the visits that `earlierNoShows` counts. */
+  lastNoShowId: z.string().nullish(),
   /** Oldest first, including that of the visits which this one replaced. */
   history: z.array(visitEvent),
   /** For the tenant of a visit that fell through: what is free now. */
@@ -105,7 +116,9 @@ export const appointment = z.object({
   lat: z.number(),
   lng: z.number(),
   /** The other person's name. */
-  name: z.string()
+  name: z.string(),
+  /** The tenant's own note, for the tenant. */
+  note: z.string().nullish()
 })
 export type Appointment = Received<typeof appointment>
 
@@ -125,6 +138,14 @@ export const slotDays = z.object({
   days: z.array(z.object({ date: z.string(), times: z.array(z.string()) }))
 })
 export type SlotDays = Received<typeof slotDays>
+
+export const visitReview = z.object({
+  title: z.string(),
+  isPaused: z.boolean(),
+  /** Soonest first. `guests` is a stay by the night that covers the visit's day. */
+  visits: z.array(visitSummary.extend({ cause: z.enum(['paused', 'booked', 'guests']) }))
+})
+export type VisitReview = Received<typeof visitReview>
 
 export const FUNNEL_DAYS = 365
 

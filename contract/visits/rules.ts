@@ -25,6 +25,24 @@ export const endings = {
 export type Ending = keyof typeof endings
 export const endingNames = Object.keys(endings) as [Ending, ...Ending[]]
 
+export const LET_REASON = 'It has been let'
+
+/** A refusal whose reason begins with these words is final: no other time would help. */
+export const saysLet = (reason: string | null | undefined): boolean =>
+  new RegExp(`^${LET_REASON}\\b`, 'i').test(reason?.trim() ?? '')
+
+interface Ended {
+  ending: Ending | null
+  reason: string | null
+}
+
+export const wasLet = ({ ending, reason }: Ended): boolean =>
+  (ending === 'declined' || ending === 'owner_cancelled') && saysLet(reason)
+
+/** Whether the tenant is invited to ask again. */
+export const wantsNewTime = (visit: Ended): boolean =>
+  visit.ending !== null && endings[visit.ending].wantsNewTime && !wasLet(visit)
+
 export const signals = ['on_my_way', 'running_late'] as const
 export type Signal = (typeof signals)[number]
 
@@ -40,16 +58,41 @@ export const remindersFor: Record<VisitSide, ReminderKind[]> = {
 const NO_SHOW_GRACE = 15 * MINUTE
 const NO_SHOW_WINDOW = 7 * DAY
 
+/** How long an owner is reminded of a tenant's no-show. */
+export const NO_SHOW_MEMORY = 365 * DAY
+
+interface Standing {
+  status: VisitStatus
+  slotStart: Instant
+  noShows: readonly VisitSide[]
+  feedback: object | null
+}
+
 interface ActionRule {
   by: readonly VisitSide[]
   from: readonly VisitStatus[]
-  when?: (start: Date, now: Date) => boolean
-  /** Why it is refused when `when` does not hold. */
-  untimely?: string
+  /** Any further reason to refuse it. */
+  whyNot?: (visit: Standing, now: Date) => string | null
 }
 
 export type VisitAction =
-  'confirm' | 'decline' | 'cancel' | 'reschedule' | 'accept' | 'signal' | 'noShow' | 'feedback'
+  | 'confirm'
+  | 'decline'
+  | 'cancel'
+  | 'reschedule'
+  | 'accept'
+  | 'withdrawOffer'
+  | 'signal'
+  | 'noShow'
+  | 'feedback'
+
+function whyNoNoShow({ slotStart, feedback }: Standing, now: Date): string | null {
+  if (feedback)
+    return 'The visitor has said what they thought of the place, so the visit took place.'
+  return after(slotStart, NO_SHOW_GRACE) <= now && now <= after(slotStart, NO_SHOW_WINDOW)
+    ? null
+    : 'A no-show can be recorded from 15 minutes after the start, for 7 days.'
+}
 
 const actionRules: Record<VisitAction, ActionRule> = {
   confirm: { by: ['owner'], from: ['pending'] },
@@ -57,19 +100,19 @@ const actionRules: Record<VisitAction, ActionRule> = {
   cancel: { by: visitRoles, from: ['pending', 'confirmed'] },
   reschedule: { by: ['tenant'], from: ['pending', 'confirmed'] },
   accept: { by: ['tenant'], from: ['declined', 'cancelled'] },
+  withdrawOffer: { by: ['owner'], from: ['declined', 'cancelled'] },
   signal: {
     by: visitRoles,
     from: ['confirmed'],
-    when: (start, now) => dayOf(start) === dayOf(now),
-    untimely: 'You can send this on the day of the visit.'
+    whyNot: ({ slotStart }, now) =>
+      dayOf(slotStart) === dayOf(now) ? null : 'You can send this on the day of the visit.'
   },
-  noShow: {
-    by: visitRoles,
-    from: ['confirmed', 'done'],
-    when: (start, now) => after(start, NO_SHOW_GRACE) <= now && now <= after(start, NO_SHOW_WINDOW),
-    untimely: 'A no-show can be recorded from 15 minutes after the start, for 7 days.'
-  },
-  feedback: { by: ['tenant'], from: ['done'] }
+  noShow: { by: visitRoles, from: ['confirmed', 'done'], whyNot: whyNoNoShow },
+  feedback: {
+    by: ['tenant'],
+    from: ['done'],
+    whyNot: ({ noShows }) => (noShows.length ? 'This visit is recorded as a no-show.' : null)
+  }
 }
 
 const stateMessages: Record<VisitStatus, string> = {
@@ -80,11 +123,6 @@ const stateMessages: Record<VisitStatus, string> = {
   done: 'This visit is over.'
 }
 
-interface Standing {
-  status: VisitStatus
-  slotStart: Instant
-}
-
 /** Why this side cannot do that to the visit now, or null when it can. */
 export function refusalOf(
   action: VisitAction,
@@ -92,10 +130,10 @@ export function refusalOf(
   visit: Standing,
   now: Instant
 ): string | null {
-  const { by, from, when, untimely = null } = actionRules[action]
+  const { by, from, whyNot } = actionRules[action]
   if (!by.includes(side)) return 'Your role cannot do this'
   if (!from.includes(visit.status)) return stateMessages[visit.status]
-  return !when || when(new Date(visit.slotStart), new Date(now)) ? null : untimely
+  return whyNot?.(visit, new Date(now)) ?? null
 }
 
 export const mayDo = (...question: Parameters<typeof refusalOf>): boolean =>
@@ -107,3 +145,6 @@ export const isLive = (status: VisitStatus): boolean =>
 export const otherSide = (side: VisitSide): VisitSide => (side === 'tenant' ? 'owner' : 'tenant')
 
 export const visitPath = (id: string): string => `/visits/${id}`
+
+export const visitReviewPath = (propertyId: string): string =>
+  `/properties/${propertyId}/visit-review`

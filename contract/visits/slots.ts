@@ -88,6 +88,9 @@ export function pickerDays(now: Instant): string[] {
   return Array.from({ length: PICKER_DAYS }, (_, index) => addDays(today, index))
 }
 
+export const blocksOn = (blocks: Block[], date: string): Block[] =>
+  blocks.filter((block) => block.date <= date && date <= block.lastDate)
+
 /** The starts that confirmed visits rule out, each with its most direct cause. */
 function busyStarts({ listing, rules, ownerVisits, tenantVisits }: Diary): Map<number, Obstacle> {
   const busy = new Map<number, Obstacle>()
@@ -121,8 +124,7 @@ export function slotRule(diary: Diary): SlotRule {
   const busy = busyStarts(diary)
   const days = dates.map((date, index) => {
     const hours = rules.weekly[(firstWeekday + index) % 7]
-    const blocks = rules.blocks.filter((block) => block.date <= date && date <= block.lastDate)
-    return { hours: hours && spanOf(hours), blocks: blocks.map(spanOf) }
+    return { hours: hours && spanOf(hours), blocks: blocksOn(rules.blocks, date).map(spanOf) }
   })
 
   function obstacleTo(instant: Instant): Obstacle | null {
@@ -149,6 +151,16 @@ export function slotRule(diary: Diary): SlotRule {
     }))
 
   return { obstacleTo, freeDays }
+}
+
+/** Why the owner takes no visits at all on a day, or null when some time is open. */
+export function closureOf({ weekly, blocks }: OwnerRules, date: string): 'off' | 'blocked' | null {
+  const hours = weekly[weekdayOf(date)]
+  if (!hours) return 'off'
+  const closed = blocksOn(blocks, date).map(spanOf)
+  const isOpen = (offset: number): boolean =>
+    holds(spanOf(hours), offset) && !closed.some((block) => overlaps(block, offset))
+  return OFFSETS.some(isOpen) ? null : 'blocked'
 }
 
 /** Notice protects the owner, so it never stands in the way of a time that they chose. */

@@ -14,14 +14,17 @@ export const visitsApi = api.injectEndpoints({
     confirmVisit: write(build, visits.confirmVisit, 'visit'),
     declineVisit: write(build, visits.declineVisit, 'visit'),
     cancelVisit: write(build, visits.cancelVisit, 'visit'),
+    withdrawOffer: write(build, visits.withdrawOffer, 'visit'),
     sendVisitSignal: write(build, visits.sendVisitSignal, 'visit'),
     recordNoShow: write(build, visits.recordNoShow, 'visit'),
     retractNoShow: write(build, visits.retractNoShow, 'visit'),
     giveVisitFeedback: write(build, visits.giveVisitFeedback, 'visit'),
     availability: read(build, visits.getAvailability, 'slots'),
-    changeAvailability: write(build, visits.changeAvailability, 'slots'),
+    changeAvailability: write(build, visits.changeAvailability, 'slots', 'visit'),
     visitSettings: read(build, visits.getVisitSettings, 'slots'),
-    changeVisitSettings: write(build, visits.changeVisitSettings, 'slots', 'property'),
+    changeVisitSettings: write(build, visits.changeVisitSettings, 'slots', 'property', 'visit'),
+    visitReview: read(build, visits.getVisitReview, 'property', 'visit', 'booking'),
+    keepVisits: write(build, visits.keepVisits, 'visit'),
     visitFunnel: read(build, visits.getVisitFunnel, 'visit', 'booking')
   })
 })
@@ -37,6 +40,7 @@ export const {
   useConfirmVisitMutation,
   useDeclineVisitMutation,
   useCancelVisitMutation,
+  useWithdrawOfferMutation,
   useSendVisitSignalMutation,
   useRecordNoShowMutation,
   useRetractNoShowMutation,
@@ -45,5 +49,7 @@ export const {
   useChangeAvailabilityMutation,
   useVisitSettingsQuery,
   useChangeVisitSettingsMutation,
+  useVisitReviewQuery,
+  useKeepVisitsMutation,
   useVisitFunnelQuery
 } = visitsApi

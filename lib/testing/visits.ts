@@ -30,7 +30,8 @@ export const place = {
   lng: 77.6245,
   slotStart: '09:00',
   slotEnd: '20:00',
-  cover: null
+  cover: null,
+  isPaused: false
 }
 
 /** A confirmed visit in Whitefield, 14 km from `place`. */
@@ -83,6 +84,7 @@ export const visitWith = (fields = {}) => ({
   feedback: null,
   createdAt: at('09:00', 0),
   wasConfirmed: false,
+  homeIsLet: false,
   meetingInstructions: null,
   history: [],
   alternatives: null,

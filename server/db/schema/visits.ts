@@ -25,6 +25,8 @@ export const visits = pgTable('visits', {
   replacesId: uuid(),
   /** Shared by a visit and all that replace it. */
   calendarUid: uuid().notNull(),
+  /** The first visit of the request. Moves, offers and asking again after a loss all keep it. */
+  requestId: uuid().notNull(),
   nudged: boolean().notNull().default(false),
   tenantAbsent: boolean().notNull().default(false),
   ownerAbsent: boolean().notNull().default(false),
@@ -35,6 +37,13 @@ export const visits = pgTable('visits', {
   confirmedAt: instant()
 })
 export type VisitRow = Omit<typeof visits.$inferSelect, 'sequence'>
+
+/** Confirmed visits that their owner has yet to keep or cancel, after a pause or a booking. */
+export const visitReviews = pgTable('visit_reviews', {
+  visitId: uuid().primaryKey(),
+  /** Null after a pause. */
+  bookingId: uuid()
+})
 
 export const ownerAvailability = pgTable('owner_availability', {
   ownerId: uuid().primaryKey(),

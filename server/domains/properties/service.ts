@@ -16,7 +16,7 @@ import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
 import { lockPeople } from '../invitations/people'
 import { attachPhotos, deletePhotos, photosOf } from '../media/service'
 import { geocode, placeKey } from '../places'
-import { announceSlots, cancelVisitsAt } from '../visits/listing-changes'
+import { cancelVisitsAt, followListingEdit } from '../visits/listing-changes'
 import { withSearchKeys } from './keys'
 import { lockOwn, readProperty, type Detail } from './queries'
 
@@ -121,7 +121,7 @@ export function updateListing(
     await beforeCommit(tx, updateRow(tx.db, properties, id, values))
     if (photoIds) await replacePhotos(tx, was, photoIds)
 
-    announceSlots(tx, ownerId)
+    await followListingEdit(tx, was, next, hasMoved)
     announce(tx, [ownerId], { topic: 'property', id })
     return readProperty(tx, ownerId, id)
   })

@@ -32,6 +32,7 @@ const agendaFor = (side: VisitSide) =>
           select json_agg(entry order by start) from (
             select v.id as "visitId", v.status, start, p.id as "propertyId", p.title, p.lat, p.lng,
               coalesce(p.area, p.city) as area, other.name,
+              ${sql.raw(side === 'tenant' ? 'v.note,' : '')}
               p.slot_start as "slotStart", p.slot_end as "slotEnd"
             from visits v
             cross join unnest(case v.status when 'pending' then v.choices

@@ -1,14 +1,24 @@
-import { withoutNotice, type Cancellation, type Refusal } from '@/contract/visits'
+import { isLive, saysLet, withoutNotice, type Cancellation, type Refusal } from '@/contract/visits'
 
 import { inTransaction, type Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
 import { saveVisits, type NamedVisit } from './change-queries'
 import { readDiary } from './diary-queries'
-import { distinctTimes, lockFor, requireFree, type Party } from './guards'
+import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './guards'
+import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
-import { liveRelativesOf, takeSlot } from './settlement'
-import { cameWithBackups, confirmed, ended, isSameTime } from './states'
+import { takeSlot } from './settlement'
+import {
+  cameWithBackups,
+  closed,
+  confirmed,
+  ended,
+  isAmong,
+  isSameTime,
+  listedAfterLoss,
+  withEvent
+} from './states'
 
 export const confirm = (
   ctx: Context,
@@ -22,7 +32,8 @@ export const confirm = (
     const start = named ?? request.slotStart
     const diary = await readDiary(tx, request.propertyId, request.tenantId)
     const { now: at } = diary
-    if (start <= at || !request.choices.some((choice) => isSameTime(choice, start))) {
+    requireOpen(diary)
+    if (start <= at || !isAmong(start, request.choices)) {
       throw conflict('not_on_offer', 'That time is no longer on offer.')
     }
     requireFree(withoutNotice(diary), 'owner', 'slotStart', [start])
@@ -36,10 +47,19 @@ export const confirm = (
   })
 
 /** The tenant's own visits are left out of the check, since they are none of the owner's business. */
-async function offerable(tx: Context, visit: NamedVisit, times: Date[]): Promise<Date[]> {
+async function offerable(
+  tx: Context,
+  visit: NamedVisit,
+  reason: string | null | undefined,
+  times: Date[]
+): Promise<Date[]> {
   if (!times.length) return []
+  if (saysLet(reason)) throw invalid('otherTimes', 'A home that has been let has no times to offer')
+  if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
+    throw invalid('otherTimes', 'Offer a different time from the one that you are turning down')
+  }
   const diary = await readDiary(tx, visit.propertyId, null)
-  if (!diary.takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
+  requireOpen(diary)
   requireFree(withoutNotice(diary), 'owner', 'otherTimes', times)
   return distinctTimes(times).sort((a, b) => +a - +b)
 }
@@ -52,7 +72,7 @@ export const decline = (
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
     const request = await lockFor(tx, 'decline', owner, id)
-    const times = await offerable(tx, request, otherTimes)
+    const times = await offerable(tx, request, text, otherTimes)
     const at = tx.clock.now()
     const answered = { ...request, answeredAt: at }
     const visit = ended(answered, { kind: 'declined', by: 'owner', at, text, times })
@@ -74,15 +94,53 @@ export const cancel = (
     if (user.role === 'tenant' && otherTimes.length) throw forbidden('Only an owner offers times')
 
     const closing = { kind: `${user.role}_cancelled`, by: user.role, at: tx.clock.now() } as const
-    const visit = ended(was, { ...closing, text, times: await offerable(tx, was, otherTimes) })
+    const visit = ended(was, {
+      ...closing,
+      text,
+      times: await offerable(tx, was, text, otherTimes)
+    })
     const heldSlot = was.status === 'confirmed'
-    // A request to move a visit goes with it, and leaves asking for a new time to the visit itself.
-    const moves = (heldSlot ? await liveRelativesOf(tx, was) : []).map((move) => ({
-      ...ended(move, { ...closing, text }),
-      listedUntil: closing.at
-    }))
+    // Its moves, waiting or refused, go with it, and leave asking for a new time to the visit itself.
+    const moves = (heldSlot ? await relativesOf(tx, was) : [])
+      .filter(({ listedUntil }) => listedUntil > closing.at)
+      .map((move) =>
+        closed(isLive(move.status) ? ended(move, { ...closing, text }) : move, closing.at)
+      )
     await saveVisits(tx, visit, ...moves)
     await notices.tell(tx, visit, ...notices.fellThrough(visit))
     if (heldSlot) notices.announceSlots(tx, visit.ownerId)
     return readVisit(tx, user, id)
+  })
+
+/** A time that is not on offer needs no withdrawing, unless that is because it has been taken. */
+export const withdrawOffer = (
+  ctx: Context,
+  owner: Party,
+  id: string,
+  named: Date | undefined
+): Promise<VisitDetail> =>
+  inTransaction(ctx, async (tx) => {
+    const was = await lockFor(tx, 'withdrawOffer', owner, id)
+    const at = tx.clock.now()
+    const isMeant = (time: Date): boolean => !named || isSameTime(time, named)
+    const offered = was.otherTimes.filter((time) => time > at)
+    const times = offered.filter(isMeant)
+    if (times.length) {
+      const otherTimes = offered.filter((time) => !isMeant(time))
+      const visit = withEvent(
+        { ...was, otherTimes, listedUntil: listedAfterLoss(at, otherTimes) },
+        { kind: 'time_lost', by: 'owner', at, times }
+      )
+      await saveVisits(tx, visit)
+      await notices.tell(tx, visit, notices.offerWithdrawn(visit, times))
+    } else {
+      const held = (await relativesOf(tx, was)).find(({ status }) => status === 'confirmed')
+      if (held?.replacesId === id && isMeant(held.slotStart)) {
+        throw conflict(
+          'offer_taken',
+          `${was.tenantName} has taken that time. You can cancel the visit.`
+        )
+      }
+    }
+    return readVisit(tx, owner, id)
   })

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import { dayOf } from '@/contract/time'
@@ -17,13 +17,15 @@ import { inTransaction, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { properties } from '../../db/schema/properties'
-import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
+import { ownerAvailability, visitSettings } from '../../db/schema/visits'
 import { found } from '../../errors'
 import { lockPeople } from '../invitations/people'
 import { isOwnListing, lockOwn } from '../properties/queries'
 import { readAgenda } from './agenda-queries'
 import { readRules } from './diary-queries'
-import { announceSlots } from './notices'
+import { tellVisitors } from './listing-changes'
+import { announceSlots, instructionsChanged } from './notices'
+import { settleRequests } from './settlement'
 
 type Collision = z.output<typeof collision>
 
@@ -80,6 +82,7 @@ export const saveAvailability = (
       .insert(ownerAvailability)
       .values({ ownerId, rules })
       .onConflictDoUpdate({ target: ownerAvailability.ownerId, set: { rules } })
+    await settleRequests(tx, ownerId)
     announceSlots(tx, ownerId)
     return { ...rules, collisions: await collisionsWith(tx, ownerId, rules) }
   })
@@ -117,9 +120,11 @@ export const saveSettings = (
   inTransaction(ctx, async (tx) => {
     await lockOwn(tx, ownerId, id)
     await lockPeople(tx, ownerId)
+    const was = found(await settingsOfListing(tx.db).execute({ id, ownerId }))
     if (hours) {
       const values = { slotStart: hours.from, slotEnd: hours.to }
       await updateRow(tx.db, properties, id, values)
+      await settleRequests(tx, ownerId)
       announce(tx, [ownerId], { topic: 'property', id })
     }
     const values = { propertyId: id, ...changes }
@@ -127,19 +132,12 @@ export const saveSettings = (
       .insert(visitSettings)
       .values(values)
       .onConflictDoUpdate({ target: visitSettings.propertyId, set: values })
-    if (changes.meetingInstructions !== undefined) await announceToVisitors(tx, id)
+    const { meetingInstructions = was.meetingInstructions } = changes
+    if (meetingInstructions !== was.meetingInstructions) {
+      await tellVisitors(tx, { id, ownerId }, (visit) =>
+        instructionsChanged(visit, !meetingInstructions)
+      )
+    }
     announceSlots(tx, ownerId)
     return readSettings(tx, ownerId, id)
   })
-
-async function announceToVisitors(tx: Context, propertyId: string): Promise<void> {
-  const visitors = await tx.db
-    .select({ id: visits.tenantId })
-    .from(visits)
-    .where(and(eq(visits.propertyId, propertyId), eq(visits.status, 'confirmed')))
-  announce(
-    tx,
-    visitors.map(({ id }) => id),
-    { topic: 'visit' }
-  )
-}

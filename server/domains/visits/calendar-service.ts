@@ -1,7 +1,6 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm'
-import ical, { ICalAlarmType, ICalCalendarMethod, ICalEventStatus } from 'ical-generator'
 
-import { after, SECOND } from '@/contract/time'
+import { after } from '@/contract/time'
 import { reminderLeads, SLOT_LENGTH, visitPath } from '@/contract/visits'
 
 import type { Context } from '../../context'
@@ -9,6 +8,7 @@ import { builtOnce } from '../../db/database'
 import { visits } from '../../db/schema/visits'
 import { conflict } from '../../errors'
 import type { Party } from './guards'
+import { icsFile } from './ics'
 import { recordOf } from './record-queries'
 
 const { id, slotStart, status, ending, reason, note } = visits
@@ -48,27 +48,18 @@ export async function calendarFile(ctx: Context, user: Party, id: string): Promi
     ? [current.reason]
     : [[name, phone].filter(Boolean).join(', '), meetingInstructions, current.note]
 
-  const calendar = ical({
-    prodId: { company: 'Rental Platform', product: 'Visits' },
-    method: ICalCalendarMethod.PUBLISH
-  })
-  calendar.createEvent({
-    id: calendarUid,
+  return icsFile({
+    uid: calendarUid,
     sequence: confirmations.length - 1 + cancellations.length,
     stamp: ctx.clock.now(),
     start: current.slotStart,
     end: after(current.slotStart, SLOT_LENGTH),
-    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    isCancelled,
     summary: `Visit: ${place.title}`,
     description: lines.filter(Boolean).join('\n\n'),
-    location: {
-      title: [place.address, place.area, place.city].filter(Boolean).join(', '),
-      geo: { lat: place.lat, lon: place.lng }
-    },
+    location: [place.address, place.area, place.city].filter(Boolean).join(', '),
+    point: place,
     url: `${ctx.origin}/app${visitPath(current.id)}`,
-    alarms: isCancelled
-      ? []
-      : [{ type: ICalAlarmType.display, trigger: reminderLeads.hour / SECOND }]
+    alarmLead: reminderLeads.hour
   })
-  return `${calendar.toString()}\r\n`
 }

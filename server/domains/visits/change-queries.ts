@@ -12,6 +12,7 @@ import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits, type VisitRow } from '../../db/schema/visits'
 import { found, notFound } from '../../errors'
+import { isPaused } from './diary-queries'
 import { asOf } from './states'
 
 // A visit changes only under its owner's lock or its tenant's, the owner's being taken first. With
@@ -26,14 +27,14 @@ export const visitColumns = columns
 
 /** A visit with what its notifications say of it. */
 export interface NamedVisit extends VisitRow {
-  listing: Diary['listing'] & { title: string }
+  listing: Diary['listing'] & { title: string; isPaused?: boolean }
   tenantName: string
   ownerName: string
   /** The confirmed time that this request would move. */
   standsAt?: Date | null
 }
 
-const namedVisits = (db: Db, where: SQL | undefined) =>
+export const namedVisits = (db: Db, where: SQL | undefined) =>
   db
     .select({
       ...columns,
@@ -41,7 +42,8 @@ const namedVisits = (db: Db, where: SQL | undefined) =>
         id: properties.id,
         title: properties.title,
         slotStart: properties.slotStart,
-        slotEnd: properties.slotEnd
+        slotEnd: properties.slotEnd,
+        isPaused
       },
       tenantName: tenant.name,
       ownerName: owner.name,
@@ -99,6 +101,10 @@ export async function lockStoredVisit(
 export const lockVisit = async (tx: Context, userId: string, id: string): Promise<NamedVisit> =>
   asOf(await lockStoredVisit(tx, userId, id), tx.clock.now())
 
+/** For a job, to which an account that has since been deleted is no failure. */
+export const lockOwner = (tx: Context, ownerId: string): Promise<unknown> =>
+  lockedPeople(tx.db, sql`array[${ownerId}]`)
+
 const peopleOfRequest = builtOnce((db) =>
   lockedPeople(
     db,
@@ -128,6 +134,20 @@ const listedVisits = builtOnce((db) => namedVisits(db, isListedForTenant).prepar
 export async function upcomingOf(tx: Context, tenantId: string): Promise<NamedVisit[]> {
   const now = tx.clock.now()
   const rows = await listedVisits(tx.db).execute({ tenantId, now: now.toISOString() })
+  return rows.map((row) => asOf(row, now))
+}
+
+const requestsToOwner = builtOnce((db) =>
+  lockedVisits(
+    db,
+    sql`${visits.ownerId} = ${placeholder('ownerId')} and ${visits.status} = 'pending'
+      and ${visits.liveUntil} > ${placeholder('now')}`
+  ).prepare('lock_waiting_requests')
+)
+
+export async function lockWaitingRequests(tx: Context, ownerId: string): Promise<NamedVisit[]> {
+  const now = tx.clock.now()
+  const rows = await requestsToOwner(tx.db).execute({ ownerId, now: now.toISOString() })
   return rows.map((row) => asOf(row, now))
 }
 
@@ -180,7 +200,15 @@ export async function lockUpcoming(tx: Context, [column, id]: Among): Promise<Na
 }
 
 const NAMES = Object.keys(columns) as (keyof VisitRow)[]
-const FIXED: string[] = ['id', 'propertyId', 'ownerId', 'tenantId', 'calendarUid', 'createdAt']
+const FIXED: string[] = [
+  'id',
+  'propertyId',
+  'ownerId',
+  'tenantId',
+  'calendarUid',
+  'requestId',
+  'createdAt'
+]
 
 const given = (name: keyof VisitRow): SQL => sql`given.${sql.identifier(name)}`
 const givenRows = sql`json_to_recordset(${placeholder('rows')}::text::json) as given(${sql.join(

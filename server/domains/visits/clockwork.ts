@@ -5,8 +5,9 @@ import type { Context } from '../../context'
 import type { VisitRow } from '../../db/schema/visits'
 import { job, schedule } from '../../jobs/job'
 import { lockStoredVisit, saveVisits, type NamedVisit } from './change-queries'
+import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
-import { asOf } from './states'
+import { asOf, feedbackOf, noShowsOf } from './states'
 
 const NUDGE_LEAD = 3 * HOUR
 
@@ -43,14 +44,20 @@ async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promi
   await notices.tell(tx, visit, ...sides.map((side) => notices.reminder(visit, kind, side)))
 }
 
+/** No one is asked how it was who has said so, did not come, or still waits to move it. */
+async function noticesOfEnd(tx: Context, visit: NamedVisit): Promise<notices.Notice[]> {
+  if (visit.status !== 'done') return notices.fellThrough(visit)
+  const isMoving = (await relativesOf(tx, visit)).some(({ status }) => status === 'pending')
+  return isMoving || feedbackOf(visit) || noShowsOf(visit).length ? [] : [notices.howWasIt(visit)]
+}
+
 export const tick = job<{ id: string; since: string }>('visits.tick', async (tx, { id, since }) => {
   const stored = await lockStoredVisit(tx, null, id)
   const now = tx.clock.now()
   let visit = asOf(stored, now)
 
   if (visit.status !== stored.status) {
-    const words = visit.status === 'done' ? [notices.howWasIt(visit)] : notices.fellThrough(visit)
-    await notices.tell(tx, visit, ...words)
+    await notices.tell(tx, visit, ...(await noticesOfEnd(tx, visit)))
   }
 
   // A late job sends only the newest prompt, and none once the visit has begun.

@@ -18,6 +18,8 @@ import { found } from '../../errors'
 
 const { placeholder } = sql
 
+export const isPaused = sql<boolean>`(not ${properties.listed} or ${properties.status} <> 'available')`
+
 export const placeColumns = {
   id: properties.id,
   title: properties.title,
@@ -28,9 +30,10 @@ export const placeColumns = {
   lng: properties.lng,
   slotStart: properties.slotStart,
   slotEnd: properties.slotEnd,
-  coverPhotoId: properties.coverPhotoId
+  coverPhotoId: properties.coverPhotoId,
+  isPaused
 }
-export type Place = Pick<PropertyRow, keyof typeof placeColumns>
+export type Place = Pick<PropertyRow & { isPaused: boolean }, keyof typeof placeColumns>
 
 export interface ListingDiary extends Diary {
   now: Date
@@ -52,7 +55,6 @@ const diaryOf = builtOnce((db) =>
       ownerId: properties.ownerId,
       listed: properties.listed,
       archived: sql<boolean>`${properties.archivedAt} is not null`,
-      status: properties.status,
       autoConfirm: visitSettings.autoConfirm,
       rules: ownerAvailability.rules,
       ownerVisits: sql<Diary['ownerVisits'] | null>`(
@@ -81,7 +83,7 @@ export async function readDiary(
   tenantId: string | null
 ): Promise<ListingDiary> {
   const now = ctx.clock.now()
-  const { status, ...row } = found(
+  const row = found(
     await diaryOf(ctx.db).execute({
       propertyId,
       tenantId,
@@ -92,7 +94,7 @@ export async function readDiary(
   return {
     ...row,
     now,
-    takesVisits: row.listed && status === 'available',
+    takesVisits: !row.listing.isPaused,
     autoConfirm: row.autoConfirm ?? false,
     rules: row.rules ?? NO_RULES,
     ownerVisits: row.ownerVisits ?? [],

@@ -10,12 +10,12 @@ import { found } from '../../errors'
 
 const { placeholder } = sql
 
-// A visit and those that replace it count once, as does a tenant who came twice and then booked.
+// All the visits of one request count once, as does a tenant who came twice and then booked.
 const figures = sql<VisitFunnel>`(
   select json_build_object(
-    'requests', count(distinct calendar_uid),
-    'confirmed', count(distinct calendar_uid) filter (where confirmed_at is not null),
-    'attended', count(distinct calendar_uid) filter (where attended),
+    'requests', count(distinct request_id),
+    'confirmed', count(distinct request_id) filter (where confirmed_at is not null),
+    'attended', count(distinct request_id) filter (where attended),
     'booked', count(distinct tenant_id) filter (where attended and exists (
       select from bookings
       where bookings.property_id = asked.property_id and bookings.tenant_id = asked.tenant_id

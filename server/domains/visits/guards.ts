@@ -11,6 +11,7 @@ import {
 import type { Caller, Context } from '../../context'
 import { conflict, invalid } from '../../errors'
 import { lockVisit, type NamedVisit } from './change-queries'
+import { feedbackOf, noShowsOf } from './states'
 
 export type Party = Caller<VisitSide>
 
@@ -22,10 +23,15 @@ export async function lockFor(
   id: string
 ): Promise<NamedVisit> {
   const visit = await lockVisit(tx, user.id, id)
-  const refusal = refusalOf(action, user.role, visit, tx.clock.now())
+  const standing = { ...visit, feedback: feedbackOf(visit), noShows: noShowsOf(visit) }
+  const refusal = refusalOf(action, user.role, standing, tx.clock.now())
   if (!refusal) return visit
   if (visit.ending === 'expired') throw conflict('expired', 'This request’s time has passed.')
   throw conflict(`visit_${visit.status}`, refusal)
+}
+
+export function requireOpen({ takesVisits }: { takesVisits: boolean }): void {
+  if (!takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
 }
 
 const BAD_INPUT: Obstacle[] = ['not_a_slot', 'past', 'too_far']

@@ -5,6 +5,7 @@ import {
   otherSide,
   reminderText,
   visitPath,
+  visitReviewPath,
   type FeedbackInput,
   type ReminderKind,
   type Signal,
@@ -16,6 +17,7 @@ import type { Context } from '../../context'
 import { userRoom } from '../../gateways/realtime'
 import { push } from '../../gateways/push'
 import type { NamedVisit } from './change-queries'
+import type { OwnListing } from './lookup-queries'
 
 export const SLOTS_ROOM = 'slots:'
 
@@ -32,19 +34,47 @@ export interface Notice {
   body: string
 }
 
+const notify = (
+  ctx: Context,
+  userId: string,
+  link: string,
+  { kind, ...words }: Omit<Notice, 'to'>
+): Promise<void> =>
+  push(ctx).notify(userId, { ...words, category: 'visits', kind: `visit.${kind}`, link })
+
 export async function tell(ctx: Context, visit: NamedVisit, ...notices: Notice[]): Promise<void> {
-  for (const { to, kind, ...words } of notices) {
-    await push(ctx).notify(visit[`${to}Id`], {
-      ...words,
-      category: 'visits',
-      kind: `visit.${kind}`,
-      link: visitPath(visit.id)
-    })
+  for (const { to, ...words } of notices) {
+    await notify(ctx, visit[`${to}Id`], visitPath(visit.id), words)
   }
 }
 
+export async function tellOwnerOfDeclined(ctx: Context, declined: NamedVisit[]): Promise<void> {
+  if (!declined[0]) return
+  const count = declined.length
+  await notify(ctx, declined[0].ownerId, '/requests/visits', {
+    kind: 'requests_declined',
+    title:
+      count === 1 ? 'A waiting request was declined' : `${count} waiting requests were declined`,
+    body: `After your change, ${count === 1 ? 'it' : 'they'} could not be confirmed. We have told whoever asked.`
+  })
+}
+
+export const tellOwnerOfBooking = (
+  ctx: Context,
+  { id, ownerId, title }: OwnListing & { title: string },
+  count: number
+): Promise<void> =>
+  notify(ctx, ownerId, visitReviewPath(id), {
+    kind: 'review',
+    title:
+      count === 1 ? 'Keep or cancel a confirmed visit' : `Keep or cancel ${count} confirmed visits`,
+    body: `${title} has been booked.`
+  })
+
 const what = ({ listing, slotStart }: NamedVisit): string =>
   `${listing.title}, ${formatDayAndTime(slotStart)}`
+
+const NEAREST = 'Tap to see the nearest free times.'
 
 const nameOf = (visit: NamedVisit, side: VisitSide): string => visit[`${side}Name`]
 
@@ -114,14 +144,43 @@ export const markedAbsent = (visit: NamedVisit, by: VisitSide): Notice => ({
   body: what(visit)
 })
 
+export const absenceRetracted = (visit: NamedVisit, by: VisitSide): Notice => ({
+  to: otherSide(by),
+  kind: 'no_show_retracted',
+  title: `${nameOf(visit, by)} took back the no-show`,
+  body: what(visit)
+})
+
+export const offerWithdrawn = (visit: NamedVisit, times: Date[]): Notice => ({
+  to: 'tenant',
+  kind: 'offer_withdrawn',
+  title: `${listTimes(times)} is no longer on offer`,
+  body: visit.otherTimes.length
+    ? `${visit.listing.title}. You can still take ${listTimes(visit.otherTimes)}.`
+    : `${visit.listing.title}. ${NEAREST}`
+})
+
+export const placeChanged = (visit: NamedVisit, address: string): Notice => ({
+  to: 'tenant',
+  kind: 'address_changed',
+  title: 'The address or map pin of your visit has changed',
+  body: `${what(visit)}. Go to ${address}.`
+})
+
+/** It does not quote them: they can hold a gate code, which only a confirmed visitor may read. */
+export const instructionsChanged = (visit: NamedVisit, areGone: boolean): Notice => ({
+  to: 'tenant',
+  kind: 'instructions_changed',
+  title: 'The meeting instructions have changed',
+  body: `${what(visit)}. ${areGone ? 'The earlier ones no longer apply.' : 'Tap to read them.'}`
+})
+
 export const feedback = (visit: NamedVisit, { interested, reason }: FeedbackInput): Notice => ({
   to: 'owner',
   kind: 'feedback',
   title: `${visit.tenantName} is ${interested ? 'interested' : 'not interested'}`,
   body: reason ? `${visit.listing.title}: ${reason}` : visit.listing.title
 })
-
-const NEAREST = 'Tap to see the nearest free times.'
 
 /** Who hears that a visit fell through, and in what words. */
 export function fellThrough(visit: NamedVisit): Notice[] {
@@ -130,7 +189,8 @@ export function fellThrough(visit: NamedVisit): Notice[] {
   const sentences = (...parts: (string | null)[]): string =>
     [`${what(visit)}.`, stands, ...parts].filter(Boolean).join(' ')
   const quoted = reason && `“${reason}”`
-  const offer = otherTimes.length ? `Offered instead: ${listTimes(otherTimes)}.` : NEAREST
+  const wayOn = visit.listedUntil > visit.liveUntil && !visit.listing.isPaused ? NEAREST : null
+  const offer = otherTimes.length ? `Offered instead: ${listTimes(otherTimes)}.` : wayOn
   const toTenant = (title: string, ...parts: (string | null)[]): Notice => ({
     to: 'tenant',
     kind: ending === 'expired' ? ending : status,
@@ -152,12 +212,12 @@ export function fellThrough(visit: NamedVisit): Notice[] {
         toTenant(`${confirmedAt ? 'Visit' : 'Request'} cancelled by the owner`, quoted, offer)
       ]
     case 'slot_lost':
-      return [toTenant('That time went to another visit', NEAREST)]
+      return [toTenant('That time is no longer free', reason, wayOn)]
     case 'expired':
-      return [toTenant('Your request was not answered in time', NEAREST)]
+      return [toTenant('Your request was not answered in time', wayOn)]
     case 'tenant_busy':
       return [
-        toTenant('A request clashed with your confirmed visit', NEAREST),
+        toTenant('A request clashed with your confirmed visit', wayOn),
         toOwner(`${tenantName} is no longer free`)
       ]
     case 'tenant_cancelled':

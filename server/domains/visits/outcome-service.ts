@@ -1,13 +1,22 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import { HOUR } from '@/contract/time'
-import { otherSide, type FeedbackInput, type Signal, type VisitAction } from '@/contract/visits'
+import {
+  otherSide,
+  type FeedbackInput,
+  type Signal,
+  type VisitAction,
+  type VisitSide
+} from '@/contract/visits'
 
 import { inTransaction, type Context } from '../../context'
 import { spend, type RateLimit } from '../../rate-limits'
-import { saveVisits, type NamedVisit } from './change-queries'
+import { lockVisit, saveVisits, type NamedVisit } from './change-queries'
 import { lockFor, type Party } from './guards'
+import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
-import { feedbackOf, signalOf, withEvent } from './states'
+import { feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
 
 const remarkLimit: RateLimit = {
   name: 'visit-remarks',
@@ -45,20 +54,34 @@ export const signal = (ctx: Context, user: Party, id: string, kind: Signal): Pro
     ]
   })
 
-export const markNoShow = (
-  ctx: Context,
-  user: Party,
-  id: string,
-  isAbsent: boolean
-): Promise<VisitDetail> =>
+const absenceSeenBy = (side: VisitSide): `${VisitSide}Absent` => `${otherSide(side)}Absent`
+
+export const recordNoShow = (ctx: Context, user: Party, id: string): Promise<VisitDetail> =>
   annotate(ctx, 'noShow', user, id, (was, at) => {
     const { role: by } = user
-    const field = `${otherSide(by)}Absent` as const
-    if (was[field] === isAbsent) return undefined
-    const history = was.history.filter((event) => event.kind !== 'no_show' || event.by !== by)
-    const visit = { ...was, history, [field]: isAbsent }
-    if (!isAbsent) return [visit]
-    return [withEvent(visit, { kind: 'no_show', by, at }), notices.markedAbsent(visit, by)]
+    if (was[absenceSeenBy(by)]) return undefined
+    const visit = withEvent({ ...was, [absenceSeenBy(by)]: true }, { kind: 'no_show', by, at })
+    return [visit, notices.markedAbsent(visit, by)]
+  })
+
+/** It has no deadline and needs no status. Visits that inherited the history lose the entry too. */
+export const retractNoShow = (ctx: Context, user: Party, id: string): Promise<VisitDetail> =>
+  inTransaction(ctx, async (tx) => {
+    const { role: by } = user
+    const was = await lockVisit(tx, user.id, id)
+    if (was[absenceSeenBy(by)]) {
+      const entry = noShowRecordedBy(was, by)
+      const without = (visit: NamedVisit): NamedVisit => ({
+        ...visit,
+        history: visit.history.filter((event) => !isDeepStrictEqual(event, entry))
+      })
+      const heirs = (await relativesOf(tx, was)).filter(({ history }) =>
+        history.some((event) => isDeepStrictEqual(event, entry))
+      )
+      await saveVisits(tx, without({ ...was, [absenceSeenBy(by)]: false }), ...heirs.map(without))
+      await notices.tell(tx, was, notices.absenceRetracted(was, by))
+    }
+    return readVisit(tx, user, id)
   })
 
 export const giveFeedback = (
@@ -68,9 +91,10 @@ export const giveFeedback = (
   input: FeedbackInput
 ): Promise<VisitDetail> =>
   annotate(ctx, 'feedback', tenant, id, (visit, at) => {
-    const { interested, reason: text = null } = input
+    const { interested, reason: text } = input
     const earlier = feedbackOf(visit)
-    if (earlier?.interested === interested && earlier.reason === text) return undefined
+    const keepsReason = text === undefined || text === earlier?.reason
+    if (earlier?.interested === interested && keepsReason) return undefined
     const kind = interested ? 'interested' : 'not_interested'
     return [withEvent(visit, { kind, by: 'tenant', at, text }), notices.feedback(visit, input)]
   })

@@ -3,12 +3,12 @@ import type { z } from 'zod'
 import type { Page } from '@/contract/paging'
 import { instantAt, SECOND } from '@/contract/time'
 import {
-  endings,
   freeByNearness,
   MAX_OTHER_TIMES,
   slotRule,
   tightestTrip,
-  visitRoles,
+  wantsNewTime,
+  wasLet,
   withoutNotice,
   type slotDays,
   type visit,
@@ -24,7 +24,7 @@ import { readDiary, type Place } from './diary-queries'
 import type { Party } from './guards'
 import { pageOfRecords } from './list-queries'
 import { recordOf, type VisitRecord } from './record-queries'
-import { asOf, feedbackOf, signalOf } from './states'
+import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
 
 type Summary = z.output<typeof visitSummary>
 export type VisitDetail = z.output<typeof visit>
@@ -35,10 +35,7 @@ const presentPlace = (ctx: Context, place: Place): Summary['property'] =>
 
 const wasAgreed = ({ status }: VisitRecord): boolean => status === 'confirmed' || status === 'done'
 
-const wantsNewTime = ({ ending }: VisitRecord): boolean =>
-  ending !== null && endings[ending].wantsNewTime
-
-function summarise(ctx: Context, record: VisitRecord, now: Date): Summary {
+export function summarise(ctx: Context, record: VisitRecord, now: Date): Summary {
   const { id, propertyId, tenantId, ownerId, slotStart, note, status, reason, ending } = record
   const { replacesId, earlierNoShows, createdAt, demand, related } = record
   return {
@@ -60,11 +57,15 @@ function summarise(ctx: Context, record: VisitRecord, now: Date): Summary {
     })),
     otherTimes: record.otherTimes.filter((time) => time > now),
     needsNewTime: wantsNewTime(record) && record.listedUntil > now,
-    related: related && { ...related, slotStart: new Date(related.slotStart) },
+    related: related && {
+      ...related,
+      slotStart: new Date(related.slotStart),
+      firstChoice: new Date(related.firstChoice)
+    },
     property: presentPlace(ctx, record.place),
     counterpart: { name: record.name, phone: wasAgreed(record) ? record.phone : null },
     signals: { tenant: signalOf(record, 'tenant'), owner: signalOf(record, 'owner') },
-    noShows: visitRoles.filter((side) => record[`${side}Absent`]),
+    noShows: noShowsOf(record),
     feedback: feedbackOf(record)
   }
 }
@@ -103,9 +104,13 @@ export async function readVisit(ctx: Context, user: Party, id: string): Promise<
   const now = ctx.clock.now()
   const record = asOf(await recordOf(ctx, user, id), now)
   const summary = summarise(ctx, record, now)
-  const mayTryAgain = wantsNewTime(record) && (summary.needsNewTime || !record.related)
+  const homeIsLet = record.laterEndings?.some(wasLet) ?? false
+  const mayTryAgain =
+    wantsNewTime(record) && !homeIsLet && (summary.needsNewTime || !record.related)
   return {
     ...summary,
+    homeIsLet,
+    lastNoShowId: record.lastNoShowId,
     history: record.history,
     wasConfirmed: record.confirmedAt !== null,
     meetingInstructions: (wasAgreed(record) && record.meetingInstructions) || null,

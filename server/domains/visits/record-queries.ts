@@ -1,7 +1,8 @@
 import { eq, sql, type SQL } from 'drizzle-orm'
 
 import type { Json } from '@/contract/endpoint'
-import { otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
+import { DAY } from '@/contract/time'
+import { NO_SHOW_MEMORY, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { builtForShape, onlyRow, type Db } from '../../db/database'
@@ -25,12 +26,18 @@ interface Surroundings {
   /** How many of the owner's requests want each of this one's choices, by its epoch second. */
   demand?: Record<string, number> | null
   earlierNoShows?: number
+  lastNoShowId?: string | null
   meetingInstructions?: string | null
+  /** How the tenant's visits to the listing have ended since this one did, itself included. */
+  laterEndings?: Pick<VisitRow, 'ending' | 'reason'>[] | null
 }
 export type VisitRecord = VisitRow & Surroundings
 
 const related = sql`(
-  select json_build_object('id', other.id, 'status', other.status, 'slotStart', other.slot_start)
+  select json_build_object('id', other.id, 'status', other.status, 'slotStart', other.slot_start,
+    'firstChoice', coalesce(
+      (select choice from unnest(other.choices) choice where choice > ${now} limit 1),
+      other.slot_start))
   from visits other
   where other.tenant_id = ${visits.tenantId} and other.property_id = ${visits.propertyId}
     and other.listed_until > ${now} and other.live_until > ${now} and other.id <> ${visits.id}
@@ -45,14 +52,16 @@ const demandByTime = sql`(
     where rival.owner_id = ${userId} and rival.status = 'pending'
     group by choice) as wanted)`
 
+const missedVisits = sql`from visits missed
+  where missed.tenant_absent and missed.owner_id = ${visits.ownerId}
+    and missed.tenant_id = ${visits.tenantId} and missed.id <> ${visits.id}
+    and missed.slot_start > ${now}::timestamptz - ${sql.raw(`interval '${NO_SHOW_MEMORY / DAY} days'`)}`
+
 const forOwner = {
   demand: sql`(
     select json_object_agg(second, ${demandByTime} -> second) from (
       select extract(epoch from unnest(${visits.choices}))::bigint::text as second) as own)`,
-  earlierNoShows: sql`(
-    select count(*) from visits missed
-    where missed.tenant_absent and missed.owner_id = ${visits.ownerId}
-      and missed.tenant_id = ${visits.tenantId} and missed.id <> ${visits.id})`
+  earlierNoShows: sql`(select count(*) ${missedVisits})`
 }
 
 /** A visit as one side reads it. Select it from `visitsOf`. */
@@ -89,9 +98,22 @@ export const revive = (record: Json<VisitRecord>): VisitRecord =>
 const meetingInstructions = sql`(
   select meeting_instructions from visit_settings where property_id = ${visits.propertyId})`
 
+const laterEndings = sql`(
+  select json_agg(json_build_object('ending', later.ending, 'reason', later.reason))
+  from visits later
+  where later.tenant_id = ${visits.tenantId} and later.property_id = ${visits.propertyId}
+    and later.ending is not null and later.live_until >= ${visits.liveUntil})`
+
+const lastNoShowId = sql`(select missed.id ${missedVisits} order by missed.slot_start desc limit 1)`
+
 const recordById = (db: Db, side: VisitSide) =>
   builtForShape(db, `visit for ${side}`, (name) => {
-    const fields = { ...recordFields(side), meetingInstructions }
+    const fields = {
+      ...recordFields(side),
+      meetingInstructions,
+      laterEndings,
+      ...(side === 'owner' && { lastNoShowId })
+    }
     const rows = jsonListOf<Json<VisitRecord>>(
       fields,
       visitsOf(side, eq(visits.id, placeholder('id')))

@@ -1,5 +1,13 @@
-import { HOUR } from '@/contract/time'
-import { isLive, MAX_PENDING_REQUESTS, withoutNotice, type TimeRequest } from '@/contract/visits'
+import { isDeepStrictEqual } from 'node:util'
+
+import { after, DAY, HOUR } from '@/contract/time'
+import {
+  isLive,
+  MAX_PENDING_REQUESTS,
+  wantsNewTime,
+  withoutNotice,
+  type TimeRequest
+} from '@/contract/visits'
 
 import { inTransaction, type Context } from '../../context'
 import { conflict, notFound } from '../../errors'
@@ -7,11 +15,12 @@ import { spend, type RateLimit } from '../../rate-limits'
 import { addVisit, lockForRequest, saveVisits, upcomingOf, type NamedVisit } from './change-queries'
 import { windClock } from './clockwork'
 import { readDiary, type ListingDiary } from './diary-queries'
-import { distinctTimes, lockFor, requireFree, type Party } from './guards'
+import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './guards'
+import { lastVisitAt } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { takeSlot } from './settlement'
-import { confirmed, ended, isSameTime, newVisit, withEvent } from './states'
+import { closed, confirmed, ended, isAmong, newVisit, waitingOn, withEvent } from './states'
 
 const requestLimit: RateLimit = {
   name: 'visit-requests',
@@ -19,6 +28,9 @@ const requestLimit: RateLimit = {
   window: HOUR,
   message: 'You have asked for a lot of visits. Try again later.'
 }
+
+/** Asking again this soon after a visit fell through continues the same request. */
+const SAME_REQUEST_WITHIN = 14 * DAY
 
 type Names = Pick<NamedVisit, 'tenantName' | 'ownerName'>
 
@@ -33,7 +45,7 @@ interface Standing {
 async function standingOf(tx: Context, tenantId: string, propertyId: string): Promise<Standing> {
   const diary = await readDiary(tx, propertyId, tenantId)
   if (!diary.listed) throw notFound()
-  if (!diary.takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
+  requireOpen(diary)
   await spend(tx, requestLimit, tenantId)
   const upcoming = await upcomingOf(tx, tenantId)
   const here = upcoming.filter((visit) => visit.propertyId === propertyId)
@@ -69,7 +81,7 @@ async function supersede(tx: Context, { here, diary: { now } }: Standing): Promi
     ...earlier.map((visit) =>
       visit.status === 'pending'
         ? ended(visit, { kind: 'moved', by: 'tenant', at: now })
-        : { ...visit, otherTimes: [], listedUntil: now }
+        : closed(visit, now)
     )
   )
 }
@@ -81,8 +93,17 @@ async function ask(
   from: Names & Partial<NamedVisit>,
   { slotStart, backups, note = from.note }: TimeRequest
 ): Promise<VisitDetail> {
-  const { diary, pendingElsewhere } = standing
+  const { diary, here, pendingElsewhere } = standing
   const { now: at } = diary
+  const times = distinctTimes([slotStart, ...backups])
+  if (here.some((each) => each.status === 'confirmed' && isAmong(each.slotStart, times))) {
+    throw conflict('same_time', 'Your visit is already confirmed for that time.')
+  }
+  const waiting = here.find(({ choices }) => isAmong(slotStart, choices))
+  if (waiting && !diary.autoConfirm && isDeepStrictEqual(times, waiting.choices)) {
+    if (note !== waiting.note) await saveVisits(tx, { ...waiting, note: note ?? null })
+    return readVisit(tx, tenant, waiting.id)
+  }
   requireFree(diary, 'tenant', 'slotStart', [slotStart])
   requireFree(diary, 'tenant', 'backups', backups)
   if (!diary.autoConfirm && pendingElsewhere >= MAX_PENDING_REQUESTS) {
@@ -92,11 +113,13 @@ async function ask(
     )
   }
 
-  const times = distinctTimes([slotStart, ...backups])
-  const kind = from.id ? 'move_requested' : 'requested'
-  let visit = draft(diary, tenant.id, { ...from, note }, times)
+  // A request that keeps one of its times as its first choice is amended, not moved.
+  const kind = (waiting ? waiting.replacesId : from.id) ? 'move_requested' : 'requested'
+  let visit = waiting
+    ? { ...waiting, ...waitingOn(times), note: note ?? null }
+    : draft(diary, tenant.id, { ...from, note }, times)
   visit = withEvent(visit, { kind, by: 'tenant', at, times })
-  await supersede(tx, standing)
+  if (!waiting) await supersede(tx, standing)
 
   if (diary.autoConfirm) {
     visit = confirmed(visit, slotStart, { kind: 'auto_confirmed', by: null, at })
@@ -107,7 +130,7 @@ async function ask(
     await windClock(tx, visit, at)
     await notices.tell(tx, visit, notices.requested(visit))
   }
-  await addVisit(tx, visit)
+  await (waiting ? saveVisits : addVisit)(tx, visit)
   return readVisit(tx, tenant, visit.id)
 }
 
@@ -118,9 +141,14 @@ export const request = (
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
     const names = await lockForRequest(tx, tenant.id, propertyId)
-    const standing = await standingOf(tx, tenant.id, propertyId)
+    const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
+    const [standing, last] = await Promise.all([
+      standingOf(tx, tenant.id, propertyId),
+      lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
+    ])
     requireNoneLive(standing.here)
-    return ask(tx, tenant, standing, names, times)
+    const requestId = last && wantsNewTime(last) ? last.requestId : undefined
+    return ask(tx, tenant, standing, { ...names, requestId }, times)
   })
 
 export const reschedule = (
@@ -144,7 +172,7 @@ export const acceptOffer = (
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
     const offer = await lockFor(tx, 'accept', tenant, id)
-    if (start <= tx.clock.now() || !offer.otherTimes.some((time) => isSameTime(time, start))) {
+    if (start <= tx.clock.now() || !isAmong(start, offer.otherTimes)) {
       throw conflict('not_on_offer', 'That time is no longer on offer.')
     }
     const standing = await standingOf(tx, tenant.id, offer.propertyId)

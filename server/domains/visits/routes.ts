@@ -3,7 +3,7 @@ import * as api from '@/contract/visits'
 import { notFound } from '../../errors'
 import { OK, route, socketRoute, type Domain } from '../../http/route'
 import { readAgenda } from './agenda-queries'
-import { cancel, confirm, decline } from './answer-service'
+import { cancel, confirm, decline, withdrawOffer } from './answer-service'
 import {
   readAvailability,
   readSettings,
@@ -14,10 +14,12 @@ import { calendarFile } from './calendar-service'
 import { tick } from './clockwork'
 import { readDiary } from './diary-queries'
 import { readFunnel } from './funnel-queries'
+import { settleStoredRequests } from './listing-changes'
 import { SLOTS_ROOM } from './notices'
-import { giveFeedback, markNoShow, signal } from './outcome-service'
+import { giveFeedback, recordNoShow, retractNoShow, signal } from './outcome-service'
 import { listFor, listSlotsOn, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, request, reschedule } from './request-service'
+import { keepVisits, readReview } from './review-service'
 
 const watchSlots = socketRoute(
   { event: api.WATCH_SLOTS, access: ['tenant'], payload: api.slotWatch },
@@ -51,11 +53,14 @@ export const visits: Domain = {
     route(api.acceptOtherTime, (ctx, { user, params, body }) =>
       acceptOffer(ctx, user, params.id, body.slotStart)
     ),
+    route(api.withdrawOffer, (ctx, { user, params, body }) =>
+      withdrawOffer(ctx, user, params.id, body?.slotStart)
+    ),
     route(api.sendVisitSignal, (ctx, { user, params, body }) =>
       signal(ctx, user, params.id, body.signal)
     ),
-    route(api.recordNoShow, (ctx, { user, params }) => markNoShow(ctx, user, params.id, true)),
-    route(api.retractNoShow, (ctx, { user, params }) => markNoShow(ctx, user, params.id, false)),
+    route(api.recordNoShow, (ctx, { user, params }) => recordNoShow(ctx, user, params.id)),
+    route(api.retractNoShow, (ctx, { user, params }) => retractNoShow(ctx, user, params.id)),
     route(api.giveVisitFeedback, (ctx, { user, params, body }) =>
       giveFeedback(ctx, user, params.id, body)
     ),
@@ -70,8 +75,14 @@ export const visits: Domain = {
     route(api.changeVisitSettings, (ctx, { user, params, body }) =>
       saveSettings(ctx, user.id, params.id, body)
     ),
+    route(api.getVisitReview, (ctx, { user, params }) =>
+      readReview(ctx, { id: params.id, ownerId: user.id })
+    ),
+    route(api.keepVisits, (ctx, { user, params, body }) =>
+      keepVisits(ctx, { id: params.id, ownerId: user.id }, body.visitIds)
+    ),
     route(api.getVisitFunnel, (ctx, { user, params }) => readFunnel(ctx, user.id, params.id))
   ],
   sockets: [watchSlots],
-  jobs: [tick]
+  jobs: [tick, settleStoredRequests]
 }

@@ -1,72 +1,106 @@
-import { isLive, slotRule, withoutNotice } from '@/contract/visits'
+import { isLive, slotRule, withoutNotice, type Diary, type SlotRule } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { lockRivals, saveVisits, upcomingOf, type NamedVisit } from './change-queries'
+import { lockRivals, lockWaitingRequests, saveVisits, type NamedVisit } from './change-queries'
 import { windClock } from './clockwork'
-import type { ListingDiary } from './diary-queries'
+import { readDiary, type ListingDiary } from './diary-queries'
+import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
-import { ended, isSameTime, waitingOn, withEvent } from './states'
+import { closed, ended, feedbackOf, isSameTime, waitingOn, withEvent, type Closing } from './states'
 
-/** The tenant's other live visits under the same calendar entry. */
-export async function liveRelativesOf(tx: Context, visit: NamedVisit): Promise<NamedVisit[]> {
-  const upcoming = await upcomingOf(tx, visit.tenantId)
-  return upcoming.filter(
-    ({ id, calendarUid, status }) =>
-      id !== visit.id && calendarUid === visit.calendarUid && isLive(status)
-  )
-}
-
-function openChoices(rival: NamedVisit, winner: NamedVisit, diary: ListingDiary): Date[] {
-  if (rival.ownerId !== winner.ownerId) {
-    return rival.choices.filter((time) => !isSameTime(time, winner.slotStart))
+/** Gives those of a request's choices that its owner could still confirm. */
+function openChoicesUnder(diary: Diary): (request: NamedVisit) => Date[] {
+  const rules = new Map<string, SlotRule>()
+  return ({ listing, choices }) => {
+    const rule =
+      rules.get(listing.id) ?? slotRule(withoutNotice({ ...diary, listing, tenantVisits: [] }))
+    rules.set(listing.id, rule)
+    return choices.filter((time) => !rule.obstacleTo(time))
   }
-  const rule = slotRule(withoutNotice({ ...diary, listing: rival.listing, tenantVisits: [] }))
-  return rival.choices.filter((time) => !rule.obstacleTo(time))
 }
 
-/** A rival stays pending on its backups that are still free, and falls through without any. */
-async function settle(
+/** A request stays pending on the choices that are still open, and falls through without any. */
+async function narrow(
   tx: Context,
-  rival: NamedVisit,
-  winner: NamedVisit,
-  diary: ListingDiary
+  request: NamedVisit,
+  open: Date[],
+  loss: Closing
 ): Promise<NamedVisit> {
-  const cause = { by: null, at: diary.now }
-  const open = openChoices(rival, winner, diary)
   if (!open.length) {
-    const kind = rival.ownerId === winner.ownerId ? 'slot_lost' : 'tenant_busy'
-    const lost = ended(rival, { ...cause, kind })
+    const lost = ended(request, loss)
     await notices.tell(tx, lost, ...notices.fellThrough(lost))
     return lost
   }
-  const times = rival.choices.filter((time) => !open.includes(time))
+  const times = request.choices.filter((time) => !open.includes(time))
   const standing = withEvent(
-    { ...rival, ...waitingOn(open) },
-    { ...cause, kind: 'time_lost', times }
+    { ...request, ...waitingOn(open) },
+    { kind: 'time_lost', by: null, at: loss.at, times }
   )
   await notices.tell(tx, standing, notices.backupStands(standing, times))
   return standing
 }
+
+/** A time that passed while its move waited was not kept, unless the visitor gave a verdict. */
+const isReplaceable = (visit: NamedVisit): boolean =>
+  isLive(visit.status) || (visit.status === 'done' && !feedbackOf(visit))
 
 /**
  * Does all that follows from a visit being confirmed: it releases the time that the visit replaces
  * and settles its rivals. `diary` is as it was before. The caller stores the visit itself.
  */
 export async function takeSlot(tx: Context, visit: NamedVisit, diary: ListingDiary): Promise<void> {
-  const { now } = diary
-  const relatives = visit.replacesId ? await liveRelativesOf(tx, visit) : []
-  const moved = relatives.map((each) => ended(each, { kind: 'moved', by: null, at: now }))
-  const released = relatives.filter(({ status }) => status === 'confirmed')
+  const { now: at } = diary
+  const relatives = visit.requestId === visit.id ? [] : await relativesOf(tx, visit)
+  const replaced = relatives.filter(isReplaceable)
+  const moved = replaced.map((each) => ended(each, { kind: 'moved', by: null, at }))
+  const released = replaced.filter(({ confirmedAt }) => confirmedAt)
   const ownerVisits = diary.ownerVisits
     .filter(({ start }) => !released.some(({ slotStart }) => isSameTime(slotStart, start)))
     .concat({ start: visit.slotStart, propertyId: visit.propertyId })
+  const openChoices = openChoicesUnder({ ...diary, ownerVisits })
 
   const settled: NamedVisit[] = []
   for (const rival of await lockRivals(tx, visit, diary)) {
-    if (rival.calendarUid === visit.calendarUid) continue
-    settled.push(await settle(tx, rival, visit, { ...diary, ownerVisits }))
+    if (rival.requestId === visit.requestId) continue
+    const hasSameOwner = rival.ownerId === visit.ownerId
+    const open = hasSameOwner
+      ? openChoices(rival)
+      : rival.choices.filter((time) => !isSameTime(time, visit.slotStart))
+    const kind = hasSameOwner ? 'slot_lost' : 'tenant_busy'
+    settled.push(await narrow(tx, rival, open, { kind, by: null, at }))
   }
   await saveVisits(tx, ...moved, ...settled)
-  await windClock(tx, visit, now)
+  await windClock(tx, visit, at)
   notices.announceSlots(tx, visit.ownerId)
+}
+
+export async function declineAsPaused(tx: Context, request: NamedVisit): Promise<NamedVisit> {
+  const at = tx.clock.now()
+  const text = 'This listing is not taking visits for now.'
+  const declined = closed(ended(request, { kind: 'declined', by: 'owner', at, text }), at)
+  await notices.tell(tx, declined, ...notices.fellThrough(declined))
+  return declined
+}
+
+/** Settles the requests that the owner's present rules would refuse. The caller holds their lock. */
+export async function settleRequests(tx: Context, ownerId: string): Promise<void> {
+  const requests = await lockWaitingRequests(tx, ownerId)
+  if (!requests[0]) return
+  const diary = await readDiary(tx, requests[0].propertyId, null)
+  const openChoices = openChoicesUnder(diary)
+  const text = 'The owner is no longer free then.'
+  const loss = { kind: 'slot_lost', by: null, at: diary.now, text } as const
+
+  const settled: NamedVisit[] = []
+  for (const request of requests) {
+    const open = openChoices(request)
+    if (request.listing.isPaused) settled.push(await declineAsPaused(tx, request))
+    else if (open.length < request.choices.length)
+      settled.push(await narrow(tx, request, open, loss))
+  }
+  await saveVisits(tx, ...settled)
+  await notices.tellOwnerOfDeclined(
+    tx,
+    settled.filter(({ ending }) => ending)
+  )
 }

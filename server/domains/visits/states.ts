@@ -5,6 +5,8 @@ import {
   endings,
   signals,
   SLOT_LENGTH,
+  visitRoles,
+  wantsNewTime,
   type Ending,
   type Signal,
   type VisitEvent,
@@ -26,6 +28,8 @@ const stockReasons: Partial<Record<Ending, string>> = {
 }
 
 export const isSameTime = (a: Instant, b: Instant): boolean => +new Date(a) === +new Date(b)
+export const isAmong = (time: Instant, times: Instant[]): boolean =>
+  times.some((each) => isSameTime(each, time))
 const earliest = (times: Date[]): Date => new Date(Math.min(...times.map(Number)))
 const latest = (times: Date[]): Date => new Date(Math.max(...times.map(Number)))
 
@@ -57,7 +61,7 @@ export const waitingOn = (choices: Date[]): Waiting => ({
   listedUntil: after(latest(choices), SECOND_CHANCE)
 })
 
-/** A pending visit. It takes over the note, the history and the calendar entry of `earlier`. */
+/** A pending visit. It takes over the note, history, calendar entry and request of `earlier`. */
 export function newVisit(
   between: Pick<VisitRow, 'propertyId' | 'ownerId' | 'tenantId'>,
   choices: Date[],
@@ -72,6 +76,7 @@ export function newVisit(
     note: earlier.note ?? null,
     replacesId: earlier.id ?? null,
     calendarUid: earlier.calendarUid ?? id,
+    requestId: earlier.requestId ?? id,
     history: earlier.history ?? [],
     reason: null,
     ending: null,
@@ -106,21 +111,31 @@ export interface Closing extends Omit<Happening, 'kind'> {
   kind: Ending
 }
 
+export const listedAfterLoss = (at: Date, offered: Date[]): Date =>
+  latest([after(at, SECOND_CHANCE), ...offered])
+
 /** `times` are those offered instead. */
 export function ended<V extends VisitRow>(visit: V, closing: Closing): V {
   const { kind, at, times = [], text } = closing
-  const { status, wantsNewTime } = endings[kind]
+  const outcome = { ending: kind, reason: text ?? stockReasons[kind] ?? null }
   return {
     ...withEvent(visit, closing),
-    status,
-    ending: kind,
-    reason: text ?? stockReasons[kind] ?? null,
+    ...outcome,
+    status: endings[kind].status,
+    slotStart: visit.choices[0] ?? visit.slotStart,
     choices: [],
     otherTimes: times,
     liveUntil: at,
-    listedUntil: wantsNewTime ? latest([after(at, SECOND_CHANCE), ...times]) : at
+    listedUntil: wantsNewTime(outcome) ? listedAfterLoss(at, times) : at
   }
 }
+
+/** A visit that fell through, once it offers no times and asks for none. */
+export const closed = <V extends VisitRow>(visit: V, at: Date): V => ({
+  ...visit,
+  otherTimes: [],
+  listedUntil: at
+})
 
 /** What the clock has made of a stored visit, whether or not a job has written that down yet. */
 export function asOf<V extends VisitRow>(visit: V, now: Date): V {
@@ -132,7 +147,7 @@ export function asOf<V extends VisitRow>(visit: V, now: Date): V {
   const open = visit.choices.filter((choice) => choice > now)
   return open.length
     ? { ...visit, ...waitingOn(open) }
-    : ended({ ...visit, slotStart: at }, { kind: 'expired', by: null, at })
+    : ended({ ...visit, choices: [at] }, { kind: 'expired', by: null, at })
 }
 
 const CONFIRMATIONS: VisitEvent['kind'][] = ['confirmed', 'auto_confirmed', 'offer_taken']
@@ -157,6 +172,12 @@ export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
   const event = lastSinceConfirmed(visit, ({ kind }) => kind.endsWith('interested'))
   return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
 }
+
+export const noShowsOf = (visit: VisitRow): VisitSide[] =>
+  visitRoles.filter((side) => visit[`${side}Absent`])
+
+export const noShowRecordedBy = (visit: VisitRow, side: VisitSide): VisitEvent | undefined =>
+  lastSinceConfirmed(visit, ({ kind, by }) => kind === 'no_show' && by === side)
 
 export function cameWithBackups({ history }: VisitRow): boolean {
   const request = history.findLast(({ kind }) => kind === 'requested' || kind === 'move_requested')

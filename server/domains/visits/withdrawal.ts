@@ -3,7 +3,7 @@ import { isLive } from '@/contract/visits'
 import type { Context } from '../../context'
 import { lockUpcoming, saveVisits, type Among, type NamedVisit } from './change-queries'
 import { announceSlots } from './notices'
-import { ended } from './states'
+import { closed, ended } from './states'
 
 /** Cancels the live visits among these, and gives those of which the other side should hear. */
 export async function withdraw(tx: Context, among: Among, reason: string): Promise<NamedVisit[]> {
@@ -16,9 +16,7 @@ export async function withdraw(tx: Context, among: Among, reason: string): Promi
 
   await saveVisits(
     tx,
-    ...upcoming.map((visit) =>
-      isLive(visit.status) ? cancel(visit) : { ...visit, otherTimes: [], listedUntil: at }
-    )
+    ...upcoming.map((visit) => (isLive(visit.status) ? cancel(visit) : closed(visit, at)))
   )
   for (const ownerId of new Set(held.map((visit) => visit.ownerId))) announceSlots(tx, ownerId)
 

@@ -42,6 +42,7 @@ export const calls = {
   'POST /visits/:id/cancel': about(both, '$visit', { reason: 'Away' }),
   'POST /visits/:id/reschedule': about(tenant, '$visit', slot),
   'POST /visits/:id/accept': about(tenant, '$declinedVisit', slot),
+  'POST /visits/:id/withdraw-offer': about(owner, '$declinedVisit', slot),
   'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
   'POST /visits/:id/no-show': about(both, '$pastVisit'),
   'DELETE /visits/:id/no-show': about(both, '$noShow'),
@@ -50,5 +51,7 @@ export const calls = {
   'PATCH /me/availability': own(owner, { noticeMinutes: 60 }),
   'GET /properties/:id/visit-settings': about(owner, '$listing'),
   'PATCH /properties/:id/visit-settings': about(owner, '$listing', { autoConfirm: true }),
+  'GET /properties/:id/visit-review': about(owner, '$listing'),
+  'POST /properties/:id/visit-review/keep': about(owner, '$listing', { visitIds: [] }),
   'GET /properties/:id/visit-funnel': about(owner, '$listing')
 }

@@ -1,0 +1,81 @@
+import { sql } from 'drizzle-orm'
+
+import type { Json } from '@/contract/endpoint'
+import type { VisitReview } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import { builtOnce, keyIsAmong } from '../../db/database'
+import { jsonListOf } from '../../db/json'
+import { bookings } from '../../db/schema/bookings'
+import { properties } from '../../db/schema/properties'
+import { visitReviews, visits, type VisitRow } from '../../db/schema/visits'
+import { found } from '../../errors'
+import { isLiveBooking, momentAt } from '../bookings/conditions'
+import { isOwnListing } from '../properties/queries'
+import { isPaused } from './diary-queries'
+import { isConfirmedAtListing, listingNow, type OwnListing } from './lookup-queries'
+import { recordFields, visitsOf, type VisitRecord } from './record-queries'
+
+type Cause = VisitReview['visits'][number]['cause']
+
+/** A pause leaves in place the booking that has already put a visit on the list. */
+export async function addToReview(
+  tx: Context,
+  list: VisitRow[],
+  bookingId: string | null
+): Promise<void> {
+  if (!list.length) return
+  await tx.db
+    .insert(visitReviews)
+    .values(list.map(({ id }) => ({ visitId: id, bookingId })))
+    .onConflictDoUpdate({
+      target: visitReviews.visitId,
+      set: { bookingId: sql`coalesce(excluded.booking_id, ${visitReviews.bookingId})` }
+    })
+}
+
+// Null once the booking is cancelled and the listing is open again, which empties the list.
+const cause = sql`(
+  select coalesce(
+    (select case ${bookings.unit} when 'night' then 'guests' else 'booked' end from ${bookings}
+      where ${bookings.id} = ${visitReviews.bookingId} and ${isLiveBooking()}),
+    case when ${isPaused} then 'paused' end)
+  from ${visitReviews} where ${visitReviews.visitId} = ${visits.id})`
+
+const records = jsonListOf<Json<VisitRecord> & { cause: Cause }>(
+  { ...recordFields('owner'), cause },
+  sql`${visitsOf('owner', sql`${isConfirmedAtListing} and ${cause} is not null`)}
+    order by ${visits.slotStart}`
+)
+
+const reviewOfListing = builtOnce((db) =>
+  db
+    .select({ title: properties.title, isPaused, records })
+    .from(properties)
+    .where(isOwnListing)
+    .prepare('visit_review')
+)
+
+interface StoredReview extends Omit<VisitReview, 'visits'> {
+  records: (Json<VisitRecord> & { cause: Cause })[]
+}
+
+export async function readStoredReview(ctx: Context, listing: OwnListing): Promise<StoredReview> {
+  const values = { ...listingNow(ctx, listing), ...momentAt(ctx.clock.now()) }
+  return found(
+    await reviewOfListing(ctx.db).execute({ ...values, id: listing.id, userId: listing.ownerId })
+  )
+}
+
+const removal = builtOnce((db) =>
+  db
+    .delete(visitReviews)
+    .where(
+      sql`${keyIsAmong(visitReviews.visitId, 'ids')} and ${visitReviews.visitId} in (
+        select ${visits.id} from ${visits} where ${isConfirmedAtListing})`
+    )
+    .prepare('keep_visits')
+)
+
+export const takeOffReview = (ctx: Context, listing: OwnListing, ids: string[]): Promise<unknown> =>
+  removal(ctx.db).execute({ ...listingNow(ctx, listing), ids })
