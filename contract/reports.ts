@@ -18,14 +18,14 @@ export type Spending = Received<typeof spending>
 export const totalOf = ({ parts, labour }: Pick<Spending, 'parts' | 'labour'>): number =>
   parts + labour
 
-/** Tickets grouped under a parent count once, as that parent. */
+/** Tickets grouped under a parent count once, as that parent, which is as old as the first. */
 export const maintenanceReport = z.object({
   month: z.string(),
   opened: z.number(),
   /** Completed or cancelled in the month. */
   closed: z.number(),
   completed: z.number(),
-  /** Still open when their due time came, in the month. */
+  /** Still open when a due time came in the month, even one that was moved afterwards. */
   overdue: z.number(),
   /** From opening to first assignment, of those opened in the month. */
   medianSecondsToAssign: z.number().nullable(),

@@ -62,6 +62,15 @@ export const getTicket = endpoint({
   access: roles
 })
 
+export const editTicket = endpoint({
+  ...onTicket,
+  method: 'PATCH',
+  path: '/tickets/:id',
+  summary: 'Correct the category or room of any ticket, open or closed',
+  access: ['owner'],
+  body: inputs.ticketEdit
+})
+
 export const assignTicket = endpoint({
   ...onTicket,
   path: '/tickets/:id/assign',
@@ -114,7 +123,8 @@ export const triageTicket = endpoint({
 export const setTicketHoldUp = endpoint({
   ...onTicket,
   path: '/tickets/:id/waiting',
-  summary: 'Say what a ticket is waiting on and until when, or that it no longer waits',
+  summary:
+    'Say what a ticket is waiting on, or that it no longer waits. A note on `owner` is private',
   access: ['owner', 'staff'],
   body: inputs.holdUp
 })

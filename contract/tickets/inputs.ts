@@ -43,6 +43,9 @@ export const newTicket = z.object({
 export type NewTicket = z.output<typeof newTicket>
 export type TypedTicket = z.input<typeof newTicket>
 
+export const ticketEdit = newTicket.pick({ category: true, room: true }).partial()
+export type TicketEdit = z.output<typeof ticketEdit>
+
 export const ticketQuery = pageQuery.extend({
   status: z
     .enum([...ticketStatuses, 'open', 'closed'], 'Give a ticket status, or open or closed')
@@ -87,6 +90,8 @@ export type Triage = z.output<typeof triage>
 export const holdUp = z.object({
   waitingOn: z.enum(holdUps, 'Choose part, tenant or owner').nullable(),
   waitingUntil: day.nullish(),
+  /** On a group that waits on a tenant: the reports of the residents who are meant. */
+  reportIds: ticketIds.optional(),
   note
 })
 export type HoldUpChange = z.output<typeof holdUp>

@@ -32,12 +32,17 @@ export const ticketSummary = z.object({
   parentId: maybeText,
   /** How many residents' reports follow this ticket. */
   reportCount: z.number(),
+  /** A group whose every report has been cancelled or taken out. */
+  hasLostReports: z.boolean(),
   /** The ticket that "Not fixed" opened from this one, and the other way round. */
   followUpId: maybeText,
   followUpOfId: maybeText,
+  /** The group whose repair did not hold, when this follows up one of its reports. */
+  followUpOfGroup: z.object({ id: z.string(), number: z.number(), title: maybeText }).nullable(),
   /** Always false for a tenant, since it speaks of other people's tickets. */
   isRepeat: z.boolean(),
   cover: photo.pick({ id: true, thumbUrl: true }).nullable(),
+  /** A group is as old as its first report. */
   createdAt: z.date(),
   dueAt: z.date(),
   completedAt: z.date().nullable()
@@ -50,7 +55,11 @@ const eventDetails = z
     dueAt: z.string(),
     waitingOn: z.enum(holdUps).nullable(),
     waitingUntil: maybeText,
+    /** The reports whose residents a group waits on. */
+    reportIds: z.array(z.string()),
     repairAt: maybeText,
+    category: z.enum(ticketCategories),
+    room: maybeText,
     partsCost: z.number(),
     labourCost: z.number(),
     rating: z.number(),
@@ -73,6 +82,8 @@ export const ticketEvent = z.object({
   assigneeName: maybeText,
   note: maybeText,
   private: z.boolean(),
+  /** The tenant sees the event, but not its note. Always false for a tenant. */
+  privateNote: z.boolean(),
   details: eventDetails,
   at: z.date()
 })
@@ -84,12 +95,30 @@ export const ticketPhoto = photo.extend({
 })
 export type TicketPhoto = Received<typeof ticketPhoto>
 
+const linkedEvent = ticketEvent.extend({ ticketNumber: z.number(), room: maybeText })
+export type LinkedEvent = Received<typeof linkedEvent>
+
+/** What happened on other tickets that bear on this one, oldest first. */
+export const linkedHistory = z.object({
+  events: z.array(linkedEvent),
+  photos: z.array(ticketPhoto)
+})
+
 const contact = z.object({ id: z.string(), name: z.string(), phone: maybeText })
 export type TicketContact = Received<typeof contact>
 
 const report = ticketSummary
-  .pick({ id: true, number: true, room: true, description: true })
+  .pick({
+    id: true,
+    number: true,
+    room: true,
+    description: true,
+    waitingOn: true,
+    rating: true,
+    followUpId: true
+  })
   .extend({ tenantName: z.string() })
+export type GroupedReport = Received<typeof report>
 
 /** The optional fields are for the owner and the assignee, and never reach a tenant. */
 export const ticket = ticketSummary.extend({
@@ -106,7 +135,11 @@ export const ticket = ticketSummary.extend({
   people: z
     .object({ owner: contact, tenant: contact.nullable(), assignee: contact.nullable() })
     .optional(),
-  reports: z.array(report).optional()
+  reports: z.array(report).optional(),
+  /** What was said and shown on a group's reports, cancelled ones included. */
+  fromReports: linkedHistory.optional(),
+  /** What was tried before "Not fixed" opened this ticket. It leaves out costs. */
+  earlierAttempts: linkedHistory.optional()
 })
 export type Ticket = Received<typeof ticket>
 

@@ -1,11 +1,21 @@
 import type { Role } from '../endpoint'
 import { after, DAY, HOUR, type Instant } from '../time'
-import { openStatuses, STATUS_LABELS, urgencies, type TicketStatus, type Urgency } from './terms'
+import { readTyped } from '../typed'
+import {
+  openStatuses,
+  STATUS_LABELS,
+  urgencies,
+  type HoldUp,
+  type TicketStatus,
+  type Urgency
+} from './terms'
 
 export const MAX_TICKET_PHOTOS = 5
 export const MAX_TICKET_TEXT = 1000
 export const MAX_TICKETS_AT_ONCE = 100
 export const MAX_NOTES = 200
+/** How many entries a ticket shows from its reports, and from its earlier attempts. */
+export const MAX_LINKED_EVENTS = 500
 export const VERDICT_DAYS = 7
 export const REPEAT_DAYS = 60
 export const REPEAT_FAULTS = 3
@@ -55,9 +65,25 @@ export function dueTimeOnChange(
   return new Date(due)
 }
 
-/** "Room No. 204", "room-204" and "204" are one room. */
+export const isRepairLate = (ticket: { repairAt: Instant | null; dueAt: Instant }): boolean =>
+  !!ticket.repairAt && millis(ticket.repairAt) > millis(ticket.dueAt)
+
+/** The team is the owner and the assignee. The others read a note along with the team. */
+export type Readers = 'team' | 'awaited' | 'reporters'
+
+const HOLD_UP_READERS: Record<HoldUp, Readers> = {
+  part: 'reporters',
+  tenant: 'awaited',
+  owner: 'team'
+}
+
+/** Who reads the note on a hold-up. One that ends a hold-up goes to those who read of it. */
+export const holdUpReaders = (before: HoldUp | null, next: HoldUp | null): Readers =>
+  HOLD_UP_READERS[next ?? before ?? 'part']
+
+/** "Room No. 204", "room-204", "२०४" and "204" are one room. */
 export const roomKey = (room: string | null): string =>
-  (room ?? '')
+  readTyped(room ?? '')
     .toLowerCase()
     .replace(/^(room|rm)(?![a-z])[\s.]*(no(?![a-z])|number)?/, '')
     .replace(/[\s.,#:/-]/g, '')
@@ -122,6 +148,7 @@ const rules = {
   cancel: move('cancelled'),
   fixMyself: { roles: ['owner'], conditions: [open, onItsOwn] },
   triage: { roles: ['owner'], conditions: [open, onItsOwn] },
+  edit: { roles: ['owner'], conditions: [] },
   plan: { roles: ['owner', 'staff'], conditions: [open, onItsOwn] },
   writePrivately: { roles: ['owner', 'staff'], conditions: [] },
   editCosts: { roles: ['owner'], conditions: [completed, onItsOwn] },

@@ -24,7 +24,8 @@ export const eventKinds = [
   'grouped',
   'ungrouped',
   'rated',
-  'not_fixed'
+  'not_fixed',
+  'edited'
 ] as const
 export type EventKind = (typeof eventKinds)[number]
 

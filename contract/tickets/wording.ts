@@ -1,6 +1,7 @@
 import { formatRupees } from '../money'
 import { CATEGORY_LABELS, type TicketCategory } from '../ticket-categories'
 import { formatDay, formatDayAndTime } from '../time'
+import { readTyped } from '../typed'
 import type { EventDetails } from './records'
 import {
   HOLD_UP_LABELS,
@@ -16,16 +17,22 @@ export const ticketLink = (id: string): string => `/tickets/${id}`
 export const ticketName = (ticket: { category: TicketCategory; number: number }): string =>
   `${CATEGORY_LABELS[ticket.category]} #${ticket.number}`
 
+/** "#4 The pump has failed" */
+export const groupName = ({ number, title }: { number: number; title: string | null }): string =>
+  `#${number} ${title ?? ''}`.trim()
+
 /** "204" reads as "Room 204", while "Kitchen" stays as it is. */
 export const roomLabel = (room: string): string =>
-  /^[a-z]?[\s-]?\d+[\s-]?[a-z]?$/i.test(room) ? `Room ${room}` : room
+  /^[a-z]?[\s-]?\d+[\s-]?[a-z]?$/i.test(readTyped(room)) ? `Room ${room}` : room
 
 /** "Sunrise PG · Room 204" */
 export const placeLabel = (propertyTitle: string, room: string | null): string =>
   room ? `${propertyTitle} · ${roomLabel(room)}` : propertyTitle
 
-export const holdUpLabel = (waitingOn: HoldUp, until?: string | null): string =>
-  HOLD_UP_LABELS[waitingOn] + (until ? `, expected ${formatDay(until, 'ddd D MMM')}` : '')
+/** `who` names the person that it waits on, in place of their role. */
+export const holdUpLabel = (waitingOn: HoldUp, until?: string | null, who?: string): string =>
+  (who ? `Waiting on ${who}` : HOLD_UP_LABELS[waitingOn]) +
+  (until ? `, expected ${formatDay(until, 'ddd D MMM')}` : '')
 
 export interface Happening {
   kind: EventKind
@@ -58,7 +65,11 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   grouped: () => 'Joined a common-area repair',
   ungrouped: () => 'Now handled on its own',
   rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,
-  not_fixed: () => 'Reported as not fixed'
+  not_fixed: () => 'Reported as not fixed',
+  edited: ({ details: { category, room } }) => {
+    const changed = [category && CATEGORY_LABELS[category], room && roomLabel(room)].filter(Boolean)
+    return changed.length ? `Changed to ${changed.join(' · ')}` : 'Room removed'
+  }
 }
 
 /** One line for the timeline and for notifications. */

@@ -26,7 +26,8 @@ const LOOKS: Record<Exclude<EventKind, 'status'>, Look> = {
   grouped: { icon: 'people', tone: 'info' },
   ungrouped: { icon: 'person', tone: 'neutral' },
   rated: { icon: 'star', tone: 'warning' },
-  not_fixed: { icon: 'thumbs-down', tone: 'danger' }
+  not_fixed: { icon: 'thumbs-down', tone: 'danger' },
+  edited: { icon: 'create', tone: 'neutral' }
 }
 
 /** The fault's own photos stand at the top of the screen. */

@@ -49,6 +49,13 @@ export const tickets = pgTable('tickets', {
   rating: integer(),
   parentId: uuid(),
   reportCount: integer().notNull().default(0),
+  hasLostReports: boolean().notNull().default(false),
+  /** The group that a report was in when it was cancelled. */
+  cancelledFromId: uuid(),
+  /** What the owner gave a ticket of their own, apart from what it takes from its reports. */
+  chosenCategory: text({ enum: ticketCategories }),
+  chosenUrgency: text({ enum: urgencies }),
+  chosenDueAt: instant(),
   followUpId: uuid(),
   followUpOfId: uuid(),
   isRepeat: boolean().notNull().default(false),
@@ -66,6 +73,9 @@ export const tickets = pgTable('tickets', {
 export type TicketRow = typeof tickets.$inferSelect
 export type NewTicketRow = typeof tickets.$inferInsert
 
+/** Not declared with the others, so that reading a ticket does not fetch its words twice. */
+export const ticketSearchText = sql`${tickets}.search_text`
+
 export const ticketEvents = pgTable('ticket_events', {
   id: primaryId(),
   sequence: sequence(),
@@ -78,9 +88,18 @@ export const ticketEvents = pgTable('ticket_events', {
   assigneeId: uuid(),
   note: text(),
   private: boolean().notNull().default(false),
+  /** The tenant sees the event without its note. */
+  privateNote: boolean().notNull().default(false),
   photoIds: uuid().array().notNull().default([]),
   details: jsonb().$type<EventDetails>().notNull().default({}),
   at: instant().notNull()
+})
+
+/** Due times that passed on an open ticket and were then moved. */
+export const missedDueTimes = pgTable('missed_due_times', {
+  ticketId: uuid().notNull(),
+  ownerId: uuid().notNull(),
+  dueAt: instant().notNull()
 })
 
 export const ticketTallies = pgTable('ticket_tallies', {

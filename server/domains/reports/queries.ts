@@ -41,15 +41,23 @@ const medianWait = (until: Column, inMonth: Column): SQL<number | null> => sql`(
     order by extract(epoch from ${until} - ${createdAt})))
   from ${tickets} where ${jobsBy(inMonth)})`
 
+/** A report's miss counts as its group's. */
+const jobsThatMissedAnEarlierTime = sql`
+  select (select coalesce(parent_id, id) from tickets where id = ticket_id) from missed_due_times
+  where owner_id = ${placeholder('ownerId')}
+    and due_at >= ${placeholder('start')} and due_at < ${placeholder('end')}`
+
 const figures = builtOnce((db) =>
   db
     .select({
       opened: monthlyCounts(createdAt),
       closed: monthlyCounts(closedAt),
       overdue: sql<number>`(
-        select count(*)::int from ${tickets}
-        where ${jobsBy(dueAt)} and ${dueAt} < ${placeholder('now')}
-          and (${closedAt} is null or ${closedAt} > ${dueAt}))`,
+        select count(*)::int from (
+          select ${tickets.id} from ${tickets}
+          where ${jobsBy(dueAt)} and ${dueAt} < ${placeholder('now')}
+            and (${closedAt} is null or ${closedAt} > ${dueAt})
+          union ${jobsThatMissedAnEarlierTime}) late)`,
       medianSecondsToAssign: medianWait(tickets.assignedAt, createdAt),
       medianSecondsToFix: medianWait(completedAt, closedAt)
     })

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 
 import { parse } from 'csv-parse/sync'
 import fc from 'fast-check'
-import { groupBy, mapValues, mean, sumBy } from 'lodash'
 import { describe, expect, it } from 'vitest'
 
 import { ticketCategories } from '@/contract/ticket-categories'
@@ -10,6 +9,7 @@ import { after, DAY, HOUR } from '@/contract/time'
 
 import { tickets } from '../../db/schema/tickets'
 import { addListing } from '../../testing/listings'
+import { expectReport, naiveReport } from '../../testing/ticket-report'
 import { act, addHousehold, repair } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
 
@@ -89,58 +89,6 @@ describe('against a naive model', () => {
     reports: fc.option(fc.array(stars, { minLength: 1, maxLength: 3 }))
   })
 
-  const india = new Intl.DateTimeFormat('sv', { timeZone: 'Asia/Kolkata' })
-  function median(values) {
-    const sorted = values.toSorted((left, right) => left - right)
-    const middle = (sorted.length - 1) / 2
-    return sorted.length ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2000 : null
-  }
-  const near = (value, within) =>
-    value === null
-      ? null
-      : expect.toSatisfy((got) => got !== null && Math.abs(got - value) <= within)
-
-  function model(rows, month, now) {
-    const inMonth = (instant) => instant && india.format(instant).startsWith(month)
-    const jobs = rows.filter((row) => !row.parentId)
-    const opened = jobs.filter((job) => inMonth(job.createdAt))
-    const done = jobs.filter((job) => inMonth(job.completedAt))
-    const starsOf = (job) =>
-      rows
-        .filter((row) => [row.id, row.parentId].includes(job.id))
-        .flatMap((row) => row.rating ?? [])
-    const spent = (some) => ({
-      jobs: some.length,
-      parts: sumBy(some, 'partsCost'),
-      labour: sumBy(some, 'labourCost')
-    })
-    const listed = (key, sum) =>
-      Object.entries(mapValues(groupBy(done, key), sum)).map(([id, sums]) => ({
-        [key]: id,
-        ...sums
-      }))
-    const waits = (some, until) =>
-      some.flatMap((job) => (job[until] ? job[until] - job.createdAt : []))
-    return {
-      opened: opened.length,
-      closed: jobs.filter((job) => inMonth(job.closedAt)).length,
-      completed: done.length,
-      overdue: jobs.filter(
-        ({ dueAt, closedAt }) => inMonth(dueAt) && dueAt < now && !(closedAt && closedAt <= dueAt)
-      ).length,
-      medianSecondsToAssign: near(median(waits(opened, 'assignedAt')), 0.5),
-      medianSecondsToFix: near(median(waits(done, 'completedAt')), 0.5),
-      cost: spent(done),
-      byProperty: listed('propertyId', spent),
-      byCategory: listed('category', spent),
-      byStaff: listed('assigneeId', (some) => {
-        const rated = some.map(starsOf).filter((each) => each.length)
-        const rating = near(rated.length ? mean(rated.map(mean)) : null, 0.0051)
-        return { jobs: some.length, ratedJobs: rated.length, rating }
-      })
-    }
-  }
-
   function rowsOf(told, { owner, tenant, listings, workers }) {
     const createdAt = after(`${told.base}T17:59:59+05:30`, told.opened)
     const assignedAt = told.status === 'submitted' ? null : after(createdAt, told.toAssign)
@@ -186,19 +134,13 @@ describe('against a naive model', () => {
 
           const { trend } = await owner.get('/reports/maintenance')
           for (const month of months) {
-            const report = await owner.get(`/reports/maintenance?month=${month}`)
-            const { byProperty, byCategory, byStaff, ...totals } = model(
-              rows,
+            const expected = naiveReport(rows, month, server.clock.now())
+            expectReport(await owner.get(`/reports/maintenance?month=${month}`), expected)
+            expect(trend).toContainEqual({
               month,
-              server.clock.now()
-            )
-            expect(report).toMatchObject(totals)
-            expect(trend).toContainEqual({ month, opened: totals.opened, closed: totals.closed })
-            for (const [name, lines] of Object.entries({ byProperty, byCategory, byStaff })) {
-              expect(report[name]).toHaveLength(lines.length)
-              for (const line of lines)
-                expect(report[name]).toContainEqual(expect.objectContaining(line))
-            }
+              opened: expected.opened,
+              closed: expected.closed
+            })
           }
         }
       ),

@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
 
 import { ticketLink } from '@/contract/tickets/wording'
 
@@ -42,6 +42,19 @@ const blankNotes = preparedForId('blank_ticket_notes', (db) =>
   db.update(ticketEvents).set({ note: null, photoIds: [] }).where(eq(ticketEvents.actorId, person))
 )
 
+const isReportedByThem = or(
+  eq(tickets.tenantId, person),
+  and(eq(tickets.ownerId, person), isNull(tickets.tenantId))
+)
+
+const blankEditedRooms = preparedForId('blank_edited_rooms', (db) => {
+  const theirs = db.select({ id: tickets.id }).from(tickets).where(isReportedByThem)
+  return db
+    .update(ticketEvents)
+    .set({ details: sql`${ticketEvents.details} - 'room'` })
+    .where(and(eq(ticketEvents.kind, 'edited'), inArray(ticketEvents.ticketId, theirs)))
+})
+
 const blankReports = preparedForId('blank_ticket_reports', (db) =>
   db
     .update(tickets)
@@ -54,9 +67,7 @@ const blankReports = preparedForId('blank_ticket_reports', (db) =>
       entryTo: null,
       coverPhotoId: null
     })
-    .where(
-      or(eq(tickets.tenantId, person), and(eq(tickets.ownerId, person), isNull(tickets.tenantId)))
-    )
+    .where(isReportedByThem)
 )
 
 const openTicketsOf = preparedForId('open_tickets_of_person', (db) =>
@@ -74,6 +85,7 @@ export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
   const [named] = await Promise.all([
     ticketsNaming(tx, user.id),
     blankNotes(tx, user.id),
+    blankEditedRooms(tx, user.id),
     blankReports(tx, user.id)
   ])
   await forgetNotifications(
@@ -88,9 +100,7 @@ export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
     // An owner's grouped reports are cancelled with the ticket that they follow.
     if (isOwner && ticket.parentId) continue
     const reason = `The ${isOwner ? 'owner' : 'tenant'} closed their account`
-    await leaveGroup(
-      tx,
-      await record(tx, null, ticket, moveStep('cancelled', tx.clock.now(), reason))
-    )
+    const cancelled = await record(tx, null, ticket, moveStep('cancelled', tx.clock.now(), reason))
+    await leaveGroup(tx, null, cancelled)
   }
 }

@@ -1,14 +1,18 @@
-import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 
 import type { Role } from '@/contract/endpoint'
 import { NOBODY, type TicketQuery } from '@/contract/tickets/inputs'
 
-import { builtForShape, type Db } from '../../db/database'
-import { tickets } from '../../db/schema/tickets'
+import type { Context } from '../../context'
+import { builtForShape, builtOnce, onlyRow, type Db } from '../../db/database'
+import { ONE_ROW } from '../../db/json'
+import { tickets, ticketSearchText } from '../../db/schema/tickets'
 import { visibility } from './access'
 
 const MAX_SEARCH_WORDS = 8
+/** A shorter number is likely a room, and 20 should not find 204. */
+const MIN_PARTIAL_DIGITS = 4
 
 const { placeholder: given } = sql
 
@@ -24,41 +28,57 @@ const conditions: Record<string, SQL> = {
   assigneeId: eq(tickets.assigneeId, given('assigneeId')),
   unassigned: isNull(tickets.assigneeId),
   ticketNumber: eq(tickets.number, given('ticketNumber')),
-  digits: sql`(${tickets.number} = ${given('digits')}::int
-    or ${tickets.room} ~ ('(^|\\D)' || ${given('digits')}::text || '(\\D|$)'))`,
   status: eq(tickets.status, given('status')),
   overdue: isOverdue
 }
 
-/** A word may be anywhere on the ticket. Notes are not searched. */
-function hasWord(role: Role, pattern: Placeholder): SQL {
-  const { title, description, category, room } = tickets
-  const ownWords = sql`concat_ws(' ', ${title}, ${description}, ${category}, 'room ' || ${room})`
+/** The text may be anywhere on the ticket. Notes are not searched. */
+function hasText(role: Role, isIn: (folded: SQL) => SQL): SQL {
   // Each property and tenant is looked up once, however many tickets they have.
   const isNamed = (column: PgColumn, table: SQL, name: SQL): SQL =>
-    sql`${column} in (select id from ${table} where ${name} ilike ${pattern}
+    sql`${column} in (select id from ${table} where ${isIn(sql`fold_for_search(${name})`)}
       and id = any(array(select distinct ${column} from tickets where ${visibility(role)})))`
-  return sql`(${ownWords} ilike ${pattern}
+  return sql`(${isIn(ticketSearchText)}
     or ${isNamed(tickets.propertyId, sql`properties`, sql`title`)}
     or ${isNamed(tickets.tenantId, sql`users`, sql`name`)})`
 }
 
-const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`
+function searchCondition(role: Role, name: string): SQL {
+  if (name !== 'digits') return hasText(role, (text) => sql`strpos(${text}, ${given(name)}) > 0`)
+  const hasDigits = (text: SQL): SQL => sql`${text} ~ ${given(name)}`
+  return sql`(${hasDigits(sql`${tickets.number}::text`)} or ${hasText(role, hasDigits)})`
+}
 
-/** "#12" is a ticket's number, and "12" that or a room. Otherwise every word must match. */
-function searchFor(typed: string): Filters {
-  const [, hash, digits] = /^(#?)\s*(\d{1,9})$/.exec(typed) ?? []
-  if (digits) return hash ? { ticketNumber: digits } : { digits }
-  const words = typed.split(/\s+/).slice(0, MAX_SEARCH_WORDS)
-  return Object.fromEntries(words.map((word, index) => [`word${index}`, containing(word)]))
+const folding = builtOnce((db) =>
+  db
+    .select({ folded: sql<string>`fold_for_search(${given('typed')})` })
+    .from(ONE_ROW)
+    .prepare('fold_for_search')
+)
+
+/** "#12" is a ticket's number, and "12" that or a number in its text. Otherwise each word must match. */
+async function searchFor(ctx: Context, typed: string): Promise<Filters> {
+  const folded = onlyRow(await folding(ctx.db).execute({ typed })).folded.trim()
+  const [, ticketNumber] = /^#\s*(\d{1,9})$/.exec(folded) ?? []
+  if (ticketNumber) return { ticketNumber }
+  if (/^\d+$/.test(folded)) {
+    // A long number may have been written in groups, as phone numbers are.
+    const isLong = folded.length >= MIN_PARTIAL_DIGITS
+    return { digits: isLong ? [...folded].join(' ?') : `(^|[^0-9])${folded}([^0-9]|$)` }
+  }
+  const words = folded.split(/\s+/).slice(0, MAX_SEARCH_WORDS)
+  return Object.fromEntries(words.map((word, index) => [`word${index}`, word]))
 }
 
 /** What the counts cover. */
-export const scopeOf = ({ propertyId, category, assigneeId, q }: TicketQuery): Filters => ({
+export const scopeOf = async (
+  ctx: Context,
+  { propertyId, category, assigneeId, q }: TicketQuery
+): Promise<Filters> => ({
   ...(propertyId && { propertyId }),
   ...(category && { category }),
   ...(assigneeId && (assigneeId === NOBODY ? { unassigned: true } : { assigneeId })),
-  ...(q && searchFor(q))
+  ...(q && (await searchFor(ctx, q)))
 })
 
 /** What a chip picks out of the scope. */
@@ -73,7 +93,7 @@ export function matching(role: Role, filters: Filters): SQL | undefined {
   return and(
     visibility(role),
     role === 'tenant' || isSearch ? undefined : isNull(tickets.parentId),
-    ...Object.keys(filters).map((name) => conditions[name] ?? hasWord(role, given(name)))
+    ...Object.keys(filters).map((name) => conditions[name] ?? searchCondition(role, name))
   )
 }
 

@@ -1,33 +1,37 @@
 import { and, eq, sql } from 'drizzle-orm'
 
 import type { Grouping } from '@/contract/tickets/inputs'
-import { repairSteps } from '@/contract/tickets/rules'
-import { urgencies } from '@/contract/tickets/terms'
+import { dueTime } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
 import { onlyRow, preparedForId } from '../../db/database'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
 import { insist, lockBook, lockFor, lockTickets, type Viewer } from './access'
-import { catchUp, leaveGroup, personWithId, recountReports } from './groups'
+import { combined, factsOnJoining, furthestOf, mostHeldUp, repairTimeOf } from './group-facts'
+import {
+  applyFacts,
+  catchUp,
+  everyReportOf,
+  leaveGroup,
+  personWithId,
+  recountReports
+} from './groups'
+import { awaitedAmong } from './hold-ups'
 import { openTicket } from './opening'
 import { isOpenCommonFault, staysOf } from './site-queries'
-import { assignStep, moveStep } from './steps'
+import { assignStep, holdUpStep, moveStep, repairTimeStep } from './steps'
 import { follow, record, reportsUnder } from './timeline'
 
-const leading = (rows: TicketRow[], rank: (row: TicketRow) => number): TicketRow =>
-  onlyRow([...rows].sort((left, right) => rank(left) - rank(right)))
-
-/** Takes the reports' urgency and due time, but none of their words or photos. */
+/** Takes none of the reports' words or photos. */
 function openParent(
   tx: Context,
   owner: Viewer,
   reports: TicketRow[],
   title = ''
 ): Promise<TicketRow> {
-  const { propertyId, category } = onlyRow(reports)
-  const { urgency } = leading(reports, (report) => urgencies.indexOf(report.urgency))
-  const { dueAt } = leading(reports, (report) => report.dueAt.getTime())
+  const { propertyId } = onlyRow(reports)
+  const { category, urgency, dueAt } = combined(reports)
   const fault = { ownerId: owner.id, propertyId, category, urgency, dueAt }
   return openTicket(tx, owner, { ...fault, title, description: title })
 }
@@ -49,6 +53,25 @@ async function advanceTo(
     : assigned
 }
 
+/** Takes over a repair time and a hold-up that the reports bring. */
+async function keepPlans(
+  tx: Context,
+  owner: Viewer,
+  parent: TicketRow,
+  reports: TicketRow[]
+): Promise<TicketRow> {
+  const now = tx.clock.now()
+  const repairAt = repairTimeOf(parent, reports, now)
+  const timed =
+    repairAt?.getTime() === parent.repairAt?.getTime()
+      ? parent
+      : await record(tx, owner, parent, repairTimeStep(repairAt, now))
+  const heldUp = mostHeldUp(reports)
+  if (!heldUp || timed.waitingOn) return timed
+  const awaited = heldUp.waitingOn === 'tenant' ? awaitedAmong(reports) : []
+  return record(tx, owner, timed, holdUpStep(heldUp, awaited))
+}
+
 export async function group(tx: Context, owner: Viewer, sent: Grouping): Promise<TicketRow> {
   const reports = await lockTickets(tx, owner, sent.ticketIds)
   const existing = sent.parentId ? await lockFor(tx, owner, 'assign', sent.parentId) : null
@@ -61,23 +84,22 @@ export async function group(tx: Context, owner: Viewer, sent: Grouping): Promise
     throw conflict('different_properties', 'Only tickets on one property can be grouped')
   }
 
-  const parent = await advanceTo(
-    tx,
-    owner,
-    existing ?? (await openParent(tx, owner, reports, sent.title)),
-    leading(reports, ({ status }) => -repairSteps.indexOf(status))
-  )
+  const earlier = existing ? await everyReportOf(tx, existing.id) : []
+  let parent = existing ?? (await openParent(tx, owner, reports, sent.title))
+  parent = await advanceTo(tx, owner, parent, furthestOf(reports))
+  parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
+  parent = await keepPlans(tx, owner, parent, reports)
+
   const changes = { parentId: parent.id }
-  for (const report of reports) {
-    await catchUp(tx, owner, await follow(tx, owner, report, { kind: 'grouped', changes }), parent)
-  }
-  await recountReports(tx, parent.id)
-  return parent
+  for (const report of reports) await follow(tx, owner, report, { kind: 'grouped', changes })
+  // Those already in it too, since a newcomer's hold-up may now be theirs.
+  for (const report of await reportsUnder(tx, parent.id)) await catchUp(tx, owner, report, parent)
+  return recountReports(tx, parent.id)
 }
 
 export async function ungroup(tx: Context, owner: Viewer, id: string): Promise<void> {
   const report = await lockFor(tx, owner, 'ungroup', id)
-  await leaveGroup(tx, report)
+  await leaveGroup(tx, owner, report)
   await record(tx, owner, report, { kind: 'ungrouped' })
 }
 
@@ -100,6 +122,7 @@ export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): 
   const theirs = (await reportsUnder(tx, id)).find(({ tenantId }) => tenantId === tenant.id)
   if (theirs) return theirs
 
+  const usualDueAt = dueTime(tx.clock.now(), parent.urgency)
   const report = await openTicket(tx, tenant, {
     ownerId,
     propertyId,
@@ -108,6 +131,7 @@ export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): 
     room: stay.room,
     category: parent.category,
     urgency: parent.urgency,
+    dueAt: parent.dueAt > usualDueAt ? parent.dueAt : usualDueAt,
     description: `Me too: ${parent.title}`,
     parentId: id
   })

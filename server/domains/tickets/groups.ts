@@ -1,22 +1,27 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq, min, or, sql } from 'drizzle-orm'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { builtOnce, onlyRow, preparedForId } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
-import { tickets, type TicketRow } from '../../db/schema/tickets'
-import { tellFormerAssignee } from './notices'
+import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
+import { factsOnUngrouping, type Facts } from './group-facts'
+import { awaitedAmong, holdUpToShare } from './hold-ups'
+import { tellFormerAssignee, tellOfLostReports } from './notices'
+import { watchDueTime } from './overdue'
 import {
   assignStep,
   holdUpStep,
   moveStep,
+  NO_HOLD_UP,
   repairTimeStep,
+  triageStep,
   type Actor,
   type Person,
   type Step
 } from './steps'
-import { follow } from './timeline'
+import { follow, record, reportsUnder } from './timeline'
 
 const people = preparedForId('name_of_person', (db, id) =>
   db.select({ id: users.id, name: users.name }).from(users).where(eq(users.id, id))
@@ -25,34 +30,84 @@ const people = preparedForId('name_of_person', (db, id) =>
 export const personWithId = async (tx: Context, id: string): Promise<Person> =>
   onlyRow(await people(tx, id))
 
+/** A cancelled report still tells how old and how urgent the fault is. */
+export const everyReportOf = preparedForId('every_report_of_group', (db, id) =>
+  db
+    .select()
+    .from(tickets)
+    .where(or(eq(tickets.parentId, id), eq(tickets.cancelledFromId, id)))
+    .orderBy(tickets.number)
+)
+
 const recount = builtOnce((db) => {
-  const parentId = sql.placeholder('parentId')
+  const id = sql.placeholder('id')
+  const count = sql`(select count(*) from tickets where parent_id = ${id})`
+  // A ticket that the owner raised stands without reports, so one taken out is no loss to it.
+  const reliedOnThem = sql`${tickets.chosenDueAt} is null
+    or exists (select from tickets where cancelled_from_id = ${id})`
   return db
     .update(tickets)
-    .set({ reportCount: sql`(select count(*) from tickets where parent_id = ${parentId})` })
-    .where(eq(tickets.id, parentId))
-    .returning({ ownerId: tickets.ownerId, assigneeId: tickets.assigneeId })
+    .set({ reportCount: count, hasLostReports: sql`${count} = 0 and (${reliedOnThem})` })
+    .where(eq(tickets.id, id))
+    .returning()
     .prepare('recount_reports')
 })
 
-export async function recountReports(tx: Context, parentId: string): Promise<void> {
-  const { ownerId, assigneeId } = onlyRow(await recount(tx.db).execute({ parentId }))
-  announce(tx, [ownerId, assigneeId], { topic: 'ticket', id: parentId })
+export async function recountReports(tx: Context, id: string): Promise<TicketRow> {
+  const group = onlyRow(await recount(tx.db).execute({ id }))
+  announce(tx, [group.ownerId, group.assigneeId], { topic: 'ticket', id })
+  return group
 }
 
-export async function leaveGroup(tx: Context, { id, parentId }: TicketRow): Promise<void> {
+/** A change of urgency or due time goes on the timeline, so the assignee hears of it. */
+export async function applyFacts(tx: Context, before: TicketRow, facts: Facts): Promise<TicketRow> {
+  const group = await updateRow(tx.db, tickets, before.id, facts)
+  const hasMoved = group.dueAt.getTime() !== before.dueAt.getTime()
+  if (hasMoved) await watchDueTime(tx, group)
+  if (hasMoved || group.urgency !== before.urgency) await record(tx, null, group, triageStep(group))
+  return group
+}
+
+const ownPastOf = preparedForId('own_past_of_group', (db, id) => {
+  const { at, assigneeId, ticketId } = ticketEvents
+  return db
+    .select({
+      createdAt: min(at),
+      assignedAt: sql`min(${at}) filter (where ${assigneeId} is not null)`.mapWith(at)
+    })
+    .from(ticketEvents)
+    .where(eq(ticketId, id))
+})
+
+async function giveBack(tx: Context, group: TicketRow): Promise<TicketRow> {
+  const { createdAt, assignedAt } = onlyRow(await ownPastOf(tx, group.id))
+  const own = { createdAt: createdAt ?? group.createdAt, assignedAt }
+  return applyFacts(tx, group, factsOnUngrouping(group, own, await everyReportOf(tx, group.id)))
+}
+
+/** For a report that was just cancelled, or that the owner says is another fault after all. */
+export async function leaveGroup(tx: Context, actor: Actor, report: TicketRow): Promise<void> {
+  const { id, parentId, status } = report
   if (!parentId) return
-  await updateRow(tx.db, tickets, id, { parentId: null })
-  await recountReports(tx, parentId)
+  const cancelledFromId = status === 'cancelled' ? parentId : null
+  await updateRow(tx.db, tickets, id, { parentId: null, cancelledFromId })
+  const counted = await recountReports(tx, parentId)
+  const group = cancelledFromId ? counted : await giveBack(tx, counted)
+
+  if (group.waitingOn === 'tenant' && !awaitedAmong(await reportsUnder(tx, parentId)).length) {
+    await record(tx, null, group, holdUpStep(NO_HOLD_UP))
+  }
+  if (group.hasLostReports) await tellOfLostReports(tx, group, actor)
 }
 
-/** Brings a report that has just joined level with its group, one event for each difference. */
+/** Brings a report level with its group, one event for each difference. It loses nothing. */
 export async function catchUp(
   tx: Context,
   actor: Actor,
   joined: TicketRow,
-  { assigneeId, status, waitingOn, waitingUntil, repairAt }: TicketRow
+  group: TicketRow
 ): Promise<void> {
+  const { assigneeId, status, repairAt } = group
   const now = tx.clock.now()
   const steps: Step[] = []
   if (assigneeId && assigneeId !== joined.assigneeId) {
@@ -60,10 +115,11 @@ export async function catchUp(
     await tellFormerAssignee(tx, joined)
   }
   if (status === 'in_progress' && joined.status !== status) steps.push(moveStep(status, now))
-  if (waitingOn !== joined.waitingOn || waitingUntil !== joined.waitingUntil) {
-    steps.push(holdUpStep({ waitingOn, waitingUntil }))
+  const holdUp = holdUpToShare(group, joined)
+  if (holdUp) steps.push(holdUpStep(holdUp))
+  if (repairAt && repairAt.getTime() !== joined.repairAt?.getTime()) {
+    steps.push(repairTimeStep(repairAt, now))
   }
-  if (repairAt?.getTime() !== joined.repairAt?.getTime()) steps.push(repairTimeStep(repairAt))
 
   let report = joined
   for (const step of steps) report = await follow(tx, actor, report, step)

@@ -49,7 +49,7 @@ export async function pageOfTickets(
   const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
   const page = { order, number, id, end, limit: limit + 1, now: ctx.clock.now() }
 
-  const scope = scopeOf(query)
+  const scope = await scopeOf(ctx, query)
   const filters = { ...scope, ...choiceOf(query) }
   const counted = cursor || viewer.role === 'staff' ? null : scope
   const statement = builtForFilters(

@@ -45,14 +45,19 @@ export async function briefing(
   tx: Context,
   ticket: TicketRow,
   kind: string,
-  lead: string
+  lead: string,
+  words = ticket.title ?? ticket.description
 ): Promise<Notice> {
   const { title } = onlyRow(await propertyTitle(tx.db).execute({ id: ticket.propertyId }))
-  const body = `${placeLabel(title, ticket.room)}: ${ticket.title ?? ticket.description}`
+  const body = `${placeLabel(title, ticket.room)}: ${words}`
   return { kind, title: `${lead}: ${ticketName(ticket)}`, body }
 }
 
-export async function tellOwnerOfNew(tx: Context, ticket: TicketRow): Promise<void> {
+export async function tellOwnerOfNew(
+  tx: Context,
+  ticket: TicketRow,
+  words?: string
+): Promise<void> {
   const leads = [
     ticket.followUpOfId && 'Not fixed',
     ticket.parentId && 'One more report',
@@ -60,7 +65,7 @@ export async function tellOwnerOfNew(tx: Context, ticket: TicketRow): Promise<vo
     ticket.isRepeat && 'Repeat fault'
   ]
   const kind = ticket.followUpOfId ? 'not_fixed' : 'submitted'
-  const notice = await briefing(tx, ticket, kind, leads.find(Boolean) || 'New ticket')
+  const notice = await briefing(tx, ticket, kind, leads.find(Boolean) || 'New ticket', words)
   await notify(tx, ticket.ownerId, ticket, notice)
 }
 
@@ -90,8 +95,9 @@ export async function tellTenant(
   actor: Actor,
   step: Step
 ): Promise<void> {
-  if (step.private || !ticket.tenantId || ticket.tenantId === actor?.id) return
-  await notify(tx, ticket.tenantId, ticket, noticeOf(ticket, actor, step))
+  if (step.private || step.quiet || !ticket.tenantId || ticket.tenantId === actor?.id) return
+  const shared = step.privateNote ? { ...step, note: null } : step
+  await notify(tx, ticket.tenantId, ticket, noticeOf(ticket, actor, shared))
 }
 
 /** The owner hears of what needs them, and the assignee of everything but costs. */
@@ -106,11 +112,23 @@ export async function tellTeam(
     await notify(tx, ownerId, ticket, noticeOf(ticket, actor, step))
   }
   if (!assigneeId || [ownerId, actor?.id].includes(assigneeId) || step.kind === 'costs') return
+  if (step.kind === 'edited' && ticket.closedAt) return
   const lead = ticket.urgency === 'emergency' ? 'Emergency task' : 'New task'
   const notice = step.assignee
     ? await briefing(tx, ticket, 'assigned', lead)
     : noticeOf(ticket, actor, step)
   await notify(tx, assigneeId, ticket, notice)
+}
+
+export async function tellOfLostReports(
+  tx: Context,
+  group: TicketRow,
+  actor: Actor
+): Promise<void> {
+  const notice = await briefing(tx, group, 'reports_lost', 'No reports left')
+  for (const to of new Set([group.ownerId, group.assigneeId])) {
+    if (to && to !== actor?.id) await notify(tx, to, group, notice)
+  }
 }
 
 /** So that no one travels to a job that has gone to someone else. */

@@ -4,7 +4,7 @@ import { isOverdue } from '@/contract/tickets/rules'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { missedDueTimes, tickets, type TicketRow } from '../../db/schema/tickets'
 import { job, schedule } from '../../jobs/job'
 import { briefing, notify } from './notices'
 
@@ -16,5 +16,12 @@ export const flagOverdue = job<{ id: string }>('tickets.flag-overdue', async (tx
 })
 
 /** One job a ticket, so the owner hears once for each due time that passes. */
-export const watchDueTime = (tx: Context, { id, dueAt }: TicketRow): Promise<void> =>
-  schedule(tx, flagOverdue, { id }, { at: dueAt, key: id })
+export async function watchDueTime(tx: Context, { id, dueAt }: TicketRow): Promise<void> {
+  if (dueAt > tx.clock.now()) await schedule(tx, flagOverdue, { id }, { at: dueAt, key: id })
+}
+
+/** For a ticket whose due time is about to move: one that has passed stays missed. */
+export async function keepIfMissed(tx: Context, { id, ownerId, dueAt }: TicketRow): Promise<void> {
+  if (dueAt >= tx.clock.now()) return
+  await tx.db.insert(missedDueTimes).values({ ticketId: id, ownerId, dueAt }).onConflictDoNothing()
+}

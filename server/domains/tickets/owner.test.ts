@@ -205,6 +205,39 @@ describe('an owner who works a ticket', () => {
     expect((await repair(owner, plumber, ticket)).waitingOn).toBeNull()
   })
 
+  test('corrects the category and room of any ticket, and the repeat flag follows', async () => {
+    await report()
+    await report()
+    const ticket = await repair(owner, plumber, await report({ category: 'other', room: '240' }))
+    const edit = (fields) => owner.patch(`/tickets/${ticket.id}`, fields)
+    const heard = [await inboxOf(tenant), await inboxOf(plumber)]
+
+    expect(await edit({ category: 'plumbing' })).toMatchObject({ room: '240', isRepeat: false })
+    expect(await edit({ room: '२०४' })).toMatchObject({ category: 'plumbing', isRepeat: true })
+    expect((await edit({ room: '' })).room).toBeNull()
+    expect((await edit({})).events.filter(({ kind }) => kind === 'edited')).toHaveLength(3)
+    expect((await owner.get('/reports/maintenance')).byCategory).toMatchObject([
+      { category: 'plumbing' }
+    ])
+    expect([await inboxOf(tenant), await inboxOf(plumber)]).toEqual(heard)
+  })
+
+  test('cannot take a late ticket out of the month’s Overdue by moving its due time', async () => {
+    const overdue = async (month) =>
+      (await owner.get(`/reports/maintenance?month=${month}`)).overdue
+    const move = (ticket, by) =>
+      act(owner, ticket, 'urgency', { dueAt: after(server.clock.now(), by) })
+    const [late, inTime] = [await report(), await report()]
+    await move(inTime, 60 * DAY)
+    server.clock.advance(3 * DAY)
+    await act(owner, late, 'urgency', { urgency: 'low' })
+    expect(await overdue('2027-01')).toBe(1)
+    server.clock.advance(7 * DAY)
+    await move(late, 30 * DAY)
+    await repair(owner, plumber, late)
+    expect([await overdue('2027-01'), await overdue('2027-02')]).toEqual([1, 0])
+  })
+
   test('hears once of each due time that passes on an open ticket', async () => {
     const overdueAfter = async (wait) => {
       server.clock.advance(wait)

@@ -1,16 +1,16 @@
 import { count, sql } from 'drizzle-orm'
 
-import type { HoldUpChange, NewNote, Triage } from '@/contract/tickets/inputs'
+import type { NewNote, TicketEdit, Triage } from '@/contract/tickets/inputs'
 import { dueTimeOnChange, MAX_NOTES } from '@/contract/tickets/rules'
-import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
 import { ticketEvents } from '../../db/schema/tickets'
 import { conflict, invalid } from '../../errors'
 import { insist, lockFor, lockTicket, type Viewer } from './access'
-import { watchDueTime } from './overdue'
-import { holdUpStep, repairTimeStep } from './steps'
+import { isRepeat } from './opening'
+import { keepIfMissed, watchDueTime } from './overdue'
+import { repairTimeStep, triageStep } from './steps'
 import { record } from './timeline'
 
 const STILL_TO_COME = 'Pick a time that is still to come'
@@ -56,30 +56,31 @@ export async function triage(tx: Context, owner: Viewer, id: string, sent: Triag
   const hasMoved = dueAt.getTime() !== ticket.dueAt.getTime()
   if (!hasMoved && urgency === ticket.urgency) return
 
-  const triaged = await record(tx, owner, ticket, {
-    kind: 'triaged',
-    private: true,
-    changes: { urgency, dueAt },
-    details: { urgency, dueAt: dueAt.toISOString() }
-  })
-  if (hasMoved && dueAt > now) await watchDueTime(tx, triaged)
+  const chosen = !ticket.tenantId && { chosenUrgency: urgency, chosenDueAt: dueAt }
+  const changes = { urgency, dueAt, ...chosen }
+  const triaged = await record(tx, owner, ticket, { ...triageStep(changes), changes })
+  if (!hasMoved) return
+  await keepIfMissed(tx, ticket)
+  await watchDueTime(tx, triaged)
 }
 
-export async function setHoldUp(
+export async function edit(
   tx: Context,
-  user: Viewer,
+  owner: Viewer,
   id: string,
-  sent: HoldUpChange
+  sent: TicketEdit
 ): Promise<void> {
-  const ticket = await lockFor(tx, user, 'plan', id)
-  if (sent.waitingUntil && sent.waitingUntil < dayOf(tx.clock.now())) {
-    throw invalid('waitingUntil', 'Pick today or a later day')
+  const ticket = await lockFor(tx, owner, 'edit', id)
+  const { category = ticket.category, room = ticket.room } = sent
+  const details = {
+    ...(category !== ticket.category && { category }),
+    ...(room !== ticket.room && { room })
   }
-  const step = holdUpStep(sent)
-  const isSame =
-    step.changes?.waitingOn === ticket.waitingOn &&
-    step.changes.waitingUntil === ticket.waitingUntil
-  if (!isSame || sent.note) await record(tx, user, ticket, step)
+  if (!Object.keys(details).length) return
+
+  const chosen = !ticket.tenantId && details.category && { chosenCategory: category }
+  const changes = { ...details, ...chosen, isRepeat: await isRepeat(tx, { ...ticket, ...details }) }
+  await record(tx, owner, ticket, { kind: 'edited', changes, details, quiet: true })
 }
 
 export async function scheduleRepair(
@@ -91,5 +92,5 @@ export async function scheduleRepair(
   const ticket = await lockFor(tx, user, 'plan', id)
   if (repairAt?.getTime() === ticket.repairAt?.getTime()) return
   if (repairAt && repairAt <= tx.clock.now()) throw invalid('repairAt', STILL_TO_COME)
-  await record(tx, user, ticket, repairTimeStep(repairAt))
+  await record(tx, user, ticket, repairTimeStep(repairAt, tx.clock.now()))
 }

@@ -1,19 +1,21 @@
 import { and, eq, isNull } from 'drizzle-orm'
 
 import type { Complaint, NewTicket, Verdict } from '@/contract/tickets/inputs'
+import { groupName } from '@/contract/tickets/wording'
 import { HOUR } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { preparedForId } from '../../db/database'
+import { onlyRow, preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
-import type { TicketRow } from '../../db/schema/tickets'
+import { ticketEvents, type TicketRow } from '../../db/schema/tickets'
 import { conflict, notFound } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { automaticAssignee } from '../staff/queries'
 import { insist, lockFor, lockTicket, visibleTicket, type Viewer } from './access'
-import { openTicket, type Fault } from './opening'
+import { openTicket, type Fault, type Sequel } from './opening'
 import { staysOf } from './site-queries'
 import { assignStep, type Person } from './steps'
+import { groupOf } from './summaries'
 import { record } from './timeline'
 
 const NEW_TICKETS: RateLimit = {
@@ -86,6 +88,19 @@ export async function rate(
   return record(tx, tenant, ticket, { kind: 'rated', changes, details: changes, note })
 }
 
+const openingOf = preparedForId('opening_of_ticket', (db, id) =>
+  db
+    .select({ photoIds: ticketEvents.photoIds, group: groupOf(id) })
+    .from(ticketEvents)
+    .where(and(eq(ticketEvents.ticketId, id), isNull(ticketEvents.fromStatus)))
+)
+
+async function sequelTo(tx: Context, ticket: TicketRow, note?: string | null): Promise<Sequel> {
+  const { photoIds, group } = onlyRow(await openingOf(tx, ticket.id))
+  const fault = group ? groupName(group) : ticket.description
+  return { note, carriedPhotoIds: photoIds, notice: note ? `“${note}” · ${fault}` : fault }
+}
+
 /** Gives the id of the one linked ticket, however often it is asked for. */
 export async function reopen(
   tx: Context,
@@ -106,10 +121,10 @@ export async function reopen(
   const fault: Fault = {
     ...{ ownerId, propertyId, bookingId, tenantId, category, room, urgency },
     ...{ entryPermission, entryFrom, entryTo },
-    description: note ?? ticket.description,
+    description: ticket.description,
     followUpOfId: id
   }
-  const followUp = await openTicket(tx, tenant, fault, photos)
+  const followUp = await openTicket(tx, tenant, fault, photos, await sequelTo(tx, ticket, note))
   await record(tx, tenant, ticket, {
     kind: 'not_fixed',
     changes: { followUpId: followUp.id },

@@ -7,9 +7,10 @@ import { candidatesFor } from './candidate-queries'
 import { ownersCounts } from './count-queries'
 import { readTicket, type TicketDetail } from './detail-queries'
 import { group, joinCommonFault, ungroup } from './group-service'
+import { setHoldUp } from './hold-ups'
 import { pageOfTickets } from './list-queries'
 import { flagOverdue } from './overdue'
-import { addNote, scheduleRepair, setHoldUp, triage } from './plan-service'
+import { addNote, edit, scheduleRepair, triage } from './plan-service'
 import { raiseTicket, rate, reopen } from './report-service'
 import { sitesOf } from './site-queries'
 import { assign, changeStatus, correctCosts, fixMyself } from './work-service'
@@ -65,6 +66,7 @@ export const tickets: Domain = {
         assign(tx, user, [id], body.assigneeId)
       )
     ),
+    route(calls.editTicket, acting(edit)),
     route(calls.changeTicketStatus, acting(changeStatus)),
     route(calls.fixTicketMyself, acting(fixMyself)),
     route(calls.addTicketNote, acting(addNote)),

@@ -1,7 +1,6 @@
 import type { EventDetails } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
 import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
-import type { HoldUpChange } from '@/contract/tickets/inputs'
 
 import type { NewTicketRow, TicketRow } from '../../db/schema/tickets'
 
@@ -22,12 +21,19 @@ export interface Step {
   assignee?: Person
   note?: string | null
   private?: boolean
+  /** The tenant sees the entry without its note. */
+  privateNote?: boolean
+  /** The tenant is not notified. */
+  quiet?: boolean
   photoIds?: string[]
   details?: EventDetails
 }
 
+export type HoldUpState = Pick<TicketRow, 'waitingOn' | 'waitingUntil'>
+export const NO_HOLD_UP: HoldUpState = { waitingOn: null, waitingUntil: null }
+
 export function moveStep(status: TicketStatus, now: Date, note?: string | null): Step {
-  const closing = { closedAt: now, waitingOn: null, waitingUntil: null }
+  const closing = { closedAt: now, ...NO_HOLD_UP }
   const changes = {
     status,
     ...(!isOpen(status) && closing),
@@ -36,6 +42,13 @@ export function moveStep(status: TicketStatus, now: Date, note?: string | null):
   return { kind: 'status', changes, note }
 }
 
+/** Someone begins the work, so whatever it waited on has come. */
+export const startStep = (note?: string | null): Step => ({
+  kind: 'status',
+  changes: { status: 'in_progress', ...NO_HOLD_UP },
+  note
+})
+
 export function assignStep(ticket: TicketRow, assignee: Person, now: Date): Step {
   const assigneeId = assignee.id
   return ticket.status === 'submitted'
@@ -43,15 +56,29 @@ export function assignStep(ticket: TicketRow, assignee: Person, now: Date): Step
     : { kind: 'reassigned', assignee, changes: { assigneeId } }
 }
 
-export function holdUpStep({ waitingOn, waitingUntil, note }: HoldUpChange): Step {
-  const changes = { waitingOn, waitingUntil: (waitingOn && waitingUntil) ?? null }
-  return { kind: 'waiting', changes, details: changes, note }
+export function holdUpStep(
+  { waitingOn, waitingUntil }: HoldUpState,
+  reportIds: string[] = []
+): Step {
+  const changes = { waitingOn, waitingUntil }
+  return {
+    kind: 'waiting',
+    changes,
+    details: reportIds.length ? { ...changes, reportIds } : changes
+  }
 }
 
-export const repairTimeStep = (repairAt: Date | null): Step => ({
+export const repairTimeStep = (repairAt: Date | null, now: Date): Step => ({
   kind: 'repair_time',
   changes: { repairAt },
-  details: { repairAt: repairAt?.toISOString() ?? null }
+  details: { repairAt: repairAt?.toISOString() ?? null },
+  quiet: !!repairAt && repairAt <= now
+})
+
+export const triageStep = ({ urgency, dueAt }: Pick<TicketRow, 'urgency' | 'dueAt'>): Step => ({
+  kind: 'triaged',
+  private: true,
+  details: { urgency, dueAt: dueAt.toISOString() }
 })
 
 export const costsStep = (costs: Pick<TicketRow, 'partsCost' | 'labourCost'>): Step => ({

@@ -13,16 +13,19 @@ import { attachPhotos } from '../media/service'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import type { Actor, Step } from './steps'
 
-/** What a group's reports copy from the ticket that they follow. */
-const FOLLOWED: EventKind[] = ['status', 'reassigned', 'waiting', 'repair_time', 'note']
+/** What every report copies from its group. A hold-up may concern only some of them. */
+const FOLLOWED: EventKind[] = ['status', 'reassigned', 'repair_time', 'note']
 
 export async function writeEvent(
   tx: Context,
   actor: Actor,
   before: TicketRow | null,
   ticket: TicketRow,
-  { id, kind, note = null, photoIds = [], details = {}, private: isPrivate = false }: Step
+  step: Step,
+  /** Photos that belong to an earlier ticket, and show here too. */
+  carriedPhotoIds: string[] = []
 ): Promise<void> {
+  const { id, kind, note = null, photoIds = [], details = {}, private: isPrivate = false } = step
   if (actor) await attachPhotos(tx, actor.id, { type: 'ticket', id: ticket.id }, photoIds)
   const event = insertRow(tx.db, ticketEvents, {
     id: id ?? randomUUID(),
@@ -34,7 +37,8 @@ export async function writeEvent(
     assigneeId: ticket.assigneeId,
     note,
     private: isPrivate,
-    photoIds,
+    privateNote: step.privateNote ?? false,
+    photoIds: [...photoIds, ...carriedPhotoIds],
     details,
     at: tx.clock.now()
   })
@@ -78,12 +82,15 @@ export async function record(
   const ticket = await follow(tx, actor, before, step)
   await tellTeam(tx, ticket, actor, step)
   if (step.assignee && actor) await tellFormerAssignee(tx, before)
+  if (ticket.parentId) {
+    announce(tx, [ticket.ownerId, ticket.assigneeId], { topic: 'ticket', id: ticket.parentId })
+  }
 
   // Photos stay behind, since they may show one resident's room.
-  const { kind, changes, assignee, note, details } = step
+  const { kind, changes, assignee, note, details, quiet } = step
   if (ticket.reportCount && FOLLOWED.includes(kind) && !step.private && (changes || note)) {
     for (const report of await reportsUnder(tx, ticket.id)) {
-      await follow(tx, actor, report, { kind, changes, assignee, note, details })
+      await follow(tx, actor, report, { kind, changes, assignee, note, details, quiet })
     }
   }
   return ticket

@@ -6,7 +6,7 @@ import { conflict, forbidden, invalid, notFound } from '../../errors'
 import { holdStaffMember } from '../staff/queries'
 import { insist, lockFor, lockTicket, lockTickets, type Viewer } from './access'
 import { leaveGroup } from './groups'
-import { assignStep, costsStep, moveStep, type Actor, type Person } from './steps'
+import { assignStep, costsStep, moveStep, startStep, type Actor, type Person } from './steps'
 import { record } from './timeline'
 
 const giveTo = async (
@@ -79,9 +79,9 @@ export async function changeStatus(
   }
   const isCancelling = status === 'cancelled'
   if (isCancelling && user.role === 'owner' && !sent.note) throw invalid('note', 'Enter a reason')
-  const step = moveStep(status, tx.clock.now(), sent.note)
+  const step = isCancelling ? moveStep(status, tx.clock.now(), sent.note) : startStep(sent.note)
   const moved = await record(tx, user, ticket, { ...step, photoIds: sent.photos })
-  if (isCancelling) await leaveGroup(tx, moved)
+  if (isCancelling) await leaveGroup(tx, user, moved)
 }
 
 export async function fixMyself(
@@ -92,9 +92,7 @@ export async function fixMyself(
 ): Promise<void> {
   const taken = await giveTo(tx, owner, await lockFor(tx, owner, 'fixMyself', id), owner)
   const started =
-    taken.status === 'in_progress'
-      ? taken
-      : await record(tx, owner, taken, moveStep('in_progress', tx.clock.now()))
+    taken.status === 'in_progress' ? taken : await record(tx, owner, taken, startStep())
   await complete(tx, owner, started, completion)
 }
 

@@ -23,6 +23,7 @@ export const calls = {
   'GET /tickets/assignees': own(owner),
   'GET /tickets/:id': about(all, '$task'),
   'POST /tickets': naming(both, { ...LEAK, propertyId: '$home' }, [404, 409]),
+  'PATCH /tickets/:id': about(owner, '$ticket', { category: 'appliance', room: 'Kitchen' }),
   'POST /tickets/group': naming(owner, { ticketIds: ['$ticket'], title: 'No water' }),
   'POST /tickets/assign': naming(owner, { ticketIds: ['$ticket'], assigneeId: '$staff' }),
   'POST /tickets/:id/assign': about(owner, '$ticket', { assigneeId: '$staff' }),
