@@ -1,5 +1,6 @@
 import { MINUTE } from '@/contract/time'
 import { push } from '@/server/gateways/push'
+import { signInCalls } from '@/server/testing/sign-in'
 
 import { signIn } from './support/sign-in'
 import { expect, test } from './support/test'
@@ -42,14 +43,32 @@ test('a newcomer signs up by e-mail, proves a phone, changes their details and d
   await expect(page.getByText('Choose tenant or owner')).toBeVisible()
   await page.getByRole('radio', { name: 'Owner' }).click()
   await page.getByLabel('Full name').fill('Kavya Menon')
-  await page.getByLabel('Phone number').fill('091609 12345')
+  await page.getByLabel('Phone number').fill('080 2345 6789')
+  await button(page, 'Continue').click()
+  await expect(page.getByText('Enter a mobile number')).toBeVisible()
+  await page.getByLabel('Phone number').fill('091609 12354')
   await button(page, 'Continue').click()
 
+  await expect(page.getByText('+91 91609 12354')).toBeVisible()
+  await button(page, 'Change').click()
+  await page.getByLabel('Phone number').fill('(+91) ९१६०९ १२३४५\u200C')
+  await button(page, 'Send code').click()
+  await expect(code(page)).toBeVisible()
+  const sentAfterRestart = []
+  page.on('request', (sent) => sent.url().endsWith('/request') && sentAfterRestart.push(sent))
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('9160912345')
+  await page.reload()
   await expect(page.getByText('+91 91609 12345')).toBeVisible()
   await expect(tab(page, 'Profile')).toBeHidden()
-  await code(page).fill('000000')
+  await code(page).fill('\u200E००० ०००')
   await tab(page, 'Profile').click()
+  expect(sentAfterRestart).toEqual([])
   await expect(button(page, /^E-mail/)).toContainText('kavya.menon@example.com')
+
+  await button(page, /^E-mail/).click()
+  await button(page, 'Remove my e-mail').click()
+  await button(page.getByRole('dialog'), 'Remove').click()
+  await expect(button(page, /^E-mail/)).toContainText('Add another way to sign in')
 
   await button(page, /^Name/).click()
   await page.getByLabel('Full name').fill('Kavya M. Menon')
@@ -65,13 +84,64 @@ test('a newcomer signs up by e-mail, proves a phone, changes their details and d
   await page.getByLabel('Phone number').fill('+91 91609-54321')
   await button(page, 'Send code').click()
   await code(page).fill('000000')
+  await expect(page.getByText('Your new number is saved')).toBeVisible()
+  const oldPhone = await signInCalls(server).signIn('9160954321')
+  await button(page, 'Sign out other devices').filter({ visible: true }).click()
   await expect(button(page, /^Phone/)).toContainText('+91 91609 54321')
+  expect((await oldPhone.try.get('/me')).status).toBe(401)
 
   await button(page, 'Delete account').click()
   await button(page.getByRole('dialog'), 'Delete').click()
   await expect(page.getByText('Your account is deleted')).toBeVisible()
   await signIn(page, '9160954321')
   await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible()
+})
+
+test('a phone user who tries their e-mail ends up in their one account', async ({
+  server,
+  openApp
+}) => {
+  const tenant = await server.person('tenant')
+  const page = await openApp(null)
+  await page.getByLabel('Phone or e-mail').fill('asha@example.com')
+  await button(page, 'Send code').click()
+  await expect(code(page)).toBeVisible()
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('asha@')
+  await page.reload()
+  await code(page).fill('000000')
+
+  await page.getByRole('radio', { name: 'Owner' }).click()
+  await page.getByLabel('Full name').fill('Asha Again')
+  await page.getByLabel('Phone number').fill(tenant.phone)
+  await button(page, 'Continue').click()
+  await code(page).fill('000000')
+
+  await expect(page.getByText('You already had an account')).toBeVisible()
+  await expect(tab(page, 'Explore')).toBeVisible()
+  await reloadUntilLive(page)
+  await tab(page, 'Profile').click()
+  await expect(button(page, /^Name/)).toContainText(tenant.name)
+  await expect(button(page, /^E-mail/)).toContainText('asha@example.com')
+})
+
+test('a device that has signed in before gets in while strangers have used up the number', async ({
+  server,
+  openApp
+}) => {
+  const tenant = await server.person('tenant')
+  const page = await openApp(tenant, '/profile')
+  await button(page, /^Sign out$/).click()
+  await button(page.getByRole('dialog'), 'Sign out').click()
+
+  const { request, verify } = signInCalls(server)
+  for (let n = 0; n < 30; n++) {
+    await request(tenant.phone, { address: `203.0.113.${n}` })
+    await verify(tenant.phone, '123456', { address: `203.0.113.${n}` })
+  }
+  expect((await request(tenant.phone)).status).toBe(429)
+
+  await signIn(page, tenant.phone)
+  await expect(tab(page, 'Explore')).toBeVisible()
 })
 
 test.describe('with a clock to move', () => {

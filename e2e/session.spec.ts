@@ -1,4 +1,6 @@
-import { HOUR } from '@/contract/time'
+import { DAY, HOUR } from '@/contract/time'
+import { userRoom } from '@/server/gateways/realtime'
+import { addListing } from '@/server/testing/listings'
 import { addHousehold, LEAK } from '@/server/testing/tickets'
 
 import { signIn } from './support/sign-in'
@@ -34,6 +36,53 @@ test('an expired token is renewed once, even when the reply to the refresh is lo
   expect(refreshes).toEqual([200, 200])
 })
 
+test('queued messages outlast a lost refresh, a day offline and a sign-in that is ended', async ({
+  server,
+  openApp,
+  allowedErrors
+}) => {
+  allowedErrors.push(/ERR_CONNECTION_RESET/)
+  const [owner, tenant] = [await server.person('owner'), await server.person('tenant')]
+  const { id } = await tenant.post('/conversations', {
+    propertyId: (await addListing(server, owner)).id
+  })
+  const page = await openApp(tenant, `/chats/${id}`)
+  const context = page.context()
+  const received = async () =>
+    (await owner.get(`/conversations/${id}/messages`)).items.map(({ body }) => body).sort()
+  async function writeOffline(text) {
+    await expect(page.getByText('You’re offline')).toBeVisible()
+    await page.getByRole('textbox', { name: 'Message' }).fill(text)
+    await button(page, /^Send$/).click()
+  }
+
+  await page.route(
+    '**/auth/refresh',
+    async (route) => {
+      await route.fetch()
+      await context.setOffline(true)
+      await route.abort('connectionreset')
+    },
+    { times: 1 }
+  )
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible()
+  server.clock.advance(HOUR)
+  server.ctx.realtime.disconnect(userRoom(tenant.id))
+  await writeOffline('First')
+  server.clock.advance(DAY)
+  await context.setOffline(false)
+  await expect.poll(received).toEqual(['First'])
+
+  await context.setOffline(true)
+  await writeOffline('Second')
+  await tenant.post('/auth/sign-out-others')
+  await context.setOffline(false)
+  await expect(page.getByLabel('Phone or e-mail')).toBeVisible()
+  await page.reload()
+  await signIn(page, tenant.phone)
+  await expect.poll(received).toEqual(['First', 'Second'])
+})
+
 test('on a slow network, the next person sees nothing of the one who signed out', async ({
   server,
   openApp
@@ -56,7 +105,7 @@ test('on a slow network, the next person sees nothing of the one who signed out'
   await report()
   await asked
   await tab(page, 'Profile').click()
-  await button(page, 'Sign out').click()
+  await button(page, /^Sign out$/).click()
   await button(page.getByRole('dialog'), 'Sign out').click()
   await expect(page.getByLabel('Phone or e-mail')).toBeVisible()
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { DeleteAccountRow, SignOutRow } from '@/components/account/LeaveRows'
+import { DeleteAccountRow, SignOutOthersRow, SignOutRow } from '@/components/account/LeaveRows'
 import { NameRow } from '@/components/account/NameRow'
 import { roleLooks } from '@/components/account/roles'
 import { Avatar } from '@/components/common/Avatar'
@@ -61,6 +61,7 @@ export default function ProfileScreen(): ReactElement {
             onPress={() => openLink('/profile/notifications')}
           />
           <SignOutRow />
+          <SignOutOthersRow />
           <DeleteAccountRow />
         </Rows>
       </Section>

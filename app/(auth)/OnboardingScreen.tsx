@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form'
 
 import { contactKinds } from '@/components/account/ContactStep'
 import { RoleChoice } from '@/components/account/RoleChoice'
+import { SetupExits } from '@/components/account/SetupExits'
 import { Welcome } from '@/components/account/Welcome'
 import { Button } from '@/components/common/Button'
 import { FormText } from '@/components/common/FormFields'
@@ -12,12 +13,11 @@ import { completeOnboarding } from '@/contract/accounts'
 import { formatPhone } from '@/contract/contacts'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useMe } from '@/hooks/common/useMe'
-import { useCompleteOnboardingMutation } from '@/lib/api/account'
-import { signOut } from '@/lib/session/lifecycle'
+import { useOnboarding } from '@/lib/api/account'
 
 export default function OnboardingScreen(): ReactElement {
   const me = useMe()
-  const [complete] = useCompleteOnboardingMutation()
+  const [complete] = useOnboarding()
   const form = useApiForm({
     schema: completeOnboarding.body,
     defaultValues: { name: me.name, phone: me.phone ? formatPhone(me.phone) : '' },
@@ -55,9 +55,13 @@ export default function OnboardingScreen(): ReactElement {
         name="phone"
         {...contactKinds.phone.field}
         readOnly={!!me.phone}
-        hint={me.phone ? 'Confirmed by your code.' : 'We will send a code to confirm it.'}
+        hint={
+          me.phone
+            ? 'Confirmed by your code.'
+            : 'We will send it a code. If it already has an account, you go on to that one.'
+        }
       />
-      <Button small variant="link" label="Use another account" onPress={signOut} />
+      <SetupExits />
     </Screen>
   )
 }

@@ -5,10 +5,8 @@ import { DemoAccounts } from '@/components/account/DemoAccounts'
 import { Street } from '@/components/account/Street'
 import { Welcome } from '@/components/account/Welcome'
 import { Screen } from '@/components/common/Screen'
-import { requestCode } from '@/contract/accounts'
 import { useKeyboardOpen } from '@/hooks/common/useKeyboardOpen'
-import { call } from '@/lib/api/call'
-import { signIn } from '@/lib/session/lifecycle'
+import { requestSignInCode, signIn } from '@/lib/session/lifecycle'
 
 export function SignInScreen(): ReactElement {
   const keyboardOpen = useKeyboardOpen()
@@ -19,10 +17,7 @@ export function SignInScreen(): ReactElement {
         title="Welcome home"
         message="Rent or let a PG, flat, house or mansion. Sign in or sign up with a one-time code."
       />
-      <ContactProof
-        kind="either"
-        request={(identifier) => call(requestCode, { identifier })}
-        verify={signIn}>
+      <ContactProof kind="either" request={requestSignInCode} verify={signIn}>
         <DemoAccounts />
       </ContactProof>
     </Screen>

@@ -1,26 +1,32 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
 import { requestContactCode } from '@/contract/accounts'
 import { useVerifyContactMutation } from '@/lib/api/account'
 import { call } from '@/lib/api/call'
+import { withDeviceKey } from '@/lib/session/deviceKey'
 
 import { ContactProof } from './ContactProof'
 
 interface Props {
   kind: 'phone' | 'email'
   given?: string | null
+  sendAtOnce?: boolean
   onAdded?: () => void
+  children?: ReactNode
 }
 
 /** Adds a phone or e-mail to the signed-in account, or replaces the one it has. */
-export function AddContact({ kind, given, onAdded }: Props): ReactElement {
+export function AddContact({ onAdded, ...proof }: Props): ReactElement {
   const [verifyContact] = useVerifyContactMutation()
+  async function verify(identifier: string, code: string): Promise<void> {
+    await verifyContact(await withDeviceKey({ identifier, code })).unwrap()
+    onAdded?.()
+  }
   return (
     <ContactProof
-      kind={kind}
-      given={given}
-      request={(identifier) => call(requestContactCode, { identifier })}
-      verify={(identifier, code) => verifyContact({ identifier, code }).unwrap().then(onAdded)}
+      {...proof}
+      request={async (identifier) => call(requestContactCode, await withDeviceKey({ identifier }))}
+      verify={verify}
     />
   )
 }

@@ -1,18 +1,26 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { formatPhone, isEmail } from '@/contract/contacts'
+import { HOUR } from '@/contract/time'
+import { useAppSelector } from '@/hooks/common/useAppSelector'
+import { provingChanged } from '@/lib/session/slice'
+import { store } from '@/lib/store'
 
 import { CodeStep } from './CodeStep'
 import { ContactStep, type ContactKind } from './ContactStep'
+
+/** Longer than a code lasts: someone who is told that theirs ran out need only tap Resend. */
+const RESUMES_WITHIN = HOUR
 
 const formatContact = (contact: string): string =>
   isEmail(contact) ? contact : formatPhone(contact)
 
 interface Props {
   kind: ContactKind
-  /** A contact that was typed on the screen before. Its code is sent at once. */
+  /** A contact that was typed on an earlier screen. */
   given?: string | null
+  sendAtOnce?: boolean
   request: (identifier: string) => Promise<unknown>
   verify: (identifier: string, code: string) => Promise<unknown>
   /** Shown beneath the first step only. */
@@ -20,32 +28,51 @@ interface Props {
 }
 
 /** Asks for a phone or e-mail, then for the code that was sent to it. */
-export function ContactProof({ kind, given, request, verify, children }: Props): ReactElement {
-  const [sentTo, setSentTo] = useState<string>()
-  const [awaitingCode, setAwaitingCode] = useState(false)
+export function ContactProof({
+  kind,
+  given,
+  sendAtOnce,
+  request,
+  verify,
+  children
+}: Props): ReactElement {
+  const proving = useAppSelector(({ session: { proving } }) =>
+    proving?.kind === kind ? proving : undefined
+  )
+  const [openedAt] = useState(Date.now)
+  const sentAt =
+    proving?.sentAt && proving.sentAt > openedAt - RESUMES_WITHIN ? proving.sentAt : null
 
+  const changeContact = (): void =>
+    void store.dispatch(provingChanged(proving && { ...proving, sentAt: null }))
+  const onBackPress = useEffectEvent(() => {
+    changeContact()
+    return true
+  })
   useEffect(() => {
-    if (!awaitingCode || Platform.OS !== 'android') return
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setAwaitingCode(false)
-      return true
-    })
+    if (!sentAt || Platform.OS !== 'android') return
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => onBackPress())
     return () => listener.remove()
-  }, [awaitingCode])
+  }, [sentAt])
 
-  async function send(contact: string): Promise<void> {
-    await request(contact)
-    setSentTo(contact)
-    setAwaitingCode(true)
+  async function send(identifier: string): Promise<void> {
+    await request(identifier)
+    store.dispatch(provingChanged({ kind, identifier, sentAt: Date.now() }))
   }
 
-  if (sentTo && awaitingCode) {
+  async function enterCode(identifier: string, code: string): Promise<void> {
+    await verify(identifier, code)
+    store.dispatch(provingChanged())
+  }
+
+  if (proving && sentAt) {
     return (
       <CodeStep
-        sentTo={formatContact(sentTo)}
-        onVerify={(code) => verify(sentTo, code)}
-        onResend={() => request(sentTo)}
-        onChangeContact={() => setAwaitingCode(false)}
+        sentTo={formatContact(proving.identifier)}
+        sentAt={sentAt}
+        onVerify={(code) => enterCode(proving.identifier, code)}
+        onResend={() => send(proving.identifier)}
+        onChangeContact={changeContact}
       />
     )
   }
@@ -53,8 +80,8 @@ export function ContactProof({ kind, given, request, verify, children }: Props):
     <>
       <ContactStep
         kind={kind}
-        initial={formatContact(sentTo ?? given ?? '')}
-        sendAtOnce={!!given && !sentTo}
+        initial={formatContact(proving?.identifier ?? given ?? '')}
+        sendAtOnce={sendAtOnce && !proving}
         onSend={send}
       />
       {children}

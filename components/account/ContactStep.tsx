@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { Button } from '@/components/common/Button'
 import { TextField, type TextFieldProps } from '@/components/common/TextField'
 import { identifier, isEmail, phone } from '@/contract/contacts'
+import { readTyped } from '@/contract/typed'
 import { useRefusal } from '@/hooks/account/useRefusal'
 import { useAction } from '@/hooks/common/useAction'
 
@@ -31,7 +32,10 @@ export const contactKinds = {
     }
   },
   email: {
-    schema: z.string().refine(isEmail, EMAIL_MESSAGE).pipe(identifier),
+    schema: z
+      .string()
+      .refine((typed) => isEmail(readTyped(typed)), EMAIL_MESSAGE)
+      .pipe(identifier),
     field: {
       label: 'E-mail address',
       icon: 'mail-outline',

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react'
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { Row } from '@/components/common/Row'
-import { deleteMe } from '@/contract/accounts'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
-import { call } from '@/lib/api/call'
-import { signOut } from '@/lib/session/lifecycle'
-import { toast } from '@/lib/toast'
+import { useMe } from '@/hooks/common/useMe'
+import { deleteAccount, signOut, signOutOthers } from '@/lib/session/lifecycle'
 
 export function SignOutRow(): ReactElement {
   const dialog = useDisclosure()
@@ -24,10 +22,46 @@ export function SignOutRow(): ReactElement {
   )
 }
 
-async function deleteAccount(): Promise<void> {
-  await call(deleteMe, undefined)
-  await signOut()
-  toast.success('Your account is deleted')
+export function SignOutOthersRow(): ReactElement {
+  const dialog = useDisclosure()
+  return (
+    <>
+      <Row
+        icon="phone-portrait-outline"
+        title="Sign out other devices"
+        trailing={null}
+        onPress={dialog.open}
+      />
+      <ConfirmDialog
+        {...dialog}
+        needsNetwork
+        title="Sign out other devices?"
+        message="Every other phone and browser will need a new code. You stay signed in here."
+        confirmLabel="Sign them out"
+        onConfirm={signOutOthers}
+      />
+    </>
+  )
+}
+
+export function DeleteAccountDialog(dialog: {
+  visible: boolean
+  onClose: () => void
+}): ReactElement {
+  const receipts =
+    useMe().role === 'owner' ? ' Your tenants’ receipts keep the home’s title and address.' : ''
+  return (
+    <ConfirmDialog
+      {...dialog}
+      danger
+      needsNetwork
+      title="Delete your account?"
+      message={`Your personal details and photos are erased for good. Records of payments stay, without your name.${receipts}`}
+      confirmLabel="Delete"
+      cancelLabel="Keep it"
+      onConfirm={deleteAccount}
+    />
+  )
 }
 
 export function DeleteAccountRow(): ReactElement {
@@ -41,16 +75,7 @@ export function DeleteAccountRow(): ReactElement {
         trailing={null}
         onPress={dialog.open}
       />
-      <ConfirmDialog
-        {...dialog}
-        danger
-        needsNetwork
-        title="Delete your account?"
-        message="Your personal details and photos are erased for good. Records of payments stay, without your name."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        onConfirm={deleteAccount}
-      />
+      <DeleteAccountDialog {...dialog} />
     </>
   )
 }

@@ -1,5 +1,13 @@
 const press = (page, name) => page.getByRole('button', { name }).click()
 
+async function onboard(page, phone?) {
+  await page.getByRole('radio', { name: 'Tenant' }).click()
+  await page.getByLabel('Full name').fill('Kavya Menon')
+  if (phone) await page.getByLabel('Phone number').fill(phone)
+  await press(page, 'Continue')
+  await page.getByText('About you').waitFor({ state: 'hidden' })
+}
+
 export default [
   { name: 'sign-in', as: null, path: '/', shows: 'look around', docs: true },
   {
@@ -24,6 +32,33 @@ export default [
     shows: 'Your name'
   },
   { name: 'profile-phone', as: 'tenant', path: '/profile/phone', shows: 'Send code' },
+  {
+    name: 'profile-phone-saved',
+    as: '+919160912346',
+    path: '/profile/phone',
+    async steps(page) {
+      await onboard(page)
+      await page.getByLabel('Phone number').fill('91609 12347')
+      await press(page, 'Send code')
+      await page.getByLabel('Code', { exact: true }).fill('000000')
+    },
+    shows: 'Your new number is saved'
+  },
+  { name: 'profile-email', as: 'tenant', path: '/profile/email', shows: 'Send code' },
+  {
+    name: 'sign-out-others',
+    as: 'tenant',
+    path: '/profile',
+    steps: (page) => press(page, 'Sign out other devices'),
+    shows: 'will need a new code'
+  },
+  {
+    name: 'prove-phone',
+    as: 'kavya@example.com',
+    path: '/',
+    steps: (page) => onboard(page, '91609 12348'),
+    shows: 'code sent to'
+  },
   {
     name: 'delete-account-refused',
     as: 'tenant',

@@ -1,9 +1,15 @@
 import { useState } from 'react'
 
+import { HOUR, SECOND } from '@/contract/time'
 import { isApiError, isTemporary, messageOf } from '@/lib/api/errors'
 import { formatCountdown } from '@/utils/time'
 
 import { useCountdown } from './useCountdown'
+
+const formatWait = (seconds: number): string =>
+  seconds * SECOND > HOUR
+    ? `${Math.ceil((seconds * SECOND) / HOUR)} hours`
+    : formatCountdown(seconds)
 
 interface Refusal {
   message: string | undefined
@@ -19,7 +25,7 @@ export function useRefusal(): Refusal {
   const [reason, setReason] = useState<string>()
   const [wait, startWaiting] = useCountdown()
   return {
-    message: wait > 0 ? `Too many tries. Try again in ${formatCountdown(wait)}` : reason,
+    message: wait > 0 ? `Too many tries. Try again in ${formatWait(wait)}` : reason,
     mustWait: wait > 0,
     show(error) {
       if (!isApiError(error) || isTemporary(error)) throw error

@@ -8,12 +8,16 @@ import { exchange } from '@/lib/api/transport'
 import { deleteSecret, readSecret, writeSecret } from '@/lib/device/secrets'
 import { createSignal } from '@/lib/signal'
 
+import { keepDeviceKey } from './deviceKey'
+
 const SECRET = 'credentials'
 
-// The server repeats its answer to a refresh for a minute, so a lost one is asked for again soon.
-const RETRY_PAUSES = [0.25, 1, 2, 4, 8, 15].map((seconds) => seconds * SECOND)
+// The server repeats its answer until the new token is used, so a later call can still ask again.
+const RETRY_PAUSES = [0.25, 1, 2].map((seconds) => seconds * SECOND)
 
-export interface Credentials extends Omit<Tokens, 'deviceKey'> {
+type TokenPair = Omit<Tokens, 'deviceKey'>
+
+export interface Credentials extends TokenPair {
   userId: string
   /** When to renew the access token, by this device's clock, which may differ from the server's. */
   renewAt: number
@@ -39,7 +43,7 @@ export function guardSignIn(): () => void {
   }
 }
 
-function toCredentials(userId: string, { accessToken, refreshToken }: Tokens): Credentials {
+function toCredentials(userId: string, { accessToken, refreshToken }: TokenPair): Credentials {
   const claims = accessToken.split('.')[1]?.replace(/-/g, '+').replace(/_/g, '/') ?? ''
   const times = attempt((): { iat: number; exp: number } => JSON.parse(atob(claims)))
   const lifetime = (!isError(times) && (times.exp - times.iat) * SECOND) || 5 * MINUTE
@@ -57,13 +61,15 @@ export async function restoreCredentials(): Promise<Credentials | null> {
   return credentials
 }
 
-export async function keepCredentials(userId: string, tokens: Tokens): Promise<void> {
+export async function keepCredentials(userId: string, tokens: TokenPair): Promise<void> {
   signIn = { credentials: toCredentials(userId, tokens) }
   await writeSecret(SECRET, JSON.stringify(signIn.credentials))
 }
 
-export async function forgetCredentials(): Promise<void> {
+/** Other tabs restart from the disk when the stored copy goes, so it goes after `saveState`. */
+export async function forgetCredentials(saveState: () => Promise<unknown>): Promise<void> {
   signIn = null
+  await saveState()
   await deleteSecret(SECRET)
 }
 
@@ -79,6 +85,7 @@ async function renew(renewing: SignIn, pauses = RETRY_PAUSES): Promise<void> {
     renewing.credentials = toCredentials(userId, tokens)
     await writeSecret(SECRET, JSON.stringify(renewing.credentials))
     tokensRenewed.emit(renewing.credentials)
+    await keepDeviceKey(tokens.deviceKey)
   } catch (error) {
     if (signIn === renewing && statusOf(error) === 401) signInRejected.emit()
     if (!isTemporary(error) || pauses.length === 0) throw error

@@ -1,8 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { waitFor } from '@testing-library/react-native'
+import { File, Paths } from 'expo-file-system'
 import * as SecureStore from 'expo-secure-store'
 
-import { getMe, refreshTokens, signOut as signOutCall } from '@/contract/accounts'
+import {
+  deleteMe,
+  getMe,
+  refreshTokens,
+  requestCode,
+  signOut as signOutCall,
+  verifyCode
+} from '@/contract/accounts'
 import { countUnreadNotifications } from '@/contract/notifications'
 import { getHealth } from '@/contract/system'
 import { accountApi } from '@/lib/api/account'
@@ -14,13 +22,15 @@ import { readDraft, saveDraft } from '@/lib/offline/drafts'
 import { store } from '@/lib/store'
 import { refusal, server, setNetwork, signInAs, userWith } from '@/lib/testing'
 
-import { signOut, startSession } from './lifecycle'
+import { deleteAccount, requestSignInCode, signOut, startSession } from './lifecycle'
 
 const RENEWED = { accessToken: 'access-2', refreshToken: 'refresh-2' }
 const unread = notificationsApi.endpoints.unreadNotifications
 const readUnread = () => store.dispatch(unread.initiate(undefined, { forceRefetch: true }))
 const cachedUnread = () => unread.select()(store.getState()).data
 const userId = () => store.getState().session.userId
+const onDisk = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
 
 function expireToken() {
   server.on(countUnreadNotifications, (_args, { Authorization }) =>
@@ -63,18 +73,90 @@ it('asks again when the reply to a refresh is lost, and keeps the drafts', async
   expect([userId(), readDraft('note')]).toEqual(['tenant-1', 'half written'])
 })
 
-it('signs out when the server rejects the refresh', async () => {
+describe('a sign-in that the server ends', () => {
+  const photo = () => new File(Paths.document, 'staged-photos', 'leak.jpg')
+
+  async function endOnServer() {
+    saveDraft('note', 'half written')
+    photo().create({ intermediates: true, overwrite: true })
+    expireToken()
+    server.on(refreshTokens, refusal(401))
+    await expect(call(countUnreadNotifications)).rejects.toMatchObject({ status: 401 })
+    await waitFor(async () => expect(await SecureStore.getItemAsync('credentials')).toBeNull())
+    expect(userId()).toBeNull()
+  }
+
+  it('keeps the drafts and their photos for the same person, and nothing else', async () => {
+    await endOnServer()
+    await waitFor(async () => expect(await onDisk()).not.toContain('Asha'))
+    expect(await onDisk()).toContain('half written')
+    await signInAs('tenant')
+    expect([readDraft('note'), photo().exists]).toEqual(['half written', true])
+  })
+
+  it('erases them when someone else signs in', async () => {
+    await endOnServer()
+    await signInAs('owner')
+    expect([readDraft('note'), photo().exists]).toEqual([undefined, false])
+  })
+
+  it('erases them when the reply to deleting the account was lost', async () => {
+    server.on(deleteMe, () => Promise.reject(new TypeError()))
+    await expect(deleteAccount()).rejects.toMatchObject({ status: 0 })
+    await endOnServer()
+    expect([readDraft('note'), photo().exists]).toEqual([undefined, false])
+  })
+
+  it('keeps them when deleting the account was refused', async () => {
+    server.on(deleteMe, refusal(409))
+    await expect(deleteAccount()).rejects.toMatchObject({ status: 409 })
+    await endOnServer()
+    expect(readDraft('note')).toBe('half written')
+  })
+})
+
+it('tells the server of an offline sign-out once it can, and keeps the token until then', async () => {
+  const pending = () => SecureStore.getItemAsync('pending-sign-outs')
+  await setNetwork(false)
+  await signOut()
+  expect([userId(), server.callsTo(signOutCall)]).toEqual([null, []])
+
+  server.on(signOutCall, refusal(503))
+  await setNetwork(true)
+  await waitFor(() => expect(server.callsTo(signOutCall)).toHaveLength(1))
+  expect(await pending()).toContain('refresh-1')
+
+  server.on(signOutCall, { ok: true })
+  await setNetwork(false)
+  await setNetwork(true)
+  await waitFor(async () => expect(await pending()).toBeNull())
+  expect(server.callsTo(signOutCall).at(-1)).toEqual({ refreshToken: 'refresh-1' })
+})
+
+it('gains a device key at a refresh, and sends it with codes after sign-out', async () => {
   expireToken()
-  server.on(refreshTokens, refusal(401))
-  await expect(call(countUnreadNotifications)).rejects.toMatchObject({ status: 401 })
-  await waitFor(() => expect(userId()).toBeNull())
+  server.on(refreshTokens, { ...RENEWED, deviceKey: 'device-1' })
+  await call(countUnreadNotifications)
+  await signOut()
+
+  server.on(requestCode, {})
+  await requestSignInCode('+919876543210')
+  await signInAs('tenant')
+  const sent = [server.callsTo(requestCode).at(-1), server.callsTo(verifyCode).at(-1)]
+  expect(sent.map(({ deviceKey }) => deviceKey)).toEqual(['device-1', 'device-1'])
+})
+
+it('follows a sign-in that has passed to the person’s own account', async () => {
+  server.on(getMe, userWith('owner'))
+  await store.dispatch(accountApi.endpoints.me.initiate())
+  await waitFor(() => expect(store.getState().session.user?.id).toBe('owner-1'))
+  const stored = JSON.parse(await SecureStore.getItemAsync('credentials'))
+  expect(stored).toMatchObject({ userId: 'owner-1', refreshToken: 'refresh-1' })
 })
 
 it('leaves nothing of the person on the device after sign-out', async () => {
   saveDraft('note', 'half written')
   await store.dispatch(accountApi.endpoints.me.initiate())
-  const onDisk = async () =>
-    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
   await waitFor(async () => expect(await onDisk()).toContain('half written'))
 
   await signOut()

@@ -2,11 +2,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { User } from '@/contract/accounts'
 
+/** The contact that someone is proving. It outlasts a restart, as reading the code can cause one. */
+export interface ContactBeingProven {
+  kind: 'either' | 'phone' | 'email'
+  identifier: string
+  /** Null once they have gone back to change it. */
+  sentAt: number | null
+}
+
 interface SessionState {
-  /** Whose drafts and cache this device holds. */
+  /** Who is signed in. */
   userId: string | null
   user: User | null
   demo: boolean
+  /** Whose drafts wait on this device, after their sign-in ended by itself. */
+  draftsOwnerId?: string
+  proving?: ContactBeingProven
 }
 
 const initialState: SessionState = { userId: null, user: null, demo: false }
@@ -17,6 +28,7 @@ export const sessionSlice = createSlice({
   reducers: {
     signedIn(state, { payload: userId }: PayloadAction<string>) {
       state.userId = userId
+      delete state.draftsOwnerId
     },
     userRead(state, { payload: user }: PayloadAction<User>) {
       if (user.id === state.userId) state.user = user
@@ -24,8 +36,18 @@ export const sessionSlice = createSlice({
     serverChecked(state, { payload }: PayloadAction<{ demo: boolean }>) {
       state.demo = payload.demo
     },
+    provingChanged(state, { payload }: PayloadAction<ContactBeingProven | undefined>) {
+      state.proving = payload
+    },
+    /** Unlike `signedOut`, it leaves the drafts. */
+    signInEnded: ({ demo, userId, draftsOwnerId }) => ({
+      ...initialState,
+      demo,
+      draftsOwnerId: userId ?? draftsOwnerId
+    }),
     signedOut: (state) => ({ ...initialState, demo: state.demo })
   }
 })
 
-export const { signedIn, userRead, serverChecked, signedOut } = sessionSlice.actions
+export const { signedIn, userRead, serverChecked, provingChanged, signInEnded, signedOut } =
+  sessionSlice.actions
