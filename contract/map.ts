@@ -32,6 +32,14 @@ export function boundsOf(points: readonly Point[]): Bounds | null {
   }
 }
 
+/** What both boxes hold. When they do not meet, nothing lies inside it. */
+export const overlapOf = (one: Bounds, other: Bounds): Bounds => ({
+  south: Math.max(one.south, other.south),
+  west: Math.max(one.west, other.west),
+  north: Math.min(one.north, other.north),
+  east: Math.min(one.east, other.east)
+})
+
 /** A tile's side in points. The bundled ones hold twice as many pixels, for sharp screens. */
 export const TILE_POINTS = 256
 export const TILE_PIXELS = 512

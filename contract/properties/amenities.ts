@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { text } from '../fields'
+import { readTyped } from '../typed'
 
 export const MAX_AMENITIES = 40
 export const MAX_AMENITY_LENGTH = 40
@@ -27,7 +28,9 @@ export const commonAmenities = [
 
 /** What spellings of one amenity share: "Wi-Fi", "wifi" and " WI FI" agree. */
 export const amenityKey = (name: string): string =>
-  name.toLowerCase().replace(/[\s,._\-‐-―]/g, '') || name
+  readTyped(name)
+    .toLowerCase()
+    .replace(/[\s,._-]/g, '') || name
 
 export const amenity = text('an amenity', { max: MAX_AMENITY_LENGTH })
 

@@ -18,8 +18,10 @@ export const searchProperties = endpoint({
     sort: z.enum(searchOrders, 'Sort by newest or cheapest').default('newest')
   }),
   response: pageOf(propertySummary).extend({
-    /** The place that was searched instead, when `q` matched nothing and looked like a typo. */
-    correctedTo: z.string().nullable()
+    /** The place that was read from `q`, when no listing is in a place of just that name. */
+    correctedTo: z.string().nullable(),
+    /** Whether `correctedTo` was looked for in street addresses, and not as an area or a city. */
+    byAddress: z.boolean()
   })
 })
 

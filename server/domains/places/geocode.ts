@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from '@/contract/geo'
 import type { AddressParts, GeocodeMatch, Precision } from '@/contract/places'
 
+import { isInMetroOf, SIDES } from './filters'
 import {
   centreOf,
   isWellKnown,
@@ -13,7 +14,6 @@ import {
 } from './gazetteer'
 import { isBigCity, placeKey, takeState } from './keys'
 import { isOneTypoFrom, searchNames } from './name-search'
-import { isInMetroOf, SIDES } from './resolve'
 import { spellingOf, takePostalCode, wordsOf } from './spelling'
 
 const MAX_KM_FROM_AREA_TO_CODE = 5
@@ -59,7 +59,7 @@ function townInAddress(address: string): string | undefined {
   const isTown = (text: string): boolean => named(text)[0]?.kind === 'city'
   const { words } = takeState(wordsOf(address))
   const ending = [words.slice(-2), words.slice(-1)].find(isBigCity)
-  return address.split(/[,\n]/).findLast(isTown) ?? ending?.join(' ')
+  return address.split(',').findLast(isTown) ?? ending?.join(' ')
 }
 
 function areaNamed(text: string, town: Locality): Locality | undefined {
@@ -82,7 +82,7 @@ function findArea(
   // Only a whole part counts, because "Whitefield Main Road" runs far from Whitefield. When the
   // area is given, the address is not read at all: its landmarks may lie elsewhere.
   if (!area) {
-    const parts = takePostalCode(address ?? '').rest.split(/[,\n]/)
+    const parts = takePostalCode(address ?? '').rest.split(',')
     return parts.map((part) => areaNamed(part, town)).findLast(Boolean)
   }
   const isLong = spellingOf(area).length >= MIN_LENGTH_TO_TRUST_A_TYPO

@@ -65,8 +65,19 @@ describe('names', () => {
     })
   })
 
+  it('finds any neighbourhood among other words, and reads them as no other city', () => {
+    const before = fc.constantFrom('', 'PG in', '2 bhk near', 'Zqvista Heights,', 'opp. SBI')
+    const after = fc.constantFrom('', 'metro station', 'for rent', 'main road', 'under 15000')
+    check(before, anyNeighbourhood, fc.boolean(), after, (head, area, withCity, tail) => {
+      const text = [head, area.name, withCity ? area.city : '', tail].join(' ')
+      const [first] = resolvePlace(text).otherReadings()
+      expect([area.name, labelOf(area)], text).toContain(first?.label)
+    })
+  })
+
   it('answers any text with a short list', () => {
     check(fc.string({ unit: 'binary', maxLength: 200 }), (text) => {
+      expect(resolvePlace(text).otherReadings().length).toBeLessThan(150)
       expect(suggestPlaces(text).length).toBeLessThanOrEqual(8)
       expect(resolvePlace(text).asTyped.length).toBeLessThanOrEqual(8)
       expect(geocode({ address: text, area: text, city: 'Pune' })?.label).toMatch(/Pune/)

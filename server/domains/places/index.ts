@@ -1,5 +1,7 @@
+export type { PlaceFilter } from './filters'
 export { geocode } from './geocode'
 export { placeKey } from './keys'
 export { nearestPlace } from './nearest'
-export { resolvePlace, type PlaceFilter, type ResolvedPlace } from './resolve'
+export type { Reading } from './readings'
+export { resolvePlace } from './resolve'
 export { suggestPlaces } from './suggest'

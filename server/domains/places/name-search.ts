@@ -15,7 +15,9 @@ interface Term {
 const MIN_TYPO_LENGTH = 4
 // So that "b" does not offer Mumbai.
 const MIN_ALIAS_LENGTH = 3
-const BONUS = { exact: 10, shortExact: 2, prefix: 0, typo: -0.5, partial: -1 }
+const BONUS = { exact: 10, shortExact: 2, prefix: 0, typo: -0.5, shortTypo: -2, partial: -1 }
+// Below this, "kora" is likelier to be half of Koramangala than a slip for Kota.
+const LONG_NAME_LENGTH = 6
 
 const namesOf = (locality: Locality): string[] => [locality.name, ...locality.aliases]
 
@@ -106,8 +108,9 @@ export function searchNames(typed: string): Locality[] {
   if (canHaveTypo && !localitiesSpelled(typed).some(isWellKnown)) {
     // While the text still begins a name, only a well-known place is worth a second guess.
     const beginsAName = scores.size > 0
+    const bonus = beginsAName && typed.length < LONG_NAME_LENGTH ? BONUS.shortTypo : BONUS.typo
     for (const term of termsNear(typed)) {
-      if (!beginsAName || isWellKnown(term.locality)) offer(term, BONUS.typo)
+      if (!beginsAName || isWellKnown(term.locality)) offer(term, bonus)
     }
     if (scores.size === 0) for (const term of termsStartingNear(typed)) offer(term, BONUS.typo)
   }

@@ -51,7 +51,15 @@ describe('suggestions', () => {
     ['salt lake sector 5', 'Salt Lake, Kolkata'],
     ['560 034', '560034'],
     ['goa', 'Panaji'],
-    ['manipal', 'Manipal']
+    ['manipal', 'Manipal'],
+    ['kora', 'Koramangala, Bengaluru'],
+    ['North Goa', 'Panaji'],
+    ['South Goa', 'Margao'],
+    ['Delhi NCR', 'Delhi'],
+    ['2 bhk near Marathalli bridge', 'Marathahalli, Bengaluru'],
+    ['pg in gachi', 'Gachibowli, Hyderabad'],
+    ['ಕೋರಮಂಗಲ', 'Koramangala, Bengaluru'],
+    ['५६० ०', '560001']
   ])('reads "%s" as %s', async (typed, label) => {
     expect((await suggest(typed))[0].label).toBe(label)
   })
@@ -62,7 +70,7 @@ describe('suggestions', () => {
     expect(names.slice(0, 3)).toEqual(['Mumbai', 'Delhi', 'Bengaluru'])
   })
 
-  it.each(['%', 'zzqqxx', '999999', 'Sector 63 Noida'])(
+  it.each(['%', 'zzqqxx', '999999', 'Sector 63 Noida', 'Civil Lines Nagpur', 'Mysore Road'])(
     'offers nothing for "%s"',
     async (typed) => {
       expect(await suggest(typed)).toEqual([])
@@ -93,6 +101,7 @@ describe('geocoding', () => {
     [{ area: 'Kharghar', city: 'Mumbai' }, 'area', 'Kharghar, Navi Mumbai'],
     [{ area: 'Malviya Nagar', city: 'Jaipur' }, 'area', 'Malviya Nagar, Jaipur'],
     [{ area: 'Marathahali', city: 'Bengaluru' }, 'area', 'Marathahalli, Bengaluru'],
+    [{ city: 'Pune', postalCode: '४११\u200d०४५' }, 'postal-code', 'Baner, Pune'],
     [{ city: 'Bengaluru', postalCode: '560 102' }, 'postal-code', 'HSR Layout, Bengaluru'],
     [{ address: '4 Lane 7 Navi Mumbai' }, 'city', 'Navi Mumbai, Maharashtra'],
     [{ city: 'Aurangabad', postalCode: '824101' }, 'city', 'Aurangabad, Bihar']

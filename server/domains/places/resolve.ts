@@ -1,63 +1,31 @@
-import { distanceKm } from '@/contract/geo'
+import { boundsAround, boundsOf, type Bounds } from '@/contract/map'
+import { isBlank } from '@/contract/typed'
 
-import { isWellKnown, labelOf, localitiesSpelled, type Locality } from './gazetteer'
+import { areaInCity, distinct, eitherKind, type PlaceFilter } from './filters'
+import { isWellKnown, labelOf, localitiesSpelled, postalCodes } from './gazetteer'
 import { cutsOf, placeKey, takeState } from './keys'
+import { MAX_WORDS, readMentions } from './mentions'
+import { readingsOf, type Reading } from './readings'
+import { regionSpelled } from './regions'
 import { takePostalCode, wordsOf } from './spelling'
-import { matchLocalities, townsOfState } from './suggest'
-
-type AreaInCity = Record<'areaKey' | 'cityKey', string>
-
-/** A `nameKey` is that of a listing's city or of its area. */
-export type PlaceFilter = { nameKey: string } | AreaInCity | { postalCode: string }
-
-interface Guess {
-  label: string
-  filters: PlaceFilter[]
-}
 
 export interface ResolvedPlace {
   /** The text taken at its word. A listing matches when it fits any of these. */
   asTyped: PlaceFilter[]
-  /** What a typo or half a name probably meant, for when no listing fits `asTyped`. */
-  guess: () => Guess | null
+  /** Set when a state is named to tell a place from its namesakes. */
+  within?: Bounds
+  /** What else it may mean, likeliest first, for when no listing fits `asTyped`. */
+  otherReadings: () => Reading[]
 }
 
-const MAX_FILTERS = 8
-const MAX_WORDS = 12
-export const SIDES = ['east', 'west']
-const SAME_METRO_KM = 45
+// A village can lie this far beyond its state's outermost town.
+const STATE_MARGIN_KM = 15
 
 const isTown = (key: string): boolean => localitiesSpelled(key).some(({ kind }) => kind === 'city')
 
-/** Andheri also means Andheri East and Andheri West. */
-function withSides(areaKey: string): string[] {
-  const isSplit = SIDES.some((side) => localitiesSpelled(areaKey + side).length > 0)
-  return isSplit ? [areaKey, ...SIDES.map((side) => placeKey(areaKey + side))] : [areaKey]
-}
-
-/** Whether people might give the area this town's name, as in "Kharghar, Mumbai". */
-export function isInMetroOf(area: Locality, town: Locality): boolean {
-  if (area.city === town.city) return true
-  // Neighbouring cities each have their own Sector 62.
-  if (/\d/.test(area.name) || area.state !== town.state) return false
-  return isWellKnown(area) && distanceKm(area, town) < SAME_METRO_KM
-}
-
-function areaInCity(areaKey: string, cityKey: string): AreaInCity[] {
-  const [town] = localitiesSpelled(cityKey)
-  const ownCities = localitiesSpelled(areaKey)
-    .filter((area) => area.kind === 'area' && town && isInMetroOf(area, town))
-    .map((area) => placeKey(area.city))
-  return [cityKey, ...ownCities].flatMap((city) =>
-    withSides(areaKey).map((area) => ({ cityKey: city, areaKey: area }))
-  )
-}
-
-const eitherKind = (key: string): PlaceFilter[] => withSides(key).map((nameKey) => ({ nameKey }))
-
 function readLiterally(text: string): PlaceFilter[] {
   const { words } = takeState(wordsOf(text))
-  if (words.length === 0) return text.trim() ? eitherKind(placeKey(text)) : []
+  if (words.length === 0) return isBlank(text) ? [] : eitherKind(placeKey(text))
   if (localitiesSpelled(words.join('')).length > 0) return eitherKind(placeKey(text))
 
   const keyOf = (part: string[]): string => placeKey(part.join(' '))
@@ -80,29 +48,55 @@ function readLiterally(text: string): PlaceFilter[] {
   return [...whole, ...pairs, ...(isUnderstood ? [] : anyCut)]
 }
 
-function distinct(filters: PlaceFilter[]): PlaceFilter[] {
-  const byContent = new Map(filters.map((filter) => [JSON.stringify(filter), filter]))
-  return [...byContent.values()].slice(0, MAX_FILTERS)
+/** Keeps "Nerul, Goa" out of Navi Mumbai, yet lets "Gurgaon, Delhi" be Gurugram. */
+function boundsOfState(words: string[]): Bounds | undefined {
+  const { words: rest, state } = takeState(words)
+  const towns = state ? regionSpelled(placeKey(state))?.towns : undefined
+  if (!towns) return undefined
+  const { city, area } = readMentions(rest)
+  const namesakes = (city ?? area)?.localities ?? localitiesSpelled(rest.join(''))
+  const inState = namesakes.filter((each) => each.state === state)
+  const isClear = city
+    ? inState.length === 0 || inState.some(isWellKnown)
+    : namesakes.length > 0 && inState.length === namesakes.length
+  if (isClear) return undefined
+  const corners = towns.flatMap((town) => {
+    const { south, west, north, east } = boundsAround(town, STATE_MARGIN_KM)
+    return [
+      { lat: south, lng: west },
+      { lat: north, lng: east }
+    ]
+  })
+  return boundsOf(corners) ?? undefined
 }
 
-function guessAt(text: string, asTyped: PlaceFilter[]): Guess | null {
-  const [best] = matchLocalities(text)
-  if (!best || townsOfState(text)) return null
-  const [key, bestCity] = [placeKey(best.name), placeKey(best.city)]
-  const isAlreadyCovered = asTyped.some((filter) =>
-    'nameKey' in filter
-      ? [key, bestCity].includes(filter.nameKey)
-      : 'areaKey' in filter && filter.areaKey === key && filter.cityKey === bestCity
-  )
-  if (isAlreadyCovered) return null
-  const filters = best.kind === 'city' ? eitherKind(key) : areaInCity(key, bestCity)
-  return { label: labelOf(best), filters: distinct(filters) }
-}
+/** A neighbourhood has several PIN codes, and its homes may all be under another. */
+const neighbourhoodsOf = (postalCode: string): Reading[] =>
+  (postalCodes.get(postalCode)?.areas ?? []).map((area) => ({
+    label: labelOf(area),
+    kind: 'name',
+    filters: areaInCity(placeKey(area.name), placeKey(area.city))
+  }))
 
 /** Turns a search box's text into keys, whether or not the index has heard of the place. */
 export function resolvePlace(text: string): ResolvedPlace {
   const { postalCode, rest } = takePostalCode(text)
-  if (postalCode) return { asTyped: [{ postalCode }], guess: () => guessAt(rest, []) }
-  const asTyped = distinct(readLiterally(text))
-  return { asTyped, guess: () => guessAt(text, asTyped) }
+  if (postalCode) {
+    const namedBeside = (): Reading[] =>
+      readingsOf(rest).filter(({ filters }) => filters.length > 0)
+    return {
+      asTyped: [{ postalCode }],
+      otherReadings: () => [...namedBeside(), ...neighbourhoodsOf(postalCode)]
+    }
+  }
+  const words = wordsOf(text)
+  const spelling = words.filter((word) => word !== 'india').join('')
+  const region = regionSpelled(spelling)
+  if (region)
+    return { asTyped: [...region.filters, { nameKey: spelling }], otherReadings: () => [] }
+  return {
+    asTyped: distinct(readLiterally(text)),
+    within: boundsOfState(words),
+    otherReadings: () => readingsOf(text)
+  }
 }

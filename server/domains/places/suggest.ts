@@ -1,19 +1,23 @@
 import type { Place } from '@/contract/places'
+import { isBlank, readDigits } from '@/contract/typed'
 
+import { isNumber, isWish } from './common-words'
+import { isInMetroOf } from './filters'
 import {
   addTo,
   centreOf,
   localities,
-  localitiesSpelled,
   postalCodes,
-  stateBySpelling,
   toPlace,
   type Locality,
   type PostalCodeEntry
 } from './gazetteer'
-import { placeKey, takeState } from './keys'
+import { isBigCity, takeState } from './keys'
+import { MAX_WORDS, readMentions, type Span } from './mentions'
 import { searchNames } from './name-search'
-import { spellingOf, takePostalCode, wordsOf } from './spelling'
+import { regionSpelled } from './regions'
+import { respelled } from './respell'
+import { joinInitials, takePostalCode, wordsOf } from './spelling'
 
 const MAX_SUGGESTIONS = 8
 
@@ -39,29 +43,50 @@ function postalCodePlace([code, entry]: [string, PostalCodeEntry]): Place {
   }
 }
 
-/** A state's towns, when the text names a state and no city, as "Goa" does. */
-export function townsOfState(text: string): Locality[] | undefined {
-  const spelling = spellingOf(text)
-  const state = stateBySpelling.get(spelling)
-  if (!state || localitiesSpelled(spelling).length > 0) return undefined
-  return localities.filter((locality) => locality.state === state && locality.kind === 'city')
+const withoutWishes = (words: string[]): string[] =>
+  words.filter((word) => !isWish(word) && !isNumber(word))
+
+/** The well-known place among other words, as in "PG near Forum Mall, Koramangala". */
+function mentionedIn(words: string[]): readonly Locality[] {
+  const { area, city, region } = readMentions(respelled(joinInitials(words).slice(-MAX_WORDS)))
+  if (area)
+    return area.localities.filter(
+      (each) => !city?.localities[0] || isInMetroOf(each, city.localities[0])
+    )
+  // Picking the city would wipe out the "Sector 63" or "OMR" that was typed beside it.
+  const isAllThereIs = ({ words: name }: Span): boolean =>
+    withoutWishes(words).length <= name.length
+  if (city && isAllThereIs(city)) return city.localities
+  return region && isAllThereIs(region) ? region.towns : []
 }
 
 /** The places that typed text may mean, likeliest first. */
-export function matchLocalities(text: string): readonly Locality[] {
-  const { words, state } = takeState(wordsOf(text))
-  if (words.length === 0) return []
-  const found = townsOfState(text) ?? searchNames(words.join(''))
-  if (found.length === 0) return localitiesSpelled(placeKey(text))
-  const inState = found.filter((locality) => locality.state === state)
-  return inState.length > 0 ? inState : found
+function matchLocalities(text: string): readonly Locality[] {
+  const typed = wordsOf(text)
+  const region = regionSpelled(typed.join(''))
+  if (region) return region.towns
+  const { words, state } = takeState(typed)
+  const byName = (some: string[]): Locality[] => (some.length > 0 ? searchNames(some.join('')) : [])
+  const attempts = [
+    () => byName(words),
+    () => mentionedIn(typed),
+    () => byName(withoutWishes(words))
+  ]
+  for (const attempt of attempts) {
+    const found = attempt()
+    const inState = found.filter((locality) => locality.state === state)
+    // A big city is still meant when its state is given wrongly, as in "Gurgaon, Delhi".
+    const likely = !state ? found : inState.length > 0 ? inState : isBigCity(words) ? found : []
+    if (likely.length > 0) return likely
+  }
+  return []
 }
 
 export function suggestPlaces(text: string): Place[] {
-  if (text.trim() === '') return localities.slice(0, MAX_SUGGESTIONS).map(toPlace)
+  if (isBlank(text)) return localities.slice(0, MAX_SUGGESTIONS).map(toPlace)
 
   const { postalCode, rest } = takePostalCode(text)
-  const digits = postalCode ?? text.replace(/[\s-]/g, '')
+  const digits = postalCode ?? readDigits(text)
   const codes = /^\d{3,6}$/.test(digits)
     ? (codesByDistrict.get(digits.slice(0, 3)) ?? []).filter(([code]) => code.startsWith(digits))
     : []

@@ -10,12 +10,12 @@ import {
 } from '@/contract/properties'
 
 import type { Context } from '../../context'
-import { builtForShape, onlyRow } from '../../db/database'
+import { builtForShape, builtOnce, onlyRow } from '../../db/database'
 import { jsonListOf, type Fields } from '../../db/json'
 import { NIL_ID } from '../../db/paging'
 import { properties } from '../../db/schema/properties'
 import { searchEntries } from '../../db/schema/search'
-import { mergedPage, walks } from './shelf-queries'
+import { given, mergedPage, walks } from './shelf-queries'
 import type { Region } from './shelves'
 import { summaryFields, type Moment, type SummaryRow } from './summaries'
 
@@ -99,3 +99,32 @@ export const findSummaries = finderOf<SummaryRow>(
   summaryFields,
   sql`join ${properties} on ${properties.id} = ${id}`
 )
+
+// Each shelf is one step into an index. `case` keeps the planner from sorting the shelf instead.
+const firstInhabited = builtOnce((db) =>
+  db
+    .select({ position: sql<number>`asked.position::int` })
+    .from(
+      sql`unnest(${given('places', 'text[]')}) with ordinality as asked (place, position),
+        unnest(${given('types', 'text[]')}) as type,
+        lateral (select from ${searchEntries} where ${searchEntries.shelf} = shelf_of(place, type)
+          and case when ${lat} between ${given('south', 'float8')} and ${given('north', 'float8')}
+          and ${lng} between ${given('west', 'float8')} and ${given('east', 'float8')} then true end
+          order by ${searchEntries.createdAt} limit 1) as entry`
+    )
+    .orderBy(sql`asked.position`)
+    .limit(1)
+    .prepare('first_inhabited_place')
+)
+
+/** The index of the first list of places to hold any listing, whatever the filters, or -1. */
+export async function firstWithListings(
+  { db }: Context,
+  lists: string[][],
+  bounds = WORLD
+): Promise<number> {
+  const values = { places: lists.flat(), types: propertyTypes, ...bounds }
+  const [first] = await firstInhabited(db).execute(values)
+  const listOfEach = lists.flatMap((places, index) => places.map(() => index))
+  return (first && listOfEach[first.position - 1]) ?? -1
+}

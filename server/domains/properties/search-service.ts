@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { endOfStay } from '@/contract/bookings/stays'
+import { overlapOf } from '@/contract/map'
 import type { Page, PageQuery } from '@/contract/paging'
 import {
   amenityKey,
@@ -17,7 +18,7 @@ import { invalid } from '../../errors'
 import { momentAt } from '../bookings/conditions'
 import { resolvePlace, type PlaceFilter } from '../places'
 import { newestCursor } from './queries'
-import { findPins, findSummaries, type Criteria } from './search-queries'
+import { findPins, findSummaries, firstWithListings, type Criteria } from './search-queries'
 import { regionOf, type Region } from './shelves'
 import { presentSummary, type Summary } from './summaries'
 
@@ -52,35 +53,54 @@ function positionOf(order: SearchOrder, cursor: string | undefined): Partial<Cri
   return { dearerThan, lastId }
 }
 
-async function hasListingsIn(ctx: Context, filters: PlaceFilter[]): Promise<boolean> {
-  const search = { region: regionOf(filters), criteria: momentAt(ctx.clock.now()), limit: 1 }
-  return (await findPins(ctx, { ...search, order: 'newest' })).length > 0
+interface Searched {
+  correctedTo: string | null
+  byAddress: boolean
 }
 
-/** Takes the text at its word, and as a typo only when no listing at all is in such a place. */
+const AS_TYPED: Searched = { correctedTo: null, byAddress: false }
+
+/**
+ * Takes the text at its word, and reads it another way only when no listing at all is in such a
+ * place. Filters play no part in the choice, so narrowing a search never moves it.
+ */
 async function findInPlace<Row>(
   ctx: Context,
   { q, bounds }: SearchFilters,
   findIn: (region: Region) => Promise<Row[]>
-): Promise<{ rows: Row[]; correctedTo: string | null }> {
-  const find = (filters: PlaceFilter[]): Promise<Row[]> => findIn(regionOf(filters, bounds))
-  const { asTyped, guess } = resolvePlace(q ?? '')
+): Promise<Searched & { rows: Row[] }> {
+  const { asTyped, within, otherReadings } = resolvePlace(q ?? '')
+  const find = (filters: PlaceFilter[]): Promise<Row[]> =>
+    findIn(regionOf(filters, bounds && within ? overlapOf(bounds, within) : (bounds ?? within)))
   const rows = await find(asTyped)
-  const meant = rows.length ? null : guess()
-  if (!meant || (await hasListingsIn(ctx, asTyped))) {
-    return { rows, correctedTo: null }
+  const readings = rows.length ? [] : otherReadings()
+  if (readings.length === 0) return { rows, ...AS_TYPED }
+
+  const places = [asTyped, ...readings.map(({ filters }) => filters)].map(
+    (filters) => regionOf(filters).places
+  )
+  const first = await firstWithListings(ctx, places, within)
+  if (first === 0) return { rows, ...AS_TYPED }
+  const meant = readings[first - 1]
+  if (!meant) {
+    const known = readings.find(({ kind }) => kind === 'known')
+    return { rows, correctedTo: known?.label ?? null, byAddress: false }
   }
-  return { rows: await find(meant.filters), correctedTo: meant.label }
+  return {
+    rows: await find(meant.filters),
+    correctedTo: meant.label,
+    byAddress: meant.kind === 'address'
+  }
 }
 
 export async function search(
   ctx: Context,
   query: SearchFilters & PageQuery & { sort: SearchOrder },
   readerId?: string
-): Promise<Page<Summary> & { correctedTo: string | null }> {
+): Promise<Page<Summary> & Searched> {
   const { sort: order, limit } = query
   const criteria = Object.assign(criteriaOf(ctx, query, readerId), positionOf(order, query.cursor))
-  const { rows, correctedTo } = await findInPlace(ctx, query, (region) =>
+  const { rows, correctedTo, byAddress } = await findInPlace(ctx, query, (region) =>
     findSummaries(ctx, { region, criteria, order, limit: limit + 1 })
   )
   const { items, nextCursor } = toPage(
@@ -88,7 +108,7 @@ export async function search(
     limit,
     ({ createdAt, rentMonthly, id }) => [order === 'newest' ? createdAt : rentMonthly, id]
   )
-  return { items, nextCursor, correctedTo }
+  return { items, nextCursor, correctedTo, byAddress }
 }
 
 export async function pinsInView(

@@ -10,7 +10,8 @@ import { keepsBedFromReader } from '../bookings/conditions'
 
 const { shelf, id, createdAt, rentMonthly, lat, lng } = entries
 
-const given = (name: string, type: string): SQL => sql`${sql.placeholder(name)}::${sql.raw(type)}`
+export const given = (name: string, type: string): SQL =>
+  sql`${sql.placeholder(name)}::${sql.raw(type)}`
 
 const inputs = {
   shelves: sql`array(select shelf_of(place, type)

@@ -19,6 +19,10 @@ export interface Region {
 function spell(filter: PlaceFilter): string {
   if ('postalCode' in filter) return `pin ${filter.postalCode}`
   if ('nameKey' in filter) return `name ${filter.nameKey}`
+  if ('postalRegion' in filter) return `region ${filter.postalRegion}`
+  if ('addressTerm' in filter) {
+    return `address ${filter.addressTerm}${filter.cityKey ? ` in ${filter.cityKey}` : ''}`
+  }
   return `area ${filter.areaKey} in ${filter.cityKey}`
 }
 
