@@ -45,13 +45,22 @@ export const receivedInvitation = sentInvitation.extend({
 })
 export type ReceivedInvitation = Received<typeof receivedInvitation>
 
+/** Without it, inviting a number that waits under another name or property is a 409. */
+export const replacesInvitation = z.boolean('Give true or false').optional()
+export const ALREADY_INVITED = 'already_invited'
+
 export const inviteStaff = endpoint({
   method: 'POST',
   path: '/staff',
   summary: 'Invite a phone number to join your staff',
   access: ['owner'],
   creates: true,
-  body: z.object({ phone, name: personName, trades: trades.default([]) }),
+  body: z.object({
+    phone,
+    name: personName,
+    trades: trades.default([]),
+    replace: replacesInvitation
+  }),
   response: sentInvitation
 })
 

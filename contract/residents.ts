@@ -4,7 +4,7 @@ import { personName } from './accounts'
 import { phone } from './contacts'
 import { endpoint } from './endpoint'
 import { day, idParams, optionalText } from './fields'
-import { sentInvitation } from './invitations'
+import { replacesInvitation, sentInvitation } from './invitations'
 import { addMonths } from './time'
 
 export const MAX_WAITING_RESIDENTS = 1000
@@ -18,7 +18,8 @@ export const newResident = z.object({
   room: optionalText(40),
   startDate: day,
   /** The last day included. */
-  endDate: day
+  endDate: day,
+  replace: replacesInvitation
 })
 
 interface StayProblem {

@@ -2,18 +2,11 @@ import type { ReactElement } from 'react'
 
 import { EmptyState, type EmptyStateProps } from '@/components/common/EmptyState'
 import { QueryScreen, Screen } from '@/components/common/Screen'
+import { NotLivingThereYet } from '@/components/residents/NotLivingThereYet'
 import { TicketForm } from '@/components/tickets/form/TicketForm'
 import { useMe } from '@/hooks/common/useMe'
 import { useTicketSitesQuery } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
-
-const NO_BOOKING: EmptyStateProps = {
-  icon: 'home-outline',
-  title: 'You need an active booking',
-  message:
-    'Already living somewhere? Ask the owner to add you as a resident, by your phone number.',
-  action: { label: 'See my bookings', onPress: () => openLink('/bookings') }
-}
 
 const NO_PROPERTY: EmptyStateProps = {
   icon: 'business-outline',
@@ -34,7 +27,7 @@ export default function NewTicketScreen(): ReactElement {
           <TicketForm title={title} sites={items} />
         ) : (
           <Screen title={title}>
-            <EmptyState {...(isTenant ? NO_BOOKING : NO_PROPERTY)} />
+            {isTenant ? <NotLivingThereYet /> : <EmptyState {...NO_PROPERTY} />}
           </Screen>
         )
       }

@@ -4,10 +4,12 @@ import { Controller } from 'react-hook-form'
 import { Button } from '@/components/common/Button'
 import { FormText } from '@/components/common/FormFields'
 import { DayField } from '@/components/common/PickerFields'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { announceInvited } from '@/components/staff/invitationMessage'
 import { InviteeFields } from '@/components/staff/InviteeFields'
+import { useReplaceQuestion } from '@/components/staff/useReplaceQuestion'
 import { endOfStay } from '@/contract/bookings/stays'
 import type { PropertySummary } from '@/contract/properties/records'
 import { newResident } from '@/contract/residents'
@@ -30,9 +32,11 @@ interface Props {
 export function ResidentForm({ properties, propertyId }: Props): ReactElement {
   const today = dayOf(useNow())
   const [invite] = useInviteResidentMutation()
+  const replacing = useReplaceQuestion()
+  const draftKey = `resident:${propertyId ?? 'any'}`
   const form = useApiForm({
     schema: newResident,
-    draftKey: `resident:${propertyId ?? 'any'}`,
+    draftKey,
     defaultValues: {
       propertyId: propertyId ?? (properties.length === 1 ? properties[0]?.id : ''),
       name: '',
@@ -42,7 +46,7 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
       endDate: endOfStay(today, 'month', AGREEMENT_MONTHS)
     },
     async onSubmit(resident): Promise<void> {
-      announceInvited(await invite(resident).unwrap())
+      announceInvited(await replacing.send((replace) => invite({ ...resident, replace }).unwrap()))
       // A PG has many residents to add, so the property and dates stay for the next one.
       form.reset({ ...resident, name: '', phone: '', room: '' })
     }
@@ -53,6 +57,7 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
       title="Add resident"
       offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
+      <RestoredDraft draftKeys={[draftKey]} onDiscard={form.discard} />
       <Text variant="detail">
         Once they accept, they take a bed and can report repairs. Their rent stays outside the app.
       </Text>
@@ -98,6 +103,7 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
           />
         )}
       />
+      {replacing.dialog}
     </Screen>
   )
 }

@@ -12,16 +12,23 @@ import { formatPhone } from '@/contract/contacts'
 import type { ReceivedInvitation } from '@/contract/invitations'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '@/lib/api/invitations'
-import { openLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
 import { datesOfStay, placeOfStay } from './stayWording'
 import { describeTrades } from './trades'
 
-export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactElement {
+interface Props {
+  invitation: ReceivedInvitation
+  /** False where the person came to do something that accepting lets them do. */
+  opensBooking?: boolean
+}
+
+export function InvitationCard({ invitation, opensBooking = true }: Props): ReactElement {
   const { id, ownerName, ownerPhone, trades, stay, obstacle } = invitation
   const { role } = useMe()
+  const { openLink } = useScreenLinks()
   const roleChange = useDisclosure()
   const declining = useDisclosure()
   const [acceptInvitation] = useAcceptInvitationMutation()
@@ -30,7 +37,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
 
   async function accept(): Promise<void> {
     const { bookingId } = await acceptInvitation({ id }).unwrap()
-    if (bookingId) openLink(`/bookings/${bookingId}`)
+    if (bookingId && opensBooking) openLink(`/bookings/${bookingId}`)
     toast.success(stay ? 'Your stay is confirmed' : `You joined ${ownerName}’s staff`)
   }
 

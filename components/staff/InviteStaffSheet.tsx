@@ -11,14 +11,16 @@ import { useInviteStaffMutation } from '@/lib/api/invitations'
 
 import { announceInvited } from './invitationMessage'
 import { InviteeFields } from './InviteeFields'
+import { useReplaceQuestion } from './useReplaceQuestion'
 
 export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>): ReactElement {
   const [invite] = useInviteStaffMutation()
+  const replacing = useReplaceQuestion()
   const form = useApiForm({
     schema: inviteStaff.body,
     defaultValues: { name: '', phone: '', trades: [] },
     async onSubmit(invitee): Promise<void> {
-      announceInvited(await invite(invitee).unwrap())
+      announceInvited(await replacing.send((replace) => invite({ ...invitee, replace }).unwrap()))
       onClose()
       form.discard()
     }
@@ -34,6 +36,7 @@ export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>)
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
       <InviteeFields form={form} />
       <FormChips multiple form={form} name="trades" label="Trades" options={CATEGORY_OPTIONS} />
+      {replacing.dialog}
     </Sheet>
   )
 }

@@ -27,6 +27,13 @@ export const SIGNED_OUT: ApiError = {
   message: 'Sign in again to continue.'
 }
 
+/** The person said no when asked, which is no failure to announce. */
+export const CALLED_OFF: ApiError = {
+  status: 409,
+  code: 'called_off',
+  message: 'Nothing was sent.'
+}
+
 export const UNEXPECTED_ANSWER: ApiError = {
   status: 502,
   code: 'unexpected_answer',

@@ -125,6 +125,19 @@ const ofOwnerAndKind = and(
   eq(invitations.kind, placeholder('kind'))
 )
 
+/** The waiting invitation that `storeInvitation` would replace. */
+export async function earlierInvitation(
+  ctx: Context,
+  { ownerId, kind, phone }: Draft
+): Promise<Invitation | undefined> {
+  const rows = await ctx.db
+    .select(described)
+    .from(invitations)
+    .where(and(ofOwnerAndKind, isWaiting, eq(invitations.phone, phone)))
+    .execute({ ownerId, kind, now: now(ctx) })
+  return rows.map(withStay)[0]
+}
+
 const deleteEarlier = builtOnce((db) =>
   db
     .delete(invitations)

@@ -1,7 +1,10 @@
 import { lte, type SQL } from 'drizzle-orm'
 
-import { INVITATION_DAYS } from '@/contract/invitations'
+import { formatPhone } from '@/contract/contacts'
+import { ALREADY_INVITED, INVITATION_DAYS } from '@/contract/invitations'
+import { placeLabel } from '@/contract/tickets/wording'
 import { after, DAY, HOUR } from '@/contract/time'
+import { readTyped } from '@/contract/typed'
 
 import { announce } from '../../announce'
 import { inTransaction, type Caller, type Context } from '../../context'
@@ -15,6 +18,7 @@ import { forgetNotifications, linkAbout } from '../erasure/notifications'
 import {
   countWaitingForOthers,
   deleteInvitations,
+  earlierInvitation,
   storeInvitation,
   takeInvitation,
   type Draft,
@@ -52,17 +56,32 @@ function inviteeNotice({ ownerName, stay }: Invitation): { title: string; body: 
     : { title: 'Invitation to join a team', body: `${ownerName} invited you to join their staff.` }
 }
 
+/** Inviting the same person to the same place again only renews or corrects their invitation. */
+async function assertReplacesNoOne(tx: Context, draft: Draft): Promise<void> {
+  const earlier = await earlierInvitation(tx, draft)
+  if (!earlier) return
+  const { name, phone, stay, propertyId } = earlier
+  const isSameName = readTyped(name).toLowerCase() === readTyped(draft.name).toLowerCase()
+  if (isSameName && propertyId === (draft.propertyId ?? null)) return
+  const place = stay ? placeLabel(stay.propertyTitle, stay.room) : 'your staff'
+  throw conflict(
+    ALREADY_INVITED,
+    `${name} is already invited to ${place} on ${formatPhone(phone)}.`
+  )
+}
+
 /** The owner's row must be locked, so that the quota holds. */
 export async function sendInvitation(
   tx: Context,
   owner: UserRow,
-  invitee: Omit<Draft, 'ownerId'>,
+  { replace, ...invitee }: Omit<Draft, 'ownerId'> & { replace?: boolean },
   quota: Quota
 ): Promise<Invitation> {
   const draft = { ...invitee, ownerId: owner.id }
   if (owner.role !== 'owner') throw forbidden()
   if (!owner.phone) throw conflict('phone_unproven', 'Confirm your own phone number first')
   if (owner.phone === draft.phone) throw invalid('phone', 'That is your own number')
+  if (!replace) await assertReplacesNoOne(tx, draft)
   if ((await countWaitingForOthers(tx, draft)) >= quota.places) {
     throw conflict('too_many_invitations', quota.whenFull)
   }

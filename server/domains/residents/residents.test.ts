@@ -42,6 +42,29 @@ describe('an owner adding a resident', () => {
     expect((await add({ phone: server.newPhone() })).body.error.code).toBe('dates_unavailable')
   })
 
+  it('is asked before one number’s invitation goes to another name or property', async () => {
+    const { owner, add } = await ownerOf({ type: 'pg', title: 'Sunrise PG', bedrooms: 5 })
+    const elsewhere = await addListing(server, owner)
+    const number = { phone: '9160912345' }
+    const waiting = async () => (await owner.get('/invitations')).items
+    await add(number)
+
+    for (const other of [{ name: 'Kavya' }, { propertyId: elsewhere.id }]) {
+      const { status, body } = await add(number, other)
+      expect([status, body.error.code]).toEqual([409, 'already_invited'])
+      expect(body.error.message).toMatch(
+        /^Meera is already invited to .*Sunrise PG.* on \+91 91609 12345/
+      )
+    }
+    await add(number, { name: ' MEERA', room: '205' })
+    expect(await waiting()).toMatchObject([{ name: 'MEERA', stay: { room: '205' } }])
+    await add(number, { name: 'Kavya', replace: true })
+    expect(await waiting()).toMatchObject([{ name: 'Kavya' }])
+
+    await owner.post('/staff', { ...number, name: 'Ravi' })
+    expect((await owner.try.post('/staff', { ...number, name: 'Mani' })).status).toBe(409)
+  })
+
   it.each([
     ['endDate', { endDate: '2027-01-05' }],
     ['endDate', { startDate: '2027-07-01' }],
