@@ -7,7 +7,7 @@ import type { FieldErrors } from 'react-hook-form'
 
 import type { Point } from '@/contract/geo'
 import { MAX_LISTING_PHOTOS, type Property } from '@/contract/properties'
-import { getVisitSettings } from '@/contract/visits'
+import { getVisitSettings, visitReviewPath } from '@/contract/visits'
 import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
 import { usePhotoDraft, type PhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
@@ -30,6 +30,7 @@ import { openLink } from '@/lib/navigation'
 import { readDraft } from '@/lib/offline/drafts'
 import { photoDraftKey, type DraftPhoto } from '@/lib/photos/photoDraft'
 import { toast } from '@/lib/toast'
+import { hasVisitsToReview } from '@/lib/visits/review'
 import { plural } from '@/utils/text'
 
 import { useSavedPhotosFollowed } from './useSavedPhotosFollowed'
@@ -72,7 +73,7 @@ export function useListingEditor(listing?: Property): ListingEditor {
   const [resumed, setResumed] = useState(hasDraft)
   const photos = usePhotoDraft(draftKey, { max: MAX_LISTING_PHOTOS, existing: listing?.photos })
   useSavedPhotosFollowed(draftKey, listing?.photos)
-  const { goBack } = useScreenLinks()
+  const { goBack, replaceLink } = useScreenLinks()
   const [geocode] = useLazyGeocodeQuery()
   const [create] = useCreatePropertyMutation()
   const [update] = useUpdatePropertyMutation()
@@ -126,7 +127,9 @@ export function useListingEditor(listing?: Property): ListingEditor {
       // The listing's own screen shows them too, so a failure here loses nothing.
       warnOfCollisions(listing.id).catch(noop)
     }
-    goBack()
+    const isPaused = listing?.status === 'available' && values.status !== 'available'
+    if (isPaused && (await hasVisitsToReview(listing.id))) replaceLink(visitReviewPath(listing.id))
+    else goBack()
   }
 
   const form = useApiForm({

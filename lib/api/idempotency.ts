@@ -7,7 +7,7 @@ import { isOnline } from '@/lib/offline/connectivity'
 import { draftSaved, type Drafts } from '@/lib/offline/draftsSlice'
 
 import { send } from './call'
-import { isLostReply, isTemporary } from './errors'
+import { isLostReply, isTemporary, statusOf } from './errors'
 import { recoverAnswer } from './lostReplies'
 
 /** As long as a draft's uploads last, after which its request would differ anyway. */
@@ -52,7 +52,8 @@ export async function sendOnce(
     remember()
     return answer
   } catch (error) {
-    if (!isTemporary(error)) remember()
+    // A sign-in that ends by itself keeps the draft, whose first sending may have arrived.
+    if (!isTemporary(error) && statusOf(error) !== 401) remember()
     throw error
   }
 }

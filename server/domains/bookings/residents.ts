@@ -5,6 +5,7 @@ import { addDays, dayOf, daysBetween } from '@/contract/time'
 import { inTransaction, type Context } from '../../context'
 import type { BookingRow } from '../../db/schema/bookings'
 import { conflict, invalid, notFound } from '../../errors'
+import { reviewVisitsAfterBooking } from '../visits/listing-changes'
 import { datesUnavailable, findBed, lockBeds } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
 import { lockBooking, lockTenant } from './locks'
@@ -36,7 +37,7 @@ export function bookResident(
     const bed = await findBed(tx, property, stay)
     if (!bed) throw datesUnavailable()
 
-    return addBookingRow(tx, {
+    const booking = await addBookingRow(tx, {
       ...stay,
       propertyId,
       tenantId,
@@ -52,6 +53,8 @@ export function bookResident(
       deposit: 0,
       total: 0
     })
+    await reviewVisitsAfterBooking(tx, property, booking)
+    return booking
   })
 }
 
