@@ -1,36 +1,49 @@
 import { useState, type ReactElement } from 'react'
 
+import { IconButton } from '@/components/common/IconButton'
 import { Screen } from '@/components/common/Screen'
 import { ActionBar } from '@/components/tickets/detail/ActionBar'
 import { FaultSummary } from '@/components/tickets/detail/FaultSummary'
 import { GettingThere } from '@/components/tickets/detail/GettingThere'
 import { Plan } from '@/components/tickets/detail/Plan'
 import { Progress } from '@/components/tickets/detail/Progress'
-import { GroupedReports, LinkedTickets } from '@/components/tickets/detail/Related'
-import { Timeline } from '@/components/tickets/detail/Timeline'
+import { GroupedReports, LinkedTickets, LostReports } from '@/components/tickets/detail/Related'
+import { EarlierAttempts, Timeline } from '@/components/tickets/detail/Timeline'
 import { Verdict } from '@/components/tickets/detail/Verdict'
 import { TicketSheets, type SheetName } from '@/components/tickets/sheets/TicketSheets'
 import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
+import { isForRole } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 
 export default function TicketScreen(): ReactElement {
-  const { role } = useMe()
+  const { role } = useViewer()
   const [shown, show] = useState<SheetName>()
   return (
     <TicketQueryScreen>
       {(ticket, refetch) => (
         <Screen
           title={ticketName(ticket)}
+          actions={
+            isForRole('edit', role) && (
+              <IconButton
+                icon="create-outline"
+                label="Change category or room"
+                onPress={() => show('edit')}
+              />
+            )
+          }
           onRefresh={refetch}
           footer={<ActionBar ticket={ticket} show={show} />}>
           <FaultSummary ticket={ticket} />
+          <LostReports ticket={ticket} show={show} />
           {role === 'staff' && <GettingThere ticket={ticket} />}
           <Progress ticket={ticket} />
           {role === 'tenant' ? <Verdict ticket={ticket} /> : <Plan ticket={ticket} show={show} />}
           <LinkedTickets ticket={ticket} />
           {role !== 'staff' && <GettingThere ticket={ticket} />}
           <GroupedReports ticket={ticket} />
+          <EarlierAttempts ticket={ticket} />
           <Timeline ticket={ticket} />
           <TicketSheets ticket={ticket} shown={shown} onClose={() => show(undefined)} />
         </Screen>

@@ -116,6 +116,72 @@ describe('a ticket’s screen', () => {
   })
 })
 
+describe('a ticket’s sheets', () => {
+  const radio = (name) => screen.findByRole('radio', { name })
+  const resident = (id, number, tenantName) => ({
+    id,
+    number,
+    tenantName,
+    room: null,
+    description: 'Dry',
+    waitingOn: null
+  })
+
+  test('open on the ticket as it stands, and never on a choice that was abandoned', async () => {
+    const ticket = await open('owner')
+    server.on(calls.triageTicket, ticket)
+    await press(/^Due/)
+    await press(/^Emergency/, 'radio')
+    await press('Close')
+    await press('Add a note')
+    await press('Private', 'tab')
+    await press('Close')
+
+    await press('Add a note')
+    expect(await screen.findByText('The tenant reads this, and is notified.')).toBeVisible()
+    await press('Close')
+    await press(/^Due/)
+    expect(await radio(/^Normal/)).toBeChecked()
+    await press('Save')
+    await waitFor(() => expect(server.callsTo(calls.triageTicket)).toEqual([{ id: ticket.id }]))
+  })
+
+  test('bring back a note for the owner as an unsaved draft, still for the owner', async () => {
+    await open('staff', { ...WITH_SUNIL, waitingOn: 'part' })
+    await press(/^Hold-up/)
+    await press('Waiting on the owner', 'radio')
+    await type('Note (optional)', 'New element Rs 2400, ok?')
+    // It would send the note to those who were told of the part.
+    expect(button('No longer waiting')).toBeNull()
+    screen.unmount()
+
+    await renderScreen(<TicketScreen />, { params: { id: 'ticket-7' } })
+    await press(/^Hold-up/)
+    expect(await radio('Waiting on the owner')).toBeChecked()
+    expect(screen.getByText('Only the owner and the assignee read this.')).toBeVisible()
+    await press('Discard')
+    await press('Yes, discard')
+    await waitFor(async () => expect(await radio('Waiting on a part')).toBeChecked())
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('')
+  })
+
+  test('ask which resident a group waits on', async () => {
+    const reports = [resident('a', 1, 'Asha'), resident('b', 2, 'Bilal')]
+    const ticket = await open('staff', { ...WITH_SUNIL, tenantId: null, reportCount: 2, reports })
+    server.on(calls.setTicketHoldUp, ticket)
+    await press(/^Hold-up/)
+    await press('Waiting on a resident', 'radio')
+    await press('Save')
+    expect(await screen.findByText('Choose who you are waiting on')).toBeVisible()
+    await press('#2 Bilal', 'checkbox')
+    expect(screen.getByText('This goes to Bilal, and to no other resident.')).toBeVisible()
+    await press('Save')
+    await waitFor(() =>
+      expect(server.callsTo(calls.setTicketHoldUp)).toMatchObject([{ reportIds: ['b'] }])
+    )
+  })
+})
+
 describe('the new-ticket form', () => {
   async function fillIn() {
     server.on(calls.listSites, pageWith(HOME))
@@ -164,8 +230,8 @@ describe('the new-ticket form', () => {
     screen.unmount()
     await renderScreen(<NewTicketScreen />)
     expect(await screen.findByDisplayValue('The kitchen tap drips all night')).toBeVisible()
-    await press('Discard draft')
     await press('Discard')
+    await press('Yes, discard')
     screen.unmount()
     await renderScreen(<NewTicketScreen />)
     expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('')

@@ -8,7 +8,7 @@ import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT, MAX_TICKETS_AT_ONCE } from './rules
 import { entryPermissions, holdUps, ticketStatuses, urgencies } from './terms'
 
 export const MAX_TITLE = 80
-export const MAX_ROOM = 40
+const MAX_ROOM = 40
 const MAX_SEARCH = 100
 export const NOBODY = 'none'
 
@@ -86,6 +86,8 @@ export type NewNote = z.output<typeof newNote>
 
 export const triage = z.object({ urgency: urgency.optional(), dueAt: instant.optional() })
 export type Triage = z.output<typeof triage>
+
+export const NOBODY_CHOSEN = 'Choose who you are waiting on'
 
 export const holdUp = z.object({
   waitingOn: z.enum(holdUps, 'Choose part, tenant or owner').nullable(),

@@ -68,6 +68,10 @@ export function dueTimeOnChange(
 export const isRepairLate = (ticket: { repairAt: Instant | null; dueAt: Instant }): boolean =>
   !!ticket.repairAt && millis(ticket.repairAt) > millis(ticket.dueAt)
 
+/** The ids of a group's reports whose residents it waits on. */
+export const awaitedAmong = (reports: { id: string; waitingOn: HoldUp | null }[] = []): string[] =>
+  reports.filter(({ waitingOn }) => waitingOn === 'tenant').map(({ id }) => id)
+
 /** The team is the owner and the assignee. The others read a note along with the team. */
 export type Readers = 'team' | 'awaited' | 'reporters'
 

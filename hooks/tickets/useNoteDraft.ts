@@ -1,3 +1,4 @@
+import { isBlank } from '@/contract/typed'
 import { useDraft } from '@/hooks/common/useDraft'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
 
@@ -7,5 +8,5 @@ export const noteDraftKey = (ticketId: string): string => `ticket-note:${ticketI
 export function useHasUnsentNote(ticketId: string): boolean {
   const [words] = useDraft(noteDraftKey(ticketId), '')
   const [photos] = useDraft<unknown[]>(photoDraftKey(noteDraftKey(ticketId)), [])
-  return words.trim() !== '' || photos.length > 0
+  return !isBlank(words) || photos.length > 0
 }

@@ -34,6 +34,7 @@ function change<E extends Endpoint>(
 const ticketWrites = api.injectEndpoints({
   endpoints: (build) => ({
     createTicket: change(build, calls.createTicket),
+    editTicket: change(build, calls.editTicket),
     assignTicket: change(build, calls.assignTicket),
     assignTickets: write(build, calls.assignTickets, 'ticket'),
     changeTicketStatus: change(build, calls.changeTicketStatus),
@@ -61,6 +62,7 @@ export const {
 
 export const {
   useCreateTicketMutation,
+  useEditTicketMutation,
   useAssignTicketMutation,
   useAssignTicketsMutation,
   useChangeTicketStatusMutation,

@@ -35,6 +35,8 @@ export const ticketWith = (fields = {}) => ({
   reportCount: 0,
   followUpId: null,
   followUpOfId: null,
+  followUpOfGroup: null,
+  hasLostReports: false,
   isRepeat: false,
   cover: null,
   createdAt: hoursFromNow(-2),

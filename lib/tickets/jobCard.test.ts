@@ -39,3 +39,10 @@ test('a phone number in the description stays behind, however it is spaced', () 
     { seed: 20270106 }
   )
 })
+
+test('a follow-up’s card has the complaint, without a number written in another script', () => {
+  const events = [{ note: 'Same. Call ९८४५० १२३४५' }]
+  expect(jobCardOf(ticketWith({ followUpOfId: 'ticket-6', events }))).toContain(
+    'Not fixed last time: Same. Call [number removed]'
+  )
+})

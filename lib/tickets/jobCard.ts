@@ -4,24 +4,32 @@ import type { Ticket } from '@/contract/tickets/records'
 import { URGENCY_LABELS } from '@/contract/tickets/terms'
 import { placeLabel } from '@/contract/tickets/wording'
 import { formatDayAndTime } from '@/contract/time'
+import { readTyped } from '@/contract/typed'
 
-import { entryPhrase } from './phrases'
+import { complaintOf, entryPhrase } from './phrases'
 
 // Tenants often leave their number in the description: "call me on 98450 12345".
 const PHONE_NUMBER = /\+?\d(?:[\s().-]{0,4}\d){9,}/g
 
-const withoutPhones = (words: string): string => words.replace(PHONE_NUMBER, '[number removed]')
+/** Words that hold a number, in any script, are given as they read. Others stay as written. */
+function withoutPhones(words: string): string {
+  const read = readTyped(words)
+  const cleaned = read.replace(PHONE_NUMBER, '[number removed]')
+  return cleaned === read ? words : cleaned
+}
 
 /** Plain text for a tradesperson without the app. It takes no notes, costs or tenant's details. */
 export function jobCardOf(ticket: Ticket): string {
   const { number, category, urgency, title, description, place, repairAt, dueAt, people } = ticket
   const entry = entryPhrase(ticket)
+  const complaint = complaintOf(ticket)
   const owner = people?.owner
   const paragraphs = [
     [
       `Job #${number}: ${CATEGORY_LABELS[category]} (${URGENCY_LABELS[urgency].toLowerCase()})`,
       title !== description && title,
-      withoutPhones(description)
+      withoutPhones(description),
+      complaint && `Not fixed last time: ${withoutPhones(complaint)}`
     ],
     [
       placeLabel(ticket.propertyTitle, ticket.room && withoutPhones(ticket.room)),

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/contract/time'
 
-import { duePhrase, holdUpPhrase } from './phrases'
+import { duePhrase, holdUpPhrase, standingPhrase } from './phrases'
 
 const NOW = Date.parse('2027-01-06T04:00:00Z')
 
@@ -8,7 +8,11 @@ test.each([
   [5_000, 'Due in 1 min'],
   [0, 'Overdue by 1 min'],
   [-59 * MINUTE, 'Overdue by 59 min'],
-  [47.9 * HOUR, 'Due in 47 h'],
+  [59.9 * MINUTE, 'Due in 1 h'],
+  [95 * MINUTE, 'Due in 1 h 35 min'],
+  [4 * HOUR - 5_000, 'Due in 4 h'],
+  [2 * DAY - 5_000, 'Due in 2 days'],
+  [7 * DAY - 5_000, 'Due in 7 days'],
   [-3 * DAY, 'Overdue by 3 days']
 ])('a due time %d ms away reads "%s"', (away, phrase) => {
   expect(duePhrase({ status: 'assigned', dueAt: new Date(NOW + away).toISOString() }, NOW)).toBe(
@@ -16,8 +20,36 @@ test.each([
   )
 })
 
-test('only the person who is holding a ticket up reads "you"', () => {
-  expect(holdUpPhrase('tenant', 'tenant', '2027-01-08')).toBe('Waiting on you, expected Fri 8 Jan')
-  expect(holdUpPhrase('tenant', 'owner')).toBe('Waiting on the tenant')
-  expect(holdUpPhrase('owner', 'owner')).toBe('Waiting on you')
+test('only the person who is holding a ticket up reads "you", and a group names its resident', () => {
+  const on = (waitingOn, more = {}) => ({ waitingOn, reportCount: 0, ...more })
+  expect(holdUpPhrase(on('tenant'), 'tenant', '2027-01-08')).toBe(
+    'Waiting on you, expected Fri 8 Jan'
+  )
+  expect(holdUpPhrase(on('tenant'), 'owner')).toBe('Waiting on the tenant')
+  expect(holdUpPhrase(on('owner'), 'owner')).toBe('Waiting on you')
+
+  const reports = [
+    on('tenant', { id: 'a', tenantName: 'Asha' }),
+    on(null, { id: 'b', tenantName: 'Bilal' })
+  ]
+  expect(holdUpPhrase(on('tenant', { reportCount: 2, reports }), 'staff')).toBe('Waiting on Asha')
+  expect(holdUpPhrase(on('tenant', { reportCount: 2 }), 'staff')).toBe('Waiting on a resident')
+})
+
+test('a started job’s new holder is working on it only once they have done something', () => {
+  const after = (...happenings) =>
+    standingPhrase(
+      {
+        ...{ status: 'in_progress', assigneeId: 'suresh', assigneeName: 'Suresh' },
+        events: happenings.map(([kind, actorId]) => ({ kind, actorId }))
+      },
+      { id: 'asha', role: 'tenant' }
+    )
+  const [started, handed] = [
+    ['status', 'owner'],
+    ['reassigned', 'owner']
+  ]
+  expect(after(started, handed, ['note', 'asha'])).toBe('Handed over to Suresh')
+  expect(after(started, handed, ['note', 'suresh'])).toBe('Suresh is working on it')
+  expect(after(handed, started)).toBe('Suresh is working on it')
 })

@@ -1,17 +1,21 @@
 import type { Role } from '@/contract/endpoint'
 import type { Ticket, TicketSummary } from '@/contract/tickets/records'
-import { isOpen, isOverdue } from '@/contract/tickets/rules'
-import { ENTRY_LABELS, type HoldUp } from '@/contract/tickets/terms'
+import { awaitedAmong, isOpen, isOverdue } from '@/contract/tickets/rules'
+import { ENTRY_LABELS } from '@/contract/tickets/terms'
 import { holdUpLabel } from '@/contract/tickets/wording'
 import { DAY, dayOf, formatTime, HOUR, MINUTE, type Instant } from '@/contract/time'
 import { plural } from '@/utils/text'
 import { formatNearDay, formatTimeOfDay } from '@/utils/time'
 
-/** "40 min", "5 h", "3 days". */
-export function formatSpan(span: number): string {
-  if (span < HOUR) return `${Math.max(1, Math.floor(span / MINUTE))} min`
-  if (span < 2 * DAY) return `${Math.floor(span / HOUR)} h`
-  return plural(Math.floor(span / DAY), 'day')
+import { namesAmong } from './readers'
+
+/** "40 min", "1 h 20 min", "5 h", "3 days", each to the nearest. */
+function formatSpan(span: number): string {
+  const minutes = Math.max(1, Math.round(span / MINUTE))
+  if (minutes < 60) return `${minutes} min`
+  if (minutes > 60 && minutes < 120) return `1 h ${minutes - 60} min`
+  const hours = Math.round(span / HOUR)
+  return hours < 48 ? `${hours} h` : plural(Math.round(span / DAY), 'day')
 }
 
 /** "Tomorrow, 10:00 am", which never wraps within the time. */
@@ -34,25 +38,45 @@ export const entryPhrase = ({ entryPermission, entryHours }: Ticket): string =>
     .filter(Boolean)
     .join('. ')
 
-/** The person who is holding it up reads "Waiting on you". */
-export const holdUpPhrase = (waitingOn: HoldUp, role: Role, until?: string | null): string =>
-  holdUpLabel(waitingOn, until).replace(`the ${role}`, 'you')
+type HeldUp = Pick<Ticket, 'waitingOn' | 'reportCount' | 'reports'>
+
+/** The person who is holding it up reads "Waiting on you". A group names its residents if it can. */
+export function holdUpPhrase(ticket: HeldUp, role: Role, until?: string | null): string | null {
+  const { waitingOn, reportCount, reports } = ticket
+  if (!waitingOn) return null
+  const residents =
+    waitingOn === 'tenant' && reportCount > 0
+      ? namesAmong(ticket, awaitedAmong(reports)) || 'a resident'
+      : undefined
+  return holdUpLabel(waitingOn, until, waitingOn === role ? 'you' : residents)
+}
+
+/** A started job that changes hands is not being worked on until its new holder does something. */
+function isJustHandedOver({ events, assigneeId }: Ticket): boolean {
+  const latest = events.findLast(
+    ({ kind, actorId }) => kind === 'reassigned' || kind === 'status' || actorId === assigneeId
+  )
+  return latest?.kind === 'reassigned'
+}
 
 /** Where the ticket stands, in a line. */
-export function standingPhrase(
-  { status, assigneeId, assigneeName }: TicketSummary,
-  me: { id: string; role: Role }
-): string {
-  const isMine = assigneeId === me.id
-  const name = isMine ? 'you' : assigneeName
+export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): string {
+  const isMine = ticket.assigneeId === me.id
+  const name = isMine ? 'you' : ticket.assigneeName
   return {
     submitted: me.role === 'owner' ? 'Nobody is on this yet' : 'Sent to the owner',
     assigned: `Assigned to ${name}`,
-    in_progress: `${isMine ? 'You are' : `${name} is`} working on it`,
+    in_progress: isJustHandedOver(ticket)
+      ? `Handed over to ${name}`
+      : `${isMine ? 'You are' : `${name} is`} working on it`,
     completed: `Fixed by ${name}`,
     cancelled: 'Cancelled'
-  }[status]
+  }[ticket.status]
 }
+
+/** What the tenant said when they opened this ticket with "Not fixed". */
+export const complaintOf = ({ followUpOfId, events }: Ticket): string | null =>
+  (followUpOfId && events[0]?.note) || null
 
 /** The heading that a ticket stands under in the owner's inbox. These follow the server's order. */
 export function inboxHeading(ticket: TicketSummary, now: number): string {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { Callout } from '@/components/common/Callout'
 import { PhotoStrip } from '@/components/common/PhotoStrip'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
@@ -8,6 +9,7 @@ import type { Ticket } from '@/contract/tickets/records'
 import { placeLabel } from '@/contract/tickets/wording'
 import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
+import { complaintOf } from '@/lib/tickets/phrases'
 
 import { flagsOf, TicketFlags } from '../TicketFlags'
 
@@ -15,10 +17,15 @@ import { flagsOf, TicketFlags } from '../TicketFlags'
 const HEADLINE_LENGTH = 110
 
 export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
-  const { title, description, photos } = ticket
+  const { title, description, photos, fromReports, reports = [] } = ticket
+  const complaint = complaintOf(ticket)
   const headline = title ?? description
-  // The hold-up has a fuller line of its own, beneath the progress.
-  const flags = flagsOf({ ...ticket, waitingOn: null }, useViewer().role, useNow())
+  // These three have fuller lines of their own further down.
+  const untold = { waitingOn: null, hasLostReports: false, followUpOfGroup: null }
+  // A group is not fixed while any of its residents says so.
+  const followUpId =
+    ticket.followUpId ?? reports.find((each) => each.followUpId)?.followUpId ?? null
+  const flags = flagsOf({ ...ticket, ...untold, followUpId }, useViewer().role, useNow())
   return (
     <View className="gap-3">
       <TicketFlags flags={flags} />
@@ -29,8 +36,13 @@ export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
         {headline !== description && <Text selectable>{description}</Text>}
         <IconLine icon="location-outline" text={placeLabel(ticket.propertyTitle, ticket.room)} />
       </View>
+      {!!complaint && (
+        <Callout tone="accent" icon="thumbs-down" title="Not fixed last time" message={complaint} />
+      )}
       <PhotoStrip
-        photos={photos.filter(({ stage }) => stage === 'fault')}
+        photos={[...photos, ...(fromReports?.photos ?? [])].filter(
+          ({ stage }) => stage === 'fault'
+        )}
         label="Photo of the fault"
         size={112}
       />

@@ -6,10 +6,11 @@ import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { formatRupees } from '@/contract/money'
 import { isOpen } from '@/contract/tickets/rules'
-import { HOLD_UP_LABELS, URGENCY_LABELS } from '@/contract/tickets/terms'
+import { URGENCY_LABELS } from '@/contract/tickets/terms'
 import { useNow } from '@/hooks/common/useNow'
 import { useAllowed } from '@/hooks/tickets/useAllowed'
-import { formatMoment } from '@/lib/tickets/phrases'
+import { useViewer } from '@/hooks/tickets/useViewer'
+import { formatMoment, holdUpPhrase } from '@/lib/tickets/phrases'
 
 import type { TicketPartProps } from '../sheets/TicketSheets'
 
@@ -47,8 +48,9 @@ function Tile({ icon, label, value, onPress }: TileProps): ReactElement {
 /** What the owner and the assignee decide, each a tap from its sheet. */
 export function Plan({ ticket, show }: TicketPartProps): ReactElement | null {
   const now = useNow()
+  const { role } = useViewer()
   const may = useAllowed(ticket)
-  const { status, assigneeName, urgency, dueAt, repairAt, waitingOn } = ticket
+  const { status, assigneeName, urgency, dueAt, repairAt } = ticket
   if (ticket.parentId || status === 'cancelled') return null
 
   const editCosts = may('editCosts') && ((): void => show('costs'))
@@ -79,7 +81,7 @@ export function Plan({ ticket, show }: TicketPartProps): ReactElement | null {
           <Tile
             icon="pause-circle-outline"
             label="Hold-up"
-            value={waitingOn ? HOLD_UP_LABELS[waitingOn] : 'None'}
+            value={holdUpPhrase(ticket, role) ?? 'None'}
             onPress={() => show('holdUp')}
           />
         </>

@@ -51,7 +51,8 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
 export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
   const me = useViewer()
   const now = useNow()
-  const { status, repairAt, waitingOn, waitingUntil, events } = ticket
+  const { status, repairAt, waitingUntil, events } = ticket
+  const holdUp = holdUpPhrase(ticket, me.role, waitingUntil)
   const { icon, tone } = STATUS_LOOKS[status]
   const lastMove = events.findLast(({ kind }) => kind === 'status' || kind === 'reassigned')
   return (
@@ -73,13 +74,7 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
       {isOpen(status) && !!repairAt && (
         <IconLine icon="calendar" tone="info" text={`Repair: ${formatMoment(repairAt, now)}`} />
       )}
-      {waitingOn && (
-        <IconLine
-          icon="pause-circle"
-          tone="warning"
-          text={holdUpPhrase(waitingOn, me.role, waitingUntil)}
-        />
-      )}
+      {!!holdUp && <IconLine icon="pause-circle" tone="warning" text={holdUp} />}
     </View>
   )
 }

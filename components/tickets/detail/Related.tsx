@@ -1,18 +1,30 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
+import type { BadgeProps } from '@/components/common/Badge'
+import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
 import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
 import type { Ticket } from '@/contract/tickets/records'
-import { roomLabel, ticketLink } from '@/contract/tickets/wording'
+import { isOpen } from '@/contract/tickets/rules'
+import { groupName, ticketLink } from '@/contract/tickets/wording'
 import { useMe } from '@/hooks/common/useMe'
+import { useAllowed } from '@/hooks/tickets/useAllowed'
 import { openLink } from '@/lib/navigation'
+import { residentOf } from '@/lib/tickets/readers'
+
+import type { TicketPartProps } from '../sheets/TicketSheets'
+import { TicketFlags, verdictFlags } from '../TicketFlags'
+
+const AWAITED: BadgeProps = { label: 'Waiting on them', icon: 'pause-circle', tone: 'warning' }
 
 const opener = (id: string) => (): void => openLink(ticketLink(id))
 
 /** The group that a ticket follows, and the tickets before and after a "Not fixed". */
 export function LinkedTickets({ ticket }: { ticket: Ticket }): ReactElement | null {
   const { role } = useMe()
-  const { parentId, parentTitle, followUpId, followUpOfId } = ticket
+  const { parentId, parentTitle, followUpId, followUpOfId, followUpOfGroup: group } = ticket
   if (!parentId && !followUpId && !followUpOfId) return null
   // The other attempt may have been someone else's task.
   const toAttempt = (id: string) => (role === 'staff' ? undefined : opener(id))
@@ -31,9 +43,9 @@ export function LinkedTickets({ ticket }: { ticket: Ticket }): ReactElement | nu
         <Row
           icon="return-up-back"
           tone="accent"
-          title="The first attempt"
-          detail="That repair did not hold"
-          onPress={toAttempt(followUpOfId)}
+          title={group ? groupName(group) : 'The first attempt'}
+          detail={`That ${group ? 'common-area ' : ''}repair did not hold`}
+          onPress={toAttempt(group && role === 'owner' ? group.id : followUpOfId)}
         />
       )}
       {!!followUpId && (
@@ -53,14 +65,45 @@ export const GroupedReports = ({ ticket: { reports } }: { ticket: Ticket }): Rea
   reports?.length ? (
     <Section ruled title="Reported by" className="gap-1">
       <Rows>
-        {reports.map(({ id, number, room, tenantName, description }) => (
-          <Row
-            key={id}
-            title={room ? `${tenantName} · ${roomLabel(room)}` : tenantName}
-            detail={`#${number} ${description}`}
-            onPress={opener(id)}
-          />
-        ))}
+        {reports.map((report) => {
+          const flags = [
+            ...(report.waitingOn === 'tenant' ? [AWAITED] : []),
+            ...verdictFlags(report)
+          ]
+          return (
+            <View key={report.id} className={flags.length ? 'pb-2.5' : undefined}>
+              <Row
+                title={residentOf(report)}
+                detail={`#${report.number} ${report.description}`}
+                onPress={opener(report.id)}
+              />
+              <TicketFlags flags={flags} />
+            </View>
+          )
+        })}
       </Rows>
     </Section>
   ) : null
+
+/** A group stays open when its reports go, since the fault may still be there. */
+export function LostReports({ ticket, show }: TicketPartProps): ReactElement | null {
+  const may = useAllowed(ticket)
+  if (!ticket.hasLostReports || !isOpen(ticket.status)) return null
+  return (
+    <Callout
+      tone="warning"
+      title="No reports left"
+      message="Every report in this group was cancelled or taken out. Check whether the fault is still there.">
+      {may('cancel') && (
+        <Button
+          small
+          needsNetwork
+          variant="link"
+          label="Cancel this ticket"
+          onPress={() => show('cancel')}
+          className="-my-2 -ml-2 self-start"
+        />
+      )}
+    </Callout>
+  )
+}

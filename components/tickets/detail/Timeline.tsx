@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -6,12 +7,13 @@ import { IconTile } from '@/components/common/Icon'
 import { PhotoStrip } from '@/components/common/PhotoStrip'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
-import type { Ticket, TicketEvent, TicketPhoto } from '@/contract/tickets/records'
-import type { EventKind } from '@/contract/tickets/terms'
-import { headlineOf } from '@/contract/tickets/wording'
+import type { LinkedEvent, Ticket, TicketEvent, TicketPhoto } from '@/contract/tickets/records'
+import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
+import { headlineOf, holdUpLabel, placeLabel } from '@/contract/tickets/wording'
 import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { formatMoment } from '@/lib/tickets/phrases'
+import { namesAmong } from '@/lib/tickets/readers'
 import { cn } from '@/utils/classes'
 
 import { STATUS_LOOKS, type Look } from '../looks'
@@ -55,19 +57,27 @@ function EventPhotos({ photos }: { photos: TicketPhoto[] }): ReactElement {
   )
 }
 
+type AnyEvent = TicketEvent | LinkedEvent
+
 interface EntryProps {
-  event: TicketEvent
+  event: AnyEvent
+  headline: string
   photos: TicketPhoto[]
   isLast: boolean
   now: number
 }
 
-function Entry({ event, photos, isLast, now }: EntryProps): ReactElement {
+function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactElement {
   const me = useMe()
   const { kind, actorId, actorName, note } = event
   const { icon, tone } = kind === 'status' ? STATUS_LOOKS[event.toStatus] : LOOKS[kind]
   const actor = actorId === me.id ? 'You' : actorId ? actorName || 'Deleted account' : 'Automatic'
-  const when = formatMoment(event.at, now)
+  const isPrivate = event.private || event.privateNote
+  const caption = [
+    kind !== 'note' && actor,
+    'ticketNumber' in event && placeLabel(`#${event.ticketNumber}`, event.room),
+    formatMoment(event.at, now)
+  ]
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center">
@@ -77,16 +87,18 @@ function Entry({ event, photos, isLast, now }: EntryProps): ReactElement {
       <View className={cn('flex-1 gap-2', !isLast && 'pb-5')}>
         <View className="flex-row items-start gap-2">
           <View className="flex-1">
-            <Text variant="label">{kind === 'note' ? actor : headlineOf(event)}</Text>
-            <Text variant="caption">{kind === 'note' ? when : `${actor} · ${when}`}</Text>
+            <Text variant="label">{kind === 'note' ? actor : headline}</Text>
+            <Text variant="caption">{caption.filter(Boolean).join(' · ')}</Text>
           </View>
-          {event.private && <Badge label="Private" icon="lock-closed" />}
+          {isPrivate && (
+            <Badge label={event.private ? 'Private' : 'Private note'} icon="lock-closed" />
+          )}
         </View>
         {!!note && (
           <View
             className={cn(
               'max-w-full self-start rounded-xl rounded-tl-none px-3 py-2',
-              event.private ? 'bg-warning-soft' : 'bg-surface'
+              isPrivate ? 'bg-warning-soft' : 'bg-surface'
             )}>
             <Text selectable className="text-[15px] leading-5">
               {note}
@@ -99,16 +111,25 @@ function Entry({ event, photos, isLast, now }: EntryProps): ReactElement {
   )
 }
 
+interface HistoryProps {
+  title: string
+  /** Oldest first. */
+  events: AnyEvent[]
+  photos: TicketPhoto[]
+  describe?: (event: AnyEvent) => string
+}
+
 /** Newest first, so that what has just happened needs the least scrolling. */
-export function Timeline({ ticket: { events, photos } }: { ticket: Ticket }): ReactElement {
+function History({ title, events, photos, describe = headlineOf }: HistoryProps): ReactElement {
   const now = useNow()
   return (
-    <Section ruled title="Timeline">
-      <View role="list" aria-label="Timeline">
+    <Section ruled title={title}>
+      <View role="list" aria-label={title}>
         {[...events].reverse().map((event) => (
           <Entry
             key={event.id}
             event={event}
+            headline={describe(event)}
             photos={photos.filter(
               ({ eventId, stage }) => eventId === event.id && stage !== 'fault'
             )}
@@ -119,4 +140,41 @@ export function Timeline({ ticket: { events, photos } }: { ticket: Ticket }): Re
       </View>
     </Section>
   )
+}
+
+const REPORT_HEADLINES: Partial<Record<TicketStatus, string>> = {
+  submitted: 'Reported',
+  cancelled: 'Report cancelled'
+}
+
+/** A group's has what was said on its reports woven in. */
+export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
+  const { id, events, photos, fromReports = { events: [], photos: [] } } = ticket
+
+  function describe(event: AnyEvent): string {
+    const { reportIds, waitingUntil } = event.details
+    if (reportIds)
+      return holdUpLabel('tenant', waitingUntil, namesAmong(ticket, reportIds) || 'a resident')
+    const isReportsMove = event.ticketId !== id && event.kind === 'status'
+    return (isReportsMove && REPORT_HEADLINES[event.toStatus]) || headlineOf(event)
+  }
+
+  return (
+    <History
+      title="Timeline"
+      events={sortBy([...events, ...fromReports.events], 'at')}
+      photos={[...photos, ...fromReports.photos]}
+      describe={describe}
+    />
+  )
+}
+
+export function EarlierAttempts({ ticket }: { ticket: Ticket }): ReactElement | null {
+  const { earlierAttempts, followUpOfId } = ticket
+  // The complaint that opened this ticket stands at the top of the screen.
+  const events = earlierAttempts?.events.filter(
+    ({ kind, ticketId }) => kind !== 'not_fixed' || ticketId !== followUpOfId
+  )
+  if (!earlierAttempts || !events?.length) return null
+  return <History title="What was tried" events={events} photos={earlierAttempts.photos} />
 }

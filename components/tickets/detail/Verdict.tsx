@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Text } from '@/components/common/Text'
 import { TextField } from '@/components/common/TextField'
 import type { Ticket } from '@/contract/tickets/records'
@@ -9,9 +10,10 @@ import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useDraft } from '@/hooks/common/useDraft'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useAllowed } from '@/hooks/tickets/useAllowed'
 import { useRateTicketMutation, useSayNotFixedMutation } from '@/lib/api/tickets'
-import { openLink } from '@/lib/navigation'
+import { TENANTS_READERS } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
 
 import { WritingSheet, type Writing } from '../sheets/WritingSheet'
@@ -20,7 +22,8 @@ import { Stars } from '../Stars'
 function Rating({ id }: { id: string }): ReactElement {
   const [rate] = useRateTicketMutation()
   const [rating, setRating] = useState(0)
-  const [note, setNote, discardNote] = useDraft(`ticket-rating:${id}`, '')
+  const draftKey = `ticket-rating:${id}`
+  const [note, setNote, discardNote] = useDraft(draftKey, '')
 
   async function send(): Promise<void> {
     await rate({ id, rating, note }).unwrap()
@@ -36,8 +39,10 @@ function Rating({ id }: { id: string }): ReactElement {
       <Stars value={rating} onChange={setRating} />
       {rating > 0 && (
         <>
+          <RestoredDraft draftKeys={[draftKey]} onDiscard={discardNote} />
           <TextField
             label="Anything to add? (optional)"
+            hint={TENANTS_READERS}
             value={note}
             onChangeText={setNote}
             maxLength={MAX_TICKET_TEXT}
@@ -53,6 +58,7 @@ function Rating({ id }: { id: string }): ReactElement {
 export function Verdict({ ticket }: { ticket: Ticket }): ReactElement {
   const { id } = ticket
   const may = useAllowed(ticket)
+  const { openLink } = useScreenLinks()
   const complaint = useDisclosure()
   const [sayNotFixed] = useSayNotFixedMutation()
 
@@ -76,9 +82,10 @@ export function Verdict({ ticket }: { ticket: Ticket }): ReactElement {
         {...complaint}
         mayBeEmpty
         title="Not fixed?"
-        subtitle="This opens a linked ticket and tells the owner"
+        subtitle="This opens a new ticket with your first description and photos"
         draftKey={`ticket-not-fixed:${id}`}
         label="What is still wrong? (optional)"
+        readers={TENANTS_READERS}
         sendLabel="Open a new ticket"
         onSend={complain}
       />

@@ -5,13 +5,14 @@ import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
 import type { Site } from '@/contract/tickets/records'
 import { ticketLink } from '@/contract/tickets/wording'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useSayMeTooMutation } from '@/lib/api/tickets'
-import { replaceLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
 /** Saves a resident from reporting what the owner already knows. */
 export function CommonFaults({ faults }: { faults: Site['commonFaults'] }): ReactElement | null {
   const [sayMeToo] = useSayMeTooMutation()
+  const { replaceLink } = useScreenLinks()
   if (faults.length === 0) return null
 
   async function join(id: string): Promise<void> {

@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormText } from '@/components/common/FormFields'
 import { PhotoPicker } from '@/components/common/PhotoPicker'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
@@ -15,8 +16,10 @@ import { useApiForm } from '@/hooks/common/useApiForm'
 import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useChangeTicketStatusMutation, useFixTicketMyselfMutation } from '@/lib/api/tickets'
-import { goBack } from '@/lib/navigation'
+import { photoDraftKey } from '@/lib/photos/photoDraft'
+import { whoReads } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
 
 import { CostFields, costsOf, typedCosts } from '../CostFields'
@@ -30,13 +33,16 @@ interface Props {
 }
 
 export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
-  const { id, number, tenantId, reportCount } = ticket
+  const { id, number } = ticket
+  const { role } = useViewer()
+  const { goBack } = useScreenLinks()
   const draftKey = `ticket-completion:${id}`
-  const before = usePhotoDraft(`${draftKey}:before`, { max: MAX_TICKET_PHOTOS })
-  const after = usePhotoDraft(`${draftKey}:after`, { max: MAX_TICKET_PHOTOS })
+  const [beforeKey, afterKey] = [`${draftKey}:before`, `${draftKey}:after`]
+  const before = usePhotoDraft(beforeKey, { max: MAX_TICKET_PHOTOS })
+  const after = usePhotoDraft(afterKey, { max: MAX_TICKET_PHOTOS })
   const [changeStatus] = useChangeTicketStatusMutation()
   const [fixMyself] = useFixTicketMyselfMutation()
-  const refusal = obstacle(byMyself ? 'fixMyself' : 'complete', ticket, useViewer().role, useNow())
+  const refusal = obstacle(byMyself ? 'fixMyself' : 'complete', ticket, role, useNow())
 
   const form = useApiForm({
     schema,
@@ -53,6 +59,12 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
     }
   })
 
+  function discard(): void {
+    form.discard()
+    before.clear()
+    after.clear()
+  }
+
   return (
     <Screen
       title={byMyself ? 'I fixed it myself' : 'Complete the job'}
@@ -67,6 +79,10 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
           onPress={form.submit}
         />
       }>
+      <RestoredDraft
+        draftKeys={[draftKey, photoDraftKey(beforeKey), photoDraftKey(afterKey)]}
+        onDiscard={discard}
+      />
       {!!refusal && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful && (
         <Callout tone="warning" message={refusal} />
       )}
@@ -76,7 +92,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         name="note"
         label="What was done? (optional)"
         placeholder="e.g. Replaced the washer and tested it"
-        hint={tenantId || reportCount ? 'Whoever reported it sees this' : undefined}
+        hint={whoReads(ticket, role)}
         inputClassName="min-h-20"
       />
       <PhotoPicker draft={before} label="Before photos" />

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { FormChips, FormText } from '@/components/common/FormFields'
-import { IconButton } from '@/components/common/IconButton'
 import { PhotoPicker } from '@/components/common/PhotoPicker'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { IconLine } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { PropertyField } from '@/components/residents/PropertyField'
-import { MAX_ROOM, MAX_TITLE, newTicket, type TypedTicket } from '@/contract/tickets/inputs'
+import { MAX_TITLE, newTicket, type TypedTicket } from '@/contract/tickets/inputs'
 import type { Site } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS } from '@/contract/tickets/rules'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
-import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useCreateTicketMutation } from '@/lib/api/tickets'
-import { goBack, replaceLink } from '@/lib/navigation'
+import { photoDraftKey } from '@/lib/photos/photoDraft'
+import { TEAM_ONLY, TENANTS_READERS } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
 
 import { CATEGORY_OPTIONS } from '../looks'
@@ -32,6 +32,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
   const isTenant = useMe().role === 'tenant'
   const photos = usePhotoDraft(DRAFT, { max: MAX_TICKET_PHOTOS })
   const [create] = useCreateTicketMutation()
+  const { replaceLink } = useScreenLinks()
   const only = sites.length === 1 ? sites[0] : undefined
 
   const form = useApiForm<TypedTicket>({
@@ -52,11 +53,10 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
       replaceLink(ticketLink(ticket.id))
     }
   })
-  const [propertyId, urgency, description] = useWatch({
+  const [propertyId, urgency] = useWatch({
     control: form.control,
-    name: ['propertyId', 'urgency', 'description']
+    name: ['propertyId', 'urgency']
   })
-  const discarding = useDisclosure()
   // A draft can name a home that its author has since left, so the picker then shows again.
   const site = sites.find(({ id }) => id === propertyId)
   const { errors } = form.formState
@@ -64,7 +64,6 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
   function discard(): void {
     form.discard()
     photos.clear()
-    goBack()
   }
 
   function moveTo(id: string): void {
@@ -77,11 +76,6 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
     <Screen
       title={title}
       subtitle={only?.title}
-      actions={
-        (description !== '' || photos.photos.length > 0) && (
-          <IconButton icon="trash-outline" label="Discard draft" onPress={discarding.open} />
-        )
-      }
       className="gap-5"
       offlineReason="Reconnect to send this. Your draft is kept."
       footer={
@@ -96,6 +90,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
           />
         </>
       }>
+      <RestoredDraft draftKeys={[DRAFT, photoDraftKey(DRAFT)]} onDiscard={discard} />
       {!(only && site) && (
         <PropertyField
           properties={sites}
@@ -112,6 +107,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
         name="description"
         label="What is wrong?"
         placeholder="e.g. The kitchen tap has been dripping since Monday"
+        hint={isTenant ? TENANTS_READERS : TEAM_ONLY}
       />
       <PhotoPicker draft={photos} label="Photos (optional)" />
       <FormText
@@ -119,7 +115,6 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
         name="room"
         label="Room or spot (optional)"
         placeholder="e.g. 204 or Kitchen"
-        maxLength={MAX_ROOM}
       />
       {!isTenant && (
         <FormText
@@ -133,15 +128,6 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
       )}
       <UrgencyChoice value={urgency} onChange={(next) => form.setValue('urgency', next)} />
       {isTenant && <EntryFields control={form.control} />}
-      <ConfirmDialog
-        {...discarding}
-        danger
-        title="Discard this draft?"
-        message="Its words and photos will be removed."
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        onConfirm={discard}
-      />
     </Screen>
   )
 }

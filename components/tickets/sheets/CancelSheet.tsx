@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react'
 
 import { ReasonSheet } from '@/components/common/ReasonSheet'
+import { Text } from '@/components/common/Text'
 import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
-import { useMe } from '@/hooks/common/useMe'
+import { useViewer } from '@/hooks/tickets/useViewer'
 import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
+import { whoReads } from '@/lib/tickets/readers'
 import { plural } from '@/utils/text'
 
 import type { TicketSheetProps } from './types'
@@ -17,12 +19,13 @@ const OWNERS_REASONS = [
 const TENANTS_REASONS = ['It works again', 'I fixed it myself', 'Sent by mistake']
 
 export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
-  const { id, number, reportCount, tenantId } = ticket
-  const isOwner = useMe().role === 'owner'
+  const { id, number, reportCount } = ticket
+  const { role } = useViewer()
+  const isOwner = role === 'owner'
   const [changeStatus] = useChangeTicketStatusMutation()
   const consequence = reportCount
-    ? `This also cancels ${plural(reportCount, 'report')}. Residents see your reason.`
-    : `This cannot be undone.${isOwner && tenantId ? ' The tenant sees your reason.' : ''}`
+    ? `This also cancels ${plural(reportCount, 'report')}.`
+    : 'This cannot be undone.'
   return (
     <ReasonSheet
       {...sheet}
@@ -33,7 +36,10 @@ export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElemen
       optional={!isOwner}
       maxLength={MAX_TICKET_TEXT}
       confirmLabel="Cancel ticket"
-      onConfirm={(note) => changeStatus({ id, status: 'cancelled', note })}
-    />
+      onConfirm={(note) => changeStatus({ id, status: 'cancelled', note })}>
+      <Text variant="detail" className="-mt-2">
+        {whoReads(ticket, role)}
+      </Text>
+    </ReasonSheet>
   )
 }

@@ -1,23 +1,26 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormText } from '@/components/common/FormFields'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { MAX_TITLE, ticketTitle } from '@/contract/tickets/inputs'
 import type { TicketSummary } from '@/contract/tickets/records'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
+import { useEdits } from '@/hooks/tickets/useEdits'
 import { useGroupTicketsMutation, useTicketSitesQuery } from '@/lib/api/tickets'
-import { openLink } from '@/lib/navigation'
 import { plural } from '@/utils/text'
 
 import { OptionRows } from '../OptionRows'
 import { RECONNECT, type Showing } from './types'
 
 const NEW_GROUP = ''
+const DRAFT = 'ticket-group'
 const titled = z.object({ title: ticketTitle })
 const untitled = z.object({ title: z.string() })
 
@@ -39,16 +42,18 @@ function objectionTo(tickets: TicketSummary[]): string | undefined {
 export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
   const [group] = useGroupTicketsMutation()
   const sites = useTicketSitesQuery(undefined, { skip: !sheet.visible }).data?.items
-  const [picked, setPicked] = useState(NEW_GROUP)
+  const { values, edit } = useEdits({ picked: NEW_GROUP }, sheet)
+  const { openLink } = useScreenLinks()
   const reports = tickets.filter(({ tenantId }) => tenantId)
   const own = tickets.find(({ tenantId }) => !tenantId)
   const faults = sites?.find(({ id }) => id === tickets[0]?.propertyId)?.commonFaults ?? []
-  const parentId = (own ?? faults.find(({ id }) => id === picked))?.id
+  const parentId = (own ?? faults.find(({ id }) => id === values.picked))?.id
   const objection = objectionTo(tickets)
 
   const form = useApiForm({
     schema: parentId ? untitled : titled,
     defaultValues: { title: '' },
+    draftKey: DRAFT,
     async onSubmit({ title }): Promise<void> {
       const ticketIds = reports.map(({ id }) => id)
       const parent = await group({ ticketIds, ...(parentId ? { parentId } : { title }) }).unwrap()
@@ -73,6 +78,7 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
       subtitle={tickets[0]?.propertyTitle}
       offlineReason={RECONNECT}
       footer={<Button needsNetwork label="Group and handle once" onPress={form.submit} />}>
+      {!parentId && <RestoredDraft draftKeys={[DRAFT]} onDiscard={form.discard} />}
       <Text className="text-muted">
         You work on one ticket, and each resident’s own follows it. No one sees another’s name,
         words or photos.
@@ -88,7 +94,7 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
             { value: NEW_GROUP, label: 'A new common-area ticket' }
           ]}
           value={parentId ?? NEW_GROUP}
-          onChange={setPicked}
+          onChange={(picked) => edit({ picked })}
         />
       )}
       {!parentId && (

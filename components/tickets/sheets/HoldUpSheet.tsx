@@ -1,68 +1,72 @@
 import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
+import { MultiChips } from '@/components/common/Chip'
+import { Field } from '@/components/common/Field'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { TextField } from '@/components/common/TextField'
-import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { holdUpReaders, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
 import { HOLD_UP_LABELS, holdUps } from '@/contract/tickets/terms'
-import { dayOf } from '@/contract/time'
-import { useNow } from '@/hooks/common/useNow'
-import { useEdits } from '@/hooks/tickets/useEdits'
-import { useSetTicketHoldUpMutation } from '@/lib/api/tickets'
+import { useHoldUpForm } from '@/hooks/tickets/useHoldUpForm'
+import { useViewer } from '@/hooks/tickets/useViewer'
+import { residentOf, whoReads } from '@/lib/tickets/readers'
 
 import { OptionRows } from '../OptionRows'
 import { ComingDays } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
-const OPTIONS = holdUps.map((value) => ({ value, label: HOLD_UP_LABELS[value] }))
-
 export function HoldUpSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
-  const { id, waitingOn, waitingUntil } = ticket
-  const today = dayOf(useNow())
-  const [setHoldUp] = useSetTicketHoldUpMutation()
-  const { values, edit, save } = useEdits(
-    {
-      waitingOn: waitingOn ?? 'part',
-      waitingUntil: waitingUntil && waitingUntil >= today ? waitingUntil : null,
-      note: ''
-    },
-    sheet.onClose
-  )
+  const { role } = useViewer()
+  const { values, edit, draftKey, discard, error, save, end } = useHoldUpForm(ticket, sheet)
+  const { waitingOn, waitingUntil, reportIds, note } = values
+  const { reports = [] } = ticket
 
   return (
     <Sheet
       {...sheet}
       title="What is holding it up?"
-      subtitle="The tenant sees this too"
       offlineReason={RECONNECT}
       footer={
         <ButtonRow>
-          {!!waitingOn && (
-            <Button
-              needsNetwork
-              variant="outline"
-              label="No longer waiting"
-              onPress={() => save(setHoldUp({ id, waitingOn: null, note: values.note }))}
-            />
-          )}
-          <Button needsNetwork label="Save" onPress={() => save(setHoldUp({ id, ...values }))} />
+          {end && <Button needsNetwork variant="outline" label="No longer waiting" onPress={end} />}
+          <Button needsNetwork label="Save" onPress={save} />
         </ButtonRow>
       }>
+      <RestoredDraft draftKeys={[draftKey]} onDiscard={discard} />
       <OptionRows
         label="Waiting on"
-        options={OPTIONS}
-        value={values.waitingOn}
+        options={holdUps.map((value) => ({
+          value,
+          label:
+            value === 'tenant' && reports.length ? 'Waiting on a resident' : HOLD_UP_LABELS[value]
+        }))}
+        value={waitingOn}
         onChange={(next) => edit({ waitingOn: next })}
       />
+      {waitingOn === 'tenant' && reports.length > 1 && (
+        <Field label="Who?" error={error}>
+          <MultiChips
+            label="Who?"
+            options={reports.map((report) => ({
+              value: report.id,
+              label: `#${report.number} ${residentOf(report)}`
+            }))}
+            value={reportIds}
+            onChange={(next) => edit({ reportIds: next })}
+          />
+        </Field>
+      )}
       <ComingDays
         label="Expected by (optional)"
-        value={values.waitingUntil}
-        onChange={(day) => edit({ waitingUntil: day === values.waitingUntil ? null : day })}
+        value={waitingUntil}
+        onChange={(day) => edit({ waitingUntil: day === waitingUntil ? null : day })}
       />
       <TextField
         label="Note (optional)"
-        value={values.note}
-        onChangeText={(note) => edit({ note })}
+        hint={whoReads(ticket, role, holdUpReaders(null, waitingOn), reportIds)}
+        value={note}
+        onChangeText={(next) => edit({ note: next })}
         maxLength={MAX_TICKET_TEXT}
       />
     </Sheet>

@@ -1,16 +1,14 @@
 import { randomUUID } from 'expo-crypto'
 import { useRef, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { Segments } from '@/components/common/Segments'
-import { Text } from '@/components/common/Text'
 import type { Role } from '@/contract/endpoint'
-import type { Ticket } from '@/contract/tickets/records'
 import { isForRole } from '@/contract/tickets/rules'
 import { useDraft } from '@/hooks/common/useDraft'
-import { noteDraftKey } from '@/hooks/tickets/useNoteDraft'
+import { noteDraftKey, useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useViewer } from '@/hooks/tickets/useViewer'
 import { useAddTicketNoteMutation } from '@/lib/api/tickets'
+import { whoReads } from '@/lib/tickets/readers'
 
 import type { TicketSheetProps } from './types'
 import { WritingSheet, type Writing } from './WritingSheet'
@@ -26,12 +24,6 @@ const AUDIENCES = [
   { value: true, label: 'Private' }
 ]
 
-function readersOf({ reportCount, tenantId }: Ticket, isPrivate: boolean): string {
-  if (isPrivate) return 'Only the owner and the assignee see this.'
-  if (reportCount > 0) return 'Every resident who reported this sees the words, but not the photos.'
-  return tenantId ? 'The tenant sees this and is notified.' : 'No resident follows this ticket yet.'
-}
-
 export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id } = ticket
   const { role } = useViewer()
@@ -39,6 +31,7 @@ export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
   const [addNote] = useAddTicketNoteMutation()
   // Kept with the words, so that a private draft never comes back as a shared one.
   const [isPrivate, setPrivate, forgetAudience] = useDraft(`ticket-note-private:${id}`, false)
+  const hasUnsent = useHasUnsentNote(id)
   const unanswered = useRef<{ content: string; clientId: string }>(undefined)
 
   async function send(writing: Writing): Promise<void> {
@@ -49,28 +42,27 @@ export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
     }
     await addNote({ id, ...note, clientId: unanswered.current.clientId }).unwrap()
     unanswered.current = undefined
-    forgetAudience()
+  }
+
+  function close(): void {
+    if (!hasUnsent) forgetAudience()
+    sheet.onClose()
   }
 
   return (
     <WritingSheet
       {...sheet}
+      onClose={close}
       title={isTeam ? 'Add a note' : 'Add a comment'}
       draftKey={noteDraftKey(id)}
       label={isTeam ? 'Note' : 'Comment'}
+      readers={whoReads(ticket, role, isPrivate ? 'team' : 'reporters')}
+      onDiscard={forgetAudience}
       presets={PRESETS[role]}
       sendLabel={isPrivate ? 'Save private note' : 'Send'}
       onSend={send}>
       {isTeam && (
-        <View className="gap-2">
-          <Segments
-            label="Who sees it"
-            options={AUDIENCES}
-            value={isPrivate}
-            onChange={setPrivate}
-          />
-          <Text variant="detail">{readersOf(ticket, isPrivate)}</Text>
-        </View>
+        <Segments label="Who sees it" options={AUDIENCES} value={isPrivate} onChange={setPrivate} />
       )}
     </WritingSheet>
   )

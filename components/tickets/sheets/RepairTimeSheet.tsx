@@ -10,6 +10,7 @@ import { useEdits } from '@/hooks/tickets/useEdits'
 import { useSetRepairTimeMutation } from '@/lib/api/tickets'
 import { entryPhrase } from '@/lib/tickets/phrases'
 
+import { LateRepairWarning } from './LateRepairWarning'
 import { ANY_HOUR, firstTimeOn, instantOf, MomentPicker, type Moment } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
@@ -24,7 +25,7 @@ export function RepairTimeSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
       ? { day: dayOf(repairAt), time: timeOf(repairAt) }
       : { day: firstTimeOn(today, preferred, now) ? today : addDays(today, 1) }
   const isOutside = !!moment.time && (moment.time < preferred.from || moment.time > preferred.to)
-  const { values, edit, save } = useEdits({ moment, anyHour: isOutside }, sheet.onClose)
+  const { values, edit, save } = useEdits({ moment, anyHour: isOutside }, sheet)
   const chosen = instantOf(values.moment)
   const entry = entryPhrase(ticket)
 
@@ -32,25 +33,30 @@ export function RepairTimeSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
     <Sheet
       {...sheet}
       title="Repair time"
-      subtitle={ticket.tenantId ? 'The tenant is told at once' : undefined}
+      subtitle={
+        ticket.tenantId || ticket.reportCount ? 'Whoever reported it is told at once' : undefined
+      }
       offlineReason={RECONNECT}
       footer={
-        <ButtonRow>
-          {!!repairAt && (
+        <>
+          <LateRepairWarning repairAt={chosen ?? null} dueAt={ticket.dueAt} />
+          <ButtonRow>
+            {!!repairAt && (
+              <Button
+                needsNetwork
+                variant="outline"
+                label="Remove"
+                onPress={() => save(setRepairTime({ id, repairAt: null }))}
+              />
+            )}
             <Button
               needsNetwork
-              variant="outline"
-              label="Remove"
-              onPress={() => save(setRepairTime({ id, repairAt: null }))}
+              label="Set time"
+              disabled={!chosen}
+              onPress={() => save(setRepairTime({ id, repairAt: chosen ?? null }))}
             />
-          )}
-          <Button
-            needsNetwork
-            label="Set time"
-            disabled={!chosen}
-            onPress={() => save(setRepairTime({ id, repairAt: chosen ?? null }))}
-          />
-        </ButtonRow>
+          </ButtonRow>
+        </>
       }>
       {!!entry && <Callout icon="key" message={entry} />}
       <MomentPicker

@@ -5,6 +5,7 @@ import type { Ticket } from '@/contract/tickets/records'
 import { AssignSheet } from './AssignSheet'
 import { CancelSheet } from './CancelSheet'
 import { CostsSheet } from './CostsSheet'
+import { EditSheet } from './EditSheet'
 import { GroupSheet } from './GroupSheet'
 import { HoldUpSheet } from './HoldUpSheet'
 import { NoteSheet } from './NoteSheet'
@@ -13,7 +14,7 @@ import type { Showing } from './types'
 import { UrgencySheet } from './UrgencySheet'
 
 export type SheetName =
-  'assign' | 'group' | 'note' | 'repairTime' | 'holdUp' | 'urgency' | 'costs' | 'cancel'
+  'assign' | 'edit' | 'group' | 'note' | 'repairTime' | 'holdUp' | 'urgency' | 'costs' | 'cancel'
 
 /** For the parts of a ticket's screen that open its sheets. */
 export interface TicketPartProps {
@@ -33,6 +34,7 @@ export function TicketSheets({ ticket, shown, onClose }: Props): ReactElement {
     <>
       <AssignSheet tickets={[ticket]} {...showing('assign')} />
       <GroupSheet tickets={[ticket]} {...showing('group')} />
+      <EditSheet ticket={ticket} {...showing('edit')} />
       <NoteSheet ticket={ticket} {...showing('note')} />
       <RepairTimeSheet ticket={ticket} {...showing('repairTime')} />
       <HoldUpSheet ticket={ticket} {...showing('holdUp')} />

@@ -11,18 +11,20 @@ import { useTriageTicketMutation } from '@/lib/api/tickets'
 import { formatMoment } from '@/lib/tickets/phrases'
 
 import { UrgencyChoice } from '../UrgencyChoice'
+import { LateRepairWarning } from './LateRepairWarning'
 import { ANY_HOUR, instantOf, MomentPicker, type Moment } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
 export function UrgencySheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const now = useNow()
   const [triage] = useTriageTicketMutation()
-  const { values, edit, save } = useEdits(
+  const { values, changes, edit, save } = useEdits(
     { urgency: ticket.urgency, due: undefined as Moment | undefined },
-    sheet.onClose
+    sheet
   )
   const { urgency, due } = values
   const dueAt = due && instantOf(due)
+  const nextDueAt = dueAt ?? dueTimeOnChange(ticket, urgency, now)
 
   return (
     <Sheet
@@ -31,15 +33,13 @@ export function UrgencySheet({ ticket, ...sheet }: TicketSheetProps): ReactEleme
       offlineReason={RECONNECT}
       footer={
         <>
-          <Fact
-            label="Due"
-            value={formatMoment(dueAt ?? dueTimeOnChange(ticket, urgency, now), now)}
-          />
+          <Fact label="Due" value={due && !dueAt ? 'Pick a time' : formatMoment(nextDueAt, now)} />
+          <LateRepairWarning repairAt={ticket.repairAt} dueAt={nextDueAt} />
           <Button
             needsNetwork
             label="Save"
             disabled={due && !dueAt}
-            onPress={() => save(triage({ id: ticket.id, urgency, dueAt }))}
+            onPress={() => save(triage({ id: ticket.id, urgency: changes.urgency, dueAt }))}
           />
         </>
       }>

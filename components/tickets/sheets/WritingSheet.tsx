@@ -3,11 +3,14 @@ import type { ReactElement, ReactNode } from 'react'
 import { Button } from '@/components/common/Button'
 import { ChoiceChips } from '@/components/common/Chip'
 import { PhotoPicker } from '@/components/common/PhotoPicker'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { TextField } from '@/components/common/TextField'
 import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { isBlank } from '@/contract/typed'
 import { useDraft } from '@/hooks/common/useDraft'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { photoDraftKey } from '@/lib/photos/photoDraft'
 
 import type { Showing } from './types'
 
@@ -22,10 +25,13 @@ interface Props extends Showing {
   /** The words and photos stay on the device under this key until they are sent. */
   draftKey: string
   label: string
+  /** Says who will read it. */
+  readers: string
   presets?: readonly string[]
   mayBeEmpty?: boolean
   sendLabel: string
   onSend: (writing: Writing) => Promise<unknown>
+  onDiscard?: () => void
   /** Stands above the words. */
   children?: ReactNode
 }
@@ -33,27 +39,34 @@ interface Props extends Showing {
 export function WritingSheet({
   draftKey,
   label,
+  readers,
   presets = [],
   mayBeEmpty = false,
   sendLabel,
   onSend,
+  onDiscard,
   children,
   ...sheet
 }: Props): ReactElement {
   const [note, setNote, discardNote] = useDraft(draftKey, '')
   const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
-  const isEmpty = !note.trim() && photos.photos.length === 0
+  const isEmpty = isBlank(note) && photos.photos.length === 0
+
+  function discard(): void {
+    discardNote()
+    photos.clear()
+    onDiscard?.()
+  }
 
   async function send(): Promise<void> {
     await onSend({ note, photos: await photos.upload() })
     sheet.onClose()
-    discardNote()
-    photos.clear()
+    discard()
   }
 
   /** A preset stands in for another preset, but never for what someone has typed. */
   const addPreset = (preset: string): void =>
-    setNote(note.trim() && !presets.includes(note) ? `${note.trimEnd()} ${preset}` : preset)
+    setNote(!isBlank(note) && !presets.includes(note) ? `${note.trimEnd()} ${preset}` : preset)
 
   return (
     <Sheet
@@ -62,10 +75,12 @@ export function WritingSheet({
       footer={
         <Button needsNetwork label={sendLabel} disabled={isEmpty && !mayBeEmpty} onPress={send} />
       }>
+      <RestoredDraft draftKeys={[draftKey, photoDraftKey(draftKey)]} onDiscard={discard} />
       {children}
       <TextField
         multiline
         label={label}
+        hint={readers}
         value={note}
         onChangeText={setNote}
         maxLength={MAX_TICKET_TEXT}

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 
 import type { Grouping } from '@/contract/tickets/inputs'
-import { dueTime } from '@/contract/tickets/rules'
+import { awaitedAmong, dueTime } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
 import { onlyRow, preparedForId } from '../../db/database'
@@ -17,7 +17,6 @@ import {
   personWithId,
   recountReports
 } from './groups'
-import { awaitedAmong } from './hold-ups'
 import { openTicket } from './opening'
 import { isOpenCommonFault, staysOf } from './site-queries'
 import { assignStep, holdUpStep, moveStep, repairTimeStep } from './steps'

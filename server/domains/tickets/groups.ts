@@ -1,5 +1,7 @@
 import { eq, min, or, sql } from 'drizzle-orm'
 
+import { awaitedAmong } from '@/contract/tickets/rules'
+
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { builtOnce, onlyRow, preparedForId } from '../../db/database'
@@ -7,7 +9,7 @@ import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
 import { factsOnUngrouping, type Facts } from './group-facts'
-import { awaitedAmong, holdUpToShare } from './hold-ups'
+import { holdUpToShare } from './hold-ups'
 import { tellFormerAssignee, tellOfLostReports } from './notices'
 import { watchDueTime } from './overdue'
 import {

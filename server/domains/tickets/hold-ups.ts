@@ -1,5 +1,5 @@
-import type { HoldUpChange } from '@/contract/tickets/inputs'
-import { holdUpReaders } from '@/contract/tickets/rules'
+import { NOBODY_CHOSEN, type HoldUpChange } from '@/contract/tickets/inputs'
+import { awaitedAmong, holdUpReaders } from '@/contract/tickets/rules'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
@@ -8,9 +8,6 @@ import { invalid } from '../../errors'
 import { lockFor, type Viewer } from './access'
 import { holdUpStep, NO_HOLD_UP, type Actor, type HoldUpState } from './steps'
 import { follow, record, reportsUnder } from './timeline'
-
-export const awaitedAmong = (reports: TicketRow[]): string[] =>
-  reports.filter(({ waitingOn }) => waitingOn === 'tenant').map(({ id }) => id)
 
 const isSameHoldUp = (one: HoldUpState, other: HoldUpState): boolean =>
   one.waitingOn === other.waitingOn && one.waitingUntil === other.waitingUntil
@@ -23,7 +20,7 @@ function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: HoldUpChan
   if (meant.some((id) => !all.includes(id))) {
     throw invalid('reportIds', 'One of those reports is not in this group')
   }
-  if (all.length && !meant.length) throw invalid('reportIds', 'Choose who you are waiting on')
+  if (all.length && !meant.length) throw invalid('reportIds', NOBODY_CHOSEN)
   return all.filter((id) => meant.includes(id))
 }
 

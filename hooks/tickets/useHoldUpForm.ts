@@ -1,0 +1,99 @@
+import omit from 'lodash/omit'
+import xor from 'lodash/xor'
+
+import { NOBODY_CHOSEN } from '@/contract/tickets/inputs'
+import type { Ticket } from '@/contract/tickets/records'
+import { awaitedAmong } from '@/contract/tickets/rules'
+import type { HoldUp } from '@/contract/tickets/terms'
+import { dayOf } from '@/contract/time'
+import { isBlank } from '@/contract/typed'
+import { useDraft } from '@/hooks/common/useDraft'
+import { useNow } from '@/hooks/common/useNow'
+import { useRefusalInView } from '@/hooks/common/useRefusalInView'
+import { useSetTicketHoldUpMutation } from '@/lib/api/tickets'
+
+import { useEdits } from './useEdits'
+
+interface Values {
+  waitingOn: HoldUp
+  waitingUntil: string | null
+  reportIds: string[]
+  note: string
+}
+
+interface HoldUpForm {
+  values: Values
+  edit: (changes: Partial<Values>) => void
+  draftKey: string
+  discard: () => void
+  error: string | undefined
+  save: () => unknown
+  /** Absent unless the form shows the hold-up that stands, whose readers get the note. */
+  end: (() => unknown) | undefined
+}
+
+export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>[1]): HoldUpForm {
+  const { id, waitingUntil: until } = ticket
+  const today = dayOf(useNow())
+  const [setHoldUp] = useSetTicketHoldUpMutation()
+  const showRefusal = useRefusalInView()
+  const draftKey = `ticket-hold-up:${id}`
+  const [draft, keepDraft, dropDraft] = useDraft<Partial<Values>>(draftKey, {})
+  const awaited = awaitedAmong(ticket.reports)
+  const edits = useEdits<Values & { wasRefused: boolean }>(
+    {
+      waitingOn: ticket.waitingOn ?? 'part',
+      waitingUntil: until && until >= today ? until : null,
+      reportIds: awaited,
+      note: '',
+      wasRefused: false,
+      ...draft
+    },
+    sheet
+  )
+  const { waitingOn, waitingUntil, note, wasRefused } = edits.values
+  const inGroup = ticket.reports?.map((report) => report.id) ?? []
+  const reportIds = inGroup.filter(
+    (each) => inGroup.length === 1 || edits.values.reportIds.includes(each)
+  )
+  const values = { waitingOn, waitingUntil, reportIds, note }
+  const namesResidents = waitingOn === 'tenant' && inGroup.length > 0
+  const lacksResident = namesResidents && reportIds.length === 0
+
+  /** Words are kept with whom they were for, so that they never come back for other readers. */
+  function edit(changes: Partial<Values>): void {
+    const next = omit({ ...values, ...changes }, 'waitingUntil')
+    edits.edit({ ...draft, ...changes })
+    if (isBlank(next.note)) dropDraft()
+    else keepDraft(next)
+  }
+
+  const send = (change: Omit<Parameters<typeof setHoldUp>[0], 'id'>): Promise<void> =>
+    edits.save(
+      setHoldUp({ id, note, ...change })
+        .unwrap()
+        .then(dropDraft)
+    )
+
+  function save(): unknown {
+    if (!lacksResident)
+      return send({ waitingOn, waitingUntil, ...(namesResidents && { reportIds }) })
+    edits.edit({ wasRefused: true })
+    showRefusal(NOBODY_CHOSEN)
+  }
+
+  const showsWhatStands =
+    waitingOn === ticket.waitingOn && !(namesResidents && xor(awaited, reportIds).length)
+  return {
+    values,
+    edit,
+    draftKey,
+    discard() {
+      dropDraft()
+      edits.undo()
+    },
+    error: wasRefused && lacksResident ? NOBODY_CHOSEN : undefined,
+    save,
+    end: showsWhatStands ? () => send({ waitingOn: null }) : undefined
+  }
+}
