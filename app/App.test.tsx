@@ -7,6 +7,9 @@ import { getHealth } from '@/contract/system'
 import * as navigation from '@/lib/navigation'
 import { refusal, server, userWith } from '@/lib/testing'
 
+// Compiled up front: from a cold cache that takes longer than a screen is waited for.
+import './laterScreens'
+
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }))
 jest.mock('expo-linking', () => ({
   getInitialURL: async () => 'rentalplatform://notifications',

@@ -168,7 +168,7 @@ test.describe('with a clock to move', () => {
     await page.clock.fastForward(5 * MINUTE)
     server.clock.advance(15 * MINUTE + 1)
     await button(page, 'Resend code').click()
-    await expect(page.getByText('New code sent')).toBeVisible()
+    await expect(page.getByText('Code sent again')).toBeVisible()
     await code(page).fill('000000')
     await expect(page.getByText('No notifications yet')).toBeVisible()
     await button(page, 'Back').click()

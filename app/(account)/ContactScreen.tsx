@@ -36,7 +36,7 @@ function PhoneScreen(): ReactElement {
         Your new number is saved
       </Text>
       <Text className="text-muted">
-        Your other phones are still signed in. Sign them out if you lost one or gave it away.
+        Your other phones, if any, stay signed in. Sign them out if you lost one or gave it away.
       </Text>
       <Button
         needsNetwork

@@ -53,7 +53,7 @@ export function CodeStep({
     await onResend()
     holdResend(RESEND_SECONDS)
     type('')
-    toast.success('New code sent')
+    toast.success('Code sent again')
   }
 
   return (
