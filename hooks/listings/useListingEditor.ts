@@ -28,7 +28,7 @@ import {
 } from '@/lib/listings/form'
 import { openLink } from '@/lib/navigation'
 import { readDraft } from '@/lib/offline/drafts'
-import { photoDraftKey, type DraftPhoto } from '@/lib/photos/photoDraft'
+import { photoDraftKey } from '@/lib/photos/photoDraft'
 import { toast } from '@/lib/toast'
 import { hasVisitsToReview } from '@/lib/visits/review'
 import { plural } from '@/utils/text'
@@ -104,10 +104,8 @@ export function useListingEditor(listing?: Property): ListingEditor {
     const hasMoved = LOCATION_FIELDS.some((field) => field in changes)
     const point = hasMoved ? await locate(values) : {}
     const urls = await photos.upload()
-    const hasNewPhotos = !isEqual(
-      map(readDraft<DraftPhoto[]>(photoDraftKey(draftKey)) ?? saved, 'id'),
-      map(saved, 'id')
-    )
+    const shown = readDraft<{ id: string }[]>(photoDraftKey(draftKey)) ?? saved
+    const hasNewPhotos = !isEqual(map(shown, 'id'), map(saved, 'id'))
     return update({
       id,
       ...omit(changes, 'pin'),
