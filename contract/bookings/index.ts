@@ -1,10 +1,10 @@
 import { z } from 'zod'
 
 import { endpoint, type Received } from '../endpoint'
-import { day, id, idParams } from '../fields'
+import { count, day, id, idParams } from '../fields'
 import { pageOf, pageQuery } from '../paging'
 import { payment, paymentStatuses } from './payments'
-import { bookingPeriods, bookingSources, bookingStatuses } from './rules'
+import { bookingPeriods, bookingSources, bookingStatuses, refundTermsNames } from './rules'
 import { MAX_QUANTITY, stayUnits } from './stays'
 
 const contact = z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() })
@@ -44,27 +44,23 @@ export const booking = pricedStay.extend({
   /** By the server's clock, so that a phone whose clock is wrong still counts down rightly. */
   readAt: z.date(),
   createdAt: z.date(),
+  /** With the title and address that the booking was made under. */
   property: bookedProperty,
   tenant: contact.extend({ email: z.string().nullable() }),
   /** The phone is given only for a confirmed or active booking. */
   owner: contact,
   /** Of the payment that confirmed the booking, or else of the latest attempt. */
   paymentStatus: z.enum(paymentStatuses).nullable(),
-  /** Every attempt, oldest first. */
+  /** One for each order, and one for any second capture on it. Oldest first. */
   payments: z.array(payment)
 })
 export type Booking = Received<typeof booking>
 
-const stayRequest = z
+export const stayRequest = z
   .object({
     startDate: day,
     unit: z.enum(stayUnits, 'Book by month or by night'),
-    quantity: z
-      .union(
-        [z.number(), z.string().regex(/^\d+$/).transform(Number)],
-        'Give the length of the stay'
-      )
-      .pipe(z.int('Give the length as a whole number'))
+    quantity: count('Give the length as a whole number')
   })
   .check(({ value: { unit, quantity }, issues }) => {
     const most = MAX_QUANTITY[unit]
@@ -86,10 +82,17 @@ export const getBookingOptions = endpoint({
     property: bookedProperty,
     today: z.string(),
     rates: z.tuple([rate], rate),
-    free: z.array(z.object({ from: z.string(), to: z.string().nullable() }))
+    free: z.array(z.object({ from: z.string(), to: z.string().nullable() })),
+    /** The caller's own live bookings here. `free` counts the dates of their unpaid hold as free. */
+    own: z.array(
+      z.object({ id: z.string(), startDate: z.string(), endDate: z.string(), isPaid: z.boolean() })
+    )
   })
 })
 export type BookingOptions = Received<typeof getBookingOptions.response>
+
+const quote = pricedStay.extend({ refundTerms: z.enum(refundTermsNames) })
+export type Quote = Received<typeof quote>
 
 export const getQuote = endpoint({
   method: 'GET',
@@ -98,8 +101,21 @@ export const getQuote = endpoint({
   access: ['tenant'],
   params: idParams,
   query: stayRequest,
-  response: pricedStay
+  response: quote
 })
+
+const shownAmount = z.int('Give the amount in paise').nonnegative('Give the amount in paise')
+
+const bookingRequest = stayRequest.safeExtend({
+  propertyId: id,
+  /** What the tenant was shown. Each one that is given must still hold. */
+  expectedTotal: shownAmount.optional(),
+  expectedDeposit: shownAmount.optional(),
+  expectedRefundTerms: z.enum(refundTermsNames).optional(),
+  /** With false, a PG tenant who already has a bed on these dates gets `already_booked`. */
+  allowSecondBed: z.boolean().default(true)
+})
+export type BookingRequest = z.output<typeof bookingRequest>
 
 export const createBooking = endpoint({
   method: 'POST',
@@ -107,7 +123,7 @@ export const createBooking = endpoint({
   summary: 'Hold dates for 15 minutes, at the price that the server works out',
   access: ['tenant'],
   creates: true,
-  body: stayRequest.safeExtend({ propertyId: id }),
+  body: bookingRequest,
   response: booking
 })
 
@@ -148,6 +164,7 @@ export const abandonPayment = endpoint({
   path: '/bookings/:id/pay/cancel',
   summary: 'Say that the payment sheet was closed. The dates stay held until the hold ends',
   access: ['tenant'],
+  repeatable: true,
   params: idParams,
   response: booking
 })

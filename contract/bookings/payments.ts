@@ -19,32 +19,59 @@ export const REFUND_EXPLANATIONS: Record<RefundReason, string> = {
   mismatch: 'The amount paid was not the total of the booking.'
 }
 
+export const REFUND_DELAY =
+  'Razorpay could not send it back. We try again each day, and if that does not work we will get in touch and pay it another way.'
+
 export const payment = z.object({
   id: z.string(),
   bookingId: z.string(),
+  /** What went towards the booking: its total, less any Razorpay offer. */
   amount: z.number(),
+  /** What Razorpay charged on top. */
+  convenienceFee: z.number(),
   currency: z.string(),
   providerOrderId: z.string(),
   providerPaymentId: z.string().nullable(),
   status: z.enum(paymentStatuses),
   failureReason: z.string().nullable(),
+  /** The tenant has tried to pay, and their bank has not answered yet. */
+  awaitsBank: z.boolean(),
   /** True for the one payment that confirmed the booking. */
   isIncome: z.boolean(),
   paidAt: z.date().nullable(),
   refundStatus: z.enum(refundStatuses).nullable(),
   refundReason: z.enum(refundReasons).nullable(),
-  refundedAt: z.date().nullable()
+  refundedAt: z.date().nullable(),
+  /** Set when the back office paid the refund outside Razorpay. */
+  refundReference: z.string().nullable()
 })
 export type Payment = Received<typeof payment>
+
+/** What the tenant was charged, and so what a refund gives back. */
+export const chargeOf = (paid: Pick<Payment, 'amount' | 'convenienceFee'>): number =>
+  paid.amount + paid.convenienceFee
+
+export const refundRouteOf = ({ refundReference }: Pick<Payment, 'refundReference'>): string =>
+  refundReference
+    ? `It was paid directly, outside Razorpay. Reference: ${refundReference}`
+    : 'It goes back the way it was paid, usually within 5 to 7 working days.'
+
+export const MAX_FAILED_PAYMENTS = 10
 
 export const payForBooking = endpoint({
   method: 'POST',
   path: '/bookings/:id/pay',
-  summary: 'Open a Razorpay order for a held booking, or give the one that is still open',
+  summary: 'Open the Razorpay order of a held booking, the same one for every attempt',
   access: ['tenant'],
+  repeatable: true,
   params: idParams,
   response: z.object({ providerOrderId: z.string(), checkoutUrl: z.string() })
 })
+
+export const paymentLink = ({ id }: { id: string }): string => `/bookings/${id}/pay`
+
+/** Where a browser comes back to from the checkout. */
+export const returnLink = (booking: { id: string }): string => `${paymentLink(booking)}?returned=1`
 
 /** What the last page of a checkout posts to the sheet that shows it. */
 export const CHECKOUT_FINISHED = 'checkout:finished'

@@ -1,5 +1,5 @@
 import { rupees } from '../money'
-import { dayOf, MINUTE, type Instant } from '../time'
+import { addDays, addMonths, dayOf, MINUTE, type Instant } from '../time'
 import type { Stay, StayUnit } from './stays'
 
 export const bookingStatuses = [
@@ -59,6 +59,22 @@ export const canTenant = (
   booking: BookingState,
   now: Instant
 ): boolean => booking.source === 'app' && tenantMay[action](booking, now)
+
+/** Razorpay usually cannot refund a payment that is older than this. */
+export const REFUND_MONTHS = 6
+
+export const isRefundableByRazorpay = (paidOn: string, today: string): boolean =>
+  today < addMonths(paidOn, REFUND_MONTHS)
+
+/** With `full_maybe_manual`, a late cancellation is paid back by the back office. */
+export const refundTermsNames = ['full', 'full_maybe_manual', 'none'] as const
+export type RefundTerms = (typeof refundTermsNames)[number]
+
+/** What cancelling gives back, for a stay that is paid for today. */
+export function refundTermsOf(startDate: string, today: string): RefundTerms {
+  if (startDate <= today) return 'none'
+  return isRefundableByRazorpay(today, addDays(startDate, -1)) ? 'full' : 'full_maybe_manual'
+}
 
 export interface Price {
   /** For one month or one night. */

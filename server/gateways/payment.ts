@@ -72,6 +72,7 @@ export interface PaymentGateway {
   keyId: string
   checkoutScript: string
   createOrder(order: { amount: number; receipt: string; bookingId: string }): Promise<string>
+  isPaid(orderId: string): Promise<boolean>
   paymentsOf(orderId: string): Promise<ProviderPayment[]>
   refund(paymentId: string, amount: number, idempotencyKey: string): Promise<ProviderRefund>
   refundsOf(paymentId: string): Promise<ProviderRefund[]>
@@ -118,6 +119,7 @@ export function paymentGateway(ctx: Context): PaymentGateway {
       const order = { amount, currency: CURRENCY, receipt, notes: { bookingId } }
       return (await call('/orders', entity, order)).id
     },
+    isPaid: async (orderId) => (await call(`/orders/${orderId}`, entity)).status === 'paid',
     paymentsOf: async (orderId) =>
       (await call(`/orders/${orderId}/payments`, providerPayments)).items,
 

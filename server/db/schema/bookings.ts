@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { boolean, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { paymentStatuses, refundReasons, refundStatuses } from '@/contract/bookings/payments'
@@ -5,6 +6,12 @@ import { bookingSources, bookingStatuses } from '@/contract/bookings/rules'
 import { stayUnits } from '@/contract/bookings/stays'
 
 import { instant, paise, primaryId, sequence } from './columns'
+
+/** A trigger fills it in from the listing when the booking is added. */
+const copiedText = () =>
+  text()
+    .notNull()
+    .default(sql`null`)
 
 export const bookings = pgTable('bookings', {
   id: primaryId(),
@@ -21,6 +28,10 @@ export const bookings = pgTable('bookings', {
   status: text({ enum: bookingStatuses }).notNull(),
   source: text({ enum: bookingSources }).notNull().default('app'),
   room: text(),
+  propertyTitle: copiedText(),
+  propertyAddress: copiedText(),
+  propertyArea: text(),
+  propertyCity: copiedText(),
   bed: integer().notNull(),
   holdsBed: boolean().notNull(),
   holdExpiresAt: instant(),
@@ -35,17 +46,25 @@ export const payments = pgTable('payments', {
   ownerId: uuid().notNull(),
   amount: paise().notNull(),
   deposit: paise().notNull(),
+  convenienceFee: paise().notNull().default(0),
   currency: text().notNull(),
   providerOrderId: text().notNull(),
   providerPaymentId: text(),
   status: text({ enum: paymentStatuses }).notNull(),
   failureReason: text(),
+  /** Razorpay's payment on this order that the bank has yet to answer. */
+  awaitedPaymentId: text(),
+  /** Razorpay goes on reporting these, and they must not fail a later attempt on the order. */
+  failedPaymentIds: text().array().notNull().default([]),
   isIncome: boolean().notNull().default(false),
   paidAt: instant(),
   refundStatus: text({ enum: refundStatuses }),
   refundReason: text({ enum: refundReasons }),
   refundAttempt: integer().notNull().default(0),
   providerRefundId: text(),
+  /** Razorpay's words, for the back office. */
+  refundFailure: text(),
+  refundReference: text(),
   refundedAt: instant(),
   createdAt: instant().notNull()
 })

@@ -1,9 +1,11 @@
-import { and, eq, or, sql } from 'drizzle-orm'
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { builtOnce, preparedForId } from '../../db/database'
+import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { forgetNotifications } from '../erasure/notifications'
+import { REMOVED_LISTING } from '../properties/erase'
 import { isLiveBooking, momentAt } from './conditions'
 
 const person = sql.placeholder('id')
@@ -20,7 +22,7 @@ const liveBookingOf = builtOnce((db) =>
 
 const unfinishedRefundOf = preparedForId('unfinished_refund_of_person', (db) =>
   db
-    .select({ id: payments.id })
+    .select({ refundStatus: payments.refundStatus })
     .from(payments)
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
     .where(and(isTheirs, sql`${payments.refundStatus} <> 'processed'`))
@@ -37,8 +39,11 @@ export async function liveBookingReason(ctx: Context, userId: string): Promise<s
     return 'You are still a resident. Ask the owner to end your stay.'
   if (live) return 'You have a current or upcoming booking. Cancel it, or wait until it has ended.'
 
-  const refunds = await unfinishedRefundOf(ctx, userId)
-  return refunds.length ? 'A refund is still on its way. Try again once it has been made.' : null
+  const [refund] = await unfinishedRefundOf(ctx, userId)
+  if (!refund) return null
+  return refund.refundStatus === 'failed'
+    ? 'A refund could not be sent through Razorpay, and we are arranging it another way. Try again once it has been made.'
+    : 'A refund is still on its way. Try again once it has been made.'
 }
 
 const bookingsOfOwner = preparedForId('all_bookings_of_owner', (db, id) =>
@@ -48,8 +53,24 @@ const bookingsOfOwner = preparedForId('all_bookings_of_owner', (db, id) =>
     .where(eq(bookings.ownerId, id))
 )
 
-/** Bookings and payments hold nothing personal, but their notices quote an owner's titles. */
+const isGone = (userId: SQLWrapper): SQL =>
+  sql`(${userId} = ${person} or exists (
+    select from ${users} where ${users.id} = ${userId} and ${users.deletedAt} is not null))`
+
+const wasNeverPaid = sql`(${bookings.source} = 'app' and not exists (
+  select from ${payments} where ${payments.bookingId} = ${bookings.id} and ${payments.paidAt} is not null))`
+
+/** The title and address outlive their owner only as a tenant's record of a stay or a payment. */
+const blankUnneededPlaces = preparedForId('blank_booked_places', (db) =>
+  db
+    .update(bookings)
+    .set({ propertyTitle: REMOVED_LISTING, propertyAddress: '', propertyArea: null })
+    .where(and(isTheirs, isGone(bookings.ownerId), or(isGone(bookings.tenantId), wasNeverPaid)))
+)
+
 export async function eraseBookings(tx: Context, user: { id: string }): Promise<void> {
+  await blankUnneededPlaces(tx, user.id)
+  // Their notices quote an owner's titles.
   const theirs = await bookingsOfOwner(tx, user.id)
   await forgetNotifications(
     tx,

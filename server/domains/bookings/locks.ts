@@ -47,7 +47,7 @@ export const findBooking = async (ctx: Context, id: string, access: Access): Pro
 
 /** Takes the property's lock, and then the booking's own, which keeps the calendar job off it. */
 export async function lockBooking(
-  tx: Context,
+  tx: Pick<Context, 'db'>,
   id: string,
   access: Access = {}
 ): Promise<LockedBooking> {

@@ -1,11 +1,16 @@
-import { REFUND_EXPLANATIONS, type RefundReason } from '@/contract/bookings/payments'
+import {
+  chargeOf,
+  REFUND_DELAY,
+  REFUND_EXPLANATIONS,
+  refundRouteOf,
+  type RefundReason
+} from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
 import { formatDay } from '@/contract/time'
 
 import type { Context } from '../../context'
-import type { BookingRow } from '../../db/schema/bookings'
+import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
 import { push, type PushPayload } from '../../gateways/push'
-import type { LockedBooking } from './locks'
 
 // No notice names a person, so none outlives a deleted account with their name in it.
 const notify = (
@@ -20,21 +25,21 @@ const notify = (
     link: `/bookings/${booking.id}`
   })
 
-const describe = ({ booking, property }: LockedBooking): string =>
-  `${property.title}, from ${formatDay(booking.startDate)}`
+const describe = ({ propertyTitle, startDate }: BookingRow): string =>
+  `${propertyTitle}, from ${formatDay(startDate)}`
 
-export async function noticeConfirmed(ctx: Context, locked: LockedBooking): Promise<void> {
+export async function noticeConfirmed(ctx: Context, booking: BookingRow): Promise<void> {
   const kind = 'booking.confirmed'
-  const body = `${describe(locked)}. ${formatRupees(locked.booking.total)} paid.`
-  await notify(ctx, locked.booking, 'tenantId', { kind, title: 'Booking confirmed', body })
-  await notify(ctx, locked.booking, 'ownerId', { kind, title: 'New booking', body })
+  const body = `${describe(booking)}. ${formatRupees(booking.total)} paid.`
+  await notify(ctx, booking, 'tenantId', { kind, title: 'Booking confirmed', body })
+  await notify(ctx, booking, 'ownerId', { kind, title: 'New booking', body })
 }
 
-export const noticeCancelled = (ctx: Context, locked: LockedBooking): Promise<void> =>
-  notify(ctx, locked.booking, 'ownerId', {
+export const noticeCancelled = (ctx: Context, booking: BookingRow): Promise<void> =>
+  notify(ctx, booking, 'ownerId', {
     kind: 'booking.cancelled',
     title: 'Booking cancelled',
-    body: `${describe(locked)}. The dates are free again, and the tenant gets a refund.`
+    body: `${describe(booking)}. The dates are free again, and the tenant gets a refund.`
   })
 
 export const noticeStrayPayment = (
@@ -49,9 +54,24 @@ export const noticeStrayPayment = (
     body: REFUND_EXPLANATIONS[reason]
   })
 
-export const noticeRefunded = (ctx: Context, booking: BookingRow, amount: number): Promise<void> =>
+export const noticeRefunded = (
+  ctx: Context,
+  booking: BookingRow,
+  paid: PaymentRow
+): Promise<void> =>
   notify(ctx, booking, 'tenantId', {
     kind: 'refund.processed',
-    title: `${formatRupees(amount)} refunded`,
-    body: 'It goes back the way you paid, usually within 5 to 7 working days.'
+    title: `${formatRupees(chargeOf(paid))} refunded`,
+    body: refundRouteOf(paid)
+  })
+
+export const noticeRefundDelayed = (
+  ctx: Context,
+  booking: BookingRow,
+  paid: PaymentRow
+): Promise<void> =>
+  notify(ctx, booking, 'tenantId', {
+    kind: 'refund.failed',
+    title: `Your refund of ${formatRupees(chargeOf(paid))} is delayed`,
+    body: REFUND_DELAY
   })

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
@@ -27,13 +27,20 @@ const { shape } = bookingSchema
 
 export const storedBooking = jsonOf<StoredBooking>({
   ...columnsNamed(bookings, Object.keys(shape)),
-  property: jsonOf(
-    columnsNamed(properties, [...Object.keys(shape.property.shape), 'coverPhotoId'])
-  ),
+  property: jsonOf({
+    ...columnsNamed(properties, ['id', 'type', 'coverPhotoId']),
+    title: bookings.propertyTitle,
+    address: bookings.propertyAddress,
+    area: bookings.propertyArea,
+    city: bookings.propertyCity
+  }),
   tenant: jsonOf(columnsNamed(users, Object.keys(shape.tenant.shape))),
   owner: jsonOf(columnsNamed(owners, Object.keys(shape.owner.shape))),
   payments: jsonListOf(
-    columnsNamed(payments, Object.keys(payment.shape)),
+    {
+      ...columnsNamed(payments, Object.keys(payment.shape)),
+      awaitsBank: isNotNull(payments.awaitedPaymentId)
+    },
     sql`from ${payments} where ${payments.bookingId} = ${bookings.id} order by ${payments.sequence}`
   )
 })
@@ -43,10 +50,15 @@ export const presentProperty = (ctx: Context, property: PropertyColumns): Booked
   cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
 })
 
+function paymentStatusOf({ status, awaitsBank }: Payment, held: boolean): Payment['status'] {
+  if (awaitsBank) return 'created'
+  // An order cannot be withdrawn, so one left open when the hold ended simply reads as failed.
+  return status === 'created' && !held ? 'failed' : status
+}
+
 const presentPayment = (stored: Payment, held: boolean): z.input<typeof payment> => ({
   ...stored,
-  // An order cannot be withdrawn, so one left open when the hold ended simply reads as failed.
-  status: stored.status === 'created' && !held ? 'failed' : stored.status,
+  status: paymentStatusOf(stored, held),
   paidAt: dateOrNull(stored.paidAt),
   refundedAt: dateOrNull(stored.refundedAt)
 })

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm'
 
-import type { BookingOptions, PricedStay, StayRequest } from '@/contract/bookings'
-import { priceOf } from '@/contract/bookings/rules'
+import type { BookingOptions, BookingRequest, Quote, StayRequest } from '@/contract/bookings'
+import { priceOf, refundTermsOf } from '@/contract/bookings/rules'
 import {
   bedsOf,
   freeWindows,
@@ -11,21 +11,39 @@ import {
   unitsOf,
   type StayUnit
 } from '@/contract/bookings/stays'
+import { formatRupees } from '@/contract/money'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
+import { ONE_ROW } from '../../db/json'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { liveStays } from './beds'
+import { readerHasBookingAt } from './conditions'
 import { presentProperty } from './present'
 
 export const takesBookings = ({ status, archivedAt }: PropertyRow): boolean =>
   status === 'available' && !archivedAt
 
-export function requireBookable(property: PropertyRow): PropertyRow {
+const readersBooking = builtOnce((db) =>
+  db
+    .select({ one: sql`1` })
+    .from(ONE_ROW)
+    .where(readerHasBookingAt(sql.placeholder('id')))
+    .prepare('reader_has_booking')
+)
+
+export async function requireBookable(
+  ctx: Context,
+  readerId: string,
+  property: PropertyRow
+): Promise<PropertyRow> {
   if (takesBookings(property)) return property
-  if (property.archivedAt || property.status === 'draft') throw notFound()
+  const { id, status, archivedAt } = property
+  if (archivedAt) throw notFound()
+  // A draft is known only to those who have a booking there.
+  if (status === 'draft') found(await readersBooking(ctx.db).execute({ id, readerId }))
   throw conflict('listing_unavailable', 'This listing is unavailable, and takes no bookings now')
 }
 
@@ -37,14 +55,14 @@ const listingById = builtOnce((db) =>
     .prepare('listing_to_book')
 )
 
-const bookableListing = async (ctx: Context, id: string): Promise<PropertyRow> =>
-  requireBookable(found(await listingById(ctx.db).execute({ id })))
+const bookableListing = async (ctx: Context, readerId: string, id: string): Promise<PropertyRow> =>
+  requireBookable(ctx, readerId, found(await listingById(ctx.db).execute({ id })))
 
 export function priceStay(
   ctx: Context,
   property: PropertyRow,
   { startDate, unit, quantity }: StayRequest
-): PricedStay {
+): Quote {
   const today = dayOf(ctx.clock.now())
   if (startDate < today) throw invalid('startDate', 'Pick today or a later day')
   if (startDate > lastStartDate(today)) {
@@ -55,30 +73,62 @@ export function priceStay(
     ...stayOf(startDate, unit, quantity),
     unit,
     quantity,
-    ...priceOf(property, unit, quantity)
+    ...priceOf(property, unit, quantity),
+    refundTerms: refundTermsOf(startDate, today)
   }
 }
 
-export const quote = async (ctx: Context, id: string, request: StayRequest): Promise<PricedStay> =>
-  priceStay(ctx, await bookableListing(ctx, id), request)
+/** No one is charged a total, or held to terms, that they have not been shown. */
+export function requireAsShown(
+  { total, deposit, refundTerms }: Quote,
+  shown: BookingRequest
+): void {
+  const {
+    expectedTotal = total,
+    expectedDeposit = deposit,
+    expectedRefundTerms = refundTerms
+  } = shown
+  if (expectedTotal !== total || expectedDeposit !== deposit) {
+    throw conflict(
+      'price_changed',
+      `The total is now ${formatRupees(total)}, with a deposit of ${formatRupees(deposit)}.`
+    )
+  }
+  if (expectedRefundTerms !== refundTerms) {
+    throw conflict(
+      'terms_changed',
+      refundTerms === 'none'
+        ? 'This stay now starts today, so it cannot be cancelled or refunded.'
+        : 'The refund terms of this stay have changed.'
+    )
+  }
+}
+
+export const quote = async (
+  ctx: Context,
+  tenantId: string,
+  id: string,
+  request: StayRequest
+): Promise<Quote> => priceStay(ctx, await bookableListing(ctx, tenantId, id), request)
 
 export async function bookingOptions(
   ctx: Context,
   tenantId: string,
   propertyId: string
 ): Promise<BookingOptions> {
-  const property = await bookableListing(ctx, propertyId)
+  const property = await bookableListing(ctx, tenantId, propertyId)
   const today = dayOf(ctx.clock.now())
+  const live = await liveStays(ctx, propertyId)
+  const own = live.filter((stay) => stay.tenantId === tenantId)
   // A new request releases the tenant's own hold, so to them those dates are free.
-  const taken = (await liveStays(ctx, propertyId)).filter(
-    (stay) => !(stay.holdExpiresAt && stay.tenantId === tenantId)
-  )
+  const taken = live.filter((stay) => !(stay.holdExpiresAt && stay.tenantId === tenantId))
   const [shortest, ...longer] = unitsOf(property)
   const rateBy = (unit: StayUnit) => ({ unit, rent: priceOf(property, unit, 1).rent })
   return {
     property: presentProperty(ctx, property),
     today,
     rates: [rateBy(shortest), ...longer.map(rateBy)],
-    free: freeWindows(taken, bedsOf(property), today)
+    free: freeWindows(taken, bedsOf(property), today),
+    own: own.map((stay) => ({ ...stay, isPaid: !stay.holdExpiresAt }))
   }
 }

@@ -18,7 +18,7 @@ import { cancel, holdDates } from './service'
 export const bookings: Domain = {
   routes: [
     route(getBookingOptions, (ctx, { user, params }) => bookingOptions(ctx, user.id, params.id)),
-    route(getQuote, (ctx, { params, query }) => quote(ctx, params.id, query)),
+    route(getQuote, (ctx, { user, params, query }) => quote(ctx, user.id, params.id, query)),
 
     route(createBooking, async (ctx, { user, body }) => {
       const { id } = await holdDates(ctx, user.id, body)

@@ -1,19 +1,21 @@
 import { and, eq, sql } from 'drizzle-orm'
 
-import type { StayRequest } from '@/contract/bookings'
+import type { BookingRequest } from '@/contract/bookings'
 import { canTenant, HOLD, isHeld, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
+import { overlap, type Stay } from '@/contract/bookings/stays'
 import { after } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { conflict, forbidden } from '../../errors'
+import { requireNoneAwaited, unpaidOrdersFor } from '../payments/awaited'
 import { refundBooking } from '../payments/refunds'
-import { datesUnavailable, findBed, lockBeds } from './beds'
+import { datesUnavailable, findBed, liveStays, lockBeds } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
 import { lockBooking, lockTenant } from './locks'
 import { noticeCancelled } from './notices'
-import { priceStay, requireBookable } from './quotes'
+import { priceStay, requireAsShown, requireBookable } from './quotes'
 
 // Asking for holds in SQL would let the planner walk everyone's, by the calendar job's index.
 const bedsOfTenant = builtOnce((db) =>
@@ -43,23 +45,35 @@ async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string
   }
 }
 
+const hasBedDuring = async (
+  tx: Context,
+  wanted: Stay & Pick<BookingRow, 'tenantId' | 'propertyId'>
+): Promise<boolean> =>
+  (await liveStays(tx, wanted.propertyId)).some(
+    (stay) => stay.tenantId === wanted.tenantId && overlap(stay, wanted)
+  )
+
 export function holdDates(
   ctx: Context,
   tenantId: string,
-  { propertyId, ...request }: StayRequest & { propertyId: string }
+  request: BookingRequest
 ): Promise<BookingRow> {
   return inTransaction(ctx, async (tx) => {
-    const property = requireBookable(await lockBeds(tx, propertyId))
-    const stay = priceStay(tx, property, request)
+    const { propertyId, allowSecondBed } = request
+    const property = await requireBookable(tx, tenantId, await lockBeds(tx, propertyId))
+    const stay = { ...priceStay(tx, property, request), propertyId, tenantId }
     if (!(await lockTenant(tx, tenantId))) throw forbidden()
+    requireNoneAwaited(await unpaidOrdersFor(tx, stay))
     await makeRoomForHold(tx, tenantId, propertyId)
     const bed = await findBed(tx, property, stay)
     if (!bed) throw datesUnavailable()
+    requireAsShown(stay, request)
+    if (!allowSecondBed && (await hasBedDuring(tx, stay))) {
+      throw conflict('already_booked', 'You already have a bed here on these dates.')
+    }
 
     return addBookingRow(tx, {
       ...stay,
-      propertyId,
-      tenantId,
       ownerId: property.ownerId,
       bed,
       status: 'pending_payment',
@@ -79,14 +93,14 @@ function whyNotCancellable(booking: BookingRow, now: Date): string {
 
 export function cancel(ctx: Context, tenantId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const locked = await lockBooking(tx, id, { tenantId })
+    const { booking } = await lockBooking(tx, id, { tenantId })
     const now = tx.clock.now()
-    if (!canTenant('cancel', locked.booking, now)) {
-      throw conflict('cannot_cancel', whyNotCancellable(locked.booking, now))
+    if (!canTenant('cancel', booking, now)) {
+      throw conflict('cannot_cancel', whyNotCancellable(booking, now))
     }
     await changeBooking(tx, id, { status: 'cancelled', ...BED_RELEASED })
-    if (locked.booking.status !== 'confirmed') return
+    if (booking.status !== 'confirmed') return
     await refundBooking(tx, id)
-    await noticeCancelled(tx, locked)
+    await noticeCancelled(tx, booking)
   })
 }

@@ -8,14 +8,13 @@ import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type PaymentRow } from '../../db/schema/bookings'
-import { properties } from '../../db/schema/properties'
 import { invalid, notFound } from '../../errors'
 import { paymentGateway } from '../../gateways/payment'
 import { equalInConstantTime, sign } from '../../signing'
-import { endAttempt, PAYMENT_CANCELLED, syncIfReachable } from './orders'
+import { isUnderWay, PAYMENT_CANCELLED, PAYMENT_FAILED, recordAttempts } from './attempts'
+import { endAttempt, syncIfReachable } from './orders'
 import { checkoutPage, resultPage, type HtmlPage } from './pages'
 import { readPayment } from './queries'
-import { PAYMENT_FAILED } from './settlement'
 
 // A WebView cannot send the access token, so these two addresses carry a signature instead.
 const signatureOf = (ctx: Context, id: string): string =>
@@ -29,28 +28,27 @@ export function signedOrder(ctx: Context, id: string, signature: string): Promis
   return readPayment(ctx, id)
 }
 
-const outcomeOf = ({ paidAt, status }: PaymentRow): Parameters<typeof resultPage>[0] => {
-  if (paidAt) return 'paid'
-  return status === 'created' ? 'checking' : 'failed'
+const outcomeOf = (order: PaymentRow): Parameters<typeof resultPage>[0] => {
+  if (order.paidAt) return 'paid'
+  return isUnderWay(order) ? 'checking' : 'failed'
 }
 
 const purchaseOf = builtOnce((db) =>
   db
     .select({
       booking: bookings,
-      title: properties.title,
       prefill: { name: users.name, contact: users.phone, email: users.email }
     })
     .from(bookings)
-    .innerJoin(properties, eq(properties.id, bookings.propertyId))
     .innerJoin(users, eq(users.id, bookings.tenantId))
     .where(eq(bookings.id, sql.placeholder('bookingId')))
     .prepare('purchase_of_order')
 )
 
 export async function showCheckout(ctx: Context, order: PaymentRow): Promise<HtmlPage> {
-  if (order.status !== 'created') return resultPage(outcomeOf(order), order.bookingId)
-  const { booking, title, prefill } = onlyRow(await purchaseOf(ctx.db).execute(order))
+  if (order.status !== 'created' || order.awaitedPaymentId)
+    return resultPage(outcomeOf(order), order.bookingId)
+  const { booking, prefill } = onlyRow(await purchaseOf(ctx.db).execute(order))
   const now = ctx.clock.now()
   if (!isHeld(booking, now)) return resultPage('closed', booking.id)
 
@@ -61,7 +59,7 @@ export async function showCheckout(ctx: Context, order: PaymentRow): Promise<Htm
     amount: order.amount,
     currency: order.currency,
     name: 'Rental Platform',
-    description: title,
+    description: booking.propertyTitle,
     prefill: Object.fromEntries(Object.entries(prefill).filter(([, value]) => value)),
     timeout: Math.ceil((Number(booking.holdExpiresAt) - Number(now)) / SECOND),
     // Razorpay's `handler` does not work in a WebView.
@@ -84,6 +82,7 @@ export async function finishCheckout(
     throw invalid('razorpay_signature', 'This result was not signed by Razorpay')
   } else if (order.providerPaymentId !== paymentId) {
     await syncIfReachable(ctx, order)
+    await recordAttempts(ctx, order, [{ id: paymentId, status: 'authorized' }])
   }
   return resultPage(outcomeOf(await readPayment(ctx, order.id)), order.bookingId)
 }

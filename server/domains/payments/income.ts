@@ -11,7 +11,6 @@ import { builtOnce } from '../../db/database'
 import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
-import { properties } from '../../db/schema/properties'
 
 type Entry = z.input<typeof incomeEntry>
 
@@ -79,12 +78,11 @@ const entriesInMonth = builtOnce((db) => {
         bookingId: payments.bookingId,
         amount: payments.amount,
         tenantName: users.name,
-        propertyTitle: properties.title
+        propertyTitle: bookings.propertyTitle
       })
       .from(payments)
       .innerJoin(bookings, eq(bookings.id, payments.bookingId))
       .innerJoin(users, eq(users.id, bookings.tenantId))
-      .innerJoin(properties, eq(properties.id, bookings.propertyId))
       .where(
         and(
           eq(payments.ownerId, placeholder('ownerId')),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { MAX_FAILED_PAYMENTS } from '@/contract/bookings/payments'
 import { canTenant } from '@/contract/bookings/rules'
 
 import { inTransaction, type Context } from '../../context'
@@ -11,18 +12,15 @@ import {
   ProviderRefusal,
   ProviderUnavailable
 } from '../../gateways/payment'
-import { changeBooking } from '../bookings/changes'
 import { findBooking, lockBooking } from '../bookings/locks'
-import { addPayment, attemptsOf } from './queries'
+import { isUnderWay, PAYMENT_CANCELLED, recordCheckoutClosed, updateUnpaidStatus } from './attempts'
+import { requireNoneAwaited, unpaidOrdersFor } from './awaited'
+import { addPayment, attemptsOf, changePayment } from './queries'
 import { syncOrder, watchOrder } from './reconcile'
-import { recordFailure } from './settlement'
 
-const MAX_ATTEMPTS = 10
-
-export const PAYMENT_CANCELLED = 'The payment was cancelled.'
-
-const openAttempt = (attempts: PaymentRow[]): PaymentRow | undefined =>
-  attempts.find(({ status }) => status === 'created')
+/** Where a booking has several unpaid orders, only the latest is ever opened. */
+const unpaidOrderOf = async (ctx: Context, bookingId: string): Promise<PaymentRow | undefined> =>
+  (await attemptsOf(ctx, bookingId)).findLast(({ paidAt }) => !paidAt)
 
 function requirePayable(ctx: Context, booking: BookingRow): void {
   if (canTenant('pay', booking, ctx.clock.now())) return
@@ -33,56 +31,56 @@ function requirePayable(ctx: Context, booking: BookingRow): void {
   throw conflict('already_paid', 'There is nothing left to pay for this booking')
 }
 
-/** An earlier attempt may have been paid without our hearing of it, and no one may pay twice. */
-async function checkEarlierAttempts(ctx: Context, attempts: PaymentRow[]): Promise<void> {
-  const unpaid = attempts.filter(({ paidAt }) => !paidAt)
-  const reported = await Promise.all(unpaid.map((order) => syncOrder(ctx, order)))
-  if (reported.flat().some(({ status }) => status === 'authorized')) {
-    throw conflict('payment_in_progress', 'Your bank is still confirming your last payment')
+async function reopenOrder(tx: Context, order: PaymentRow): Promise<PaymentRow> {
+  if (order.failedPaymentIds.length >= MAX_FAILED_PAYMENTS) {
+    throw conflict('too_many_attempts', 'Too many payments failed. Cancel this and book again.')
+  }
+  const reopened = { status: 'created', failureReason: null } as const
+  await changePayment(tx, order.id, reopened)
+  return { ...order, ...reopened }
+}
+
+type NewOrder = Parameters<typeof addPayment>[1]
+
+/** An order that is never stored is never shown to anyone, so it can never be paid. */
+async function createOrder(ctx: Context, booking: BookingRow): Promise<NewOrder> {
+  const { id: bookingId, total: amount, deposit, ownerId } = booking
+  const id = randomUUID()
+  const providerOrderId = await paymentGateway(ctx).createOrder({ amount, receipt: id, bookingId })
+  return {
+    id,
+    bookingId,
+    ownerId,
+    amount,
+    deposit,
+    currency: CURRENCY,
+    providerOrderId,
+    status: 'created'
   }
 }
 
 async function openOrder(ctx: Context, tenantId: string, id: string): Promise<PaymentRow> {
   const booking = await findBooking(ctx, id, { tenantId })
   requirePayable(ctx, booking)
-  let attempts = await attemptsOf(ctx, id)
-  if (attempts.length) {
-    await checkEarlierAttempts(ctx, attempts)
-    requirePayable(ctx, await findBooking(ctx, id, { tenantId }))
-    attempts = await attemptsOf(ctx, id)
-  }
+  // An earlier attempt may have been paid without our hearing of it, and no one may pay twice.
+  const earlier = await unpaidOrdersFor(ctx, booking)
+  await Promise.all(earlier.map((order) => syncOrder(ctx, order)))
+  const hasOrder = earlier.some(({ bookingId }) => bookingId === id)
+  const fresh = hasOrder ? null : await createOrder(ctx, booking)
 
-  const stillOpen = openAttempt(attempts)
-  if (stillOpen) return stillOpen
-  if (attempts.length >= MAX_ATTEMPTS) {
-    throw conflict('too_many_attempts', 'Too many payments failed. Cancel this and book again.')
-  }
-
-  // An order that is never stored is never shown to anyone, so it can never be paid.
-  const receipt = randomUUID()
-  const { total: amount, deposit, ownerId } = booking
-  const providerOrderId = await paymentGateway(ctx).createOrder({ amount, receipt, bookingId: id })
-
-  return inTransaction(ctx, async (tx) => {
+  const opened = await inTransaction(ctx, async (tx) => {
     const locked = await lockBooking(tx, id)
     requirePayable(tx, locked.booking)
-    const openedMeanwhile = openAttempt(await attemptsOf(tx, id))
-    if (openedMeanwhile) return openedMeanwhile
-    const order = await addPayment(tx, {
-      id: receipt,
-      bookingId: id,
-      ownerId,
-      amount,
-      deposit,
-      currency: CURRENCY,
-      providerOrderId,
-      status: 'created'
-    })
-    if (locked.booking.status === 'failed')
-      await changeBooking(tx, id, { status: 'pending_payment' })
+    requireNoneAwaited(await unpaidOrdersFor(tx, booking))
+    const unpaid = await unpaidOrderOf(tx, id)
+    const order = unpaid ? await reopenOrder(tx, unpaid) : fresh && (await addPayment(tx, fresh))
+    if (!order) return null
+    if (locked.booking.status === 'failed') await updateUnpaidStatus(tx, locked.booking)
     await watchOrder(tx, order)
     return order
   })
+  // The order has just turned out to be spent on money that goes back, so it takes a new one.
+  return opened ?? openOrder(ctx, tenantId, id)
 }
 
 function inPlainWords(ctx: Context, error: unknown): unknown {
@@ -120,13 +118,13 @@ export async function syncIfReachable(ctx: Context, order: PaymentRow): Promise<
 
 /** The sheet can close just after the money left, so Razorpay is asked before we believe it. */
 export async function endAttempt(ctx: Context, order: PaymentRow, reason: string): Promise<void> {
-  if (order.status !== 'created') return
+  if (!isUnderWay(order)) return
   await syncIfReachable(ctx, order)
-  await recordFailure(ctx, order, reason)
+  await recordCheckoutClosed(ctx, order, reason)
 }
 
 export async function abandon(ctx: Context, tenantId: string, id: string): Promise<void> {
   await findBooking(ctx, id, { tenantId })
-  const order = openAttempt(await attemptsOf(ctx, id))
+  const order = await unpaidOrderOf(ctx, id)
   if (order) await endAttempt(ctx, order, PAYMENT_CANCELLED)
 }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto'
 
 import type { FastifyReply } from 'fastify'
 
-import { CHECKOUT_FINISHED } from '@/contract/bookings/payments'
+import { CHECKOUT_FINISHED, returnLink } from '@/contract/bookings/payments'
 
 /** `body` holds no one's text: that travels as JSON inside `script`. */
 export interface HtmlPage {
@@ -14,7 +14,8 @@ export interface HtmlPage {
 const STYLE = `
   body { margin: 0; min-height: 100vh; display: grid; place-content: center; text-align: center;
     font: 16px/1.5 system-ui, sans-serif; color: #353949; background: #fff }
-  h1 { font-size: 20px; margin: 0 24px } p { margin: 8px 24px } a { color: #1d4ed8 }`
+  h1 { font-size: 20px; margin: 0 24px } p { margin: 8px 24px } a, main button { color: #1d4ed8 }
+  main button { min-height: 44px; border: 0; background: none; font: inherit; text-decoration: underline }`
 
 // Razorpay's checkout loads its own scripts, frames and banks, whose hosts it does not list.
 const policy = (nonce: string): string =>
@@ -54,7 +55,7 @@ export const checkoutPage = (library: string, options: object): HtmlPage => ({
   library,
   body: `<p id="waiting">Opening Razorpay…</p>
     <p id="failed" hidden>Razorpay could not be reached. <a href="">Try again</a></p>
-    <form method="post"></form>`,
+    <form method="post" hidden><button>Back to your booking</button></form>`,
   script: `
     const options = ${asScriptValue(options)}
     const dismissal = document.querySelector('form')
@@ -63,7 +64,7 @@ export const checkoutPage = (library: string, options: object): HtmlPage => ({
       new Razorpay({ ...options, modal: { ondismiss: () => dismissal.submit() } }).open()
     } else {
       document.getElementById('waiting').hidden = true
-      document.getElementById('failed').hidden = false
+      document.getElementById('failed').hidden = dismissal.hidden = false
     }`
 })
 
@@ -74,11 +75,11 @@ const HEADINGS = {
   closed: 'This payment is closed'
 }
 
-export const resultPage = (outcome: keyof typeof HEADINGS, bookingId: string): HtmlPage => ({
+/** A phone's sheet closes on the message. A browser goes back to the app. */
+export const resultPage = (outcome: keyof typeof HEADINGS, id: string): HtmlPage => ({
   body: `<h1>${HEADINGS[outcome]}</h1>
-    <p><a href="/app/bookings/${bookingId}" target="_top">See your booking</a></p>`,
+    <p><a href="/app${returnLink({ id })}">See your booking</a></p>`,
   script: `
-    const finished = ${asScriptValue(CHECKOUT_FINISHED)}
-    if (window.ReactNativeWebView) ReactNativeWebView.postMessage(finished)
-    else parent.postMessage(finished, location.origin)`
+    if (window.ReactNativeWebView) ReactNativeWebView.postMessage(${asScriptValue(CHECKOUT_FINISHED)})
+    else location.replace(document.querySelector('a').href)`
 })

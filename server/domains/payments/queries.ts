@@ -5,6 +5,8 @@ import { builtOnce, onlyRow } from '../../db/database'
 import { insertRow, updateRow } from '../../db/rows'
 import { payments, type PaymentRow } from '../../db/schema/bookings'
 
+type Reader = Pick<Context, 'db'>
+
 function lookUpBy(column: 'id' | 'bookingId' | 'providerOrderId' | 'providerPaymentId') {
   const query = builtOnce((db) =>
     db
@@ -14,7 +16,7 @@ function lookUpBy(column: 'id' | 'bookingId' | 'providerOrderId' | 'providerPaym
       .orderBy(payments.sequence)
       .prepare(`payments_by_${column}`)
   )
-  return (ctx: Context, value: string): Promise<PaymentRow[]> => query(ctx.db).execute({ value })
+  return (ctx: Reader, value: string): Promise<PaymentRow[]> => query(ctx.db).execute({ value })
 }
 
 const paymentsBy = {
@@ -27,12 +29,12 @@ const paymentsBy = {
 export const attemptsOf = lookUpBy('bookingId')
 
 export const findPayment = async (
-  ctx: Context,
+  ctx: Reader,
   by: keyof typeof paymentsBy,
   value: string
 ): Promise<PaymentRow | undefined> => (await paymentsBy[by](ctx, value))[0]
 
-export const readPayment = async (ctx: Context, id: string): Promise<PaymentRow> =>
+export const readPayment = async (ctx: Reader, id: string): Promise<PaymentRow> =>
   onlyRow(await paymentsBy.id(ctx, id))
 
 export const addPayment = (

@@ -1,11 +1,13 @@
-import { after, DAY, HOUR, SECOND } from '@/contract/time'
+import { after, DAY, HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
 import type { PaymentRow } from '../../db/schema/bookings'
-import { paymentGateway, type ProviderPayment } from '../../gateways/payment'
+import { paymentGateway } from '../../gateways/payment'
 import { job, schedule, type Job } from '../../jobs/job'
+import { isUnderWay } from './attempts'
+import { BANK_ANSWERS_WITHIN } from './awaited'
 import { readPayment } from './queries'
-import { recordPayments } from './settlement'
+import { fallsShort, recordPayments } from './settlement'
 
 const SHORTEST_WAIT = 20 * SECOND
 const LONGEST_WAIT = 6 * HOUR
@@ -13,21 +15,28 @@ const LONGEST_WAIT = 6 * HOUR
 const WATCHED_FOR = 4 * DAY
 
 /** Asks Razorpay what became of an order, and applies the answer. */
-export async function syncOrder(ctx: Context, order: PaymentRow): Promise<ProviderPayment[]> {
-  const reported = await paymentGateway(ctx).paymentsOf(order.providerOrderId)
-  await recordPayments(ctx, order, reported)
-  return reported
+export async function syncOrder(ctx: Context, order: PaymentRow): Promise<void> {
+  const gateway = paymentGateway(ctx)
+  const reported = await gateway.paymentsOf(order.providerOrderId)
+  const isOrderPaid =
+    reported.some((each) => fallsShort(order, each)) &&
+    (await gateway.isPaid(order.providerOrderId))
+  await recordPayments(ctx, order, reported, isOrderPaid)
 }
+
+export const reconcileAfter = (ctx: Context, { id }: PaymentRow, wait: number): Promise<void> =>
+  schedule(ctx, reconcileOrder, { id }, { at: after(ctx.clock.now(), wait), key: id })
 
 /** Looks again soon at first, then ever more rarely, and a last time for a second capture. */
 export async function watchOrder(ctx: Context, order: PaymentRow): Promise<void> {
-  const now = ctx.clock.now()
-  const age = now.getTime() - order.createdAt.getTime()
+  const age = ctx.clock.now().getTime() - order.createdAt.getTime()
   if (age >= WATCHED_FOR) return
+  // No webhook says that a payment has gone to the bank, and the tenant is waiting for its answer.
+  const longest = isUnderWay(order) && age < BANK_ANSWERS_WITHIN ? MINUTE : LONGEST_WAIT
   const wait = order.paidAt
     ? WATCHED_FOR - age
-    : Math.min(Math.max(age / 2, SHORTEST_WAIT), LONGEST_WAIT)
-  await schedule(ctx, reconcileOrder, { id: order.id }, { at: after(now, wait), key: order.id })
+    : Math.min(Math.max(age / 2, SHORTEST_WAIT), longest)
+  await reconcileAfter(ctx, order, wait)
 }
 
 export const reconcileOrder: Job<{ id: string }> = job(

@@ -1,4 +1,4 @@
-import type { RefundReason } from '@/contract/bookings/payments'
+import { chargeOf, type RefundReason } from '@/contract/bookings/payments'
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
@@ -7,12 +7,14 @@ import { paymentGateway, ProviderRefusal, type ProviderRefund } from '../../gate
 import { job, schedule, type Job } from '../../jobs/job'
 import { announceBooking } from '../bookings/changes'
 import { lockBooking } from '../bookings/locks'
-import { noticeRefunded } from '../bookings/notices'
+import { noticeRefundDelayed, noticeRefunded } from '../bookings/notices'
 import { attemptsOf, changePayment, readPayment } from './queries'
 
 const WAIT_AFTER = { pending: HOUR, failed: DAY }
 
-type Outcome = { status: 'processed' | 'pending'; refund: ProviderRefund } | { status: 'failed' }
+type Outcome =
+  | { status: 'processed' | 'pending'; refund: ProviderRefund }
+  | { status: 'failed'; failure: string }
 
 export const pursueRefund = (ctx: Context, id: string, wait = 0): Promise<void> =>
   schedule(ctx, sendRefund, { id }, { at: after(ctx.clock.now(), wait), key: id })
@@ -30,21 +32,31 @@ export async function refundBooking(tx: Context, bookingId: string): Promise<voi
 
 export function recordRefund(ctx: Context, payment: PaymentRow, outcome: Outcome): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { id, amount } = payment
+    const { id } = payment
     const { booking } = await lockBooking(tx, payment.bookingId)
-    if ((await readPayment(tx, id)).refundedAt) return
+    const { refundedAt, refundReference, refundFailure } = await readPayment(tx, id)
+    if (refundReference && outcome.status !== 'failed') {
+      tx.log.error({ payment: payment.providerPaymentId }, 'A refund was made twice')
+    }
+    if (refundedAt) return
 
     await changePayment(tx, id, {
       refundStatus: outcome.status,
       ...(outcome.status === 'failed'
-        ? { providerRefundId: null, refundAttempt: payment.refundAttempt + 1 }
+        ? {
+            providerRefundId: null,
+            refundAttempt: payment.refundAttempt + 1,
+            refundFailure: outcome.failure
+          }
         : { providerRefundId: outcome.refund.id }),
       ...(outcome.status === 'processed' && {
         status: 'refunded',
         refundedAt: outcome.refund.created_at
       })
     })
-    if (outcome.status === 'processed') await noticeRefunded(tx, booking, amount)
+    if (outcome.status === 'failed' && !refundFailure)
+      await noticeRefundDelayed(tx, booking, payment)
+    if (outcome.status === 'processed') await noticeRefunded(tx, booking, payment)
     else await pursueRefund(tx, id, WAIT_AFTER[outcome.status])
     announceBooking(tx, booking)
   })
@@ -57,14 +69,14 @@ async function advanceRefund(ctx: Context, payment: PaymentRow): Promise<Outcome
   const refunds = (await gateway.refundsOf(paymentId)).filter(
     ({ id, status }) => status !== 'failed' || id === payment.providerRefundId
   )
-  const owed = refunds.reduce((left, { amount }) => left - amount, payment.amount)
+  const owed = refunds.reduce((left, { amount }) => left - amount, chargeOf(payment))
   if (owed > 0) {
     const key = `${payment.id}-${payment.refundAttempt}-${owed}`
     refunds.push(await gateway.refund(paymentId, owed, key))
   }
 
   if (refunds.some(({ status }) => status === 'failed')) {
-    throw new ProviderRefusal('The refund failed')
+    throw new ProviderRefusal('The bank returned the refund.')
   }
   const pending = refunds.find(({ status }) => status !== 'processed')
   if (pending) return { status: 'pending', refund: pending }
@@ -80,7 +92,7 @@ export const sendRefund: Job<{ id: string }> = job(
     const outcome = await advanceRefund(ctx, payment).catch((error): Outcome => {
       if (!(error instanceof ProviderRefusal)) throw error
       ctx.log.error({ err: error, payment: payment.providerPaymentId }, 'A refund was refused')
-      return { status: 'failed' }
+      return { status: 'failed', failure: error.message }
     })
     await recordRefund(ctx, payment, outcome)
   },

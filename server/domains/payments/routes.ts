@@ -12,6 +12,7 @@ import {
 import { OK, route, type Domain } from '../../http/route'
 import { readBooking } from '../bookings/queries'
 import { finishCheckout, paymentPath, showCheckout, signedOrder } from './checkout'
+import { announceSettledRefund } from './failed-refunds'
 import { incomeOf, pageOfIncomeEntries } from './income'
 import { abandon, startPayment } from './orders'
 import { sendPage } from './pages'
@@ -65,5 +66,5 @@ export const payments: Domain = {
     )
   ],
 
-  jobs: [reconcileOrder, sendRefund]
+  jobs: [reconcileOrder, sendRefund, announceSettledRefund]
 }

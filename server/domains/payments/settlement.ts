@@ -8,12 +8,14 @@ import { inTransaction, type Context } from '../../context'
 import { bookings, type BookingRow, type PaymentRow } from '../../db/schema/bookings'
 import { CURRENCY, type ProviderPayment } from '../../gateways/payment'
 import { findBed } from '../bookings/beds'
-import { announceBooking, changeBooking } from '../bookings/changes'
+import { changeBooking } from '../bookings/changes'
 import { isLiveBooking } from '../bookings/conditions'
 import { lockBooking, lockTenant, type LockedBooking } from '../bookings/locks'
 import { noticeConfirmed, noticeStrayPayment } from '../bookings/notices'
 import { takesBookings } from '../bookings/quotes'
-import { addPayment, attemptsOf, changePayment, readPayment } from './queries'
+import { reviewVisitsAfterBooking } from '../visits/listing-changes'
+import { recordAttempts, updateUnpaidStatus } from './attempts'
+import { addPayment, attemptsOf, changePayment } from './queries'
 import { requestRefund } from './refunds'
 
 // The callback, the webhook and the reconciling job all end here, in any order and any number of times.
@@ -56,77 +58,71 @@ async function confirm(tx: Context, locked: LockedBooking): Promise<RefundReason
   const status = statusByCalendar(booking, dayOf(now))
   const holdsBed = status !== 'completed'
   await changeBooking(tx, booking.id, { status, bed, holdsBed, holdExpiresAt: null })
-  await noticeConfirmed(tx, locked)
+  await noticeConfirmed(tx, booking)
+  await reviewVisitsAfterBooking(tx, locked.property, booking)
   return null
 }
 
-export function recordCapture(
+/** A convenience fee raises what is captured, and an offer lowers it yet still pays the order. */
+const paysInFull = (captured: ProviderPayment, total: number, isOrderPaid: boolean): boolean =>
+  captured.currency === CURRENCY && (captured.amount >= total || isOrderPaid)
+
+function recordCapture(
   ctx: Context,
   order: PaymentRow,
-  captured: ProviderPayment
+  captured: ProviderPayment,
+  isOrderPaid: boolean
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { bookingId, ownerId, providerOrderId, deposit } = order
+    const { bookingId, ownerId, providerOrderId } = order
     const locked = await lockBooking(tx, bookingId)
+    const { booking } = locked
     const attempts = await attemptsOf(tx, bookingId)
     if (attempts.some(({ providerPaymentId }) => providerPaymentId === captured.id)) return
 
     let refusal: RefundReason | null
     if (attempts.some(({ isIncome }) => isIncome)) refusal = 'duplicate'
-    else if (captured.amount !== locked.booking.total) refusal = 'mismatch'
-    else if (captured.currency !== CURRENCY) refusal = 'mismatch'
+    else if (!paysInFull(captured, booking.total, isOrderPaid)) refusal = 'mismatch'
     else refusal = await confirm(tx, locked)
 
+    const amount = Math.min(captured.amount, booking.total)
     const paid = {
       status: 'paid',
       providerPaymentId: captured.id,
-      amount: captured.amount,
+      amount,
+      convenienceFee: captured.amount - amount,
+      deposit: Math.min(booking.deposit, amount),
       currency: captured.currency,
       paidAt: captured.created_at,
       isIncome: !refusal,
-      failureReason: null
+      failureReason: null,
+      awaitedPaymentId: null
     } as const
     const unpaid = attempts.find((each) => each.providerOrderId === providerOrderId && !each.paidAt)
     if (unpaid) await changePayment(tx, unpaid.id, paid)
     const { id } =
-      unpaid ?? (await addPayment(tx, { ...paid, bookingId, ownerId, providerOrderId, deposit }))
+      unpaid ?? (await addPayment(tx, { ...paid, bookingId, ownerId, providerOrderId }))
     if (!refusal) return
 
-    if (unpaid?.status === 'created') await failAttempt(tx, locked.booking)
     await requestRefund(tx, id, refusal)
-    await noticeStrayPayment(tx, locked.booking, captured.amount, refusal)
-    announceBooking(tx, locked.booking)
+    await noticeStrayPayment(tx, booking, captured.amount, refusal)
+    await updateUnpaidStatus(tx, booking)
   })
 }
 
-/** The dates stay held, so that Retry can still have them. */
-async function failAttempt(tx: Context, booking: BookingRow): Promise<void> {
-  if (booking.status === 'pending_payment')
-    await changeBooking(tx, booking.id, { status: 'failed' })
-}
-
-/** Touches only an attempt that is still open: news of a failure can follow the capture. */
-export function recordFailure(ctx: Context, order: PaymentRow, reason: string): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
-    const { booking } = await lockBooking(tx, order.bookingId)
-    if ((await readPayment(tx, order.id)).status !== 'created') return
-    await changePayment(tx, order.id, { status: 'failed', failureReason: reason })
-    await failAttempt(tx, booking)
-  })
-}
-
-export const PAYMENT_FAILED = 'The payment did not go through.'
+/** Only the order's own status at Razorpay tells an offer from too small a payment. */
+export const fallsShort = (order: PaymentRow, { status, amount }: ProviderPayment): boolean =>
+  status === 'captured' && amount < order.amount
 
 /** Applies what Razorpay says of the payments on one order. */
 export async function recordPayments(
   ctx: Context,
   order: PaymentRow,
-  reported: ProviderPayment[]
+  reported: ProviderPayment[],
+  isOrderPaid = false
 ): Promise<void> {
   const ours = reported.filter(({ order_id }) => order_id === order.providerOrderId)
-  for (const each of ours) if (each.status === 'captured') await recordCapture(ctx, order, each)
-  const [latest] = ours
-  if (latest && order.status === 'created' && ours.every(({ status }) => status === 'failed')) {
-    await recordFailure(ctx, order, latest.error_description || PAYMENT_FAILED)
-  }
+  const captured = ours.filter(({ status }) => status === 'captured')
+  for (const each of captured) await recordCapture(ctx, order, each, isOrderPaid)
+  if (!captured.length) await recordAttempts(ctx, order, ours)
 }

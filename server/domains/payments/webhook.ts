@@ -1,14 +1,17 @@
+import { chargeOf } from '@/contract/bookings/payments'
+
 import type { Context } from '../../context'
 import { invalid } from '../../errors'
 import { paymentGateway, providerEvent, type ProviderRefund } from '../../gateways/payment'
 import { findPayment } from './queries'
+import { reconcileAfter } from './reconcile'
 import { pursueRefund, recordRefund } from './refunds'
-import { recordPayments } from './settlement'
+import { fallsShort, recordPayments } from './settlement'
 
 async function hearOfRefund(ctx: Context, refund: ProviderRefund): Promise<void> {
   const payment = await findPayment(ctx, 'providerPaymentId', refund.payment_id)
   if (!payment) return
-  if (refund.status === 'processed' && refund.amount === payment.amount) {
+  if (refund.status === 'processed' && refund.amount === chargeOf(payment)) {
     await recordRefund(ctx, payment, { status: 'processed', refund })
   } else if (refund.status !== 'pending' && payment.refundStatus === 'pending') {
     await pursueRefund(ctx, payment.id)
@@ -34,5 +37,7 @@ export async function handleWebhook(
   if (refund) return hearOfRefund(ctx, refund.entity)
   if (!payment?.entity.order_id) return
   const order = await findPayment(ctx, 'providerOrderId', payment.entity.order_id)
-  if (order) await recordPayments(ctx, order, [payment.entity])
+  if (!order) return
+  if (fallsShort(order, payment.entity)) await reconcileAfter(ctx, order, 0)
+  else await recordPayments(ctx, order, [payment.entity])
 }

@@ -6,6 +6,8 @@ import { properties } from '../../db/schema/properties'
 import { ownedBy } from './queries'
 import { archiveListing } from './service'
 
+export const REMOVED_LISTING = 'Removed listing'
+
 const lockOpenListings = preparedForId('lock_open_listings', (db, id) =>
   db.select().from(properties).where(ownedBy(id)).for('no key update')
 )
@@ -14,7 +16,7 @@ const blankListings = preparedForId('blank_listings', (db, id) =>
   db
     .update(properties)
     .set({
-      title: 'Removed listing',
+      title: REMOVED_LISTING,
       description: '',
       address: '',
       area: null,
