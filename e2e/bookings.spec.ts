@@ -12,18 +12,17 @@ const JUNE = { startDate: '2027-06-01', unit: 'month', quantity: 1 }
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
-const checkout = (page) => page.frameLocator('iframe[title="Razorpay checkout"]')
 
 async function pickJune(page, day, turn = 'Next month') {
   await button(page, turn).click()
   await page.getByRole('radio', { name: new RegExp(` ${day} June 2027`) }).click()
 }
 
-async function cast(server) {
+async function cast(server, fields = {}) {
   const owner = await server.person('owner')
   return {
     owner,
-    listing: await addListing(server, owner),
+    listing: await addListing(server, owner, fields),
     tenant: await server.person('tenant'),
     rival: await server.person('tenant', { name: 'Bala Rival' })
   }
@@ -46,9 +45,9 @@ test('a payment confirms the booking and raises the income, and cancelling refun
   await button(page, 'Increase Months').click()
   await expect(shown(page, '₹15,000 × 2 months')).toBeVisible()
   await button(page, 'Pay ₹60,000').click()
-  await expect(page.getByRole('dialog')).toContainText(/Dates held for 1[45]:\d\d/)
-  await expect(checkout(page).getByText('No money moves')).toBeVisible()
-  await button(checkout(page), 'Pay successfully').click()
+  await expect(page).toHaveURL(/\/payments\/.*\/checkout/)
+  await expect(page.getByText('No money moves')).toBeVisible()
+  await button(page, 'Pay successfully').click()
   await expect(heading(page, 'Booking confirmed')).toBeVisible()
   await button(page, 'View booking').click()
   await expect(shown(page, /^Confirmed$/)).toBeVisible()
@@ -109,15 +108,16 @@ test('a cancelled payment fails the booking, whose dates are free 15 minutes lat
   await button(page, 'Pay ₹45,000').click()
 
   for (const [end, reason] of [
-    [button(checkout(page), 'Cancel'), 'The payment was cancelled.'],
-    [button(checkout(page), 'Fail the payment'), 'Your bank declined the payment.']
+    [button(page, 'Cancel'), 'The payment was cancelled.'],
+    [button(page, 'Fail the payment'), 'Your bank declined the payment.']
   ]) {
     await end.click()
     await expect(heading(page, 'Payment failed')).toBeVisible()
     await expect(shown(page, reason)).toBeVisible()
     await button(page, 'Retry').click()
   }
-  await button(page.getByRole('dialog'), 'Close').click()
+  await expect(button(page, 'Pay successfully')).toBeVisible()
+  await page.goBack()
   await expect(heading(page, 'Payment failed')).toBeVisible()
   await button(page, 'View booking').click()
   await expect(shown(page, /^Failed$/)).toBeVisible()
@@ -132,9 +132,40 @@ test('a cancelled payment fails the booking, whose dates are free 15 minutes lat
   await page.goto(`${page.url()}/pay`)
   await expect(heading(page, 'The hold has ended')).toBeVisible()
   await button(page, 'Retry').click()
-  await button(checkout(page), 'Pay successfully').click()
+  await button(page, 'Pay successfully').click()
   await expect(heading(page, 'Booking confirmed')).toBeVisible()
   expect((await tenant.get('/bookings?period=upcoming')).items).toMatchObject([
     { ...JUNE, status: 'confirmed', total: rupees(45_000) }
   ])
+})
+
+test('a changed price is shown first, a slow bank is waited for, and a second bed is asked about', async ({
+  server,
+  openApp
+}) => {
+  const { owner, listing, tenant } = await cast(server, { type: 'pg', bedrooms: 4 })
+  const lapsed = await tenant.post('/bookings', { propertyId: listing.id, ...JUNE })
+  const page = await openApp(tenant, `/properties/${listing.id}/book`)
+  await pickJune(page, 1)
+  await expect(shown(page, /₹30,000 deposit. Cancel before 1 Jun 2027/)).toBeInViewport()
+
+  await expect(button(page, 'Pay ₹45,000')).toBeEnabled()
+  const photos = [(await owner.upload()).url]
+  await owner.patch(`/properties/${listing.id}`, { rentMonthly: rupees(20_000), photos })
+  await button(page, 'Pay ₹45,000').click()
+  await expect(page.getByRole('alert')).toContainText('The total was ₹45,000, and is now ₹50,000.')
+  await button(page, 'Pay ₹50,000').click()
+  await page.getByRole('button', { name: 'Slow bank' }).click()
+  await expect(heading(page, 'Waiting for your bank')).toBeVisible()
+  await expect(button(page, 'Retry')).toHaveCount(0)
+  server.clock.advance(MINUTE)
+  await expect(heading(page, 'Booking confirmed')).toBeVisible()
+
+  await page.goto(`/app/bookings/${lapsed.id}`)
+  await button(page, 'Book again').click()
+  await button(page, 'Pay ₹50,000').click()
+  await expect(heading(page, 'Book a second bed?')).toBeVisible()
+  expect((await tenant.get('/bookings?period=upcoming')).items).toHaveLength(1)
+  await button(page, 'Book it').click()
+  await expect(button(page, 'Pay successfully')).toBeVisible()
 })

@@ -3,9 +3,16 @@ import { File, Paths } from 'expo-file-system'
 import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 
-import { cancelBooking, getBooking } from '@/contract/bookings'
+import { cancelBooking, getBooking, getBookingOptions } from '@/contract/bookings'
 import { renderScreen, server } from '@/lib/testing'
-import { becomes, bookingWith, paymentWith, place } from '@/lib/testing/bookings'
+import {
+  becomes,
+  bookingWith,
+  heldBooking,
+  optionsWith,
+  paymentWith,
+  place
+} from '@/lib/testing/bookings'
 
 import BookingScreen from './BookingScreen'
 
@@ -17,6 +24,7 @@ const offers = (name) => screen.queryByRole('button', { name }) !== null
 
 async function open(booking, as = 'tenant') {
   server.on(getBooking, booking)
+  server.on(getBookingOptions, optionsWith())
   await renderScreen(<BookingScreen />, { as, params: { id: booking.id } })
   await screen.findByText('Move-in')
 }
@@ -42,11 +50,47 @@ it('cancels after asking, and follows the refund', async () => {
   await screen.findByText('Refund of ₹45,000 made on 7 Jan 2027')
 })
 
+it('says what happens to a refund that is too old for Razorpay', async () => {
+  const old = (refund = {}) => [paymentWith({ paidAt: '2026-06-01T04:30:00Z', ...refund })]
+  await open(bookingWith({ payments: old() }))
+  await press('Cancel booking')
+  await screen.findByText(/You paid over 6 months ago/)
+  await press('Keep it')
+
+  await becomes(bookingWith({ status: 'cancelled', payments: old({ refundStatus: 'failed' }) }))
+  await screen.findByText(/pay it another way/)
+  const settled = {
+    refundStatus: 'processed',
+    refundedAt: '2027-01-06T05:00:00Z',
+    refundReference: 'N123'
+  }
+  await becomes(bookingWith({ status: 'cancelled', payments: old(settled) }))
+  await screen.findByText('It was paid directly, outside Razorpay. Reference: N123')
+})
+
+it('says beside Pay that a hold made before midnight can no longer be refunded', async () => {
+  await open(
+    heldBooking({
+      startDate: '2027-01-07',
+      createdAt: '2027-01-06T18:25:00Z',
+      readAt: '2027-01-06T18:31:00Z',
+      holdExpiresAt: '2027-01-06T18:40:00Z'
+    })
+  )
+  expect(screen.getByText('The refund terms have changed')).toBeOnTheScreen()
+  expect(screen.getByText(/cannot be cancelled or refunded/)).toBeOnTheScreen()
+})
+
 it('shares a PDF receipt in which a title stays text', async () => {
   const printed = new File(Paths.cache, 'printed.pdf')
   printed.create({ overwrite: true })
   Print.printToFileAsync.mockResolvedValue({ uri: printed.uri })
-  await open(bookingWith({ property: { ...place, title: '<img src=x> & co' } }))
+  await open(
+    bookingWith({
+      property: { ...place, title: '<img src=x> & co' },
+      payments: [paymentWith({ convenienceFee: 106_200 })]
+    })
+  )
   await press('Share receipt')
 
   await waitFor(() =>
@@ -58,7 +102,8 @@ it('shares a PDF receipt in which a title stays text', async () => {
   const [[{ html }]] = Print.printToFileAsync.mock.calls
   for (const text of [
     '&lt;img src=x&gt; &amp; co',
-    'Total paid ₹45,000',
+    'convenience fee</th><td>₹1,062',
+    'Total paid ₹46,062',
     '6 Jan 2027, 10:01 am IST',
     'pay_1'
   ]) {
@@ -84,7 +129,6 @@ it.each([
   ]
 ])('on %s, offers the %s only what they may do', async (_name, role, fields, expected) => {
   await open(bookingWith(fields), role)
-  expect(
-    ['Cancel booking', 'Share receipt', 'Book again', 'Call Asha Tenant', 'End stay'].filter(offers)
-  ).toEqual(expected)
+  const actions = ['Cancel booking', 'Share receipt', 'Book again', 'Call Asha Tenant', 'End stay']
+  await waitFor(() => expect(actions.filter(offers)).toEqual(expected))
 })

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react'
 import { StayForm } from '@/components/bookings/StayForm'
 import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { QueryScreen, Screen } from '@/components/common/Screen'
+import { stayRequest } from '@/contract/bookings'
 import { useParams } from '@/hooks/common/useParams'
 import { useBookingOptionsQuery } from '@/lib/api/bookings'
 import { messageOf, statusOf } from '@/lib/api/errors'
 
 export default function BookScreen(): ReactElement {
-  const query = useBookingOptionsQuery({ id: useParams().id })
+  const params = useParams()
+  const query = useBookingOptionsQuery({ id: params.id })
   if (statusOf(query.error) === 409) {
     return (
       <Screen title="Book now">
@@ -23,7 +25,7 @@ export default function BookScreen(): ReactElement {
   }
   return (
     <QueryScreen title="Book now" query={query}>
-      {(options) => <StayForm options={options} />}
+      {(options) => <StayForm options={options} initial={stayRequest.safeParse(params).data} />}
     </QueryScreen>
   )
 }

@@ -5,21 +5,24 @@ import { Badge } from '@/components/common/Badge'
 import { Card } from '@/components/common/Card'
 import { Text } from '@/components/common/Text'
 import type { Booking } from '@/contract/bookings'
+import { chargeOf } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
 import { formatTime } from '@/contract/time'
-import { receiptedPayment } from '@/lib/bookings/receipt'
-import { datesOf, STATUS_BADGES } from '@/lib/bookings/wording'
+import { receiptedPayment } from '@/lib/bookings/state'
+import { badgeOf, datesOf } from '@/lib/bookings/wording'
 import { openLink } from '@/lib/navigation'
 
 import { BookedPlace } from './BookedPlace'
 
 function moneyOf(booking: Booking): string {
-  const { source, total, holdExpiresAt, payments } = booking
+  const { source, holdExpiresAt, payments } = booking
   if (source === 'resident') return 'Pays directly'
   if (holdExpiresAt) return `Held until ${formatTime(holdExpiresAt)}`
-  const { paidAt, refundStatus } = receiptedPayment(booking) ?? payments.at(-1) ?? {}
-  if (!paidAt) return 'Not paid'
-  if (!refundStatus) return `${formatRupees(total)} paid`
+  const payment = receiptedPayment(booking) ?? payments.at(-1)
+  if (!payment?.paidAt) return 'Not paid'
+  const { refundStatus } = payment
+  if (!refundStatus) return `${formatRupees(chargeOf(payment))} paid`
+  if (refundStatus === 'failed') return 'Refund delayed'
   return refundStatus === 'processed' ? 'Refunded' : 'Refund on its way'
 }
 
@@ -30,8 +33,8 @@ export function BookingCard({
   booking: Booking
   footer?: ReactNode
 }): ReactElement {
-  const { id, property, status, room } = booking
-  const facts = [property.title, datesOf(booking), STATUS_BADGES[status].label, moneyOf(booking)]
+  const { id, property, room } = booking
+  const facts = [property.title, datesOf(booking), badgeOf(booking).label, moneyOf(booking)]
   return (
     <Card
       label={facts.join(', ')}
@@ -42,7 +45,7 @@ export function BookingCard({
         {!!room && <Text variant="detail">{`Room ${room}`}</Text>}
       </BookedPlace>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Badge {...STATUS_BADGES[status]} />
+        <Badge {...badgeOf(booking)} />
         <Text variant="label">{moneyOf(booking)}</Text>
       </View>
     </Card>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 
 import { Badge } from '@/components/common/Badge'
-import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Fact } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
@@ -9,19 +8,21 @@ import { Section } from '@/components/common/Section'
 import { Touchable } from '@/components/common/Touchable'
 import { EndStayButton } from '@/components/residents/EndStayButton'
 import type { Booking } from '@/contract/bookings'
+import { paymentLink } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
-import { paymentLink } from '@/hooks/bookings/useCheckout'
 import { useHoldSeconds } from '@/hooks/bookings/useHoldSeconds'
 import { useMe } from '@/hooks/common/useMe'
-import { addressOf, STATUS_BADGES } from '@/lib/bookings/wording'
+import { awaitsBank, isUnpaid } from '@/lib/bookings/state'
+import { addressOf, badgeOf, BANK_WAIT } from '@/lib/bookings/wording'
 import { openLink, replaceLink } from '@/lib/navigation'
 
+import { BookAgain } from './BookAgain'
 import { BookedPlace } from './BookedPlace'
 import { CancelBookingButton } from './CancelBookingButton'
 import { Counterpart } from './Counterpart'
 import { HoldNote } from './HoldNote'
+import { PayHeld } from './PayHeld'
 import { PaymentFacts } from './PaymentFacts'
-import { isAwaitingMoney } from './PaymentOutcome'
 import { PriceBreakdown } from './PriceBreakdown'
 import { ReceiptButton } from './ReceiptButton'
 import { RefundNotes } from './RefundNotes'
@@ -36,32 +37,31 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
   const { property, status, source, room, tenant } = booking
   const isOwner = useMe().role === 'owner'
   const seconds = useHoldSeconds(booking)
+  const isPayer = !isOwner && isUnpaid(booking)
 
   const nextStep = seconds ? (
-    <Button
-      needsNetwork
+    <PayHeld
+      booking={booking}
+      holdSeconds={seconds}
       label={status === 'failed' ? 'Retry payment' : `Pay ${formatRupees(booking.total)}`}
       onPress={() => replaceLink(paymentLink(booking))}
     />
   ) : (
-    <Button
-      needsNetwork
-      label="Book again"
-      onPress={() => openLink(`/properties/${property.id}/book`)}
-    />
+    <BookAgain booking={booking} />
   )
 
   return (
     <Screen
       title="Booking"
       onRefresh={reread}
-      footer={!isOwner && isAwaitingMoney(booking) && nextStep}
+      footer={isPayer && !awaitsBank(booking) && nextStep}
       offlineReason="Reconnect to pay.">
       <Touchable onPress={() => openLink(`/properties/${property.id}`)}>
         <BookedPlace property={property} detail={addressOf(property)}>
-          <Badge {...STATUS_BADGES[status]} className="mt-1" />
+          <Badge {...badgeOf(booking)} className="mt-1" />
         </BookedPlace>
       </Touchable>
+      {isPayer && awaitsBank(booking) && <Callout icon="hourglass" {...BANK_WAIT} />}
       <HoldNote seconds={seconds} />
       <RefundNotes payments={booking.payments} />
       <StayEnds stay={booking} />

@@ -6,12 +6,12 @@ import { EmptyState } from '@/components/common/EmptyState'
 import { CHECKOUT_FINISHED } from '@/contract/bookings/payments'
 import { followInSheet } from '@/lib/bookings/paymentLinks'
 
-export interface CheckoutFrameProps {
+interface Props {
   url: string
   onFinished: () => void
 }
 
-export function CheckoutFrame({ url, onFinished }: CheckoutFrameProps): ReactElement {
+export function CheckoutFrame({ url, onFinished }: Props): ReactElement {
   const page = useRef<WebView>(null)
   return (
     <WebView

@@ -3,21 +3,24 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { Screen } from '@/components/common/Screen'
-import { Sheet } from '@/components/common/Sheet'
 import type { Booking } from '@/contract/bookings'
-import { formatRupees } from '@/contract/money'
 import { useCheckout } from '@/hooks/bookings/useCheckout'
 import { useHoldSeconds } from '@/hooks/bookings/useHoldSeconds'
-import { onOurServer } from '@/lib/api/address'
+import { awaitsBank, isUnpaid } from '@/lib/bookings/state'
 import { replaceLink } from '@/lib/navigation'
 
+import { BookAgain, OtherDatesButton } from './BookAgain'
 import { BookedPlace } from './BookedPlace'
-import { CheckoutFrame } from './CheckoutFrame'
-import { heldFor, HoldNote } from './HoldNote'
-import { isAwaitingMoney, outcomeOf, PaymentOutcome } from './PaymentOutcome'
+import { CheckoutSheet } from './CheckoutSheet'
+import { HoldNote } from './HoldNote'
+import { PayHeld } from './PayHeld'
+import { outcomeOf, PaymentOutcome } from './PaymentOutcome'
 import { ReceiptButton } from './ReceiptButton'
 import { RefundNotes } from './RefundNotes'
 import { StayEnds } from './StayEnds'
+
+/** The same order would only be refused again. */
+const FINAL_REFUSALS = ['too_many_attempts', 'payment_refused']
 
 interface Props {
   booking: Booking
@@ -27,36 +30,43 @@ interface Props {
 export function PaymentFlow({ booking, reread }: Props): ReactElement {
   const seconds = useHoldSeconds(booking)
   const checkout = useCheckout(booking, seconds > 0, reread)
-  const isUnpaid = isAwaitingMoney(booking)
-  const viewBooking = (): void => replaceLink(`/bookings/${booking.id}`)
+  const view = { label: 'View booking', onPress: () => replaceLink(`/bookings/${booking.id}`) }
+  const canPay = isUnpaid(booking) && !awaitsBank(booking)
 
-  const footer = isUnpaid ? (
-    checkout.step === 'over' && (
+  function footer(): ReactElement | null {
+    if (isUnpaid(booking) && checkout.step !== 'over') return null
+    if (!canPay) {
+      return (
+        <>
+          <Button {...view} />
+          <ReceiptButton booking={booking} />
+        </>
+      )
+    }
+    if (!seconds) return <BookAgain asRetry booking={booking} />
+    return (
       <>
-        <Button needsNetwork icon="refresh" label="Retry" onPress={checkout.retry} />
-        {seconds ? (
-          <Button variant="outline" label="View booking" onPress={viewBooking} />
+        {FINAL_REFUSALS.includes(checkout.error?.code ?? '') ? (
+          <OtherDatesButton booking={booking} />
         ) : (
-          <Button
-            variant="outline"
-            label="Choose other dates"
-            onPress={() => replaceLink(`/properties/${booking.propertyId}/book`)}
+          <PayHeld
+            booking={booking}
+            holdSeconds={seconds}
+            icon="refresh"
+            label="Retry"
+            onPress={checkout.open}
           />
         )}
+        <Button variant="outline" {...view} />
       </>
     )
-  ) : (
-    <>
-      <Button label="View booking" onPress={viewBooking} />
-      <ReceiptButton booking={booking} />
-    </>
-  )
+  }
 
   return (
     <Screen
       title="Payment"
-      footer={footer}
-      offlineReason={isUnpaid ? 'Reconnect to pay.' : undefined}>
+      footer={footer()}
+      offlineReason={canPay ? 'Reconnect to pay.' : undefined}>
       <PaymentOutcome {...outcomeOf(booking, seconds > 0, checkout)} />
       <HoldNote seconds={seconds} />
       <RefundNotes payments={booking.payments} />
@@ -64,16 +74,7 @@ export function PaymentFlow({ booking, reread }: Props): ReactElement {
         <BookedPlace property={booking.property} />
         <StayEnds stay={booking} />
       </Card>
-      <Sheet
-        fill
-        visible={isUnpaid && checkout.step === 'paying'}
-        onClose={checkout.onClosed}
-        title={`Pay ${formatRupees(booking.total)}`}
-        subtitle={isUnpaid ? heldFor(seconds) : undefined}>
-        {!!checkout.url && (
-          <CheckoutFrame url={onOurServer(checkout.url)} onFinished={checkout.onFinished} />
-        )}
-      </Sheet>
+      <CheckoutSheet booking={booking} checkout={checkout} holdSeconds={seconds} />
     </Screen>
   )
 }

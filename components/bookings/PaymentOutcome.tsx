@@ -5,9 +5,12 @@ import { IconTile, type IconName } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { colors, type Tone } from '@/constants/theme'
 import type { Booking } from '@/contract/bookings'
+import { chargeOf } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
 import type { Checkout } from '@/hooks/bookings/useCheckout'
 import { messageOf } from '@/lib/api/errors'
+import { awaitsBank, isUnpaid, receiptedPayment } from '@/lib/bookings/state'
+import { BANK_WAIT } from '@/lib/bookings/wording'
 
 interface Outcome {
   title: string
@@ -19,34 +22,34 @@ interface Outcome {
 const PROBLEM = { name: 'alert-circle', tone: 'danger' } as const
 const WAITING = { name: 'time', tone: 'warning' } as const
 
-export const isAwaitingMoney = ({ status }: Booking): boolean =>
-  status === 'pending_payment' || status === 'failed'
-
 export function outcomeOf(booking: Booking, isHeld: boolean, { step, error }: Checkout): Outcome {
   if (booking.status === 'cancelled') {
     const mark = { name: 'close-circle', tone: 'neutral' } as const
     return { title: 'Booking cancelled', message: 'These dates are free again.', mark }
   }
-  if (!isAwaitingMoney(booking)) {
+  if (!isUnpaid(booking)) {
+    const payment = receiptedPayment(booking)
     return {
       title: 'Booking confirmed',
-      message: `You paid ${formatRupees(booking.total)}. We have let ${booking.owner.name} know.`,
+      message: `You paid ${formatRupees(payment ? chargeOf(payment) : booking.total)}. We have let ${booking.owner.name} know.`,
       mark: { name: 'checkmark-circle', tone: 'success' }
     }
   }
   if (step === 'checking') return { title: 'Checking your payment', message: 'Just a moment.' }
   if (step !== 'over') return { title: 'Opening Razorpay', message: 'Just a moment.' }
-  if (error) {
-    const title = isHeld ? 'The payment could not start' : 'This could not be booked again'
-    return { title, message: messageOf(error), mark: PROBLEM }
-  }
+  if (awaitsBank(booking)) return { ...BANK_WAIT, mark: WAITING }
   if (!isHeld) {
-    const message = 'Retry books the same dates again, if they are still free.'
-    return { title: 'The hold has ended', message, mark: PROBLEM }
+    return {
+      title: 'The hold has ended',
+      message: 'These dates are no longer kept for you.',
+      mark: PROBLEM
+    }
   }
+  if (error)
+    return { title: 'The payment could not start', message: messageOf(error), mark: PROBLEM }
   if (booking.status === 'pending_payment') {
-    const message = 'If you have paid, there is no need to pay again. This page will update.'
-    return { title: 'Waiting for your bank', message, mark: WAITING }
+    const message = 'If you paid, this booking will confirm by itself. Retry checks that first.'
+    return { title: 'We could not check your payment', message, mark: WAITING }
   }
   const reason = booking.payments.at(-1)?.failureReason ?? ''
   const message = `${reason} Any money that was taken will confirm this booking or come back to you.`

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import type { Booking } from '@/contract/bookings'
-import { receiptedPayment, shareReceipt } from '@/lib/bookings/receipt'
+import { shareReceipt } from '@/lib/bookings/receipt'
+import { receiptedPayment } from '@/lib/bookings/state'
 
 export function ReceiptButton({ booking }: { booking: Booking }): ReactElement | null {
   const payment = receiptedPayment(booking)

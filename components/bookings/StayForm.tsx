@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query'
+import noop from 'lodash/noop'
 import { useState, type ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
@@ -10,7 +11,7 @@ import { Section } from '@/components/common/Section'
 import { Segments } from '@/components/common/Segments'
 import { Stepper } from '@/components/common/Stepper'
 import { Text } from '@/components/common/Text'
-import type { BookingOptions } from '@/contract/bookings'
+import type { BookingOptions, StayRequest } from '@/contract/bookings'
 import { HOLD_MINUTES } from '@/contract/bookings/rules'
 import {
   firstFreeDay,
@@ -22,12 +23,13 @@ import {
 } from '@/contract/bookings/stays'
 import { formatRupees } from '@/contract/money'
 import { addDays, formatDay } from '@/contract/time'
-import { paymentLink } from '@/hooks/bookings/useCheckout'
-import { useCreateBookingMutation, useQuoteQuery } from '@/lib/api/bookings'
+import { useQuoteQuery } from '@/lib/api/bookings'
+import { ownStayDuring } from '@/lib/bookings/state'
 import { datesOf, limitWarning } from '@/lib/bookings/wording'
-import { replaceLink } from '@/lib/navigation'
 
 import { BookedPlace } from './BookedPlace'
+import { HoldAndPay } from './HoldAndPay'
+import { OwnStayNote } from './OwnStayNote'
 import { PriceBreakdown } from './PriceBreakdown'
 
 const UNIT_WORDS = {
@@ -46,14 +48,23 @@ function freeDayAfter(
   return first && first <= lastStartDate(today) ? first : null
 }
 
-export function StayForm({ options }: { options: BookingOptions }): ReactElement {
+interface Props {
+  options: BookingOptions
+  /** The stay to start from. */
+  initial?: StayRequest
+}
+
+export function StayForm({ options, initial }: Props): ReactElement {
   const { property, today, rates, free } = options
-  const [chosenUnit, setUnit] = useState<StayUnit>()
+  const [chosenUnit, setUnit] = useState(initial?.unit)
   const { unit, rent } = rates.find((rate) => rate.unit === chosenUnit) ?? rates[0]
-  const [chosenQuantity, setQuantity] = useState(1)
-  const quantity = Math.min(chosenQuantity, MAX_QUANTITY[unit])
+  // Five nights must not become five months.
+  const [lengths, setLengths] = useState(initial ? { [initial.unit]: initial.quantity } : {})
+  const quantity = lengths[unit] ?? 1
   // Not today, since a stay that has begun cannot be cancelled.
-  const [chosenDay, setStartDate] = useState(() => freeDayAfter(today, options, unit, 1) ?? today)
+  const [chosenDay, setStartDate] = useState(
+    () => initial?.startDate ?? freeDayAfter(today, options, unit, 1) ?? today
+  )
   const startDate = chosenDay < today ? today : chosenDay
   const [jumps, setJumps] = useState(0)
 
@@ -61,16 +72,12 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
   const isFree = fits(free, stay)
   const nextFreeDay = freeDayAfter(startDate, options, unit, quantity)
   const freeUntil = free.findLast(({ from, to }) => from <= startDate && to && to >= startDate)?.to
-  const request = { startDate, unit, quantity }
-  const quote = useQuoteQuery(isFree ? { id: property.id, ...request } : skipToken)
+  const quote = useQuoteQuery(isFree ? { id: property.id, startDate, unit, quantity } : skipToken)
   // The last price stays while the next loads, so that the page does not jump under the finger.
   const shownPrice = quote.error ? undefined : quote.data
   const warning = shownPrice && limitWarning(shownPrice.total)
-  const [createBooking] = useCreateBookingMutation()
-
-  async function hold(): Promise<void> {
-    replaceLink(paymentLink(await createBooking({ propertyId: property.id, ...request }).unwrap()))
-  }
+  const ownStay = ownStayDuring(options, stay)
+  const ownHold = options.own.find(({ isPaid }) => !isPaid)
 
   function jumpTo(day: string): void {
     setStartDate(day)
@@ -79,27 +86,30 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
 
   const footer = isFree ? (
     <>
-      <Text variant="detail" className="text-center">
+      <Text variant="label" className="-mb-1 text-center">
         {datesOf({ ...stay, unit })}
       </Text>
-      <Button
-        needsNetwork
-        label={shownPrice ? `Pay ${formatRupees(shownPrice.total)}` : 'Pay'}
-        disabled={!quote.currentData}
-        onPress={hold}
-      />
+      {shownPrice ? (
+        <HoldAndPay propertyId={property.id} quote={shownPrice} disabled={!quote.currentData} />
+      ) : (
+        <Button disabled label="Pay" onPress={noop} />
+      )}
     </>
   ) : (
     <>
-      <Callout
-        tone="danger"
-        title="These dates are unavailable"
-        message={
-          freeUntil
-            ? `From ${formatDay(startDate)}, it is free only until ${formatDay(freeUntil)}.`
-            : `${formatDay(startDate)} is already taken.`
-        }
-      />
+      {ownStay ? (
+        <OwnStayNote stay={ownStay} />
+      ) : (
+        <Callout
+          tone="danger"
+          title="These dates are unavailable"
+          message={
+            freeUntil
+              ? `From ${formatDay(startDate)}, it is free only until ${formatDay(freeUntil)}.`
+              : `${formatDay(startDate)} is already taken.`
+          }
+        />
+      )}
       {nextFreeDay && (
         <Button
           variant="outline"
@@ -115,6 +125,7 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
       <BookedPlace property={property}>
         <Text variant="label">{`${formatRupees(rent)} a ${unit}`}</Text>
       </BookedPlace>
+      {ownHold && <OwnStayNote stay={ownHold} />}
       {rates.length > 1 && (
         <Segments
           label="Kind of stay"
@@ -139,7 +150,7 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
         <Stepper
           label={UNIT_WORDS[unit].length}
           value={quantity}
-          onChange={setQuantity}
+          onChange={(length) => setLengths({ ...lengths, [unit]: length })}
           min={1}
           max={MAX_QUANTITY[unit]}
         />
@@ -153,10 +164,7 @@ export function StayForm({ options }: { options: BookingOptions }): ReactElement
           )}
           {!!warning && <Callout tone="warning" message={warning} />}
           <Text variant="detail">
-            {`We hold these dates for ${HOLD_MINUTES} minutes while you pay. `}
-            {startDate > today
-              ? `Cancel before ${formatDay(startDate)} for a full refund.`
-              : 'A stay that starts today cannot be cancelled.'}
+            {`We hold these dates for ${HOLD_MINUTES} minutes while you pay.`}
           </Text>
         </Section>
       )}

@@ -1,20 +1,20 @@
 import { addDays } from '@/contract/time'
 
 const GUEST = '+919000070020'
+const OWED_A_REFUND = '+919000070021'
 
 const first = async (person, query) => (await person.get(`/bookings?${query}`)).items[0]
 const detail = (query) => async (person) => `/bookings/${(await first(person, query)).id}`
 const press = (scope, name) => scope.getByRole('button', { name }).click()
-const checkout = (page) => page.frameLocator('iframe[title="Razorpay checkout"]')
 
 const listingId = async (person, query) => (await person.get(`/properties?${query}`)).items[0].id
 const book = (query) => async (person) => `/properties/${await listingId(person, query)}/book`
 
 /** Far ahead and with another owner, so that no other screen shows it. */
-async function pay(guest) {
+const pay = (daysAhead) => async (guest) => {
   const propertyId = await listingId(guest, 'q=Pune&type=flat')
   const { today } = await guest.get(`/properties/${propertyId}/booking-options`)
-  const stay = { propertyId, startDate: addDays(today, 400), unit: 'month', quantity: 3 }
+  const stay = { propertyId, startDate: addDays(today, daysAhead), unit: 'month', quantity: 3 }
   return `/bookings/${(await guest.post('/bookings', stay)).id}/pay`
 }
 
@@ -43,23 +43,42 @@ export default [
   {
     name: 'payment-sheet',
     as: GUEST,
-    path: pay,
-    steps: (page) => checkout(page).getByText('No money moves').waitFor(),
+    path: pay(400),
+    steps: (page) => page.getByText('No money moves').waitFor(),
     docs: true
   },
   {
     name: 'payment-failed',
     as: GUEST,
-    path: pay,
-    steps: (page) => press(checkout(page), 'Fail the payment'),
+    path: pay(400),
+    steps: (page) => press(page, 'Fail the payment'),
     shows: 'Payment failed'
   },
   {
     name: 'payment-confirmed',
     as: GUEST,
-    path: pay,
-    steps: (page) => press(checkout(page), 'Pay successfully'),
+    path: pay(400),
+    steps: (page) => press(page, 'Pay successfully'),
     shows: 'We have let'
+  },
+  {
+    name: 'payment-lapsed',
+    as: GUEST,
+    path: async (guest) => `${await detail('status=failed')(guest)}/pay`,
+    shows: 'You already have a booking here'
+  },
+  {
+    name: 'payment-waiting',
+    as: GUEST,
+    path: pay(600),
+    steps: (page) => press(page, 'Slow bank'),
+    shows: 'Waiting for your bank'
+  },
+  {
+    name: 'refund-delayed',
+    as: OWED_A_REFUND,
+    path: detail('status=cancelled'),
+    shows: /Refund of .* delayed/
   },
   { name: 'bookings', as: 'tenant', path: '/bookings', shows: 'Rain Tree Villa' },
   { name: 'booking', as: 'tenant', path: detail('period=upcoming'), shows: 'Total', docs: true },

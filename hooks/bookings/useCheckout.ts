@@ -1,67 +1,85 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import type { Booking } from '@/contract/bookings'
-import {
-  useAbandonPaymentMutation,
-  useCreateBookingMutation,
-  usePayForBookingMutation
-} from '@/lib/api/bookings'
+import { useOnline } from '@/hooks/common/useOnline'
+import { useParams } from '@/hooks/common/useParams'
+import { useAbandonPaymentMutation, usePayForBookingMutation } from '@/lib/api/bookings'
 import type { ApiError } from '@/lib/api/errors'
-import { replaceLink } from '@/lib/navigation'
+import { awaitsBank } from '@/lib/bookings/state'
 
-export const paymentLink = ({ id }: { id: string }): string => `/bookings/${id}/pay`
-
-export interface Checkout {
+interface Progress {
   step: 'opening' | 'paying' | 'checking' | 'over'
   url?: string
   /** Why the last try did not reach Razorpay's page. */
   error?: ApiError
-  /** Pays for the same hold while it lasts, and after that books the same dates afresh. */
-  retry: () => Promise<void>
+}
+
+export interface Checkout extends Progress {
+  open: () => Promise<void>
   onFinished: () => void
   onClosed: () => void
 }
 
+function firstStep(booking: Booking, isHeld: boolean, hasReturned: boolean): Progress['step'] {
+  if (!isHeld || awaitsBank(booking)) return 'over'
+  if (!hasReturned) return 'opening'
+  // A browser's Back button leaves the checkout without a word to the server.
+  return booking.status === 'pending_payment' ? 'checking' : 'over'
+}
+
 /** Opens the payment of a held booking at once. What came of it is read only from the server. */
 export function useCheckout(booking: Booking, isHeld: boolean, reread: () => unknown): Checkout {
-  const { id, propertyId, startDate, unit, quantity } = booking
-  const [pay, order] = usePayForBookingMutation()
-  const [abandon] = useAbandonPaymentMutation()
-  const [bookAfresh, freshBooking] = useCreateBookingMutation()
-  const [opensAtOnce] = useState(isHeld)
-  const [ended, setEnded] = useState<{ request?: string; step: 'checking' | 'over' }>()
+  const { id } = booking
+  const { returned } = useParams<{ returned?: string }>()
+  const [pay] = usePayForBookingMutation()
+  const online = useOnline()
+  const [abandon, closing] = useAbandonPaymentMutation()
+  const [progress, setProgress] = useState<Progress>({
+    step: firstStep(booking, isHeld, !!returned)
+  })
+  // A refusal to pay twice must not outlast the bank's answer.
+  if (progress.error && awaitsBank(booking)) setProgress({ step: 'over' })
 
+  const openOrder = (): Promise<void> =>
+    pay({ id }).then(({ data, error }) =>
+      setProgress(
+        data
+          ? { step: 'paying', url: data.checkoutUrl }
+          : { step: 'over', error: error as ApiError }
+      )
+    )
+
+  const check = (wasClosed: boolean): Promise<void> =>
+    Promise.resolve(wasClosed ? abandon({ id }) : undefined)
+      .then(() => reread())
+      .then(() => setProgress({ step: 'over' }))
+
+  function end(wasClosed: boolean): void {
+    if (progress.step !== 'paying') return
+    setProgress({ ...progress, step: 'checking' })
+    void check(wasClosed)
+  }
+
+  const start = useEffectEvent(() => {
+    if (progress.step === 'opening') void openOrder()
+    if (progress.step === 'checking') void check(true)
+  })
+  useEffect(() => start(), [])
+
+  // The sheet was closed with no connection, so the server has yet to hear of it.
+  const tellServer = useEffectEvent(() => void (closing.isError && abandon({ id })))
   useEffect(() => {
-    if (opensAtOnce) void pay({ id })
-  }, [id, opensAtOnce, pay])
-
-  async function end(tellServer?: () => unknown): Promise<void> {
-    const request = order.requestId
-    if (ended?.request === request) return
-    setEnded({ request, step: 'checking' })
-    await tellServer?.()
-    await reread()
-    setEnded({ request, step: 'over' })
-  }
-
-  async function retry(): Promise<void> {
-    if (isHeld) return void pay({ id })
-    const { data } = await bookAfresh({ propertyId, startDate, unit, quantity })
-    if (data) replaceLink(paymentLink(data))
-  }
-
-  function stepNow(): Checkout['step'] {
-    if (order.isLoading || (opensAtOnce && order.isUninitialized)) return 'opening'
-    if (!order.isSuccess) return 'over'
-    return ended?.request === order.requestId ? ended.step : 'paying'
-  }
+    if (online) tellServer()
+  }, [online])
 
   return {
-    step: stepNow(),
-    url: order.data?.checkoutUrl,
-    error: (isHeld ? order.error : freshBooking.error) as ApiError | undefined,
-    retry,
-    onFinished: () => void end(),
-    onClosed: () => void end(() => abandon({ id }))
+    ...progress,
+    open() {
+      closing.reset()
+      setProgress({ step: 'opening' })
+      return openOrder()
+    },
+    onFinished: () => end(false),
+    onClosed: () => end(true)
   }
 }

@@ -2,12 +2,12 @@ import escape from 'lodash/escape'
 
 import { colors } from '@/constants/theme'
 import type { Booking } from '@/contract/bookings'
-import type { Payment } from '@/contract/bookings/payments'
+import { chargeOf, type Payment } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
 import { formatDay, formatInIndia } from '@/contract/time'
 import { sharePdf } from '@/lib/device/share'
 
-import { addressOf, endsOf, priceLines, type Line } from './wording'
+import { addressOf, adjustmentLines, endsOf, priceLines, type Line } from './wording'
 
 const STYLE = `
   @page { margin: 20mm }
@@ -28,13 +28,12 @@ const section = (title: string, lines: Line[]): string =>
 
 const referenceOf = ({ id }: Booking): string => id.slice(0, 8).toUpperCase()
 
-/** The payment that confirmed the booking. */
-export const receiptedPayment = ({ payments }: Booking): Payment | undefined =>
-  payments.find(({ isIncome }) => isIncome)
-
-function refundLines({ amount, refundStatus, refundedAt }: Payment): Line[] {
-  if (refundedAt) return [[`Refunded on ${moment(refundedAt)}`, formatRupees(amount)]]
-  return refundStatus ? [['Being refunded', formatRupees(amount)]] : []
+function refundLines(payment: Payment): Line[] {
+  const { refundStatus, refundedAt, refundReference } = payment
+  if (!refundStatus) return []
+  const state = refundedAt ? `Refunded on ${moment(refundedAt)}` : 'Being refunded'
+  const refund: Line = [state, formatRupees(chargeOf(payment))]
+  return refundReference ? [refund, ['Refund reference', refundReference]] : [refund]
 }
 
 const receiptOf = (booking: Booking, payment: Payment): string => `<!doctype html>
@@ -49,8 +48,8 @@ ${section('Stay', [
   ['Address', addressOf(booking.property)],
   ...endsOf(booking).map(([label, day]): Line => [label, formatDay(day)])
 ])}
-${section('Amounts', priceLines(booking))}
-<p class="total">Total paid ${formatRupees(payment.amount)}</p>
+${section('Amounts', [...priceLines(booking), ...adjustmentLines(booking, payment)])}
+<p class="total">Total paid ${formatRupees(chargeOf(payment))}</p>
 ${section('Payment', [
   ['Paid on', moment(payment.paidAt as string)],
   ['Razorpay payment', payment.providerPaymentId as string],

@@ -1,17 +1,32 @@
 import type { Tone } from '@/constants/theme'
-import type { BookedProperty, PricedStay } from '@/contract/bookings'
-import { CARD_LIMIT, UPI_LIMIT, type BookingStatus } from '@/contract/bookings/rules'
+import type { BookedProperty, Booking, PricedStay, Quote } from '@/contract/bookings'
+import type { Payment } from '@/contract/bookings/payments'
+import { CARD_LIMIT, REFUND_MONTHS, UPI_LIMIT, type BookingStatus } from '@/contract/bookings/rules'
 import { formatRupees } from '@/contract/money'
 import { addDays, formatDay } from '@/contract/time'
 import { plural } from '@/utils/text'
 
-export const STATUS_BADGES: Record<BookingStatus, { label: string; tone: Tone }> = {
+import { awaitsBank } from './state'
+
+type StatusBadge = { label: string; tone: Tone }
+
+const STATUS_BADGES: Record<BookingStatus, StatusBadge> = {
   pending_payment: { label: 'Awaiting payment', tone: 'warning' },
   confirmed: { label: 'Confirmed', tone: 'success' },
   active: { label: 'Active', tone: 'info' },
   completed: { label: 'Completed', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
   failed: { label: 'Failed', tone: 'danger' }
+}
+
+export const badgeOf = (booking: Booking): StatusBadge =>
+  awaitsBank(booking)
+    ? { label: 'Waiting for bank', tone: 'warning' }
+    : STATUS_BADGES[booking.status]
+
+export const BANK_WAIT = {
+  title: 'Waiting for your bank',
+  message: 'That can take ten minutes. Do not pay again: we will show its answer here.'
 }
 
 export type StayDates = Pick<PricedStay, 'startDate' | 'endDate' | 'unit'>
@@ -43,6 +58,46 @@ export const priceLines = ({ rent, quantity, unit, deposit }: PricedStay): Line[
   [`${formatRupees(rent)} × ${plural(quantity, unit)}`, formatRupees(rent * quantity)],
   ['Security deposit', formatRupees(deposit)]
 ]
+
+/** What Razorpay added to the total or took off it. */
+export function adjustmentLines(
+  { total }: PricedStay,
+  { amount, convenienceFee }: Payment
+): Line[] {
+  if (convenienceFee) return [['Razorpay convenience fee', formatRupees(convenienceFee)]]
+  return amount < total ? [['Razorpay offer', formatRupees(amount - total)]] : []
+}
+
+/** The deposit and the refund terms, which stand beside every Pay button. */
+export function termsOf({ deposit, startDate, refundTerms }: Quote): string {
+  const included = deposit ? `Includes a ${formatRupees(deposit)} deposit.` : 'No deposit.'
+  if (refundTerms === 'none')
+    return `${included} A stay that starts today cannot be cancelled or refunded.`
+  const refund = `${included} Cancel before ${formatDay(startDate)} for a full refund.`
+  return refundTerms === 'full'
+    ? refund
+    : `${refund} After ${REFUND_MONTHS} months it cannot go back the way you paid, and takes longer to arrange.`
+}
+
+/** What differs from the price and terms that the tenant saw earlier, if anything. */
+export function changeBetween(
+  earlier: Quote,
+  now: Quote
+): { title: string; message: string } | null {
+  const moved = (name: 'total' | 'deposit'): string =>
+    `The ${name} was ${formatRupees(earlier[name])}, and is now ${formatRupees(now[name])}.`
+  const price = (['total', 'deposit'] as const)
+    .filter((name) => earlier[name] !== now[name])
+    .map(moved)
+  const terms =
+    now.refundTerms === 'none' && earlier.refundTerms !== 'none'
+      ? ['This stay now starts today.']
+      : []
+  const message = [...price, ...terms].join(' ')
+  if (price.length) return { title: 'The price has changed', message }
+  if (earlier.refundTerms === now.refundTerms) return null
+  return { title: 'The refund terms have changed', message }
+}
 
 export function limitWarning(total: number): string | null {
   if (total > CARD_LIMIT) {

@@ -22,10 +22,39 @@ export const place = {
   cover: null
 }
 
+/** Free from today on, at ₹15,000 a month. */
+export const optionsWith = (fields = {}) => ({
+  property: place,
+  today: '2027-01-06',
+  rates: [{ unit: 'month', rent: 1_500_000 }],
+  free: [{ from: '2027-01-06', to: null }],
+  own: [],
+  ...fields
+})
+
+/** Answers a request for a quote. */
+export const quoting =
+  (rent, refundTerms = 'full') =>
+  ({ startDate, unit, quantity }) => {
+    const deposit = 3_000_000
+    return {
+      startDate,
+      unit,
+      quantity: Number(quantity),
+      rent,
+      deposit,
+      total: rent * quantity + deposit,
+      refundTerms
+    }
+  }
+
 export const paymentWith = (fields = {}) => ({
   id: 'payment-1',
   bookingId: 'booking-1',
   amount: 4_500_000,
+  convenienceFee: 0,
+  awaitsBank: false,
+  refundReference: null,
   currency: 'INR',
   providerOrderId: 'order_1',
   providerPaymentId: 'pay_1',
