@@ -70,15 +70,22 @@ export const listPlaces = endpoint({
 export const geocodeAddress = endpoint({
   method: 'GET',
   path: '/places/geocode',
-  summary: 'Find roughly where an address is, and how rough that is',
+  summary: 'Find roughly where an address is, and whether a pin fits it',
   access: 'signed-in',
   query: z.object({
     address: optionalText(500),
     area: optionalText(MAX_PLACE_TEXT),
     city: optionalText(MAX_PLACE_TEXT),
-    postalCode: optionalText(20)
+    postalCode: optionalText(20),
+    /** A pin to check against the address. */
+    lat: degrees('latitude', 90).optional(),
+    lng: degrees('longitude', 180).optional()
   }),
-  response: z.object({ match: geocodeMatch.nullable() })
+  response: z.object({
+    match: geocodeMatch.nullable(),
+    /** Set when the pin is in the water or far from the address. */
+    pinWarning: z.string().optional()
+  })
 })
 export type AddressParts = z.output<typeof geocodeAddress.query>
 

@@ -9,13 +9,15 @@ import { Particulars } from '@/components/listings/detail/Particulars'
 import { MeetTheOwner, VisitOrBook } from '@/components/listings/detail/TenantActions'
 import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
+import { useRefreshOnFocus } from '@/hooks/listings/useRefreshOnFocus'
 import { usePropertyQuery } from '@/lib/api/properties'
 import { TYPE_NAMES } from '@/lib/listings/wording'
 
 export default function ListingScreen(): ReactElement {
   const me = useMe()
   const { id } = useParams<{ id: string }>()
-  const query = usePropertyQuery({ id })
+  const query = usePropertyQuery({ id }, { refetchOnMountOrArgChange: true })
+  useRefreshOnFocus(query)
   const isTenant = me.role === 'tenant'
 
   return (

@@ -1,9 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import * as Location from 'expo-location'
+import { AppState } from 'react-native'
 
 import { listPlaces } from '@/contract/places'
-import { mapProperties, searchProperties } from '@/contract/properties'
-import { openedLinks, renderScreen, server } from '@/lib/testing'
+import { getProperty, mapProperties, searchProperties } from '@/contract/properties'
+import { propertiesApi } from '@/lib/api/properties'
+import { store } from '@/lib/store'
+import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
 import { listingWith } from '@/lib/testing/listings'
 
 import ExploreScreen from './ExploreScreen'
@@ -32,6 +35,56 @@ test('a card says all that the listing offers, and opens it', async () => {
     )
   )
   expect(openedLinks()).toEqual(['/properties/listing-1'])
+})
+
+const readDetail = () =>
+  act(() =>
+    store.dispatch(
+      propertiesApi.endpoints.property.initiate(
+        { id: 'listing-1' },
+        { subscribe: false, forceRefetch: true }
+      )
+    )
+  )
+
+test('a detail corrects its card, with no new search', async () => {
+  await button(/₹1,50,000 a month/)
+  server.on(
+    getProperty,
+    listingWith({ type: 'mansion', rentMonthly: 34_000_000, nightlyRate: 2_500_000 })
+  )
+  await readDetail()
+  expect(await button(/₹3,40,000 a month, or ₹25,000 a night/)).toHaveTextContent(
+    /or ₹25,000 a night/
+  )
+  expect(server.callsTo(searchProperties)).toHaveLength(1)
+})
+
+test.each([
+  ['is gone', refusal(404, 'Not found')],
+  ['has become a draft', listingWith({ status: 'draft' })]
+])('a card goes when its detail %s', async (_, answer) => {
+  await button(/^Sunny 2 BHK/)
+  server.on(getProperty, answer)
+  await readDetail()
+  expect(await screen.findByText('No properties match — widen filters')).toBeOnTheScreen()
+})
+
+test('coming back from another app reads the list again', async () => {
+  await button(/^Sunny 2 BHK/)
+  server.on(searchProperties, { items: [listingWith({ title: 'Repainted' })], nextCursor: null })
+  const [, onChange] = AppState.addEventListener.mock.lastCall
+  await act(async () => onChange('active'))
+  expect(await button(/^Repainted/)).toBeOnTheScreen()
+})
+
+test('an empty search points at its place, unless a filter may be the cause', async () => {
+  server.on(searchProperties, { items: [], nextCursor: null, correctedTo: 'Powai, Mumbai' })
+  fireEvent.changeText(screen.getByRole('searchbox'), 'PG in Powai')
+  await screen.findByText(/Nothing is listed in “Powai, Mumbai”/)
+  await userEvent.press(screen.getByRole('checkbox', { name: 'PG' }))
+  await button('Clear filters')
+  expect(screen.queryByText(/Nothing is listed/)).toBeNull()
 })
 
 test('typing searches once, when it pauses', async () => {

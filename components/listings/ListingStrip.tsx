@@ -6,6 +6,8 @@ import { Text } from '@/components/common/Text'
 import type { PropertySummary } from '@/contract/properties'
 import { placeOf, rentOf } from '@/lib/listings/wording'
 
+import { NightlyRate } from './NightlyRate'
+
 /** Says which listing a screen is about. */
 export const ListingStrip = ({ listing }: { listing: PropertySummary }): ReactElement => (
   <View className="flex-row items-center gap-3">
@@ -18,6 +20,7 @@ export const ListingStrip = ({ listing }: { listing: PropertySummary }): ReactEl
         {placeOf(listing)}
       </Text>
       <Text variant="label">{rentOf(listing)}</Text>
+      <NightlyRate listing={listing} variant="detail" />
     </View>
   </View>
 )

@@ -11,6 +11,7 @@ import { kindOf, placeOf, rentOf, spokenSummary } from '@/lib/listings/wording'
 import { openLink } from '@/lib/navigation'
 
 import { ListingBadges } from './ListingBadges'
+import { NightlyRate } from './NightlyRate'
 
 interface Props {
   listing: PropertySummary
@@ -64,6 +65,7 @@ export function OwnListingCard({ listing, onDelete }: Props): ReactElement {
           {kindOf(listing)} · {placeOf(listing)}
         </Text>
         <Text variant="strong">{rentOf(listing)}</Text>
+        <NightlyRate listing={listing} variant="detail" />
       </View>
     </Card>
   )

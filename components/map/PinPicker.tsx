@@ -3,6 +3,7 @@ import round from 'lodash/round'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { Callout } from '@/components/common/Callout'
 import { Text } from '@/components/common/Text'
 import type { Point } from '@/contract/geo'
 import { boundsAround } from '@/contract/map'
@@ -28,6 +29,8 @@ interface Props {
   point: Point | null
   /** How rough the point is while it is the geocoder's. Null once the owner has placed it. */
   precision?: Precision | null
+  /** Why the pin looks wrong. It takes the place of the hint. */
+  warning?: string
   onChange: (point: Point) => void
   className?: string
 }
@@ -44,7 +47,7 @@ const rounded = ({ lat, lng }: Point): Point => ({
   lng: round(lng, DECIMALS)
 })
 
-export function PinPicker({ point, precision, onChange, className }: Props): ReactElement {
+export function PinPicker({ point, precision, warning, onChange, className }: Props): ReactElement {
   // The map follows a point that comes from outside, and holds still under the owner's finger.
   const [byHand, setByHand] = useState<Point | null>(null)
   const radiusKm = precision ? PRECISION_RADIUS_KM[precision] : PLACED_RADIUS_KM
@@ -70,9 +73,17 @@ export function PinPicker({ point, precision, onChange, className }: Props): Rea
         className="h-[260px] rounded-2xl border border-line">
         <MapButton icon="locate" label="Use my location" onPress={placeHere} />
       </MapFrame>
-      <Text variant="detail" aria-live="polite">
-        {hintFor({ point, precision })}
-      </Text>
+      <View aria-live="polite">
+        {warning ? (
+          <Callout
+            tone="warning"
+            title={warning}
+            message="Tenants get directions to it. Drag it, or tap where the property is."
+          />
+        ) : (
+          <Text variant="detail">{hintFor({ point, precision })}</Text>
+        )}
+      </View>
     </View>
   )
 }

@@ -48,7 +48,9 @@ export const property = propertySummary.extend({
   slotStart: z.string(),
   slotEnd: z.string(),
   ownerName: z.string(),
-  photos: z.array(photo)
+  photos: z.array(photo),
+  /** For its owner, when the pin is in the water or far from the address. */
+  pinWarning: z.string().optional()
 })
 export type Property = Received<typeof property>
 

@@ -34,6 +34,13 @@ export default [
     shows: 'No properties match'
   },
   {
+    name: 'explore-mansions',
+    as: 'tenant',
+    path: '/explore',
+    steps: (page) => searchFor(page, 'villa near Jubilee Hills check post'),
+    shows: 'a night'
+  },
+  {
     name: 'explore-map',
     as: 'tenant',
     path: '/explore',
@@ -85,6 +92,18 @@ export default [
     shows: 'Enter a title'
   },
   { name: 'editor-address', as: 'owner', path: editOwn, steps: scrollTo('Street address') },
+  {
+    name: 'editor-stray-pin',
+    as: 'owner',
+    path: editOwn,
+    async steps(page) {
+      await scrollTo('Street address')(page)
+      for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click()
+      await page.getByTestId('map').click({ position: { x: 20, y: 120 } })
+      await page.getByText('km from').scrollIntoViewIfNeeded()
+    },
+    shows: 'km from'
+  },
   {
     name: 'editor-photos',
     as: 'owner',

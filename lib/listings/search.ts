@@ -48,6 +48,18 @@ export const countFilters = (filters: Filters): number =>
     filters.verified
   ].filter(Boolean).length + filters.amenities.length
 
+/** With no filter to widen, an empty search is down to its place. */
+export function nothingListedIn(
+  { text, near, filters }: Search,
+  correctedTo?: string | null
+): string | undefined {
+  if (countFilters(filters) > 0) return undefined
+  if (near) return `Nothing is listed within ${NEAR_ME_KM} km of you. Try typing the city.`
+  const place = correctedTo ?? text.trim()
+  if (!place) return undefined
+  return `Nothing is listed in “${place}”. Check the spelling, or try a nearby area or city.`
+}
+
 export type Budget = Pick<Filters, 'minRent' | 'maxRent'>
 export type BudgetErrors = Partial<Record<keyof Budget, string>>
 

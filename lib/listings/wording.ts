@@ -30,6 +30,12 @@ export const rentUnitOf = ({ type }: Pick<PropertySummary, 'type'>): string =>
 export const rentOf = (listing: Pick<PropertySummary, 'type' | 'rentMonthly'>): string =>
   `${formatRupees(listing.rentMonthly)} ${rentUnitOf(listing)}`
 
+/** A mansion's other price, if it has one. */
+export const nightlyRateOf = ({
+  nightlyRate
+}: Pick<PropertySummary, 'nightlyRate'>): string | null =>
+  nightlyRate ? `or ${formatRupees(nightlyRate)} a night` : null
+
 const SHORT_UNITS = [
   [1e7, 'Cr'],
   [1e5, 'L'],
@@ -70,6 +76,9 @@ export const spokenSummary = (listing: PropertySummary): string =>
     kindOf(listing),
     placeOf(listing),
     rentOf(listing),
+    nightlyRateOf(listing),
     availabilityWording(listing).label,
-    ...(listing.verified ? ['Verified'] : [])
-  ].join(', ')
+    listing.verified && 'Verified'
+  ]
+    .filter(Boolean)
+    .join(', ')

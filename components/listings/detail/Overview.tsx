@@ -9,6 +9,7 @@ import type { Property, PropertyType } from '@/contract/properties'
 import { placeOf, rentUnitOf, sizeOf, TYPE_NAMES } from '@/lib/listings/wording'
 
 import { ListingBadges } from '../ListingBadges'
+import { NightlyRate } from '../NightlyRate'
 
 const TYPE_ICONS: Record<PropertyType, IconName> = {
   pg: 'people-outline',
@@ -47,9 +48,7 @@ export const Overview = ({ listing }: { listing: Property }): ReactElement => (
         {formatRupees(listing.rentMonthly)}
         <Text className="font-normal tracking-normal text-muted"> {rentUnitOf(listing)}</Text>
       </Text>
-      {!!listing.nightlyRate && (
-        <Text className="text-muted">or {formatRupees(listing.nightlyRate)} a night</Text>
-      )}
+      <NightlyRate listing={listing} className="text-muted" />
     </View>
     <View className="flex-row flex-wrap gap-2">
       <FactTile icon={TYPE_ICONS[listing.type]} label="Type" value={TYPE_NAMES[listing.type]} />

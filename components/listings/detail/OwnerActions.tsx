@@ -11,6 +11,13 @@ export const OwnerSummary = ({ listing }: { listing: Property }): ReactElement =
     {listing.status === 'draft' && (
       <Callout message="Only you can see this draft. Edit it and choose Available to publish it." />
     )}
+    {!!listing.pinWarning && (
+      <Callout
+        tone="warning"
+        title={listing.pinWarning}
+        message="Tenants get directions to it. Edit the listing to move it."
+      />
+    )}
     <ListingVisits propertyId={listing.id} />
   </>
 )

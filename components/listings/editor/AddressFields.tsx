@@ -29,10 +29,14 @@ export function AddressFields({ form, verified }: Props): ReactElement {
     [address, area, city, postalCode]
   )
   const settled = useDebounced(typed)
-  const match = useGeocodeQuery(settled.city || settled.postalCode ? settled : skipToken).data
-    ?.match
   const { field, fieldState } = useController({ control, name: 'pin' })
+  const { lat, lng } = field.value ?? {}
+  const { data, currentData } = useGeocodeQuery(
+    settled.city || settled.postalCode ? { ...settled, lat, lng } : skipToken
+  )
+  const match = data?.match
   const pin = pinFor({ ...typed, pin: field.value }, match)
+  const pinWarning = pin?.precision === null ? currentData?.pinWarning : undefined
 
   return (
     <Section ruled title="Address" className="gap-4">
@@ -76,6 +80,7 @@ export function AddressFields({ form, verified }: Props): ReactElement {
         <PinPicker
           point={pin?.point ?? null}
           precision={pin?.precision}
+          warning={pinWarning}
           onChange={({ lat, lng }) => field.onChange({ lat, lng, locality: localityOf(typed) })}
         />
       </Field>

@@ -4,6 +4,9 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { EndlessList } from '@/components/common/EndlessList'
 import { Text } from '@/components/common/Text'
+import type { ResponseOf } from '@/contract/endpoint'
+import type { searchProperties } from '@/contract/properties'
+import { useRefreshOnFocus } from '@/hooks/listings/useRefreshOnFocus'
 import { useSearchPropertiesInfiniteQuery } from '@/lib/api/properties'
 import {
   ANYWHERE,
@@ -11,6 +14,7 @@ import {
   listArgs,
   NO_FILTERS,
   NO_MATCH,
+  nothingListedIn,
   type Search
 } from '@/lib/listings/search'
 
@@ -21,8 +25,10 @@ interface Props {
   onChange: (changes: Partial<Search>) => void
 }
 
-function headingOf({ text, near }: Search, correctedTo: string | null | undefined): string {
-  if (correctedTo) return `Showing homes in ${correctedTo}`
+function headingOf({ text, near }: Search, page?: ResponseOf<typeof searchProperties>): string {
+  if (page?.correctedTo) {
+    return `Showing ${page.byAddress ? 'addresses with' : 'homes in'} ${page.correctedTo}`
+  }
   if (near) return `Homes near ${near.label}`
   return text.trim() ? `Homes in ${text.trim()}` : 'Homes everywhere'
 }
@@ -30,6 +36,7 @@ function headingOf({ text, near }: Search, correctedTo: string | null | undefine
 export function Feed({ search, onChange }: Props): ReactElement {
   const args = listArgs(search)
   const query = useSearchPropertiesInfiniteQuery(args)
+  useRefreshOnFocus(query)
   const firstPage = query.currentData?.pages[0]
   const isNewest = search.sort === 'newest'
   const widen =
@@ -40,7 +47,7 @@ export function Feed({ search, onChange }: Props): ReactElement {
   const header = firstPage?.items.length !== 0 && (
     <View className="-mb-3 -mt-1 flex-row items-center gap-2">
       <Text variant="detail" numberOfLines={2} aria-live="polite" className="flex-1">
-        {headingOf(search, firstPage?.correctedTo)}
+        {headingOf(search, firstPage)}
       </Text>
       <Button
         small
@@ -62,7 +69,12 @@ export function Feed({ search, onChange }: Props): ReactElement {
       query={query}
       header={header}
       renderItem={(listing) => <FeedItem listing={listing} from={search.near?.point} />}
-      empty={{ icon: 'search-outline', title: NO_MATCH, action: widen }}
+      empty={{
+        icon: 'search-outline',
+        title: NO_MATCH,
+        message: nothingListedIn(search, firstPage?.correctedTo),
+        action: widen
+      }}
     />
   )
 }

@@ -13,6 +13,7 @@ import { kindOf, placeOf, rentUnitOf, spokenSummary } from '@/lib/listings/wordi
 import { openLink } from '@/lib/navigation'
 
 import { ListingBadges } from '../ListingBadges'
+import { NightlyRate } from '../NightlyRate'
 
 // Dark enough under the caption for white text on the whitest photo.
 const SCRIM = [`${colors.night}00`, `${colors.night}a6`, `${colors.night}e6`] as const
@@ -48,6 +49,7 @@ export const FeedItem = ({ listing, from }: Props): ReactElement => (
           {kindOf(listing)}
         </Text>
       </View>
+      <NightlyRate listing={listing} variant="label" className="text-white" />
     </View>
   </Touchable>
 )

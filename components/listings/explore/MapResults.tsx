@@ -6,19 +6,22 @@ import { Button } from '@/components/common/Button'
 import { Text } from '@/components/common/Text'
 import { ResultsMap } from '@/components/map/ResultsMap'
 import { shadows } from '@/constants/theme'
-import { boundsOf, INDIA, type Bounds } from '@/contract/map'
+import { INDIA, type Bounds } from '@/contract/map'
 import { boundsOfPlace } from '@/contract/places'
-import { MAX_MAP_PINS } from '@/contract/properties'
+import { MAX_MAP_PINS, type PropertySummary } from '@/contract/properties'
 import { useBottomSpace } from '@/hooks/common/useBottomSpace'
 import { useDebounced } from '@/hooks/common/useDebounced'
+import { useRefreshOnFocus } from '@/hooks/listings/useRefreshOnFocus'
 import { usePlaceSuggestionsQuery } from '@/lib/api/places'
 import { usePropertyPinsQuery, useSearchPropertiesInfiniteQuery } from '@/lib/api/properties'
+import { frameOf } from '@/lib/listings/frame'
 import {
   boundsNear,
   boundsText,
   filterArgs,
   listArgs,
   NO_MATCH,
+  nothingListedIn,
   type Search
 } from '@/lib/listings/search'
 import { shortRupees } from '@/lib/listings/wording'
@@ -28,11 +31,11 @@ import { PinCards } from './PinCards'
 const NOTICE_SPACE = 44
 
 /** The tenant's surroundings, or else the first results, or else the place that was typed. */
-function useFrame(search: Search): Bounds {
-  const results = useSearchPropertiesInfiniteQuery(listArgs(search)).data?.pages[0]?.items
+function useFrame(search: Search, results: PropertySummary[] | undefined): Bounds {
   const { q } = filterArgs(search)
   const place = usePlaceSuggestionsQuery(q ? { q } : skipToken).currentData?.items[0]
-  return boundsNear(search) ?? boundsOf(results ?? []) ?? (place ? boundsOfPlace(place) : INDIA)
+  const aroundResults = useMemo(() => frameOf(results ?? [], place), [results, place])
+  return boundsNear(search) ?? aroundResults ?? (place ? boundsOfPlace(place) : INDIA)
 }
 
 export function MapResults({ search }: { search: Search }): ReactElement {
@@ -40,9 +43,12 @@ export function MapResults({ search }: { search: Search }): ReactElement {
   const [view, setView] = useState<string>()
   const [tapped, setTapped] = useState<string[]>([])
   const bounds = useDebounced(view, 150)
-  const { data, error, isFetching, refetch } = usePropertyPinsQuery(
-    bounds ? { ...filterArgs(search), bounds } : skipToken
-  )
+  const list = useSearchPropertiesInfiniteQuery(listArgs(search))
+  const firstPage = list.data?.pages[0]
+  const query = usePropertyPinsQuery(bounds ? { ...filterArgs(search), bounds } : skipToken)
+  const { data, error, isFetching, refetch } = query
+  useRefreshOnFocus(query)
+  useRefreshOnFocus(list)
   const pins = useMemo(
     () =>
       (data?.items ?? []).map(({ id, lat, lng, rentMonthly }) => ({
@@ -57,12 +63,13 @@ export function MapResults({ search }: { search: Search }): ReactElement {
   const notice = data?.hasMore
     ? `Showing ${MAX_MAP_PINS} homes. Zoom in to see the rest.`
     : data?.items.length === 0 && !isFetching && NO_MATCH
+  const advice = firstPage?.items.length === 0 && nothingListedIn(search, firstPage.correctedTo)
 
   return (
     <View className="mt-2 flex-1">
       <ResultsMap
         pins={pins}
-        frame={useFrame(search)}
+        frame={useFrame(search, firstPage?.items)}
         here={search.near?.point}
         selectedId={selected[0]}
         insets={{ top: NOTICE_SPACE, bottom }}
@@ -74,10 +81,15 @@ export function MapResults({ search }: { search: Search }): ReactElement {
           <Button small icon="refresh" label="Homes did not load. Retry" onPress={refetch} />
         ) : (
           !!notice && (
-            <View className="rounded-full bg-ink px-4 py-2" style={{ boxShadow: shadows.raised }}>
+            <View className="rounded-2xl bg-ink px-4 py-2" style={{ boxShadow: shadows.raised }}>
               <Text variant="label" aria-live="polite" className="text-center text-white">
                 {notice}
               </Text>
+              {!!advice && (
+                <Text variant="detail" className="text-center text-white">
+                  {advice}
+                </Text>
+              )}
             </View>
           )
         )}

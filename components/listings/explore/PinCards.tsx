@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { FlatList } from 'react-native-gesture-handler'
 
 import { Card } from '@/components/common/Card'
+import { answerOf } from '@/components/common/QueryState'
 import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import { messageOf } from '@/lib/api/errors'
@@ -17,7 +18,9 @@ import { ListingStrip } from '../ListingStrip'
 const PEEK = 40
 
 function PinCard({ id }: { id: string }): ReactElement {
-  const { currentData: listing, error } = usePropertyQuery({ id })
+  const query = usePropertyQuery({ id }, { refetchOnMountOrArgChange: true })
+  const { error } = query
+  const listing = answerOf(query)
   if (!listing) {
     return (
       <Card>{error ? <Text>{messageOf(error)}</Text> : <Skeleton shape="rows" count={1} />}</Card>

@@ -68,6 +68,8 @@ function areaNamed(text: string, town: Locality): Locality | undefined {
   const matches = near(text)
   if (matches.length > 0) return matches.find(({ city }) => city === town.city) ?? matches[0]
 
+  if (named(text).includes(town)) return undefined
+
   // Andheri lies between Andheri East and Andheri West.
   const sides = SIDES.flatMap((side) => near(`${text} ${side}`))
   const [side] = sides

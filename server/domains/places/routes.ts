@@ -4,6 +4,7 @@ import { geocodeAddress, getNearestPlace, listPlaces } from '@/contract/places'
 import { route, type Domain } from '../../http/route'
 import { geocode } from './geocode'
 import { nearestPlace } from './nearest'
+import { pinWarning } from './pin-warning'
 import { suggestPlaces } from './suggest'
 import { readTile } from './tiles'
 
@@ -16,7 +17,11 @@ const TILE_HEADERS = {
 export const places: Domain = {
   routes: [
     route(listPlaces, (_ctx, { query }) => ({ items: suggestPlaces(query.q), nextCursor: null })),
-    route(geocodeAddress, (_ctx, { query }) => ({ match: geocode(query) })),
+    route(geocodeAddress, async (_ctx, { query: { lat, lng, ...address } }) => ({
+      match: geocode(address),
+      pinWarning:
+        lat === undefined || lng === undefined ? undefined : await pinWarning(address, { lat, lng })
+    })),
     route(getNearestPlace, (_ctx, { query }) => ({ place: nearestPlace(query) })),
     route(getMapSettings, ({ config: { mapTileUrl, mapTileCredit } }) => ({
       streetTiles: mapTileUrl ? { url: mapTileUrl, credit: mapTileCredit } : null
