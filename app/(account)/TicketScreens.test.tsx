@@ -2,6 +2,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import * as ImagePicker from 'expo-image-picker'
 import { Linking, Platform, Share } from 'react-native'
 
+import { listBookings } from '@/contract/bookings'
+import { listMyInvitations } from '@/contract/invitations'
 import * as calls from '@/contract/tickets/endpoints'
 import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
 import { completedAgo, HOME, pageWith, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
@@ -247,6 +249,8 @@ describe('the new-ticket form', () => {
 
   test('says what to do without an active booking', async () => {
     server.on(calls.listSites, pageWith())
+    server.on(listMyInvitations, pageWith())
+    server.on(listBookings, pageWith())
     await renderScreen(<NewTicketScreen />, { as: 'tenant' })
     expect(await screen.findByText('You need an active booking')).toBeVisible()
   })

@@ -95,7 +95,12 @@ export const ticketPhoto = photo.extend({
 })
 export type TicketPhoto = Received<typeof ticketPhoto>
 
-const linkedEvent = ticketEvent.extend({ ticketNumber: z.number(), room: maybeText })
+const linkedEvent = ticketEvent.extend({
+  ticketNumber: z.number(),
+  room: maybeText,
+  /** How many of this ticket's own events came before it. */
+  position: z.number()
+})
 export type LinkedEvent = Received<typeof linkedEvent>
 
 /** What happened on other tickets that bear on this one, oldest first. */

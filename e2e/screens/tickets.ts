@@ -69,6 +69,31 @@ export default [
     shows: 'Reported by'
   },
   {
+    name: 'ticket-group-hold-up',
+    as: 'owner',
+    path: ticketAbout('water pump'),
+    async steps(page) {
+      await tap(/^Hold-up/)(page)
+      await page.getByRole('radio', { name: 'Waiting on a resident' }).click()
+      await page.getByRole('checkbox').first().click()
+    },
+    shows: 'and to no other resident'
+  },
+  {
+    name: 'ticket-group-left',
+    as: 'owner',
+    path: ticketAbout('internet is down'),
+    shows: 'No reports left'
+  },
+  {
+    name: 'ticket-edit',
+    as: 'owner',
+    path: leak,
+    steps: tap('Change category or room'),
+    shows: 'Room or spot'
+  },
+  { name: 'ticket-follow-up', as: 'owner', path: ticketAbout('AC drips'), shows: 'What was tried' },
+  {
     name: 'ticket-timeline',
     as: 'owner',
     path: ticketAbout('sparked'),

@@ -162,7 +162,10 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
   return (
     <History
       title="Timeline"
-      events={sortBy([...events, ...fromReports.events], 'at')}
+      events={sortBy(
+        [...fromReports.events, ...events.map((event, position) => ({ ...event, position }))],
+        'position'
+      )}
       photos={[...photos, ...fromReports.photos]}
       describe={describe}
     />

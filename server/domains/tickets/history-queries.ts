@@ -75,10 +75,18 @@ export const presentHistory = <Event extends StoredEvent>(
 
 export type LinkedHistory = z.output<typeof linkedHistory>
 
+const id = sql.placeholder('id')
+
 /** Reads the latest events that pass `wanted`, of the tickets whose ids `linked` selects. */
 function linkedHistoryReader(name: string, linked: SQL, wanted: SQL) {
   const events = jsonListOf<Stored<LinkedEvent>>(
-    { ...eventFields(true), ticketNumber: sql`linked.number`, room: sql`linked.room` },
+    {
+      ...eventFields(true),
+      ticketNumber: sql`linked.number`,
+      room: sql`linked.room`,
+      position: sql`(select count(*) from ticket_events own
+        where own.ticket_id = ${id} and own.sequence < event.sequence)`
+    },
     sql`from tickets linked join ticket_events event on event.ticket_id = linked.id
       where linked.id = any(array(${linked})) and ${wanted}
       order by event.sequence desc limit ${sql.raw(String(MAX_LINKED_EVENTS))}`
@@ -87,8 +95,6 @@ function linkedHistoryReader(name: string, linked: SQL, wanted: SQL) {
   return async (ctx: Context, id: string): Promise<LinkedHistory> =>
     presentHistory(ctx, onlyRow(await read(ctx, id)).events.reverse())
 }
-
-const id = sql.placeholder('id')
 
 /** What was said or shown on a report, rather than copied to it from its group. */
 const isSaidOnReport = sql`(event.actor_id = linked.tenant_id or cardinality(event.photo_ids) > 0
