@@ -5,6 +5,7 @@ import { idParams } from './fields'
 
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024
 export const MAX_PHOTO_SIDE = 1600
+export const JPEG_END_MARKER = Uint8Array.of(0xff, 0xd9)
 
 export const photo = z.object({
   /** Cache by this: the urls of a private photo change on every read. */

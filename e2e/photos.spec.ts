@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 
-import { plainImage } from '@/server/testing/images'
+import { jpeg, plainImage } from '@/server/testing/images'
 import { addHousehold } from '@/server/testing/tickets'
 
 import { expect, test } from './support/test'
@@ -49,4 +49,37 @@ test('a camera photo arrives upright at 1200×1600, through a failed upload and 
     topRight: true,
     bottomLeft: false
   })
+})
+
+test('a drawing on transparency arrives on white, and a JPEG with no end marker arrives', async ({
+  server,
+  openApp
+}) => {
+  const { tenant } = await addHousehold(server)
+  const page = await openApp(tenant, '/tickets/new')
+  async function storedGreys(file) {
+    const [chooser, upload] = [page.waitForEvent('filechooser'), page.waitForResponse('**/media')]
+    await page.getByRole('button', { name: 'Choose photos' }).click()
+    await (await chooser).setFiles(file)
+    const stored = await page.request.get((await (await upload).json()).url)
+    return sharp(await stored.body())
+      .greyscale()
+      .raw()
+      .toBuffer()
+  }
+
+  // One that is scaled down, and one that is not.
+  for (const width of [2000, 200]) {
+    const buffer = await plainImage({ width, height: 40, background: 'black' })
+      .ensureAlpha()
+      .extend({ top: 60, background: 'transparent' })
+      .png()
+      .toBuffer()
+    const greys = await storedGreys({ name: 'plan.png', mimeType: 'image/png', buffer })
+    expect([greys.at(0) > 245, greys.at(-1) < 10]).toEqual([true, true])
+  }
+
+  const buffer = (await jpeg({ background: '#808080' })).subarray(0, -2)
+  const greys = await storedGreys({ name: 'wall.jpg', mimeType: 'image/jpeg', buffer })
+  expect(greys.at(-1)).toBeCloseTo(128, -1)
 })

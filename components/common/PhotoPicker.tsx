@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { PhotoDraft } from '@/hooks/common/usePhotoDraft'
 
 import { Button, ButtonRow } from './Button'
-import { DraftPhotoTile } from './DraftPhotoTile'
+import { DraftPhotoTiles } from './DraftPhotoTiles'
 import { Field, type FieldProps } from './Field'
 
 interface Props extends FieldProps {
@@ -14,19 +14,20 @@ interface Props extends FieldProps {
 }
 
 export function PhotoPicker({ draft, reorderable = false, ...field }: Props): ReactElement {
-  const { photos, max } = draft
+  const { photos, preparing, max } = draft
+  const count = photos.length + preparing
   return (
-    <Field hint={photos.length > 0 ? `${photos.length} of ${max}` : `Up to ${max}`} {...field}>
-      {photos.length > 0 && (
+    <Field hint={count > 0 ? `${count} of ${max}` : `Up to ${max}`} {...field}>
+      {count > 0 && (
         <View className="-mx-1 flex-row flex-wrap">
-          {photos.map((photo, index) => (
-            <View key={photo.id} className="aspect-square w-1/3 p-1">
-              <DraftPhotoTile draft={draft} photo={photo} index={index} reorderable={reorderable} />
-            </View>
-          ))}
+          <DraftPhotoTiles
+            draft={draft}
+            reorderable={reorderable}
+            className="aspect-square w-1/3 p-1"
+          />
         </View>
       )}
-      {photos.length < max && (
+      {!draft.isFull && (
         <ButtonRow>
           <Button
             small

@@ -1,11 +1,19 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
 import * as Linking from 'expo-linking'
 
 import { uploadPhoto } from '@/contract/media'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { stagedUri } from '@/lib/device/stagedFiles'
 import { readDraft, saveDraft } from '@/lib/offline/drafts'
-import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
+import {
+  clearDraft,
+  countPreparing,
+  pickIntoDraft,
+  preparingChanged,
+  resumeInterruptedPick
+} from '@/lib/photos/photoDraft'
 import { openedLinks, refusal, renderScreen, server, willPick } from '@/lib/testing'
 
 import { PhotoPicker } from './PhotoPicker'
@@ -27,6 +35,27 @@ it('shrinks the longer side to 1,600, enlarges nothing, and stops at the limit',
     { width: 1200, height: 1600 },
     { width: 640, height: 480 }
   ])
+})
+
+it('never saves what may be transparent as a JPEG, which would turn it black', async () => {
+  await renderScreen(<Form />)
+  willPick('library', 'plan.png', 'room.JPEG')
+  await press('Choose photos')
+  await screen.findByText('2 of 2')
+  await allUploaded()
+  const formats = drafted().map(async ({ id }) => new File(await stagedUri(id)).text())
+  expect(await Promise.all(formats)).toEqual(['webp', 'jpeg'])
+})
+
+it('keeps photos that were still being prepared out of a draft that was discarded', async () => {
+  await renderScreen(<Form />)
+  const slot = { key: 'form', max: 2, existing: [] }
+  const stop = preparingChanged.listen(() => countPreparing('form') === 1 && clearDraft(slot))
+  willPick('library', 'one.jpg', 'two.jpg')
+  await act(() => pickIntoDraft(slot, 'library'))
+  stop()
+  expect(drafted()).toBeUndefined()
+  expect(screen.getByText('Up to 2')).toBeOnTheScreen()
 })
 
 it('keeps a photo whose upload failed, and shows the progress of its Retry', async () => {

@@ -1,12 +1,14 @@
 import noop from 'lodash/noop'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react'
 
 import type { Photo } from '@/contract/media'
-import { deleteStagedFile } from '@/lib/device/stagedFiles'
 import {
+  clearDraft,
+  countPreparing,
   photoDraftKey,
   photosIn,
   pickIntoDraft,
+  preparingChanged,
   removeFromDraft,
   setPhotos,
   takeDraft,
@@ -22,7 +24,10 @@ import { useOnline } from './useOnline'
 
 export interface PhotoDraft {
   photos: DraftPhoto[]
+  /** How many picked images are not among `photos` yet. */
+  preparing: number
   max: number
+  isFull: boolean
   add: (source: PhotoSource) => Promise<void>
   remove: (id: string) => void
   move: (id: string, toIndex: number) => void
@@ -51,6 +56,7 @@ export function usePhotoDraft(
     }))
   }
   const [photos] = useDraft(photoDraftKey(key), slot.existing)
+  const preparing = useSyncExternalStore(preparingChanged.listen, () => countPreparing(key))
   const online = useOnline()
 
   const resumeUploads = useEffectEvent(() => uploadDraft(slot).catch(noop))
@@ -60,7 +66,9 @@ export function usePhotoDraft(
 
   return {
     photos,
+    preparing,
     max,
+    isFull: photos.length + preparing >= max,
     add: (source) => pickIntoDraft(slot, source),
     remove: (id) => removeFromDraft(slot, id),
     move(id, toIndex) {
@@ -71,7 +79,7 @@ export function usePhotoDraft(
     },
     retry: (photo) => uploadDraftPhoto(slot, photo),
     upload: () => uploadDraft(slot),
-    clear: () => takeDraft(slot).forEach(({ id }) => void deleteStagedFile(id)),
+    clear: () => clearDraft(slot),
     take: () => takeDraft(slot)
   }
 }

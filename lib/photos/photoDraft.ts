@@ -6,7 +6,8 @@ import { openSettings } from '@/lib/device/settings'
 import { deleteStagedFile } from '@/lib/device/stagedFiles'
 import { currentLink, openLink } from '@/lib/navigation'
 import { discardDraft, readDraft, saveDraft } from '@/lib/offline/drafts'
-import { guardSignIn } from '@/lib/session/credentials'
+import { createSignal } from '@/lib/signal'
+import { store } from '@/lib/store'
 import { toast } from '@/lib/toast'
 
 import { interruptedImages, pickImages, type PhotoSource } from './picker'
@@ -14,7 +15,7 @@ import { stagePhoto, uploadStaged, type StagedPhoto } from './staging'
 
 /** The server clears away uploads that nothing was attached to, so an old one is sent again. */
 const UPLOAD_KEEPS = 12 * HOUR
-const OPEN_PICKER = 'open-picker'
+export const OPEN_PICKER = 'open-picker'
 
 export interface DraftPhoto extends StagedPhoto {
   /** The server's copy: a fresh upload, or a photo that the record already had. */
@@ -32,8 +33,17 @@ export interface PhotoSlot {
   existing: DraftPhoto[]
 }
 
+/** The picked images of one slot that are still being made into photos, one at a time. */
+interface Preparation {
+  left: number
+  done: Promise<void>
+}
+
 const running = new Map<string, Promise<Photo>>()
-const preparing = new Map<string, Promise<void>>()
+const preparations = new Map<string, Preparation>()
+
+export const preparingChanged = createSignal()
+export const countPreparing = (key: string): number => preparations.get(key)?.left ?? 0
 
 export const photoDraftKey = (key: string): string => `photos:${key}`
 
@@ -62,23 +72,41 @@ export async function uploadDraftPhoto(slot: PhotoSlot, photo: DraftPhoto): Prom
 
 /** Waits for every photo to be on the server, and gives their urls in order. */
 export async function uploadDraft(slot: PhotoSlot): Promise<string[]> {
-  await preparing.get(slot.key)
+  while (countPreparing(slot.key) > 0) await preparations.get(slot.key)?.done
   const uploads = await Promise.all(photosIn(slot).map((photo) => uploadDraftPhoto(slot, photo)))
   return uploads.map(({ url }) => url)
 }
 
-async function addImages(slot: PhotoSlot, uris: string[]): Promise<void> {
-  const ensureSameSignIn = guardSignIn()
-  for (const uri of uris) {
-    if (photosIn(slot).length >= slot.max) return toast.info(`You can add up to ${slot.max} photos`)
-    const staged = await stagePhoto(uri).catch(announceUnreadable)
-    if (!staged) continue
-    ensureSameSignIn()
-    const photo: DraftPhoto = { ...staged, local: true }
-    setPhotos(slot, [...photosIn(slot), photo])
-    // A failure shows on the photo's own tile, with Retry.
-    uploadDraftPhoto(slot, photo).catch(noop)
+const roomIn = (slot: PhotoSlot): number =>
+  Math.max(0, slot.max - photosIn(slot).length - countPreparing(slot.key))
+
+function addImages(slot: PhotoSlot, uris: string[]): Promise<void> {
+  const room = roomIn(slot)
+  if (uris.length > room) toast.info(`You can add up to ${slot.max} photos`)
+  const preparation = preparations.get(slot.key) ?? { left: 0, done: Promise.resolve() }
+  preparations.set(slot.key, preparation)
+  const { userId } = store.getState().session
+  const isStillWanted = (): boolean =>
+    preparations.get(slot.key) === preparation && store.getState().session.userId === userId
+
+  for (const uri of uris.slice(0, room)) {
+    preparation.left++
+    preparation.done = preparation.done.then(async () => {
+      const staged = isStillWanted() && (await stagePhoto(uri).catch(announceUnreadable))
+      if (staged && isStillWanted()) addPhoto(slot, { ...staged, local: true })
+      else if (staged) void deleteStagedFile(staged.id)
+      preparation.left--
+      preparingChanged.emit()
+    })
   }
+  preparingChanged.emit()
+  return preparation.done
+}
+
+function addPhoto(slot: PhotoSlot, photo: DraftPhoto): void {
+  setPhotos(slot, [...photosIn(slot), photo])
+  // A failure shows on the photo's own tile, with Retry.
+  uploadDraftPhoto(slot, photo).catch(noop)
 }
 
 const announceUnreadable = (): void =>
@@ -86,7 +114,7 @@ const announceUnreadable = (): void =>
 
 export async function pickIntoDraft(slot: PhotoSlot, source: PhotoSource): Promise<void> {
   saveDraft(OPEN_PICKER, { slot, link: currentLink() })
-  const uris = await pickImages(source, slot.max - photosIn(slot).length)
+  const uris = await pickImages(source, roomIn(slot))
     .catch(announceUnreadable)
     .finally(() => discardDraft(OPEN_PICKER))
   if (uris === 'denied') {
@@ -95,9 +123,7 @@ export async function pickIntoDraft(slot: PhotoSlot, source: PhotoSource): Promi
       action: { label: 'Open Settings', onPress: openSettings }
     })
   }
-  const adding = addImages(slot, uris ?? []).finally(() => preparing.delete(slot.key))
-  preparing.set(slot.key, adding)
-  await adding
+  await addImages(slot, uris ?? [])
 }
 
 /** After Android closed the app behind the camera: reopens the form, with the photo in it. */
@@ -118,9 +144,14 @@ export function removeFromDraft(slot: PhotoSlot, id: string): void {
   void deleteStagedFile(id)
 }
 
-/** Empties the draft and hands its photos over, files and all. */
+/** Empties the draft and hands its photos over, files and all. Any still being prepared is dropped. */
 export function takeDraft(slot: PhotoSlot): DraftPhoto[] {
   const photos = photosIn(slot)
   discardDraft(photoDraftKey(slot.key))
+  preparations.delete(slot.key)
+  preparingChanged.emit()
   return photos
 }
+
+export const clearDraft = (slot: PhotoSlot): void =>
+  takeDraft(slot).forEach(({ id }) => void deleteStagedFile(id))

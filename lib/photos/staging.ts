@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { ImageManipulator } from 'expo-image-manipulator'
 import debounce from 'lodash/debounce'
 
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE, uploadPhoto, type Photo } from '@/contract/media'
@@ -7,6 +7,7 @@ import { SECOND } from '@/contract/time'
 import { API_URL } from '@/lib/api/address'
 import { NO_CONNECTION } from '@/lib/api/errors'
 import { readReply } from '@/lib/api/transport'
+import { decodableUri, protectTransparency } from '@/lib/device/pickedImages'
 import { sizeOfFile, stageFile, uploadStagedFile } from '@/lib/device/stagedFiles'
 import { isOnline } from '@/lib/offline/connectivity'
 import { withAuthorization } from '@/lib/session/credentials'
@@ -24,21 +25,21 @@ export interface StagedPhoto {
   height: number
 }
 
-/** Turns any picked image into an upright JPEG that the server will take, and keeps it in a file. */
+/** Turns any picked image into an upright photo that the server will take, and keeps it in a file. */
 export async function stagePhoto(uri: string): Promise<StagedPhoto> {
-  const context = ImageManipulator.manipulate(uri)
+  const context = ImageManipulator.manipulate(await decodableUri(uri))
   // Decoding applies the EXIF orientation, so only this image knows which side is the longer.
-  let image = await context.renderAsync()
-  const scale = MAX_PHOTO_SIDE / Math.max(image.width, image.height)
-  if (scale < 1) {
-    const scaled = (side: number): number => Math.max(1, Math.round(side * scale))
-    context.resize({ width: scaled(image.width), height: scaled(image.height) })
-    image.release()
-    image = await context.renderAsync()
-  }
+  const original = await context.renderAsync()
+  const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(original.width, original.height))
+  const scaled = (side: number): number => Math.max(1, Math.round(side * scale))
+  const size = { width: scaled(original.width), height: scaled(original.height) }
+  if (scale < 1) context.resize(size)
+  const format = protectTransparency(uri, context, size)
+  original.release()
+  const image = await context.renderAsync()
   try {
     for (const compress of QUALITIES) {
-      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress })
+      const saved = await image.saveAsync({ format, compress })
       if ((await sizeOfFile(saved.uri)) > MAX_PHOTO_BYTES) continue
       const id = nanoid()
       await stageFile(id, saved.uri)

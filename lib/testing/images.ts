@@ -6,9 +6,9 @@ function imageOf(size) {
   return {
     ...size,
     release() {},
-    async saveAsync() {
+    async saveAsync({ format }) {
       const file = new File(Paths.cache, `manipulated-${++saved}.jpg`)
-      file.write('jpeg')
+      file.write(format)
       return { ...size, uri: file.uri }
     }
   }
@@ -16,7 +16,7 @@ function imageOf(size) {
 
 /** Reads an image's size from its name, such as `file:///3000x4000.jpg`. */
 export const manipulator = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate(uri) {
       const [, width = 800, height = 600] = /(\d+)x(\d+)/.exec(uri) ?? []

@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 
-import { MAX_PHOTO_SIDE } from '@/contract/media'
+import { JPEG_END_MARKER, MAX_PHOTO_SIDE } from '@/contract/media'
 
 import { invalid } from '../../errors'
 
@@ -19,6 +19,14 @@ export interface PreparedImage {
 const within = (side: number) =>
   ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const
 
+const encode = (image: Buffer, failOn: 'error' | 'warning') =>
+  sharp(image, { failOn })
+    .autoOrient()
+    .resize(within(MAX_PHOTO_SIDE))
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true })
+
 /** Encoding afresh is what drops the EXIF block, and the location in it. */
 export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
   const header = await Promise.resolve()
@@ -31,12 +39,9 @@ export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
     throw invalid('file', `That photo is over ${MAX_MEGAPIXELS} megapixels`, 'unsupported_image')
   }
 
-  const { data: full, info } = await sharp(upload, { failOn: 'error' })
-    .autoOrient()
-    .resize(within(MAX_PHOTO_SIDE))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer({ resolveWithObject: true })
+  const { data: full, info } = await encode(upload, 'error')
+    // A JPEG that lacks only its end marker is whole. One that lacks pixels then raises a warning.
+    .catch(() => encode(Buffer.concat([upload, JPEG_END_MARKER]), 'warning'))
     .catch(() => {
       throw invalid('file', 'That photo is damaged or cut short', 'unsupported_image')
     })

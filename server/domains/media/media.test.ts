@@ -1,7 +1,10 @@
+import { setTimeout as pause } from 'node:timers/promises'
+
 import { sql } from 'drizzle-orm'
 import sharp from 'sharp'
 import { describe, expect, it } from 'vitest'
 
+import { MAX_PHOTO_BYTES } from '@/contract/media'
 import { DAY, MINUTE } from '@/contract/time'
 
 import { jpeg, plainImage } from '../../testing/images'
@@ -56,6 +59,48 @@ describe('uploading', () => {
       status,
       expect.stringMatching(message)
     ])
+  })
+
+  it.each([false, true])(
+    'takes a JPEG that lacks only its end marker, and none that lacks pixels (progressive: %s)',
+    async (progressive) => {
+      const tenant = await server.person('tenant')
+      const noise = { type: 'gaussian', mean: 128, sigma: 30 }
+      const whole = await sharp({ create: { width: 320, height: 240, channels: 3, noise } })
+        .jpeg({ progressive })
+        .toBuffer()
+      const storedOf = async (bytes) => (await fetch((await tenant.upload(bytes)).url)).bytes()
+
+      const expected = await storedOf(whole)
+      expect(await storedOf(whole.subarray(0, -2))).toEqual(expected)
+      expect(await storedOf(whole.subarray(0, -1))).toEqual(expected)
+      for (const lost of [100, 5000]) {
+        expect((await tenant.try.upload(whole.subarray(0, -lost))).status).toBe(400)
+      }
+    }
+  )
+
+  it.each([
+    [0, 201],
+    [1, 413],
+    [5_000_000, 413]
+  ])('answers a photo %i bytes over 2 MB with %i, however it arrives', async (extra, status) => {
+    const tenant = await server.person('tenant')
+    const file = Buffer.concat([await jpeg()], MAX_PHOTO_BYTES + extra)
+    expect((await tenant.try.upload(file)).status).toBe(status)
+
+    async function* pausingAtTheLimit() {
+      yield Buffer.from('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n')
+      yield file.subarray(0, MAX_PHOTO_BYTES)
+      await pause(100)
+      yield Buffer.concat([file.subarray(MAX_PHOTO_BYTES), Buffer.from('\r\n--b--\r\n')])
+    }
+    const headers = {
+      authorization: `Bearer ${await tenant.accessToken()}`,
+      'content-type': 'multipart/form-data; boundary=b'
+    }
+    const request = { method: 'POST', headers, body: pausingAtTheLimit(), duplex: 'half' }
+    expect((await fetch(`${server.url}/media`, request)).status).toBe(status)
   })
 
   it('names the field when the body is not multipart', async () => {

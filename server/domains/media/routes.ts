@@ -40,15 +40,16 @@ const photoRoute = (endpoint: typeof openPhoto, size: PhotoSize): Route =>
 // The file is read before the handler runs, so that a slow upload never holds a transaction open.
 async function acceptUploads(scope: FastifyInstance): Promise<void> {
   await scope.register(fastifyMultipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 }
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+    // The plugin's own check misses a limit that falls between two chunks of the stream.
+    throwFileSizeLimit: false
   })
   scope.addHook('preValidation', async (request) => {
     if (request.method !== 'POST') return
-    try {
-      request.body = await (await request.file())?.toBuffer()
-    } catch (error) {
-      throw error instanceof scope.multipartErrors.RequestFileTooLargeError ? error : noFile()
-    }
+    const part = await request.file().catch(() => undefined)
+    request.body = await part?.toBuffer().catch(() => undefined)
+    if (part?.file.truncated) throw new scope.multipartErrors.RequestFileTooLargeError()
+    if (!request.body) throw noFile()
   })
 }
 
