@@ -42,9 +42,8 @@ export const message = z.object({
 })
 export type Message = Received<typeof message>
 
-export const outgoingMessage = z
+const content = z
   .object({
-    conversationId: id,
     /** Made by the sender. A message sent again under it is stored once. */
     clientId: id,
     body: optionalText(MAX_MESSAGE_LENGTH),
@@ -54,17 +53,20 @@ export const outgoingMessage = z
     path: ['body'],
     message: 'Write a message or add a photo'
   })
+
+export const outgoingMessage = content.safeExtend({ conversationId: id })
 export type OutgoingMessage = z.input<typeof outgoingMessage>
 
 /** Without `upTo`, everything so far is read. */
 export const readRequest = z.object({ conversationId: id, upTo: position.optional() })
 
-export interface ReadMark {
-  conversationId: string
-  readerId: string
-  upTo: number
-  readAt: string
-}
+const readMark = z.object({
+  conversationId: z.string(),
+  readerId: z.string(),
+  upTo: z.number(),
+  readAt: z.string()
+})
+export type ReadMark = Received<typeof readMark>
 
 /** One line that stands for a message, in a list or a notice. */
 export function previewOf(body: string, hasPhoto: boolean): string {
@@ -148,4 +150,27 @@ export const listMessages = endpoint({
   params: idParams,
   query: pageQuery.extend({ before: z.coerce.number<number>().pipe(position).optional() }),
   response: pageOf(message)
+})
+
+export const postMessage = endpoint({
+  method: 'POST',
+  path: '/conversations/:id/messages',
+  summary: 'Send a message where there is no socket. The same `clientId` is stored once',
+  access: chatRoles,
+  creates: true,
+  repeatable: true,
+  params: idParams,
+  body: content,
+  response: message
+})
+
+export const postReadMark = endpoint({
+  method: 'POST',
+  path: '/conversations/:id/read',
+  summary: 'Mark messages as read where there is no socket',
+  access: chatRoles,
+  repeatable: true,
+  params: idParams,
+  body: readRequest.pick({ upTo: true }),
+  response: readMark
 })

@@ -42,6 +42,22 @@ describe('a sender', () => {
     expect(asTenant.heard('message:new')).toEqual([sent])
   })
 
+  test('with no socket sends and reads over HTTP, and a repeat by either way is stored once', async () => {
+    const { tenant, owner, id, path, asTenant, asOwner } = await talking()
+    const message = { clientId: randomUUID(), body: 'Is it free?' }
+    const sent = await tenant.post(`${path}/messages`, message)
+    expect(await tenant.post(`${path}/messages`, message)).toEqual(sent)
+    expect(await say(asTenant, id, message.body, message)).toEqual(sent)
+    await asOwner.caughtUp()
+    expect(asOwner.heard('message:new')).toEqual([sent])
+    expect(await unread(owner)).toBe(1)
+
+    const mark = await owner.post(`${path}/read`)
+    await asTenant.caughtUp()
+    expect(asTenant.heard('message:read')).toEqual([mark])
+    expect(await unread(owner)).toBe(0)
+  })
+
   test('who repeats a client id has it stored, heard and counted once', async () => {
     const { owner, id, asTenant, asOwner } = await talking()
     const first = await say(asTenant, id, 'Once')

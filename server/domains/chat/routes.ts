@@ -7,6 +7,8 @@ import {
   listMessages,
   openConversation,
   outgoingMessage,
+  postMessage,
+  postReadMark,
   readRequest
 } from '@/contract/chat'
 
@@ -24,6 +26,12 @@ export const chat: Domain = {
     route(getConversation, (ctx, { user, params }) => conversationOf(ctx, user.id, params.id)),
     route(listMessages, (ctx, { user, params, query }) =>
       pageOfMessages(ctx, { userId: user.id, conversationId: params.id }, query)
+    ),
+    route(postMessage, (ctx, { user, params, body }) =>
+      send(ctx, user, { ...body, conversationId: params.id })
+    ),
+    route(postReadMark, (ctx, { user, params, body }) =>
+      markRead(ctx, user.id, { ...body, conversationId: params.id })
     )
   ],
   sockets: [

@@ -17,6 +17,8 @@ export const calls = {
   'GET /conversations/unread': own(both),
   'GET /conversations/:id': about(both, '$conversation'),
   'GET /conversations/:id/messages': about(both, '$conversation'),
+  'POST /conversations/:id/messages': about(both, '$conversation', { clientId: '$uuid', body: 'Hi' }),
+  'POST /conversations/:id/read': about(both, '$conversation', { upTo: 1 }),
   'SOCKET message:send': naming(both, { conversationId: '$conversation', clientId: '$uuid', body: 'Hi' }),
   'SOCKET message:read': naming(both, { conversationId: '$conversation' })
 }
