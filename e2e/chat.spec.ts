@@ -113,7 +113,12 @@ test('A, B and C queued offline outlive a restart and a lost acknowledgement', a
   await expect(bubbles(page).getByText('sending')).toHaveCount(3)
   await expect(composer(page)).toHaveValue('Half a thou')
 
+  // HTTP stays down for sends until B has gone by the socket and lost its acknowledgement.
   let losses = 0
+  await page.route('**/conversations/*/messages', (route) => {
+    network.sent.push(losses ? route.request().postData() : '')
+    return losses ? route.fallback() : route.abort('internetdisconnected')
+  })
   network.loses = (frame) => frame.includes('"body":"B"') && losses++ === 0
   network.up = true
   await expect(bubble(page, 'C')).toContainText('sent')
@@ -160,6 +165,54 @@ test('a lost reply to a token refresh keeps the sign-in and the queue, photo and
   ])
   await page.getByRole('button', { name: 'Open photo' }).click()
   await expect(page.getByRole('img', { name: 'Photo, 1 of 1' }).last()).toBeVisible()
+})
+
+test('with WebSockets blocked, messages are sent, heard and read all the same', async ({
+  server,
+  openApp
+}) => {
+  const { tenant, owner, id, page } = await openThread(server, openApp)
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close())
+  await page.reload()
+  await write(page, 'Is it still free?')
+  await expect(bubble(page, 'Is it still free?')).toContainText('sent')
+
+  await owner.post(`/conversations/${id}/read`)
+  await say(await owner.connect(), id, 'Yes, it is')
+  await expect(bubble(page, 'Yes, it is')).toBeVisible()
+  await expect(bubble(page, 'Is it still free?')).toContainText('read')
+  await expect.poll(() => tenant.get('/conversations/unread')).toEqual({ count: 0 })
+})
+
+test('the thread follows a burst of photos, and reads nothing behind the viewer', async ({
+  server,
+  openApp
+}) => {
+  const { tenant, owner, id, page } = await openThread(server, openApp)
+  const asOwner = await owner.connect()
+  const unread = async () => (await tenant.get('/conversations/unread')).count
+  const tall = await jpeg({ width: 48, height: 64 })
+  const devtools = await page.context().newCDPSession(page)
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 })
+  for (const pause of [0, 10, 30, 60]) {
+    const photos = await Promise.all([1, 2, 3, 4, 5].map(() => owner.upload(tall)))
+    for (const [index, { url }] of photos.entries()) {
+      await say(asOwner, id, `Photo ${pause}.${index}`, { imageUrl: url })
+      await page.waitForTimeout(pause)
+    }
+    await expect(page.getByText(`Photo ${pause}.4`, { exact: true })).toBeInViewport()
+    await expect.poll(unread).toBe(0)
+  }
+
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 1 })
+
+  await bubble(page, 'Photo 60.4').getByRole('button', { name: 'Open photo' }).click()
+  await say(asOwner, id, 'Seen them?')
+  await expect(bubble(page, 'Seen them?')).toBeAttached()
+  await savedOnDevice(page, /preview\W+Seen them/)
+  expect(await unread()).toBe(1)
+  await page.getByRole('button', { name: 'Close' }).click()
+  await expect.poll(unread).toBe(0)
 })
 
 test('1,000 messages missed offline scroll back with no gap and flat rows and memory', async ({

@@ -1,31 +1,43 @@
 import noop from 'lodash/noop'
 import throttle from 'lodash/throttle'
+import { AppState } from 'react-native'
 
 import type { AppNotification } from '@/contract/notifications'
 import { socketEvents, type Change } from '@/contract/realtime'
+import { SECOND } from '@/contract/time'
 
 import { api, everythingChanged, tagsChanged } from './api/base'
 import { notificationsApi } from './api/notifications'
 import { currentLink, openLink } from './navigation'
-import { onlineChanged } from './offline/connectivity'
+import { isOnline, onlineChanged } from './offline/connectivity'
 import { holdSocketOpen, socket } from './socket'
 import { store } from './store'
 import { toast } from './toast'
 
 const BURST_MILLISECONDS = 150
+const POLL_EVERY = 30 * SECOND
 
-function markRead({ id }: AppNotification): void {
-  store.dispatch(notificationsApi.endpoints.readNotification.initiate({ id })).catch(noop)
+/** On iOS, an app under the switcher or the notification centre is `inactive`. */
+export const isInFront = (): boolean => !['background', 'inactive'].includes(AppState.currentState)
+
+/** Some networks block WebSockets, and asking is then the only way to hear. Gives its stop. */
+export function pollWithoutSocket(ask: () => void, milliseconds: number): () => void {
+  const timer = setInterval(() => {
+    if (isOnline() && !socket.connected && isInFront()) ask()
+  }, milliseconds)
+  return () => clearInterval(timer)
 }
 
-export function openNotification(notification: AppNotification): void {
-  if (!notification.readAt) markRead(notification)
-  openLink(notification.link)
+export function openNotification({ id, readAt, link }: AppNotification): void {
+  const { readNotification } = notificationsApi.endpoints
+  if (!readAt) store.dispatch(readNotification.initiate({ id })).catch(noop)
+  openLink(link)
 }
 
 function announce(notification: AppNotification): void {
   const alreadyThere = currentLink() === notification.link
-  if (alreadyThere && notification.category === 'chat') return markRead(notification)
+  // The server settles a message's notice once the message has really been seen.
+  if (alreadyThere && notification.category === 'chat') return
   toast.info(notification.title, {
     body: notification.body,
     action: alreadyThere
@@ -53,13 +65,14 @@ export function followChanges(): () => void {
 
   socket.on('connect', catchUp)
   socket.on(socketEvents.changed, onChange).on(socketEvents.notification, onNotification)
-  // Some networks block WebSockets, so coming online does not wait for the socket.
   const stopWatching = onlineChanged.listen((online) => online && catchUp())
+  const stopPolling = pollWithoutSocket(catchUp, POLL_EVERY)
   const closeSocket = holdSocketOpen()
 
   return () => {
     closeSocket()
     stopWatching()
+    stopPolling()
     refreshBurst.cancel()
     socket.off('connect', catchUp)
     socket.off(socketEvents.changed, onChange).off(socketEvents.notification, onNotification)

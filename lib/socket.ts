@@ -12,7 +12,11 @@ import { currentCredentials, guardSignIn, renewTokens, tokensRenewed } from './s
 
 const ACKNOWLEDGEMENT_TIMEOUT = 10 * SECOND
 const PAUSE_AFTER_REFUSAL = 3 * SECOND
-const STATUS_OF_CODE: Record<string, number> = { server_error: 500, too_many: 429 }
+const STATUS_OF_CODE: Record<string, number> = {
+  server_error: 500,
+  too_many: 429,
+  unauthorized: 401
+}
 
 /** One socket for the app's whole life, so that listeners outlast reconnects and sign-ins. */
 export const socket = io(API_URL, {
@@ -23,7 +27,8 @@ export const socket = io(API_URL, {
 
 /**
  * Sends an event and resolves with its acknowledgement. Rejects with an `ApiError`: status 0 when
- * none came, 500 for the server's own fault, 429 for too many events and 400 for any other refusal.
+ * none came, 500 for the server's own fault, 429 for too many events, 401 for a token that has
+ * run out and 400 for any other refusal.
  */
 export async function emit<Answer>(event: string, payload: unknown): Promise<Answer> {
   if (!socket.connected) throw NO_CONNECTION

@@ -12,6 +12,7 @@ import { statusOf } from './api/errors'
 import { announceFailure } from './failures'
 import { draftsSlice } from './offline/draftsSlice'
 import { mirrorAnswers } from './offline/mirrorAnswers'
+import { STORED_VERSION, upgradeStored } from './offline/upgrades'
 import { uploadsSlice } from './photos/uploadsSlice'
 import { sessionSlice } from './session/slice'
 
@@ -38,8 +39,15 @@ export type AppState = ReturnType<typeof reducer>
 
 export const store = configureStore({
   reducer: persistReducer(
-    // With a timeout, a slow disk would read as empty, and the drafts would be written over.
-    { key: 'account', storage: AsyncStorage, whitelist: ['session', 'drafts'], timeout: 0 },
+    {
+      key: 'account',
+      storage: AsyncStorage,
+      whitelist: ['session', 'drafts'],
+      version: STORED_VERSION,
+      migrate: upgradeStored,
+      // With a timeout, a slow disk would read as empty, and the drafts would be written over.
+      timeout: 0
+    },
     reducer
   ),
   middleware: (defaults) =>

@@ -1,14 +1,34 @@
 import { NavigationContext } from '@react-navigation/native'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ImageManipulator } from 'expo-image-manipulator'
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { AppState, Text } from 'react-native'
 
-import { chatEvents, getConversation, listMessages, MAX_MESSAGE_LENGTH } from '@/contract/chat'
+import {
+  chatEvents,
+  countUnreadMessages,
+  getConversation,
+  listMessages,
+  postMessage,
+  MAX_MESSAGE_LENGTH
+} from '@/contract/chat'
 import { uploadPhoto } from '@/contract/media'
+import { useUnreadMessages } from '@/hooks/chat/useUnread'
 import { followChats } from '@/lib/chat/live'
+import { composerKey } from '@/lib/chat/sending'
+import { readDraft, saveDraft } from '@/lib/offline/drafts'
 import { endSession } from '@/lib/session/lifecycle'
-import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
+import {
+  openedLinks,
+  refusal,
+  renderScreen,
+  server,
+  setNetwork,
+  signInAs,
+  willPick
+} from '@/lib/testing'
 import { serveThread } from '@/lib/testing/chat'
+import { socket } from '@/lib/testing/socket'
 
 import ThreadScreen from './ThreadScreen'
 
@@ -31,7 +51,7 @@ async function openThread(as = 'tenant') {
   return view
 }
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })))
 const bodies = ({ messages }) => messages.map(({ body }) => body)
 
 async function write(text) {
@@ -111,6 +131,74 @@ test('each photo goes as its own message, uploaded once, with the text on the la
   expect(screen.queryByLabelText('Remove photo 1')).toBeNull()
 })
 
+test('Send waits for every picked photo, so that none joins the next message', async () => {
+  const thread = serveThread()
+  await openThread()
+  let finishDecoding
+  const slow = new Promise((resolve) => (finishDecoding = resolve))
+  const { manipulate } = ImageManipulator
+  jest.spyOn(ImageManipulator, 'manipulate').mockImplementation((uri) => {
+    const context = manipulate(uri)
+    return uri.includes('slow')
+      ? { ...context, renderAsync: () => slow.then(context.renderAsync) }
+      : context
+  })
+  willPick('library', 'one.jpg', 'slow.jpg')
+  await press('Choose photos')
+  willPick('camera', 'three.jpg')
+  await press('Take photo')
+  await screen.findByLabelText('Remove photo 1')
+  expect(screen.getAllByLabelText(/Preparing photo/)).toHaveLength(2)
+  await write('This tap')
+  expect(thread.messages).toEqual([])
+
+  await act(async () => finishDecoding())
+  await screen.findByLabelText('Remove photo 3')
+  await press('Send')
+  await waitFor(() => expect(bodies(thread)).toEqual(['', '', 'This tap']))
+})
+
+test('with no socket, a message goes over HTTP, and a sign-in that ran out fails nothing', async () => {
+  const thread = serveThread()
+  await openThread()
+  server.onEvent(chatEvents.send, () => {
+    socket.disconnect()
+    return { error: { code: 'unauthorized', message: 'Sign in again' } }
+  })
+  await write('Is it free?')
+  await screen.findByText('sent')
+  expect(server.callsTo(postMessage)).toHaveLength(1)
+  expect(bodies(thread)).toEqual(['Is it free?'])
+})
+
+test('what is read offline counts as read at once, and reaches the server from any screen', async () => {
+  const thread = serveThread({ unreadCount: 2 })
+  for (const body of ['One', 'Two']) thread.store('owner-1', { body })
+  server.on(countUnreadMessages, { count: 5 })
+  const Tabs = ({ isOpen }) => {
+    useEffect(() => followChats(), [])
+    const navigation = { ...inFront, isFocused: () => isOpen }
+    return (
+      <NavigationContext value={navigation}>
+        <Text>{useUnreadMessages()} unread</Text>
+        <ThreadScreen />
+      </NavigationContext>
+    )
+  }
+  await renderScreen(<Tabs isOpen={false} />, { params: { id: 'chat-1' } })
+  await screen.findByText('Two')
+  await setNetwork(false)
+  await screen.findByText('5 unread')
+  screen.rerender(<Tabs isOpen />)
+  await screen.findByText('3 unread')
+  screen.rerender(<Tabs isOpen={false} />)
+  expect(thread.reads).toEqual([])
+
+  await setNetwork(true)
+  await waitFor(() => expect(thread.reads).toEqual([2]))
+  await waitFor(() => expect(readDraft('chat:read')).toEqual({}))
+})
+
 test('what was missed arrives after a reconnect, and when a later message shows the gap', async () => {
   const thread = serveThread()
   thread.store('owner-1', { body: 'First' })
@@ -144,6 +232,9 @@ test('nothing is marked read while the app is in the background', async () => {
   await become('background')
   await server.push(chatEvents.new, thread.store('owner-1', { body: 'Hello?' }))
   await screen.findByText('Hello?')
+  expect(thread.reads).toEqual([])
+
+  await become('inactive')
   expect(thread.reads).toEqual([])
 
   await become('active')
@@ -190,6 +281,16 @@ test('a closed conversation can be read but not written to', async () => {
   await screen.findByText('Message deleted')
   expect(screen.getByText('No longer listed')).toBeOnTheScreen()
   expect(screen.queryByLabelText('Message')).toBeNull()
+})
+
+test('a closed conversation invites no hello, and lets go of its draft', async () => {
+  serveThread({ closed: true })
+  await signInAs('tenant')
+  saveDraft(composerKey('chat-1'), 'Half a thou')
+  await openThread()
+  await screen.findByText('No messages')
+  expect(screen.queryByText(/Say hello|still available/)).toBeNull()
+  expect(readDraft(composerKey('chat-1'))).toBeUndefined()
 })
 
 test('someone else’s conversation is "Not found"', async () => {

@@ -1,13 +1,12 @@
 import { useEffect } from 'react'
 
 import { chatLink, chatRoles } from '@/contract/chat'
-import { useUnreadMessagesQuery } from '@/lib/api/chat'
+import { useUnreadMessages } from '@/hooks/chat/useUnread'
 import { followChats } from '@/lib/chat/live'
 
 import { later } from '../later'
 import type { Area, Pane } from './types'
 
-const useUnreadMessages = (): number | undefined => useUnreadMessagesQuery().data?.count
 const useLiveChats = (): void => useEffect(() => followChats(), [])
 
 export const chatsPane: Pane = {

@@ -13,6 +13,7 @@ import { SECOND } from '@/contract/time'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { prepareOfflineStart } from '@/lib/device/offlineStart'
 import { connectNavigator, navigationRef, TABS_ROUTE } from '@/lib/navigation'
+import { keepCurrent } from '@/lib/offline/keepCurrent'
 import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
@@ -67,10 +68,16 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
 
   useEffect(() => () => connectNavigator(null), [])
   useEffect(() => {
-    const loadTheRest = (): void => void loadLaterScreens().then(prepareOfflineStart, noop)
-    const timer = setTimeout(loadTheRest, HEAD_START)
-    return () => clearTimeout(timer)
-  }, [])
+    let stopKeeping: () => void = noop
+    const timer = setTimeout(() => {
+      loadLaterScreens().then(prepareOfflineStart, noop)
+      stopKeeping = keepCurrent(role)
+    }, HEAD_START)
+    return () => {
+      clearTimeout(timer)
+      stopKeeping()
+    }
+  }, [role])
 
   function onReady(): void {
     connectNavigator(paths)

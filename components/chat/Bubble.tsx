@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { Icon, type IconName } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
-import { previewOf } from '@/contract/chat'
+import { previewOf, type Conversation } from '@/contract/chat'
 import { formatTime } from '@/contract/time'
 import type { Queued } from '@/lib/chat/outbox'
 import type { ThreadRow } from '@/lib/chat/rows'
@@ -31,7 +31,12 @@ const DayPill = ({ day }: { day: string }): ReactElement => (
   </View>
 )
 
-const Failure = ({ queued: { clientId, failure } }: { queued: Queued }): ReactElement => (
+interface FailureProps {
+  queued: Queued
+  canRetry: boolean
+}
+
+const Failure = ({ queued: { clientId, failure }, canRetry }: FailureProps): ReactElement => (
   <View className="mt-1 items-end">
     <Text role="alert" variant="detail" tone="danger" className="text-right">
       {failure}
@@ -43,24 +48,26 @@ const Failure = ({ queued: { clientId, failure } }: { queued: Queued }): ReactEl
         label="Delete"
         onPress={() => outbox().discard(clientId)}
       />
-      <Button
-        small
-        variant="link"
-        icon="refresh"
-        label="Retry"
-        onPress={() => outbox().retry(clientId)}
-      />
+      {canRetry && (
+        <Button
+          small
+          variant="link"
+          icon="refresh"
+          label="Retry"
+          onPress={() => outbox().retry(clientId)}
+        />
+      )}
     </View>
   </View>
 )
 
 interface Props {
   row: ThreadRow
-  otherName: string
+  conversation: Conversation
   onOpenPhoto: (position: number) => void
 }
 
-export function Bubble({ row, otherName, onOpenPhoto }: Props): ReactElement {
+export function Bubble({ row, conversation, onOpenPhoto }: Props): ReactElement {
   const { message, queued, mine, state } = row
   const { body, photo } = row.message ?? row.queued
   const mark = MARKS[state]
@@ -81,7 +88,7 @@ export function Bubble({ row, otherName, onOpenPhoto }: Props): ReactElement {
           {(!!body || !photo) && (
             <Text
               selectable
-              accessibilityHint={mine ? 'From you' : `From ${otherName}`}
+              accessibilityHint={mine ? 'From you' : `From ${conversation.other.name}`}
               className={cn('max-w-full', mine && 'text-white', !body && cn('italic', quiet))}>
               {body || previewOf(body, false)}
             </Text>
@@ -101,7 +108,7 @@ export function Bubble({ row, otherName, onOpenPhoto }: Props): ReactElement {
           </View>
         </View>
       </View>
-      {queued?.failure && <Failure queued={queued} />}
+      {queued?.failure && <Failure queued={queued} canRetry={!conversation.closed} />}
     </View>
   )
 }

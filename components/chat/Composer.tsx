@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { ScrollView, TextInput, View } from 'react-native'
 
-import { DraftPhotoTile } from '@/components/common/DraftPhotoTile'
+import { DraftPhotoTiles } from '@/components/common/DraftPhotoTiles'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { colors } from '@/constants/theme'
 import { outgoingMessage } from '@/contract/chat'
+import { isBlank } from '@/contract/typed'
 import { useDraft } from '@/hooks/common/useDraft'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { composerKey, MAX_PHOTOS_AT_ONCE, sendMessage } from '@/lib/chat/sending'
@@ -16,8 +17,8 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   const [text, saveText, discardText] = useDraft(key, '')
   const draft = usePhotoDraft(key, { max: MAX_PHOTOS_AT_ONCE })
   const problem = outgoingMessage.shape.body.safeParse(text).error?.issues[0]?.message
-  const isFull = draft.photos.length >= draft.max
-  const isBlank = !text.trim() && draft.photos.length === 0
+  const hasPhotos = draft.photos.length + draft.preparing > 0
+  const canSend = (hasPhotos || !isBlank(text)) && draft.preparing === 0 && !problem
 
   // Read afresh, so that a second tap before the next render finds nothing left to send.
   function send(): void {
@@ -27,13 +28,9 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
 
   return (
     <View className="-mx-2 -my-1 gap-2">
-      {draft.photos.length > 0 && (
+      {hasPhotos && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {draft.photos.map((photo, index) => (
-            <View key={photo.id} className="ml-2 h-24 w-24">
-              <DraftPhotoTile draft={draft} photo={photo} index={index} reorderable={false} />
-            </View>
-          ))}
+          <DraftPhotoTiles draft={draft} className="ml-2 h-24 w-24" />
         </ScrollView>
       )}
       {!!problem && (
@@ -45,7 +42,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
         <IconButton
           icon="image-outline"
           label="Choose photos"
-          disabled={isFull}
+          disabled={draft.isFull}
           onPress={() => draft.add('library')}
         />
         <View className="mr-1 flex-1 flex-row items-end rounded-3xl bg-surface">
@@ -63,7 +60,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
             <IconButton
               icon="camera-outline"
               label="Take photo"
-              disabled={isFull}
+              disabled={draft.isFull}
               onPress={() => draft.add('camera')}
             />
           )}
@@ -72,7 +69,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
           variant="primary"
           icon="arrow-up"
           label="Send"
-          disabled={isBlank || !!problem}
+          disabled={!canSend}
           onPress={send}
         />
       </View>

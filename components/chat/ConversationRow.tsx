@@ -8,11 +8,13 @@ import { Touchable } from '@/components/common/Touchable'
 import type { Tone } from '@/constants/theme'
 import { chatLink, previewOf, type Conversation } from '@/contract/chat'
 import { dayOf, formatTime } from '@/contract/time'
+import { useClosedCleanup } from '@/hooks/chat/useClosedCleanup'
 import { useQueue } from '@/hooks/chat/useQueue'
+import { useUnreadIn } from '@/hooks/chat/useUnread'
 import { useDraft } from '@/hooks/common/useDraft'
 import type { Queued } from '@/lib/chat/outbox'
 import { composerKey } from '@/lib/chat/sending'
-import { prefetchUnread } from '@/lib/chat/threads'
+import { readAhead } from '@/lib/chat/threads'
 import { openLink } from '@/lib/navigation'
 import { cn } from '@/utils/classes'
 import { formatNearDay } from '@/utils/time'
@@ -45,10 +47,14 @@ interface Props {
 }
 
 export function ConversationRow({ conversation, now }: Props): ReactElement {
-  const { id, other, propertyTitle, unreadCount } = conversation
-  useEffect(() => prefetchUnread(conversation), [conversation])
+  const { id, other, propertyTitle } = conversation
+  const unreadCount = useUnreadIn(conversation)
+  useEffect(() => {
+    if (conversation.unreadCount > 0) void readAhead(conversation)
+  }, [conversation])
+  useClosedCleanup(conversation)
   const [typed] = useDraft(composerKey(id), '')
-  const { lead, tone, text } = summarise(conversation, useQueue(id), typed)
+  const { lead, tone, text } = summarise({ ...conversation, unreadCount }, useQueue(id), typed)
   const when = formatWhen(conversation.lastMessageAt, now)
   const stress = unreadCount > 0 && 'font-semibold text-ink'
   const spoken = [

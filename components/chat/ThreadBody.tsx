@@ -3,9 +3,10 @@ import { ActivityIndicator, View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { ErrorState } from '@/components/common/EmptyState'
+import { EmptyState, ErrorState } from '@/components/common/EmptyState'
 import { colors } from '@/constants/theme'
 import type { Conversation } from '@/contract/chat'
+import { useClosedCleanup } from '@/hooks/chat/useClosedCleanup'
 import { useQueue } from '@/hooks/chat/useQueue'
 import { useThread } from '@/hooks/chat/useThread'
 import { useMe } from '@/hooks/common/useMe'
@@ -21,6 +22,7 @@ export function ThreadBody({ conversation }: { conversation: Conversation }): Re
   const { id, other, closed, lastMessage } = conversation
   const { id: userId } = useMe()
   const thread = useThread(id, closed)
+  useClosedCleanup(conversation)
   const queue = useQueue(id)
   const now = useNow()
   const online = useOnline()
@@ -44,6 +46,7 @@ export function ThreadBody({ conversation }: { conversation: Conversation }): Re
       </>
     )
   }
+  if (!lastMessage && closed) return <EmptyState icon="chatbubbles-outline" title="No messages" />
   if (!lastMessage) return <Greeting conversation={conversation} />
   if (thread.error) return <ErrorState error={thread.error} onRetry={retry} />
   return <ActivityIndicator aria-busy aria-label="Loading" color={colors.ink} className="flex-1" />

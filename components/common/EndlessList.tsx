@@ -5,7 +5,10 @@ import { ActivityIndicator, View } from 'react-native'
 
 import { colors, sizes } from '@/constants/theme'
 import type { Page } from '@/contract/paging'
+import { SECOND } from '@/contract/time'
 import { useBottomSpace } from '@/hooks/common/useBottomSpace'
+import { useDebounced } from '@/hooks/common/useDebounced'
+import { useOnline } from '@/hooks/common/useOnline'
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh'
 import { cn } from '@/utils/classes'
 
@@ -54,9 +57,13 @@ export function EndlessList<Item extends { id: string }>({
       ),
     [pages]
   )
+  // A quick refresh leaves the empty state alone, so that it does not blink.
+  const isRereadingEmpty = !!pages && items.length === 0 && query.isFetching
+  const isInDoubt = useDebounced(isRereadingEmpty, SECOND) && isRereadingEmpty
+  const online = useOnline()
   const gutter = flush ? 'px-4' : undefined
   const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage()
+    if (online && query.hasNextPage && !query.isFetching) query.fetchNextPage()
   }
 
   return (
@@ -70,14 +77,21 @@ export function EndlessList<Item extends { id: string }>({
       }
       ListEmptyComponent={
         <View className={gutter}>
-          {pages ? <EmptyState {...empty} /> : <Waiting query={query} {...waiting} />}
+          {pages && !isInDoubt ? <EmptyState {...empty} /> : <Waiting query={query} {...waiting} />}
         </View>
       }
       ListFooterComponent={
         query.isFetchingNextPage ? (
           <ActivityIndicator aria-label="Loading more" color={colors.ink} className="py-5" />
         ) : query.hasNextPage ? (
-          <Button small variant="link" label="Show more" onPress={loadMore} className="mt-3" />
+          <Button
+            small
+            needsNetwork
+            variant="link"
+            label="Show more"
+            onPress={loadMore}
+            className="mt-3"
+          />
         ) : null
       }
       onEndReached={loadMore}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 
 import { isGone } from '@/lib/api/errors'
+import { isEmptyList } from '@/lib/offline/fallback'
 
 import { ErrorState, type EmptyStateProps } from './EmptyState'
 import { Skeleton, type SkeletonShape } from './Skeleton'
@@ -13,9 +14,12 @@ export interface Query<Data> {
   refetch: () => unknown
 }
 
-/** A query's answer. RTK Query keeps the old one after a 404, which must not be shown. */
+/**
+ * A query's answer. RTK Query keeps the old one after a failure, which must not be shown when the
+ * record has gone, or when it says that there is nothing.
+ */
 export const answerOf = <Data,>({ currentData, error }: Query<Data>): Data | undefined =>
-  isGone(error) ? undefined : currentData
+  isGone(error) || (error && isEmptyList(currentData)) ? undefined : currentData
 
 export interface WaitingProps {
   skeleton?: SkeletonShape

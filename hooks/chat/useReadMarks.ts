@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native'
-import noop from 'lodash/noop'
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
-import { chatEvents } from '@/contract/chat'
-import { useSocketEvent } from '@/hooks/common/useSocketEvent'
+import type { Conversation } from '@/contract/chat'
+import { useDraft } from '@/hooks/common/useDraft'
 import { hasGap } from '@/lib/chat/history'
+import { markRead } from '@/lib/chat/readMarks'
 import type { Thread } from '@/lib/chat/threads'
-import { emit } from '@/lib/socket'
+import { isInFront } from '@/lib/liveUpdates'
+import { OPEN_PICKER } from '@/lib/photos/photoDraft'
 
 function onAppState(changed: () => void): () => void {
   const subscription = AppState.addEventListener('change', changed)
@@ -16,20 +17,16 @@ function onAppState(changed: () => void): () => void {
 
 /** Marks the other person's messages as read, but only while they are really on show. */
 export function useReadMarks(
-  conversationId: string,
+  conversation: Conversation,
   { messages }: Thread,
-  { otherId, atNewest }: { otherId: string; atNewest: boolean }
+  isEndInView: boolean
 ): void {
-  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background')
-  const onShow = useIsFocused() && inFront && atNewest && !hasGap(messages)
-  const last = messages.findLast(({ senderId }) => senderId === otherId)
+  const inFront = useSyncExternalStore(onAppState, isInFront)
+  const [picker] = useDraft<unknown>(OPEN_PICKER, null)
+  const onShow = useIsFocused() && inFront && !picker && isEndInView && !hasGap(messages)
+  const last = messages.findLast(({ senderId }) => senderId === conversation.other.id)
   const upTo = onShow && last?.readAt === null ? last.position : undefined
 
-  // One that is lost goes again on the next connection.
-  const mark = (): void => {
-    if (upTo) emit(chatEvents.read, { conversationId, upTo }).catch(noop)
-  }
-  const markNow = useEffectEvent(mark)
-  useEffect(() => markNow(), [conversationId, upTo])
-  useSocketEvent('connect', mark)
+  const mark = useEffectEvent(() => upTo && markRead(conversation, upTo))
+  useEffect(() => void mark(), [conversation.id, upTo])
 }

@@ -11,47 +11,73 @@ import {
 import type { Endpoint, ResponseOf } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import { topics, type Change, type Topic } from '@/contract/realtime'
-import { readCopy, takeCopyFromLastRun } from '@/lib/offline/copies'
+import { noteChange } from '@/lib/offline/changes'
+import { readForCopy } from '@/lib/offline/copies'
+import { copyWhenOffline, copyWhileLoading, isEmptyList } from '@/lib/offline/fallback'
 
+import { send } from './call'
 import { statusOf, type ApiError } from './errors'
 import { sendOnce } from './idempotency'
 import type { ArgsOf } from './transport'
 
-type BaseQuery = BaseQueryFn<
-  { endpoint: Endpoint; args: unknown; isList?: true },
-  unknown,
-  ApiError
->
-type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
-type Tag = Topic | { type: Topic; id: string }
-type CacheState = {
-  api: { queries: Record<string, { data?: unknown; originalArgs?: unknown } | undefined> }
+interface Request {
+  endpoint: Endpoint
+  args: unknown
+  /** What a query follows, or what a mutation changes. */
+  topics: Topic[]
+  /** Only for a list, whose first page has the empty cursor. */
+  cursor?: string
 }
 
+type BaseQuery = BaseQueryFn<Request, unknown, ApiError>
+type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
+type Tag = Topic | { type: Topic; id: string }
+type CacheState = { api: { queries: Record<string, { data?: unknown } | undefined> } }
+
+/** The contract's endpoint behind each query that has run, by the query's name. */
+export const endpointOfQuery = new Map<string, Endpoint>()
+
+const idIn = (args: unknown): string | undefined => (args as { id?: string } | undefined)?.id
+
 /** A list opens as it was left, until its answer comes. A record waits: a form may start from it. */
-function showLastRun(
-  { queryCacheKey = '', endpoint, dispatch }: BaseQueryApi,
-  args: unknown
-): void {
-  const page = takeCopyFromLastRun(queryCacheKey)
+function showCopy({ endpoint, args, topics: follows }: Request, context: BaseQueryApi): void {
+  const page = copyWhileLoading(endpoint, args, follows)
   if (!page) return
   const value = { pages: [page], pageParams: [''] }
   const patches = [{ op: 'replace' as const, path: [], value }]
-  dispatch(api.util.patchQueryData(endpoint as never, args as never, patches))
+  context.dispatch(api.util.patchQueryData(context.endpoint as never, args as never, patches))
 }
 
-const baseQuery: BaseQuery = async ({ endpoint, args, isList }, context) => {
-  const { queryCacheKey = '', getState } = context
-  const { data: onScreen, originalArgs } =
-    (getState() as CacheState).api.queries[queryCacheKey] ?? {}
-  if (isList && !onScreen) showLastRun(context, originalArgs)
+async function runQuery(request: Request, context: BaseQueryApi): Promise<unknown> {
+  const { endpoint, args, topics: follows, cursor } = request
+  if (cursor) return send(endpoint, { ...(args as object), cursor })
+  endpointOfQuery.set(context.endpoint, endpoint)
+  const onScreen = (context.getState() as CacheState).api.queries[context.queryCacheKey ?? '']?.data
+  if (cursor === '' && !onScreen) showCopy(request, context)
   try {
-    return { data: await sendOnce(endpoint, args, context) }
+    return await readForCopy(endpoint, args, () => send(endpoint, args))
   } catch (error) {
-    const copy = statusOf(error) === 0 && !onScreen && readCopy(queryCacheKey)
-    return copy ? { data: copy } : { error: error as ApiError }
+    // With an error beside it, an empty list on screen would be taken for a stale one.
+    const needsCopy = statusOf(error) === 0 && (!onScreen || isEmptyList(onScreen))
+    const copy = needsCopy && copyWhenOffline(endpoint, args, follows)
+    if (!copy) throw error
+    return copy
   }
 }
+
+const runMutation = (
+  { endpoint, args, topics: changes }: Request,
+  context: BaseQueryApi
+): Promise<unknown> =>
+  sendOnce(endpoint, args, context).finally(() =>
+    changes.forEach((topic) => noteChange({ topic, id: idIn(args) }))
+  )
+
+const baseQuery: BaseQuery = (request, context) =>
+  (context.type === 'query' ? runQuery : runMutation)(request, context).then(
+    (data) => ({ data }),
+    (error: ApiError) => ({ error })
+  )
 
 export const api = createApi({
   baseQuery,
@@ -68,7 +94,7 @@ const ANY_RECORD = 'LIST'
 const tagsProvided = (follows: Topic[], args: unknown): Tag[] =>
   follows.map((type, index) => ({
     type,
-    id: (index === 0 && (args as { id?: string } | undefined)?.id) || ANY_RECORD
+    id: (index === 0 && idIn(args)) || ANY_RECORD
   }))
 
 export const tagsChanged = ({ topic, id }: Change): Tag[] =>
@@ -84,7 +110,7 @@ export const read = <E extends Endpoint>(
   ...follows: [Topic, ...Topic[]]
 ): QueryDefinition<ArgsOf<E>, BaseQuery, Topic, ResponseOf<E>, 'api'> =>
   build.query<ResponseOf<E>, ArgsOf<E>>({
-    query: (args: ArgsOf<E>) => ({ endpoint, args }),
+    query: (args: ArgsOf<E>) => ({ endpoint, args, topics: follows }),
     providesTags: (_answer, _error, args) => tagsProvided(follows, args)
   })
 
@@ -101,8 +127,9 @@ export const list = <E extends Endpoint>(
     },
     query: ({ queryArg, pageParam }) => ({
       endpoint,
-      isList: true,
-      args: { ...(queryArg as object), cursor: pageParam }
+      args: queryArg,
+      topics: follows,
+      cursor: pageParam
     }),
     providesTags: (_answer, _error, args) => tagsProvided(follows, args)
   })
@@ -114,6 +141,6 @@ export const write = <E extends Endpoint>(
   ...changes: Topic[]
 ): MutationDefinition<ArgsOf<E>, BaseQuery, Topic, ResponseOf<E>, 'api'> =>
   build.mutation<ResponseOf<E>, ArgsOf<E>>({
-    query: (args: ArgsOf<E>) => ({ endpoint, args }),
+    query: (args: ArgsOf<E>) => ({ endpoint, args, topics: changes }),
     invalidatesTags: changes
   })

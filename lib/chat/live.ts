@@ -1,16 +1,20 @@
 import throttle from 'lodash/throttle'
 
 import { chatEvents, type Message } from '@/contract/chat'
+import { SECOND } from '@/contract/time'
 import { api, tagsChanged } from '@/lib/api/base'
+import { onlineChanged } from '@/lib/offline/connectivity'
 import { socket } from '@/lib/socket'
 import { store } from '@/lib/store'
 
+import { sendReadMarks } from './readMarks'
 import { outbox, replaceOutbox } from './sending'
 import { forgetThreads, messagesArrived, receive } from './threads'
 
 const BURST_MILLISECONDS = 300
+const RESEND_MARKS_EVERY = 15 * SECOND
 
-/** Sends the queue and takes in messages on any screen, until the result is called. */
+/** Sends the queue and the read marks, and takes in messages on any screen, until the result is called. */
 export function followChats(): () => void {
   const touched = new Set<string>()
   const refreshTouched = throttle(() => {
@@ -27,7 +31,10 @@ export function followChats(): () => void {
     receive(message)
     touch(message)
   }
-  const wake = (): void => outbox().wake()
+  const wake = (): void => {
+    outbox().wake()
+    sendReadMarks()
+  }
 
   const stopConfirming = messagesArrived.listen((messages) => {
     const { userId } = store.getState().session
@@ -35,11 +42,15 @@ export function followChats(): () => void {
       if (senderId === userId) outbox().confirm(clientId)
   })
   socket.on('connect', wake).on(chatEvents.new, onMessage).on(chatEvents.read, touch)
+  const stopWaking = onlineChanged.listen((online) => online && wake())
+  const resending = setInterval(sendReadMarks, RESEND_MARKS_EVERY)
   wake()
 
   return () => {
     socket.off('connect', wake).off(chatEvents.new, onMessage).off(chatEvents.read, touch)
     stopConfirming()
+    stopWaking()
+    clearInterval(resending)
     refreshTouched.cancel()
     replaceOutbox()
     forgetThreads()

@@ -52,7 +52,8 @@ function pauseAfter(error: unknown, tries: number, faults: number): number | nul
   if (error.retryAfterSeconds) return error.retryAfterSeconds * SECOND
   const willPass =
     error.status === 0 ||
-    error.code === 'unauthorized' ||
+    // The queue outlasts a sign-in that ends by itself.
+    error.status === 401 ||
     (error.status >= 500 && faults < TRIES_ON_SERVER_FAULT)
   return willPass ? (PAUSES[Math.min(tries, PAUSES.length) - 1] ?? null) : null
 }

@@ -1,14 +1,21 @@
 import { randomUUID } from 'expo-crypto'
 
-import { chatEvents, chatLink, type Message } from '@/contract/chat'
+import { chatLink } from '@/contract/chat'
+import { isBlank } from '@/contract/typed'
 import { deleteStagedFile } from '@/lib/device/stagedFiles'
 import { currentLink, openLink } from '@/lib/navigation'
-import { readDraft, saveDraft } from '@/lib/offline/drafts'
-import { uploadDraftPhoto, type DraftPhoto } from '@/lib/photos/photoDraft'
+import { isOnline } from '@/lib/offline/connectivity'
+import { discardDraft, readDraft, saveDraft } from '@/lib/offline/drafts'
+import {
+  clearDraft,
+  uploadDraftPhoto,
+  type DraftPhoto,
+  type PhotoSlot
+} from '@/lib/photos/photoDraft'
 import { createSignal } from '@/lib/signal'
-import { emit, socket } from '@/lib/socket'
 import { toast } from '@/lib/toast'
 
+import { deliverMessage } from './delivery'
 import { createOutbox, type Outbox, type OutboxPorts, type Queued } from './outbox'
 import { receive } from './threads'
 
@@ -18,6 +25,17 @@ export const MAX_PHOTOS_AT_ONCE = 5
 export const messageQueued = createSignal()
 
 export const composerKey = (conversationId: string): string => `chat:${conversationId}`
+
+const composerSlot = (conversationId: string): PhotoSlot => ({
+  key: composerKey(conversationId),
+  max: MAX_PHOTOS_AT_ONCE,
+  existing: []
+})
+
+export function clearComposer(conversationId: string): void {
+  discardDraft(composerKey(conversationId))
+  clearDraft(composerSlot(conversationId))
+}
 
 function announceUnsent({ conversationId, failure }: Queued): void {
   const link = chatLink(conversationId)
@@ -31,13 +49,10 @@ function announceUnsent({ conversationId, failure }: Queued): void {
 const ports: OutboxPorts = {
   load: () => readDraft<Queued[]>(QUEUE_KEY) ?? [],
   save: (queue) => saveDraft(QUEUE_KEY, queue),
-  isConnected: () => socket.connected,
+  isConnected: isOnline,
   // Through the composer's slot, so that an upload it has begun is joined and not repeated.
-  async upload(conversationId, photo) {
-    const slot = { key: composerKey(conversationId), max: MAX_PHOTOS_AT_ONCE, existing: [] }
-    return (await uploadDraftPhoto(slot, photo)).url
-  },
-  send: (message) => emit<Message>(chatEvents.send, message),
+  upload: async (id, photo) => (await uploadDraftPhoto(composerSlot(id), photo)).url,
+  send: deliverMessage,
   onStored: receive,
   onFailed: announceUnsent,
   onRemoved: ({ photo }) => void (photo && deleteStagedFile(photo.id))
@@ -55,7 +70,7 @@ export function replaceOutbox(): void {
 
 /** Each photo is a message of its own, and the text goes with the last. */
 export function sendMessage(conversationId: string, text: string, photos: DraftPhoto[]): void {
-  const body = text.trim()
+  const body = isBlank(text) ? '' : text.trim()
   if (!body && photos.length === 0) return
   const parts = photos.length > 0 ? photos : [undefined]
   current.add(

@@ -25,13 +25,13 @@ const catchingUp = new Map<string, { again: boolean }>()
 export const threadsChanged = createSignal()
 export const messagesArrived = createSignal<Message[]>()
 
-const copyKey = (id: string): string => `messages(${id})`
+const hasContent = ({ body, photo }: Message): boolean => Boolean(body || photo)
 const stamp = (message: Message): HeldMessage => ({ ...message, receivedAt: Date.now() })
 
 export function threadOf(id: string): Thread {
   const held = threads.get(id)
   if (held) return held
-  const copy = readCopy(copyKey(id)) as HeldMessage[] | undefined
+  const copy = readCopy(listMessages, { id }) as HeldMessage[] | undefined
   const thread: Thread = { messages: copy ?? [], known: Boolean(copy), older: 'idle' }
   threads.set(id, thread)
   return thread
@@ -40,7 +40,8 @@ export function threadOf(id: string): Thread {
 function update(id: string, fields: Partial<Thread>): void {
   const thread = { ...threadOf(id), ...fields }
   threads.set(id, thread)
-  if (fields.messages && thread.known) keepCopy(copyKey(id), thread.messages.slice(-PAGE_SIZE))
+  if (fields.messages && thread.known)
+    keepCopy(listMessages, { id }, thread.messages.slice(-PAGE_SIZE))
   threadsChanged.emit()
 }
 
@@ -68,11 +69,13 @@ export async function catchUp(id: string): Promise<void> {
   if (run.again) await catchUp(id)
 }
 
-/** Unread messages are fetched ahead, so that they open at once, and offline too. */
-export function prefetchUnread({ id, unreadCount, lastMessage }: Conversation): void {
-  if (unreadCount === 0) return
-  const newestHeld = threadOf(id).messages.at(-1)?.position ?? 0
-  if (newestHeld < (lastMessage?.position ?? 0)) void catchUp(id)
+/** Reads a thread if the device's messages are behind its row, so that it opens offline too. */
+export async function readAhead({ id, lastMessage, closed, other }: Conversation): Promise<void> {
+  const { messages } = threadOf(id)
+  const isBehind = (messages.at(-1)?.position ?? 0) < (lastMessage?.position ?? 0)
+  const holdsErased =
+    closed && messages.some((each) => each.senderId === other.id && hasContent(each))
+  if (isBehind || holdsErased) await catchUp(id)
 }
 
 /** Takes a message from the socket, and fetches whatever it shows to have been missed. */

@@ -1,4 +1,10 @@
-import { chatEvents, getConversation, listMessages } from '@/contract/chat'
+import {
+  chatEvents,
+  getConversation,
+  listMessages,
+  postMessage,
+  postReadMark
+} from '@/contract/chat'
 
 import { server } from './server'
 
@@ -49,6 +55,8 @@ export function serveThread(fields = {}) {
       .reverse()
   }))
   server.onEvent(chatEvents.read, ({ upTo }) => reads.push(upTo))
+  server.on(postReadMark, ({ upTo }) => reads.push(upTo))
+  server.on(postMessage, ({ id, ...sent }) => store('tenant-1', sent))
   acceptSends()
   return { messages, reads, store, acceptSends }
 }

@@ -1,0 +1,71 @@
+import { listBookings } from '@/contract/bookings'
+import { listConversations } from '@/contract/chat'
+import type { Endpoint, Role } from '@/contract/endpoint'
+import type { Topic } from '@/contract/realtime'
+import { getTicket, listTickets } from '@/contract/tickets/endpoints'
+import { isOpen } from '@/contract/tickets/rules'
+import type { TicketStatus } from '@/contract/tickets/terms'
+import { dayOf } from '@/contract/time'
+import {
+  getAgenda,
+  getVisit,
+  isLive,
+  listVisits,
+  type Agenda,
+  type VisitStatus
+} from '@/contract/visits'
+
+import { readCopy } from './copies'
+
+export interface Row {
+  id: string
+  status: string
+}
+
+export interface RecordRule {
+  endpoint: Endpoint
+  isCurrent: (row: Row) => boolean
+}
+
+/** One kind of record, and the lists on which a person's current ones stand. */
+export interface CurrentKind {
+  topic: Topic
+  list: Endpoint
+  /** The arguments that its screens open with, since a copy is found by them. */
+  views: object[]
+  /** Absent when a row is the whole record. */
+  record?: RecordRule
+}
+
+const bookings: CurrentKind = {
+  topic: 'booking',
+  list: listBookings,
+  views: [{ period: 'upcoming' }, { period: 'active' }]
+}
+
+const chats: CurrentKind = { topic: 'conversation', list: listConversations, views: [{}] }
+
+const visits = (...views: object[]): CurrentKind => ({
+  topic: 'visit',
+  list: listVisits,
+  views,
+  record: { endpoint: getVisit, isCurrent: ({ status }) => isLive(status as VisitStatus) }
+})
+
+const tickets = (...views: object[]): CurrentKind => ({
+  topic: 'ticket',
+  list: listTickets,
+  views,
+  record: { endpoint: getTicket, isCurrent: ({ status }) => isOpen(status as TicketStatus) }
+})
+
+function nextBusyDay(): object[] {
+  const next = (readCopy(getAgenda, {}) as Agenda | undefined)?.appointments[0]
+  return next ? [{ date: dayOf(next.start) }] : []
+}
+
+export const currentKindsOf: Record<Role, () => CurrentKind[]> = {
+  tenant: () => [bookings, chats, visits({ view: 'upcoming' }), tickets({})],
+  owner: () => [bookings, chats, visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
+  staff: () => [tickets({ status: 'open', limit: 50 })]
+}
