@@ -32,6 +32,12 @@ export const visitsArea: Area = {
       roles: ['owner'],
       title: 'Visit settings',
       Content: later('VisitSettingsScreen')
+    },
+    {
+      path: '/properties/:id/visit-review',
+      roles: ['owner'],
+      title: 'Keep or cancel',
+      Content: later('VisitReviewScreen')
     }
   ],
   background: [{ roles: visitRoles, useWork: useVisitReminders }]

@@ -11,23 +11,29 @@ import { ChoiceChips } from './Chip'
 import { FormText } from './FormFields'
 import { Sheet } from './Sheet'
 
+/** A value, or one that depends on what has been typed. */
+type OfReason<Value> = Value | ((reason: string) => Value)
+
 interface Props {
   visible: boolean
   onClose: () => void
   title: string
   subtitle?: string
   presets: readonly string[]
-  confirmLabel: string
-  danger?: boolean
+  /** What the field starts with. Change the sheet's `key` to start it again. */
+  initialReason?: string | null
+  confirmLabel: OfReason<string>
+  danger?: OfReason<boolean>
   optional?: boolean
   maxLength?: number
   /** The sheet closes when this succeeds. Otherwise it keeps what was typed. */
   onConfirm: (reason: string) => unknown
-  children?: ReactNode
+  children?: OfReason<ReactNode>
 }
 
 export function ReasonSheet({
   presets,
+  initialReason,
   confirmLabel,
   danger,
   optional = false,
@@ -38,7 +44,7 @@ export function ReasonSheet({
 }: Props): ReactElement {
   const form = useApiForm({
     schema: z.object({ reason: text('a reason', { min: optional ? 0 : 1, max: maxLength }) }),
-    defaultValues: { reason: '' },
+    defaultValues: { reason: initialReason ?? '' },
     async onSubmit({ reason }): Promise<void> {
       await settled(onConfirm(reason.trim()))
       sheet.onClose()
@@ -46,6 +52,8 @@ export function ReasonSheet({
     }
   })
   const reason = useWatch({ control: form.control, name: 'reason' })
+  const given = <Value,>(value: OfReason<Value>): Value =>
+    value instanceof Function ? value(reason) : value
 
   return (
     <Sheet
@@ -54,8 +62,8 @@ export function ReasonSheet({
       footer={
         <Button
           needsNetwork
-          variant={danger ? 'danger' : 'primary'}
-          label={confirmLabel}
+          variant={given(danger) ? 'danger' : 'primary'}
+          label={given(confirmLabel)}
           onPress={form.submit}
         />
       }>
@@ -73,7 +81,7 @@ export function ReasonSheet({
         multiline
         inputClassName="min-h-20"
       />
-      {children}
+      {given(children)}
     </Sheet>
   )
 }

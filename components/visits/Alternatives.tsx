@@ -5,6 +5,7 @@ import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
 import { visitPath, type Visit } from '@/contract/visits'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useWatchedSlots } from '@/hooks/visits/useWatchedSlots'
 import {
@@ -12,7 +13,6 @@ import {
   useRequestVisitMutation,
   useRescheduleVisitMutation
 } from '@/lib/api/visits'
-import { replaceLink } from '@/lib/navigation'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName, travelWarning } from '@/lib/visits/wording'
 
@@ -29,6 +29,7 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
   const [request] = useRequestVisitMutation()
   const [reschedule] = useRescheduleVisitMutation()
   const appointments = useAppointments()
+  const { replaceLink } = useScreenLinks()
   useWatchedSlots(propertyId)
 
   const askFor = (slotStart: string): Promise<Visit> =>

@@ -76,7 +76,7 @@ export function BlockedTimes({ blocks, save }: { blocks: Block[]; save: SaveRule
       <Sheet
         {...sheet}
         title="Block dates"
-        subtitle="No one can ask for these times, at any of your listings."
+        subtitle="For all your listings. Requests that wait for these times are declined, with notice."
         offlineReason="Reconnect to save this."
         footer={<Button needsNetwork label="Block" onPress={add} />}>
         <DayField

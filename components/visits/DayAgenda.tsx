@@ -4,18 +4,25 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { EndlessList } from '@/components/common/EndlessList'
+import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { dayOf, formatDay } from '@/contract/time'
-import { pickerDays } from '@/contract/visits'
+import { blocksOn, closureOf, pickerDays } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { useAppointments } from '@/hooks/visits/useAgenda'
-import { useVisitsInfiniteQuery } from '@/lib/api/visits'
+import { useAvailabilityQuery, useVisitsInfiniteQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
+import { formatHours } from '@/lib/visits/times'
 import { plural } from '@/utils/text'
 
 import { AgendaEntry } from './AgendaEntry'
 import { DayStrip } from './DayStrip'
 import { TripLine } from './TripLine'
+
+const CLOSURES = {
+  off: { caption: 'Day off', line: 'Your day off. No one can ask for it.' },
+  blocked: { caption: 'Blocked', line: 'You have blocked this day.' }
+}
 
 /** One day of an owner's visits, across all of their listings. It opens on the next busy day. */
 export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
@@ -24,10 +31,20 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
   const [picked, setPicked] = useState<string>()
   const date = picked ?? dayOf(appointments[0]?.start ?? now)
   const counts = countBy(appointments, ({ start }) => dayOf(start))
+  const rules = useAvailabilityQuery().data
+  const closureOn = (day: string): (typeof CLOSURES)['off'] | null => {
+    const closure = rules && closureOf(rules, day)
+    return closure ? CLOSURES[closure] : null
+  }
+  const blockedHours = blocksOn(rules?.blocks ?? [], date)
+    .map(formatHours)
+    .join(', ')
+  const closedLine = closureOn(date)?.line ?? (blockedHours && `Blocked ${blockedHours}`)
   const days = pickerDays(now).map((day, index) => {
     const count = counts[day] ?? 0
     const caption = index === 0 ? `${count} left` : plural(count, 'visit')
-    return { date: day, caption: count ? caption : 'Free', isEmpty: !count }
+    const whenEmpty = closureOn(day)?.caption ?? (rules ? 'Free' : 'None')
+    return { date: day, caption: count ? caption : whenEmpty, isEmpty: !count }
   })
 
   return (
@@ -49,6 +66,7 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
               onPress={() => openLink('/availability')}
             />
           </View>
+          {!!closedLine && <IconLine icon="ban" text={closedLine} />}
         </>
       }
       empty={{

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react'
 
 import { Row } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
-import { useVisitSettingsQuery } from '@/lib/api/visits'
+import { visitReviewPath } from '@/contract/visits'
+import { useVisitReviewQuery, useVisitSettingsQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 import { formatHours } from '@/lib/visits/times'
+import { reviewCauses } from '@/lib/visits/wording'
+import { plural } from '@/utils/text'
 
 import { Collisions } from './Collisions'
 import { VisitFunnel } from './VisitFunnel'
@@ -12,9 +15,19 @@ import { VisitFunnel } from './VisitFunnel'
 /** What an owner sees of visits on their own listing. */
 export function ListingVisits({ propertyId }: { propertyId: string }): ReactElement {
   const settings = useVisitSettingsQuery({ id: propertyId }).currentData
+  const inDoubt = useVisitReviewQuery({ id: propertyId }).currentData?.visits ?? []
   const confirming = settings?.autoConfirm ? 'Confirmed automatically' : 'You confirm each one'
   return (
     <Section ruled title="Visits">
+      {inDoubt[0] && (
+        <Row
+          icon="alert-circle"
+          tone="warning"
+          title={`Keep or cancel ${plural(inDoubt.length, 'confirmed visit')}`}
+          detail={reviewCauses[inDoubt[0].cause]}
+          onPress={() => openLink(visitReviewPath(propertyId))}
+        />
+      )}
       {settings && <Collisions collisions={settings.collisions} />}
       <VisitFunnel propertyId={propertyId} />
       <Row

@@ -2,18 +2,27 @@ import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
-import { otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { mayDo, otherSide, type Visit, type VisitSide } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useNow } from '@/hooks/common/useNow'
 import { useRecordNoShowMutation, useRetractNoShowMutation } from '@/lib/api/visits'
 import { firstName } from '@/lib/visits/wording'
 
-export function NoShowButton({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
+export function NoShowButton({
+  visit,
+  side
+}: {
+  visit: Visit
+  side: VisitSide
+}): ReactElement | null {
   const { id, noShows, counterpart } = visit
   const [record] = useRecordNoShowMutation()
   const [retract] = useRetractNoShowMutation()
   const dialog = useDisclosure()
   const name = firstName(counterpart.name)
   const isRecorded = noShows.includes(otherSide(side))
+  const mayRecord = mayDo('noShow', side, visit, useNow())
+  if (!isRecorded && !mayRecord) return null
 
   return (
     <>

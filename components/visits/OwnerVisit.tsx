@@ -3,10 +3,12 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Screen } from '@/components/common/Screen'
-import { mayDo, type Visit } from '@/contract/visits'
+import { mayDo, wasLet, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 
 import { verdictLine } from './news'
+import { Offers } from './Offers'
+import { PauseOffer } from './PauseOffer'
 import { RequestedTimes } from './RequestedTimes'
 import { useAnswering } from './useAnswering'
 import { VisitBody } from './VisitBody'
@@ -38,6 +40,8 @@ export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
       }>
       <VisitBody visit={visit} side="owner">
         {isRequest && <RequestedTimes visit={visit} answering={answering} />}
+        <Offers visit={visit} />
+        {wasLet(visit) && !visit.property.isPaused && <PauseOffer propertyId={visit.propertyId} />}
         {verdict && (
           <Callout tone={verdict.tone ?? 'neutral'} icon={verdict.icon} message={verdict.text} />
         )}

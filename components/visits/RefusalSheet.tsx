@@ -1,98 +1,130 @@
-import xor from 'lodash/xor'
 import { useState, type ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
-import { Chip, ChipRow } from '@/components/common/Chip'
 import { QueryState } from '@/components/common/QueryState'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
-import { Revealed } from '@/components/common/Scroller'
-import { Section } from '@/components/common/Section'
+import { SwitchRow } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
-import { MAX_OTHER_TIMES, MAX_VISIT_TEXT, type VisitSummary } from '@/contract/visits'
+import { instantAt } from '@/contract/time'
+import {
+  LET_REASON,
+  MAX_VISIT_TEXT,
+  saysLet,
+  type SlotDays,
+  type VisitSummary
+} from '@/contract/visits'
+import { useAction } from '@/hooks/common/useAction'
+import { usePauseListing, WHAT_PAUSING_DOES } from '@/hooks/visits/usePauseListing'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
 import { useCancelVisitMutation, useDeclineVisitMutation, useSlotDaysQuery } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
-import { dayAndTime } from '@/lib/visits/times'
+import { dayAndTime, mainTime } from '@/lib/visits/times'
 import { firstName } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
 
-import { SlotPicker } from './SlotPicker'
+import { OfferPicker } from './OfferPicker'
 
 const DECLINE = {
   title: 'Decline request',
   verb: 'Decline',
   done: 'Request declined',
-  presets: ['I am busy then', 'I am out of town', 'Repairs are going on', 'It has been let']
+  presets: ['I am busy then', 'I am out of town', 'Repairs are going on', LET_REASON]
 }
 const CANCEL = {
   title: 'Cancel visit',
   verb: 'Cancel',
   done: 'Visit cancelled',
-  presets: ['Something urgent came up', 'I am unwell', 'Repairs are going on', 'It has been let']
+  presets: ['Something urgent came up', 'I am unwell', 'Repairs are going on', LET_REASON]
 }
+
+const withoutChoicesOf = ({ choices }: VisitSummary, days: SlotDays['days']): SlotDays['days'] =>
+  days.map(({ date, times }) => ({
+    date,
+    times: times.filter((time) =>
+      choices.every(({ start }) => start !== instantAt(date, time).toISOString())
+    )
+  }))
 
 interface Props {
   visit: VisitSummary
+  initialReason?: string
   visible: boolean
   onClose: () => void
 }
 
 /** The owner's no, with a reason and up to three times to offer instead. */
 export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
-  const { id, propertyId, counterpart, slotStart, status } = visit
+  const { id, property, counterpart, status, related } = visit
   const [decline] = useDeclineVisitMutation()
   const [cancel] = useCancelVisitMutation()
+  const pause = useAction(usePauseListing(property.id))
   const [isOffering, setOffering] = useState(false)
-  const slots = useSlotDaysQuery({ id: propertyId }, { skip: !isOffering })
-  const choice = useTimeChoice(slots.currentData?.days)
-  const { times } = choice
+  const [wantsPause, setWantsPause] = useState(false)
+  const slots = useSlotDaysQuery({ id: property.id }, { skip: !isOffering })
+  const days = withoutChoicesOf(visit, slots.currentData?.days ?? [])
+  const choice = useTimeChoice(days)
+  const name = firstName(counterpart.name)
   const [{ title, verb, done, presets }, send] =
     status === 'pending' ? [DECLINE, decline] : [CANCEL, cancel]
-  const toggle = (start: string): void =>
-    choice.setTimes(xor(times, [start]).slice(-MAX_OTHER_TIMES))
+  const offered = (reason: string): string[] => (saysLet(reason) ? [] : choice.times)
+  const pauses = (reason: string): boolean => saysLet(reason) && wantsPause
+
+  function confirmLabel(reason: string): string {
+    if (pauses(reason)) return `${verb} and pause listing`
+    const { length } = offered(reason)
+    return length ? `${verb} and offer ${plural(length, 'time')}` : title
+  }
+
+  function nextStep(reason: string): ReactElement | null {
+    if (property.isPaused) return null
+    if (saysLet(reason)) {
+      return (
+        <SwitchRow
+          label="Pause the listing too"
+          detail={WHAT_PAUSING_DOES}
+          value={wantsPause}
+          onChange={setWantsPause}
+        />
+      )
+    }
+    return isOffering ? (
+      <QueryState query={slots} skeleton="rows">
+        {() => <OfferPicker days={days} choice={choice} name={name} />}
+      </QueryState>
+    ) : (
+      <Button
+        variant="soft"
+        icon="calendar-outline"
+        label="Offer other times"
+        onPress={() => setOffering(true)}
+      />
+    )
+  }
 
   return (
     <ReasonSheet
       {...sheet}
       title={title}
-      subtitle={`${counterpart.name} · ${dayAndTime(slotStart)}`}
+      subtitle={`${counterpart.name} · ${dayAndTime(mainTime(visit))}`}
       presets={presets}
       maxLength={MAX_VISIT_TEXT}
-      danger={!times.length}
-      confirmLabel={times.length ? `${verb} and offer ${plural(times.length, 'time')}` : title}
+      danger={(reason) => !offered(reason).length}
+      confirmLabel={confirmLabel}
       onConfirm={async (reason) => {
-        await send({ id, reason, otherTimes: times }).unwrap()
-        toast.success(done, { body: `${firstName(counterpart.name)} has been told.` })
+        await send({ id, reason, otherTimes: offered(reason) }).unwrap()
+        toast.success(done, { body: `${name} has been told.` })
+        // The refusal stands even if the pause fails, which then has a Retry of its own.
+        if (pauses(reason)) void pause.run()
       }}>
-      {isOffering ? (
-        <Revealed>
-          <Section ruled title="Offer other times">
+      {(reason) => (
+        <>
+          {related?.status === 'confirmed' && (
             <Text variant="detail">
-              Up to {MAX_OTHER_TIMES}. The one that {firstName(counterpart.name)} takes is confirmed
-              at once.
+              The visit confirmed for {dayAndTime(related.slotStart)} stands.
             </Text>
-            <QueryState query={slots} skeleton="rows">
-              {({ days }) => <SlotPicker days={days} choice={choice} onPick={toggle} />}
-            </QueryState>
-            <ChipRow label="Times offered">
-              {times.map((start) => (
-                <Chip
-                  key={start}
-                  icon="close"
-                  label={dayAndTime(start)}
-                  onPress={() => toggle(start)}
-                />
-              ))}
-            </ChipRow>
-          </Section>
-        </Revealed>
-      ) : (
-        <Button
-          variant="soft"
-          icon="calendar-outline"
-          label="Offer other times"
-          onPress={() => setOffering(true)}
-        />
+          )}
+          {nextStep(reason)}
+        </>
       )}
     </ReasonSheet>
   )

@@ -12,16 +12,12 @@ import {
   listTimes,
   MAX_BACKUPS,
   SLOT_MINUTES,
-  timeRequest,
-  visitPath,
   type Appointment,
   type SlotDays
 } from '@/contract/visits'
-import { useApiForm } from '@/hooks/common/useApiForm'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
-import { useRequestVisitMutation, useRescheduleVisitMutation } from '@/lib/api/visits'
-import { replaceLink } from '@/lib/navigation'
+import { useVisitRequest, visitToMove } from '@/hooks/visits/useVisitRequest'
 import { dayAndTime } from '@/lib/visits/times'
 import { travelWarning } from '@/lib/visits/wording'
 
@@ -31,11 +27,13 @@ import { PlaceLine } from './PlaceLine'
 import type { SlotRemark } from './SlotButton'
 import { SlotPicker } from './SlotPicker'
 
-const noteOnly = timeRequest.pick({ note: true })
-
-const whatStands = ({ status, start }: Appointment, autoConfirm: boolean): string =>
+const whatStands = (
+  { status, start }: Appointment,
+  here: Appointment[],
+  autoConfirm: boolean
+): string =>
   status === 'pending'
-    ? `You asked for ${dayAndTime(start)}. A new time replaces that request.`
+    ? `You asked for ${here.map((each) => dayAndTime(each.start)).join(' or ')}. A new time replaces that request.`
     : `Your visit is confirmed for ${dayAndTime(start)}. ${
         autoConfirm ? 'A new time replaces it.' : 'It stands until a new time is confirmed.'
       }`
@@ -44,33 +42,18 @@ const whatStands = ({ status, start }: Appointment, autoConfirm: boolean): strin
 export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
   const { property, days, autoConfirm } = slots
   const propertyId = property.id
-  const [request] = useRequestVisitMutation()
-  const [reschedule] = useRescheduleVisitMutation()
   const appointments = useAppointments()
   const elsewhere = appointments.filter((each) => each.propertyId !== propertyId)
-  const here = appointments.filter((each) => each.propertyId === propertyId)
-  const current = here.find(({ status }) => status === 'confirmed') ?? here[0]
+  const preferred = visitToMove(appointments.filter((each) => each.propertyId === propertyId))
   const warningFor = (start: string): string | undefined =>
     travelWarning({ ...property, propertyId, start }, elsewhere)
 
-  const choice = useTimeChoice(days, current && dayOf(current.start))
+  const choice = useTimeChoice(days, preferred && dayOf(preferred.start))
   const [wantsBackup, setWantsBackup] = useState(false)
   const { times } = choice
   const isAddingBackup = wantsBackup && times.length > 0
-
-  const form = useApiForm({
-    schema: noteOnly,
-    defaultValues: { note: '' },
-    draftKey: `visit:${propertyId}`,
-    async onSubmit({ note }) {
-      const [slotStart = '', ...backups] = times
-      const body = { slotStart, backups, note: note || undefined }
-      const sent = current
-        ? reschedule({ id: current.visitId, ...body })
-        : request({ propertyId, ...body })
-      replaceLink(visitPath((await sent.unwrap()).id))
-    }
-  })
+  const { form, here, isSending } = useVisitRequest(propertyId, times)
+  const current = visitToMove(here)
 
   function pick(start: string): void {
     setWantsBackup(false)
@@ -95,7 +78,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
       offlineReason="Reconnect to ask for a visit."
       footer={
         <>
-          {choice.lost.length > 0 && !form.submitting && (
+          {choice.lost.length > 0 && !isSending && (
             <Callout tone="danger" message={`${listTimes(choice.lost)} is no longer free.`} />
           )}
           <ChosenTimes
@@ -118,7 +101,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
         </Text>
         {autoConfirm && <Badge tone="success" icon="flash" label="Confirmed at once" />}
       </PlaceLine>
-      {current && <Callout message={whatStands(current, autoConfirm)} />}
+      {current && <Callout message={whatStands(current, here, autoConfirm)} />}
       <SlotPicker
         days={days}
         choice={choice}

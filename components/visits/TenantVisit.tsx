@@ -21,20 +21,22 @@ interface Props {
 }
 
 export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
-  const { id, propertyId, status, alternatives, related, ending, noShows } = visit
+  const { id, propertyId, status, alternatives, related, ending, homeIsLet, property } = visit
   const [cancel] = useCancelVisitMutation()
   const sheet = useDisclosure()
   const now = useNow()
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
-  const sawIt = mayDo('feedback', 'tenant', visit, now) && !noShows.length
+  const sawIt = mayDo('feedback', 'tenant', visit, now)
 
   function footer(): ReactElement | undefined {
     if (mayDo('cancel', 'tenant', visit, now)) {
       return (
         <ButtonRow>
           <Button needsNetwork variant="soft" label={cancelLabel} onPress={sheet.open} />
-          <Button needsNetwork variant="outline" label="Reschedule" onPress={pickTime} />
+          {!property.isPaused && (
+            <Button needsNetwork variant="outline" label="Reschedule" onPress={pickTime} />
+          )}
         </ButtonRow>
       )
     }
@@ -47,10 +49,10 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
         />
       )
     }
-    if (ending === 'withdrawn') {
+    if (related && !alternatives) return undefined
+    if (ending === 'withdrawn' || homeIsLet || property.isPaused) {
       return <Button label="Explore other homes" onPress={() => openLink('/explore')} />
     }
-    if (related && !alternatives) return undefined
     return <Button variant="outline" label="Pick another time" onPress={pickTime} />
   }
 

@@ -4,18 +4,18 @@ import { View } from 'react-native'
 import { IconLine } from '@/components/common/Row'
 import { dayOf } from '@/contract/time'
 import { tripBetween, type Stop, type VisitSummary } from '@/contract/visits'
-import { formatMinutes } from '@/lib/visits/times'
+import { formatMinutes, mainTime } from '@/lib/visits/times'
 import { formatGap, formatKm } from '@/lib/visits/wording'
 
-const stopOf = ({ property, propertyId, slotStart }: VisitSummary): Stop => ({
-  ...property,
-  propertyId,
-  start: slotStart
+const stopOf = (visit: VisitSummary): Stop => ({
+  ...visit.property,
+  propertyId: visit.propertyId,
+  start: mainTime(visit)
 })
 
 /** The journey between two visits of one day, when they are at different places. */
 export function TripLine({ from, to }: Record<'from' | 'to', VisitSummary>): ReactElement | null {
-  const isSameDay = dayOf(from.slotStart) === dayOf(to.slotStart)
+  const isSameDay = dayOf(mainTime(from)) === dayOf(mainTime(to))
   if (!isSameDay || from.propertyId === to.propertyId || from.ending || to.ending) return null
   const trip = tripBetween(stopOf(from), stopOf(to))
   const journey = `${formatKm(trip.km)} · about ${formatMinutes(trip.minutesNeeded)}`

@@ -26,6 +26,7 @@ export function Verdict({ visit }: { visit: Visit }): ReactElement {
   const [interested, setInterested] = useState(true)
   const sheet = useDisclosure()
   const given = verdictLine(visit)
+  const earlierReason = visit.feedback?.interested === interested ? visit.feedback.reason : null
 
   const answer = (value: boolean, label: string): ReactElement => (
     <Button
@@ -48,7 +49,8 @@ export function Verdict({ visit }: { visit: Visit }): ReactElement {
         {answer(false, 'Not interested')}
       </ButtonRow>
       <ReasonSheet
-        key={String(interested)}
+        key={`${interested}:${earlierReason}`}
+        initialReason={earlierReason}
         {...sheet}
         optional
         title={interested ? 'What did you like?' : 'What put you off?'}

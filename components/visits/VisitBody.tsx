@@ -5,10 +5,12 @@ import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Card } from '@/components/common/Card'
+import { Icon } from '@/components/common/Icon'
 import { Row } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
+import { Touchable } from '@/components/common/Touchable'
 import { formatPhone } from '@/contract/contacts'
-import { mayDo, otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { mayDo, otherSide, visitPath, type Visit, type VisitSide } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
@@ -42,7 +44,8 @@ interface Props {
 
 /** What both people see of a visit. */
 export function VisitBody({ visit, side, children }: Props): ReactElement {
-  const { property, counterpart, status, note, meetingInstructions, earlierNoShows } = visit
+  const { property, counterpart, status, note, meetingInstructions, earlierNoShows, lastNoShowId } =
+    visit
   const now = useNow()
   const isComing = status === 'confirmed'
   return (
@@ -67,7 +70,16 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
           title={counterpart.name}
           detail={contactLine(visit, side)}
         />
-        <NoShowBadge count={earlierNoShows} />
+        {!!lastNoShowId && (
+          <Touchable
+            onPress={() => openLink(visitPath(lastNoShowId))}
+            className="flex-row items-center gap-1 self-start">
+            <View>
+              <NoShowBadge count={earlierNoShows} />
+            </View>
+            <Icon name="chevron-forward" size={16} color="outline" />
+          </Touchable>
+        )}
         {!!note && (
           <Callout
             tone="neutral"
@@ -76,7 +88,7 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
             message={note}
           />
         )}
-        {mayDo('noShow', side, visit, now) && <NoShowButton visit={visit} side={side} />}
+        <NoShowButton visit={visit} side={side} />
         {mayBeInCalendar(visit, now) && (
           <Button
             small

@@ -6,9 +6,10 @@ import { Card } from '@/components/common/Card'
 import { Photo } from '@/components/common/Photo'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
+import { dayOf } from '@/contract/time'
 import { visitPath, type VisitSide, type VisitSummary } from '@/contract/visits'
 import { openLink } from '@/lib/navigation'
-import { clockTime, dayAndTime } from '@/lib/visits/times'
+import { clockTime, dayAndTime, mainTime } from '@/lib/visits/times'
 import { lookOf, whyEnded } from '@/lib/visits/wording'
 
 import { newsOf } from './news'
@@ -22,19 +23,14 @@ interface Props {
 
 export function VisitCard({ visit, side, withDay = false }: Props): ReactElement {
   const { property, counterpart, slotStart } = visit
+  const start = mainTime(visit)
+  const needsDay = withDay || dayOf(start) !== dayOf(slotStart)
   const look = lookOf(visit)
   const why = whyEnded(visit, side)
   const news = newsOf(visit, side)
   const [lead, rest] =
     side === 'owner' ? [counterpart.name, property.title] : [property.title, property.area]
-  const spoken = [
-    lead,
-    rest,
-    dayAndTime(slotStart),
-    look.label,
-    why,
-    ...news.map(({ text }) => text)
-  ]
+  const spoken = [lead, rest, dayAndTime(start), look.label, why, ...news.map(({ text }) => text)]
 
   return (
     <Card
@@ -45,7 +41,7 @@ export function VisitCard({ visit, side, withDay = false }: Props): ReactElement
         <Photo photo={property.cover} label="" className="h-[72px] w-[72px] rounded-xl" />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-0.5">
-            <Text variant="strong">{withDay ? dayAndTime(slotStart) : clockTime(slotStart)}</Text>
+            <Text variant="strong">{needsDay ? dayAndTime(start) : clockTime(start)}</Text>
             <Badge {...look} />
           </View>
           <Text numberOfLines={1} className="text-sm font-medium">

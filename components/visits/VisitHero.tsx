@@ -10,7 +10,7 @@ import { dayOf, MINUTE } from '@/contract/time'
 import { SLOT_MINUTES, visitPath, type Visit, type VisitSide } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
-import { clockTime, dayAndTime, dayHeading, formatMinutes } from '@/lib/visits/times'
+import { clockTime, dayAndTime, dayHeading, formatMinutes, mainTime } from '@/lib/visits/times'
 import { firstName, lookOf, whyEnded } from '@/lib/visits/wording'
 import { cn } from '@/utils/classes'
 
@@ -35,7 +35,7 @@ function outlookOf(visit: Visit, side: VisitSide, now: number): string | null {
 /** The time and where the visit stands, in its status's colour. */
 export function VisitHero({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
   const { label, tone, icon } = lookOf(visit)
-  const [first = visit.slotStart, ...backups] = visit.choices.map(({ start }) => start)
+  const first = mainTime(visit)
   const outlook = outlookOf(visit, side, useNow())
   const news = [signalLine(visit, side) ?? [], absenceLines(visit, side)].flat()
   const { related } = visit
@@ -55,7 +55,7 @@ export function VisitHero({ visit, side }: { visit: Visit; side: VisitSide }): R
         </Text>
         <Text variant="strong">{dayHeading(dayOf(first))}</Text>
         {side === 'tenant' &&
-          backups.map((start) => (
+          visit.choices.slice(1).map(({ start }) => (
             <Text key={start} variant="detail">
               or {dayAndTime(start)}
             </Text>

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/common/Icon'
 import type { Tone } from '@/constants/theme'
-import { isLive, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
+import { isLive, listTimes, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
@@ -22,7 +22,7 @@ export function signalLine(visit: VisitSummary, side: VisitSide): NewsLine | und
 
 export function moveLine({ status, related }: VisitSummary): NewsLine | undefined {
   if (!related) return undefined
-  const time = dayAndTime(related.slotStart)
+  const time = dayAndTime(related.firstChoice)
   const icon = 'swap-horizontal'
   if (status === 'pending') return { icon, tone: 'accent', text: `In place of ${time}` }
   if (status === 'confirmed') return { icon, tone: 'accent', text: `Asked to move to ${time}` }
@@ -51,7 +51,7 @@ export function verdictLine({ feedback }: VisitSummary): NewsLine | undefined {
 function nextStep(visit: VisitSummary): NewsLine | undefined {
   const { needsNewTime, otherTimes, status, feedback, noShows } = visit
   const icon = 'arrow-forward-circle'
-  if (needsNewTime) {
+  if (needsNewTime && !visit.property.isPaused) {
     const offered = `${plural(otherTimes.length, 'other time')} offered. Tap to take one`
     return { icon, tone: 'info', text: otherTimes.length ? offered : 'See the nearest free times' }
   }
@@ -59,8 +59,15 @@ function nextStep(visit: VisitSummary): NewsLine | undefined {
   return isUnrated ? { icon, tone: 'info', text: 'How was it?' } : undefined
 }
 
-function backupLine({ choices, slotStart }: VisitSummary): NewsLine | undefined {
-  const others = choices.filter(({ start }) => start !== slotStart)
+const offerLine = ({ otherTimes }: VisitSummary): NewsLine | false =>
+  otherTimes.length > 0 && {
+    icon: 'calendar-outline',
+    tone: 'info',
+    text: `You offered ${listTimes(otherTimes)}`
+  }
+
+function backupLine({ choices }: VisitSummary): NewsLine | undefined {
+  const others = choices.slice(1)
   const text = `Or ${others.map(({ start }) => dayAndTime(start)).join(' or ')}`
   return others.length ? { icon: 'layers-outline', text } : undefined
 }
@@ -73,5 +80,5 @@ export const newsOf = (visit: VisitSummary, side: VisitSide): NewsLine[] =>
     (isLive(visit.status) || visit.needsNewTime || visit.ending === 'moved') && moveLine(visit),
     ...absenceLines(visit, side),
     verdictLine(visit),
-    side === 'tenant' && nextStep(visit)
+    side === 'tenant' ? nextStep(visit) : offerLine(visit)
   ].flatMap((line) => line || [])

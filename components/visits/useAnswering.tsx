@@ -15,7 +15,7 @@ export interface Answering {
   /** One tap, unless the journey from or to another visit needs a second look. */
   confirm: (visit: VisitSummary, start: string) => unknown
   /** Declines a request, or cancels a confirmed visit. */
-  decline: (visit: VisitSummary) => void
+  decline: (visit: VisitSummary, initialReason?: string) => void
   /** Render it once, outside any list. */
   overlays: ReactElement
 }
@@ -24,7 +24,7 @@ export function useAnswering(): Answering {
   const check = useChoiceCheck()
   const [confirmVisit] = useConfirmVisitMutation()
   const [doubt, setDoubt] = useState<{ visit: VisitSummary; start: string; warning: string }>()
-  const [refused, setRefused] = useState<VisitSummary>()
+  const [refused, setRefused] = useState<{ visit: VisitSummary; initialReason?: string }>()
   const dialog = useDisclosure()
   const sheet = useDisclosure()
 
@@ -41,8 +41,8 @@ export function useAnswering(): Answering {
       setDoubt({ visit, start, warning })
       return dialog.open()
     },
-    decline(visit) {
-      setRefused(visit)
+    decline(visit, initialReason) {
+      setRefused({ visit, initialReason })
       sheet.open()
     },
     overlays: (
@@ -57,7 +57,13 @@ export function useAnswering(): Answering {
             onConfirm={() => send(doubt.visit, doubt.start)}
           />
         )}
-        {refused && <RefusalSheet key={refused.id} {...sheet} visit={refused} />}
+        {refused && (
+          <RefusalSheet
+            key={`${refused.visit.id}:${refused.visit.status}`}
+            {...sheet}
+            {...refused}
+          />
+        )}
       </>
     )
   }

@@ -1,5 +1,5 @@
 import { dayOf, formatDay, formatTime, type Instant } from '@/contract/time'
-import { FULL_DAY, type Block, type Hours } from '@/contract/visits'
+import { FULL_DAY, type Block, type Hours, type VisitSummary } from '@/contract/visits'
 import { plural } from '@/utils/text'
 import { formatNearDay, formatTimeOfDay } from '@/utils/time'
 
@@ -12,6 +12,10 @@ export const clockTime = (instant: Instant): string =>
 /** "Tomorrow, 9:00 am" */
 export const dayAndTime = (instant: Instant): string =>
   `${formatNearDay(dayOf(instant))}, ${clockTime(instant)}`
+
+/** The time that a visit is shown under everywhere: a request's first choice, not its earliest. */
+export const mainTime = ({ choices, slotStart }: VisitSummary): string =>
+  choices[0]?.start ?? slotStart
 
 /** "Tomorrow · Thu 7 Jan", or just the date when it has no nearer name. */
 export function dayHeading(day: string): string {

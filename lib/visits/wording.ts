@@ -10,6 +10,7 @@ import {
   type Stop,
   type Trip,
   type VisitEvent,
+  type VisitReview,
   type VisitSide,
   type VisitStatus,
   type VisitSummary
@@ -48,7 +49,7 @@ const endingTitles: Record<Ending, (who: string) => string> = {
   declined: (who) => `${who} declined`,
   owner_cancelled: (who) => `${who} cancelled`,
   tenant_cancelled: (who) => `${who} cancelled`,
-  slot_lost: () => 'The time went to another visit',
+  slot_lost: () => 'The time is no longer free',
   tenant_busy: () => 'It clashed with another confirmed visit',
   expired: () => 'Not answered in time',
   moved: () => 'Moved to another time',
@@ -77,8 +78,9 @@ export function describeEvent(
   otherName: string
 ): { title: string; lines: string[]; when: string } {
   const offers = kind in endingTitles ? 'Offered ' : ''
+  const who = actor(by, reader, otherName)
   return {
-    title: eventTitles[kind](actor(by, reader, otherName)),
+    title: kind === 'time_lost' && by ? `${who} withdrew an offer` : eventTitles[kind](who),
     lines: [text && (by ? `“${text}”` : text), times && offers + listTimes(times)].flatMap(
       (line) => line || []
     ),
@@ -95,7 +97,7 @@ const endedBy: Partial<Record<Ending, VisitSide>> = {
 /** Why a visit fell through, in one line. */
 export function whyEnded(visit: VisitSummary, reader: VisitSide): string | null {
   const { ending, reason, counterpart } = visit
-  if (!ending || ending === 'withdrawn') return reason
+  if (!ending || ending === 'withdrawn' || ending === 'slot_lost') return reason
   const by = endedBy[ending] ?? null
   const title = endingTitles[ending](actor(by, reader, counterpart.name))
   return by && reason ? `${title}: “${reason}”` : title
@@ -120,4 +122,10 @@ export const collisionCauses: Record<Collision['cause'], string> = {
   outside_hours: 'Outside your hours',
   blocked: 'In a blocked time',
   travel: 'Too little travel time'
+}
+
+export const reviewCauses: Record<VisitReview['visits'][number]['cause'], string> = {
+  paused: 'This listing is paused.',
+  booked: 'This home has been booked.',
+  guests: 'Guests have booked these days.'
 }

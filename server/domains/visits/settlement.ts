@@ -88,7 +88,7 @@ export async function settleRequests(tx: Context, ownerId: string): Promise<void
   if (!requests[0]) return
   const diary = await readDiary(tx, requests[0].propertyId, null)
   const openChoices = openChoicesUnder(diary)
-  const text = 'The owner is no longer free then.'
+  const text = 'The owner no longer takes visits at that time.'
   const loss = { kind: 'slot_lost', by: null, at: diary.now, text } as const
 
   const settled: NamedVisit[] = []

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { Row, Rows } from '@/components/common/Row'
+import { Section } from '@/components/common/Section'
+import { Text } from '@/components/common/Text'
+import type { Visit } from '@/contract/visits'
+import { useWithdrawOfferMutation } from '@/lib/api/visits'
+import { toast } from '@/lib/toast'
+import { dayAndTime } from '@/lib/visits/times'
+import { firstName } from '@/lib/visits/wording'
+
+/** The times that the owner offered instead, each of which they can take back. */
+export function Offers({ visit }: { visit: Visit }): ReactElement | null {
+  const { id, otherTimes, counterpart } = visit
+  const [withdraw] = useWithdrawOfferMutation()
+  const name = firstName(counterpart.name)
+  if (!otherTimes.length) return null
+
+  return (
+    <Section title="Times that you offered" className="gap-0">
+      <Text variant="detail">The one that {name} takes is confirmed at once.</Text>
+      <Rows>
+        {otherTimes.map((slotStart) => (
+          <Row
+            key={slotStart}
+            title={dayAndTime(slotStart)}
+            trailing={
+              <Button
+                small
+                needsNetwork
+                variant="outline"
+                label="Withdraw"
+                spokenLabel={`Withdraw ${dayAndTime(slotStart)}`}
+                className="px-4"
+                onPress={async () => {
+                  await withdraw({ id, slotStart }).unwrap()
+                  toast.success('Offer withdrawn', { body: `${name} has been told.` })
+                }}
+              />
+            }
+          />
+        ))}
+      </Rows>
+    </Section>
+  )
+}

@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { timeRequest, visitPath, type Appointment } from '@/contract/visits'
+import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
+import { useScreenLinks } from '@/hooks/common/useScreenLinks'
+import { useRequestVisitMutation, useRescheduleVisitMutation } from '@/lib/api/visits'
+
+import { useAppointments } from './useAgenda'
+
+const noteOnly = timeRequest.pick({ note: true })
+
+/** The confirmed visit, or else the waiting request, that a new time would replace. */
+export const visitToMove = (here: Appointment[]): Appointment | undefined =>
+  here.find(({ status }) => status === 'confirmed') ?? here[0]
+
+interface Attempt {
+  /** All that have been sent from this form. */
+  times: string[]
+  before: Appointment[]
+}
+
+export interface VisitRequest {
+  form: ApiForm<{ note?: string | null }>
+  /** The tenant's visits to the listing. While it is sending, as they were before. */
+  here: Appointment[]
+  isSending: boolean
+}
+
+/** Sends the times as a request or a move, and opens the visit as soon as it is known to exist. */
+export function useVisitRequest(propertyId: string, times: string[]): VisitRequest {
+  const [request] = useRequestVisitMutation()
+  const [reschedule] = useRescheduleVisitMutation()
+  const { replaceLink } = useScreenLinks()
+  const [attempt, setAttempt] = useState<Attempt>()
+  const latest = useAppointments().filter((each) => each.propertyId === propertyId)
+  const lastAsked = latest.find(({ status }) => status === 'pending') ?? latest[0]
+
+  const form = useApiForm({
+    schema: noteOnly,
+    defaultValues: { note: lastAsked?.note ?? '' },
+    draftKey: `visit:${propertyId}`,
+    async onSubmit({ note }) {
+      const [slotStart = '', ...backups] = times
+      const moved = visitToMove(latest)
+      setAttempt({ times: [...(attempt?.times ?? []), slotStart, ...backups], before: latest })
+      const sent = moved
+        ? reschedule({ id: moved.visitId, slotStart, backups, note })
+        : request({ propertyId, slotStart, backups, note: note || undefined })
+      replaceLink(visitPath((await sent.unwrap()).id))
+    }
+  })
+
+  // The agenda can show the request before its reply comes, or when the reply never does.
+  const arrivedId = latest.find(
+    ({ visitId, start }) =>
+      attempt?.times.includes(start) && attempt.before.every((each) => each.visitId !== visitId)
+  )?.visitId
+  const settle = useEffectEvent((id: string) => {
+    form.discard()
+    replaceLink(visitPath(id))
+  })
+  useEffect(() => {
+    if (arrivedId) settle(arrivedId)
+  }, [arrivedId])
+
+  const isSending = form.submitting || !!arrivedId
+  return { form, isSending, here: isSending && attempt ? attempt.before : latest }
+}
