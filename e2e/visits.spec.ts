@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 
 import { addListing } from '@/server/testing/listings'
-import { visitScene, WHITEFIELD } from '@/server/testing/visits'
+import { addCover, visitScene, WHITEFIELD } from '@/server/testing/visits'
 
 import { signIn } from './support/sign-in'
 import { expect, test } from './support/test'
@@ -225,5 +225,54 @@ test('an owner is warned of distance and collisions, and a stale screen catches 
       '09:00',
       undefined
     ])
+  })
+})
+
+test('an owner withdraws an offer, says that the home is let, and pauses it', async ({
+  server,
+  openApp
+}) => {
+  const { owner, tenant, listing, at, ask, book } = await visitScene(server)
+  await addCover(owner, listing)
+  const person = (name) => server.person('tenant', { name })
+  const visit = await book(at('10:00'))
+  const move = await tenant.post(`/visits/${visit.id}/reschedule`, { slotStart: at('12:00') })
+  await owner.post(`/visits/${move.id}/decline`, {
+    reason: 'Lunch',
+    otherTimes: [at('15:00'), at('17:00')]
+  })
+  await book(at('11:00'), { by: await person('Kiran Kept') })
+  await book(at('11:30'), { by: await person('Dev Dropped') })
+  await ask(at('18:00'), { by: await person('Wasim Waiting') })
+  const [guest, host] = await Promise.all([
+    openApp(tenant, `/visits/${move.id}`),
+    openApp(owner, `/visits/${move.id}`)
+  ])
+
+  await test.step('a withdrawn offer leaves the tenant’s screen', async () => {
+    await button(guest, 'Take Tomorrow, 3:00 pm').waitFor()
+    await button(host, 'Withdraw Tomorrow, 3:00 pm').click()
+    await expect(button(guest, 'Take Tomorrow, 3:00 pm')).toBeHidden()
+    await expect(button(guest, 'Take Tomorrow, 5:00 pm')).toBeVisible()
+  })
+
+  await test.step('“It has been let” ends the other offer, and invites nothing', async () => {
+    await host.goto(`/app/visits/${visit.id}`)
+    await button(host, 'Cancel visit').click()
+    await host.getByRole('radio', { name: 'It has been let' }).click()
+    await host.getByRole('switch', { name: 'Pause the listing too' }).click()
+    await button(host, 'Cancel and pause listing').click()
+    await expect(button(guest, 'Explore other homes')).toBeVisible()
+    await expect(guest.getByRole('button', { name: /^(Take|Request) / })).toHaveCount(0)
+  })
+
+  await test.step('the pause declines the request, and the owner keeps one visit of two', async () => {
+    await button(host, 'Keep: Kiran Kept, Tomorrow, 11:00 am').click()
+    await button(host, 'Cancel visit: Dev Dropped, Tomorrow, 11:30 am').click()
+    await host.getByRole('radio', { name: 'It has been let' }).click()
+    await button(sheet(host, 'Cancel visit'), 'Cancel visit').click()
+    await expect(text(host, 'Nothing left to decide')).toBeVisible()
+    const { items } = await owner.get('/visits?view=upcoming')
+    expect(items).toMatchObject([{ counterpart: { name: 'Kiran Kept' } }])
   })
 })

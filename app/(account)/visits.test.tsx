@@ -17,6 +17,7 @@ import {
 } from '@/lib/testing/visits'
 
 import VisitRequestsSegment from '../(owner)/VisitRequestsSegment'
+import MyVisitsSegment from '../(tenant)/MyVisitsSegment'
 import ScheduleVisitScreen from '../(tenant)/ScheduleVisitScreen'
 import VisitScreen from './VisitScreen'
 
@@ -29,6 +30,7 @@ const press = async (role, name) => {
 const sent = (endpoint, ...calls) => waitFor(() => expect(server.callsTo(endpoint)).toEqual(calls))
 
 describe('the slot picker', () => {
+  const HERE = { visitId: 'visit-1', propertyId: 'flat-1' }
   const open = () => renderScreen(<ScheduleVisitScreen />, { params: { id: 'flat-1' } })
   beforeEach(() => {
     server.on(api.getSlotDays, slotDaysWithout())
@@ -66,21 +68,39 @@ describe('the slot picker', () => {
     expect(screen.getByDisplayValue('With my sister')).toBeOnTheScreen()
   })
 
-  it('asks to move the visit that the tenant already has there', async () => {
-    haveAppointments(farAppointment(at('10:00'), { visitId: 'visit-1', propertyId: 'flat-1' }))
+  it('settles on the visit when its request turns out to have arrived', async () => {
+    server.on(api.requestVisit, () => {
+      haveAppointments(farAppointment(at('10:00'), { ...HERE, status: 'pending' }))
+      return refusal(409, 'You already have a request for this property.')
+    })
+    await open()
+    await press('checkbox', '10:00 am')
+    await press('button', 'Request visit')
+    await waitFor(() => expect(openedLinks()).toEqual(['/visits/visit-1']))
+    expect(screen.queryByRole('button', { name: 'Request new time' })).toBeNull()
+  })
+
+  it('asks to move the visit that the tenant already has there, and shows its note', async () => {
+    haveAppointments(farAppointment(at('10:00'), { ...HERE, note: 'Two of us' }))
     server.on(api.rescheduleVisit, visitWith({ id: 'visit-2' }))
     await open()
     await press('checkbox', '4:00 pm')
+    await act(async () => fireEvent.changeText(screen.getByDisplayValue('Two of us'), ''))
     await press('button', 'Request new time')
-    await sent(api.rescheduleVisit, { id: 'visit-1', slotStart: at('16:00'), backups: [] })
+    await sent(api.rescheduleVisit, {
+      id: 'visit-1',
+      slotStart: at('16:00'),
+      backups: [],
+      note: ''
+    })
   })
 })
 
 describe('a visit', () => {
-  async function open(fields) {
+  async function open(fields, as = 'tenant') {
     server.on(api.getVisit, visitWith(fields))
     server.onEvent(api.WATCH_SLOTS, () => ({ ok: true }))
-    await renderScreen(<VisitScreen />, { params: { id: 'visit-1' } })
+    await renderScreen(<VisitScreen />, { as, params: { id: 'visit-1' } })
   }
 
   it('can be phoned offline, and takes “on my way” only online', async () => {
@@ -92,6 +112,38 @@ describe('a visit', () => {
     expect(screen.getByRole('button', { name: 'On my way' })).toBeDisabled()
     await press('button', 'Call')
     expect(dial).toHaveBeenCalledWith('tel:+919000000002')
+  })
+
+  it('reopens its verdict on the reason that was given', async () => {
+    server.on(api.giveVisitFeedback, visitWith())
+    await open({
+      status: 'done',
+      slotStart: at('10:00', -1),
+      feedback: { interested: false, reason: 'Too dark' }
+    })
+    await press('button', 'Not interested')
+    expect(screen.queryByRole('button', { name: 'Record a no-show' })).toBeNull()
+    await press('button', 'Send')
+    await sent(api.giveVisitFeedback, { id: 'visit-1', interested: false, reason: 'Too dark' })
+  })
+
+  it('that was moved still lets its no-show be taken back', async () => {
+    server.on(api.retractNoShow, visitWith())
+    await open(
+      { status: 'cancelled', ending: 'moved', slotStart: at('10:00', -30), noShows: ['tenant'] },
+      'owner'
+    )
+    await press('button', 'Take back the no-show')
+    await sent(api.retractNoShow, { id: 'visit-1' })
+  })
+
+  it('is not offered again at the time that is being declined', async () => {
+    server.on(api.getSlotDays, slotDaysWithout())
+    await open({ status: 'pending', choices: [{ start: at('10:00') }] }, 'owner')
+    await press('button', 'Decline or offer other times')
+    await press('button', 'Offer other times')
+    expect(await screen.findByRole('checkbox', { name: '10:30 am' })).toBeOnTheScreen()
+    expect(screen.queryByRole('checkbox', { name: '10:00 am' })).toBeNull()
   })
 
   it('that was declined offers only the times that are still free', async () => {
@@ -130,6 +182,33 @@ describe('the owner’s inbox', () => {
     expect(await screen.findByText(/^This one is 14 km from your 10:30 am/)).toBeOnTheScreen()
     expect(server.callsTo(api.confirmVisit)).toHaveLength(1)
   })
+})
+
+it('leads a request’s card with its first choice', async () => {
+  const choices = [{ start: at('16:00', 2) }, { start: at('10:00') }]
+  server.on(api.listVisits, {
+    items: [visitWith({ status: 'pending', choices })],
+    nextCursor: null
+  })
+  await renderScreen(<MyVisitsSegment />)
+  const name = /Fri 8 Jan, 4:00 pm, Pending, Or Tomorrow, 10:00 am$/
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen()
+})
+
+it('names the agenda’s closed days', async () => {
+  const blocks = [
+    { date: '2027-01-07', lastDate: '2027-01-08', from: '09:00', to: '14:00' },
+    { date: '2027-01-07', lastDate: '2027-01-07', from: '14:00', to: '20:00' }
+  ]
+  const weekly = [null, ...api.NO_RULES.weekly.slice(1)]
+  server.on(api.getAvailability, { ...api.NO_RULES, weekly, blocks, collisions: [] })
+  server.on(api.listVisits, { items: [], nextCursor: null })
+  await renderScreen(<VisitRequestsSegment />, { as: 'owner' })
+  await press('radio', 'Agenda')
+  await press('radio', 'Thursday 7 January, Blocked')
+  await press('radio', 'Sunday 10 January, Day off')
+  await press('radio', 'Friday 8 January, Free')
+  expect(screen.getByText('Blocked 9:00 am – 2:00 pm')).toBeOnTheScreen()
 })
 
 describe('the phone’s reminders', () => {

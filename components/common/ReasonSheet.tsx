@@ -9,6 +9,7 @@ import { useApiForm } from '@/hooks/common/useApiForm'
 import { Button } from './Button'
 import { ChoiceChips } from './Chip'
 import { FormText } from './FormFields'
+import { RestoredDraft } from './RestoredDraft'
 import { Sheet } from './Sheet'
 
 /** A value, or one that depends on what has been typed. */
@@ -20,7 +21,8 @@ interface Props {
   title: string
   subtitle?: string
   presets: readonly string[]
-  /** What the field starts with. Change the sheet's `key` to start it again. */
+  /** Keeps a reason that was not sent, and says so when the sheet opens on it. */
+  draftKey?: string
   initialReason?: string | null
   confirmLabel: OfReason<string>
   danger?: OfReason<boolean>
@@ -33,6 +35,7 @@ interface Props {
 
 export function ReasonSheet({
   presets,
+  draftKey,
   initialReason,
   confirmLabel,
   danger,
@@ -45,6 +48,8 @@ export function ReasonSheet({
   const form = useApiForm({
     schema: z.object({ reason: text('a reason', { min: optional ? 0 : 1, max: maxLength }) }),
     defaultValues: { reason: initialReason ?? '' },
+    editsRecord: true,
+    draftKey,
     async onSubmit({ reason }): Promise<void> {
       await settled(onConfirm(reason.trim()))
       sheet.onClose()
@@ -67,6 +72,7 @@ export function ReasonSheet({
           onPress={form.submit}
         />
       }>
+      {!!draftKey && <RestoredDraft draftKeys={[draftKey]} onDiscard={form.discard} />}
       <ChoiceChips
         label="Quick answers"
         options={presets.map((preset) => ({ value: preset, label: preset }))}

@@ -106,6 +106,7 @@ export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
       {...sheet}
       title={title}
       subtitle={`${counterpart.name} · ${dayAndTime(mainTime(visit))}`}
+      draftKey={`visit-refusal:${id}`}
       presets={presets}
       maxLength={MAX_VISIT_TEXT}
       danger={(reason) => !offered(reason).length}

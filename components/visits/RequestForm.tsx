@@ -1,10 +1,12 @@
 import without from 'lodash/without'
 import { useState, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
 
 import { Badge } from '@/components/common/Badge'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { FormText } from '@/components/common/FormFields'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { dayOf } from '@/contract/time'
@@ -17,7 +19,7 @@ import {
 } from '@/contract/visits'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
-import { useVisitRequest, visitToMove } from '@/hooks/visits/useVisitRequest'
+import { noteDraftKey, useVisitRequest, visitToMove } from '@/hooks/visits/useVisitRequest'
 import { dayAndTime } from '@/lib/visits/times'
 import { travelWarning } from '@/lib/visits/wording'
 
@@ -54,6 +56,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
   const isAddingBackup = wantsBackup && times.length > 0
   const { form, here, isSending } = useVisitRequest(propertyId, times)
   const current = visitToMove(here)
+  const note = useWatch({ control: form.control, name: 'note' })
 
   function pick(start: string): void {
     setWantsBackup(false)
@@ -95,13 +98,26 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
           />
         </>
       }>
+      <RestoredDraft
+        draftKeys={[noteDraftKey(propertyId)]}
+        names={{ note: 'your note' }}
+        onDiscard={form.discard}
+      />
       <PlaceLine property={property}>
         <Text variant="detail" numberOfLines={1}>
           {property.area ?? property.city} · {SLOT_MINUTES}-minute visit
         </Text>
         {autoConfirm && <Badge tone="success" icon="flash" label="Confirmed at once" />}
       </PlaceLine>
-      {current && <Callout message={whatStands(current, here, autoConfirm)} />}
+      {current && (
+        <Callout message={whatStands(current, here, autoConfirm)}>
+          {!!note?.trim() && (
+            <Text numberOfLines={3} className="text-sm">
+              Sent with your note, which you can change below: “{note}”
+            </Text>
+          )}
+        </Callout>
+      )}
       <SlotPicker
         days={days}
         choice={choice}

@@ -68,6 +68,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
         optional
         title={cancelLabel}
         subtitle={related?.status === 'confirmed' ? 'Your confirmed time stands.' : undefined}
+        draftKey={`visit-refusal:${id}`}
         presets={REASONS}
         maxLength={MAX_VISIT_TEXT}
         confirmLabel={cancelLabel}

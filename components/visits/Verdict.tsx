@@ -50,6 +50,7 @@ export function Verdict({ visit }: { visit: Visit }): ReactElement {
       </ButtonRow>
       <ReasonSheet
         key={`${interested}:${earlierReason}`}
+        draftKey={`visit-verdict:${visit.id}:${interested}`}
         initialReason={earlierReason}
         {...sheet}
         optional

@@ -9,6 +9,13 @@ const visitPage =
 const listingPage = (search, page) => async (person) =>
   `/properties/${(await person.get(`/properties?q=${search}`)).items[0].id}/${page}`
 
+async function reviewPage(owner) {
+  for (const { propertyId } of (await owner.get('/me/agenda')).appointments) {
+    const path = `/properties/${propertyId}/visit-review`
+    if ((await owner.get(path)).visits.length) return path
+  }
+}
+
 const tap = (page, role, name) => page.getByRole(role, { name }).first().click()
 const day = (page, index) =>
   page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(index)
@@ -43,6 +50,13 @@ export default [
     path: '/my-visits',
     steps: (page) => tap(page, 'radio', 'Past'),
     shows: 'How was it?'
+  },
+  {
+    name: 'visit-move',
+    as: 'tenant',
+    path: async (person) =>
+      `/properties/${(await find(person, 'status=confirmed', ({ note }) => note)).propertyId}/visit`,
+    shows: 'Sent with your note'
   },
   {
     name: 'visit-confirmed',
@@ -118,6 +132,29 @@ export default [
       await tap(page, 'checkbox', '10:30 am')
     },
     shows: 'Decline and offer 1 time'
+  },
+  {
+    name: 'visit-let',
+    as: 'owner',
+    path: visitPage('status=pending', ({ related }) => related),
+    async steps(page) {
+      await tap(page, 'button', 'Decline or offer other times')
+      await tap(page, 'radio', 'It has been let')
+    },
+    shows: 'Pause the listing too'
+  },
+  {
+    name: 'visit-offered',
+    as: 'owner',
+    path: visitPage('status=declined', ({ otherTimes }) => otherTimes.length),
+    shows: 'Times that you offered'
+  },
+  {
+    name: 'visit-review',
+    as: 'owner',
+    path: reviewPage,
+    shows: 'still on unless you cancel',
+    docs: true
   },
   { name: 'visit-hosting', as: 'owner', path: visitPage('status=confirmed'), shows: 'Their note' },
   { name: 'availability', as: 'owner', path: '/availability', shows: 'Blocked dates', docs: true },

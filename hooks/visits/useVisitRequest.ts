@@ -9,6 +9,8 @@ import { useAppointments } from './useAgenda'
 
 const noteOnly = timeRequest.pick({ note: true })
 
+export const noteDraftKey = (propertyId: string): string => `visit:${propertyId}`
+
 /** The confirmed visit, or else the waiting request, that a new time would replace. */
 export const visitToMove = (here: Appointment[]): Appointment | undefined =>
   here.find(({ status }) => status === 'confirmed') ?? here[0]
@@ -38,7 +40,7 @@ export function useVisitRequest(propertyId: string, times: string[]): VisitReque
   const form = useApiForm({
     schema: noteOnly,
     defaultValues: { note: lastAsked?.note ?? '' },
-    draftKey: `visit:${propertyId}`,
+    draftKey: noteDraftKey(propertyId),
     async onSubmit({ note }) {
       const [slotStart = '', ...backups] = times
       const moved = visitToMove(latest)

@@ -30,3 +30,8 @@ export async function visitNotices(person) {
 
 export const noticeKinds = async (person) =>
   (await visitNotices(person)).map(({ kind }) => kind.replace('visit.', ''))
+
+/** An edit keeps a listing available only while it has a photo. */
+export async function addCover(owner, listing) {
+  await owner.patch(`/properties/${listing.id}`, { photos: [(await owner.upload()).url] })
+}

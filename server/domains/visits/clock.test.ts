@@ -167,6 +167,25 @@ describe('the calendar file', () => {
     for (const line of file.split('\r\n')) expect(Buffer.byteLength(line)).toBeLessThanOrEqual(75)
   })
 
+  it('holds no control character, and puts every property before the alarm', async () => {
+    const { tenant, at, book } = await visitScene(server, { title: 'Top\u001b\u007f flat' })
+    const { id } = await book(at('10:00'), { note: 'One\vTwo\rThree\fFour\u0007\tFive' })
+    const file = await download(tenant, id)
+    expect(file.replaceAll('\r\n', '')).not.toMatch(/[^\P{Cc}\t]/u)
+    expect(new ICAL.Event(parse(file)[0]).description).toMatch(/One\nTwo\nThree\nFour\tFive$/)
+    expect(file).toContain('\r\nGEO:12.9352;77.6245\r\n')
+    expect(file.slice(file.indexOf('BEGIN:VALARM')).split('\r\n')).toEqual([
+      'BEGIN:VALARM',
+      'ACTION:DISPLAY',
+      'TRIGGER:-PT1H',
+      'DESCRIPTION:Visit: Top flat',
+      'END:VALARM',
+      'END:VEVENT',
+      'END:VCALENDAR',
+      ''
+    ])
+  })
+
   it('keeps its UID and raises its SEQUENCE through a move and a cancellation', async () => {
     const { owner, tenant, at, ask } = await visitScene(server)
     const { id } = await ask(at('10:00'))

@@ -1,0 +1,238 @@
+import fc from 'fast-check'
+import { expect, it } from 'vitest'
+
+import { addDays, DAY, dayOf, HOUR, instantAt, MINUTE } from '@/contract/time'
+
+import { addBooking } from '../../testing/bookings'
+import { useServer } from '../../testing/use-server'
+import { VisitModel } from '../../testing/visit-model'
+import { addCover, visitScene } from '../../testing/visits'
+
+const server = useServer()
+
+const LET = 'It has been let'
+const slot = fc.record({
+  days: fc.integer({ min: 1, max: 3 }),
+  time: fc.constantFrom('10:00', '16:00')
+})
+const WEIGHTS = {
+  ask: 12,
+  confirm: 14,
+  decline: 12,
+  cancel: 5,
+  accept: 7,
+  withdraw: 4,
+  noShow: 12,
+  retract: 4,
+  verdict: 2,
+  block: 1,
+  pause: 1,
+  book: 1,
+  wait: 6
+}
+const anyKind = fc.constantFrom(
+  ...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))
+)
+const step = fc.noBias(
+  fc.record({
+    kinds: fc.array(anyKind, { minLength: 5, maxLength: 5 }),
+    pick: fc.nat(599),
+    slots: fc.uniqueArray(slot, { minLength: 1, maxLength: 2, selector: JSON.stringify }),
+    roll: fc.nat(9)
+  })
+)
+
+const isWaiting = ({ status }) => status === 'pending'
+
+/** The visits on which each action is worth trying. */
+const suits = {
+  confirm: isWaiting,
+  decline: isWaiting,
+  cancel: ({ status }) => status === 'confirmed',
+  accept: ({ everOffered }, model) => everOffered[0] > model.now(),
+  withdraw: ({ offers }) => offers.length,
+  noShow: (visit, model) => !visit.noShow && model.mayRecordNoShow(visit),
+  retract: ({ noShow }) => noShow,
+  verdict: ({ status, verdict }) => status === 'done' && !verdict
+}
+
+async function newWorld() {
+  const { owner, tenant, listing } = await visitScene(server, { type: 'pg', bedrooms: 5 })
+  await addCover(owner, listing)
+  const tenants = [tenant, await server.person('tenant')]
+  const model = new VisitModel(() => +server.clock.now())
+  return { owner, tenants, listing, model }
+}
+
+const iso = (time) => new Date(time).toISOString()
+
+/** Does one thing through the API, expects it to be taken just when the model allows it, and says what it was. */
+async function play({ owner, tenants, listing, model }, { kinds, pick, slots, roll }) {
+  const today = dayOf(server.clock.now())
+  const times = slots.map(({ days, time }) => +instantAt(addDays(today, days), time))
+  const tenant = tenants[pick % 2]
+  const suitedTo = (action) => model.visits.filter((visit) => suits[action](visit, model))
+  const kind = kinds.find((each) => !suits[each] || suitedTo(each).length) ?? 'ask'
+  const tried = async (sending, allowed, apply) => {
+    const { status, body } = await sending
+    expect(allowed ? [200, 201] : [400, 409], `${kind}: ${body.error?.message}`).toContain(status)
+    return allowed ? (apply(body) ?? kind) : `${kind} refused`
+  }
+  const post = (who, visit, verb, body) => who.try.post(`/visits/${visit.id}/${verb}`, body)
+  const refusal = { reason: roll ? 'Away' : LET, otherTimes: roll > 3 ? times.map(iso) : [] }
+  const offered = roll > 3 ? times : []
+
+  if (kind === 'wait') {
+    const next = model.visits.find(
+      ({ status, start }) => status === 'confirmed' && start > model.now()
+    )
+    if (next && roll > 1) server.clock.set(next.start + (roll > 5 ? HOUR : 16 * MINUTE))
+    else server.clock.advance(roll ? 9 * HOUR : 15 * DAY)
+    if (pick % 2) await server.runJobs()
+    return kind
+  }
+  if (kind === 'ask') {
+    const body = { slotStart: iso(times[0]), backups: times.slice(1).map(iso) }
+    const live = model.liveOf(tenant)[0]
+    const sending = live
+      ? post(tenant, live, 'reschedule', body)
+      : tenant.try.post('/visits', { propertyId: listing.id, ...body })
+    return tried(sending, model.areFree(times), ({ id }) => model.ask(id, tenant, times))
+  }
+  if (kind === 'block') {
+    const date = roll > 3 ? dayOf(times[0]) : null
+    await owner.patch('/me/availability', { blocks: date ? [{ date }] : [] })
+    return model.block(date) ?? kind
+  }
+  if (kind === 'pause') {
+    for (const status of ['unavailable', 'available']) {
+      await owner.patch(`/properties/${listing.id}`, { status })
+    }
+    return model.pause() ?? kind
+  }
+  if (kind === 'book') {
+    if (!model.bookedAt.has(tenant)) {
+      await addBooking(server, listing, tenant, { bed: 1 + (pick % 2) })
+      model.bookedAt.set(tenant, model.now())
+    }
+    return kind
+  }
+
+  // Mostly a visit that suits the action, and now and then any, as from a stale screen.
+  const pool = pick % 7 ? suitedTo(kind) : model.visits
+  const visit = pool[Math.floor(pick / 2) % pool.length]
+  if (!visit) return 'nothing'
+  const mayOffer = model.areFree(offered) && !offered.some((time) => visit.choices.includes(time))
+
+  switch (kind) {
+    case 'confirm': {
+      const start = visit.choices.at(roll % 2 ? 0 : -1) ?? times[0]
+      const sending = post(owner, visit, kind, { slotStart: iso(start) })
+      return tried(sending, isWaiting(visit), () => model.confirm(visit, start))
+    }
+    case 'decline':
+      return tried(post(owner, visit, kind, refusal), isWaiting(visit) && mayOffer, () =>
+        model.end(visit, 'declined', { asksAgain: !!roll, offers: offered })
+      )
+    case 'cancel': {
+      const isLive = model.liveOf(visit.tenant).includes(visit)
+      return pick % 2
+        ? tried(post(visit.tenant, visit, kind), isLive, () =>
+            model.cancel(visit, { asksAgain: false })
+          )
+        : tried(post(owner, visit, kind, refusal), isLive && mayOffer, () =>
+            model.cancel(visit, { asksAgain: !!roll, offers: offered })
+          )
+    }
+    case 'accept': {
+      const start = visit.everOffered[0] ?? times[0]
+      const sending = post(visit.tenant, visit, kind, { slotStart: iso(start) })
+      const allowed = visit.offers.includes(start) && model.areFree([start])
+      return tried(sending, allowed, ({ id }) => model.accept(id, visit, start))
+    }
+    case 'withdraw':
+      if (!visit.offers.length) return 'nothing'
+      return tried(
+        post(owner, visit, 'withdraw-offer', { slotStart: iso(visit.offers[0]) }),
+        true,
+        () => void visit.offers.shift()
+      )
+    case 'noShow':
+      return tried(
+        post(owner, visit, 'no-show'),
+        model.mayRecordNoShow(visit),
+        () => void (visit.noShow = true)
+      )
+    case 'retract':
+      return tried(owner.try.delete(`/visits/${visit.id}/no-show`), true, () => {
+        const was = visit.noShow
+        visit.noShow = false
+        return was && visit.status === 'cancelled' ? 'no-show taken back from an ended visit' : kind
+      })
+    default:
+      return tried(
+        post(visit.tenant, visit, 'feedback', { interested: true }),
+        visit.status === 'done' && !visit.noShow,
+        () => void (visit.verdict = true)
+      )
+  }
+}
+
+async function expectAgreement({ owner, listing, model }) {
+  const [{ items }, figures] = await Promise.all([
+    owner.get('/visits?limit=100'),
+    owner.get(`/properties/${listing.id}/visit-funnel`)
+  ])
+  const shown = items.map(({ id, status, choices, otherTimes, noShows, earlierNoShows }) => [
+    id,
+    { status, choices: choices.map(({ start }) => start), otherTimes, noShows, earlierNoShows }
+  ])
+  const expected = model.visits.map((visit) => [
+    visit.id,
+    {
+      status: visit.status,
+      choices: visit.choices.map(iso),
+      otherTimes: visit.offers.map(iso),
+      noShows: visit.noShow ? ['tenant'] : [],
+      earlierNoShows: model.noShowsBesides(visit)
+    }
+  ])
+  expect(Object.fromEntries(shown)).toEqual(Object.fromEntries(expected))
+  const { medianAnswerMinutes, ...counts } = model.figures()
+  expect(figures).toMatchObject(counts)
+  expect(Math.abs(figures.medianAnswerMinutes - medianAnswerMinutes)).toBeLessThanOrEqual(0.5)
+}
+
+it('keeps offers, moves, no-shows and the listing’s figures as a plain model does', async () => {
+  const seen = new Set()
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 80, maxLength: 80 }), async (steps) => {
+      const world = await newWorld()
+      for (const each of steps) {
+        server.clock.advance(MINUTE)
+        world.model.followClock()
+        seen.add(await play(world, each))
+        world.model.followClock()
+        await expectAgreement(world)
+      }
+    }),
+    { numRuns: 10, endOnFailure: true }
+  )
+  if (process.env.TEST_SEED) return
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      'accept',
+      'accept refused',
+      'withdraw',
+      'verdict',
+      'moved',
+      'moved after its time',
+      'asked again',
+      'amended',
+      'offer ended with its visit',
+      'lost to a block',
+      'declined by a pause',
+      'no-show taken back from an ended visit'
+    ])
+  )
+}, 180_000)

@@ -1,0 +1,165 @@
+import { DAY, dayOf, MINUTE } from '@/contract/time'
+
+const LENGTH = 30 * MINUTE
+
+function median(values) {
+  const sorted = values.toSorted((a, b) => a - b)
+  const middle = (sorted.length - 1) / 2
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2
+}
+
+/**
+ * One listing's visits as docs/visits.md tells it, with times in milliseconds. A change gives the
+ * name of any rare case that it met.
+ */
+export class VisitModel {
+  visits = []
+  bookedAt = new Map()
+  blockedDay = null
+
+  constructor(now) {
+    this.now = now
+  }
+
+  of = (tenant) => this.visits.filter((visit) => visit.tenant === tenant)
+  waiting = () => this.visits.filter(({ status }) => status === 'pending')
+  liveOf = (tenant) =>
+    this.of(tenant).filter(({ status }) => ['pending', 'confirmed'].includes(status))
+  relativesOf = (visit) =>
+    this.visits.filter((each) => each !== visit && each.request === visit.request)
+
+  areFree = (times) =>
+    times.every(
+      (time) =>
+        time > this.now() &&
+        dayOf(time) !== this.blockedDay &&
+        !this.visits.some(({ status, start }) => status === 'confirmed' && start === time)
+    )
+
+  mayRecordNoShow = ({ status, start, verdict }) =>
+    ['confirmed', 'done'].includes(status) &&
+    !verdict &&
+    this.now() >= start + 15 * MINUTE &&
+    this.now() <= start + 7 * DAY
+
+  noShowsBesides = (visit) =>
+    this.of(visit.tenant).filter((each) => each !== visit && each.noShow).length
+
+  end(visit, status, { asksAgain = false, offers = [], at = this.now() } = {}) {
+    const sorted = offers.toSorted((a, b) => a - b)
+    Object.assign(visit, { status, asksAgain, endedAt: at, choices: [] })
+    Object.assign(visit, { offers: sorted, everOffered: [...sorted] })
+    if (status === 'declined' && !visit.isLost) visit.answeredAt = at
+  }
+
+  lose(visit, isGone) {
+    if (!visit.choices.some(isGone)) return false
+    visit.choices = visit.choices.filter((time) => !isGone(time))
+    visit.isLost = !visit.choices.length
+    if (visit.isLost) this.end(visit, 'declined', { asksAgain: true })
+    return visit.isLost
+  }
+
+  followClock() {
+    const isAhead = (time) => time > this.now()
+    for (const visit of this.visits) {
+      visit.offers = visit.offers.filter(isAhead)
+      if (visit.status === 'confirmed' && !isAhead(visit.start + LENGTH)) {
+        this.end(visit, 'done', { at: visit.start + LENGTH })
+      } else if (visit.status === 'pending' && !visit.choices.some(isAhead)) {
+        this.end(visit, 'cancelled', { asksAgain: true, at: Math.max(...visit.choices) })
+      }
+      visit.choices = visit.choices.filter(isAhead)
+    }
+  }
+
+  add(id, tenant, request, choices) {
+    for (const earlier of this.of(tenant)) {
+      earlier.offers = []
+      if (earlier.status === 'pending') this.end(earlier, 'cancelled')
+    }
+    const visit = { id, tenant, request, choices, status: 'pending', askedAt: this.now() }
+    this.visits.push(Object.assign(visit, { offers: [], everOffered: [] }))
+    return visit
+  }
+
+  ask(id, tenant, times) {
+    const [live] = this.liveOf(tenant)
+    const amended = this.of(tenant).find(({ choices }) => choices.includes(times[0]))
+    if (amended) {
+      amended.choices = times
+      return 'amended'
+    }
+    const last = this.of(tenant)
+      .toSorted((a, b) => a.endedAt - b.endedAt)
+      .at(-1)
+    const continues = !live && last?.asksAgain && last.endedAt > this.now() - 14 * DAY
+    this.add(id, tenant, (continues ? last : live)?.request ?? id, times)
+    return continues ? 'asked again' : undefined
+  }
+
+  hold(visit, start) {
+    const replaced = this.relativesOf(visit).filter(
+      ({ status, verdict }) => status === 'confirmed' || (status === 'done' && !verdict)
+    )
+    const news = replaced[0] && (replaced[0].status === 'done' ? 'moved after its time' : 'moved')
+    for (const each of replaced) this.end(each, 'cancelled')
+    Object.assign(visit, { status: 'confirmed', start, choices: [], wasConfirmed: true })
+    for (const rival of this.waiting()) this.lose(rival, (time) => time === start)
+    return news
+  }
+
+  confirm(visit, start) {
+    visit.answeredAt = this.now()
+    return this.hold(visit, start)
+  }
+
+  accept(id, { tenant, request }, start) {
+    this.hold(this.add(id, tenant, request, []), start)
+  }
+
+  cancel(visit, how) {
+    const moves = visit.status === 'confirmed' ? this.relativesOf(visit) : []
+    const hadOffers = moves.some(({ offers }) => offers.length)
+    for (const move of moves) {
+      move.offers = []
+      if (move.status === 'pending') this.end(move, 'cancelled', { asksAgain: how.asksAgain })
+    }
+    this.end(visit, 'cancelled', how)
+    return hadOffers ? 'offer ended with its visit' : undefined
+  }
+
+  block(date) {
+    this.blockedDay = date
+    const lost = this.waiting().filter((visit) => this.lose(visit, (time) => dayOf(time) === date))
+    return lost.length ? 'lost to a block' : undefined
+  }
+
+  pause() {
+    for (const visit of this.visits) visit.offers = []
+    return this.waiting().filter((visit) => this.lose(visit, () => true)).length
+      ? 'declined by a pause'
+      : undefined
+  }
+
+  figures() {
+    const count = (visits, key) => new Set(visits.map((visit) => visit[key])).size
+    const attended = this.visits.filter(({ status, noShow }) => status === 'done' && !noShow)
+    const waits = this.visits
+      .filter(({ answeredAt }) => answeredAt)
+      .map(({ answeredAt, askedAt }) => (answeredAt - askedAt) / MINUTE)
+    return {
+      requests: count(this.visits, 'request'),
+      confirmed: count(
+        this.visits.filter(({ wasConfirmed }) => wasConfirmed),
+        'request'
+      ),
+      attended: count(attended, 'request'),
+      booked: count(
+        attended.filter(({ tenant, askedAt }) => this.bookedAt.get(tenant) >= askedAt),
+        'tenant'
+      ),
+      medianAnswerMinutes: waits.length ? median(waits) : null
+    }
+  }
+}
