@@ -84,7 +84,7 @@ it('says so when the listing takes no bookings', async () => {
 it('shows the new terms first when midnight has made tomorrow today', async () => {
   await open()
   await screen.findByText(
-    'Includes a ₹30,000 deposit. Cancel before 20 Jun 2027 for a full refund.'
+    '₹70,000 includes a ₹30,000 deposit. Cancel before 20 Jun 2027 for a full refund.'
   )
   server.on(getQuote, quoting(4_000_000, 'none'))
   server.on(createBooking, refusal(409, 'Changed', undefined, { code: 'terms_changed' }))

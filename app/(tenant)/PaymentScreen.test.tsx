@@ -145,7 +145,7 @@ describe('once the hold has ended', () => {
     server.on(getBookingOptions, optionsWith())
     server.on(getQuote, quoting(1_500_000))
     await open(lapsed)
-    await screen.findByText(/Includes a ₹30,000 deposit/)
+    await screen.findByText(/₹45,000 includes a ₹30,000 deposit/)
     server.on(getQuote, quoting(2_000_000))
     server.on(createBooking, refusal(409, 'Changed', undefined, { code: 'price_changed' }))
     await press('Retry')

@@ -70,8 +70,9 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
     (!options.rates.some(({ unit }) => unit === booking.unit) &&
       'This home is no longer let by the night.') ||
     (!fits(options.free, booking) && 'Someone else has taken these dates.')
-  const Again = asRetry ? RetryButton : ReviewButton
 
+  // Its Pay button asks before a second bed, and leaves no room for a note.
+  if (asRetry && !obstacle) return <RetryButton booking={booking} />
   return (
     <>
       {own ? (
@@ -79,7 +80,7 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
       ) : (
         !!obstacle && <Callout tone="neutral" message={obstacle} />
       )}
-      {obstacle ? <OtherDatesButton booking={booking} /> : <Again booking={booking} />}
+      {obstacle ? <OtherDatesButton booking={booking} /> : <ReviewButton booking={booking} />}
     </>
   )
 }

@@ -68,9 +68,9 @@ export function adjustmentLines(
   return amount < total ? [['Razorpay offer', formatRupees(amount - total)]] : []
 }
 
-/** The deposit and the refund terms, which stand beside every Pay button. */
-export function termsOf({ deposit, startDate, refundTerms }: Quote): string {
-  const included = deposit ? `Includes a ${formatRupees(deposit)} deposit.` : 'No deposit.'
+/** The total, the deposit and the refund terms, which stand beside every Pay button. */
+export function termsOf({ total, deposit, startDate, refundTerms }: Quote): string {
+  const included = `${formatRupees(total)} includes ${deposit ? `a ${formatRupees(deposit)}` : 'no'} deposit.`
   if (refundTerms === 'none')
     return `${included} A stay that starts today cannot be cancelled or refunded.`
   const refund = `${included} Cancel before ${formatDay(startDate)} for a full refund.`

@@ -1,7 +1,8 @@
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { rupees } from '@/contract/money'
-import { MINUTE, SECOND } from '@/contract/time'
+import { HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import { useBookings } from '../../testing/payments'
 
@@ -128,4 +129,36 @@ it('does not fail a retry, or end a wait, on old news of an earlier failure', as
   await finish(opened, 'slow')
   await deliver(failure)
   expect(await opened.read()).toMatchObject(WAITING)
+})
+
+it('uses one order and keeps one payment at most, whatever tenant and bank do', async () => {
+  const outcome = fc.constantFrom('success', 'failure', 'slow', 'late', 'cancel')
+  const move = fc.record({
+    outcome,
+    callsBack: fc.boolean(),
+    losesEvents: fc.boolean(),
+    minutes: fc.nat(11)
+  })
+  await fc.assert(
+    fc.asyncProperty(fc.array(move, { minLength: 1, maxLength: 4 }), async (moves) => {
+      const { listing, tenant } = await scene()
+      const opened = await order(tenant, listing)
+      for (const { outcome, callsBack, losesEvents, minutes } of moves) {
+        faults().holdsEvents = losesEvents
+        const { status, body } = await retry(tenant, opened)
+        if (status === 200) {
+          expect(body.providerOrderId).toBe(opened.providerOrderId)
+          await (callsBack ? finish : attempt)(body, outcome)
+        }
+        await pass(minutes * MINUTE)
+      }
+      for (const wait of [HOUR, 6 * HOUR]) await pass(wait)
+
+      const { status, payments } = await opened.read()
+      const expected = status === 'confirmed' ? PAID_ONCE : { captured: [], refunded: [] }
+      expect(await ledger(opened)).toEqual(expected)
+      expect(payments).toMatchObject([{ awaitsBank: false }])
+    }),
+    { numRuns: 15 }
+  )
 })
