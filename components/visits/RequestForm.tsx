@@ -113,7 +113,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
         <Callout message={whatStands(current, here, autoConfirm)}>
           {!!note?.trim() && (
             <Text numberOfLines={3} className="text-sm">
-              Sent with your note, which you can change below: “{note}”
+              Your note goes with it, unless you change it below: “{note}”
             </Text>
           )}
         </Callout>

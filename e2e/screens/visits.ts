@@ -56,7 +56,7 @@ export default [
     as: 'tenant',
     path: async (person) =>
       `/properties/${(await find(person, 'status=confirmed', ({ note }) => note)).propertyId}/visit`,
-    shows: 'Sent with your note'
+    shows: 'Your note goes with it'
   },
   {
     name: 'visit-confirmed',

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest'
 
+import { dayOf } from '@/contract/time'
+
 import { onPostgres } from '../../testing/database'
 import { addListing } from '../../testing/listings'
 import { useBookings } from '../../testing/payments'
 import { addCover, noticeKinds, visitNotices, visitScene, WHITEFIELD } from '../../testing/visits'
 
-const { server } = useBookings()
+const { server, book: bookHome } = useBookings()
 
 async function listingScene(fields) {
   const scene = await visitScene(server, fields)
@@ -79,6 +81,43 @@ describe('pausing a listing', () => {
     )
     expect(answers.filter(({ status }) => status >= 500)).toEqual([])
     expect((await owner.get('/visits?status=pending')).items).toEqual([])
+  })
+})
+
+describe('a paid booking', () => {
+  it('lists the other people’s visits for the owner, until it is cancelled', async () => {
+    const { owner, tenant, listing, at, book, path, inDoubt } = await listingScene()
+    await book(at('10:00'))
+    const { id } = await book(at('12:00'), { by: await someone() })
+    const booking = await bookHome(tenant, listing)
+    expect(await inDoubt()).toEqual([[id, 'booked']])
+    expect((await visitNotices(owner)).at(-1)).toMatchObject({
+      title: 'Keep or cancel a confirmed visit',
+      link: `${path}/visit-review`
+    })
+    await tenant.post(`/bookings/${booking.id}/cancel`)
+    expect(await inDoubt()).toEqual([])
+  })
+
+  it('of a PG lists them only when it takes the last bed', async () => {
+    const { listing, at, book, inDoubt } = await listingScene({ type: 'pg', bedrooms: 2 })
+    const { id } = await book(at('10:00'))
+    await bookHome(await someone(), listing)
+    expect(await inDoubt()).toEqual([])
+    await bookHome(await someone(), listing)
+    expect(await inDoubt()).toEqual([[id, 'booked']])
+  })
+
+  it('by the night lists only those during the stay', async () => {
+    const { listing, at, book, inDoubt } = await listingScene({
+      type: 'mansion',
+      nightlyRate: 900_000
+    })
+    const { id } = await book(at('10:00', 3))
+    await book(at('10:00', 4), { by: await someone() })
+    const stay = { startDate: dayOf(at('10:00', 2)), unit: 'night', quantity: 2 }
+    await bookHome(await someone(), listing, stay)
+    expect(await inDoubt()).toEqual([[id, 'guests']])
   })
 })
 
