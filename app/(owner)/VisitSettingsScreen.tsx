@@ -7,6 +7,7 @@ import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Row } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
+import { SetAsideDraft } from '@/components/common/SetAsideDraft'
 import { Collisions, CollisionSheet } from '@/components/visits/Collisions'
 import { HoursFields } from '@/components/visits/HoursFields'
 import { VisitFunnel } from '@/components/visits/VisitFunnel'
@@ -53,6 +54,7 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
       offlineReason="Reconnect to save this."
       footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
       <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
+      <SetAsideDraft form={form} draftKey={draftKey} names={FIELD_NAMES} />
       <Collisions collisions={collisions} />
       <Section title="Visiting hours">
         <Controller

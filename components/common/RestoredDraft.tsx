@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux'
 
 import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { listFields } from '@/lib/forms/edits'
 
 import { Button } from './Button'
 import { Callout } from './Callout'
@@ -33,7 +34,7 @@ export function RestoredDraft({ draftKeys, names = {}, onDiscard }: Props): Reac
   if (isRestored && unsaved.length === 0 && !question.visible) setRestored(false)
   if (!isRestored) return null
 
-  const changed = [...new Set(unsaved.flatMap((field) => names[field] ?? []))].join(', ')
+  const changed = listFields(unsaved, names)
   return (
     <Callout
       icon="time"

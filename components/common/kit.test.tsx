@@ -155,6 +155,31 @@ describe('a lost reply', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('')
   })
 
+  it('leaves alone what was written afresh while it waited', async () => {
+    server.on(getOutcome, { state: 'done', answer: { id: 7 } })
+    loseReply(() => setOnline(false))
+    await fillForm()
+    await press('Save')
+    await screen.findByText('No answer yet')
+    screen.unmount()
+    await renderScreen(<Form />)
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Another flat')
+
+    await setNetwork(true)
+    await screen.findByText('Saved 7')
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Another flat')
+    expect(readDraft('thing').title).toBe('Another flat')
+  })
+
+  it('asks again when the question itself is refused', async () => {
+    const outcomes = [refusal(429), { state: 'done', answer: { id: 7 } }]
+    server.on(getOutcome, () => outcomes.shift())
+    loseReply()
+    await fillForm()
+    await press('Save')
+    expect(await screen.findByText('Saved 7')).toBeOnTheScreen()
+  })
+
   it('offers Retry, and sends nothing by itself, when the request never arrived', async () => {
     loseReply()
     await fillForm()

@@ -65,6 +65,12 @@ async function warnOfCollisions(id: string): Promise<void> {
   })
 }
 
+const warnOfPin = (id: string, warning: string): void =>
+  toast.info('Saved, but check the pin', {
+    body: warning,
+    action: { label: 'Move it', onPress: () => openLink(`/properties/${id}/edit`) }
+  })
+
 /** Edits the listing, or adds one. What is typed and picked stays on the device until it is saved. */
 export function useListingEditor(listing?: Property): ListingEditor {
   const draftKey = `listing:${listing?.id ?? 'new'}`
@@ -117,10 +123,13 @@ export function useListingEditor(listing?: Property): ListingEditor {
   }
 
   async function save(values: ListingValues, changes: Partial<ListingValues>): Promise<void> {
-    await (listing ? change(listing, values, changes) : add(asShown(values)))
+    const { id, pinWarning } = await (listing
+      ? change(listing, values, changes)
+      : add(asShown(values)))
     photos.clear()
     const isPublished = values.status === 'available' && listing?.status !== 'available'
-    toast.success(isPublished ? 'Your listing is live' : 'Listing saved')
+    if (pinWarning) warnOfPin(id, pinWarning)
+    else toast.success(isPublished ? 'Your listing is live' : 'Listing saved')
     if (listing && (values.slotStart > listing.slotStart || values.slotEnd < listing.slotEnd)) {
       // The listing's own screen shows them too, so a failure here loses nothing.
       warnOfCollisions(listing.id).catch(noop)

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual'
 import map from 'lodash/map'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 
 import type { Photo } from '@/contract/media'
 import { useDraft } from '@/hooks/common/useDraft'
@@ -27,13 +27,16 @@ export function useSavedPhotosFollowed(draftKey: string, saved: Photo[] | undefi
   const photosKey = photoDraftKey(draftKey)
   const [draft] = useDraft<DraftPhoto[] | null>(photosKey, null)
   const hasDraft = draft !== null
+  const wasWithoutDraft = useRef(false)
 
   useEffect(() => {
     const startKey = `saved-photos:${draftKey}`
     const photos = readDraft<DraftPhoto[]>(photosKey)
+    wasWithoutDraft.current ||= !photos
     if (!saved || !photos) return discardDraft(startKey)
     const savedIds = map(saved, 'id')
-    const startedFrom = readDraft<string[]>(startKey) ?? savedIds
+    // An older draft that does not say what it started from removes nothing.
+    const startedFrom = readDraft<string[]>(startKey) ?? (wasWithoutDraft.current ? savedIds : [])
     const rebased = rebasePhotos(photos, startedFrom, saved)
     if (!isEqual(rebased, photos)) saveDraft(photosKey, rebased)
     saveDraft(startKey, savedIds)

@@ -7,7 +7,7 @@ import { toast } from '@/lib/toast'
 
 import { API_URL } from './address'
 import { call } from './call'
-import { isTemporary, NO_ANSWER_YET, NOT_RECEIVED } from './errors'
+import { NO_ANSWER_YET, NOT_RECEIVED, statusOf } from './errors'
 import { toRequest } from './transport'
 
 const PAUSES = [0.5, 1, 2, 4, 8, 15, 30].map((seconds) => seconds * SECOND)
@@ -40,10 +40,11 @@ export async function recoverAnswer(
     await waitUntilOnline()
     ensureSameSignIn()
     const outcome = await call(getOutcome, { method, path, key }).catch((error: unknown) => {
-      if (!isTemporary(error)) throw error
+      if (statusOf(error) === 401) throw error
     })
     if (outcome?.state === 'done') return outcome.answer
-    if (outcome?.state === 'none') throw NOT_RECEIVED
+    // The first question can overtake the write itself.
+    if (outcome?.state === 'none' && pause !== PAUSES[0]) throw NOT_RECEIVED
     await new Promise((resume) => setTimeout(resume, pause))
   }
   throw NO_ANSWER_YET

@@ -34,3 +34,10 @@ export function stillStanding({ $before, ...changes }: Edits, saved: Values): Va
     Object.keys(changes).filter((name) => !(name in overtaken))
   )
 }
+
+/** Where a draft without `$before` waits for its author, since it could undo a later save. */
+export const setAsideKey = (draftKey: string): string => `set-aside:${draftKey}`
+
+/** "rent, address", each once. */
+export const listFields = (fields: string[], names: Record<string, string>): string =>
+  [...new Set(fields.flatMap((field) => names[field] ?? []))].join(', ')

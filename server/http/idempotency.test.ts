@@ -1,13 +1,14 @@
 import { expect, it } from 'vitest'
 
+import { takesKey } from '@/contract/endpoint'
 import { MINUTE } from '@/contract/time'
 
+import { onPostgres } from '../testing/database'
 import { calls } from '../testing/every-call/calls'
 import { operations } from '../testing/every-call/operations'
 import { addScene } from '../testing/every-call/scene'
 import { useServer } from '../testing/use-server'
-import { takesKey } from '@/contract/endpoint'
-import { actOnce } from './idempotency'
+import { actOnce, createOnce } from './idempotency'
 
 const server = useServer()
 
@@ -64,4 +65,15 @@ it('says that an action is running, until its server must have died', async () =
   server.clock.advance(MINUTE)
   expect(await outcome(tenant, 'PATCH', '/me')).toEqual({ state: 'none' })
   expect((await tenant.patch('/me', { name: 'Meera' }, KEY)).name).toBe('Meera')
+})
+
+it.runIf(onPostgres)('says that a create is running before it has committed', async () => {
+  const tenant = await server.person('tenant')
+  const write = { userId: tenant.id, method: 'POST', path: '/tickets', key: 'tap' }
+  await createOnce(server.ctx, write, async () =>
+    JSON.stringify({ meanwhile: await outcome(tenant, 'POST', '/tickets') })
+  )
+  expect((await outcome(tenant, 'POST', '/tickets')).answer).toEqual({
+    meanwhile: { state: 'running' }
+  })
 })

@@ -1,4 +1,4 @@
-import { and, eq, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import { MAX_KEY_LENGTH, type getOutcome } from '@/contract/system'
@@ -20,6 +20,8 @@ export interface KeyedWrite {
   path: string
   key: string
 }
+
+type Outcome = z.input<typeof getOutcome.response>
 
 /** Gives the answer as JSON. */
 type Work = (ctx: Context) => Promise<string>
@@ -67,10 +69,18 @@ function valuesFor(ctx: Context, { userId, method, path, key }: KeyedWrite) {
   }
 }
 
-export async function outcomeOf(
-  ctx: Context,
-  write: KeyedWrite
-): Promise<z.input<typeof getOutcome.response>> {
+const lockName = ({ userId, key }: KeyedWrite): SQL =>
+  sql`hashtextextended(${`${userId} ${key}`}, 0)`
+
+/** A running create's key is not committed yet, so only its lock shows. */
+export async function outcomeOf(ctx: Context, write: KeyedWrite): Promise<Outcome> {
+  const [lock] = await ctx.db
+    .select({ isFree: sql<boolean>`pg_try_advisory_xact_lock_shared(${lockName(write)})` })
+    .from(sql`(select) as once`)
+  return lock?.isFree ? keptOutcome(ctx, write) : { state: 'running' }
+}
+
+async function keptOutcome(ctx: Context, write: KeyedWrite): Promise<Outcome> {
   const values = valuesFor(ctx, write)
   const [kept] = await statements(ctx.db).read.execute(values)
   if (kept?.response) return { state: 'done', answer: kept.response }
@@ -81,7 +91,7 @@ async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<str
   const values = valuesFor(ctx, write)
   const { take, keep } = statements(ctx.db)
   if ((await take.execute(values)).length === 0) {
-    const { answer } = await outcomeOf(ctx, write)
+    const { answer } = await keptOutcome(ctx, write)
     if (answer) return JSON.stringify(answer)
     throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
       retryAfterSeconds: 1
@@ -94,10 +104,13 @@ async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<str
 
 /**
  * Creates at most once for a key, and gives the first answer each time. A simultaneous repeat waits
- * on the key's row; a failed create rolls the key back, so that it can be tried again.
+ * its turn; a failed create rolls the key back, so that it can be tried again.
  */
 export const createOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
-  inTransaction(ctx, (tx) => runOnce(tx, write, work))
+  inTransaction(ctx, async (tx) => {
+    await tx.db.execute(sql`select pg_advisory_xact_lock(${lockName(write)})`)
+    return runOnce(tx, write, work)
+  })
 
 /**
  * The same for any other write, with no transaction around it: one may call Razorpay, or count a

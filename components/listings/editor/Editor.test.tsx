@@ -4,8 +4,9 @@ import { uploadPhoto } from '@/contract/media'
 import { geocodeAddress } from '@/contract/places'
 import { createProperty, updateProperty } from '@/contract/properties'
 import { getVisitSettings } from '@/contract/visits'
+import { setAsideKey } from '@/lib/forms/edits'
 import { saveDraft } from '@/lib/offline/drafts'
-import { refusal, renderScreen, server, willPick } from '@/lib/testing'
+import { refusal, renderScreen, server, signInAs, willPick } from '@/lib/testing'
 import { listingWith } from '@/lib/testing/listings'
 
 import { Editor } from './Editor'
@@ -123,6 +124,15 @@ test('discarding a draft returns to the saved listing', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunny 2 BHK')
 })
 
+const photos = (...ids) =>
+  ids.map((id) => ({
+    id,
+    url: `/media/${id}`,
+    thumbUrl: `/media/${id}/thumb`,
+    width: 8,
+    height: 6
+  }))
+
 async function saveEdit() {
   server.on(updateProperty, listingWith())
   await press('Next')
@@ -158,25 +168,45 @@ test('an open editor follows a save made elsewhere, except where the owner is ty
   expect(await saveEdit()).toEqual({ title: 'Mine' })
 })
 
-test('a draft of the whole form, as 0.2.0 kept it, opens and names what differs', async () => {
-  const first = await open(listingWith())
+test('a whole-form draft of 0.2.0 is offered, and undoes nothing unless it is brought back', async () => {
+  await signInAs('owner')
+  const { id, type, deposit } = listingWith()
+  saveDraft(setAsideKey(`listing:${id}`), { type, deposit, title: 'Old', rentMonthly: 900_000 })
+  saveDraft(
+    `photos:listing:${id}`,
+    photos('b', 'a').map((uploaded) => ({ ...uploaded, uploaded }))
+  )
+  await open(listingWith({ rentMonthly: 2_200_000, photos: photos('a', 'b', 'added') }))
+  expect(screen.getByText(/^It differs in: title, rent\./)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('22,000')
+
+  await press('Bring it back')
+  expect(await saveEdit()).toEqual({
+    title: 'Old',
+    rentMonthly: 900_000,
+    photos: ['/media/b', '/media/a', '/media/added']
+  })
+})
+
+test('discarding a new listing empties its rent', async () => {
+  const first = await open()
+  fill(FLAT)
   first.unmount()
-  const { title, type, deposit } = listingWith()
-  saveDraft(`listing:${listingWith().id}`, { title, type, deposit, rentMonthly: 900_000 })
-  await open(listingWith())
-  expect(screen.getByText('Not saved yet: rent.')).toBeOnTheScreen()
-  expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('9,000')
+  await open()
+  await press('Discard')
+  await press('Yes, discard')
+  expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('')
+})
+
+test('a photo that is removed stays removed', async () => {
+  await open(listingWith({ photos: photos('a', 'b') }))
+  await press('Next')
+  await press('Remove photo 1')
+  await press('Previous')
+  expect(await saveEdit()).toEqual({ photos: ['/media/b'] })
 })
 
 test('a draft’s new photo goes beside those saved since, and brings back none deleted since', async () => {
-  const photos = (...ids) =>
-    ids.map((id) => ({
-      id,
-      url: `/media/${id}`,
-      thumbUrl: `/media/${id}/thumb`,
-      width: 8,
-      height: 6
-    }))
   server.on(uploadPhoto, { id: 'mine', url: '/media/mine' })
   const first = await open(listingWith({ photos: photos('kept', 'deleted') }))
   await press('Next')

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Button, ButtonRow } from '@/components/common/Button'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
+import { SetAsideDraft } from '@/components/common/SetAsideDraft'
 import type { Property } from '@/contract/properties'
 import { useListingEditor } from '@/hooks/listings/useListingEditor'
 import type { ListingValues } from '@/lib/listings/form'
@@ -52,6 +53,7 @@ export function Editor({ listing }: { listing?: Property }): ReactElement {
           onDiscard={editor.startAgain}
         />
       )}
+      <SetAsideDraft form={form} draftKey={draftKey} names={FIELD_NAMES} />
       <FactsFields form={form} />
       <AddressFields form={form} verified={!!listing?.verified} />
     </Screen>

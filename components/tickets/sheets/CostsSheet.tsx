@@ -19,6 +19,7 @@ export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement
     schema: typedCosts,
     defaultValues: { partsCost: partsCost || null, labourCost: labourCost || null },
     editsRecord: true,
+    visible: sheet.visible,
     draftKey,
     async onSubmit(_values, changes): Promise<void> {
       await setCosts({ id, ...costsOf(changes) }).unwrap()
