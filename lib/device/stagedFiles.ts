@@ -12,6 +12,7 @@ export interface Upload {
 // Not the cache folder, which the system may empty. iOS moves the folder when the app is updated,
 // so drafts hold ids and never paths.
 const folder = (): Directory => new Directory(Paths.document, 'staged-photos')
+// The name only finds the file. Whatever reads it goes by its bytes, which may be WebP.
 const fileOf = (id: string): File => new File(folder(), `${id}.jpg`)
 
 export const sizeOfFile = async (uri: string): Promise<number> => new File(uri).size
