@@ -9,6 +9,7 @@ import {
 import { isInMetroOf, SIDES } from './filters'
 import { isWellKnown, localitiesSpelled, type Locality } from './gazetteer'
 import { regionSpelled, type Region } from './regions'
+import { joinInitials, wordsOf } from './spelling'
 
 export const MAX_WORDS = 16
 const MAX_WORDS_IN_A_NAME = 4
@@ -30,6 +31,15 @@ export interface Mentions {
   city?: Mention
   region?: Span & Region
 }
+
+/** The last words of a search, with "M.G. Road" as "MG Road" and "Andheri W" as "Andheri West". */
+export const sentenceOf = (text: string): string[] =>
+  joinInitials(wordsOf(text))
+    .slice(-MAX_WORDS)
+    .map((word, at, words) => {
+      const side = SIDES.find((each) => each[0] === word)
+      return side && localitiesSpelled(words[at - 1] + side).length > 0 ? side : word
+    })
 
 /** Every few words in a row that could be a name, longest first. */
 export function spansOf(words: string[]): Span[] {

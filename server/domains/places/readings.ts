@@ -21,16 +21,15 @@ import { labelOf, type Locality } from './gazetteer'
 import { placeKey } from './keys'
 import {
   isPartOfAnotherName,
-  MAX_WORDS,
   overlap,
   placesSpelled,
   readMentions,
+  sentenceOf,
   spansOf,
   type Mention,
   type Span
 } from './mentions'
 import { guessAt, respelled } from './respell'
-import { joinInitials, wordsOf } from './spelling'
 
 /** One thing that a search's text may mean. */
 export interface Reading {
@@ -177,7 +176,7 @@ function readSentence(sentence: string[]): Reading[] {
 
 /** What a search's text may mean, likeliest first. Each is tried until one has a listing. */
 export function readingsOf(text: string): Reading[] {
-  const typed = joinInitials(wordsOf(text)).slice(-MAX_WORDS)
+  const typed = sentenceOf(text)
   const namesNoPlace = typed.some(isWish) && typed.every((word) => isWish(word) || isNumber(word))
   if (namesNoPlace) return [{ label: 'India', kind: 'known', filters: [] }]
 

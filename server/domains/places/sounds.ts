@@ -70,11 +70,13 @@ function indexNames(): Map<string, Name[]> {
 
 let namesByConsonants: Map<string, Name[]> | undefined
 
+// "In", which Kannada, Telugu, Tamil, Malayalam, Marathi and Gujarati join to the name.
+const JOINED_IN = /(?:[ದನಯ]ಲ್ಲಿ|లో|ய?ில்|യ?ിൽ|मध्ये|માં)$/
+
 const MIN_LATIN_LENGTH = 6
 const SOUNDS_PER_SLIP = { latin: 7, indian: 3 }
 
-/** The known name that sounds like the spelling, which may be in an Indian script. */
-export function nameSoundingLike(spelling: string): string | undefined {
+function closestName(spelling: string): string | undefined {
   const isLatin = inLatinLetters(spelling) === spelling
   if (isLatin && spelling.length < MIN_LATIN_LENGTH) return undefined
   const sound = soundOf(spelling)
@@ -91,3 +93,8 @@ export function nameSoundingLike(spelling: string): string | undefined {
     ?.filter(isClose)
     .sort((one, other) => cost(one) - cost(other))[0]?.name
 }
+
+/** The known name that sounds like the spelling, which may be in an Indian script. */
+export const nameSoundingLike = (spelling: string): string | undefined =>
+  closestName(spelling) ??
+  (JOINED_IN.test(spelling) ? closestName(spelling.replace(JOINED_IN, '')) : undefined)

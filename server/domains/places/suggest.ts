@@ -13,11 +13,11 @@ import {
   type PostalCodeEntry
 } from './gazetteer'
 import { isBigCity, takeState } from './keys'
-import { MAX_WORDS, readMentions, type Span } from './mentions'
+import { readMentions, sentenceOf, type Span } from './mentions'
 import { searchNames } from './name-search'
 import { regionSpelled } from './regions'
 import { respelled } from './respell'
-import { joinInitials, takePostalCode, wordsOf } from './spelling'
+import { takePostalCode, wordsOf } from './spelling'
 
 const MAX_SUGGESTIONS = 8
 
@@ -48,7 +48,7 @@ const withoutWishes = (words: string[]): string[] =>
 
 /** The well-known place among other words, as in "PG near Forum Mall, Koramangala". */
 function mentionedIn(words: string[]): readonly Locality[] {
-  const { area, city, region } = readMentions(respelled(joinInitials(words).slice(-MAX_WORDS)))
+  const { area, city, region } = readMentions(respelled(words))
   if (area)
     return area.localities.filter(
       (each) => !city?.localities[0] || isInMetroOf(each, city.localities[0])
@@ -69,7 +69,7 @@ function matchLocalities(text: string): readonly Locality[] {
   const byName = (some: string[]): Locality[] => (some.length > 0 ? searchNames(some.join('')) : [])
   const attempts = [
     () => byName(words),
-    () => mentionedIn(typed),
+    () => mentionedIn(sentenceOf(text)),
     () => byName(withoutWishes(words))
   ]
   for (const attempt of attempts) {
