@@ -34,6 +34,16 @@ export default [
     shows: 'No properties match'
   },
   {
+    name: 'explore-map-no-match',
+    as: 'tenant',
+    path: '/explore',
+    async steps(page) {
+      await searchFor(page, 'PG in Mysore')
+      await button(page, 'Map').click()
+    },
+    shows: 'Nothing is listed in “Mysuru”'
+  },
+  {
     name: 'explore-mansions',
     as: 'tenant',
     path: '/explore',
@@ -93,18 +103,6 @@ export default [
   },
   { name: 'editor-address', as: 'owner', path: editOwn, steps: scrollTo('Street address') },
   {
-    name: 'editor-stray-pin',
-    as: 'owner',
-    path: editOwn,
-    async steps(page) {
-      await scrollTo('Street address')(page)
-      for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click()
-      await page.getByTestId('map').click({ position: { x: 20, y: 120 } })
-      await page.getByText('km from').scrollIntoViewIfNeeded()
-    },
-    shows: 'km from'
-  },
-  {
     name: 'editor-photos',
     as: 'owner',
     path: editOwn,
@@ -120,5 +118,17 @@ export default [
       await button(page, 'Next').click()
       await scrollTo('Visiting hours')(page)
     }
+  },
+  {
+    name: 'editor-stray-pin',
+    as: 'owner',
+    path: editOwn,
+    async steps(page) {
+      await scrollTo('Street address')(page)
+      for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click()
+      await page.getByTestId('map').click({ position: { x: 20, y: 120 } })
+      await page.getByText('Tenants get directions to it').scrollIntoViewIfNeeded()
+    },
+    shows: 'km from'
   }
 ]

@@ -48,6 +48,15 @@ export const countFilters = (filters: Filters): number =>
     filters.verified
   ].filter(Boolean).length + filters.amenities.length
 
+/** Says which place the server read from the text, when it did not take it at its word. */
+export function placeSearched(page?: {
+  correctedTo: string | null
+  byAddress: boolean
+}): string | undefined {
+  if (!page?.correctedTo) return undefined
+  return `Showing ${page.byAddress ? 'addresses with' : 'homes in'} ${page.correctedTo}`
+}
+
 /** With no filter to widen, an empty search is down to its place. */
 export function nothingListedIn(
   { text, near, filters }: Search,

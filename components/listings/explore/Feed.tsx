@@ -4,8 +4,6 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { EndlessList } from '@/components/common/EndlessList'
 import { Text } from '@/components/common/Text'
-import type { ResponseOf } from '@/contract/endpoint'
-import type { searchProperties } from '@/contract/properties'
 import { useRefreshOnFocus } from '@/hooks/listings/useRefreshOnFocus'
 import { useSearchPropertiesInfiniteQuery } from '@/lib/api/properties'
 import {
@@ -15,6 +13,7 @@ import {
   NO_FILTERS,
   NO_MATCH,
   nothingListedIn,
+  placeSearched,
   type Search
 } from '@/lib/listings/search'
 
@@ -25,10 +24,7 @@ interface Props {
   onChange: (changes: Partial<Search>) => void
 }
 
-function headingOf({ text, near }: Search, page?: ResponseOf<typeof searchProperties>): string {
-  if (page?.correctedTo) {
-    return `Showing ${page.byAddress ? 'addresses with' : 'homes in'} ${page.correctedTo}`
-  }
+function headingOf({ text, near }: Search): string {
   if (near) return `Homes near ${near.label}`
   return text.trim() ? `Homes in ${text.trim()}` : 'Homes everywhere'
 }
@@ -46,8 +42,8 @@ export function Feed({ search, onChange }: Props): ReactElement {
 
   const header = firstPage?.items.length !== 0 && (
     <View className="-mb-3 -mt-1 flex-row items-center gap-2">
-      <Text variant="detail" numberOfLines={2} aria-live="polite" className="flex-1">
-        {headingOf(search, firstPage)}
+      <Text variant="detail" numberOfLines={2} aria-live="polite" className="flex-1 py-1.5">
+        {placeSearched(firstPage) ?? headingOf(search)}
       </Text>
       <Button
         small

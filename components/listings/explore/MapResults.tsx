@@ -22,6 +22,7 @@ import {
   listArgs,
   NO_MATCH,
   nothingListedIn,
+  placeSearched,
   type Search
 } from '@/lib/listings/search'
 import { shortRupees } from '@/lib/listings/wording'
@@ -44,7 +45,7 @@ export function MapResults({ search }: { search: Search }): ReactElement {
   const [tapped, setTapped] = useState<string[]>([])
   const bounds = useDebounced(view, 150)
   const list = useSearchPropertiesInfiniteQuery(listArgs(search))
-  const firstPage = list.data?.pages[0]
+  const firstPage = list.currentData?.pages[0]
   const query = usePropertyPinsQuery(bounds ? { ...filterArgs(search), bounds } : skipToken)
   const { data, error, isFetching, refetch } = query
   useRefreshOnFocus(query)
@@ -62,31 +63,33 @@ export function MapResults({ search }: { search: Search }): ReactElement {
   const selected = tapped.filter((id) => pins.some((pin) => pin.id === id))
   const notice = data?.hasMore
     ? `Showing ${MAX_MAP_PINS} homes. Zoom in to see the rest.`
-    : data?.items.length === 0 && !isFetching && NO_MATCH
+    : data?.items.length === 0 && !isFetching
+      ? NO_MATCH
+      : placeSearched(firstPage)
   const advice = firstPage?.items.length === 0 && nothingListedIn(search, firstPage.correctedTo)
 
   return (
     <View className="mt-2 flex-1">
       <ResultsMap
         pins={pins}
-        frame={useFrame(search, firstPage?.items)}
+        frame={useFrame(search, list.data?.pages[0]?.items)}
         here={search.near?.point}
         selectedId={selected[0]}
         insets={{ top: NOTICE_SPACE, bottom }}
         onViewChange={(next) => setView(boundsText(next))}
         onSelect={setTapped}
       />
-      <View pointerEvents="box-none" className="absolute left-4 right-4 top-3 items-center">
+      <View pointerEvents="box-none" className="absolute left-4 right-16 top-3 items-start">
         {error ? (
           <Button small icon="refresh" label="Homes did not load. Retry" onPress={refetch} />
         ) : (
           !!notice && (
             <View className="rounded-2xl bg-ink px-4 py-2" style={{ boxShadow: shadows.raised }}>
-              <Text variant="label" aria-live="polite" className="text-center text-white">
+              <Text variant="label" aria-live="polite" className="text-white">
                 {notice}
               </Text>
               {!!advice && (
-                <Text variant="detail" className="text-center text-white">
+                <Text variant="detail" className="text-white">
                   {advice}
                 </Text>
               )}
