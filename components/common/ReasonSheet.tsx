@@ -49,6 +49,7 @@ export function ReasonSheet({
     schema: z.object({ reason: text('a reason', { min: optional ? 0 : 1, max: maxLength }) }),
     defaultValues: { reason: initialReason ?? '' },
     editsRecord: true,
+    visible: sheet.visible,
     draftKey,
     async onSubmit({ reason }): Promise<void> {
       await settled(onConfirm(reason.trim()))
