@@ -16,7 +16,7 @@ export const OwnStayNote = ({
     message={
       isPaid
         ? `From ${formatDay(startDate)}, on some or all of these dates.`
-        : `From ${formatDay(startDate)}, not yet paid. A new booking takes its place.`
+        : `From ${formatDay(startDate)}, not yet confirmed.`
     }>
     <Button
       small

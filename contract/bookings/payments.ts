@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { endpoint, type Received } from '../endpoint'
 import { done, idParams } from '../fields'
+import { HOUR } from '../time'
 
 export const paymentStatuses = ['created', 'paid', 'failed', 'refunded'] as const
 
@@ -55,6 +56,9 @@ export const refundRouteOf = ({ refundReference }: Pick<Payment, 'refundReferenc
   refundReference
     ? `It was paid directly, outside Razorpay. Reference: ${refundReference}`
     : 'It goes back the way it was paid, usually within 5 to 7 working days.'
+
+/** From the booking: a hold's 15 minutes and a bank's ten, with room to spare. No wait lasts longer. */
+export const BANK_ANSWERS_WITHIN = HOUR
 
 export const MAX_FAILED_PAYMENTS = 10
 

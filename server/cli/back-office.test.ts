@@ -77,5 +77,7 @@ test('it lists a refund that is too old for Razorpay, and records it as paid ano
   expect((await ledger(booking)).refunded).toEqual([])
   expect(await incomeOf(owner)).toEqual({ '2027-01': 4_500_000, '2027-07': -4_500_000 })
   expect(await run('failed-refunds')).toBe('No refund has failed.')
-  for (const person of [owner, tenant]) await person.delete('/me')
+  await tenant.delete('/me')
+  expect((await owner.get(`/bookings/${booking.id}`)).payments[0].refundReference).toBe('removed')
+  await owner.delete('/me')
 })

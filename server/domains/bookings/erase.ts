@@ -1,10 +1,11 @@
-import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { builtOnce, preparedForId } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { forgetNotifications } from '../erasure/notifications'
+import { isRecentBooking } from '../payments/awaited'
 import { REMOVED_LISTING } from '../properties/erase'
 import { isLiveBooking, momentAt } from './conditions'
 
@@ -29,15 +30,29 @@ const unfinishedRefundOf = preparedForId('unfinished_refund_of_person', (db) =>
     .limit(1)
 )
 
+const awaitedPaymentOf = builtOnce((db) =>
+  db
+    .select({ id: payments.id })
+    .from(payments)
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .where(and(isTheirs, isRecentBooking, isNotNull(payments.awaitedPaymentId)))
+    .limit(1)
+    .prepare('awaited_payment_of_person')
+)
+
 /** Why this account cannot be deleted yet, or null. */
 export async function liveBookingReason(ctx: Context, userId: string): Promise<string | null> {
-  const [live] = await liveBookingOf(ctx.db).execute({ id: userId, ...momentAt(ctx.clock.now()) })
+  const values = { id: userId, ...momentAt(ctx.clock.now()) }
+  const [live] = await liveBookingOf(ctx.db).execute(values)
   if (live?.ownerId === userId) {
     return 'One of your properties has a current or upcoming booking. Try again once it has ended.'
   }
   if (live?.source === 'resident')
     return 'You are still a resident. Ask the owner to end your stay.'
   if (live) return 'You have a current or upcoming booking. Cancel it, or wait until it has ended.'
+
+  const [awaited] = await awaitedPaymentOf(ctx.db).execute(values)
+  if (awaited) return 'A bank is still confirming a payment. Try again in ten minutes.'
 
   const [refund] = await unfinishedRefundOf(ctx, userId)
   if (!refund) return null
@@ -68,8 +83,25 @@ const blankUnneededPlaces = preparedForId('blank_booked_places', (db) =>
     .where(and(isTheirs, isGone(bookings.ownerId), or(isGone(bookings.tenantId), wasNeverPaid)))
 )
 
+/** The back office may have written the tenant's UPI id or account number there. */
+const blankRefundReferences = preparedForId('blank_refund_references', (db, id) =>
+  db
+    .update(payments)
+    .set({ refundReference: 'removed' })
+    .where(
+      and(
+        isNotNull(payments.refundReference),
+        inArray(
+          payments.bookingId,
+          db.select({ id: bookings.id }).from(bookings).where(eq(bookings.tenantId, id))
+        )
+      )
+    )
+)
+
 export async function eraseBookings(tx: Context, user: { id: string }): Promise<void> {
   await blankUnneededPlaces(tx, user.id)
+  await blankRefundReferences(tx, user.id)
   // Their notices quote an owner's titles.
   const theirs = await bookingsOfOwner(tx, user.id)
   await forgetNotifications(

@@ -28,11 +28,19 @@ const notify = (
 const describe = ({ propertyTitle, startDate }: BookingRow): string =>
   `${propertyTitle}, from ${formatDay(startDate)}`
 
-export async function noticeConfirmed(ctx: Context, booking: BookingRow): Promise<void> {
-  const kind = 'booking.confirmed'
-  const body = `${describe(booking)}. ${formatRupees(booking.total)} paid.`
-  await notify(ctx, booking, 'tenantId', { kind, title: 'Booking confirmed', body })
-  await notify(ctx, booking, 'ownerId', { kind, title: 'New booking', body })
+export async function noticeConfirmed(
+  ctx: Context,
+  booking: BookingRow,
+  charged: number
+): Promise<void> {
+  const notice = (title: string, paid: number) => ({
+    kind: 'booking.confirmed',
+    title,
+    body: `${describe(booking)}. ${formatRupees(paid)} paid.`
+  })
+  await notify(ctx, booking, 'tenantId', notice('Booking confirmed', charged))
+  // A convenience fee is not the owner's.
+  await notify(ctx, booking, 'ownerId', notice('New booking', Math.min(charged, booking.total)))
 }
 
 export const noticeCancelled = (ctx: Context, booking: BookingRow): Promise<void> =>

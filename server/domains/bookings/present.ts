@@ -3,9 +3,10 @@ import { alias } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
 import { booking as bookingSchema, type BookedProperty } from '@/contract/bookings'
-import { payment, type Payment } from '@/contract/bookings/payments'
+import { BANK_ANSWERS_WITHIN, payment, type Payment } from '@/contract/bookings/payments'
 import { isHeld, statusAt } from '@/contract/bookings/rules'
 import type { Json } from '@/contract/endpoint'
+import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { columnsNamed, dateOrNull, jsonListOf, jsonOf } from '../../db/json'
@@ -67,7 +68,10 @@ export function presentBooking(ctx: Context, stored: StoredBooking): BookingAnsw
   const now = ctx.clock.now()
   const status = statusAt(stored, now)
   const held = isHeld(stored, now)
-  const attempts = stored.payments.map((each) => presentPayment(each, held))
+  const isRecent = now < after(stored.createdAt, BANK_ANSWERS_WITHIN)
+  const attempts = stored.payments.map((each) =>
+    presentPayment({ ...each, awaitsBank: each.awaitsBank && isRecent }, held)
+  )
   const { owner } = stored
   return {
     ...stored,

@@ -1,49 +1,44 @@
-import { and, eq, getTableColumns, gte, isNull, lte, ne, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNull, ne, sql } from 'drizzle-orm'
 
-import { after, HOUR } from '@/contract/time'
+import { BANK_ANSWERS_WITHIN } from '@/contract/bookings/payments'
 
 import type { Context } from '../../context'
-import { builtOnce, placeholders } from '../../db/database'
+import { builtOnce } from '../../db/database'
 import { bookings, payments, type BookingRow, type PaymentRow } from '../../db/schema/bookings'
 import { conflict } from '../../errors'
 
-/** A hold's 15 minutes and a bank's ten, with room to spare. Nothing older keeps a tenant waiting. */
-export const BANK_ANSWERS_WITHIN = HOUR
+/** A booking whose payment may still be with the bank. Give it `now`. */
+export const isRecentBooking = sql`${bookings.createdAt} > ${sql.placeholder('now')}::timestamptz
+  - ${sql.raw(`interval '${BANK_ANSWERS_WITHIN} milliseconds'`)}`
 
-const unpaidOrders = builtOnce((db) => {
-  const given = placeholders('propertyId', 'tenantId', 'startDate', 'endDate', 'since')
-  return db
+const unpaidOrders = builtOnce((db) =>
+  db
     .select(getTableColumns(payments))
     .from(bookings)
     .innerJoin(payments, eq(payments.bookingId, bookings.id))
     .where(
       and(
-        eq(bookings.propertyId, given.propertyId),
-        eq(bookings.tenantId, given.tenantId),
-        lte(bookings.startDate, given.endDate),
-        gte(bookings.endDate, given.startDate),
+        eq(bookings.propertyId, sql.placeholder('propertyId')),
+        eq(bookings.tenantId, sql.placeholder('tenantId')),
         ne(bookings.status, 'cancelled'),
-        isNull(payments.paidAt),
-        gte(payments.createdAt, sql`${given.since}`)
+        isRecentBooking,
+        isNull(payments.paidAt)
       )
     )
-    .prepare('unpaid_orders_for_stay')
-})
+    .prepare('unpaid_orders_at_property')
+)
 
-/** The recent orders on which this tenant may yet turn out to have paid for these dates. */
+/** The orders on which this tenant may yet turn out to have paid here, whatever their dates. */
 export const unpaidOrdersFor = (
   ctx: Context,
-  stay: Pick<BookingRow, 'propertyId' | 'tenantId' | 'startDate' | 'endDate'>
+  { propertyId, tenantId }: Pick<BookingRow, 'propertyId' | 'tenantId'>
 ): Promise<PaymentRow[]> =>
-  unpaidOrders(ctx.db).execute({
-    ...stay,
-    since: after(ctx.clock.now(), -BANK_ANSWERS_WITHIN).toISOString()
-  })
+  unpaidOrders(ctx.db).execute({ propertyId, tenantId, now: ctx.clock.now().toISOString() })
 
 export function requireNoneAwaited(orders: PaymentRow[]): void {
   if (!orders.some(({ awaitedPaymentId }) => awaitedPaymentId)) return
   throw conflict(
     'payment_in_progress',
-    'Your bank is still confirming your last payment for these dates. That can take ten minutes.'
+    'Your bank is still confirming your last payment for this home. That can take ten minutes.'
   )
 }

@@ -1,3 +1,4 @@
+import { BANK_ANSWERS_WITHIN } from '@/contract/bookings/payments'
 import { after, DAY, HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
@@ -5,7 +6,6 @@ import type { PaymentRow } from '../../db/schema/bookings'
 import { paymentGateway } from '../../gateways/payment'
 import { job, schedule, type Job } from '../../jobs/job'
 import { isUnderWay } from './attempts'
-import { BANK_ANSWERS_WITHIN } from './awaited'
 import { readPayment } from './queries'
 import { fallsShort, recordPayments } from './settlement'
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { beforeAll, describe, expect, it } from 'vitest'
 
-import { rupees } from '@/contract/money'
+import { formatRupees, rupees } from '@/contract/money'
 import { DAY, HOUR, MINUTE } from '@/contract/time'
 
 import { properties } from '../../db/schema/properties'
@@ -37,6 +37,10 @@ describe('only a captured payment of the right amount and currency confirms', ()
     expect((await tenant.try.post(`/bookings/${opened.id}/pay`)).body.error.code).toBe(
       'payment_in_progress'
     )
+
+    await pass(HOUR)
+    expect((await opened.read()).payments).toMatchObject([{ status: 'failed', awaitsBank: false }])
+    expect((await tryHold(tenant, listing)).status).toBe(201)
   })
 
   it.each([{ amount: 100 }, { currency: 'USD' }])('refunds one with %j', async (wrong) => {
@@ -94,6 +98,8 @@ describe('only a captured payment of the right amount and currency confirms', ()
         await pass(0)
         expect(await opened.read()).toMatchObject({ status: 'confirmed', payments: [stored] })
         expect(await incomeOf(owner)).toEqual({ '2027-01': stored.amount })
+        const [notice] = (await tenant.get('/notifications')).items
+        expect(notice.body).toContain(`${formatRupees(TOTAL + adjustment)} paid`)
 
         await tenant.post(`/bookings/${opened.id}/cancel`)
         await pass(0)

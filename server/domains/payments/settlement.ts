@@ -48,7 +48,11 @@ async function bedForLatePayment(
 }
 
 /** Confirms the booking with this money, or says why it has to go back. */
-async function confirm(tx: Context, locked: LockedBooking): Promise<RefundReason | null> {
+async function confirm(
+  tx: Context,
+  locked: LockedBooking,
+  charged: number
+): Promise<RefundReason | null> {
   const { booking } = locked
   if (booking.status === 'cancelled') return 'cancelled'
   const now = tx.clock.now()
@@ -58,7 +62,7 @@ async function confirm(tx: Context, locked: LockedBooking): Promise<RefundReason
   const status = statusByCalendar(booking, dayOf(now))
   const holdsBed = status !== 'completed'
   await changeBooking(tx, booking.id, { status, bed, holdsBed, holdExpiresAt: null })
-  await noticeConfirmed(tx, booking)
+  await noticeConfirmed(tx, booking, charged)
   await reviewVisitsAfterBooking(tx, locked.property, booking)
   return null
 }
@@ -83,7 +87,7 @@ function recordCapture(
     let refusal: RefundReason | null
     if (attempts.some(({ isIncome }) => isIncome)) refusal = 'duplicate'
     else if (!paysInFull(captured, booking.total, isOrderPaid)) refusal = 'mismatch'
-    else refusal = await confirm(tx, locked)
+    else refusal = await confirm(tx, locked, captured.amount)
 
     const amount = Math.min(captured.amount, booking.total)
     const paid = {

@@ -29,7 +29,9 @@ describe('a payment that is still with the bank', () => {
         ...WAITING
       })
       expect(await codeOf(retry(tenant, opened))).toBe('payment_in_progress')
-      expect(await codeOf(tryHold(tenant, listing))).toBe('payment_in_progress')
+      expect(await codeOf(tryHold(tenant, listing, { startDate: '2027-05-01' }))).toBe(
+        'payment_in_progress'
+      )
       expect(await (await fetch(opened.checkoutUrl)).text()).toContain('Checking your payment')
 
       await pass(MINUTE)
@@ -60,13 +62,15 @@ describe('a payment that is still with the bank', () => {
   })
 
   it('is still waited for after the hold ends, and then confirms', async () => {
-    const { listing, tenant } = await scene()
+    const { listing, owner, tenant } = await scene()
     const opened = await order(tenant, listing)
     server.clock.advance(14.5 * MINUTE)
     await finish(opened, 'slow')
     await pass(45 * SECOND)
     expect(await opened.read()).toMatchObject({ status: 'failed', holdExpiresAt: null, ...WAITING })
     expect(await codeOf(tryHold(tenant, listing))).toBe('payment_in_progress')
+    for (const person of [tenant, owner])
+      await expect(person.delete('/me')).rejects.toThrow('A bank is still confirming')
     await pass(MINUTE)
     expect((await opened.read()).status).toBe('confirmed')
   })
