@@ -31,7 +31,12 @@ async function columnsHolding(words) {
 }
 
 let households = 0
-const once = () => ({ 'idempotency-key': randomUUID() })
+
+/** Sends a key with every write, as the app does, so that each answer is stored. */
+function withKeys(person) {
+  const keyed = (write) => (path, body) => write(path, body, { 'idempotency-key': randomUUID() })
+  return { ...person, post: keyed(person.post), patch: keyed(person.patch) }
+}
 
 /** Three people who have used every feature, each signing all that they write with one word. */
 async function livedIn() {
@@ -39,7 +44,12 @@ async function livedIn() {
   async function signed(role, label) {
     const word = `zq${label}${households}x`
     const person = await server.person(role, { name: `Name ${word}`, email: `${word}@example.in` })
-    return { ...person, word, traces: [word, person.phone.slice(3)], photo: await person.upload() }
+    return {
+      ...withKeys(person),
+      word,
+      traces: [word, person.phone.slice(3)],
+      photo: await person.upload()
+    }
   }
   const [owner, tenant, staff] = [
     await signed('owner', 'owner'),
@@ -55,21 +65,17 @@ async function livedIn() {
   })
   const propertyId = listing.id
   const join = async (person, path, body) => {
-    const { id } = await owner.post(
-      path,
-      { ...body, name: person.name, phone: person.phone },
-      once()
-    )
+    const { id } = await owner.post(path, { ...body, name: person.name, phone: person.phone })
     return person.post(`/me/invitations/${id}/accept`)
   }
   await join(staff, '/staff')
   const stay = { propertyId, startDate: '2026-01-01', endDate: '2027-01-06' }
   await join(tenant, '/residents', stay)
-  await owner.post('/staff', { name: tenant.name, phone: tenant.phone }, once())
+  await owner.post('/staff', { name: tenant.name, phone: tenant.phone })
   await owner.post('/staff', { name: 'Someone', phone: (await server.person('tenant')).phone })
 
   const fault = { propertyId, category: 'plumbing', description: words(tenant), room: tenant.word }
-  const fixed = await tenant.post('/tickets', { ...fault, photos: [tenant.photo.url] }, once())
+  const fixed = await tenant.post('/tickets', { ...fault, photos: [tenant.photo.url] })
   await repair(owner, staff, fixed, { note: words(staff), photos: [staff.photo.url] })
   await act(tenant, fixed, 'rating', { rating: 1, note: words(tenant) })
   const open = await act(tenant, fixed, 'not-fixed', { note: words(tenant) })
@@ -77,30 +83,39 @@ async function livedIn() {
   for (const person of [owner, tenant, staff])
     await act(person, open, 'notes', { note: words(person) })
   const grouped = await tenant.post('/tickets', fault)
-  await owner.post('/tickets/group', { ticketIds: [grouped.id], title: words(owner) })
+  const group = await owner.post('/tickets/group', { ticketIds: [grouped.id], title: words(owner) })
+  await act(owner, group, 'assign', { assigneeId: staff.id })
+  for (const person of [staff, owner]) await act(person, group, 'notes', { note: words(person) })
+  await act(tenant, grouped, 'notes', { note: words(tenant) })
+  await act(staff, group, 'status', { status: 'in_progress' })
+  // Its history still names the staff member once it is no longer theirs.
+  await act(owner, group, 'assign', { assigneeId: owner.id })
+  await act(tenant, grouped, 'notes', { note: words(tenant) })
+  await act(owner, group, 'notes', { note: words(owner) })
 
   await owner.patch(`/properties/${propertyId}/visit-settings`, {
     meetingInstructions: words(owner)
   })
   const visit = (slotStart) =>
-    tenant.post('/visits', { propertyId, slotStart, note: words(tenant) }, once())
+    tenant.post('/visits', { propertyId, slotStart, note: words(tenant) })
   const declined = await visit('2027-01-09T05:30:00Z')
   await owner.post(`/visits/${declined.id}/decline`, { reason: words(owner) })
   const calledOff = await visit('2027-01-11T05:30:00Z')
   await tenant.post(`/visits/${calledOff.id}/cancel`, { reason: words(tenant) })
   await owner.post(`/visits/${(await visit('2027-01-12T05:30:00Z')).id}/confirm`, {})
 
-  const paid = await tenant.post(
-    '/bookings',
-    { propertyId, startDate: '2027-02-01', unit: 'month', quantity: 1 },
-    once()
-  )
+  const paid = await tenant.post('/bookings', {
+    propertyId,
+    startDate: '2027-02-01',
+    unit: 'month',
+    quantity: 1
+  })
   const { providerOrderId } = await tenant.post(`/bookings/${paid.id}/pay`)
   await tenant.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
   await tenant.post(`/bookings/${paid.id}/cancel`, {})
   await server.runJobs()
 
-  const conversation = await tenant.post('/conversations', { propertyId }, once())
+  const conversation = await tenant.post('/conversations', { propertyId })
   for (const person of [tenant, owner]) {
     const socket = await person.connect()
     await say(socket, conversation.id, words(person))
