@@ -11,6 +11,7 @@ import { getHealth } from '@/contract/system'
 import { listSites } from '@/contract/tickets/endpoints'
 import { followChats } from '@/lib/chat/live'
 import { stagedUri } from '@/lib/device/stagedFiles'
+import { setAsideKey } from '@/lib/forms/edits'
 import { startSession } from '@/lib/session/lifecycle'
 import { store } from '@/lib/store'
 import { renderScreen, server } from '@/lib/testing'
@@ -67,6 +68,19 @@ it('opens the sign-in, drafts, photos and queue of 0.2.0 whole, and none of its 
     ])
   )
   stop()
+})
+
+it('sets aside 0.2.0’s whole forms of saved records, once, and leaves a new listing’s', async () => {
+  const old = { 'listing:new': 1, 'listing:a': 2, 'photos:listing:a': 3, 'visit-settings:a': 4 }
+  const upgraded = await upgradeStored({ ...stored.account, drafts: old }, STORED_VERSION)
+  expect(upgraded.drafts).toEqual({
+    'listing:new': 1,
+    [setAsideKey('listing:a')]: 2,
+    'photos:listing:a': 3,
+    [setAsideKey('visit-settings:a')]: 4
+  })
+  const current = { drafts: old, _persist: { version: STORED_VERSION } }
+  expect((await upgradeStored(current, STORED_VERSION)).drafts).toEqual(old)
 })
 
 it('forgets a stored account that lacks a field, and keeps its drafts', async () => {

@@ -1,14 +1,25 @@
+import mapKeys from 'lodash/mapKeys'
 import { createMigrate, type MigrationManifest, type PersistedState } from 'redux-persist'
 
 import { user, type User } from '@/contract/accounts'
+import { setAsideKey } from '@/lib/forms/edits'
+
+import type { Drafts } from './draftsSlice'
+
+/** 0.2.0 kept the whole form of a saved record, which would undo whatever has changed since. */
+function setAsideWholeForms(state: PersistedState): PersistedState {
+  const { drafts } = state as { drafts?: Drafts }
+  const isOfSavedRecord = (key: string): boolean => /^(listing:(?!new$)|visit-settings:)/.test(key)
+  const moved = mapKeys(drafts, (_draft, key) => (isOfSavedRecord(key) ? setAsideKey(key) : key))
+  return { ...state, drafts: moved } as PersistedState
+}
 
 /**
  * Brings the stored session and drafts up to each version. Add a step whenever a draft's key or shape
  * changes; `upgrades.test.tsx` opens what each release stored.
  */
 const steps: MigrationManifest = {
-  // 0.2.0 stored this shape, without a version.
-  1: (state) => state
+  1: setAsideWholeForms
 }
 
 export const STORED_VERSION = Math.max(...Object.keys(steps).map(Number))
