@@ -58,6 +58,33 @@ it('keeps photos that were still being prepared out of a draft that was discarde
   expect(screen.getByText('Up to 2')).toBeOnTheScreen()
 })
 
+it.each([
+  ['a new record', [], 0],
+  ['a saved record', [{ id: 'old', url: '/media/old' }], 2]
+])('keeps a photo added while the answer for %s was awaited', async (_name, existing, saved) => {
+  const Probe = jest.fn(() => null)
+  const Holder = () => <Probe {...usePhotoDraft('form', { max: 5, existing })} />
+  const run = (name, ...args) => act(async () => Probe.mock.lastCall[0][name](...args))
+  async function add() {
+    willPick('library', 'a.jpg')
+    await run('add', 'library')
+  }
+  const hasFile = async ({ id }) => new File(await stagedUri(id)).exists
+  await renderScreen(<Holder />)
+  await add()
+  await run('upload')
+  await add()
+  await allUploaded()
+  const [sent, added] = drafted().slice(-2)
+
+  await run('clearSent')
+  expect(drafted().slice(saved)).toEqual([added])
+  expect([await hasFile(sent), await hasFile(added)]).toEqual([false, true])
+  await run('upload')
+  await run('clearSent')
+  expect(drafted()).toBeUndefined()
+})
+
 it('keeps a photo whose upload failed, and shows the progress of its Retry', async () => {
   server.on(uploadPhoto, refusal(500))
   await renderScreen(<Form />)

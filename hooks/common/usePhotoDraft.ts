@@ -1,9 +1,10 @@
 import noop from 'lodash/noop'
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react'
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react'
 
 import type { Photo } from '@/contract/media'
 import {
   clearDraft,
+  clearSentPhotos,
   countPreparing,
   photoDraftKey,
   photosIn,
@@ -34,7 +35,9 @@ export interface PhotoDraft {
   retry: (photo: DraftPhoto) => Promise<Photo>
   /** Finishes every upload and gives the urls in order. Rejects with an `ApiError`. */
   upload: () => Promise<string[]>
-  /** Forgets the draft and deletes its files. Call it once the server has accepted their parent. */
+  /** Forgets the photos of the last `upload`, once the server has accepted their parent. */
+  clearSent: () => void
+  /** Forgets the whole draft and deletes its files. */
   clear: () => void
   /** Empties the draft and hands the photos over. The caller then deletes their files. */
   take: () => DraftPhoto[]
@@ -57,6 +60,7 @@ export function usePhotoDraft(
   }
   const [photos] = useDraft(photoDraftKey(key), slot.existing)
   const preparing = useSyncExternalStore(preparingChanged.listen, () => countPreparing(key))
+  const sentIds = useRef<string[]>([])
   const online = useOnline()
 
   const resumeUploads = useEffectEvent(() => uploadDraft(slot).catch(noop))
@@ -78,7 +82,12 @@ export function usePhotoDraft(
       setPhotos(slot, reordered)
     },
     retry: (photo) => uploadDraftPhoto(slot, photo),
-    upload: () => uploadDraft(slot),
+    async upload() {
+      const sent = await uploadDraft(slot)
+      sentIds.current = sent.map(({ id }) => id)
+      return sent.map(({ url }) => url)
+    },
+    clearSent: () => clearSentPhotos(slot, sentIds.current),
     clear: () => clearDraft(slot),
     take: () => takeDraft(slot)
   }

@@ -1,4 +1,6 @@
 import noop from 'lodash/noop'
+import omit from 'lodash/omit'
+import partition from 'lodash/partition'
 
 import type { Photo } from '@/contract/media'
 import { HOUR } from '@/contract/time'
@@ -70,11 +72,15 @@ export async function uploadDraftPhoto(slot: PhotoSlot, photo: DraftPhoto): Prom
   return result.uploaded
 }
 
-/** Waits for every photo to be on the server, and gives their urls in order. */
-export async function uploadDraft(slot: PhotoSlot): Promise<string[]> {
+/** Waits for every photo to be on the server, and gives each one's id and url, in order. */
+export async function uploadDraft(slot: PhotoSlot): Promise<{ id: string; url: string }[]> {
   while (countPreparing(slot.key) > 0) await preparations.get(slot.key)?.done
-  const uploads = await Promise.all(photosIn(slot).map((photo) => uploadDraftPhoto(slot, photo)))
-  return uploads.map(({ url }) => url)
+  return Promise.all(
+    photosIn(slot).map(async (photo) => ({
+      id: photo.id,
+      url: (await uploadDraftPhoto(slot, photo)).url
+    }))
+  )
 }
 
 const roomIn = (slot: PhotoSlot): number =>
@@ -155,3 +161,14 @@ export function takeDraft(slot: PhotoSlot): DraftPhoto[] {
 
 export const clearDraft = (slot: PhotoSlot): void =>
   takeDraft(slot).forEach(({ id }) => void deleteStagedFile(id))
+
+/** Lets go of the photos that the server has accepted, and keeps any that were added since. */
+export function clearSentPhotos(slot: PhotoSlot, sentIds: string[]): void {
+  const [sent, added] = partition(photosIn(slot), ({ id }) => sentIds.includes(id))
+  // The draft of a saved record lists all that it is to have, so there the sent ones stay.
+  const saved =
+    slot.existing.length > 0 ? sent.map((each) => omit(each, 'local', 'uploadedAt')) : []
+  if (added.length + countPreparing(slot.key) > 0) setPhotos(slot, [...saved, ...added])
+  else discardDraft(photoDraftKey(slot.key))
+  sentIds.forEach((id) => void deleteStagedFile(id))
+}
