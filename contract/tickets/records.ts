@@ -63,6 +63,8 @@ const eventDetails = z
     partsCost: z.number(),
     labourCost: z.number(),
     rating: z.number(),
+    /** A group is in progress because someone else had started one of its reports. */
+    startedByAnother: z.boolean(),
     /** How many of a completion's photos were taken before the work. */
     beforeCount: z.number()
   })
@@ -133,6 +135,8 @@ export const ticket = ticketSummary.extend({
   entryHours: z.object({ from: z.string(), to: z.string() }).nullable(),
   waitingUntil: maybeText,
   parentTitle: maybeText,
+  /** The work was started by someone else, and its new holder has yet to do anything. */
+  isHandedOver: z.boolean(),
   events: z.array(ticketEvent),
   photos: z.array(ticketPhoto),
   partsCost: z.number().optional(),

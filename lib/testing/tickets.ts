@@ -32,6 +32,7 @@ export const ticketWith = (fields = {}) => ({
   rating: null,
   parentId: null,
   parentTitle: null,
+  isHandedOver: false,
   reportCount: 0,
   followUpId: null,
   followUpOfId: null,

@@ -9,11 +9,12 @@ import { formatNearDay, formatTimeOfDay } from '@/utils/time'
 
 import { namesAmong } from './readers'
 
-/** "40 min", "1 h 20 min", "5 h", "3 days", each to the nearest. */
+/** "40 min", "3 h 35 min", "5 h", "3 days", each to the nearest. */
 function formatSpan(span: number): string {
   const minutes = Math.max(1, Math.round(span / MINUTE))
   if (minutes < 60) return `${minutes} min`
-  if (minutes > 60 && minutes < 120) return `1 h ${minutes - 60} min`
+  const inFives = Math.round(minutes / 5) * 5
+  if (inFives < 240 && inFives % 60) return `${Math.floor(inFives / 60)} h ${inFives % 60} min`
   const hours = Math.round(span / HOUR)
   return hours < 48 ? `${hours} h` : plural(Math.round(span / DAY), 'day')
 }
@@ -51,14 +52,6 @@ export function holdUpPhrase(ticket: HeldUp, role: Role, until?: string | null):
   return holdUpLabel(waitingOn, until, waitingOn === role ? 'you' : residents)
 }
 
-/** A started job that changes hands is not being worked on until its new holder does something. */
-function isJustHandedOver({ events, assigneeId }: Ticket): boolean {
-  const latest = events.findLast(
-    ({ kind, actorId }) => kind === 'reassigned' || kind === 'status' || actorId === assigneeId
-  )
-  return latest?.kind === 'reassigned'
-}
-
 /** Where the ticket stands, in a line. */
 export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): string {
   const isMine = ticket.assigneeId === me.id
@@ -66,7 +59,7 @@ export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): 
   return {
     submitted: me.role === 'owner' ? 'Nobody is on this yet' : 'Sent to the owner',
     assigned: `Assigned to ${name}`,
-    in_progress: isJustHandedOver(ticket)
+    in_progress: ticket.isHandedOver
       ? `Handed over to ${name}`
       : `${isMine ? 'You are' : `${name} is`} working on it`,
     completed: `Fixed by ${name}`,

@@ -55,6 +55,8 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
   const holdUp = holdUpPhrase(ticket, me.role, waitingUntil)
   const { icon, tone } = STATUS_LOOKS[status]
   const lastMove = events.findLast(({ kind }) => kind === 'status' || kind === 'reassigned')
+  // A group has waited since its first report.
+  const since = status === 'submitted' || !lastMove ? ticket.createdAt : lastMove.at
   return (
     <View className="gap-3 rounded-2xl border border-line p-3">
       <View className="flex-row items-center gap-3">
@@ -63,7 +65,7 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
           <Text variant="strong" role="status">
             {standingPhrase(ticket, me)}
           </Text>
-          {lastMove && <Text variant="detail">{formatMoment(lastMove.at, now)}</Text>}
+          <Text variant="detail">{formatMoment(since, now)}</Text>
         </View>
       </View>
       {status === 'cancelled' ? (

@@ -30,6 +30,7 @@ export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElemen
     <ReasonSheet
       {...sheet}
       danger
+      draftKey={`ticket-cancel:${id}`}
       title={`Cancel #${number}?`}
       subtitle={consequence}
       presets={isOwner ? OWNERS_REASONS : TENANTS_REASONS}

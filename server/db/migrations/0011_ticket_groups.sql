@@ -92,6 +92,7 @@ select parent.id as group_id, report.category, report.urgency, report.created_at
 from tickets report
 join tickets parent on parent.id = coalesce(report.parent_id, report.cancelled_from_id)
 left join joins on joins.ticket_id = report.id;
+create index on members (group_id);
 analyze members;
 
 -- A ticket's first due time was not kept. The notice that it had passed tells which one it was.

@@ -42,6 +42,13 @@ const teamColumn = sql<
           (select name from users where id = child.tenant_id) as "tenantName"
         from tickets child where parent_id = tickets.id) report))`
 
+/** A report goes by its group's timeline. */
+const isHandedOverColumn = sql<boolean>`tickets.status = 'in_progress' and (
+  select kind = 'reassigned' or details -> 'startedByAnother' is not null from ticket_events
+  where ticket_id = coalesce(tickets.parent_id, tickets.id) and not private
+    and (kind in ('status', 'reassigned') or actor_id = tickets.assignee_id)
+  order by sequence desc limit 1) is true`
+
 const detail = builtForEachRole((db, isVisible, role) => {
   const { address, area, city, postalCode, lat, lng } = properties
   const { ownerId, entryPermission, entryFrom, entryTo, waitingUntil } = tickets
@@ -57,6 +64,7 @@ const detail = builtForEachRole((db, isVisible, role) => {
       parentTitle: sql<
         string | null
       >`(select title from tickets parent where id = tickets.parent_id)`,
+      isHandedOver: isHandedOverColumn,
       events: timelineColumn(role !== 'tenant'),
       team: role === 'tenant' ? sql<null>`null` : teamColumn
     })

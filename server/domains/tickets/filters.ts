@@ -44,9 +44,18 @@ function hasText(role: Role, isIn: (folded: SQL) => SQL): SQL {
 }
 
 function searchCondition(role: Role, name: string): SQL {
-  if (name !== 'digits') return hasText(role, (text) => sql`strpos(${text}, ${given(name)}) > 0`)
-  const hasDigits = (text: SQL): SQL => sql`${text} ~ ${given(name)}`
-  return sql`(${hasDigits(sql`${tickets.number}::text`)} or ${hasText(role, hasDigits)})`
+  const typed = sql`${given(name)}::text`
+  const contains = (text: SQL): SQL => sql`strpos(${text}, ${typed}) > 0`
+  const isNumbered = sql`${tickets.number}::text = ${typed}`
+  if (name === 'shortNumber') {
+    const whole = sql`'(^|[^0-9])' || ${typed} || '([^0-9]|$)'`
+    return sql`(${isNumbered} or ${hasText(role, (text) => sql`(${contains(text)} and ${text} ~ (${whole}))`)})`
+  }
+  if (name === 'longNumber') {
+    // It may have been written in groups, as phone numbers are.
+    return sql`(${isNumbered} or ${hasText(role, (text) => contains(sql`replace(${text}, ' ', '')`))})`
+  }
+  return hasText(role, contains)
 }
 
 const folding = builtOnce((db) =>
@@ -62,9 +71,7 @@ async function searchFor(ctx: Context, typed: string): Promise<Filters> {
   const [, ticketNumber] = /^#\s*(\d{1,9})$/.exec(folded) ?? []
   if (ticketNumber) return { ticketNumber }
   if (/^\d+$/.test(folded)) {
-    // A long number may have been written in groups, as phone numbers are.
-    const isLong = folded.length >= MIN_PARTIAL_DIGITS
-    return { digits: isLong ? [...folded].join(' ?') : `(^|[^0-9])${folded}([^0-9]|$)` }
+    return { [folded.length < MIN_PARTIAL_DIGITS ? 'shortNumber' : 'longNumber']: folded }
   }
   const words = folded.split(/\s+/).slice(0, MAX_SEARCH_WORDS)
   return Object.fromEntries(words.map((word, index) => [`word${index}`, word]))
@@ -89,7 +96,9 @@ export const choiceOf = ({ status, overdue }: TicketQuery): Filters => ({
 
 /** The owner and staff see a group as its one ticket, but a search also finds the reports in it. */
 export function matching(role: Role, filters: Filters): SQL | undefined {
-  const isSearch = ['ticketNumber', 'digits', 'word0'].some((name) => name in filters)
+  const isSearch = ['ticketNumber', 'shortNumber', 'longNumber', 'word0'].some(
+    (name) => name in filters
+  )
   return and(
     visibility(role),
     role === 'tenant' || isSearch ? undefined : isNull(tickets.parentId),

@@ -47,9 +47,9 @@ async function advanceTo(
     assigneeId && !parent.assigneeId
       ? await record(tx, owner, parent, assignStep(parent, await personWithId(tx, assigneeId), now))
       : parent
-  return status === 'in_progress' && assigned.status !== status
-    ? record(tx, owner, assigned, moveStep(status, now))
-    : assigned
+  if (status !== 'in_progress' || assigned.status === status) return assigned
+  const details = assigned.assigneeId === assigneeId ? {} : { startedByAnother: true }
+  return record(tx, owner, assigned, { ...moveStep(status, now), details })
 }
 
 /** Takes over a repair time and a hold-up that the reports bring. */

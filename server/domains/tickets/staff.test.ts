@@ -71,6 +71,24 @@ describe('a staff member', () => {
     ])
   })
 
+  test.each(['a reassignment', 'grouping'])(
+    'who gets started work through %s is not said to be on it until they act',
+    async (how) => {
+      const started = await act(plumber, await task(), 'status', { status: 'in_progress' })
+      const group = (ticket, under) =>
+        owner.post('/tickets/group', { ticketIds: [ticket.id], ...under })
+      const job = how === 'grouping' ? await group(await report(), { title: 'Pump' }) : started
+      await act(owner, job, 'assign', { assigneeId: electrician.id })
+      if (how === 'grouping') await group(started, { parentId: job.id })
+      const isHandedOver = async () => (await tenant.get(`/tickets/${started.id}`)).isHandedOver
+
+      await act(owner, job, 'notes', { note: 'Suresh will finish it' })
+      expect([started.isHandedOver, await isHandedOver()]).toEqual([false, true])
+      await act(electrician, job, 'notes', { note: 'On my way' })
+      expect(await isHandedOver()).toBe(false)
+    }
+  )
+
   test('races a reassignment with a completion: exactly one of them happens', async () => {
     for (let round = 0; round < 10; round++) {
       const ticket = await act(plumber, await task(), 'status', { status: 'in_progress' })
