@@ -11,6 +11,7 @@ import { useDraft } from '@/hooks/common/useDraft'
 import { useNow } from '@/hooks/common/useNow'
 import { useRefusalInView } from '@/hooks/common/useRefusalInView'
 import { useSetTicketHoldUpMutation } from '@/lib/api/tickets'
+import { readDraft } from '@/lib/offline/drafts'
 
 import { useEdits } from './useEdits'
 
@@ -68,12 +69,11 @@ export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>
     else keepDraft(next)
   }
 
-  const send = (change: Omit<Parameters<typeof setHoldUp>[0], 'id'>): Promise<void> =>
-    edits.save(
-      setHoldUp({ id, note, ...change })
-        .unwrap()
-        .then(dropDraft)
-    )
+  async function send(change: Omit<Parameters<typeof setHoldUp>[0], 'id'>): Promise<void> {
+    await edits.save(setHoldUp({ id, note, ...change }))
+    // The answer can come late, after something new has been written.
+    if (readDraft<Values>(draftKey)?.note === note) dropDraft()
+  }
 
   function save(): unknown {
     if (!lacksResident)

@@ -52,8 +52,8 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
       const [beforePhotos, photos] = await Promise.all([before.upload(), after.upload()])
       const done = { id, note: values.note, ...costsOf(values), beforePhotos, photos }
       await (byMyself ? fixMyself(done) : changeStatus({ ...done, status: 'completed' })).unwrap()
-      before.clear()
-      after.clear()
+      before.clearSent()
+      after.clearSent()
       toast.success(`#${number} completed`)
       goBack()
     }

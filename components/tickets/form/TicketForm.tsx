@@ -48,7 +48,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
     draftKey: DRAFT,
     async onSubmit(values): Promise<void> {
       const ticket = await create({ ...values, photos: await photos.upload() }).unwrap()
-      photos.clear()
+      photos.clearSent()
       toast.success(`Ticket #${ticket.number} ${isTenant ? 'sent to the owner' : 'created'}`)
       replaceLink(ticketLink(ticket.id))
     }

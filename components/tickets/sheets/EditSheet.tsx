@@ -21,6 +21,7 @@ export function EditSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
     schema: ticketEdit,
     defaultValues: { category, room: room ?? '' },
     editsRecord: true,
+    visible: sheet.visible,
     draftKey,
     async onSubmit(_values, changes): Promise<void> {
       await editTicket({ id, ...changes }).unwrap()

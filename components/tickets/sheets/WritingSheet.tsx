@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty'
 import type { ReactElement, ReactNode } from 'react'
 
 import { Button } from '@/components/common/Button'
@@ -10,6 +11,7 @@ import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
 import { isBlank } from '@/contract/typed'
 import { useDraft } from '@/hooks/common/useDraft'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
+import { readDraft } from '@/lib/offline/drafts'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
 
 import type { Showing } from './types'
@@ -31,6 +33,7 @@ interface Props extends Showing {
   mayBeEmpty?: boolean
   sendLabel: string
   onSend: (writing: Writing) => Promise<unknown>
+  /** Called once nothing is left of the draft, whether it was sent or thrown away. */
   onDiscard?: () => void
   /** Stands above the words. */
   children?: ReactNode
@@ -50,7 +53,7 @@ export function WritingSheet({
 }: Props): ReactElement {
   const [note, setNote, discardNote] = useDraft(draftKey, '')
   const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
-  const isEmpty = isBlank(note) && photos.photos.length === 0
+  const hasNothing = isBlank(note) && photos.photos.length === 0
 
   function discard(): void {
     discardNote()
@@ -60,8 +63,13 @@ export function WritingSheet({
 
   async function send(): Promise<void> {
     await onSend({ note, photos: await photos.upload() })
+    photos.clearSent()
+    // The answer can come late, after something new has been written.
+    if ((readDraft(draftKey) ?? '') !== note) return
+    discardNote()
+    if (!isEmpty(readDraft(photoDraftKey(draftKey)))) return
     sheet.onClose()
-    discard()
+    onDiscard?.()
   }
 
   /** A preset stands in for another preset, but never for what someone has typed. */
@@ -73,7 +81,12 @@ export function WritingSheet({
       {...sheet}
       offlineReason="Reconnect to send this. What you write is kept."
       footer={
-        <Button needsNetwork label={sendLabel} disabled={isEmpty && !mayBeEmpty} onPress={send} />
+        <Button
+          needsNetwork
+          label={sendLabel}
+          disabled={hasNothing && !mayBeEmpty}
+          onPress={send}
+        />
       }>
       <RestoredDraft draftKeys={[draftKey, photoDraftKey(draftKey)]} onDiscard={discard} />
       {children}
