@@ -126,7 +126,7 @@ export function useListingEditor(listing?: Property): ListingEditor {
     const { id, pinWarning } = await (listing
       ? change(listing, values, changes)
       : add(asShown(values)))
-    photos.clear()
+    photos.clearSent()
     const isPublished = values.status === 'available' && listing?.status !== 'available'
     if (pinWarning) warnOfPin(id, pinWarning)
     else toast.success(isPublished ? 'Your listing is live' : 'Listing saved')
