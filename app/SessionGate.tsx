@@ -8,12 +8,12 @@ import { useMeQuery } from '@/lib/api/account'
 import { followChanges } from '@/lib/liveUpdates'
 import { signOut } from '@/lib/session/lifecycle'
 
-import { ProvePhoneScreen } from './(auth)/ProvePhoneScreen'
 import { SignInScreen } from './(auth)/SignInScreen'
 import { later } from './later'
 import { RoleNavigator } from './navigation/RoleNavigator'
 
 const OnboardingScreen = later('OnboardingScreen')
+const ProvePhoneScreen = later('ProvePhoneScreen')
 
 // Reading the account again must not render every open screen again.
 const RoleScreens = memo(RoleNavigator)

@@ -44,10 +44,13 @@ it.each(['1.5', '1 2', '-3', '2²', '12 beds', '', 1.5])(
   }
 )
 
-it.each([...MARKS, ' \u200D \u3164'])('takes %j alone as blank', (typed) => {
-  expect(personName.safeParse(typed).error?.issues[0].message).toBe('Enter a name')
-  expect(optionalText(80).parse(typed)).toBeNull()
-})
+it.each([...MARKS, ' \u200D \u3164', '\u{E0020}\u{E0100}\u17B4\u0007'])(
+  'takes %j alone as blank',
+  (typed) => {
+    expect(personName.safeParse(typed).error?.issues[0].message).toBe('Enter a name')
+    expect(optionalText(80).parse(typed)).toBeNull()
+  }
+)
 
 it.each(['र्\u200Dया', 'അവന്\u200D', '👩\u200D🔧 ४'])('keeps the name %j as written', (name) => {
   expect(personName.parse(` ${name} `)).toBe(name)

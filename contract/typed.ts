@@ -1,7 +1,8 @@
 // What keyboards and pastes leave in text: joiners, direction marks, variation selectors, fillers.
 const INVISIBLE =
-  /[\u00AD\u034F\u061C\u115F\u1160\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0]/g
+  /[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0\u{E0000}-\u{E0FFF}]/gu
 
+const ONLY_SPACES_AND_CONTROLS = /^[\s\u0001-\u001F\u007F-\u009F]*$/
 const DASHES = /[\u2010-\u2015\u2212]/g
 const FULL_WIDTH = /[\uFF01-\uFF5E]/g
 
@@ -42,4 +43,5 @@ export function parseCount(typed: string): number | null {
 }
 
 /** True when the text would show nothing. */
-export const isBlank = (typed: string): boolean => typed.replace(INVISIBLE, '').trim() === ''
+export const isBlank = (typed: string): boolean =>
+  ONLY_SPACES_AND_CONTROLS.test(typed.replace(INVISIBLE, ''))

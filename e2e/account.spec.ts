@@ -97,10 +97,12 @@ test('a newcomer signs up by e-mail, proves a phone, changes their details and d
   await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible()
 })
 
-test('a phone user who tries their e-mail ends up in their one account', async ({
+test('a phone user who tries their e-mail ends up in their one account, though the reply is lost', async ({
   server,
-  openApp
+  openApp,
+  allowedErrors
 }) => {
+  allowedErrors.push(/ERR_CONNECTION_RESET/)
   const tenant = await server.person('tenant')
   const page = await openApp(null)
   await page.getByLabel('Phone or e-mail').fill('asha@example.com')
@@ -114,10 +116,14 @@ test('a phone user who tries their e-mail ends up in their one account', async (
   await page.getByLabel('Full name').fill('Asha Again')
   await page.getByLabel('Phone number').fill(tenant.phone)
   await button(page, 'Continue').click()
+  await page.route('**/me/contacts/verify', (route) =>
+    route.fetch().then(() => route.abort('connectionreset'))
+  )
   await code(page).fill('000000')
 
   await expect(page.getByText('You already had an account')).toBeVisible()
   await expect(tab(page, 'Explore')).toBeVisible()
+  await expect(button(page, 'Retry')).toBeHidden()
   await reloadUntilLive(page)
   await tab(page, 'Profile').click()
   await expect(button(page, /^Name/)).toContainText(tenant.name)

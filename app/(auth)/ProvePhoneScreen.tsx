@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen'
 import { useMe } from '@/hooks/common/useMe'
 import { useOnboarding } from '@/lib/api/account'
 
-export function ProvePhoneScreen(): ReactElement {
+export default function ProvePhoneScreen(): ReactElement {
   const [, onboarding] = useOnboarding()
   return (
     <Screen className="px-5 pt-8">

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 
 import { requestContactCode } from '@/contract/accounts'
+import { useMe } from '@/hooks/common/useMe'
 import { useVerifyContactMutation } from '@/lib/api/account'
 import { call } from '@/lib/api/call'
+import { currentCredentials } from '@/lib/session/credentials'
 import { withDeviceKey } from '@/lib/session/deviceKey'
 
 import { ContactProof } from './ContactProof'
@@ -17,9 +19,13 @@ interface Props {
 
 /** Adds a phone or e-mail to the signed-in account, or replaces the one it has. */
 export function AddContact({ onAdded, ...proof }: Props): ReactElement {
+  const { id } = useMe()
   const [verifyContact] = useVerifyContactMutation()
   async function verify(identifier: string, code: string): Promise<void> {
-    await verifyContact(await withDeviceKey({ identifier, code })).unwrap()
+    const { error } = await verifyContact(await withDeviceKey({ identifier, code }))
+    // The sign-in has passed to the number's own account, which cuts this call short.
+    if (currentCredentials()?.userId !== id) return
+    if (error) throw error
     onAdded?.()
   }
   return (

@@ -36,24 +36,23 @@ export function ContactProof({
   verify,
   children
 }: Props): ReactElement {
-  const proving = useAppSelector(({ session: { proving } }) =>
-    proving?.kind === kind ? proving : undefined
-  )
   const [openedAt] = useState(Date.now)
-  const sentAt =
-    proving?.sentAt && proving.sentAt > openedAt - RESUMES_WITHIN ? proving.sentAt : null
+  const proving = useAppSelector(({ session: { proving } }) =>
+    proving?.kind === kind && proving.sentAt > openedAt - RESUMES_WITHIN ? proving : undefined
+  )
+  const awaitsCode = !!proving && !proving.isBeingChanged
 
   const changeContact = (): void =>
-    void store.dispatch(provingChanged(proving && { ...proving, sentAt: null }))
+    void store.dispatch(provingChanged(proving && { ...proving, isBeingChanged: true }))
   const onBackPress = useEffectEvent(() => {
     changeContact()
     return true
   })
   useEffect(() => {
-    if (!sentAt || Platform.OS !== 'android') return
+    if (!awaitsCode || Platform.OS !== 'android') return
     const listener = BackHandler.addEventListener('hardwareBackPress', () => onBackPress())
     return () => listener.remove()
-  }, [sentAt])
+  }, [awaitsCode])
 
   async function send(identifier: string): Promise<void> {
     await request(identifier)
@@ -65,11 +64,11 @@ export function ContactProof({
     store.dispatch(provingChanged())
   }
 
-  if (proving && sentAt) {
+  if (awaitsCode) {
     return (
       <CodeStep
         sentTo={formatContact(proving.identifier)}
-        sentAt={sentAt}
+        sentAt={proving.sentAt}
         onVerify={(code) => enterCode(proving.identifier, code)}
         onResend={() => send(proving.identifier)}
         onChangeContact={changeContact}

@@ -128,6 +128,7 @@ export async function signIn(identifier: string, code: string): Promise<void> {
  * the phone of a finished one, and the sign-in has passed to that.
  */
 export async function keepUser(user: User): Promise<void> {
+  isDeletionUnanswered = false
   const credentials = currentCredentials()
   if (!credentials || credentials.userId === user.id) return void store.dispatch(userRead(user))
   await keepCredentials(user.id, credentials)

@@ -6,8 +6,9 @@ import type { User } from '@/contract/accounts'
 export interface ContactBeingProven {
   kind: 'either' | 'phone' | 'email'
   identifier: string
-  /** Null once they have gone back to change it. */
-  sentAt: number | null
+  sentAt: number
+  /** They have gone back from the code to change it. */
+  isBeingChanged?: true
 }
 
 interface SessionState {

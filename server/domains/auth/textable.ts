@@ -14,15 +14,17 @@ function isTextable(e164: string): boolean {
   return type ? TEXTABLE_TYPES.includes(type) : INDIAN_MOBILE.test(e164) || !e164.startsWith('+91')
 }
 
-/**
- * Refuses landlines, toll-free and premium numbers. Their tables would swell the app, so the server
- * alone checks. A number that an account has proven does receive texts, whatever the tables say.
- */
+/** Refuses landlines and toll-free numbers. Their tables would swell the app, so it is done here. */
+export function assertIsMobile(field: string, e164: string): void {
+  if (isTextable(e164)) return
+  throw invalid(field, 'Enter a mobile number. A landline or toll-free number cannot get a text.')
+}
+
+/** A number that an account has proven does receive texts, whatever the tables say. */
 export async function assertCanReceiveTexts(
   ctx: Context,
   field: string,
   e164: string
 ): Promise<void> {
-  if (isTextable(e164) || (await holderOf(ctx, e164))) return
-  throw invalid(field, 'Enter a mobile number. A landline or toll-free number cannot get a text.')
+  if (!isTextable(e164) && !(await holderOf(ctx, e164))) assertIsMobile(field, e164)
 }
