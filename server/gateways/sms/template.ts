@@ -1,0 +1,36 @@
+const PLACEHOLDER = /\{([a-z_]+)\}/gi
+
+export const placeholdersIn = (template: string): string[] =>
+  Array.from(template.matchAll(PLACEHOLDER), ([, name]) => name as string)
+
+export const fill = (
+  template: string,
+  values: Record<string, string>,
+  escape: (value: string) => string = String
+): string => template.replace(PLACEHOLDER, (_, name: string) => escape(values[name] ?? ''))
+
+export const INDIA = '+91'
+
+/** What `SMS_URL` and `SMS_BODY` can name. `to` is an E.164 number. */
+export const valuesOf = (to: string, code: string, wording: string): Record<string, string> => ({
+  to,
+  digits: to.slice(1),
+  national: to.slice(INDIA.length),
+  code,
+  text: fill(wording, { code })
+})
+
+const inJsonString = (value: string): string => JSON.stringify(value).slice(1, -1)
+
+const BODY_ESCAPES: Record<string, (value: string) => string> = {
+  'application/json': inJsonString,
+  'application/x-www-form-urlencoded': encodeURIComponent
+}
+
+export const BODY_TYPES = Object.keys(BODY_ESCAPES)
+
+export const bodyTypeOf = (headers: Headers): string =>
+  (headers.get('content-type') ?? 'application/json').replace(/\s*;.*/, '').toLowerCase()
+
+export const fillBody = (template: string, values: Record<string, string>, type: string): string =>
+  fill(template, values, BODY_ESCAPES[type])
