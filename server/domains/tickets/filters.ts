@@ -13,6 +13,8 @@ import { visibility } from './access'
 const MAX_SEARCH_WORDS = 8
 /** A shorter number is likely a room, and 20 should not find 204. */
 const MIN_PARTIAL_DIGITS = 4
+/** The marks in "tap,sink" and "tap/sink", but not those in "2,400" and "A/C". */
+const BETWEEN_WORDS = /(?<=[\p{L}\p{M}]{2})[,;/]/gu
 
 const { placeholder: given } = sql
 
@@ -67,7 +69,8 @@ const folding = builtOnce((db) =>
 
 /** "#12" is a ticket's number, and "12" that or a number in its text. Otherwise each word must match. */
 async function searchFor(ctx: Context, typed: string): Promise<Filters> {
-  const folded = onlyRow(await folding(ctx.db).execute({ typed })).folded.trim()
+  const spaced = { typed: typed.replace(BETWEEN_WORDS, ' ') }
+  const folded = onlyRow(await folding(ctx.db).execute(spaced)).folded.trim()
   const [, ticketNumber] = /^#\s*(\d{1,9})$/.exec(folded) ?? []
   if (ticketNumber) return { ticketNumber }
   if (/^\d+$/.test(folded)) {

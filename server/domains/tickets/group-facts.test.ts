@@ -80,7 +80,7 @@ describe('a group’s urgency', () => {
     expect((await inboxOf(owner)).at(-1).title).toBe('Overdue: Plumbing #2')
   })
 
-  test('stays where the owner put it when milder reports come and go', async () => {
+  test('stays where the owner put it when reports come and go', async () => {
     const parent = await group([await report({ urgency: 'emergency' })])
     const decided = { urgency: 'low', dueAt: inHours(100) }
     await act(owner, parent, 'urgency', decided)
@@ -88,6 +88,11 @@ describe('a group’s urgency', () => {
     await group([mild], parent)
     await act(neighbour, parent, 'me-too')
     await act(owner, mild, 'ungroup')
+    expect(await read(parent)).toMatchObject(decided)
+
+    const mistake = await report()
+    expect((await group([mistake], parent)).dueAt).toBe(mistake.dueAt)
+    await act(owner, mistake, 'ungroup')
     expect(await read(parent)).toMatchObject(decided)
   })
 })
@@ -103,6 +108,10 @@ describe('a group’s category', () => {
     expect([atOnce, inTurn, tied].map(({ category }) => category)).toEqual(
       Array(3).fill('plumbing')
     )
+
+    const [mislabelled] = (await group([await other()])).reports
+    const { parentId } = await owner.patch(`/tickets/${mislabelled.id}`, { category: 'cleaning' })
+    expect((await read({ id: parentId })).category).toBe('cleaning')
 
     await owner.patch(`/tickets/${tied.id}`, { category: 'electrical' })
     expect((await group([await plumbing()], tied)).category).toBe('electrical')

@@ -7,6 +7,8 @@ import type { TicketRow } from '../../db/schema/tickets'
 // What a group takes from its reports.
 
 export type Facts = Pick<TicketRow, 'createdAt' | 'assignedAt' | 'category' | 'urgency' | 'dueAt'>
+/** `isPressing`: the owner grouped it after last setting the group's urgency or due time. */
+type Member = Facts & { isPressing: boolean }
 type Maybe<Value> = Value | null | undefined
 
 const earliest = (instants: Maybe<Date>[]): Date | undefined =>
@@ -36,7 +38,7 @@ export function combined(all: Facts[]): Facts {
   }
 }
 
-const categoryOf = (group: TicketRow, reports: Facts[]): Facts['category'] =>
+export const categoryOf = (group: TicketRow, reports: Facts[]): Facts['category'] =>
   group.chosenCategory ?? commonestCategory(reports) ?? group.category
 
 /** Only the newcomers press it, so that what the owner decided about the others stands. */
@@ -49,12 +51,13 @@ export const factsOnJoining = (group: TicketRow, joining: Facts[], earlier: Fact
 export function factsOnUngrouping(
   group: TicketRow,
   own: Pick<Facts, 'createdAt' | 'assignedAt'>,
-  left: Facts[]
+  left: Member[]
 ): Facts {
-  const needed = mostUrgent([group.chosenUrgency, ...left.map((each) => each.urgency)])
+  const pressing = left.filter((each) => each.isPressing)
+  const needed = mostUrgent([group.chosenUrgency, ...pressing.map((each) => each.urgency)])
   const urgency = needed && mostUrgent([needed, group.urgency]) !== needed ? needed : group.urgency
   const dueAt =
-    earliest([group.chosenDueAt, ...left.map((each) => each.dueAt)]) ??
+    earliest([group.chosenDueAt, ...pressing.map((each) => each.dueAt)]) ??
     dueTime(own.createdAt, urgency)
   return {
     ...combined([{ ...group, ...own }, ...left]),

@@ -8,7 +8,7 @@ import { builtOnce, onlyRow, preparedForId } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
-import { factsOnUngrouping, type Facts } from './group-facts'
+import { categoryOf, factsOnUngrouping, type Facts } from './group-facts'
 import { holdUpToShare } from './hold-ups'
 import { tellFormerAssignee, tellOfLostReports } from './notices'
 import { watchDueTime } from './overdue'
@@ -33,13 +33,18 @@ export const personWithId = async (tx: Context, id: string): Promise<Person> =>
   onlyRow(await people(tx, id))
 
 /** A cancelled report still tells how old and how urgent the fault is. */
-export const everyReportOf = preparedForId('every_report_of_group', (db, id) =>
-  db
-    .select()
+export const everyReportOf = preparedForId('every_report_of_group', (db, id) => {
+  const { createdAt, assignedAt, category, urgency, dueAt } = tickets
+  const isPressing = sql<boolean>`exists (
+    select from ticket_events where ticket_id = tickets.id and kind = 'grouped' and sequence > (
+      select coalesce(max(sequence), 0) from ticket_events
+      where ticket_id = ${id} and kind = 'triaged' and actor_id is not null))`
+  return db
+    .select({ createdAt, assignedAt, category, urgency, dueAt, isPressing })
     .from(tickets)
     .where(or(eq(tickets.parentId, id), eq(tickets.cancelledFromId, id)))
     .orderBy(tickets.number)
-)
+})
 
 const recount = builtOnce((db) => {
   const id = sql.placeholder('id')
@@ -68,6 +73,12 @@ export async function applyFacts(tx: Context, before: TicketRow, facts: Facts): 
   if (hasMoved) await watchDueTime(tx, group)
   if (hasMoved || group.urgency !== before.urgency) await record(tx, null, group, triageStep(group))
   return group
+}
+
+/** For a group one of whose reports has changed its category. */
+export async function retakeCategory(tx: Context, group: TicketRow): Promise<void> {
+  const category = categoryOf(group, await everyReportOf(tx, group.id))
+  await updateRow(tx.db, tickets, group.id, { category })
 }
 
 const ownPastOf = preparedForId('own_past_of_group', (db, id) => {

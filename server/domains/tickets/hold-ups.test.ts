@@ -92,6 +92,19 @@ describe('a group that waits on a resident', () => {
   })
 })
 
+test('a report that came in waiting on its resident still does once the group’s part has come', async () => {
+  const [mine, theirs] = [await report(), await report({}, neighbour)]
+  await act(owner, mine, 'waiting', { waitingOn: 'part' })
+  await act(owner, theirs, 'waiting', { waitingOn: 'tenant' })
+  const parent = await groupOf(mine, theirs)
+  expect(parent.waitingOn).toBe('part')
+  expect(await act(plumber, parent, 'waiting', { waitingOn: null })).toMatchObject({
+    waitingOn: 'tenant',
+    reports: [{ waitingOn: null }, { waitingOn: 'tenant' }]
+  })
+  expect(await allSeenBy(neighbour, theirs)).not.toContain('No longer')
+})
+
 test('a hold-up ends when work starts, on a group’s reports too', async () => {
   const mine = await report()
   const parent = await groupOf(mine)

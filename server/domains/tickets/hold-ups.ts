@@ -28,7 +28,7 @@ function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: HoldUpChan
 export const holdUpToShare = (group: TicketRow, report: TicketRow): HoldUpState | undefined =>
   group.waitingOn && group.waitingOn !== 'tenant' && !report.waitingOn ? group : undefined
 
-export async function changeHoldUp(
+async function changeHoldUp(
   tx: Context,
   actor: Actor,
   ticket: TicketRow,
@@ -38,11 +38,14 @@ export async function changeHoldUp(
   const next = { waitingOn, waitingUntil: (waitingOn && sent.waitingUntil) ?? null }
   const reports = ticket.reportCount ? await reportsUnder(tx, ticket.id) : []
   const [awaited, meant] = [awaitedAmong(reports), reportsMeant(reports, sent)]
-  const isSame = isSameHoldUp(ticket, next) && awaited.join() === meant.join()
+  // A report can have come into the group waiting on its resident, while the group waits on more.
+  const stillAwaited = [ticket.waitingOn, waitingOn].includes('tenant') ? [] : awaited
+  const isSame =
+    isSameHoldUp(ticket, next) && (waitingOn !== 'tenant' || awaited.join() === meant.join())
   if (isSame && !note) return
 
   const readers = holdUpReaders(ticket.waitingOn, waitingOn)
-  await record(tx, actor, ticket, {
+  const changed = await record(tx, actor, ticket, {
     ...holdUpStep(next, meant),
     note,
     privateNote: readers === 'team' && !!note,
@@ -51,11 +54,14 @@ export async function changeHoldUp(
 
   for (const report of reports) {
     const isBystander = readers === 'awaited' && !(waitingOn ? meant : awaited).includes(report.id)
-    const theirs = isBystander ? NO_HOLD_UP : next
+    const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NO_HOLD_UP : next
     const theirNote = isBystander || readers === 'team' ? null : note
     if (isSameHoldUp(report, theirs) && !theirNote) continue
     await follow(tx, actor, report, { ...holdUpStep(theirs), note: theirNote, quiet: isBystander })
   }
+
+  const remaining = reports.find(({ id }) => stillAwaited.includes(id))
+  if (remaining && !waitingOn) await record(tx, actor, changed, holdUpStep(remaining, stillAwaited))
 }
 
 export async function setHoldUp(

@@ -57,7 +57,10 @@ function household({ owner, tenant, neighbour, plumber, electrician, listing }) 
   function takeOut(report) {
     const group = report.parent
     report.parent = null
-    const left = [...reportsOf(group), ...(group.decided ? [group.decided] : [])]
+    const left = [
+      ...reportsOf(group).filter(({ presses }) => presses),
+      ...(group.decided ? [group.decided] : [])
+    ]
     const needed = highest(...left.map(({ urgency }) => urgency)) ?? group.urgency
     if (highest(needed, group.urgency) === group.urgency) group.urgency = needed
     const dueAt = min(left.map((each) => each.dueAt)) ?? usualDueAt(group.urgency, group.openedAt)
@@ -139,6 +142,7 @@ function household({ owner, tenant, neighbour, plumber, electrician, listing }) 
         effect() {
           if (ticket.dueAt < now()) ticket.missed.push(ticket.dueAt)
           Object.assign(ticket, decided, { decided })
+          for (const each of reportsOf(ticket)) each.presses = false
         }
       }
     },
@@ -188,7 +192,7 @@ function household({ owner, tenant, neighbour, plumber, electrician, listing }) 
     if (status !== 200) return
     const parent = existing ?? add(body, { ...kindOf(ticket), dueAt: ticket.dueAt })
     const furthest = ORDER[Math.max(ORDER.indexOf(parent.status), ORDER.indexOf(ticket.status))]
-    ticket.parent = parent
+    Object.assign(ticket, { parent, presses: true })
     change(parent, { status: furthest, assigneeId: parent.assigneeId ?? ticket.assigneeId })
     parent.urgency = highest(parent.urgency, ticket.urgency)
     parent.dueAt = Math.min(parent.dueAt, ticket.dueAt)

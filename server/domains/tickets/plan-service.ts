@@ -8,6 +8,7 @@ import { builtOnce, onlyRow } from '../../db/database'
 import { ticketEvents } from '../../db/schema/tickets'
 import { conflict, invalid } from '../../errors'
 import { insist, lockFor, lockTicket, type Viewer } from './access'
+import { retakeCategory } from './groups'
 import { isRepeat } from './opening'
 import { keepIfMissed, watchDueTime } from './overdue'
 import { repairTimeStep, triageStep } from './steps'
@@ -81,6 +82,9 @@ export async function edit(
   const chosen = !ticket.tenantId && details.category && { chosenCategory: category }
   const changes = { ...details, ...chosen, isRepeat: await isRepeat(tx, { ...ticket, ...details }) }
   await record(tx, owner, ticket, { kind: 'edited', changes, details, quiet: true })
+  if (ticket.parentId && details.category) {
+    await retakeCategory(tx, await lockTicket(tx, owner, ticket.parentId))
+  }
 }
 
 export async function scheduleRepair(

@@ -21,6 +21,7 @@ const SAME = [
   ['The Wi-Fi is down', 'wifi'],
   ['The wifi is down', 'Wi‑Fi'],
   ['The A.C. drips', 'A/C'],
+  ['The kitchen tap', 'tap,kitchen'],
   ['Near the CAFÉ', 'cafe'],
   ['दरवा\u091C\u093Cा', 'दरवा\u095Bा'],
   ['दरवा\u095Bा', 'दरवाजा'],
