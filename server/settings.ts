@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { smsSettings, type SmsSettings } from './gateways/sms/settings'
 import { required, secureUrl, urlWith, webUrl, wholeNumber, withoutEndSlash } from './setting-types'
 
 export { isLoopback } from './setting-types'
@@ -41,8 +42,6 @@ const real = common.extend({
   RAZORPAY_API_URL: secureUrl('').transform(withoutEndSlash).default('https://api.razorpay.com'),
   SMTP_URL: urlWith(['smtps://', 'smtp://'], 'the mail server that sends sign-in codes'),
   MAIL_FROM: required('the sender of those e-mails').includes('@', 'must hold an e-mail address'),
-  SMS_URL: secureUrl('the HTTP endpoint that sends sign-in codes by SMS'),
-  SMS_AUTHORIZATION: z.string().optional(),
   TRUSTED_PROXIES: z.string().default('loopback,uniquelocal'),
   REQUESTS_A_MINUTE: wholeNumber(1, 1e9).default(1200),
   LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info')
@@ -60,7 +59,7 @@ const withBucket = real.extend({
 })
 
 export type DemoSettings = z.output<typeof demoSettings>
-export type RealSettings = z.output<typeof withFolder | typeof withBucket>
+export type RealSettings = z.output<typeof withFolder | typeof withBucket> & SmsSettings
 export type Environment = Record<string, string | undefined>
 
 /** Names every fault at once, and never repeats a value, which may be a secret. */
@@ -73,4 +72,4 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, from: Enviro
 }
 
 export const readRealSettings = (from: Environment): RealSettings =>
-  readSettings<RealSettings>(from.S3_URL?.trim() ? withBucket : withFolder, from)
+  readSettings<RealSettings>(smsSettings.and(from.S3_URL?.trim() ? withBucket : withFolder), from)
