@@ -199,6 +199,19 @@ test('what is read offline counts as read at once, and reaches the server from a
   await waitFor(() => expect(readDraft('chat:read')).toEqual({}))
 })
 
+test.each([
+  ['not_found', {}],
+  ['server_error', { 'chat-1': { upTo: 1, unreadCleared: 0 } }]
+])('a read mark refused with %s leaves %j waiting', async (code, waiting) => {
+  serveThread().store('owner-1', { body: 'Hello' })
+  const refuse = jest.fn(() => ({ error: { code, message: 'No' } }))
+  server.onEvent(chatEvents.read, refuse)
+  await openThread()
+  await waitFor(() => expect(refuse).toHaveBeenCalled())
+  await act(async () => {})
+  expect(readDraft('chat:read')).toEqual(waiting)
+})
+
 test('what was missed arrives after a reconnect, and when a later message shows the gap', async () => {
   const thread = serveThread()
   thread.store('owner-1', { body: 'First' })

@@ -19,7 +19,7 @@ const Bookings = () => (
   />
 )
 
-const never = () => new Promise(() => {})
+const lost = () => Promise.reject(new TypeError())
 const dispatch = (action) => act(async () => void (await store.dispatch(action)))
 
 async function open(page, shown) {
@@ -59,7 +59,7 @@ it('says offline that it is empty, when nothing has changed since', async () => 
 
 it('does not say so once it has changed, nor after a restart', async () => {
   await open(pageWith(), 'No bookings')
-  server.on(listBookings, () => Promise.reject(new TypeError()))
+  server.on(listBookings, lost)
   server.on(cancelBooking, {})
   await dispatch(bookingsApi.endpoints.cancelBooking.initiate({ id: 'one' }))
   await screen.findByText('No connection')
@@ -69,14 +69,17 @@ it('does not say so once it has changed, nor after a restart', async () => {
 
 it('does not say so while a slow answer is awaited', async () => {
   await open(pageWith(), 'No bookings')
-  server.on(listBookings, never)
+  let answer
+  server.on(listBookings, () => new Promise((resolve) => (answer = resolve)))
   await dispatch(everythingChanged())
   await waitFor(() => expect(screen.queryByText('No bookings')).toBeNull())
+  await act(async () => answer(pageWith()))
+  await screen.findByText('No bookings')
 })
 
 it('shows offline that it goes on beyond the rows that are kept', async () => {
   await open(
-    ({ cursor }) => (cursor ? never() : { items: [{ id: 'first' }], nextCursor: 'more' }),
+    ({ cursor }) => (cursor ? lost() : { items: [{ id: 'first' }], nextCursor: 'more' }),
     'first'
   )
   await setNetwork(false)

@@ -29,7 +29,13 @@ interface Request {
   cursor?: string
 }
 
-type BaseQuery = BaseQueryFn<Request, unknown, ApiError>
+interface Answer {
+  data: unknown
+  /** Set when the server was not reached, and the data is the device's copy. */
+  meta?: { isCopy: true }
+}
+
+type BaseQuery = BaseQueryFn<Request, unknown, ApiError, object, Answer['meta']>
 type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>
 type Tag = Topic | { type: Topic; id: string }
 type CacheState = { api: { queries: Record<string, { data?: unknown } | undefined> } }
@@ -48,34 +54,34 @@ function showCopy({ endpoint, args, topics: follows }: Request, context: BaseQue
   context.dispatch(api.util.patchQueryData(context.endpoint as never, args as never, patches))
 }
 
-async function runQuery(request: Request, context: BaseQueryApi): Promise<unknown> {
+async function runQuery(request: Request, context: BaseQueryApi): Promise<Answer> {
   const { endpoint, args, topics: follows, cursor } = request
-  if (cursor) return send(endpoint, { ...(args as object), cursor })
+  if (cursor) return { data: await send(endpoint, { ...(args as object), cursor }) }
   endpointOfQuery.set(context.endpoint, endpoint)
   const onScreen = (context.getState() as CacheState).api.queries[context.queryCacheKey ?? '']?.data
   if (cursor === '' && !onScreen) showCopy(request, context)
   try {
-    return await readForCopy(endpoint, args, () => send(endpoint, args))
+    return { data: await readForCopy(endpoint, args, () => send(endpoint, args)) }
   } catch (error) {
     // With an error beside it, an empty list on screen would be taken for a stale one.
     const needsCopy = statusOf(error) === 0 && (!onScreen || isEmptyList(onScreen))
     const copy = needsCopy && copyWhenOffline(endpoint, args, follows)
     if (!copy) throw error
-    return copy
+    return { data: copy, meta: { isCopy: true } }
   }
 }
 
-const runMutation = (
-  { endpoint, args, topics: changes }: Request,
-  context: BaseQueryApi
-): Promise<unknown> =>
-  sendOnce(endpoint, args, context).finally(() =>
-    changes.forEach((topic) => noteChange({ topic, id: idIn(args) }))
-  )
+async function runMutation(request: Request, context: BaseQueryApi): Promise<Answer> {
+  const { endpoint, args, topics: changes } = request
+  try {
+    return { data: await sendOnce(endpoint, args, context) }
+  } finally {
+    for (const topic of changes) noteChange({ topic, id: idIn(args) })
+  }
+}
 
 const baseQuery: BaseQuery = (request, context) =>
-  (context.type === 'query' ? runQuery : runMutation)(request, context).then(
-    (data) => ({ data }),
+  (context.type === 'query' ? runQuery : runMutation)(request, context).catch(
     (error: ApiError) => ({ error })
   )
 

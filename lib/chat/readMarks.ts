@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp'
 import omit from 'lodash/omit'
 
 import type { Conversation } from '@/contract/chat'
-import { isGone } from '@/lib/api/errors'
+import { isTemporary, statusOf } from '@/lib/api/errors'
 import { isOnline } from '@/lib/offline/connectivity'
 import { readDraft, saveDraft } from '@/lib/offline/drafts'
 
@@ -21,11 +21,14 @@ const unsent = (): UnsentMarks => readDraft<UnsentMarks>(READ_MARKS_KEY) ?? {}
 export const unreadAfter = ({ unreadCount, lastMessage }: Conversation, upTo: number): number =>
   clamp((lastMessage?.position ?? 0) - upTo, 0, unreadCount)
 
+const isRefusedForGood = (error: unknown): boolean =>
+  !isTemporary(error) && ![401, 429].includes(statusOf(error) ?? 0)
+
 async function send(id: string): Promise<void> {
   const upTo = unsent()[id]?.upTo
   if (!upTo || sending.has(id) || !isOnline()) return
   sending.add(id)
-  const isSettled = await deliverReadMark(id, upTo).then(() => true, isGone)
+  const isSettled = await deliverReadMark(id, upTo).then(() => true, isRefusedForGood)
   sending.delete(id)
   if (!isSettled) return
   if (unsent()[id]?.upTo === upTo) saveDraft(READ_MARKS_KEY, omit(unsent(), id))

@@ -1,10 +1,11 @@
 import maxBy from 'lodash/maxBy'
 
-import { getBooking, listBookings } from '@/contract/bookings'
+import { getBooking, listBookings, type Booking } from '@/contract/bookings'
 import { getConversation, listConversations } from '@/contract/chat'
 import type { Endpoint, ResponseOf } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import type { Topic } from '@/contract/realtime'
+import { dayOf } from '@/contract/time'
 
 import { hasChangedSince, isFromEarlierRun } from './changes'
 import { copiedArgs, copyAsOf, readCopy } from './copies'
@@ -41,10 +42,22 @@ function newestCopy(endpoint: Endpoint, args: unknown): unknown {
   return maxBy([own, ...rows], 'asOf')?.answer
 }
 
+/** A stay becomes active by the calendar, of which an offline device hears nothing. */
+function hasStayBegun(endpoint: Endpoint, args: unknown): boolean {
+  if (endpoint !== listBookings || (args as { period?: string }).period !== 'active') return false
+  const upcoming = readCopy(listBookings, { period: 'upcoming' }) as Page<Booking> | undefined
+  const today = dayOf(Date.now())
+  return !!upcoming?.items.some(
+    ({ status, startDate }) => status === 'confirmed' && startDate <= today
+  )
+}
+
 /** Stale rows beat none, but an empty list that has since changed would tell a falsehood. */
 export function copyWhenOffline(endpoint: Endpoint, args: unknown, follows: Topic[]): unknown {
   const copy = newestCopy(endpoint, args)
-  return isEmptyList(copy) && hasChangedSince(copyAsOf(endpoint, args), follows) ? undefined : copy
+  if (!isEmptyList(copy)) return copy
+  const isStale = hasChangedSince(copyAsOf(endpoint, args), follows) || hasStayBegun(endpoint, args)
+  return isStale ? undefined : copy
 }
 
 /** Rows to show until a list's answer comes, unless this run has just seen them change. */
