@@ -25,6 +25,24 @@ it('describes every route in OpenAPI, from the schemas that validate it', async 
   expect(bodyOf('/media', 'multipart/form-data').required).toEqual(['file'])
 })
 
+it('names and tags each call, and describes its key, its failures and the webhook', async () => {
+  const { paths, components } = await server.anonymous.get('/openapi.json')
+  const operations = Object.values(paths).flatMap(Object.values)
+  expect(operations.filter(({ tags }) => tags?.length !== 1)).toEqual([])
+
+  const { operationId, tags, parameters, responses } = paths['/tickets/{id}/not-fixed'].post
+  expect([operationId, tags]).toEqual(['postTicketsByIdNotFixed', ['Tickets']])
+  expect(parameters).toContainEqual(
+    expect.objectContaining({ in: 'header', name: 'Idempotency-Key' })
+  )
+  expect(responses[200].content['application/json'].schema.$ref).toBe('#/components/schemas/Ticket')
+  expect(responses[503].$ref).toBe('#/components/responses/Unavailable')
+  expect(components.responses.Unavailable.headers).toHaveProperty('Retry-After')
+  expect(paths['/webhooks/razorpay'].post.parameters).toMatchObject([
+    { name: 'X-Razorpay-Signature', required: true }
+  ])
+})
+
 it('sends security headers with answers and refusals alike', async () => {
   for (const path of ['/health', '/me', '/nowhere']) {
     expect(Object.fromEntries((await server.anonymous.try.get(path)).headers)).toMatchObject({

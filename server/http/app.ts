@@ -1,15 +1,12 @@
-import fastifySwagger from '@fastify/swagger'
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply
 } from 'fastify'
-import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 
 import { MINUTE } from '@/contract/time'
-import { version } from '@/package.json'
 
 import type { Context } from '../context'
 import { invalidInput, notFound } from '../errors'
@@ -17,6 +14,7 @@ import { toApiError } from './failures'
 import type { Guard } from './guard'
 import { securityHeaders } from './headers'
 import { mount } from './mount'
+import { describeApi } from './openapi'
 import type { Domain } from './route'
 import { serveWebApp } from './web-app'
 
@@ -91,15 +89,7 @@ export async function buildApp(
   if (ctx.log.isLevelEnabled('info')) logRequests(app)
   speakZod(app)
 
-  await app.register(fastifySwagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Rental Booking Platform', version },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } }
-    },
-    transform: jsonSchemaTransform
-  })
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+  await describeApi(app, domains)
 
   for (const { routes, setUp } of domains) {
     await app.register(async (scope) => {

@@ -1,8 +1,6 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
-import { z } from 'zod'
 
 import { takesKey, type Endpoint } from '@/contract/endpoint'
-import { errorBody } from '@/contract/errors'
 
 import type { Caller, Context } from '../context'
 import type { Guard } from './guard'
@@ -15,29 +13,17 @@ declare module 'fastify' {
   }
 }
 
-// For OpenAPI alone: the route reads the file itself.
-const uploadBody = z.any().meta({
-  type: 'object',
-  required: ['file'],
-  properties: { file: { type: 'string', format: 'binary' } }
-})
-
-function schemaOf(endpoint: Endpoint): FastifySchema {
-  const { summary, access, params, query, body, response, creates, produces, uploads } = endpoint
+function schemaOf({ params, query, body, response, creates, produces }: Endpoint): FastifySchema {
   const success = produces ? { content: { [produces]: { schema: response } } } : response
   return {
-    summary,
-    description: `Open to: ${[access].flat().join(', ')}`,
-    security: access === 'public' ? [] : [{ accessToken: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    ...(uploads && { consumes: ['multipart/form-data'], body: uploadBody }),
-    response: { [creates ? 201 : 200]: success, '4xx': errorBody }
+    response: { [creates ? 201 : 200]: success }
   }
 }
 
-/** Adds a route with its sign-in guard, validation, idempotency and OpenAPI entry. */
+/** Adds a route with its sign-in guard, validation and idempotency. */
 export function mount(
   scope: FastifyInstance,
   base: Context,

@@ -1,0 +1,35 @@
+/** A call takes the first tag that its path matches. */
+export const tags = [
+  { name: 'Demo', paths: /^\/demo/, description: 'On a demo server only.' },
+  {
+    name: 'Visits',
+    paths: /visit|slot|agenda|availability/,
+    description: 'Requests to see a listing, and the times on offer.'
+  },
+  {
+    name: 'Tickets',
+    paths: /^\/(tickets|reports)/,
+    description: 'Maintenance tickets and their monthly report.'
+  },
+  {
+    name: 'Staff and residents',
+    paths: /staff|invitations|residents/,
+    description: 'The people whom an owner invites.'
+  },
+  {
+    name: 'Bookings',
+    paths: /booking|quote|payments|webhooks|income|occupancy/,
+    description: 'Holds, payments, refunds and income.'
+  },
+  { name: 'Listings', paths: /properties/, description: 'Search, and an owner’s own listings.' },
+  { name: 'Places', paths: /^\/(places|map)/, description: 'The place index and the map’s tiles.' },
+  { name: 'Chat', paths: /^\/conversations/, description: 'Conversations and their messages.' },
+  { name: 'Photos', paths: /^\/media/, description: 'Uploading and opening photos.' },
+  { name: 'Notifications', paths: /notifications|devices/, description: 'The in-app list.' },
+  {
+    name: 'System',
+    paths: /^\/(health|ready|me\/outcome)/,
+    description: 'The state of the server, or of one write.'
+  },
+  { name: 'Accounts', paths: /^\/(auth|me)/, description: 'Signing in, and the account.' }
+]
