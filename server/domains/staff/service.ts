@@ -9,6 +9,7 @@ import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
+import { assertIsMobile } from '../auth/textable'
 import { linkAbout } from '../erasure/notifications'
 import { lockPeople } from '../invitations/people'
 import type { Invitation } from '../invitations/queries'
@@ -21,6 +22,7 @@ export function invite(
   ownerId: string,
   invitee: z.output<typeof inviteStaff.body>
 ): Promise<Invitation> {
+  assertIsMobile('phone', invitee.phone)
   return inTransaction(ctx, async (tx) => {
     const [owner] = await lockPeople(tx, ownerId)
     const team = await staffOf(tx, ownerId)

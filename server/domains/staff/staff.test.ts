@@ -68,6 +68,7 @@ describe('an owner inviting staff', () => {
     const statusOf = async (phone) => (await owner.try.post('/staff', { phone, name: 'R' })).status
     expect(await statusOf(owner.phone)).toBe(400)
     expect(await statusOf('12345')).toBe(400)
+    expect(await statusOf('1800 425 3800')).toBe(400)
     expect(await statusOf(member.phone)).toBe(409)
 
     const phone = server.newPhone()
