@@ -121,7 +121,8 @@ export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
         <>
           {related?.status === 'confirmed' && (
             <Text variant="detail">
-              The visit confirmed for {dayAndTime(related.slotStart)} stands.
+              The visit confirmed for {dayAndTime(related.slotStart)}{' '}
+              {saysLet(reason) ? 'is cancelled too' : 'stands'}.
             </Text>
           )}
           {nextStep(reason)}

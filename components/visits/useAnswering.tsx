@@ -25,6 +25,8 @@ export function useAnswering(): Answering {
   const [confirmVisit] = useConfirmVisitMutation()
   const [doubt, setDoubt] = useState<{ visit: VisitSummary; start: string; warning: string }>()
   const [refused, setRefused] = useState<{ visit: VisitSummary; initialReason?: string }>()
+  // Each opening is a new sheet, so that times picked and then abandoned are never sent.
+  const [openings, setOpenings] = useState(0)
   const dialog = useDisclosure()
   const sheet = useDisclosure()
 
@@ -43,6 +45,7 @@ export function useAnswering(): Answering {
     },
     decline(visit, initialReason) {
       setRefused({ visit, initialReason })
+      setOpenings(openings + 1)
       sheet.open()
     },
     overlays: (
@@ -57,13 +60,7 @@ export function useAnswering(): Answering {
             onConfirm={() => send(doubt.visit, doubt.start)}
           />
         )}
-        {refused && (
-          <RefusalSheet
-            key={`${refused.visit.id}:${refused.visit.status}`}
-            {...sheet}
-            {...refused}
-          />
-        )}
+        {refused && <RefusalSheet key={openings} {...sheet} {...refused} />}
       </>
     )
   }

@@ -27,9 +27,9 @@ export const endingNames = Object.keys(endings) as [Ending, ...Ending[]]
 
 export const LET_REASON = 'It has been let'
 
-/** A refusal whose reason begins with these words is final: no other time would help. */
+/** A refusal whose reason holds these words is final: no other time would help. */
 export const saysLet = (reason: string | null | undefined): boolean =>
-  new RegExp(`^${LET_REASON}\\b`, 'i').test(reason?.trim() ?? '')
+  new RegExp(`\\b${LET_REASON}\\b`, 'i').test(reason ?? '')
 
 interface Ended {
   ending: Ending | null

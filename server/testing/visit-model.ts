@@ -129,8 +129,21 @@ export class VisitModel {
     return hadOffers ? 'offer ended with its visit' : undefined
   }
 
+  decline(visit, how) {
+    this.end(visit, 'declined', how)
+    const standing = this.relativesOf(visit).find(({ status }) => status === 'confirmed')
+    if (standing && !how.asksAgain) this.cancel(standing, how)
+  }
+
+  giveVerdict(visit) {
+    if (!visit.verdict) for (const move of this.relativesOf(visit)) move.offers = []
+    visit.verdict = true
+  }
+
   block(date) {
     this.blockedDay = date
+    for (const visit of this.visits)
+      visit.offers = visit.offers.filter((time) => this.areFree([time]))
     const lost = this.waiting().filter((visit) => this.lose(visit, (time) => dayOf(time) === date))
     return lost.length ? 'lost to a block' : undefined
   }

@@ -28,7 +28,7 @@ where visit.id = move.replaces_id and visit.confirmed_at is not null
 
 -- A home that has been let asks for no new time.
 update visits set other_times = '{}', listed_until = live_until
-where ending in ('declined', 'owner_cancelled') and reason ~* '^It has been let\M';
+where ending in ('declined', 'owner_cancelled') and reason ~* '\mIt has been let\M';
 
 -- Nor does a paused one.
 update visits set other_times = '{}', listed_until = live_until
@@ -42,7 +42,7 @@ with first_visits as (
     select earlier.live_until > visit.created_at - interval '14 days' and (
       earlier.status = 'pending' or earlier.ending in ('slot_lost', 'tenant_busy', 'expired')
       or (earlier.ending in ('declined', 'owner_cancelled')
-        and coalesce(earlier.reason, '') !~* '^It has been let\M'))
+        and coalesce(earlier.reason, '') !~* '\mIt has been let\M'))
     from visits earlier
     where earlier.tenant_id = visit.tenant_id and earlier.property_id = visit.property_id
       and earlier.sequence < visit.sequence
@@ -67,8 +67,8 @@ insert into visit_reviews (visit_id)
 select visits.id from visits join properties on properties.id = visits.property_id
 where visits.status = 'confirmed' and properties.status <> 'available';
 
--- Requests that wait at a paused listing or for a closed time are settled by a job, with notice.
+-- Requests at a paused listing, and requests and offers for a closed time, are settled by a job.
 insert into jobs (kind, payload, run_at)
 select 'visits.settle-requests', jsonb_build_object('ownerId', owner_id), min(created_at)
-from visits where status = 'pending'
+from visits where status = 'pending' or other_times <> '{}'
 group by owner_id;

@@ -8,17 +8,8 @@ import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
-import { takeSlot } from './settlement'
-import {
-  cameWithBackups,
-  closed,
-  confirmed,
-  ended,
-  isAmong,
-  isSameTime,
-  listedAfterLoss,
-  withEvent
-} from './states'
+import { narrowOffers, takeSlot } from './settlement'
+import { cameWithBackups, closed, confirmed, ended, isAmong, isSameTime } from './states'
 
 export const confirm = (
   ctx: Context,
@@ -77,7 +68,11 @@ export const decline = (
     const answered = { ...request, answeredAt: at }
     const visit = ended(answered, { kind: 'declined', by: 'owner', at, text, times })
     await saveVisits(tx, visit)
-    await notices.tell(tx, visit, ...notices.fellThrough(visit))
+    // A home that is let cannot be seen at the time that this request would have moved, either.
+    const relatives = saysLet(text) ? await relativesOf(tx, visit) : []
+    const standing = relatives.find(({ status }) => status === 'confirmed')
+    if (standing) await cancel(tx, owner, standing.id, { reason: text, otherTimes: [] })
+    else await notices.tell(tx, visit, ...notices.fellThrough(visit))
     return readVisit(tx, owner, id)
   })
 
@@ -121,18 +116,10 @@ export const withdrawOffer = (
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
     const was = await lockFor(tx, 'withdrawOffer', owner, id)
-    const at = tx.clock.now()
     const isMeant = (time: Date): boolean => !named || isSameTime(time, named)
-    const offered = was.otherTimes.filter((time) => time > at)
-    const times = offered.filter(isMeant)
-    if (times.length) {
-      const otherTimes = offered.filter((time) => !isMeant(time))
-      const visit = withEvent(
-        { ...was, otherTimes, listedUntil: listedAfterLoss(at, otherTimes) },
-        { kind: 'time_lost', by: 'owner', at, times }
-      )
+    const visit = await narrowOffers(tx, was, (time) => !isMeant(time))
+    if (visit) {
       await saveVisits(tx, visit)
-      await notices.tell(tx, visit, notices.offerWithdrawn(visit, times))
     } else {
       const held = (await relativesOf(tx, was)).find(({ status }) => status === 'confirmed')
       if (held?.replacesId === id && isMeant(held.slotStart)) {

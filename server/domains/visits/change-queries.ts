@@ -137,17 +137,20 @@ export async function upcomingOf(tx: Context, tenantId: string): Promise<NamedVi
   return rows.map((row) => asOf(row, now))
 }
 
-const requestsToOwner = builtOnce((db) =>
+// No choice or offer is still ahead 15 days after a visit's own time, which bounds the scan.
+const proposalsOfOwner = builtOnce((db) =>
   lockedVisits(
     db,
-    sql`${visits.ownerId} = ${placeholder('ownerId')} and ${visits.status} = 'pending'
-      and ${visits.liveUntil} > ${placeholder('now')}`
-  ).prepare('lock_waiting_requests')
+    sql`${visits.ownerId} = ${placeholder('ownerId')}
+      and ${visits.slotStart} > ${placeholder('now')}::timestamptz - interval '15 days'
+      and ${placeholder('now')}::timestamptz < any(${visits.choices} || ${visits.otherTimes})`
+  ).prepare('lock_requests_and_offers')
 )
 
-export async function lockWaitingRequests(tx: Context, ownerId: string): Promise<NamedVisit[]> {
+/** An owner's waiting requests, and the visits on which they have offered a time still ahead. */
+export async function lockRequestsAndOffers(tx: Context, ownerId: string): Promise<NamedVisit[]> {
   const now = tx.clock.now()
-  const rows = await requestsToOwner(tx.db).execute({ ownerId, now: now.toISOString() })
+  const rows = await proposalsOfOwner(tx.db).execute({ ownerId, now: now.toISOString() })
   return rows.map((row) => asOf(row, now))
 }
 

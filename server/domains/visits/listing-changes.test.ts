@@ -99,6 +99,15 @@ describe('a paid booking', () => {
     expect(await inDoubt()).toEqual([])
   })
 
+  it('lists a visit that is confirmed afterwards from an earlier offer', async () => {
+    const { owner, tenant, listing, at, ask, inDoubt } = await listingScene()
+    const offer = await ask(at('10:00'))
+    await owner.post(`/visits/${offer.id}/decline`, { reason: 'Away', otherTimes: [at('15:00')] })
+    await bookHome(await someone(), listing)
+    const { id } = await tenant.post(`/visits/${offer.id}/accept`, { slotStart: at('15:00') })
+    expect(await inDoubt()).toEqual([[id, 'booked']])
+  })
+
   it('of a PG lists them only when it takes the last bed', async () => {
     const { listing, at, book, inDoubt } = await listingScene({ type: 'pg', bedrooms: 2 })
     const { id } = await book(at('10:00'))

@@ -78,7 +78,7 @@ export async function followListingEdit(
   notices.announceSlots(tx, was.ownerId)
 }
 
-/** An upgrade from 0.2.0 schedules it for each owner with waiting requests. */
+/** An upgrade from 0.2.0 schedules it for each owner with requests or offers. */
 export const settleStoredRequests = job<{ ownerId: string }>(
   'visits.settle-requests',
   async (tx, { ownerId }) => {

@@ -132,7 +132,7 @@ async function play({ owner, tenants, listing, model }, { kinds, pick, slots, ro
     }
     case 'decline':
       return tried(post(owner, visit, kind, refusal), isWaiting(visit) && mayOffer, () =>
-        model.end(visit, 'declined', { asksAgain: !!roll, offers: offered })
+        model.decline(visit, { asksAgain: !!roll, offers: offered })
       )
     case 'cancel': {
       const isLive = model.liveOf(visit.tenant).includes(visit)
@@ -173,7 +173,7 @@ async function play({ owner, tenants, listing, model }, { kinds, pick, slots, ro
       return tried(
         post(visit.tenant, visit, 'feedback', { interested: true }),
         visit.status === 'done' && !visit.noShow,
-        () => void (visit.verdict = true)
+        () => model.giveVerdict(visit)
       )
   }
 }

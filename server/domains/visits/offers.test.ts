@@ -42,6 +42,21 @@ describe('an offer', () => {
     expect((await noticeKinds(tenant)).slice(2)).toEqual(['offer_withdrawn', 'offer_withdrawn'])
   })
 
+  it('ends with a verdict on the visit that it would have moved', async () => {
+    const { owner, tenant, at, visit, take } = await refusedMove()
+    server.clock.set(at('11:00'))
+    await tenant.post(`/visits/${visit.id}/feedback`, { interested: false })
+    expect(refusal(await take('15:00'))).toEqual([409, 'not_on_offer'])
+    expect((await owner.get(`/visits/${visit.id}`)).status).toBe('done')
+  })
+
+  it('is withdrawn, with notice, when its time is blocked', async () => {
+    const { owner, tenant, at, move } = await refusedMove()
+    await owner.patch('/me/availability', { blocks: [{ date: '2027-01-07', from: '16:00' }] })
+    expect((await tenant.get(`/visits/${move.id}`)).otherTimes).toEqual([at('15:00')])
+    expect((await noticeKinds(tenant)).at(-1)).toBe('offer_withdrawn')
+  })
+
   it('cannot be withdrawn once it is taken', async () => {
     const { at, take, withdraw } = await refusedMove()
     await take('15:00')
@@ -69,7 +84,7 @@ describe('an offer', () => {
 describe('“It has been let”', () => {
   it('invites no new request, from the visit or from its refused move', async () => {
     const { owner, tenant, visit, move } = await refusedMove()
-    await owner.post(`/visits/${visit.id}/cancel`, { reason: `${LET}, sorry` })
+    await owner.post(`/visits/${visit.id}/cancel`, { reason: 'Sorry, it has been let' })
     for (const { id } of [visit, move]) {
       expect(await tenant.get(`/visits/${id}`)).toMatchObject({
         needsNewTime: false,
@@ -78,7 +93,16 @@ describe('“It has been let”', () => {
       })
     }
     expect((await tenant.get('/me/agenda')).waitingCount).toBe(0)
-    expect((await visitNotices(tenant)).at(-1).body).toMatch(/“It has been let, sorry”$/)
+    expect((await visitNotices(tenant)).at(-1).body).toMatch(/“Sorry, it has been let”$/)
+  })
+
+  it('said of a move cancels its visit too, with one notice', async () => {
+    const { owner, tenant, at, book } = await visitScene(server)
+    const { id } = await book(at('10:00'))
+    const move = await tenant.post(`/visits/${id}/reschedule`, { slotStart: at('12:00') })
+    await owner.post(`/visits/${move.id}/decline`, { reason: LET })
+    expect(await tenant.get(`/visits/${id}`)).toMatchObject({ status: 'cancelled', reason: LET })
+    expect(await noticeKinds(tenant)).toEqual(['confirmed', 'cancelled'])
   })
 
   it('comes with no other times', async () => {

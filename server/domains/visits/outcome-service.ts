@@ -16,7 +16,7 @@ import { lockFor, type Party } from './guards'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
-import { feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
+import { closed, feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
 
 const remarkLimit: RateLimit = {
   name: 'visit-remarks',
@@ -33,10 +33,15 @@ const annotate = (
   action: VisitAction,
   user: Party,
   id: string,
-  remark: (visit: NamedVisit, at: Date) => Remark | undefined
+  remark: (
+    visit: NamedVisit,
+    at: Date,
+    tx: Context
+  ) => Remark | undefined | Promise<Remark | undefined>
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const [visit, ...told] = remark(await lockFor(tx, action, user, id), tx.clock.now()) ?? []
+    const was = await lockFor(tx, action, user, id)
+    const [visit, ...told] = (await remark(was, tx.clock.now(), tx)) ?? []
     if (visit) {
       await spend(tx, remarkLimit, user.id)
       await saveVisits(tx, visit)
@@ -84,17 +89,23 @@ export const retractNoShow = (ctx: Context, user: Party, id: string): Promise<Vi
     return readVisit(tx, user, id)
   })
 
+/** A verdict shows that the visit took place, so the times offered in its stead are not needed. */
 export const giveFeedback = (
   ctx: Context,
   tenant: Party,
   id: string,
   input: FeedbackInput
 ): Promise<VisitDetail> =>
-  annotate(ctx, 'feedback', tenant, id, (visit, at) => {
+  annotate(ctx, 'feedback', tenant, id, async (visit, at, tx) => {
     const { interested, reason: text } = input
     const earlier = feedbackOf(visit)
     const keepsReason = text === undefined || text === earlier?.reason
     if (earlier?.interested === interested && keepsReason) return undefined
+
+    const refusedMoves = (await relativesOf(tx, visit)).filter(
+      ({ ending, listedUntil }) => ending && listedUntil > at
+    )
+    await saveVisits(tx, ...refusedMoves.map((move) => closed(move, at)))
     const kind = interested ? 'interested' : 'not_interested'
     return [withEvent(visit, { kind, by: 'tenant', at, text }), notices.feedback(visit, input)]
   })

@@ -19,6 +19,7 @@ import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './
 import { lastVisitAt } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
+import { reviewTakenOffer } from './review-service'
 import { takeSlot } from './settlement'
 import { closed, confirmed, ended, isAmong, newVisit, waitingOn, withEvent } from './states'
 
@@ -186,5 +187,6 @@ export const acceptOffer = (
     await takeSlot(tx, visit, diary)
     await addVisit(tx, visit)
     await notices.tell(tx, visit, notices.booked(visit, 'They took a time that you offered.'))
+    await reviewTakenOffer(tx, visit, offer.liveUntil)
     return readVisit(tx, tenant, visit.id)
   })

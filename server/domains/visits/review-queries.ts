@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Json } from '@/contract/endpoint'
 import type { VisitReview } from '@/contract/visits'
@@ -6,8 +6,8 @@ import type { VisitReview } from '@/contract/visits'
 import type { Context } from '../../context'
 import { builtOnce, keyIsAmong } from '../../db/database'
 import { jsonListOf } from '../../db/json'
-import { bookings } from '../../db/schema/bookings'
-import { properties } from '../../db/schema/properties'
+import { bookings, type BookingRow } from '../../db/schema/bookings'
+import { properties, type PropertyRow } from '../../db/schema/properties'
 import { visitReviews, visits, type VisitRow } from '../../db/schema/visits'
 import { found } from '../../errors'
 import { isLiveBooking, momentAt } from '../bookings/conditions'
@@ -79,3 +79,27 @@ const removal = builtOnce((db) =>
 
 export const takeOffReview = (ctx: Context, listing: OwnListing, ids: string[]): Promise<unknown> =>
   removal(ctx.db).execute({ ...listingNow(ctx, listing), ids })
+
+const bookingsSince = builtOnce((db) =>
+  db
+    .select({ listing: properties, booking: bookings })
+    .from(bookings)
+    .innerJoin(properties, eq(properties.id, bookings.propertyId))
+    .where(
+      sql`${bookings.propertyId} = ${sql.placeholder('propertyId')} and ${isLiveBooking()}
+        and ${bookings.holdExpiresAt} is null and ${bookings.createdAt} >= ${sql.placeholder('since')}`
+    )
+    .prepare('bookings_since_offer')
+)
+
+/** The listing's paid bookings and residents' stays that were begun since then. */
+export const staysSince = (
+  ctx: Context,
+  propertyId: string,
+  since: Date
+): Promise<{ listing: PropertyRow; booking: BookingRow }[]> =>
+  bookingsSince(ctx.db).execute({
+    propertyId,
+    since: since.toISOString(),
+    ...momentAt(ctx.clock.now())
+  })

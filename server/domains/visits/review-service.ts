@@ -1,19 +1,21 @@
 import type { z } from 'zod'
 
+import { HOLD } from '@/contract/bookings/rules'
 import { bedsOf, overlap } from '@/contract/bookings/stays'
-import { dayOf } from '@/contract/time'
+import { after, dayOf } from '@/contract/time'
 import type { visitReview } from '@/contract/visits'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import type { BookingRow } from '../../db/schema/bookings'
 import type { PropertyRow } from '../../db/schema/properties'
+import type { VisitRow } from '../../db/schema/visits'
 import { liveStays } from '../bookings/beds'
 import { confirmedVisitsAt, type OwnListing } from './lookup-queries'
 import { tellOwnerOfBooking } from './notices'
 import { summarise } from './reading-service'
 import { revive } from './record-queries'
-import { addToReview, readStoredReview, takeOffReview } from './review-queries'
+import { addToReview, readStoredReview, staysSince, takeOffReview } from './review-queries'
 
 type Review = z.output<typeof visitReview>
 
@@ -50,21 +52,44 @@ async function tookLastBed(tx: Context, listing: PropertyRow, stay: BookingRow):
 }
 
 /**
- * Asks the owner about the confirmed visits that a new booking puts in doubt: all but the booker's
- * own, or for a stay by the night those during it. It locks no person, so it may follow any lock.
+ * Asks the owner about those of these visits that a booking puts in doubt: all but the booker's
+ * own, or for a stay by the night those during it. It says whether there were any.
  */
+async function askAbout(
+  tx: Context,
+  visits: VisitRow[],
+  listing: PropertyRow,
+  booking: BookingRow
+): Promise<boolean> {
+  const inDoubt = visits.filter(
+    ({ tenantId, slotStart }) =>
+      tenantId !== booking.tenantId &&
+      (booking.unit === 'month' || overlap(booking, oneDay(dayOf(slotStart))))
+  )
+  if (!inDoubt.length || !(await tookLastBed(tx, listing, booking))) return false
+  await addToReview(tx, inDoubt, booking.id)
+  await tellOwnerOfBooking(tx, listing, inDoubt.length)
+  announce(tx, [listing.ownerId], { topic: 'visit' })
+  return true
+}
+
+/** It locks no person, so it may follow any lock. */
 export async function reviewVisitsAfterBooking(
   tx: Context,
   listing: PropertyRow,
   booking: BookingRow
 ): Promise<void> {
-  const inDoubt = (await confirmedVisitsAt(tx, listing)).filter(
-    ({ tenantId, slotStart }) =>
-      tenantId !== booking.tenantId &&
-      (booking.unit === 'month' || overlap(booking, oneDay(dayOf(slotStart))))
-  )
-  if (!inDoubt.length || !(await tookLastBed(tx, listing, booking))) return
-  await addToReview(tx, inDoubt, booking.id)
-  await tellOwnerOfBooking(tx, listing, inDoubt.length)
-  announce(tx, [listing.ownerId], { topic: 'visit' })
+  await askAbout(tx, await confirmedVisitsAt(tx, listing), listing, booking)
+}
+
+/** An offer confirms itself, so the owner has had no say on a booking paid since they made it. */
+export async function reviewTakenOffer(
+  tx: Context,
+  visit: VisitRow,
+  offeredAt: Date
+): Promise<void> {
+  const since = after(offeredAt, -HOLD)
+  for (const { listing, booking } of await staysSince(tx, visit.propertyId, since)) {
+    if (await askAbout(tx, [visit], listing, booking)) return
+  }
 }

@@ -1,21 +1,30 @@
 import { isLive, slotRule, withoutNotice, type Diary, type SlotRule } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { lockRivals, lockWaitingRequests, saveVisits, type NamedVisit } from './change-queries'
+import { lockRivals, lockRequestsAndOffers, saveVisits, type NamedVisit } from './change-queries'
 import { windClock } from './clockwork'
 import { readDiary, type ListingDiary } from './diary-queries'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
-import { closed, ended, feedbackOf, isSameTime, waitingOn, withEvent, type Closing } from './states'
+import {
+  closed,
+  ended,
+  feedbackOf,
+  isSameTime,
+  listedAfterLoss,
+  waitingOn,
+  withEvent,
+  type Closing
+} from './states'
 
-/** Gives those of a request's choices that its owner could still confirm. */
+/** Gives those of a request's choices, or of a refusal's offers, that could still be confirmed. */
 function openChoicesUnder(diary: Diary): (request: NamedVisit) => Date[] {
   const rules = new Map<string, SlotRule>()
-  return ({ listing, choices }) => {
+  return ({ listing, choices, otherTimes }) => {
     const rule =
       rules.get(listing.id) ?? slotRule(withoutNotice({ ...diary, listing, tenantVisits: [] }))
     rules.set(listing.id, rule)
-    return choices.filter((time) => !rule.obstacleTo(time))
+    return [...choices, ...otherTimes].filter((time) => !rule.obstacleTo(time))
   }
 }
 
@@ -82,9 +91,28 @@ export async function declineAsPaused(tx: Context, request: NamedVisit): Promise
   return declined
 }
 
-/** Settles the requests that the owner's present rules would refuse. The caller holds their lock. */
+/** Takes back those of a visit's offers that are ahead and not kept. It gives nothing if none is. */
+export async function narrowOffers(
+  tx: Context,
+  was: NamedVisit,
+  isKept: (time: Date) => boolean
+): Promise<NamedVisit | undefined> {
+  const at = tx.clock.now()
+  const offered = was.otherTimes.filter((time) => time > at)
+  const times = offered.filter((time) => !isKept(time))
+  if (!times.length) return undefined
+  const otherTimes = offered.filter(isKept)
+  const visit = withEvent(
+    { ...was, otherTimes, listedUntil: listedAfterLoss(at, otherTimes) },
+    { kind: 'time_lost', by: 'owner', at, times }
+  )
+  await notices.tell(tx, visit, notices.offerWithdrawn(visit, times))
+  return visit
+}
+
+/** Settles the requests and offers that the owner's present rules would refuse, under their lock. */
 export async function settleRequests(tx: Context, ownerId: string): Promise<void> {
-  const requests = await lockWaitingRequests(tx, ownerId)
+  const requests = await lockRequestsAndOffers(tx, ownerId)
   if (!requests[0]) return
   const diary = await readDiary(tx, requests[0].propertyId, null)
   const openChoices = openChoicesUnder(diary)
@@ -92,13 +120,19 @@ export async function settleRequests(tx: Context, ownerId: string): Promise<void
   const loss = { kind: 'slot_lost', by: null, at: diary.now, text } as const
 
   const settled: NamedVisit[] = []
-  for (const request of requests) {
-    const open = openChoices(request)
-    if (request.listing.isPaused) settled.push(await declineAsPaused(tx, request))
-    else if (open.length < request.choices.length)
-      settled.push(await narrow(tx, request, open, loss))
+  const narrowed: NamedVisit[] = []
+  for (const visit of requests) {
+    const open = openChoices(visit)
+    if (visit.ending) {
+      const changed = await narrowOffers(tx, visit, (time) => open.includes(time))
+      if (changed) narrowed.push(changed)
+    } else if (visit.listing.isPaused) {
+      settled.push(await declineAsPaused(tx, visit))
+    } else if (open.length < visit.choices.length) {
+      settled.push(await narrow(tx, visit, open, loss))
+    }
   }
-  await saveVisits(tx, ...settled)
+  await saveVisits(tx, ...settled, ...narrowed)
   await notices.tellOwnerOfDeclined(
     tx,
     settled.filter(({ ending }) => ending)
