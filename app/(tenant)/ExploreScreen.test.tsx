@@ -70,6 +70,17 @@ test.each([
   expect(await screen.findByText('No properties match — widen filters')).toBeOnTheScreen()
 })
 
+test('a card goes when its detail is over the budget', async () => {
+  await userEvent.press(await button('Filters'))
+  fireEvent.changeText(await screen.findByLabelText('Maximum'), '1,50,000')
+  await userEvent.press(await button('Show homes'))
+  await waitFor(() => expect(lastSearch().maxRent).toBe('15000000'))
+  await button(/^Sunny 2 BHK/)
+  server.on(getProperty, listingWith({ rentMonthly: 15_000_100 }))
+  await readDetail()
+  expect(await button('Clear filters')).toBeOnTheScreen()
+})
+
 test('coming back from another app reads the list again', async () => {
   await button(/^Sunny 2 BHK/)
   server.on(searchProperties, { items: [listingWith({ title: 'Repainted' })], nextCursor: null })

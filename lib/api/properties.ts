@@ -1,4 +1,5 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit'
+import inRange from 'lodash/inRange'
 import pick from 'lodash/pick'
 
 import {
@@ -11,7 +12,6 @@ import {
   updateProperty,
   type Property
 } from '@/contract/properties'
-import { isOnline } from '@/lib/offline/connectivity'
 
 import { api, list, read, write } from './base'
 import { isGone } from './errors'
@@ -30,26 +30,37 @@ export const propertiesApi = api.injectEndpoints({
 
 type CacheState = Parameters<typeof propertiesApi.util.selectCachedArgsForQuery>[0]
 
+type Budget = Partial<Record<'minRent' | 'maxRent', number | string>>
+
 interface Cache {
   dispatch: ThunkDispatch<CacheState, unknown, UnknownAction>
   getState: () => CacheState
 }
 
-/** Brings a listing's cards and pins up to its detail, or removes them when there is none. */
+/** Brings a listing's cards and pins up to its detail, or removes them when it is gone or over budget. */
 function correctResults({ dispatch, getState }: Cache, id: string, detail?: Property): void {
   const { selectCachedArgsForQuery, updateQueryData } = propertiesApi.util
-  const correct = ({ items }: { items: { id: string }[] }): void => {
+  const correct = ({ items }: { items: { id: string }[] }, { minRent, maxRent }: Budget): void => {
     const index = items.findIndex((item) => item.id === id)
     const item = items[index]
     if (!item) return
-    if (detail && detail.status !== 'draft') Object.assign(item, pick(detail, Object.keys(item)))
+    const isListed = detail && detail.status !== 'draft'
+    if (
+      isListed &&
+      inRange(detail.rentMonthly, Number(minRent ?? 0), Number(maxRent ?? Infinity) + 1)
+    )
+      Object.assign(item, pick(detail, Object.keys(item)))
     else items.splice(index, 1)
   }
   for (const args of selectCachedArgsForQuery(getState(), 'searchProperties')) {
-    dispatch(updateQueryData('searchProperties', args, ({ pages }) => pages.forEach(correct)))
+    dispatch(
+      updateQueryData('searchProperties', args, ({ pages }) =>
+        pages.forEach((page) => correct(page, args ?? {}))
+      )
+    )
   }
   for (const args of selectCachedArgsForQuery(getState(), 'propertyPins')) {
-    dispatch(updateQueryData('propertyPins', args, correct))
+    dispatch(updateQueryData('propertyPins', args, (pins) => correct(pins, args)))
   }
 }
 
@@ -58,8 +69,8 @@ propertiesApi.enhanceEndpoints({
     property: {
       onQueryStarted: ({ id }, cache) =>
         cache.queryFulfilled.then(
-          // Offline, the answer is a copy that may be older than the cards.
-          ({ data }) => void (isOnline() && correctResults(cache, id, data)),
+          // An offline copy may be older than the cards.
+          ({ data, meta }) => void (!meta?.isCopy && correctResults(cache, id, data)),
           ({ error }) => void (isGone(error) && correctResults(cache, id))
         )
     }

@@ -147,10 +147,11 @@ function readUnknown(spans: Span[], sentence: string[], town?: Locality): Readin
 
 function readSentence(sentence: string[]): Reading[] {
   const { area, city, region } = readMentions(sentence)
-  const [town] = city?.localities ?? []
   const isInRegion = (place: Locality): boolean =>
     !region || region.towns.some(({ state }) => state === place.state)
-  if (area && (town || area.localities.some(isInRegion))) return readArea(area, sentence, town)
+  const town = city?.localities.find(isInRegion) ?? city?.localities[0]
+  if (area && (town || area.localities.slice(0, 1).some(isInRegion)))
+    return readArea(area, sentence, town)
 
   const rest = spansOf(sentence).filter(
     (span) => ![city, region].some((known) => known && overlap(span, known))

@@ -18,6 +18,8 @@ export interface ResolvedPlace {
   otherReadings: () => Reading[]
 }
 
+// Six digits of rent are no PIN code.
+const BUDGET = /(\b(?:under|below|above|upto|up to|than|budget|rs)\.?|₹)[\s₹]*\d{6}\b/gi
 // A village can lie this far beyond its state's outermost town.
 const STATE_MARGIN_KM = 15
 
@@ -79,7 +81,8 @@ const neighbourhoodsOf = (postalCode: string): Reading[] =>
   }))
 
 /** Turns a search box's text into keys, whether or not the index has heard of the place. */
-export function resolvePlace(text: string): ResolvedPlace {
+export function resolvePlace(typed: string): ResolvedPlace {
+  const text = typed.replace(BUDGET, '$1')
   const { postalCode, rest } = takePostalCode(text)
   if (postalCode) {
     const namedBeside = (): Reading[] =>

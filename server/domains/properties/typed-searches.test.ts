@@ -37,6 +37,9 @@ test.each([
   ['villa in goa', 'Goa', false],
   ['Sector 63 Noida', 'Noida', false],
   ['2 bhk flat', 'India', false],
+  ['pg under 100000', 'India', false],
+  ['Dwarka Gujarat', null, false],
+  ['Aurangabad Bihar', 'Aurangabad', false],
   ['omr chennai', 'OMR, Chennai', true],
   ['Manyata tech park', 'Manyata Tech', true],
   ['flat in Hebbal', 'Hebbal, Bengaluru', false]
