@@ -42,8 +42,8 @@ export const notFound = (): ApiError => new ApiError(404, 'not_found', 'Not foun
 export const conflict = (code: string, message: string): ApiError =>
   new ApiError(409, code, message)
 
-export const tooMany = (message: string, retryAfterSeconds: number): ApiError =>
-  new ApiError(429, 'too_many', message, { retryAfterSeconds })
+export const tooMany = (message: string, retryAfterSeconds: number, code = 'too_many'): ApiError =>
+  new ApiError(429, code, message, { retryAfterSeconds })
 
 /** The one row of a query that was filtered by access, or "Not found". */
 export function found<Row>([row]: Row[]): Row {

@@ -14,6 +14,8 @@ export interface RateLimit {
   max: number
   window: number
   message: string
+  /** For a refusal that is not the caller's own doing. */
+  code?: string
 }
 
 // Hashed, so that the table holds no phone numbers or addresses.
@@ -64,8 +66,8 @@ export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { res
   return totals.map(({ key, count, resetsAt }) => ({ ...(byKey.get(key) as Use), count, resetsAt }))
 }
 
-export const refusalFor = (ctx: Context, { message }: RateLimit, until: Date): ApiError =>
-  tooMany(message, Math.ceil((until.getTime() - ctx.clock.now().getTime()) / SECOND))
+export const refusalFor = (ctx: Context, { message, code }: RateLimit, until: Date): ApiError =>
+  tooMany(message, Math.ceil((until.getTime() - ctx.clock.now().getTime()) / SECOND), code)
 
 /** Counts one use and refuses past the limit. A transaction that rolls back takes its count with it. */
 export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
@@ -78,18 +80,20 @@ const usesOf = (allowances: Allowance[], count: number): Use[] =>
 
 /**
  * Counts against every allowance or, when one is already spent, against none: a refused caller
- * must not use up what others share. With a count of 0 it only checks.
+ * must not use up what others share. With a count of 0 it only checks. Gives the totals.
  */
 export function consumeAllowances(
   ctx: Context,
   allowances: Allowance[],
   count: 0 | 1
-): Promise<void> {
+): Promise<Use[]> {
   return inTransaction(ctx, async (tx) => {
-    const [longest] = (await countUses(tx, usesOf(allowances, count)))
+    const totals = await countUses(tx, usesOf(allowances, count))
+    const [longest] = totals
       .filter((total) => total.count - count >= total.limit.max)
       .sort((one, other) => other.resetsAt.getTime() - one.resetsAt.getTime())
     if (longest) throw refusalFor(tx, longest.limit, longest.resetsAt)
+    return totals
   })
 }
 

@@ -29,8 +29,10 @@ export function useRefusal(): Refusal {
     mustWait: wait > 0,
     show(error) {
       if (!isApiError(error) || isTemporary(error)) throw error
-      startWaiting(error.retryAfterSeconds ?? 0)
-      setReason(error.retryAfterSeconds ? undefined : messageOf(error))
+      // That pause is not this person's doing, and its message names another way in.
+      const seconds = error.code === 'texts_paused' ? 0 : (error.retryAfterSeconds ?? 0)
+      startWaiting(seconds)
+      setReason(seconds ? undefined : messageOf(error))
     },
     clear() {
       startWaiting(0)

@@ -1,30 +1,41 @@
+import { once } from 'node:events'
+
 import { createTransport } from 'nodemailer'
 
 import { isEmail } from '@/contract/contacts'
+import { PRODUCT_NAME } from '@/contract/product'
 import { SECOND } from '@/contract/time'
 
-import { isLoopback, type RealSettings } from '../settings'
+import { isLoopback } from '../setting-types'
+import { sendSms } from './sms/send'
+import { CODE_WORDING, placeholdersOf, type SmsSettings } from './sms/settings'
+import { fill } from './sms/template'
 
 const TIMEOUT = 10 * SECOND
 
+/** How many texts the operator will pay for in a day. */
+export interface TextBudget {
+  india: number
+  abroad: number
+}
+
 export interface CodeSender {
+  /** Absent where texts cost nothing. */
+  textBudget?: TextBudget
   /** `secret` is unguessable, in base64url. The same one always gives the same code. */
   makeCode(secret: string): string
   /** `to` is an E.164 number or an e-mail address. */
   send(to: string, code: string): Promise<void>
 }
 
-const wording = (code: string): string =>
-  `${code} is your Rental Booking code. It works for 5 minutes. Do not share it with anyone.`
-
 export const sixDigitsOf = (secret: string): string =>
   String(Buffer.from(secret, 'base64url').readBigUInt64BE() % 1_000_000n).padStart(6, '0')
 
-/** Sends e-mail over SMTP, and SMS by posting `{ to, code, text }` to the operator's endpoint. */
+/** Sends e-mail over SMTP, and SMS through the operator's gateway. */
 export function realCodeSender(
-  settings: Pick<RealSettings, 'SMTP_URL' | 'MAIL_FROM' | 'SMS_URL' | 'SMS_AUTHORIZATION'>
+  settings: SmsSettings & { SMTP_URL: string; MAIL_FROM: string }
 ): CodeSender {
-  const { SMTP_URL, MAIL_FROM, SMS_URL, SMS_AUTHORIZATION } = settings
+  const { SMTP_URL, MAIL_FROM, SMS_A_DAY, SMS_ABROAD_A_DAY } = settings
   const mailer = createTransport({
     url: SMTP_URL,
     requireTLS: !isLoopback(SMTP_URL),
@@ -34,28 +45,24 @@ export function realCodeSender(
     socketTimeout: TIMEOUT
   })
 
-  async function mail(to: string, code: string): Promise<void> {
-    const subject = 'Your Rental Booking code'
-    await mailer.sendMail({ from: MAIL_FROM, to, subject, text: wording(code) })
-  }
-
-  async function text(to: string, code: string): Promise<void> {
-    const response = await fetch(SMS_URL, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        ...(SMS_AUTHORIZATION && { authorization: SMS_AUTHORIZATION })
-      },
-      body: JSON.stringify({ to, code, text: wording(code) }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT)
+  async function mail(to: string, code: string, deadline: AbortSignal): Promise<void> {
+    const subject = `Your ${PRODUCT_NAME} code`
+    // Nodemailer times each step alone, so a server that is slow at every one would outlast them.
+    const overdue = once(deadline, 'abort').then(() => {
+      throw new Error('The mail server did not answer in time')
     })
-    await response.body?.cancel()
-    if (!response.ok) throw new Error(`The SMS endpoint answered ${response.status}`)
+    const text = fill(CODE_WORDING, { code })
+    await Promise.race([mailer.sendMail({ from: MAIL_FROM, to, subject, text }), overdue])
   }
 
+  // Without its country code, a foreign number could be some stranger's Indian one.
+  const reachesAbroad = !placeholdersOf(settings).includes('national')
   return {
+    textBudget: { india: SMS_A_DAY, abroad: reachesAbroad ? SMS_ABROAD_A_DAY : 0 },
     makeCode: sixDigitsOf,
-    send: (to, code) => (isEmail(to) ? mail : text)(to, code)
+    send(to, code) {
+      const deadline = AbortSignal.timeout(TIMEOUT)
+      return isEmail(to) ? mail(to, code, deadline) : sendSms(settings, to, code, deadline)
+    }
   }
 }

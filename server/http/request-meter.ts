@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../context'
+import { networkOf } from '../networks'
 import { countUses, refusalFor, type RateLimit } from '../rate-limits'
 
 // Many phones share one address on a mobile network, and photos and map tiles count against it.
@@ -51,7 +52,7 @@ export function createRequestMeter(ctx: Context): RequestMeter {
   const addresses = meterFor(ctx, 'requests-from-address', max * PEOPLE_AT_AN_ADDRESS)
   return {
     countPerson: people.count,
-    countAddress: addresses.count,
+    countAddress: (address) => addresses.count(networkOf(address)),
     stop: () => [people, addresses].forEach(({ timer }) => clearInterval(timer))
   }
 }

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@/contract/time'
 
 import type { Context } from '../../context'
+import { networkOf } from '../../networks'
 import type { Allowance, RateLimit } from '../../rate-limits'
 import { holderOf } from '../accounts/holders'
 import { readDeviceKey } from './tokens'
@@ -15,7 +16,7 @@ export const askerOf = (call: {
   request: { ip: string }
   body: { deviceKey?: string }
 }): Asker => ({
-  address: call.request.ip,
+  address: networkOf(call.request.ip),
   deviceKey: call.body.deviceKey
 })
 
@@ -69,6 +70,7 @@ export const guessesAtNoCode: RateLimit = {
 export interface Allowances {
   guesses: Allowance[]
   sends: Allowance[]
+  isKnownDevice: boolean
   /** What a right code resets. Shared guesses stay counted, or each sign-in would help a guesser. */
   resetByRightCode: Allowance[]
 }
@@ -102,6 +104,7 @@ export async function allowancesOf(
   return {
     guesses: all(guessLimits),
     sends: all(sendLimits),
+    isKnownDevice: !!deviceId,
     resetByRightCode: [...own(guessLimits), ...all(sendLimits)]
   }
 }

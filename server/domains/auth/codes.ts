@@ -10,10 +10,12 @@ import type { Context } from '../../context'
 import { builtOnce, onlyRow, placeholders } from '../../db/database'
 import { oneTimeCodes } from '../../db/schema/accounts'
 import { ApiError, invalid } from '../../errors'
+import { SmsRefused } from '../../gateways/sms/send'
 import { recurringJob } from '../../jobs/job'
 import { consumeAllowances, refundAllowances, resetAllowances, spend } from '../../rate-limits'
 import { equalInConstantTime, sign } from '../../signing'
 import { allowancesOf, codesFromAddress, guessesAtNoCode, type Asker } from './allowances'
+import { alertOnTextBudget, textAllowances } from './text-budget'
 import { assertCanReceiveTexts } from './textable'
 
 /** A code works only for the contact, and the use, that it was sent for. */
@@ -80,13 +82,15 @@ export async function sendCode(
   const { identifier } = use
   if (!isEmail(identifier)) await assertCanReceiveTexts(ctx, 'identifier', identifier)
   if (!ctx.config.demo) await spend(ctx, codesFromAddress, asker.address)
-  const { sends } = await allowancesOf(ctx, identifier, asker)
-  await consumeAllowances(ctx, sends, 1)
+  const { sends, isKnownDevice } = await allowancesOf(ctx, identifier, asker)
+  const billed = textAllowances(ctx, identifier, isKnownDevice ? null : asker.address)
+  alertOnTextBudget(ctx, identifier, await consumeAllowances(ctx, [...sends, ...billed], 1))
 
   await ctx.codeSender.send(identifier, await issueCode(ctx, use)).catch(async (error) => {
     ctx.log.error({ err: error }, 'A code could not be sent')
     // Someone who keeps trying through a gateway's outage must not be locked out after it.
-    await refundAllowances(ctx, sends)
+    // A text that may have gone out still counts on the bill.
+    await refundAllowances(ctx, error instanceof SmsRefused ? [...sends, ...billed] : sends)
     throw new ApiError(503, 'not_sent', 'We could not send the code. Try again in a moment.')
   })
   return { identifier, expiresInSeconds: CODE_LIFE / SECOND }

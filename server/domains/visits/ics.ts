@@ -1,6 +1,7 @@
 import ICAL from 'ical.js'
 
 import type { Point } from '@/contract/geo'
+import { PRODUCT_NAME } from '@/contract/product'
 import { SECOND } from '@/contract/time'
 
 // The library leaves out of its count the space that starts a folded line, and the limit is 75.
@@ -65,6 +66,6 @@ export function icsFile(entry: CalendarEntry): string {
     },
     ...(isCancelled ? [] : [alarm])
   )
-  const header = { version: '2.0', prodid: '-//Rental Platform//Visits//EN', method: 'PUBLISH' }
+  const header = { version: '2.0', prodid: `-//${PRODUCT_NAME}//Visits//EN`, method: 'PUBLISH' }
   return `${component('vcalendar', header, event).toString()}\r\n`
 }

@@ -1,0 +1,65 @@
+import { isEmail } from '@/contract/contacts'
+import { DAY } from '@/contract/time'
+
+import type { Context } from '../../context'
+import { invalid } from '../../errors'
+import { INDIA } from '../../gateways/sms/template'
+import type { Allowance, Use } from '../../rate-limits'
+
+/** The rest is kept for known devices, so that a flood of strangers does not lock everyone out. */
+const STRANGERS_SHARE = 0.9
+const ALERT_SHARE = 0.8
+
+const REGIONS = {
+  india: { setting: 'SMS_A_DAY', fromOneAddress: 500 },
+  abroad: { setting: 'SMS_ABROAD_A_DAY', fromOneAddress: 10 }
+} as const
+
+const regionOf = (phone: string): keyof typeof REGIONS =>
+  phone.startsWith(INDIA) ? 'india' : 'abroad'
+
+const BUDGET = 'texts-a-day'
+
+const daily = (name: string, max: number, subject: string): Allowance => ({
+  subject,
+  limit: {
+    name,
+    max,
+    window: DAY,
+    code: 'texts_paused',
+    message: 'We cannot send texts just now. Use your e-mail, or try again later.'
+  }
+})
+
+/** What a code counts against on the SMS bill. `address` is null for a known device. */
+export function textAllowances(
+  ctx: Context,
+  identifier: string,
+  address: string | null
+): Allowance[] {
+  const { textBudget } = ctx.codeSender
+  if (!textBudget || isEmail(identifier)) return []
+  const region = regionOf(identifier)
+  const budget = textBudget[region]
+  if (!budget) throw invalid('identifier', 'We can text only Indian mobile numbers.')
+  if (address === null) return [daily(BUDGET, budget, region)]
+  return [
+    daily(BUDGET, Math.ceil(budget * STRANGERS_SHARE), region),
+    daily(`${BUDGET}-from-address`, REGIONS[region].fromOneAddress, `${region} ${address}`)
+  ]
+}
+
+/** Only the text that reaches each mark logs it, whichever server sends it. */
+export function alertOnTextBudget(ctx: Context, identifier: string, totals: Use[]): void {
+  const sent = totals.find(({ limit }) => limit.name === BUDGET)?.count
+  const region = regionOf(identifier)
+  const budget = ctx.codeSender.textBudget?.[region]
+  if (!sent || !budget) return
+  const marks = [
+    [1, 'The SMS budget is spent'],
+    [STRANGERS_SHARE, 'The SMS budget is spent, but for known devices'],
+    [ALERT_SHARE, 'The SMS budget is nearly spent']
+  ] as const
+  const reached = marks.find(([share]) => sent === Math.ceil(budget * share))
+  if (reached) ctx.log.error({ setting: REGIONS[region].setting, budget, sent }, reached[1])
+}
