@@ -8,6 +8,7 @@ import { fits } from '@/contract/bookings/stays'
 import { useBookingOptionsQuery, useQuoteQuery } from '@/lib/api/bookings'
 import { isTemporary } from '@/lib/api/errors'
 import { ownStayDuring, quoteAt } from '@/lib/bookings/state'
+import { whyNoHold } from '@/lib/bookings/wording'
 import { openLink } from '@/lib/navigation'
 
 import { HoldAndPay } from './HoldAndPay'
@@ -54,10 +55,14 @@ interface Props {
 export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
   const query = useBookingOptionsQuery({ id: booking.propertyId }, FRESH)
   const options = answerOf(query)
-  if (query.error && !isTemporary(query.error)) {
+  const refusal =
+    query.error && !isTemporary(query.error)
+      ? 'This listing takes no bookings now.'
+      : options && whyNoHold(options)
+  if (refusal) {
     return (
       <>
-        <Callout tone="neutral" message="This listing takes no bookings now." />
+        <Callout tone="neutral" message={refusal} />
         <Button variant="outline" label="Find another home" onPress={() => openLink('/explore')} />
       </>
     )

@@ -8,7 +8,7 @@ import { Section } from '@/components/common/Section'
 import { Touchable } from '@/components/common/Touchable'
 import { EndStayButton } from '@/components/residents/EndStayButton'
 import type { Booking } from '@/contract/bookings'
-import { paymentLink } from '@/contract/bookings/payments'
+import { paymentLink, TENANTS_BANK_WAIT } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
 import { useHoldSeconds } from '@/hooks/bookings/useHoldSeconds'
 import { useMe } from '@/hooks/common/useMe'
@@ -26,6 +26,7 @@ import { PaymentFacts } from './PaymentFacts'
 import { PriceBreakdown } from './PriceBreakdown'
 import { ReceiptButton } from './ReceiptButton'
 import { RefundNotes } from './RefundNotes'
+import { ReleaseHoldButton } from './ReleaseHoldButton'
 import { StayEnds } from './StayEnds'
 
 interface Props {
@@ -54,14 +55,19 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
     <Screen
       title="Booking"
       onRefresh={reread}
-      footer={isPayer && !awaitsBank(booking) && nextStep}
-      offlineReason="Reconnect to pay.">
+      footer={
+        isOwner
+          ? seconds > 0 && <ReleaseHoldButton booking={booking} />
+          : isPayer && !awaitsBank(booking) && nextStep
+      }
+      offlineReason={isOwner ? 'Reconnect to release it.' : 'Reconnect to pay.'}>
       <Touchable onPress={() => openLink(`/properties/${property.id}`)}>
         <BookedPlace property={property} detail={addressOf(property)}>
           <Badge {...badgeOf(booking)} className="mt-1" />
         </BookedPlace>
       </Touchable>
       {isPayer && awaitsBank(booking) && <Callout icon="hourglass" {...BANK_WAIT} />}
+      {isOwner && awaitsBank(booking) && <Callout icon="hourglass" message={TENANTS_BANK_WAIT} />}
       <HoldNote seconds={seconds} />
       <RefundNotes payments={booking.payments} />
       <StayEnds stay={booking} />

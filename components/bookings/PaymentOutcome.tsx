@@ -40,7 +40,7 @@ export function outcomeOf(booking: Booking, isHeld: boolean, { step, error }: Ch
   if (awaitsBank(booking)) return { ...BANK_WAIT, mark: WAITING }
   if (!isHeld) {
     return {
-      title: 'The hold has ended',
+      title: booking.releasedAt ? 'The owner released your hold' : 'The hold has ended',
       message: 'These dates are no longer kept for you.',
       mark: PROBLEM
     }

@@ -41,6 +41,8 @@ export const booking = pricedStay.extend({
   room: z.string().nullable(),
   /** Set only while the dates are held unpaid. */
   holdExpiresAt: z.date().nullable(),
+  /** Set when the owner ended the hold early. */
+  releasedAt: z.date().nullable(),
   /** By the server's clock, so that a phone whose clock is wrong still counts down rightly. */
   readAt: z.date(),
   createdAt: z.date(),
@@ -86,7 +88,9 @@ export const getBookingOptions = endpoint({
     /** The caller's own live bookings here. `free` counts the dates of their unpaid hold as free. */
     own: z.array(
       z.object({ id: z.string(), startDate: z.string(), endDate: z.string(), isPaid: z.boolean() })
-    )
+    ),
+    /** Set while the caller cannot hold this listing again. */
+    nextHoldAt: z.date().nullable()
   })
 })
 export type BookingOptions = Received<typeof getBookingOptions.response>
@@ -155,6 +159,15 @@ export const cancelBooking = endpoint({
   path: '/bookings/:id/cancel',
   summary: 'Cancel a booking before it starts, and refund what was paid',
   access: ['tenant'],
+  params: idParams,
+  response: booking
+})
+
+export const releaseBookingHold = endpoint({
+  method: 'POST',
+  path: '/bookings/:id/release',
+  summary: 'Free the dates of an unpaid hold on your listing',
+  access: ['owner'],
   params: idParams,
   response: booking
 })

@@ -60,6 +60,9 @@ export const refundRouteOf = ({ refundReference }: Pick<Payment, 'refundReferenc
 /** From the booking: a hold's 15 minutes and a bank's ten, with room to spare. No wait lasts longer. */
 export const BANK_ANSWERS_WITHIN = HOUR
 
+export const TENANTS_BANK_WAIT =
+  'The tenant’s bank is confirming their payment. That can take ten minutes.'
+
 export const MAX_FAILED_PAYMENTS = 10
 
 export const payForBooking = endpoint({

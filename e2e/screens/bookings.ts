@@ -104,6 +104,13 @@ export default [
     shows: 'Room',
     docs: true
   },
+  {
+    name: 'booking-release',
+    as: 'owner',
+    path: detail('status=pending_payment'),
+    steps: (page) => press(page, 'Release hold'),
+    shows: 'Release these dates?'
+  },
   { name: 'booking-refunded', as: 'owner', path: detail('status=cancelled'), shows: 'Refund of' },
   {
     name: 'booking-resident',

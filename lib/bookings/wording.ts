@@ -1,5 +1,12 @@
 import type { Tone } from '@/constants/theme'
-import type { BookedProperty, Booking, PricedStay, Quote } from '@/contract/bookings'
+import type {
+  BookedProperty,
+  Booking,
+  BookingOptions,
+  PricedStay,
+  Quote
+} from '@/contract/bookings'
+import { holdRefusal } from '@/contract/bookings/holds'
 import type { Payment } from '@/contract/bookings/payments'
 import { CARD_LIMIT, REFUND_MONTHS, UPI_LIMIT, type BookingStatus } from '@/contract/bookings/rules'
 import { formatRupees } from '@/contract/money'
@@ -19,15 +26,21 @@ const STATUS_BADGES: Record<BookingStatus, StatusBadge> = {
   failed: { label: 'Failed', tone: 'danger' }
 }
 
-export const badgeOf = (booking: Booking): StatusBadge =>
-  awaitsBank(booking)
-    ? { label: 'Waiting for bank', tone: 'warning' }
+export function badgeOf(booking: Booking): StatusBadge {
+  if (awaitsBank(booking)) return { label: 'Waiting for bank', tone: 'warning' }
+  return booking.releasedAt
+    ? { label: 'Hold released', tone: 'neutral' }
     : STATUS_BADGES[booking.status]
+}
 
 export const BANK_WAIT = {
   title: 'Waiting for your bank',
   message: 'That can take ten minutes. Do not pay again: we will show its answer here.'
 }
+
+/** Someone whose last hold is still live is on their way to pay, so the form stays. */
+export const whyNoHold = ({ nextHoldAt, own }: BookingOptions): string | null =>
+  nextHoldAt && own.every(({ isPaid }) => isPaid) ? holdRefusal(nextHoldAt) : null
 
 export type StayDates = Pick<PricedStay, 'startDate' | 'endDate' | 'unit'>
 export type Line = [label: string, value: string]

@@ -29,6 +29,7 @@ export const optionsWith = (fields = {}) => ({
   rates: [{ unit: 'month', rent: 1_500_000 }],
   free: [{ from: '2027-01-06', to: null }],
   own: [],
+  nextHoldAt: null,
   ...fields
 })
 
@@ -84,6 +85,7 @@ export const bookingWith = (fields = {}) => ({
   source: 'app',
   room: null,
   holdExpiresAt: null,
+  releasedAt: null,
   readAt: '2027-01-06T04:35:00.000Z',
   createdAt: '2027-01-06T04:30:00.000Z',
   property: place,

@@ -35,6 +35,10 @@ export const bookings = pgTable('bookings', {
   bed: integer().notNull(),
   holdsBed: boolean().notNull(),
   holdExpiresAt: instant(),
+  /** When the unpaid hold ends, or did end. */
+  heldUntil: instant(),
+  /** When the owner released it. */
+  releasedAt: instant(),
   createdAt: instant().notNull()
 })
 export type BookingRow = typeof bookings.$inferSelect

@@ -34,7 +34,8 @@ export const visits = pgTable('visits', {
   createdAt: instant().notNull(),
   /** When the owner, in person, confirmed or declined it. */
   answeredAt: instant(),
-  confirmedAt: instant()
+  confirmedAt: instant(),
+  autoConfirmed: boolean().notNull().default(false)
 })
 export type VisitRow = Omit<typeof visits.$inferSelect, 'sequence'>
 

@@ -1,3 +1,5 @@
+import { isHeld } from '@/contract/bookings/rules'
+
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { insertRow, updateRow } from '../../db/rows'
@@ -6,6 +8,14 @@ import { bookings, type BookingRow } from '../../db/schema/bookings'
 type Parties = Pick<BookingRow, 'id' | 'tenantId' | 'ownerId'>
 
 export const BED_RELEASED = { holdsBed: false, holdExpiresAt: null } as const
+
+type Hold = Pick<BookingRow, 'holdExpiresAt' | 'heldUntil'>
+
+/** A hold that ends early counts against its tenant only for as long as it ran. */
+export const holdEnded = (booking: Hold, now: Date): Hold => ({
+  holdExpiresAt: null,
+  heldUntil: isHeld(booking, now) ? now : booking.heldUntil
+})
 
 export function announceBooking(ctx: Context, { id, tenantId, ownerId }: Parties): void {
   announce(ctx, [tenantId, ownerId], { topic: 'booking', id })

@@ -50,6 +50,13 @@ export const noticeCancelled = (ctx: Context, booking: BookingRow): Promise<void
     body: `${describe(booking)}. The dates are free again, and the tenant gets a refund.`
   })
 
+export const noticeReleased = (ctx: Context, booking: BookingRow): Promise<void> =>
+  notify(ctx, booking, 'tenantId', {
+    kind: 'booking.released',
+    title: 'The owner released your hold',
+    body: `${describe(booking)}. It was not paid for, and others can now book these dates.`
+  })
+
 export const noticeStrayPayment = (
   ctx: Context,
   booking: BookingRow,

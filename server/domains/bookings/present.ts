@@ -77,6 +77,7 @@ export function presentBooking(ctx: Context, stored: StoredBooking): BookingAnsw
     ...stored,
     status,
     holdExpiresAt: held ? dateOrNull(stored.holdExpiresAt) : null,
+    releasedAt: dateOrNull(stored.releasedAt),
     createdAt: new Date(stored.createdAt),
     readAt: now,
     property: presentProperty(ctx, stored.property),

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm'
+import type { z } from 'zod'
 
-import type { BookingOptions, BookingRequest, Quote, StayRequest } from '@/contract/bookings'
+import type { BookingRequest, getBookingOptions, Quote, StayRequest } from '@/contract/bookings'
 import { priceOf, refundTermsOf } from '@/contract/bookings/rules'
 import {
   bedsOf,
@@ -21,6 +22,7 @@ import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { liveStays } from './beds'
 import { readerHasBookingAt } from './conditions'
+import { nextHoldOf } from './hold-limits'
 import { presentProperty } from './present'
 
 export const takesBookings = ({ status, archivedAt }: PropertyRow): boolean =>
@@ -115,10 +117,13 @@ export async function bookingOptions(
   ctx: Context,
   tenantId: string,
   propertyId: string
-): Promise<BookingOptions> {
+): Promise<z.input<typeof getBookingOptions.response>> {
   const property = await bookableListing(ctx, tenantId, propertyId)
   const today = dayOf(ctx.clock.now())
-  const live = await liveStays(ctx, propertyId)
+  const [live, nextHoldAt] = await Promise.all([
+    liveStays(ctx, propertyId),
+    nextHoldOf(ctx, { propertyId, tenantId })
+  ])
   const own = live.filter((stay) => stay.tenantId === tenantId)
   // A new request releases the tenant's own hold, so to them those dates are free.
   const taken = live.filter((stay) => !(stay.holdExpiresAt && stay.tenantId === tenantId))
@@ -129,6 +134,7 @@ export async function bookingOptions(
     today,
     rates: [rateBy(shortest), ...longer.map(rateBy)],
     free: freeWindows(taken, bedsOf(property), today),
-    own: own.map((stay) => ({ ...stay, isPaid: !stay.holdExpiresAt }))
+    own: own.map((stay) => ({ ...stay, isPaid: !stay.holdExpiresAt })),
+    nextHoldAt
   }
 }

@@ -4,7 +4,8 @@ import {
   getBooking,
   getBookingOptions,
   getQuote,
-  listBookings
+  listBookings,
+  releaseBookingHold
 } from '@/contract/bookings'
 import { getOccupancy } from '@/contract/bookings/income'
 
@@ -13,6 +14,7 @@ import { followCalendar } from './calendar'
 import { occupancyOf } from './occupancy'
 import { pageOfBookings, readBooking } from './queries'
 import { bookingOptions, quote } from './quotes'
+import { releaseHold } from './release'
 import { cancel, holdDates } from './service'
 
 export const bookings: Domain = {
@@ -30,6 +32,11 @@ export const bookings: Domain = {
 
     route(cancelBooking, async (ctx, { user, params }) => {
       await cancel(ctx, user.id, params.id)
+      return readBooking(ctx, user, params.id)
+    }),
+
+    route(releaseBookingHold, async (ctx, { user, params }) => {
+      await releaseHold(ctx, user.id, params.id)
       return readBooking(ctx, user, params.id)
     }),
 

@@ -12,7 +12,8 @@ import { conflict, forbidden } from '../../errors'
 import { requireNoneAwaited, unpaidOrdersFor } from '../payments/awaited'
 import { refundBooking } from '../payments/refunds'
 import { datesUnavailable, findBed, liveStays, lockBeds } from './beds'
-import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
+import { addBookingRow, BED_RELEASED, changeBooking, holdEnded } from './changes'
+import { requireHoldTimeLeft } from './hold-limits'
 import { lockBooking, lockTenant } from './locks'
 import { noticeCancelled } from './notices'
 import { priceStay, requireAsShown, requireBookable } from './quotes'
@@ -23,7 +24,8 @@ const bedsOfTenant = builtOnce((db) =>
     .select({
       id: bookings.id,
       propertyId: bookings.propertyId,
-      holdExpiresAt: bookings.holdExpiresAt
+      holdExpiresAt: bookings.holdExpiresAt,
+      heldUntil: bookings.heldUntil
     })
     .from(bookings)
     .where(and(eq(bookings.tenantId, sql.placeholder('tenantId')), bookings.holdsBed))
@@ -33,10 +35,11 @@ const bedsOfTenant = builtOnce((db) =>
 /** Releases the tenant's hold on this property, and refuses when they hold too many others. */
 async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string): Promise<void> {
   const beds = await bedsOfTenant(tx.db).execute({ tenantId })
-  const holds = beds.filter((each) => isHeld(each, tx.clock.now()))
+  const now = tx.clock.now()
+  const holds = beds.filter((each) => isHeld(each, now))
   const here = holds.find((hold) => hold.propertyId === propertyId)
   if (here) {
-    await changeBooking(tx, here.id, { status: 'failed', ...BED_RELEASED })
+    await changeBooking(tx, here.id, { status: 'failed', ...BED_RELEASED, ...holdEnded(here, now) })
   } else if (holds.length >= MAX_LIVE_HOLDS) {
     throw conflict(
       'too_many_holds',
@@ -64,6 +67,7 @@ export function holdDates(
     const stay = { ...priceStay(tx, property, request), propertyId, tenantId }
     if (!(await lockTenant(tx, tenantId))) throw forbidden()
     requireNoneAwaited(await unpaidOrdersFor(tx, stay))
+    await requireHoldTimeLeft(tx, { propertyId, tenantId })
     await makeRoomForHold(tx, tenantId, propertyId)
     const bed = await findBed(tx, property, stay)
     if (!bed) throw datesUnavailable()
@@ -72,13 +76,15 @@ export function holdDates(
       throw conflict('already_booked', 'You already have a bed here on these dates.')
     }
 
+    const heldUntil = after(tx.clock.now(), HOLD)
     return addBookingRow(tx, {
       ...stay,
       ownerId: property.ownerId,
       bed,
       status: 'pending_payment',
       holdsBed: true,
-      holdExpiresAt: after(tx.clock.now(), HOLD)
+      holdExpiresAt: heldUntil,
+      heldUntil
     })
   })
 }
@@ -98,7 +104,11 @@ export function cancel(ctx: Context, tenantId: string, id: string): Promise<void
     if (!canTenant('cancel', booking, now)) {
       throw conflict('cannot_cancel', whyNotCancellable(booking, now))
     }
-    await changeBooking(tx, id, { status: 'cancelled', ...BED_RELEASED })
+    await changeBooking(tx, id, {
+      status: 'cancelled',
+      ...BED_RELEASED,
+      ...holdEnded(booking, now)
+    })
     if (booking.status !== 'confirmed') return
     await refundBooking(tx, id)
     await noticeCancelled(tx, booking)

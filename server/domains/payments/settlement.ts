@@ -8,7 +8,7 @@ import { inTransaction, type Context } from '../../context'
 import { bookings, type BookingRow, type PaymentRow } from '../../db/schema/bookings'
 import { CURRENCY, type ProviderPayment } from '../../gateways/payment'
 import { findBed } from '../bookings/beds'
-import { changeBooking } from '../bookings/changes'
+import { changeBooking, holdEnded } from '../bookings/changes'
 import { isLiveBooking } from '../bookings/conditions'
 import { lockBooking, lockTenant, type LockedBooking } from '../bookings/locks'
 import { noticeConfirmed, noticeStrayPayment } from '../bookings/notices'
@@ -61,7 +61,13 @@ async function confirm(
 
   const status = statusByCalendar(booking, dayOf(now))
   const holdsBed = status !== 'completed'
-  await changeBooking(tx, booking.id, { status, bed, holdsBed, holdExpiresAt: null })
+  await changeBooking(tx, booking.id, {
+    status,
+    bed,
+    holdsBed,
+    releasedAt: null,
+    ...holdEnded(booking, now)
+  })
   await noticeConfirmed(tx, booking, charged)
   await reviewVisitsAfterBooking(tx, locked.property, booking)
   return null

@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm'
 
-import { after } from '@/contract/time'
+import { after, DAY } from '@/contract/time'
 import {
   MAX_TRAVEL_MINUTES,
   NO_RULES,
@@ -9,6 +9,7 @@ import {
   type Diary,
   type OwnerRules
 } from '@/contract/visits'
+import { MAX_AUTOMATIC_A_DAY, MAX_AUTOMATIC_WITH_OWNER } from '@/contract/visits/automatic'
 
 import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
@@ -43,10 +44,21 @@ export interface ListingDiary extends Diary {
   listed: boolean
   archived: boolean
   takesVisits: boolean
+  /** Whether this tenant's next request here would be confirmed at once. */
   autoConfirm: boolean
 }
 
 const startInMillis: SQL = sql`extract(epoch from slot_start) * 1000`
+
+// A visit to this listing is left out of the owner's count, since a new time replaces it.
+const confirmsAtOnce = sql<boolean>`case when ${visitSettings.autoConfirm} then (
+  select count(*) filter (where auto_confirmed and confirmed_at > ${placeholder('dayAgo')})
+      < ${sql.raw(String(MAX_AUTOMATIC_A_DAY))}
+    and count(*) filter (where status = 'confirmed' and live_until > ${placeholder('now')}
+      and owner_id = ${properties.ownerId} and property_id <> ${properties.id})
+      < ${sql.raw(String(MAX_AUTOMATIC_WITH_OWNER))}
+  from visits where tenant_id = ${placeholder('tenantId')} and listed_until > ${placeholder('dayAgo')})
+  else false end`
 
 const diaryOf = builtOnce((db) =>
   db
@@ -55,7 +67,7 @@ const diaryOf = builtOnce((db) =>
       ownerId: properties.ownerId,
       listed: properties.listed,
       archived: sql<boolean>`${properties.archivedAt} is not null`,
-      autoConfirm: visitSettings.autoConfirm,
+      autoConfirm: confirmsAtOnce,
       rules: ownerAvailability.rules,
       ownerVisits: sql<Diary['ownerVisits'] | null>`(
         select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id))
@@ -88,6 +100,7 @@ export async function readDiary(
       propertyId,
       tenantId,
       now: now.toISOString(),
+      dayAgo: after(now, -DAY).toISOString(),
       since: after(now, -LONGEST_REACH).toISOString()
     })
   )
@@ -95,7 +108,6 @@ export async function readDiary(
     ...row,
     now,
     takesVisits: !row.listing.isPaused,
-    autoConfirm: row.autoConfirm ?? false,
     rules: row.rules ?? NO_RULES,
     ownerVisits: row.ownerVisits ?? [],
     tenantVisits: row.tenantVisits ?? []

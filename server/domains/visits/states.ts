@@ -86,7 +86,8 @@ export function newVisit(
     ownerAbsent: false,
     createdAt: now,
     answeredAt: null,
-    confirmedAt: null
+    confirmedAt: null,
+    autoConfirmed: false
   }
 }
 
@@ -103,7 +104,8 @@ export function confirmed<V extends VisitRow>(
     slotStart: start,
     liveUntil: end,
     listedUntil: end,
-    confirmedAt: how.at
+    confirmedAt: how.at,
+    autoConfirmed: how.kind === 'auto_confirmed'
   }
 }
 

@@ -25,6 +25,7 @@ export const calls = {
   'GET /bookings': own(both),
   'GET /bookings/:id': about(both, '$hold'),
   'POST /bookings/:id/cancel': about(tenant, '$hold'),
+  'POST /bookings/:id/release': about(owner, '$hold'),
   'POST /bookings/:id/pay': about(tenant, '$hold'),
   'POST /bookings/:id/pay/cancel': about(tenant, '$hold'),
   'GET /payments/:id/checkout': signed(404, ['$payment']),

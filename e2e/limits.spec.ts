@@ -1,0 +1,28 @@
+import { addListing } from '@/server/testing/listings'
+
+import { expect, test } from './support/test'
+
+test.use({ serverOptions: { now: '2027-05-20T04:30:00Z' } })
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+test('an owner releases an unpaid hold, and its tenant sees why', async ({ server, openApp }) => {
+  const [owner, tenant] = [await server.person('owner'), await server.person('tenant')]
+  const listing = await addListing(server, owner)
+  const stay = { propertyId: listing.id, startDate: '2027-06-01', unit: 'month', quantity: 1 }
+  const { id } = await tenant.post('/bookings', stay)
+  const tenantPage = await openApp(tenant, `/bookings/${id}`)
+  await expect(button(tenantPage, 'Pay ₹45,000')).toBeVisible()
+
+  const page = await openApp(owner, '/requests/bookings')
+  await page.getByRole('button', { name: /Held until/ }).click()
+  await button(page, 'Release hold').click()
+  await button(page, 'Release').click()
+  await expect(page.getByText('Hold released').filter({ visible: true })).toBeVisible()
+  await expect(button(page, 'Release hold')).toBeHidden()
+
+  await expect(tenantPage.getByText(/You can book it again from .*20 May, 11:00 am/)).toBeVisible()
+  await expect(button(tenantPage, 'Pay ₹45,000')).toBeHidden()
+  const rival = await server.person('tenant')
+  expect((await rival.post('/bookings', stay)).status).toBe('pending_payment')
+})
