@@ -3,7 +3,7 @@ import type { Logger } from 'pino'
 import type { Role } from '@/contract/endpoint'
 
 import type { Config } from './config'
-import type { Database, Db } from './db/database'
+import type { Database, Db, LongWork } from './db/database'
 import type { Clock } from './gateways/clock'
 import type { CodeSender } from './gateways/code-sender'
 import type { Realtime } from './gateways/realtime'
@@ -45,17 +45,22 @@ export interface Caller<R extends Role | null = Role | null> {
   sessionId: string
 }
 
-/** Runs `work` in a transaction, joining the current one if there is one. */
+/**
+ * Runs `work` in a transaction, joining the current one if there is one. It may be undone and run
+ * again, so whatever it does outside the database goes through `afterCommit`.
+ */
 export async function inTransaction<Result>(
   ctx: Context,
-  work: (tx: Context) => Promise<Result>
+  work: (tx: Context) => Promise<Result>,
+  long?: LongWork
 ): Promise<Result> {
   if (ctx.pending) return work(ctx)
-  const pending: Pending = { statements: [], effects: [] }
-  const result = await ctx.database.transaction((db) =>
-    work({ ...ctx, db, pending }).finally(() => Promise.all(pending.statements))
-  )
-  for (const effect of pending.effects) effect()
+  const { result, effects } = await ctx.database.transaction(async (db) => {
+    const pending: Pending = { statements: [], effects: [] }
+    const done = work({ ...ctx, db, pending }).finally(() => Promise.all(pending.statements))
+    return { result: await done, effects: pending.effects }
+  }, long)
+  for (const effect of effects) effect()
   return result
 }
 

@@ -16,8 +16,8 @@ export function postgresProgram(name) {
   return join(process.env.POSTGRES_BIN ?? (newest ? `${DEBIAN_FOLDER}/${newest}/bin` : ''), name)
 }
 
-// PostgreSQL refuses to run as root.
-function unprivilegedUser() {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined
   const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']))
   return { uid: idOf('-u'), gid: idOf('-g') }

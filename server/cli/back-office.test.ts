@@ -9,7 +9,9 @@ import { backOfficeCommands } from './back-office'
 
 const { server, scene, book, pass, ledger, incomeOf } = useBookings()
 
-vi.mock('./installation', () => ({ withDatabase: (_flags, work) => work(server.ctx.db) }))
+vi.mock('./installation', () => ({
+  withDatabase: (_flags, work) => server.ctx.database.transaction(work)
+}))
 vi.mock('../gateways/clock', () => ({ systemClock: { now: () => server.clock.now() } }))
 afterEach(() => vi.restoreAllMocks())
 

@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path'
 import type { Logger } from 'pino'
 
 import type { Database, Db } from '../db/database'
+import { UNHURRIED } from '../db/deadlines'
 import { lockFolder } from '../db/folder-lock'
 import { claimDatabase } from '../db/installation'
 import { migrate } from '../db/migrate'
@@ -42,7 +43,7 @@ export async function openDatabase(flags: Flags, log: Logger): Promise<Database>
   const database = await connect(flags, log)
   try {
     await migrate(database)
-    await claimDatabase(database.db, Boolean(flags.demo))
+    await database.transaction((db) => claimDatabase(db, Boolean(flags.demo)), UNHURRIED)
     return database
   } catch (error) {
     await database.close()
@@ -51,11 +52,11 @@ export async function openDatabase(flags: Flags, log: Logger): Promise<Database>
   }
 }
 
-/** For a back-office command, which takes `--demo` and `--data-dir` as `serve` does. */
+/** Runs a back-office command in one transaction. It takes `--demo` and `--data-dir` as `serve` does. */
 export async function withDatabase<Result>(
   flags: Flags,
   work: (db: Db) => Promise<Result>
 ): Promise<Result> {
   const database = await openDatabase(flags, createLog('error'))
-  return work(database.db).finally(database.close)
+  return database.transaction(work, UNHURRIED).finally(database.close)
 }

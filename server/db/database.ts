@@ -9,18 +9,27 @@ import type { Pool } from 'pg'
 interface RowsResult extends PgQueryResultHKT {
   type: Record<'rows', this['row'][]>
 }
-export type Db = PgDatabase<RowsResult>
+/** Without Drizzle's transactions, which do not keep to one connection of ours. */
+export type Db = Omit<PgDatabase<RowsResult>, 'transaction'>
 
 export const drizzleOptions = { casing: 'snake_case' } as const
 
 /** Runs several SQL statements at once, which a query with parameters cannot. */
 export type RunScript = (script: string) => Promise<unknown>
 
+export type TransactionWork<Result> = (db: Db, runScript: RunScript) => Promise<Result>
+
+/** For work whose statements may take longer than a request's. */
+export interface LongWork {
+  statementDeadline: number
+}
+
 export interface Database {
   db: Db
-  /** Opens connections apart from those that serve requests. Null on the embedded database. */
+  /** Opens connections for quick statements, apart from the requests'. Null on the embedded database. */
   openPool: ((size: number) => Pool) | null
-  transaction<Result>(work: (db: Db, runScript: RunScript) => Promise<Result>): Promise<Result>
+  /** Unless it is long, work that meets a held lock is undone and run once more. */
+  transaction<Result>(work: TransactionWork<Result>, long?: LongWork): Promise<Result>
   close(): Promise<void>
 }
 

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 
 import { packagePath } from '../paths'
 import type { Database } from './database'
+import { UNHURRIED } from './deadlines'
 import { migrations } from './schema/system'
 
 const FOLDER = packagePath('server/db/migrations')
@@ -34,5 +35,5 @@ export async function migrate(database: Database, only?: Migration[]): Promise<v
       await runScript(script)
       await db.insert(migrations).values({ name })
     }
-  })
+  }, UNHURRIED)
 }

@@ -1,78 +1,97 @@
-import { drizzle } from 'drizzle-orm/node-postgres'
-import pg from 'pg'
+import type pg from 'pg'
 import type { Logger } from 'pino'
 
-import { drizzleOptions, type Database, type Db } from './database'
+import type { Database, LongWork } from './database'
+import { deadlines } from './deadlines'
+import { answeredWithin, openPool } from './pool'
+import { createQueue, type Place } from './queue'
+import { dbOver, sessionOn, type Query, type Session } from './session'
+import { DatabaseUnavailable, isLockTimeout } from './unavailable'
 
-function openPool(url: string, log: Logger, size: number): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: size,
-    keepAlive: true,
-    pipeline: true,
-    // Compiling a query takes far longer than running any of ours.
-    options: '-c jit=off',
-    connectionTimeoutMillis: 20_000,
-    // A connection keeps its prepared statements, so it is worth keeping.
-    idleTimeoutMillis: 600_000,
-    // Frees the locks of a server whose machine vanished.
-    idle_in_transaction_session_timeout: 120_000
-  })
-  // A lost connection fails its own query. Without these listeners it would also end the process.
-  pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'))
-  pool.on('connect', (client) => client.on('error', () => {}))
-  return pool
-}
+const LOCK_WAITERS_SHARE = 1 / 4
 
-/** A connection on which statements that are sent without waiting leave in one write. */
-function sessionOn(client: pg.PoolClient) {
-  const { stream } = (client as unknown as pg.Client).connection
-  let begun: Promise<unknown> = Promise.resolve()
+const BEGIN_SECOND_TRY = `begin; set local lock_timeout = ${deadlines.secondLockWait}`
 
-  function send(statement: string | pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
-    if (!stream.writableCorked) {
-      stream.cork()
-      process.nextTick(() => stream.uncork())
-    }
-    return client.query(statement, values)
-  }
+// A process id can be used again after a restart, or on the standby.
+const BACKEND = `pid || ' ' || extract(epoch from pg_postmaster_start_time())`
 
-  // BEGIN is not waited for, so each statement fails with it.
-  const query = async (...args: Parameters<typeof send>) =>
-    (await Promise.all([begun, send(...args)]))[1]
-
-  return {
-    query,
-    begin: () => void (begun = send('begin')).catch(() => {}),
-    db: drizzle({ client: { query } as pg.PoolClient, ...drizzleOptions }) as unknown as Db
-  }
-}
+type Use<Result> = (session: Session) => Promise<Result>
 
 export function connectToPostgres(url: string, log: Logger, poolSize = 16): Database {
-  const pool = openPool(url, log, poolSize)
-  const sessions = new WeakMap<pg.PoolClient, ReturnType<typeof sessionOn>>()
+  const borrowed = new Set<pg.PoolClient>()
+  const sessions = new WeakMap<pg.PoolClient, Session>()
+  const pool = openPool(url, log, {
+    size: poolSize,
+    lockDeadline: deadlines.firstLockWait,
+    answerDeadline: deadlines.statement + deadlines.answerMargin,
+    isInUse: (client) => borrowed.has(client)
+  })
+  const forConnection = createQueue(poolSize, 'No connection is free')
+  const forLock = createQueue(Math.ceil(poolSize * LOCK_WAITERS_SHARE), 'Too many wait for locks')
 
-  return {
-    db: drizzle(pool, drizzleOptions) as unknown as Db,
-    openPool: (size) => openPool(url, log, size),
-    // Drizzle's own transaction never releases a connection on which BEGIN failed.
-    async transaction(work) {
-      const client = await pool.connect()
+  const borrow = <Result>(use: Use<Result>, place?: Place): Promise<Result> =>
+    forConnection(async () => {
+      const client = await pool.connect().catch((error: Error) => {
+        throw new DatabaseUnavailable(error)
+      })
       const session = sessions.get(client) ?? sessionOn(client)
       sessions.set(client, session)
-      let isBroken = false
+      borrowed.add(client)
       try {
-        session.begin()
-        const result = await work(session.db, session.query)
-        const { command } = await session.query('commit')
-        if (command !== 'COMMIT') throw new Error('A statement in the transaction had failed')
-        return result
-      } catch (error) {
-        await session.query('rollback').catch(() => (isBroken = true))
-        throw error
+        return await use(session)
       } finally {
-        client.release(isBroken)
+        borrowed.delete(client)
+        session.release()
       }
+    }, place)
+
+  const transact = <Result>(begin: string, use: Use<Result>, place?: Place) =>
+    borrow((session) => session.transact(begin, () => use(session)), place)
+
+  /**
+   * Work that meets a held lock is undone, gives its connection back, and runs again among the few
+   * that may wait. So no number of waiters can keep the pool.
+   */
+  function tryAgainIfLocked<Result>(error: unknown, use: Use<Result>): Promise<Result> {
+    if (!isLockTimeout(error)) throw error
+    return forLock(() => transact(BEGIN_SECOND_TRY, use, 'front'))
+  }
+
+  const query: Query = (...args) => {
+    const use = (session: Session) => session.query(...args)
+    return borrow(use).catch((error) => tryAgainIfLocked(error, use))
+  }
+
+  /**
+   * A long statement and a dead connection are both silent. PostgreSQL ends a transaction that it
+   * hears nothing from, so another connection can tell them apart.
+   */
+  async function dropIfEnded({ client }: Session, backend: string): Promise<void> {
+    const { rowCount } = await query(`select from pg_stat_activity where ${BACKEND} = $1`, [
+      backend
+    ])
+    if (!rowCount) await client.query(answeredWithin(1, 'select'))
+  }
+
+  const transactAtLength = <Result>({ statementDeadline }: LongWork, use: Use<Result>) =>
+    borrow(async (session) => {
+      const { rows } = await session.query(`select ${BACKEND} as id from pg_backend_pid() as pid`)
+      const check = () => dropIfEnded(session, rows[0].id).catch(() => {})
+      const watch = setInterval(check, deadlines.pingEvery)
+      const begin = `begin; set local statement_timeout = ${statementDeadline}; set local lock_timeout = 0`
+      return session
+        .transact(begin, () => use(session), statementDeadline + deadlines.answerMargin)
+        .finally(() => clearInterval(watch))
+    })
+
+  return {
+    db: dbOver(query),
+    openPool: (size) =>
+      openPool(url, log, { size, lockDeadline: deadlines.ping, answerDeadline: deadlines.ping }),
+    transaction(work, long) {
+      const use = (session: Session) => work(session.db, session.query)
+      if (long) return transactAtLength(long, use)
+      return transact('begin', use).catch((error) => tryAgainIfLocked(error, use))
     },
     close: () => pool.end()
   }

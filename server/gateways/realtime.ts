@@ -1,5 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter'
-import type { Pool } from 'pg'
+import type { Pool, PoolClient } from 'pg'
 import type { Logger } from 'pino'
 import type { Server } from 'socket.io'
 
@@ -31,14 +31,21 @@ const BATCH_MILLISECONDS = 10
 export function sharedRealtime(io: Server, pool: Pool, log: Logger): Realtime {
   const local = localRealtime(io)
   const waiting: Order[] = []
+  let listener: PoolClient | undefined
   let hasListened = false
+
+  function dropListener(): void {
+    listener?.removeAllListeners('end').release(true)
+    listener = undefined
+  }
 
   const listening = {
     query: pool.query.bind(pool),
     async connect() {
       const client = await pool.connect()
-      // The adapter never gives back a connection that it lost.
-      client.once('end', () => client.release(true))
+      // The adapter never gives back a connection that it lost, and asks twice when LISTEN fails.
+      dropListener()
+      listener = client.once('end', dropListener)
       // Events were missed in the meantime. An app that reconnects reads everything again.
       if (hasListened) io.sockets.sockets.forEach((socket) => socket.conn.close())
       hasListened = true

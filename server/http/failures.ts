@@ -1,11 +1,18 @@
 import type { FastifyError } from 'fastify'
 import type { Logger } from 'pino'
 
+import { isUnavailable } from '../db/unavailable'
 import { ApiError, notFound } from '../errors'
 
 /** Turns anything thrown into the refusal that the caller sees, logging what we did not expect. */
 export function toApiError(error: unknown, log: Pick<Logger, 'error'>): ApiError {
   if (error instanceof ApiError) return error
+  if (isUnavailable(error)) {
+    log.error({ err: error }, 'The database is busy or out of reach')
+    return new ApiError(503, 'unavailable', 'The server is busy. Try again in a moment.', {
+      retryAfterSeconds: 2
+    })
+  }
   const { statusCode = 500, code, message } = error as FastifyError
   if (statusCode === 404) return notFound()
   if (code === 'FST_REQ_FILE_TOO_LARGE') {

@@ -62,9 +62,9 @@ function whyNotSettle({ refundStatus }: PaymentRow): string | null {
   return 'Razorpay is making this refund. Paying it another way would pay it twice.'
 }
 
-/** Records that a failed refund was paid outside Razorpay, which ends the daily tries. */
+/** In a transaction, records that a failed refund was paid outside Razorpay, which ends the daily tries. */
 export async function settleRefund(
-  outer: Db,
+  db: Db,
   typedId: string,
   typedReference: string,
   now: Date
@@ -72,19 +72,17 @@ export async function settleRefund(
   const { data: refundReference, error } = referenceField.safeParse(typedReference)
   if (error) throw new Error(error.issues[0]?.message)
   const { data: id } = idField.safeParse(typedId.trim())
-  const payment = id && (await findPayment({ db: outer }, 'id', id))
+  const payment = id && (await findPayment({ db }, 'id', id))
   if (!payment) throw new Error(`No payment has the id ${typedId}`)
 
-  return outer.transaction(async (db) => {
-    await lockBooking({ db }, payment.bookingId)
-    const problem = whyNotSettle(await readPayment({ db }, id))
-    if (problem) throw new Error(problem)
-    await db.insert(jobs).values({ kind: announceSettledRefund.kind, payload: { id }, runAt: now })
-    return updateRow(db, payments, id, {
-      status: 'refunded',
-      refundStatus: 'processed',
-      refundedAt: now,
-      refundReference
-    })
+  await lockBooking({ db }, payment.bookingId)
+  const problem = whyNotSettle(await readPayment({ db }, id))
+  if (problem) throw new Error(problem)
+  await db.insert(jobs).values({ kind: announceSettledRefund.kind, payload: { id }, runAt: now })
+  return updateRow(db, payments, id, {
+    status: 'refunded',
+    refundStatus: 'processed',
+    refundedAt: now,
+    refundReference
   })
 }

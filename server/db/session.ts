@@ -1,0 +1,86 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import type pg from 'pg'
+
+import { drizzleOptions, type Db } from './database'
+import { answeredWithin } from './pool'
+import { breaksConnection, classifyFailure, DatabaseUnavailable } from './unavailable'
+
+export type Query = (
+  statement: string | pg.QueryConfig,
+  values?: unknown[]
+) => Promise<pg.QueryResult>
+
+export const dbOver = (query: Query): Db =>
+  drizzle({ client: { query } as pg.PoolClient, ...drizzleOptions }) as unknown as Db
+
+/** One connection, and the Drizzle queries that were built for it. */
+export interface Session {
+  client: pg.PoolClient
+  db: Db
+  query: Query
+  /** `answerDeadline` replaces the pool's for the statements of `work`. */
+  transact<Result>(
+    begin: string,
+    work: () => Promise<Result>,
+    answerDeadline?: number
+  ): Promise<Result>
+  /** Gives the connection back to the pool, or closes it if it is broken. */
+  release(): void
+}
+
+/** Statements that are sent without waiting leave in one write. */
+export function sessionOn(client: pg.PoolClient): Session {
+  const { stream } = (client as unknown as pg.Client).connection
+  let begun: Promise<unknown> | undefined
+  let deadline: number | undefined
+  let firstFailure: unknown
+  let isBroken = false
+
+  function noteFailure(error: Error): never {
+    const failure = classifyFailure(error)
+    firstFailure ??= failure
+    isBroken ||= breaksConnection(failure)
+    throw failure
+  }
+
+  const send: Query = (statement, values) => {
+    if (!stream.writableCorked) {
+      stream.cork()
+      process.nextTick(() => stream.uncork())
+    }
+    return client
+      .query(deadline ? answeredWithin(deadline, statement) : statement, values)
+      .catch(noteFailure)
+  }
+
+  const query: Query = async (...args) => {
+    // A branch of failed work could otherwise write after the rollback.
+    if (firstFailure) throw firstFailure
+    // BEGIN is not waited for, so each statement fails with it.
+    return (await Promise.all([begun, send(...args)]))[1]
+  }
+
+  return {
+    client,
+    db: dbOver(query),
+    query,
+    async transact(begin, work, answerDeadline) {
+      try {
+        void (begun = send(begin)).catch(() => {})
+        deadline = answerDeadline
+        const result = await work()
+        const { command } = await query('commit')
+        if (command !== 'COMMIT') throw firstFailure
+        return result
+      } catch (error) {
+        firstFailure ??= error
+        await send('rollback').catch(() => (isBroken = true))
+        throw firstFailure instanceof DatabaseUnavailable ? firstFailure : error
+      }
+    },
+    release() {
+      begun = deadline = firstFailure = undefined
+      client.release(isBroken)
+    }
+  }
+}
