@@ -37,6 +37,7 @@ export function connectToPostgres(url: string, log: Logger, poolSize = 16): Data
       const session = sessions.get(client) ?? sessionOn(client)
       sessions.set(client, session)
       borrowed.add(client)
+      session.reset()
       try {
         return await use(session)
       } finally {

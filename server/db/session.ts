@@ -24,6 +24,8 @@ export interface Session {
     work: () => Promise<Result>,
     answerDeadline?: number
   ): Promise<Result>
+  /** Forgets the last borrower. */
+  reset(): void
   /** Gives the connection back to the pool, or closes it if it is broken. */
   release(): void
 }
@@ -78,9 +80,7 @@ export function sessionOn(client: pg.PoolClient): Session {
         throw firstFailure instanceof DatabaseUnavailable ? firstFailure : error
       }
     },
-    release() {
-      begun = deadline = firstFailure = undefined
-      client.release(isBroken)
-    }
+    reset: () => (begun = deadline = firstFailure = undefined),
+    release: () => client.release(isBroken)
   }
 }

@@ -21,6 +21,40 @@ export const localRealtime = (io: Server): Realtime => ({
 
 type Order = ['emit', ...Parameters<Realtime['emit']>] | ['disconnect', string]
 
+/**
+ * Keeps the adapter to one listening connection. It never gives back one that it lost or is still
+ * setting up, and asks twice when LISTEN fails, which would leave none to publish on.
+ */
+function poolForAdapter(pool: Pool, onListeningAgain: () => void) {
+  let listener: PoolClient | undefined
+  let hasListened = false
+  const dropListener = (): void => listener?.removeAllListeners('end').release(true)
+  pool.on('release', (_error, client) => {
+    if (client === listener) listener = undefined
+  })
+
+  return {
+    query: pool.query.bind(pool),
+    async connect(): Promise<PoolClient> {
+      const client = await pool.connect()
+      dropListener()
+      listener = client.once('end', dropListener)
+      if (pool.ending) {
+        dropListener()
+        // A refusal would only make it ask again.
+        return new Promise(() => {})
+      }
+      if (hasListened) onListeningAgain()
+      hasListened = true
+      return client
+    },
+    end(): Promise<void> {
+      dropListener()
+      return pool.end()
+    }
+  }
+}
+
 const RELAY_EVENT = 'relay'
 const BATCH_MILLISECONDS = 10
 
@@ -31,27 +65,10 @@ const BATCH_MILLISECONDS = 10
 export function sharedRealtime(io: Server, pool: Pool, log: Logger): Realtime {
   const local = localRealtime(io)
   const waiting: Order[] = []
-  let listener: PoolClient | undefined
-  let hasListened = false
-
-  function dropListener(): void {
-    listener?.removeAllListeners('end').release(true)
-    listener = undefined
-  }
-
-  const listening = {
-    query: pool.query.bind(pool),
-    async connect() {
-      const client = await pool.connect()
-      // The adapter never gives back a connection that it lost, and asks twice when LISTEN fails.
-      dropListener()
-      listener = client.once('end', dropListener)
-      // Events were missed in the meantime. An app that reconnects reads everything again.
-      if (hasListened) io.sockets.sockets.forEach((socket) => socket.conn.close())
-      hasListened = true
-      return client
-    }
-  }
+  // Events were missed in the meantime. An app that reconnects reads everything again.
+  const listening = poolForAdapter(pool, () =>
+    io.sockets.sockets.forEach((socket) => socket.conn.close())
+  )
   const errorHandler = (error: Error) => log.warn({ err: error }, 'Relaying socket events failed')
   io.adapter(createAdapter(listening as unknown as Pool, { errorHandler }))
 
@@ -77,7 +94,7 @@ export function sharedRealtime(io: Server, pool: Pool, log: Logger): Realtime {
       await io.sockets.adapter.close()
       // Queued behind what was just published, which ending the pool would otherwise drop.
       await pool.query('select').catch(errorHandler)
-      await pool.end()
+      await listening.end()
     }
   }
 }
