@@ -15,7 +15,8 @@ const PAUSE_AFTER_REFUSAL = 3 * SECOND
 const STATUS_OF_CODE: Record<string, number> = {
   server_error: 500,
   too_many: 429,
-  unauthorized: 401
+  unauthorized: 401,
+  unavailable: 503
 }
 
 /** One socket for the app's whole life, so that listeners outlast reconnects and sign-ins. */
@@ -27,7 +28,7 @@ export const socket = io(API_URL, {
 
 /**
  * Sends an event and resolves with its acknowledgement. Rejects with an `ApiError`: status 0 when
- * none came, 500 for the server's own fault, 429 for too many events, 401 for a token that has
+ * none came, 500 for the server's own fault, 503 when it is busy, 429 for too many events, 401 for a token that has
  * run out and 400 for any other refusal.
  */
 export async function emit<Answer>(event: string, payload: unknown): Promise<Answer> {
