@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Dimensions, KeyboardAvoidingView, useWindowDimensions } from 'react-native'
+import { Dimensions, KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import Modal from 'react-native-modal'
 
@@ -19,9 +19,12 @@ interface Props {
 /** What sheets, dialogs and the photo viewer share. Android's back button and Escape close it. */
 export function Overlay({ visible, onClose, label, entrance, children }: Props): ReactElement {
   const slides = entrance === 'slide'
+  const { isShown, onGone } = useModalTurn(visible)
   return (
     <Modal
-      isVisible={useModalTurn(visible)}
+      isVisible={isShown}
+      // On iOS the animation ends before the native dismissal does, and only iOS reports that.
+      {...(Platform.OS === 'ios' ? { onDismiss: onGone } : { onModalHide: onGone })}
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}

@@ -1,9 +1,18 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react'
+import noop from 'lodash/noop'
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore
+} from 'react'
+
+import { modalsGone, startClosing } from '@/lib/closingModals'
 
 export const MODAL_MILLISECONDS = 200
-
-let stageFreeAt = 0
 
 function useScreenFocused(): boolean {
   const navigation = useContext(NavigationContext)
@@ -24,19 +33,29 @@ function useScreenFocused(): boolean {
  * Whether a modal that is wanted may show now. iOS drops one that opens while another is closing,
  * and one left open would cover the next screen.
  */
-export function useModalTurn(visible: boolean): boolean {
+export function useModalTurn(visible: boolean): { isShown: boolean; onGone: () => void } {
   const wanted = useScreenFocused() && visible
   const [itsTurn, setItsTurn] = useState(false)
+  const isShown = wanted && itsTurn
+  const endClosing = useRef(noop)
+  const onGone = useCallback(() => endClosing.current(), [])
 
   useEffect(() => {
     if (!wanted) return
-    const timer = setTimeout(() => setItsTurn(true), Math.max(0, stageFreeAt - Date.now()))
+    let isStillWanted = true
+    void modalsGone().then(() => isStillWanted && setItsTurn(true))
     return () => {
-      clearTimeout(timer)
+      isStillWanted = false
       setItsTurn(false)
-      stageFreeAt = Date.now() + 2 * MODAL_MILLISECONDS
     }
   }, [wanted])
 
-  return wanted && itsTurn
+  useLayoutEffect(() => {
+    if (isShown) return () => void (endClosing.current = startClosing())
+  }, [isShown])
+
+  // A modal that is unmounted goes at once, and reports nothing.
+  useEffect(() => () => void setTimeout(onGone, MODAL_MILLISECONDS), [onGone])
+
+  return { isShown, onGone }
 }

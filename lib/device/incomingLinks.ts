@@ -5,6 +5,8 @@ export const LINK_BASE: string | undefined = undefined
 
 /** Reads `rentalplatform://tickets/1`, Expo Go's form of it, and `https://host/app/tickets/1`. */
 export function linkIn(url: string): string | null {
+  // The link with which a development build is opened.
+  if (url.includes('://expo-development-client')) return null
   const path =
     /^(?:exps?:\/\/[^/]+\/--|https?:\/\/[^/]+\/app|(?!exps?:|https?:)[\w+.-]+:\/?)(\/.*)$/
   const link = path.exec(url)?.[1]?.replace(/^\/+/, '/')

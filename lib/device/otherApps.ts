@@ -4,9 +4,17 @@ import { formatPhone } from '@/contract/contacts'
 import type { Point } from '@/contract/geo'
 import { toast } from '@/lib/toast'
 
+import { readyToHandOver } from './handOver'
+
+/** Fails when no app on the phone takes the link. */
+export async function openInApp(url: string): Promise<void> {
+  await readyToHandOver()
+  await Linking.openURL(url)
+}
+
 /** A tablet has no dialler, so it shows the number instead. */
 export const callPhone = (phone: string): Promise<void> =>
-  Linking.openURL(`tel:${phone}`).catch(() => toast.info(`Call ${formatPhone(phone)}`))
+  openInApp(`tel:${phone}`).catch(() => toast.info(`Call ${formatPhone(phone)}`))
 
 export function openDirections({ lat, lng }: Point): Promise<void> {
   const url = Platform.select({
@@ -14,5 +22,5 @@ export function openDirections({ lat, lng }: Point): Promise<void> {
     android: `geo:${lat},${lng}?q=${lat},${lng}`,
     default: `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`
   })
-  return Linking.openURL(url).catch(() => toast.error('Install a maps app to get directions'))
+  return openInApp(url).catch(() => toast.error('Install a maps app to get directions'))
 }

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications'
 import { reportCrash } from './crashReports'
 
 export interface Reminder {
+  /** Android may ring it up to an hour late, so its words name the clock time, never "in an hour". */
   at: Date
   title: string
   body: string
@@ -15,6 +16,8 @@ const CHANNEL = 'reminders'
 const MAX_PER_KEY = 48
 
 let queue: Promise<void> = Promise.resolve()
+/** Android allows a second question, which would otherwise come with the next change of agenda. */
+let wasRefused = false
 
 /** Changes run one after another, so that an older list never outlives a newer one. */
 const inTurn = (change: () => Promise<void>): Promise<void> =>
@@ -26,9 +29,11 @@ async function mayRemind(): Promise<boolean> {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH
   })
-  const { granted, status } = await Notifications.getPermissionsAsync()
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted
-  return (await Notifications.requestPermissionsAsync()).granted
+  // Not `status`, which Android 13 gives as denied before it has ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (granted || !canAskAgain || wasRefused) return granted
+  wasRefused = !(await Notifications.requestPermissionsAsync()).granted
+  return !wasRefused
 }
 
 /** Makes these the only reminders scheduled under `key`. Past ones are left out. */
@@ -60,6 +65,7 @@ export const setReminders = (key: string, reminders: Reminder[]): Promise<void> 
 
 export const clearReminders = (): Promise<void> =>
   inTurn(async () => {
+    wasRefused = false
     await Notifications.cancelAllScheduledNotificationsAsync()
     await Notifications.dismissAllNotificationsAsync()
   })

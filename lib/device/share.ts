@@ -3,6 +3,8 @@ import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 import { Share } from 'react-native'
 
+import { readyToHandOver } from './handOver'
+
 export interface TextFile {
   /** With its extension, such as `report-2027-01.csv`. */
   name: string
@@ -18,14 +20,20 @@ function fileToShare(name: string): File {
   return file
 }
 
+async function offer(file: File, type: Sharing.SharingOptions): Promise<void> {
+  await readyToHandOver()
+  await Sharing.shareAsync(file.uri, { ...type, dialogTitle: file.name })
+}
+
 export async function shareText(message: string): Promise<void> {
+  await readyToHandOver()
   await Share.share({ message })
 }
 
 export async function shareFile({ name, mimeType, content }: TextFile): Promise<void> {
   const file = fileToShare(name)
   file.write(content)
-  await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name })
+  await offer(file, { mimeType })
 }
 
 /** `html` is printed as it is: escape whatever users wrote. */
@@ -33,11 +41,7 @@ export async function sharePdf({ name, html }: { name: string; html: string }): 
   const printed = await Print.printToFileAsync({ html })
   const file = fileToShare(name)
   await new File(printed.uri).move(file, { overwrite: true })
-  await Sharing.shareAsync(file.uri, {
-    mimeType: 'application/pdf',
-    UTI: 'com.adobe.pdf',
-    dialogTitle: name
-  })
+  await offer(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
 }
 
 export function eraseSharedFiles(): void {

@@ -1,5 +1,7 @@
 import * as ImagePicker from 'expo-image-picker'
 
+import { readyToHandOver } from '@/lib/device/handOver'
+
 export type PhotoSource = 'camera' | 'library'
 
 const urisIn = (result: ImagePicker.ImagePickerResult): string[] =>
@@ -10,6 +12,7 @@ export async function pickImages(source: PhotoSource, limit: number): Promise<st
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return 'denied'
   }
+  await readyToHandOver()
   return urisIn(
     source === 'camera'
       ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })

@@ -1,4 +1,4 @@
-/* global jest */
+/* global jest, beforeEach */
 // Stand-ins for everything that has native code. Expo's file system brings its own, in memory.
 import { configure } from '@testing-library/react-native'
 
@@ -29,12 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The real ones set state when a font or an animation is ready, which no test waits for.
 jest.mock('@expo/vector-icons/Ionicons', () => () => null)
-jest.mock('react-native-modal', () => {
-  const { Modal } = require('react-native')
-  return function InstantModal({ isVisible, onBackButtonPress, children }) {
-    return isVisible ? <Modal onRequestClose={onBackButtonPress}>{children}</Modal> : null
-  }
-})
+jest.mock('react-native-modal', () => require('./modals').InstantModal)
 
 jest.mock('expo-image', () => ({
   Image: Object.assign((props) => require('react').createElement('Image', props), {
@@ -53,7 +48,7 @@ jest.mock('expo-secure-store', () => {
 })
 
 jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestCameraPermissionsAsync: jest.fn(async () => require('./permissions').GRANTED),
   launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   getPendingResultAsync: jest.fn(async () => null)
@@ -82,3 +77,5 @@ jest.mock('@/lib/navigation', () => ({
 
 // Animations end at once, instead of running on after their test.
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true })
+
+beforeEach(() => require('./notifications').installAfresh())
