@@ -2,12 +2,18 @@ import NetInfo from '@react-native-community/netinfo'
 import throttle from 'lodash/throttle'
 
 import { getHealth } from '@/contract/system'
-import { SECOND } from '@/contract/time'
+import { MINUTE, SECOND } from '@/contract/time'
 import { API_URL } from '@/lib/api/address'
 import { onNetworkHint } from '@/lib/device/networkHint'
 import { createSignal } from '@/lib/signal'
 
+const PROBE_TIMEOUT = 15 * SECOND
+const PAUSE_OFFLINE = 3 * SECOND
+const PAUSE_ONLINE = MINUTE
+
 let online = true
+let runningProbe: AbortController | undefined
+let nextProbe: ReturnType<typeof setTimeout> | undefined
 
 export const onlineChanged = createSignal<boolean>()
 
@@ -20,19 +26,40 @@ export function setOnline(next: boolean): void {
   onlineChanged.emit(next)
 }
 
-export const recheckConnection = throttle((): void => void NetInfo.refresh(), 3 * SECOND)
+/** One that is running is left to finish, or steady failures would keep a silent server online. */
+async function probeServer(): Promise<void> {
+  if (runningProbe) return
+  clearTimeout(nextProbe)
+  const probe = (runningProbe = new AbortController())
+  const timer = setTimeout(() => probe.abort(), PROBE_TIMEOUT)
+  const request = { method: 'HEAD', cache: 'no-cache', signal: probe.signal } as const
+  // A server that answers with an error is reachable, and that error is shown as itself.
+  const answered = await fetch(API_URL + getHealth.path, request).then(
+    () => true,
+    () => false
+  )
+  clearTimeout(timer)
+  if (runningProbe !== probe) return
+  runningProbe = undefined
+  nextProbe = setTimeout(probeServer, answered ? PAUSE_ONLINE : PAUSE_OFFLINE)
+  setOnline(answered)
+}
+
+function loseNetwork(): void {
+  runningProbe?.abort()
+  runningProbe = undefined
+  clearTimeout(nextProbe)
+  setOnline(false)
+}
+
+export const recheckConnection = throttle((): void => void NetInfo.refresh(), PAUSE_OFFLINE)
 
 export function watchConnectivity(): void {
-  NetInfo.configure({
-    reachabilityUrl: API_URL + getHealth.path,
-    // A server that answers with an error is reachable, and that error is shown as itself.
-    reachabilityTest: async () => true,
-    reachabilityShortTimeout: 3 * SECOND,
-    useNativeReachability: false
-  })
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) setOnline(false)
-    else if (isInternetReachable !== null) setOnline(isInternetReachable)
-  })
+  // On Android, NetInfo passes on the system's verdict on the internet whatever its settings say,
+  // and that tells nothing about our server.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+  NetInfo.addEventListener(({ isConnected }) =>
+    isConnected === false ? loseNetwork() : void probeServer()
+  )
   onNetworkHint(() => void NetInfo.refresh())
 }
