@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import {
@@ -72,21 +72,75 @@ it('opens the checkout in a WebView, and confirms only on the server’s word', 
   expect(server.callsTo(payForBooking)).toHaveLength(1)
 })
 
-it('keeps web pages in the sheet, and hands UPI links to the phone', async () => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+describe('a link on the payment page', () => {
+  const intent = (app) => `intent://pay?pa=a@b#Intent;package=${app};scheme=upi;end`
+  const openURL = jest.spyOn(Linking, 'openURL')
+  const tried = () => openURL.mock.calls.flat()
+  const loads = async (url) => (await webView()).onShouldStartLoadWithRequest({ url })
+  beforeEach(async () => {
+    openURL.mockReset().mockResolvedValue(true)
+    await open()
+  })
+
+  it.each([
+    ['tez://upi/pay?am=1', 'tez://upi/pay?am=1'],
+    [intent('com.phonepe.app'), 'phonepe://pay?pa=a@b'],
+    [intent('com.google.android.apps.nbu.paisa.user'), 'tez://upi/pay?pa=a@b'],
+    ['intent://pay?pa=a@b#Intent;scheme=upi;package=net.one97.paytm;end', 'paytmmp://pay?pa=a@b'],
+    [intent('in.example.bank'), 'upi://pay?pa=a@b']
+  ])('hands %s to the phone as %s', async (url, link) => {
+    expect(await loads(url)).toBe(false)
+    await waitFor(() => expect(tried()).toEqual([link]))
+  })
+
+  it('stays in the sheet if it is a page, and opens none of the phone’s files', async () => {
+    for (const url of ['https://bank.example/otp', 'about:blank'])
+      expect(await loads(url)).toBe(true)
+    for (const url of ['file:///data/x', 'intent:///data/x#Intent;scheme=file;end', 'upi://pay'])
+      expect(await loads(url)).toBe(false)
+    await waitFor(() => expect(tried()).toEqual(['upi://pay']))
+  })
+
+  it('tries any UPI app when the one it names is missing, and then says so', async () => {
+    const told = jest.spyOn(toast, 'error').mockImplementation(() => {})
+    openURL.mockRejectedValue(new Error('No app'))
+    await loads(intent('com.phonepe.app'))
+    await waitFor(() =>
+      expect(told.mock.calls).toEqual([['That app is not on this phone', expect.anything()]])
+    )
+    expect(tried()).toEqual(['phonepe://pay?pa=a@b', 'upi://pay?pa=a@b'])
+  })
+})
+
+it.each([
+  ['Android loads a UPI link itself', 'onError', { url: 'upi://pay?pa=a@b', code: -10 }],
+  ['Android ends the page', 'onRenderProcessGone', { didCrash: false }],
+  ['iOS ends the page', 'onContentProcessDidTerminate', {}]
+])('waits for the payment when %s', async (_case, event, nativeEvent) => {
+  const interrupt = async () => {
+    const handler = (await webView())[event]
+    await act(async () => handler({ nativeEvent }))
+    await screen.findByText('Waiting for your payment')
+    expect(screen.queryByTestId('checkout')).toBeNull()
+  }
   await open()
-  const { onShouldStartLoadWithRequest } = await webView()
-  const loads = (url) => onShouldStartLoadWithRequest({ url })
+  await interrupt()
+  await press('Open the payment page')
+  await interrupt()
 
-  expect(['https://bank.example/otp', 'about:blank'].map(loads)).toEqual([true, true])
-  const intent = 'intent://pay?pa=a@b#Intent;package=com.phonepe.app;scheme=upi;end'
-  expect(['tez://upi/pay?am=1', intent, 'file:///data/x'].map(loads)).toEqual([false, false, false])
-  expect(openURL.mock.calls).toEqual([['tez://upi/pay?am=1'], ['upi://pay?pa=a@b']])
+  await becomes(bookingWith())
+  await screen.findByText('Booking confirmed')
+  expect(screen.queryByText('Waiting for your payment')).toBeNull()
+  expect(server.callsTo(payForBooking)).toHaveLength(1)
+})
 
-  const told = jest.spyOn(toast, 'error').mockImplementation(() => {})
-  openURL.mockRejectedValue(new Error('No app'))
-  await act(async () => void loads('phonepe://pay'))
-  expect(told).toHaveBeenCalledWith('That app is not on this phone', expect.anything())
+it.each(['https://bank.example/otp', ''])('offers Retry when the page “%s” fails', async (url) => {
+  await open()
+  const { onError } = await webView()
+  await act(async () => onError({ nativeEvent: { url, code: -2 } }))
+  await screen.findByText('The payment page did not load')
+  await press('Retry')
+  expect((await webView()).source.uri).toContain(CHECKOUT_PATH)
 })
 
 it('closes the sheet by itself when a UPI app has paid and the page never returns, socket or not', async () => {

@@ -1,21 +1,42 @@
-import { useRef, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 import { WebView } from 'react-native-webview'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { CHECKOUT_FINISHED } from '@/contract/bookings/payments'
-import { followInSheet } from '@/lib/bookings/paymentLinks'
+import { followInSheet, isPage } from '@/lib/bookings/paymentLinks'
 
 interface Props {
   url: string
   onFinished: () => void
 }
 
+const NOTICES = {
+  unreachable: {
+    icon: 'cloud-offline-outline',
+    title: 'The payment page did not load',
+    message: 'Check your connection.',
+    label: 'Retry'
+  },
+  // Money may be on its way, so the page does not come back unasked, inviting a second payment.
+  interrupted: {
+    icon: 'hourglass-outline',
+    title: 'Waiting for your payment',
+    message: 'If you have paid, this closes by itself shortly. If not, open the page again.',
+    label: 'Open the payment page'
+  }
+} as const
+
 export function CheckoutFrame({ url, onFinished }: Props): ReactElement {
-  const page = useRef<WebView>(null)
+  const [trouble, setTrouble] = useState<keyof typeof NOTICES>()
+  const interrupt = (): void => setTrouble('interrupted')
+
+  if (trouble) {
+    const { label, ...notice } = NOTICES[trouble]
+    const action = { label, variant: 'outline', onPress: () => setTrouble(undefined) } as const
+    return <EmptyState {...notice} action={action} />
+  }
   return (
     <WebView
-      ref={page}
       testID="checkout"
       source={{ uri: url }}
       // Any narrower, and the WebView would decide on app links before `followInSheet` is asked.
@@ -24,16 +45,14 @@ export function CheckoutFrame({ url, onFinished }: Props): ReactElement {
       setSupportMultipleWindows={false}
       onMessage={({ nativeEvent }) => nativeEvent.data === CHECKOUT_FINISHED && onFinished()}
       startInLoadingState
-      renderError={() => (
-        <View className="absolute inset-0 bg-white">
-          <EmptyState
-            icon="cloud-offline-outline"
-            title="The payment page did not load"
-            message="Check your connection."
-            action={{ label: 'Retry', variant: 'outline', onPress: () => page.current?.reload() }}
-          />
-        </View>
-      )}
+      // Android waits 250 ms for `followInSheet`, and then tries to load a UPI link as a page. The
+      // UPI app still opens. iOS names no address when a page fails before it has started.
+      onError={({ nativeEvent: { url: failed } }) =>
+        setTrouble(!failed || isPage(failed) ? 'unreachable' : 'interrupted')
+      }
+      // Either system may end the page to free memory while the UPI app is in front.
+      onRenderProcessGone={interrupt}
+      onContentProcessDidTerminate={interrupt}
     />
   )
 }

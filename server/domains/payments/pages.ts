@@ -17,10 +17,12 @@ const STYLE = `
   h1 { font-size: 20px; margin: 0 24px } p { margin: 8px 24px } a, main button { color: #1d4ed8 }
   main button { min-height: 44px; border: 0; background: none; font: inherit; text-decoration: underline }`
 
-// Razorpay's checkout loads its own scripts, frames and banks, whose hosts it does not list.
+// Razorpay's checkout loads its own scripts, frames and banks, whose hosts it does not list. Its frame
+// also opens `upi:`, `intent:` and each UPI app's own scheme. No source expression means "any
+// scheme", so there is no `frame-src`, and no `default-src` for it to fall back on.
 const policy = (nonce: string): string =>
   [
-    "default-src 'self' https:",
+    ...['connect', 'font', 'media'].map((kind) => `${kind}-src 'self' https:`),
     `script-src 'nonce-${nonce}' 'strict-dynamic'`,
     "style-src 'unsafe-inline' https:",
     "img-src 'self' https: data:",
