@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config'
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins'
 
 const INK = '#353949'
-const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/?$/
 
 const configWith = ({
   APP_ID: appId = 'in.example.rentalplatform',
@@ -58,16 +57,9 @@ const configWith = ({
   extra: { hasAndroidMapKey: Boolean(androidMapKey) }
 })
 
-// A function, because Expo loads this file once before it has set NODE_ENV or read .env.
+// A function, because Expo loads this file once before it has read .env.
 export default function appConfig(_context: unknown, settings = process.env): ExpoConfig {
-  const { EXPO_PUBLIC_API_URL: server = '', NODE_ENV, DEMO_BUILD } = settings
-  const isUnencrypted = server !== '' && !server.startsWith('https://')
-  if (NODE_ENV === 'production' && isUnencrypted && !LOOPBACK.test(server) && DEMO_BUILD !== '1') {
-    throw new Error(
-      `A release build needs an https:// server, but EXPO_PUBLIC_API_URL is ${server}. ` +
-        'To build for a demo server on your own network, set DEMO_BUILD=1.'
-    )
-  }
+  const isUnencrypted = settings.EXPO_PUBLIC_API_URL?.startsWith('http://')
   return withAndroidManifest(configWith(settings), (android) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
     application.$['android:usesCleartextTraffic'] = isUnencrypted ? 'true' : 'false'

@@ -9,7 +9,13 @@ const OUTPUT = '.cache/phones'
 const PLATFORMS = ['ios', 'android']
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform])
-runTool('expo/bin/cli', ['export', ...platformOptions, '--output-dir', OUTPUT], expoEnvironment)
+// These bundles are only measured, so any address will do.
+const environment = {
+  EXPO_PUBLIC_API_URL: 'https://rent.example',
+  ...process.env,
+  ...expoEnvironment
+}
+runTool('expo/bin/cli', ['export', ...platformOptions, '--output-dir', OUTPUT], environment)
 
 const { fileMetadata } = JSON.parse(readFileSync(join(root, OUTPUT, 'metadata.json'), 'utf8'))
 for (const platform of PLATFORMS) {
