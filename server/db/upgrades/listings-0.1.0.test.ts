@@ -1,13 +1,13 @@
 import { asc } from 'drizzle-orm'
 import { expect, onTestFinished, test } from 'vitest'
 
-import { movableClock } from '../testing/clock'
-import { databaseBefore } from '../testing/database'
-import { addListings, idsOf } from '../testing/listings'
-import { startTestServer } from '../testing/server'
-import { migrate } from './migrate'
-import { users } from './schema/accounts'
-import { properties } from './schema/properties'
+import { movableClock } from '../../testing/clock'
+import { databaseBefore } from '../../testing/database'
+import { addListings, idsOf } from '../../testing/listings'
+import { startTestServer } from '../../testing/server'
+import { migrate } from '../migrate'
+import { users } from '../schema/accounts'
+import { properties } from '../schema/properties'
 
 test('listings stored by 0.1.0 stay whole, and are found as before', async () => {
   const database = await databaseBefore('0010_search_entries.sql')
