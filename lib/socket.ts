@@ -28,8 +28,8 @@ export const socket = io(API_URL, {
 
 /**
  * Sends an event and resolves with its acknowledgement. Rejects with an `ApiError`: status 0 when
- * none came, 500 for the server's own fault, 503 when it is busy, 429 for too many events, 401 for a token that has
- * run out and 400 for any other refusal.
+ * none came, 500 for the server's own fault, 503 when it is busy, 429 for too many events, 401 for
+ * a token that has run out and 400 for any other refusal.
  */
 export async function emit<Answer>(event: string, payload: unknown): Promise<Answer> {
   if (!socket.connected) throw NO_CONNECTION
