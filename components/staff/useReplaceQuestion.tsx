@@ -6,7 +6,7 @@ import { CALLED_OFF, isApiError } from '@/lib/api/errors'
 
 interface ReplaceQuestion {
   /** Sends an invitation, asking first if it would replace someone else's on the same number. */
-  send: <Sent>(invite: (replace: boolean) => Promise<Sent>) => Promise<Sent>
+  send: <Sent>(invite: (replace?: true) => Promise<Sent>) => Promise<Sent>
   dialog: ReactElement
 }
 
@@ -14,9 +14,9 @@ export function useReplaceQuestion(): ReplaceQuestion {
   const [question, setQuestion] = useState<{ message: string; answer: (yes: boolean) => void }>()
   const [visible, setVisible] = useState(false)
 
-  async function send<Sent>(invite: (replace: boolean) => Promise<Sent>): Promise<Sent> {
+  async function send<Sent>(invite: (replace?: true) => Promise<Sent>): Promise<Sent> {
     try {
-      return await invite(false)
+      return await invite()
     } catch (error) {
       if (!isApiError(error) || error.code !== ALREADY_INVITED) throw error
       setVisible(true)
