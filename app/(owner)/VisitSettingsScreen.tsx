@@ -67,7 +67,7 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
         form={form}
         name="autoConfirm"
         label="Confirm automatically"
-        detail="A request for a free time is confirmed at once, and you are told."
+        detail="A request for a free time is confirmed at once, and you are told. Someone who has booked many visits still waits for you."
       />
       <FormText
         form={form}

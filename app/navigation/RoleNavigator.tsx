@@ -9,6 +9,7 @@ import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { colors } from '@/constants/theme'
 import type { Role } from '@/contract/endpoint'
+import { PRODUCT_NAME } from '@/contract/product'
 import { SECOND } from '@/contract/time'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { prepareOfflineStart } from '@/lib/device/offlineStart'
@@ -47,7 +48,7 @@ const RoleTabs = ({ role }: { role: Role }): ReactElement => (
 )
 
 const NotFoundScreen = (): ReactElement => (
-  <Screen title="Rental Platform">
+  <Screen title={PRODUCT_NAME}>
     <EmptyState {...NOT_FOUND} />
   </Screen>
 )

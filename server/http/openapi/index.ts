@@ -5,6 +5,7 @@ import {
   createJsonSchemaTransformObject
 } from 'fastify-type-provider-zod'
 
+import { PRODUCT_NAME } from '@/contract/product'
 import { version } from '@/package.json'
 
 import type { Domain } from '../route'
@@ -70,7 +71,7 @@ export async function describeApi(app: FastifyInstance, domains: Domain[]): Prom
   await app.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Rental Booking Platform', version, description: DESCRIPTION },
+      info: { title: PRODUCT_NAME, version, description: DESCRIPTION },
       servers: [{ url: '/' }],
       tags: tags.map(({ name, description }) => ({ name, description })),
       components: {
