@@ -55,7 +55,7 @@ const withBucket = real.extend({
   S3_URL: webUrl('').transform(withoutEndSlash),
   S3_ACCESS_KEY_ID: required('the key for the bucket at S3_URL'),
   S3_SECRET_ACCESS_KEY: required('that key’s secret'),
-  S3_REGION: z.string().default('us-east-1')
+  S3_REGION: z.string().optional()
 })
 
 export type DemoSettings = z.output<typeof demoSettings>

@@ -4,12 +4,15 @@ import { SECOND } from '@/contract/time'
 
 import type { Storage } from './storage'
 
+const TIMEOUT = 10 * SECOND
+
 export interface Bucket {
   /** Objects go directly under this address. */
   url: string
   accessKeyId: string
   secretAccessKey: string
-  region: string
+  /** Without it, the one that the address names, or else us-east-1. */
+  region?: string
 }
 
 export function s3Storage({ url, ...credentials }: Bucket): Storage {
@@ -17,7 +20,7 @@ export function s3Storage({ url, ...credentials }: Bucket): Storage {
 
   /** Null when there is no such object. A missing bucket is a 404 too, and must not pass as one. */
   async function call(method: string, key: string, body?: Buffer): Promise<Buffer | null> {
-    const signal = AbortSignal.timeout(20 * SECOND)
+    const signal = AbortSignal.timeout(TIMEOUT)
     const response = await client.fetch(`${url}/${key}`, { method, body, signal })
     const bytes = Buffer.from(await response.arrayBuffer())
     if (response.ok) return bytes
