@@ -87,12 +87,18 @@ async function keptOutcome(ctx: Context, write: KeyedWrite): Promise<Outcome> {
   return { state: kept && kept.createdAt > new Date(values.abandonedAt) ? 'running' : 'none' }
 }
 
+/** The answer, as JSON, of a write with this key that has finished. */
+export async function firstAnswer(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
+  const { answer } = await keptOutcome(ctx, write)
+  return answer ? JSON.stringify(answer) : undefined
+}
+
 async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<string> {
   const values = valuesFor(ctx, write)
   const { take, keep } = statements(ctx.db)
   if ((await take.execute(values)).length === 0) {
-    const { answer } = await keptOutcome(ctx, write)
-    if (answer) return JSON.stringify(answer)
+    const answer = await firstAnswer(ctx, write)
+    if (answer) return answer
     throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
       retryAfterSeconds: 1
     })

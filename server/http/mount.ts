@@ -1,11 +1,12 @@
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 
 import { takesKey, type Endpoint } from '@/contract/endpoint'
 
-import type { Caller, Context } from '../context'
+import { inTransaction, type Caller, type Context } from '../context'
 import type { Guard } from './guard'
-import { actOnce, createOnce } from './idempotency'
+import { actOnce, createOnce, firstAnswer, type KeyedWrite } from './idempotency'
 import type { Route } from './route'
+import type { Commit } from './slow-create'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -23,13 +24,18 @@ function schemaOf({ params, query, body, response, creates, produces }: Endpoint
   }
 }
 
+function keyedWrite(
+  endpoint: Endpoint,
+  { caller, headers, url }: FastifyRequest
+): KeyedWrite | null {
+  const key = headers['idempotency-key']
+  if (!caller || typeof key !== 'string' || !takesKey(endpoint)) return null
+  return { userId: caller.id, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
+}
+
 /** Adds a route with its sign-in guard, validation and idempotency. */
-export function mount(
-  scope: FastifyInstance,
-  base: Context,
-  guard: Guard,
-  { endpoint, handle }: Route
-): void {
+export function mount(scope: FastifyInstance, base: Context, guard: Guard, route: Route): void {
+  const { endpoint, handle } = route
   const { method, path, access, creates, produces } = endpoint
 
   // Runs before the body is read, so that a stranger cannot make the server buffer an upload.
@@ -38,6 +44,9 @@ export function mount(
     const token = request.headers.authorization?.replace(/^bearer +/i, '')
     request.caller = (await guard.admit(token, access)).caller
   }
+
+  const givingJson = (work: (ctx: Context) => unknown) => async (ctx: Context) =>
+    JSON.stringify(endpoint.response.parse(await work(ctx)))
 
   scope.route({
     method,
@@ -48,20 +57,22 @@ export function mount(
       const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
       const ctx = origin === base.origin ? base : { ...base, origin }
       const { caller: user, params, query, body } = request
-      const run = (within: Context): unknown =>
-        handle(within, { user, params, query, body, request, reply } as never)
-
-      const key = request.headers['idempotency-key']
-      if (user && typeof key === 'string' && takesKey(endpoint)) {
-        const write = { userId: user.id, method, path: request.url.replace(/\?.*/s, ''), key }
-        const answer = await (creates ? createOnce : actOnce)(ctx, write, async (within) =>
-          JSON.stringify(endpoint.response.parse(await run(within)))
-        )
-        return reply
+      const call = { user, params, query, body, request, reply }
+      const run = (within: Context): unknown => handle(within, call as never)
+      const write = keyedWrite(endpoint, request)
+      const send = (json: unknown): FastifyReply =>
+        reply
           .code(creates ? 201 : 200)
           .type('application/json')
-          .send(answer)
+          .send(json)
+
+      if ('isSlowCreate' in route) {
+        const commit: Commit = (work) =>
+          write ? createOnce(ctx, write, givingJson(work)) : inTransaction(ctx, givingJson(work))
+        const earlier = write && (await firstAnswer(ctx, write))
+        return send(earlier ?? (await handle(ctx, { ...call, commit } as never)))
       }
+      if (write) return send(await (creates ? createOnce : actOnce)(ctx, write, givingJson(run)))
 
       const answer = await run(ctx)
       if (produces) reply.type(produces)

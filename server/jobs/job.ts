@@ -1,8 +1,10 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 
 import { afterCommit, beforeCommit, type Context } from '../context'
 import { builtOnce, placeholders } from '../db/database'
 import { jobs } from '../db/schema/system'
+
+export type OutsideService = 'razorpay' | 'storage'
 
 export interface Job<Payload = never> {
   kind: string
@@ -11,9 +13,10 @@ export interface Job<Payload = never> {
   every?: number
   /**
    * A job normally runs in the transaction that removes it, so it takes effect exactly once. One
-   * that calls another service runs outside any, and must be safe to repeat.
+   * that calls another service runs outside any, on that service's own workers, and must be safe to
+   * repeat.
    */
-  callsOut?: boolean
+  callsOut?: OutsideService
 }
 
 type Options = Pick<Job, 'callsOut'>
@@ -58,6 +61,33 @@ export async function schedule<Payload extends object>(
   const runAt = at ?? now
   await beforeCommit(ctx, storeJob(ctx.db).execute({ kind, key: key ?? null, payload, runAt }))
   if (runAt <= now) afterCommit(ctx, ctx.wakeJobs)
+}
+
+/** Any number of jobs that are due now, in one statement. */
+export async function scheduleEach<Payload extends object>(
+  ctx: Context,
+  { kind }: Job<Payload>,
+  payloads: Payload[]
+): Promise<void> {
+  await ctx.db.execute(sql`
+    insert into ${jobs} (kind, payload, run_at)
+    select ${kind}, value, ${ctx.clock.now().toISOString()}::timestamptz
+    from jsonb_array_elements(${JSON.stringify(payloads)}::text::jsonb)`)
+  afterCommit(ctx, ctx.wakeJobs)
+}
+
+const withKey = (kind: string, key: string): SQL | undefined =>
+  and(eq(jobs.kind, kind), eq(jobs.key, key))
+
+/** Waits for any transaction that is changing the job. */
+export const isScheduled = async (ctx: Context, { kind }: Job, key: string): Promise<boolean> =>
+  (await ctx.db.select({ id: jobs.id }).from(jobs).where(withKey(kind, key)).for('share')).length >
+  0
+
+/** False when it is too late: the job has been started, or has finished. */
+export async function cancelUnstarted(ctx: Context, { kind }: Job, key: string): Promise<boolean> {
+  const isUnstarted = and(withKey(kind, key), eq(jobs.attempts, 0))
+  return (await ctx.db.delete(jobs).where(isUnstarted).returning({ id: jobs.id })).length > 0
 }
 
 export async function unschedule(

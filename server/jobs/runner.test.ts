@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm'
-import { expect, it } from 'vitest'
+import { eq, sql } from 'drizzle-orm'
+import { afterEach, expect, it, vi } from 'vitest'
 
 import { after, HOUR, MINUTE, SECOND } from '@/contract/time'
 
@@ -7,8 +7,10 @@ import { inTransaction } from '../context'
 import { jobs } from '../db/schema/system'
 import { push } from '../gateways/push'
 import { createLog } from '../log'
+import { countingRowsOf } from '../testing/rows-read'
 import { useServer } from '../testing/use-server'
 import { job, recurringJob, schedule, unschedule } from './job'
+import { leaseNext, RENEW_EVERY } from './leases'
 
 let failuresLeft = 0
 let ticks = 0
@@ -18,7 +20,7 @@ const greet = job('test.greet', async (ctx, { userId, title }) => {
   await push(ctx).notify(userId, { category: 'account', kind: 'test', title, body: '', link: '/' })
   if (failuresLeft-- > 0) throw new Error('Not this time')
 })
-const callOut = job('test.call-out', () => onCallOut(), { callsOut: true })
+const callOut = job('test.call-out', () => onCallOut(), { callsOut: 'storage' })
 const tick = recurringJob('test.tick', HOUR, async () => void ticks++)
 
 const server = useServer({
@@ -27,6 +29,8 @@ const server = useServer({
     domains: [...domains, { routes: [], jobs: [greet, callOut, tick] }]
   })
 })
+
+afterEach(() => vi.restoreAllMocks())
 
 async function titlesAfterJobs(person) {
   await Promise.all([server.runJobs(), server.runJobs(), server.runJobs()])
@@ -72,21 +76,61 @@ it('undoes a failed job, unheard, and tries it again after a pause', async () =>
   expect(socket.heard('notification:new')).toHaveLength(1)
 })
 
-it('takes over a job whose runner went silent, once its lease is over', async () => {
-  let calls = 0
-  await schedule(server.ctx, callOut, {})
+/** Starts the job on a runner that never finishes it, and gives what renews that runner's lease. */
+async function startAndHang() {
+  const timers = vi.spyOn(globalThis, 'setInterval')
   await new Promise((started) => {
-    onCallOut = async () => {
-      if (++calls === 1) await new Promise(() => started())
-    }
+    onCallOut = () => new Promise(() => started())
     void server.runJobs()
   })
-  await server.runJobs()
-  expect(calls).toBe(1)
+  const index = timers.mock.calls.findLastIndex(([, every]) => every === RENEW_EVERY)
+  clearInterval(timers.mock.results[index].value)
+  onCallOut = vi.fn(async () => {})
+  return timers.mock.calls[index][0]
+}
+
+it('leaves a job to a runner that renews its lease, and takes it over from a silent one', async () => {
+  await schedule(server.ctx, callOut, {})
+  const renew = await startAndHang()
+  for (let turn = 0; turn < 3; turn++) {
+    server.clock.advance(50 * SECOND)
+    await renew()
+    await server.runJobs()
+  }
+  expect(onCallOut).not.toHaveBeenCalled()
 
   server.clock.advance(MINUTE)
   await server.runJobs()
-  expect(calls).toBe(2)
+  expect(onCallOut).toHaveBeenCalledOnce()
+})
+
+it('says that a job keeps failing, though each attempt only went silent', async () => {
+  const logged = vi.spyOn(server.ctx.log, 'error')
+  await schedule(server.ctx, callOut, {})
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await startAndHang()
+    server.clock.advance(MINUTE)
+  }
+  expect(logged).not.toHaveBeenCalled()
+
+  await server.runJobs()
+  expect(logged.mock.calls).toEqual([
+    [expect.objectContaining({ job: callOut.kind, attempts: 4 }), 'A job keeps failing']
+  ])
+})
+
+it('finds a job without reading through another kind’s backlog', async () => {
+  await server.ctx.db.execute(sql`
+    insert into jobs (kind, payload, run_at)
+    select 'test.backlog', '{}', '2000-01-01' from generate_series(1, 5000)`)
+  await schedule(server.ctx, { kind: 'test.wanted' }, {})
+  await server.ctx.db.execute(sql`analyze jobs`)
+
+  const { result, rowsRead } = await countingRowsOf(server.ctx, 'jobs', (tx) =>
+    leaseNext(tx, ['test.absent', 'test.wanted'])
+  )
+  expect(result.kind).toBe('test.wanted')
+  expect(rowsRead).toBeLessThan(10)
 })
 
 it('repeats a recurring job once for any number of missed turns', async () => {

@@ -1,19 +1,31 @@
-import { randomUUID } from 'node:crypto'
 import { setImmediate as yieldToTimers } from 'node:timers/promises'
 
-import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
-import { after, HOUR, MINUTE, SECOND } from '@/contract/time'
+import { HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import { inTransaction, type Context } from '../context'
 import { jobs } from '../db/schema/system'
-import type { Job } from './job'
+import type { Job, OutsideService } from './job'
+import { finish, leaseNext, retryAfter, whileRenewing, type LeasedJob } from './leases'
 
-const LEASE = MINUTE
 const POLL_INTERVAL = SECOND
-const WORKERS = 4
+const FAILURES_BEFORE_ALERT = 3
+const LONG_WORK = { statementDeadline: 5 * MINUTE }
 
-type Claimed = typeof jobs.$inferSelect
+/** A service that hangs can keep only its own workers waiting. */
+export const WORKERS: Record<OutsideService | 'database', number> = {
+  database: 4,
+  razorpay: 2,
+  storage: 2
+}
+
+/** The workers that serve some kinds of job. */
+interface Lane {
+  kinds: string[]
+  size: number
+  workers: Set<Promise<void>>
+}
 
 const retryDelay = (attempts: number): number => Math.min(2 ** attempts * SECOND, HOUR)
 
@@ -25,86 +37,85 @@ export interface JobRunner {
   stop(): Promise<void>
 }
 
+async function attempt(
+  ctx: Context,
+  { run, every, callsOut }: Job,
+  leased: LeasedJob
+): Promise<void> {
+  const payload = leased.payload as never
+  if (callsOut) {
+    await whileRenewing(ctx, leased, () => run(ctx, payload))
+    await finish(ctx, leased, every)
+    return
+  }
+  // The transaction keeps the job's row locked, so this lease needs no renewing.
+  await inTransaction(
+    ctx,
+    async (tx) => {
+      // A request locks a record and then its job, and a job does the reverse. Giving up before
+      // PostgreSQL looks for the deadlock makes the job, which is retried, the one that loses.
+      await tx.db.execute(sql`set local lock_timeout = '400ms'`)
+      if (await finish(tx, leased, every)) await run(tx, payload)
+    },
+    LONG_WORK
+  )
+}
+
+async function perform(ctx: Context, definition: Job, leased: LeasedJob): Promise<void> {
+  const about = { job: leased.kind, jobId: leased.id, attempts: leased.attempts }
+  // Said before the attempt, since one that ends with its server logs nothing.
+  if (leased.attempts > FAILURES_BEFORE_ALERT) ctx.log.error(about, 'A job keeps failing')
+  try {
+    await attempt(ctx, definition, leased)
+  } catch (error) {
+    ctx.log.error({ err: error, ...about }, 'A job failed')
+    await retryAfter(ctx, leased, retryDelay(leased.attempts))
+  }
+}
+
+function scheduleRecurring(ctx: Context, known: Job[]): Promise<unknown> {
+  const rows = known
+    .filter(({ every }) => every)
+    .map(({ kind }) => ({ kind, key: kind, payload: {}, runAt: ctx.clock.now() }))
+  // The insert waits for any of them that another server is running.
+  const insert = async ({ db }: Context) => db.insert(jobs).values(rows).onConflictDoNothing()
+  return inTransaction(ctx, insert, LONG_WORK)
+}
+
 export async function createJobRunner(ctx: Context, known: Job[]): Promise<JobRunner> {
   const byKind = new Map(known.map((definition) => [definition.kind, definition]))
-  const workers = new Set<Promise<void>>()
+  const lanes: Lane[] = Object.entries(WORKERS).map(([name, size]) => ({
+    kinds: known.filter(({ callsOut = 'database' }) => callsOut === name).map(({ kind }) => kind),
+    size,
+    workers: new Set()
+  }))
   let timer: NodeJS.Timeout | undefined
   let isStopping = false
 
-  // The lease is the job's next run time, so a job whose server died simply falls due again.
-  async function claim(): Promise<Claimed | undefined> {
-    const now = ctx.clock.now()
-    const next = ctx.db
-      .select({ id: jobs.id })
-      .from(jobs)
-      .where(and(lte(jobs.runAt, now), inArray(jobs.kind, [...byKind.keys()])))
-      .orderBy(jobs.runAt)
-      .limit(1)
-      .for('update', { skipLocked: true })
-    const [claimed] = await ctx.db
-      .update(jobs)
-      .set({ runAt: after(now, LEASE), leaseId: randomUUID(), attempts: sql`${jobs.attempts} + 1` })
-      .where(eq(jobs.id, next))
-      .returning()
-    return claimed
-  }
-
-  async function perform(claimed: Claimed): Promise<void> {
-    const { run, every, callsOut } = byKind.get(claimed.kind) as Job
-    const stillOurs = and(eq(jobs.id, claimed.id), eq(jobs.leaseId, claimed.leaseId as string))
-
-    const finish = async ({ db }: Context): Promise<boolean> => {
-      const statement = every
-        ? db.update(jobs).set({ runAt: after(ctx.clock.now(), every), attempts: 0 })
-        : db.delete(jobs)
-      return (await statement.where(stillOurs).returning()).length > 0
-    }
-
-    try {
-      if (callsOut) {
-        await run(ctx, claimed.payload as never)
-        await finish(ctx)
-      } else {
-        await inTransaction(ctx, async (tx) => {
-          // A request locks a record and then its job, and a job does the reverse. Giving up before
-          // PostgreSQL looks for the deadlock makes the job, which is retried, the one that loses.
-          await tx.db.execute(sql`set local lock_timeout = '400ms'`)
-          if (await finish(tx)) await run(tx, claimed.payload as never)
-        })
-      }
-    } catch (error) {
-      ctx.log.error({ err: error, job: claimed.kind, attempts: claimed.attempts }, 'A job failed')
-      const runAt = after(ctx.clock.now(), retryDelay(claimed.attempts))
-      await ctx.db.update(jobs).set({ runAt }).where(stillOurs)
-    }
-  }
-
-  async function runDue(): Promise<void> {
+  async function runDue(kinds: string[], onFound?: () => void): Promise<void> {
     while (!isStopping) {
-      const claimed = await claim()
-      if (!claimed) return
-      wake()
-      await perform(claimed)
+      const leased = await leaseNext(ctx, kinds)
+      if (!leased) return
+      onFound?.()
+      await perform(ctx, byKind.get(leased.kind) as Job, leased)
       await yieldToTimers()
     }
   }
 
-  function wake(): void {
-    if (!timer || isStopping || workers.size >= WORKERS) return
-    const worker: Promise<void> = runDue()
+  function addWorker(lane: Lane): void {
+    if (!timer || isStopping || lane.workers.size >= lane.size) return
+    const worker: Promise<void> = runDue(lane.kinds, () => addWorker(lane))
       .catch((error) => ctx.log.error({ err: error }, 'The job runner cannot reach the database'))
-      .finally(() => workers.delete(worker))
-    workers.add(worker)
+      .finally(() => lane.workers.delete(worker))
+    lane.workers.add(worker)
   }
 
-  const recurring = known.filter(({ every }) => every)
-  await ctx.db
-    .insert(jobs)
-    .values(recurring.map(({ kind }) => ({ kind, key: kind, payload: {}, runAt: ctx.clock.now() })))
-    .onConflictDoNothing()
+  const wake = (): void => lanes.forEach(addWorker)
+
+  await scheduleRecurring(ctx, known)
 
   return {
-    runDue,
+    runDue: () => runDue([...byKind.keys()]),
     wake,
     start() {
       timer = setInterval(wake, POLL_INTERVAL)
@@ -113,7 +124,7 @@ export async function createJobRunner(ctx: Context, known: Job[]): Promise<JobRu
     async stop() {
       isStopping = true
       clearInterval(timer)
-      await Promise.all(workers)
+      await Promise.all(lanes.flatMap(({ workers }) => [...workers]))
     }
   }
 }

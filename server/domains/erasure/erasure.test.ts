@@ -11,7 +11,7 @@ import { onPostgres } from '../../testing/database'
 import { addListing } from '../../testing/listings'
 import { act, repair } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
-import { fileKey } from '../media/service'
+import { fileKey } from '../media/files'
 
 const server = useServer()
 

@@ -1,5 +1,7 @@
 import { eq, or, sql } from 'drizzle-orm'
 
+import { MINUTE } from '@/contract/time'
+
 import { inTransaction, type Context } from '../../context'
 import { preparedForId } from '../../db/database'
 import { updateRow } from '../../db/rows'
@@ -59,22 +61,26 @@ export const forgetAnswers = job<Pick<UserRow, 'id' | 'phone'>>(
 
 /** The row stays, with nothing personal in it, because bookings and payments point at it. */
 export function deleteAccount(ctx: Context, person: Person): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
-    const user = await lockAccount(tx, person)
-    const reason = await liveBookingReason(tx, user.id)
-    if (reason) throw conflict('account_in_use', reason)
+  return inTransaction(
+    ctx,
+    async (tx) => {
+      const user = await lockAccount(tx, person)
+      const reason = await liveBookingReason(tx, user.id)
+      if (reason) throw conflict('account_in_use', reason)
 
-    for (const erase of AREAS) await erase(tx, user)
-    await deletePhotos(tx, eq(photos.uploaderId, user.id))
-    await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
-    await forgetNotificationsOf(tx, user.id)
-    await endAllSessions(tx, user.id)
-    await updateRow(tx.db, users, user.id, {
-      name: DELETED_NAME,
-      phone: null,
-      email: null,
-      unprovenPhone: null,
-      deletedAt: tx.clock.now()
-    })
-  })
+      for (const erase of AREAS) await erase(tx, user)
+      await deletePhotos(tx, eq(photos.uploaderId, user.id))
+      await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
+      await forgetNotificationsOf(tx, user.id)
+      await endAllSessions(tx, user.id)
+      await updateRow(tx.db, users, user.id, {
+        name: DELETED_NAME,
+        phone: null,
+        email: null,
+        unprovenPhone: null,
+        deletedAt: tx.clock.now()
+      })
+    },
+    { statementDeadline: MINUTE }
+  )
 }

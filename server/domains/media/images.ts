@@ -9,6 +9,9 @@ const MAX_MEGAPIXELS = 50
 // sharp also reads SVG, TIFF and more, which no camera makes.
 const FORMATS = ['jpeg', 'png', 'webp']
 
+// No photo is read twice, and a cached decoder keeps its memory.
+sharp.cache(false)
+
 export interface PreparedImage {
   full: Buffer
   thumb: Buffer
@@ -24,21 +27,27 @@ const encode = (image: Buffer, failOn: 'error' | 'warning') =>
     .autoOrient()
     .resize(within(MAX_PHOTO_SIDE))
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
+    // Optimising buffers the whole image, and each of the threads then keeps that much memory.
+    .jpeg({ quality: 80, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
 
-/** Encoding afresh is what drops the EXIF block, and the location in it. */
-export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
+/** Counts a photo's pixels from its header alone, and refuses one that is not to be decoded. */
+export async function measureImage(upload: Buffer): Promise<number> {
   const header = await Promise.resolve()
     .then(() => sharp(upload, { limitInputPixels: false }).metadata())
     .catch(() => undefined)
   if (!header || !FORMATS.includes(header.format)) {
     throw invalid('file', 'Send a JPEG, PNG or WebP photo', 'unsupported_image')
   }
-  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
+  const pixels = header.width * header.height
+  if (pixels > MAX_MEGAPIXELS * 1e6) {
     throw invalid('file', `That photo is over ${MAX_MEGAPIXELS} megapixels`, 'unsupported_image')
   }
+  return pixels
+}
 
+/** Encoding afresh is what drops the EXIF block, and the location in it. */
+export async function prepareImage(upload: Buffer): Promise<PreparedImage> {
   const { data: full, info } = await encode(upload, 'error')
     // A JPEG that lacks only its end marker is whole. One that lacks pixels then raises a warning.
     .catch(() => encode(Buffer.concat([upload, JPEG_END_MARKER]), 'warning'))

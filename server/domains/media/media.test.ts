@@ -10,7 +10,8 @@ import { DAY, MINUTE } from '@/contract/time'
 import { jpeg, plainImage } from '../../testing/images'
 import { countingRowsOf } from '../../testing/rows-read'
 import { useServer } from '../../testing/use-server'
-import { attachPhotos, fileKey } from './service'
+import { fileKey } from './files'
+import { attachPhotos } from './service'
 
 const server = useServer()
 

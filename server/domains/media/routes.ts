@@ -1,21 +1,18 @@
+import { finished } from 'node:stream/promises'
+
 import fastifyMultipart from '@fastify/multipart'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 
 import { MAX_PHOTO_BYTES, openPhoto, openThumbnail, uploadPhoto } from '@/contract/media'
 import { HOUR } from '@/contract/time'
 
 import { invalid, notFound } from '../../errors'
 import { route, type Domain, type Route } from '../../http/route'
+import { slowCreateRoute } from '../../http/slow-create'
 import { spend, type RateLimit } from '../../rate-limits'
-import { prepareImage } from './images'
-import {
-  dropUnattachedPhotos,
-  fileKey,
-  isPublic,
-  removeFiles,
-  storePhoto,
-  type PhotoSize
-} from './service'
+import { readFile, removeFiles, withNewFiles, type PhotoSize } from './files'
+import { dropUnattachedPhotos, isPublic, recordPhoto } from './service'
+import { withPreparedImage, type Upload } from './upload-queue'
 import { isSignedFor, presentPhoto } from './urls'
 
 const uploadLimit: RateLimit = {
@@ -25,44 +22,62 @@ const uploadLimit: RateLimit = {
   message: 'You have uploaded a lot of photos. Try again later.'
 }
 
-const noFile = () => invalid('file', 'Send one photo as the multipart field "file"')
-
 const photoRoute = (endpoint: typeof openPhoto, size: PhotoSize): Route =>
   route(endpoint, async (ctx, { params: { id }, query, reply }) => {
     const isSigned = isSignedFor(ctx, id, query)
     const mayOpen = isSigned || (await isPublic(ctx, id))
-    const bytes = mayOpen && (await ctx.storage.get(fileKey(id, size)))
+    const bytes = mayOpen && (await readFile(ctx, id, size))
     if (!bytes) throw notFound()
     reply.header('cache-control', isSigned ? 'private, max-age=600' : 'public, max-age=604800')
     return bytes
   })
 
-// The file is read before the handler runs, so that a slow upload never holds a transaction open.
 async function acceptUploads(scope: FastifyInstance): Promise<void> {
   await scope.register(fastifyMultipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
     // The plugin's own check misses a limit that falls between two chunks of the stream.
     throwFileSizeLimit: false
   })
-  scope.addHook('preValidation', async (request) => {
-    if (request.method !== 'POST') return
-    const part = await request.file().catch(() => undefined)
-    request.body = await part?.toBuffer().catch(() => undefined)
-    if (part?.file.truncated) throw new scope.multipartErrors.RequestFileTooLargeError()
-    if (!request.body) throw noFile()
-  })
 }
+
+async function readFilePart(request: FastifyRequest): Promise<Buffer | undefined> {
+  const part = await request.file().catch(() => undefined)
+  const bytes = await part?.toBuffer().catch(() => undefined)
+  if (part?.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError()
+  return bytes
+}
+
+async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  const reading = readFilePart(request)
+  // The plugin waits for ever on a request that was cut off before it began to read.
+  const unlessCutOff = finished(request.raw).then(
+    () => reading,
+    () => undefined
+  )
+  const bytes = await Promise.race([reading, unlessCutOff])
+  if (!bytes) throw invalid('file', 'Send one photo as the multipart field "file"')
+  return bytes
+}
+
+const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { user, request, commit }) => {
+  const upload: Upload = {
+    userId: user.id,
+    async receive() {
+      const bytes = await receiveFile(request)
+      await spend(ctx, uploadLimit, user.id)
+      return bytes
+    },
+    isAbandoned: () => request.socket.destroyed
+  }
+  return withPreparedImage(upload, (image) =>
+    withNewFiles(ctx, image, (files) =>
+      commit(async (tx) => presentPhoto(tx, await recordPhoto(tx, user.id, files, image)))
+    )
+  )
+})
 
 export const media: Domain = {
   setUp: acceptUploads,
-  routes: [
-    route(uploadPhoto, async (ctx, { user, request }) => {
-      if (!Buffer.isBuffer(request.body)) throw noFile()
-      await spend(ctx, uploadLimit, user.id)
-      return presentPhoto(ctx, await storePhoto(ctx, user.id, await prepareImage(request.body)))
-    }),
-    photoRoute(openPhoto, 'full'),
-    photoRoute(openThumbnail, 'thumb')
-  ],
+  routes: [uploadRoute, photoRoute(openPhoto, 'full'), photoRoute(openThumbnail, 'thumb')],
   jobs: [removeFiles, dropUnattachedPhotos]
 }

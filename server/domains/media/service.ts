@@ -1,41 +1,53 @@
-import { randomUUID } from 'node:crypto'
-
 import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { builtOnce, keyIsAmong } from '../../db/database'
+import { builtOnce, keyIsAmong, preparedForId } from '../../db/database'
 import { insertRow } from '../../db/rows'
+import { users } from '../../db/schema/accounts'
 import { photos, type PhotoRow } from '../../db/schema/media'
-import { invalid } from '../../errors'
-import { job, recurringJob, schedule } from '../../jobs/job'
+import { invalid, unauthorized } from '../../errors'
+import { recurringJob, schedule } from '../../jobs/job'
+import { removeFiles, withNewFiles, type NewFiles } from './files'
 import type { PreparedImage } from './images'
 
 /** Long enough for a half-written listing to be picked up again. */
 const UNATTACHED_LIFE = 30 * DAY
-
-export type PhotoSize = 'full' | 'thumb'
-export const fileKey = (id: string, size: PhotoSize): string => `${id}-${size}.jpg`
 
 export interface PhotoParent {
   type: NonNullable<PhotoRow['parentType']>
   id: string
 }
 
-export async function storePhoto(
+const lockUploader = preparedForId('lock_uploader', (db, id) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, id), isNull(users.deletedAt)))
+    .for('share')
+)
+
+export async function recordPhoto(
+  tx: Context,
+  uploaderId: string,
+  { id, keep }: NewFiles,
+  { width, height }: PreparedImage
+): Promise<PhotoRow> {
+  // The account may have been deleted while the photo waited its turn.
+  if ((await lockUploader(tx, uploaderId)).length === 0) throw unauthorized()
+  await keep(tx)
+  return insertRow(tx.db, photos, { id, uploaderId, width, height, createdAt: tx.clock.now() })
+}
+
+export const storePhoto = (
   ctx: Context,
   uploaderId: string,
-  { full, thumb, width, height }: PreparedImage
-): Promise<PhotoRow> {
-  const id = randomUUID()
-  await Promise.all([
-    ctx.storage.put(fileKey(id, 'full'), full),
-    ctx.storage.put(fileKey(id, 'thumb'), thumb)
-  ])
-  const values = { id, uploaderId, width, height, createdAt: ctx.clock.now() }
-  return insertRow(ctx.db, photos, values)
-}
+  image: PreparedImage
+): Promise<PhotoRow> =>
+  withNewFiles(ctx, image, (files) =>
+    inTransaction(ctx, (tx) => recordPhoto(tx, uploaderId, files, image))
+  )
 
 const attaching = builtOnce((db) => {
   const given = (name: string): SQL => sql`${sql.placeholder(name)}`
@@ -95,17 +107,6 @@ const listingPhoto = builtOnce((db) =>
 
 export const isPublic = async (ctx: Context, id: string): Promise<boolean> =>
   (await listingPhoto(ctx.db).execute({ id })).length > 0
-
-export const removeFiles = job<{ ids: string[] }>(
-  'media.remove-files',
-  async (ctx, { ids }) => {
-    for (const id of ids) {
-      await ctx.storage.remove(fileKey(id, 'full'))
-      await ctx.storage.remove(fileKey(id, 'thumb'))
-    }
-  },
-  { callsOut: true }
-)
 
 /** Deletes the photos that match. Their files go after the commit. */
 export function deletePhotos(ctx: Context, matching: SQL): Promise<void> {

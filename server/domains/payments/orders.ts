@@ -87,7 +87,7 @@ function inPlainWords(ctx: Context, error: unknown): unknown {
   if (error instanceof ProviderUnavailable) {
     ctx.log.warn({ err: error }, 'A payment could not be started')
     const message = 'Razorpay is not answering. Your dates are still held, so try again shortly.'
-    return new ApiError(503, 'payments_unavailable', message)
+    return new ApiError(503, 'payments_unavailable', message, { retryAfterSeconds: 5 })
   }
   if (!(error instanceof ProviderRefusal)) return error
   ctx.log.warn({ err: error }, 'Razorpay refused an order')

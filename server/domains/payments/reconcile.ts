@@ -45,5 +45,5 @@ export const reconcileOrder: Job<{ id: string }> = job(
     await syncOrder(ctx, await readPayment(ctx, id))
     await watchOrder(ctx, await readPayment(ctx, id))
   },
-  { callsOut: true }
+  { callsOut: 'razorpay' }
 )

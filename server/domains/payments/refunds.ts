@@ -96,5 +96,5 @@ export const sendRefund: Job<{ id: string }> = job(
     })
     await recordRefund(ctx, payment, outcome)
   },
-  { callsOut: true }
+  { callsOut: 'razorpay' }
 )

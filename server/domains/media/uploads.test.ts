@@ -1,0 +1,141 @@
+import { once } from 'node:events'
+import { request } from 'node:http'
+
+import { sql } from 'drizzle-orm'
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+
+import { MAX_PHOTO_BYTES, MAX_UPLOADS_AT_ONCE } from '@/contract/media'
+import { HOUR } from '@/contract/time'
+
+import { createLog } from '../../log'
+import { jpeg } from '../../testing/images'
+import { useServer } from '../../testing/use-server'
+
+const PATIENTLY = { timeout: 20_000 }
+const files = new Set()
+let writesHeld
+
+const storage = {
+  async put(key) {
+    files.add(key)
+    await writesHeld
+  },
+  remove: async (key) => void files.delete(key)
+}
+const server = useServer({ change: () => ({ storage, log: createLog('silent') }) })
+
+beforeEach(() => files.clear())
+afterEach(() => vi.restoreAllMocks())
+
+/** Starts the uploads and stops each at its write. The result lets them go, and gives the answers. */
+async function stopAtWrite(uploads) {
+  let release
+  writesHeld = new Promise((resolve) => (release = resolve))
+  const answers = Promise.all(uploads.map((upload) => upload()))
+  await expect.poll(() => files.size, PATIENTLY).toBe(2 * uploads.length)
+  return () => (release(), answers)
+}
+
+const asManyAsAllowed = (upload) => Array(MAX_UPLOADS_AT_ONCE).fill(upload)
+const statusesOf = (answers) => [...new Set(answers.map(({ status }) => status))]
+const refusalOf = ({ status, headers }) => [status, headers.get('retry-after')]
+
+describe('a crowd of uploads', () => {
+  it('is refused past one person’s share, and then past the server’s', async () => {
+    const [first, second, third] = await Promise.all([1, 2, 3].map(() => server.person('owner')))
+    const largest = Buffer.concat([await jpeg()], MAX_PHOTO_BYTES)
+    const finish = await stopAtWrite(
+      [first, second].flatMap((each) => asManyAsAllowed(() => each.try.upload(largest)))
+    )
+
+    expect(refusalOf(await first.try.upload())).toEqual([429, '5'])
+    expect(refusalOf(await third.try.upload())).toEqual([503, '5'])
+    expect(statusesOf(await finish())).toEqual([201])
+    expect(statusesOf([await first.try.upload(), await third.try.upload()])).toEqual([201])
+  })
+
+  it.each([
+    ['at once', async () => {}],
+    ['while it is being read', (person) => person.get('/me')]
+  ])('gives back the place of one that is cut off %s', async (_when, wait) => {
+    const tenant = await server.person('tenant')
+    const headers = {
+      authorization: `Bearer ${await tenant.accessToken()}`,
+      'content-type': 'multipart/form-data; boundary=b',
+      'idempotency-key': 'cut-off'
+    }
+    const start = '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nhalf'
+    for (let count = 0; count < MAX_UPLOADS_AT_ONCE; count++) {
+      const upload = request(`${server.url}/media`, { method: 'POST', headers })
+      await new Promise((sent) => upload.write(start, sent))
+      await wait(tenant)
+      await once(upload.destroy(), 'error')
+    }
+
+    const uploadAll = () => Promise.all(asManyAsAllowed(tenant).map((each) => each.try.upload()))
+    await expect.poll(() => uploadAll().then(statusesOf), PATIENTLY).toEqual([201])
+  })
+})
+
+describe('no file is left without its photo', () => {
+  async function filesAfterJobs() {
+    await server.runJobs()
+    return files.size
+  }
+
+  it('by repeats of a key, at once or later', async () => {
+    const tenant = await server.person('tenant')
+    const upload = () => tenant.upload(undefined, { 'idempotency-key': 'same' })
+    const answers = await (await stopAtWrite([upload, upload, upload]))()
+    const { id } = await upload()
+
+    expect([files.size, answers.map((each) => each.id)]).toEqual([6, [id, id, id]])
+    await server.runJobs()
+    expect([...files]).toEqual([`${id}-full.jpg`, `${id}-thumb.jpg`])
+  })
+
+  it('when the account is deleted during the upload', async () => {
+    const tenant = await server.person('tenant')
+    const finish = await stopAtWrite([() => tenant.try.upload()])
+    await tenant.delete('/me')
+
+    expect([statusesOf(await finish()), await filesAfterJobs()]).toEqual([[401], 0])
+  })
+
+  it('when its row cannot be written', async () => {
+    const tenant = await server.person('tenant')
+    vi.spyOn(server.ctx.database, 'transaction').mockRejectedValueOnce(new Error('Lost'))
+
+    expect([(await tenant.try.upload()).status, await filesAfterJobs()]).toEqual([500, 0])
+  })
+})
+
+describe('no photo is left without its files', () => {
+  it('when the answer to its commit is lost', async () => {
+    const tenant = await server.person('tenant')
+    const { transaction } = server.ctx.database
+    vi.spyOn(server.ctx.database, 'transaction').mockImplementationOnce((work) =>
+      transaction(work).then(() => Promise.reject(new Error('Lost')))
+    )
+    const headers = { 'idempotency-key': 'lost' }
+    expect((await tenant.try.upload(undefined, headers)).status).toBe(500)
+    server.clock.advance(HOUR)
+    await server.runJobs()
+
+    const { id } = await tenant.upload(undefined, headers)
+    expect([...files]).toEqual([`${id}-full.jpg`, `${id}-thumb.jpg`])
+  })
+
+  it('when its write outlasts the clean-up', async () => {
+    const tenant = await server.person('tenant')
+    const finish = await stopAtWrite([() => tenant.try.upload()])
+    server.clock.advance(HOUR)
+    await server.runJobs()
+
+    expect(statusesOf(await finish())).toEqual([503])
+    const { rows } = await server.ctx.db.execute(
+      sql`select from photos where uploader_id = ${tenant.id}`
+    )
+    expect(rows).toEqual([])
+  })
+})
