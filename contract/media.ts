@@ -5,6 +5,8 @@ import { idParams } from './fields'
 
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024
 export const MAX_PHOTO_SIDE = 1600
+/** For one person, and above the most photos that any form takes. */
+export const MAX_UPLOADS_AT_ONCE = 32
 export const JPEG_END_MARKER = Uint8Array.of(0xff, 0xd9)
 
 export const photo = z.object({
