@@ -19,6 +19,14 @@ const download = async (url) => sharp(await (await fetch(url)).bytes()).metadata
 const statusOf = async (url) => (await fetch(url)).status
 const unsigned = (url) => url.split('?')[0]
 
+/** A progressive JPEG whose header says that it is a square of this side. */
+async function claimingSide(side, image) {
+  const bytes = await image.jpeg({ progressive: true }).toBuffer()
+  const frame = bytes.indexOf(Buffer.of(0xff, 0xc2))
+  for (const offset of [5, 7]) bytes.writeUInt16BE(side, frame + offset)
+  return bytes
+}
+
 describe('uploading', () => {
   it('turns a 4000×3000 photo with orientation 6 upright, and drops its location', async () => {
     const tenant = await server.person('tenant')
@@ -51,6 +59,19 @@ describe('uploading', () => {
       async () => (await jpeg({ width: 900, height: 900 })).subarray(0, 2500),
       400,
       /cut short/
+    ],
+    [
+      'a thin strip',
+      () => plainImage({ width: 20_001, height: 1 }).png().toBuffer(),
+      400,
+      /20,000 pixels/
+    ],
+    ['51 megapixels', () => claimingSide(7150, plainImage()), 400, /over 50 megapixels/],
+    [
+      'a progressive JPEG that would take 400 MB',
+      () => claimingSide(7070, plainImage().toColourspace('cmyk')),
+      400,
+      /smaller copy/
     ],
     ['a file over 2 MB', () => Buffer.alloc(2 * 1024 * 1024 + 1), 413, /over 2 MB/]
   ])('refuses %s', async (_name, make, status, message) => {
