@@ -55,12 +55,8 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
     <Screen
       title="Booking"
       onRefresh={reread}
-      footer={
-        isOwner
-          ? seconds > 0 && <ReleaseHoldButton booking={booking} />
-          : isPayer && !awaitsBank(booking) && nextStep
-      }
-      offlineReason={isOwner ? 'Reconnect to release it.' : 'Reconnect to pay.'}>
+      footer={isPayer && !awaitsBank(booking) && nextStep}
+      offlineReason="Reconnect to pay.">
       <Touchable onPress={() => openLink(`/properties/${property.id}`)}>
         <BookedPlace property={property} detail={addressOf(property)}>
           <Badge {...badgeOf(booking)} className="mt-1" />
@@ -69,6 +65,7 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
       {isPayer && awaitsBank(booking) && <Callout icon="hourglass" {...BANK_WAIT} />}
       {isOwner && awaitsBank(booking) && <Callout icon="hourglass" message={TENANTS_BANK_WAIT} />}
       <HoldNote seconds={seconds} />
+      {isOwner && <ReleaseHoldButton booking={booking} isHeld={seconds > 0} />}
       <RefundNotes payments={booking.payments} />
       <StayEnds stay={booking} />
       {!!room && <Fact label="Room" value={room} />}

@@ -7,19 +7,27 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useReleaseHoldMutation } from '@/lib/api/bookings'
 import { awaitsBank } from '@/lib/bookings/state'
 
-export function ReleaseHoldButton({ booking }: { booking: Booking }): ReactElement {
+interface Props {
+  booking: Booking
+  isHeld: boolean
+}
+
+/** The dialog outlasts the hold, so that it can close properly. */
+export function ReleaseHoldButton({ booking, isHeld }: Props): ReactElement {
   const dialog = useDisclosure()
   const [release] = useReleaseHoldMutation()
   return (
     <>
-      <Button
-        needsNetwork
-        variant="outline"
-        icon="lock-open-outline"
-        label="Release hold"
-        disabled={awaitsBank(booking)}
-        onPress={dialog.open}
-      />
+      {isHeld && (
+        <Button
+          needsNetwork
+          variant="outline"
+          icon="lock-open-outline"
+          label="Release hold"
+          disabled={awaitsBank(booking)}
+          onPress={dialog.open}
+        />
+      )}
       <ConfirmDialog
         {...dialog}
         danger
