@@ -2,10 +2,10 @@ import { z } from 'zod'
 
 import { endpoint, roles } from '../endpoint'
 import { done, idParams } from '../fields'
-import { pageOf } from '../paging'
+import { pageOf, pageQuery } from '../paging'
 import { ticketCategory } from '../ticket-categories'
 import * as inputs from './inputs'
-import { candidate, site, ticket, ticketCounts, ticketSummary } from './records'
+import { candidate, site, ticket, ticketCounts, ticketSummary, timelinePage } from './records'
 
 /** A call that acts on one ticket and answers with a ticket. */
 const onTicket = { method: 'POST', params: idParams, response: ticket } as const
@@ -60,6 +60,21 @@ export const getTicket = endpoint({
   path: '/tickets/:id',
   summary: 'Read a ticket with its timeline and photos',
   access: roles
+})
+
+const timelineQuery = pageQuery.extend({
+  of: z.enum(['ticket', 'earlier_attempts'], 'Give ticket or earlier_attempts').default('ticket')
+})
+export type TimelineQuery = z.output<typeof timelineQuery>
+
+export const listTimeline = endpoint({
+  method: 'GET',
+  path: '/tickets/:id/timeline',
+  summary: 'Read a ticket’s timeline page by page, newest first',
+  access: roles,
+  params: idParams,
+  query: timelineQuery,
+  response: timelinePage
 })
 
 export const editTicket = endpoint({

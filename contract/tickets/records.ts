@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { Received } from '../endpoint'
 import { photo } from '../media'
+import { pageOf } from '../paging'
 import { ticketCategories } from '../ticket-categories'
 import { entryPermissions, eventKinds, holdUps, ticketStatuses, urgencies } from './terms'
 
@@ -100,7 +101,7 @@ export type TicketPhoto = Received<typeof ticketPhoto>
 const linkedEvent = ticketEvent.extend({
   ticketNumber: z.number(),
   room: maybeText,
-  /** How many of this ticket's own events came before it. */
+  /** How many of the ticket's `events` came before it. */
   position: z.number()
 })
 export type LinkedEvent = Received<typeof linkedEvent>
@@ -110,6 +111,17 @@ export const linkedHistory = z.object({
   events: z.array(linkedEvent),
   photos: z.array(ticketPhoto)
 })
+
+/** Only where a long timeline was cut short: the cursor to the rest. */
+const earlierCursor = z.string().optional()
+
+/** `ticketNumber` and `room` mark one that happened on another ticket. */
+const timelineEntry = linkedEvent
+  .omit({ position: true })
+  .partial({ ticketNumber: true, room: true })
+export type TimelineEntry = Received<typeof timelineEntry>
+
+export const timelinePage = pageOf(timelineEntry).extend({ photos: z.array(ticketPhoto) })
 
 const contact = z.object({ id: z.string(), name: z.string(), phone: maybeText })
 export type TicketContact = Received<typeof contact>
@@ -139,6 +151,9 @@ export const ticket = ticketSummary.extend({
   isHandedOver: z.boolean(),
   events: z.array(ticketEvent),
   photos: z.array(ticketPhoto),
+  earlierCursor,
+  /** With `earlierCursor`: the first event and the latest move, where `events` lacks them. */
+  keyEvents: z.array(ticketEvent).optional(),
   partsCost: z.number().optional(),
   labourCost: z.number().optional(),
   people: z
@@ -148,7 +163,7 @@ export const ticket = ticketSummary.extend({
   /** What was said and shown on a group's reports, cancelled ones included. */
   fromReports: linkedHistory.optional(),
   /** What was tried before "Not fixed" opened this ticket. It leaves out costs. */
-  earlierAttempts: linkedHistory.optional()
+  earlierAttempts: linkedHistory.extend({ earlierCursor }).optional()
 })
 export type Ticket = Received<typeof ticket>
 

@@ -14,8 +14,9 @@ export const MAX_TICKET_PHOTOS = 5
 export const MAX_TICKET_TEXT = 1000
 export const MAX_TICKETS_AT_ONCE = 100
 export const MAX_NOTES = 200
-/** How many entries a ticket shows from its reports, and from its earlier attempts. */
-export const MAX_LINKED_EVENTS = 500
+/** A ticket brings a timeline of this length whole, and of a longer one only the latest events. */
+export const MAX_WHOLE_TIMELINE = 100
+export const LATEST_EVENTS = 50
 export const VERDICT_DAYS = 7
 export const REPEAT_DAYS = 60
 export const REPEAT_FAULTS = 3

@@ -1,7 +1,9 @@
 import pg from 'pg'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, it } from 'vitest'
 
 import { addDays, dayOf, instantAt } from '@/contract/time'
+import { earlierEntries, manyNotes } from '@/server/testing/long-timelines'
+import { LEAK } from '@/server/testing/tickets'
 
 import { publishFlat, realInstallation } from './real-mode'
 
@@ -18,11 +20,16 @@ async function twoServers(settings?) {
     const account = await installation.signUp(servers[0], role, `+91${++phones}`)
     return servers.map((server) => server.as(account))
   }
-  return { ...installation, servers, person }
+  async function sql(statement) {
+    const client = new pg.Client(installation.environment.DATABASE_URL)
+    await client.connect()
+    await client.query(statement).finally(() => client.end())
+  }
+  return { ...installation, servers, person, sql }
 }
 
 it('frees a flat within the hour from someone who keeps rebooking, or when its owner says', async () => {
-  const { environment, person } = await twoServers()
+  const { sql, person } = await twoServers()
   const [[owner], tenant, [rival]] = [
     await person('owner'),
     await person('tenant'),
@@ -34,11 +41,8 @@ it('frees a flat within the hour from someone who keeps rebooking, or when its o
     unit: 'month',
     quantity: 1
   }
-  const database = new pg.Client(environment.DATABASE_URL)
-  await database.connect()
-  onTestFinished(() => database.end())
   const pass14Minutes = () =>
-    database.query(`update bookings set created_at = created_at - interval '14 min',
+    sql(`update bookings set created_at = created_at - interval '14 min',
       held_until = held_until - interval '14 min', hold_expires_at = hold_expires_at - interval '14 min'`)
 
   const answers = []
@@ -120,5 +124,31 @@ it('counts a /64 as one address, keeps to the SMS budgets, and alerts once as ea
   expect(alerts.sort((one, other) => one.sent - other.sent)).toMatchObject([
     { level: 50, setting: 'SMS_ABROAD_A_DAY', sent: 16 },
     { level: 50, setting: 'SMS_A_DAY', sent: 104 }
+  ])
+})
+
+it('answers a note on a 600-entry ticket in under 40 KB, and pages the rest', async () => {
+  const { person, sql } = await twoServers()
+  const [owner, ownerElsewhere] = await person('owner')
+  const ticket = await owner.post('/tickets', {
+    ...LEAK,
+    propertyId: (await publishFlat(owner)).id
+  })
+  const [tenant] = await person('tenant')
+  await sql(manyNotes(ticket, 599))
+  await sql(
+    `update ticket_events set actor_id = '${(await tenant.get('/me')).id}' where kind = 'note'`
+  )
+
+  const answer = await owner.post(`/tickets/${ticket.id}/notes`, { note: 'The last word' })
+  expect(Buffer.byteLength(JSON.stringify(answer))).toBeLessThan(40_000)
+  const entries = [
+    ...(await earlierEntries(ownerElsewhere, ticket, answer.earlierCursor)),
+    ...answer.events
+  ]
+  expect(entries.map(({ note }) => note)).toEqual([
+    null,
+    ...Array.from({ length: 599 }, (_, index) => `Note ${index + 1}`),
+    'The last word'
   ])
 })

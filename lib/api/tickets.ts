@@ -8,6 +8,7 @@ export const ticketReads = api.injectEndpoints({
   endpoints: (build) => ({
     tickets: list(build, calls.listTickets, 'ticket'),
     ticket: read(build, calls.getTicket, 'ticket'),
+    ticketTimeline: list(build, calls.listTimeline, 'ticket'),
     ticketCounts: read(build, calls.countTickets, 'ticket'),
     ticketSites: read(build, calls.listSites, 'ticket', 'booking', 'property'),
     ticketCandidates: read(build, calls.listCandidates, 'ticket', 'staff')
@@ -55,6 +56,7 @@ const ticketWrites = api.injectEndpoints({
 export const {
   useTicketsInfiniteQuery,
   useTicketQuery,
+  useTicketTimelineInfiniteQuery,
   useTicketCountsQuery,
   useTicketSitesQuery,
   useTicketCandidatesQuery

@@ -68,8 +68,8 @@ export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): 
 }
 
 /** What the tenant said when they opened this ticket with "Not fixed". */
-export const complaintOf = ({ followUpOfId, events }: Ticket): string | null =>
-  (followUpOfId && events[0]?.note) || null
+export const complaintOf = ({ followUpOfId, events, keyEvents }: Ticket): string | null =>
+  (followUpOfId && (keyEvents?.[0] ?? events[0])?.note) || null
 
 /** The heading that a ticket stands under in the owner's inbox. These follow the server's order. */
 export function inboxHeading(ticket: TicketSummary, now: number): string {

@@ -51,10 +51,12 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
 export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
   const me = useViewer()
   const now = useNow()
-  const { status, repairAt, waitingUntil, events } = ticket
+  const { status, repairAt, waitingUntil, events, keyEvents = [] } = ticket
   const holdUp = holdUpPhrase(ticket, me.role, waitingUntil)
   const { icon, tone } = STATUS_LOOKS[status]
-  const lastMove = events.findLast(({ kind }) => kind === 'status' || kind === 'reassigned')
+  const lastMove = [...keyEvents, ...events].findLast(
+    ({ kind }) => kind === 'status' || kind === 'reassigned'
+  )
   // A group has waited since its first report.
   const since = status === 'submitted' || !lastMove ? ticket.createdAt : lastMove.at
   return (

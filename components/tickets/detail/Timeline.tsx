@@ -3,15 +3,17 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Badge } from '@/components/common/Badge'
+import { Button } from '@/components/common/Button'
 import { IconTile } from '@/components/common/Icon'
 import { PhotoStrip } from '@/components/common/PhotoStrip'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
-import type { LinkedEvent, Ticket, TicketEvent, TicketPhoto } from '@/contract/tickets/records'
+import type { Ticket, TicketPhoto, TimelineEntry } from '@/contract/tickets/records'
 import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
 import { headlineOf, holdUpLabel, placeLabel } from '@/contract/tickets/wording'
 import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
+import { useEarlierEntries, type EarlierEntries } from '@/hooks/tickets/useEarlierEntries'
 import { formatMoment } from '@/lib/tickets/phrases'
 import { namesAmong } from '@/lib/tickets/readers'
 import { cn } from '@/utils/classes'
@@ -57,10 +59,8 @@ function EventPhotos({ photos }: { photos: TicketPhoto[] }): ReactElement {
   )
 }
 
-type AnyEvent = TicketEvent | LinkedEvent
-
 interface EntryProps {
-  event: AnyEvent
+  event: TimelineEntry
   headline: string
   photos: TicketPhoto[]
   isLast: boolean
@@ -75,7 +75,7 @@ function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactEleme
   const isPrivate = event.private || event.privateNote
   const caption = [
     kind !== 'note' && actor,
-    'ticketNumber' in event && placeLabel(`#${event.ticketNumber}`, event.room),
+    event.ticketNumber && placeLabel(`#${event.ticketNumber}`, event.room ?? null),
     formatMoment(event.at, now)
   ]
   return (
@@ -111,21 +111,24 @@ function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactEleme
   )
 }
 
-interface HistoryProps {
+interface HistoryProps extends EarlierEntries {
   title: string
-  /** Oldest first. */
-  events: AnyEvent[]
-  photos: TicketPhoto[]
-  describe?: (event: AnyEvent) => string
+  describe?: (event: TimelineEntry) => string
 }
 
 /** Newest first, so that what has just happened needs the least scrolling. */
-function History({ title, events, photos, describe = headlineOf }: HistoryProps): ReactElement {
+function History({
+  title,
+  items,
+  photos,
+  describe = headlineOf,
+  ...earlier
+}: HistoryProps): ReactElement {
   const now = useNow()
   return (
     <Section ruled title={title}>
       <View role="list" aria-label={title}>
-        {[...events].reverse().map((event) => (
+        {items.map((event) => (
           <Entry
             key={event.id}
             event={event}
@@ -133,11 +136,21 @@ function History({ title, events, photos, describe = headlineOf }: HistoryProps)
             photos={photos.filter(
               ({ eventId, stage }) => eventId === event.id && stage !== 'fault'
             )}
-            isLast={event === events[0]}
+            isLast={event === items.at(-1)}
             now={now}
           />
         ))}
       </View>
+      {earlier.hasEarlier && (
+        <Button
+          small
+          needsNetwork
+          variant="outline"
+          label={earlier.hasFailed ? 'Retry earlier entries' : 'Show earlier'}
+          loading={earlier.isLoading}
+          onPress={earlier.showEarlier}
+        />
+      )}
     </Section>
   )
 }
@@ -150,8 +163,14 @@ const REPORT_HEADLINES: Partial<Record<TicketStatus, string>> = {
 /** A group's has what was said on its reports woven in. */
 export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
   const { id, events, photos, fromReports = { events: [], photos: [] } } = ticket
+  const own = events.map((event, position) => ({ ...event, position }))
+  const entries = useEarlierEntries(id, 'ticket', {
+    items: sortBy([...fromReports.events, ...own], 'position').reverse(),
+    photos: [...photos, ...fromReports.photos],
+    hasEarlier: !!ticket.earlierCursor
+  })
 
-  function describe(event: AnyEvent): string {
+  function describe(event: TimelineEntry): string {
     const { reportIds, waitingUntil } = event.details
     if (reportIds)
       return holdUpLabel('tenant', waitingUntil, namesAmong(ticket, reportIds) || 'a resident')
@@ -159,25 +178,19 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
     return (isReportsMove && REPORT_HEADLINES[event.toStatus]) || headlineOf(event)
   }
 
-  return (
-    <History
-      title="Timeline"
-      events={sortBy(
-        [...fromReports.events, ...events.map((event, position) => ({ ...event, position }))],
-        'position'
-      )}
-      photos={[...photos, ...fromReports.photos]}
-      describe={describe}
-    />
-  )
+  return <History title="Timeline" {...entries} describe={describe} />
 }
 
 export function EarlierAttempts({ ticket }: { ticket: Ticket }): ReactElement | null {
-  const { earlierAttempts, followUpOfId } = ticket
+  const { events = [], photos = [], earlierCursor } = ticket.earlierAttempts ?? {}
+  const entries = useEarlierEntries(ticket.id, 'earlier_attempts', {
+    items: [...events].reverse(),
+    photos,
+    hasEarlier: !!earlierCursor
+  })
   // The complaint that opened this ticket stands at the top of the screen.
-  const events = earlierAttempts?.events.filter(
-    ({ kind, ticketId }) => kind !== 'not_fixed' || ticketId !== followUpOfId
+  const items = entries.items.filter(
+    ({ kind, ticketId }) => kind !== 'not_fixed' || ticketId !== ticket.followUpOfId
   )
-  if (!earlierAttempts || !events?.length) return null
-  return <History title="What was tried" events={events} photos={earlierAttempts.photos} />
+  return items.length ? <History title="What was tried" {...entries} items={items} /> : null
 }

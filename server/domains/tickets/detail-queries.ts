@@ -10,12 +10,8 @@ import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
 import { found } from '../../errors'
 import { builtForEachRole, viewerValues, type Viewer } from './access'
-import {
-  historyOfEarlierAttempts,
-  historyOfReports,
-  presentHistory,
-  timelineColumn
-} from './history-queries'
+import { historyOf } from './history-pages'
+import { timelineColumn } from './history-queries'
 import { presentSummary, summaryFields, type StoredSummary } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
@@ -91,11 +87,11 @@ export async function readTicket(ctx: Context, viewer: Viewer, id: string): Prom
   return {
     ...row,
     ...presentSummary(ctx, viewer.role, summary),
-    ...presentHistory(ctx, events),
+    ...(await historyOf(ctx, viewer, id, events, {
+      reports: !!team && isGroup,
+      earlierAttempts: !!team && !!summary.followUpOfId
+    })),
     ...team,
-    ...(team && isGroup && { fromReports: await historyOfReports(ctx, id) }),
-    ...(team &&
-      summary.followUpOfId && { earlierAttempts: await historyOfEarlierAttempts(ctx, id) }),
     entryHours: from && to ? { from, to } : null
   }
 }

@@ -1,27 +1,24 @@
-import { sql, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
-import type {
-  linkedHistory,
-  LinkedEvent,
-  TicketEvent,
-  TicketPhoto
-} from '@/contract/tickets/records'
-import { MAX_LINKED_EVENTS } from '@/contract/tickets/rules'
+import type { LinkedEvent, TicketEvent, TicketPhoto } from '@/contract/tickets/records'
+import { MAX_WHOLE_TIMELINE } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
-import { onlyRow, preparedForId } from '../../db/database'
+import { builtOnce, onlyRow } from '../../db/database'
 import { jsonListOf, ONE_ROW, type Fields } from '../../db/json'
 import type { PhotoRow } from '../../db/schema/media'
 import { presentPhoto } from '../media/urls'
+import type { Viewer } from './access'
 
 type StoredPhoto = Pick<PhotoRow, 'id' | 'parentType' | 'width' | 'height' | 'order'>
-type Stored<Event> = Event & { photoIds: string[]; photos: StoredPhoto[] | null }
+type Stored<Event> = Event & { sequence: number; photoIds: string[]; photos: StoredPhoto[] | null }
 export type StoredEvent = Stored<TicketEvent>
+export type StoredLinkedEvent = Stored<Omit<LinkedEvent, 'position'>>
 
 /** Of a row of `ticket_events` named `event`. */
 const eventFields = (forTeam: boolean): Fields => ({
   id: sql`event.id`,
+  sequence: sql`event.sequence`,
   ticketId: sql`event.ticket_id`,
   kind: sql`event.kind`,
   actorId: sql`event.actor_id`,
@@ -41,13 +38,19 @@ const eventFields = (forTeam: boolean): Fields => ({
     from photos where id = any(event.photo_ids)) photo) end`
 })
 
-/** The timeline of the outer query's ticket. A photo shows only through an event in it. */
+const eventsOf = (ticketId: SQLWrapper, forTeam: boolean): SQL =>
+  sql`from ticket_events event
+    where event.ticket_id = ${ticketId} ${forTeam ? sql`` : sql`and not event.private`}`
+
+/**
+ * The outer query's ticket's events, newest first, with one more than a whole timeline has. A photo
+ * shows only through an event.
+ */
 export const timelineColumn = (forTeam: boolean): SQL<StoredEvent[]> =>
   jsonListOf(
     eventFields(forTeam),
-    sql`from ticket_events event
-      where event.ticket_id = tickets.id ${forTeam ? sql`` : sql`and not event.private`}
-      order by event.sequence`
+    sql`${eventsOf(sql`tickets.id`, forTeam)}
+      order by event.sequence desc limit ${sql.raw(String(MAX_WHOLE_TIMELINE + 1))}`
   )
 
 function stageOf({ fromStatus, details }: TicketEvent, position: number): TicketPhoto['stage'] {
@@ -65,36 +68,73 @@ const photosOf = (ctx: Context, event: StoredEvent): TicketPhoto[] =>
 
 export const presentHistory = <Event extends StoredEvent>(
   ctx: Context,
-  events: Event[]
+  events: Event[],
+  /** Earlier events, of which only the photos are wanted. */
+  earlier: StoredEvent[] = []
 ): { events: (Omit<Event, 'at'> & { at: Date })[]; photos: TicketPhoto[] } => ({
   events: events.map((event) => ({ ...event, at: new Date(event.at) })),
-  photos: events
+  photos: [...earlier, ...events]
     .flatMap((event) => photosOf(ctx, event))
     .map((photo, order) => ({ ...photo, order }))
 })
 
-export type LinkedHistory = z.output<typeof linkedHistory>
+/** Up to `limit` events, newest first, from before a sequence. */
+interface Stretch {
+  id: string
+  before: number
+  limit: number
+}
 
 const id = sql.placeholder('id')
+const inStretch = sql`event.sequence < ${sql.placeholder('before')}
+  order by event.sequence desc limit ${sql.placeholder('limit')}`
 
-/** Reads the latest events that pass `wanted`, of the tickets whose ids `linked` selects. */
-function linkedHistoryReader(name: string, linked: SQL, wanted: SQL) {
-  const events = jsonListOf<Stored<LinkedEvent>>(
-    {
-      ...eventFields(true),
-      ticketNumber: sql`linked.number`,
-      room: sql`linked.room`,
-      position: sql`(select count(*) from ticket_events own
-        where own.ticket_id = ${id} and own.sequence < event.sequence)`
-    },
-    sql`from tickets linked join ticket_events event on event.ticket_id = linked.id
-      where linked.id = any(array(${linked})) and ${wanted}
-      order by event.sequence desc limit ${sql.raw(String(MAX_LINKED_EVENTS))}`
+function eventsReader<Event>(name: string, fields: Fields, source: SQL) {
+  const statement = builtOnce((db) =>
+    db
+      .select({ events: jsonListOf<Event>(fields, source) })
+      .from(ONE_ROW)
+      .prepare(name)
   )
-  const read = preparedForId(name, (db) => db.select({ events }).from(ONE_ROW))
-  return async (ctx: Context, id: string): Promise<LinkedHistory> =>
-    presentHistory(ctx, onlyRow(await read(ctx, id)).events.reverse())
+  return async (ctx: Context, values: Partial<Stretch>): Promise<Event[]> =>
+    onlyRow(await statement(ctx.db).execute({ ...values })).events
 }
+
+/** `narrow` ends the query, given its start. The caller has checked access to the ticket. */
+function ownEventsReader(name: string, narrow: (visible: SQL) => SQL) {
+  const readerFor = (forTeam: boolean) =>
+    eventsReader<StoredEvent>(
+      `${name}_for_${forTeam ? 'team' : 'tenant'}`,
+      eventFields(forTeam),
+      narrow(eventsOf(id, forTeam))
+    )
+  const [forTeam, forTenant] = [readerFor(true), readerFor(false)]
+  return (ctx: Context, { role }: Viewer, values: Partial<Stretch>): Promise<StoredEvent[]> =>
+    (role === 'tenant' ? forTenant : forTeam)(ctx, values)
+}
+
+export const ownEvents = ownEventsReader(
+  'own_events',
+  (visible) => sql`${visible} and ${inStretch}`
+)
+
+/** The first event and the latest move, oldest first. */
+export const keyEventsOf = ownEventsReader(
+  'key_events',
+  (visible) => sql`${visible} and event.sequence = any(array[
+      (select min(sequence) ${visible}),
+      (select max(sequence) ${visible} and kind in ('status', 'reassigned'))])
+    order by event.sequence`
+)
+
+/** Reads the events that pass `wanted`, of the tickets whose ids `linked` selects. */
+const linkedEventsReader = (name: string, linked: SQL, wanted: SQL) =>
+  eventsReader<StoredLinkedEvent>(
+    name,
+    { ...eventFields(true), ticketNumber: sql`linked.number`, room: sql`linked.room` },
+    sql`from tickets linked join ticket_events event on event.ticket_id = linked.id
+      where linked.id = any(array(${linked})) and ${wanted} and ${inStretch}`
+  )
 
 /** What was said or shown on a report, rather than copied to it from its group. */
 const isSaidOnReport = sql`(event.actor_id = linked.tenant_id or cardinality(event.photo_ids) > 0
@@ -103,16 +143,20 @@ const isSaidOnReport = sql`(event.actor_id = linked.tenant_id or cardinality(eve
     where original.ticket_id = coalesce(linked.parent_id, linked.cancelled_from_id)
       and original.kind = event.kind and original.note = event.note)))`
 
+const reports = sql`select id from tickets where parent_id = ${id} or cancelled_from_id = ${id}`
+
 /** For the owner and the assignee of a group. */
-export const historyOfReports = linkedHistoryReader(
-  'history_of_reports',
-  sql`select id from tickets where parent_id = ${id} or cancelled_from_id = ${id}`,
-  isSaidOnReport
+export const eventsOnReports = linkedEventsReader('events_on_reports', reports, isSaidOnReport)
+
+export const openingsOfReports = linkedEventsReader(
+  'openings_of_reports',
+  reports,
+  sql`event.from_status is null and cardinality(event.photo_ids) > 0`
 )
 
 /** For the owner and the assignee of a follow-up. Where an attempt was a group's, it tells that. */
-export const historyOfEarlierAttempts = linkedHistoryReader(
-  'history_of_earlier_attempts',
+export const eventsOfEarlierAttempts = linkedEventsReader(
+  'events_of_earlier_attempts',
   sql`with recursive attempts as (
       select id, parent_id, follow_up_of_id from tickets
       where id = (select follow_up_of_id from tickets where id = ${id})

@@ -7,6 +7,7 @@ import { candidatesFor } from './candidate-queries'
 import { ownersCounts } from './count-queries'
 import { readTicket, type TicketDetail } from './detail-queries'
 import { group, joinCommonFault, ungroup } from './group-service'
+import { pageOfTimeline } from './history-pages'
 import { setHoldUp } from './hold-ups'
 import { pageOfTickets } from './list-queries'
 import { flagOverdue } from './overdue'
@@ -38,6 +39,9 @@ export const tickets: Domain = {
     route(calls.listTickets, (ctx, { user, query }) => pageOfTickets(ctx, user, query)),
     route(calls.countTickets, (ctx, { user }) => ownersCounts(ctx, user)),
     route(calls.getTicket, (ctx, { user, params }) => readTicket(ctx, user, params.id)),
+    route(calls.listTimeline, (ctx, { user, params, query }) =>
+      pageOfTimeline(ctx, user, params.id, query)
+    ),
     route(calls.listSites, (ctx, { user }) => sitesOf(ctx, user).then(whole)),
     route(calls.listCandidates, (ctx, { user, query }) =>
       candidatesFor(ctx, user, query.category).then(whole)

@@ -22,6 +22,7 @@ export const calls = {
   'GET /tickets/properties': own(both),
   'GET /tickets/assignees': own(owner),
   'GET /tickets/:id': about(all, '$task'),
+  'GET /tickets/:id/timeline': about(all, '$task'),
   'POST /tickets': naming(both, { ...LEAK, propertyId: '$home' }, [404, 409]),
   'PATCH /tickets/:id': about(owner, '$ticket', { category: 'appliance', room: 'Kitchen' }),
   'POST /tickets/group': naming(owner, { ticketIds: ['$ticket'], title: 'No water' }),
