@@ -7,6 +7,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { MAX_PHOTO_BYTES, MAX_UPLOADS_AT_ONCE } from '@/contract/media'
 import { HOUR } from '@/contract/time'
 
+import { inTransaction } from '../../context'
 import { createLog } from '../../log'
 import { jpeg } from '../../testing/images'
 import { useServer } from '../../testing/use-server'
@@ -54,10 +55,16 @@ describe('a crowd of uploads', () => {
     expect(statusesOf([await first.try.upload(), await third.try.upload()])).toEqual([201])
   })
 
+  const whileKeysAreLocked = (work) =>
+    inTransaction(server.ctx, async (tx) => {
+      await tx.db.execute(sql`lock table idempotency_keys`)
+      await work()
+    })
+
   it.each([
-    ['at once', async () => {}],
-    ['while it is being read', (person) => person.get('/me')]
-  ])('gives back the place of one that is cut off %s', async (_when, wait) => {
+    ['before it is read', whileKeysAreLocked],
+    ['while it is being read', (work) => work()]
+  ])('gives back the place of one that is cut off %s', async (_when, during) => {
     const tenant = await server.person('tenant')
     const headers = {
       authorization: `Bearer ${await tenant.accessToken()}`,
@@ -65,15 +72,18 @@ describe('a crowd of uploads', () => {
       'idempotency-key': 'cut-off'
     }
     const start = '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nhalf'
-    for (let count = 0; count < MAX_UPLOADS_AT_ONCE; count++) {
+    await during(async () => {
       const upload = request(`${server.url}/media`, { method: 'POST', headers })
       await new Promise((sent) => upload.write(start, sent))
-      await wait(tenant)
+      await server.anonymous.get('/health')
       await once(upload.destroy(), 'error')
-    }
+      await server.anonymous.get('/health')
+    })
 
-    const uploadAll = () => Promise.all(asManyAsAllowed(tenant).map((each) => each.try.upload()))
-    await expect.poll(() => uploadAll().then(statusesOf), PATIENTLY).toEqual([201])
+    // It may not have given its place back yet.
+    const upload = () => vi.waitFor(() => tenant.upload(), PATIENTLY)
+    const finish = await stopAtWrite(asManyAsAllowed(upload))
+    expect(await finish()).toHaveLength(MAX_UPLOADS_AT_ONCE)
   })
 })
 
