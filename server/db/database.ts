@@ -22,13 +22,15 @@ export type TransactionWork<Result> = (db: Db, runScript: RunScript) => Promise<
 /** For work whose statements may take longer than a request's. */
 export interface LongWork {
   statementDeadline: number
+  /** Keeps its connection while it waits, and is never run twice. Not for a request's work. */
+  waitsForLocks?: boolean
 }
 
 export interface Database {
   db: Db
   /** Opens connections for quick statements, apart from the requests'. Null on the embedded database. */
   openPool: ((size: number) => Pool) | null
-  /** Unless it is long, work that meets a held lock is undone and run once more. */
+  /** Work that meets a held lock is undone and run once more. */
   transaction<Result>(work: TransactionWork<Result>, long?: LongWork): Promise<Result>
   close(): Promise<void>
 }

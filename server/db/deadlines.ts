@@ -17,4 +17,4 @@ export const deadlines = {
 }
 
 /** For work that no request waits for: migrations, seeding and the back office. */
-export const UNHURRIED = { statementDeadline: DAY }
+export const UNHURRIED = { statementDeadline: DAY, waitsForLocks: true }

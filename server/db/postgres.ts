@@ -10,12 +10,16 @@ import { DatabaseUnavailable, isLockTimeout } from './unavailable'
 
 const LOCK_WAITERS_SHARE = 1 / 4
 
-const BEGIN_SECOND_TRY = `begin; set local lock_timeout = ${deadlines.secondLockWait}`
-
 // A process id can be used again after a restart, or on the standby.
 const BACKEND = `pid || ' ' || extract(epoch from pg_postmaster_start_time())`
 
 type Use<Result> = (session: Session) => Promise<Result>
+
+interface Patience {
+  /** In place of the pool's. */
+  lockWait?: number
+  long?: LongWork
+}
 
 export function connectToPostgres(url: string, log: Logger, poolSize = 16): Database {
   const borrowed = new Set<pg.PoolClient>()
@@ -46,16 +50,18 @@ export function connectToPostgres(url: string, log: Logger, poolSize = 16): Data
       }
     }, place)
 
-  const transact = <Result>(begin: string, use: Use<Result>, place?: Place) =>
-    borrow((session) => session.transact(begin, () => use(session)), place)
-
   /**
    * Work that meets a held lock is undone, gives its connection back, and runs again among the few
    * that may wait. So no number of waiters can keep the pool.
    */
-  function tryAgainIfLocked<Result>(error: unknown, use: Use<Result>): Promise<Result> {
-    if (!isLockTimeout(error)) throw error
-    return forLock(() => transact(BEGIN_SECOND_TRY, use, 'front'))
+  function tryAgainIfLocked<Result>(
+    error: unknown,
+    use: Use<Result>,
+    long?: LongWork
+  ): Promise<Result> {
+    if (!isLockTimeout(error) || long?.waitsForLocks) throw error
+    const secondTry = { lockWait: deadlines.secondLockWait, long }
+    return forLock(() => borrow((session) => transact(session, use, secondTry), 'front'))
   }
 
   const query: Query = (...args) => {
@@ -74,16 +80,22 @@ export function connectToPostgres(url: string, log: Logger, poolSize = 16): Data
     if (!rowCount) await client.query(answeredWithin(1, 'select'))
   }
 
-  const transactAtLength = <Result>({ statementDeadline }: LongWork, use: Use<Result>) =>
-    borrow(async (session) => {
-      const { rows } = await session.query(`select ${BACKEND} as id from pg_backend_pid() as pid`)
-      const check = () => dropIfEnded(session, rows[0].id).catch(() => {})
-      const watch = setInterval(check, deadlines.pingEvery)
-      const begin = `begin; set local statement_timeout = ${statementDeadline}; set local lock_timeout = 0`
-      return session
-        .transact(begin, () => use(session), statementDeadline + deadlines.answerMargin)
-        .finally(() => clearInterval(watch))
-    })
+  async function transact<Result>(
+    session: Session,
+    use: Use<Result>,
+    { lockWait, long }: Patience
+  ): Promise<Result> {
+    const begin = lockWait === undefined ? 'begin' : `begin; set local lock_timeout = ${lockWait}`
+    if (!long) return session.transact(begin, () => use(session))
+
+    const { rows } = await session.query(`select ${BACKEND} as id from pg_backend_pid() as pid`)
+    const check = () => dropIfEnded(session, rows[0].id).catch(() => {})
+    const watch = setInterval(check, deadlines.pingEvery)
+    const beginLong = `${begin}; set local statement_timeout = ${long.statementDeadline}`
+    return session
+      .transact(beginLong, () => use(session), long.statementDeadline + deadlines.answerMargin)
+      .finally(() => clearInterval(watch))
+  }
 
   return {
     db: dbOver(query),
@@ -91,8 +103,10 @@ export function connectToPostgres(url: string, log: Logger, poolSize = 16): Data
       openPool(url, log, { size, lockDeadline: deadlines.ping, answerDeadline: deadlines.ping }),
     transaction(work, long) {
       const use = (session: Session) => work(session.db, session.query)
-      if (long) return transactAtLength(long, use)
-      return transact('begin', use).catch((error) => tryAgainIfLocked(error, use))
+      const lockWait = long?.waitsForLocks ? long.statementDeadline : undefined
+      return borrow((session) => transact(session, use, { lockWait, long })).catch((error) =>
+        tryAgainIfLocked(error, use, long)
+      )
     },
     close: () => pool.end()
   }

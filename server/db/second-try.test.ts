@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 
+import { MINUTE } from '@/contract/time'
+
 import { afterCommit, inTransaction } from '../context'
 import { onPostgres } from '../testing/database'
 import { useServer } from '../testing/use-server'
@@ -27,21 +29,28 @@ async function whileLocked(person, work) {
 }
 
 describe.runIf(onPostgres)('work that meets a held lock', () => {
-  it('takes effect, and is announced, once', async () => {
-    const [free, held] = [await server.person('tenant'), await server.person('tenant')]
-    const announced = []
-    let tries = 0
-    await whileLocked(held, () =>
-      inTransaction(server.ctx, async (tx) => {
-        const attempt = ++tries
-        afterCommit(tx, () => announced.push(attempt))
-        await addToName(tx, free, '!')
-        await addToName(tx, held, '!')
-      })
-    )
-    expect(announced).toEqual([2])
-    for (const each of [free, held]) expect((await each.get('/me')).name).toBe(`${each.name}!`)
-  })
+  it.each([undefined, { statementDeadline: MINUTE }])(
+    'takes effect, and is announced, once, given %j',
+    async (long) => {
+      const [free, held] = [await server.person('tenant'), await server.person('tenant')]
+      const announced = []
+      let tries = 0
+      await whileLocked(held, () =>
+        inTransaction(
+          server.ctx,
+          async (tx) => {
+            const attempt = ++tries
+            afterCommit(tx, () => announced.push(attempt))
+            await addToName(tx, free, '!')
+            await addToName(tx, held, '!')
+          },
+          long
+        )
+      )
+      expect(announced).toEqual([2])
+      for (const each of [free, held]) expect((await each.get('/me')).name).toBe(`${each.name}!`)
+    }
+  )
 
   it('waits too when it is a single statement', async () => {
     const held = await server.person('tenant')
