@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 import { MINUTE, SECOND } from '@/contract/time'
 
 // NetInfo's own code runs here, over a stand-in for its native half.
@@ -19,17 +21,17 @@ const silent = (_url, { signal }) =>
 const networkWith = ({ isConnected = true, isValidated = isConnected }) => ({
   type: isConnected ? 'wifi' : 'none',
   isConnected,
-  ...(require('react-native').Platform.OS === 'android' && { isInternetReachable: isValidated })
+  ...(Platform.OS === 'android' && { isInternetReachable: isValidated })
 })
 
 async function start(firstAnswer, firstNetwork = {}) {
-  const { DeviceEventEmitter, NativeModules } = require('react-native')
+  const { DeviceEventEmitter, NativeModules } = jest.requireActual('react-native')
   emitter = DeviceEventEmitter
   network = networkWith(firstNetwork)
   answer = firstAnswer
   Object.assign(NativeModules.RNCNetInfo, { configure() {}, getCurrentState: async () => network })
   global.fetch = jest.fn((...request) => answer(...request))
-  connectivity = require('./connectivity')
+  connectivity = jest.requireActual('./connectivity')
   changes = []
   connectivity.onlineChanged.listen((online) => changes.push(online))
   connectivity.watchConnectivity()
