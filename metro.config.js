@@ -16,7 +16,7 @@ function resolveRequest(context, name, platform) {
   const resolve = (request) => context.resolveRequest(context, request, platform)
   if (context.dev) return resolve(name)
   // Here, because every release build comes this way, and Expo's config is not told the platform.
-  if (platform !== 'web') checkServerAddress(process.env)
+  if (platform === 'ios' || platform === 'android') checkServerAddress(process.env)
   if (platform === 'web' && /\/Ionicons\.(ttf|json)$/.test(name)) {
     return resolve(join(GENERATED, basename(name)))
   }
