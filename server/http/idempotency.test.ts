@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, it, onTestFinished } from 'vitest'
 
 import { takesKey } from '@/contract/endpoint'
 import { MINUTE } from '@/contract/time'
@@ -64,6 +64,15 @@ it('says that an action is running, until its server must have died', async () =
 
   server.clock.advance(MINUTE)
   expect(await outcome(tenant, 'PATCH', '/me')).toEqual({ state: 'none' })
+  expect((await tenant.patch('/me', { name: 'Meera' }, KEY)).name).toBe('Meera')
+})
+
+it('answers an action that took effect, though its answer could not be kept', async () => {
+  const tenant = await server.person('tenant')
+  const alter = (change) => server.ctx.db.execute(`alter table idempotency_keys ${change}`)
+  await alter('add constraint unkept check (response is null) not valid')
+  onTestFinished(async () => void (await alter('drop constraint unkept')))
+
   expect((await tenant.patch('/me', { name: 'Meera' }, KEY)).name).toBe('Meera')
 })
 

@@ -93,20 +93,18 @@ export async function firstAnswer(ctx: Context, write: KeyedWrite): Promise<stri
   return answer ? JSON.stringify(answer) : undefined
 }
 
-async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<string> {
-  const values = valuesFor(ctx, write)
-  const { take, keep } = statements(ctx.db)
-  if ((await take.execute(values)).length === 0) {
-    const answer = await firstAnswer(ctx, write)
-    if (answer) return answer
-    throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
-      retryAfterSeconds: 1
-    })
-  }
-  const answer = await work(ctx)
-  await beforeCommit(ctx, keep.execute({ ...values, answer }))
-  return answer
+/** Takes the key for this request, or gives the answer of the one that already had it. */
+async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
+  if ((await statements(ctx.db).take.execute(valuesFor(ctx, write))).length > 0) return undefined
+  const answer = await firstAnswer(ctx, write)
+  if (answer) return answer
+  throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
+    retryAfterSeconds: 1
+  })
 }
+
+const keepAnswer = (ctx: Context, write: KeyedWrite, answer: string): Promise<unknown> =>
+  statements(ctx.db).keep.execute({ ...valuesFor(ctx, write), answer })
 
 /**
  * Creates at most once for a key, and gives the first answer each time. A simultaneous repeat waits
@@ -115,20 +113,29 @@ async function runOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<str
 export const createOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
   inTransaction(ctx, async (tx) => {
     await tx.db.execute(sql`select pg_advisory_xact_lock(${lockName(write)})`)
-    return runOnce(tx, write, work)
+    const earlier = await takeKey(tx, write)
+    if (earlier) return earlier
+    const answer = await work(tx)
+    await beforeCommit(tx, keepAnswer(tx, write, answer))
+    return answer
   })
 
 /**
  * The same for any other write, with no transaction around it: one may call Razorpay, or count a
  * wrong code and then refuse.
  */
-export const actOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
-  runOnce(ctx, write, () =>
-    work(ctx).catch(async (error: unknown) => {
-      await statements(ctx.db).release.execute(valuesFor(ctx, write))
-      throw error
-    })
-  )
+export async function actOnce(ctx: Context, write: KeyedWrite, work: Work): Promise<string> {
+  const earlier = await takeKey(ctx, write)
+  if (earlier) return earlier
+  // The caller must hear what became of the work, even if the database is by then too busy.
+  const warn = (error: unknown): void => ctx.log.warn({ err: error }, 'A key was left running')
+  const answer = await work(ctx).catch(async (error: unknown) => {
+    await statements(ctx.db).release.execute(valuesFor(ctx, write)).catch(warn)
+    throw error
+  })
+  await keepAnswer(ctx, write, answer).catch(warn)
+  return answer
+}
 
 export const dropOldIdempotencyKeys = recurringJob('idempotency.drop-old', HOUR, async (ctx) => {
   await ctx.db.delete(keys).where(lte(keys.createdAt, after(ctx.clock.now(), -KEPT_FOR)))
