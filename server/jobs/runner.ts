@@ -11,7 +11,7 @@ import { finish, leaseNext, retryAfter, whileRenewing, type LeasedJob } from './
 
 const POLL_INTERVAL = SECOND
 const FAILURES_BEFORE_ALERT = 3
-const LONG_WORK = { statementDeadline: 5 * MINUTE }
+const LONG_WORK = { statementDeadline: 5 * MINUTE, waitsForLocks: true }
 
 /** A service that hangs can keep only its own workers waiting. */
 export const WORKERS: Record<OutsideService | 'database', number> = {
