@@ -78,6 +78,8 @@ it('answers 503 while PostgreSQL refuses, fails or hangs, and recovers from each
   await sql(`${database} reset all`)
   await expectRecovery('Second')
 
+  expect(server.output()).toContain('The database is busy or out of reach')
+
   await many(32, read)
   link.hang()
   const first = read()

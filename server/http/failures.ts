@@ -1,14 +1,25 @@
 import type { FastifyError } from 'fastify'
 import type { Logger } from 'pino'
 
+import { SECOND } from '@/contract/time'
+
 import { isUnavailable } from '../db/unavailable'
 import { ApiError, notFound } from '../errors'
+
+let quietUntil = 0
+
+/** Once a second, since an overload refuses thousands just when the server is short of time. */
+function logUnavailable(error: unknown, log: Pick<Logger, 'error'>): void {
+  if (performance.now() < quietUntil) return
+  quietUntil = performance.now() + SECOND
+  log.error({ err: error }, 'The database is busy or out of reach')
+}
 
 /** Turns anything thrown into the refusal that the caller sees, logging what we did not expect. */
 export function toApiError(error: unknown, log: Pick<Logger, 'error'>): ApiError {
   if (error instanceof ApiError) return error
   if (isUnavailable(error)) {
-    log.error({ err: error }, 'The database is busy or out of reach')
+    logUnavailable(error, log)
     return new ApiError(503, 'unavailable', 'The server is busy. Try again in a moment.', {
       retryAfterSeconds: 2
     })
