@@ -17,7 +17,7 @@ it('removes a deleted owner’s 2,000 photos from a slow bucket, each file once'
 
   await owner.delete('/me')
 
-  const left = () => rows('select from jobs where kind = $1', REMOVAL)
+  const left = () => rows(`select from jobs where kind = '${REMOVAL}'`)
   await expect.poll(left, { timeout: 120_000, interval: 250 }).toEqual([])
   expect([bucket.files.size, calls]).toEqual([0, 4000])
   expect(server.output()).not.toContain('A job')
@@ -33,7 +33,7 @@ it('renews the lease of a job that waits on the bucket, and says when it keeps f
 
   const firstEnds = new Map()
   async function hasBeenRenewed() {
-    const [job] = await rows('select lease_id, run_at from jobs where kind = $1', REMOVAL)
+    const [job] = await rows(`select lease_id, run_at from jobs where kind = '${REMOVAL}'`)
     if (!firstEnds.has(job.lease_id)) firstEnds.set(job.lease_id, job.run_at)
     return job.lease_id !== null && job.run_at > firstEnds.get(job.lease_id)
   }

@@ -2,9 +2,9 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { buffer } from 'node:stream/consumers'
 
-import pg from 'pg'
 import { onTestFinished } from 'vitest'
 
+import { connectDirectly } from './database-scene'
 import { realInstallation } from './real-mode'
 
 export const never = () => new Promise(() => {})
@@ -54,14 +54,11 @@ export async function serverWithBucket(settings = {}) {
     ...settings
   })
   const server = await start()
-  const client = new pg.Client(environment.DATABASE_URL)
-  await client.connect()
-  onTestFinished(() => client.end())
-  const rows = async (statement, ...values) => (await client.query(statement, values)).rows
+  const rows = await connectDirectly(environment.DATABASE_URL)
 
   let people = 0
   const person = async (role) => server.as(await signUp(server, role, `+91916090000${++people}`))
   const makeDue = (kind) =>
-    rows(`update jobs set run_at = '2000-01-01' where kind = $1 and lease_id is null`, kind)
+    rows(`update jobs set run_at = '2000-01-01' where kind = '${kind}' and lease_id is null`)
   return { bucket, server, start, rows, makeDue, person, owner: await person('owner') }
 }

@@ -62,6 +62,7 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
 const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { user, request, commit }) => {
   const upload: Upload = {
     userId: user.id,
+    length: Number(request.headers['content-length']) || undefined,
     async receive() {
       const bytes = await receiveFile(request)
       await spend(ctx, uploadLimit, user.id)

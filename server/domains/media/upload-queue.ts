@@ -11,8 +11,11 @@ import { prepareImage, measureImage, type PreparedImage } from './images'
 const IMAGES_AT_ONCE = 3
 /** Decoding may take 8 bytes a pixel. The app sends at most 2.6 million. */
 const LARGE_PIXELS = 4e6
-/** Twice what one person can send at once. */
-const MAX_WAITING_BYTES = 2 * MAX_UPLOADS_AT_ONCE * MAX_PHOTO_BYTES
+const MEGABYTE = 2 ** 20
+const MAX_HELD_BYTES = 192 * MEGABYTE
+/** The last third is kept for people who hold no more than a listing's photos from the app. */
+const MAX_HELD_FOR_HEAVY_SENDERS = 128 * MEGABYTE
+const HEAVY_SENDER_BYTES = 16 * MEGABYTE
 /** A tiny file still takes a turn, and may grow when it is encoded. */
 const LEAST_COUNTED_BYTES = MAX_PHOTO_BYTES / 8
 const RETRY_SECONDS = 5
@@ -24,32 +27,45 @@ function takingTurns(atOnce: number): Turns {
   return (work) => queue.push(work) as ReturnType<typeof work>
 }
 
+interface Sender {
+  uploads: number
+  bytes: number
+  inTurn: Turns
+}
+
 const inAll = takingTurns(IMAGES_AT_ONCE)
 const amongLarge = takingTurns(1)
-const people = new Map<string, { uploads: number; inTurn: Turns }>()
-let waitingBytes = 0
+const senders = new Map<string, Sender>()
+let heldBytes = 0
 
 export interface Upload {
   userId: string
+  /** The request's length, where it states one. */
+  length?: number
   receive(): Promise<Buffer>
   isAbandoned(): boolean
 }
 
 async function prepare(upload: Upload, bytes: Buffer): Promise<PreparedImage> {
-  if (upload.isAbandoned()) throw new ApiError(400, 'abandoned', 'The upload was called off')
-  const encode = (): Promise<PreparedImage> => inAll(() => prepareImage(bytes))
-  const pixels = await inAll(() => measureImage(bytes))
+  const inSharedTurn: Turns = (work) =>
+    inAll(async () => {
+      if (upload.isAbandoned()) throw new ApiError(400, 'abandoned', 'The upload was called off')
+      return work()
+    })
+  const encode = (): Promise<PreparedImage> => inSharedTurn(() => prepareImage(bytes))
+  const pixels = await inSharedTurn(() => measureImage(bytes))
   return pixels > LARGE_PIXELS ? amongLarge(encode) : encode()
 }
 
-async function whileHolding<Result>(bytes: Buffer, work: () => Promise<Result>): Promise<Result> {
-  const counted = Math.max(bytes.length, LEAST_COUNTED_BYTES)
-  if (waitingBytes + counted > MAX_WAITING_BYTES) {
+function requireRoom(sender: Sender, bytes: number): void {
+  if (sender.uploads >= MAX_UPLOADS_AT_ONCE) {
+    throw tooMany('Your other photos are still uploading. Try again in a moment.', RETRY_SECONDS)
+  }
+  const isHeavy = sender.bytes + bytes > HEAVY_SENDER_BYTES
+  if (heldBytes + bytes > (isHeavy ? MAX_HELD_FOR_HEAVY_SENDERS : MAX_HELD_BYTES)) {
     const message = 'The server is busy with other photos. Try again in a moment.'
     throw new ApiError(503, 'unavailable', message, { retryAfterSeconds: RETRY_SECONDS })
   }
-  waitingBytes += counted
-  return work().finally(() => (waitingBytes -= counted))
 }
 
 /**
@@ -60,16 +76,23 @@ export async function withPreparedImage<Result>(
   upload: Upload,
   use: (image: PreparedImage) => Promise<Result>
 ): Promise<Result> {
-  const person = people.get(upload.userId) ?? { uploads: 0, inTurn: takingTurns(1) }
-  if (person.uploads >= MAX_UPLOADS_AT_ONCE) {
-    throw tooMany('Your other photos are still uploading. Try again in a moment.', RETRY_SECONDS)
+  const { userId, length = MAX_PHOTO_BYTES } = upload
+  const sender = senders.get(userId) ?? { uploads: 0, bytes: 0, inTurn: takingTurns(1) }
+  const counted = Math.min(Math.max(length, LEAST_COUNTED_BYTES), MAX_PHOTO_BYTES)
+  function count(change: 1 | -1): void {
+    sender.uploads += change
+    sender.bytes += change * counted
+    heldBytes += change * counted
+    if (sender.uploads) senders.set(userId, sender)
+    else senders.delete(userId)
   }
-  people.set(upload.userId, person)
-  person.uploads++
+
+  requireRoom(sender, counted)
+  count(1)
   try {
     const bytes = await upload.receive()
-    return await whileHolding(bytes, () => person.inTurn(() => prepare(upload, bytes)).then(use))
+    return await use(await sender.inTurn(() => prepare(upload, bytes)))
   } finally {
-    if (--person.uploads === 0) people.delete(upload.userId)
+    count(-1)
   }
 }
