@@ -3,8 +3,6 @@ import { z } from 'zod'
 import { smsSettings, type SmsSettings } from './gateways/sms/settings'
 import { required, secureUrl, urlWith, webUrl, wholeNumber, withoutEndSlash } from './setting-types'
 
-export { isLoopback } from './setting-types'
-
 /** What a demo reads too. */
 const common = z.object({
   HOST: z.string().default('127.0.0.1'),
