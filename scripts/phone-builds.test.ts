@@ -5,6 +5,9 @@ import { join } from 'node:path'
 
 import { describe, expect, it, onTestFinished } from 'vitest'
 
+import appConfig from '@/app.config'
+import { PRODUCT_NAME } from '@/contract/product'
+
 import { root } from './lib/run.mjs'
 import { checkServerAddress } from './lib/server-address.cjs'
 
@@ -30,6 +33,10 @@ describe('the server’s address in a release build', () => {
     'can be %j',
     (settings) => expect(check(...settings)).not.toThrow()
   )
+})
+
+it('gives the app the name that its codes and checkout use', () => {
+  expect(appConfig({}, {}).name).toBe(PRODUCT_NAME)
 })
 
 it('builds the server on install, but not in a phone’s cloud build', () => {

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Notifications from 'expo-notifications'
-import { Linking } from 'react-native'
+import { AppState, Linking } from 'react-native'
 
 import * as api from '@/contract/visits'
 import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { allowInSettings, askPerson } from '@/lib/testing/notifications'
 import {
   at,
   atTenOnWednesday,
@@ -235,5 +236,17 @@ describe('the phone’s reminders', () => {
     haveAppointments()
     await hearOfChange()
     await scheduled()
+  })
+
+  it('are set on return from Settings, after a refusal', async () => {
+    askPerson.mockReturnValue(false)
+    haveAppointments(farAppointment(at('10:00', 2)))
+    await renderScreen(<Upkeep />)
+    await waitFor(() => expect(askPerson).toHaveBeenCalled())
+    await scheduled()
+
+    allowInSettings()
+    AppState.addEventListener.mock.lastCall[1]('active')
+    await scheduled(at('10:00', 1), at('09:00', 2))
   })
 })

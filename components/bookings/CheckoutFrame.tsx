@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { WebView } from 'react-native-webview'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { CHECKOUT_FINISHED } from '@/contract/bookings/payments'
-import { followInSheet, isPage } from '@/lib/bookings/paymentLinks'
+import { followInSheet } from '@/lib/bookings/paymentLinks'
 
 interface Props {
   url: string
@@ -28,6 +28,7 @@ const NOTICES = {
 
 export function CheckoutFrame({ url, onFinished }: Props): ReactElement {
   const [trouble, setTrouble] = useState<keyof typeof NOTICES>()
+  const hasHandedOver = useRef(false)
   const interrupt = (): void => setTrouble('interrupted')
 
   if (trouble) {
@@ -41,15 +42,17 @@ export function CheckoutFrame({ url, onFinished }: Props): ReactElement {
       source={{ uri: url }}
       // Any narrower, and the WebView would decide on app links before `followInSheet` is asked.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={followInSheet}
+      onShouldStartLoadWithRequest={(request) => {
+        const loads = followInSheet(request)
+        if (!loads) hasHandedOver.current = true
+        return loads
+      }}
       setSupportMultipleWindows={false}
       onMessage={({ nativeEvent }) => nativeEvent.data === CHECKOUT_FINISHED && onFinished()}
       startInLoadingState
-      // Android waits 250 ms for `followInSheet`, and then tries to load a UPI link as a page. The
-      // UPI app still opens. iOS names no address when a page fails before it has started.
-      onError={({ nativeEvent: { url: failed } }) =>
-        setTrouble(!failed || isPage(failed) ? 'unreachable' : 'interrupted')
-      }
+      // Android waits only 250 ms for that answer. After it, the UPI app still opens, but the
+      // WebView also tries the link as a page, and fails.
+      onError={() => setTrouble(hasHandedOver.current ? 'interrupted' : 'unreachable')}
       // Either system may end the page to free memory while the UPI app is in front.
       onRenderProcessGone={interrupt}
       onContentProcessDidTerminate={interrupt}

@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native'
 import { useContext, useEffect, useEffectEvent } from 'react'
-import { AppState } from 'react-native'
 
 import { MINUTE } from '@/contract/time'
 import { isOnline } from '@/lib/offline/connectivity'
+import { onWaking } from '@/lib/waking'
 
 // A list is read again page by page, so one that was scrolled far is not read on every return.
 const LONG_LIST = { pages: 3, keeps: MINUTE }
@@ -30,10 +30,10 @@ export function useRefreshOnFocus(query: Refreshable): void {
 
   useEffect(() => {
     const stopListening = navigation?.addListener('focus', () => refresh())
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && refresh())
+    const stopWaking = onWaking(refresh)
     return () => {
       stopListening?.()
-      waking.remove()
+      stopWaking()
     }
   }, [navigation])
 }

@@ -4,6 +4,7 @@ import { useMe } from '@/hooks/common/useMe'
 import { useAgendaQuery } from '@/lib/api/visits'
 import { setReminders } from '@/lib/device/reminders'
 import { remindersOf } from '@/lib/visits/reminders'
+import { onWaking } from '@/lib/waking'
 
 import { useVisitSide } from './useAgenda'
 
@@ -14,6 +15,11 @@ export function useVisitReminders(): void {
   const appointments = useAgendaQuery().data?.appointments
 
   useEffect(() => {
-    if (appointments) void setReminders('visits', isWanted ? remindersOf(appointments, side) : [])
+    if (!appointments) return
+    const set = (): void =>
+      void setReminders('visits', isWanted ? remindersOf(appointments, side) : [])
+    set()
+    // They may have just allowed notifications in Settings.
+    return onWaking(set)
   }, [appointments, isWanted, side])
 }

@@ -13,8 +13,6 @@ const OWN_LINKS = new Map([
   ['net.one97.paytm', 'paytmmp://pay']
 ])
 
-export const isPage = (url: string): boolean => PAGE.test(url)
-
 /**
  * The links to try in turn. `Linking` cannot open Android's `intent:` form, so that becomes the link
  * of the app that it names, and then the link that it wraps, for which Android offers a choice.
@@ -37,7 +35,7 @@ async function openFirst([link, ...others]: string[]): Promise<void> {
 
 /** Whether the payment sheet loads this itself. A UPI app's link is handed to the phone instead. */
 export function followInSheet({ url }: { url: string }): boolean {
-  if (isPage(url)) return true
+  if (PAGE.test(url)) return true
   void openFirst(linksFor(url))
   return false
 }

@@ -1,6 +1,4 @@
-import { AppState } from 'react-native'
+import { onWaking } from '@/lib/waking'
 
 /** iOS tells a suspended app nothing about the network, so look again when it wakes. */
-export function onNetworkHint(listener: () => void): void {
-  AppState.addEventListener('change', (state) => state === 'active' && listener())
-}
+export const onNetworkHint = onWaking

@@ -10,6 +10,7 @@ let answer
 let connectivity
 let changes
 let emitter
+let appState
 
 const wait = (milliseconds) => jest.advanceTimersByTimeAsync(milliseconds)
 const up = async () => ({ status: 200 })
@@ -18,14 +19,15 @@ const silent = (_url, { signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener('abort', reject))
 
 /** Android adds its own verdict, which is whether it could reach Google. iOS has none. */
-const networkWith = ({ isConnected = true, isValidated = isConnected }) => ({
-  type: isConnected ? 'wifi' : 'none',
+const networkWith = ({ isConnected = true, isValidated = isConnected, type = 'wifi' }) => ({
+  type: isConnected ? type : 'none',
   isConnected,
   ...(Platform.OS === 'android' && { isInternetReachable: isValidated })
 })
 
 async function start(firstAnswer, firstNetwork = {}) {
-  const { DeviceEventEmitter, NativeModules } = jest.requireActual('react-native')
+  const { AppState, DeviceEventEmitter, NativeModules } = jest.requireActual('react-native')
+  appState = AppState
   emitter = DeviceEventEmitter
   network = networkWith(firstNetwork)
   answer = firstAnswer
@@ -106,4 +108,15 @@ it('follows flight mode at once, whatever an earlier probe says afterwards', asy
   answer = up
   await join({ isConnected: true })
   expect(changes).toEqual([false, true])
+})
+
+it.each([
+  ['a move to mobile data', () => join({ type: 'cellular' })],
+  ['the app’s sleep', () => appState.addEventListener.mock.lastCall[1]('active')]
+])('does not go offline over a probe that was stranded by %s', async (_name, strand) => {
+  await start(silent)
+  answer = up
+  await strand()
+  await wait(30 * SECOND)
+  expect([changes, fetch.mock.calls.length]).toEqual([[], 2])
 })

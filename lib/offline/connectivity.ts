@@ -45,11 +45,11 @@ async function probeServer(): Promise<void> {
   setOnline(answered)
 }
 
-function loseNetwork(): void {
+/** A probe from another network, or from before the app slept, says nothing about now. */
+function dropProbe(): void {
   runningProbe?.abort()
   runningProbe = undefined
   clearTimeout(nextProbe)
-  setOnline(false)
 }
 
 export const recheckConnection = throttle((): void => void NetInfo.refresh(), PAUSE_OFFLINE)
@@ -58,8 +58,15 @@ export function watchConnectivity(): void {
   // On Android, NetInfo passes on the system's verdict on the internet whatever its settings say,
   // and that tells nothing about our server.
   NetInfo.configure({ reachabilityShouldRun: () => false })
-  NetInfo.addEventListener(({ isConnected }) =>
-    isConnected === false ? loseNetwork() : void probeServer()
-  )
-  onNetworkHint(() => void NetInfo.refresh())
+  let network: string
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    if (isConnected === false || type !== network) dropProbe()
+    network = type
+    if (isConnected === false) setOnline(false)
+    else void probeServer()
+  })
+  onNetworkHint(() => {
+    dropProbe()
+    void NetInfo.refresh()
+  })
 }

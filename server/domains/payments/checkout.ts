@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm'
 
 import type { CheckoutResult } from '@/contract/bookings/payments'
 import { isHeld } from '@/contract/bookings/rules'
+import { PRODUCT_NAME } from '@/contract/product'
 import { SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
@@ -58,7 +59,7 @@ export async function showCheckout(ctx: Context, order: PaymentRow): Promise<Htm
     order_id: order.providerOrderId,
     amount: order.amount,
     currency: order.currency,
-    name: 'Rental Platform',
+    name: PRODUCT_NAME,
     description: booking.propertyTitle,
     prefill: Object.fromEntries(Object.entries(prefill).filter(([, value]) => value)),
     timeout: Math.ceil((Number(booking.holdExpiresAt) - Number(now)) / SECOND),
