@@ -5,7 +5,7 @@ import { renderScreen } from '@/lib/testing'
 import { ContactStep } from './ContactStep'
 
 it('points to e-mail, and blames no one, when the SMS budget is spent', async () => {
-  const message = 'We cannot send texts just now. Use your e-mail, or try again later.'
+  const message = 'We cannot send texts just now. Try again later. Codes by e-mail still work.'
   const refusal = { status: 429, code: 'texts_paused', message, retryAfterSeconds: 50_000 }
   const onSend = () => Promise.reject(refusal)
   await renderScreen(<ContactStep kind="either" initial="9160912345" onSend={onSend} />)

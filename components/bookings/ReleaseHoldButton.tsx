@@ -33,7 +33,7 @@ export function ReleaseHoldButton({ booking, isHeld }: Props): ReactElement {
         danger
         needsNetwork
         title="Release these dates?"
-        message={`Anyone else can then book them. We tell ${booking.tenant.name}, who cannot hold this listing again for an hour.`}
+        message={`Anyone else can then book them. We tell ${booking.tenant.name}, who cannot hold this listing again for an hour. If they are paying right now, the booking may still go through.`}
         cancelLabel="Keep it"
         confirmLabel="Release"
         onConfirm={() => release({ id: booking.id })}

@@ -33,7 +33,7 @@ it('stops at the budget, keeps its end for known devices, and alerts once at eac
   expect(await countSent(30, server.newPhone)).toBe(17)
   expect((await request(user.phone)).body.error).toEqual({
     code: 'texts_paused',
-    message: 'We cannot send texts just now. Use your e-mail, or try again later.',
+    message: 'We cannot send texts just now. Try again later. Codes by e-mail still work.',
     retryAfterSeconds: 86_400
   })
   expect(

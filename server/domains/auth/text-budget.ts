@@ -27,7 +27,7 @@ const daily = (name: string, max: number, subject: string): Allowance => ({
     max,
     window: DAY,
     code: 'texts_paused',
-    message: 'We cannot send texts just now. Use your e-mail, or try again later.'
+    message: 'We cannot send texts just now. Try again later. Codes by e-mail still work.'
   }
 })
 

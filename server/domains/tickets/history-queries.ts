@@ -121,9 +121,9 @@ export const ownEvents = ownEventsReader(
 /** The first event and the latest move, oldest first. */
 export const keyEventsOf = ownEventsReader(
   'key_events',
-  (visible) => sql`${visible} and event.sequence = any(array[
-      (select min(sequence) ${visible}),
-      (select max(sequence) ${visible} and kind in ('status', 'reassigned'))])
+  (visible) => sql`from ticket_events event where event.id = any(array[
+      (select id ${visible} order by sequence limit 1),
+      (select id ${visible} and kind in ('status', 'reassigned') order by sequence desc limit 1)])
     order by event.sequence`
 )
 

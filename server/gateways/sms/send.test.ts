@@ -16,6 +16,7 @@ let answer = [200, '']
 const gateway = createServer(async (request, response) => {
   const { method, headers, url } = request
   received = { method, headers, url: new URL(url, 'http://gateway'), body: await text(request) }
+  if (!answer) return response.destroy()
   response.writeHead(answer[0], { location: '/elsewhere' }).end(answer[1])
 })
 beforeAll(() => once(gateway.listen(0, '127.0.0.1'), 'listening'))
@@ -84,6 +85,11 @@ it('believes a 200 only when its body passes the success test', async () => {
   const failure = await send({ SMS_SUCCESS, reply: [200, 'No credit'] }).catch((error) => error)
   expect(failure.message).toBe('The SMS gateway answered 200: No credit')
   expect(failure).not.toBeInstanceOf(SmsRefused)
+})
+
+it.each([[null], [[504, '']]])('cannot tell whether a text went out after %j', async (reply) => {
+  const failure = await send({ reply }).catch((error) => error)
+  expect(failure.constructor).toBe(Error)
 })
 
 it.each([302, 401, 500])('takes a %i as a refusal, whatever its body says', async (status) => {

@@ -8,6 +8,10 @@ export class SmsRefused extends Error {
 
 const QUOTED_LENGTH = 300
 
+/** After these the gateway may have had the request, and acted on it. */
+const CUT_OFF = ['ECONNRESET', 'UND_ERR_SOCKET']
+const GATEWAY_TIMEOUT = 504
+
 function requestFor(settings: SmsSettings, to: string, code: string): Request {
   const { SMS_URL, SMS_METHOD: method, SMS_HEADERS, SMS_AUTHORIZATION, SMS_TEXT } = settings
   const values = valuesOf(to, code, SMS_TEXT)
@@ -32,14 +36,16 @@ export async function sendSms(
 ): Promise<void> {
   const response = await fetch(requestFor(settings, to, code), { signal }).catch((error) => {
     if (signal.aborted) throw new Error('The SMS gateway did not answer in time')
-    throw new SmsRefused(`The SMS gateway was not reached: ${error.cause?.code ?? error.message}`)
+    const cause = error.cause?.code ?? error.message
+    if (CUT_OFF.includes(cause)) throw new Error('The SMS gateway closed the connection')
+    throw new SmsRefused(`The SMS gateway was not reached: ${cause}`)
   })
   const { SMS_SUCCESS } = settings
   if (response.ok && !SMS_SUCCESS) return response.body?.cancel()
 
   const reply = await response.text().catch(() => '')
   const told = `The SMS gateway answered ${response.status}: ${reply.slice(0, QUOTED_LENGTH)}`
-  if (!response.ok) throw new SmsRefused(told)
+  if (!response.ok) throw new (response.status === GATEWAY_TIMEOUT ? Error : SmsRefused)(told)
   // Not a refusal: with a mistake in SMS_SUCCESS, every text goes out and is charged for.
   if (!SMS_SUCCESS?.test(reply)) throw new Error(told)
 }
