@@ -23,6 +23,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     serviceWorkers: 'block',
+    // On a busy machine, a tap can miss a sheet that has stalled in mid-slide.
+    contextOptions: { reducedMotion: 'reduce' },
     hasTouch: true,
     isMobile: true,
     locale: 'en-IN',

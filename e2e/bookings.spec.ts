@@ -124,7 +124,11 @@ test('a cancelled payment fails the booking, whose dates are free 15 minutes lat
   expect(await freeForRival()).toHaveLength(2)
 
   server.clock.advance(15 * MINUTE)
-  await expect(button(page, 'Book again')).toBeVisible()
+  // The calendar job skips a booking that another job holds, and this clock stands still.
+  await expect(async () => {
+    server.clock.advance(MINUTE)
+    await expect(button(page, 'Book again')).toBeVisible({ timeout: 3000 })
+  }).toPass({ timeout: 30_000 })
   expect(await freeForRival()).toEqual([{ from: '2027-05-20', to: null }])
 
   // Retry now books afresh. With no webhook, the checkout's own callback has to confirm it.

@@ -5,6 +5,7 @@ import Modal from 'react-native-modal'
 
 import { colors } from '@/constants/theme'
 import { MODAL_MILLISECONDS, useModalTurn } from '@/hooks/common/useModalTurn'
+import { prefersReducedMotion } from '@/lib/device/reducedMotion'
 
 import { ToastHost } from './ToastHost'
 
@@ -19,6 +20,7 @@ interface Props {
 /** What sheets, dialogs and the photo viewer share. Android's back button and Escape close it. */
 export function Overlay({ visible, onClose, label, entrance, children }: Props): ReactElement {
   const slides = entrance === 'slide'
+  const moves = slides && !prefersReducedMotion()
   const { isShown, onGone } = useModalTurn(visible)
   return (
     <Modal
@@ -28,8 +30,8 @@ export function Overlay({ visible, onClose, label, entrance, children }: Props):
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      animationIn={slides ? 'slideInUp' : 'fadeIn'}
-      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationIn={moves ? 'slideInUp' : 'fadeIn'}
+      animationOut={moves ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={MODAL_MILLISECONDS}
       animationOutTiming={MODAL_MILLISECONDS}
       backdropTransitionInTiming={MODAL_MILLISECONDS}
