@@ -1,5 +1,4 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
-import * as ImagePicker from 'expo-image-picker'
 import { Linking, Platform, Share } from 'react-native'
 
 import { listBookings } from '@/contract/bookings'
@@ -7,6 +6,7 @@ import { listMyInvitations } from '@/contract/invitations'
 import * as calls from '@/contract/tickets/endpoints'
 import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
 import { completedAgo, HOME, pageWith, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
+import { askPerson } from '@/lib/testing/permissions'
 
 import TicketInboxSegment from '../(owner)/TicketInboxSegment'
 import NewTicketScreen from './NewTicketScreen'
@@ -221,7 +221,7 @@ describe('the new-ticket form', () => {
 
   test('offers Settings when the camera is denied, and goes without photos', async () => {
     await fillIn()
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+    askPerson.mockReturnValue(false)
     await press('Take photo')
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
     expect(await submit()).toMatchObject([{ photos: [] }])

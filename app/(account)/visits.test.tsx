@@ -7,7 +7,7 @@ import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
-import { allowInSettings, askPerson } from '@/lib/testing/notifications'
+import { askPerson, notifying } from '@/lib/testing/permissions'
 import {
   at,
   atTenOnWednesday,
@@ -245,7 +245,7 @@ describe('the phone’s reminders', () => {
     await waitFor(() => expect(askPerson).toHaveBeenCalled())
     await scheduled()
 
-    allowInSettings()
+    notifying.allowInSettings()
     AppState.addEventListener.mock.lastCall[1]('active')
     await scheduled(at('10:00', 1), at('09:00', 2))
   })

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
-import * as Location from 'expo-location'
 import { AppState } from 'react-native'
 
 import { listPlaces } from '@/contract/places'
@@ -8,10 +7,10 @@ import { propertiesApi } from '@/lib/api/properties'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
 import { listingWith } from '@/lib/testing/listings'
+import { askPerson } from '@/lib/testing/permissions'
 
 import ExploreScreen from './ExploreScreen'
 
-jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn(), Accuracy: {} }))
 jest.mock('@/components/map/ResultsMap', () => ({
   ResultsMap({ frame, onViewChange }) {
     jest.requireActual('react').useEffect(() => onViewChange(frame))
@@ -131,7 +130,7 @@ test('the sheet refuses a budget that is upside down, then sends every filter', 
 })
 
 test('with location denied, the search stays with typed places', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+  askPerson.mockReturnValue(false)
   await userEvent.press(screen.getByRole('checkbox', { name: 'Near me' }))
   await screen.findByText(/Type a city, area or PIN code instead/)
   expect(screen.getByRole('checkbox', { name: 'Near me' })).not.toBeChecked()

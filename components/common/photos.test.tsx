@@ -15,6 +15,8 @@ import {
   resumeInterruptedPick
 } from '@/lib/photos/photoDraft'
 import { openedLinks, refusal, renderScreen, server, willPick } from '@/lib/testing'
+import { askPerson } from '@/lib/testing/permissions'
+import { takePicture } from '@/lib/testing/sensors'
 
 import { PhotoPicker } from './PhotoPicker'
 
@@ -102,7 +104,7 @@ it('keeps a photo whose upload failed, and shows the progress of its Retry', asy
 })
 
 it('offers Settings when the camera is denied', async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  askPerson.mockReturnValue(false)
   await renderScreen(<Form />)
   await press('Take photo')
   await press('Open Settings')
@@ -110,7 +112,7 @@ it('offers Settings when the camera is denied', async () => {
 })
 
 it('puts the photo in its form after the app was closed behind the camera', async () => {
-  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}))
+  takePicture.mockReturnValueOnce(new Promise(() => {}))
   await renderScreen(<Form />)
   await press('Take photo')
   saveDraft('open-picker', { ...readDraft('open-picker'), link: '/tickets/new' })

@@ -1,23 +1,18 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import Constants from 'expo-constants'
-import * as Location from 'expo-location'
 import { useState } from 'react'
 import { Linking, Platform } from 'react-native'
 
 import { boundsAround, getMapSettings } from '@/contract/map'
 import { renderScreen, server, setNetwork } from '@/lib/testing'
 import { animateToRegion } from '@/lib/testing/maps'
+import { findFix } from '@/lib/testing/sensors'
 
 import { PinMap } from './PinMap'
 import { PinPicker } from './PinPicker'
 import { ResultsMap } from './ResultsMap'
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }))
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  getCurrentPositionAsync: jest.fn()
-}))
 jest.mock('@/lib/map/unpackTiles', () => ({ unpackTiles: async () => 'file:///tiles' }))
 jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'file:///android_asset/www.bundle' }))
 
@@ -139,7 +134,7 @@ describe('the pin picker', () => {
   })
 
   it('goes to where the owner stands', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({
+    findFix.mockResolvedValue({
       coords: { latitude: 19.1, longitude: 72.9 }
     })
     await show(<Editor />)

@@ -1,16 +1,11 @@
 import { act, screen } from '@testing-library/react-native'
-import * as Location from 'expo-location'
 
 import { getNearestPlace } from '@/contract/places'
 import { renderScreen, server, setNetwork } from '@/lib/testing'
+import { askPerson } from '@/lib/testing/permissions'
+import { findFix } from '@/lib/testing/sensors'
 
 import { useNearMe } from './useNearMe'
-
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn()
-}))
 
 const point = { lat: 18.561234, lng: 73.786789 }
 const place = { label: 'Baner, Pune' }
@@ -24,10 +19,7 @@ function Probe() {
 }
 
 beforeEach(async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true })
-  Location.getCurrentPositionAsync
-    .mockReset()
-    .mockResolvedValue({ coords: { latitude: point.lat, longitude: point.lng } })
+  findFix.mockReset().mockResolvedValue({ coords: { latitude: point.lat, longitude: point.lng } })
   server.on(getNearestPlace, { place })
   await renderScreen(<Probe />)
 })
@@ -43,16 +35,16 @@ it('still gives the point offline', async () => {
 })
 
 it('offers Settings and typing when permission is denied', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+  askPerson.mockReturnValue(false)
   expect(await locate()).toBeNull()
   expect(nearMe()).toMatchObject({ denied: true, locating: false })
-  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled()
+  expect(findFix).not.toHaveBeenCalled()
   expect(screen.getByText('Type a city, area or PIN code instead.')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen()
 })
 
 it('says so when the phone cannot tell', async () => {
-  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are off'))
+  findFix.mockRejectedValue(new Error('Location services are off'))
   expect(await locate()).toBeNull()
   expect(nearMe()).toMatchObject({ denied: false, locating: false })
   expect(screen.getByText('Could not find your location')).toBeOnTheScreen()

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 import { HOUR } from '@/contract/time'
-import { allowInSettings, askPerson } from '@/lib/testing/notifications'
+import { askPerson, notifying } from '@/lib/testing/permissions'
 import { remindersOf } from '@/lib/visits/reminders'
 
 import { clearReminders, setReminders } from './reminders'
@@ -42,7 +42,7 @@ it('takes no for an answer, until the person allows it in Settings', async () =>
   await setReminders('visits', [reminder('Visit')])
   expect([await scheduled(), askPerson.mock.calls.length]).toEqual([[], 1])
 
-  allowInSettings()
+  notifying.allowInSettings()
   await setReminders('visits', [reminder('Visit')])
   expect(await scheduled()).toEqual(['Visit'])
 })

@@ -14,6 +14,7 @@ import { recheckConnection, setOnline } from '@/lib/offline/connectivity'
 import { endSession, signIn } from '@/lib/session/lifecycle'
 import { store } from '@/lib/store'
 
+import { takePicture } from './sensors'
 import { fakeFetch, server, unanswered } from './server'
 import { socket } from './socket'
 
@@ -72,8 +73,7 @@ export const setNetwork = (online) =>
 
 /** What the camera or the library gives next. A name such as `3000x4000.jpg` sets the size. */
 export function willPick(source, ...names) {
-  const launch =
-    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync
+  const launch = source === 'camera' ? takePicture : ImagePicker.launchImageLibraryAsync
   launch.mockResolvedValueOnce({ assets: names.map((name) => ({ uri: `file:///${name}` })) })
 }
 

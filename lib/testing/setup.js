@@ -47,13 +47,8 @@ jest.mock('expo-secure-store', () => {
   }
 })
 
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(async () => require('./permissions').GRANTED),
-  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  getPendingResultAsync: jest.fn(async () => null)
-}))
-
+jest.mock('expo-image-picker', () => require('./sensors').imagePicker)
+jest.mock('expo-location', () => require('./sensors').locator)
 jest.mock('expo-image-manipulator', () => require('./images').manipulator)
 jest.mock('expo-notifications', () => require('./notifications').notifications)
 jest.mock('react-native-maps', () => require('./maps').maps)
@@ -78,4 +73,4 @@ jest.mock('@/lib/navigation', () => ({
 // Animations end at once, instead of running on after their test.
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true })
 
-beforeEach(() => require('./notifications').installAfresh())
+beforeEach(() => require('./permissions').installAfresh())
