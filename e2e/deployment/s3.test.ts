@@ -38,6 +38,11 @@ async function startSeaweedBucket() {
   const url = `http://127.0.0.1:${flags['s3.port']}/photos`
   const create = async () => (await s3.fetch(url, { method: 'PUT' })).status
   await expect.poll(create, { timeout: 90_000, interval: 500 }).toBe(200)
+
+  // Writes stall for some 15 seconds after a start, until the bucket has been given volumes.
+  const master = `http://127.0.0.1:${flags['master.port']}`
+  const grow = async () => (await fetch(`${master}/vol/grow?collection=photos&count=2`)).status
+  await expect.poll(grow, { timeout: 90_000, interval: 500 }).toBe(200)
   return url
 }
 
