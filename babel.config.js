@@ -5,7 +5,7 @@ module.exports = (api) => {
     // Jest has no import(), with which the app loads its screens.
     overrides: [
       {
-        test: (path) => /[\\/]app[\\/]later\.tsx$/.test(path),
+        test: (path) => /[\\/]app[\\/]lazyScreen\.tsx$/.test(path),
         env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } }
       }
     ]

@@ -10,10 +10,10 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSearch } from '@/hooks/listings/useSearch'
 import { countFilters } from '@/lib/listings/search'
 
-import { later, SheetStandin } from '../later'
+import { lazyScreen, SheetFallback } from '../lazyScreen'
 
-const FilterSheet = later('FilterSheet', SheetStandin)
-const MapResults = later('MapResults')
+const FilterSheet = lazyScreen('FilterSheet', SheetFallback)
+const MapResults = lazyScreen('MapResults')
 
 export default function ExploreScreen(): ReactElement {
   const { typed, settled, change } = useSearch()

@@ -1,9 +1,9 @@
 import { roles } from '@/contract/endpoint'
 
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
-export const profilePane: Pane = { Content: later('ProfileScreen') }
+export const profilePane: Pane = { Content: lazyScreen('ProfileScreen') }
 
 export const accountArea: Area = {
   screens: [
@@ -11,19 +11,19 @@ export const accountArea: Area = {
       path: '/notifications',
       roles,
       title: 'Notifications',
-      Content: later('NotificationsScreen')
+      Content: lazyScreen('NotificationsScreen')
     },
     {
       path: '/profile/notifications',
       roles,
       title: 'Notification settings',
-      Content: later('NotificationSettingsScreen')
+      Content: lazyScreen('NotificationSettingsScreen')
     },
     {
       path: '/profile/:contact(phone|email)',
       roles,
       title: 'Contact details',
-      Content: later('ContactScreen')
+      Content: lazyScreen('ContactScreen')
     }
   ]
 }

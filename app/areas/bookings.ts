@@ -1,9 +1,9 @@
 import DashboardScreen from '../(owner)/DashboardScreen'
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
-export const staysPane: Pane = { Content: later('StaysSegment') }
-export const ownerBookingsPane: Pane = { Content: later('OwnerBookingsSegment') }
+export const staysPane: Pane = { Content: lazyScreen('StaysSegment') }
+export const ownerBookingsPane: Pane = { Content: lazyScreen('OwnerBookingsSegment') }
 export const dashboardPane: Pane = { Content: DashboardScreen }
 
 export const bookingsArea: Area = {
@@ -12,25 +12,25 @@ export const bookingsArea: Area = {
       path: '/properties/:id/book',
       roles: ['tenant'],
       title: 'Book now',
-      Content: later('BookScreen')
+      Content: lazyScreen('BookScreen')
     },
     {
       path: '/bookings/:id/pay',
       roles: ['tenant'],
       title: 'Payment',
-      Content: later('PaymentScreen')
+      Content: lazyScreen('PaymentScreen')
     },
     {
       path: '/bookings/:id',
       roles: ['tenant', 'owner'],
       title: 'Booking',
-      Content: later('BookingScreen')
+      Content: lazyScreen('BookingScreen')
     },
     {
       path: '/income/:month',
       roles: ['owner'],
       title: 'Payments',
-      Content: later('IncomeMonthScreen')
+      Content: lazyScreen('IncomeMonthScreen')
     }
   ]
 }

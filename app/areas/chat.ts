@@ -4,19 +4,19 @@ import { chatLink, chatRoles } from '@/contract/chat'
 import { useUnreadMessages } from '@/hooks/chat/useUnread'
 import { followChats } from '@/lib/chat/live'
 
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
 const useLiveChats = (): void => useEffect(() => followChats(), [])
 
 export const chatsPane: Pane = {
-  Content: later('ConversationsScreen'),
+  Content: lazyScreen('ConversationsScreen'),
   useCount: useUnreadMessages
 }
 
 export const chatArea: Area = {
   screens: [
-    { path: chatLink(':id'), roles: chatRoles, title: 'Chat', Content: later('ThreadScreen') }
+    { path: chatLink(':id'), roles: chatRoles, title: 'Chat', Content: lazyScreen('ThreadScreen') }
   ],
   background: [{ roles: chatRoles, useWork: useLiveChats }]
 }

@@ -1,9 +1,9 @@
 import ExploreScreen from '../(tenant)/ExploreScreen'
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
 export const explorePane: Pane = { Content: ExploreScreen }
-export const ownListingsPane: Pane = { Content: later('OwnListingsScreen') }
+export const ownListingsPane: Pane = { Content: lazyScreen('OwnListingsScreen') }
 
 export const listingsArea: Area = {
   screens: [
@@ -11,19 +11,19 @@ export const listingsArea: Area = {
       path: '/properties/new',
       roles: ['owner'],
       title: 'New listing',
-      Content: later('NewListingScreen')
+      Content: lazyScreen('NewListingScreen')
     },
     {
       path: '/properties/:id',
       roles: ['tenant', 'owner'],
       title: 'Property',
-      Content: later('ListingScreen')
+      Content: lazyScreen('ListingScreen')
     },
     {
       path: '/properties/:id/edit',
       roles: ['owner'],
       title: 'Edit listing',
-      Content: later('EditListingScreen')
+      Content: lazyScreen('EditListingScreen')
     }
   ]
 }

@@ -1,23 +1,23 @@
 import { roles } from '@/contract/endpoint'
 
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area } from './types'
 
 export const staffArea: Area = {
   screens: [
-    { path: '/staff', roles: ['owner'], title: 'Staff', Content: later('StaffScreen') },
-    { path: '/invitations', roles, title: 'Invitations', Content: later('InvitationsScreen') },
+    { path: '/staff', roles: ['owner'], title: 'Staff', Content: lazyScreen('StaffScreen') },
+    { path: '/invitations', roles, title: 'Invitations', Content: lazyScreen('InvitationsScreen') },
     {
       path: '/residents/new',
       roles: ['owner'],
       title: 'Add resident',
-      Content: later('AddResidentScreen')
+      Content: lazyScreen('AddResidentScreen')
     },
     {
       path: '/reports/maintenance',
       roles: ['owner'],
       title: 'Maintenance report',
-      Content: later('MaintenanceReportScreen')
+      Content: lazyScreen('MaintenanceReportScreen')
     }
   ]
 }

@@ -6,15 +6,15 @@ import {
 } from '@/hooks/tickets/useBadges'
 
 import TasksScreen from '../(staff)/TasksScreen'
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
 export const tenantTicketsPane: Pane = {
-  Content: later('MaintenanceScreen'),
+  Content: lazyScreen('MaintenanceScreen'),
   useCount: useTenantsTurnCount
 }
 export const ticketInboxPane: Pane = {
-  Content: later('TicketInboxSegment'),
+  Content: lazyScreen('TicketInboxSegment'),
   useCount: useUnassignedCount
 }
 export const tasksPane: Pane = { Content: TasksScreen, useCount: useUnstartedCount }
@@ -25,14 +25,14 @@ export const ticketsArea: Area = {
       path: '/tickets/new',
       roles: ['tenant', 'owner'],
       title: 'New ticket',
-      Content: later('NewTicketScreen')
+      Content: lazyScreen('NewTicketScreen')
     },
-    { path: '/tickets/:id', roles, title: 'Ticket', Content: later('TicketScreen') },
+    { path: '/tickets/:id', roles, title: 'Ticket', Content: lazyScreen('TicketScreen') },
     {
       path: '/tickets/:id/complete',
       roles: ['owner', 'staff'],
       title: 'Complete the job',
-      Content: later('CompleteTicketScreen')
+      Content: lazyScreen('CompleteTicketScreen')
     }
   ]
 }

@@ -2,13 +2,16 @@ import { visitRoles } from '@/contract/visits'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
 import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
 
-import { later } from '../later'
+import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
-export const myVisitsPane: Pane = { Content: later('MyVisitsSegment'), useCount: useWaitingVisits }
+export const myVisitsPane: Pane = {
+  Content: lazyScreen('MyVisitsSegment'),
+  useCount: useWaitingVisits
+}
 
 export const visitRequestsPane: Pane = {
-  Content: later('VisitRequestsSegment'),
+  Content: lazyScreen('VisitRequestsSegment'),
   useCount: useWaitingVisits
 }
 
@@ -18,26 +21,26 @@ export const visitsArea: Area = {
       path: '/properties/:id/visit',
       roles: ['tenant'],
       title: 'Schedule visit',
-      Content: later('ScheduleVisitScreen')
+      Content: lazyScreen('ScheduleVisitScreen')
     },
-    { path: '/visits/:id', roles: visitRoles, title: 'Visit', Content: later('VisitScreen') },
+    { path: '/visits/:id', roles: visitRoles, title: 'Visit', Content: lazyScreen('VisitScreen') },
     {
       path: '/availability',
       roles: ['owner'],
       title: 'Availability',
-      Content: later('AvailabilityScreen')
+      Content: lazyScreen('AvailabilityScreen')
     },
     {
       path: '/properties/:id/visit-settings',
       roles: ['owner'],
       title: 'Visit settings',
-      Content: later('VisitSettingsScreen')
+      Content: lazyScreen('VisitSettingsScreen')
     },
     {
       path: '/properties/:id/visit-review',
       roles: ['owner'],
       title: 'Keep or cancel',
-      Content: later('VisitReviewScreen')
+      Content: lazyScreen('VisitReviewScreen')
     }
   ],
   background: [{ roles: visitRoles, useWork: useVisitReminders }]

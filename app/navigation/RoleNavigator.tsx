@@ -18,7 +18,7 @@ import { keepCurrent } from '@/lib/offline/keepCurrent'
 import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
-import { loadLaterScreens } from '../later'
+import { loadLazyScreens } from '../lazyScreen'
 import { FloatingTabBar } from './FloatingTabBar'
 import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
 import { segmentsOf, tabsByRole } from './tabs'
@@ -71,7 +71,7 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
   useEffect(() => {
     let stopKeeping: () => void = noop
     const timer = setTimeout(() => {
-      loadLaterScreens().then(prepareOfflineStart, noop)
+      loadLazyScreens().then(prepareOfflineStart, noop)
       stopKeeping = keepCurrent(role)
     }, HEAD_START)
     return () => {

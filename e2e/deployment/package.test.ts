@@ -54,5 +54,5 @@ it.for(Object.keys(sources))('runs the whole demo when installed from %s', async
     const text = await anyone.get(path)
     for (const [named] of text.matchAll(/\/app\/(_expo|assets)\/[^"'\s]+\.\w+/g)) paths.add(named)
   }
-  expect([...paths]).toContainEqual(expect.stringMatching(/laterScreens-\w+\.js$/))
+  expect([...paths]).toContainEqual(expect.stringMatching(/lazyScreens-\w+\.js$/))
 })
