@@ -4,6 +4,7 @@ import { identifier, phone } from './contacts'
 import { endpoint, roles, type Received } from './endpoint'
 import { digits, done, text } from './fields'
 import { notificationSettings } from './notifications'
+import { managedProperties } from './rights'
 import { MINUTE } from './time'
 
 export const CODE_LENGTH = 6
@@ -26,6 +27,8 @@ export const user = z.object({
   /** The number given at onboarding, until its code is entered. */
   unprovenPhone: z.string().nullable(),
   ownerId: z.string().nullable(),
+  /** The properties that a staff member manages. Empty for everyone else. */
+  manages: managedProperties,
   notificationSettings,
   createdAt: z.date()
 })

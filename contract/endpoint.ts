@@ -1,10 +1,12 @@
 import type { z } from 'zod'
 
+import type { Right } from './rights'
+
 export const roles = ['tenant', 'owner', 'staff'] as const
 export type Role = (typeof roles)[number]
 
-/** `signed-in` also admits someone who has not picked a role yet. */
-export type Access = 'public' | 'signed-in' | readonly Role[]
+/** A list admits anyone with one of its roles or rights. `signed-in` needs no role yet. */
+export type Access = 'public' | 'signed-in' | readonly (Role | Right)[]
 
 /** One HTTP call. The server validates and documents it from this, and the app types it from this. */
 export interface Endpoint {

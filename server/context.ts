@@ -1,13 +1,12 @@
 import type { Logger } from 'pino'
 
-import type { Role } from '@/contract/endpoint'
-
 import type { Config } from './config'
 import type { Database, Db, LongWork } from './db/database'
 import type { Clock } from './gateways/clock'
 import type { CodeSender } from './gateways/code-sender'
 import type { Realtime } from './gateways/realtime'
 import type { Storage } from './gateways/storage'
+import type { Subscription } from './hooks'
 
 /** All that a service may touch. Inside `inTransaction`, `db` is the transaction. */
 export interface Context {
@@ -23,6 +22,7 @@ export interface Context {
   origin: string
   /** Where this process reaches itself. */
   ownOrigin: string
+  subscriptions: Subscription[]
   wakeJobs: () => void
   /** Null outside a transaction. */
   pending: Pending | null
@@ -33,16 +33,6 @@ interface Pending {
   statements: Promise<unknown>[]
   /** What waits for the commit. */
   effects: (() => void)[]
-}
-
-/** Who is calling, read afresh from the database for each request. */
-export interface Caller<R extends Role | null = Role | null> {
-  id: string
-  role: R
-  name: string
-  phone: string | null
-  ownerId: string | null
-  sessionId: string
 }
 
 /**

@@ -53,6 +53,7 @@ export async function startServer({
       : localRealtime(io),
     origin: config.publicUrl ?? '',
     ownOrigin: '',
+    subscriptions: domains.flatMap((domain) => domain.hooks ?? []),
     wakeJobs: () => jobs.wake(),
     pending: null
   }

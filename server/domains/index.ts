@@ -1,36 +1,40 @@
 import type { Domain } from '../http/route'
-import { accounts } from './accounts/routes'
-import { auth } from './auth/routes'
-import { bookings } from './bookings/routes'
-import { chat } from './chat/routes'
-import { erasure } from './erasure/routes'
-import { media } from './media/routes'
-import { notifications } from './notifications/routes'
-import { payments } from './payments/routes'
-import { places } from './places/routes'
-import { properties } from './properties/routes'
-import { reports } from './reports/routes'
-import { residents } from './residents/routes'
-import { staff } from './staff/routes'
-import { system } from './system/routes'
-import { tickets } from './tickets/routes'
-import { visits } from './visits/routes'
+import { accounts } from './accounts'
+import { auth } from './auth'
+import { bookings } from './bookings'
+import { chat } from './chat'
+import { erasure } from './erasure'
+import { media } from './media'
+import { notifications } from './notifications'
+import { payments } from './payments'
+import { places } from './places'
+import { properties } from './properties'
+import { reports } from './reports'
+import { residents } from './residents'
+import { staff } from './staff'
+import { system } from './system'
+import { tickets } from './tickets'
+import { visits } from './visits'
 
+/**
+ * Hooks run in this order, on which erasure relies: staff come before the tickets and visits that
+ * they hand over, and listings after all that points at them.
+ */
 export const domains: Domain[] = [
   system,
-  auth,
-  accounts,
-  erasure,
-  media,
-  notifications,
-  places,
-  properties,
-  visits,
-  tickets,
   staff,
-  reports,
   residents,
+  tickets,
+  reports,
+  visits,
+  chat,
   bookings,
   payments,
-  chat
+  properties,
+  places,
+  media,
+  notifications,
+  auth,
+  accounts,
+  erasure
 ]

@@ -55,9 +55,9 @@ function speakZod(app: FastifyInstance): void {
 
 /** Logs the route and not the URL, whose query may hold a search or a signature. */
 function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', ({ log, method, routeOptions, caller }, reply, done) => {
+  app.addHook('onResponse', ({ log, method, routeOptions, actor }, reply, done) => {
     const ms = Math.round(reply.elapsedTime)
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, userId: caller?.id })
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, userId: actor?.id })
     done()
   })
 }
@@ -78,7 +78,7 @@ export async function buildApp(
     // An address that the router cannot read names nothing.
     frameworkErrors: (_error, _request, reply) => refuse(notFound(), reply)
   })
-  app.decorateRequest('caller', null)
+  app.decorateRequest('actor', null)
   app.setErrorHandler((error, _request, reply) => refuse(error, reply))
   app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply))
   const headers = securityHeaders(ctx.config)

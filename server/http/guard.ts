@@ -1,13 +1,13 @@
 import type { Access } from '@/contract/endpoint'
 
 import type { Context } from '../context'
-import { createAuthenticator, type SignIn } from '../domains/auth/authenticate'
+import { createAuthenticator, type SignIn } from '../domains/auth'
 import { forbidden } from '../errors'
 import { createRequestMeter } from './request-meter'
 
 /** What every request and socket event passes first. */
 export interface Guard {
-  /** Checks the token, the person's rate and their role. */
+  /** Checks the token, the person's rate, and their role or rights. */
   admit(token: unknown, access: Exclude<Access, 'public'>): Promise<SignIn>
   admitStranger(address: string): void
   stop(): void
@@ -19,11 +19,11 @@ export function createGuard(ctx: Context): Guard {
   return {
     async admit(token, access) {
       const signIn = await authenticate(token)
-      const { id, role } = signIn.caller
+      const { id, role, rights } = signIn.actor
       meter.countPerson(id)
       if (access === 'signed-in') return signIn
       if (!role) throw forbidden('Finish setting up your account first')
-      if (!access.includes(role)) throw forbidden()
+      if (![role, ...rights].some((held) => access.includes(held))) throw forbidden()
       return signIn
     },
     admitStranger: meter.countAddress,

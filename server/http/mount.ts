@@ -2,7 +2,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 
 import { takesKey, type Endpoint } from '@/contract/endpoint'
 
-import { inTransaction, type Caller, type Context } from '../context'
+import type { SignedIn } from '../actor'
+import { inTransaction, type Context } from '../context'
 import type { Guard } from './guard'
 import { actOnce, createOnce, firstAnswer, type KeyedWrite } from './idempotency'
 import type { Route } from './route'
@@ -10,7 +11,7 @@ import type { Commit } from './slow-create'
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: Caller | null
+    actor: SignedIn | null
   }
 }
 
@@ -26,11 +27,11 @@ function schemaOf({ params, query, body, response, creates, produces }: Endpoint
 
 function keyedWrite(
   endpoint: Endpoint,
-  { caller, headers, url }: FastifyRequest
+  { actor, headers, url }: FastifyRequest
 ): KeyedWrite | null {
   const key = headers['idempotency-key']
-  if (!caller || typeof key !== 'string' || !takesKey(endpoint)) return null
-  return { userId: caller.id, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
+  if (!actor || typeof key !== 'string' || !takesKey(endpoint)) return null
+  return { userId: actor.id, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
 }
 
 /** Adds a route with its sign-in guard, validation and idempotency. */
@@ -42,7 +43,7 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
   async function admit(request: FastifyRequest): Promise<void> {
     if (access === 'public') return guard.admitStranger(request.ip)
     const token = request.headers.authorization?.replace(/^bearer +/i, '')
-    request.caller = (await guard.admit(token, access)).caller
+    request.actor = (await guard.admit(token, access)).actor
   }
 
   const givingJson = (work: (ctx: Context) => unknown) => async (ctx: Context) =>
@@ -56,8 +57,8 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
     async handler(request, reply) {
       const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
       const ctx = origin === base.origin ? base : { ...base, origin }
-      const { caller: user, params, query, body } = request
-      const call = { user, params, query, body, request, reply }
+      const { actor, params, query, body } = request
+      const call = { actor, params, query, body, request, reply }
       const run = (within: Context): unknown => handle(within, call as never)
       const write = keyedWrite(endpoint, request)
       const send = (json: unknown): FastifyReply =>

@@ -4,20 +4,24 @@ import type { z } from 'zod'
 
 import type { Access, Endpoint, Role } from '@/contract/endpoint'
 
-import type { Caller, Context } from '../context'
+import type { SignedIn } from '../actor'
+import type { Context } from '../context'
+import type { Subscription } from '../hooks'
 import type { Job } from '../jobs/job'
 
-type CallerFor<A extends Access> = A extends readonly (infer R extends Role)[]
-  ? Caller<R>
+type RoleWith<Held> = Held extends Role ? Held : 'owner' | 'staff'
+
+type ActorFor<A extends Access> = A extends readonly (infer Held)[]
+  ? SignedIn<RoleWith<Held>>
   : A extends 'signed-in'
-    ? Caller
+    ? SignedIn
     : null
 
 type Parsed<E, Part extends string> =
   E extends Record<Part, infer S extends z.ZodType> ? z.output<S> : undefined
 
 export interface Call<E extends Endpoint> {
-  user: CallerFor<E['access']>
+  actor: ActorFor<E['access']>
   params: Parsed<E, 'params'>
   query: Parsed<E, 'query'>
   body: Parsed<E, 'body'>
@@ -52,7 +56,7 @@ export const socketRoute = <const A extends SocketRoute['access'], Payload exten
   definition: { event: string; access: A; payload: Payload },
   handle: (
     ctx: Context,
-    call: { user: CallerFor<A>; payload: z.output<Payload>; socket: Socket }
+    call: { actor: ActorFor<A>; payload: z.output<Payload>; socket: Socket }
   ) => unknown
 ): SocketRoute => ({ ...definition, handle })
 
@@ -61,6 +65,7 @@ export interface Domain {
   routes: Route[]
   sockets?: SocketRoute[]
   jobs?: Job[]
+  hooks?: Subscription[]
   /** Body parsers or static files. What it adds applies to this domain's routes alone. */
   setUp?: (scope: FastifyInstance, ctx: Context) => Promise<unknown> | void
 }

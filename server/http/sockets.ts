@@ -4,7 +4,7 @@ import { z } from 'zod'
 import { SOCKET_UNAUTHORIZED, socketEvents } from '@/contract/realtime'
 
 import type { Context } from '../context'
-import type { SignIn } from '../domains/auth/authenticate'
+import type { SignIn } from '../domains/auth'
 import { invalidInput, unauthorized } from '../errors'
 import { sessionRoom, userRoom } from '../gateways/realtime'
 import { toApiError } from './failures'
@@ -31,7 +31,7 @@ export function serveSockets(io: Server, base: Context, routes: SocketRoute[], g
     let expiry: NodeJS.Timeout | undefined
     let queue = Promise.resolve()
     let waiting = 0
-    const { caller, expiresAt } = socket.data as SignIn
+    const { actor: connected, expiresAt } = socket.data as SignIn
     const origin = base.config.publicUrl ?? `http://${socket.handshake.headers.host}`
 
     function closeAt(instant: number): void {
@@ -42,15 +42,15 @@ export function serveSockets(io: Server, base: Context, routes: SocketRoute[], g
     async function renew(input: unknown): Promise<unknown> {
       const fresh = parse(renewal, input).token
       const signIn = await guard.admit(fresh, 'signed-in')
-      if (signIn.caller.sessionId !== caller.sessionId) throw unauthorized()
+      if (signIn.actor.sessionId !== connected.sessionId) throw unauthorized()
       token = fresh
       if (socket.connected) closeAt(signIn.expiresAt)
       return { ok: true }
     }
 
     async function handle({ access, payload, handle }: SocketRoute, input: unknown) {
-      const { caller: user } = await guard.admit(token, access)
-      return handle({ ...base, origin }, { user, payload: parse(payload, input), socket } as never)
+      const { actor } = await guard.admit(token, access)
+      return handle({ ...base, origin }, { actor, payload: parse(payload, input), socket } as never)
     }
 
     socket.onAny((event: string, ...args: unknown[]) => {
@@ -69,7 +69,7 @@ export function serveSockets(io: Server, base: Context, routes: SocketRoute[], g
         })
     })
     socket.on('disconnect', () => clearTimeout(expiry))
-    void socket.join([userRoom(caller.id), sessionRoom(caller.sessionId)])
+    void socket.join([userRoom(connected.id), sessionRoom(connected.sessionId)])
     closeAt(expiresAt)
   }
 

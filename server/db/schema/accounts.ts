@@ -2,6 +2,7 @@ import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { roles } from '@/contract/endpoint'
 import type { NotificationSettings } from '@/contract/notifications'
+import type { ManagedProperties } from '@/contract/rights'
 
 import { instant, primaryId } from './columns'
 
@@ -13,6 +14,7 @@ export const users = pgTable('users', {
   email: text(),
   unprovenPhone: text(),
   ownerId: uuid(),
+  manages: jsonb().$type<ManagedProperties>().notNull().default([]),
   notificationSettings: jsonb()
     .$type<NotificationSettings>()
     .notNull()

@@ -6,15 +6,14 @@ import { databaseBefore } from '../../testing/database'
 import { addListings, idsOf } from '../../testing/listings'
 import { startTestServer } from '../../testing/server'
 import { migrate } from '../migrate'
-import { users } from '../schema/accounts'
 import { properties } from '../schema/properties'
 
 test('listings stored by 0.1.0 stay whole, and are found as before', async () => {
   const database = await databaseBefore('0010_search_entries.sql')
-  const [owner] = await database.db
-    .insert(users)
-    .values({ role: 'owner', name: 'Omkar Owner', createdAt: new Date() })
-    .returning()
+  const { rows } = await database.db.execute(
+    sql`insert into users (role, name, created_at) values ('owner', 'Omkar Owner', now()) returning id`
+  )
+  const [owner] = rows
   const [flat, pg] = await addListings({ ctx: database, clock: movableClock() }, owner, [
     { amenities: ['Wi-Fi', 'Roof terrace'], verified: true },
     { type: 'pg', city: 'Pune', area: null, postalCode: '411045', lat: 18.56, lng: 73.78 },

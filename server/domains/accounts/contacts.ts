@@ -2,8 +2,9 @@ import { and, eq, isNull, sql } from 'drizzle-orm'
 
 import { isEmail } from '@/contract/contacts'
 
+import type { SignedIn } from '../../actor'
 import { announce } from '../../announce'
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { brokenConstraint } from '../../db/database'
 import { updateRow } from '../../db/rows'
 import { users, type UserRow } from '../../db/schema/accounts'
@@ -13,10 +14,9 @@ import { properties } from '../../db/schema/properties'
 import { invitations } from '../../db/schema/staff'
 import { visits } from '../../db/schema/visits'
 import { conflict, type ApiError } from '../../errors'
-import { moveSession } from '../auth/sessions'
-import { deleteAccount } from '../erasure/service'
-import { lockPeople } from '../invitations/people'
-import { contactKind, holderOf } from './holders'
+import { moveSession } from '../auth'
+import { deleteAccount } from '../erasure'
+import { contactKind, holderOf, lockPeople } from '../people'
 
 const contactTaken = (): ApiError =>
   conflict('contact_taken', 'That belongs to another account. Sign in with it instead.')
@@ -65,7 +65,7 @@ async function takeContacts(tx: Context, from: UserRow, taken: Partial<UserRow>)
 /** The sign-in passes to the finished account, with any kind of contact that it lacks. */
 async function joinAccount(
   tx: Context,
-  { sessionId }: Caller,
+  { sessionId }: SignedIn,
   halfMade: UserRow,
   finished: UserRow
 ): Promise<UserRow> {
@@ -78,14 +78,14 @@ async function joinAccount(
 }
 
 /** For a phone or e-mail whose code was just entered. Gives the account that the caller is now in. */
-export function setContact(ctx: Context, caller: Caller, identifier: string): Promise<UserRow> {
+export function setContact(ctx: Context, actor: SignedIn, identifier: string): Promise<UserRow> {
   const kind = contactKind(identifier)
   return inTransaction(ctx, async (tx) => {
-    const holderId = (await holderOf(tx, identifier))?.id ?? caller.id
-    const [user, holder] = await lockPeople(tx, caller.id, holderId)
+    const holderId = (await holderOf(tx, identifier))?.id ?? actor.id
+    const [user, holder] = await lockPeople(tx, actor.id, holderId)
     if (holder !== user && holder[kind] === identifier) {
       if (await isUnfinished(tx, holder)) await takeContacts(tx, holder, { [kind]: null })
-      else if (await isUnfinished(tx, user)) return joinAccount(tx, caller, user, holder)
+      else if (await isUnfinished(tx, user)) return joinAccount(tx, actor, user, holder)
       else throw contactTaken()
     }
     return saveContacts(tx, user, { [kind]: identifier })
@@ -97,19 +97,19 @@ export function setContact(ctx: Context, caller: Caller, identifier: string): Pr
 /** Someone who corrects the number that they gave at onboarding is offered the new one next time. */
 export async function noteUnprovenPhone(
   ctx: Context,
-  caller: Caller,
+  actor: SignedIn,
   identifier: string
 ): Promise<void> {
-  if (caller.phone || isEmail(identifier)) return
+  if (actor.phone || isEmail(identifier)) return
   await ctx.db
     .update(users)
     .set({ unprovenPhone: identifier })
-    .where(and(eq(users.id, caller.id), isNull(users.phone), isNull(users.deletedAt)))
+    .where(and(eq(users.id, actor.id), isNull(users.phone), isNull(users.deletedAt)))
 }
 
-export function removeEmail(ctx: Context, caller: Caller): Promise<UserRow> {
+export function removeEmail(ctx: Context, actor: SignedIn): Promise<UserRow> {
   return inTransaction(ctx, async (tx) => {
-    const [user] = await lockPeople(tx, caller.id)
+    const [user] = await lockPeople(tx, actor.id)
     if (!user.phone) {
       throw conflict(
         'only_contact',

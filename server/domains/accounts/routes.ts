@@ -8,32 +8,31 @@ import {
 } from '@/contract/accounts'
 
 import { route, type Domain } from '../../http/route'
-import { askerOf } from '../auth/allowances'
-import { redeemCode, sendCode } from '../auth/codes'
+import { askerOf, redeemCode, sendCode } from '../auth'
 import { noteUnprovenPhone, removeEmail, setContact } from './contacts'
 import { onboard, readAccount, updateAccount } from './service'
 
 export const accounts: Domain = {
   routes: [
-    route(getMe, (ctx, { user }) => readAccount(ctx, user.id)),
-    route(updateMe, (ctx, { user, body }) => updateAccount(ctx, user.id, body)),
-    route(completeOnboarding, (ctx, { user, body }) => onboard(ctx, user, body)),
+    route(getMe, (ctx, { actor }) => readAccount(ctx, actor.id)),
+    route(updateMe, (ctx, { actor, body }) => updateAccount(ctx, actor.id, body)),
+    route(completeOnboarding, (ctx, { actor, body }) => onboard(ctx, actor, body)),
 
     route(requestContactCode, async (ctx, call) => {
-      const { user, body } = call
-      const use = { identifier: body.identifier, forUserId: user.id }
+      const { actor, body } = call
+      const use = { identifier: body.identifier, forUserId: actor.id }
       const sent = await sendCode(ctx, use, askerOf(call))
-      await noteUnprovenPhone(ctx, user, body.identifier)
+      await noteUnprovenPhone(ctx, actor, body.identifier)
       return sent
     }),
 
     route(verifyContactCode, async (ctx, call) => {
-      const { user, body } = call
-      const use = { identifier: body.identifier, forUserId: user.id }
+      const { actor, body } = call
+      const use = { identifier: body.identifier, forUserId: actor.id }
       await redeemCode(ctx, use, body.code, askerOf(call))
-      return setContact(ctx, user, body.identifier)
+      return setContact(ctx, actor, body.identifier)
     }),
 
-    route(removeMyEmail, (ctx, { user }) => removeEmail(ctx, user))
+    route(removeMyEmail, (ctx, { actor }) => removeEmail(ctx, actor))
   ]
 }

@@ -3,12 +3,13 @@ import type { z } from 'zod'
 
 import type { completeOnboarding, updateMe } from '@/contract/accounts'
 
+import type { Actor } from '../../actor'
 import { announce } from '../../announce'
-import type { Caller, Context } from '../../context'
+import type { Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { conflict, found } from '../../errors'
-import { assertCanReceiveTexts } from '../auth/textable'
+import { assertCanReceiveTexts } from '../auth'
 
 const userById = builtOnce((db) =>
   db
@@ -26,17 +27,17 @@ const liveAccount = (id: string) => and(eq(users.id, id), isNull(users.deletedAt
 
 export async function onboard(
   ctx: Context,
-  caller: Caller,
+  actor: Actor,
   { role, name, phone }: z.output<typeof completeOnboarding.body>
 ): Promise<UserRow> {
   await assertCanReceiveTexts(ctx, 'phone', phone)
   const [user] = await ctx.db
     .update(users)
-    .set({ role, name, unprovenPhone: phone === caller.phone ? null : phone })
-    .where(and(liveAccount(caller.id), isNull(users.role)))
+    .set({ role, name, unprovenPhone: phone === actor.phone ? null : phone })
+    .where(and(liveAccount(actor.id), isNull(users.role)))
     .returning()
   if (!user) throw conflict('already_onboarded', 'Your account already has a role')
-  announce(ctx, [caller.id], { topic: 'me' })
+  announce(ctx, [actor.id], { topic: 'me' })
   return user
 }
 

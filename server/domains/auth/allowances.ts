@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@/contract/time'
 import type { Context } from '../../context'
 import { networkOf } from '../../networks'
 import type { Allowance, RateLimit } from '../../rate-limits'
-import { holderOf } from '../accounts/holders'
+import { holderOf } from '../people'
 import { readDeviceKey } from './tokens'
 
 /** Who asks for a code or enters one. */

@@ -1,42 +1,47 @@
 import DataLoader from 'dataloader'
 import { eq } from 'drizzle-orm'
 
-import type { Caller, Context } from '../../context'
-import { keyIsAmong } from '../../db/database'
+import { actorOf, type SignedIn } from '../../actor'
+import type { Context } from '../../context'
 import { sessions, users } from '../../db/schema/accounts'
+import { isAmong, prepared, type Placeholders } from '../../db/tuned'
 import { unauthorized } from '../../errors'
 import { accessTokenReader } from './tokens'
 
 export interface SignIn {
-  caller: Caller
+  actor: SignedIn
   expiresAt: number
 }
+
+const peopleOfSessions = prepared((db, { sessionIds }: Placeholders<{ sessionIds: string[] }>) => {
+  const { id, role, name, phone, ownerId, manages } = users
+  return db
+    .select({ id, role, name, phone, ownerId, manages, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(isAmong(sessions.id, sessionIds))
+})
 
 export function createAuthenticator(ctx: Context): (token: unknown) => Promise<SignIn> {
   const readAccessToken = accessTokenReader(ctx)
 
-  const { id, role, name, phone, ownerId } = users
-  const callersOf = ctx.db
-    .select({ id, role, name, phone, ownerId, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(keyIsAmong(sessions.id, 'sessionIds'))
-    .prepare('callers_of_sessions')
-
   // Requests that arrive together share one query. Nothing is cached, so no access outlives its end.
-  const callers = new DataLoader<string, Caller | undefined>(
+  const actors = new DataLoader<string, SignedIn | undefined>(
     async (sessionIds) => {
-      const rows = await callersOf.execute({ sessionIds: [...new Set(sessionIds)] })
+      const rows = await peopleOfSessions(ctx, { sessionIds: [...new Set(sessionIds)] })
       const bySession = new Map(rows.map((row) => [row.sessionId, row]))
-      return sessionIds.map((sessionId) => bySession.get(sessionId))
+      return sessionIds.map((sessionId) => {
+        const person = bySession.get(sessionId)
+        return person && { ...actorOf(person), sessionId }
+      })
     },
     { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) }
   )
 
   return async (token) => {
     const claims = readAccessToken(token)
-    const caller = claims && (await callers.load(claims.sessionId))
-    if (!claims || !caller) throw unauthorized()
-    return { caller, expiresAt: claims.expiresAt }
+    const actor = claims && (await actors.load(claims.sessionId))
+    if (!claims || !actor) throw unauthorized()
+    return { actor, expiresAt: claims.expiresAt }
   }
 }

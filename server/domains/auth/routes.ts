@@ -7,7 +7,7 @@ import {
 } from '@/contract/accounts'
 
 import { OK, route, type Domain } from '../../http/route'
-import { accountFor } from '../accounts/holders'
+import { accountFor } from '../people'
 import { askerOf } from './allowances'
 import { dropExpiredCodes, redeemCode, sendCode } from './codes'
 import {
@@ -38,8 +38,8 @@ export const auth: Domain = {
       return OK
     }),
 
-    route(signOutOtherDevices, async (ctx, { user }) => {
-      await endOtherSessions(ctx, user)
+    route(signOutOtherDevices, async (ctx, { actor }) => {
+      await endOtherSessions(ctx, actor)
       return OK
     })
   ],

@@ -3,7 +3,8 @@ import { and, eq, gt, lte, ne } from 'drizzle-orm'
 import type { Tokens } from '@/contract/accounts'
 import { after, DAY, HOUR } from '@/contract/time'
 
-import { afterCommit, type Caller, type Context } from '../../context'
+import type { SignedIn } from '../../actor'
+import { afterCommit, type Context } from '../../context'
 import { insertRow } from '../../db/rows'
 import { sessions } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
@@ -66,7 +67,7 @@ export async function endAllSessions(ctx: Context, userId: string): Promise<void
   afterCommit(ctx, () => ctx.realtime.disconnect(userRoom(userId)))
 }
 
-export async function endOtherSessions(ctx: Context, { id, sessionId }: Caller): Promise<void> {
+export async function endOtherSessions(ctx: Context, { id, sessionId }: SignedIn): Promise<void> {
   const ended = await ctx.db
     .delete(sessions)
     .where(and(eq(sessions.userId, id), ne(sessions.id, sessionId)))

@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max'
 
 import type { Context } from '../../context'
 import { invalid } from '../../errors'
-import { holderOf } from '../accounts/holders'
+import { holderOf } from '../people'
 
 const TEXTABLE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE', 'VOIP', 'PERSONAL_NUMBER']
 

@@ -13,7 +13,7 @@ import { columnsNamed, dateOrNull, jsonListOf, jsonOf } from '../../db/json'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
-import { publicUrls } from '../media/urls'
+import { publicUrls } from '../media'
 
 export type BookingAnswer = z.input<typeof bookingSchema>
 

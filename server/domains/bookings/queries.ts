@@ -6,7 +6,8 @@ import type { BookingPeriod } from '@/contract/bookings/rules'
 import { day } from '@/contract/fields'
 import type { Page } from '@/contract/paging'
 
-import type { Caller, Context } from '../../context'
+import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import { builtForShape, type Db } from '../../db/database'
 import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
@@ -27,7 +28,7 @@ const selectBookings = (db: Db) =>
     .innerJoin(owners, eq(owners.id, bookings.ownerId))
 
 const partyColumn = { tenant: bookings.tenantId, owner: bookings.ownerId }
-type Party = Caller<keyof typeof partyColumn>
+type Party = Actor<keyof typeof partyColumn>
 
 const bookingOf = (db: Db, role: Party['role']) =>
   builtForShape(db, `booking of ${role}`, (name) =>
@@ -36,9 +37,9 @@ const bookingOf = (db: Db, role: Party['role']) =>
       .prepare(name)
   )
 
-export async function readBooking(ctx: Context, user: Caller, id: string): Promise<BookingAnswer> {
-  if (user.role !== 'tenant' && user.role !== 'owner') throw notFound()
-  const { stored } = found(await bookingOf(ctx.db, user.role).execute({ id, userId: user.id }))
+export async function readBooking(ctx: Context, actor: Actor, id: string): Promise<BookingAnswer> {
+  if (actor.role !== 'tenant' && actor.role !== 'owner') throw notFound()
+  const { stored } = found(await bookingOf(ctx.db, actor.role).execute({ id, userId: actor.id }))
   return presentBooking(ctx, stored)
 }
 
@@ -75,15 +76,15 @@ const cursorKey = z.tuple([day, cursorId])
 
 export async function pageOfBookings(
   ctx: Context,
-  user: Party,
+  actor: Party,
   query: BookingsQuery
 ): Promise<Page<BookingAnswer>> {
   const { status, propertyId, cursor, limit } = query
   const [seenDay, seenId] = readCursor(cursorKey, cursor) ?? []
-  const rows = await listQuery(ctx.db, user.role, query).execute({
+  const rows = await listQuery(ctx.db, actor.role, query).execute({
     ...momentAt(ctx.clock.now()),
     ...{ status, propertyId, seenDay, seenId },
-    userId: user.id,
+    userId: actor.id,
     limit: limit + 1
   })
   const page = toPage(rows, limit, ({ stored }) => [stored.startDate, stored.id])

@@ -5,9 +5,10 @@ import { addDays, dayOf, daysBetween } from '@/contract/time'
 import { inTransaction, type Context } from '../../context'
 import type { BookingRow } from '../../db/schema/bookings'
 import { conflict, invalid, notFound } from '../../errors'
-import { reviewVisitsAfterBooking } from '../visits/listing-changes'
+import { runHooks } from '../../hooks'
 import { datesUnavailable, findBed, lockBeds } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
+import { stayBooked } from './hooks'
 import { lockBooking, lockTenant } from './locks'
 
 const DAYS_IN_A_MONTH = 365.25 / 12
@@ -53,7 +54,7 @@ export function bookResident(
       deposit: 0,
       total: 0
     })
-    await reviewVisitsAfterBooking(tx, property, booking)
+    await runHooks(tx, stayBooked, { property, booking })
     return booking
   })
 }

@@ -9,8 +9,11 @@ import {
 } from '@/contract/bookings'
 import { getOccupancy } from '@/contract/bookings/income'
 
+import { on } from '../../hooks'
 import { route, type Domain } from '../../http/route'
+import { accountErased } from '../people'
 import { followCalendar } from './calendar'
+import { eraseBookings } from './erase'
 import { occupancyOf } from './occupancy'
 import { pageOfBookings, readBooking } from './queries'
 import { bookingOptions, quote } from './quotes'
@@ -19,28 +22,29 @@ import { cancel, holdDates } from './service'
 
 export const bookings: Domain = {
   routes: [
-    route(getBookingOptions, (ctx, { user, params }) => bookingOptions(ctx, user.id, params.id)),
-    route(getQuote, (ctx, { user, params, query }) => quote(ctx, user.id, params.id, query)),
+    route(getBookingOptions, (ctx, { actor, params }) => bookingOptions(ctx, actor.id, params.id)),
+    route(getQuote, (ctx, { actor, params, query }) => quote(ctx, actor.id, params.id, query)),
 
-    route(createBooking, async (ctx, { user, body }) => {
-      const { id } = await holdDates(ctx, user.id, body)
-      return readBooking(ctx, user, id)
+    route(createBooking, async (ctx, { actor, body }) => {
+      const { id } = await holdDates(ctx, actor.id, body)
+      return readBooking(ctx, actor, id)
     }),
 
-    route(listBookings, (ctx, { user, query }) => pageOfBookings(ctx, user, query)),
-    route(getBooking, (ctx, { user, params }) => readBooking(ctx, user, params.id)),
+    route(listBookings, (ctx, { actor, query }) => pageOfBookings(ctx, actor, query)),
+    route(getBooking, (ctx, { actor, params }) => readBooking(ctx, actor, params.id)),
 
-    route(cancelBooking, async (ctx, { user, params }) => {
-      await cancel(ctx, user.id, params.id)
-      return readBooking(ctx, user, params.id)
+    route(cancelBooking, async (ctx, { actor, params }) => {
+      await cancel(ctx, actor.id, params.id)
+      return readBooking(ctx, actor, params.id)
     }),
 
-    route(releaseBookingHold, async (ctx, { user, params }) => {
-      await releaseHold(ctx, user.id, params.id)
-      return readBooking(ctx, user, params.id)
+    route(releaseBookingHold, async (ctx, { actor, params }) => {
+      await releaseHold(ctx, actor.id, params.id)
+      return readBooking(ctx, actor, params.id)
     }),
 
-    route(getOccupancy, (ctx, { user }) => occupancyOf(ctx, user.id))
+    route(getOccupancy, (ctx, { actor }) => occupancyOf(ctx, actor.id))
   ],
-  jobs: [followCalendar]
+  jobs: [followCalendar],
+  hooks: [on(accountErased, eraseBookings)]
 }

@@ -12,7 +12,7 @@ import { users } from '../../db/schema/accounts'
 import { conversationMembers as members, conversations, messages } from '../../db/schema/chat'
 import { properties } from '../../db/schema/properties'
 import { found } from '../../errors'
-import { publicUrls } from '../media/urls'
+import { publicUrls } from '../media'
 
 export type ConversationView = z.input<typeof conversation>
 

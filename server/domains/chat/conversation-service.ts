@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto'
 
 import { HOUR } from '@/contract/time'
 
+import type { Actor } from '../../actor'
 import { announce } from '../../announce'
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { invalid } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { conversationOf, type ConversationView } from './conversation-queries'
@@ -19,18 +20,18 @@ const openingLimit: RateLimit = {
 /** There is one conversation for a tenant and a listing. The other person sees it once it has a message. */
 export function open(
   ctx: Context,
-  user: Pick<Caller, 'id' | 'role'>,
+  actor: Pick<Actor, 'id' | 'role'>,
   { propertyId, tenantId: named }: { propertyId: string; tenantId?: string }
 ): Promise<ConversationView> {
-  const asTenant = user.role === 'tenant'
-  const tenantId = asTenant ? user.id : named
+  const asTenant = actor.role === 'tenant'
+  const tenantId = asTenant ? actor.id : named
   if (!tenantId) throw invalid('tenantId', 'Say which tenant to write to')
 
   return inTransaction(ctx, async (tx) => {
     const newId = randomUUID()
-    const id = await findOrStart(tx, { openerId: user.id, asTenant, tenantId, propertyId, newId })
-    if (id === newId) await spend(tx, openingLimit, user.id)
-    announce(tx, [user.id], { topic: 'conversation', id })
-    return conversationOf(tx, user.id, id)
+    const id = await findOrStart(tx, { openerId: actor.id, asTenant, tenantId, propertyId, newId })
+    if (id === newId) await spend(tx, openingLimit, actor.id)
+    announce(tx, [actor.id], { topic: 'conversation', id })
+    return conversationOf(tx, actor.id, id)
   })
 }

@@ -6,7 +6,7 @@ import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { preparedForId } from '../../db/database'
 import { conversationMembers as members, conversations, messages } from '../../db/schema/chat'
-import { forgetNotifications } from '../erasure/notifications'
+import { forgetNotifications } from '../notifications'
 
 const closeConversations = preparedForId('close_conversations', (db, id) => {
   const theirs = db

@@ -15,7 +15,7 @@ import {
 } from '../../db/schema/chat'
 import { photos, type PhotoRow } from '../../db/schema/media'
 import { found } from '../../errors'
-import { presentPhoto } from '../media/urls'
+import { presentPhoto } from '../media'
 
 export type MessageView = z.input<typeof message>
 

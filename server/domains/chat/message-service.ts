@@ -9,11 +9,12 @@ import {
 } from '@/contract/chat'
 import { MINUTE } from '@/contract/time'
 
+import type { Actor } from '../../actor'
 import { emitTo } from '../../announce'
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { conflict } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
-import { attachPhotos } from '../media/service'
+import { attachPhotos } from '../media'
 import {
   appendMessage,
   findSent,
@@ -32,7 +33,7 @@ const sendingLimit: RateLimit = {
   message: `You can send ${MAX_MESSAGES_A_MINUTE} messages a minute. Wait a moment.`
 }
 
-type Sender = Pick<Caller, 'id' | 'name'>
+type Sender = Pick<Actor, 'id' | 'name'>
 type Outgoing = z.output<typeof outgoingMessage>
 
 async function store(

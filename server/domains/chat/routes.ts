@@ -12,36 +12,40 @@ import {
   readRequest
 } from '@/contract/chat'
 
+import { on } from '../../hooks'
 import { route, socketRoute, type Domain } from '../../http/route'
+import { accountErased } from '../people'
 import { conversationOf, countUnread, pageOfConversations } from './conversation-queries'
 import { open } from './conversation-service'
+import { eraseChats } from './erase'
 import { pageOfMessages } from './message-queries'
 import { markRead, send } from './message-service'
 
 export const chat: Domain = {
   routes: [
-    route(openConversation, (ctx, { user, body }) => open(ctx, user, body)),
-    route(listConversations, (ctx, { user, query }) => pageOfConversations(ctx, user.id, query)),
-    route(countUnreadMessages, (ctx, { user }) => countUnread(ctx, user.id)),
-    route(getConversation, (ctx, { user, params }) => conversationOf(ctx, user.id, params.id)),
-    route(listMessages, (ctx, { user, params, query }) =>
-      pageOfMessages(ctx, { userId: user.id, conversationId: params.id }, query)
+    route(openConversation, (ctx, { actor, body }) => open(ctx, actor, body)),
+    route(listConversations, (ctx, { actor, query }) => pageOfConversations(ctx, actor.id, query)),
+    route(countUnreadMessages, (ctx, { actor }) => countUnread(ctx, actor.id)),
+    route(getConversation, (ctx, { actor, params }) => conversationOf(ctx, actor.id, params.id)),
+    route(listMessages, (ctx, { actor, params, query }) =>
+      pageOfMessages(ctx, { userId: actor.id, conversationId: params.id }, query)
     ),
-    route(postMessage, (ctx, { user, params, body }) =>
-      send(ctx, user, { ...body, conversationId: params.id })
+    route(postMessage, (ctx, { actor, params, body }) =>
+      send(ctx, actor, { ...body, conversationId: params.id })
     ),
-    route(postReadMark, (ctx, { user, params, body }) =>
-      markRead(ctx, user.id, { ...body, conversationId: params.id })
+    route(postReadMark, (ctx, { actor, params, body }) =>
+      markRead(ctx, actor.id, { ...body, conversationId: params.id })
     )
   ],
   sockets: [
     socketRoute(
       { event: chatEvents.send, access: chatRoles, payload: outgoingMessage },
-      (ctx, { user, payload }) => send(ctx, user, payload)
+      (ctx, { actor, payload }) => send(ctx, actor, payload)
     ),
     socketRoute(
       { event: chatEvents.read, access: chatRoles, payload: readRequest },
-      (ctx, { user, payload }) => markRead(ctx, user.id, payload)
+      (ctx, { actor, payload }) => markRead(ctx, actor.id, payload)
     )
-  ]
+  ],
+  hooks: [on(accountErased, eraseChats)]
 }

@@ -5,8 +5,8 @@ import { deleteAccount, forgetAnswers } from './service'
 
 export const erasure: Domain = {
   routes: [
-    route(deleteMe, async (ctx, { user }) => {
-      await deleteAccount(ctx, user)
+    route(deleteMe, async (ctx, { actor }) => {
+      await deleteAccount(ctx, actor)
       return OK
     })
   ],

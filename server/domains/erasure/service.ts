@@ -10,24 +10,17 @@ import { photos } from '../../db/schema/media'
 import { properties } from '../../db/schema/properties'
 import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
+import { runHooks } from '../../hooks'
 import { job, schedule } from '../../jobs/job'
-import { endAllSessions } from '../auth/sessions'
-import { eraseBookings, liveBookingReason } from '../bookings/erase'
-import { eraseChats } from '../chat/erase'
-import { lockPeople } from '../invitations/people'
-import { deletePhotos } from '../media/service'
-import { eraseListings } from '../properties/erase'
-import { eraseStaff } from '../staff/erase'
-import { eraseTickets } from '../tickets/erase'
-import { eraseVisits } from '../visits/erase'
-import { forgetNotificationsOf } from './notifications'
+import { endAllSessions } from '../auth'
+import { liveBookingReason } from '../bookings'
+import { deletePhotos } from '../media'
+import { forgetNotificationsOf } from '../notifications'
+import { accountErased, lockPeople } from '../people'
 
 export const DELETED_NAME = 'Deleted user'
 
 type Person = Pick<UserRow, 'id' | 'ownerId'>
-
-// Staff come before tickets, which they hand over, and listings after all that points at them.
-const AREAS = [eraseStaff, eraseTickets, eraseVisits, eraseChats, eraseBookings, eraseListings]
 
 const lockListings = preparedForId('lock_all_listings', (db, id) =>
   db
@@ -68,7 +61,7 @@ export function deleteAccount(ctx: Context, person: Person): Promise<void> {
       const reason = await liveBookingReason(tx, user.id)
       if (reason) throw conflict('account_in_use', reason)
 
-      for (const erase of AREAS) await erase(tx, user)
+      await runHooks(tx, accountErased, user)
       await deletePhotos(tx, eq(photos.uploaderId, user.id))
       await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
       await forgetNotificationsOf(tx, user.id)

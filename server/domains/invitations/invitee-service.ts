@@ -3,30 +3,31 @@ import { eq, sql } from 'drizzle-orm'
 import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
 
+import type { Actor } from '../../actor'
 import { announce } from '../../announce'
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { invitations } from '../../db/schema/staff'
 import { conflict } from '../../errors'
-import { lockBeds } from '../bookings/beds'
+import { runHooks } from '../../hooks'
+import { lockBeds } from '../bookings'
+import { becameStaff, lockPeople } from '../people'
 import { moveIn } from '../residents/service'
 import { welcomeStaffMember } from '../staff/service'
-import { withdrawVisitsOf } from '../visits/erase'
 import { obstacleTo } from './obstacles'
-import { lockPeople } from './people'
 import { pageOfInvitations, readInvitation, takeInvitation, type Invitation } from './queries'
 import { dropInvitations } from './service'
 
 export async function pageOfReceived(
   ctx: Context,
-  caller: Caller,
+  actor: Actor,
   query: PageQuery
 ): Promise<Page<Invitation & { obstacle: string | null }>> {
-  const { items, nextCursor } = await pageOfInvitations(ctx, { phone: caller.phone }, query)
+  const { items, nextCursor } = await pageOfInvitations(ctx, { phone: actor.phone }, query)
   const obstacles = new Map<InvitationKind, string | null>()
   for (const kind of new Set(items.map((item) => item.kind))) {
-    obstacles.set(kind, await obstacleTo(ctx, caller, kind))
+    obstacles.set(kind, await obstacleTo(ctx, actor, kind))
   }
   return {
     items: items.map((item) => ({ ...item, obstacle: obstacles.get(item.kind) ?? null })),
@@ -49,13 +50,13 @@ const takeRole = builtOnce((db) =>
 
 export function accept(
   ctx: Context,
-  caller: Caller,
+  actor: Actor,
   id: string
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, stay } = await readInvitation(tx, { phone: caller.phone }, id)
+    const { ownerId, stay } = await readInvitation(tx, { phone: actor.phone }, id)
     const property = stay && (await lockBeds(tx, stay.propertyId))
-    const [, person] = await lockPeople(tx, ownerId, caller.id)
+    const [, person] = await lockPeople(tx, ownerId, actor.id)
     const invitation = await takeInvitation(tx, { phone: person.phone }, id)
     const obstacle = await obstacleTo(tx, person, invitation.kind)
     if (obstacle) throw conflict('cannot_accept', obstacle)
@@ -68,7 +69,7 @@ export function accept(
 
     if (property) return { ...user, bookingId: await moveIn(tx, user, property, stay) }
     if (person.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, user.id))
-    if (person.role === 'tenant') await withdrawVisitsOf(tx, user.id)
+    await runHooks(tx, becameStaff, person)
     await welcomeStaffMember(tx, user, invitation)
     return { ...user, bookingId: null }
   })

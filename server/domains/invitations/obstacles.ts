@@ -2,12 +2,13 @@ import { and, eq, isNull } from 'drizzle-orm'
 
 import type { InvitationKind } from '@/contract/invitations'
 
-import type { Caller, Context } from '../../context'
+import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
-import { liveBookingReason } from '../bookings/erase'
+import { liveBookingReason } from '../bookings'
 
-type Person = Pick<Caller, 'id' | 'role'>
+type Person = Pick<Actor, 'id' | 'role'>
 
 async function ownerObstacle(ctx: Context, id: string): Promise<string | null> {
   const listings = and(eq(properties.ownerId, id), isNull(properties.archivedAt))

@@ -6,15 +6,16 @@ import { placeLabel } from '@/contract/tickets/wording'
 import { after, DAY, HOUR } from '@/contract/time'
 import { readTyped } from '@/contract/typed'
 
+import type { Actor } from '../../actor'
 import { announce } from '../../announce'
-import { inTransaction, type Caller, type Context } from '../../context'
+import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { invitations } from '../../db/schema/staff'
 import { conflict, forbidden, invalid } from '../../errors'
 import { push } from '../../gateways/push'
 import { recurringJob } from '../../jobs/job'
 import { spend, type RateLimit } from '../../rate-limits'
-import { forgetNotifications, linkAbout } from '../erasure/notifications'
+import { forgetNotifications, linkAbout } from '../notifications'
 import {
   countWaitingForOthers,
   deleteInvitations,
@@ -117,17 +118,17 @@ export function withdraw(ctx: Context, ownerId: string, id: string): Promise<voi
   })
 }
 
-export function decline(ctx: Context, caller: Caller, id: string): Promise<void> {
+export function decline(ctx: Context, actor: Actor, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, name, stay } = await takeInvitation(tx, { phone: caller.phone }, id)
+    const { ownerId, name, stay } = await takeInvitation(tx, { phone: actor.phone }, id)
     await push(tx).notify(ownerId, {
       category: 'account',
       kind: 'invitation.declined',
       title: 'Invitation declined',
       body: `${name} declined to join ${stay?.propertyTitle ?? 'your staff'}.`,
-      link: linkAbout(stay ? '/requests/bookings' : '/staff', caller.id)
+      link: linkAbout(stay ? '/requests/bookings' : '/staff', actor.id)
     })
-    announce(tx, [ownerId, caller.id], { topic: 'invitation' })
+    announce(tx, [ownerId, actor.id], { topic: 'invitation' })
   })
 }
 

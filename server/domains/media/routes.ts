@@ -59,20 +59,20 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   return bytes
 }
 
-const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { user, request, commit }) => {
+const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit }) => {
   const upload: Upload = {
-    userId: user.id,
+    userId: actor.id,
     length: Number(request.headers['content-length']) || undefined,
     async receive() {
       const bytes = await receiveFile(request)
-      await spend(ctx, uploadLimit, user.id)
+      await spend(ctx, uploadLimit, actor.id)
       return bytes
     },
     isAbandoned: () => request.socket.destroyed
   }
   return withPreparedImage(upload, (image) =>
     withNewFiles(ctx, image, (files) =>
-      commit(async (tx) => presentPhoto(tx, await recordPhoto(tx, user.id, files, image)))
+      commit(async (tx) => presentPhoto(tx, await recordPhoto(tx, actor.id, files, image)))
     )
   )
 })

@@ -13,23 +13,23 @@ import { countUnread, markAllRead, markRead, pageOfNotifications } from './queri
 
 export const notifications: Domain = {
   routes: [
-    route(listNotifications, (ctx, { user, query }) => pageOfNotifications(ctx, user.id, query)),
-    route(countUnreadNotifications, (ctx, { user }) => countUnread(ctx, user.id)),
+    route(listNotifications, (ctx, { actor, query }) => pageOfNotifications(ctx, actor.id, query)),
+    route(countUnreadNotifications, (ctx, { actor }) => countUnread(ctx, actor.id)),
 
-    route(readNotification, async (ctx, { user, params }) => {
-      const read = await markRead(ctx, user.id, params.id)
-      announce(ctx, [user.id], { topic: 'notification' })
+    route(readNotification, async (ctx, { actor, params }) => {
+      const read = await markRead(ctx, actor.id, params.id)
+      announce(ctx, [actor.id], { topic: 'notification' })
       return read
     }),
 
-    route(readAllNotifications, async (ctx, { user }) => {
-      await markAllRead(ctx, user.id)
-      announce(ctx, [user.id], { topic: 'notification' })
+    route(readAllNotifications, async (ctx, { actor }) => {
+      await markAllRead(ctx, actor.id)
+      announce(ctx, [actor.id], { topic: 'notification' })
       return OK
     }),
 
-    route(registerDevice, async (ctx, { user, body }) => {
-      await push(ctx).register(body.token, user.sessionId)
+    route(registerDevice, async (ctx, { actor, body }) => {
+      await push(ctx).register(body.token, actor.sessionId)
       return OK
     })
   ]

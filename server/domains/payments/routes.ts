@@ -31,14 +31,14 @@ export const payments: Domain = {
   },
 
   routes: [
-    route(payForBooking, async (ctx, { user, params }) => {
-      const { id, providerOrderId } = await startPayment(ctx, user.id, params.id)
+    route(payForBooking, async (ctx, { actor, params }) => {
+      const { id, providerOrderId } = await startPayment(ctx, actor.id, params.id)
       return { providerOrderId, checkoutUrl: ctx.origin + paymentPath(ctx, id, 'checkout') }
     }),
 
-    route(abandonPayment, async (ctx, { user, params }) => {
-      await abandon(ctx, user.id, params.id)
-      return readBooking(ctx, user, params.id)
+    route(abandonPayment, async (ctx, { actor, params }) => {
+      await abandon(ctx, actor.id, params.id)
+      return readBooking(ctx, actor, params.id)
     }),
 
     route(openCheckout, async (ctx, { params, query, reply }) => {
@@ -56,13 +56,13 @@ export const payments: Domain = {
       return OK
     }),
 
-    route(getIncome, async (ctx, { user }) => ({
-      items: await incomeOf(ctx, user.id),
+    route(getIncome, async (ctx, { actor }) => ({
+      items: await incomeOf(ctx, actor.id),
       nextCursor: null
     })),
 
-    route(listIncomeEntries, (ctx, { user, params, query }) =>
-      pageOfIncomeEntries(ctx, user.id, params.month, query)
+    route(listIncomeEntries, (ctx, { actor, params, query }) =>
+      pageOfIncomeEntries(ctx, actor.id, params.month, query)
     )
   ],
 

@@ -7,13 +7,14 @@ import { dayOf } from '@/contract/time'
 import { inTransaction, type Context } from '../../context'
 import { bookings, type BookingRow, type PaymentRow } from '../../db/schema/bookings'
 import { CURRENCY, type ProviderPayment } from '../../gateways/payment'
+import { runHooks } from '../../hooks'
 import { findBed } from '../bookings/beds'
 import { changeBooking, holdEnded } from '../bookings/changes'
 import { isLiveBooking } from '../bookings/conditions'
+import { stayBooked } from '../bookings/hooks'
 import { lockBooking, lockTenant, type LockedBooking } from '../bookings/locks'
 import { noticeConfirmed, noticeStrayPayment } from '../bookings/notices'
 import { takesBookings } from '../bookings/quotes'
-import { reviewVisitsAfterBooking } from '../visits/listing-changes'
 import { recordAttempts, updateUnpaidStatus } from './attempts'
 import { addPayment, attemptsOf, changePayment } from './queries'
 import { requestRefund } from './refunds'
@@ -69,7 +70,7 @@ async function confirm(
     ...holdEnded(booking, now)
   })
   await noticeConfirmed(tx, booking, charged)
-  await reviewVisitsAfterBooking(tx, locked.property, booking)
+  await runHooks(tx, stayBooked, { property: locked.property, booking })
   return null
 }
 

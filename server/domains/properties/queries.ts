@@ -13,7 +13,7 @@ import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
 import { momentAt, readerHasBookingAt } from '../bookings/conditions'
-import { presentPhoto } from '../media/urls'
+import { presentPhoto } from '../media'
 import { presentSummary, summaryFields, type Summary, type SummaryRow } from './summaries'
 
 export type Detail = z.output<typeof property>

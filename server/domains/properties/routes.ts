@@ -8,8 +8,11 @@ import {
   updateProperty
 } from '@/contract/properties'
 
+import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
+import { accountErased } from '../people'
 import { pinWarning } from '../places'
+import { eraseListings } from './erase'
 import { listOwn, readProperty, type Detail } from './queries'
 import { pinsInView, search } from './search-service'
 import { createListing, deleteListing, updateListing } from './service'
@@ -19,22 +22,23 @@ const withPinWarning = async (listing: Detail): Promise<Detail> =>
 
 export const properties: Domain = {
   routes: [
-    route(searchProperties, (ctx, { user, query }) => search(ctx, query, user.id)),
-    route(mapProperties, (ctx, { user, query }) => pinsInView(ctx, query, user.id)),
-    route(getProperty, async (ctx, { user, params }) => {
-      const listing = await readProperty(ctx, user.id, params.id)
-      return listing.ownerId === user.id ? withPinWarning(listing) : listing
+    route(searchProperties, (ctx, { actor, query }) => search(ctx, query, actor.id)),
+    route(mapProperties, (ctx, { actor, query }) => pinsInView(ctx, query, actor.id)),
+    route(getProperty, async (ctx, { actor, params }) => {
+      const listing = await readProperty(ctx, actor.id, params.id)
+      return listing.ownerId === actor.id ? withPinWarning(listing) : listing
     }),
-    route(listOwnProperties, (ctx, { user, query }) => listOwn(ctx, user.id, query)),
-    route(createProperty, (ctx, { user, body }) =>
-      createListing(ctx, user.id, body).then(withPinWarning)
+    route(listOwnProperties, (ctx, { actor, query }) => listOwn(ctx, actor.id, query)),
+    route(createProperty, (ctx, { actor, body }) =>
+      createListing(ctx, actor.id, body).then(withPinWarning)
     ),
-    route(updateProperty, (ctx, { user, params, body }) =>
-      updateListing(ctx, user.id, params.id, body).then(withPinWarning)
+    route(updateProperty, (ctx, { actor, params, body }) =>
+      updateListing(ctx, actor.id, params.id, body).then(withPinWarning)
     ),
-    route(deleteProperty, async (ctx, { user, params }) => {
-      await deleteListing(ctx, user.id, params.id)
+    route(deleteProperty, async (ctx, { actor, params }) => {
+      await deleteListing(ctx, actor.id, params.id)
       return OK
     })
-  ]
+  ],
+  hooks: [on(accountErased, eraseListings)]
 }

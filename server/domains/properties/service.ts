@@ -11,12 +11,13 @@ import { insertRow, updateRow } from '../../db/rows'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { ApiError, conflict, forbidden, invalid } from '../../errors'
+import { runHooks } from '../../hooks'
 import { spend, type RateLimit } from '../../rate-limits'
 import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
-import { lockPeople } from '../invitations/people'
-import { attachPhotos, deletePhotos, photosOf } from '../media/service'
+import { attachPhotos, deletePhotos, photosOf } from '../media'
+import { lockPeople } from '../people'
 import { geocode, placeKey } from '../places'
-import { cancelVisitsAt, followListingEdit } from '../visits/listing-changes'
+import { listingArchived, listingEdited } from './hooks'
 import { withSearchKeys } from './keys'
 import { lockOwn, readProperty, type Detail } from './queries'
 
@@ -121,7 +122,7 @@ export function updateListing(
     await beforeCommit(tx, updateRow(tx.db, properties, id, values))
     if (photoIds) await replacePhotos(tx, was, photoIds)
 
-    await followListingEdit(tx, was, next, hasMoved)
+    await runHooks(tx, listingEdited, { before: was, after: next, hasMoved })
     announce(tx, [ownerId], { topic: 'property', id })
     return readProperty(tx, ownerId, id)
   })
@@ -130,7 +131,7 @@ export function updateListing(
 /** The row stays, so that past bookings, tickets and chats still say which home they were about. */
 export async function archiveListing(tx: Context, { id, ownerId }: PropertyRow): Promise<void> {
   await beforeCommit(tx, updateRow(tx.db, properties, id, { archivedAt: tx.clock.now() }))
-  await cancelVisitsAt(tx, { id, ownerId })
+  await runHooks(tx, listingArchived, { id, ownerId })
   announce(tx, [ownerId], { topic: 'property', id })
 }
 

@@ -9,7 +9,7 @@ import { columnsNamed, jsonListOf } from '../../db/json'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { keepsBedFromReader, type momentAt } from '../bookings/conditions'
-import { publicUrls } from '../media/urls'
+import { publicUrls } from '../media'
 
 export type Summary = z.output<typeof propertySummary>
 

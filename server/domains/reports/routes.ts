@@ -7,12 +7,12 @@ import { reportOn } from './service'
 
 export const reports: Domain = {
   routes: [
-    route(getMaintenanceReport, (ctx, { user, query }) =>
-      reportOn(ctx, user.id, query.month ?? monthOf(ctx.clock.now()))
+    route(getMaintenanceReport, (ctx, { actor, query }) =>
+      reportOn(ctx, actor.id, query.month ?? monthOf(ctx.clock.now()))
     ),
 
-    route(exportMaintenanceReport, async (ctx, { user, query, reply }) => {
-      const report = await reportOn(ctx, user.id, query.month ?? monthOf(ctx.clock.now()))
+    route(exportMaintenanceReport, async (ctx, { actor, query, reply }) => {
+      const report = await reportOn(ctx, actor.id, query.month ?? monthOf(ctx.clock.now()))
       reply.header('content-disposition', `attachment; filename="${reportFileName(report.month)}"`)
       return toCsv(report, report.jobs)
     })

@@ -5,9 +5,9 @@ import { end, invite } from './service'
 
 export const residents: Domain = {
   routes: [
-    route(inviteResident, (ctx, { user, body }) => invite(ctx, user.id, body)),
-    route(endStay, (ctx, { user, params, body }) =>
-      end(ctx, { ...body, bookingId: params.id, ownerId: user.id })
+    route(inviteResident, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
+    route(endStay, (ctx, { actor, params, body }) =>
+      end(ctx, { ...body, bookingId: params.id, ownerId: actor.id })
     )
   ]
 }

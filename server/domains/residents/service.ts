@@ -10,12 +10,11 @@ import type { BookingRow } from '../../db/schema/bookings'
 import type { PropertyRow } from '../../db/schema/properties'
 import { conflict, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
-import { liveStays, lockBeds, type LiveStay } from '../bookings/beds'
-import { bookResident, endResidentStay } from '../bookings/residents'
-import { linkAbout } from '../erasure/notifications'
-import { lockPeople } from '../invitations/people'
+import { bookResident, endResidentStay, liveStays, lockBeds, type LiveStay } from '../bookings'
 import type { Invitation, Stay } from '../invitations/queries'
 import { sendInvitation } from '../invitations/service'
+import { linkAbout } from '../notifications'
+import { lockPeople } from '../people'
 
 const QUOTA = {
   places: MAX_WAITING_RESIDENTS,

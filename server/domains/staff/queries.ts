@@ -106,7 +106,7 @@ export const staffWrites = builtOnce((db) => ({
   clearRule: db.delete(assignmentRules).where(thisRule).prepare('clear_assignment_rule'),
   endEmployment: db
     .update(users)
-    .set({ role: null, ownerId: null })
+    .set({ role: null, ownerId: null, manages: [] })
     .where(and(eq(users.id, member), eq(users.ownerId, employer)))
     .returning({ id: users.id })
     .prepare('end_employment'),

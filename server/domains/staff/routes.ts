@@ -13,46 +13,50 @@ import {
   updateStaffMember
 } from '@/contract/staff'
 
+import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
 import { accept, pageOfReceived } from '../invitations/invitee-service'
 import { pageOfInvitations } from '../invitations/queries'
 import { decline, dropExpiredInvitations, withdraw } from '../invitations/service'
+import { accountErased } from '../people'
+import { eraseStaff } from './erase'
 import { pageOfStaff } from './queries'
 import { dismiss, invite, setRule, setTrades } from './service'
 
 const teamRoutes = [
-  route(listStaff, (ctx, { user, query }) => pageOfStaff(ctx, user.id, query)),
-  route(inviteStaff, (ctx, { user, body }) => invite(ctx, user.id, body)),
-  route(updateStaffMember, (ctx, { user, params, body }) =>
-    setTrades(ctx, user.id, params.userId, body.trades)
+  route(listStaff, (ctx, { actor, query }) => pageOfStaff(ctx, actor.id, query)),
+  route(inviteStaff, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
+  route(updateStaffMember, (ctx, { actor, params, body }) =>
+    setTrades(ctx, actor.id, params.userId, body.trades)
   ),
-  route(removeStaffMember, async (ctx, { user, params }) => {
-    await dismiss(ctx, user.id, params.userId)
+  route(removeStaffMember, async (ctx, { actor, params }) => {
+    await dismiss(ctx, actor.id, params.userId)
     return OK
   }),
-  route(setAssignmentRule, async (ctx, { user, params: { category }, body: { assigneeId } }) => {
-    await setRule(ctx, user.id, category, assigneeId)
+  route(setAssignmentRule, async (ctx, { actor, params: { category }, body: { assigneeId } }) => {
+    await setRule(ctx, actor.id, category, assigneeId)
     return { category, assigneeId }
   })
 ]
 
 const invitationRoutes = [
-  route(listSentInvitations, (ctx, { user, query }) =>
-    pageOfInvitations(ctx, { ownerId: user.id }, query)
+  route(listSentInvitations, (ctx, { actor, query }) =>
+    pageOfInvitations(ctx, { ownerId: actor.id }, query)
   ),
-  route(withdrawInvitation, async (ctx, { user, params }) => {
-    await withdraw(ctx, user.id, params.id)
+  route(withdrawInvitation, async (ctx, { actor, params }) => {
+    await withdraw(ctx, actor.id, params.id)
     return OK
   }),
-  route(listMyInvitations, (ctx, { user, query }) => pageOfReceived(ctx, user, query)),
-  route(acceptInvitation, (ctx, { user, params }) => accept(ctx, user, params.id)),
-  route(declineInvitation, async (ctx, { user, params }) => {
-    await decline(ctx, user, params.id)
+  route(listMyInvitations, (ctx, { actor, query }) => pageOfReceived(ctx, actor, query)),
+  route(acceptInvitation, (ctx, { actor, params }) => accept(ctx, actor, params.id)),
+  route(declineInvitation, async (ctx, { actor, params }) => {
+    await decline(ctx, actor, params.id)
     return OK
   })
 ]
 
 export const staff: Domain = {
   routes: [...teamRoutes, ...invitationRoutes],
-  jobs: [dropExpiredInvitations]
+  jobs: [dropExpiredInvitations],
+  hooks: [on(accountErased, eraseStaff)]
 }

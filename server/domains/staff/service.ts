@@ -9,12 +9,13 @@ import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { push } from '../../gateways/push'
-import { assertIsMobile } from '../auth/textable'
-import { linkAbout } from '../erasure/notifications'
-import { lockPeople } from '../invitations/people'
+import { runHooks } from '../../hooks'
+import { assertIsMobile } from '../auth'
 import type { Invitation } from '../invitations/queries'
 import { sendInvitation } from '../invitations/service'
-import { passTicketsToOwner } from '../tickets/hand-over'
+import { linkAbout } from '../notifications'
+import { lockPeople } from '../people'
+import { staffLeft } from './hooks'
 import { holdStaffMember, staffOf, staffWrites } from './queries'
 
 export function invite(
@@ -91,7 +92,7 @@ export function setRule(
 export async function release(tx: Context, ownerId: string, userId: string): Promise<void> {
   const { endEmployment, forgetWork } = staffWrites(tx.db)
   found(await endEmployment.execute({ ownerId, userId }))
-  await passTicketsToOwner(tx, ownerId, userId)
+  await runHooks(tx, staffLeft, { ownerId, userId })
   await forgetWork.execute({ userId })
   announce(tx, [userId], { topic: 'me' })
   announce(tx, [userId], { topic: 'invitation' })

@@ -3,12 +3,13 @@ import { and, sql, type SQL } from 'drizzle-orm'
 import type { Role } from '@/contract/endpoint'
 import { isForRole, obstacle, type TicketAction } from '@/contract/tickets/rules'
 
-import type { Caller, Context } from '../../context'
+import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import { builtOnce, keyIsAmong, type Db } from '../../db/database'
 import { ticketBooks, tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, found, notFound } from '../../errors'
 
-export type Viewer = Pick<Caller<Role>, 'id' | 'role' | 'name' | 'ownerId'>
+export type Viewer = Pick<Actor<Role>, 'id' | 'role' | 'name' | 'ownerId'>
 
 /** The access filter. Run its query with `viewerValues`. */
 export function visibility(role: Role): SQL {

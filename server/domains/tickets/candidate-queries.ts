@@ -5,7 +5,7 @@ import type { Candidate } from '@/contract/tickets/records'
 
 import type { Context } from '../../context'
 import { tickets } from '../../db/schema/tickets'
-import { staffOf } from '../staff/queries'
+import { staffOf } from '../staff'
 import type { Viewer } from './access'
 
 /** Staff of the right trade come first, the least busy of them on top. The owner comes last. */

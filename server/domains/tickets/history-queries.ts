@@ -7,7 +7,7 @@ import type { Context } from '../../context'
 import { builtOnce, onlyRow } from '../../db/database'
 import { jsonListOf, ONE_ROW, type Fields } from '../../db/json'
 import type { PhotoRow } from '../../db/schema/media'
-import { presentPhoto } from '../media/urls'
+import { presentPhoto } from '../media'
 import type { Viewer } from './access'
 
 type StoredPhoto = Pick<PhotoRow, 'id' | 'parentType' | 'width' | 'height' | 'order'>

@@ -1,12 +1,17 @@
 import * as calls from '@/contract/tickets/endpoints'
 
 import { inTransaction, type Context } from '../../context'
+import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
+import { accountErased } from '../people'
+import { staffLeft } from '../staff'
 import type { Viewer } from './access'
 import { candidatesFor } from './candidate-queries'
 import { ownersCounts } from './count-queries'
 import { readTicket, type TicketDetail } from './detail-queries'
+import { eraseTickets } from './erase'
 import { group, joinCommonFault, ungroup } from './group-service'
+import { passTicketsToOwner } from './hand-over'
 import { pageOfTimeline } from './history-pages'
 import { setHoldUp } from './hold-ups'
 import { pageOfTickets } from './list-queries'
@@ -19,55 +24,55 @@ import { assign, changeStatus, correctCosts, fixMyself } from './work-service'
 /** Does the work in one transaction, and answers with the ticket that it gives. */
 const answerWith = (
   ctx: Context,
-  user: Viewer,
+  actor: Viewer,
   work: (tx: Context) => Promise<{ id: string }>
 ): Promise<TicketDetail> =>
-  inTransaction(ctx, async (tx) => readTicket(tx, user, (await work(tx)).id))
+  inTransaction(ctx, async (tx) => readTicket(tx, actor, (await work(tx)).id))
 
-type Action<Body> = (tx: Context, user: Viewer, id: string, body: Body) => Promise<unknown>
+type Action<Body> = (tx: Context, actor: Viewer, id: string, body: Body) => Promise<unknown>
 
 /** Handles a call that changes the ticket in its path, and answers with that ticket. */
 const acting =
   <Body>(action: Action<Body>) =>
-  (ctx: Context, { user, params, body }: { user: Viewer; params: { id: string }; body: Body }) =>
-    answerWith(ctx, user, (tx) => action(tx, user, params.id, body).then(() => params))
+  (ctx: Context, { actor, params, body }: { actor: Viewer; params: { id: string }; body: Body }) =>
+    answerWith(ctx, actor, (tx) => action(tx, actor, params.id, body).then(() => params))
 
 const whole = <Item>(items: Item[]) => ({ items, nextCursor: null })
 
 export const tickets: Domain = {
   routes: [
-    route(calls.listTickets, (ctx, { user, query }) => pageOfTickets(ctx, user, query)),
-    route(calls.countTickets, (ctx, { user }) => ownersCounts(ctx, user)),
-    route(calls.getTicket, (ctx, { user, params }) => readTicket(ctx, user, params.id)),
-    route(calls.listTimeline, (ctx, { user, params, query }) =>
-      pageOfTimeline(ctx, user, params.id, query)
+    route(calls.listTickets, (ctx, { actor, query }) => pageOfTickets(ctx, actor, query)),
+    route(calls.countTickets, (ctx, { actor }) => ownersCounts(ctx, actor)),
+    route(calls.getTicket, (ctx, { actor, params }) => readTicket(ctx, actor, params.id)),
+    route(calls.listTimeline, (ctx, { actor, params, query }) =>
+      pageOfTimeline(ctx, actor, params.id, query)
     ),
-    route(calls.listSites, (ctx, { user }) => sitesOf(ctx, user).then(whole)),
-    route(calls.listCandidates, (ctx, { user, query }) =>
-      candidatesFor(ctx, user, query.category).then(whole)
-    ),
-
-    route(calls.createTicket, (ctx, { user, body }) =>
-      answerWith(ctx, user, (tx) => raiseTicket(tx, user, body))
-    ),
-    route(calls.groupTickets, (ctx, { user, body }) =>
-      answerWith(ctx, user, (tx) => group(tx, user, body))
-    ),
-    route(calls.sayMeToo, (ctx, { user, params }) =>
-      answerWith(ctx, user, (tx) => joinCommonFault(tx, user, params.id))
-    ),
-    route(calls.sayNotFixed, (ctx, { user, params, body }) =>
-      answerWith(ctx, user, (tx) => reopen(tx, user, params.id, body))
+    route(calls.listSites, (ctx, { actor }) => sitesOf(ctx, actor).then(whole)),
+    route(calls.listCandidates, (ctx, { actor, query }) =>
+      candidatesFor(ctx, actor, query.category).then(whole)
     ),
 
-    route(calls.assignTickets, async (ctx, { user, body }) => {
-      await inTransaction(ctx, (tx) => assign(tx, user, body.ticketIds, body.assigneeId))
+    route(calls.createTicket, (ctx, { actor, body }) =>
+      answerWith(ctx, actor, (tx) => raiseTicket(tx, actor, body))
+    ),
+    route(calls.groupTickets, (ctx, { actor, body }) =>
+      answerWith(ctx, actor, (tx) => group(tx, actor, body))
+    ),
+    route(calls.sayMeToo, (ctx, { actor, params }) =>
+      answerWith(ctx, actor, (tx) => joinCommonFault(tx, actor, params.id))
+    ),
+    route(calls.sayNotFixed, (ctx, { actor, params, body }) =>
+      answerWith(ctx, actor, (tx) => reopen(tx, actor, params.id, body))
+    ),
+
+    route(calls.assignTickets, async (ctx, { actor, body }) => {
+      await inTransaction(ctx, (tx) => assign(tx, actor, body.ticketIds, body.assigneeId))
       return OK
     }),
     route(
       calls.assignTicket,
-      acting((tx, user, id, body: { assigneeId: string }) =>
-        assign(tx, user, [id], body.assigneeId)
+      acting((tx, actor, id, body: { assigneeId: string }) =>
+        assign(tx, actor, [id], body.assigneeId)
       )
     ),
     route(calls.editTicket, acting(edit)),
@@ -81,5 +86,9 @@ export const tickets: Domain = {
     route(calls.ungroupTicket, acting<undefined>(ungroup)),
     route(calls.rateTicket, acting(rate))
   ],
-  jobs: [flagOverdue]
+  jobs: [flagOverdue],
+  hooks: [
+    on(accountErased, eraseTickets),
+    on(staffLeft, (tx, { ownerId, userId }) => passTicketsToOwner(tx, ownerId, userId))
+  ]
 }

@@ -7,7 +7,7 @@ import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
-import { isActiveBooking, momentAt } from '../bookings/conditions'
+import { isActiveBooking, momentAt } from '../bookings'
 import type { Viewer } from './access'
 
 const MAX_SITES = 500

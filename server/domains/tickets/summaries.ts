@@ -7,7 +7,7 @@ import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 import type { Context } from '../../context'
 import { columnsNamed, dateOrNull } from '../../db/json'
 import { tickets } from '../../db/schema/tickets'
-import { signedUrls } from '../media/urls'
+import { signedUrls } from '../media'
 
 export type Summary = z.output<typeof ticketSummary>
 export type StoredSummary = Omit<TicketSummary, 'cover'> & { cover: string | null }

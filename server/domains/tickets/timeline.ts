@@ -9,7 +9,7 @@ import { beforeCommit, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { insertRow, updateRow } from '../../db/rows'
 import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
-import { attachPhotos } from '../media/service'
+import { attachPhotos } from '../media'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import type { Actor, Step } from './steps'
 

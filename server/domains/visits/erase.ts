@@ -6,7 +6,7 @@ import type { Context } from '../../context'
 import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
-import { forgetNotifications } from '../erasure/notifications'
+import { forgetNotifications } from '../notifications'
 import { tell, withdrawn } from './notices'
 import { withdraw } from './withdrawal'
 

@@ -8,12 +8,13 @@ import {
   type VisitSide
 } from '@/contract/visits'
 
-import type { Caller, Context } from '../../context'
+import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import { conflict, invalid } from '../../errors'
 import { lockVisit, type NamedVisit } from './change-queries'
 import { feedbackOf, noShowsOf } from './states'
 
-export type Party = Caller<VisitSide>
+export type Party = Actor<VisitSide>
 
 /** Locks a visit, and refuses unless this person may do that to it now. */
 export async function lockFor(

@@ -2,7 +2,7 @@ import { announce } from '../../announce'
 import type { Context } from '../../context'
 import type { PropertyRow } from '../../db/schema/properties'
 import { job } from '../../jobs/job'
-import { lockPeople } from '../invitations/people'
+import { lockPeople } from '../people'
 import { lockOwner, lockUpcoming, saveVisits, type NamedVisit } from './change-queries'
 import { confirmedVisitsAt, type OwnListing } from './lookup-queries'
 import * as notices from './notices'
@@ -10,8 +10,6 @@ import { addToReview } from './review-queries'
 import { declineAsPaused, settleRequests } from './settlement'
 import { closed } from './states'
 import { withdraw } from './withdrawal'
-
-export { reviewVisitsAfterBooking } from './review-service'
 
 // Each is called once the listing has changed, so a request that waits on the lock finds it so.
 

@@ -18,7 +18,7 @@ import {
 
 import type { Context } from '../../context'
 import { notFound } from '../../errors'
-import { publicUrls } from '../media/urls'
+import { publicUrls } from '../media'
 import { readAgenda } from './agenda-queries'
 import { readDiary, type Place } from './diary-queries'
 import type { Party } from './guards'

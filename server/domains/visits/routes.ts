@@ -1,7 +1,11 @@
 import * as api from '@/contract/visits'
 
 import { notFound } from '../../errors'
+import { on } from '../../hooks'
 import { OK, route, socketRoute, type Domain } from '../../http/route'
+import { stayBooked } from '../bookings'
+import { accountErased, becameStaff } from '../people'
+import { listingArchived, listingEdited } from '../properties'
 import { readAgenda } from './agenda-queries'
 import { cancel, confirm, decline, withdrawOffer } from './answer-service'
 import {
@@ -13,13 +17,14 @@ import {
 import { calendarFile } from './calendar-service'
 import { tick } from './clockwork'
 import { readDiary } from './diary-queries'
+import { eraseVisits, withdrawVisitsOf } from './erase'
 import { readFunnel } from './funnel-queries'
-import { settleStoredRequests } from './listing-changes'
+import { cancelVisitsAt, followListingEdit, settleStoredRequests } from './listing-changes'
 import { SLOTS_ROOM } from './notices'
 import { giveFeedback, recordNoShow, retractNoShow, signal } from './outcome-service'
 import { listFor, listSlotsOn, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, request, reschedule } from './request-service'
-import { keepVisits, readReview } from './review-service'
+import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
 
 const watchSlots = socketRoute(
   { event: api.WATCH_SLOTS, access: ['tenant'], payload: api.slotWatch },
@@ -34,55 +39,64 @@ const watchSlots = socketRoute(
 
 export const visits: Domain = {
   routes: [
-    route(api.listSlots, (ctx, { user, params, query }) =>
-      listSlotsOn(ctx, user, params.id, query.date)
+    route(api.listSlots, (ctx, { actor, params, query }) =>
+      listSlotsOn(ctx, actor, params.id, query.date)
     ),
-    route(api.getSlotDays, (ctx, { user, params }) => readSlotDays(ctx, user, params.id)),
-    route(api.requestVisit, (ctx, { user, body }) => request(ctx, user, body)),
-    route(api.listVisits, (ctx, { user, query }) => listFor(ctx, user, query)),
-    route(api.getAgenda, (ctx, { user }) => readAgenda(ctx, user)),
-    route(api.getVisit, (ctx, { user, params }) => readVisit(ctx, user, params.id)),
-    route(api.confirmVisit, (ctx, { user, params, body }) =>
-      confirm(ctx, user, params.id, body?.slotStart)
+    route(api.getSlotDays, (ctx, { actor, params }) => readSlotDays(ctx, actor, params.id)),
+    route(api.requestVisit, (ctx, { actor, body }) => request(ctx, actor, body)),
+    route(api.listVisits, (ctx, { actor, query }) => listFor(ctx, actor, query)),
+    route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
+    route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params.id)),
+    route(api.confirmVisit, (ctx, { actor, params, body }) =>
+      confirm(ctx, actor, params.id, body?.slotStart)
     ),
-    route(api.declineVisit, (ctx, { user, params, body }) => decline(ctx, user, params.id, body)),
-    route(api.cancelVisit, (ctx, { user, params, body }) => cancel(ctx, user, params.id, body)),
-    route(api.rescheduleVisit, (ctx, { user, params, body }) =>
-      reschedule(ctx, user, params.id, body)
+    route(api.declineVisit, (ctx, { actor, params, body }) => decline(ctx, actor, params.id, body)),
+    route(api.cancelVisit, (ctx, { actor, params, body }) => cancel(ctx, actor, params.id, body)),
+    route(api.rescheduleVisit, (ctx, { actor, params, body }) =>
+      reschedule(ctx, actor, params.id, body)
     ),
-    route(api.acceptOtherTime, (ctx, { user, params, body }) =>
-      acceptOffer(ctx, user, params.id, body.slotStart)
+    route(api.acceptOtherTime, (ctx, { actor, params, body }) =>
+      acceptOffer(ctx, actor, params.id, body.slotStart)
     ),
-    route(api.withdrawOffer, (ctx, { user, params, body }) =>
-      withdrawOffer(ctx, user, params.id, body?.slotStart)
+    route(api.withdrawOffer, (ctx, { actor, params, body }) =>
+      withdrawOffer(ctx, actor, params.id, body?.slotStart)
     ),
-    route(api.sendVisitSignal, (ctx, { user, params, body }) =>
-      signal(ctx, user, params.id, body.signal)
+    route(api.sendVisitSignal, (ctx, { actor, params, body }) =>
+      signal(ctx, actor, params.id, body.signal)
     ),
-    route(api.recordNoShow, (ctx, { user, params }) => recordNoShow(ctx, user, params.id)),
-    route(api.retractNoShow, (ctx, { user, params }) => retractNoShow(ctx, user, params.id)),
-    route(api.giveVisitFeedback, (ctx, { user, params, body }) =>
-      giveFeedback(ctx, user, params.id, body)
+    route(api.recordNoShow, (ctx, { actor, params }) => recordNoShow(ctx, actor, params.id)),
+    route(api.retractNoShow, (ctx, { actor, params }) => retractNoShow(ctx, actor, params.id)),
+    route(api.giveVisitFeedback, (ctx, { actor, params, body }) =>
+      giveFeedback(ctx, actor, params.id, body)
     ),
-    route(api.getVisitCalendar, async (ctx, { user, params, reply }) => {
-      const file = await calendarFile(ctx, user, params.id)
+    route(api.getVisitCalendar, async (ctx, { actor, params, reply }) => {
+      const file = await calendarFile(ctx, actor, params.id)
       reply.header('content-disposition', 'attachment; filename="visit.ics"')
       return file
     }),
-    route(api.getAvailability, (ctx, { user }) => readAvailability(ctx, user.id)),
-    route(api.changeAvailability, (ctx, { user, body }) => saveAvailability(ctx, user.id, body)),
-    route(api.getVisitSettings, (ctx, { user, params }) => readSettings(ctx, user.id, params.id)),
-    route(api.changeVisitSettings, (ctx, { user, params, body }) =>
-      saveSettings(ctx, user.id, params.id, body)
+    route(api.getAvailability, (ctx, { actor }) => readAvailability(ctx, actor.id)),
+    route(api.changeAvailability, (ctx, { actor, body }) => saveAvailability(ctx, actor.id, body)),
+    route(api.getVisitSettings, (ctx, { actor, params }) => readSettings(ctx, actor.id, params.id)),
+    route(api.changeVisitSettings, (ctx, { actor, params, body }) =>
+      saveSettings(ctx, actor.id, params.id, body)
     ),
-    route(api.getVisitReview, (ctx, { user, params }) =>
-      readReview(ctx, { id: params.id, ownerId: user.id })
+    route(api.getVisitReview, (ctx, { actor, params }) =>
+      readReview(ctx, { id: params.id, ownerId: actor.id })
     ),
-    route(api.keepVisits, (ctx, { user, params, body }) =>
-      keepVisits(ctx, { id: params.id, ownerId: user.id }, body.visitIds)
+    route(api.keepVisits, (ctx, { actor, params, body }) =>
+      keepVisits(ctx, { id: params.id, ownerId: actor.id }, body.visitIds)
     ),
-    route(api.getVisitFunnel, (ctx, { user, params }) => readFunnel(ctx, user.id, params.id))
+    route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor.id, params.id))
   ],
   sockets: [watchSlots],
-  jobs: [tick, settleStoredRequests]
+  jobs: [tick, settleStoredRequests],
+  hooks: [
+    on(accountErased, eraseVisits),
+    on(becameStaff, (tx, { id }) => withdrawVisitsOf(tx, id)),
+    on(listingArchived, cancelVisitsAt),
+    on(listingEdited, (tx, { before, after, hasMoved }) =>
+      followListingEdit(tx, before, after, hasMoved)
+    ),
+    on(stayBooked, (tx, { property, booking }) => reviewVisitsAfterBooking(tx, property, booking))
+  ]
 }

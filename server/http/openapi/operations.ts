@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { receiveWebhook, returnFromCheckout } from '@/contract/bookings/payments'
 import { takesKey, type Endpoint } from '@/contract/endpoint'
+import { rights } from '@/contract/rights'
 import { MAX_KEY_LENGTH } from '@/contract/system'
 
 import { providerEvent } from '../../gateways/payment'
@@ -17,6 +18,9 @@ const operationIdOf = ({ method, path }: Endpoint): string =>
 
 const keyHeader = z.object({ 'Idempotency-Key': z.string().min(1).max(MAX_KEY_LENGTH).optional() })
 
+const holdersOf = (access: string): string[] =>
+  rights.some((right) => right === access) ? ['owner', 'manager'] : [access]
+
 /** What a call adds to the schemas that validate it. */
 export function aboutCall(endpoint: Endpoint): FastifySchema {
   const { summary, access, path } = endpoint
@@ -27,7 +31,7 @@ export function aboutCall(endpoint: Endpoint): FastifySchema {
       .slice(0, 1)
       .map(({ name }) => name),
     summary,
-    description: `Open to: ${[access].flat().join(', ')}.`,
+    description: `Open to: ${[access].flat().flatMap(holdersOf).join(', ')}.`,
     security: access === 'public' ? [] : [{ accessToken: [] }],
     ...(takesKey(endpoint) && { headers: keyHeader }),
     ...(endpoint === returnFromCheckout && { consumes: ['application/x-www-form-urlencoded'] }),

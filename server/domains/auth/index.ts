@@ -1,0 +1,6 @@
+export { askerOf } from './allowances'
+export { createAuthenticator, type SignIn } from './authenticate'
+export { redeemCode, sendCode } from './codes'
+export { auth } from './routes'
+export { endAllSessions, moveSession } from './sessions'
+export { assertCanReceiveTexts, assertIsMobile } from './textable'

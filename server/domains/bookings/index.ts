@@ -1,0 +1,6 @@
+export { liveStays, lockBeds, type LiveStay } from './beds'
+export { isActiveBooking, isLiveBooking, momentAt } from './conditions'
+export { liveBookingReason } from './erase'
+export { stayBooked } from './hooks'
+export { bookResident, endResidentStay } from './residents'
+export { bookings } from './routes'

@@ -1,0 +1,2 @@
+export { erasure } from './routes'
+export { deleteAccount } from './service'

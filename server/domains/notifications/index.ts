@@ -1,0 +1,2 @@
+export { forgetNotifications, forgetNotificationsOf, linkAbout } from './forget'
+export { notifications } from './routes'

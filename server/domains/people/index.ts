@@ -1,0 +1,3 @@
+export { accountFor, contactKind, holderOf } from './holders'
+export { accountErased, becameStaff } from './hooks'
+export { lockPeople } from './locks'

@@ -1,0 +1,3 @@
+export { listingArchived, listingEdited } from './hooks'
+export { isOwnListing, lockOwn } from './queries'
+export { properties } from './routes'
