@@ -30,9 +30,7 @@ export interface Session {
   release(): void
 }
 
-/** Statements that are sent without waiting leave in one write. */
 export function sessionOn(client: pg.PoolClient): Session {
-  const { stream } = (client as unknown as pg.Client).connection
   let begun: Promise<unknown> | undefined
   let deadline: number | undefined
   let firstFailure: unknown
@@ -45,15 +43,10 @@ export function sessionOn(client: pg.PoolClient): Session {
     throw failure
   }
 
-  const send: Query = (statement, values) => {
-    if (!stream.writableCorked) {
-      stream.cork()
-      process.nextTick(() => stream.uncork())
-    }
-    return client
+  const send: Query = (statement, values) =>
+    client
       .query(deadline ? answeredWithin(deadline, statement) : statement, values)
       .catch(noteFailure)
-  }
 
   const query: Query = async (...args) => {
     // A branch of failed work could otherwise write after the rollback.

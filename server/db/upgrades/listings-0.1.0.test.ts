@@ -1,4 +1,4 @@
-import { asc } from 'drizzle-orm'
+import { asc, sql } from 'drizzle-orm'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { movableClock } from '../../testing/clock'
