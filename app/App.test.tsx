@@ -8,7 +8,7 @@ import * as navigation from '@/lib/navigation'
 import { refusal, server, userWith } from '@/lib/testing'
 
 // Compiled up front: from a cold cache that takes longer than a screen is waited for.
-import './laterScreens'
+import './lazyScreens'
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }))
 jest.mock('expo-linking', () => ({

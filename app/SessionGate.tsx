@@ -3,20 +3,21 @@ import { memo, useEffect, type ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Waiting } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
+import { positionOf } from '@/contract/rights'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { useMeQuery } from '@/lib/api/account'
 import { followChanges } from '@/lib/liveUpdates'
 import { signOut } from '@/lib/session/lifecycle'
 
 import { SignInScreen } from './(auth)/SignInScreen'
-import { later } from './later'
-import { RoleNavigator } from './navigation/RoleNavigator'
+import { lazyScreen } from './lazyScreen'
+import { Navigator } from './navigation/Navigator'
 
-const OnboardingScreen = later('OnboardingScreen')
-const ProvePhoneScreen = later('ProvePhoneScreen')
+const OnboardingScreen = lazyScreen('OnboardingScreen')
+const ProvePhoneScreen = lazyScreen('ProvePhoneScreen')
 
 // Reading the account again must not render every open screen again.
-const RoleScreens = memo(RoleNavigator)
+const Screens = memo(Navigator)
 
 function SignedIn(): ReactElement {
   const user = useAppSelector((state) => state.session.user)
@@ -30,12 +31,13 @@ function SignedIn(): ReactElement {
       </Screen>
     )
   }
-  if (!user.role) return <OnboardingScreen />
+  const position = positionOf(user)
+  if (!position) return <OnboardingScreen />
   if (!user.phone) return <ProvePhoneScreen />
-  return <RoleScreens key={user.role} role={user.role} />
+  return <Screens key={position} position={position} />
 }
 
-/** Shows sign-in, onboarding or the role's tabs, whichever the account is ready for. */
+/** Shows sign-in, onboarding or the person's tabs, whichever the account is ready for. */
 export function SessionGate(): ReactElement {
   const userId = useAppSelector((state) => state.session.userId)
   return userId ? <SignedIn key={userId} /> : <SignInScreen />

@@ -1,6 +1,5 @@
-import { roles } from '@/contract/endpoint'
-
 import { lazyScreen } from '../lazyScreen'
+import { everyone } from './positions'
 import type { Area, Pane } from './types'
 
 export const profilePane: Pane = { Content: lazyScreen('ProfileScreen') }
@@ -9,19 +8,19 @@ export const accountArea: Area = {
   screens: [
     {
       path: '/notifications',
-      roles,
+      positions: everyone,
       title: 'Notifications',
       Content: lazyScreen('NotificationsScreen')
     },
     {
       path: '/profile/notifications',
-      roles,
+      positions: everyone,
       title: 'Notification settings',
       Content: lazyScreen('NotificationSettingsScreen')
     },
     {
       path: '/profile/:contact(phone|email)',
-      roles,
+      positions: everyone,
       title: 'Contact details',
       Content: lazyScreen('ContactScreen')
     }

@@ -10,25 +10,25 @@ export const bookingsArea: Area = {
   screens: [
     {
       path: '/properties/:id/book',
-      roles: ['tenant'],
+      positions: ['tenant'],
       title: 'Book now',
       Content: lazyScreen('BookScreen')
     },
     {
       path: '/bookings/:id/pay',
-      roles: ['tenant'],
+      positions: ['tenant'],
       title: 'Payment',
       Content: lazyScreen('PaymentScreen')
     },
     {
       path: '/bookings/:id',
-      roles: ['tenant', 'owner'],
+      positions: ['tenant', 'owner'],
       title: 'Booking',
       Content: lazyScreen('BookingScreen')
     },
     {
       path: '/income/:month',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Payments',
       Content: lazyScreen('IncomeMonthScreen')
     }

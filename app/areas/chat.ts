@@ -16,7 +16,12 @@ export const chatsPane: Pane = {
 
 export const chatArea: Area = {
   screens: [
-    { path: chatLink(':id'), roles: chatRoles, title: 'Chat', Content: lazyScreen('ThreadScreen') }
+    {
+      path: chatLink(':id'),
+      positions: chatRoles,
+      title: 'Chat',
+      Content: lazyScreen('ThreadScreen')
+    }
   ],
-  background: [{ roles: chatRoles, useWork: useLiveChats }]
+  background: [{ positions: chatRoles, useWork: useLiveChats }]
 }

@@ -1,4 +1,3 @@
-import { roles } from '@/contract/endpoint'
 import {
   useTenantsTurnCount,
   useUnassignedCount,
@@ -7,6 +6,7 @@ import {
 
 import TasksScreen from '../(staff)/TasksScreen'
 import { lazyScreen } from '../lazyScreen'
+import { everyone, team } from './positions'
 import type { Area, Pane } from './types'
 
 export const tenantTicketsPane: Pane = {
@@ -23,14 +23,19 @@ export const ticketsArea: Area = {
   screens: [
     {
       path: '/tickets/new',
-      roles: ['tenant', 'owner'],
+      positions: ['tenant', ...team],
       title: 'New ticket',
       Content: lazyScreen('NewTicketScreen')
     },
-    { path: '/tickets/:id', roles, title: 'Ticket', Content: lazyScreen('TicketScreen') },
+    {
+      path: '/tickets/:id',
+      positions: everyone,
+      title: 'Ticket',
+      Content: lazyScreen('TicketScreen')
+    },
     {
       path: '/tickets/:id/complete',
-      roles: ['owner', 'staff'],
+      positions: [...team, 'staff'],
       title: 'Complete the job',
       Content: lazyScreen('CompleteTicketScreen')
     }

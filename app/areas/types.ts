@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 
 import type { Role } from '@/contract/endpoint'
+import type { Position } from '@/contract/rights'
 
 /** What fills a tab, or one segment of a tab. */
 export interface Pane {
@@ -10,9 +11,10 @@ export interface Pane {
 }
 
 export interface StackScreen {
-  /** Such as `/tickets/:id`. Two roles can have different screens at one path. */
+  /** Such as `/tickets/:id`. Two positions can have different screens at one path. */
   path: string
-  roles: readonly Role[]
+  positions?: readonly Position[]
+  roles?: readonly Role[]
   /** For the browser's tab and history. */
   title: string
   Content: ComponentType
@@ -20,6 +22,6 @@ export interface StackScreen {
 
 export interface Area {
   screens: StackScreen[]
-  /** Runs for as long as someone with one of these roles is signed in. */
-  background?: { roles: readonly Role[]; useWork: () => void }[]
+  /** Runs for as long as someone with one of these positions is signed in. */
+  background?: { positions?: readonly Position[]; roles?: readonly Role[]; useWork: () => void }[]
 }

@@ -1,29 +1,37 @@
-import type { Role } from '@/contract/endpoint'
+import type { Position } from '@/contract/rights'
 import { TABS_ROUTE, type LinkConfig } from '@/lib/navigation'
 
 import { areas } from '../areas'
 import type { StackScreen } from '../areas/types'
-import { segmentsOf, tabsByRole, type Tab } from './tabs'
+import { segmentsOf, tabsByPosition, type Tab } from './tabs'
 
 export const NOT_FOUND_ROUTE = 'not-found'
 
-export const screensFor = (role: Role): StackScreen[] =>
-  areas.flatMap((area) => area.screens).filter((screen) => screen.roles.includes(role))
+export const isFor = (
+  { positions, roles }: Pick<StackScreen, 'positions' | 'roles'>,
+  position: Position
+): boolean =>
+  !!(positions?.includes(position) ?? roles?.includes(position === 'manager' ? 'staff' : position))
+
+export const screensFor = (position: Position): StackScreen[] =>
+  areas.flatMap((area) => area.screens).filter((screen) => isFor(screen, position))
 
 function patternOf(tab: Tab): string {
   const names = segmentsOf(tab).map((segment) => segment.name)
   return names.length > 0 ? `${tab.path}:segment(${names.join('|')})` : tab.path
 }
 
-export function linkConfigFor(role: Role): LinkConfig {
-  const tabs = Object.fromEntries(tabsByRole[role].map((tab) => [tab.label, patternOf(tab)]))
+export function linkConfigFor(position: Position): LinkConfig {
+  const tabs = Object.fromEntries(
+    tabsByPosition[position].map((tab) => [tab.label, patternOf(tab)])
+  )
   const tabsPath = { path: '', screens: tabs }
   return {
     // Back from a screen that was opened cold leads to the tabs.
     initialRouteName: TABS_ROUTE,
     screens: {
       [TABS_ROUTE]: tabsPath,
-      ...Object.fromEntries(screensFor(role).map(({ path }) => [path, path])),
+      ...Object.fromEntries(screensFor(position).map(({ path }) => [path, path])),
       [NOT_FOUND_ROUTE]: '*'
     }
   }

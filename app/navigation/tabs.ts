@@ -1,4 +1,4 @@
-import type { Role } from '@/contract/endpoint'
+import type { Position } from '@/contract/rights'
 
 import { profilePane } from '../areas/account'
 import { dashboardPane, ownerBookingsPane, staysPane } from '../areas/bookings'
@@ -27,13 +27,26 @@ export interface Tab {
     | 'file-tray-full'
   /** With several segments, each one's name follows this. */
   path: string
-  panes: [Pane] | [Segment, Segment, ...Segment[]]
+  panes: [Pane] | [Segment, ...Segment[], Segment]
 }
 
 const chats: Tab = { label: 'Chats', icon: 'chatbubbles', path: '/chats', panes: [chatsPane] }
 const profile: Tab = { label: 'Profile', icon: 'person', path: '/profile', panes: [profilePane] }
 
-export const tabsByRole: Record<Role, Tab[]> = {
+const tasks: Tab = { label: 'My Tasks', icon: 'construct', path: '/tasks', panes: [tasksPane] }
+
+const requests = (...between: Segment[]): Tab => ({
+  label: 'Requests',
+  icon: 'file-tray-full',
+  path: '/requests/',
+  panes: [
+    { name: 'visits', label: 'Visits', ...visitRequestsPane },
+    ...between,
+    { name: 'maintenance', label: 'Maintenance', ...ticketInboxPane }
+  ]
+})
+
+export const tabsByPosition: Record<Position, Tab[]> = {
   tenant: [
     { label: 'Explore', icon: 'search', path: '/explore', panes: [explorePane] },
     {
@@ -52,20 +65,12 @@ export const tabsByRole: Record<Role, Tab[]> = {
   owner: [
     { label: 'Dashboard', icon: 'stats-chart', path: '/dashboard', panes: [dashboardPane] },
     { label: 'Properties', icon: 'business', path: '/properties', panes: [ownListingsPane] },
-    {
-      label: 'Requests',
-      icon: 'file-tray-full',
-      path: '/requests/',
-      panes: [
-        { name: 'visits', label: 'Visits', ...visitRequestsPane },
-        { name: 'bookings', label: 'Bookings', ...ownerBookingsPane },
-        { name: 'maintenance', label: 'Maintenance', ...ticketInboxPane }
-      ]
-    },
+    requests({ name: 'bookings', label: 'Bookings', ...ownerBookingsPane }),
     chats,
     profile
   ],
-  staff: [{ label: 'My Tasks', icon: 'construct', path: '/tasks', panes: [tasksPane] }, profile]
+  manager: [requests(), tasks, profile],
+  staff: [tasks, profile]
 }
 
 export const segmentsOf = ({ panes }: Tab): Segment[] =>

@@ -1,7 +1,8 @@
 import { listBookings } from '@/contract/bookings'
 import { listConversations } from '@/contract/chat'
-import type { Endpoint, Role } from '@/contract/endpoint'
+import type { Endpoint } from '@/contract/endpoint'
 import type { Topic } from '@/contract/realtime'
+import type { Position } from '@/contract/rights'
 import { getTicket, listTickets } from '@/contract/tickets/endpoints'
 import { isOpen } from '@/contract/tickets/rules'
 import type { TicketStatus } from '@/contract/tickets/terms'
@@ -64,8 +65,9 @@ function nextBusyDay(): object[] {
   return next ? [{ date: dayOf(next.start) }] : []
 }
 
-export const currentKindsOf: Record<Role, () => CurrentKind[]> = {
+export const currentKindsOf: Record<Position, () => CurrentKind[]> = {
   tenant: () => [bookings, chats, visits({ view: 'upcoming' }), tickets({})],
   owner: () => [bookings, chats, visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
+  manager: () => [visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
   staff: () => [tickets({ status: 'open', limit: 50 })]
 }

@@ -3,9 +3,10 @@ import omit from 'lodash/omit'
 import uniqBy from 'lodash/uniqBy'
 
 import { listConversations, type Conversation } from '@/contract/chat'
-import type { Endpoint, Role } from '@/contract/endpoint'
+import type { Endpoint } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import type { Change, Topic } from '@/contract/realtime'
+import type { Position } from '@/contract/rights'
 import { MINUTE, SECOND } from '@/contract/time'
 import { send } from '@/lib/api/call'
 import { isGone } from '@/lib/api/errors'
@@ -55,7 +56,7 @@ function dropEnded({ endpoint, isCurrent }: RecordRule, pages: Page<Row>[], asOf
  * Keeps a person's current bookings, visits, tickets and chats on the device, opened or not, until
  * the result is called. It makes one call at a time, and only for what has changed.
  */
-export function keepCurrent(role: Role): () => void {
+export function keepCurrent(position: Position): () => void {
   const trackedIn: Partial<Record<Topic, Map<string, Tracked>>> = {}
   const unnamedAsOf: Partial<Record<Topic, number>> = {}
   let isRunning = false
@@ -136,7 +137,7 @@ export function keepCurrent(role: Role): () => void {
     isRunning = true
     runsAgain = false
     try {
-      const kinds = currentKindsOf[role]()
+      const kinds = currentKindsOf[position]()
       for (const kind of kinds) await keepLists(kind)
       for (const kind of kinds) await keepRecords(kind)
       await keepThreads()

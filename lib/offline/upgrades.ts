@@ -14,12 +14,23 @@ function setAsideWholeForms(state: PersistedState): PersistedState {
   return { ...state, drafts: moved } as PersistedState
 }
 
+/** 0.2.0 and 0.3.0 had no managers. */
+function addManages(state: PersistedState): PersistedState {
+  const { session } = state as { session?: { user: User | null } }
+  if (!session?.user) return state
+  return {
+    ...state,
+    session: { ...session, user: { ...session.user, manages: [] } }
+  } as PersistedState
+}
+
 /**
  * Brings the stored session and drafts up to each version. Add a step whenever a draft's key or shape
  * changes; `upgrades.test.tsx` opens what each release stored.
  */
 const steps: MigrationManifest = {
-  1: setAsideWholeForms
+  1: setAsideWholeForms,
+  2: addManages
 }
 
 export const STORED_VERSION = Math.max(...Object.keys(steps).map(Number))

@@ -8,8 +8,8 @@ import { Platform } from 'react-native'
 import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { colors } from '@/constants/theme'
-import type { Role } from '@/contract/endpoint'
 import { PRODUCT_NAME } from '@/contract/product'
+import type { Position } from '@/contract/rights'
 import { SECOND } from '@/contract/time'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { prepareOfflineStart } from '@/lib/device/offlineStart'
@@ -20,8 +20,8 @@ import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 import { areas } from '../areas'
 import { loadLazyScreens } from '../lazyScreen'
 import { FloatingTabBar } from './FloatingTabBar'
-import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
-import { segmentsOf, tabsByRole } from './tabs'
+import { isFor, linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
+import { segmentsOf, tabsByPosition } from './tabs'
 import { TabScene } from './TabScene'
 
 /** Long enough for the first screen to have had the network to itself. */
@@ -32,11 +32,11 @@ const Tabs = createBottomTabNavigator()
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } }
 
-const RoleTabs = ({ role }: { role: Role }): ReactElement => (
+const PositionTabs = ({ position }: { position: Position }): ReactElement => (
   <Tabs.Navigator
     screenOptions={{ headerShown: false }}
-    tabBar={(bar) => <FloatingTabBar tabs={tabsByRole[role]} {...bar} />}>
-    {tabsByRole[role].map((tab) => (
+    tabBar={(bar) => <FloatingTabBar tabs={tabsByPosition[position]} {...bar} />}>
+    {tabsByPosition[position].map((tab) => (
       <Tabs.Screen
         key={tab.label}
         name={tab.label}
@@ -58,8 +58,8 @@ function Background({ useWork }: { useWork: () => void }): null {
   return null
 }
 
-export function RoleNavigator({ role }: { role: Role }): ReactElement {
-  const paths = useMemo(() => linkConfigFor(role), [role])
+export function Navigator({ position }: { position: Position }): ReactElement {
+  const paths = useMemo(() => linkConfigFor(position), [position])
   const linking = useMemo(
     // Only a browser's address bar is left to React Navigation. A phone's links go through
     // `openLink`, which holds them until someone has signed in.
@@ -72,13 +72,13 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
     let stopKeeping: () => void = noop
     const timer = setTimeout(() => {
       loadLazyScreens().then(prepareOfflineStart, noop)
-      stopKeeping = keepCurrent(role)
+      stopKeeping = keepCurrent(position)
     }, HEAD_START)
     return () => {
       clearTimeout(timer)
       stopKeeping()
     }
-  }, [role])
+  }, [position])
 
   function onReady(): void {
     connectNavigator(paths)
@@ -88,8 +88,8 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name={TABS_ROUTE}>{() => <RoleTabs role={role} />}</Stack.Screen>
-        {screensFor(role).map(({ path, title, Content }) => (
+        <Stack.Screen name={TABS_ROUTE}>{() => <PositionTabs position={position} />}</Stack.Screen>
+        {screensFor(position).map(({ path, title, Content }) => (
           <Stack.Screen key={path} name={path} component={Content} options={{ title }} />
         ))}
         <Stack.Screen
@@ -100,7 +100,7 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
       </Stack.Navigator>
       {areas
         .flatMap((area) => area.background ?? [])
-        .filter((work) => work.roles.includes(role))
+        .filter((work) => isFor(work, position))
         .map(({ useWork }, index) => (
           <Background key={index} useWork={useWork} />
         ))}

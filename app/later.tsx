@@ -1,1 +1,0 @@
-export { lazyScreen as later } from './lazyScreen'
