@@ -4,6 +4,7 @@ import type { Config } from './config'
 import type { Database, Db, LongWork } from './db/database'
 import type { Clock } from './gateways/clock'
 import type { CodeSender } from './gateways/code-sender'
+import type { PushGateway } from './gateways/push'
 import type { Realtime } from './gateways/realtime'
 import type { Storage } from './gateways/storage'
 import type { Subscription } from './hooks'
@@ -18,6 +19,8 @@ export interface Context {
   storage: Storage
   codeSender: CodeSender
   realtime: Realtime
+  /** The gateway that works in the given context's transaction. */
+  push: (ctx: Context) => PushGateway
   /** The start of links that go to people, such as `https://rent.example`. */
   origin: string
   /** Where this process reaches itself. */

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net'
 import { Server as SocketServer } from 'socket.io'
 
 import type { Context } from './context'
+import { localPush } from './domains/notifications'
 import { localRealtime, sharedRealtime } from './gateways/realtime'
 import { buildApp, MAX_BODY_BYTES } from './http/app'
 import { createGuard } from './http/guard'
@@ -51,6 +52,7 @@ export async function startServer({
       ? // One connection listens and one publishes, which keeps events in order.
         sharedRealtime(io, database.openPool(2), log)
       : localRealtime(io),
+    push: localPush,
     origin: config.publicUrl ?? '',
     ownOrigin: '',
     subscriptions: domains.flatMap((domain) => domain.hooks ?? []),

@@ -1,2 +1,6 @@
 export { forgetNotifications, forgetNotificationsOf, linkAbout } from './forget'
+export { alertRaised } from './hooks'
+export { distinctIds, type MaybeId } from './ids'
+export { localPush } from './local-push'
 export { notifications } from './routes'
+export { forgetNotices, markNoticesRead, notify, replaceNotice } from './service'

@@ -7,30 +7,37 @@ import {
 } from '@/contract/notifications'
 
 import { announce } from '../../announce'
-import { push } from '../../gateways/push'
+import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
-import { countUnread, markAllRead, markRead, pageOfNotifications } from './queries'
+import { accountErased } from '../people'
+import { present } from './present'
+import { countUnread, markRead, pageOfNotifications } from './queries'
+import { eraseNotices, markNoticesRead } from './service'
 
 export const notifications: Domain = {
   routes: [
-    route(listNotifications, (ctx, { actor, query }) => pageOfNotifications(ctx, actor.id, query)),
+    route(listNotifications, async (ctx, { actor, query }) => {
+      const page = await pageOfNotifications(ctx, actor.id, query)
+      return { ...page, items: page.items.map((row) => present(ctx, row)) }
+    }),
+
     route(countUnreadNotifications, (ctx, { actor }) => countUnread(ctx, actor.id)),
 
     route(readNotification, async (ctx, { actor, params }) => {
       const read = await markRead(ctx, actor.id, params.id)
       announce(ctx, [actor.id], { topic: 'notification' })
-      return read
+      return present(ctx, read)
     }),
 
     route(readAllNotifications, async (ctx, { actor }) => {
-      await markAllRead(ctx, actor.id)
-      announce(ctx, [actor.id], { topic: 'notification' })
+      await markNoticesRead(ctx, { userIds: [actor.id] })
       return OK
     }),
 
     route(registerDevice, async (ctx, { actor, body }) => {
-      await push(ctx).register(body.token, actor.sessionId)
+      await ctx.push(ctx).register(body.token, actor.sessionId)
       return OK
     })
-  ]
+  ],
+  hooks: [on(accountErased, eraseNotices)]
 }

@@ -1,0 +1,1 @@
+export { alertsDue, emergencySent, type DueAlert } from './hooks'

@@ -1,0 +1,24 @@
+import type { TicketCategory } from '@/contract/ticket-categories'
+
+export type VisitAlertKind =
+  | 'visit_requested'
+  | 'visit_confirmed'
+  | 'visit_declined'
+  | 'visit_moved'
+  | 'visit_cancelled'
+  | 'visit_reminder'
+
+interface TicketName {
+  category: TicketCategory
+  number: number
+}
+
+/**
+ * News for a text or an e-mail. It has no room for anything that a tenant typed, a note or a cost.
+ * `at` is the time that it concerns, which lets it through the quiet hours when that is near.
+ */
+export type Alert =
+  | { kind: VisitAlertKind; at: Date }
+  | { kind: 'ticket_new' | 'ticket_completed'; ticket: TicketName }
+  | { kind: 'ticket_assigned'; ticket: TicketName; at?: Date | null }
+  | { kind: 'repair_time'; ticket: TicketName; at: Date }
