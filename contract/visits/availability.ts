@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
 import type { Received } from '../endpoint'
-import { day, optionalText, timeOfDay } from '../fields'
-import { appointment } from './records'
+import { day, id, optionalText, timeOfDay } from '../fields'
+import { appointment, host } from './records'
 import { MAX_VISIT_TEXT } from './rules'
 import { FULL_DAY, SLOT_TIMES, type Hours } from './slots'
 
@@ -50,23 +50,27 @@ export type AvailabilityChanges = z.output<typeof availabilityChanges>
 /** A confirmed visit that the present rules would refuse. It stands until someone cancels it. */
 export const collision = appointment
   .pick({ visitId: true, start: true, propertyId: true, title: true, name: true })
-  .extend({ cause: z.enum(['outside_hours', 'blocked', 'travel']) })
+  .extend({ cause: z.enum(['outside_hours', 'blocked', 'travel', 'overlap']) })
 export type Collision = Received<typeof collision>
 
 const hours = z.object({ from: z.string(), to: z.string() })
 
-export const ownerAvailability = z.object({
+export const hostAvailability = z.object({
   weekly: z.array(hours.nullable()),
   blocks: z.array(hours.extend({ date: z.string(), lastDate: z.string() })),
   noticeMinutes: z.number(),
   travelMinutes: z.number(),
   collisions: z.array(collision)
 })
-export type OwnerAvailability = Received<typeof ownerAvailability>
+export type HostAvailability = Received<typeof hostAvailability>
+
+export type OwnerAvailability = HostAvailability
 
 export const visitSettingsChanges = z
   .object({
     hours: hoursInput,
+    /** The owner, or a manager of the listing. Null is the owner. */
+    hostId: id.nullable(),
     autoConfirm: z.boolean('Give true or false'),
     meetingInstructions: optionalText(MAX_VISIT_TEXT)
   })
@@ -77,6 +81,9 @@ export const visitSettings = z.object({
   title: z.string(),
   /** The listing's `slotStart` and `slotEnd`. */
   hours,
+  hostId: z.string(),
+  /** All who could be its host: the owner, then its managers. */
+  hosts: z.array(host),
   autoConfirm: z.boolean(),
   meetingInstructions: z.string().nullable(),
   collisions: z.array(collision)

@@ -5,7 +5,7 @@ import { day, id, idParams } from '../fields'
 import { pageOf } from '../paging'
 import {
   availabilityChanges,
-  ownerAvailability,
+  hostAvailability,
   visitSettings,
   visitSettingsChanges
 } from './availability'
@@ -14,6 +14,7 @@ import {
   cancellation,
   confirmation,
   feedbackInput,
+  hostChange,
   keptVisits,
   offerWithdrawal,
   refusal,
@@ -135,6 +136,14 @@ export const withdrawOffer = endpoint({
   body: offerWithdrawal
 })
 
+export const changeVisitHost = endpoint({
+  ...onVisit,
+  path: '/visits/:id/host',
+  summary: 'Hand a visit to the owner or to a manager of its listing, and tell the visitor',
+  access: ['manageVisits'],
+  body: hostChange
+})
+
 export const sendVisitSignal = endpoint({
   ...onVisit,
   path: '/visits/:id/signal',
@@ -179,7 +188,7 @@ export const getAvailability = endpoint({
   path: '/me/availability',
   summary: 'Read when you take visits, and the confirmed visits that collide with that',
   access: ['owner'],
-  response: ownerAvailability
+  response: hostAvailability
 })
 
 export const changeAvailability = endpoint({

@@ -34,6 +34,8 @@ export const acceptance = z.object({ slotStart: instant })
 /** Without a time, it withdraws all that were offered. */
 export const offerWithdrawal = z.object({ slotStart: instant.optional() }).nullish()
 
+export const hostChange = z.object({ hostId: id })
+
 const MOST_CONFIRMED_VISITS = PICKER_DAYS * SLOT_TIMES.length
 
 export const keptVisits = z.object({
@@ -56,7 +58,8 @@ export const visitQuery = pageQuery
     status: z.enum(visitStatuses, `Pick one of ${visitStatuses.join(', ')}`).optional(),
     view: z.enum(['upcoming', 'past'], 'Pick upcoming or past').optional(),
     /** That day's confirmed and done visits, in order. */
-    date: day.optional()
+    date: day.optional(),
+    propertyId: id.optional()
   })
   .refine(({ status, view, date }) => [status, view, date].filter(Boolean).length <= 1, {
     path: ['view'],

@@ -11,6 +11,7 @@ export const visitEventKinds = [
   'auto_confirmed',
   'offer_taken',
   'time_lost',
+  'host_changed',
   'done',
   'no_show',
   'interested',
@@ -23,11 +24,27 @@ export const visitEvent = z.object({
   kind: z.enum(visitEventKinds),
   /** Null when the clock or another visit caused it. */
   by: z.enum(visitRoles).nullable(),
+  /** The person, whenever `by` is not null. */
+  actorId: z.string().optional(),
+  actorName: z.string().optional(),
+  /** The new host, after `host_changed`. */
+  hostName: z.string().optional(),
   at: z.string(),
   times: z.array(z.string()).optional(),
   text: z.string().optional()
 })
 export type VisitEvent = z.output<typeof visitEvent>
+
+export const host = z.object({ id: z.string(), name: z.string() })
+export type Host = Received<typeof host>
+
+const hosting = {
+  /** Who shows the place: the owner, or a manager of the listing. */
+  hostId: z.string(),
+  hostName: z.string(),
+  /** Whether that is the reader. */
+  isHost: z.boolean()
+}
 
 export const visitedProperty = property
   .pick({
@@ -61,13 +78,16 @@ export const visitSummary = z.object({
   propertyId: z.string(),
   tenantId: z.string(),
   ownerId: z.string(),
+  /** The reader's side. A manager is on the owner's. */
+  side: z.enum(visitRoles),
+  ...hosting,
   /** While pending, the earliest choice that is still open. */
   slotStart: z.date(),
   note: z.string().nullable(),
   status: z.enum(visitStatuses),
   reason: z.string().nullable(),
   ending: z.enum(endingNames).nullable(),
-  /** A request's open times, in the tenant's order of preference. Only the owner sees `rivals`. */
+  /** A request's open times, in the tenant's order of preference. Only the team sees `rivals`. */
   choices: z.array(z.object({ start: z.date(), rivals: z.number().optional() })),
   /** The times that the owner offered instead, while they lie ahead. */
   otherTimes: z.array(z.date()),
@@ -77,9 +97,9 @@ export const visitSummary = z.object({
   /** The tenant's other live visit to this listing: the one being moved, or its successor. */
   related: relatedVisit.nullable(),
   property: visitedProperty,
-  /** The other person. Their phone shows only once the visit is confirmed. */
+  /** The visitor, or for the visitor the host. Their phone shows only once the visit is confirmed. */
   counterpart: z.object({ name: z.string(), phone: z.string().nullable() }),
-  /** For the owner: how often this tenant failed to come to their other visits in a year. */
+  /** For the team: how often this tenant failed to come to their other visits in a year. */
   earlierNoShows: z.number().optional(),
   /** The latest word from each side on the day. */
   signals: z.object({ tenant: z.enum(signals).nullable(), owner: z.enum(signals).nullable() }),
@@ -96,8 +116,10 @@ export const visit = visitSummary.extend({
   meetingInstructions: z.string().nullable(),
   /** The owner has said that it is let, of this visit or a later one. */
   homeIsLet: z.boolean(),
-  /** For the owner: the latest of the visits that `earlierNoShows` counts. */
+  /** For the team: the latest of the visits that `earlierNoShows` counts. */
   lastNoShowId: z.string().nullish(),
+  /** For the team: those to whom a live visit can be handed. */
+  otherHosts: z.array(host),
   /** Oldest first, including that of the visits which this one replaced. */
   history: z.array(visitEvent),
   /** For the tenant of a visit that fell through: what is free now. */
@@ -115,17 +137,21 @@ export const appointment = z.object({
   area: z.string(),
   lat: z.number(),
   lng: z.number(),
-  /** The other person's name. */
+  /** The visitor's name, or for the visitor the host's. */
   name: z.string(),
+  ...hosting,
   /** The tenant's own note, for the tenant. */
   note: z.string().nullish()
 })
 export type Appointment = Received<typeof appointment>
 
 export const agenda = z.object({
-  /** Coming confirmed visits, soonest first. A tenant's also has each time that they asked for. */
+  /**
+   * Coming confirmed visits, soonest first. An owner's has every host's, a manager's those that they
+   * show, and a tenant's also each time that they asked for.
+   */
   appointments: z.array(appointment),
-  /** What waits for you: an owner's unanswered requests, or a tenant's visits that fell through. */
+  /** What waits for you: the team's unanswered requests, or a tenant's visits that fell through. */
   waitingCount: z.number()
 })
 export type Agenda = Received<typeof agenda>

@@ -1,7 +1,10 @@
 import { after, DAY, dayOf, HOUR, MINUTE, type Instant } from '../time'
 
+/** The two sides of a visit. The owner's side is the whole team: the owner and the managers. */
 export const visitRoles = ['tenant', 'owner'] as const
 export type VisitSide = (typeof visitRoles)[number]
+
+export const visitAccess = ['tenant', 'manageVisits'] as const
 
 export const visitStatuses = ['pending', 'confirmed', 'declined', 'cancelled', 'done'] as const
 export type VisitStatus = (typeof visitStatuses)[number]
@@ -49,7 +52,7 @@ export type Signal = (typeof signals)[number]
 export const reminderLeads = { day: DAY, hour: HOUR } as const
 export type ReminderKind = keyof typeof reminderLeads
 
-/** An owner may show twenty people round in a day, so they are spared the day-before one. */
+/** A host may show twenty people round in a day, so they are spared the day-before one. */
 export const remindersFor: Record<VisitSide, ReminderKind[]> = {
   tenant: ['day', 'hour'],
   owner: ['hour']
@@ -66,13 +69,15 @@ interface Standing {
   slotStart: Instant
   noShows: readonly VisitSide[]
   feedback: object | null
+  /** Whether the person who asks is the one who shows it. */
+  isHost: boolean
 }
 
 interface ActionRule {
   by: readonly VisitSide[]
   from: readonly VisitStatus[]
   /** Any further reason to refuse it. */
-  whyNot?: (visit: Standing, now: Date) => string | null
+  objection?: (visit: Standing, now: Date, side: VisitSide) => string | null
 }
 
 export type VisitAction =
@@ -82,6 +87,7 @@ export type VisitAction =
   | 'reschedule'
   | 'accept'
   | 'withdrawOffer'
+  | 'changeHost'
   | 'signal'
   | 'noShow'
   | 'feedback'
@@ -94,6 +100,11 @@ function whyNoNoShow({ slotStart, feedback }: Standing, now: Date): string | nul
     : 'A no-show can be recorded from 15 minutes after the start, for 7 days.'
 }
 
+function whyNoSignal({ slotStart, isHost }: Standing, now: Date, side: VisitSide): string | null {
+  if (side === 'owner' && !isHost) return 'Only the host of this visit can send this.'
+  return dayOf(slotStart) === dayOf(now) ? null : 'You can send this on the day of the visit.'
+}
+
 const actionRules: Record<VisitAction, ActionRule> = {
   confirm: { by: ['owner'], from: ['pending'] },
   decline: { by: ['owner'], from: ['pending'] },
@@ -101,17 +112,13 @@ const actionRules: Record<VisitAction, ActionRule> = {
   reschedule: { by: ['tenant'], from: ['pending', 'confirmed'] },
   accept: { by: ['tenant'], from: ['declined', 'cancelled'] },
   withdrawOffer: { by: ['owner'], from: ['declined', 'cancelled'] },
-  signal: {
-    by: visitRoles,
-    from: ['confirmed'],
-    whyNot: ({ slotStart }, now) =>
-      dayOf(slotStart) === dayOf(now) ? null : 'You can send this on the day of the visit.'
-  },
-  noShow: { by: visitRoles, from: ['confirmed', 'done'], whyNot: whyNoNoShow },
+  changeHost: { by: ['owner'], from: ['pending', 'confirmed'] },
+  signal: { by: visitRoles, from: ['confirmed'], objection: whyNoSignal },
+  noShow: { by: visitRoles, from: ['confirmed', 'done'], objection: whyNoNoShow },
   feedback: {
     by: ['tenant'],
     from: ['done'],
-    whyNot: ({ noShows }) => (noShows.length ? 'This visit is recorded as a no-show.' : null)
+    objection: ({ noShows }) => (noShows.length ? 'This visit is recorded as a no-show.' : null)
   }
 }
 
@@ -124,20 +131,21 @@ const stateMessages: Record<VisitStatus, string> = {
 }
 
 /** Why this side cannot do that to the visit now, or null when it can. */
-export function refusalOf(
+export function whyNot(
   action: VisitAction,
   side: VisitSide,
   visit: Standing,
   now: Instant
 ): string | null {
-  const { by, from, whyNot } = actionRules[action]
+  const { by, from, objection } = actionRules[action]
   if (!by.includes(side)) return 'Your role cannot do this'
   if (!from.includes(visit.status)) return stateMessages[visit.status]
-  return whyNot?.(visit, new Date(now)) ?? null
+  return objection?.(visit, new Date(now), side) ?? null
 }
 
-export const mayDo = (...question: Parameters<typeof refusalOf>): boolean =>
-  refusalOf(...question) === null
+export const can = (...question: Parameters<typeof whyNot>): boolean => whyNot(...question) === null
+
+export { can as mayDo }
 
 export const isLive = (status: VisitStatus): boolean =>
   status === 'pending' || status === 'confirmed'

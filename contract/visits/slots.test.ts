@@ -26,12 +26,12 @@ const diaries = fc.record({
     noticeMinutes: fc.nat(2000),
     travelMinutes: fc.nat(180)
   }),
-  ownerVisits: fc.array(fc.record({ start, propertyId: fc.constantFrom('here', 'there') })),
+  hostVisits: fc.array(fc.record({ start, propertyId: fc.constantFrom('here', 'there') })),
   tenantVisits: fc.array(start)
 })
 
 /** The rules as the guide states them, slowly and with none of the real rule's arithmetic. */
-function isFree({ now, listing, rules, ownerVisits, tenantVisits }, date, from) {
+function isFree({ now, listing, rules, hostVisits, tenantVisits }, date, from) {
   const begins = instantAt(date, from)
   const to = timeOf(after(begins, 30 * MINUTE))
   const day = rules.weekly[weekdayOf(date)]
@@ -45,7 +45,7 @@ function isFree({ now, listing, rules, ownerVisits, tenantVisits }, date, from) 
     to <= day.to &&
     !rules.blocks.some((b) => b.date <= date && date <= b.lastDate && b.from < to && from < b.to) &&
     tenantVisits.every((other) => minutesTo(other) >= 30) &&
-    ownerVisits.every(
+    hostVisits.every(
       ({ start, propertyId }) =>
         minutesTo(start) >= 30 + (propertyId === 'here' ? 0 : rules.travelMinutes)
     )
@@ -54,12 +54,12 @@ function isFree({ now, listing, rules, ownerVisits, tenantVisits }, date, from) 
 
 it('offers exactly the slots that the stated rules allow', () => {
   fc.assert(
-    fc.property(diaries, (diary) => {
+    fc.property(diaries, (schedule) => {
       const expected = Array.from({ length: 14 }, (_, index) => {
-        const date = addDays(dayOf(diary.now), index)
-        return { date, times: SLOT_TIMES.filter((time) => isFree(diary, date, time)) }
+        const date = addDays(dayOf(schedule.now), index)
+        return { date, times: SLOT_TIMES.filter((time) => isFree(schedule, date, time)) }
       })
-      expect(slotRule(diary).freeDays()).toEqual(expected)
+      expect(slotRule(schedule).freeDays()).toEqual(expected)
     })
   )
 })

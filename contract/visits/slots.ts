@@ -18,7 +18,7 @@ export interface Block extends Hours {
   lastDate: string
 }
 
-export interface OwnerRules {
+export interface HostRules {
   /** Sunday first. Null is a day off. */
   weekly: (Hours | null)[]
   blocks: Block[]
@@ -26,7 +26,9 @@ export interface OwnerRules {
   travelMinutes: number
 }
 
-export const NO_RULES: OwnerRules = {
+export type OwnerRules = HostRules
+
+export const NO_RULES: HostRules = {
   weekly: Array.from({ length: 7 }, () => FULL_DAY),
   blocks: [],
   noticeMinutes: 0,
@@ -34,12 +36,12 @@ export const NO_RULES: OwnerRules = {
 }
 
 /** All that decides whether a time is free at one listing. */
-export interface Diary {
+export interface HostSchedule {
   now: Instant
   listing: { id: string; slotStart: string; slotEnd: string }
-  rules: OwnerRules
-  /** The owner's confirmed visits, at any of their listings. */
-  ownerVisits: { start: Instant; propertyId: string }[]
+  rules: HostRules
+  /** The host's confirmed visits at any listing, and this listing's under any host. */
+  hostVisits: { start: Instant; propertyId: string }[]
   /** The starts of the tenant's confirmed visits, with any owner. */
   tenantVisits: Instant[]
 }
@@ -50,7 +52,7 @@ export const obstacleMessages = {
   too_far: `Pick a time in the next ${PICKER_DAYS} days.`,
   outside_hours: 'That time is outside the visiting hours.',
   blocked: 'That time is blocked.',
-  short_notice: 'The owner needs more notice than that.',
+  short_notice: 'A visit here needs more notice than that.',
   taken: 'That time has gone to another visit.',
   travel: 'That leaves too little time to travel from or to another visit.',
   tenant_busy: 'The tenant has another visit at that time.'
@@ -92,17 +94,22 @@ export const blocksOn = (blocks: Block[], date: string): Block[] =>
   blocks.filter((block) => block.date <= date && date <= block.lastDate)
 
 /** The starts that confirmed visits rule out, each with its most direct cause. */
-function busyStarts({ listing, rules, ownerVisits, tenantVisits }: Diary): Map<number, Obstacle> {
+function busyStarts({
+  listing,
+  rules,
+  hostVisits,
+  tenantVisits
+}: HostSchedule): Map<number, Obstacle> {
   const busy = new Map<number, Obstacle>()
   const reach = Math.ceil(rules.travelMinutes / SLOT_MINUTES)
-  for (const { start, propertyId } of ownerVisits) {
+  for (const { start, propertyId } of hostVisits) {
     if (propertyId === listing.id) continue
     for (let step = -reach; step <= reach; step++) {
       busy.set(millis(start) + step * SLOT_LENGTH, 'travel')
     }
   }
   for (const start of tenantVisits) busy.set(millis(start), 'tenant_busy')
-  for (const { start } of ownerVisits) busy.set(millis(start), 'taken')
+  for (const { start } of hostVisits) busy.set(millis(start), 'taken')
   return busy
 }
 
@@ -114,14 +121,14 @@ export interface SlotRule {
 }
 
 /** The one rule for offering a time and for refusing it. */
-export function slotRule(diary: Diary): SlotRule {
-  const { listing, rules } = diary
-  const now = millis(diary.now)
+export function slotRule(schedule: HostSchedule): SlotRule {
+  const { listing, rules } = schedule
+  const now = millis(schedule.now)
   const dates = pickerDays(now)
   const midnight = instantAt(dayOf(now)).getTime()
   const firstWeekday = weekdayOf(dayOf(now))
   const listingHours = spanOf({ from: listing.slotStart, to: listing.slotEnd })
-  const busy = busyStarts(diary)
+  const busy = busyStarts(schedule)
   const days = dates.map((date, index) => {
     const hours = rules.weekly[(firstWeekday + index) % 7]
     return { hours: hours && spanOf(hours), blocks: blocksOn(rules.blocks, date).map(spanOf) }
@@ -153,8 +160,8 @@ export function slotRule(diary: Diary): SlotRule {
   return { obstacleTo, freeDays }
 }
 
-/** Why the owner takes no visits at all on a day, or null when some time is open. */
-export function closureOf({ weekly, blocks }: OwnerRules, date: string): 'off' | 'blocked' | null {
+/** Why the host takes no visits at all on a day, or null when some time is open. */
+export function closureOf({ weekly, blocks }: HostRules, date: string): 'off' | 'blocked' | null {
   const hours = weekly[weekdayOf(date)]
   if (!hours) return 'off'
   const closed = blocksOn(blocks, date).map(spanOf)
@@ -163,16 +170,16 @@ export function closureOf({ weekly, blocks }: OwnerRules, date: string): 'off' |
   return OFFSETS.some(isOpen) ? null : 'blocked'
 }
 
-/** Notice protects the owner, so it never stands in the way of a time that they chose. */
-export const withoutNotice = (diary: Diary): Diary => ({
-  ...diary,
-  rules: { ...diary.rules, noticeMinutes: 0 }
+/** Notice protects the host, so it never stands in the way of a time that the team chose. */
+export const withoutNotice = (schedule: HostSchedule): HostSchedule => ({
+  ...schedule,
+  rules: { ...schedule.rules, noticeMinutes: 0 }
 })
 
 /** The other free slots, those closest to a time that fell through first. */
-export function freeByNearness(diary: Diary, wanted: Instant): Date[] {
+export function freeByNearness(schedule: HostSchedule, wanted: Instant): Date[] {
   const gap = (start: Date): number => Math.abs(start.getTime() - millis(wanted))
-  return slotRule(diary)
+  return slotRule(schedule)
     .freeDays()
     .flatMap(({ date, times }) => times.map((time) => instantAt(date, time)))
     .filter((start) => gap(start) > 0)

@@ -1,6 +1,6 @@
 import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
-import { endingNames, visitStatuses, type OwnerRules, type VisitEvent } from '@/contract/visits'
+import { endingNames, visitStatuses, type HostRules, type VisitEvent } from '@/contract/visits'
 
 import { instant, primaryId, sequence } from './columns'
 
@@ -48,7 +48,7 @@ export const visitReviews = pgTable('visit_reviews', {
 
 export const ownerAvailability = pgTable('owner_availability', {
   ownerId: uuid().primaryKey(),
-  rules: jsonb().$type<OwnerRules>().notNull()
+  rules: jsonb().$type<HostRules>().notNull()
 })
 
 export const visitSettings = pgTable('visit_settings', {

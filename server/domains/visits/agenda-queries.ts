@@ -31,7 +31,9 @@ const agendaFor = (side: VisitSide) =>
         entries: sql<Entry[] | null>`(
           select json_agg(entry order by start) from (
             select v.id as "visitId", v.status, start, p.id as "propertyId", p.title, p.lat, p.lng,
-              coalesce(p.area, p.city) as area, other.name,
+              coalesce(p.area, p.city) as area, other.name, v.owner_id as "hostId",
+              (select name from users where id = v.owner_id) as "hostName",
+              v.owner_id = ${userId} as "isHost",
               ${sql.raw(side === 'tenant' ? 'v.note,' : '')}
               p.slot_start as "slotStart", p.slot_end as "slotEnd"
             from visits v

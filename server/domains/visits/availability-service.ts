@@ -7,7 +7,7 @@ import {
   slotRule,
   withoutNotice,
   type AvailabilityChanges,
-  type OwnerRules,
+  type HostRules,
   type VisitSettings,
   type VisitSettingsChanges
 } from '@/contract/visits'
@@ -16,6 +16,7 @@ import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
 import { builtOnce } from '../../db/database'
 import { updateRow } from '../../db/rows'
+import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { ownerAvailability, visitSettings } from '../../db/schema/visits'
 import { found } from '../../errors'
@@ -33,14 +34,14 @@ type Collision = z.output<typeof collision>
 async function collisionsWith(
   ctx: Context,
   ownerId: string,
-  rules: OwnerRules
+  rules: HostRules
 ): Promise<Collision[]> {
   const { appointments } = await readAgenda(ctx, { id: ownerId, role: 'owner' })
   const now = ctx.clock.now()
   return appointments.flatMap((entry) => {
-    const ownerVisits = appointments.filter((other) => other !== entry)
+    const hostVisits = appointments.filter((other) => other !== entry)
     const listing = { ...entry, id: entry.propertyId }
-    const rule = slotRule(withoutNotice({ now, listing, rules, ownerVisits, tenantVisits: [] }))
+    const rule = slotRule(withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] }))
     const obstacle = rule.obstacleTo(entry.start)
     const cause = collision.shape.cause.options.find((option) => option === obstacle)
     return cause ? { ...entry, cause } : []
@@ -55,9 +56,9 @@ async function collisionsAt(
   return all.filter(({ propertyId }) => propertyId === id)
 }
 
-type Availability = OwnerRules & { collisions: Collision[] }
+type Availability = HostRules & { collisions: Collision[] }
 
-function withoutPastBlocks(ctx: Context, rules: OwnerRules): OwnerRules {
+function withoutPastBlocks(ctx: Context, rules: HostRules): HostRules {
   const today = dayOf(ctx.clock.now())
   const blocks = rules.blocks
     .filter(({ lastDate }) => lastDate >= today)
@@ -108,14 +109,18 @@ export async function readSettings(ctx: Context, ownerId: string, id: string): P
     await settingsOfListing(ctx.db).execute({ id, ownerId })
   )
   const collisions = await collisionsAt(ctx, { id, ownerId })
-  return { ...settings, autoConfirm: autoConfirm ?? false, collisions }
+  const hosts = await ctx.db
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(eq(users.id, ownerId))
+  return { ...settings, hostId: ownerId, hosts, autoConfirm: autoConfirm ?? false, collisions }
 }
 
 export const saveSettings = (
   ctx: Context,
   ownerId: string,
   id: string,
-  { hours, ...changes }: VisitSettingsChanges
+  { hours, hostId: _, ...changes }: VisitSettingsChanges
 ): Promise<Settings> =>
   inTransaction(ctx, async (tx) => {
     await lockOwn(tx, ownerId, id)

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
 import { after } from '@/contract/time'
-import { SLOT_LENGTH, SLOT_MINUTES, type Diary } from '@/contract/visits'
+import { SLOT_LENGTH, SLOT_MINUTES, type HostSchedule } from '@/contract/visits'
 
 import { announce } from '../../announce'
 import { beforeCommit, type Context } from '../../context'
@@ -27,7 +27,7 @@ export const visitColumns = columns
 
 /** A visit with what its notifications say of it. */
 export interface NamedVisit extends VisitRow {
-  listing: Diary['listing'] & { title: string; isPaused?: boolean }
+  listing: HostSchedule['listing'] & { title: string; isPaused?: boolean }
   tenantName: string
   ownerName: string
   /** The confirmed time that this request would move. */
@@ -176,7 +176,7 @@ const rivalsOf = builtOnce((db) =>
 export async function lockRivals(
   tx: Context,
   { id, ownerId, tenantId, propertyId, slotStart }: VisitRow,
-  { now, rules }: Diary & { now: Date }
+  { now, rules }: HostSchedule & { now: Date }
 ): Promise<NamedVisit[]> {
   const reach = Math.ceil(rules.travelMinutes / SLOT_MINUTES)
   const tooClose = Array.from({ length: 2 * reach + 1 }, (_, index) =>

@@ -6,8 +6,8 @@ import {
   NO_RULES,
   SLOT_LENGTH,
   SLOT_MINUTES,
-  type Diary,
-  type OwnerRules
+  type HostSchedule,
+  type HostRules
 } from '@/contract/visits'
 import { MAX_AUTOMATIC_A_DAY, MAX_AUTOMATIC_WITH_OWNER } from '@/contract/visits/automatic'
 
@@ -36,7 +36,7 @@ export const placeColumns = {
 }
 export type Place = Pick<PropertyRow & { isPaused: boolean }, keyof typeof placeColumns>
 
-export interface ListingDiary extends Diary {
+export interface ListingDiary extends HostSchedule {
   now: Date
   listing: Place
   ownerId: string
@@ -69,7 +69,7 @@ const diaryOf = builtOnce((db) =>
       archived: sql<boolean>`${properties.archivedAt} is not null`,
       autoConfirm: confirmsAtOnce,
       rules: ownerAvailability.rules,
-      ownerVisits: sql<Diary['ownerVisits'] | null>`(
+      hostVisits: sql<HostSchedule['hostVisits'] | null>`(
         select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id))
         from visits
         where owner_id = ${properties.ownerId} and status in ('confirmed', 'done')
@@ -109,7 +109,7 @@ export async function readDiary(
     now,
     takesVisits: !row.listing.isPaused,
     rules: row.rules ?? NO_RULES,
-    ownerVisits: row.ownerVisits ?? [],
+    hostVisits: row.hostVisits ?? [],
     tenantVisits: row.tenantVisits ?? []
   }
 }
@@ -122,7 +122,7 @@ const rulesOf = builtOnce((db) =>
     .prepare('owner_rules')
 )
 
-export async function readRules(ctx: Context, ownerId: string): Promise<OwnerRules> {
+export async function readRules(ctx: Context, ownerId: string): Promise<HostRules> {
   const [row] = await rulesOf(ctx.db).execute({ ownerId })
   return row?.rules ?? NO_RULES
 }

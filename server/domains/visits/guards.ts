@@ -1,8 +1,8 @@
 import {
   obstacleMessages,
-  refusalOf,
+  whyNot,
   slotRule,
-  type Diary,
+  type HostSchedule,
   type Obstacle,
   type VisitAction,
   type VisitSide
@@ -24,8 +24,13 @@ export async function lockFor(
   id: string
 ): Promise<NamedVisit> {
   const visit = await lockVisit(tx, user.id, id)
-  const standing = { ...visit, feedback: feedbackOf(visit), noShows: noShowsOf(visit) }
-  const refusal = refusalOf(action, user.role, standing, tx.clock.now())
+  const standing = {
+    ...visit,
+    feedback: feedbackOf(visit),
+    noShows: noShowsOf(visit),
+    isHost: visit.ownerId === user.id
+  }
+  const refusal = whyNot(action, user.role, standing, tx.clock.now())
   if (!refusal) return visit
   if (visit.ending === 'expired') throw conflict('expired', 'This request’s time has passed.')
   throw conflict(`visit_${visit.status}`, refusal)
@@ -43,7 +48,12 @@ const toldToTenant: Partial<Record<Obstacle, string>> = {
   tenant_busy: 'You have another visit at that time.'
 }
 
-export function requireFree(diary: Diary, side: VisitSide, field: string, times: Date[]): void {
+export function requireFree(
+  diary: HostSchedule,
+  side: VisitSide,
+  field: string,
+  times: Date[]
+): void {
   const { obstacleTo } = slotRule(diary)
   for (const time of times) {
     const obstacle = obstacleTo(time)

@@ -43,6 +43,10 @@ export function summarise(ctx: Context, record: VisitRecord, now: Date): Summary
     propertyId,
     tenantId,
     ownerId,
+    side: record.side,
+    hostId: ownerId,
+    hostName: record.hostName,
+    isHost: record.side === 'owner',
     slotStart,
     note,
     status,
@@ -110,6 +114,7 @@ export async function readVisit(ctx: Context, user: Party, id: string): Promise<
   return {
     ...summary,
     homeIsLet,
+    otherHosts: [],
     lastNoShowId: record.lastNoShowId,
     history: record.history,
     wasConfirmed: record.confirmedAt !== null,

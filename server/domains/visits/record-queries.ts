@@ -20,6 +20,8 @@ const now = placeholder('now')
 
 interface Surroundings {
   place: Place
+  side: VisitSide
+  hostName: string
   name: string
   phone: string | null
   related: VisitSummary['related']
@@ -69,6 +71,8 @@ export const recordFields = (side: VisitSide): Fields => ({
   ...visitColumns,
   place: sql`(
     select ${jsonOf(placeColumns)} from ${properties} where ${properties.id} = ${visits.propertyId})`,
+  side: sql`${side}::text`,
+  hostName: sql`(select name from users host where host.id = ${visits.ownerId})`,
   name: users.name,
   phone: users.phone,
   related,

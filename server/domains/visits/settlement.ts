@@ -1,4 +1,10 @@
-import { isLive, slotRule, withoutNotice, type Diary, type SlotRule } from '@/contract/visits'
+import {
+  isLive,
+  slotRule,
+  withoutNotice,
+  type HostSchedule,
+  type SlotRule
+} from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { lockRivals, lockRequestsAndOffers, saveVisits, type NamedVisit } from './change-queries'
@@ -18,7 +24,7 @@ import {
 } from './states'
 
 /** Gives those of a request's choices, or of a refusal's offers, that could still be confirmed. */
-function openChoicesUnder(diary: Diary): (request: NamedVisit) => Date[] {
+function openChoicesUnder(diary: HostSchedule): (request: NamedVisit) => Date[] {
   const rules = new Map<string, SlotRule>()
   return ({ listing, choices, otherTimes }) => {
     const rule =
@@ -63,10 +69,10 @@ export async function takeSlot(tx: Context, visit: NamedVisit, diary: ListingDia
   const replaced = relatives.filter(isReplaceable)
   const moved = replaced.map((each) => ended(each, { kind: 'moved', by: null, at }))
   const released = replaced.filter(({ confirmedAt }) => confirmedAt)
-  const ownerVisits = diary.ownerVisits
+  const hostVisits = diary.hostVisits
     .filter(({ start }) => !released.some(({ slotStart }) => isSameTime(slotStart, start)))
     .concat({ start: visit.slotStart, propertyId: visit.propertyId })
-  const openChoices = openChoicesUnder({ ...diary, ownerVisits })
+  const openChoices = openChoicesUnder({ ...diary, hostVisits })
 
   const settled: NamedVisit[] = []
   for (const rival of await lockRivals(tx, visit, diary)) {

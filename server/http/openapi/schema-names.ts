@@ -28,7 +28,7 @@ const named = {
   Invitation: sentInvitation,
   Message: message,
   Notification: notification,
-  OwnerAvailability: visits.ownerAvailability,
+  OwnerAvailability: visits.hostAvailability,
   Payment: payment,
   Photo: photo,
   Property: property,
