@@ -34,7 +34,7 @@ function SignedIn(): ReactElement {
   const position = positionOf(user)
   if (!position) return <OnboardingScreen />
   if (!user.phone) return <ProvePhoneScreen />
-  return <Screens key={position} position={position} />
+  return <Screens key={user.role} position={position} />
 }
 
 /** Shows sign-in, onboarding or the person's tabs, whichever the account is ready for. */

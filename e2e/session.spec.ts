@@ -154,6 +154,9 @@ test('the app starts with no network, stays readable, and catches up when it is 
   const page = await context.newPage()
   await page.goto('/app/')
   await expect(page.getByText('You’re offline')).toBeVisible()
+  // It reopens on the tab that was last used.
+  await expect(leak(page)).toBeVisible()
+  await tab(page, 'Explore').click()
   await expect(listing(page)).toBeVisible()
   await tab(page, 'Bookings').click()
   await expect(listing(page)).toBeVisible()

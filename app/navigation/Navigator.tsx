@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import noop from 'lodash/noop'
@@ -19,33 +18,15 @@ import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
 import { loadLazyScreens } from '../lazyScreen'
-import { FloatingTabBar } from './FloatingTabBar'
 import { isFor, linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
-import { segmentsOf, tabsByPosition } from './tabs'
-import { TabScene } from './TabScene'
+import { TabNavigator } from './TabNavigator'
 
 /** Long enough for the first screen to have had the network to itself. */
 const HEAD_START = 2 * SECOND
 
 const Stack = createNativeStackNavigator()
-const Tabs = createBottomTabNavigator()
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } }
-
-const PositionTabs = ({ position }: { position: Position }): ReactElement => (
-  <Tabs.Navigator
-    screenOptions={{ headerShown: false }}
-    tabBar={(bar) => <FloatingTabBar tabs={tabsByPosition[position]} {...bar} />}>
-    {tabsByPosition[position].map((tab) => (
-      <Tabs.Screen
-        key={tab.label}
-        name={tab.label}
-        initialParams={segmentsOf(tab).map(({ name }) => ({ segment: name }))[0]}>
-        {() => <TabScene tab={tab} />}
-      </Tabs.Screen>
-    ))}
-  </Tabs.Navigator>
-)
 
 const NotFoundScreen = (): ReactElement => (
   <Screen title={PRODUCT_NAME}>
@@ -58,6 +39,7 @@ function Background({ useWork }: { useWork: () => void }): null {
   return null
 }
 
+/** A change of position keeps the screens that the new one has too, with what is typed in them. */
 export function Navigator({ position }: { position: Position }): ReactElement {
   const paths = useMemo(() => linkConfigFor(position), [position])
   const linking = useMemo(
@@ -67,6 +49,9 @@ export function Navigator({ position }: { position: Position }): ReactElement {
     [paths]
   )
 
+  useEffect(() => {
+    if (navigationRef.isReady()) connectNavigator(paths)
+  }, [paths])
   useEffect(() => () => connectNavigator(null), [])
   useEffect(() => {
     let stopKeeping: () => void = noop
@@ -88,7 +73,7 @@ export function Navigator({ position }: { position: Position }): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name={TABS_ROUTE}>{() => <PositionTabs position={position} />}</Stack.Screen>
+        <Stack.Screen name={TABS_ROUTE}>{() => <TabNavigator position={position} />}</Stack.Screen>
         {screensFor(position).map(({ path, title, Content }) => (
           <Stack.Screen key={path} name={path} component={Content} options={{ title }} />
         ))}
@@ -100,10 +85,10 @@ export function Navigator({ position }: { position: Position }): ReactElement {
       </Stack.Navigator>
       {areas
         .flatMap((area) => area.background ?? [])
-        .filter((work) => isFor(work, position))
-        .map(({ useWork }, index) => (
-          <Background key={index} useWork={useWork} />
-        ))}
+        .map(
+          (work, index) =>
+            isFor(work, position) && <Background key={index} useWork={work.useWork} />
+        )}
     </NavigationContainer>
   )
 }

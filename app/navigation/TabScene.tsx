@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { Platform, View } from 'react-native'
 
 import { Screen } from '@/components/common/Screen'
 import { Segments } from '@/components/common/Segments'
 import { useParams } from '@/hooks/common/useParams'
 import { openLink } from '@/lib/navigation'
+import { rememberTab } from '@/lib/session/lastTab'
 
 import { segmentsOf, usePaneCounts, type Tab } from './tabs'
 
@@ -34,8 +35,14 @@ function SegmentedScreen({ tab }: { tab: Tab }): ReactElement {
 }
 
 export function TabScene({ tab }: { tab: Tab }): ReactElement {
+  const isFocused = useIsFocused()
+  const { segment = '' } = useParams<{ segment?: string }>()
+  useEffect(() => {
+    if (isFocused) rememberTab(tab.path + segment)
+  }, [isFocused, tab.path, segment])
+
   // A browser would still let the keyboard reach the controls of a tab that lies beneath another.
-  const hidden = !useIsFocused() && Platform.OS === 'web'
+  const hidden = !isFocused && Platform.OS === 'web'
   const [{ Content }] = tab.panes
   return (
     <View className="flex-1" style={{ display: hidden ? 'none' : 'flex' }}>

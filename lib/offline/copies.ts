@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy'
 import throttle from 'lodash/throttle'
 
 import type { Endpoint } from '@/contract/endpoint'
+import { createSignal } from '@/lib/signal'
 
 import { changeLog, changeNoted, resumeChangeLog, type ChangeLog } from './changes'
 import { shapeOf } from './shapes'
@@ -34,6 +35,8 @@ let owner: string | null = null
 let copies = new Map<Entry[0], Entry[1]>()
 /** The latest change heard of when each copy was last asked of the server. */
 let readAsOf = new Map<string, number>()
+
+export const copiesDropped = createSignal()
 
 const keyOf = ({ path }: Endpoint, args: unknown): string =>
   `${path} ${JSON.stringify(args ?? {}, Object.keys(args ?? {}).sort())}`
@@ -132,6 +135,8 @@ export function dropAllCopies(): void {
   copies.clear()
   readAsOf.clear()
   persist()
+  persist.flush()
+  copiesDropped.emit()
 }
 
 export async function eraseCopies(): Promise<void> {

@@ -14,7 +14,15 @@ import { readAhead } from '@/lib/chat/threads'
 
 import { changeLog, changeNoted, hasChangedSince, isFromEarlierRun } from './changes'
 import { isOnline } from './connectivity'
-import { copiedArgs, copyAsOf, dropCopy, keepCopy, readCopy, readForCopy } from './copies'
+import {
+  copiedArgs,
+  copiesDropped,
+  copyAsOf,
+  dropCopy,
+  keepCopy,
+  readCopy,
+  readForCopy
+} from './copies'
 import { currentKindsOf, type CurrentKind, type RecordRule, type Row } from './currentLists'
 
 /** Of each kind. */
@@ -57,20 +65,23 @@ function dropEnded({ endpoint, isCurrent }: RecordRule, pages: Page<Row>[], asOf
  * the result is called. It makes one call at a time, and only for what has changed.
  */
 export function keepCurrent(position: Position): () => void {
-  const trackedIn: Partial<Record<Topic, Map<string, Tracked>>> = {}
+  let trackedIn: Partial<Record<Topic, Map<string, Tracked>>> = {}
   const unnamedAsOf: Partial<Record<Topic, number>> = {}
   let isRunning = false
   let runsAgain = false
   let isStopped = false
+  let drops = 0
 
   const mayRead = (): boolean => !isStopped && isOnline()
 
   /** False when the server did not answer. The next pass then asks again. */
   async function read(endpoint: Endpoint, args: object): Promise<boolean> {
     if (!mayRead()) return false
+    const dropsBefore = drops
     try {
       const answer = await readForCopy(endpoint, args, () => send(endpoint, args))
-      if (!isStopped) keepCopy(endpoint, args, answer)
+      // An answer that was on its way may have been read under rights that have since been lost.
+      if (!isStopped && drops === dropsBefore) keepCopy(endpoint, args, answer)
       return true
     } catch (error) {
       if (isGone(error)) dropCopy(endpoint, args)
@@ -154,12 +165,18 @@ export function keepCurrent(position: Position): () => void {
     if (!id) unnamedAsOf[topic] = changeLog().latest
     passSoon()
   })
+  const stopWatchingDrops = copiesDropped.listen(() => {
+    drops++
+    trackedIn = {}
+    passSoon()
+  })
   const checking = setInterval(passSoon, CHECK_EVERY)
   void pass()
 
   return () => {
     isStopped = true
     stopListening()
+    stopWatchingDrops()
     clearInterval(checking)
     passSoon.cancel()
   }

@@ -13,7 +13,7 @@ import {
 } from '@/contract/accounts'
 import { registerDevice } from '@/contract/notifications'
 import { getHealth } from '@/contract/system'
-import { api } from '@/lib/api/base'
+import { api, everythingChanged } from '@/lib/api/base'
 import { call } from '@/lib/api/call'
 import { isTemporary, statusOf } from '@/lib/api/errors'
 import { forgetAddress, onIncomingLink } from '@/lib/device/incomingLinks'
@@ -26,6 +26,7 @@ import { dropAllCopies, eraseCopies, openCopies } from '@/lib/offline/copies'
 import { store } from '@/lib/store'
 import { toast } from '@/lib/toast'
 
+import { accessChange } from './accessChange'
 import {
   currentCredentials,
   forgetCredentials,
@@ -34,6 +35,7 @@ import {
   signInRejected
 } from './credentials'
 import { keepDeviceKey, withDeviceKey } from './deviceKey'
+import { forgetLastTab, restoreLastTab } from './lastTab'
 import { queueSignOut, sendPendingSignOuts } from './pendingSignOuts'
 import { provingChanged, serverChecked, signedIn, signedOut, signInEnded, userRead } from './slice'
 
@@ -47,14 +49,22 @@ function draftsOwnerId(): string | undefined {
   return session.userId ?? session.draftsOwnerId
 }
 
-/** Erases all that was read from the server, and the drafts' photos unless the drafts are kept. */
-async function eraseFiles({ keepDrafts }: { keepDrafts: boolean }): Promise<void> {
+/** What the system holds for the app: shared files, reminders and cached photos. */
+async function eraseWhatWasShown(): Promise<void> {
   eraseSharedFiles()
   await Promise.allSettled([
-    eraseCopies(),
-    keepDrafts || eraseStagedFiles(),
     clearReminders(),
     ...(Platform.OS === 'web' ? [] : [Image.clearMemoryCache(), Image.clearDiskCache()])
+  ])
+}
+
+/** Erases all that was read from the server, and the drafts' photos unless the drafts are kept. */
+async function eraseFiles({ keepDrafts }: { keepDrafts: boolean }): Promise<void> {
+  await Promise.allSettled([
+    eraseWhatWasShown(),
+    eraseCopies(),
+    forgetLastTab(),
+    keepDrafts || eraseStagedFiles()
   ])
 }
 
@@ -138,18 +148,25 @@ export async function keepUser(user: User): Promise<void> {
   })
 }
 
-/** What one role could read, the next may not: removed staff must not keep their tasks. */
-function forgetEachPastRole(): void {
-  let before = store.getState().session.user
+/**
+ * Nothing on the device says which right it was read under, so losing any erases it all, and open
+ * screens read again what is still theirs. Drafts are the person's own words, and stay.
+ */
+function followAccessChanges(): void {
+  let latest = store.getState().session.user
   store.subscribe(() => {
-    const { user } = store.getState().session
-    const roleEnded = user && before?.role && user.role !== before.role
-    before = user
-    if (!roleEnded) return
-    forgetAddress()
+    const [before, after] = [latest, store.getState().session.user]
+    latest = after
+    if (!before || !after || before === after) return
+    const change = accessChange(before, after)
+    if (change === 'gained') store.dispatch(everythingChanged())
+    if (change !== 'lost') return
     dropAllCopies()
     store.dispatch(api.util.resetApiState())
-    void clearReminders()
+    void eraseWhatWasShown()
+    if (before.role === after.role) return
+    forgetAddress()
+    void forgetLastTab()
   })
 }
 
@@ -175,14 +192,14 @@ export async function startSession(): Promise<void> {
       store.dispatch(signedOut())
       await eraseFiles({ keepDrafts: false })
     }
-    await openCopies(credentials.userId)
+    await Promise.all([openCopies(credentials.userId), restoreLastTab()])
     store.dispatch(signedIn(credentials.userId))
   } else {
     // A phone that was restored from a backup has its drafts but not its keychain.
     if (store.getState().session.userId) store.dispatch(signInEnded())
     await eraseFiles({ keepDrafts: !!draftsOwnerId() })
   }
-  forgetEachPastRole()
+  followAccessChanges()
   catchUpWithServer()
   onlineChanged.listen((online) => online && catchUpWithServer())
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as SecureStore from 'expo-secure-store'
+import omit from 'lodash/omit'
 
 import { refreshTokens } from '@/contract/accounts'
 import { countUnreadNotifications } from '@/contract/notifications'
@@ -12,9 +13,9 @@ import { refusal, server, userWith } from '@/lib/testing'
 import { startSession } from './lifecycle'
 
 it('carries on with the sign-in and drafts that 0.2.0 left on the device', async () => {
-  const user = userWith('tenant')
+  const user = userWith({ role: 'tenant', manages: [] })
   const state = {
-    session: JSON.stringify({ userId: user.id, user, demo: false }),
+    session: JSON.stringify({ userId: user.id, user: omit(user, 'manages'), demo: false }),
     drafts: JSON.stringify({ 'chat:1': 'Half written' }),
     _persist: JSON.stringify({ version: -1, rehydrated: true })
   }
