@@ -7,14 +7,14 @@ import { Collisions, CollisionSheet } from '@/components/visits/Collisions'
 import { ListingLinks } from '@/components/visits/ListingLinks'
 import { MinutesChoice } from '@/components/visits/MinutesChoice'
 import { WeeklyHours } from '@/components/visits/WeeklyHours'
-import type { OwnerAvailability } from '@/contract/visits'
+import type { HostAvailability } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useAvailabilityEditor } from '@/hooks/visits/useAvailabilityEditor'
 import { useAvailabilityQuery } from '@/lib/api/visits'
 
 const TITLE = 'Availability'
 
-function Editor({ saved }: { saved: OwnerAvailability }): ReactElement {
+function Editor({ saved }: { saved: HostAvailability }): ReactElement {
   const sheet = useDisclosure()
   const [rules, save] = useAvailabilityEditor(saved, sheet.open)
   return (

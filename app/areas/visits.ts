@@ -19,29 +19,29 @@ export const visitsArea: Area = {
   screens: [
     {
       path: '/properties/:id/visit',
-      roles: ['tenant'],
+      positions: ['tenant'],
       title: 'Schedule visit',
       Content: lazyScreen('ScheduleVisitScreen')
     },
-    { path: '/visits/:id', roles: visitRoles, title: 'Visit', Content: lazyScreen('VisitScreen') },
+    { path: '/visits/:id', positions: visitRoles, title: 'Visit', Content: lazyScreen('VisitScreen') },
     {
       path: '/availability',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Availability',
       Content: lazyScreen('AvailabilityScreen')
     },
     {
       path: '/properties/:id/visit-settings',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Visit settings',
       Content: lazyScreen('VisitSettingsScreen')
     },
     {
       path: '/properties/:id/visit-review',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Keep or cancel',
       Content: lazyScreen('VisitReviewScreen')
     }
   ],
-  background: [{ roles: visitRoles, useWork: useVisitReminders }]
+  background: [{ positions: visitRoles, useWork: useVisitReminders }]
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
-import { mayDo, otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { can, otherSide, type Visit, type VisitSide } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
 import { useRecordNoShowMutation, useRetractNoShowMutation } from '@/lib/api/visits'
@@ -21,7 +21,7 @@ export function NoShowButton({
   const dialog = useDisclosure()
   const name = firstName(counterpart.name)
   const isRecorded = noShows.includes(otherSide(side))
-  const mayRecord = mayDo('noShow', side, visit, useNow())
+  const mayRecord = can('noShow', side, visit, useNow())
   if (!isRecorded && !mayRecord) return null
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Screen } from '@/components/common/Screen'
-import { mayDo, wasLet, type Visit } from '@/contract/visits'
+import { can, wasLet, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 
 import { verdictLine } from './news'
@@ -21,7 +21,7 @@ interface Props {
 export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
   const answering = useAnswering()
   const now = useNow()
-  const isRequest = mayDo('confirm', 'owner', visit, now)
+  const isRequest = can('confirm', 'owner', visit, now)
   const verdict = verdictLine(visit)
 
   return (
@@ -29,7 +29,7 @@ export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
       title={isRequest ? 'Visit request' : 'Visit'}
       onRefresh={onRefresh}
       footer={
-        mayDo('cancel', 'owner', visit, now) && (
+        can('cancel', 'owner', visit, now) && (
           <Button
             needsNetwork
             variant="soft"

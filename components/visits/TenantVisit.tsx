@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Button, ButtonRow } from '@/components/common/Button'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { Screen } from '@/components/common/Screen'
-import { MAX_VISIT_TEXT, mayDo, type Visit } from '@/contract/visits'
+import { MAX_VISIT_TEXT, can, type Visit } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
 import { useCancelVisitMutation } from '@/lib/api/visits'
@@ -27,10 +27,10 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   const now = useNow()
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
-  const sawIt = mayDo('feedback', 'tenant', visit, now)
+  const sawIt = can('feedback', 'tenant', visit, now)
 
   function footer(): ReactElement | undefined {
-    if (mayDo('cancel', 'tenant', visit, now)) {
+    if (can('cancel', 'tenant', visit, now)) {
       return (
         <ButtonRow>
           <Button needsNetwork variant="soft" label={cancelLabel} onPress={sheet.open} />

@@ -10,7 +10,7 @@ import { Row } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { formatPhone } from '@/contract/contacts'
-import { mayDo, otherSide, visitPath, type Visit, type VisitSide } from '@/contract/visits'
+import { can, otherSide, visitPath, type Visit, type VisitSide } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
@@ -52,7 +52,7 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
     <>
       <VisitHero visit={visit} side={side} />
       {children}
-      {mayDo('signal', side, visit, now) && <SignalButtons visit={visit} side={side} />}
+      {can('signal', side, visit, now) && <SignalButtons visit={visit} side={side} />}
       {isComing && <QuickActions visit={visit} side={side} />}
       <Card onPress={() => openLink(`/properties/${property.id}`)} className="p-3">
         <PlaceLine property={property}>

@@ -9,7 +9,7 @@ import { Section } from '@/components/common/Section'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
-import { FULL_DAY, type OwnerRules } from '@/contract/visits'
+import { FULL_DAY, type HostRules } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import type { SaveRules } from '@/hooks/visits/useAvailabilityEditor'
 import { formatHours } from '@/lib/visits/times'
@@ -22,7 +22,7 @@ const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, name: NAMES[
 const DAY_CHIPS = MONDAY_FIRST.map(({ value, name }) => ({ value, label: name.slice(0, 3) }))
 
 interface Props {
-  weekly: OwnerRules['weekly']
+  weekly: HostRules['weekly']
   save: SaveRules
 }
 

@@ -1,21 +1,21 @@
 import { useRef, useState } from 'react'
 
-import type { OwnerAvailability, OwnerRules } from '@/contract/visits'
+import type { HostAvailability, HostRules } from '@/contract/visits'
 import { useChangeAvailabilityMutation, visitsApi } from '@/lib/api/visits'
 import { store } from '@/lib/store'
 
-export type SaveRules = (changes: Partial<OwnerRules>) => Promise<void>
+export type SaveRules = (changes: Partial<HostRules>) => Promise<void>
 
 /** Each change shows at once and is saved at once. A refused one rejects, and goes back. */
 export function useAvailabilityEditor(
-  saved: OwnerAvailability,
+  saved: HostAvailability,
   onNewCollision: () => void
-): [OwnerAvailability, SaveRules] {
+): [HostAvailability, SaveRules] {
   const [change] = useChangeAvailabilityMutation()
-  const [unsaved, setUnsaved] = useState<Partial<OwnerRules>>({})
+  const [unsaved, setUnsaved] = useState<Partial<HostRules>>({})
   const inFlight = useRef(0)
 
-  async function save(changes: Partial<OwnerRules>): Promise<void> {
+  async function save(changes: Partial<HostRules>): Promise<void> {
     setUnsaved((earlier) => ({ ...earlier, ...changes }))
     inFlight.current++
     try {

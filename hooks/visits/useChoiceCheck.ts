@@ -19,13 +19,13 @@ export function useChoiceCheck(): CheckChoice {
   const appointments = useAppointments()
 
   return ({ property: listing, propertyId, related }, start) => {
-    const ownerVisits = appointments.filter(({ visitId }) => visitId !== related?.id)
-    const diary = rules && withoutNotice({ now, listing, rules, ownerVisits, tenantVisits: [] })
-    const obstacle = diary && slotRule(diary).obstacleTo(start)
+    const hostVisits = appointments.filter(({ visitId }) => visitId !== related?.id)
+    const schedule = rules && withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] })
+    const obstacle = schedule && slotRule(schedule).obstacleTo(start)
     // A phone's clock can be wrong, so what depends on it is left to the server.
     const isCertain = obstacle && obstacle !== 'past' && obstacle !== 'too_far'
     return isCertain
       ? { obstacle: obstacleMessages[obstacle] }
-      : { warning: travelWarning({ ...listing, propertyId, start }, ownerVisits) }
+      : { warning: travelWarning({ ...listing, propertyId, start }, hostVisits) }
   }
 }

@@ -64,6 +64,7 @@ const eventTitles: Record<VisitEvent['kind'], (who: string) => string> = {
   auto_confirmed: () => 'Confirmed automatically',
   offer_taken: (who) => `${who} took an offered time`,
   time_lost: () => 'A time stopped being free',
+  host_changed: () => 'The host changed',
   done: () => 'The visit ended',
   no_show: (who) => `${who} recorded a no-show`,
   interested: (who) => `${who} said “Interested”`,
@@ -121,7 +122,8 @@ export function travelWarning(stop: Stop, others: Appointment[]): string | undef
 export const collisionCauses: Record<Collision['cause'], string> = {
   outside_hours: 'Outside your hours',
   blocked: 'In a blocked time',
-  travel: 'Too little travel time'
+  travel: 'Too little travel time',
+  overlap: 'At the same time as another visit'
 }
 
 export const reviewCauses: Record<VisitReview['visits'][number]['cause'], string> = {
