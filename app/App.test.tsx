@@ -5,7 +5,7 @@ import { listMyInvitations } from '@/contract/invitations'
 import { listNotifications } from '@/contract/notifications'
 import { getHealth } from '@/contract/system'
 import * as navigation from '@/lib/navigation'
-import { refusal, server, userWith } from '@/lib/testing'
+import { refusal, server, TOKENS, userWith } from '@/lib/testing'
 
 // Compiled up front: from a cold cache that takes longer than a screen is waited for.
 import './lazyScreens'
@@ -33,9 +33,8 @@ it('takes a newcomer through sign-in and onboarding to the link that opened the 
 
   let user = userWith({ id: 'new-1', role: null })
   server.on(getHealth, { status: 'ok', demo: false })
-  server.on(requestCode, {})
   server.on(getMe, () => user)
-  server.on(listMyInvitations, { items: [] })
+  server.on(listMyInvitations, { items: [], nextCursor: null })
   server.on(listNotifications, { items: [], nextCursor: null })
   server.on(completeOnboarding, ({ role, name }) => (user = { ...user, role, name }))
   server.on(verifyCode, refusal(429, 'Too many', undefined, { retryAfterSeconds: 600 }))
@@ -49,7 +48,7 @@ it('takes a newcomer through sign-in and onboarding to the link that opened the 
   await screen.findByText(/Too many tries. Try again in (10:00|9:\d\d)/)
   expect(server.callsTo(requestCode)).toEqual([{ identifier: '+919876543210' }])
 
-  server.on(verifyCode, { user, accessToken: 'access-1', refreshToken: 'refresh-1' })
+  server.on(verifyCode, { user, ...TOKENS })
   await press('button', 'Change')
   await press('button', 'Send code')
   await type('Code', '123 456')

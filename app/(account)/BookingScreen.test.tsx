@@ -36,10 +36,11 @@ it('cancels after asking, and follows the refund', async () => {
       payments: [paymentWith({ refundReason: 'cancelled', ...refund })]
     })
   await open(bookingWith())
-  server.on(
-    cancelBooking,
-    () => (server.on(getBooking, cancelled({ refundStatus: 'requested' })), {})
-  )
+  server.on(cancelBooking, () => {
+    const booking = cancelled({ refundStatus: 'requested' })
+    server.on(getBooking, booking)
+    return booking
+  })
   await press('Cancel booking')
   await screen.findByText(/You get all of ₹45,000 back/)
   await press('Yes, cancel')

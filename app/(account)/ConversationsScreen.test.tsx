@@ -17,7 +17,7 @@ test('a row says what needs attention: unread, then a draft, a queued message or
     conversationWith({ id: 'mine', lastMessage: lastMessage('tenant-1') })
   ]
   server.on(listConversations, { items, nextCursor: null })
-  server.on(listMessages, { items: [] })
+  server.on(listMessages, { items: [], nextCursor: null })
   await renderScreen(<ConversationsScreen />)
   await row(/You, See you then/)
   await waitFor(() => expect(server.callsTo(listMessages)).toMatchObject([{ id: 'theirs' }]))

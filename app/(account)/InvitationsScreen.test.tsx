@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { acceptInvitation, listMyInvitations } from '@/contract/invitations'
-import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
+import { openedLinks, refusal, renderScreen, server, userWith } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
 
 import InvitationsScreen from './InvitationsScreen'
@@ -34,9 +34,12 @@ test('says what stands in the way, and leaves only Decline', async () => {
 })
 
 test('opens a resident’s booking once they accept', async () => {
-  server.on(acceptInvitation, { role: 'tenant', bookingId: 'booking-1' })
+  server.on(acceptInvitation, { ...userWith('tenant'), bookingId: 'booking-1' })
   const dates = { startDate: '2024-06-15', endDate: '2027-06-14' }
-  await openWith({ kind: 'resident', stay: { propertyTitle: 'Sunrise PG', room: '204', ...dates } })
+  await openWith({
+    kind: 'resident',
+    stay: { propertyId: 'pg-1', propertyTitle: 'Sunrise PG', room: '204', ...dates }
+  })
   expect(await screen.findByText('Sunrise PG · Room 204')).toBeOnTheScreen()
 
   await press('Accept')

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { openConversation } from '@/contract/chat'
 import { getProperty } from '@/contract/properties'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { conversationWith } from '@/lib/testing/chat'
 import { listingWith } from '@/lib/testing/listings'
 
 import ListingScreen from './ListingScreen'
@@ -15,7 +16,7 @@ async function open(answer, as = 'tenant') {
 }
 
 test('a tenant can schedule a visit, book and chat, until the connection drops', async () => {
-  server.on(openConversation, { id: 'chat-1' })
+  server.on(openConversation, conversationWith())
   await open(listingWith())
   for (const name of ['Schedule visit', 'Book now', 'Chat with owner']) {
     await userEvent.press(await button(name))
@@ -32,7 +33,12 @@ test('a tenant can schedule a visit, book and chat, until the connection drops',
 })
 
 test('an unavailable listing can be read and asked about, but not visited or booked', async () => {
-  await open(listingWith({ status: 'unavailable', availability: { state: 'unavailable' } }))
+  await open(
+    listingWith({
+      status: 'unavailable',
+      availability: { state: 'unavailable', from: null, bedsLeft: null }
+    })
+  )
   expect(await button('Book now')).toBeDisabled()
   expect(await button('Schedule visit')).toBeDisabled()
   expect(await button('Chat with owner')).toBeEnabled()

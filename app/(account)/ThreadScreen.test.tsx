@@ -27,7 +27,7 @@ import {
   signInAs,
   willPick
 } from '@/lib/testing'
-import { serveThread } from '@/lib/testing/chat'
+import { readMark, serveThread } from '@/lib/testing/chat'
 import { socket } from '@/lib/testing/socket'
 
 import ThreadScreen from './ThreadScreen'
@@ -73,7 +73,7 @@ test('a message written offline shows "sending", then "sent", then "read"', asyn
   expect(bodies(thread)).toEqual(['Is it still free?'])
 
   other.readUpTo = 1
-  await server.push(chatEvents.read, { conversationId: 'chat-1' })
+  await server.push(chatEvents.read, readMark('owner-1', 1))
   await screen.findByText('read')
 
   await press('Open listing Sunny 2 BHK')
@@ -261,7 +261,7 @@ test('messages that fail to load offer Retry, and never look like an empty threa
   await openThread()
   await screen.findByText('This did not load')
 
-  server.on(listMessages, { items: [message] })
+  server.on(listMessages, { items: [message], nextCursor: null })
   await press('Retry')
   await screen.findByText('Hello')
 })

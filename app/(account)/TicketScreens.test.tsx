@@ -126,6 +126,8 @@ describe('a ticket’s sheets', () => {
     tenantName,
     room: null,
     description: 'Dry',
+    rating: null,
+    followUpId: null,
     waitingOn: null
   })
 
@@ -268,6 +270,7 @@ describe('the inbox', () => {
       id: 'staff-1',
       name: 'Sunil Staff',
       trades: ['plumbing'],
+      isOwner: false,
       fits: true,
       openCount: 2
     }

@@ -8,6 +8,8 @@ import TicketScreen from './TicketScreen'
 
 const noted = (note) => ({
   ...{ id: note, ticketId: 'ticket-7', kind: 'note', note, details: {} },
+  ...{ actorId: null, actorName: null, assigneeId: null, assigneeName: null },
+  ...{ private: false, privateNote: false },
   ...{ fromStatus: 'submitted', toStatus: 'submitted', at: new Date().toISOString() }
 })
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }))

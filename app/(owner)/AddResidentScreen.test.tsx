@@ -5,11 +5,12 @@ import { listOwnProperties } from '@/contract/properties'
 import { inviteResident } from '@/contract/residents'
 import { renderScreen, server } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
+import { listingWith } from '@/lib/testing/listings'
 
 import AddResidentScreen from './AddResidentScreen'
 
-const pg = { id: '5b0f6d2e-3f0b-4c57-9d3a-0c1e2f3a4b5c', title: 'Sunrise PG', status: 'available' }
-const draft = { id: 'draft', title: 'Half-written flat', status: 'draft' }
+const pg = listingWith({ id: '5b0f6d2e-3f0b-4c57-9d3a-0c1e2f3a4b5c', title: 'Sunrise PG' })
+const draft = listingWith({ id: 'draft', title: 'Half-written flat', status: 'draft' })
 
 test('asks for a listing when the owner has only drafts', async () => {
   server.on(listOwnProperties, pageWith(draft))

@@ -19,11 +19,17 @@ jest.mock('@/components/map/ResultsMap', () => ({
 }))
 
 const button = (name) => screen.findByRole('button', { name })
+const found = (items, correctedTo = null) => ({
+  items,
+  nextCursor: null,
+  correctedTo,
+  byAddress: false
+})
 const lastSearch = () => server.callsTo(searchProperties).at(-1)
 
 beforeEach(async () => {
-  server.on(searchProperties, { items: [listingWith()], nextCursor: null, correctedTo: null })
-  server.on(listPlaces, { items: [] })
+  server.on(searchProperties, found([listingWith()]))
+  server.on(listPlaces, { items: [], nextCursor: null })
   await renderScreen(<ExploreScreen />)
 })
 
@@ -82,14 +88,14 @@ test('a card goes when its detail is over the budget', async () => {
 
 test('coming back from another app reads the list again', async () => {
   await button(/^Sunny 2 BHK/)
-  server.on(searchProperties, { items: [listingWith({ title: 'Repainted' })], nextCursor: null })
+  server.on(searchProperties, found([listingWith({ title: 'Repainted' })]))
   const [, onChange] = AppState.addEventListener.mock.lastCall
   await act(async () => onChange('active'))
   expect(await button(/^Repainted/)).toBeOnTheScreen()
 })
 
 test('an empty search points at its place, unless a filter may be the cause', async () => {
-  server.on(searchProperties, { items: [], nextCursor: null, correctedTo: 'Powai, Mumbai' })
+  server.on(searchProperties, found([], 'Powai, Mumbai'))
   fireEvent.changeText(screen.getByRole('searchbox'), 'PG in Powai')
   await screen.findByText(/Nothing is listed in “Powai, Mumbai”/)
   await userEvent.press(screen.getByRole('checkbox', { name: 'PG' }))

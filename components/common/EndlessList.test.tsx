@@ -6,6 +6,7 @@ import { bookingsApi, useBookingsInfiniteQuery } from '@/lib/api/bookings'
 import { openCopies } from '@/lib/offline/copies'
 import { store } from '@/lib/store'
 import { renderScreen, server, setNetwork } from '@/lib/testing'
+import { bookingWith } from '@/lib/testing/bookings'
 import { pageWith } from '@/lib/testing/tickets'
 
 import { EndlessList } from './EndlessList'
@@ -38,12 +39,12 @@ async function restart() {
 }
 
 it('opens as the last run left it, until its answer comes', async () => {
-  await open(pageWith({ id: 'old' }), 'old')
+  await open(pageWith(bookingWith({ id: 'old' })), 'old')
   let answer
   server.on(listBookings, () => new Promise((resolve) => (answer = resolve)))
   await restart()
   await screen.findByText('old')
-  await act(async () => answer(pageWith({ id: 'new' })))
+  await act(async () => answer(pageWith(bookingWith({ id: 'new' }))))
   await screen.findByText('new')
 })
 
@@ -60,7 +61,7 @@ it('says offline that it is empty, when nothing has changed since', async () => 
 it('does not say so once it has changed, nor after a restart', async () => {
   await open(pageWith(), 'No bookings')
   server.on(listBookings, lost)
-  server.on(cancelBooking, {})
+  server.on(cancelBooking, bookingWith({ status: 'cancelled' }))
   await dispatch(bookingsApi.endpoints.cancelBooking.initiate({ id: 'one' }))
   await screen.findByText('No connection')
   await restart()
@@ -79,7 +80,8 @@ it('does not say so while a slow answer is awaited', async () => {
 
 it('shows offline that it goes on beyond the rows that are kept', async () => {
   await open(
-    ({ cursor }) => (cursor ? lost() : { items: [{ id: 'first' }], nextCursor: 'more' }),
+    ({ cursor }) =>
+      cursor ? lost() : { items: [bookingWith({ id: 'first' })], nextCursor: 'more' },
     'first'
   )
   await setNetwork(false)

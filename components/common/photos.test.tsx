@@ -14,7 +14,7 @@ import {
   preparingChanged,
   resumeInterruptedPick
 } from '@/lib/photos/photoDraft'
-import { openedLinks, refusal, renderScreen, server, willPick } from '@/lib/testing'
+import { openedLinks, photoWith, refusal, renderScreen, server, willPick } from '@/lib/testing'
 import { askPerson } from '@/lib/testing/permissions'
 import { takePicture } from '@/lib/testing/sensors'
 
@@ -98,7 +98,7 @@ it('keeps a photo whose upload failed, and shows the progress of its Retry', asy
   server.on(uploadPhoto, () => new Promise((resolve) => (finish = resolve)))
   await press('Retry photo 1')
   await screen.findByLabelText('Uploading photo 1')
-  await act(async () => finish({ id: '1', url: '/media/1' }))
+  await act(async () => finish(photoWith('1')))
   await allUploaded()
   expect(screen.queryByLabelText(/Uploading|Retry/)).toBeNull()
 })

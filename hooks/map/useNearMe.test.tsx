@@ -8,7 +8,17 @@ import { findFix } from '@/lib/testing/sensors'
 import { useNearMe } from './useNearMe'
 
 const point = { lat: 18.561234, lng: 73.786789 }
-const place = { label: 'Baner, Pune' }
+const place = {
+  kind: 'area',
+  name: 'Baner',
+  city: 'Pune',
+  state: 'Maharashtra',
+  postalCode: '411045',
+  label: 'Baner, Pune',
+  lat: 18.56,
+  lng: 73.78,
+  distanceKm: 0.7
+}
 const rendered = jest.fn()
 const nearMe = () => rendered.mock.lastCall[0]
 const locate = () => act(() => nearMe().locate())

@@ -1,3 +1,5 @@
+import times from 'lodash/times'
+
 import { getBooking, listBookings } from '@/contract/bookings'
 import { listConversations, listMessages } from '@/contract/chat'
 import { MINUTE, SECOND } from '@/contract/time'
@@ -9,8 +11,10 @@ import { ticketReads } from '@/lib/api/tickets'
 import { forgetThreads } from '@/lib/chat/threads'
 import { store } from '@/lib/store'
 import { refusal, server, signInAs } from '@/lib/testing'
-import { conversationWith } from '@/lib/testing/chat'
-import { pageWith } from '@/lib/testing/tickets'
+import { bookingWith } from '@/lib/testing/bookings'
+import { conversationWith, messageWith } from '@/lib/testing/chat'
+import { pageWith, ticketWith } from '@/lib/testing/tickets'
+import { visitWith } from '@/lib/testing/visits'
 
 import { setOnline } from './connectivity'
 import { readCopy } from './copies'
@@ -26,8 +30,8 @@ const READS = {
   listConversations,
   listMessages
 }
-const rows = (kind, count, fields) =>
-  Array.from({ length: count }, (_, index) => ({ id: `${kind}-${index}`, ...fields }))
+const rows = (kind, count, rowWith, fields?) =>
+  Array.from({ length: count }, (_, index) => rowWith({ id: `${kind}-${index}`, ...fields }))
 const hear = (change) => store.dispatch(api.util.invalidateTags(tagsChanged(change)))
 
 let data, stop
@@ -50,20 +54,22 @@ async function startAs(role) {
 
 beforeEach(() => {
   data = {
-    bookings: rows('booking', 20),
-    visits: rows('visit', 20, { status: 'pending' }),
-    tickets: rows('ticket', 19, { status: 'submitted' }),
-    chats: rows('chat', 20).map(({ id }) => conversationWith({ id, lastMessage: { position: 1 } }))
+    bookings: rows('booking', 20, bookingWith),
+    visits: rows('visit', 20, visitWith, { status: 'pending' }),
+    tickets: rows('ticket', 19, ticketWith),
+    chats: rows('chat', 20, conversationWith, {
+      lastMessage: { senderId: 'owner-1', position: 1, preview: 'Hello' }
+    })
   }
   const find = (all, id) => all.find((each) => each.id === id) ?? refusal(404)
-  const signed = (ticket) => ({ ...ticket, cover: { thumbUrl: `${Date.now()}` } })
+  const signed = (ticket) => ({ ...ticket, cover: { id: 'photo-1', thumbUrl: `${Date.now()}` } })
   server.on(listBookings, () => pageWith(...data.bookings))
   server.on(listVisits, () => pageWith(...data.visits))
   server.on(getVisit, ({ id }) => find(data.visits, id))
   server.on(listTickets, () => pageWith(...data.tickets.map(signed)))
   server.on(getTicket, ({ id }) => find(data.tickets, id))
   server.on(listConversations, () => pageWith(...data.chats))
-  server.on(listMessages, () => pageWith({ position: 1, senderId: 'owner-1', body: 'Hello' }))
+  server.on(listMessages, () => pageWith(messageWith({ body: 'Hello' })))
 })
 
 describe('the keeper', () => {
@@ -75,7 +81,7 @@ describe('the keeper', () => {
   })
 
   it('reads each current record once, and then nothing while nothing changes', async () => {
-    data.tickets.push({ id: 'done', status: 'completed' })
+    data.tickets.push(ticketWith({ id: 'done', status: 'completed' }))
     expect(await startAs('tenant')).toEqual({
       listBookings: 2,
       listConversations: 1,
@@ -90,12 +96,12 @@ describe('the keeper', () => {
     setOnline(false)
     const opened = store.dispatch(bookingsApi.endpoints.booking.initiate({ id: 'booking-7' }))
     await jest.advanceTimersByTimeAsync(SECOND)
-    expect((await opened).data).toEqual({ id: 'booking-7' })
+    expect((await opened).data).toEqual(data.bookings[7])
   })
 
   it('answers a burst of changes with one list and the record that changed', async () => {
     await startAs('owner')
-    const notes = () => rows('note', 30).forEach(() => hear({ topic: 'ticket', id: 'ticket-3' }))
+    const notes = () => times(30, () => hear({ topic: 'ticket', id: 'ticket-3' }))
     expect(await callsIn(10 * SECOND, notes)).toEqual({ listTickets: 1, getTicket: 1 })
 
     data.visits[4].status = 'confirmed'
@@ -127,7 +133,7 @@ describe('the keeper', () => {
     await startAs('owner')
     const { id } = data.tickets.shift()
     data.chats[0].closed = true
-    server.on(listMessages, pageWith({ position: 1, senderId: 'owner-1', body: '' }))
+    server.on(listMessages, pageWith(messageWith({ body: '' })))
     await callsIn(10 * SECOND, () => store.dispatch(everythingChanged()))
     expect(readCopy(getTicket, { id })).toBeUndefined()
     expect(readCopy(listMessages, { id: 'chat-0' })).toMatchObject([{ body: '' }])
@@ -136,7 +142,7 @@ describe('the keeper', () => {
   it('asks a failing server again each minute, and not for every record', async () => {
     server.on(getTicket, refusal(500))
     expect(await startAs('staff')).toEqual({ listTickets: 1, getTicket: 1 })
-    server.on(getTicket, ({ id }) => ({ id }))
+    server.on(getTicket, ({ id }) => ticketWith({ id }))
     expect(await callsIn(MINUTE)).toEqual({ getTicket: 19 })
   })
 })

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native'
 
 import { getBooking } from '@/contract/bookings'
+import { endOfStay } from '@/contract/bookings/stays'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 
@@ -40,6 +41,7 @@ export const quoting =
     const deposit = 3_000_000
     return {
       startDate,
+      endDate: endOfStay(startDate, unit, Number(quantity)),
       unit,
       quantity: Number(quantity),
       rent,

@@ -5,7 +5,7 @@ import * as ImagePicker from 'expo-image-picker'
 import { Provider } from 'react-redux'
 
 import { ToastHost } from '@/components/common/ToastHost'
-import { getMe, signOut, verifyCode } from '@/contract/accounts'
+import { getMe, requestCode, signOut, verifyCode } from '@/contract/accounts'
 import { uploadPhoto } from '@/contract/media'
 import { countUnreadNotifications, registerDevice } from '@/contract/notifications'
 import { getOutcome } from '@/contract/system'
@@ -14,6 +14,7 @@ import { recheckConnection, setOnline } from '@/lib/offline/connectivity'
 import { endSession, signIn } from '@/lib/session/lifecycle'
 import { store } from '@/lib/store'
 
+import { breaches } from './contract'
 import { takePicture } from './sensors'
 import { fakeFetch, server, unanswered } from './server'
 import { socket } from './socket'
@@ -34,15 +35,27 @@ export function userWith(who) {
     email: null,
     unprovenPhone: null,
     ownerId: role === 'staff' ? 'owner-1' : null,
+    manages: [],
     notificationSettings: { visits: true, tickets: true, bookings: true, chat: true },
     createdAt: '2026-03-01T06:30:00.000Z',
     ...fields
   }
 }
 
+export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1', deviceKey: 'device-1' }
+
+export const photoWith = (id) => ({
+  id,
+  url: `/media/${id}`,
+  thumbUrl: `/media/${id}/thumb`,
+  width: 800,
+  height: 600,
+  order: 0
+})
+
 export async function signInAs(who = 'tenant') {
   const user = userWith(who)
-  server.on(verifyCode, { user, accessToken: 'access-1', refreshToken: 'refresh-1' })
+  server.on(verifyCode, { user, ...TOKENS })
   server.on(getMe, user)
   await signIn(user.phone, '000000')
   socket.connect()
@@ -84,15 +97,14 @@ export const openedLinks = () => links
 
 function answerRoutineCalls() {
   let uploads = 0
+  server.on(requestCode, ({ identifier }) => ({ identifier, expiresInSeconds: 300 }))
   server.on(registerDevice, { ok: true })
   server.on(getOutcome, { state: 'none' })
   server.on(signOut, { ok: true })
   server.on(countUnreadNotifications, { count: 0 })
-  server.on(uploadPhoto, () => {
-    const id = `00000000-0000-4000-8000-${String(++uploads).padStart(12, '0')}`
-    const url = `/media/${id}`
-    return { id, url, thumbUrl: `${url}/thumb`, width: 800, height: 600, order: 0 }
-  })
+  server.on(uploadPhoto, () =>
+    photoWith(`00000000-0000-4000-8000-${String(++uploads).padStart(12, '0')}`)
+  )
 }
 
 File.prototype.upload = async (url, { headers }) => {
@@ -119,5 +131,8 @@ afterEach(async () => {
   server.reset()
   // A frame that is still due when the file ends would fail the run.
   await new Promise(requestAnimationFrame)
-  expect({ unanswered: unanswered.splice(0) }).toEqual({ unanswered: [] })
+  expect({ unanswered: unanswered.splice(0), breaches: breaches.splice(0) }).toEqual({
+    unanswered: [],
+    breaches: []
+  })
 })

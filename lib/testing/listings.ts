@@ -28,3 +28,12 @@ export const listingWith = (fields = {}) => ({
   availability: { state: 'now', from: '2027-01-06', bedsLeft: null },
   ...fields
 })
+
+export const visitSettingsWith = (fields = {}) => ({
+  title: 'Sunny 2 BHK',
+  hours: { from: '09:00', to: '20:00' },
+  autoConfirm: false,
+  meetingInstructions: null,
+  collisions: [],
+  ...fields
+})

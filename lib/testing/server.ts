@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native'
 
+import { checkAnswer } from './contract'
 import { acknowledgers, socket } from './socket'
 
 class Refusal {
@@ -40,10 +41,9 @@ export async function fakeFetch(address, { method, headers, body }) {
   const { answer } = route
   const result = await (typeof answer === 'function' ? answer(args, headers) : answer)
   const refused = result instanceof Refusal
-  const text =
-    route.endpoint.produces && !refused
-      ? result
-      : JSON.stringify(refused ? { error: result.error } : result)
+  const reply = refused ? { error: result.error } : result
+  checkAnswer(route.endpoint, reply, refused)
+  const text = route.endpoint.produces && !refused ? reply : JSON.stringify(reply)
   return { status: refused ? result.status : 200, text: async () => text }
 }
 

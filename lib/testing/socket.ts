@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events'
 
+import { checkAcknowledgement, checkPush } from './contract'
+
 /** The server's answer to each event that the app may send. */
 export const acknowledgers = new Map()
 
@@ -11,7 +13,10 @@ export const socket = {
   active: false,
   on: (event, listener) => (events.on(event, listener), socket),
   off: (event, listener) => (events.off(event, listener), socket),
-  hear: (event, payload?) => events.emit(event, payload),
+  hear(event, payload) {
+    checkPush(event, payload)
+    events.emit(event, payload)
+  },
   connect() {
     if (socket.connected) return
     socket.connected = socket.active = true
@@ -25,6 +30,8 @@ export const socket = {
   timeout: () => socket,
   async emitWithAck(event, payload) {
     if (!acknowledgers.has(event)) throw new Error('operation has timed out')
-    return acknowledgers.get(event)(payload)
+    const answer = await acknowledgers.get(event)(payload)
+    checkAcknowledgement(event, answer)
+    return answer
   }
 }

@@ -6,8 +6,9 @@ import { createProperty, updateProperty } from '@/contract/properties'
 import { getVisitSettings } from '@/contract/visits'
 import { setAsideKey } from '@/lib/forms/edits'
 import { saveDraft } from '@/lib/offline/drafts'
-import { refusal, renderScreen, server, signInAs, willPick } from '@/lib/testing'
-import { listingWith } from '@/lib/testing/listings'
+import { photoWith, refusal, renderScreen, server, signInAs, willPick } from '@/lib/testing'
+import { listingWith, visitSettingsWith } from '@/lib/testing/listings'
+import { at, farAppointment } from '@/lib/testing/visits'
 
 import { Editor } from './Editor'
 
@@ -30,7 +31,9 @@ function fill(values) {
 }
 
 beforeEach(() => {
-  server.on(geocodeAddress, { match: { lat: 18.56, lng: 73.78, precision: 'area' } })
+  server.on(geocodeAddress, {
+    match: { lat: 18.56, lng: 73.78, precision: 'area', label: 'Baner, Pune', warning: null }
+  })
   server.on(createProperty, listingWith())
 })
 
@@ -55,7 +58,7 @@ test('a failed upload loses nothing, and the draft is there on coming back', asy
   await screen.findByRole('button', { name: 'Retry photo 1' })
   first.unmount()
 
-  server.on(uploadPhoto, { id: 'front', url: '/media/front' })
+  server.on(uploadPhoto, photoWith('front'))
   await open()
   await press('Next')
   await press('Save listing')
@@ -98,7 +101,10 @@ test('an edit keeps the owner’s pin, and shows a refusal beside its field', as
 
 test('visiting hours must run forwards, and narrowing them warns of visits left outside', async () => {
   server.on(updateProperty, listingWith())
-  server.on(getVisitSettings, { collisions: [{ id: 'visit-1' }] })
+  server.on(
+    getVisitSettings,
+    visitSettingsWith({ collisions: [{ ...farAppointment(at('19:00')), cause: 'outside_hours' }] })
+  )
   await open(listingWith())
   await press('Next')
   await press(/^Visits from/)
@@ -207,7 +213,7 @@ test('a photo that is removed stays removed', async () => {
 })
 
 test('a draft’s new photo goes beside those saved since, and brings back none deleted since', async () => {
-  server.on(uploadPhoto, { id: 'mine', url: '/media/mine' })
+  server.on(uploadPhoto, photoWith('mine'))
   const first = await open(listingWith({ photos: photos('kept', 'deleted') }))
   await press('Next')
   willPick('library', 'front.jpg')
