@@ -14,8 +14,9 @@ export default defineConfig({
   globalSetup: './server/testing/global-setup.ts',
   fullyParallel: true,
   workers: process.env.CI ? 2 : 1,
-  // On a busy machine, headless Chromium now and then stops drawing frames.
+  // A second try only tells a flaky test from a broken one. Either fails the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -148,7 +148,7 @@ test('Send waits for every picked photo, so that none joins the next message', a
   willPick('camera', 'three.jpg')
   await press('Take photo')
   await screen.findByLabelText('Remove photo 1')
-  expect(screen.getAllByLabelText(/Preparing photo/)).toHaveLength(2)
+  await waitFor(() => expect(screen.getAllByLabelText(/Preparing photo/)).toHaveLength(2))
   await write('This tap')
   expect(thread.messages).toEqual([])
 

@@ -32,6 +32,8 @@ export const listingWith = (fields = {}) => ({
 export const visitSettingsWith = (fields = {}) => ({
   title: 'Sunny 2 BHK',
   hours: { from: '09:00', to: '20:00' },
+  hostId: 'owner-1',
+  hosts: [{ id: 'owner-1', name: 'Omkar Owner' }],
   autoConfirm: false,
   meetingInstructions: null,
   collisions: [],
