@@ -4,6 +4,7 @@ import { endpoint, type Received } from './endpoint'
 import { id, idParams, optionalText } from './fields'
 import { photo, photoReference } from './media'
 import { pageOf, pageQuery } from './paging'
+import { propertyTypes } from './properties/records'
 
 export const MAX_MESSAGE_LENGTH = 2000
 export const MAX_MESSAGES_A_MINUTE = 120
@@ -97,6 +98,7 @@ export const conversation = z.object({
   /** Null while the listing is a draft, and once it is deleted. */
   listing: z
     .object({
+      type: z.enum(propertyTypes),
       place: z.string(),
       rentMonthly: z.number(),
       cover: photo.pick({ id: true, url: true, thumbUrl: true }).nullable()

@@ -6,11 +6,7 @@ import { ticketCategory } from './ticket-categories'
 
 export const TREND_MONTHS = 6
 
-export function shiftMonth(from: string, months: number): string {
-  const first = new Date(`${from}-01`)
-  first.setUTCMonth(first.getUTCMonth() + months)
-  return first.toISOString().slice(0, 7)
-}
+export { shiftMonth } from './time'
 
 const spending = z.object({ jobs: z.number(), parts: z.number(), labour: z.number() })
 export type Spending = Received<typeof spending>

@@ -47,6 +47,10 @@ export function addMonths(day: string, months: number): string {
   return dayText(lastOfMonth, Math.min(+day.slice(8), lastOfMonth.getUTCDate()))
 }
 
+/** Months as YYYY-MM. */
+export const shiftMonth = (month: string, months: number): string =>
+  addMonths(`${month}-01`, months).slice(0, 7)
+
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY
 

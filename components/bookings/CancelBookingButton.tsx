@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import type { Booking } from '@/contract/bookings'
 import { chargeOf } from '@/contract/bookings/payments'
-import { canTenant, isRefundableByRazorpay, REFUND_MONTHS } from '@/contract/bookings/rules'
+import { can, isRefundableByRazorpay, REFUND_MONTHS } from '@/contract/bookings/rules'
 import { formatRupees } from '@/contract/money'
 import { dayOf } from '@/contract/time'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
@@ -28,7 +28,7 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactEle
   const [cancel] = useCancelBookingMutation()
   return (
     <>
-      {canTenant('cancel', booking, booking.readAt) && (
+      {can('cancel', booking, booking.readAt) && (
         <Button needsNetwork variant="dangerLink" label="Cancel booking" onPress={dialog.open} />
       )}
       <ConfirmDialog

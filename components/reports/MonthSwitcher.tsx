@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
-import { shiftMonth } from '@/contract/reports'
+import { shiftMonth } from '@/contract/time'
 
 import { monthName } from './months'
 

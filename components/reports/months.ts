@@ -1,5 +1,5 @@
-import { shiftMonth, TREND_MONTHS } from '@/contract/reports'
-import { formatDay } from '@/contract/time'
+import { TREND_MONTHS } from '@/contract/reports'
+import { formatDay, shiftMonth } from '@/contract/time'
 
 export const monthName = (month: string, pattern = 'MMMM YYYY'): string =>
   formatDay(`${month}-01`, pattern)

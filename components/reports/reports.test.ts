@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { shiftMonth, TREND_MONTHS } from '@/contract/reports'
+import { TREND_MONTHS } from '@/contract/reports'
+import { shiftMonth } from '@/contract/time'
 
 import { formatWait } from './formatWait'
 import { chartEndFor } from './months'

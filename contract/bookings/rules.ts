@@ -48,17 +48,55 @@ export function statusAt(booking: BookingState, now: Instant): BookingStatus {
   return status
 }
 
-const tenantMay = {
-  pay: isHeld,
-  cancel: (booking: BookingState, now: Instant): boolean =>
-    isHeld(booking, now) || statusAt(booking, now) === 'confirmed'
+export type BookingAction = 'pay' | 'cancel' | 'release'
+
+interface Refusal {
+  code: string
+  message: string
 }
 
-export const canTenant = (
-  action: keyof typeof tenantMay,
+const HOLD_ENDED = {
+  code: 'hold_expired',
+  message: 'The hold on these dates has ended. Book them again.'
+}
+
+/** For a booking that is not held. While it is, every action is allowed. */
+const whyNotUnlessHeld: Record<
+  BookingAction,
+  (status: BookingStatus, source: BookingState['source']) => Refusal | null
+> = {
+  pay(status) {
+    if (status === 'cancelled') return { code: 'cancelled', message: 'This booking was cancelled' }
+    if (status === 'failed') return HOLD_ENDED
+    return { code: 'already_paid', message: 'There is nothing left to pay for this booking' }
+  },
+  cancel(status, source) {
+    const refuse = (message: string): Refusal => ({ code: 'cannot_cancel', message })
+    if (source === 'resident') return refuse('Ask the owner to end your stay')
+    if (status === 'cancelled') return refuse('This booking is already cancelled')
+    if (status === 'failed') {
+      return refuse('This booking was never paid, and its dates are already free')
+    }
+    return status === 'confirmed'
+      ? null
+      : refuse('A booking can be cancelled only before it starts')
+  },
+  release: (status) =>
+    status === 'failed' || status === 'cancelled'
+      ? HOLD_ENDED
+      : { code: 'not_a_hold', message: 'This booking is confirmed, so it cannot be released.' }
+}
+
+/** Why the action is refused now, or null. The tenant pays and cancels, and the owner releases. */
+export const whyNot = (
+  action: BookingAction,
   booking: BookingState,
   now: Instant
-): boolean => booking.source === 'app' && tenantMay[action](booking, now)
+): Refusal | null =>
+  isHeld(booking, now) ? null : whyNotUnlessHeld[action](statusAt(booking, now), booking.source)
+
+export const can = (action: BookingAction, booking: BookingState, now: Instant): boolean =>
+  !whyNot(action, booking, now)
 
 /** Razorpay usually cannot refund a payment that is older than this. */
 export const REFUND_MONTHS = 6

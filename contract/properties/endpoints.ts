@@ -37,7 +37,7 @@ export const mapProperties = endpoint({
 export const getProperty = endpoint({
   method: 'GET',
   path: '/properties/:id',
-  summary: 'Read a listing. A draft opens only for its owner',
+  summary: 'Read a listing. A draft opens for its owner, its managers and those who booked it',
   access: 'signed-in',
   params: idParams,
   response: property
@@ -46,8 +46,8 @@ export const getProperty = endpoint({
 export const listOwnProperties = endpoint({
   method: 'GET',
   path: '/me/properties',
-  summary: 'List your own listings, drafts included, newest first',
-  access: ['owner'],
+  summary: 'List the listings that you own or manage, drafts included, newest first',
+  access: ['manageTickets', 'manageVisits'],
   query: pageQuery,
   response: pageOf(propertySummary)
 })

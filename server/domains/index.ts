@@ -11,6 +11,7 @@ import { places } from './places'
 import { properties } from './properties'
 import { reports } from './reports'
 import { residents } from './residents'
+import { search } from './search'
 import { staff } from './staff'
 import { system } from './system'
 import { tickets } from './tickets'
@@ -31,6 +32,7 @@ export const domains: Domain[] = [
   bookings,
   payments,
   properties,
+  search,
   places,
   media,
   notifications,

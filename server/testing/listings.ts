@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk'
 
 import { properties } from '../db/schema/properties'
-import { withSearchKeys } from '../domains/properties/keys'
+import { withSearchKeys } from '../domains/properties'
 
 const valuesOf = (server, owner, fields) =>
   withSearchKeys({

@@ -5,7 +5,7 @@ import { instant, paise } from './columns'
 /** A trigger on `properties` writes these: one for each place that a published listing is in. */
 export const searchEntries = pgTable('search_entries', {
   /** A hash of the place and the listing's type. */
-  shelf: bigint({ mode: 'bigint' }).notNull(),
+  searchBucket: bigint({ mode: 'bigint' }).notNull(),
   /** The listing's. */
   id: uuid().notNull(),
   createdAt: instant().notNull(),

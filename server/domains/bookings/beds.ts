@@ -3,11 +3,10 @@ import { and, eq, inArray, not, sql } from 'drizzle-orm'
 import { bedsOf, freeBed, packIntoBeds, type Stay } from '@/contract/bookings/stays'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { bookingStatusAt, isLiveBooking } from '../../db/conditions/bookings'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
-import { properties, type PropertyRow } from '../../db/schema/properties'
-import { conflict, found, type ApiError } from '../../errors'
-import { bookingStatusAt, isLiveBooking, momentAt } from './conditions'
+import type { PropertyRow } from '../../db/schema/properties'
+import { conflict, type ApiError } from '../../errors'
 
 export type LiveStay = Pick<
   BookingRow,
@@ -17,34 +16,17 @@ export type LiveStay = Pick<
 export const datesUnavailable = (): ApiError =>
   conflict('dates_unavailable', 'These dates are unavailable')
 
-const propertyForUpdate = builtOnce((db) =>
-  db
-    .select()
-    .from(properties)
-    .where(eq(properties.id, sql.placeholder('id')))
-    .for('no key update')
-    .prepare('lock_property_beds')
-)
-
-/** Every change to a property's bookings and payments takes this lock first, so they take turns. */
-export const lockBeds = async (tx: Context, propertyId: string): Promise<PropertyRow> =>
-  found(await propertyForUpdate(tx.db).execute({ id: propertyId }))
-
-const staysWithBeds = builtOnce((db) => {
-  const { id, tenantId, bed, startDate, endDate, holdExpiresAt } = bookings
-  const isLive = sql<boolean>`${isLiveBooking()}`
-  return db
-    .select({ id, tenantId, bed, startDate, endDate, holdExpiresAt, isLive })
-    .from(bookings)
-    .where(and(eq(bookings.propertyId, sql.placeholder('propertyId')), bookings.holdsBed))
-    .prepare('stays_with_beds')
-})
-
-const storedStays = (
+function storedStays(
   ctx: Context,
   propertyId: string
-): Promise<(LiveStay & { isLive: boolean })[]> =>
-  staysWithBeds(ctx.db).execute({ propertyId, ...momentAt(ctx.clock.now()) })
+): Promise<(LiveStay & { isLive: boolean })[]> {
+  const { id, tenantId, bed, startDate, endDate, holdExpiresAt } = bookings
+  const isLive = sql<boolean>`${isLiveBooking(ctx.clock.now())}`
+  return ctx.db
+    .select({ id, tenantId, bed, startDate, endDate, holdExpiresAt, isLive })
+    .from(bookings)
+    .where(and(eq(bookings.propertyId, propertyId), bookings.holdsBed))
+}
 
 export const liveStays = async (ctx: Context, propertyId: string): Promise<LiveStay[]> =>
   (await storedStays(ctx, propertyId)).filter(({ isLive }) => isLive)
@@ -70,9 +52,6 @@ export async function findBed(
   if (bed && live.length < stored.length) await vacateBeds(tx, property.id)
   return bed
 }
-
-export const hasLiveBookings = async (ctx: Context, propertyId: string): Promise<boolean> =>
-  (await liveStays(ctx, propertyId)).length > 0
 
 /**
  * Renumbers the live bookings into the first `beds` beds, or answers false when they cannot fit.

@@ -1,8 +1,10 @@
+import { eq } from 'drizzle-orm'
+
 import { isHeld } from '@/contract/bookings/rules'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { insertRow, updateRow } from '../../db/rows'
+import { onlyRow } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 
 type Parties = Pick<BookingRow, 'id' | 'tenantId' | 'ownerId'>
@@ -31,7 +33,12 @@ export async function addBookingRow(
   tx: Context,
   values: Omit<typeof bookings.$inferInsert, 'createdAt'>
 ): Promise<BookingRow> {
-  const added = await insertRow(tx.db, bookings, { ...values, createdAt: tx.clock.now() })
+  const added = onlyRow(
+    await tx.db
+      .insert(bookings)
+      .values({ ...values, createdAt: tx.clock.now() })
+      .returning()
+  )
   announceBeds(tx, added)
   return added
 }
@@ -41,7 +48,9 @@ export async function changeBooking(
   id: string,
   change: Partial<BookingRow>
 ): Promise<BookingRow> {
-  const changed = await updateRow(tx.db, bookings, id, change)
+  const changed = onlyRow(
+    await tx.db.update(bookings).set(change).where(eq(bookings.id, id)).returning()
+  )
   if ('holdsBed' in change) announceBeds(tx, changed)
   else announceBooking(tx, changed)
   return changed

@@ -1,34 +1,31 @@
-import { and, eq, gt, sql } from 'drizzle-orm'
+import { and, eq, gt } from 'drizzle-orm'
 
 import { holdRefusal, nextHoldAt, type PastHold } from '@/contract/bookings/holds'
 import { after, DAY, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { ApiError } from '../../errors'
 
 type Holder = Pick<BookingRow, 'propertyId' | 'tenantId'>
 
-const holdsSince = builtOnce((db) => {
+export async function nextHoldOf(ctx: Context, holder: Holder): Promise<Date | null> {
+  const now = ctx.clock.now()
   const { propertyId, tenantId, createdAt, heldUntil, releasedAt } = bookings
-  return db
+  const holds = await ctx.db
     .select({ createdAt, heldUntil, releasedAt })
     .from(bookings)
     .where(
       and(
-        eq(propertyId, sql.placeholder('propertyId')),
-        eq(tenantId, sql.placeholder('tenantId')),
-        gt(heldUntil, sql`${sql.placeholder('since')}`)
+        eq(propertyId, holder.propertyId),
+        eq(tenantId, holder.tenantId),
+        gt(heldUntil, after(now, -DAY))
       )
     )
-    .prepare('holds_at_property')
-})
-
-export async function nextHoldOf(ctx: Context, holder: Holder): Promise<Date | null> {
-  const now = ctx.clock.now()
-  const since = after(now, -DAY).toISOString()
-  return nextHoldAt((await holdsSince(ctx.db).execute({ ...holder, since })) as PastHold[], now)
+  return nextHoldAt(
+    holds.filter((hold): hold is PastHold => hold.heldUntil !== null),
+    now
+  )
 }
 
 /** The property must be locked. */

@@ -65,7 +65,7 @@ describe('a request', () => {
     [{ quantity: 25 }, { quantity: 'Book from 1 to 24 months' }],
     [{ quantity: 1.5 }, { quantity: 'Give the length as a whole number' }],
     [{ unit: 'night', quantity: 31 }, { quantity: 'Book from 1 to 30 nights' }],
-    [{ unit: 'night' }, { unit: 'This listing is let by the month' }]
+    [{ unit: 'night' }, { unit: 'This home can be booked only by the month' }]
   ])('with %j is refused beside its field', async (stay, fields) => {
     const { listing, tenant } = await scene()
     const { status, body } = await tryHold(tenant, listing, stay)

@@ -4,3 +4,9 @@ import { hook } from '../../hooks'
 
 /** A paid booking or a resident has taken a place. Its handlers may lock no person. */
 export const stayBooked = hook<{ property: PropertyRow; booking: BookingRow }>('stay booked')
+
+/** A tenant asks to hold dates, with the listing locked. A handler refuses by throwing. */
+export const beforeHold = hook<Pick<BookingRow, 'propertyId' | 'tenantId'>>('before hold')
+
+/** Its tenant has cancelled a confirmed booking, which is locked. */
+export const paidBookingCancelled = hook<BookingRow>('paid booking cancelled')

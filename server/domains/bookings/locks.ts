@@ -1,74 +1,46 @@
-import { eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
-import { properties, type PropertyRow } from '../../db/schema/properties'
+import type { PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
+import { lockListing } from '../properties'
+
+type Connection = Pick<Context, 'db'>
 
 export interface LockedBooking {
   booking: BookingRow
   property: PropertyRow
 }
 
-/** The values that a booking must have, such as its tenant's id. Any other is "Not found". */
-type Access = Partial<Pick<BookingRow, 'tenantId' | 'ownerId' | 'source'>>
-
-const id = sql.placeholder('id')
-const selectBooking = (db: Db) => db.select().from(bookings).where(eq(bookings.id, id))
-
-const bookingById = builtOnce((db) => selectBooking(db).prepare('booking_by_id'))
-const bookingForUpdate = builtOnce((db) =>
-  selectBooking(db).for('no key update').prepare('lock_booking')
-)
-
-const propertyForUpdate = builtOnce((db) =>
+const selectBooking = ({ db }: Connection, id: string, access?: SQL) =>
   db
     .select()
-    .from(properties)
-    .where(
-      inArray(
-        properties.id,
-        db.select({ id: bookings.propertyId }).from(bookings).where(eq(bookings.id, id))
-      )
-    )
-    .for('no key update')
-    .prepare('lock_property_of_booking')
-)
+    .from(bookings)
+    .where(and(eq(bookings.id, id), access))
 
-function allowed(rows: BookingRow[], access: Access): BookingRow {
-  const names = Object.keys(access) as (keyof Access)[]
-  return found(rows.filter((row) => names.every((name) => row[name] === access[name])))
-}
+/** One that fails `access` is "Not found". */
+export const findBooking = async (ctx: Connection, id: string, access?: SQL): Promise<BookingRow> =>
+  found(await selectBooking(ctx, id, access))
 
-export const findBooking = async (ctx: Context, id: string, access: Access): Promise<BookingRow> =>
-  allowed(await bookingById(ctx.db).execute({ id }), access)
-
-/** Takes the property's lock, and then the booking's own, which keeps the calendar job off it. */
+/** Takes the listing's lock, and then the booking's own, which keeps the status job off it. */
 export async function lockBooking(
-  tx: Pick<Context, 'db'>,
+  tx: Connection,
   id: string,
-  access: Access = {}
+  access?: SQL
 ): Promise<LockedBooking> {
-  const [property, booking] = await Promise.all([
-    propertyForUpdate(tx.db).execute({ id }),
-    bookingForUpdate(tx.db).execute({ id })
-  ])
-  return { property: found(property), booking: allowed(booking, access) }
+  const { propertyId } = await findBooking(tx, id, access)
+  const property = await lockListing(tx, propertyId)
+  return { property, booking: found(await selectBooking(tx, id).for('no key update')) }
 }
 
-const accountForUpdate = builtOnce((db) =>
-  db
+/** False when the account was deleted, or took another role, while the request waited. */
+export async function lockTenant(tx: Context, id: string): Promise<boolean> {
+  const [account] = await tx.db
     .select({ role: users.role, deletedAt: users.deletedAt })
     .from(users)
     .where(eq(users.id, id))
     .for('no key update')
-    .prepare('lock_tenant')
-)
-
-/** False when the account was deleted, or took another role, while the request waited. */
-export async function lockTenant(tx: Context, id: string): Promise<boolean> {
-  const [account] = await accountForUpdate(tx.db).execute({ id })
   return account?.role === 'tenant' && !account.deletedAt
 }

@@ -3,20 +3,20 @@ import { and, count, eq, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { Occupancy } from '@/contract/bookings/income'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
+import { isActiveBooking } from '../../db/conditions/bookings'
+import { onlyRow } from '../../db/database'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
-import { isActiveBooking, momentAt } from './conditions'
 
 const total = (of: SQL, where: SQL): SQL<number> =>
   sql`coalesce(sum(${of}) filter (where ${where}), 0)`.mapWith(Number)
 
-const occupancy = builtOnce((db) => {
-  const ownerId = sql.placeholder('ownerId')
+/** A draft counts only while someone lives in it. */
+export async function occupancyOf({ db, clock }: Context, ownerId: string): Promise<Occupancy> {
   const residents = db
     .select({ propertyId: bookings.propertyId, people: count().as('people') })
     .from(bookings)
-    .where(and(eq(bookings.ownerId, ownerId), isActiveBooking()))
+    .where(and(eq(bookings.ownerId, ownerId), isActiveBooking(clock.now())))
     .groupBy(bookings.propertyId)
     .as('residents')
   const share = (capacity: SQL, where: SQL) => ({
@@ -24,7 +24,7 @@ const occupancy = builtOnce((db) => {
     total: total(capacity, where)
   })
 
-  return db
+  const rows = await db
     .select({
       beds: share(sql`${properties.bedrooms}`, sql`${properties.type} = 'pg'`),
       homes: share(sql`1`, sql`${properties.type} <> 'pg'`)
@@ -38,9 +38,5 @@ const occupancy = builtOnce((db) => {
         or(ne(properties.status, 'draft'), sql`${residents.people} > 0`)
       )
     )
-    .prepare('occupancy')
-})
-
-/** A draft counts only while someone lives in it. */
-export const occupancyOf = async (ctx: Context, ownerId: string): Promise<Occupancy> =>
-  onlyRow(await occupancy(ctx.db).execute({ ownerId, ...momentAt(ctx.clock.now()) }))
+  return onlyRow(rows)
+}

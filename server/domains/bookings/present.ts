@@ -1,88 +1,60 @@
-import { isNotNull, sql } from 'drizzle-orm'
-import { alias } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
-import { booking as bookingSchema, type BookedProperty } from '@/contract/bookings'
-import { BANK_ANSWERS_WITHIN, payment, type Payment } from '@/contract/bookings/payments'
+import type { BookedProperty, booking as bookingSchema } from '@/contract/bookings'
+import { BANK_ANSWERS_WITHIN, type payment } from '@/contract/bookings/payments'
 import { isHeld, statusAt } from '@/contract/bookings/rules'
-import type { Json } from '@/contract/endpoint'
 import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { columnsNamed, dateOrNull, jsonListOf, jsonOf } from '../../db/json'
-import { users } from '../../db/schema/accounts'
-import { bookings, payments } from '../../db/schema/bookings'
-import { properties } from '../../db/schema/properties'
+import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
+import type { PropertyRow } from '../../db/schema/properties'
 import { publicUrls } from '../media'
 
 export type BookingAnswer = z.input<typeof bookingSchema>
 
-type PropertyColumns = Omit<BookedProperty, 'cover'> & { coverPhotoId: string | null }
-
-export type StoredBooking = Json<Omit<BookingAnswer, 'property' | 'readAt' | 'paymentStatus'>> & {
-  property: PropertyColumns
+export interface StoredBooking extends Pick<BookingAnswer, 'tenant' | 'owner'> {
+  booking: BookingRow
+  property: Pick<PropertyRow, 'id' | 'type' | 'coverPhotoId'>
+  /** Oldest first. */
+  payments: PaymentRow[]
 }
 
-export const owners = alias(users, 'owners')
-const { shape } = bookingSchema
-
-export const storedBooking = jsonOf<StoredBooking>({
-  ...columnsNamed(bookings, Object.keys(shape)),
-  property: jsonOf({
-    ...columnsNamed(properties, ['id', 'type', 'coverPhotoId']),
-    title: bookings.propertyTitle,
-    address: bookings.propertyAddress,
-    area: bookings.propertyArea,
-    city: bookings.propertyCity
-  }),
-  tenant: jsonOf(columnsNamed(users, Object.keys(shape.tenant.shape))),
-  owner: jsonOf(columnsNamed(owners, Object.keys(shape.owner.shape))),
-  payments: jsonListOf(
-    {
-      ...columnsNamed(payments, Object.keys(payment.shape)),
-      awaitsBank: isNotNull(payments.awaitedPaymentId)
-    },
-    sql`from ${payments} where ${payments.bookingId} = ${bookings.id} order by ${payments.sequence}`
-  )
-})
-
-export const presentProperty = (ctx: Context, property: PropertyColumns): BookedProperty => ({
+export const presentProperty = (
+  ctx: Context,
+  property: Omit<BookedProperty, 'cover'> & Pick<PropertyRow, 'coverPhotoId'>
+): BookedProperty => ({
   ...property,
   cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
 })
 
-function paymentStatusOf({ status, awaitsBank }: Payment, held: boolean): Payment['status'] {
-  if (awaitsBank) return 'created'
+function presentPayment(row: PaymentRow, booking: BookingRow, now: Date): z.input<typeof payment> {
+  const awaitsBank = !!row.awaitedPaymentId && now < after(booking.createdAt, BANK_ANSWERS_WITHIN)
+  if (awaitsBank) return { ...row, awaitsBank, status: 'created' }
   // An order cannot be withdrawn, so one left open when the hold ended simply reads as failed.
-  return status === 'created' && !held ? 'failed' : status
+  const isLeftOpen = row.status === 'created' && !isHeld(booking, now)
+  return { ...row, awaitsBank, status: isLeftOpen ? 'failed' : row.status }
 }
 
-const presentPayment = (stored: Payment, held: boolean): z.input<typeof payment> => ({
-  ...stored,
-  status: paymentStatusOf(stored, held),
-  paidAt: dateOrNull(stored.paidAt),
-  refundedAt: dateOrNull(stored.refundedAt)
-})
-
 export function presentBooking(ctx: Context, stored: StoredBooking): BookingAnswer {
+  const { booking, property, tenant, owner } = stored
   const now = ctx.clock.now()
-  const status = statusAt(stored, now)
-  const held = isHeld(stored, now)
-  const isRecent = now < after(stored.createdAt, BANK_ANSWERS_WITHIN)
-  const attempts = stored.payments.map((each) =>
-    presentPayment({ ...each, awaitsBank: each.awaitsBank && isRecent }, held)
-  )
-  const { owner } = stored
+  const status = statusAt(booking, now)
+  const payments = stored.payments.map((each) => presentPayment(each, booking, now))
   return {
-    ...stored,
+    ...booking,
     status,
-    holdExpiresAt: held ? dateOrNull(stored.holdExpiresAt) : null,
-    releasedAt: dateOrNull(stored.releasedAt),
-    createdAt: new Date(stored.createdAt),
+    holdExpiresAt: isHeld(booking, now) ? booking.holdExpiresAt : null,
     readAt: now,
-    property: presentProperty(ctx, stored.property),
+    property: presentProperty(ctx, {
+      ...property,
+      title: booking.propertyTitle,
+      address: booking.propertyAddress,
+      area: booking.propertyArea,
+      city: booking.propertyCity
+    }),
+    tenant,
     owner: status === 'confirmed' || status === 'active' ? owner : { ...owner, phone: null },
-    paymentStatus: (attempts.find(({ isIncome }) => isIncome) ?? attempts.at(-1))?.status ?? null,
-    payments: attempts
+    paymentStatus: (payments.find(({ isIncome }) => isIncome) ?? payments.at(-1))?.status ?? null,
+    payments
   }
 }

@@ -1,4 +1,5 @@
-import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
 import type { BookingsQuery } from '@/contract/bookings'
@@ -8,85 +9,88 @@ import type { Page } from '@/contract/paging'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtForShape, type Db } from '../../db/database'
+import { bookingStatusAt, isActiveBooking, isLiveBooking } from '../../db/conditions/bookings'
 import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
-import { bookings } from '../../db/schema/bookings'
+import { bookings, payments } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
-import { found, notFound } from '../../errors'
-import { bookingStatusAt, isActiveBooking, isLiveBooking, momentAt } from './conditions'
-import { owners, presentBooking, storedBooking, type BookingAnswer } from './present'
+import { found } from '../../errors'
+import { presentBooking, type BookingAnswer, type StoredBooking } from './present'
 
-const { placeholder } = sql
+const owners = alias(users, 'owners')
 
-const selectBookings = (db: Db) =>
-  db
-    .select({ stored: storedBooking })
+/** The access filter. A booking holds amounts, so no manager or other staff may see it. */
+export function bookingsOf({ id, role }: Actor): SQL {
+  if (role === 'tenant') return eq(bookings.tenantId, id)
+  return role === 'owner' ? eq(bookings.ownerId, id) : sql`false`
+}
+
+/** In one statement, so that a booking and its payments are read as they were at one moment. */
+async function readBookings(
+  ctx: Context,
+  matching: SQL | undefined,
+  order: SQL[] = []
+): Promise<BookingAnswer[]> {
+  const rows = await ctx.db
+    .select({
+      booking: bookings,
+      property: { id: properties.id, type: properties.type, coverPhotoId: properties.coverPhotoId },
+      tenant: { id: users.id, name: users.name, phone: users.phone, email: users.email },
+      owner: { id: owners.id, name: owners.name, phone: owners.phone },
+      payment: payments
+    })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, bookings.propertyId))
     .innerJoin(users, eq(users.id, bookings.tenantId))
     .innerJoin(owners, eq(owners.id, bookings.ownerId))
+    .leftJoin(payments, eq(payments.bookingId, bookings.id))
+    .where(matching)
+    .orderBy(...order, payments.sequence)
 
-const partyColumn = { tenant: bookings.tenantId, owner: bookings.ownerId }
-type Party = Actor<keyof typeof partyColumn>
-
-const bookingOf = (db: Db, role: Party['role']) =>
-  builtForShape(db, `booking of ${role}`, (name) =>
-    selectBookings(db)
-      .where(and(eq(bookings.id, placeholder('id')), eq(partyColumn[role], placeholder('userId'))))
-      .prepare(name)
-  )
-
-export async function readBooking(ctx: Context, actor: Actor, id: string): Promise<BookingAnswer> {
-  if (actor.role !== 'tenant' && actor.role !== 'owner') throw notFound()
-  const { stored } = found(await bookingOf(ctx.db, actor.role).execute({ id, userId: actor.id }))
-  return presentBooking(ctx, stored)
+  const byId = new Map<string, StoredBooking>()
+  for (const { payment, ...row } of rows) {
+    const stored = byId.get(row.booking.id) ?? { ...row, payments: [] }
+    if (payment) stored.payments.push(payment)
+    byId.set(row.booking.id, stored)
+  }
+  return [...byId.values()].map((stored) => presentBooking(ctx, stored))
 }
 
-const inPeriod: Record<BookingPeriod, SQL | undefined> = {
-  upcoming: and(isLiveBooking(), not(isActiveBooking())),
-  active: isActiveBooking(),
-  past: not(isLiveBooking())
-}
+export const readBooking = async (ctx: Context, actor: Actor, id: string): Promise<BookingAnswer> =>
+  found(await readBookings(ctx, and(eq(bookings.id, id), bookingsOf(actor))))
 
-/** Upcoming stays come soonest first, and all others latest first. */
-function listQuery(db: Db, role: Party['role'], given: BookingsQuery) {
-  const { period, status, propertyId, cursor } = given
-  const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
-  const seen = sql`(${placeholder('seenDay')}::date, ${placeholder('seenId')}::uuid)`
-  const shape = ['bookings', role, period, !status, !propertyId, !cursor].join()
-  return builtForShape(db, shape, (name) =>
-    selectBookings(db)
-      .where(
-        and(
-          eq(partyColumn[role], placeholder('userId')),
-          period && inPeriod[period],
-          status && eq(bookingStatusAt(), placeholder('status')),
-          propertyId ? eq(bookings.propertyId, placeholder('propertyId')) : undefined,
-          cursor ? sql`(${bookings.startDate}, ${bookings.id}) ${beyond} ${seen}` : undefined
-        )
-      )
-      .orderBy(direction(bookings.startDate), direction(bookings.id))
-      .limit(placeholder('limit'))
-      .prepare(name)
-  )
+const isInPeriod: Record<BookingPeriod, (now: Date) => SQL | undefined> = {
+  upcoming: (now) => and(isLiveBooking(now), not(isActiveBooking(now))),
+  active: isActiveBooking,
+  past: (now) => not(isLiveBooking(now))
 }
 
 const cursorKey = z.tuple([day, cursorId])
 
+/** Upcoming stays come soonest first, and all others latest first. */
 export async function pageOfBookings(
   ctx: Context,
-  actor: Party,
-  query: BookingsQuery
+  actor: Actor,
+  { period, status, propertyId, cursor, limit }: BookingsQuery
 ): Promise<Page<BookingAnswer>> {
-  const { status, propertyId, cursor, limit } = query
-  const [seenDay, seenId] = readCursor(cursorKey, cursor) ?? []
-  const rows = await listQuery(ctx.db, actor.role, query).execute({
-    ...momentAt(ctx.clock.now()),
-    ...{ status, propertyId, seenDay, seenId },
-    userId: actor.id,
-    limit: limit + 1
-  })
-  const page = toPage(rows, limit, ({ stored }) => [stored.startDate, stored.id])
-  return { ...page, items: page.items.map(({ stored }) => presentBooking(ctx, stored)) }
+  const now = ctx.clock.now()
+  const seen = readCursor(cursorKey, cursor)
+  const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
+  const order = [direction(bookings.startDate), direction(bookings.id)]
+  const pageIds = ctx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        bookingsOf(actor),
+        period && isInPeriod[period](now),
+        status && eq(bookingStatusAt(now), status),
+        propertyId ? eq(bookings.propertyId, propertyId) : undefined,
+        seen && sql`(${bookings.startDate}, ${bookings.id}) ${beyond} (${seen[0]}, ${seen[1]})`
+      )
+    )
+    .orderBy(...order)
+    .limit(limit + 1)
+  const items = await readBookings(ctx, inArray(bookings.id, pageIds), order)
+  return toPage(items, limit, ({ startDate, id }) => [startDate, id])
 }

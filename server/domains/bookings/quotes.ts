@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { BookingRequest, getBookingOptions, Quote, StayRequest } from '@/contract/bookings'
@@ -16,49 +16,36 @@ import { formatRupees } from '@/contract/money'
 import { dayOf } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
-import { ONE_ROW } from '../../db/json'
+import { hasBookingBy } from '../../db/conditions/bookings'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { conflict, found, invalid, notFound } from '../../errors'
 import { liveStays } from './beds'
-import { readerHasBookingAt } from './conditions'
 import { nextHoldOf } from './hold-limits'
 import { presentProperty } from './present'
 
 export const takesBookings = ({ status, archivedAt }: PropertyRow): boolean =>
   status === 'available' && !archivedAt
 
-const readersBooking = builtOnce((db) =>
-  db
-    .select({ one: sql`1` })
-    .from(ONE_ROW)
-    .where(readerHasBookingAt(sql.placeholder('id')))
-    .prepare('reader_has_booking')
-)
-
 export async function requireBookable(
   ctx: Context,
-  readerId: string,
+  tenantId: string,
   property: PropertyRow
 ): Promise<PropertyRow> {
   if (takesBookings(property)) return property
   const { id, status, archivedAt } = property
   if (archivedAt) throw notFound()
   // A draft is known only to those who have a booking there.
-  if (status === 'draft') found(await readersBooking(ctx.db).execute({ id, readerId }))
-  throw conflict('listing_unavailable', 'This listing is unavailable, and takes no bookings now')
+  const isKnown =
+    status !== 'draft' ||
+    (await ctx.db.$count(properties, and(eq(properties.id, id), hasBookingBy(tenantId))))
+  if (!isKnown) throw notFound()
+  throw conflict('listing_unavailable', 'This listing is unavailable, and is not taking bookings')
 }
 
-const listingById = builtOnce((db) =>
-  db
-    .select()
-    .from(properties)
-    .where(eq(properties.id, sql.placeholder('id')))
-    .prepare('listing_to_book')
-)
-
-const bookableListing = async (ctx: Context, readerId: string, id: string): Promise<PropertyRow> =>
-  requireBookable(ctx, readerId, found(await listingById(ctx.db).execute({ id })))
+async function bookableListing(ctx: Context, tenantId: string, id: string): Promise<PropertyRow> {
+  const property = found(await ctx.db.select().from(properties).where(eq(properties.id, id)))
+  return requireBookable(ctx, tenantId, property)
+}
 
 export function priceStay(
   ctx: Context,
@@ -70,7 +57,8 @@ export function priceStay(
   if (startDate > lastStartDate(today)) {
     throw invalid('startDate', `Pick a day within the next ${MAX_MONTHS_AHEAD} months`)
   }
-  if (!unitsOf(property).includes(unit)) throw invalid('unit', 'This listing is let by the month')
+  if (!unitsOf(property).includes(unit))
+    throw invalid('unit', 'This home can be booked only by the month')
   return {
     ...stayOf(startDate, unit, quantity),
     unit,
@@ -120,10 +108,8 @@ export async function bookingOptions(
 ): Promise<z.input<typeof getBookingOptions.response>> {
   const property = await bookableListing(ctx, tenantId, propertyId)
   const today = dayOf(ctx.clock.now())
-  const [live, nextHoldAt] = await Promise.all([
-    liveStays(ctx, propertyId),
-    nextHoldOf(ctx, { propertyId, tenantId })
-  ])
+  const live = await liveStays(ctx, propertyId)
+  const nextHoldAt = await nextHoldOf(ctx, { propertyId, tenantId })
   const own = live.filter((stay) => stay.tenantId === tenantId)
   // A new request releases the tenant's own hold, so to them those dates are free.
   const taken = live.filter((stay) => !(stay.holdExpiresAt && stay.tenantId === tenantId))

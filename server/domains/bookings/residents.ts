@@ -1,12 +1,15 @@
+import { and, eq } from 'drizzle-orm'
+
 import { statusAt, statusByCalendar } from '@/contract/bookings/rules'
 import type { Stay } from '@/contract/bookings/stays'
 import { addDays, dayOf, daysBetween } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import type { BookingRow } from '../../db/schema/bookings'
+import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { conflict, invalid, notFound } from '../../errors'
 import { runHooks } from '../../hooks'
-import { datesUnavailable, findBed, lockBeds } from './beds'
+import { lockListing } from '../properties'
+import { datesUnavailable, findBed } from './beds'
 import { addBookingRow, BED_RELEASED, changeBooking } from './changes'
 import { stayBooked } from './hooks'
 import { lockBooking, lockTenant } from './locks'
@@ -33,7 +36,7 @@ export function bookResident(
     if (endDate < startDate || status === 'completed') {
       throw invalid('endDate', 'The stay must end after it starts, and not before today')
     }
-    const property = await lockBeds(tx, propertyId)
+    const property = await lockListing(tx, propertyId)
     if (property.archivedAt || !(await lockTenant(tx, tenantId))) throw notFound()
     const bed = await findBed(tx, property, stay)
     if (!bed) throw datesUnavailable()
@@ -68,7 +71,8 @@ export function endResidentStay(
   { bookingId, ownerId, lastDay }: { bookingId: string; ownerId: string; lastDay?: string }
 ): Promise<BookingRow> {
   return inTransaction(ctx, async (tx) => {
-    const { booking } = await lockBooking(tx, bookingId, { ownerId, source: 'resident' })
+    const isTheirResident = and(eq(bookings.ownerId, ownerId), eq(bookings.source, 'resident'))
+    const { booking } = await lockBooking(tx, bookingId, isTheirResident)
     const today = dayOf(tx.clock.now())
     if (!['confirmed', 'active'].includes(statusAt(booking, tx.clock.now()))) {
       throw conflict('stay_ended', 'This stay has already ended')

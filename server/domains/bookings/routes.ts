@@ -4,20 +4,20 @@ import {
   getBooking,
   getBookingOptions,
   getQuote,
-  listBookings,
-  releaseBookingHold
+  listBookings
 } from '@/contract/bookings'
 import { getOccupancy } from '@/contract/bookings/income'
 
 import { on } from '../../hooks'
 import { route, type Domain } from '../../http/route'
 import { accountErased } from '../people'
-import { followCalendar } from './calendar'
+import { beforeListingDelete, beforeListingEdit } from '../properties'
+import { storeDueStatuses } from './calendar'
 import { eraseBookings } from './erase'
+import { requireBookingsFit, requireNoLiveBookings } from './listing-guards'
 import { occupancyOf } from './occupancy'
 import { pageOfBookings, readBooking } from './queries'
 import { bookingOptions, quote } from './quotes'
-import { releaseHold } from './release'
 import { cancel, holdDates } from './service'
 
 export const bookings: Domain = {
@@ -34,17 +34,16 @@ export const bookings: Domain = {
     route(getBooking, (ctx, { actor, params }) => readBooking(ctx, actor, params.id)),
 
     route(cancelBooking, async (ctx, { actor, params }) => {
-      await cancel(ctx, actor.id, params.id)
-      return readBooking(ctx, actor, params.id)
-    }),
-
-    route(releaseBookingHold, async (ctx, { actor, params }) => {
-      await releaseHold(ctx, actor.id, params.id)
+      await cancel(ctx, actor, params.id)
       return readBooking(ctx, actor, params.id)
     }),
 
     route(getOccupancy, (ctx, { actor }) => occupancyOf(ctx, actor.id))
   ],
-  jobs: [followCalendar],
-  hooks: [on(accountErased, eraseBookings)]
+  jobs: [storeDueStatuses],
+  hooks: [
+    on(accountErased, eraseBookings),
+    on(beforeListingEdit, requireBookingsFit),
+    on(beforeListingDelete, requireNoLiveBookings)
+  ]
 }

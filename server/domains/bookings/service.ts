@@ -1,40 +1,37 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import type { BookingRequest } from '@/contract/bookings'
-import { canTenant, HOLD, isHeld, MAX_LIVE_HOLDS, statusAt } from '@/contract/bookings/rules'
+import { HOLD, isHeld, MAX_LIVE_HOLDS, whyNot, type BookingAction } from '@/contract/bookings/rules'
 import { overlap, type Stay } from '@/contract/bookings/stays'
 import { after } from '@/contract/time'
 
+import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
-import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { conflict, forbidden } from '../../errors'
-import { requireNoneAwaited, unpaidOrdersFor } from '../payments/awaited'
-import { refundBooking } from '../payments/refunds'
-import { datesUnavailable, findBed, liveStays, lockBeds } from './beds'
-import { addBookingRow, BED_RELEASED, changeBooking, holdEnded } from './changes'
+import { runHooks } from '../../hooks'
+import { lockListing } from '../properties'
+import { datesUnavailable, findBed, liveStays } from './beds'
+import { addBookingRow, announceBooking, BED_RELEASED, changeBooking, holdEnded } from './changes'
 import { requireHoldTimeLeft } from './hold-limits'
+import { beforeHold, paidBookingCancelled } from './hooks'
 import { lockBooking, lockTenant } from './locks'
-import { noticeCancelled } from './notices'
+import { notifyOfBooking } from './notices'
+import { bookingsOf } from './queries'
 import { priceStay, requireAsShown, requireBookable } from './quotes'
 
-// Asking for holds in SQL would let the planner walk everyone's, by the calendar job's index.
-const bedsOfTenant = builtOnce((db) =>
-  db
-    .select({
-      id: bookings.id,
-      propertyId: bookings.propertyId,
-      holdExpiresAt: bookings.holdExpiresAt,
-      heldUntil: bookings.heldUntil
-    })
-    .from(bookings)
-    .where(and(eq(bookings.tenantId, sql.placeholder('tenantId')), bookings.holdsBed))
-    .prepare('beds_of_tenant')
-)
+export function assertAllowed(ctx: Context, action: BookingAction, booking: BookingRow): void {
+  const refusal = whyNot(action, booking, ctx.clock.now())
+  if (refusal) throw conflict(refusal.code, refusal.message)
+}
 
 /** Releases the tenant's hold on this property, and refuses when they hold too many others. */
 async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string): Promise<void> {
-  const beds = await bedsOfTenant(tx.db).execute({ tenantId })
+  // Asking for holds in SQL would let the planner read everyone's, by the status job's index.
+  const beds = await tx.db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.tenantId, tenantId), bookings.holdsBed))
   const now = tx.clock.now()
   const holds = beds.filter((each) => isHeld(each, now))
   const here = holds.find((hold) => hold.propertyId === propertyId)
@@ -63,10 +60,10 @@ export function holdDates(
 ): Promise<BookingRow> {
   return inTransaction(ctx, async (tx) => {
     const { propertyId, allowSecondBed } = request
-    const property = await requireBookable(tx, tenantId, await lockBeds(tx, propertyId))
+    const property = await requireBookable(tx, tenantId, await lockListing(tx, propertyId))
     const stay = { ...priceStay(tx, property, request), propertyId, tenantId }
     if (!(await lockTenant(tx, tenantId))) throw forbidden()
-    requireNoneAwaited(await unpaidOrdersFor(tx, stay))
+    await runHooks(tx, beforeHold, { propertyId, tenantId })
     await requireHoldTimeLeft(tx, { propertyId, tenantId })
     await makeRoomForHold(tx, tenantId, propertyId)
     const bed = await findBed(tx, property, stay)
@@ -89,28 +86,41 @@ export function holdDates(
   })
 }
 
-function whyNotCancellable(booking: BookingRow, now: Date): string {
-  if (booking.source === 'resident') return 'Ask the owner to end your stay'
-  const status = statusAt(booking, now)
-  if (status === 'cancelled') return 'This booking is already cancelled'
-  if (status === 'failed') return 'This booking was never paid, and its dates are already free'
-  return 'A booking can be cancelled only before it starts'
-}
-
-export function cancel(ctx: Context, tenantId: string, id: string): Promise<void> {
+export function cancel(ctx: Context, actor: Actor<'tenant'>, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { booking } = await lockBooking(tx, id, { tenantId })
-    const now = tx.clock.now()
-    if (!canTenant('cancel', booking, now)) {
-      throw conflict('cannot_cancel', whyNotCancellable(booking, now))
-    }
+    const { booking } = await lockBooking(tx, id, bookingsOf(actor))
+    assertAllowed(tx, 'cancel', booking)
     await changeBooking(tx, id, {
       status: 'cancelled',
       ...BED_RELEASED,
-      ...holdEnded(booking, now)
+      ...holdEnded(booking, tx.clock.now())
     })
     if (booking.status !== 'confirmed') return
-    await refundBooking(tx, id)
-    await noticeCancelled(tx, booking)
+    await runHooks(tx, paidBookingCancelled, booking)
+    await notifyOfBooking(tx, booking, booking.ownerId, {
+      kind: 'booking.cancelled',
+      values: booking
+    })
   })
+}
+
+/** Ends a locked, unpaid hold early, as if its time had run out. */
+export async function releaseHold(tx: Context, booking: BookingRow): Promise<void> {
+  const now = tx.clock.now()
+  const released = { status: 'failed', ...BED_RELEASED, releasedAt: now } as const
+  await changeBooking(tx, booking.id, { ...released, ...holdEnded(booking, now) })
+  await notifyOfBooking(tx, booking, booking.tenantId, {
+    kind: 'booking.released',
+    values: booking
+  })
+}
+
+/** A held booking is pending while a payment is under way. Failed, it keeps its dates for Retry. */
+export async function setUnpaidStatus(
+  tx: Context,
+  booking: BookingRow,
+  isPaying: boolean
+): Promise<void> {
+  if (!isHeld(booking, tx.clock.now())) return announceBooking(tx, booking)
+  await changeBooking(tx, booking.id, { status: isPaying ? 'pending_payment' : 'failed' })
 }

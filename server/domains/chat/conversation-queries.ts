@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, ne, sql, sum } from 'drizzle-orm'
+import { and, desc, eq, gt, isNotNull, ne, sql, sum } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
@@ -6,7 +6,7 @@ import { previewOf, type conversation } from '@/contract/chat'
 import type { Page, PageQuery } from '@/contract/paging'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow, type Db } from '../../db/database'
+import { onlyRow, type Db } from '../../db/database'
 import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { conversationMembers as members, conversations, messages } from '../../db/schema/chat'
@@ -16,9 +16,7 @@ import { publicUrls } from '../media'
 
 export type ConversationView = z.input<typeof conversation>
 
-const { placeholder } = sql
 const theirs = alias(members, 'theirs')
-const isMine = eq(members.userId, placeholder('userId'))
 
 const selectConversations = (db: Db) =>
   db
@@ -30,6 +28,7 @@ const selectConversations = (db: Db) =>
       last: { senderId: messages.senderId, body: messages.body, photoId: messages.photoId },
       property: {
         title: properties.title,
+        type: properties.type,
         place: sql<string>`concat_ws(', ', ${properties.area}, ${properties.city})`,
         rentMonthly: properties.rentMonthly,
         coverPhotoId: properties.coverPhotoId,
@@ -54,17 +53,11 @@ const selectConversations = (db: Db) =>
 
 type Row = Awaited<ReturnType<typeof selectConversations>>[number]
 
-// Field by field, because spreading the rows is several times slower, which shows in a full page.
 const present = (
   ctx: Context,
   { row, unreadCount, other, last, property }: Row
 ): ConversationView => ({
-  id: row.id,
-  propertyId: row.propertyId,
-  tenantId: row.tenantId,
-  ownerId: row.ownerId,
-  lastMessageAt: row.lastMessageAt,
-  closed: row.closed,
+  ...row,
   unreadCount,
   other,
   lastMessage: last && {
@@ -74,38 +67,18 @@ const present = (
   },
   propertyTitle: property.title,
   listing: property.isListed
-    ? {
-        place: property.place,
-        rentMonthly: property.rentMonthly,
-        cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null
-      }
+    ? { ...property, cover: property.coverPhotoId ? publicUrls(ctx, property.coverPhotoId) : null }
     : null
 })
 
-const byId = builtOnce((db) =>
-  selectConversations(db)
-    .where(and(isMine, eq(members.conversationId, placeholder('id'))))
-    .prepare('conversation_by_id')
-)
-
-export const conversationOf = async (
+export async function conversationOf(
   ctx: Context,
   userId: string,
   id: string
-): Promise<ConversationView> => present(ctx, found(await byId(ctx.db).execute({ userId, id })))
-
-const latest = builtOnce((db) =>
-  selectConversations(db)
-    .where(
-      and(
-        isMine,
-        sql`(${members.listedAt}, ${members.conversationId}) < (${placeholder('at')}, ${placeholder('id')})`
-      )
-    )
-    .orderBy(desc(members.listedAt), desc(members.conversationId))
-    .limit(placeholder('limit'))
-    .prepare('latest_conversations')
-)
+): Promise<ConversationView> {
+  const isMine = and(eq(members.userId, userId), eq(members.conversationId, id))
+  return present(ctx, found(await selectConversations(ctx.db).where(isMine)))
+}
 
 const listKey = z.tuple([cursorInstant, cursorId])
 
@@ -114,20 +87,25 @@ export async function pageOfConversations(
   userId: string,
   { cursor, limit }: PageQuery
 ): Promise<Page<ConversationView>> {
-  const [at, id] = readCursor(listKey, cursor) ?? ['infinity', userId]
-  const rows = await latest(ctx.db).execute({ userId, at, id, limit: limit + 1 })
+  const seen = readCursor(listKey, cursor)
+  const rows = await selectConversations(ctx.db)
+    .where(
+      and(
+        eq(members.userId, userId),
+        isNotNull(members.listedAt),
+        seen && sql`(${members.listedAt}, ${members.conversationId}) < (${seen[0]}, ${seen[1]})`
+      )
+    )
+    .orderBy(desc(members.listedAt), desc(members.conversationId))
+    .limit(limit + 1)
   const page = toPage(rows, limit, ({ listedAt, row }) => [listedAt, row.id])
   return { ...page, items: page.items.map((row) => present(ctx, row)) }
 }
 
-const unread = builtOnce((db) =>
-  db
-    .select({ count: sql`coalesce(${sum(members.unreadCount)}, 0)`.mapWith(Number) })
-    .from(members)
-    // The 0 is written out, so that a reused plan can take the partial index.
-    .where(and(isMine, gt(members.unreadCount, sql`0`)))
-    .prepare('unread_messages')
-)
-
 export const countUnread = async (ctx: Context, userId: string): Promise<{ count: number }> =>
-  onlyRow(await unread(ctx.db).execute({ userId }))
+  onlyRow(
+    await ctx.db
+      .select({ count: sql`coalesce(${sum(members.unreadCount)}, 0)`.mapWith(Number) })
+      .from(members)
+      .where(and(eq(members.userId, userId), gt(members.unreadCount, 0)))
+  )

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { HOUR } from '@/contract/time'
 
 import type { Actor } from '../../actor'
@@ -28,9 +26,13 @@ export function open(
   if (!tenantId) throw invalid('tenantId', 'Say which tenant to write to')
 
   return inTransaction(ctx, async (tx) => {
-    const newId = randomUUID()
-    const id = await findOrStart(tx, { openerId: actor.id, asTenant, tenantId, propertyId, newId })
-    if (id === newId) await spend(tx, openingLimit, actor.id)
+    const { id, isNew } = await findOrStart(tx, {
+      openerId: actor.id,
+      asTenant,
+      tenantId,
+      propertyId
+    })
+    if (isNew) await spend(tx, openingLimit, actor.id)
     announce(tx, [actor.id], { topic: 'conversation', id })
     return conversationOf(tx, actor.id, id)
   })

@@ -3,14 +3,12 @@ import { describe, expect, test } from 'vitest'
 
 import { MINUTE } from '@/contract/time'
 
-import { inTransaction } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { addBooking } from '../../testing/bookings'
 import { addConversation, history, say } from '../../testing/chat'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
 import { visitScene } from '../../testing/visits'
-import { eraseChats } from './erase'
 
 const server = useServer()
 const ids = (page) => page.items.map(({ id }) => id)
@@ -142,7 +140,7 @@ test('erasing an account takes its words and photos, and leaves the other sideâ€
   await say(asOwner, id, 'Send your ID')
   await say(asTenant, id, 'Here', { imageUrl: (await tenant.upload()).url })
 
-  await inTransaction(server.ctx, (tx) => eraseChats(tx, tenant))
+  await tenant.delete('/me')
 
   expect(await history(owner, id)).toMatchObject([
     { body: 'Send your ID' },

@@ -1,11 +1,11 @@
-import { and, count, desc, eq, gt, lt, lte, ne, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { message } from '@/contract/chat'
 import type { Page, PageQuery } from '@/contract/paging'
 
 import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { onlyRow, type Db } from '../../db/database'
 import { cursorNumber, readCursor, toPage } from '../../db/paging'
 import {
   conversationMembers as members,
@@ -19,15 +19,21 @@ import { presentPhoto } from '../media'
 
 export type MessageView = z.input<typeof message>
 
-const { placeholder } = sql
-const userId = sql`${placeholder('userId')}::uuid`
-const conversationId = sql`${placeholder('conversationId')}::uuid`
-const now = sql`${placeholder('now')}::timestamptz`
-const isMySide = and(eq(members.conversationId, conversationId), eq(members.userId, userId))
-const isMyConversation = and(
-  eq(conversations.id, conversationId),
-  sql`${userId} in (${conversations.tenantId}, ${conversations.ownerId})`
-)
+export interface Side {
+  userId: string
+  conversationId: string
+}
+
+type ConversationRow = typeof conversations.$inferSelect
+
+const isMySide = ({ userId, conversationId }: Side): SQL | undefined =>
+  and(eq(members.conversationId, conversationId), eq(members.userId, userId))
+
+const isMyConversation = ({ userId, conversationId }: Side): SQL | undefined =>
+  and(
+    eq(conversations.id, conversationId),
+    or(eq(conversations.tenantId, userId), eq(conversations.ownerId, userId))
+  )
 
 export function presentMessage(
   ctx: Context,
@@ -44,33 +50,11 @@ const selectMessages = (db: Db) =>
     .from(messages)
     .leftJoin(photos, eq(photos.id, messages.photoId))
 
-const newest = builtOnce((db) =>
-  selectMessages(db)
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        lt(messages.position, sql`${placeholder('before')}::bigint`),
-        sql`exists (select from ${members} where ${isMySide})`
-      )
-    )
-    .orderBy(desc(messages.position))
-    .limit(placeholder('limit'))
-    .prepare('newest_messages')
-)
+export const requireMember = async (ctx: Context, side: Side): Promise<ConversationRow> =>
+  found(await ctx.db.select().from(conversations).where(isMyConversation(side)))
 
-const mine = builtOnce((db) =>
-  db.select().from(conversations).where(isMyConversation).prepare('my_conversation')
-)
-
-export interface Side {
-  userId: string
-  conversationId: string
-}
-
-export const requireMember = async (
-  ctx: Context,
-  side: Side
-): Promise<typeof conversations.$inferSelect> => found(await mine(ctx.db).execute({ ...side }))
+export const lockConversation = async (tx: Context, side: Side): Promise<ConversationRow> =>
+  found(await tx.db.select().from(conversations).where(isMyConversation(side)).for('no key update'))
 
 export async function pageOfMessages(
   ctx: Context,
@@ -78,7 +62,16 @@ export async function pageOfMessages(
   { cursor, limit, before: named }: PageQuery & { before?: number }
 ): Promise<Page<MessageView>> {
   const before = readCursor(cursorNumber, cursor) ?? named ?? Number.MAX_SAFE_INTEGER
-  const rows = await newest(ctx.db).execute({ ...side, before, limit: limit + 1 })
+  const rows = await selectMessages(ctx.db)
+    .where(
+      and(
+        eq(messages.conversationId, side.conversationId),
+        lt(messages.position, sql`${before}::bigint`),
+        exists(ctx.db.select({ userId: members.userId }).from(members).where(isMySide(side)))
+      )
+    )
+    .orderBy(desc(messages.position))
+    .limit(limit + 1)
   if (!rows.length) await requireMember(ctx, side)
   const items = rows.map(({ row, photo }) => presentMessage(ctx, row, photo))
   return toPage(items, limit, ({ position }) => position)
@@ -99,107 +92,73 @@ export async function findSent(
   return sent && presentMessage(ctx, sent.row, sent.photo)
 }
 
-// The conversation's row lock hands out positions one at a time, and a failure takes its one back.
-const appending = builtOnce((db) => {
-  const advanced = db.$with('advanced').as(
-    db
-      .update(conversations)
-      .set({
-        lastPosition: sql`${conversations.lastPosition} + 1`,
-        lastMessageAt: sql`greatest(${conversations.lastMessageAt}, ${now})`
-      })
-      .where(and(isMyConversation, eq(conversations.closed, false)))
-      .returning()
-  )
-  const counted = db.$with('counted').as(
-    db
-      .update(members)
-      .set({
-        listedAt: sql`advanced.last_message_at`,
-        unreadCount: sql`${members.unreadCount} + (${members.userId} <> ${userId})::int`
-      })
-      .from(advanced)
-      .where(eq(members.conversationId, conversationId))
-      .returning({ userId: members.userId, unreadCount: members.unreadCount })
-  )
-  const stored = db.$with('stored').as(
-    db
-      .insert(messages)
-      .select(
-        sql`select gen_random_uuid(), id, last_position, ${userId}, ${placeholder('clientId')}::uuid,
-          ${placeholder('body')}::text, ${placeholder('photoId')}::uuid, last_message_at, null
-          from advanced`
-      )
-      .returning()
-  )
-  return db
-    .with(advanced, counted, stored)
-    .select()
-    .from(stored)
-    .innerJoin(counted, ne(counted.userId, userId))
-    .prepare('append_message')
-})
+interface Appended {
+  row: MessageRow
+  recipient: { userId: string; unreadCount: number }
+  propertyId: string
+}
 
 /** Gives nothing when the conversation is closed or is not the sender's. */
 export async function appendMessage(
-  ctx: Context,
+  tx: Context,
   side: Side,
   content: Pick<MessageRow, 'clientId' | 'body' | 'photoId'>
-): Promise<{ row: MessageRow; recipient: { userId: string; unreadCount: number } } | undefined> {
-  const values = { ...side, ...content, now: ctx.clock.now().toISOString() }
-  const [appended] = await appending(ctx.db).execute(values)
-  return appended && { row: appended.stored, recipient: appended.counted }
-}
+): Promise<Appended | undefined> {
+  const { conversationId, userId: senderId } = side
+  // The conversation's row lock hands out positions one at a time, and a failure takes its one back.
+  const [conversation] = await tx.db
+    .update(conversations)
+    .set({
+      lastPosition: sql`${conversations.lastPosition} + 1`,
+      lastMessageAt: sql`greatest(${conversations.lastMessageAt}, ${tx.clock.now().toISOString()})`
+    })
+    .where(and(isMyConversation(side), eq(conversations.closed, false)))
+    .returning()
+  if (!conversation) return
+  const { propertyId, lastPosition: position, lastMessageAt: sentAt } = conversation
 
-const reading = builtOnce((db) => {
-  const upTo = sql`${placeholder('upTo')}::int`
-  const marked = db.$with('marked').as(
-    db
-      .update(messages)
-      .set({ readAt: now })
-      .where(
-        and(
-          eq(messages.conversationId, conversationId),
-          gt(
-            messages.position,
-            sql`(select ${members.readUpTo} from ${members} where ${isMySide})`
-          ),
-          lte(messages.position, upTo),
-          ne(messages.senderId, userId)
-        )
-      )
-      .returning({ id: messages.id })
-  )
-  return db
-    .with(marked)
+  const both = await tx.db
     .update(members)
     .set({
-      unreadCount: sql`${members.unreadCount} - (select ${count()} from marked)`,
-      readUpTo: upTo
+      listedAt: sentAt,
+      unreadCount: sql`${members.unreadCount} + (${members.userId} <> ${senderId})::int`
     })
-    .where(and(isMySide, lt(members.readUpTo, upTo)))
-    .returning({ unreadCount: members.unreadCount })
-    .prepare('read_messages')
-})
-
-const locked = builtOnce((db) =>
-  db
-    .select()
-    .from(conversations)
-    .where(isMyConversation)
-    .for('no key update')
-    .prepare('lock_conversation')
-)
-
-export const lockConversation: typeof requireMember = async (ctx, side) =>
-  found(await locked(ctx.db).execute({ ...side }))
+    .where(eq(members.conversationId, conversationId))
+    .returning({ userId: members.userId, unreadCount: members.unreadCount })
+  const stored = await tx.db
+    .insert(messages)
+    .values({ ...content, position, sentAt, conversationId, senderId })
+    .returning()
+  return {
+    propertyId,
+    row: onlyRow(stored),
+    recipient: onlyRow(both.filter(({ userId }) => userId !== senderId))
+  }
+}
 
 /** Call it with the conversation locked. Gives nothing when that much had been read before. */
 export async function markReadUpTo(
-  ctx: Context,
+  tx: Context,
   side: Side,
   upTo: number,
-  readAt: string
+  readAt: Date
 ): Promise<{ unreadCount: number } | undefined> {
-  return (await reading(ctx.db).execute({ ...side, upTo, now: readAt }))[0]
+  const mine = onlyRow(await tx.db.select().from(members).where(isMySide(side)))
+  if (mine.readUpTo >= upTo) return
+
+  const marked = await tx.db
+    .update(messages)
+    .set({ readAt })
+    .where(
+      and(
+        eq(messages.conversationId, side.conversationId),
+        gt(messages.position, mine.readUpTo),
+        lte(messages.position, upTo),
+        ne(messages.senderId, side.userId)
+      )
+    )
+    .returning({ id: messages.id })
+  const unreadCount = mine.unreadCount - marked.length
+  await tx.db.update(members).set({ unreadCount, readUpTo: upTo }).where(isMySide(side))
+  return { unreadCount }
 }

@@ -15,6 +15,7 @@ import { inTransaction, type Context } from '../../context'
 import { conflict } from '../../errors'
 import { spend, type RateLimit } from '../../rate-limits'
 import { attachPhotos } from '../media'
+import { markNoticesRead, replaceNotice } from '../notifications'
 import {
   appendMessage,
   findSent,
@@ -24,7 +25,6 @@ import {
   requireMember,
   type MessageView
 } from './message-queries'
-import { noticeMessage, settleNotice } from './notices'
 
 const sendingLimit: RateLimit = {
   name: 'messages',
@@ -48,12 +48,22 @@ async function store(
     await requireMember(tx, side)
     throw conflict('conversation_closed', 'This person has deleted their account')
   }
-  const { row, recipient } = appended
+  const { row, recipient, propertyId } = appended
   const parent = { type: 'message', id: row.id } as const
   const [photo] = await attachPhotos(tx, sender.id, parent, photoId ? [photoId] : [])
   const message = presentMessage(tx, row, photo)
   emitTo(tx, [sender.id, recipient.userId], chatEvents.new, message)
-  await noticeMessage(tx, sender.name, row, recipient)
+  // Each notice replaces the last, so a conversation takes one line of the notification list.
+  await replaceNotice(tx, recipient.userId, {
+    kind: 'message.new',
+    values: {
+      senderName: sender.name,
+      body: row.body,
+      hasPhoto: !!photo,
+      unreadCount: recipient.unreadCount
+    },
+    subject: { type: 'conversation', id: conversationId, propertyId, names: [sender.id] }
+  })
   return message
 }
 
@@ -78,10 +88,13 @@ export function markRead(
     const side = { userId: readerId, conversationId }
     const { tenantId, ownerId, lastPosition } = await lockConversation(tx, side)
     const upTo = Math.min(asked, lastPosition)
-    const mark = { conversationId, readerId, upTo, readAt: tx.clock.now().toISOString() }
-    const changed = await markReadUpTo(tx, side, upTo, mark.readAt)
+    const now = tx.clock.now()
+    const mark = { conversationId, readerId, upTo, readAt: now.toISOString() }
+    const changed = await markReadUpTo(tx, side, upTo, now)
     if (changed) emitTo(tx, [tenantId, ownerId], chatEvents.read, mark)
-    if (changed?.unreadCount === 0) await settleNotice(tx, side, mark.readAt)
+    if (changed?.unreadCount === 0) {
+      await markNoticesRead(tx, { userIds: [readerId], subjectIds: [conversationId] })
+    }
     return mark
   })
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto'
+
 import { and, eq, exists, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { builtOnce, type Db } from '../../db/database'
+import { onlyRow, type Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings } from '../../db/schema/bookings'
 import { conversationMembers as members, conversations } from '../../db/schema/chat'
@@ -9,77 +11,75 @@ import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
 import { found } from '../../errors'
 
-const { placeholder } = sql
-const openerId = sql`${placeholder('openerId')}::uuid`
-const tenantId = sql`${placeholder('tenantId')}::uuid`
-const propertyId = sql`${placeholder('propertyId')}::uuid`
-const now = sql`${placeholder('now')}::timestamptz`
+interface Opening {
+  openerId: string
+  asTenant: boolean
+  tenantId: string
+  propertyId: string
+}
 
 /** A tenant may write about any listing that they can see. An owner needs their booking or visit. */
-function mayOpen(db: Db): SQL | undefined {
-  const between = (table: typeof bookings | typeof visits | typeof conversations): SQL =>
+function canOpen(db: Db, { openerId, asTenant, tenantId, propertyId }: Opening): SQL | undefined {
+  const hasOne = (table: typeof bookings | typeof visits | typeof conversations): SQL =>
     exists(
       db
         .select({ id: table.id })
         .from(table)
         .where(and(eq(table.propertyId, propertyId), eq(table.tenantId, tenantId)))
     )
-  const otherId = sql`case when ${tenantId} = ${openerId} then ${properties.ownerId} else ${tenantId} end`
-  const otherRemains = exists(
+  const otherHasAccount = exists(
     db
       .select({ id: users.id })
       .from(users)
-      .where(and(eq(users.id, otherId), isNull(users.deletedAt)))
+      .where(and(eq(users.id, asTenant ? properties.ownerId : tenantId), isNull(users.deletedAt)))
   )
-  const isEnquiry = and(sql`${placeholder('asTenant')}::boolean`, properties.listed)
+  const hasReason = or(asTenant ? properties.listed : undefined, hasOne(bookings), hasOne(visits))
   return and(
     eq(properties.id, propertyId),
     ne(properties.ownerId, tenantId),
-    sql`${openerId} = case when ${placeholder('asTenant')} then ${tenantId} else ${properties.ownerId} end`,
-    or(and(otherRemains, or(isEnquiry, between(bookings), between(visits))), between(conversations))
+    asTenant ? undefined : eq(properties.ownerId, openerId),
+    or(and(otherHasAccount, hasReason), hasOne(conversations))
   )
 }
 
-const opening = builtOnce((db) => {
-  const opened = db.$with('opened').as(
-    db
+/** Finds or makes the conversation, and puts it in the opener's list. */
+export async function findOrStart(
+  tx: Context,
+  opening: Opening
+): Promise<{ id: string; isNew: boolean }> {
+  const { openerId, tenantId, propertyId } = opening
+  const now = tx.clock.now()
+  const { ownerId } = found(
+    await tx.db
+      .select({ ownerId: properties.ownerId })
+      .from(properties)
+      .where(canOpen(tx.db, opening))
+  )
+
+  const newId = randomUUID()
+  const { id } = onlyRow(
+    await tx.db
       .insert(conversations)
-      .select(
-        sql`select ${placeholder('newId')}::uuid, ${properties.id}, ${tenantId}, ${properties.ownerId},
-          0, ${now}, false from ${properties} where ${mayOpen(db)}`
-      )
+      .values({ id: newId, propertyId, tenantId, ownerId, lastMessageAt: now })
       // Changes nothing, but gives the row back even when a rival request has only just made it.
       .onConflictDoUpdate({
         target: [conversations.propertyId, conversations.tenantId],
         set: { closed: sql`${conversations.closed}` }
       })
-      .returning()
+      .returning({ id: conversations.id })
   )
-  return db
-    .with(opened)
+  await tx.db
     .insert(members)
-    .select(
-      sql`select id, side, 0, 0, case when side = ${openerId} then ${now} end
-        from opened, unnest(array[tenant_id, owner_id]) side`
+    .values(
+      [tenantId, ownerId].map((userId) => ({
+        conversationId: id,
+        userId,
+        listedAt: userId === openerId ? now : null
+      }))
     )
     .onConflictDoUpdate({
       target: [members.conversationId, members.userId],
       set: { listedAt: sql`coalesce(${members.listedAt}, excluded.listed_at)` }
     })
-    .returning({ id: members.conversationId })
-    .prepare('open_conversation')
-})
-
-interface Opening {
-  openerId: string
-  asTenant: boolean
-  tenantId: string
-  propertyId: string
-  /** The conversation's id, unless there is one already. */
-  newId: string
-}
-
-/** Finds or makes the conversation, puts it in the opener's list, and gives its id. */
-export async function findOrStart(ctx: Context, values: Opening): Promise<string> {
-  return found(await opening(ctx.db).execute({ ...values, now: ctx.clock.now().toISOString() })).id
+  return { id, isNew: id === newId }
 }

@@ -1,3 +1,5 @@
+export { fileKey } from './files'
+export { prepareImage, type PreparedImage } from './images'
 export { media } from './routes'
-export { attachPhotos, deletePhotos, photosOf } from './service'
+export { attachPhotos, deletePhotos, photosOf, storePhoto } from './service'
 export { presentPhoto, publicUrls, signedUrls } from './urls'

@@ -11,7 +11,7 @@ import { route, type Domain, type Route } from '../../http/route'
 import { slowCreateRoute } from '../../http/slow-create'
 import { spend, type RateLimit } from '../../rate-limits'
 import { readFile, removeFiles, withNewFiles, type PhotoSize } from './files'
-import { dropUnattachedPhotos, isPublic, recordPhoto } from './service'
+import { dropUnattachedPhotos, insertPhoto, isPublic } from './service'
 import { withPreparedImage, type Upload } from './upload-queue'
 import { isSignedFor, presentPhoto } from './urls'
 
@@ -72,7 +72,7 @@ const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit 
   }
   return withPreparedImage(upload, (image) =>
     withNewFiles(ctx, image, (files) =>
-      commit(async (tx) => presentPhoto(tx, await recordPhoto(tx, actor.id, files, image)))
+      commit(async (tx) => presentPhoto(tx, await insertPhoto(tx, actor.id, files, image)))
     )
   )
 })

@@ -1,10 +1,9 @@
-import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 
 import { after, DAY, HOUR } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { builtOnce, keyIsAmong, preparedForId } from '../../db/database'
-import { insertRow } from '../../db/rows'
+import { onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { photos, type PhotoRow } from '../../db/schema/media'
 import { invalid, unauthorized } from '../../errors'
@@ -20,24 +19,22 @@ export interface PhotoParent {
   id: string
 }
 
-const lockUploader = preparedForId('lock_uploader', (db, id) =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, id), isNull(users.deletedAt)))
-    .for('share')
-)
-
-export async function recordPhoto(
+export async function insertPhoto(
   tx: Context,
   uploaderId: string,
   { id, keep }: NewFiles,
   { width, height }: PreparedImage
 ): Promise<PhotoRow> {
   // The account may have been deleted while the photo waited its turn.
-  if ((await lockUploader(tx, uploaderId)).length === 0) throw unauthorized()
+  const [uploader] = await tx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, uploaderId), isNull(users.deletedAt)))
+    .for('share')
+  if (!uploader) throw unauthorized()
   await keep(tx)
-  return insertRow(tx.db, photos, { id, uploaderId, width, height, createdAt: tx.clock.now() })
+  const values = { id, uploaderId, width, height, createdAt: tx.clock.now() }
+  return onlyRow(await tx.db.insert(photos).values(values).returning())
 }
 
 export const storePhoto = (
@@ -46,24 +43,8 @@ export const storePhoto = (
   image: PreparedImage
 ): Promise<PhotoRow> =>
   withNewFiles(ctx, image, (files) =>
-    inTransaction(ctx, (tx) => recordPhoto(tx, uploaderId, files, image))
+    inTransaction(ctx, (tx) => insertPhoto(tx, uploaderId, files, image))
   )
-
-const attaching = builtOnce((db) => {
-  const given = (name: string): SQL => sql`${sql.placeholder(name)}`
-  const [ids, parentId] = [sql`${given('ids')}::uuid[]`, given('parentId')]
-  const order = sql`array_position(${ids}, ${photos.id}) - 1 + ${given('firstOrder')}`
-  const isAttachable = and(
-    eq(photos.uploaderId, given('uploaderId')),
-    or(isNull(photos.parentId), eq(photos.parentId, parentId))
-  )
-  return db
-    .update(photos)
-    .set({ parentType: given('parentType'), parentId, order })
-    .where(keyIsAmong(photos.id, 'ids', isAttachable))
-    .returning()
-    .prepare('attach_photos')
-})
 
 /**
  * Attaches the uploader's own photos in the given order, from `firstOrder` on. One that is already
@@ -77,36 +58,28 @@ export async function attachPhotos(
   firstOrder = 0
 ): Promise<PhotoRow[]> {
   if (!ids.length) return []
-  const values = { ids, firstOrder, uploaderId, parentType: parent.type, parentId: parent.id }
-  const attached = await attaching(ctx.db).execute(values)
+  const order = sql`array_position(${sql.param(ids)}::uuid[], ${photos.id}) - 1 + ${firstOrder}`
+  const isAttachable = and(
+    eq(photos.uploaderId, uploaderId),
+    or(isNull(photos.parentId), eq(photos.parentId, parent.id))
+  )
+  const attached = await ctx.db
+    .update(photos)
+    .set({ parentType: parent.type, parentId: parent.id, order })
+    // `is true` keeps the planner off the uploader's index, which can hold any number of photos.
+    .where(and(inArray(photos.id, ids), sql`${isAttachable} is true`))
+    .returning()
   if (attached.length < ids.length) {
     throw invalid('photos', 'One of the photos is no longer available. Add it again.', 'photo_gone')
   }
   return attached.sort((left, right) => left.order - right.order)
 }
 
-const byParent = builtOnce((db) =>
-  db
-    .select()
-    .from(photos)
-    .where(eq(photos.parentId, sql.placeholder('parentId')))
-    .orderBy(photos.order)
-    .prepare('photos_of_parent')
-)
-
 export const photosOf = (ctx: Context, parentId: string): Promise<PhotoRow[]> =>
-  byParent(ctx.db).execute({ parentId })
-
-const listingPhoto = builtOnce((db) =>
-  db
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(eq(photos.id, sql.placeholder('id')), eq(photos.parentType, 'property')))
-    .prepare('listing_photo')
-)
+  ctx.db.select().from(photos).where(eq(photos.parentId, parentId)).orderBy(photos.order)
 
 export const isPublic = async (ctx: Context, id: string): Promise<boolean> =>
-  (await listingPhoto(ctx.db).execute({ id })).length > 0
+  (await ctx.db.$count(photos, and(eq(photos.id, id), eq(photos.parentType, 'property')))) > 0
 
 /** Deletes the photos that match. Their files go after the commit. */
 export function deletePhotos(ctx: Context, matching: SQL): Promise<void> {

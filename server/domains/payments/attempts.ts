@@ -1,10 +1,7 @@
-import { isHeld } from '@/contract/bookings/rules'
-
 import { inTransaction, type Context } from '../../context'
 import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
 import type { ProviderPayment } from '../../gateways/payment'
-import { announceBooking, changeBooking } from '../bookings/changes'
-import { lockBooking } from '../bookings/locks'
+import { lockBooking, setUnpaidStatus } from '../bookings'
 import { attemptsOf, changePayment, readPayment } from './queries'
 
 // An unpaid order is open, awaits the bank, or has failed. Retry opens the same order again.
@@ -15,12 +12,8 @@ export const PAYMENT_CANCELLED = 'The payment was cancelled.'
 export const isUnderWay = ({ status, awaitedPaymentId }: PaymentRow): boolean =>
   status === 'created' || awaitedPaymentId !== null
 
-/** A held booking is pending while a payment is under way. Failed, it keeps its dates for Retry. */
-export async function updateUnpaidStatus(tx: Context, booking: BookingRow): Promise<void> {
-  if (!isHeld(booking, tx.clock.now())) return announceBooking(tx, booking)
-  const isPending = (await attemptsOf(tx, booking.id)).some(isUnderWay)
-  await changeBooking(tx, booking.id, { status: isPending ? 'pending_payment' : 'failed' })
-}
+export const updateUnpaidStatus = async (tx: Context, booking: BookingRow): Promise<void> =>
+  setUnpaidStatus(tx, booking, (await attemptsOf(tx, booking.id)).some(isUnderWay))
 
 /** Leaves a paid order alone, since news of a failure can follow the capture. */
 function changeUnpaid(

@@ -1,12 +1,12 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import type { CheckoutResult } from '@/contract/bookings/payments'
-import { isHeld } from '@/contract/bookings/rules'
+import { can } from '@/contract/bookings/rules'
 import { PRODUCT_NAME } from '@/contract/product'
 import { SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
+import { onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, type PaymentRow } from '../../db/schema/bookings'
 import { invalid, notFound } from '../../errors'
@@ -34,24 +34,21 @@ const outcomeOf = (order: PaymentRow): Parameters<typeof resultPage>[0] => {
   return isUnderWay(order) ? 'checking' : 'failed'
 }
 
-const purchaseOf = builtOnce((db) =>
-  db
-    .select({
-      booking: bookings,
-      prefill: { name: users.name, contact: users.phone, email: users.email }
-    })
-    .from(bookings)
-    .innerJoin(users, eq(users.id, bookings.tenantId))
-    .where(eq(bookings.id, sql.placeholder('bookingId')))
-    .prepare('purchase_of_order')
-)
-
 export async function showCheckout(ctx: Context, order: PaymentRow): Promise<HtmlPage> {
   if (order.status !== 'created' || order.awaitedPaymentId)
     return resultPage(outcomeOf(order), order.bookingId)
-  const { booking, prefill } = onlyRow(await purchaseOf(ctx.db).execute(order))
+  const { booking, prefill } = onlyRow(
+    await ctx.db
+      .select({
+        booking: bookings,
+        prefill: { name: users.name, contact: users.phone, email: users.email }
+      })
+      .from(bookings)
+      .innerJoin(users, eq(users.id, bookings.tenantId))
+      .where(eq(bookings.id, order.bookingId))
+  )
   const now = ctx.clock.now()
-  if (!isHeld(booking, now)) return resultPage('closed', booking.id)
+  if (!can('pay', booking, now)) return resultPage('closed', booking.id)
 
   const { keyId, checkoutScript } = paymentGateway(ctx)
   return checkoutPage(checkoutScript, {

@@ -3,15 +3,12 @@ import { and, eq, sql } from 'drizzle-orm'
 import { id as idField, text } from '@/contract/fields'
 
 import type { Db } from '../../db/database'
-import { updateRow } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments, type PaymentRow } from '../../db/schema/bookings'
 import { jobs } from '../../db/schema/system'
 import { job } from '../../jobs/job'
-import { announceBooking } from '../bookings/changes'
-import { findBooking, lockBooking } from '../bookings/locks'
-import { noticeRefunded } from '../bookings/notices'
-import { findPayment, readPayment } from './queries'
+import { announceBooking, findBooking, lockBooking, notifyOfBooking } from '../bookings'
+import { changePayment, findPayment, readPayment } from './queries'
 import { sendRefund } from './refunds'
 
 // The back office's side of a refund that Razorpay could not make.
@@ -47,8 +44,11 @@ export const announceSettledRefund = job<{ id: string }>(
   'payments.refund-settled',
   async (tx, { id }) => {
     const payment = await readPayment(tx, id)
-    const booking = await findBooking(tx, payment.bookingId, {})
-    await noticeRefunded(tx, booking, payment)
+    const booking = await findBooking(tx, payment.bookingId)
+    await notifyOfBooking(tx, booking, booking.tenantId, {
+      kind: 'refund.processed',
+      values: payment
+    })
     announceBooking(tx, booking)
   }
 )
@@ -79,7 +79,7 @@ export async function settleRefund(
   const problem = whyNotSettle(await readPayment({ db }, id))
   if (problem) throw new Error(problem)
   await db.insert(jobs).values({ kind: announceSettledRefund.kind, payload: { id }, runAt: now })
-  return updateRow(db, payments, id, {
+  return changePayment({ db }, id, {
     status: 'refunded',
     refundStatus: 'processed',
     refundedAt: now,

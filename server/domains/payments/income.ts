@@ -1,62 +1,45 @@
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm'
-import type { PgColumn } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
 import { INCOME_MONTHS, incomeEntry, type MonthlyIncome } from '@/contract/bookings/income'
 import type { Page, PageQuery } from '@/contract/paging'
-import { addMonths, instantAt, monthOf } from '@/contract/time'
+import { instantAt, monthOf, shiftMonth } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
-import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
+import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 
 type Entry = z.input<typeof incomeEntry>
 
-const { placeholder } = sql
 const NO_MONEY = { amount: 0, deposits: 0 }
 const movedAt = { payment: payments.paidAt, refund: payments.refundedAt }
 
-const shiftMonth = (month: string, by: number): string => addMonths(`${month}-01`, by).slice(0, 7)
 const startOf = (month: string): Date => instantAt(`${month}-01`)
 
-const sumsByMonth = builtOnce((db) => {
-  const starts = sql`${placeholder('starts')}::timestamptz[]`
-  const sums = (kind: Entry['kind'], at: PgColumn = movedAt[kind]) =>
-    db
+export async function incomeOf(ctx: Context, ownerId: string): Promise<MonthlyIncome[]> {
+  const first = shiftMonth(monthOf(ctx.clock.now()), 1 - INCOME_MONTHS)
+  const months = Array.from({ length: INCOME_MONTHS + 1 }, (_, index) => shiftMonth(first, index))
+  const starts = sql.param(months.map((month) => startOf(month).toISOString()))
+  const sumsOf = (kind: Entry['kind']) =>
+    ctx.db
       .select({
-        position: sql<number>`width_bucket(${at}, ${starts})`,
-        isRefund: sql<boolean>`${sql.raw(String(kind === 'refund'))}`,
+        position: sql<number>`width_bucket(${movedAt[kind]}, ${starts}::timestamptz[])`,
+        kind: sql<Entry['kind']>`${kind}::text`,
         amount: sql`sum(${payments.amount})`.mapWith(Number),
         deposits: sql`sum(${payments.deposit})`.mapWith(Number)
       })
       .from(payments)
       .where(
-        and(
-          eq(payments.ownerId, placeholder('ownerId')),
-          payments.isIncome,
-          gte(at, sql`${placeholder('from')}`)
-        )
+        and(eq(payments.ownerId, ownerId), payments.isIncome, gte(movedAt[kind], startOf(first)))
       )
       .groupBy(sql`1`)
-  return sums('payment').unionAll(sums('refund')).prepare('income_by_month')
-})
-
-export async function incomeOf(ctx: Context, ownerId: string): Promise<MonthlyIncome[]> {
-  const first = shiftMonth(monthOf(ctx.clock.now()), 1 - INCOME_MONTHS)
-  const months = Array.from({ length: INCOME_MONTHS + 1 }, (_, index) => shiftMonth(first, index))
-  const starts = months.map((month) => startOf(month).toISOString())
-  const sums = await sumsByMonth(ctx.db).execute({
-    ownerId,
-    from: starts[0],
-    starts: `{${starts.join()}}`
-  })
+  const sums = await sumsOf('payment').unionAll(sumsOf('refund'))
 
   return months.slice(0, INCOME_MONTHS).map((month, index) => {
-    const sumOf = (isRefund: boolean) =>
-      sums.find((sum) => sum.position === index + 1 && sum.isRefund === isRefund) ?? NO_MONEY
-    const [paid, refunded] = [sumOf(false), sumOf(true)]
+    const sumOf = (kind: Entry['kind']) =>
+      sums.find((sum) => sum.position === index + 1 && sum.kind === kind) ?? NO_MONEY
+    const [paid, refunded] = [sumOf('payment'), sumOf('refund')]
     return {
       month,
       amount: paid.amount - refunded.amount,
@@ -66,15 +49,21 @@ export async function incomeOf(ctx: Context, ownerId: string): Promise<MonthlyIn
   })
 }
 
-const entriesInMonth = builtOnce((db) => {
-  const entries = (kind: Entry['kind'], at: PgColumn = movedAt[kind]) => {
-    const kindText = sql.raw(`'${kind}'::text`)
-    const seen = sql`(${placeholder('at')}::timestamptz, ${placeholder('id')}::uuid, ${placeholder('kind')}::text)`
-    return db
+const cursorKey = z.tuple([cursorInstant, cursorId, incomeEntry.shape.kind])
+
+export async function pageOfIncomeEntries(
+  ctx: Context,
+  ownerId: string,
+  month: string,
+  { cursor, limit }: PageQuery
+): Promise<Page<Entry>> {
+  const seen = readCursor(cursorKey, cursor)
+  const entriesOf = (kind: Entry['kind'], at = movedAt[kind]) =>
+    ctx.db
       .select({
-        at: sql`${at}`.mapWith(payments.paidAt).as('moved_at'),
+        at: sql`${at}`.mapWith(payments.createdAt).as('moved_at'),
         paymentId: sql<string>`${payments.id}`.as('payment_id'),
-        kind: sql<Entry['kind']>`${kindText}`.as('kind'),
+        kind: sql<Entry['kind']>`${kind}::text`.as('kind'),
         bookingId: payments.bookingId,
         amount: payments.amount,
         tenantName: users.name,
@@ -85,35 +74,19 @@ const entriesInMonth = builtOnce((db) => {
       .innerJoin(users, eq(users.id, bookings.tenantId))
       .where(
         and(
-          eq(payments.ownerId, placeholder('ownerId')),
+          eq(payments.ownerId, ownerId),
           payments.isIncome,
-          gte(at, sql`${placeholder('from')}`),
-          lt(at, sql`${placeholder('until')}`),
-          sql`(${at}, ${payments.id}, ${kindText}) < ${seen}`
+          gte(at, startOf(month)),
+          lt(at, startOf(shiftMonth(month, 1))),
+          seen && sql`(${at}, ${payments.id}, ${kind}::text) < (${seen[0]}, ${seen[1]}, ${seen[2]})`
         )
       )
       .orderBy(desc(at), desc(payments.id))
-      .limit(placeholder('limit'))
-  }
-  return entries('payment')
-    .unionAll(entries('refund'))
+      .limit(limit + 1)
+  const rows = await entriesOf('payment')
+    .unionAll(entriesOf('refund'))
     .orderBy(sql`1 desc, 2 desc, 3 desc`)
-    .prepare('income_entries')
-})
 
-const cursorKey = z.tuple([cursorInstant, cursorId, incomeEntry.shape.kind])
-
-export async function pageOfIncomeEntries(
-  ctx: Context,
-  ownerId: string,
-  month: string,
-  { cursor, limit }: PageQuery
-): Promise<Page<Entry>> {
-  const from = startOf(month).toISOString()
-  const until = startOf(shiftMonth(month, 1)).toISOString()
-  const [at, id, kind] = readCursor(cursorKey, cursor) ?? [until, NIL_ID, '']
-  const values = { ownerId, from, until, at, id, kind, limit: limit + 1 }
-  const rows = await entriesInMonth(ctx.db).execute(values)
   const page = toPage(rows, limit, (row) => [row.at, row.paymentId, row.kind])
   const items = page.items.map((row) => ({
     ...row,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
 import { MAX_FAILED_PAYMENTS } from '@/contract/bookings/payments'
-import { canTenant } from '@/contract/bookings/rules'
 
+import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
 import type { BookingRow, PaymentRow } from '../../db/schema/bookings'
 import { ApiError, conflict } from '../../errors'
@@ -12,32 +12,21 @@ import {
   ProviderRefusal,
   ProviderUnavailable
 } from '../../gateways/payment'
-import { findBooking, lockBooking } from '../bookings/locks'
+import { assertAllowed, bookingsOf, findBooking, lockBooking } from '../bookings'
 import { isUnderWay, PAYMENT_CANCELLED, recordCheckoutClosed, updateUnpaidStatus } from './attempts'
-import { requireNoneAwaited, unpaidOrdersFor } from './awaited'
+import { requireNothingWithBank, unpaidOrdersFor } from './awaited'
 import { addPayment, attemptsOf, changePayment } from './queries'
-import { syncOrder, watchOrder } from './reconcile'
+import { scheduleNextCheck, syncOrder } from './reconcile'
 
 /** Where a booking has several unpaid orders, only the latest is ever opened. */
 const unpaidOrderOf = async (ctx: Context, bookingId: string): Promise<PaymentRow | undefined> =>
   (await attemptsOf(ctx, bookingId)).findLast(({ paidAt }) => !paidAt)
 
-function requirePayable(ctx: Context, booking: BookingRow): void {
-  if (canTenant('pay', booking, ctx.clock.now())) return
-  if (booking.status === 'cancelled') throw conflict('cancelled', 'This booking was cancelled')
-  if (booking.status === 'pending_payment' || booking.status === 'failed') {
-    throw conflict('hold_expired', 'The hold on these dates has ended. Book them again.')
-  }
-  throw conflict('already_paid', 'There is nothing left to pay for this booking')
-}
-
 async function reopenOrder(tx: Context, order: PaymentRow): Promise<PaymentRow> {
   if (order.failedPaymentIds.length >= MAX_FAILED_PAYMENTS) {
     throw conflict('too_many_attempts', 'Too many payments failed. Cancel this and book again.')
   }
-  const reopened = { status: 'created', failureReason: null } as const
-  await changePayment(tx, order.id, reopened)
-  return { ...order, ...reopened }
+  return changePayment(tx, order.id, { status: 'created', failureReason: null })
 }
 
 type NewOrder = Parameters<typeof addPayment>[1]
@@ -59,9 +48,9 @@ async function createOrder(ctx: Context, booking: BookingRow): Promise<NewOrder>
   }
 }
 
-async function openOrder(ctx: Context, tenantId: string, id: string): Promise<PaymentRow> {
-  const booking = await findBooking(ctx, id, { tenantId })
-  requirePayable(ctx, booking)
+async function openOrder(ctx: Context, actor: Actor<'tenant'>, id: string): Promise<PaymentRow> {
+  const booking = await findBooking(ctx, id, bookingsOf(actor))
+  assertAllowed(ctx, 'pay', booking)
   // An earlier attempt may have been paid without our hearing of it, and no one may pay twice.
   const earlier = await unpaidOrdersFor(ctx, booking)
   await Promise.all(earlier.map((order) => syncOrder(ctx, order)))
@@ -70,20 +59,20 @@ async function openOrder(ctx: Context, tenantId: string, id: string): Promise<Pa
 
   const opened = await inTransaction(ctx, async (tx) => {
     const locked = await lockBooking(tx, id)
-    requirePayable(tx, locked.booking)
-    requireNoneAwaited(await unpaidOrdersFor(tx, booking))
+    assertAllowed(tx, 'pay', locked.booking)
+    await requireNothingWithBank(tx, booking)
     const unpaid = await unpaidOrderOf(tx, id)
     const order = unpaid ? await reopenOrder(tx, unpaid) : fresh && (await addPayment(tx, fresh))
     if (!order) return null
     if (locked.booking.status === 'failed') await updateUnpaidStatus(tx, locked.booking)
-    await watchOrder(tx, order)
+    await scheduleNextCheck(tx, order)
     return order
   })
   // The order has just turned out to be spent on money that goes back, so it takes a new one.
-  return opened ?? openOrder(ctx, tenantId, id)
+  return opened ?? openOrder(ctx, actor, id)
 }
 
-function inPlainWords(ctx: Context, error: unknown): unknown {
+function asApiError(ctx: Context, error: unknown): unknown {
   if (error instanceof ProviderUnavailable) {
     ctx.log.warn({ err: error }, 'A payment could not be started')
     const message = 'Razorpay is not answering. Your dates are still held, so try again shortly.'
@@ -101,11 +90,11 @@ function inPlainWords(ctx: Context, error: unknown): unknown {
 
 export const startPayment = (
   ctx: Context,
-  tenantId: string,
+  actor: Actor<'tenant'>,
   bookingId: string
 ): Promise<PaymentRow> =>
-  openOrder(ctx, tenantId, bookingId).catch((error) => {
-    throw inPlainWords(ctx, error)
+  openOrder(ctx, actor, bookingId).catch((error) => {
+    throw asApiError(ctx, error)
   })
 
 /** Someone is waiting, so when Razorpay cannot be asked the reconciling job finds out later. */
@@ -123,8 +112,8 @@ export async function endAttempt(ctx: Context, order: PaymentRow, reason: string
   await recordCheckoutClosed(ctx, order, reason)
 }
 
-export async function abandon(ctx: Context, tenantId: string, id: string): Promise<void> {
-  await findBooking(ctx, id, { tenantId })
+export async function abandon(ctx: Context, actor: Actor<'tenant'>, id: string): Promise<void> {
+  await findBooking(ctx, id, bookingsOf(actor))
   const order = await unpaidOrderOf(ctx, id)
   if (order) await endAttempt(ctx, order, PAYMENT_CANCELLED)
 }

@@ -1,49 +1,41 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq, type SQL } from 'drizzle-orm'
 
-import { beforeCommit, type Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
-import { insertRow, updateRow } from '../../db/rows'
+import type { Context } from '../../context'
+import { onlyRow } from '../../db/database'
 import { payments, type PaymentRow } from '../../db/schema/bookings'
 
-type Reader = Pick<Context, 'db'>
+type Connection = Pick<Context, 'db'>
 
-function lookUpBy(column: 'id' | 'bookingId' | 'providerOrderId' | 'providerPaymentId') {
-  const query = builtOnce((db) =>
-    db
-      .select()
-      .from(payments)
-      .where(eq(payments[column], sql.placeholder('value')))
-      .orderBy(payments.sequence)
-      .prepare(`payments_by_${column}`)
-  )
-  return (ctx: Reader, value: string): Promise<PaymentRow[]> => query(ctx.db).execute({ value })
-}
-
-const paymentsBy = {
-  id: lookUpBy('id'),
-  providerOrderId: lookUpBy('providerOrderId'),
-  providerPaymentId: lookUpBy('providerPaymentId')
-}
+const paymentsWhere = ({ db }: Connection, matching: SQL): Promise<PaymentRow[]> =>
+  db.select().from(payments).where(matching).orderBy(payments.sequence)
 
 /** A booking's payments, oldest first. */
-export const attemptsOf = lookUpBy('bookingId')
+export const attemptsOf = (ctx: Connection, bookingId: string): Promise<PaymentRow[]> =>
+  paymentsWhere(ctx, eq(payments.bookingId, bookingId))
 
 export const findPayment = async (
-  ctx: Reader,
-  by: keyof typeof paymentsBy,
+  ctx: Connection,
+  by: 'id' | 'providerOrderId' | 'providerPaymentId',
   value: string
-): Promise<PaymentRow | undefined> => (await paymentsBy[by](ctx, value))[0]
+): Promise<PaymentRow | undefined> => (await paymentsWhere(ctx, eq(payments[by], value)))[0]
 
-export const readPayment = async (ctx: Reader, id: string): Promise<PaymentRow> =>
-  onlyRow(await paymentsBy.id(ctx, id))
+export const readPayment = async (ctx: Connection, id: string): Promise<PaymentRow> =>
+  onlyRow(await paymentsWhere(ctx, eq(payments.id, id)))
 
-export const addPayment = (
+export const addPayment = async (
   tx: Context,
   values: Omit<typeof payments.$inferInsert, 'createdAt'>
-): Promise<PaymentRow> => insertRow(tx.db, payments, { ...values, createdAt: tx.clock.now() })
+): Promise<PaymentRow> =>
+  onlyRow(
+    await tx.db
+      .insert(payments)
+      .values({ ...values, createdAt: tx.clock.now() })
+      .returning()
+  )
 
-export const changePayment = (
-  tx: Context,
+export const changePayment = async (
+  tx: Connection,
   id: string,
   change: Partial<PaymentRow>
-): Promise<void> => beforeCommit(tx, updateRow(tx.db, payments, id, change))
+): Promise<PaymentRow> =>
+  onlyRow(await tx.db.update(payments).set(change).where(eq(payments.id, id)).returning())

@@ -28,7 +28,7 @@ export const reconcileAfter = (ctx: Context, { id }: PaymentRow, wait: number): 
   schedule(ctx, reconcileOrder, { id }, { at: after(ctx.clock.now(), wait), key: id })
 
 /** Looks again soon at first, then ever more rarely, and a last time for a second capture. */
-export async function watchOrder(ctx: Context, order: PaymentRow): Promise<void> {
+export async function scheduleNextCheck(ctx: Context, order: PaymentRow): Promise<void> {
   const age = ctx.clock.now().getTime() - order.createdAt.getTime()
   if (age >= WATCHED_FOR) return
   // No webhook says that a payment has gone to the bank, and the tenant is waiting for its answer.
@@ -43,7 +43,7 @@ export const reconcileOrder: Job<{ id: string }> = job(
   'payments.reconcile',
   async (ctx, { id }) => {
     await syncOrder(ctx, await readPayment(ctx, id))
-    await watchOrder(ctx, await readPayment(ctx, id))
+    await scheduleNextCheck(ctx, await readPayment(ctx, id))
   },
   { callsOut: 'razorpay' }
 )

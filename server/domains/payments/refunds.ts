@@ -5,9 +5,7 @@ import { inTransaction, type Context } from '../../context'
 import type { PaymentRow } from '../../db/schema/bookings'
 import { paymentGateway, ProviderRefusal, type ProviderRefund } from '../../gateways/payment'
 import { job, schedule, type Job } from '../../jobs/job'
-import { announceBooking } from '../bookings/changes'
-import { lockBooking } from '../bookings/locks'
-import { noticeRefundDelayed, noticeRefunded } from '../bookings/notices'
+import { announceBooking, lockBooking, notifyOfBooking } from '../bookings'
 import { attemptsOf, changePayment, readPayment } from './queries'
 
 const WAIT_AFTER = { pending: HOUR, failed: DAY }
@@ -16,13 +14,13 @@ type Outcome =
   | { status: 'processed' | 'pending'; refund: ProviderRefund }
   | { status: 'failed'; failure: string }
 
-export const pursueRefund = (ctx: Context, id: string, wait = 0): Promise<void> =>
+export const scheduleRefund = (ctx: Context, id: string, wait = 0): Promise<void> =>
   schedule(ctx, sendRefund, { id }, { at: after(ctx.clock.now(), wait), key: id })
 
 /** The job is written with the decision, so a refund that was promised cannot be forgotten. */
 export async function requestRefund(tx: Context, id: string, reason: RefundReason): Promise<void> {
   await changePayment(tx, id, { refundStatus: 'requested', refundReason: reason })
-  await pursueRefund(tx, id)
+  await scheduleRefund(tx, id)
 }
 
 export async function refundBooking(tx: Context, bookingId: string): Promise<void> {
@@ -54,10 +52,11 @@ export function recordRefund(ctx: Context, payment: PaymentRow, outcome: Outcome
         refundedAt: outcome.refund.created_at
       })
     })
-    if (outcome.status === 'failed' && !refundFailure)
-      await noticeRefundDelayed(tx, booking, payment)
-    if (outcome.status === 'processed') await noticeRefunded(tx, booking, payment)
-    else await pursueRefund(tx, id, WAIT_AFTER[outcome.status])
+    const tellTenant = (kind: 'refund.failed' | 'refund.processed'): Promise<void> =>
+      notifyOfBooking(tx, booking, booking.tenantId, { kind, values: payment })
+    if (outcome.status === 'failed' && !refundFailure) await tellTenant('refund.failed')
+    if (outcome.status === 'processed') await tellTenant('refund.processed')
+    else await scheduleRefund(tx, id, WAIT_AFTER[outcome.status])
     announceBooking(tx, booking)
   })
 }

@@ -1,6 +1,6 @@
 import fastifyFormbody from '@fastify/formbody'
 
-import { abandonPayment } from '@/contract/bookings'
+import { abandonPayment, releaseBookingHold } from '@/contract/bookings'
 import { getIncome, listIncomeEntries } from '@/contract/bookings/income'
 import {
   openCheckout,
@@ -9,15 +9,20 @@ import {
   returnFromCheckout
 } from '@/contract/bookings/payments'
 
+import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
-import { readBooking } from '../bookings/queries'
+import { beforeHold, paidBookingCancelled, readBooking } from '../bookings'
+import { accountErased } from '../people'
+import { requireNothingWithBank } from './awaited'
 import { finishCheckout, paymentPath, showCheckout, signedOrder } from './checkout'
+import { eraseRefundReferences } from './erase'
 import { announceSettledRefund } from './failed-refunds'
 import { incomeOf, pageOfIncomeEntries } from './income'
 import { abandon, startPayment } from './orders'
 import { sendPage } from './pages'
 import { reconcileOrder } from './reconcile'
-import { sendRefund } from './refunds'
+import { refundBooking, sendRefund } from './refunds'
+import { releaseUnlessPaid } from './release'
 import { handleWebhook } from './webhook'
 
 export const payments: Domain = {
@@ -32,12 +37,17 @@ export const payments: Domain = {
 
   routes: [
     route(payForBooking, async (ctx, { actor, params }) => {
-      const { id, providerOrderId } = await startPayment(ctx, actor.id, params.id)
+      const { id, providerOrderId } = await startPayment(ctx, actor, params.id)
       return { providerOrderId, checkoutUrl: ctx.origin + paymentPath(ctx, id, 'checkout') }
     }),
 
     route(abandonPayment, async (ctx, { actor, params }) => {
-      await abandon(ctx, actor.id, params.id)
+      await abandon(ctx, actor, params.id)
+      return readBooking(ctx, actor, params.id)
+    }),
+
+    route(releaseBookingHold, async (ctx, { actor, params }) => {
+      await releaseUnlessPaid(ctx, actor, params.id)
       return readBooking(ctx, actor, params.id)
     }),
 
@@ -66,5 +76,11 @@ export const payments: Domain = {
     )
   ],
 
-  jobs: [reconcileOrder, sendRefund, announceSettledRefund]
+  jobs: [reconcileOrder, sendRefund, announceSettledRefund],
+
+  hooks: [
+    on(accountErased, eraseRefundReferences),
+    on(beforeHold, requireNothingWithBank),
+    on(paidBookingCancelled, (tx, { id }) => refundBooking(tx, id))
+  ]
 }

@@ -5,16 +5,16 @@ import { invalid } from '../../errors'
 import { paymentGateway, providerEvent, type ProviderRefund } from '../../gateways/payment'
 import { findPayment } from './queries'
 import { reconcileAfter } from './reconcile'
-import { pursueRefund, recordRefund } from './refunds'
+import { recordRefund, scheduleRefund } from './refunds'
 import { fallsShort, recordPayments } from './settlement'
 
-async function hearOfRefund(ctx: Context, refund: ProviderRefund): Promise<void> {
+async function applyRefundEvent(ctx: Context, refund: ProviderRefund): Promise<void> {
   const payment = await findPayment(ctx, 'providerPaymentId', refund.payment_id)
   if (!payment) return
   if (refund.status === 'processed' && refund.amount === chargeOf(payment)) {
     await recordRefund(ctx, payment, { status: 'processed', refund })
   } else if (refund.status !== 'pending' && payment.refundStatus === 'pending') {
-    await pursueRefund(ctx, payment.id)
+    await scheduleRefund(ctx, payment.id)
   }
 }
 
@@ -34,7 +34,7 @@ export async function handleWebhook(
   if (!isSigned) throw invalid('X-Razorpay-Signature', 'This event was not signed by Razorpay')
 
   const { payment, refund } = providerEvent.safeParse(JSON.parse(String(body))).data?.payload ?? {}
-  if (refund) return hearOfRefund(ctx, refund.entity)
+  if (refund) return applyRefundEvent(ctx, refund.entity)
   if (!payment?.entity.order_id) return
   const order = await findPayment(ctx, 'providerOrderId', payment.entity.order_id)
   if (!order) return

@@ -1,19 +1,16 @@
 import { eq } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { ownedBy } from './queries'
 import { archiveListing } from './service'
 
 export const REMOVED_LISTING = 'Removed listing'
 
-const lockOpenListings = preparedForId('lock_open_listings', (db, id) =>
-  db.select().from(properties).where(ownedBy(id)).for('no key update')
-)
-
-const blankListings = preparedForId('blank_listings', (db, id) =>
-  db
+/** Archives an owner's listings and blanks all that they typed. Only the city and the money stay. */
+export async function eraseListings(tx: Context, { id }: { id: string }): Promise<void> {
+  const open = await tx.db.select().from(properties).where(ownedBy(id)).for('no key update')
+  await tx.db
     .update(properties)
     .set({
       title: REMOVED_LISTING,
@@ -29,11 +26,5 @@ const blankListings = preparedForId('blank_listings', (db, id) =>
       coverPhotoId: null
     })
     .where(eq(properties.ownerId, id))
-)
-
-/** Archives an owner's listings and blanks all that they typed. Only the city and the money stay. */
-export async function eraseListings(tx: Context, { id }: { id: string }): Promise<void> {
-  const open = await lockOpenListings(tx, id)
-  await blankListings(tx, id)
   for (const listing of open) await archiveListing(tx, listing)
 }

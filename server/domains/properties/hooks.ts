@@ -1,10 +1,19 @@
 import type { PropertyRow } from '../../db/schema/properties'
 import { hook } from '../../hooks'
 
-// Each runs once the listing has changed, and with it locked.
+// Each runs with the listing locked.
 
-export const listingEdited = hook<{ before: PropertyRow; after: PropertyRow; hasMoved: boolean }>(
-  'listing edited'
-)
+export interface ListingEdit {
+  before: PropertyRow
+  after: PropertyRow
+}
+
+/** A handler refuses the edit by throwing. */
+export const beforeListingEdit = hook<ListingEdit>('before listing edit')
+
+export const listingEdited = hook<ListingEdit & { hasMoved: boolean }>('listing edited')
+
+/** A handler refuses the deletion by throwing. */
+export const beforeListingDelete = hook<PropertyRow>('before listing delete')
 
 export const listingArchived = hook<Pick<PropertyRow, 'id' | 'ownerId'>>('listing archived')

@@ -1,3 +1,26 @@
-export { listingArchived, listingEdited } from './hooks'
-export { isOwnListing, lockOwn } from './queries'
+export { REMOVED_LISTING } from './erase'
+export {
+  beforeListingDelete,
+  beforeListingEdit,
+  listingArchived,
+  listingEdited,
+  type ListingEdit
+} from './hooks'
+export { withSearchKeys } from './keys'
+export {
+  isOwnListing,
+  lockListing,
+  lockOwnListing,
+  lockOwnListing as lockOwn,
+  newestCursor
+} from './queries'
 export { properties } from './routes'
+export { saveVisitHours } from './service'
+export {
+  presentSummary,
+  summaryFields,
+  type Reader,
+  type ReaderPlaceholders,
+  type Summary
+} from './summaries'
+export { listUnverified, setVerified, type Unverified } from './verification'

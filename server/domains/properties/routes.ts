@@ -3,8 +3,6 @@ import {
   deleteProperty,
   getProperty,
   listOwnProperties,
-  mapProperties,
-  searchProperties,
   updateProperty
 } from '@/contract/properties'
 
@@ -12,9 +10,9 @@ import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
 import { accountErased } from '../people'
 import { pinWarning } from '../places'
+import { readProperty, type Detail } from './detail'
 import { eraseListings } from './erase'
-import { listOwn, readProperty, type Detail } from './queries'
-import { pinsInView, search } from './search-service'
+import { pageOfManagedListings } from './queries'
 import { createListing, deleteListing, updateListing } from './service'
 
 const withPinWarning = async (listing: Detail): Promise<Detail> =>
@@ -22,21 +20,19 @@ const withPinWarning = async (listing: Detail): Promise<Detail> =>
 
 export const properties: Domain = {
   routes: [
-    route(searchProperties, (ctx, { actor, query }) => search(ctx, query, actor.id)),
-    route(mapProperties, (ctx, { actor, query }) => pinsInView(ctx, query, actor.id)),
     route(getProperty, async (ctx, { actor, params }) => {
-      const listing = await readProperty(ctx, actor.id, params.id)
+      const listing = await readProperty(ctx, actor, params.id)
       return listing.ownerId === actor.id ? withPinWarning(listing) : listing
     }),
-    route(listOwnProperties, (ctx, { actor, query }) => listOwn(ctx, actor.id, query)),
+    route(listOwnProperties, (ctx, { actor, query }) => pageOfManagedListings(ctx, actor, query)),
     route(createProperty, (ctx, { actor, body }) =>
-      createListing(ctx, actor.id, body).then(withPinWarning)
+      createListing(ctx, actor, body).then(withPinWarning)
     ),
     route(updateProperty, (ctx, { actor, params, body }) =>
-      updateListing(ctx, actor.id, params.id, body).then(withPinWarning)
+      updateListing(ctx, actor, params.id, body).then(withPinWarning)
     ),
     route(deleteProperty, async (ctx, { actor, params }) => {
-      await deleteListing(ctx, actor.id, params.id)
+      await deleteListing(ctx, actor, params.id)
       return OK
     })
   ],

@@ -1,25 +1,26 @@
 import { and, eq, notInArray, sql } from 'drizzle-orm'
+import omit from 'lodash/omit'
 
-import { bedsOf } from '@/contract/bookings/stays'
 import type { Point } from '@/contract/geo'
 import { listingProblems, type ListingChanges, type NewListing } from '@/contract/properties'
 import { HOUR } from '@/contract/time'
 
+import type { Actor } from '../../actor'
 import { announce } from '../../announce'
-import { beforeCommit, inTransaction, type Context } from '../../context'
-import { insertRow, updateRow } from '../../db/rows'
+import { inTransaction, type Context } from '../../context'
+import { onlyRow } from '../../db/database'
 import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
-import { ApiError, conflict, forbidden, invalid } from '../../errors'
+import { forbidden, invalid } from '../../errors'
 import { runHooks } from '../../hooks'
 import { spend, type RateLimit } from '../../rate-limits'
-import { fitBookingsInto, hasLiveBookings } from '../bookings/beds'
 import { attachPhotos, deletePhotos, photosOf } from '../media'
 import { lockPeople } from '../people'
 import { geocode, placeKey } from '../places'
-import { listingArchived, listingEdited } from './hooks'
+import { readProperty, type Detail } from './detail'
+import { beforeListingDelete, beforeListingEdit, listingArchived, listingEdited } from './hooks'
 import { withSearchKeys } from './keys'
-import { lockOwn, readProperty, type Detail } from './queries'
+import { lockOwnListing } from './queries'
 
 const LOCATION_FIELDS = ['address', 'area', 'city', 'postalCode', 'lat', 'lng'] as const
 
@@ -30,7 +31,7 @@ const newListingLimit: RateLimit = {
   message: 'You have added a lot of listings. Try again later.'
 }
 
-function requireSound(listing: Parameters<typeof listingProblems>[0]): void {
+function requireValid(listing: Parameters<typeof listingProblems>[0]): void {
   const [problem] = listingProblems(listing)
   if (problem) throw invalid(...problem)
 }
@@ -47,9 +48,14 @@ function pinOf(address: Parameters<typeof geocode>[0], { lat, lng }: Partial<Poi
 const nightlyRateOf = ({ type, nightlyRate }: Pick<PropertyRow, 'type' | 'nightlyRate'>) =>
   (type === 'mansion' && nightlyRate) || null
 
-export function createListing(ctx: Context, ownerId: string, input: NewListing): Promise<Detail> {
+export function createListing(
+  ctx: Context,
+  actor: Actor<'owner'>,
+  input: NewListing
+): Promise<Detail> {
+  const { ownerId } = actor
   const { photos: photoIds, status = photoIds.length ? 'available' : 'draft', ...fields } = input
-  requireSound({ ...input, status })
+  requireValid({ ...input, status })
   const values = withSearchKeys({
     ...fields,
     ...pinOf(input, input),
@@ -65,10 +71,12 @@ export function createListing(ctx: Context, ownerId: string, input: NewListing):
     const [owner] = await lockPeople(tx, ownerId)
     if (owner.role !== 'owner') throw forbidden()
     await spend(tx, newListingLimit, ownerId)
-    const { id } = await insertRow(tx.db, properties, values)
+    const { id } = onlyRow(
+      await tx.db.insert(properties).values(values).returning({ id: properties.id })
+    )
     await attachPhotos(tx, ownerId, { type: 'property', id }, photoIds)
     announce(tx, [ownerId], { topic: 'property', id })
-    return readProperty(tx, ownerId, id)
+    return readProperty(tx, actor, id)
   })
 }
 
@@ -77,73 +85,62 @@ async function replacePhotos(tx: Context, listing: PropertyRow, ids: string[]): 
   await deletePhotos(tx, sql`${and(eq(photos.parentId, listing.id), notInArray(photos.id, ids))}`)
 }
 
-const fieldConflict = (field: string, code: string, message: string): ApiError =>
-  new ApiError(409, code, message, { fields: { [field]: message } })
-
-async function requireBookingsFit(tx: Context, was: PropertyRow, next: PropertyRow): Promise<void> {
-  if (next.type !== was.type && (await hasLiveBookings(tx, was.id))) {
-    throw fieldConflict(
-      'type',
-      'type_is_fixed',
-      'The type cannot change while this listing has bookings.'
-    )
-  }
-  if (bedsOf(next) < bedsOf(was) && !(await fitBookingsInto(tx, was.id, bedsOf(next)))) {
-    throw fieldConflict(
-      'bedrooms',
-      'too_few_beds',
-      'The current and upcoming bookings need more beds than that.'
-    )
-  }
+async function saveListing(
+  tx: Context,
+  { id, ownerId }: Pick<PropertyRow, 'id' | 'ownerId'>,
+  changes: Partial<typeof properties.$inferInsert>
+): Promise<void> {
+  await tx.db.update(properties).set(changes).where(eq(properties.id, id))
+  announce(tx, [ownerId], { topic: 'property', id })
 }
+
+/** Runs no hook, so the caller locks the listing and brings its visits in line. */
+export const saveVisitHours = (
+  tx: Context,
+  listing: Pick<PropertyRow, 'id' | 'ownerId'>,
+  { from, to }: { from: string; to: string }
+): Promise<void> => saveListing(tx, listing, { slotStart: from, slotEnd: to })
 
 export function updateListing(
   ctx: Context,
-  ownerId: string,
+  actor: Actor<'owner'>,
   id: string,
   { photos: photoIds, ...changes }: ListingChanges
 ): Promise<Detail> {
   return inTransaction(ctx, async (tx) => {
-    const was = await lockOwn(tx, ownerId, id)
-    const next = { ...was, ...changes }
-    requireSound({ ...next, photos: photoIds ?? (await photosOf(tx, id)) })
-    await requireBookingsFit(tx, was, next)
+    const before = await lockOwnListing(tx, actor.ownerId, id)
+    const after = { ...before, ...changes }
+    requireValid({ ...after, photos: photoIds ?? (await photosOf(tx, id)) })
+    await runHooks(tx, beforeListingEdit, { before, after })
 
-    const pin = placeKey(next.city) === was.cityKey ? next : pinOf(next, changes)
-    const hasMoved = LOCATION_FIELDS.some((field) => next[field] !== was[field])
+    const pin = placeKey(after.city) === before.cityKey ? after : pinOf(after, changes)
+    const hasMoved = LOCATION_FIELDS.some((field) => after[field] !== before[field])
     const values = withSearchKeys({
-      ...next,
+      ...omit(after, 'id', 'listed'),
       lat: pin.lat,
       lng: pin.lng,
-      nightlyRate: nightlyRateOf(next),
-      verified: was.verified && !hasMoved,
-      coverPhotoId: photoIds ? (photoIds[0] ?? null) : was.coverPhotoId
+      nightlyRate: nightlyRateOf(after),
+      verified: before.verified && !hasMoved,
+      coverPhotoId: photoIds ? (photoIds[0] ?? null) : before.coverPhotoId
     })
-    await beforeCommit(tx, updateRow(tx.db, properties, id, values))
-    if (photoIds) await replacePhotos(tx, was, photoIds)
+    await saveListing(tx, before, values)
+    if (photoIds) await replacePhotos(tx, before, photoIds)
 
-    await runHooks(tx, listingEdited, { before: was, after: next, hasMoved })
-    announce(tx, [ownerId], { topic: 'property', id })
-    return readProperty(tx, ownerId, id)
+    await runHooks(tx, listingEdited, { before, after, hasMoved })
+    return readProperty(tx, actor, id)
   })
 }
 
 /** The row stays, so that past bookings, tickets and chats still say which home they were about. */
-export async function archiveListing(tx: Context, { id, ownerId }: PropertyRow): Promise<void> {
-  await beforeCommit(tx, updateRow(tx.db, properties, id, { archivedAt: tx.clock.now() }))
-  await runHooks(tx, listingArchived, { id, ownerId })
-  announce(tx, [ownerId], { topic: 'property', id })
+export async function archiveListing(tx: Context, listing: PropertyRow): Promise<void> {
+  await saveListing(tx, listing, { archivedAt: tx.clock.now() })
+  await runHooks(tx, listingArchived, { id: listing.id, ownerId: listing.ownerId })
 }
 
-export function deleteListing(ctx: Context, ownerId: string, id: string): Promise<void> {
+export function deleteListing(ctx: Context, actor: Actor<'owner'>, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const listing = await lockOwn(tx, ownerId, id)
-    if (await hasLiveBookings(tx, id)) {
-      throw conflict(
-        'has_live_bookings',
-        'This listing has an active or upcoming booking, so it cannot be deleted. Mark it unavailable to stop new ones.'
-      )
-    }
+    const listing = await lockOwnListing(tx, actor.ownerId, id)
+    await runHooks(tx, beforeListingDelete, listing)
     await archiveListing(tx, listing)
   })
 }

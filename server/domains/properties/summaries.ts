@@ -1,38 +1,46 @@
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
-import type { BedStay } from '@/contract/bookings/stays'
 import { availabilityOf, propertySummary } from '@/contract/properties'
 
 import type { Context } from '../../context'
-import { columnsNamed, jsonListOf } from '../../db/json'
+import { keepsBedFromReader, type Moment } from '../../db/conditions/bookings'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
-import { keepsBedFromReader, type momentAt } from '../bookings/conditions'
+import { columnsIn, jsonListOf, type JsonRow, type Placeholders } from '../../db/tuned'
 import { publicUrls } from '../media'
 
 export type Summary = z.output<typeof propertySummary>
 
-export type SummaryRow = Omit<Summary, 'createdAt' | 'cover' | 'availability'> & {
-  createdAt: string
-  coverPhotoId: string | null
-  occupied: BedStay[]
+/** Who reads a listing, and when. Their own unpaid hold does not count against them. */
+export interface Reader extends Moment {
+  readerId: string | null
+}
+
+export type ReaderPlaceholders = Pick<Placeholders<Reader>, keyof Reader>
+
+export const summaryColumns = {
+  ...columnsIn(properties, propertySummary.shape),
+  coverPhotoId: properties.coverPhotoId
 }
 
 const { bed, startDate, endDate } = bookings
 
-export const summaryFields = {
-  ...columnsNamed(properties, [...Object.keys(propertySummary.shape), 'coverPhotoId']),
+/** For search and listing detail, which read a summary as one JSON value. */
+export const summaryFields = (reader: ReaderPlaceholders) => ({
+  ...summaryColumns,
   occupied: jsonListOf(
     { bed, startDate, endDate },
-    sql`from ${bookings} where ${bookings.propertyId} = ${properties.id} and ${keepsBedFromReader}`
+    sql`from ${bookings}
+      where ${bookings.propertyId} = ${properties.id} and ${keepsBedFromReader(reader)}`
   )
+})
+
+type SummaryRow = Omit<JsonRow<ReturnType<typeof summaryFields>>, 'createdAt'> & {
+  createdAt: string | Date
 }
 
-/** The values of the placeholders in `summaryFields`. */
-export type Moment = ReturnType<typeof momentAt>
-
-export const presentSummary = (ctx: Context, row: SummaryRow, { today }: Moment): Summary =>
+export const presentSummary = (ctx: Context, row: SummaryRow, today: string): Summary =>
   Object.assign(row, {
     createdAt: new Date(row.createdAt),
     cover: row.coverPhotoId ? publicUrls(ctx, row.coverPhotoId) : null,

@@ -19,15 +19,15 @@ import { countingRowsOf } from '../../testing/rows-read'
 import { useServer } from '../../testing/use-server'
 import { postalCodes } from '../places/gazetteer'
 import { joinInitials, spellingOf, wordsOf } from '../places/spelling'
-import { withSearchKeys } from './keys'
-import { search } from './search-service'
+import { withSearchKeys } from '../properties'
+import { searchListings } from './service'
 
 const server = useServer()
 let owner
 
 beforeAll(async () => void (owner = await server.person('owner')))
 
-const pageOf = (query, ctx = server.ctx) => search(ctx, searchProperties.query.parse(query))
+const pageOf = (query, ctx = server.ctx) => searchListings(ctx, searchProperties.query.parse(query))
 const rowsOf = async (statement) => (await server.ctx.db.execute(statement)).rows
 
 test('after any changes, a listing is found by what it is now and not by what it was', async () => {

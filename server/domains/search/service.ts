@@ -13,18 +13,17 @@ import {
 } from '@/contract/properties'
 
 import type { Context } from '../../context'
+import { momentAt } from '../../db/conditions/bookings'
 import { cursorId, cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invalid } from '../../errors'
-import { momentAt } from '../bookings/conditions'
 import { resolvePlace, type PlaceFilter } from '../places'
-import { newestCursor } from './queries'
-import { findPins, findSummaries, firstWithListings, type Criteria } from './search-queries'
-import { regionOf, type Region } from './shelves'
-import { presentSummary, type Summary } from './summaries'
+import { newestCursor, presentSummary, type Summary } from '../properties'
+import { findPins, findSummaries, firstWithListings, type Criteria } from './queries'
+import { regionOf, type Region } from './regions'
 
 const cheapestCursor = z.tuple([cursorNumber, cursorId])
 
-function criteriaOf(ctx: Context, filters: SearchFilters, readerId?: string): Criteria {
+function criteriaOf(ctx: Context, filters: SearchFilters, readerId: string | null): Criteria {
   const { type: types = [], amenities, minRent, maxRent, availableFrom, verified } = filters
   const problem = budgetProblem(filters)
   if (problem) throw invalid('maxRent', problem)
@@ -93,10 +92,10 @@ async function findInPlace<Row>(
   }
 }
 
-export async function search(
+export async function searchListings(
   ctx: Context,
   query: SearchFilters & PageQuery & { sort: SearchOrder },
-  readerId?: string
+  readerId: string | null = null
 ): Promise<Page<Summary> & Searched> {
   const { sort: order, limit } = query
   const criteria = Object.assign(criteriaOf(ctx, query, readerId), positionOf(order, query.cursor))
@@ -104,7 +103,7 @@ export async function search(
     findSummaries(ctx, { region, criteria, order, limit: limit + 1 })
   )
   const { items, nextCursor } = toPage(
-    rows.map((row) => presentSummary(ctx, row, criteria)),
+    rows.map((row) => presentSummary(ctx, row, criteria.today)),
     limit,
     ({ createdAt, rentMonthly, id }) => [order === 'newest' ? createdAt : rentMonthly, id]
   )

@@ -8,7 +8,7 @@ import { useServer } from '../../testing/use-server'
 import { geocode } from '../places'
 
 const read = (name) =>
-  parse(readFileSync(`server/domains/properties/typed-searches/${name}.csv`), {
+  parse(readFileSync(`server/domains/search/typed-searches/${name}.csv`), {
     columns: true,
     relax_column_count: true,
     comment: '#'

@@ -10,7 +10,7 @@ const ANYWHERE = 'anywhere'
 const GRIDS = [32, 8, 2]
 const MAX_CELLS = 4
 
-/** The places whose shelves hold every listing that a search can find. */
+/** The places whose buckets hold every listing that a search can find. */
 export interface Region {
   places: string[]
   bounds?: Bounds
