@@ -87,6 +87,8 @@ export const visitSummary = z.object({
   status: z.enum(visitStatuses),
   reason: z.string().nullable(),
   ending: z.enum(endingNames).nullable(),
+  /** Who declined, cancelled or replaced it, when a person did. */
+  endedBy: host.optional(),
   /** A request's open times, in the tenant's order of preference. Only the team sees `rivals`. */
   choices: z.array(z.object({ start: z.date(), rivals: z.number().optional() })),
   /** The times that the owner offered instead, while they lie ahead. */
