@@ -8,8 +8,8 @@ import { expect, test } from './support/test'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-const cards = (page) => page.getByRole('button', { name: /a month, / })
-const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, .*a month`) })
+const cards = (page) => page.getByRole('button', { name: /\/month, / })
+const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, .*/month`) })
 
 async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value)

@@ -4,7 +4,7 @@ import { addListing } from '@/server/testing/listings'
 import { expect, test } from './support/test'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
-const cards = (page) => page.getByRole('button', { name: /a month, / })
+const cards = (page) => page.getByRole('button', { name: /\/month, / })
 
 async function searchFor(page, text) {
   await page.getByRole('searchbox').fill(text)

@@ -21,9 +21,11 @@ it('starts on the first free day, shows the server’s price, and sends what it 
   server.on(createBooking, heldBooking())
   await open()
   await button('Pay ₹70,000')
-  expect(screen.queryByText(/UPI usually carries/)).toBeNull()
+  expect(screen.queryByText(/UPI usually allows/)).toBeNull()
   await userEvent.press(await button('Increase Months'))
-  await screen.findByText('UPI usually carries at most ₹1,00,000. Pay by card or netbanking.')
+  await screen.findByText(
+    'UPI usually allows up to ₹1,00,000 in one payment. Pay by card or netbanking.'
+  )
 
   await setNetwork(false)
   expect(await button('Pay ₹1,10,000')).toBeDisabled()

@@ -36,7 +36,7 @@ beforeEach(async () => {
 test('a card says all that the listing offers, and opens it', async () => {
   await userEvent.press(
     await button(
-      'Sunny 2 BHK, Flat · 2 bedrooms, Baner, Pune, ₹1,50,000 a month, Available now, Verified'
+      'Sunny 2 BHK, Flat · 2 bedrooms, Baner, Pune, ₹1,50,000/month, Available now, Verified'
     )
   )
   expect(openedLinks()).toEqual(['/properties/listing-1'])
@@ -53,15 +53,13 @@ const readDetail = () =>
   )
 
 test('a detail corrects its card, with no new search', async () => {
-  await button(/₹1,50,000 a month/)
+  await button(/₹1,50,000\/month/)
   server.on(
     getProperty,
     listingWith({ type: 'mansion', rentMonthly: 34_000_000, nightlyRate: 2_500_000 })
   )
   await readDetail()
-  expect(await button(/₹3,40,000 a month, or ₹25,000 a night/)).toHaveTextContent(
-    /or ₹25,000 a night/
-  )
+  expect(await button(/₹3,40,000\/month, or ₹25,000\/night/)).toHaveTextContent(/or ₹25,000\/night/)
   expect(server.callsTo(searchProperties)).toHaveLength(1)
 })
 

@@ -227,8 +227,8 @@ describe('once the hold has ended', () => {
     ['The first day of this stay has passed.', optionsWith({ today: '2027-02-02' })],
     ['Someone else has taken these dates.', optionsWith({ free })],
     ['You already have a booking here', optionsWith({ free, own })],
-    ['This listing takes no bookings now.', refusal(409, 'Unavailable')],
-    ['This listing takes no bookings now.', refusal(404, 'Not found')]
+    ['This listing is not taking bookings now.', refusal(409, 'Unavailable')],
+    ['This listing is not taking bookings now.', refusal(404, 'Not found')]
   ])('offers no Retry, and says “%s”', async (reason, options) => {
     server.on(getBookingOptions, options)
     server.on(getQuote, quoting(1_500_000))

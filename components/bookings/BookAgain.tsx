@@ -57,7 +57,7 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
   const options = answerOf(query)
   const refusal =
     query.error && !isTemporary(query.error)
-      ? 'This listing takes no bookings now.'
+      ? 'This listing is not taking bookings now.'
       : options && whyNoHold(options)
   if (refusal) {
     return (
@@ -73,7 +73,7 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
   const obstacle =
     (booking.startDate < options.today && 'The first day of this stay has passed.') ||
     (!options.rates.some(({ unit }) => unit === booking.unit) &&
-      'This home is no longer let by the night.') ||
+      'This home can no longer be booked by the night.') ||
     (!fits(options.free, booking) && 'Someone else has taken these dates.')
 
   // Its Pay button asks before a second bed, and leaves no room for a note.

@@ -16,7 +16,7 @@ import { BookedPlace } from './BookedPlace'
 
 function moneyOf(booking: Booking): string {
   const { source, holdExpiresAt, payments } = booking
-  if (source === 'resident') return 'Pays directly'
+  if (source === 'resident') return 'Rent paid directly'
   if (holdExpiresAt) return `Held until ${formatTime(holdExpiresAt)}`
   const payment = receiptedPayment(booking) ?? payments.at(-1)
   if (!payment?.paidAt) return 'Not paid'

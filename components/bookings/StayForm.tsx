@@ -123,7 +123,7 @@ export function StayForm({ options, initial }: Props): ReactElement {
   return (
     <Screen title="Book now" footer={footer} offlineReason="Reconnect to book.">
       <BookedPlace property={property}>
-        <Text variant="label">{`${formatRupees(rent)} a ${unit}`}</Text>
+        <Text variant="label">{`${formatRupees(rent)}/${unit}`}</Text>
       </BookedPlace>
       {ownHold && <OwnStayNote stay={ownHold} />}
       {rates.length > 1 && (

@@ -6,7 +6,7 @@ import { Photo } from '@/components/common/Photo'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import type { Conversation } from '@/contract/chat'
-import { formatRupees } from '@/contract/money'
+import { rentOf } from '@/lib/listings/wording'
 import { openLink } from '@/lib/navigation'
 
 const STRIP = 'flex-row items-center gap-3 border-b border-line px-4 py-2'
@@ -22,9 +22,7 @@ export function AboutListing({ conversation }: { conversation: Conversation }): 
           {propertyTitle}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {listing
-            ? `${formatRupees(listing.rentMonthly)} a month · ${listing.place}`
-            : 'No longer listed'}
+          {listing ? `${rentOf(listing)} · ${listing.place}` : 'No longer listed'}
         </Text>
       </View>
     </>

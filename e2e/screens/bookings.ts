@@ -38,7 +38,7 @@ export default [
     as: 'tenant',
     path: book('q=Juhu&type=mansion'),
     steps: (page) => page.getByText('We hold these dates').scrollIntoViewIfNeeded(),
-    shows: /UPI.* usually carr/
+    shows: /UPI.* usually allow/
   },
   {
     name: 'payment-sheet',

@@ -48,7 +48,7 @@ export default [
     as: 'tenant',
     path: '/explore',
     steps: (page) => searchFor(page, 'villa near Jubilee Hills check post'),
-    shows: 'a night'
+    shows: '/night'
   },
   {
     name: 'explore-map',
@@ -80,7 +80,7 @@ export default [
     name: 'property-mansion',
     as: 'tenant',
     path: firstOf('/properties?type=mansion'),
-    shows: 'a night'
+    shows: '/night'
   },
   { name: 'own-properties', as: 'owner', path: '/properties', shows: 'Edit', docs: true },
   { name: 'own-property', as: 'owner', path: firstOf('/me/properties'), shows: 'Edit listing' },

@@ -114,8 +114,8 @@ export function changeBetween(
 
 export function limitWarning(total: number): string | null {
   if (total > CARD_LIMIT) {
-    return `UPI, cards and netbanking usually carry at most ${formatRupees(CARD_LIMIT)} in one payment, so this one may be refused. A shorter stay costs less.`
+    return `UPI, cards and netbanking usually allow up to ${formatRupees(CARD_LIMIT)} in one payment, so this one may be refused. A shorter stay costs less.`
   }
   if (total <= UPI_LIMIT) return null
-  return `UPI usually carries at most ${formatRupees(UPI_LIMIT)}. Pay by card or netbanking.`
+  return `UPI usually allows up to ${formatRupees(UPI_LIMIT)} in one payment. Pay by card or netbanking.`
 }

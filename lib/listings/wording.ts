@@ -24,17 +24,22 @@ export const kindOf = (listing: Sized): string => `${TYPE_NAMES[listing.type]} Â
 export const placeOf = ({ area, city }: Pick<PropertySummary, 'area' | 'city'>): string =>
   area ? `${area}, ${city}` : city
 
-export const rentUnitOf = ({ type }: Pick<PropertySummary, 'type'>): string =>
-  type === 'pg' ? 'a bed, a month' : 'a month'
+/** "PG in Koramangala" */
+export const headingOf = (listing: Pick<PropertySummary, 'type' | 'area' | 'city'>): string =>
+  `${TYPE_NAMES[listing.type]} in ${listing.area ?? listing.city}`
 
+export const rentUnitOf = ({ type }: Pick<PropertySummary, 'type'>): string =>
+  type === 'pg' ? '/month per bed' : '/month'
+
+/** "â‚¹8,500/month per bed" */
 export const rentOf = (listing: Pick<PropertySummary, 'type' | 'rentMonthly'>): string =>
-  `${formatRupees(listing.rentMonthly)} ${rentUnitOf(listing)}`
+  `${formatRupees(listing.rentMonthly)}${rentUnitOf(listing)}`
 
 /** A mansion's other price, if it has one. */
 export const nightlyRateOf = ({
   nightlyRate
 }: Pick<PropertySummary, 'nightlyRate'>): string | null =>
-  nightlyRate ? `or ${formatRupees(nightlyRate)} a night` : null
+  nightlyRate ? `or ${formatRupees(nightlyRate)}/night` : null
 
 const SHORT_UNITS = [
   [1e7, 'Cr'],

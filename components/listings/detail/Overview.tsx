@@ -46,7 +46,7 @@ export const Overview = ({ listing }: { listing: Property }): ReactElement => (
     <View>
       <Text variant="display">
         {formatRupees(listing.rentMonthly)}
-        <Text className="font-normal tracking-normal text-muted"> {rentUnitOf(listing)}</Text>
+        <Text className="font-normal tracking-normal text-muted">{rentUnitOf(listing)}</Text>
       </Text>
       <NightlyRate listing={listing} className="text-muted" />
     </View>

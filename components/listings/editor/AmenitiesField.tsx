@@ -35,7 +35,7 @@ export function AmenitiesField({ form }: { form: ListingForm }): ReactElement {
       />
       <View className="flex-row gap-2">
         <TextField
-          label="Something else"
+          label="Another amenity"
           placeholder="Such as a study room"
           maxLength={MAX_AMENITY_LENGTH}
           value={typed}

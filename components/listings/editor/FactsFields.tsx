@@ -53,7 +53,7 @@ export function FactsFields({ form }: { form: ListingForm }): ReactElement {
           form={form}
           name="description"
           label="Description"
-          placeholder="The rooms, the light, the street, and who it suits"
+          placeholder="Rooms, food, what is nearby, and who it suits"
           hint="Optional"
           multiline
         />
@@ -63,14 +63,14 @@ export function FactsFields({ form }: { form: ListingForm }): ReactElement {
           form={form}
           name="rentMonthly"
           label="Monthly rent"
-          suffix={type === 'pg' ? 'a bed' : undefined}
+          suffix={type === 'pg' ? 'per bed' : undefined}
         />
         {type === 'mansion' && (
           <FormRupees
             form={form}
             name="nightlyRate"
             label="Nightly rate"
-            hint="Leave it empty to let by the month only."
+            hint="Leave it empty if you rent only by the month."
           />
         )}
         <FormRupees form={form} name="deposit" label="Deposit" hint="Leave it empty for none." />

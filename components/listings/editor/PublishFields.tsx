@@ -21,7 +21,7 @@ const STATUS_HINTS: Record<PropertyStatus, string> = {
   available: 'Tenants can find it, visit it and book it.',
   unavailable:
     'Tenants can see it, but cannot book it or ask for a visit. Waiting visit requests are declined.',
-  draft: 'Only you, and anyone who has booked it, can see it.'
+  draft: 'Hidden from tenants, unless they have booked it.'
 }
 
 const HOURS = [

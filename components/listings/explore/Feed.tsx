@@ -26,7 +26,7 @@ interface Props {
 
 function headingOf({ text, near }: Search): string {
   if (near) return `Homes near ${near.label}`
-  return text.trim() ? `Homes in ${text.trim()}` : 'Homes everywhere'
+  return text.trim() ? `Homes in ${text.trim()}` : 'All homes'
 }
 
 export function Feed({ search, onChange }: Props): ReactElement {

@@ -43,7 +43,7 @@ export const FeedItem = ({ listing, from }: Props): ReactElement => (
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="title" className="text-white">
           {formatRupees(listing.rentMonthly)}
-          <Text className="text-sm font-normal text-white"> {rentUnitOf(listing)}</Text>
+          <Text className="text-sm font-normal text-white">{rentUnitOf(listing)}</Text>
         </Text>
         <Text variant="label" className="text-white">
           {kindOf(listing)}
