@@ -4,11 +4,13 @@ import { DAY } from '@/contract/time'
 import type { Context } from '../../context'
 import { invalid } from '../../errors'
 import { INDIA } from '../../gateways/sms/template'
-import type { Allowance, Use } from '../../rate-limits'
+import { countUses, type Allowance, type Use } from '../../rate-limits'
 
 /** The rest is kept for known devices, so that a flood of strangers does not lock everyone out. */
 const STRANGERS_SHARE = 0.9
-const ALERT_SHARE = 0.8
+const WARNING_SHARE = 0.8
+/** The rest is the reserve of sign-in codes and emergencies. */
+const NEWS_SHARE = 0.7
 
 const REGIONS = {
   india: { setting: 'SMS_A_DAY', fromOneAddress: 500 },
@@ -58,8 +60,44 @@ export function alertOnTextBudget(ctx: Context, identifier: string, totals: Use[
   const marks = [
     [1, 'The SMS budget is spent'],
     [STRANGERS_SHARE, 'The SMS budget is spent, but for known devices'],
-    [ALERT_SHARE, 'The SMS budget is nearly spent']
+    [WARNING_SHARE, 'The SMS budget is nearly spent']
   ] as const
   const reached = marks.find(([share]) => sent === Math.ceil(budget * share))
   if (reached) ctx.log.error({ setting: REGIONS[region].setting, budget, sent }, reached[1])
+}
+
+/** False where the operator pays for no texts to this number's region. */
+export const hasTextBudget = (ctx: Context, phone: string): boolean =>
+  ctx.codeSender.textBudget?.[regionOf(phone)] !== 0
+
+const countText = (ctx: Context, phone: string, count: 1 | -1): Promise<Use[]> =>
+  countUses(
+    ctx,
+    textAllowances(ctx, phone, null).map((allowance) => ({ ...allowance, count }))
+  )
+
+/** For a text that was taken, and that the gateway will not charge for. */
+export async function returnText(ctx: Context, phone: string): Promise<void> {
+  if (ctx.codeSender.textBudget) await countText(ctx, phone, -1)
+}
+
+/** Counts a text that is no code against the budget, or gives false. Call it in a transaction. */
+export async function takeText(
+  tx: Context,
+  phone: string,
+  purpose: 'news' | 'emergency'
+): Promise<boolean> {
+  if (!tx.codeSender.textBudget) return true
+  const totals = await countText(tx, phone, 1)
+  const share = purpose === 'news' ? NEWS_SHARE : 1
+  if (totals.some(({ count, limit }) => count > Math.floor(limit.max * share))) {
+    await returnText(tx, phone)
+    tx.log.warn(
+      { setting: REGIONS[regionOf(phone)].setting, purpose },
+      'The SMS budget holds back an alert'
+    )
+    return false
+  }
+  alertOnTextBudget(tx, phone, totals)
+  return true
 }
