@@ -45,6 +45,13 @@ export const listDemoAccounts = endpoint({
   access: 'public',
   response: z.object({
     code: z.string(),
-    items: z.array(z.object({ role: z.enum(roles), name: z.string(), phone: z.string() }))
+    items: z.array(
+      z.object({
+        role: z.enum(roles),
+        position: z.enum([...roles, 'manager']),
+        name: z.string(),
+        phone: z.string()
+      })
+    )
   })
 })

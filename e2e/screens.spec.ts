@@ -44,7 +44,7 @@ const test = base.extend({
 })
 
 async function personFor(server, who) {
-  const phone = demoAccounts.find(({ role }) => role === who)?.phone ?? who
+  const phone = demoAccounts.find(({ position }) => position === who)?.phone ?? who
   const [user] = await server.ctx.db.select().from(users).where(eq(users.phone, phone))
   return user ? server.as(user) : { phone }
 }

@@ -1,9 +1,9 @@
-import { lte, sql } from 'drizzle-orm'
+import { inArray, lte, sql } from 'drizzle-orm'
 
 import { after, HOUR, SECOND } from '@/contract/time'
 
 import { inTransaction, type Context } from './context'
-import { builtOnce, keyIsAmong, onlyRow } from './db/database'
+import { onlyRow } from './db/database'
 import { rateLimits } from './db/schema/system'
 import { tooMany, type ApiError } from './errors'
 import { recurringJob } from './jobs/job'
@@ -22,28 +22,7 @@ export interface RateLimit {
 const keyOf = (ctx: Context, limit: RateLimit, subject: string): string =>
   sign(ctx.config.signingSecret, 'rate-limit', limit.name, subject)
 
-const { placeholder } = sql
-const hasLapsed = lte(rateLimits.resetsAt, sql`${placeholder('now')}`)
-
-// In key order, so that two servers that count the same subjects cannot deadlock.
-const addUses = builtOnce((db) =>
-  db
-    .insert(rateLimits)
-    .select(
-      sql`select * from unnest(${placeholder('keys')}::text[], ${placeholder('counts')}::int[],
-        ${placeholder('resets')}::timestamptz[]) order by 1`
-    )
-    .onConflictDoUpdate({
-      target: rateLimits.key,
-      set: {
-        count: sql`excluded.count + case when ${hasLapsed} then 0 else ${rateLimits.count} end`,
-        resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`
-      }
-    })
-    .returning()
-    .prepare('add_uses')
-)
-
+/** A limit, and whom or what it counts. */
 export interface Allowance {
   limit: RateLimit
   subject: string
@@ -57,23 +36,41 @@ export interface Use extends Allowance {
 export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { resetsAt: Date })[]> {
   const now = ctx.clock.now()
   const byKey = new Map(uses.map((use) => [keyOf(ctx, use.limit, use.subject), use]))
-  const totals = await addUses(ctx.db).execute({
-    now: now.toISOString(),
-    keys: [...byKey.keys()],
-    counts: uses.map(({ count }) => count),
-    resets: uses.map(({ limit }) => after(now, limit.window).toISOString())
-  })
+  const hasLapsed = lte(rateLimits.resetsAt, now)
+  // In key order, so that two servers that count the same subjects cannot deadlock.
+  const rows = sql`select * from unnest(
+    ${sql.param([...byKey.keys()])}::text[],
+    ${sql.param(uses.map(({ count }) => count))}::int[],
+    ${sql.param(uses.map(({ limit }) => after(now, limit.window).toISOString()))}::timestamptz[]
+  ) order by 1`
+  const totals = await ctx.db
+    .insert(rateLimits)
+    .select(rows)
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`excluded.count + case when ${hasLapsed} then 0 else ${rateLimits.count} end`,
+        resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`
+      }
+    })
+    .returning()
   return totals.map(({ key, count, resetsAt }) => ({ ...(byKey.get(key) as Use), count, resetsAt }))
 }
 
-export const refusalFor = (ctx: Context, { message, code }: RateLimit, until: Date): ApiError =>
+export const rateLimitError = (ctx: Context, { message, code }: RateLimit, until: Date): ApiError =>
   tooMany(message, Math.ceil((until.getTime() - ctx.clock.now().getTime()) / SECOND), code)
 
 /** Counts one use and refuses past the limit. A transaction that rolls back takes its count with it. */
-export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+export async function consumeRateLimit(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string
+): Promise<void> {
   const { count, resetsAt } = onlyRow(await countUses(ctx, [{ limit, subject, count: 1 }]))
-  if (count > limit.max) throw refusalFor(ctx, limit, resetsAt)
+  if (count > limit.max) throw rateLimitError(ctx, limit, resetsAt)
 }
+
+export const spend = consumeRateLimit
 
 const usesOf = (allowances: Allowance[], count: number): Use[] =>
   allowances.map((allowance) => ({ ...allowance, count }))
@@ -82,7 +79,7 @@ const usesOf = (allowances: Allowance[], count: number): Use[] =>
  * Counts against every allowance or, when one is already spent, against none: a refused caller
  * must not use up what others share. With a count of 0 it only checks. Gives the totals.
  */
-export function consumeAllowances(
+export function consumeRateLimits(
   ctx: Context,
   allowances: Allowance[],
   count: 0 | 1
@@ -92,33 +89,25 @@ export function consumeAllowances(
     const [longest] = totals
       .filter((total) => total.count - count >= total.limit.max)
       .sort((one, other) => other.resetsAt.getTime() - one.resetsAt.getTime())
-    if (longest) throw refusalFor(tx, longest.limit, longest.resetsAt)
+    if (longest) throw rateLimitError(tx, longest.limit, longest.resetsAt)
     return totals
   })
 }
 
-export async function refundAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
+export async function refundRateLimits(ctx: Context, allowances: Allowance[]): Promise<void> {
   await countUses(ctx, usesOf(allowances, -1))
 }
 
-// Locked in key order, as `addUses` locks them.
-const dropCounts = builtOnce((db) => {
-  const { key } = rateLimits
-  const locked = db
-    .select({ key })
-    .from(rateLimits)
-    .where(keyIsAmong(key, 'keys'))
-    .orderBy(key)
-    .for('update')
-  return db
-    .delete(rateLimits)
-    .where(sql`${key} = any(array(${locked}))`)
-    .prepare('drop_counts')
-})
-
-export async function resetAllowances(ctx: Context, allowances: Allowance[]): Promise<void> {
+export async function resetRateLimits(ctx: Context, allowances: Allowance[]): Promise<void> {
   const keys = allowances.map(({ limit, subject }) => keyOf(ctx, limit, subject))
-  await dropCounts(ctx.db).execute({ keys })
+  // Locked in key order, as `countUses` locks them.
+  const locked = ctx.db
+    .select({ key: rateLimits.key })
+    .from(rateLimits)
+    .where(inArray(rateLimits.key, keys))
+    .orderBy(rateLimits.key)
+    .for('update')
+  await ctx.db.delete(rateLimits).where(sql`${rateLimits.key} = any(array(${locked}))`)
 }
 
 export const dropLapsedRateLimits = recurringJob('rate-limits.drop-lapsed', HOUR, async (ctx) => {

@@ -1,21 +1,25 @@
-import { roles } from '@/contract/endpoint'
-
 import { lazyScreen } from '../lazyScreen'
+import { everyone, team } from './positions'
 import type { Area } from './types'
 
 export const staffArea: Area = {
   screens: [
-    { path: '/staff', roles: ['owner'], title: 'Staff', Content: lazyScreen('StaffScreen') },
-    { path: '/invitations', roles, title: 'Invitations', Content: lazyScreen('InvitationsScreen') },
+    { path: '/staff', positions: ['owner'], title: 'Staff', Content: lazyScreen('StaffScreen') },
+    {
+      path: '/invitations',
+      positions: everyone,
+      title: 'Invitations',
+      Content: lazyScreen('InvitationsScreen')
+    },
     {
       path: '/residents/new',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Add resident',
       Content: lazyScreen('AddResidentScreen')
     },
     {
       path: '/reports/maintenance',
-      roles: ['owner'],
+      positions: team,
       title: 'Maintenance report',
       Content: lazyScreen('MaintenanceReportScreen')
     }

@@ -40,7 +40,7 @@ export async function recoverAnswer(
     await waitUntilOnline()
     ensureSameSignIn()
     const outcome = await call(getOutcome, { method, path, key }).catch((error: unknown) => {
-      if (statusOf(error) === 401) throw error
+      if (statusOf(error) === 401 || statusOf(error) === 403) throw error
     })
     if (outcome?.state === 'done') return outcome.answer
     // The first question can overtake the write itself.

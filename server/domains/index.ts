@@ -4,6 +4,7 @@ import { auth } from './auth'
 import { bookings } from './bookings'
 import { chat } from './chat'
 import { erasure } from './erasure'
+import { invitations } from './invitations'
 import { media } from './media'
 import { notifications } from './notifications'
 import { payments } from './payments'
@@ -12,7 +13,7 @@ import { properties } from './properties'
 import { reports } from './reports'
 import { residents } from './residents'
 import { search } from './search'
-import { staff } from './staff'
+import { managedListings, staff } from './staff'
 import { system } from './system'
 import { tickets } from './tickets'
 import { visits } from './visits'
@@ -23,11 +24,13 @@ import { visits } from './visits'
  */
 export const domains: Domain[] = [
   system,
+  invitations,
   staff,
   residents,
   tickets,
   reports,
   visits,
+  managedListings,
   chat,
   bookings,
   payments,

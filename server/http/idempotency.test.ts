@@ -55,7 +55,7 @@ it('frees the key of a refused action, and keeps each method’s key apart', asy
 
 it('says that an action is running, until its server must have died', async () => {
   const tenant = await server.person('tenant')
-  const write = { userId: tenant.id, method: 'PATCH', path: '/me', key: 'tap' }
+  const write = { actor: tenant, method: 'PATCH', path: '/me', key: 'tap' }
   await new Promise((started) => actOnce(server.ctx, write, () => new Promise(() => started(null))))
 
   expect(await outcome(tenant, 'PATCH', '/me')).toEqual({ state: 'running' })
@@ -78,7 +78,7 @@ it('answers an action that took effect, though its answer could not be kept', as
 
 it.runIf(onPostgres)('says that a create is running before it has committed', async () => {
   const tenant = await server.person('tenant')
-  const write = { userId: tenant.id, method: 'POST', path: '/tickets', key: 'tap' }
+  const write = { actor: tenant, method: 'POST', path: '/tickets', key: 'tap' }
   await createOnce(server.ctx, write, async () =>
     JSON.stringify({ meanwhile: await outcome(tenant, 'POST', '/tickets') })
   )

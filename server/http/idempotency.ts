@@ -1,13 +1,14 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 
+import { includesAll } from '@/contract/staff'
 import { MAX_KEY_LENGTH, type getOutcome } from '@/contract/system'
 import { after, DAY, HOUR, MINUTE } from '@/contract/time'
 
-import { beforeCommit, inTransaction, type Context } from '../context'
-import { builtOnce, placeholders } from '../db/database'
+import type { Actor } from '../actor'
+import { inTransaction, type Context } from '../context'
 import { idempotencyKeys as keys } from '../db/schema/system'
-import { ApiError, invalid } from '../errors'
+import { ApiError, forbidden, invalid } from '../errors'
 import { recurringJob } from '../jobs/job'
 
 const KEPT_FOR = 7 * DAY
@@ -15,7 +16,7 @@ const KEPT_FOR = 7 * DAY
 const ABANDONED_AFTER = MINUTE
 
 export interface KeyedWrite {
-  userId: string
+  actor: Actor
   method: string
   path: string
   key: string
@@ -26,51 +27,30 @@ type Outcome = z.input<typeof getOutcome.response>
 /** Gives the answer as JSON. */
 type Work = (ctx: Context) => Promise<string>
 
-const statements = builtOnce((db) => {
-  const given = placeholders('userId', 'route', 'key', 'createdAt')
-  const thisKey = and(
-    eq(keys.userId, given.userId),
-    eq(keys.route, given.route),
-    eq(keys.key, given.key)
-  )
-  return {
-    take: db
-      .insert(keys)
-      .values(given)
-      .onConflictDoUpdate({
-        target: [keys.userId, keys.route, keys.key],
-        set: { createdAt: sql`excluded.created_at` },
-        setWhere: sql`${keys.response} is null and ${keys.createdAt} <= ${sql.placeholder('abandonedAt')}`
-      })
-      .returning({ key: keys.key })
-      .prepare('take_idempotency_key'),
-    read: db.select().from(keys).where(thisKey).prepare('read_first_answer'),
-    keep: db
-      .update(keys)
-      .set({ response: sql`${sql.placeholder('answer')}::text::json` })
-      .where(thisKey)
-      .prepare('keep_first_answer'),
-    release: db.delete(keys).where(thisKey).prepare('release_idempotency_key')
-  }
-})
+type KeyRow = typeof keys.$inferSelect
 
-function valuesFor(ctx: Context, { userId, method, path, key }: KeyedWrite) {
+function idOf({ actor, method, path, key }: KeyedWrite): Pick<KeyRow, 'userId' | 'route' | 'key'> {
   if (!key || key.length > MAX_KEY_LENGTH) {
     throw invalid('Idempotency-Key', `An Idempotency-Key has 1 to ${MAX_KEY_LENGTH} characters`)
   }
-  const createdAt = ctx.clock.now()
-  const route = method === 'POST' ? path : `${method} ${path}`
-  return {
-    userId,
-    route,
-    key,
-    createdAt,
-    abandonedAt: after(createdAt, -ABANDONED_AFTER).toISOString()
-  }
+  return { userId: actor.id, route: method === 'POST' ? path : `${method} ${path}`, key }
 }
 
-const lockName = ({ userId, key }: KeyedWrite): SQL =>
-  sql`hashtextextended(${`${userId} ${key}`}, 0)`
+function isKeyOf(write: KeyedWrite): SQL | undefined {
+  const { userId, route, key } = idOf(write)
+  return and(eq(keys.userId, userId), eq(keys.route, route), eq(keys.key, key))
+}
+
+const abandonedBefore = (ctx: Context): Date => after(ctx.clock.now(), -ABANDONED_AFTER)
+
+const lockName = ({ actor, key }: KeyedWrite): SQL =>
+  sql`hashtextextended(${`${actor.id} ${key}`}, 0)`
+
+/** The key stays taken all the same, so that a repeat does not do the work twice. */
+function assertStillHasAccess({ ownerId, manages }: Actor, { staffAccess: then }: KeyRow): void {
+  if (!then || (then.ownerId === ownerId && includesAll(manages, then.manages))) return
+  throw forbidden('That was done, but your access has changed since')
+}
 
 /** A running create's key is not committed yet, so only its lock shows. */
 export async function outcomeOf(ctx: Context, write: KeyedWrite): Promise<Outcome> {
@@ -81,10 +61,11 @@ export async function outcomeOf(ctx: Context, write: KeyedWrite): Promise<Outcom
 }
 
 async function keptOutcome(ctx: Context, write: KeyedWrite): Promise<Outcome> {
-  const values = valuesFor(ctx, write)
-  const [kept] = await statements(ctx.db).read.execute(values)
-  if (kept?.response) return { state: 'done', answer: kept.response }
-  return { state: kept && kept.createdAt > new Date(values.abandonedAt) ? 'running' : 'none' }
+  const [kept] = await ctx.db.select().from(keys).where(isKeyOf(write))
+  if (!kept) return { state: 'none' }
+  if (!kept.response) return { state: kept.createdAt > abandonedBefore(ctx) ? 'running' : 'none' }
+  assertStillHasAccess(write.actor, kept)
+  return { state: 'done', answer: kept.response }
 }
 
 /** The answer, as JSON, of a write with this key that has finished. */
@@ -95,7 +76,21 @@ export async function firstAnswer(ctx: Context, write: KeyedWrite): Promise<stri
 
 /** Takes the key for this request, or gives the answer of the one that already had it. */
 async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
-  if ((await statements(ctx.db).take.execute(valuesFor(ctx, write))).length > 0) return undefined
+  const { role, ownerId, manages } = write.actor
+  const claim = {
+    createdAt: ctx.clock.now(),
+    staffAccess: role === 'staff' ? { ownerId, manages } : null
+  }
+  const taken = await ctx.db
+    .insert(keys)
+    .values({ ...idOf(write), ...claim })
+    .onConflictDoUpdate({
+      target: [keys.userId, keys.route, keys.key],
+      set: claim,
+      setWhere: and(isNull(keys.response), lte(keys.createdAt, abandonedBefore(ctx)))
+    })
+    .returning({ key: keys.key })
+  if (taken.length > 0) return undefined
   const answer = await firstAnswer(ctx, write)
   if (answer) return answer
   throw new ApiError(503, 'still_running', 'That is still being done. Try again in a moment.', {
@@ -103,8 +98,11 @@ async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefi
   })
 }
 
-const keepAnswer = (ctx: Context, write: KeyedWrite, answer: string): Promise<unknown> =>
-  statements(ctx.db).keep.execute({ ...valuesFor(ctx, write), answer })
+const keepAnswer = async (ctx: Context, write: KeyedWrite, answer: string): Promise<unknown> =>
+  ctx.db
+    .update(keys)
+    .set({ response: sql`${answer}::text::json` })
+    .where(isKeyOf(write))
 
 /**
  * Creates at most once for a key, and gives the first answer each time. A simultaneous repeat waits
@@ -116,7 +114,7 @@ export const createOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise
     const earlier = await takeKey(tx, write)
     if (earlier) return earlier
     const answer = await work(tx)
-    await beforeCommit(tx, keepAnswer(tx, write, answer))
+    await keepAnswer(tx, write, answer)
     return answer
   })
 
@@ -130,11 +128,20 @@ export async function actOnce(ctx: Context, write: KeyedWrite, work: Work): Prom
   // The caller must hear what became of the work, even if the database is by then too busy.
   const warn = (error: unknown): void => ctx.log.warn({ err: error }, 'A key was left running')
   const answer = await work(ctx).catch(async (error: unknown) => {
-    await statements(ctx.db).release.execute(valuesFor(ctx, write)).catch(warn)
+    await ctx.db.delete(keys).where(isKeyOf(write)).catch(warn)
     throw error
   })
   await keepAnswer(ctx, write, answer).catch(warn)
   return answer
+}
+
+/** A person's own answers, and anyone's that quote them. It reads all that are kept. */
+export async function forgetAnswersAbout(
+  ctx: Context,
+  { id, phone }: { id: string; phone: string | null }
+): Promise<void> {
+  const quoted = [id, phone ?? id].map((word) => sql`strpos(${keys.response}::text, ${word}) > 0`)
+  await ctx.db.delete(keys).where(or(eq(keys.userId, id), ...quoted))
 }
 
 export const dropOldIdempotencyKeys = recurringJob('idempotency.drop-old', HOUR, async (ctx) => {

@@ -31,7 +31,7 @@ function keyedWrite(
 ): KeyedWrite | null {
   const key = headers['idempotency-key']
   if (!actor || typeof key !== 'string' || !takesKey(endpoint)) return null
-  return { userId: actor.id, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
+  return { actor, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
 }
 
 /** Adds a route with its sign-in guard, validation and idempotency. */

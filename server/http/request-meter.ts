@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@/contract/time'
 
 import type { Context } from '../context'
 import { networkOf } from '../networks'
-import { countUses, refusalFor, type RateLimit } from '../rate-limits'
+import { countUses, rateLimitError, type RateLimit } from '../rate-limits'
 
 // Many phones share one address on a mobile network, and photos and map tiles count against it.
 const PEOPLE_AT_AN_ADDRESS = 10
@@ -39,7 +39,7 @@ function meterFor(ctx: Context, name: string, max: number) {
     timer: setInterval(() => flush().catch(noteFailure), SECOND),
     count(subject: string): void {
       const until = blockedUntil.get(subject)
-      if (until && until > ctx.clock.now()) throw refusalFor(ctx, limit, until)
+      if (until && until > ctx.clock.now()) throw rateLimitError(ctx, limit, until)
       uses.set(subject, (uses.get(subject) ?? 0) + 1)
     }
   }

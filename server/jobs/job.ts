@@ -1,7 +1,6 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 
-import { afterCommit, beforeCommit, type Context } from '../context'
-import { builtOnce, placeholders } from '../db/database'
+import { afterCommit, type Context } from '../context'
 import { jobs } from '../db/schema/system'
 
 export type OutsideService = 'razorpay' | 'storage'
@@ -34,22 +33,6 @@ export const recurringJob = (
   options: Options = {}
 ): Job => ({ kind, run, every, ...options })
 
-const storeJob = builtOnce((db) =>
-  db
-    .insert(jobs)
-    .values(placeholders('kind', 'key', 'payload', 'runAt'))
-    .onConflictDoUpdate({
-      target: [jobs.kind, jobs.key],
-      set: {
-        payload: sql`excluded.payload`,
-        runAt: sql`excluded.run_at`,
-        attempts: 0,
-        leaseId: null
-      }
-    })
-    .prepare('store_job')
-)
-
 /** Call it in the transaction that causes the job. A `key` replaces that key's earlier job. */
 export async function schedule<Payload extends object>(
   ctx: Context,
@@ -59,7 +42,13 @@ export async function schedule<Payload extends object>(
 ): Promise<void> {
   const now = ctx.clock.now()
   const runAt = at ?? now
-  await beforeCommit(ctx, storeJob(ctx.db).execute({ kind, key: key ?? null, payload, runAt }))
+  await ctx.db
+    .insert(jobs)
+    .values({ kind, key, payload, runAt })
+    .onConflictDoUpdate({
+      target: [jobs.kind, jobs.key],
+      set: { payload, runAt, attempts: 0, leaseId: null }
+    })
   if (runAt <= now) afterCommit(ctx, ctx.wakeJobs)
 }
 

@@ -28,8 +28,7 @@ export const sessions = pgTable('sessions', {
   id: primaryId(),
   userId: uuid().notNull(),
   generation: integer().notNull().default(0),
-  rotatedAt: instant().notNull(),
-  deviceToken: text()
+  rotatedAt: instant().notNull()
 })
 
 export const oneTimeCodes = pgTable('one_time_codes', {

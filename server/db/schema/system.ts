@@ -1,5 +1,7 @@
 import { boolean, integer, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
+import type { ManagedProperties } from '@/contract/rights'
+
 import { instant, primaryId } from './columns'
 
 export const migrations = pgTable('migrations', { name: text().primaryKey() })
@@ -32,5 +34,7 @@ export const idempotencyKeys = pgTable('idempotency_keys', {
   route: text().notNull(),
   key: text().notNull(),
   response: json(),
+  /** For a staff member's write: whom they worked for, and what they managed. */
+  staffAccess: jsonb().$type<{ ownerId: string | null; manages: ManagedProperties }>(),
   createdAt: instant().notNull()
 })

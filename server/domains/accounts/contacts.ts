@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { isNull, sql } from 'drizzle-orm'
 
 import { isEmail } from '@/contract/contacts'
 
@@ -6,7 +6,6 @@ import type { SignedIn } from '../../actor'
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
 import { brokenConstraint } from '../../db/database'
-import { updateRow } from '../../db/rows'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { bookings } from '../../db/schema/bookings'
 import { conversationMembers } from '../../db/schema/chat'
@@ -16,7 +15,7 @@ import { visits } from '../../db/schema/visits'
 import { conflict, type ApiError } from '../../errors'
 import { moveSession } from '../auth'
 import { deleteAccount } from '../erasure'
-import { contactKind, holderOf, lockPeople } from '../people'
+import { contactKind, holderOf, lockPeople, updatePerson, updatePersonIf } from '../people'
 
 const contactTaken = (): ApiError =>
   conflict('contact_taken', 'That belongs to another account. Sign in with it instead.')
@@ -50,15 +49,14 @@ async function saveContacts(
   changes: Partial<UserRow>
 ): Promise<UserRow> {
   const unprovenPhone = changes.phone ? null : user.unprovenPhone
-  const saved = await updateRow(tx.db, users, user.id, { ...changes, unprovenPhone })
-  announce(tx, [user.id], { topic: 'me' })
+  const saved = await updatePerson(tx, user.id, { ...changes, unprovenPhone })
   announce(tx, [user.id], { topic: 'invitation' })
   return saved
 }
 
 /** Contacts go first, since erasing an account also drops the invitations that wait for its phone. */
 async function takeContacts(tx: Context, from: UserRow, taken: Partial<UserRow>): Promise<void> {
-  const left = await updateRow(tx.db, users, from.id, taken)
+  const left = await updatePerson(tx, from.id, taken)
   if (!left.phone && !left.email) await deleteAccount(tx, left)
 }
 
@@ -101,10 +99,7 @@ export async function noteUnprovenPhone(
   identifier: string
 ): Promise<void> {
   if (actor.phone || isEmail(identifier)) return
-  await ctx.db
-    .update(users)
-    .set({ unprovenPhone: identifier })
-    .where(and(eq(users.id, actor.id), isNull(users.phone), isNull(users.deletedAt)))
+  await updatePersonIf(ctx, actor.id, isNull(users.phone), { unprovenPhone: identifier })
 }
 
 export function removeEmail(ctx: Context, actor: SignedIn): Promise<UserRow> {

@@ -9,12 +9,13 @@ import {
 
 import { route, type Domain } from '../../http/route'
 import { askerOf, redeemCode, sendCode } from '../auth'
+import { readPerson } from '../people'
 import { noteUnprovenPhone, removeEmail, setContact } from './contacts'
-import { onboard, readAccount, updateAccount } from './service'
+import { onboard, updateAccount } from './service'
 
 export const accounts: Domain = {
   routes: [
-    route(getMe, (ctx, { actor }) => readAccount(ctx, actor.id)),
+    route(getMe, (ctx, { actor }) => readPerson(ctx, actor.id)),
     route(updateMe, (ctx, { actor, body }) => updateAccount(ctx, actor.id, body)),
     route(completeOnboarding, (ctx, { actor, body }) => onboard(ctx, actor, body)),
 

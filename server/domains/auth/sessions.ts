@@ -5,7 +5,7 @@ import { after, DAY, HOUR } from '@/contract/time'
 
 import type { SignedIn } from '../../actor'
 import { afterCommit, type Context } from '../../context'
-import { insertRow } from '../../db/rows'
+import { onlyRow } from '../../db/database'
 import { sessions } from '../../db/schema/accounts'
 import { unauthorized } from '../../errors'
 import { sessionRoom, userRoom } from '../../gateways/realtime'
@@ -24,7 +24,7 @@ function tokensFor(ctx: Context, session: typeof sessions.$inferSelect): Tokens 
 
 export async function openSession(ctx: Context, userId: string): Promise<Tokens> {
   const values = { userId, rotatedAt: ctx.clock.now() }
-  return tokensFor(ctx, await insertRow(ctx.db, sessions, values))
+  return tokensFor(ctx, onlyRow(await ctx.db.insert(sessions).values(values).returning()))
 }
 
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {

@@ -1,39 +1,32 @@
-import { eq, or, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { MINUTE } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
-import { preparedForId } from '../../db/database'
-import { updateRow } from '../../db/rows'
-import { users, type UserRow } from '../../db/schema/accounts'
+import type { UserRow } from '../../db/schema/accounts'
 import { photos } from '../../db/schema/media'
 import { properties } from '../../db/schema/properties'
-import { idempotencyKeys } from '../../db/schema/system'
 import { conflict } from '../../errors'
 import { runHooks } from '../../hooks'
+import { forgetAnswersAbout } from '../../http/idempotency'
 import { job, schedule } from '../../jobs/job'
 import { endAllSessions } from '../auth'
 import { liveBookingReason } from '../bookings'
 import { deletePhotos } from '../media'
-import { forgetNotificationsOf } from '../notifications'
-import { accountErased, lockPeople } from '../people'
+import { accountErased, lockPeople, updatePerson } from '../people'
 
 export const DELETED_NAME = 'Deleted user'
 
 type Person = Pick<UserRow, 'id' | 'ownerId'>
 
-const lockListings = preparedForId('lock_all_listings', (db, id) =>
-  db
+/** Once these locks are held, no booking can begin for this person or in their properties. */
+async function lockAccount(tx: Context, { id, ownerId }: Person): Promise<UserRow> {
+  await tx.db
     .select({ id: properties.id })
     .from(properties)
     .where(eq(properties.ownerId, id))
     .orderBy(properties.id)
     .for('no key update')
-)
-
-/** Once these locks are held, no booking can begin for this person or in their properties. */
-async function lockAccount(tx: Context, { id, ownerId }: Person): Promise<UserRow> {
-  await lockListings(tx, id)
   const [user] = await lockPeople(tx, id, ownerId ?? id)
   return user
 }
@@ -44,12 +37,7 @@ async function lockAccount(tx: Context, { id, ownerId }: Person): Promise<UserRo
  */
 export const forgetAnswers = job<Pick<UserRow, 'id' | 'phone'>>(
   'erasure.forget-answers',
-  async (tx, { id, phone }) => {
-    const quoted = [id, phone ?? id].map(
-      (word) => sql`strpos(${idempotencyKeys.response}::text, ${word}) > 0`
-    )
-    await tx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, id), ...quoted))
-  }
+  forgetAnswersAbout
 )
 
 /** The row stays, with nothing personal in it, because bookings and payments point at it. */
@@ -64,9 +52,8 @@ export function deleteAccount(ctx: Context, person: Person): Promise<void> {
       await runHooks(tx, accountErased, user)
       await deletePhotos(tx, eq(photos.uploaderId, user.id))
       await schedule(tx, forgetAnswers, { id: user.id, phone: user.phone })
-      await forgetNotificationsOf(tx, user.id)
       await endAllSessions(tx, user.id)
-      await updateRow(tx.db, users, user.id, {
+      await updatePerson(tx, user.id, {
         name: DELETED_NAME,
         phone: null,
         email: null,

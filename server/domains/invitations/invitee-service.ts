@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 
 import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
@@ -6,17 +6,23 @@ import type { Page, PageQuery } from '@/contract/paging'
 import type { Actor } from '../../actor'
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
-import { users, type UserRow } from '../../db/schema/accounts'
+import { onlyRow } from '../../db/database'
+import type { UserRow } from '../../db/schema/accounts'
+import { bookings } from '../../db/schema/bookings'
 import { invitations } from '../../db/schema/staff'
 import { conflict } from '../../errors'
 import { runHooks } from '../../hooks'
 import { lockBeds } from '../bookings'
-import { becameStaff, lockPeople } from '../people'
-import { moveIn } from '../residents/service'
-import { welcomeStaffMember } from '../staff/service'
-import { obstacleTo } from './obstacles'
-import { pageOfInvitations, readInvitation, takeInvitation, type Invitation } from './queries'
+import { becameStaff, lockPeople, updatePerson } from '../people'
+import { invitationAccepted } from './hooks'
+import {
+  pageOfInvitations,
+  readInvitation,
+  takeInvitation,
+  type Invitation,
+  type Stay
+} from './queries'
+import { whyNot } from './rules'
 import { dropInvitations } from './service'
 
 export async function pageOfReceived(
@@ -25,28 +31,30 @@ export async function pageOfReceived(
   query: PageQuery
 ): Promise<Page<Invitation & { obstacle: string | null }>> {
   const { items, nextCursor } = await pageOfInvitations(ctx, { phone: actor.phone }, query)
-  const obstacles = new Map<InvitationKind, string | null>()
+  const reasons = new Map<InvitationKind, string | null>()
   for (const kind of new Set(items.map((item) => item.kind))) {
-    obstacles.set(kind, await obstacleTo(ctx, actor, kind))
+    reasons.set(kind, await whyNot(ctx, actor, kind))
   }
   return {
-    items: items.map((item) => ({ ...item, obstacle: obstacles.get(item.kind) ?? null })),
+    items: items.map((item) => ({ ...item, obstacle: reasons.get(item.kind) ?? null })),
     nextCursor
   }
 }
 
-const takeRole = builtOnce((db) =>
-  db
-    .update(users)
-    .set({
-      role: sql`${sql.placeholder('role')}`,
-      ownerId: sql`${sql.placeholder('ownerId')}`,
-      name: sql`${sql.placeholder('name')}`
-    })
-    .where(eq(users.id, sql.placeholder('id')))
-    .returning()
-    .prepare('take_invited_role')
-)
+async function bookingOfStay(tx: Context, tenantId: string, stay: Stay): Promise<string> {
+  const rows = await tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.tenantId, tenantId),
+        eq(bookings.propertyId, stay.propertyId),
+        eq(bookings.startDate, stay.startDate),
+        inArray(bookings.status, ['confirmed', 'active'])
+      )
+    )
+  return onlyRow(rows).id
+}
 
 export function accept(
   ctx: Context,
@@ -55,22 +63,22 @@ export function accept(
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
     const { ownerId, stay } = await readInvitation(tx, { phone: actor.phone }, id)
-    const property = stay && (await lockBeds(tx, stay.propertyId))
-    const [, person] = await lockPeople(tx, ownerId, actor.id)
-    const invitation = await takeInvitation(tx, { phone: person.phone }, id)
-    const obstacle = await obstacleTo(tx, person, invitation.kind)
-    if (obstacle) throw conflict('cannot_accept', obstacle)
+    if (stay) await lockBeds(tx, stay.propertyId)
+    const [, before] = await lockPeople(tx, ownerId, actor.id)
+    const invitation = await takeInvitation(tx, { phone: before.phone }, id)
+    const reason = await whyNot(tx, before, invitation.kind)
+    if (reason) throw conflict('cannot_accept', reason)
 
-    const role = stay ? { role: 'tenant', ownerId: null } : { role: 'staff', ownerId }
-    const name = person.name || invitation.name
-    const user = onlyRow(await takeRole(tx.db).execute({ ...role, name, id: person.id }))
-    announce(tx, [user.id], { topic: 'me' })
-    announce(tx, [ownerId, user.id], { topic: 'invitation' })
-
-    if (property) return { ...user, bookingId: await moveIn(tx, user, property, stay) }
-    if (person.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, user.id))
-    await runHooks(tx, becameStaff, person)
-    await welcomeStaffMember(tx, user, invitation)
-    return { ...user, bookingId: null }
+    const person = await updatePerson(tx, before.id, {
+      name: before.name || invitation.name,
+      ...(stay ? { role: 'tenant' } : { role: 'staff', ownerId })
+    })
+    announce(tx, [ownerId, person.id], { topic: 'invitation' })
+    if (!stay) {
+      await dropInvitations(tx, eq(invitations.ownerId, person.id))
+      await runHooks(tx, becameStaff, before)
+    }
+    await runHooks(tx, invitationAccepted, { invitation, person })
+    return { ...person, bookingId: stay && (await bookingOfStay(tx, person.id, stay)) }
   })
 }

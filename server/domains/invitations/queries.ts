@@ -1,10 +1,10 @@
-import { and, count, desc, eq, getTableColumns, lt, ne, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm'
 
-import { invitationKinds, type InvitationKind } from '@/contract/invitations'
+import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow, type Db } from '../../db/database'
+import { onlyRow } from '../../db/database'
 import { cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invitations, type InvitationRow } from '../../db/schema/staff'
 import { found } from '../../errors'
@@ -34,8 +34,6 @@ export type Draft = Omit<typeof invitations.$inferInsert, 'createdAt' | 'expires
 /** The owner who sent it, or whoever has proven the phone that it waits for. */
 export type Party = { ownerId: string } | { phone: string | null }
 
-const { placeholder } = sql
-
 const described = {
   ...getTableColumns(invitations),
   ownerName: sql<string>`(select name from users where id = invitations.owner_id)`,
@@ -51,47 +49,20 @@ function withStay(row: DescribedRow): Invitation {
   return { ...row, stay: hasStay ? { propertyId, propertyTitle, room, startDate, endDate } : null }
 }
 
-const isWaiting = sql`${invitations.expiresAt} > ${placeholder('now')} and (
-  select archived_at from properties where id = invitations.property_id) is null`
+const isWaiting = (ctx: Context): SQL | undefined =>
+  and(
+    gt(invitations.expiresAt, ctx.clock.now()),
+    sql`(select archived_at from properties where id = invitations.property_id) is null`
+  )
 
-const now = (ctx: Context): string => ctx.clock.now().toISOString()
-
-/** The statements by which one side reaches its waiting invitations, and no others. */
-function statementsFor(db: Db, side: 'ownerId' | 'phone') {
-  const theirs = and(eq(invitations[side], placeholder(side)), isWaiting)
-  const thisOne = and(theirs, eq(invitations.id, placeholder('id')))
-  const ofKinds = sql`${invitations.kind} = any(${placeholder('kinds')}::text[])`
-  return {
-    page: db
-      .select(described)
-      .from(invitations)
-      .where(and(theirs, ofKinds, lt(invitations.sequence, placeholder('before'))))
-      .orderBy(desc(invitations.sequence))
-      .limit(placeholder('limit'))
-      .prepare(`invitations_by_${side}`),
-    read: db.select(described).from(invitations).where(thisOne).prepare(`invitation_by_${side}`),
-    take: db
-      .delete(invitations)
-      .where(thisOne)
-      .returning(described)
-      .prepare(`take_invitation_by_${side}`)
-  }
-}
-
-const statements = builtOnce((db) => ({
-  sender: statementsFor(db, 'ownerId'),
-  invitee: statementsFor(db, 'phone')
-}))
-
-async function run(
-  ctx: Context,
-  party: Party,
-  statement: 'page' | 'read' | 'take',
-  values: object
-): Promise<Invitation[]> {
-  const side = statements(ctx.db)['ownerId' in party ? 'sender' : 'invitee']
-  return (await side[statement].execute({ ...values, ...party, now: now(ctx) })).map(withStay)
-}
+/** The access filter: one side reaches its waiting invitations, and no others. */
+const waitingFor = (ctx: Context, party: Party): SQL | undefined =>
+  and(
+    'ownerId' in party
+      ? eq(invitations.ownerId, party.ownerId)
+      : eq(invitations.phone, party.phone ?? ''),
+    isWaiting(ctx)
+  )
 
 export async function pageOfInvitations(
   ctx: Context,
@@ -99,17 +70,26 @@ export async function pageOfInvitations(
   { cursor, limit, kind }: PageQuery & { kind?: InvitationKind }
 ): Promise<Page<Invitation>> {
   const before = readCursor(cursorNumber, cursor) ?? Number.MAX_SAFE_INTEGER
-  const kinds = kind ? [kind] : invitationKinds
-  const rows = await run(ctx, party, 'page', { before, kinds, limit: limit + 1 })
-  return toPage(rows, limit, (row) => row.sequence)
+  const isOfKind = kind && eq(invitations.kind, kind)
+  const rows = await ctx.db
+    .select(described)
+    .from(invitations)
+    .where(and(waitingFor(ctx, party), isOfKind, lt(invitations.sequence, before)))
+    .orderBy(desc(invitations.sequence))
+    .limit(limit + 1)
+  return toPage(rows.map(withStay), limit, (row) => row.sequence)
 }
 
-export const readInvitation = async (ctx: Context, party: Party, id: string): Promise<Invitation> =>
-  found(await run(ctx, party, 'read', { id }))
+export async function readInvitation(ctx: Context, party: Party, id: string): Promise<Invitation> {
+  const thisOne = and(waitingFor(ctx, party), eq(invitations.id, id))
+  return withStay(found(await ctx.db.select(described).from(invitations).where(thisOne)))
+}
 
 /** Deletes it, so that of two answers that race only one gets it. */
-export const takeInvitation = async (ctx: Context, party: Party, id: string): Promise<Invitation> =>
-  found(await run(ctx, party, 'take', { id }))
+export async function takeInvitation(ctx: Context, party: Party, id: string): Promise<Invitation> {
+  const thisOne = and(waitingFor(ctx, party), eq(invitations.id, id))
+  return withStay(found(await ctx.db.delete(invitations).where(thisOne).returning(described)))
+}
 
 export const deleteInvitations = (
   ctx: Context,
@@ -120,69 +100,37 @@ export const deleteInvitations = (
     .where(matching)
     .returning({ ownerId: described.ownerId, holderId: described.holderId })
 
-const ofOwnerAndKind = and(
-  eq(invitations.ownerId, placeholder('ownerId')),
-  eq(invitations.kind, placeholder('kind'))
-)
+const sameOwnerAndKind = ({ ownerId, kind }: Draft): SQL | undefined =>
+  and(eq(invitations.ownerId, ownerId), eq(invitations.kind, kind))
+
+const replacedBy = (draft: Draft): SQL | undefined =>
+  and(sameOwnerAndKind(draft), eq(invitations.phone, draft.phone))
 
 /** The waiting invitation that `storeInvitation` would replace. */
 export async function earlierInvitation(
   ctx: Context,
-  { ownerId, kind, phone }: Draft
+  draft: Draft
 ): Promise<Invitation | undefined> {
-  const rows = await ctx.db
+  const [row] = await ctx.db
     .select(described)
     .from(invitations)
-    .where(and(ofOwnerAndKind, isWaiting, eq(invitations.phone, phone)))
-    .execute({ ownerId, kind, now: now(ctx) })
-  return rows.map(withStay)[0]
+    .where(and(replacedBy(draft), isWaiting(ctx)))
+  return row && withStay(row)
 }
-
-const deleteEarlier = builtOnce((db) =>
-  db
-    .delete(invitations)
-    .where(and(ofOwnerAndKind, eq(invitations.phone, placeholder('phone'))))
-    .prepare('delete_earlier_invitation')
-)
-
-const insertInvitation = builtOnce((db) =>
-  db
-    .insert(invitations)
-    .values({
-      kind: placeholder('kind'),
-      ownerId: placeholder('ownerId'),
-      phone: placeholder('phone'),
-      name: placeholder('name'),
-      trades: sql`${placeholder('trades')}`,
-      propertyId: placeholder('propertyId'),
-      startDate: sql`${placeholder('startDate')}`,
-      endDate: sql`${placeholder('endDate')}`,
-      room: placeholder('room'),
-      createdAt: sql`${placeholder('now')}`,
-      expiresAt: placeholder('expiresAt')
-    })
-    .returning(described)
-    .prepare('insert_invitation')
-)
 
 /** A second invitation of one kind to one number replaces the first, under a new id. */
 export async function storeInvitation(
   tx: Context,
-  { trades = [], propertyId = null, startDate = null, endDate = null, room = null, ...rest }: Draft,
+  draft: Draft,
   expiresAt: Date
 ): Promise<Invitation> {
-  const values = { ...rest, trades, propertyId, startDate, endDate, room, expiresAt, now: now(tx) }
-  await deleteEarlier(tx.db).execute(values)
-  return withStay(onlyRow(await insertInvitation(tx.db).execute(values)))
+  await tx.db.delete(invitations).where(replacedBy(draft))
+  const values = { ...draft, createdAt: tx.clock.now(), expiresAt }
+  return withStay(onlyRow(await tx.db.insert(invitations).values(values).returning(described)))
 }
 
-const waitingForOthers = builtOnce((db) =>
-  db
-    .select({ total: count() })
-    .from(invitations)
-    .where(and(ofOwnerAndKind, isWaiting, ne(invitations.phone, placeholder('phone'))))
-    .prepare('invitations_waiting_for_others')
-)
-
 export const countWaitingForOthers = async (ctx: Context, draft: Draft): Promise<number> =>
-  onlyRow(await waitingForOthers(ctx.db).execute({ ...draft, now: now(ctx) })).total
+  ctx.db.$count(
+    invitations,
+    and(sameOwnerAndKind(draft), isWaiting(ctx), ne(invitations.phone, draft.phone))
+  )

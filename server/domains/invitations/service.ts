@@ -1,4 +1,4 @@
-import { lte, type SQL } from 'drizzle-orm'
+import { eq, lte, or, type SQL } from 'drizzle-orm'
 
 import { formatPhone } from '@/contract/contacts'
 import { ALREADY_INVITED, INVITATION_DAYS } from '@/contract/invitations'
@@ -12,10 +12,11 @@ import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { invitations } from '../../db/schema/staff'
 import { conflict, forbidden, invalid } from '../../errors'
-import { push } from '../../gateways/push'
 import { recurringJob } from '../../jobs/job'
-import { spend, type RateLimit } from '../../rate-limits'
-import { forgetNotifications, linkAbout } from '../notifications'
+import type { Notice } from '../../notices'
+import { teamSubject } from '../../notices/people'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
+import { forgetNotices, notify } from '../notifications'
 import {
   countWaitingForOthers,
   deleteInvitations,
@@ -46,15 +47,11 @@ interface Quota {
   whenFull: string
 }
 
-const noticeLink = (ownerId: string): string => linkAbout('/invitations', ownerId)
-
-function inviteeNotice({ ownerName, stay }: Invitation): { title: string; body: string } {
+function inviteeNotice({ ownerId, ownerName, stay }: Invitation): Notice {
+  const subject = teamSubject(ownerId, ownerId)
   return stay
-    ? {
-        title: 'Confirm where you live',
-        body: `${ownerName} added you as a resident of ${stay.propertyTitle}.`
-      }
-    : { title: 'Invitation to join a team', body: `${ownerName} invited you to join their staff.` }
+    ? { kind: 'invitation.resident', values: { ...stay, ownerName }, subject }
+    : { kind: 'invitation.staff', values: { ownerName }, subject }
 }
 
 /** Inviting the same person to the same place again only renews or corrects their invitation. */
@@ -86,18 +83,11 @@ export async function sendInvitation(
   if ((await countWaitingForOthers(tx, draft)) >= quota.places) {
     throw conflict('too_many_invitations', quota.whenFull)
   }
-  await spend(tx, dailyLimit, owner.id)
-  await spend(tx, sameNumberLimit, owner.id + draft.phone)
+  await consumeRateLimit(tx, dailyLimit, owner.id)
+  await consumeRateLimit(tx, sameNumberLimit, owner.id + draft.phone)
 
   const invitation = await storeInvitation(tx, draft, after(tx.clock.now(), INVITATION_DAYS * DAY))
-  if (invitation.holderId) {
-    await push(tx).notify(invitation.holderId, {
-      category: 'account',
-      kind: `invitation.${draft.kind}`,
-      link: noticeLink(owner.id),
-      ...inviteeNotice(invitation)
-    })
-  }
+  await notify(tx, invitation.holderId, inviteeNotice(invitation))
   announce(tx, [owner.id, invitation.holderId], { topic: 'invitation' })
   return invitation
 }
@@ -109,24 +99,30 @@ export async function dropInvitations(ctx: Context, matching: SQL | undefined): 
   }
 }
 
+export function eraseInvitations(tx: Context, { id, phone }: UserRow): Promise<void> {
+  return dropInvitations(tx, or(eq(invitations.ownerId, id), eq(invitations.phone, phone ?? '')))
+}
+
 export function withdraw(ctx: Context, ownerId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { holderId } = await takeInvitation(tx, { ownerId }, id)
-    if (holderId) await forgetNotifications(tx, [holderId], [noticeLink(ownerId)])
-    announce(tx, [holderId], { topic: 'notification' })
+    const { holderId, kind } = await takeInvitation(tx, { ownerId }, id)
+    await forgetNotices(tx, {
+      userIds: [holderId],
+      subjectIds: [ownerId],
+      kinds: [`invitation.${kind}`]
+    })
     announce(tx, [ownerId, holderId], { topic: 'invitation' })
   })
 }
 
 export function decline(ctx: Context, actor: Actor, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, name, stay } = await takeInvitation(tx, { phone: actor.phone }, id)
-    await push(tx).notify(ownerId, {
-      category: 'account',
+    const invitation = await takeInvitation(tx, { phone: actor.phone }, id)
+    const { ownerId } = invitation
+    await notify(tx, ownerId, {
       kind: 'invitation.declined',
-      title: 'Invitation declined',
-      body: `${name} declined to join ${stay?.propertyTitle ?? 'your staff'}.`,
-      link: linkAbout(stay ? '/requests/bookings' : '/staff', actor.id)
+      values: invitation,
+      subject: teamSubject(ownerId, actor.id)
     })
     announce(tx, [ownerId, actor.id], { topic: 'invitation' })
   })

@@ -1,19 +1,8 @@
-import { isNull, sql } from 'drizzle-orm'
+import { and, inArray, isNull, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { builtOnce, keyIsAmong } from '../../db/database'
 import { users, type UserRow } from '../../db/schema/accounts'
 import { found } from '../../errors'
-
-const peopleForUpdate = builtOnce((db) =>
-  db
-    .select()
-    .from(users)
-    .where(keyIsAmong(users.id, 'ids', isNull(users.deletedAt)))
-    .orderBy(sql`${users.role} is distinct from 'owner'`, users.id)
-    .for('no key update')
-    .prepare('lock_people')
-)
 
 /**
  * Locks these accounts, owners first as everywhere, and reads them afresh, since a role may have
@@ -23,7 +12,12 @@ export async function lockPeople<const Ids extends string[]>(
   ctx: Context,
   ...ids: Ids
 ): Promise<{ [Index in keyof Ids]: UserRow }> {
-  const rows = await peopleForUpdate(ctx.db).execute({ ids })
+  const rows = await ctx.db
+    .select()
+    .from(users)
+    .where(and(inArray(users.id, ids), isNull(users.deletedAt)))
+    .orderBy(sql`${users.role} is distinct from 'owner'`, users.id)
+    .for('no key update')
   const inOrderAsked = ids.map((id) => found(rows.filter((row) => row.id === id)))
   return inOrderAsked as { [Index in keyof Ids]: UserRow }
 }

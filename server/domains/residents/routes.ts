@@ -1,7 +1,9 @@
 import { endStay, inviteResident } from '@/contract/residents'
 
+import { on } from '../../hooks'
 import { route, type Domain } from '../../http/route'
-import { end, invite } from './service'
+import { invitationAccepted } from '../invitations'
+import { end, invite, moveIn } from './service'
 
 export const residents: Domain = {
   routes: [
@@ -9,5 +11,6 @@ export const residents: Domain = {
     route(endStay, (ctx, { actor, params, body }) =>
       end(ctx, { ...body, bookingId: params.id, ownerId: actor.id })
     )
-  ]
+  ],
+  hooks: [on(invitationAccepted, (tx, { person, invitation }) => moveIn(tx, person, invitation))]
 }

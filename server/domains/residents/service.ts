@@ -2,18 +2,15 @@ import type { z } from 'zod'
 
 import { bedsOf, freeBed, overlap, type Stay as Dates } from '@/contract/bookings/stays'
 import { MAX_WAITING_RESIDENTS, stayProblem, type newResident } from '@/contract/residents'
-import { dayOf, formatDay } from '@/contract/time'
+import { dayOf } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import type { BookingRow } from '../../db/schema/bookings'
-import type { PropertyRow } from '../../db/schema/properties'
 import { conflict, invalid, notFound } from '../../errors'
-import { push } from '../../gateways/push'
 import { bookResident, endResidentStay, liveStays, lockBeds, type LiveStay } from '../bookings'
-import type { Invitation, Stay } from '../invitations/queries'
-import { sendInvitation } from '../invitations/service'
-import { linkAbout } from '../notifications'
+import { sendInvitation, type Invitation } from '../invitations'
+import { notify } from '../notifications'
 import { lockPeople } from '../people'
 
 const QUOTA = {
@@ -58,13 +55,10 @@ export function invite(
   })
 }
 
-/** Turns an accepted invitation into a booking, and gives its id. The property must be locked. */
-export async function moveIn(
-  tx: Context,
-  tenant: UserRow,
-  property: PropertyRow,
-  stay: Stay
-): Promise<string> {
+/** Turns a resident's accepted invitation into a booking. */
+export async function moveIn(tx: Context, tenant: UserRow, { stay }: Invitation): Promise<void> {
+  if (!stay) return
+  const property = await lockBeds(tx, stay.propertyId)
   if (stay.endDate < dayOf(tx.clock.now())) {
     throw conflict('stay_ended', 'These dates have passed. Ask the owner to add you again.')
   }
@@ -76,14 +70,11 @@ export async function moveIn(
     throw conflict('dates_unavailable', 'No bed is free for these dates now. Ask the owner.')
   }
   const booking = await bookResident(tx, { ...stay, tenantId: tenant.id })
-  await push(tx).notify(booking.ownerId, {
-    category: 'account',
+  await notify(tx, booking.ownerId, {
     kind: 'resident.joined',
-    title: 'Resident confirmed',
-    body: `${tenant.name} confirmed their stay at ${stay.propertyTitle}.`,
-    link: linkAbout(`/bookings/${booking.id}`, tenant.id)
+    values: { name: tenant.name, propertyTitle: stay.propertyTitle },
+    subject: { type: 'booking', id: booking.id, propertyId: property.id, names: [tenant.id] }
   })
-  return booking.id
 }
 
 export function end(
@@ -93,14 +84,10 @@ export function end(
   return inTransaction(ctx, async (tx) => {
     const booking = await endResidentStay(tx, stay)
     const isOver = booking.status === 'completed' || booking.status === 'cancelled'
-    await push(tx).notify(booking.tenantId, {
-      category: 'bookings',
+    await notify(tx, booking.tenantId, {
       kind: 'resident.ended',
-      title: isOver ? 'Your stay has ended' : 'Your stay has a new last day',
-      body: isOver
-        ? 'The owner ended your stay. Tickets that you raised stay open.'
-        : `The owner set your last day to ${formatDay(booking.endDate)}.`,
-      link: `/bookings/${booking.id}`
+      values: { isOver, endDate: booking.endDate },
+      subject: { type: 'booking', id: booking.id, propertyId: booking.propertyId }
     })
     return booking
   })

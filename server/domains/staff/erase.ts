@@ -1,36 +1,19 @@
-import { eq, or } from 'drizzle-orm'
-
 import type { Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
-import { invitations } from '../../db/schema/staff'
-import { push } from '../../gateways/push'
-import { dropInvitations } from '../invitations/service'
+import { teamSubject } from '../../notices/people'
+import { notify } from '../notifications'
+import { lockPeople } from '../people'
 import { staffOf } from './queries'
-import { release } from './service'
+import { endEmployment } from './service'
 
-/** Ends every employment and invitation that this person is a side of, without naming them. */
+/** Ends every employment that this person is a side of, without naming them. */
 export async function eraseStaff(tx: Context, user: UserRow): Promise<void> {
-  const { ownerId, phone } = invitations
-  await dropInvitations(tx, or(eq(ownerId, user.id), eq(phone, user.phone ?? '')))
-
-  if (user.ownerId) {
-    await release(tx, user.ownerId, user.id)
-    await push(tx).notify(user.ownerId, {
-      category: 'account',
-      kind: 'staff.left',
-      title: 'A staff member has left',
-      body: 'They deleted their account. Their open tickets are now with you.',
-      link: '/staff'
-    })
+  const { id, ownerId } = user
+  if (ownerId) {
+    await endEmployment(tx, ownerId, user)
+    await notify(tx, ownerId, { kind: 'staff.left', values: {}, subject: teamSubject(ownerId) })
   }
-  for (const member of await staffOf(tx, user.id)) {
-    await release(tx, user.id, member.id)
-    await push(tx).notify(member.id, {
-      category: 'account',
-      kind: 'staff.removed',
-      title: 'Your team has closed',
-      body: 'The owner deleted their account. Pick a role to carry on.',
-      link: '/invitations'
-    })
-  }
+  const staffIds = (await staffOf(tx, id)).map((member) => member.id)
+  for (const member of await lockPeople(tx, ...staffIds)) await endEmployment(tx, id, member)
+  await notify(tx, staffIds, { kind: 'staff.team_closed', values: {}, subject: teamSubject(id) })
 }

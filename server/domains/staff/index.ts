@@ -1,4 +1,4 @@
 export { managerChanged, staffLeft } from './hooks'
 export { automaticAssignee, holdStaffMember, staffOf } from './queries'
-export { staff } from './routes'
+export { managedListings, staff } from './routes'
 export { managersAt, teamAt } from './team'

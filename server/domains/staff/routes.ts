@@ -1,11 +1,4 @@
-import {
-  acceptInvitation,
-  declineInvitation,
-  inviteStaff,
-  listMyInvitations,
-  listSentInvitations,
-  withdrawInvitation
-} from '@/contract/invitations'
+import { inviteStaff } from '@/contract/invitations'
 import {
   listStaff,
   removeStaffMember,
@@ -15,48 +8,38 @@ import {
 
 import { on } from '../../hooks'
 import { OK, route, type Domain } from '../../http/route'
-import { accept, pageOfReceived } from '../invitations/invitee-service'
-import { pageOfInvitations } from '../invitations/queries'
-import { decline, dropExpiredInvitations, withdraw } from '../invitations/service'
+import { invitationAccepted } from '../invitations'
 import { accountErased } from '../people'
+import { listingArchived } from '../properties'
 import { eraseStaff } from './erase'
+import { dropManagedListing } from './managers'
 import { pageOfStaff } from './queries'
-import { dismiss, invite, setRule, setTrades } from './service'
-
-const teamRoutes = [
-  route(listStaff, (ctx, { actor, query }) => pageOfStaff(ctx, actor.id, query)),
-  route(inviteStaff, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
-  route(updateStaffMember, (ctx, { actor, params, body }) =>
-    setTrades(ctx, actor.id, params.userId, body.trades)
-  ),
-  route(removeStaffMember, async (ctx, { actor, params }) => {
-    await dismiss(ctx, actor.id, params.userId)
-    return OK
-  }),
-  route(setAssignmentRule, async (ctx, { actor, params: { category }, body: { assigneeId } }) => {
-    await setRule(ctx, actor.id, category, assigneeId)
-    return { category, assigneeId }
-  })
-]
-
-const invitationRoutes = [
-  route(listSentInvitations, (ctx, { actor, query }) =>
-    pageOfInvitations(ctx, { ownerId: actor.id }, query)
-  ),
-  route(withdrawInvitation, async (ctx, { actor, params }) => {
-    await withdraw(ctx, actor.id, params.id)
-    return OK
-  }),
-  route(listMyInvitations, (ctx, { actor, query }) => pageOfReceived(ctx, actor, query)),
-  route(acceptInvitation, (ctx, { actor, params }) => accept(ctx, actor, params.id)),
-  route(declineInvitation, async (ctx, { actor, params }) => {
-    await decline(ctx, actor, params.id)
-    return OK
-  })
-]
+import { dismiss, invite, setRule, updateMember, welcome } from './service'
 
 export const staff: Domain = {
-  routes: [...teamRoutes, ...invitationRoutes],
-  jobs: [dropExpiredInvitations],
-  hooks: [on(accountErased, eraseStaff)]
+  routes: [
+    route(listStaff, (ctx, { actor, query }) => pageOfStaff(ctx, actor.id, query)),
+    route(inviteStaff, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
+    route(updateStaffMember, (ctx, { actor, params, body }) =>
+      updateMember(ctx, actor.id, params.userId, body)
+    ),
+    route(removeStaffMember, async (ctx, { actor, params }) => {
+      await dismiss(ctx, actor.id, params.userId)
+      return OK
+    }),
+    route(setAssignmentRule, async (ctx, { actor, params: { category }, body: { assigneeId } }) => {
+      await setRule(ctx, actor.id, category, assigneeId)
+      return { category, assigneeId }
+    })
+  ],
+  hooks: [
+    on(invitationAccepted, (tx, { person, invitation }) => welcome(tx, person, invitation)),
+    on(accountErased, eraseStaff)
+  ]
+}
+
+/** Listed after visits, so that a deleted listing's visits are cancelled and not first handed over. */
+export const managedListings: Domain = {
+  routes: [],
+  hooks: [on(listingArchived, dropManagedListing)]
 }

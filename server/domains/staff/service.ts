@@ -1,22 +1,22 @@
 import type { z } from 'zod'
 
 import type { inviteStaff } from '@/contract/invitations'
-import { MAX_STAFF, type StaffMember } from '@/contract/staff'
+import { includesAll, MAX_STAFF, type StaffMember, type updateStaffMember } from '@/contract/staff'
 import type { TicketCategory } from '@/contract/ticket-categories'
 
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { conflict, found, invalid, notFound } from '../../errors'
-import { push } from '../../gateways/push'
 import { runHooks } from '../../hooks'
+import { teamSubject } from '../../notices/people'
 import { assertIsMobile } from '../auth'
-import type { Invitation } from '../invitations/queries'
-import { sendInvitation } from '../invitations/service'
-import { linkAbout } from '../notifications'
-import { lockPeople } from '../people'
+import { sendInvitation, type Invitation } from '../invitations'
+import { forgetNotices, notify } from '../notifications'
+import { lockPeople, readPerson, updatePerson } from '../people'
 import { staffLeft } from './hooks'
-import { holdStaffMember, staffOf, staffWrites } from './queries'
+import { changeRights, holdListings, setManaged } from './managers'
+import { dropTradesAndRules, holdStaffMember, saveRule, saveTrades, staffOf } from './queries'
 
 export function invite(
   ctx: Context,
@@ -41,32 +41,47 @@ export function invite(
   })
 }
 
-/** For someone whose account has just become a staff account. */
-export async function welcomeStaffMember(
-  tx: Context,
-  member: UserRow,
-  { ownerId, trades }: Invitation
-): Promise<void> {
-  await staffWrites(tx.db).saveTrades.execute({ userId: member.id, trades })
-  await push(tx).notify(ownerId, {
-    category: 'account',
+export async function welcome(tx: Context, member: UserRow, invitation: Invitation): Promise<void> {
+  const { kind, ownerId, trades } = invitation
+  if (kind !== 'staff') return
+  await saveTrades(tx, member.id, trades)
+  await notify(tx, ownerId, {
     kind: 'staff.joined',
-    title: 'New staff member',
-    body: `${member.name} joined your staff, and can now be given tickets.`,
-    link: linkAbout('/staff', member.id)
+    values: member,
+    subject: teamSubject(ownerId, member.id)
   })
   announce(tx, [ownerId], { topic: 'staff' })
 }
 
-export function setTrades(
+/** Someone who is not on the owner's staff is "Not found". */
+async function lockEmployment(
+  tx: Context,
+  ownerId: string,
+  userId: string
+): Promise<{ owner: UserRow; member: UserRow }> {
+  const [owner] = await lockPeople(tx, ownerId)
+  // Checked first, so that no request can lock a stranger's account.
+  if ((await readPerson(tx, userId)).ownerId !== ownerId) throw notFound()
+  const [member] = await lockPeople(tx, userId)
+  return { owner, member }
+}
+
+export function updateMember(
   ctx: Context,
   ownerId: string,
   userId: string,
-  trades: TicketCategory[]
+  { trades, manages }: z.output<typeof updateStaffMember.body>
 ): Promise<StaffMember> {
   return inTransaction(ctx, async (tx) => {
-    if (!(await holdStaffMember(tx, ownerId, userId))) throw notFound()
-    await staffWrites(tx.db).saveTrades.execute({ userId, trades })
+    const chosen = Array.isArray(manages) ? manages : []
+    // Listings are locked before people, as everywhere.
+    const listingIds = await holdListings(tx, ownerId, chosen)
+    const { owner, member } = await lockEmployment(tx, ownerId, userId)
+    if (!includesAll(listingIds, chosen)) {
+      throw invalid('manages', 'Choose among your own properties. One may have been deleted.')
+    }
+    if (trades) await saveTrades(tx, userId, trades)
+    if (manages) await setManaged(tx, owner, member, manages === 'all' ? manages : listingIds)
     announce(tx, [ownerId], { topic: 'staff' })
     return found((await staffOf(tx, ownerId)).filter(({ id }) => id === userId))
   })
@@ -79,36 +94,36 @@ export function setRule(
   assigneeId: string | null
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    announce(tx, [ownerId], { topic: 'staff' })
-    const { saveRule, clearRule } = staffWrites(tx.db)
     if (assigneeId && !(await holdStaffMember(tx, ownerId, assigneeId))) {
       throw invalid('assigneeId', 'Choose someone who is on your staff')
     }
-    await (assigneeId ? saveRule : clearRule).execute({ ownerId, category, userId: assigneeId })
+    await saveRule(tx, ownerId, category, assigneeId)
+    announce(tx, [ownerId], { topic: 'staff' })
   })
 }
 
-/** Ends the employment. Access is read afresh for each request, so it ends with the commit. */
-export async function release(tx: Context, ownerId: string, userId: string): Promise<void> {
-  const { endEmployment, forgetWork } = staffWrites(tx.db)
-  found(await endEmployment.execute({ ownerId, userId }))
+/** Both accounts must be locked. Access is read afresh for each request, so it ends with the commit. */
+export async function endEmployment(tx: Context, ownerId: string, member: UserRow): Promise<void> {
+  const userId = member.id
+  await changeRights(tx, ownerId, member, [])
+  await updatePerson(tx, userId, { role: null, ownerId: null })
   await runHooks(tx, staffLeft, { ownerId, userId })
-  await forgetWork.execute({ userId })
-  announce(tx, [userId], { topic: 'me' })
+  await dropTradesAndRules(tx, userId)
+  // These quote tickets that are no longer theirs to read.
+  await forgetNotices(tx, { userIds: [userId], categories: ['tickets'] })
+  await forgetNotices(tx, { userIds: [userId], kinds: ['manager.ended'] })
   announce(tx, [userId], { topic: 'invitation' })
   announce(tx, [ownerId], { topic: 'staff' })
 }
 
 export function dismiss(ctx: Context, ownerId: string, userId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const [owner] = await lockPeople(tx, ownerId)
-    await release(tx, ownerId, userId)
-    await push(tx).notify(userId, {
-      category: 'account',
+    const { owner, member } = await lockEmployment(tx, ownerId, userId)
+    await endEmployment(tx, ownerId, member)
+    await notify(tx, userId, {
       kind: 'staff.removed',
-      title: 'You have left the team',
-      body: `${owner.name} removed you from their staff. Pick a role to carry on.`,
-      link: linkAbout('/invitations', ownerId)
+      values: { ownerName: owner.name },
+      subject: teamSubject(ownerId, ownerId)
     })
   })
 }

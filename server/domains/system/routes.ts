@@ -29,7 +29,7 @@ export const system: Domain = {
         retryAfterSeconds: 2
       })
     }),
-    route(getOutcome, (ctx, { actor, query }) => outcomeOf(ctx, { userId: actor.id, ...query }))
+    route(getOutcome, (ctx, { actor, query }) => outcomeOf(ctx, { actor, ...query }))
   ],
   jobs: [dropOldIdempotencyKeys, dropLapsedRateLimits]
 }

@@ -18,7 +18,8 @@ const PRIVATE_RECORDS = [
 export async function addPeople(server) {
   const owner = await server.person('owner')
   const staff = await server.person('staff', { ownerId: owner.id })
-  return { owner, staff, tenant: await server.person('tenant') }
+  const manager = await server.person('staff', { ownerId: owner.id, manages: 'all', name: 'Manju' })
+  return { owner, staff, manager, tenant: await server.person('tenant') }
 }
 
 /** A tenant, their owner and that owner's staff. Each record between them is made when first named. */

@@ -10,7 +10,7 @@ import { liveBookingReason } from '../bookings'
 
 type Person = Pick<Actor, 'id' | 'role'>
 
-async function ownerObstacle(ctx: Context, id: string): Promise<string | null> {
+async function whyNotGiveUpOwning(ctx: Context, id: string): Promise<string | null> {
   const listings = and(eq(properties.ownerId, id), isNull(properties.archivedAt))
   if (await ctx.db.$count(properties, listings)) {
     return 'You have listings of your own. Delete them first, or be invited on another number.'
@@ -20,24 +20,24 @@ async function ownerObstacle(ctx: Context, id: string): Promise<string | null> {
     : null
 }
 
-async function staffObstacle(ctx: Context, { id, role }: Person): Promise<string | null> {
+async function whyNotJoinStaff(ctx: Context, { id, role }: Person): Promise<string | null> {
   if (role === null) return null
   if (role === 'staff') return 'You already work for another owner. Ask them to remove you first.'
-  const business = role === 'owner' && (await ownerObstacle(ctx, id))
+  const business = role === 'owner' && (await whyNotGiveUpOwning(ctx, id))
   if (business) return business
   const booking = await liveBookingReason(ctx, id)
   return booking && `A staff account cannot hold bookings. ${booking}`
 }
 
-const residentObstacle = ({ role }: Person): string | null =>
+const whyNotMoveIn = ({ role }: Person): string | null =>
   role === 'owner' || role === 'staff'
     ? `Only a tenant can be a resident, and this is ${role === 'owner' ? 'an owner’s' : 'a staff'} account. Ask to be added on another number.`
     : null
 
 /** Why this person cannot accept such an invitation now, or null when they can. */
-export const obstacleTo = async (
+export const whyNot = async (
   ctx: Context,
   person: Person,
   kind: InvitationKind
 ): Promise<string | null> =>
-  kind === 'staff' ? staffObstacle(ctx, person) : residentObstacle(person)
+  kind === 'staff' ? whyNotJoinStaff(ctx, person) : whyNotMoveIn(person)
