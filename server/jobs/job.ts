@@ -3,7 +3,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { afterCommit, type Context } from '../context'
 import { jobs } from '../db/schema/system'
 
-export type OutsideService = 'razorpay' | 'storage'
+export type OutsideService = 'razorpay' | 'storage' | 'alerts' | 'emergencies'
 
 export interface Job<Payload = never> {
   kind: string

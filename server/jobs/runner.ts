@@ -17,7 +17,9 @@ const LONG_WORK = { statementDeadline: 5 * MINUTE, waitsForLocks: true }
 export const WORKERS: Record<OutsideService | 'database', number> = {
   database: 4,
   razorpay: 2,
-  storage: 2
+  storage: 2,
+  alerts: 2,
+  emergencies: 2
 }
 
 /** The workers that serve some kinds of job. */

@@ -12,8 +12,8 @@ import { bookings } from '../../db/schema/bookings'
 import { invitations } from '../../db/schema/staff'
 import { conflict } from '../../errors'
 import { runHooks } from '../../hooks'
-import { lockBeds } from '../bookings'
 import { becameStaff, lockPeople, updatePerson } from '../people'
+import { lockListing } from '../properties'
 import { invitationAccepted } from './hooks'
 import {
   pageOfInvitations,
@@ -63,7 +63,7 @@ export function accept(
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
     const { ownerId, stay } = await readInvitation(tx, { phone: actor.phone }, id)
-    if (stay) await lockBeds(tx, stay.propertyId)
+    if (stay) await lockListing(tx, stay.propertyId)
     const [, before] = await lockPeople(tx, ownerId, actor.id)
     const invitation = await takeInvitation(tx, { phone: before.phone }, id)
     const reason = await whyNot(tx, before, invitation.kind)

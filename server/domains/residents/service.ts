@@ -8,10 +8,11 @@ import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import type { BookingRow } from '../../db/schema/bookings'
 import { conflict, invalid, notFound } from '../../errors'
-import { bookResident, endResidentStay, liveStays, lockBeds, type LiveStay } from '../bookings'
+import { bookResident, endResidentStay, liveStays, type LiveStay } from '../bookings'
 import { sendInvitation, type Invitation } from '../invitations'
 import { notify } from '../notifications'
 import { lockPeople } from '../people'
+import { lockListing } from '../properties'
 
 const QUOTA = {
   places: MAX_WAITING_RESIDENTS,
@@ -31,7 +32,7 @@ export function invite(
   if (problem) throw invalid(problem.field, problem.message)
 
   return inTransaction(ctx, async (tx) => {
-    const property = await lockBeds(tx, resident.propertyId)
+    const property = await lockListing(tx, resident.propertyId)
     if (property.ownerId !== ownerId || property.archivedAt) throw notFound()
     if (property.status === 'draft') {
       throw conflict(
@@ -58,7 +59,7 @@ export function invite(
 /** Turns a resident's accepted invitation into a booking. */
 export async function moveIn(tx: Context, tenant: UserRow, { stay }: Invitation): Promise<void> {
   if (!stay) return
-  const property = await lockBeds(tx, stay.propertyId)
+  const property = await lockListing(tx, stay.propertyId)
   if (stay.endDate < dayOf(tx.clock.now())) {
     throw conflict('stay_ended', 'These dates have passed. Ask the owner to add you again.')
   }
