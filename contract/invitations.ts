@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { personName, user } from './accounts'
 import { phone } from './contacts'
 import { endpoint, type Received } from './endpoint'
-import { done, idParams } from './fields'
+import { done, id, idParams } from './fields'
 import { pageOf, pageQuery } from './paging'
 import { trades } from './staff'
 import { ticketCategory } from './ticket-categories'
@@ -69,7 +69,10 @@ export const listSentInvitations = endpoint({
   path: '/invitations',
   summary: 'List the invitations you sent that wait for an answer, newest first',
   access: ['owner'],
-  query: pageQuery.extend({ kind: z.enum(invitationKinds, 'Choose staff or resident').optional() }),
+  query: pageQuery.extend({
+    kind: z.enum(invitationKinds, 'Choose staff or resident').optional(),
+    propertyId: id.optional()
+  }),
   response: pageOf(sentInvitation)
 })
 

@@ -67,14 +67,17 @@ const waitingFor = (ctx: Context, party: Party): SQL | undefined =>
 export async function pageOfInvitations(
   ctx: Context,
   party: Party,
-  { cursor, limit, kind }: PageQuery & { kind?: InvitationKind }
+  { cursor, limit, kind, propertyId }: PageQuery & { kind?: InvitationKind; propertyId?: string }
 ): Promise<Page<Invitation>> {
   const before = readCursor(cursorNumber, cursor) ?? Number.MAX_SAFE_INTEGER
-  const isOfKind = kind && eq(invitations.kind, kind)
+  const isWanted = and(
+    kind && eq(invitations.kind, kind),
+    propertyId ? eq(invitations.propertyId, propertyId) : undefined
+  )
   const rows = await ctx.db
     .select(described)
     .from(invitations)
-    .where(and(waitingFor(ctx, party), isOfKind, lt(invitations.sequence, before)))
+    .where(and(waitingFor(ctx, party), isWanted, lt(invitations.sequence, before)))
     .orderBy(desc(invitations.sequence))
     .limit(limit + 1)
   return toPage(rows.map(withStay), limit, (row) => row.sequence)

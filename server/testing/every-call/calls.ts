@@ -9,6 +9,7 @@
  *   send       the query of a GET, and otherwise the body
  */
 import * as accounts from './areas/accounts'
+import * as alerts from './areas/alerts'
 import * as bookings from './areas/bookings'
 import * as chat from './areas/chat'
 import * as listings from './areas/listings'
@@ -17,7 +18,7 @@ import * as system from './areas/system'
 import * as tickets from './areas/tickets'
 import * as visits from './areas/visits'
 
-const areas = [accounts, bookings, chat, listings, staff, system, tickets, visits]
+const areas = [accounts, alerts, bookings, chat, listings, staff, system, tickets, visits]
 
 export const calls = Object.assign({}, ...areas.map((area) => area.calls))
 
