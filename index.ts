@@ -1,5 +1,5 @@
 import './global.css'
-import './lib/plainSchemas'
+import './lib/zodConfig'
 
 import { registerRootComponent } from 'expo'
 

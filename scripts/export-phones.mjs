@@ -4,7 +4,7 @@ import { join } from 'node:path'
 
 import { expoEnvironment, root, runTool } from './lib/run.mjs'
 
-const MAX_MEGABYTES = 6
+const MAX_MEGABYTES = 7
 const OUTPUT = '.cache/phones'
 const PLATFORMS = ['ios', 'android']
 

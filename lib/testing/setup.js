@@ -2,6 +2,8 @@
 // Stand-ins for everything that has native code. Expo's file system brings its own, in memory.
 import { configure } from '@testing-library/react-native'
 
+import '@/lib/zodConfig'
+
 configure({ asyncUtilTimeout: 10_000 })
 
 jest.mock('@react-native-async-storage/async-storage', () =>
