@@ -57,7 +57,7 @@ test('a tenant gets 10:00 confirmed, moves it, comes, and says what they thought
 
   await test.step('10:00 stands until 16:00 is confirmed, and the calendar follows', async () => {
     await button(guest, 'Reschedule').click()
-    await expect(text(guest, 'It stands until a new time is confirmed')).toBeVisible()
+    await expect(text(guest, 'You keep it until a new time is confirmed')).toBeVisible()
     await pastToasts(guest)
     await day(guest, /^Thursday 7 January/).click()
     await slot(guest, '4:00 pm').click()
@@ -124,7 +124,7 @@ test('a phone in New York picks India’s times, loses one, and takes an offer',
     await expect(guest.getByRole('checkbox').first()).toHaveText('9:00 am IST')
 
     await day(guest, /^Thursday 7 January, 21 free, you have another visit/).click()
-    await slot(guest, '12:30 pm IST, Tight to reach').click()
+    await slot(guest, '12:30 pm IST, Hard to reach').click()
     await expect(text(guest, '14 km from your 12:00 pm IST visit in Whitefield')).toBeVisible()
     await slot(guest, '9:00 am IST').click()
     await book(at('09:00'), { by: await server.person('tenant', { name: 'Early Bird' }) })
@@ -140,7 +140,7 @@ test('a phone in New York picks India’s times, loses one, and takes an offer',
     await ask(at('10:00'), { by: rival })
     await expect(host.getByText('1 other request for this time')).toHaveCount(2)
     await button(host, 'Confirm Ravi Rival, Tomorrow, 10:00 am').click()
-    await expect(text(guest, 'A time stopped being free')).toBeVisible()
+    await expect(text(guest, 'A time is no longer free')).toBeVisible()
     await expect(status(guest, '5:00 pm IST')).toBeVisible()
   })
 

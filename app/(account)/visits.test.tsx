@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications'
 import { AppState, Linking } from 'react-native'
 
 import * as api from '@/contract/visits'
-import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
+import { useVisitReminders } from '@/hooks/visits/useVisitReminders'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
@@ -213,7 +213,7 @@ it('names the agenda’s closed days', async () => {
 })
 
 describe('the phone’s reminders', () => {
-  const Upkeep = () => useVisitReminders()
+  const Reminders = () => useVisitReminders()
   const hearOfChange = () => act(async () => void store.dispatch(everythingChanged()))
   const scheduled = (...times) =>
     waitFor(async () => {
@@ -226,7 +226,7 @@ describe('the phone’s reminders', () => {
       farAppointment(at('10:00', 2)),
       farAppointment(at('16:00', 2), { status: 'pending' })
     )
-    await renderScreen(<Upkeep />)
+    await renderScreen(<Reminders />)
     await scheduled(at('10:00', 1), at('09:00', 2))
 
     haveAppointments(farAppointment(at('16:00', 2)))
@@ -241,7 +241,7 @@ describe('the phone’s reminders', () => {
   it('are set on return from Settings, after a refusal', async () => {
     askPerson.mockReturnValue(false)
     haveAppointments(farAppointment(at('10:00', 2)))
-    await renderScreen(<Upkeep />)
+    await renderScreen(<Reminders />)
     await waitFor(() => expect(askPerson).toHaveBeenCalled())
     await scheduled()
 

@@ -9,6 +9,7 @@ import { MinutesChoice } from '@/components/visits/MinutesChoice'
 import { WeeklyHours } from '@/components/visits/WeeklyHours'
 import type { HostAvailability } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { usePosition } from '@/hooks/common/usePosition'
 import { useAvailabilityEditor } from '@/hooks/visits/useAvailabilityEditor'
 import { useAvailabilityQuery } from '@/lib/api/visits'
 
@@ -16,9 +17,10 @@ const TITLE = 'Availability'
 
 function Editor({ saved }: { saved: HostAvailability }): ReactElement {
   const sheet = useDisclosure()
+  const isOwner = usePosition() === 'owner'
   const [rules, save] = useAvailabilityEditor(saved, sheet.open)
   return (
-    <Screen title={TITLE} subtitle="For visits to all your listings">
+    <Screen title={TITLE} subtitle="For every visit that you show">
       <OfflineNote reason="Reconnect to change your availability." />
       <Collisions collisions={rules.collisions} />
       <WeeklyHours weekly={rules.weekly} save={save} />
@@ -37,7 +39,7 @@ function Editor({ saved }: { saved: HostAvailability }): ReactElement {
         value={rules.travelMinutes}
         onChange={(travelMinutes) => save({ travelMinutes })}
       />
-      <ListingLinks />
+      {isOwner && <ListingLinks />}
       <CollisionSheet {...sheet} collisions={rules.collisions} />
     </Screen>
   )

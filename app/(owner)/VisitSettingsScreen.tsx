@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { Controller } from 'react-hook-form'
+import { Controller, useWatch } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
-import { FormSwitch, FormText } from '@/components/common/FormFields'
+import { FormChips, FormSwitch, FormText } from '@/components/common/FormFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Row } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
@@ -19,24 +19,27 @@ import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useChangeVisitSettingsMutation, useVisitSettingsQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
+import { managerHosting } from '@/lib/visits/hosts'
+import { firstName } from '@/lib/visits/wording'
 
 const TITLE = 'Visit settings'
 
 const FIELD_NAMES = {
+  hostId: 'the host',
   hours: 'visiting hours',
   autoConfirm: 'automatic confirmation',
   meetingInstructions: 'meeting instructions'
 }
 
 function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactElement {
-  const { title, collisions, hours, autoConfirm, meetingInstructions } = saved
+  const { title, collisions, hostId, hosts, hours, autoConfirm, meetingInstructions } = saved
   const [change, { data: answer }] = useChangeVisitSettingsMutation()
   const sheet = useDisclosure()
   const { goBack } = useScreenLinks()
   const draftKey = `visit-settings:${id}`
   const form = useApiForm({
     schema: visitSettingsChanges.required(),
-    defaultValues: { hours, autoConfirm, meetingInstructions },
+    defaultValues: { hostId, hours, autoConfirm, meetingInstructions },
     editsRecord: true,
     draftKey,
     async onSubmit(_values, changes) {
@@ -45,6 +48,10 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
       if (now.collisions.length) sheet.open()
       else goBack()
     }
+  })
+  const manager = managerHosting({
+    hosts,
+    hostId: useWatch({ control: form.control, name: 'hostId' })
   })
 
   return (
@@ -56,6 +63,15 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
       <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
       <SetAsideDraft form={form} draftKey={draftKey} names={FIELD_NAMES} />
       <Collisions collisions={collisions} />
+      {hosts.length > 1 && (
+        <FormChips
+          form={form}
+          name="hostId"
+          label="Who shows this place"
+          hint="Visitors see and call the host. Visits that are already confirmed keep theirs."
+          options={hosts.map(({ id, name }, index) => ({ value: id, label: index ? name : 'Me' }))}
+        />
+      )}
       <Section title="Visiting hours">
         <Controller
           control={form.control}
@@ -77,12 +93,20 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
         placeholder="Which gate, where to park, whom to ask for"
         multiline
       />
-      <Row
-        icon="calendar-outline"
-        title="Your availability"
-        detail="Weekly hours, blocked dates, notice and travel time apply here too."
-        onPress={() => openLink('/availability')}
-      />
+      {manager ? (
+        <Row
+          icon="calendar-outline"
+          title={`${firstName(manager.name)}’s availability`}
+          detail="The weekly hours and blocked dates that they set in their own app apply here too."
+        />
+      ) : (
+        <Row
+          icon="calendar-outline"
+          title="Your availability"
+          detail="Weekly hours, blocked dates, notice and travel time apply here too."
+          onPress={() => openLink('/availability')}
+        />
+      )}
       <Section ruled title="From request to booking">
         <VisitFunnel propertyId={id} />
       </Section>

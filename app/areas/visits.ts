@@ -1,9 +1,11 @@
-import { visitRoles } from '@/contract/visits'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
-import { useVisitReminders } from '@/hooks/visits/useVisitUpkeep'
+import { useVisitReminders } from '@/hooks/visits/useVisitReminders'
 
 import { lazyScreen } from '../lazyScreen'
+import { team } from './positions'
 import type { Area, Pane } from './types'
+
+const bothSides = ['tenant', ...team] as const
 
 export const myVisitsPane: Pane = {
   Content: lazyScreen('MyVisitsSegment'),
@@ -23,10 +25,15 @@ export const visitsArea: Area = {
       title: 'Schedule visit',
       Content: lazyScreen('ScheduleVisitScreen')
     },
-    { path: '/visits/:id', positions: visitRoles, title: 'Visit', Content: lazyScreen('VisitScreen') },
+    {
+      path: '/visits/:id',
+      positions: bothSides,
+      title: 'Visit',
+      Content: lazyScreen('VisitScreen')
+    },
     {
       path: '/availability',
-      positions: ['owner'],
+      positions: team,
       title: 'Availability',
       Content: lazyScreen('AvailabilityScreen')
     },
@@ -38,10 +45,10 @@ export const visitsArea: Area = {
     },
     {
       path: '/properties/:id/visit-review',
-      positions: ['owner'],
+      positions: team,
       title: 'Keep or cancel',
       Content: lazyScreen('VisitReviewScreen')
     }
   ],
-  background: [{ positions: visitRoles, useWork: useVisitReminders }]
+  background: [{ positions: bothSides, useWork: useVisitReminders }]
 }

@@ -6,17 +6,19 @@ import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { visitPath, type VisitSummary } from '@/contract/visits'
+import { useMe } from '@/hooks/common/useMe'
 import { callPhone } from '@/lib/device/otherApps'
 import { openLink } from '@/lib/navigation'
 import { clockTime } from '@/lib/visits/times'
 import { cn } from '@/utils/classes'
 
-import { newsOf } from './news'
+import { statusLinesOf } from './statusLines'
 
 export function AgendaEntry({ visit }: { visit: VisitSummary }): ReactElement {
   const { counterpart, property, slotStart, status } = visit
   const { name, phone } = counterpart
   const [time, ...suffix] = clockTime(slotStart).split(' ')
+  const me = useMe()
   const isOver = status === 'done'
   return (
     <View className="flex-row gap-3">
@@ -39,7 +41,7 @@ export function AgendaEntry({ visit }: { visit: VisitSummary }): ReactElement {
           </Text>
           <IconLine icon="location-outline" text={property.area ?? property.city} lines={1} />
           {isOver && <IconLine icon="checkmark-done" text="Done" />}
-          {newsOf(visit, 'owner').map((line) => (
+          {statusLinesOf(visit, me.id).map((line) => (
             <IconLine key={line.text} {...line} lines={2} />
           ))}
         </Touchable>

@@ -21,9 +21,9 @@ interface Props {
   alternatives: NonNullable<Visit['alternatives']>
 }
 
-/** The way on from a visit that fell through: the owner's offers, or else the nearest free times. */
+/** The way on from a visit that fell through: the times offered, or else the nearest free times. */
 export function Alternatives({ visit, alternatives }: Props): ReactElement {
-  const { id, property, propertyId, otherTimes, note, counterpart, related } = visit
+  const { id, property, propertyId, otherTimes, note, counterpart, endedBy, related } = visit
   const { offered, nearest } = alternatives
   const [accept] = useAcceptOtherTimeMutation()
   const [request] = useRequestVisitMutation()
@@ -59,7 +59,9 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
   return (
     <>
       {otherTimes.length > 0 && (
-        <Section title={`${firstName(counterpart.name)} offered these times`} className="gap-0">
+        <Section
+          title={`${firstName((endedBy ?? counterpart).name)} offered these times`}
+          className="gap-0">
           <Text variant="detail">The one that you take is confirmed at once.</Text>
           <Rows>
             {otherTimes.map((slotStart) =>

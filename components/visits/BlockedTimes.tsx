@@ -76,7 +76,7 @@ export function BlockedTimes({ blocks, save }: { blocks: Block[]; save: SaveRule
       <Sheet
         {...sheet}
         title="Block dates"
-        subtitle="For all your listings. Requests that wait for these times are declined, with notice."
+        subtitle="For every visit that you show. Requests for these times are declined, and their visitors are told."
         offlineReason="Reconnect to save this."
         footer={<Button needsNetwork label="Block" onPress={add} />}>
         <DayField

@@ -14,7 +14,10 @@ interface Props {
   collisions: Collision[]
 }
 
-const STILL_ON = 'Nothing was cancelled. Keep each one, or open it to cancel and offer other times.'
+const advice = (collisions: Collision[]): string =>
+  collisions.some(({ cause }) => cause === 'overlap')
+    ? 'Nothing was cancelled. Open one to change its host, or to cancel it and offer other times.'
+    : 'Nothing was cancelled. Keep each one, or open it to cancel and offer other times.'
 
 const headline = ({ length }: Collision[]): string =>
   `${plural(length, 'confirmed visit')} no longer ${length === 1 ? 'fits' : 'fit'}`
@@ -37,7 +40,7 @@ const CollisionRows = ({ collisions, onOpen }: Props & { onOpen?: () => void }):
 
 export const Collisions = ({ collisions }: Props): ReactElement | null =>
   collisions.length ? (
-    <Callout tone="warning" title={headline(collisions)} message={STILL_ON}>
+    <Callout tone="warning" title={headline(collisions)} message={advice(collisions)}>
       <CollisionRows collisions={collisions} />
     </Callout>
   ) : null
@@ -50,7 +53,7 @@ export const CollisionSheet = ({
   <Sheet
     {...sheet}
     title={headline(collisions)}
-    subtitle={STILL_ON}
+    subtitle={advice(collisions)}
     footer={<Button label="Keep them" onPress={sheet.onClose} />}>
     <CollisionRows collisions={collisions} onOpen={sheet.onClose} />
   </Sheet>

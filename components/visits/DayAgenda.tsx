@@ -7,7 +7,7 @@ import { EndlessList } from '@/components/common/EndlessList'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { dayOf, formatDay } from '@/contract/time'
-import { blocksOn, closureOf, pickerDays } from '@/contract/visits'
+import { blocksOn, closureOf, pickerDays, type VisitSummary } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useAvailabilityQuery, useVisitsInfiniteQuery } from '@/lib/api/visits'
@@ -20,11 +20,11 @@ import { DayStrip } from './DayStrip'
 import { TripLine } from './TripLine'
 
 const CLOSURES = {
-  off: { caption: 'Day off', line: 'Your day off. No one can ask for it.' },
+  off: { caption: 'Day off', line: 'Your day off.' },
   blocked: { caption: 'Blocked', line: 'You have blocked this day.' }
 }
 
-/** One day of an owner's visits, across all of their listings. It opens on the next busy day. */
+/** One day's visits: every host's for the owner, a manager's own. It opens on the next busy day. */
 export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
   const now = useNow()
   const appointments = useAppointments()
@@ -47,9 +47,28 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
     return { date: day, caption: count ? caption : whenEmpty, isEmpty: !count }
   })
 
+  const query = useVisitsInfiniteQuery({ date })
+  const visits: VisitSummary[] = query.currentData?.pages.flatMap(({ items }) => items) ?? []
+  const hasOtherHosts = visits.some(({ isHost }) => !isHost)
+
+  function renderVisit(visit: VisitSummary): ReactElement {
+    const hosted = visits.filter(({ hostId }) => hostId === visit.hostId)
+    const previous = hosted[hosted.findIndex(({ id }) => id === visit.id) - 1]
+    return (
+      <View className="gap-2">
+        {previous && (
+          <View className="pl-14">
+            <TripLine from={previous} to={visit} named={hasOtherHosts} />
+          </View>
+        )}
+        <AgendaEntry visit={visit} />
+      </View>
+    )
+  }
+
   return (
     <EndlessList
-      query={useVisitsInfiniteQuery({ date })}
+      query={query}
       skeleton="rows"
       header={
         <>
@@ -72,18 +91,9 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
       empty={{
         icon: 'cafe-outline',
         title: 'No visits on this day',
-        message: 'The visits that you confirm appear here, across all your properties.'
+        message: 'Confirmed visits appear here in time order.'
       }}
-      renderItem={(visit, previous) => (
-        <View className="gap-2">
-          {previous && (
-            <View className="pl-14">
-              <TripLine from={previous} to={visit} />
-            </View>
-          )}
-          <AgendaEntry visit={visit} />
-        </View>
-      )}
+      renderItem={renderVisit}
     />
   )
 }

@@ -4,7 +4,6 @@ import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { EndlessList } from '@/components/common/EndlessList'
 import { dayOf } from '@/contract/time'
 import type { VisitSummary } from '@/contract/visits'
-import { useVisitSide } from '@/hooks/visits/useAgenda'
 import { useVisitsInfiniteQuery } from '@/lib/api/visits'
 import { dayHeading } from '@/lib/visits/times'
 
@@ -21,7 +20,6 @@ interface Props {
 const headingOf = ({ slotStart }: VisitSummary): string => dayHeading(dayOf(slotStart))
 
 export function DayGroupedList({ view, ...list }: Props): ReactElement {
-  const side = useVisitSide()
   return (
     <EndlessList
       {...list}
@@ -29,7 +27,7 @@ export function DayGroupedList({ view, ...list }: Props): ReactElement {
       renderItem={(visit, previous) => (
         <UnderHeading {...{ visit, previous, headingOf }}>
           {view === 'upcoming' && previous && <TripLine from={previous} to={visit} />}
-          <VisitCard visit={visit} side={side} />
+          <VisitCard visit={visit} />
         </UnderHeading>
       )}
     />

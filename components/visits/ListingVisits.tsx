@@ -5,6 +5,7 @@ import { Section } from '@/components/common/Section'
 import { visitReviewPath } from '@/contract/visits'
 import { useVisitReviewQuery, useVisitSettingsQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
+import { managerHosting } from '@/lib/visits/hosts'
 import { formatHours } from '@/lib/visits/times'
 import { reviewCauses } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
@@ -15,16 +16,17 @@ import { VisitFunnel } from './VisitFunnel'
 /** What an owner sees of visits on their own listing. */
 export function ListingVisits({ propertyId }: { propertyId: string }): ReactElement {
   const settings = useVisitSettingsQuery({ id: propertyId }).currentData
-  const inDoubt = useVisitReviewQuery({ id: propertyId }).currentData?.visits ?? []
+  const toReview = useVisitReviewQuery({ id: propertyId }).currentData?.visits ?? []
+  const host = settings && managerHosting(settings)
   const confirming = settings?.autoConfirm ? 'Confirmed automatically' : 'You confirm each one'
   return (
     <Section ruled title="Visits">
-      {inDoubt[0] && (
+      {toReview[0] && (
         <Row
           icon="alert-circle"
           tone="warning"
-          title={`Keep or cancel ${plural(inDoubt.length, 'confirmed visit')}`}
-          detail={reviewCauses[inDoubt[0].cause]}
+          title={`Keep or cancel ${plural(toReview.length, 'confirmed visit')}`}
+          detail={reviewCauses[toReview[0].cause]}
           onPress={() => openLink(visitReviewPath(propertyId))}
         />
       )}
@@ -33,7 +35,10 @@ export function ListingVisits({ propertyId }: { propertyId: string }): ReactElem
       <Row
         icon="options-outline"
         title="Visit settings"
-        detail={settings && `${formatHours(settings.hours)} · ${confirming}`}
+        detail={
+          settings &&
+          [formatHours(settings.hours), host ? `Shown by ${host.name}` : confirming].join(' · ')
+        }
         onPress={() => openLink(`/properties/${propertyId}/visit-settings`)}
       />
     </Section>

@@ -2,20 +2,14 @@ import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
-import { can, otherSide, type Visit, type VisitSide } from '@/contract/visits'
+import { can, otherSide, type Visit } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
 import { useRecordNoShowMutation, useRetractNoShowMutation } from '@/lib/api/visits'
 import { firstName } from '@/lib/visits/wording'
 
-export function NoShowButton({
-  visit,
-  side
-}: {
-  visit: Visit
-  side: VisitSide
-}): ReactElement | null {
-  const { id, noShows, counterpart } = visit
+export function NoShowButton({ visit }: { visit: Visit }): ReactElement | null {
+  const { id, noShows, counterpart, side } = visit
   const [record] = useRecordNoShowMutation()
   const [retract] = useRetractNoShowMutation()
   const dialog = useDisclosure()

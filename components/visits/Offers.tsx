@@ -5,20 +5,22 @@ import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
 import type { Visit } from '@/contract/visits'
+import { useMe } from '@/hooks/common/useMe'
 import { useWithdrawOfferMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { dayAndTime } from '@/lib/visits/times'
-import { firstName } from '@/lib/visits/wording'
+import { firstName, nameFor } from '@/lib/visits/wording'
 
-/** The times that the owner offered instead, each of which they can take back. */
+/** The times that the team offered instead, each of which can be taken back. */
 export function Offers({ visit }: { visit: Visit }): ReactElement | null {
-  const { id, otherTimes, counterpart } = visit
+  const { id, otherTimes, counterpart, endedBy } = visit
   const [withdraw] = useWithdrawOfferMutation()
   const name = firstName(counterpart.name)
+  const offeredBy = nameFor(useMe().id, endedBy)
   if (!otherTimes.length) return null
 
   return (
-    <Section title="Times that you offered" className="gap-0">
+    <Section title={`${offeredBy} offered these times`} className="gap-0">
       <Text variant="detail">The one that {name} takes is confirmed at once.</Text>
       <Rows>
         {otherTimes.map((slotStart) => (

@@ -4,10 +4,11 @@ import { View } from 'react-native'
 import { Icon, type IconName } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
-import type { Visit, VisitSide } from '@/contract/visits'
+import type { Visit } from '@/contract/visits'
 import { useOpenChat } from '@/hooks/chat/useOpenChat'
 import { useAction } from '@/hooks/common/useAction'
 import { useOnline } from '@/hooks/common/useOnline'
+import { usePosition } from '@/hooks/common/usePosition'
 import { callPhone, openDirections } from '@/lib/device/otherApps'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
@@ -31,16 +32,21 @@ const Tile = ({ icon, label, onPress, disabled }: TileProps): ReactElement => (
 )
 
 /** For a confirmed visit. Directions and Call work offline. */
-export function QuickActions({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
-  const { id, property, propertyId, tenantId, counterpart } = visit
+export function QuickActions({ visit }: { visit: Visit }): ReactElement {
+  const { id, property, propertyId, tenantId, counterpart, side, hostId, ownerId } = visit
   const { phone } = counterpart
   const isOffline = !useOnline()
+  // Chats are between a tenant and the owner, whoever shows the place.
+  const hasChats = usePosition() !== 'manager'
+  const chatLabel = side === 'tenant' && hostId !== ownerId ? 'Ask owner' : 'Chat'
   const chat = useOpenChat({ propertyId, tenantId: side === 'owner' ? tenantId : undefined })
   return (
     <View className="flex-row gap-2">
       <Tile icon="navigate" label="Directions" onPress={() => openDirections(property)} />
       {!!phone && <Tile icon="call" label="Call" onPress={() => callPhone(phone)} />}
-      <Tile icon="chatbubble" label="Chat" disabled={isOffline} onPress={chat.run} />
+      {hasChats && (
+        <Tile icon="chatbubble" label={chatLabel} disabled={isOffline} onPress={chat.run} />
+      )}
       <Tile
         icon="calendar"
         label="Calendar"

@@ -10,7 +10,7 @@ import { visitPath, type VisitSummary } from '@/contract/visits'
 import { openLink } from '@/lib/navigation'
 import { formatAgo } from '@/utils/time'
 
-import { moveLine } from './news'
+import { hostLine, moveLine } from './statusLines'
 import { NoShowBadge } from './NoShowBadge'
 import { RequestedTimes } from './RequestedTimes'
 import type { Answering } from './useAnswering'
@@ -23,6 +23,7 @@ interface Props {
 export function RequestCard({ visit, answering }: Props): ReactElement {
   const { counterpart, property, note, createdAt, earlierNoShows } = visit
   const move = moveLine(visit)
+  const host = hostLine(visit)
   return (
     <Card
       onPress={() => openLink(visitPath(visit.id))}
@@ -59,6 +60,7 @@ export function RequestCard({ visit, answering }: Props): ReactElement {
           “{note}”
         </Text>
       )}
+      {host && <IconLine {...host} />}
       {move && <IconLine {...move} />}
       <NoShowBadge count={earlierNoShows} />
     </Card>

@@ -29,7 +29,7 @@ import { PlaceLine } from './PlaceLine'
 import type { SlotRemark } from './SlotButton'
 import { SlotPicker } from './SlotPicker'
 
-const whatStands = (
+const describeCurrent = (
   { status, start }: Appointment,
   here: Appointment[],
   autoConfirm: boolean
@@ -37,7 +37,7 @@ const whatStands = (
   status === 'pending'
     ? `You asked for ${here.map((each) => dayAndTime(each.start)).join(' or ')}. A new time replaces that request.`
     : `Your visit is confirmed for ${dayAndTime(start)}. ${
-        autoConfirm ? 'A new time replaces it.' : 'It stands until a new time is confirmed.'
+        autoConfirm ? 'A new time replaces it.' : 'You keep it until a new time is confirmed.'
       }`
 
 /** Asks for a visit, or for another time when the tenant already has one at this listing. */
@@ -70,7 +70,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
       return { text: rank ? 'Backup' : 'First choice', tone: 'info' }
     const own = appointments.find((each) => each.start === start)
     if (own) return { text: own.status === 'pending' ? 'Asked for' : 'Your visit', tone: 'accent' }
-    return warningFor(start) ? { text: 'Tight to reach', tone: 'warning' } : undefined
+    return warningFor(start) ? { text: 'Hard to reach', tone: 'warning' } : undefined
   }
 
   const verb = autoConfirm ? 'Book' : 'Request'
@@ -110,7 +110,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
         {autoConfirm && <Badge tone="success" icon="flash" label="Confirmed at once" />}
       </PlaceLine>
       {current && (
-        <Callout message={whatStands(current, here, autoConfirm)}>
+        <Callout message={describeCurrent(current, here, autoConfirm)}>
           {!!note?.trim() && (
             <Text numberOfLines={3} className="text-sm">
               Your note goes with it, unless you change it below: “{note}”

@@ -27,7 +27,7 @@ export function RequestInbox({ header }: { header: ReactNode }): ReactElement {
         empty={{
           icon: 'calendar-outline',
           title: 'No visit requests yet',
-          message: 'When someone asks to see one of your listings, you answer here.',
+          message: 'When someone asks to see one of your properties, you answer here.',
           action: { label: 'Set your availability', onPress: () => openLink('/availability') }
         }}
         renderItem={(visit, previous) => (
@@ -35,7 +35,7 @@ export function RequestInbox({ header }: { header: ReactNode }): ReactElement {
             {visit.status === 'pending' ? (
               <RequestCard visit={visit} answering={answering} />
             ) : (
-              <VisitCard visit={visit} side="owner" withDay={visit.status !== 'confirmed'} />
+              <VisitCard visit={visit} withDay={visit.status !== 'confirmed'} />
             )}
           </UnderHeading>
         )}

@@ -10,7 +10,7 @@ import { plural } from '@/utils/text'
 
 import type { Answering } from './useAnswering'
 
-/** A request's times, each with all that speaks against it and its own Confirm. */
+/** A request's times, each with its warnings and its own Confirm. */
 export const RequestedTimes = ({
   visit,
   answering: { check, confirm }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
-import { signals, type Visit, type VisitSide } from '@/contract/visits'
+import { signals, type Visit } from '@/contract/visits'
 import { useSendVisitSignalMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { firstName, signalLabels } from '@/lib/visits/wording'
 
 const ICONS = { on_my_way: 'walk', running_late: 'time-outline' } as const
 
-export function SignalButtons({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
+export function SignalButtons({ visit }: { visit: Visit }): ReactElement {
+  const { side } = visit
   const [send] = useSendVisitSignalMutation()
   return (
     <ButtonRow>

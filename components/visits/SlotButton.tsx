@@ -16,7 +16,7 @@ interface Props {
   start: string
   remark?: SlotRemark
   selected: boolean
-  /** Without it, the slot only marks a time that is spoken for. */
+  /** Without it, the slot only marks a time that is taken. */
   onPress?: () => void
 }
 

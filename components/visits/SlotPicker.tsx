@@ -30,7 +30,7 @@ interface Props {
   children?: ReactNode
 }
 
-function NoRoom({ days, choice }: Pick<Props, 'days' | 'choice'>): ReactElement {
+function NoFreeTimes({ days, choice }: Pick<Props, 'days' | 'choice'>): ReactElement {
   const open = days.filter(({ times }) => times.length)
   const next = open.find(({ date }) => date > choice.date) ?? open.at(-1)
   return (
@@ -95,7 +95,7 @@ export function SlotPicker({
         {formatDay(date, 'dddd, D MMMM')}
       </Text>
       {children}
-      {!free.length && <NoRoom days={days} choice={choice} />}
+      {!free.length && <NoFreeTimes days={days} choice={choice} />}
       {PARTS_OF_DAY.map(({ name, icon, from, to }) => {
         const times = shown.filter((time) => time >= from && time < to)
         return times.length ? (

@@ -10,7 +10,7 @@ import { useCancelVisitMutation } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 
 import { Alternatives } from './Alternatives'
-import { Verdict } from './Verdict'
+import { VisitFeedback } from './VisitFeedback'
 import { VisitBody } from './VisitBody'
 
 const REASONS = ['My plans changed', 'I found another place', 'It is too far', 'I am unwell']
@@ -27,7 +27,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   const now = useNow()
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
-  const sawIt = can('feedback', 'tenant', visit, now)
+  const hasVisited = can('feedback', 'tenant', visit, now)
 
   function footer(): ReactElement | undefined {
     if (can('cancel', 'tenant', visit, now)) {
@@ -40,7 +40,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
         </ButtonRow>
       )
     }
-    if (sawIt) {
+    if (hasVisited) {
       return (
         <Button
           variant={visit.feedback?.interested === false ? 'outline' : 'primary'}
@@ -58,16 +58,16 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
 
   return (
     <Screen title="Visit" onRefresh={onRefresh} footer={footer()}>
-      <VisitBody visit={visit} side="tenant">
+      <VisitBody visit={visit}>
         {alternatives && <Alternatives visit={visit} alternatives={alternatives} />}
-        {sawIt && <Verdict visit={visit} />}
+        {hasVisited && <VisitFeedback visit={visit} />}
       </VisitBody>
       <ReasonSheet
         {...sheet}
         danger
         optional
         title={cancelLabel}
-        subtitle={related?.status === 'confirmed' ? 'Your confirmed time stands.' : undefined}
+        subtitle={related?.status === 'confirmed' ? 'You keep your confirmed time.' : undefined}
         draftKey={`visit-refusal:${id}`}
         presets={REASONS}
         maxLength={MAX_VISIT_TEXT}

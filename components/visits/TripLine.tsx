@@ -5,7 +5,7 @@ import { IconLine } from '@/components/common/Row'
 import { dayOf } from '@/contract/time'
 import { tripBetween, type Stop, type VisitSummary } from '@/contract/visits'
 import { formatMinutes, mainTime } from '@/lib/visits/times'
-import { formatGap, formatKm } from '@/lib/visits/wording'
+import { firstName, formatGap, formatKm } from '@/lib/visits/wording'
 
 const stopOf = (visit: VisitSummary): Stop => ({
   ...visit.property,
@@ -13,12 +13,19 @@ const stopOf = (visit: VisitSummary): Stop => ({
   start: mainTime(visit)
 })
 
-/** The journey between two visits of one day, when they are at different places. */
-export function TripLine({ from, to }: Record<'from' | 'to', VisitSummary>): ReactElement | null {
+interface Props extends Record<'from' | 'to', VisitSummary> {
+  /** Says whose journey it is, on a day with several hosts. */
+  named?: boolean
+}
+
+/** The journey between two visits of one day, when one person goes from one place to the other. */
+export function TripLine({ from, to, named = false }: Props): ReactElement | null {
   const isSameDay = dayOf(mainTime(from)) === dayOf(mainTime(to))
   if (!isSameDay || from.propertyId === to.propertyId || from.ending || to.ending) return null
+  if (to.side === 'owner' && from.hostId !== to.hostId) return null
+  const who = named ? `${to.isHost ? 'You' : firstName(to.hostName)}: ` : ''
   const trip = tripBetween(stopOf(from), stopOf(to))
-  const journey = `${formatKm(trip.km)} · about ${formatMinutes(trip.minutesNeeded)}`
+  const journey = `${who}${formatKm(trip.km)} · about ${formatMinutes(trip.minutesNeeded)}`
   return (
     <View className="-mt-1 px-3">
       {trip.isTight ? (

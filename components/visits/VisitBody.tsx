@@ -10,11 +10,13 @@ import { Row } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { formatPhone } from '@/contract/contacts'
-import { can, otherSide, visitPath, type Visit, type VisitSide } from '@/contract/visits'
+import { can, visitPath, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
+import { usePosition } from '@/hooks/common/usePosition'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
+import { HostRow } from './HostRow'
 import { NoShowBadge } from './NoShowBadge'
 import { NoShowButton } from './NoShowButton'
 import { PlaceLine } from './PlaceLine'
@@ -23,38 +25,40 @@ import { SignalButtons } from './SignalButtons'
 import { VisitHero } from './VisitHero'
 import { VisitHistory } from './VisitHistory'
 
-const ROLE_NAMES = { tenant: 'Tenant', owner: 'Owner' }
-
-function contactLine({ counterpart, status }: Visit, side: VisitSide): string {
-  const role = ROLE_NAMES[otherSide(side)]
+function contactLine({ counterpart, status, side, hostId, ownerId }: Visit): string {
+  const hostRole = hostId === ownerId ? 'Owner' : 'Your host'
+  const role = side === 'owner' ? 'Tenant' : hostRole
   if (counterpart.phone) return `${role} · ${formatPhone(counterpart.phone)}`
   return status === 'pending' ? `${role} · Phone shows once confirmed` : role
 }
 
-/** A time that was confirmed and then called off, whose cancellation a calendar has yet to hear. */
+/** A time that was confirmed and then called off, and may still be in their calendar. */
 const mayBeInCalendar = ({ status, wasConfirmed, slotStart }: Visit, now: number): boolean =>
   status === 'cancelled' && wasConfirmed && Date.parse(slotStart) > now
 
 interface Props {
   visit: Visit
-  side: VisitSide
   /** What this side should do next. */
   children: ReactNode
 }
 
-/** What both people see of a visit. */
-export function VisitBody({ visit, side, children }: Props): ReactElement {
+/** What both sides see of a visit. */
+export function VisitBody({ visit, children }: Props): ReactElement {
   const { property, counterpart, status, note, meetingInstructions, earlierNoShows, lastNoShowId } =
     visit
+  const { side } = visit
   const now = useNow()
+  const opensListings = usePosition() !== 'manager'
   const isComing = status === 'confirmed'
   return (
     <>
-      <VisitHero visit={visit} side={side} />
+      <VisitHero visit={visit} />
       {children}
-      {can('signal', side, visit, now) && <SignalButtons visit={visit} side={side} />}
-      {isComing && <QuickActions visit={visit} side={side} />}
-      <Card onPress={() => openLink(`/properties/${property.id}`)} className="p-3">
+      {can('signal', side, visit, now) && <SignalButtons visit={visit} />}
+      {isComing && <QuickActions visit={visit} />}
+      <Card
+        onPress={opensListings ? () => openLink(`/properties/${property.id}`) : undefined}
+        className="p-3">
         <PlaceLine property={property}>
           <Text variant="detail">
             {[property.address, property.area, property.city].filter(Boolean).join(', ')}
@@ -68,7 +72,7 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
         <Row
           leading={<Avatar name={counterpart.name} size={44} />}
           title={counterpart.name}
-          detail={contactLine(visit, side)}
+          detail={contactLine(visit)}
         />
         {!!lastNoShowId && (
           <Touchable
@@ -88,7 +92,8 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
             message={note}
           />
         )}
-        <NoShowButton visit={visit} side={side} />
+        {side === 'owner' && <HostRow visit={visit} />}
+        <NoShowButton visit={visit} />
         {mayBeInCalendar(visit, now) && (
           <Button
             small
@@ -99,7 +104,7 @@ export function VisitBody({ visit, side, children }: Props): ReactElement {
           />
         )}
       </View>
-      <VisitHistory visit={visit} side={side} />
+      <VisitHistory visit={visit} />
     </>
   )
 }

@@ -7,30 +7,31 @@ import { Photo } from '@/components/common/Photo'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { dayOf } from '@/contract/time'
-import { visitPath, type VisitSide, type VisitSummary } from '@/contract/visits'
+import { visitPath, type VisitSummary } from '@/contract/visits'
+import { useMe } from '@/hooks/common/useMe'
 import { openLink } from '@/lib/navigation'
 import { clockTime, dayAndTime, mainTime } from '@/lib/visits/times'
-import { lookOf, whyEnded } from '@/lib/visits/wording'
+import { statusLookOf, whyEnded } from '@/lib/visits/wording'
 
-import { newsOf } from './news'
+import { statusLinesOf } from './statusLines'
 
 interface Props {
   visit: VisitSummary
-  side: VisitSide
   /** When no heading above it says the day. */
   withDay?: boolean
 }
 
-export function VisitCard({ visit, side, withDay = false }: Props): ReactElement {
-  const { property, counterpart, slotStart } = visit
+export function VisitCard({ visit, withDay = false }: Props): ReactElement {
+  const { property, counterpart, slotStart, side } = visit
+  const me = useMe()
   const start = mainTime(visit)
   const needsDay = withDay || dayOf(start) !== dayOf(slotStart)
-  const look = lookOf(visit)
-  const why = whyEnded(visit, side)
-  const news = newsOf(visit, side)
+  const look = statusLookOf(visit)
+  const why = whyEnded(visit, me.id)
+  const lines = statusLinesOf(visit, me.id)
   const [lead, rest] =
     side === 'owner' ? [counterpart.name, property.title] : [property.title, property.area]
-  const spoken = [lead, rest, dayAndTime(start), look.label, why, ...news.map(({ text }) => text)]
+  const spoken = [lead, rest, dayAndTime(start), look.label, why, ...lines.map(({ text }) => text)]
 
   return (
     <Card
@@ -53,7 +54,7 @@ export function VisitCard({ visit, side, withDay = false }: Props): ReactElement
         </View>
       </View>
       {!!why && <IconLine icon="information-circle-outline" text={why} lines={2} />}
-      {news.map((line) => (
+      {lines.map((line) => (
         <IconLine key={line.text} {...line} lines={2} />
       ))}
     </Card>

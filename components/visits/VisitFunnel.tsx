@@ -44,7 +44,7 @@ function Stages({ figures }: { figures: Figures }): ReactElement {
         text={
           median === null
             ? 'Last 12 months'
-            : `Last 12 months · median time to answer ${median ? formatMinutes(median) : 'under 1 min'}`
+            : `Last 12 months · typical time to answer ${median ? formatMinutes(median) : 'under 1 min'}`
         }
       />
     </View>

@@ -7,24 +7,26 @@ import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { colors, tones } from '@/constants/theme'
 import { dayOf, MINUTE } from '@/contract/time'
-import { SLOT_MINUTES, visitPath, type Visit, type VisitSide } from '@/contract/visits'
+import { SLOT_MINUTES, visitPath, type Visit } from '@/contract/visits'
+import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
 import { clockTime, dayAndTime, dayHeading, formatMinutes, mainTime } from '@/lib/visits/times'
-import { firstName, lookOf, whyEnded } from '@/lib/visits/wording'
+import { firstName, shownBy, statusLookOf, whyEnded } from '@/lib/visits/wording'
 import { cn } from '@/utils/classes'
 
-import { absenceLines, moveLine, signalLine } from './news'
+import { moveLine, noShowLines, signalLine } from './statusLines'
 
-function outlookOf(visit: Visit, side: VisitSide, now: number): string | null {
-  const { status, slotStart, counterpart } = visit
+function summaryOf(visit: Visit, readerId: string, now: number): string | null {
+  const { status, slotStart, counterpart, side, hostName } = visit
   const name = firstName(counterpart.name)
   if (status === 'pending') {
     return side === 'tenant'
       ? `Request sent. We will tell you when ${name} answers.`
       : `${name} is waiting for your answer.`
   }
-  if (status !== 'confirmed') return whyEnded(visit, side)
+  if (status !== 'confirmed') return whyEnded(visit, readerId)
+  if (shownBy(visit)) return `${firstName(hostName)} shows ${name} around.`
   const minutes = Math.ceil((Date.parse(slotStart) - now) / MINUTE)
   if (minutes <= 0) return `Happening now, with ${name}.`
   return dayOf(slotStart) === dayOf(now)
@@ -33,12 +35,12 @@ function outlookOf(visit: Visit, side: VisitSide, now: number): string | null {
 }
 
 /** The time and where the visit stands, in its status's colour. */
-export function VisitHero({ visit, side }: { visit: Visit; side: VisitSide }): ReactElement {
-  const { label, tone, icon } = lookOf(visit)
+export function VisitHero({ visit }: { visit: Visit }): ReactElement {
+  const { label, tone, icon } = statusLookOf(visit)
   const first = mainTime(visit)
-  const outlook = outlookOf(visit, side, useNow())
-  const news = [signalLine(visit, side) ?? [], absenceLines(visit, side)].flat()
-  const { related } = visit
+  const summary = summaryOf(visit, useMe().id, useNow())
+  const lines = [signalLine(visit) ?? [], noShowLines(visit)].flat()
+  const { related, side } = visit
   const move = moveLine(visit)
 
   return (
@@ -61,8 +63,8 @@ export function VisitHero({ visit, side }: { visit: Visit; side: VisitSide }): R
             </Text>
           ))}
       </View>
-      {!!outlook && <Text className="text-sm">{outlook}</Text>}
-      {news.map((line) => (
+      {!!summary && <Text className="text-sm">{summary}</Text>}
+      {lines.map((line) => (
         <IconLine key={line.text} {...line} />
       ))}
       {related && move && (

@@ -7,8 +7,9 @@ import { useChoiceCheck, type CheckChoice } from '@/hooks/visits/useChoiceCheck'
 import { useConfirmVisitMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { dayAndTime } from '@/lib/visits/times'
+import { firstName } from '@/lib/visits/wording'
 
-import { RefusalSheet } from './RefusalSheet'
+import { DeclineSheet } from './DeclineSheet'
 
 export interface Answering {
   check: CheckChoice
@@ -23,8 +24,12 @@ export interface Answering {
 export function useAnswering(): Answering {
   const check = useChoiceCheck()
   const [confirmVisit] = useConfirmVisitMutation()
-  const [doubt, setDoubt] = useState<{ visit: VisitSummary; start: string; warning: string }>()
-  const [refused, setRefused] = useState<{ visit: VisitSummary; initialReason?: string }>()
+  const [tightTrip, setTightTrip] = useState<{
+    visit: VisitSummary
+    start: string
+    warning: string
+  }>()
+  const [declining, setDeclining] = useState<{ visit: VisitSummary; initialReason?: string }>()
   // Each opening is a new sheet, so that times picked and then abandoned are never sent.
   const [openings, setOpenings] = useState(0)
   const dialog = useDisclosure()
@@ -40,27 +45,27 @@ export function useAnswering(): Answering {
     confirm(visit, start) {
       const { warning } = check(visit, start)
       if (!warning) return send(visit, start)
-      setDoubt({ visit, start, warning })
+      setTightTrip({ visit, start, warning })
       return dialog.open()
     },
     decline(visit, initialReason) {
-      setRefused({ visit, initialReason })
+      setDeclining({ visit, initialReason })
       setOpenings(openings + 1)
       sheet.open()
     },
     overlays: (
       <>
-        {doubt && (
+        {tightTrip && (
           <ConfirmDialog
             {...dialog}
             needsNetwork
-            title="Can you get there in time?"
-            message={`This one is ${doubt.warning}`}
+            title={`Can ${tightTrip.visit.isHost ? 'you' : firstName(tightTrip.visit.hostName)} get there in time?`}
+            message={`This one is ${tightTrip.warning}`}
             confirmLabel="Confirm anyway"
-            onConfirm={() => send(doubt.visit, doubt.start)}
+            onConfirm={() => send(tightTrip.visit, tightTrip.start)}
           />
         )}
-        {refused && <RefusalSheet key={openings} {...sheet} {...refused} />}
+        {declining && <DeclineSheet key={openings} {...sheet} {...declining} />}
       </>
     )
   }

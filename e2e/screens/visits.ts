@@ -147,7 +147,7 @@ export default [
     name: 'visit-offered',
     as: 'owner',
     path: visitPage('status=declined', ({ otherTimes }) => otherTimes.length),
-    shows: 'Times that you offered'
+    shows: 'You offered these times'
   },
   {
     name: 'visit-review',
@@ -176,7 +176,7 @@ export default [
     name: 'visit-settings',
     as: 'owner',
     path: listingPage('Whitefield', 'visit-settings'),
-    steps: (page) => page.getByText('median time to answer').scrollIntoViewIfNeeded(),
+    steps: (page) => page.getByText('typical time to answer').scrollIntoViewIfNeeded(),
     docs: true
   }
 ]

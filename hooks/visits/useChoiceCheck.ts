@@ -1,31 +1,42 @@
-import { obstacleMessages, slotRule, withoutNotice, type VisitSummary } from '@/contract/visits'
+import {
+  NO_RULES,
+  obstacleMessages,
+  slotRule,
+  withoutNotice,
+  type VisitSummary
+} from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { useAvailabilityQuery } from '@/lib/api/visits'
-import { travelWarning } from '@/lib/visits/wording'
+import { firstName, travelWarning } from '@/lib/visits/wording'
 
 import { useAppointments } from './useAgenda'
 
-export interface ChoiceVerdict {
+export interface ChoiceProblems {
   /** Why the server would refuse to confirm it. */
   obstacle?: string
   warning?: string
 }
-export type CheckChoice = (visit: VisitSummary, start: string) => ChoiceVerdict
+export type CheckChoice = (visit: VisitSummary, start: string) => ChoiceProblems
 
-/** Holds a requested time against the owner's own rules and confirmed visits. */
+/** Checks a requested time against its host's visits, and their hours when the reader is the host. */
 export function useChoiceCheck(): CheckChoice {
   const now = useNow()
-  const rules = useAvailabilityQuery().data
+  const ownRules = useAvailabilityQuery().data
   const appointments = useAppointments()
 
-  return ({ property: listing, propertyId, related }, start) => {
-    const hostVisits = appointments.filter(({ visitId }) => visitId !== related?.id)
-    const schedule = rules && withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] })
-    const obstacle = schedule && slotRule(schedule).obstacleTo(start)
+  return ({ property: listing, propertyId, related, hostId, hostName, isHost }, start) => {
+    const hostVisits = appointments.filter(
+      (each) =>
+        each.visitId !== related?.id && (each.hostId === hostId || each.propertyId === propertyId)
+    )
+    const rules = (isHost && ownRules) || NO_RULES
+    const schedule = withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] })
+    const obstacle = slotRule(schedule).obstacleTo(start)
     // A phone's clock can be wrong, so what depends on it is left to the server.
-    const isCertain = obstacle && obstacle !== 'past' && obstacle !== 'too_far'
-    return isCertain
-      ? { obstacle: obstacleMessages[obstacle] }
-      : { warning: travelWarning({ ...listing, propertyId, start }, hostVisits) }
+    if (obstacle && obstacle !== 'past' && obstacle !== 'too_far') {
+      return { obstacle: obstacleMessages[obstacle] }
+    }
+    const whose = isHost ? 'your' : `${firstName(hostName)}’s`
+    return { warning: travelWarning({ ...listing, propertyId, start }, hostVisits, whose) }
   }
 }

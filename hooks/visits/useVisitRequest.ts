@@ -57,12 +57,12 @@ export function useVisitRequest(propertyId: string, times: string[]): VisitReque
     ({ visitId, start }) =>
       attempt?.times.includes(start) && attempt.before.every((each) => each.visitId !== visitId)
   )?.visitId
-  const settle = useEffectEvent((id: string) => {
+  const openVisit = useEffectEvent((id: string) => {
     form.discard()
     replaceLink(visitPath(id))
   })
   useEffect(() => {
-    if (arrivedId) settle(arrivedId)
+    if (arrivedId) openVisit(arrivedId)
   }, [arrivedId])
 
   const isSending = form.submitting || !!arrivedId

@@ -9,9 +9,10 @@ import {
 } from '@/contract/visits'
 import type { Reminder } from '@/lib/device/reminders'
 
+/** An owner's agenda has every host's visits, and only their own should ring. */
 export const remindersOf = (appointments: Appointment[], side: VisitSide): Reminder[] =>
   appointments
-    .filter(({ status }) => status === 'confirmed')
+    .filter(({ status, isHost }) => status === 'confirmed' && (side === 'tenant' || isHost))
     .flatMap((appointment) =>
       remindersFor[side].map((kind) => ({
         ...reminderText(kind, side, appointment),

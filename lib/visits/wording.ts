@@ -6,12 +6,12 @@ import {
   type Appointment,
   type Collision,
   type Ending,
+  type Host,
   type Signal,
   type Stop,
   type Trip,
   type VisitEvent,
   type VisitReview,
-  type VisitSide,
   type VisitStatus,
   type VisitSummary
 } from '@/contract/visits'
@@ -31,7 +31,7 @@ const MOVED = { label: 'Moved', tone: 'neutral', icon: 'swap-horizontal' } as co
 
 type Look = (typeof statusLooks)[VisitStatus] | typeof MOVED
 
-export const lookOf = ({ status, ending }: VisitSummary): Look =>
+export const statusLookOf = ({ status, ending }: VisitSummary): Look =>
   ending === 'moved' ? MOVED : statusLooks[status]
 
 export const signalLabels: Record<Signal, string> = {
@@ -41,9 +41,15 @@ export const signalLabels: Record<Signal, string> = {
 
 export const firstName = (name: string): string => name.split(' ')[0] ?? name
 
-/** Who an event is by, as the reader would say it. */
-const actor = (by: VisitSide | null, reader: VisitSide, otherName: string): string =>
-  by === reader ? 'You' : firstName(otherName)
+type Person = Partial<Host>
+
+/** A person as the reader would call them, at the start of a sentence. */
+export const nameFor = (readerId: string, { id, name = 'Someone' }: Person = {}): string =>
+  id === readerId ? 'You' : firstName(name)
+
+/** Who shows a visit, for the team. It says nothing of the reader's own. */
+export const shownBy = ({ side, isHost, hostName }: VisitSummary): string | undefined =>
+  side === 'owner' && !isHost ? `Shown by ${hostName}` : undefined
 
 const endingTitles: Record<Ending, (who: string) => string> = {
   declined: (who) => `${who} declined`,
@@ -56,32 +62,33 @@ const endingTitles: Record<Ending, (who: string) => string> = {
   withdrawn: () => 'Cancelled'
 }
 
-const eventTitles: Record<VisitEvent['kind'], (who: string) => string> = {
+const eventTitles: Record<VisitEvent['kind'], (who: string, event: VisitEvent) => string> = {
   ...endingTitles,
   requested: (who) => `${who} asked for a visit`,
   move_requested: (who) => `${who} asked for another time`,
   confirmed: (who) => `${who} confirmed`,
   auto_confirmed: () => 'Confirmed automatically',
   offer_taken: (who) => `${who} took an offered time`,
-  time_lost: () => 'A time stopped being free',
-  host_changed: () => 'The host changed',
+  time_lost: (who, { by }) => (by ? `${who} withdrew an offer` : 'A time is no longer free'),
+  host_changed: (who, { by, hostName }) =>
+    by ? `${who} made ${hostName} the host` : `${hostName} became the host`,
   done: () => 'The visit ended',
   no_show: (who) => `${who} recorded a no-show`,
   interested: (who) => `${who} said “Interested”`,
   not_interested: (who) => `${who} said “Not interested”`,
-  on_my_way: (who) => `${who} set off`,
+  on_my_way: (who) => `${who} said “On my way”`,
   running_late: (who) => `${who} said “Running late”`
 }
 
 export function describeEvent(
-  { kind, by, times, text, at }: VisitEvent,
-  reader: VisitSide,
-  otherName: string
+  event: VisitEvent,
+  readerId: string
 ): { title: string; lines: string[]; when: string } {
+  const { kind, by, actorId, actorName, times, text, at } = event
   const offers = kind in endingTitles ? 'Offered ' : ''
-  const who = actor(by, reader, otherName)
+  const who = nameFor(readerId, { id: actorId, name: actorName })
   return {
-    title: kind === 'time_lost' && by ? `${who} withdrew an offer` : eventTitles[kind](who),
+    title: eventTitles[kind](who, event),
     lines: [text && (by ? `“${text}”` : text), times && offers + listTimes(times)].flatMap(
       (line) => line || []
     ),
@@ -89,19 +96,12 @@ export function describeEvent(
   }
 }
 
-const endedBy: Partial<Record<Ending, VisitSide>> = {
-  declined: 'owner',
-  owner_cancelled: 'owner',
-  tenant_cancelled: 'tenant'
-}
-
 /** Why a visit fell through, in one line. */
-export function whyEnded(visit: VisitSummary, reader: VisitSide): string | null {
-  const { ending, reason, counterpart } = visit
+export function whyEnded(visit: VisitSummary, readerId: string): string | null {
+  const { ending, reason, endedBy } = visit
   if (!ending || ending === 'withdrawn' || ending === 'slot_lost') return reason
-  const by = endedBy[ending] ?? null
-  const title = endingTitles[ending](actor(by, reader, counterpart.name))
-  return by && reason ? `${title}: “${reason}”` : title
+  const title = endingTitles[ending](nameFor(readerId, endedBy))
+  return endedBy && reason ? `${title}: “${reason}”` : title
 }
 
 export const formatKm = (km: number): string => `${km < 10 ? km.toFixed(1) : Math.round(km)} km`
@@ -110,11 +110,15 @@ export const formatGap = ({ minutesFree }: Trip): string =>
   minutesFree > 0 ? `${formatMinutes(minutesFree)} between them` : 'no time between them'
 
 /** A sentence for when another appointment is too far away to reach in time. */
-export function travelWarning(stop: Stop, others: Appointment[]): string | undefined {
+export function travelWarning(
+  stop: Stop,
+  others: Appointment[],
+  whose = 'your'
+): string | undefined {
   const trip = tightestTrip(stop, others)
   if (!trip) return undefined
   const { other, km, minutesNeeded, minutesFree } = trip
-  const theirs = `your ${clockTime(other.start)} ${other.status === 'pending' ? 'request' : 'visit'}`
+  const theirs = `${whose} ${clockTime(other.start)} ${other.status === 'pending' ? 'request' : 'visit'}`
   if (minutesFree < 0) return `Same time as ${theirs} in ${other.area}.`
   return `${formatKm(km)} from ${theirs} in ${other.area}. That is about ${formatMinutes(minutesNeeded)}, with ${formatGap(trip)}.`
 }
@@ -123,7 +127,7 @@ export const collisionCauses: Record<Collision['cause'], string> = {
   outside_hours: 'Outside your hours',
   blocked: 'In a blocked time',
   travel: 'Too little travel time',
-  overlap: 'At the same time as another visit'
+  overlap: 'Same time as another of your visits'
 }
 
 export const reviewCauses: Record<VisitReview['visits'][number]['cause'], string> = {

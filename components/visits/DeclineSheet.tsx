@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { QueryState } from '@/components/common/QueryState'
@@ -14,6 +14,7 @@ import {
   type VisitSummary
 } from '@/contract/visits'
 import { useAction } from '@/hooks/common/useAction'
+import { usePosition } from '@/hooks/common/usePosition'
 import { usePauseListing, WHAT_PAUSING_DOES } from '@/hooks/visits/usePauseListing'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
 import { useCancelVisitMutation, useDeclineVisitMutation, useSlotDaysQuery } from '@/lib/api/visits'
@@ -52,12 +53,13 @@ interface Props {
   onClose: () => void
 }
 
-/** The owner's no, with a reason and up to three times to offer instead. */
-export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
+/** Declines or cancels, with a reason and up to three times to offer instead. */
+export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
   const { id, property, counterpart, status, related } = visit
   const [decline] = useDeclineVisitMutation()
   const [cancel] = useCancelVisitMutation()
   const pause = useAction(usePauseListing(property.id))
+  const canPause = usePosition() === 'owner'
   const [isOffering, setOffering] = useState(false)
   const [wantsPause, setWantsPause] = useState(false)
   const slots = useSlotDaysQuery({ id: property.id }, { skip: !isOffering })
@@ -75,16 +77,18 @@ export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
     return length ? `${verb} and offer ${plural(length, 'time')}` : title
   }
 
-  function nextStep(reason: string): ReactElement | null {
+  function nextStep(reason: string): ReactNode {
     if (property.isPaused) return null
     if (saysLet(reason)) {
       return (
-        <SwitchRow
-          label="Pause the listing too"
-          detail={WHAT_PAUSING_DOES}
-          value={wantsPause}
-          onChange={setWantsPause}
-        />
+        canPause && (
+          <SwitchRow
+            label="Pause the listing too"
+            detail={WHAT_PAUSING_DOES}
+            value={wantsPause}
+            onChange={setWantsPause}
+          />
+        )
       )
     }
     return isOffering ? (
@@ -114,7 +118,7 @@ export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
       onConfirm={async (reason) => {
         await send({ id, reason, otherTimes: offered(reason) }).unwrap()
         toast.success(done, { body: `${name} has been told.` })
-        // The refusal stands even if the pause fails, which then has a Retry of its own.
+        // The answer has gone even if the pause fails, which then has a Retry of its own.
         if (pauses(reason)) void pause.run()
       }}>
       {(reason) => (
@@ -122,7 +126,7 @@ export function RefusalSheet({ visit, ...sheet }: Props): ReactElement {
           {related?.status === 'confirmed' && (
             <Text variant="detail">
               The visit confirmed for {dayAndTime(related.slotStart)}{' '}
-              {saysLet(reason) ? 'is cancelled too' : 'stands'}.
+              {saysLet(reason) ? 'is cancelled too' : 'still goes ahead'}.
             </Text>
           )}
           {nextStep(reason)}

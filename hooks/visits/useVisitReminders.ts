@@ -6,12 +6,11 @@ import { setReminders } from '@/lib/device/reminders'
 import { remindersOf } from '@/lib/visits/reminders'
 import { onWaking } from '@/lib/waking'
 
-import { useVisitSide } from './useAgenda'
-
 /** Keeps the phone's own reminders in step with the agenda. */
 export function useVisitReminders(): void {
-  const side = useVisitSide()
-  const isWanted = useMe().notificationSettings.visits
+  const { role, notificationSettings } = useMe()
+  const side = role === 'tenant' ? 'tenant' : 'owner'
+  const isWanted = notificationSettings.visits
   const appointments = useAgendaQuery().data?.appointments
 
   useEffect(() => {

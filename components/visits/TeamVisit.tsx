@@ -6,7 +6,8 @@ import { Screen } from '@/components/common/Screen'
 import { can, wasLet, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 
-import { verdictLine } from './news'
+import { feedbackLine } from './statusLines'
+import { OverlapNote } from './OverlapNote'
 import { Offers } from './Offers'
 import { PauseOffer } from './PauseOffer'
 import { RequestedTimes } from './RequestedTimes'
@@ -18,11 +19,11 @@ interface Props {
   onRefresh: () => unknown
 }
 
-export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
+export function TeamVisit({ visit, onRefresh }: Props): ReactElement {
   const answering = useAnswering()
   const now = useNow()
   const isRequest = can('confirm', 'owner', visit, now)
-  const verdict = verdictLine(visit)
+  const feedback = feedbackLine(visit)
 
   return (
     <Screen
@@ -38,12 +39,13 @@ export function OwnerVisit({ visit, onRefresh }: Props): ReactElement {
           />
         )
       }>
-      <VisitBody visit={visit} side="owner">
+      <VisitBody visit={visit}>
+        <OverlapNote visit={visit} />
         {isRequest && <RequestedTimes visit={visit} answering={answering} />}
         <Offers visit={visit} />
         {wasLet(visit) && !visit.property.isPaused && <PauseOffer propertyId={visit.propertyId} />}
-        {verdict && (
-          <Callout tone={verdict.tone ?? 'neutral'} icon={verdict.icon} message={verdict.text} />
+        {feedback && (
+          <Callout tone={feedback.tone ?? 'neutral'} icon={feedback.icon} message={feedback.text} />
         )}
       </VisitBody>
       {answering.overlays}

@@ -9,7 +9,7 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useGiveVisitFeedbackMutation } from '@/lib/api/visits'
 import { firstName } from '@/lib/visits/wording'
 
-import { verdictLine } from './news'
+import { feedbackLine } from './statusLines'
 
 const FOR = ['Loved the place', 'Good location', 'Fair rent', 'Need a few days to decide']
 const AGAINST = [
@@ -20,12 +20,12 @@ const AGAINST = [
   'Found another'
 ]
 
-/** The tenant's word after a visit, which they can change. */
-export function Verdict({ visit }: { visit: Visit }): ReactElement {
+/** What the tenant thought of the place, which they can change. */
+export function VisitFeedback({ visit }: { visit: Visit }): ReactElement {
   const [give] = useGiveVisitFeedbackMutation()
   const [interested, setInterested] = useState(true)
   const sheet = useDisclosure()
-  const given = verdictLine(visit)
+  const given = feedbackLine(visit)
   const earlierReason = visit.feedback?.interested === interested ? visit.feedback.reason : null
 
   const answer = (value: boolean, label: string): ReactElement => (

@@ -1,18 +1,18 @@
 import type { IconName } from '@/components/common/Icon'
 import type { Tone } from '@/constants/theme'
-import { isLive, listTimes, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
+import { isLive, listTimes, otherSide, type VisitSummary } from '@/contract/visits'
 import { dayAndTime } from '@/lib/visits/times'
-import { firstName } from '@/lib/visits/wording'
+import { firstName, nameFor, shownBy } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
 
-export interface NewsLine {
+export interface StatusLine {
   icon: IconName
   text: string
   tone?: Tone
 }
 
-export function signalLine(visit: VisitSummary, side: VisitSide): NewsLine | undefined {
-  const signal = visit.status === 'confirmed' && visit.signals[otherSide(side)]
+export function signalLine(visit: VisitSummary): StatusLine | undefined {
+  const signal = visit.status === 'confirmed' && visit.signals[otherSide(visit.side)]
   if (!signal) return undefined
   const name = firstName(visit.counterpart.name)
   return signal === 'on_my_way'
@@ -20,7 +20,7 @@ export function signalLine(visit: VisitSummary, side: VisitSide): NewsLine | und
     : { icon: 'time', tone: 'warning', text: `${name} is running late` }
 }
 
-export function moveLine({ status, related }: VisitSummary): NewsLine | undefined {
+export function moveLine({ status, related }: VisitSummary): StatusLine | undefined {
   if (!related) return undefined
   const time = dayAndTime(related.firstChoice)
   const icon = 'swap-horizontal'
@@ -30,17 +30,23 @@ export function moveLine({ status, related }: VisitSummary): NewsLine | undefine
   return { icon, tone: 'accent', text: `${what} for ${time}` }
 }
 
-export const absenceLines = ({ noShows, counterpart }: VisitSummary, side: VisitSide): NewsLine[] =>
-  noShows.map((absent) => ({
+export function noShowLines(visit: VisitSummary): StatusLine[] {
+  const { noShows, side, counterpart, hostName } = visit
+  const other = firstName(counterpart.name)
+  const ownSide = shownBy(visit) ? firstName(hostName) : 'you'
+  return noShows.map((absent) => ({
     icon: 'person-remove',
     tone: 'danger',
-    text:
-      absent === side
-        ? `${firstName(counterpart.name)} says you did not come`
-        : `${firstName(counterpart.name)} did not come`
+    text: absent === side ? `${other} says ${ownSide} did not come` : `${other} did not come`
   }))
+}
 
-export function verdictLine({ feedback }: VisitSummary): NewsLine | undefined {
+export function hostLine(visit: VisitSummary): StatusLine | undefined {
+  const text = !visit.ending && shownBy(visit)
+  return text ? { icon: 'key-outline', text } : undefined
+}
+
+export function feedbackLine({ feedback }: VisitSummary): StatusLine | undefined {
   if (!feedback) return undefined
   const reason = feedback.reason ? `: “${feedback.reason}”` : ''
   return feedback.interested
@@ -48,7 +54,7 @@ export function verdictLine({ feedback }: VisitSummary): NewsLine | undefined {
     : { icon: 'thumbs-down-outline', text: `Not interested${reason}` }
 }
 
-function nextStep(visit: VisitSummary): NewsLine | undefined {
+function nextStep(visit: VisitSummary): StatusLine | undefined {
   const { needsNewTime, otherTimes, status, feedback, noShows } = visit
   const icon = 'arrow-forward-circle'
   if (needsNewTime && !visit.property.isPaused) {
@@ -59,26 +65,27 @@ function nextStep(visit: VisitSummary): NewsLine | undefined {
   return isUnrated ? { icon, tone: 'info', text: 'How was it?' } : undefined
 }
 
-const offerLine = ({ otherTimes }: VisitSummary): NewsLine | false =>
+const offerLine = ({ otherTimes, endedBy }: VisitSummary, readerId: string): StatusLine | false =>
   otherTimes.length > 0 && {
     icon: 'calendar-outline',
     tone: 'info',
-    text: `You offered ${listTimes(otherTimes)}`
+    text: `${nameFor(readerId, endedBy)} offered ${listTimes(otherTimes)}`
   }
 
-function backupLine({ choices }: VisitSummary): NewsLine | undefined {
+function backupLine({ choices }: VisitSummary): StatusLine | undefined {
   const others = choices.slice(1)
   const text = `Or ${others.map(({ start }) => dayAndTime(start)).join(' or ')}`
   return others.length ? { icon: 'layers-outline', text } : undefined
 }
 
 /** What a visit's card says besides its time, place and status. */
-export const newsOf = (visit: VisitSummary, side: VisitSide): NewsLine[] =>
+export const statusLinesOf = (visit: VisitSummary, readerId: string): StatusLine[] =>
   [
-    signalLine(visit, side),
+    hostLine(visit),
+    signalLine(visit),
     backupLine(visit),
     (isLive(visit.status) || visit.needsNewTime || visit.ending === 'moved') && moveLine(visit),
-    ...absenceLines(visit, side),
-    verdictLine(visit),
-    side === 'tenant' ? nextStep(visit) : offerLine(visit)
+    ...noShowLines(visit),
+    feedbackLine(visit),
+    visit.side === 'tenant' ? nextStep(visit) : offerLine(visit, readerId)
   ].flatMap((line) => line || [])
