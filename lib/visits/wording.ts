@@ -44,8 +44,8 @@ export const firstName = (name: string): string => name.split(' ')[0] ?? name
 type Person = Partial<Host>
 
 /** A person as the reader would call them, at the start of a sentence. */
-export const nameFor = (readerId: string, { id, name = 'Someone' }: Person = {}): string =>
-  id === readerId ? 'You' : firstName(name)
+export const nameFor = (readerId: string, person: Person | null): string =>
+  person?.id === readerId ? 'You' : firstName(person?.name ?? 'Someone')
 
 /** Who shows a visit, for the team. It says nothing of the reader's own. */
 export const shownBy = ({ side, isHost, hostName }: VisitSummary): string | undefined =>
