@@ -13,7 +13,9 @@ import {
   atTenOnWednesday,
   farAppointment,
   haveAppointments,
+  hostedByRavi,
   slotDaysWithout,
+  teamVisitWith,
   visitWith
 } from '@/lib/testing/visits'
 
@@ -99,7 +101,7 @@ describe('the slot picker', () => {
 
 describe('a visit', () => {
   async function open(fields, as = 'tenant') {
-    server.on(api.getVisit, visitWith(fields))
+    server.on(api.getVisit, as === 'owner' ? teamVisitWith(fields) : visitWith(fields))
     server.onEvent(api.WATCH_SLOTS, () => ({ ok: true }))
     await renderScreen(<VisitScreen />, { as, params: { id: 'visit-1' } })
   }
@@ -168,7 +170,7 @@ describe('the owner’s inbox', () => {
     const blocks = [{ date: '2027-01-07', lastDate: '2027-01-07', from: '18:00', to: '20:00' }]
     server.on(api.getAvailability, { ...api.NO_RULES, blocks, collisions: [] })
     server.on(api.listVisits, {
-      items: [visitWith({ status: 'pending', choices })],
+      items: [teamVisitWith({ status: 'pending', choices })],
       nextCursor: null
     })
     server.on(api.confirmVisit, visitWith())
@@ -236,6 +238,12 @@ describe('the phone’s reminders', () => {
     haveAppointments()
     await hearOfChange()
     await scheduled()
+  })
+
+  it('ring for an owner only before the visits that they show', async () => {
+    haveAppointments(farAppointment(at('10:00')), farAppointment(at('12:00'), hostedByRavi))
+    await renderScreen(<Reminders />, { as: 'owner' })
+    await scheduled(at('09:00'))
   })
 
   it('are set on return from Settings, after a refusal', async () => {

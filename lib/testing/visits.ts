@@ -34,6 +34,11 @@ export const place = {
   isPaused: false
 }
 
+const hostedByOwner = { hostId: 'owner-1', hostName: 'Omkar Owner', isHost: true }
+
+/** As anyone but that manager reads it. */
+export const hostedByRavi = { hostId: 'staff-1', hostName: 'Ravi Kumar', isHost: false }
+
 /** A confirmed visit in Whitefield, 14 km from `place`. */
 export const farAppointment = (start, fields = {}) => ({
   visitId: 'visit-far',
@@ -45,6 +50,7 @@ export const farAppointment = (start, fields = {}) => ({
   lat: 12.9698,
   lng: 77.75,
   name: 'Farah Far',
+  ...hostedByOwner,
   ...fields
 })
 
@@ -62,16 +68,21 @@ export const slotDaysWithout = (...taken) => ({
   }))
 })
 
+/** As its tenant reads it. */
 export const visitWith = (fields = {}) => ({
   id: 'visit-1',
   propertyId: place.id,
   tenantId: 'tenant-1',
   ownerId: 'owner-1',
+  side: 'tenant',
+  ...hostedByOwner,
+  isHost: false,
   slotStart: at('10:00'),
   note: null,
   status: 'confirmed',
   reason: null,
   ending: null,
+  endedBy: null,
   choices: [],
   otherTimes: [],
   needsNewTime: false,
@@ -86,7 +97,11 @@ export const visitWith = (fields = {}) => ({
   wasConfirmed: false,
   homeIsLet: false,
   meetingInstructions: null,
+  otherHosts: [],
   history: [],
   alternatives: null,
   ...fields
 })
+
+/** As its owner reads it. */
+export const teamVisitWith = (fields = {}) => visitWith({ side: 'owner', isHost: true, ...fields })
