@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { Row } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
-import { visitReviewPath } from '@/contract/visits'
+import { visitReviewPath, type VisitSettings } from '@/contract/visits'
 import { useVisitReviewQuery, useVisitSettingsQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 import { managerHosting } from '@/lib/visits/hosts'
@@ -13,14 +13,26 @@ import { plural } from '@/utils/text'
 import { Collisions } from './Collisions'
 import { VisitFunnel } from './VisitFunnel'
 
-/** What an owner sees of visits on their own listing. */
-export function ListingVisits({ propertyId }: { propertyId: string }): ReactElement {
+interface Props {
+  propertyId: string
+}
+
+function describeSettings(settings: VisitSettings): string {
+  const host = managerHosting(settings)
+  const confirming = settings.autoConfirm
+    ? 'Confirmed automatically'
+    : !host && 'You confirm each one'
+  return [formatHours(settings.hours), host && `Shown by ${host.name}`, confirming]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+/** A listing's confirmed visits that need its owner's attention. */
+export function VisitWarnings({ propertyId }: Props): ReactElement {
   const settings = useVisitSettingsQuery({ id: propertyId }).currentData
   const toReview = useVisitReviewQuery({ id: propertyId }).currentData?.visits ?? []
-  const host = settings && managerHosting(settings)
-  const confirming = settings?.autoConfirm ? 'Confirmed automatically' : 'You confirm each one'
   return (
-    <Section ruled title="Visits">
+    <>
       {toReview[0] && (
         <Row
           icon="alert-circle"
@@ -31,14 +43,21 @@ export function ListingVisits({ propertyId }: { propertyId: string }): ReactElem
         />
       )}
       {settings && <Collisions collisions={settings.collisions} />}
+    </>
+  )
+}
+
+/** What an owner sees of visits on their own listing. */
+export function ListingVisits({ propertyId }: Props): ReactElement {
+  const settings = useVisitSettingsQuery({ id: propertyId }).currentData
+  return (
+    <Section ruled title="Visits">
+      <VisitWarnings propertyId={propertyId} />
       <VisitFunnel propertyId={propertyId} />
       <Row
         icon="options-outline"
         title="Visit settings"
-        detail={
-          settings &&
-          [formatHours(settings.hours), host ? `Shown by ${host.name}` : confirming].join(' · ')
-        }
+        detail={settings && describeSettings(settings)}
         onPress={() => openLink(`/properties/${propertyId}/visit-settings`)}
       />
     </Section>
