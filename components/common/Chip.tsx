@@ -109,9 +109,9 @@ export function ChoiceChips<Value>({
 }: GroupProps<Value, Value>): ReactElement {
   return (
     <ChipRow role="radiogroup" label={label} scroll={scroll}>
-      {options.map(({ value: option, ...chip }) => (
+      {options.map(({ value: option, ...chip }, index) => (
         <Chip
-          key={chip.label}
+          key={index}
           role="radio"
           selected={option === value}
           onPress={() => onChange(option)}
@@ -137,9 +137,9 @@ export function MultiChips<Value>({
     )
   return (
     <ChipRow label={label} scroll={scroll}>
-      {options.map(({ value: option, ...chip }) => (
+      {options.map(({ value: option, ...chip }, index) => (
         <Chip
-          key={chip.label}
+          key={index}
           role="checkbox"
           selected={chosen.includes(option)}
           onPress={() => toggle(option)}

@@ -41,10 +41,8 @@ export const signalLabels: Record<Signal, string> = {
 
 export const firstName = (name: string): string => name.split(' ')[0] ?? name
 
-type Person = Partial<Host>
-
 /** A person as the reader would call them, at the start of a sentence. */
-export const nameFor = (readerId: string, person: Person | null): string =>
+export const nameFor = (readerId: string, person?: Partial<Host>): string =>
   person?.id === readerId ? 'You' : firstName(person?.name ?? 'Someone')
 
 /** Who shows a visit, for the team. It says nothing of the reader's own. */
