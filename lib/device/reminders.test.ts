@@ -56,7 +56,13 @@ it('asks the next person to sign in, where the phone allows a second question', 
 })
 
 it('names the clock time, so that one which rings late is still true', () => {
-  const visit = { status: 'confirmed', start: '2027-06-01T04:30:00Z', title: 'Flat', name: 'Omkar' }
+  const visit = {
+    status: 'confirmed',
+    isHost: true,
+    start: '2027-06-01T04:30:00Z',
+    title: 'Flat',
+    name: 'Omkar'
+  }
   const reminders = ['tenant', 'owner'].flatMap((side) => remindersOf([visit], side))
   expect(reminders.map(({ title }) => title)).toEqual(
     Array(3).fill(expect.stringMatching(/ at 10:00.*IST$/))
