@@ -64,8 +64,6 @@ export const hostAvailability = z.object({
 })
 export type HostAvailability = Received<typeof hostAvailability>
 
-export type OwnerAvailability = HostAvailability
-
 export const visitSettingsChanges = z
   .object({
     hours: hoursInput,

@@ -24,7 +24,7 @@ import {
   visitRequest
 } from './inputs'
 import { agenda, slotDays, visit, visitFunnel, visitReview, visitSummary } from './records'
-import { visitRoles } from './rules'
+import { visitAccess } from './rules'
 
 /** App to server. The socket then hears when that listing's slots change, until it watches another. */
 export const WATCH_SLOTS = 'slots:watch'
@@ -34,7 +34,7 @@ export const listSlots = endpoint({
   method: 'GET',
   path: '/properties/:id/slots',
   summary: 'List all of one day’s free visit slots',
-  access: visitRoles,
+  access: visitAccess,
   params: idParams,
   query: z.object({ date: day }),
   response: pageOf(z.object({ start: z.date() }))
@@ -44,7 +44,7 @@ export const getSlotDays = endpoint({
   method: 'GET',
   path: '/properties/:id/slot-days',
   summary: 'Read the free visit slots of all 14 days',
-  access: visitRoles,
+  access: visitAccess,
   params: idParams,
   response: slotDays
 })
@@ -63,7 +63,7 @@ export const listVisits = endpoint({
   method: 'GET',
   path: '/visits',
   summary: 'List your visits: pending and then confirmed, soonest first, and then the rest',
-  access: visitRoles,
+  access: visitAccess,
   query: visitQuery,
   response: pageOf(visitSummary)
 })
@@ -72,7 +72,7 @@ export const getAgenda = endpoint({
   method: 'GET',
   path: '/me/agenda',
   summary: 'Read your coming visits in brief, and how many wait for you',
-  access: visitRoles,
+  access: visitAccess,
   response: agenda
 })
 
@@ -83,14 +83,14 @@ export const getVisit = endpoint({
   method: 'GET',
   path: '/visits/:id',
   summary: 'Read a visit with its history',
-  access: visitRoles
+  access: visitAccess
 })
 
 export const confirmVisit = endpoint({
   ...onVisit,
   path: '/visits/:id/confirm',
   summary: 'Confirm a request, naming the time if it came with backups',
-  access: ['owner'],
+  access: ['manageVisits'],
   body: confirmation
 })
 
@@ -98,15 +98,15 @@ export const declineVisit = endpoint({
   ...onVisit,
   path: '/visits/:id/decline',
   summary: 'Decline a request with a reason, and offer up to three other times',
-  access: ['owner'],
+  access: ['manageVisits'],
   body: refusal
 })
 
 export const cancelVisit = endpoint({
   ...onVisit,
   path: '/visits/:id/cancel',
-  summary: 'Cancel a visit. An owner gives a reason, and may offer other times',
-  access: visitRoles,
+  summary: 'Cancel a visit. The team gives a reason, and may offer other times',
+  access: visitAccess,
   body: cancellation
 })
 
@@ -132,7 +132,7 @@ export const withdrawOffer = endpoint({
   ...onVisit,
   path: '/visits/:id/withdraw-offer',
   summary: 'Take back one of the times that you offered, or all of them',
-  access: ['owner'],
+  access: ['manageVisits'],
   body: offerWithdrawal
 })
 
@@ -148,7 +148,7 @@ export const sendVisitSignal = endpoint({
   ...onVisit,
   path: '/visits/:id/signal',
   summary: 'Say that you are on your way or running late',
-  access: visitRoles,
+  access: visitAccess,
   body: signalInput
 })
 
@@ -156,7 +156,7 @@ export const recordNoShow = endpoint({
   ...onVisit,
   path: '/visits/:id/no-show',
   summary: 'Record that the other person did not come',
-  access: visitRoles
+  access: visitAccess
 })
 
 export const retractNoShow = endpoint({
@@ -177,7 +177,7 @@ export const getVisitCalendar = endpoint({
   method: 'GET',
   path: '/visits/:id/calendar.ics',
   summary: 'Download a visit that has been confirmed as a calendar file',
-  access: visitRoles,
+  access: visitAccess,
   params: idParams,
   produces: 'text/calendar; charset=utf-8',
   response: z.string()
@@ -187,7 +187,7 @@ export const getAvailability = endpoint({
   method: 'GET',
   path: '/me/availability',
   summary: 'Read when you take visits, and the confirmed visits that collide with that',
-  access: ['owner'],
+  access: ['manageVisits'],
   response: hostAvailability
 })
 
@@ -201,7 +201,7 @@ export const changeAvailability = endpoint({
 export const getVisitSettings = endpoint({
   method: 'GET',
   path: '/properties/:id/visit-settings',
-  summary: 'Read a listing’s visiting hours, meeting instructions and automatic confirmation',
+  summary: 'Read a listing’s host, visiting hours, meeting instructions and automatic confirmation',
   access: ['owner'],
   params: idParams,
   response: visitSettings
@@ -218,7 +218,7 @@ export const getVisitReview = endpoint({
   method: 'GET',
   path: '/properties/:id/visit-review',
   summary: 'List the confirmed visits to keep or cancel since a listing was paused or booked',
-  access: ['owner'],
+  access: ['manageVisits'],
   params: idParams,
   response: visitReview
 })

@@ -57,7 +57,7 @@ export const visitQuery = pageQuery
   .extend({
     status: z.enum(visitStatuses, `Pick one of ${visitStatuses.join(', ')}`).optional(),
     view: z.enum(['upcoming', 'past'], 'Pick upcoming or past').optional(),
-    /** That day's confirmed and done visits, in order. */
+    /** That day's confirmed and done visits, in order. A manager gets those that they show. */
     date: day.optional(),
     propertyId: id.optional()
   })

@@ -28,6 +28,16 @@ export const endings = {
 export type Ending = keyof typeof endings
 export const endingNames = Object.keys(endings) as [Ending, ...Ending[]]
 
+/** Why a visit was `withdrawn`, which neither side chose. */
+export const withdrawalReasons = {
+  listing_removed: 'The listing has been removed.',
+  tenant_left: 'The tenant is no longer looking for a home.',
+  tenant_deleted: 'The tenant has closed their account.',
+  owner_deleted: 'The owner has closed their account.'
+} as const
+export type WithdrawalCause = keyof typeof withdrawalReasons
+export const withdrawalCauses = Object.keys(withdrawalReasons) as [WithdrawalCause]
+
 export const LET_REASON = 'It has been let'
 
 /** A refusal whose reason holds these words is final: no other time would help. */
@@ -144,8 +154,6 @@ export function whyNot(
 }
 
 export const can = (...question: Parameters<typeof whyNot>): boolean => whyNot(...question) === null
-
-export { can as mayDo }
 
 export const isLive = (status: VisitStatus): boolean =>
   status === 'pending' || status === 'confirmed'

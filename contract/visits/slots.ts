@@ -26,8 +26,6 @@ export interface HostRules {
   travelMinutes: number
 }
 
-export type OwnerRules = HostRules
-
 export const NO_RULES: HostRules = {
   weekly: Array.from({ length: 7 }, () => FULL_DAY),
   blocks: [],
@@ -93,6 +91,14 @@ export function pickerDays(now: Instant): string[] {
 export const blocksOn = (blocks: Block[], date: string): Block[] =>
   blocks.filter((block) => block.date <= date && date <= block.lastDate)
 
+/** The starts, its own among them, that a visit rules out at its host's other listings. */
+export function timesTooClose(start: Instant, { travelMinutes }: HostRules): number[] {
+  const reach = Math.ceil(travelMinutes / SLOT_MINUTES)
+  const times = []
+  for (let step = -reach; step <= reach; step++) times.push(millis(start) + step * SLOT_LENGTH)
+  return times
+}
+
 /** The starts that confirmed visits rule out, each with its most direct cause. */
 function busyStarts({
   listing,
@@ -101,12 +107,9 @@ function busyStarts({
   tenantVisits
 }: HostSchedule): Map<number, Obstacle> {
   const busy = new Map<number, Obstacle>()
-  const reach = Math.ceil(rules.travelMinutes / SLOT_MINUTES)
   for (const { start, propertyId } of hostVisits) {
     if (propertyId === listing.id) continue
-    for (let step = -reach; step <= reach; step++) {
-      busy.set(millis(start) + step * SLOT_LENGTH, 'travel')
-    }
+    for (const time of timesTooClose(start, rules)) busy.set(time, 'travel')
   }
   for (const start of tenantVisits) busy.set(millis(start), 'tenant_busy')
   for (const { start } of hostVisits) busy.set(millis(start), 'taken')

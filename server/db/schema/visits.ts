@@ -1,8 +1,15 @@
-import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { endingNames, visitStatuses, type HostRules, type VisitEvent } from '@/contract/visits'
 
 import { instant, primaryId, sequence } from './columns'
+
+/** The tenant and the owner are known from the visit, so an event names only a manager. */
+export interface StoredEvent extends Pick<VisitEvent, 'kind' | 'by' | 'at' | 'times' | 'text'> {
+  managerId?: string
+  /** The new host, after `host_changed`. */
+  hostId?: string
+}
 
 export const visits = pgTable('visits', {
   id: primaryId(),
@@ -10,6 +17,12 @@ export const visits = pgTable('visits', {
   propertyId: uuid().notNull(),
   ownerId: uuid().notNull(),
   tenantId: uuid().notNull(),
+  /** Who shows it: the owner, or a manager of the listing. */
+  hostId: uuid().notNull(),
+  /** How often it was handed over, which the calendar file counts. */
+  hostChanges: integer().notNull().default(0),
+  /** Its host left, and it came to an owner who was busy then. The overlap constraint lets it be. */
+  doubleBooked: boolean().notNull().default(false),
   slotStart: instant().notNull(),
   note: text(),
   status: text({ enum: visitStatuses }).notNull(),
@@ -30,9 +43,9 @@ export const visits = pgTable('visits', {
   nudged: boolean().notNull().default(false),
   tenantAbsent: boolean().notNull().default(false),
   ownerAbsent: boolean().notNull().default(false),
-  history: jsonb().$type<VisitEvent[]>().notNull(),
+  history: jsonb().$type<StoredEvent[]>().notNull(),
   createdAt: instant().notNull(),
-  /** When the owner, in person, confirmed or declined it. */
+  /** When someone on the team confirmed or declined it. */
   answeredAt: instant(),
   confirmedAt: instant(),
   autoConfirmed: boolean().notNull().default(false)
@@ -46,13 +59,15 @@ export const visitReviews = pgTable('visit_reviews', {
   bookingId: uuid()
 })
 
-export const ownerAvailability = pgTable('owner_availability', {
-  ownerId: uuid().primaryKey(),
+export const hostAvailability = pgTable('host_availability', {
+  hostId: uuid().primaryKey(),
   rules: jsonb().$type<HostRules>().notNull()
 })
 
 export const visitSettings = pgTable('visit_settings', {
   propertyId: uuid().primaryKey(),
+  /** Null is the owner. */
+  hostId: uuid(),
   autoConfirm: boolean().notNull().default(false),
   meetingInstructions: text()
 })

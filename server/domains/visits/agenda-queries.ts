@@ -1,64 +1,94 @@
-import { eq, sql } from 'drizzle-orm'
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
+import type { z } from 'zod'
 
-import type { Appointment, VisitSide } from '@/contract/visits'
+import type { agenda, appointment, VisitSide } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
+import { properties } from '../../db/schema/properties'
+import { visits } from '../../db/schema/visits'
+import { scopeOf, sideOf, visibleTo } from './access'
+import { isComing } from './lookup-queries'
 
-const userId = sql.placeholder('userId')
-const now = sql.placeholder('now')
+const tenant = alias(users, 'tenant')
+const host = alias(users, 'host')
 
 /** With the listing's visiting hours, by which a collision is judged. */
-type Entry = Appointment & { slotStart: string; slotEnd: string }
+export type AgendaEntry = z.output<typeof appointment> & { slotStart: string; slotEnd: string }
 
-const COMING = {
-  owner: sql`v.owner_id = ${userId} and v.status = 'confirmed'
-    and v.slot_start > ${now}::timestamptz - interval '30 minutes'`,
-  tenant: sql`v.tenant_id = ${userId} and v.listed_until > ${now}
-    and (v.status = 'confirmed' or (v.status = 'pending' and start > ${now}))`
-}
-
-const WAITING = {
-  owner: sql`owner_id = ${userId} and status = 'pending' and live_until > ${now}`,
-  tenant: sql`tenant_id = ${userId} and listed_until > ${now} and live_until <= ${now}`
-}
-
-const agendaFor = (side: VisitSide) =>
-  builtOnce((db) =>
-    db
-      .select({
-        entries: sql<Entry[] | null>`(
-          select json_agg(entry order by start) from (
-            select v.id as "visitId", v.status, start, p.id as "propertyId", p.title, p.lat, p.lng,
-              coalesce(p.area, p.city) as area, other.name, v.owner_id as "hostId",
-              (select name from users where id = v.owner_id) as "hostName",
-              v.owner_id = ${userId} as "isHost",
-              ${sql.raw(side === 'tenant' ? 'v.note,' : '')}
-              p.slot_start as "slotStart", p.slot_end as "slotEnd"
-            from visits v
-            cross join unnest(case v.status when 'pending' then v.choices
-              else array[v.slot_start] end) as start
-            join properties p on p.id = v.property_id
-            join users other on other.id = ${sql.raw(side === 'owner' ? 'v.tenant_id' : 'v.owner_id')}
-            where ${COMING[side]}) as entry)`,
-        waitingCount: sql<number>`(select count(*)::int from visits where ${WAITING[side]})`
-      })
-      .from(users)
-      .where(eq(users.id, userId))
-      .prepare(`agenda_for_${side}`)
-  )
-
-const agendas = { owner: agendaFor('owner'), tenant: agendaFor('tenant') }
-
-export type AgendaEntry = Omit<Entry, 'start'> & { start: Date }
-
-export async function readAgenda(
+/** An entry for each confirmed time and each choice still ahead, soonest first. */
+export async function readAppointments(
   ctx: Context,
-  user: { id: string; role: VisitSide }
-): Promise<{ appointments: AgendaEntry[]; waitingCount: number }> {
-  const values = { userId: user.id, now: ctx.clock.now().toISOString() }
-  const { entries, waitingCount } = onlyRow(await agendas[user.role](ctx.db).execute(values))
-  const appointments = (entries ?? []).map((entry) => ({ ...entry, start: new Date(entry.start) }))
-  return { appointments, waitingCount }
+  actor: Actor,
+  where: SQL | undefined
+): Promise<AgendaEntry[]> {
+  const rows = await ctx.db
+    .select({
+      visitId: visits.id,
+      propertyId: visits.propertyId,
+      ownerId: visits.ownerId,
+      hostId: visits.hostId,
+      start: visits.slotStart,
+      choices: visits.choices,
+      note: visits.note,
+      title: properties.title,
+      area: sql<string>`coalesce(${properties.area}, ${properties.city})`,
+      lat: properties.lat,
+      lng: properties.lng,
+      slotStart: properties.slotStart,
+      slotEnd: properties.slotEnd,
+      tenantName: tenant.name,
+      hostName: host.name
+    })
+    .from(visits)
+    .innerJoin(properties, eq(properties.id, visits.propertyId))
+    .innerJoin(tenant, eq(tenant.id, visits.tenantId))
+    .innerJoin(host, eq(host.id, visits.hostId))
+    .where(and(visibleTo(actor), where))
+
+  return rows
+    .flatMap(({ choices, note, tenantName, ...row }): AgendaEntry[] => {
+      const entry = {
+        ...row,
+        ...(sideOf(actor, row) === 'tenant' ? { name: row.hostName, note } : { name: tenantName }),
+        isHost: row.hostId === actor.id
+      }
+      if (!choices.length) return [{ ...entry, status: 'confirmed' }]
+      return choices
+        .filter((start) => start > ctx.clock.now())
+        .map((start) => ({ ...entry, start, status: 'pending' }))
+    })
+    .sort((a, b) => +a.start - +b.start)
+}
+
+export const isHostedBy = (ctx: Context, hostId: string): SQL | undefined =>
+  and(isComing(ctx), eq(visits.hostId, hostId))
+
+function isOnAgenda(ctx: Context, actor: Actor): SQL | undefined {
+  if (actor.ownerId) return actor.ownerId === actor.id ? isComing(ctx) : isHostedBy(ctx, actor.id)
+  return and(
+    gt(visits.listedUntil, ctx.clock.now()),
+    sql`${visits.status} in ('pending', 'confirmed')`
+  )
+}
+
+export const comingVisitsOf = (ctx: Context, actor: Actor): Promise<AgendaEntry[]> =>
+  readAppointments(ctx, actor, isOnAgenda(ctx, actor))
+
+const isWaitingFor = (side: VisitSide, now: Date): SQL | undefined =>
+  side === 'owner'
+    ? and(sql`${visits.status} = 'pending'`, gt(visits.liveUntil, now))
+    : and(gt(visits.listedUntil, now), lte(visits.liveUntil, now))
+
+/** The team's unanswered requests, or a tenant's visits that fell through. */
+export const countWaiting = (ctx: Context, actor: Actor): Promise<number> =>
+  ctx.db.$count(visits, and(visibleTo(actor), isWaitingFor(scopeOf(actor).side, ctx.clock.now())))
+
+export async function readAgenda(ctx: Context, actor: Actor): Promise<z.output<typeof agenda>> {
+  return {
+    appointments: await comingVisitsOf(ctx, actor),
+    waitingCount: await countWaiting(ctx, actor)
+  }
 }

@@ -1,43 +1,52 @@
 import { isLive, saysLet, withoutNotice, type Cancellation, type Refusal } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
-import { saveVisits, type NamedVisit } from './change-queries'
-import { readDiary } from './diary-queries'
-import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './guards'
+import { authorOf } from './access'
+import { announceSlotsAt } from './announcements'
+import type { NamedVisit } from './change-queries'
+import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
+import { saveVisits } from './save-queries'
+import { readSchedule } from './schedule-queries'
 import { narrowOffers, takeSlot } from './settlement'
 import { cameWithBackups, closed, confirmed, ended, isAmong, isSameTime } from './states'
 
 export const confirm = (
   ctx: Context,
-  owner: Party,
+  actor: Actor,
   id: string,
   named: Date | undefined
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const request = await lockFor(tx, 'confirm', owner, id)
+    const request = await lockFor(tx, 'confirm', actor, id)
     if (!named && cameWithBackups(request)) throw invalid('slotStart', 'Say which time to confirm')
     const start = named ?? request.slotStart
-    const diary = await readDiary(tx, request.propertyId, request.tenantId)
-    const { now: at } = diary
-    requireOpen(diary)
+    const { tenantId, hostId } = request
+    const schedule = await readSchedule(tx, request.propertyId, { tenantId, hostId })
+    const { now: at } = schedule
+    requireOpen(schedule)
     if (start <= at || !isAmong(start, request.choices)) {
       throw conflict('not_on_offer', 'That time is no longer on offer.')
     }
-    requireFree(withoutNotice(diary), 'owner', 'slotStart', [start])
+    requireFree(withoutNotice(schedule), 'owner', 'slotStart', [start])
 
     const answered = { ...request, answeredAt: at }
-    const visit = confirmed(answered, start, { kind: 'confirmed', by: 'owner', at })
-    await takeSlot(tx, visit, diary)
+    const visit = confirmed(answered, start, { kind: 'confirmed', ...authorOf(actor, request), at })
+    const { isMove } = await takeSlot(tx, visit, schedule)
     await saveVisits(tx, visit)
-    await notices.tell(tx, visit, notices.confirmation(visit))
-    return readVisit(tx, owner, id)
+    await notices.markAnswered(tx, [visit])
+    await notices.tell(tx, visit, notices.confirmation(visit, isMove))
+    if (hostId !== actor.id) {
+      await notices.tell(tx, visit, notices.confirmedForHost(visit, isMove, actor))
+    }
+    return readVisit(tx, actor, id)
   })
 
-/** The tenant's own visits are left out of the check, since they are none of the owner's business. */
+/** The tenant's own visits are left out of the check, since they are none of the team's business. */
 async function offerable(
   tx: Context,
   visit: NamedVisit,
@@ -49,46 +58,55 @@ async function offerable(
   if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
     throw invalid('otherTimes', 'Offer a different time from the one that you are turning down')
   }
-  const diary = await readDiary(tx, visit.propertyId, null)
-  requireOpen(diary)
-  requireFree(withoutNotice(diary), 'owner', 'otherTimes', times)
+  const schedule = await readSchedule(tx, visit.propertyId)
+  requireOpen(schedule)
+  requireFree(withoutNotice(schedule), 'owner', 'otherTimes', times)
   return distinctTimes(times).sort((a, b) => +a - +b)
 }
 
 export const decline = (
   ctx: Context,
-  owner: Party,
+  actor: Actor,
   id: string,
   { reason: text, otherTimes }: Refusal
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const request = await lockFor(tx, 'decline', owner, id)
+    const request = await lockFor(tx, 'decline', actor, id)
     const times = await offerable(tx, request, text, otherTimes)
     const at = tx.clock.now()
     const answered = { ...request, answeredAt: at }
-    const visit = ended(answered, { kind: 'declined', by: 'owner', at, text, times })
+    const visit = ended(answered, {
+      kind: 'declined',
+      ...authorOf(actor, request),
+      at,
+      text,
+      times
+    })
     await saveVisits(tx, visit)
+    await notices.markAnswered(tx, [visit])
     // A home that is let cannot be seen at the time that this request would have moved, either.
     const relatives = saysLet(text) ? await relativesOf(tx, visit) : []
     const standing = relatives.find(({ status }) => status === 'confirmed')
-    if (standing) await cancel(tx, owner, standing.id, { reason: text, otherTimes: [] })
-    else await notices.tell(tx, visit, ...notices.fellThrough(visit))
-    return readVisit(tx, owner, id)
+    if (standing) await cancel(tx, actor, standing.id, { reason: text, otherTimes: [] })
+    else await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
+    return readVisit(tx, actor, id)
   })
 
 export const cancel = (
   ctx: Context,
-  user: Party,
+  actor: Actor,
   id: string,
   input: Cancellation
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
     const { reason: text, otherTimes = [] } = input ?? {}
-    const was = await lockFor(tx, 'cancel', user, id)
-    if (user.role === 'owner' && !text) throw invalid('reason', 'Enter a reason')
-    if (user.role === 'tenant' && otherTimes.length) throw forbidden('Only an owner offers times')
+    const was = await lockFor(tx, 'cancel', actor, id)
+    const author = authorOf(actor, was)
+    if (author.by === 'owner' && !text) throw invalid('reason', 'Enter a reason')
+    if (author.by === 'tenant' && otherTimes.length)
+      throw forbidden('Only the owner or a manager offers times')
 
-    const closing = { kind: `${user.role}_cancelled`, by: user.role, at: tx.clock.now() } as const
+    const closing = { kind: `${author.by}_cancelled`, ...author, at: tx.clock.now() } as const
     const visit = ended(was, {
       ...closing,
       text,
@@ -102,22 +120,23 @@ export const cancel = (
         closed(isLive(move.status) ? ended(move, { ...closing, text }) : move, closing.at)
       )
     await saveVisits(tx, visit, ...moves)
-    await notices.tell(tx, visit, ...notices.fellThrough(visit))
-    if (heldSlot) notices.announceSlots(tx, visit.ownerId)
-    return readVisit(tx, user, id)
+    if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
+    await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
+    if (heldSlot) await announceSlotsAt(tx, visit)
+    return readVisit(tx, actor, id)
   })
 
 /** A time that is not on offer needs no withdrawing, unless that is because it has been taken. */
 export const withdrawOffer = (
   ctx: Context,
-  owner: Party,
+  actor: Actor,
   id: string,
   named: Date | undefined
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const was = await lockFor(tx, 'withdrawOffer', owner, id)
+    const was = await lockFor(tx, 'withdrawOffer', actor, id)
     const isMeant = (time: Date): boolean => !named || isSameTime(time, named)
-    const visit = await narrowOffers(tx, was, (time) => !isMeant(time))
+    const visit = await narrowOffers(tx, was, authorOf(actor, was), (time) => !isMeant(time))
     if (visit) {
       await saveVisits(tx, visit)
     } else {
@@ -129,5 +148,5 @@ export const withdrawOffer = (
         )
       }
     }
-    return readVisit(tx, owner, id)
+    return readVisit(tx, actor, id)
   })

@@ -1,65 +1,71 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import { after } from '@/contract/time'
 import { reminderLeads, SLOT_LENGTH, visitPath } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
 import { visits } from '../../db/schema/visits'
-import { conflict } from '../../errors'
-import type { Party } from './guards'
+import { conflict, found } from '../../errors'
+import { sideOf, visibleTo } from './access'
 import { icsFile } from './ics'
-import { recordOf } from './record-queries'
-
-const { id, slotStart, status, ending, reason, note } = visits
-
-const confirmationsOf = builtOnce((db) =>
-  db
-    .select({ id, slotStart, status, ending, reason, note })
-    .from(visits)
-    .where(
-      and(
-        eq(visits.tenantId, sql.placeholder('tenantId')),
-        eq(visits.calendarUid, sql.placeholder('calendarUid')),
-        isNotNull(visits.confirmedAt)
-      )
-    )
-    .orderBy(visits.sequence)
-    .prepare('visit_confirmations')
-)
+import { readRecords } from './record-queries'
 
 /**
  * The calendar entry as it stands now, whichever of its visits is asked for. SEQUENCE counts the
- * confirmations and cancellations so far, so a calendar always takes the newer file.
+ * confirmations, cancellations and changes of host so far, so a calendar always takes the newer file.
  */
-export async function calendarFile(ctx: Context, user: Party, id: string): Promise<string> {
-  const { tenantId, calendarUid, place, meetingInstructions, name, phone } = await recordOf(
-    ctx,
-    user,
-    id
-  )
-  const confirmations = await confirmationsOf(ctx.db).execute({ tenantId, calendarUid })
-  const current = confirmations.at(-1)
-  if (!current) throw conflict('never_confirmed', 'This visit has not been confirmed.')
+export async function calendarFile(ctx: Context, actor: Actor, id: string): Promise<string> {
+  const entry = ctx.db
+    .select({ tenantId: visits.tenantId, calendarUid: visits.calendarUid })
+    .from(visits)
+    .where(and(eq(visits.id, id), visibleTo(actor)))
+  const all = await ctx.db
+    .select({
+      id: visits.id,
+      ending: visits.ending,
+      confirmedAt: visits.confirmedAt,
+      hostChanges: visits.hostChanges
+    })
+    .from(visits)
+    .where(sql`(${visits.tenantId}, ${visits.calendarUid}) = ${entry}`)
+    .orderBy(visits.sequence)
+  found(all)
+  const confirmations = all.filter(({ confirmedAt }) => confirmedAt)
+  const latest = confirmations.at(-1)
+  if (!latest) throw conflict('never_confirmed', 'This visit has not been confirmed.')
 
-  const cancellations = confirmations.filter(({ ending }) => ending && ending !== 'moved')
-  const isCancelled = current.status === 'cancelled'
+  const visit = found(await readRecords(ctx, actor, eq(visits.id, latest.id)))
+  const { place } = visit
+  const isTenant = sideOf(actor, visit) === 'tenant'
+  const { name, phone } = isTenant ? visit.host : visit.tenant
+  const isCancelled = visit.status === 'cancelled'
   const lines = isCancelled
-    ? [current.reason]
-    : [[name, phone].filter(Boolean).join(', '), meetingInstructions, current.note]
+    ? [visit.reason]
+    : [
+        [name, phone].filter(Boolean).join(', '),
+        !isTenant && visit.hostId !== actor.id && `Shown by ${visit.host.name}`,
+        visit.meetingInstructions,
+        visit.note
+      ]
+  const changes = confirmations.reduce(
+    (count, { ending, hostChanges }) =>
+      count + hostChanges + (ending && ending !== 'moved' ? 2 : 1),
+    0
+  )
 
   return icsFile({
-    uid: calendarUid,
-    sequence: confirmations.length - 1 + cancellations.length,
+    uid: visit.calendarUid,
+    sequence: changes - 1,
     stamp: ctx.clock.now(),
-    start: current.slotStart,
-    end: after(current.slotStart, SLOT_LENGTH),
+    start: visit.slotStart,
+    end: after(visit.slotStart, SLOT_LENGTH),
     isCancelled,
     summary: `Visit: ${place.title}`,
     description: lines.filter(Boolean).join('\n\n'),
     location: [place.address, place.area, place.city].filter(Boolean).join(', '),
     point: place,
-    url: `${ctx.origin}/app${visitPath(current.id)}`,
+    url: `${ctx.origin}/app${visitPath(visit.id)}`,
     alarmLead: reminderLeads.hour
   })
 }

@@ -1,41 +1,41 @@
-import { and, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm'
+import { and, arrayOverlaps, eq, getTableColumns, gt, ne, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
-import { after } from '@/contract/time'
-import { SLOT_LENGTH, SLOT_MINUTES, type HostSchedule } from '@/contract/visits'
+import { after, DAY } from '@/contract/time'
+import type { HostSchedule } from '@/contract/visits'
 
-import { announce } from '../../announce'
-import { beforeCommit, type Context } from '../../context'
-import { builtForShape, builtOnce, keyIsAmong, type Db } from '../../db/database'
-import { insertRow } from '../../db/rows'
+import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
-import { visits, type VisitRow } from '../../db/schema/visits'
+import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
 import { found, notFound } from '../../errors'
-import { isPaused } from './diary-queries'
+import { visibleTo } from './access'
+import { isPaused, listingHostId } from './schedule-queries'
 import { asOf } from './states'
 
 // A visit changes only under its owner's lock or its tenant's, the owner's being taken first. With
 // both held, the row is safe. With one, lock all the rows to be changed in one statement, by id.
+// The owner's lock also covers every host's schedule, and who may be a host.
 
-const { placeholder } = sql
 const tenant = alias(users, 'tenant')
-const owner = alias(users, 'owner')
+const host = alias(users, 'host')
 
 const { sequence: _, ...columns } = getTableColumns(visits)
 export const visitColumns = columns
 
 /** A visit with what its notifications say of it. */
 export interface NamedVisit extends VisitRow {
-  listing: HostSchedule['listing'] & { title: string; isPaused?: boolean }
+  /** New times go by the listing's host, who need not be this visit's. */
+  listing: HostSchedule['listing'] & { title: string; isPaused?: boolean; hostId?: string }
   tenantName: string
-  ownerName: string
+  hostName: string
   /** The confirmed time that this request would move. */
   standsAt?: Date | null
 }
 
-export const namedVisits = (db: Db, where: SQL | undefined) =>
-  db
+const selectVisits = (ctx: Context, where: SQL | undefined) =>
+  ctx.db
     .select({
       ...columns,
       listing: {
@@ -43,10 +43,11 @@ export const namedVisits = (db: Db, where: SQL | undefined) =>
         title: properties.title,
         slotStart: properties.slotStart,
         slotEnd: properties.slotEnd,
-        isPaused
+        isPaused,
+        hostId: listingHostId
       },
       tenantName: tenant.name,
-      ownerName: owner.name,
+      hostName: host.name,
       standsAt: sql`(
         select slot_start from visits standing
         where standing.id = ${visits.replacesId} and standing.status = 'confirmed')`.mapWith(
@@ -56,197 +57,95 @@ export const namedVisits = (db: Db, where: SQL | undefined) =>
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
     .innerJoin(tenant, eq(tenant.id, visits.tenantId))
-    .innerJoin(owner, eq(owner.id, visits.ownerId))
+    .innerJoin(host, eq(host.id, visits.hostId))
+    .leftJoin(visitSettings, eq(visitSettings.propertyId, visits.propertyId))
     .where(where)
 
-const lockedVisits = (db: Db, where: SQL | undefined) =>
-  namedVisits(db, where).orderBy(visits.id).for('no key update', { of: visits })
+/** As the clock has left them. */
+export async function readVisits(ctx: Context, where: SQL | undefined): Promise<NamedVisit[]> {
+  return (await selectVisits(ctx, where)).map((row) => asOf(row, ctx.clock.now()))
+}
 
-const lockedPeople = (db: Db, ids: SQL) =>
-  db
-    .select({ id: users.id, name: users.name, role: users.role, deletedAt: users.deletedAt })
+const lockRows = (tx: Context, where: SQL | undefined): Promise<NamedVisit[]> =>
+  selectVisits(tx, where).orderBy(visits.id).for('no key update', { of: visits })
+
+async function lockVisits(tx: Context, where: SQL | undefined): Promise<NamedVisit[]> {
+  return (await lockRows(tx, where)).map((row) => asOf(row, tx.clock.now()))
+}
+
+/** It takes deleted accounts too, since their visits remain. */
+const lockAccounts = (tx: Context, ids: SQL) =>
+  tx.db
+    .select({ name: users.name, role: users.role, deletedAt: users.deletedAt })
     .from(users)
     .where(sql`${users.id} = any(${ids}::uuid[])`)
     .orderBy(sql`${users.role} is distinct from 'owner'`)
     .for('no key update')
 
-const peopleOfVisit = builtOnce((db) =>
-  lockedPeople(
-    db,
-    sql`(
-      select array[owner_id, tenant_id] from visits
-      where id = ${placeholder('id')}
-        and coalesce(${placeholder('userId')}::uuid, owner_id) in (owner_id, tenant_id))`
-  ).prepare('lock_people_of_visit')
-)
-
-const visitById = builtOnce((db) =>
-  namedVisits(db, eq(visits.id, placeholder('id'))).prepare('visit_to_change')
-)
-
-/** Locks both people and reads the visit as it is stored. A null `userId` is the clock. */
+/** Locks the owner and the tenant, and reads the visit as it is stored. A null actor is the clock. */
 export async function lockStoredVisit(
   tx: Context,
-  userId: string | null,
+  actor: Actor | null,
   id: string
 ): Promise<NamedVisit> {
-  const [people, visit] = await Promise.all([
-    peopleOfVisit(tx.db).execute({ id, userId }),
-    visitById(tx.db).execute({ id })
-  ])
-  found(people)
-  return found(visit)
+  const isThisOne = eq(visits.id, id)
+  const where = actor ? and(isThisOne, visibleTo(actor)) : isThisOne
+  found(await lockAccounts(tx, sql`(select array[owner_id, tenant_id] from visits where ${where})`))
+  return found(await lockRows(tx, isThisOne))
 }
 
-export const lockVisit = async (tx: Context, userId: string, id: string): Promise<NamedVisit> =>
-  asOf(await lockStoredVisit(tx, userId, id), tx.clock.now())
+export const lockVisit = async (tx: Context, actor: Actor, id: string): Promise<NamedVisit> =>
+  asOf(await lockStoredVisit(tx, actor, id), tx.clock.now())
 
-/** For a job, to which an account that has since been deleted is no failure. */
 export const lockOwner = (tx: Context, ownerId: string): Promise<unknown> =>
-  lockedPeople(tx.db, sql`array[${ownerId}]`)
-
-const peopleOfRequest = builtOnce((db) =>
-  lockedPeople(
-    db,
-    sql`(
-      select array[owner_id, ${placeholder('tenantId')}::uuid] from properties
-      where id = ${placeholder('propertyId')})`
-  ).prepare('lock_people_of_request')
-)
+  lockAccounts(tx, sql`array[${ownerId}]`)
 
 /** "Not found" when either account was deleted, or changed role, while the request waited. */
 export async function lockForRequest(
   tx: Context,
   tenantId: string,
   propertyId: string
-): Promise<Pick<NamedVisit, 'ownerName' | 'tenantName'>> {
-  const [host, guest] = await peopleOfRequest(tx.db).execute({ tenantId, propertyId })
-  if (host?.role !== 'owner' || guest?.role !== 'tenant' || guest.deletedAt) throw notFound()
-  return { ownerName: host.name, tenantName: guest.name }
-}
-
-const isListedForTenant = sql`${visits.tenantId} = ${placeholder('tenantId')}
-  and ${visits.listedUntil} > ${placeholder('now')}`
-
-const listedVisits = builtOnce((db) => namedVisits(db, isListedForTenant).prepare('listed_visits'))
-
-/** A tenant's live visits, and those that still ask for a new time. */
-export async function upcomingOf(tx: Context, tenantId: string): Promise<NamedVisit[]> {
-  const now = tx.clock.now()
-  const rows = await listedVisits(tx.db).execute({ tenantId, now: now.toISOString() })
-  return rows.map((row) => asOf(row, now))
-}
-
-// No choice or offer is still ahead 15 days after a visit's own time, which bounds the scan.
-const proposalsOfOwner = builtOnce((db) =>
-  lockedVisits(
-    db,
-    sql`${visits.ownerId} = ${placeholder('ownerId')}
-      and ${visits.slotStart} > ${placeholder('now')}::timestamptz - interval '15 days'
-      and ${placeholder('now')}::timestamptz < any(${visits.choices} || ${visits.otherTimes})`
-  ).prepare('lock_requests_and_offers')
-)
-
-/** An owner's waiting requests, and the visits on which they have offered a time still ahead. */
-export async function lockRequestsAndOffers(tx: Context, ownerId: string): Promise<NamedVisit[]> {
-  const now = tx.clock.now()
-  const rows = await proposalsOfOwner(tx.db).execute({ ownerId, now: now.toISOString() })
-  return rows.map((row) => asOf(row, now))
-}
-
-const wantsTheTime = sql`${placeholder('start')} = any(${visits.choices})`
-
-const rivalsOf = builtOnce((db) =>
-  lockedVisits(
-    db,
-    and(
-      sql`${visits.status} = 'pending' and ${visits.liveUntil} > ${placeholder('now')}`,
-      ne(visits.id, placeholder('id')),
-      or(
-        sql`(${isListedForTenant} and ${wantsTheTime})`,
-        sql`(${visits.ownerId} = ${placeholder('ownerId')} and (${wantsTheTime} or (
-          ${visits.propertyId} <> ${placeholder('propertyId')}
-          and ${visits.choices} && ${placeholder('tooClose')}::timestamptz[])))`
-      )
-    )
-  ).prepare('lock_rival_requests')
-)
-
-/** The requests, of either person, with a choice that this confirmed visit rules out. */
-export async function lockRivals(
-  tx: Context,
-  { id, ownerId, tenantId, propertyId, slotStart }: VisitRow,
-  { now, rules }: HostSchedule & { now: Date }
-): Promise<NamedVisit[]> {
-  const reach = Math.ceil(rules.travelMinutes / SLOT_MINUTES)
-  const tooClose = Array.from({ length: 2 * reach + 1 }, (_, index) =>
-    after(slotStart, (index - reach) * SLOT_LENGTH).toISOString()
+): Promise<void> {
+  const [owner, visitor] = await lockAccounts(
+    tx,
+    sql`(select array[owner_id, ${tenantId}::uuid] from properties where id = ${propertyId})`
   )
-  const times = { now: now.toISOString(), start: slotStart.toISOString(), tooClose }
-  const rows = await rivalsOf(tx.db).execute({ id, ownerId, tenantId, propertyId, ...times })
-  return rows.map((row) => asOf(row, now))
+  if (owner?.role !== 'owner' || visitor?.role !== 'tenant' || visitor.deletedAt) throw notFound()
 }
 
-/** The visits of one person or listing. */
-export type Among = ['tenantId' | 'ownerId' | 'propertyId', id: string]
+/** Live, or still asking for a new time. */
+const isUpcoming = (ctx: Context): SQL => gt(visits.listedUntil, ctx.clock.now())
 
-/** The visits among these that have not ended, or that still ask for a new time. */
-export async function lockUpcoming(tx: Context, [column, id]: Among): Promise<NamedVisit[]> {
-  const now = tx.clock.now()
-  const rows = await builtForShape(tx.db, `upcoming visits by ${column}`, (name) =>
-    lockedVisits(
-      tx.db,
-      sql`${visits[column]} = ${placeholder('id')} and ${visits.listedUntil} > ${placeholder('now')}`
-    ).prepare(name)
-  ).execute({ id, now })
-  return rows.map((row) => asOf(row, now))
-}
+export const upcomingOf = (tx: Context, tenantId: string): Promise<NamedVisit[]> =>
+  readVisits(tx, and(eq(visits.tenantId, tenantId), isUpcoming(tx)))
 
-const NAMES = Object.keys(columns) as (keyof VisitRow)[]
-const FIXED: string[] = [
-  'id',
-  'propertyId',
-  'ownerId',
-  'tenantId',
-  'calendarUid',
-  'requestId',
-  'createdAt'
-]
+/** No choice or offer is still ahead this long after a visit's own time, which bounds a scan. */
+const isRecent = (ctx: Context): SQL => gt(visits.slotStart, after(ctx.clock.now(), -17 * DAY))
 
-const given = (name: keyof VisitRow): SQL => sql`given.${sql.identifier(name)}`
-const givenRows = sql`json_to_recordset(${placeholder('rows')}::text::json) as given(${sql.join(
-  NAMES.map((name) => sql`${sql.identifier(name)} ${sql.raw(columns[name].getSQLType())}`),
-  sql`, `
-)})`
-const asRows = (list: VisitRow[]): { rows: string } => ({ rows: JSON.stringify(list) })
+export const lockUpcoming = (tx: Context, among: SQL | undefined): Promise<NamedVisit[]> =>
+  lockVisits(tx, and(among, isRecent(tx), isUpcoming(tx)))
 
-const updateVisits = builtOnce((db) =>
-  db
-    .update(visits)
-    .set(
-      Object.fromEntries(
-        NAMES.filter((name) => !FIXED.includes(name)).map((name) => [name, given(name)])
-      )
+/** An owner's waiting requests, and the visits on which a time that is still ahead was offered. */
+export const lockRequestsAndOffers = (tx: Context, ownerId: string): Promise<NamedVisit[]> =>
+  lockUpcoming(
+    tx,
+    sql`${visits.ownerId} = ${ownerId}
+      and ${tx.clock.now()}::timestamptz < any(${visits.choices} || ${visits.otherTimes})`
+  )
+
+/** The requests, to this visit's owner or from its tenant, with a choice among these times. */
+export const lockRequestsFor = (
+  tx: Context,
+  { ownerId, tenantId, requestId }: VisitRow,
+  times: Date[]
+): Promise<NamedVisit[]> =>
+  lockVisits(
+    tx,
+    and(
+      sql`${visits.status} = 'pending'`,
+      gt(visits.liveUntil, tx.clock.now()),
+      or(eq(visits.ownerId, ownerId), and(eq(visits.tenantId, tenantId), isUpcoming(tx))),
+      arrayOverlaps(visits.choices, times),
+      ne(visits.requestId, requestId)
     )
-    .from(givenRows)
-    .where(sql`${keyIsAmong(visits.id, 'ids')} and ${visits.id} = given.id`)
-    .prepare('save_visits')
-)
-
-/** It names no visit, since one's change shows on others too, as a rival or as a successor. */
-function announceVisits(tx: Context, changed: VisitRow[]): void {
-  const people = new Set(changed.flatMap(({ ownerId, tenantId }) => [ownerId, tenantId]))
-  announce(tx, [...people], { topic: 'visit' })
-}
-
-export async function saveVisits(tx: Context, ...changed: VisitRow[]): Promise<void> {
-  if (!changed.length) return
-  const values = { ...asRows(changed), ids: changed.map(({ id }) => id) }
-  await beforeCommit(tx, updateVisits(tx.db).execute(values))
-  announceVisits(tx, changed)
-}
-
-export async function addVisit(tx: Context, visit: VisitRow): Promise<void> {
-  await beforeCommit(tx, insertRow(tx.db, visits, visit))
-  announceVisits(tx, [visit])
-}
+  )

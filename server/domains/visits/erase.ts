@@ -1,72 +1,51 @@
-import { eq, inArray, sql } from 'drizzle-orm'
-
-import { otherSide, visitPath, visitRoles, type VisitSide } from '@/contract/visits'
+import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
-import { preparedForId } from '../../db/database'
 import { properties } from '../../db/schema/properties'
-import { ownerAvailability, visits, visitSettings } from '../../db/schema/visits'
-import { forgetNotifications } from '../notifications'
-import { tell, withdrawn } from './notices'
+import { visits, visitSettings, type StoredEvent } from '../../db/schema/visits'
+import { dropRules } from './availability-service'
 import { withdraw } from './withdrawal'
 
 /** For a tenant who takes another role. The caller holds their lock. */
-export async function withdrawVisitsOf(tx: Context, tenantId: string): Promise<void> {
-  const reason = 'The tenant is no longer looking for a home.'
-  for (const visit of await withdraw(tx, ['tenantId', tenantId], reason)) {
-    await tell(tx, visit, withdrawn(visit, 'owner', true))
-  }
-}
+export const withdrawVisitsOf = (tx: Context, { id }: { id: string }): Promise<void> =>
+  withdraw(tx, eq(visits.tenantId, id), 'tenant_left')
 
-const blankingWordsOf = (side: VisitSide) =>
-  preparedForId(`blank_visit_words_of_${side}`, (db, userId) =>
-    db
-      .update(visits)
-      .set({
-        note: side === 'tenant' ? null : undefined,
-        reason: sql`case when not ${visits.history} @> jsonb_build_array(
-        jsonb_build_object('by', ${side}::text, 'text', ${visits.reason})) then ${visits.reason} end`,
-        history: sql`(
-        select jsonb_agg(case event ->> 'by' when ${side} then event - 'text' else event end
+const asJson = (value: object): SQL => sql`${JSON.stringify(value)}::text::jsonb`
+
+/** Blanks what was typed with the events that match `author`, and a reason that repeats it. */
+async function blankWords(tx: Context, among: SQL, author: Partial<StoredEvent>): Promise<void> {
+  await tx.db
+    .update(visits)
+    .set({
+      note: author.by === 'tenant' ? null : undefined,
+      reason: sql`case when not ${visits.history} @> jsonb_build_array(
+        ${asJson(author)} || jsonb_build_object('text', ${visits.reason})) then ${visits.reason} end`,
+      history: sql`(
+        select jsonb_agg(case when event @> ${asJson(author)} then event - 'text' else event end
           order by position)
         from jsonb_array_elements(${visits.history}) with ordinality as events(event, position))`
-      })
-      .where(eq(visits[`${side}Id`], userId))
-      .returning({ id: visits.id, otherId: visits[`${otherSide(side)}Id`] })
-  )
-const blankWords = { tenant: blankingWordsOf('tenant'), owner: blankingWordsOf('owner') }
+    })
+    .where(among)
+}
 
-const dropSettings = preparedForId('drop_visit_settings', (db, id) => {
-  const listings = db
+// The first condition is the index's own.
+const hasEventsBy = (managerId: string): SQL =>
+  sql`${visits.history} @? '$[*].managerId' and ${visits.history} @> ${asJson([{ managerId }])}`
+
+/** Every part is erased, since a person may have held another role before their present one. */
+export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<void> {
+  const asTenant = eq(visits.tenantId, id)
+  const asOwner = eq(visits.ownerId, id)
+  await withdraw(tx, asTenant, 'tenant_deleted')
+  await withdraw(tx, asOwner, 'owner_deleted')
+  await blankWords(tx, asTenant, { by: 'tenant' })
+  await blankWords(tx, asOwner, { by: 'owner' })
+  await blankWords(tx, hasEventsBy(id), { managerId: id })
+
+  const listings = tx.db
     .select({ id: properties.id })
     .from(properties)
     .where(eq(properties.ownerId, id))
-  const rules = db.delete(ownerAvailability).where(eq(ownerAvailability.ownerId, id))
-  return db
-    .with(db.$with('rules').as(rules))
-    .delete(visitSettings)
-    .where(inArray(visitSettings.propertyId, listings))
-})
-
-/** Blanks all that one side typed, and forgets the notifications that quoted it or named them. */
-async function forgetWords(tx: Context, side: VisitSide, userId: string): Promise<void> {
-  const theirs = await blankWords[side](tx, userId)
-  await forgetNotifications(
-    tx,
-    theirs.map(({ otherId }) => otherId),
-    theirs.map(({ id }) => visitPath(id))
-  )
-}
-
-/** Both roles are erased, since a person may have held another before their present one. */
-export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<void> {
-  for (const side of visitRoles) {
-    const reason = `The ${side} has closed their account.`
-    const cancelled = await withdraw(tx, [`${side}Id`, id], reason)
-    await forgetWords(tx, side, id)
-    for (const visit of cancelled) {
-      await tell(tx, visit, withdrawn(visit, otherSide(side), side === 'tenant'))
-    }
-  }
-  await dropSettings(tx, id)
+  await tx.db.delete(visitSettings).where(inArray(visitSettings.propertyId, listings))
+  await dropRules(tx, id)
 }

@@ -10,28 +10,29 @@ import {
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { conflict, invalid } from '../../errors'
+import { conflict, forbidden, invalid } from '../../errors'
+import { sideOf } from './access'
 import { lockVisit, type NamedVisit } from './change-queries'
 import { feedbackOf, noShowsOf } from './states'
-
-export type Party = Actor<VisitSide>
 
 /** Locks a visit, and refuses unless this person may do that to it now. */
 export async function lockFor(
   tx: Context,
   action: VisitAction,
-  user: Party,
+  actor: Actor,
   id: string
 ): Promise<NamedVisit> {
-  const visit = await lockVisit(tx, user.id, id)
+  const visit = await lockVisit(tx, actor, id)
   const standing = {
     ...visit,
     feedback: feedbackOf(visit),
     noShows: noShowsOf(visit),
-    isHost: visit.ownerId === user.id
+    isHost: visit.hostId === actor.id
   }
-  const refusal = whyNot(action, user.role, standing, tx.clock.now())
+  const side = sideOf(actor, visit)
+  const refusal = whyNot(action, side, standing, tx.clock.now())
   if (!refusal) return visit
+  if (action === 'signal' && side === 'owner' && !standing.isHost) throw forbidden(refusal)
   if (visit.ending === 'expired') throw conflict('expired', 'This request’s time has passed.')
   throw conflict(`visit_${visit.status}`, refusal)
 }
@@ -43,18 +44,18 @@ export function requireOpen({ takesVisits }: { takesVisits: boolean }): void {
 const BAD_INPUT: Obstacle[] = ['not_a_slot', 'past', 'too_far']
 
 const toldToTenant: Partial<Record<Obstacle, string>> = {
-  blocked: 'The owner is not available then.',
-  travel: 'The owner has a visit elsewhere around that time.',
+  blocked: 'No one can show it then.',
+  travel: 'The host has a visit elsewhere around that time.',
   tenant_busy: 'You have another visit at that time.'
 }
 
 export function requireFree(
-  diary: HostSchedule,
+  schedule: HostSchedule,
   side: VisitSide,
   field: string,
   times: Date[]
 ): void {
-  const { obstacleTo } = slotRule(diary)
+  const { obstacleTo } = slotRule(schedule)
   for (const time of times) {
     const obstacle = obstacleTo(time)
     if (!obstacle) continue

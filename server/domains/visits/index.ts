@@ -1,1 +1,3 @@
+export { collisionsOf } from './collisions'
+export { visitsOn, visitsToAnswer } from './reading-service'
 export { visits } from './routes'

@@ -6,105 +6,188 @@ import type { Page } from '@/contract/paging'
 import { after, DAY, instantAt } from '@/contract/time'
 import type { VisitQuery, VisitSide } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtForShape, type Db } from '../../db/database'
-import { jsonOf } from '../../db/json'
+import type { Db } from '../../db/database'
 import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
+import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
-import { recordFields, revive, visitsOf, type Reader, type VisitRecord } from './record-queries'
+import { dateOrNull, jsonOf, preparedByShape, type Placeholders } from '../../db/tuned'
+import { inScope, scopeOf, type Scope } from './access'
+import { recordFields, type VisitRecord } from './record-queries'
+import { placeColumns, type Place } from './schedule-queries'
 
-const { placeholder } = sql
-const now = placeholder('now')
 const { status, liveUntil, listedUntil, slotStart } = visits
 
 /** Backup times span a fortnight, and a request that expires is listed for two days more. */
 const LONGEST_LISTED = 16 * DAY
 
-const isPending = sql`(${status} = 'pending' and ${liveUntil} > ${now})`
-const isConfirmed = sql`(${status} = 'confirmed' and ${liveUntil} > ${now})`
-const hasEnded = sql`(${status} not in ('pending', 'confirmed') or ${liveUntil} <= ${now})`
+/** A list is one or more sections, each with an order of its own. */
+const ORDERS = {
+  pending: 'asc',
+  confirmed: 'asc',
+  ended: 'desc',
+  declined: 'desc',
+  cancelled: 'desc',
+  done: 'desc',
+  upcoming: 'asc',
+  past: 'desc',
+  day: 'asc'
+} as const
+type Section = keyof typeof ORDERS
 
-/** A run of a list with an order of its own. */
-interface Stretch {
-  where: Record<VisitSide, SQL>
-  order: 'asc' | 'desc'
+interface Values {
+  /** The scope's. */
+  id: string
+  readerId: string
+  /** What the reader manages. */
+  managed: string[]
+  /** What they ask for. */
+  wanted: string[]
+  now: Date
+  dayEnd: Date
+  limit: number
+  /** Where the first section starts. The others start at their beginning. */
+  afterStart: Date | string
+  afterId: string
+  earliest: Date
 }
-const stretch = (order: Stretch['order'], owner: SQL, tenant = owner): Stretch => ({
-  order,
-  where: { owner, tenant }
+
+interface Shape {
+  side: VisitSide
+  isManager: boolean
+  managesSome: boolean
+  wantsSome: boolean
+  sections: Section[]
+}
+
+/** What `asOf` makes of a stored status, in SQL. */
+function conditions(
+  { side, isManager }: Shape,
+  values: Placeholders<Values>
+): Record<Section, SQL> {
+  const { now, dayEnd, readerId } = values
+  const pending = sql`(${status} = 'pending' and ${liveUntil} > ${now})`
+  const confirmed = sql`(${status} = 'confirmed' and ${liveUntil} > ${now})`
+  const ended = sql`(${status} not in ('pending', 'confirmed') or ${liveUntil} <= ${now})`
+  const isTenant = side === 'tenant'
+  return {
+    pending,
+    confirmed,
+    ended,
+    declined: sql`${status} = 'declined'`,
+    cancelled: sql`${status} in ('cancelled', 'pending') and ${ended}`,
+    done: sql`${status} in ('confirmed', 'done') and ${ended}`,
+    upcoming: isTenant ? sql`${listedUntil} > ${now}` : sql`(${pending} or ${confirmed})`,
+    past: isTenant ? sql`${listedUntil} <= ${now}` : ended,
+    day: sql`${status} in ('confirmed', 'done') and ${slotStart} < ${dayEnd}
+      and ${isManager ? sql`${visits.hostId} = ${readerId}` : sql`true`}`
+  }
+}
+
+const place = sql<Place>`(
+  select ${jsonOf(placeColumns)} from ${properties} where ${properties.id} = ${visits.propertyId})`
+
+function sectionQuery(shape: Shape, values: Placeholders<Values>, section: Section): SQL {
+  const { side, managesSome, wantsSome, sections } = shape
+  const scope: Scope = { side, id: values.id, propertyIds: managesSome ? values.managed : null }
+  const isAscending = ORDERS[section] === 'asc'
+  const direction = sql.raw(ORDERS[section])
+  const firstPage = sql`order by ${slotStart} ${direction}, ${visits.id} ${direction}
+    limit ${values.limit}`
+
+  // It must be the only bound on its side: given two, PostgreSQL may start from the further one.
+  const isBeyondCursor = sql`(${slotStart}, ${visits.id}) ${sql.raw(isAscending ? '>' : '<')}
+    (${values.afterStart}::timestamptz, ${values.afterId}::uuid)`
+  const fromBeginning = isAscending ? sql`${slotStart} >= ${values.earliest}` : sql`true`
+  const isListed = sql`${conditions(shape, values)[section]}
+    and ${section === sections[0] ? isBeyondCursor : fromBeginning}`
+
+  // Each property gives its own first page, so that the owner's other visits are never read.
+  // `is true` keeps the planner off the owner's index.
+  const source = wantsSome
+    ? sql`(
+        select visits.* from unnest((select ${values.wanted}::uuid[])) as wanted (id), lateral (
+          select * from ${visits}
+          where ${visits.propertyId} = wanted.id and (${inScope(scope)}) is true and ${isListed}
+          ${firstPage}) as visits
+        ${firstPage}) as visits`
+    : sql`${visits} where ${inScope(scope)} and ${isListed}`
+  const record = jsonOf({ ...recordFields(scope, values.now), place })
+  return sql`(select ${section}::text as section, ${record} as record from ${source} ${firstPage})`
+}
+
+/** A section is read only when those before it leave room on the page. */
+const readPage = preparedByShape((db: Db, values: Placeholders<Values>, shape: Shape) => {
+  const parts = shape.sections.map((section) => sectionQuery(shape, values, section))
+  return db
+    .select({ section: sql<Section>`section`, record: sql<Json<VisitRecord>>`record` })
+    .from(sql`(${sql.join(parts, sql` union all `)}) as sections`)
+    .limit(values.limit)
 })
 
-const stretches = {
-  pending: stretch('asc', isPending),
-  confirmed: stretch('asc', isConfirmed),
-  ended: stretch('desc', hasEnded),
-  declined: stretch('desc', sql`${status} = 'declined'`),
-  cancelled: stretch('desc', sql`${status} in ('cancelled', 'pending') and ${hasEnded}`),
-  done: stretch('desc', sql`${status} in ('confirmed', 'done') and ${hasEnded}`),
-  upcoming: stretch('asc', sql`(${isPending} or ${isConfirmed})`, sql`${listedUntil} > ${now}`),
-  past: stretch('desc', hasEnded, sql`${listedUntil} <= ${now}`),
-  day: stretch(
-    'asc',
-    sql`${status} in ('confirmed', 'done') and ${slotStart} < ${placeholder('dayEnd')}`
-  )
-}
-type StretchName = keyof typeof stretches
+const toDate = (instant: string): Date => new Date(instant)
 
-function stretchQuery(side: VisitSide, name: StretchName): SQL {
-  const { where, order } = stretches[name]
-  const direction = sql.raw(order)
-  // It must be the only bound on its side: given two, PostgreSQL may start from the further one.
-  const isBeyond = sql`(${slotStart}, ${visits.id}) ${sql.raw(order === 'asc' ? '>' : '<')}
-    (${placeholder(`${name}Start`)}::timestamptz, ${placeholder(`${name}Id`)}::uuid)`
-  return sql`(
-    select ${name}::text as name, ${jsonOf(recordFields(side))} as record
-    ${visitsOf(side, sql`${where[side]} and ${isBeyond}`)}
-    order by ${slotStart} ${direction}, ${visits.id} ${direction} limit ${placeholder('limit')})`
-}
-
-/** A stretch is read only when those before it leave room on the page. */
-const pageQuery = (db: Db, side: VisitSide, names: StretchName[]) =>
-  builtForShape(db, `${names} visits for ${side}`, (statement) => {
-    const parts = names.map((name) => stretchQuery(side, name))
-    return db
-      .select({ name: sql<StretchName>`name`, record: sql<Json<VisitRecord>>`record` })
-      .from(sql`(${sql.join(parts, sql` union all `)}) as stretches`)
-      .limit(placeholder('limit'))
-      .prepare(statement)
+// In place, because copying forty fields for each row is slow.
+const withDates = (record: Json<VisitRecord>): VisitRecord =>
+  Object.assign(record, {
+    slotStart: toDate(record.slotStart),
+    liveUntil: toDate(record.liveUntil),
+    listedUntil: toDate(record.listedUntil),
+    createdAt: toDate(record.createdAt),
+    answeredAt: dateOrNull(record.answeredAt),
+    confirmedAt: dateOrNull(record.confirmedAt),
+    choices: record.choices.map(toDate),
+    otherTimes: record.otherTimes.map(toDate)
   })
 
-function stretchesOf({ status, view, date }: VisitQuery): [StretchName, ...StretchName[]] {
+function sectionsOf({ status, view, date }: VisitQuery): [Section, ...Section[]] {
   const only = date ? 'day' : (status ?? view)
   return only ? [only] : ['pending', 'confirmed', 'ended']
 }
 
 export async function pageOfRecords(
   ctx: Context,
-  user: Reader,
+  actor: Actor,
   query: VisitQuery
 ): Promise<Page<VisitRecord>> {
-  const { date, limit } = query
-  const all = stretchesOf(query)
-  const cursor = readCursor(z.tuple([z.enum(all), cursorInstant, cursorId]), query.cursor)
-  const names = all.slice(cursor ? all.indexOf(cursor[0]) : 0)
-
+  const { date, limit, propertyId } = query
   const now = ctx.clock.now()
-  const starts = { asc: date ? instantAt(date) : after(now, -LONGEST_LISTED), desc: 'infinity' }
-  const values: Record<string, unknown> = {
-    userId: user.id,
-    now,
-    limit: limit + 1,
-    dayEnd: after(starts.asc, DAY)
-  }
-  for (const name of names) {
-    const [, start = starts[stretches[name].order], id = NIL_ID] =
-      cursor?.[0] === name ? cursor : []
-    values[`${name}Start`] = start
-    values[`${name}Id`] = id
-  }
+  const earliest = date ? instantAt(date) : after(now, -LONGEST_LISTED)
+  const all = sectionsOf(query)
+  const cursor = readCursor(z.tuple([z.enum(all), cursorInstant, cursorId]), query.cursor)
+  const beginning = ORDERS[all[0]] === 'asc' ? earliest : 'infinity'
+  const [first, afterStart, afterId] = cursor ?? [all[0], beginning, NIL_ID]
 
-  const rows = await pageQuery(ctx.db, user.role, names).execute(values)
-  const visitsFound = rows.map(({ name, record }) => ({ name, record: revive(record) }))
-  const page = toPage(visitsFound, limit, ({ name, record }) => [name, record.slotStart, record.id])
+  const { side, id, propertyIds: managed } = scopeOf(actor)
+  const wanted = propertyId ? [propertyId] : managed
+  const rows = await readPage(
+    ctx,
+    {
+      side,
+      isManager: id !== actor.id,
+      managesSome: !!managed,
+      wantsSome: !!wanted,
+      sections: all.slice(all.indexOf(first))
+    },
+    {
+      id,
+      readerId: actor.id,
+      managed: managed ?? [],
+      wanted: wanted ?? [],
+      now,
+      earliest,
+      dayEnd: after(earliest, DAY),
+      limit: limit + 1,
+      afterStart,
+      afterId
+    }
+  )
+  const listed = rows.map(({ section, record }) => ({ section, record: withDates(record) }))
+  const page = toPage(listed, limit, ({ section, record }) => [
+    section,
+    record.slotStart,
+    record.id
+  ])
   return { ...page, items: page.items.map(({ record }) => record) }
 }

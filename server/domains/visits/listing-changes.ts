@@ -1,12 +1,16 @@
-import { announce } from '../../announce'
+import { eq } from 'drizzle-orm'
+
 import type { Context } from '../../context'
-import type { PropertyRow } from '../../db/schema/properties'
+import { visits } from '../../db/schema/visits'
 import { job } from '../../jobs/job'
 import { lockPeople } from '../people'
-import { lockOwner, lockUpcoming, saveVisits, type NamedVisit } from './change-queries'
+import type { ListingEdit } from '../properties'
+import { announceSlotsAt, announceVisits } from './announcements'
+import { lockOwner, lockUpcoming, type NamedVisit } from './change-queries'
 import { confirmedVisitsAt, type OwnListing } from './lookup-queries'
 import * as notices from './notices'
 import { addToReview } from './review-queries'
+import { saveVisits } from './save-queries'
 import { declineAsPaused, settleRequests } from './settlement'
 import { closed } from './states'
 import { withdraw } from './withdrawal'
@@ -15,11 +19,8 @@ import { withdraw } from './withdrawal'
 
 export async function cancelVisitsAt(tx: Context, { id, ownerId }: OwnListing): Promise<void> {
   await lockPeople(tx, ownerId)
-  const cancelled = await withdraw(tx, ['propertyId', id], 'The listing has been removed.')
-  for (const visit of cancelled) {
-    await notices.tell(tx, visit, notices.withdrawn(visit, 'tenant', true))
-  }
-  notices.announceSlots(tx, ownerId)
+  await withdraw(tx, eq(visits.propertyId, id), 'listing_removed')
+  await announceSlotsAt(tx, { ownerId, propertyId: id })
 }
 
 export async function tellVisitors(
@@ -27,25 +28,27 @@ export async function tellVisitors(
   listing: OwnListing,
   noticeFor: (visit: NamedVisit) => notices.Notice
 ): Promise<void> {
-  const visits = await confirmedVisitsAt(tx, listing)
-  for (const visit of visits) await notices.tell(tx, visit, noticeFor(visit))
-  announceTo(tx, listing, visits)
+  const confirmed = await confirmedVisitsAt(tx, listing)
+  for (const visit of confirmed) await notices.tell(tx, visit, noticeFor(visit))
+  await announceTo(tx, listing, confirmed)
 }
 
-function announceTo(tx: Context, { ownerId }: OwnListing, visits: NamedVisit[]): void {
-  announce(tx, [ownerId, ...visits.map(({ tenantId }) => tenantId)], { topic: 'visit' })
-}
+const announceTo = (
+  tx: Context,
+  { id, ownerId }: OwnListing,
+  confirmed: NamedVisit[]
+): Promise<void> => announceVisits(tx, [{ ownerId, propertyId: id }, ...confirmed])
 
-/** Declines the waiting requests, ends the offers, and leaves the confirmed visits to the owner. */
-async function pauseVisitsAt(tx: Context, { id }: OwnListing): Promise<void> {
-  const upcoming = await lockUpcoming(tx, ['propertyId', id])
+/** Declines the waiting requests, ends the offers, and leaves the confirmed visits to the team. */
+async function pauseVisitsAt(tx: Context, { id, ownerId }: OwnListing): Promise<void> {
+  const upcoming = await lockUpcoming(tx, eq(visits.propertyId, id))
   const declined: NamedVisit[] = []
   for (const visit of upcoming) {
     if (visit.status === 'pending') declined.push(await declineAsPaused(tx, visit))
   }
   const lost = upcoming.filter(({ ending }) => ending)
   await saveVisits(tx, ...declined, ...lost.map((visit) => closed(visit, tx.clock.now())))
-  await notices.tellOwnerOfDeclined(tx, declined)
+  await notices.tellOfDeclined(tx, ownerId, declined)
   await addToReview(
     tx,
     upcoming.filter(({ status }) => status === 'confirmed'),
@@ -53,12 +56,9 @@ async function pauseVisitsAt(tx: Context, { id }: OwnListing): Promise<void> {
   )
 }
 
-/** Brings a listing's visits in line with an edit of it. */
-export async function followListingEdit(
+export async function applyListingEditToVisits(
   tx: Context,
-  was: PropertyRow,
-  next: PropertyRow,
-  hasMoved: boolean
+  { before: was, after: next, hasMoved }: ListingEdit & { hasMoved: boolean }
 ): Promise<void> {
   const isNowPaused = was.status === 'available' && next.status !== 'available'
   const hasFewerHours = next.slotStart > was.slotStart || next.slotEnd < was.slotEnd
@@ -71,9 +71,9 @@ export async function followListingEdit(
     const address = [next.address, next.area, next.city].filter(Boolean).join(', ')
     await tellVisitors(tx, was, (visit) => notices.placeChanged(visit, address))
   } else if (next.status !== was.status) {
-    announceTo(tx, was, await confirmedVisitsAt(tx, was))
+    await announceTo(tx, was, await confirmedVisitsAt(tx, was))
   }
-  notices.announceSlots(tx, was.ownerId)
+  await announceSlotsAt(tx, { ownerId: was.ownerId, propertyId: was.id })
 }
 
 /** An upgrade from 0.2.0 schedules it for each owner with requests or offers. */

@@ -1,77 +1,72 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm'
+
+import { after } from '@/contract/time'
+import { SLOT_LENGTH, type Host } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
+import { users } from '../../db/schema/accounts'
 import { visits, type VisitRow } from '../../db/schema/visits'
-import { namedVisits, visitColumns, type NamedVisit } from './change-queries'
+import { teamAt } from '../staff'
+import { readVisits, visitColumns, type NamedVisit } from './change-queries'
 import { asOf } from './states'
-
-const { placeholder } = sql
-
-const visitsOfRequest = builtOnce((db) =>
-  namedVisits(
-    db,
-    and(
-      eq(visits.tenantId, placeholder('tenantId')),
-      eq(visits.requestId, placeholder('requestId')),
-      ne(visits.id, placeholder('id'))
-    )
-  ).prepare('visits_of_request')
-)
-
-/** The other visits of the same request: its moves, and all that came before it. */
-export async function relativesOf(
-  tx: Context,
-  { id, tenantId, requestId }: VisitRow
-): Promise<NamedVisit[]> {
-  const rows = await visitsOfRequest(tx.db).execute({ id, tenantId, requestId })
-  return rows.map((row) => asOf(row, tx.clock.now()))
-}
-
-const lastVisit = builtOnce((db) =>
-  db
-    .select(visitColumns)
-    .from(visits)
-    .where(
-      sql`${visits.tenantId} = ${placeholder('tenantId')}
-        and ${visits.propertyId} = ${placeholder('propertyId')}
-        and ${visits.listedUntil} > ${placeholder('since')}
-        and ${visits.liveUntil} > ${placeholder('since')}`
-    )
-    .orderBy(desc(visits.liveUntil), desc(visits.sequence))
-    .limit(1)
-    .prepare('last_visit_at_listing')
-)
-
-/** The tenant's visit to this listing that ended last, if that was after `since`. */
-export async function lastVisitAt(
-  tx: Context,
-  between: Pick<VisitRow, 'tenantId' | 'propertyId'>,
-  since: Date
-): Promise<VisitRow | undefined> {
-  const [row] = await lastVisit(tx.db).execute({ ...between, since: since.toISOString() })
-  return row && asOf(row, tx.clock.now())
-}
-
-/** The confirmed visits to one listing that have not ended. Its values are `listingNow`'s. */
-export const isConfirmedAtListing = sql`${visits.ownerId} = ${placeholder('ownerId')}
-  and ${visits.status} = 'confirmed' and ${visits.propertyId} = ${placeholder('propertyId')}
-  and ${visits.slotStart} > ${placeholder('now')}::timestamptz - interval '30 minutes'`
 
 export interface OwnListing {
   id: string
   ownerId: string
 }
 
-export const listingNow = (ctx: Context, { id, ownerId }: OwnListing): Record<string, string> => ({
-  ownerId,
-  propertyId: id,
-  now: ctx.clock.now().toISOString()
-})
+/** The other visits of the same request: its moves, and all that came before it. */
+export const relativesOf = (
+  tx: Context,
+  { id, tenantId, requestId }: VisitRow
+): Promise<NamedVisit[]> =>
+  readVisits(
+    tx,
+    and(eq(visits.tenantId, tenantId), eq(visits.requestId, requestId), ne(visits.id, id))
+  )
 
-const confirmedVisits = builtOnce((db) =>
-  namedVisits(db, isConfirmedAtListing).prepare('confirmed_visits_at_listing')
-)
+/** The tenant's visit to this listing that ended last, if that was after `since`. */
+export async function lastVisitAt(
+  tx: Context,
+  { tenantId, propertyId }: Pick<VisitRow, 'tenantId' | 'propertyId'>,
+  since: Date
+): Promise<VisitRow | undefined> {
+  const [row] = await tx.db
+    .select(visitColumns)
+    .from(visits)
+    .where(
+      and(
+        eq(visits.tenantId, tenantId),
+        eq(visits.propertyId, propertyId),
+        gt(visits.listedUntil, since),
+        gt(visits.liveUntil, since)
+      )
+    )
+    .orderBy(desc(visits.liveUntil), desc(visits.sequence))
+    .limit(1)
+  return row && asOf(row, tx.clock.now())
+}
+
+/** Confirmed, and not yet over. */
+export const isComing = (ctx: Context): SQL =>
+  sql`${visits.status} = 'confirmed' and ${gt(visits.slotStart, after(ctx.clock.now(), -SLOT_LENGTH))}`
+
+export const isComingAt = (ctx: Context, { id }: Pick<OwnListing, 'id'>): SQL =>
+  sql`${visits.propertyId} = ${id} and ${isComing(ctx)}`
 
 export const confirmedVisitsAt = (ctx: Context, listing: OwnListing): Promise<NamedVisit[]> =>
-  confirmedVisits(ctx.db).execute(listingNow(ctx, listing))
+  readVisits(ctx, isComingAt(ctx, listing))
+
+/** In the order of `ids`. */
+export async function peopleNamed(ctx: Context, ids: string[]): Promise<Host[]> {
+  if (!ids.length) return []
+  const people = await ctx.db
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(inArray(users.id, ids))
+  return people.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+}
+
+/** Who could show a listing: its owner, then its managers. */
+export const possibleHosts = async (ctx: Context, { id, ownerId }: OwnListing): Promise<Host[]> =>
+  peopleNamed(ctx, await teamAt(ctx, ownerId, id))

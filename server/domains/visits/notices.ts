@@ -1,236 +1,267 @@
-import { socketEvents, type Change } from '@/contract/realtime'
-import { formatDayAndTime, formatTime } from '@/contract/time'
-import {
-  listTimes,
-  otherSide,
-  reminderText,
-  visitPath,
-  visitReviewPath,
-  type FeedbackInput,
-  type ReminderKind,
-  type Signal,
-  type VisitSide
+import type {
+  FeedbackInput,
+  ReminderKind,
+  Signal,
+  VisitSide,
+  WithdrawalCause
 } from '@/contract/visits'
 
-import { emitToRooms } from '../../announce'
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { userRoom } from '../../gateways/realtime'
-import { push } from '../../gateways/push'
+import type { VisitRow } from '../../db/schema/visits'
+import type { News } from '../../notices'
+import { markNoticesRead, notify } from '../notifications'
+import { teamAt } from '../staff'
+import { authorOf, sideOf } from './access'
 import type { NamedVisit } from './change-queries'
 import type { OwnListing } from './lookup-queries'
 
-export const SLOTS_ROOM = 'slots:'
+/** `colleagues` is the team without the host. */
+type Audience = 'tenant' | 'team' | 'host' | 'colleagues'
 
-/** Refreshes every open slot picker at any of this owner's listings. */
-export function announceSlots(ctx: Context, ownerId: string): void {
-  const change: Change = { topic: 'slots' }
-  emitToRooms(ctx, [SLOTS_ROOM + ownerId, userRoom(ownerId)], socketEvents.changed, change)
+export type Notice = News & {
+  to: Audience
+  /** Whose names or words it holds. Without it, the tenant's and the owner's. */
+  names?: string[]
 }
 
-export interface Notice {
-  to: VisitSide
-  kind: string
-  title: string
-  body: string
+/** A host who has since left the team hears nothing. */
+async function recipients(ctx: Context, visit: VisitRow, to: Audience): Promise<string[]> {
+  if (to === 'tenant') return [visit.tenantId]
+  const team = await teamAt(ctx, visit.ownerId, visit.propertyId)
+  return team.filter((id) => to === 'team' || (id === visit.hostId) === (to === 'host'))
 }
 
-const notify = (
-  ctx: Context,
-  userId: string,
-  link: string,
-  { kind, ...words }: Omit<Notice, 'to'>
-): Promise<void> =>
-  push(ctx).notify(userId, { ...words, category: 'visits', kind: `visit.${kind}`, link })
-
-export async function tell(ctx: Context, visit: NamedVisit, ...notices: Notice[]): Promise<void> {
-  for (const { to, ...words } of notices) {
-    await notify(ctx, visit[`${to}Id`], visitPath(visit.id), words)
+export async function tell(ctx: Context, visit: VisitRow, ...notices: Notice[]): Promise<void> {
+  const { id, propertyId } = visit
+  for (const { to, names = naming(visit), ...news } of notices) {
+    await notify(ctx, await recipients(ctx, visit, to), {
+      ...news,
+      subject: { type: 'visit', id, propertyId, names }
+    })
   }
 }
 
-export async function tellOwnerOfDeclined(ctx: Context, declined: NamedVisit[]): Promise<void> {
-  if (!declined[0]) return
-  const count = declined.length
-  await notify(ctx, declined[0].ownerId, '/requests/visits', {
-    kind: 'requests_declined',
-    title:
-      count === 1 ? 'A waiting request was declined' : `${count} waiting requests were declined`,
-    body: `After your change, ${count === 1 ? 'it' : 'they'} could not be confirmed. We have told whoever asked.`
+/** Once one of the team has answered a request, it no longer waits for any of them. */
+export async function markAnswered(ctx: Context, requests: VisitRow[]): Promise<void> {
+  if (!requests.length) return
+  await markNoticesRead(ctx, {
+    subjectIds: requests.map(({ id }) => id),
+    kinds: ['visit.requested', 'visit.reschedule_requested', 'visit.unanswered']
   })
 }
 
-export const tellOwnerOfBooking = (
+/** Tells the person whose change declined them. */
+export async function tellOfDeclined(
+  ctx: Context,
+  userId: string,
+  declined: VisitRow[]
+): Promise<void> {
+  if (!declined[0]) return
+  await markAnswered(ctx, declined)
+  const { propertyId } = declined[0]
+  await notify(ctx, userId, {
+    kind: 'visit.requests_declined',
+    values: { count: declined.length },
+    subject: { type: 'property', id: propertyId, propertyId }
+  })
+}
+
+export async function tellTeamOfBooking(
   ctx: Context,
   { id, ownerId, title }: OwnListing & { title: string },
   count: number
-): Promise<void> =>
-  notify(ctx, ownerId, visitReviewPath(id), {
-    kind: 'review',
-    title:
-      count === 1 ? 'Keep or cancel a confirmed visit' : `Keep or cancel ${count} confirmed visits`,
-    body: `${title} has been booked.`
+): Promise<void> {
+  await notify(ctx, await teamAt(ctx, ownerId, id), {
+    kind: 'visit.review',
+    values: { title, count },
+    subject: { type: 'property', id, propertyId: id, names: [ownerId] }
   })
+}
 
-const what = ({ listing, slotStart }: NamedVisit): string =>
-  `${listing.title}, ${formatDayAndTime(slotStart)}`
+const naming = ({ tenantId, ownerId }: VisitRow, ...others: string[]): string[] => [
+  tenantId,
+  ownerId,
+  ...others
+]
 
-const NEAREST = 'Tap to see the nearest free times.'
-
-const nameOf = (visit: NamedVisit, side: VisitSide): string => visit[`${side}Name`]
+/** Each kind stores only the values that it names. */
+const factsOf = (visit: NamedVisit): NamedVisit & { title: string } => ({
+  ...visit,
+  title: visit.listing.title
+})
 
 export const requested = (visit: NamedVisit): Notice => ({
-  to: 'owner',
-  kind: visit.replacesId ? 'reschedule_requested' : 'requested',
-  title: `${visit.tenantName} asks ${visit.replacesId ? 'to move a visit' : 'for a visit'}`,
-  body: `${visit.listing.title}, ${listTimes(visit.choices)}`
+  to: 'team',
+  kind: visit.replacesId ? 'visit.reschedule_requested' : 'visit.requested',
+  values: factsOf(visit)
 })
 
-export const confirmation = (visit: NamedVisit): Notice => ({
+export const unanswered = (visit: NamedVisit): Notice => ({
+  to: 'team',
+  kind: 'visit.unanswered',
+  values: factsOf(visit)
+})
+
+export const confirmation = (visit: NamedVisit, isMove: boolean): Notice => ({
   to: 'tenant',
-  kind: 'confirmed',
-  title: 'Visit confirmed',
-  body: what(visit)
+  kind: 'visit.confirmed',
+  values: { ...factsOf(visit), isMove }
 })
 
-export const booked = (visit: NamedVisit, how: string): Notice => ({
-  to: 'owner',
-  kind: 'confirmed',
-  title: `${visit.tenantName} is coming for a visit`,
-  body: `${what(visit)}. ${how}`
+/** For a visit that no one on the team had to confirm. */
+export const visitorComing = (
+  visit: NamedVisit,
+  isMove: boolean,
+  how: 'automatically' | 'offer_taken'
+): Notice => ({
+  to: 'team',
+  kind: 'visit.visitor_coming',
+  values: { ...factsOf(visit), isMove, how }
+})
+
+export const confirmedForHost = (visit: NamedVisit, isMove: boolean, by: Actor): Notice => ({
+  to: 'host',
+  kind: 'visit.visitor_coming',
+  values: { ...factsOf(visit), isMove, how: { confirmedBy: by.name } },
+  names: naming(visit, by.id)
 })
 
 export const backupStands = (visit: NamedVisit, lost: Date[]): Notice => ({
   to: 'tenant',
-  kind: 'time_lost',
-  title: `${listTimes(lost)} is no longer free`,
-  body: `Your request for ${visit.listing.title} still stands for ${listTimes(visit.choices)}.`
+  kind: 'visit.time_lost',
+  values: { ...factsOf(visit), lost }
 })
 
-export const unanswered = (visit: NamedVisit): Notice => ({
-  to: 'owner',
-  kind: 'unanswered',
-  title: `${visit.tenantName} is waiting for your answer`,
-  body: what(visit)
-})
-
-export const reminder = (visit: NamedVisit, kind: ReminderKind, to: VisitSide): Notice => ({
-  to,
-  kind: `reminder_${kind}`,
-  ...reminderText(kind, to, {
-    start: visit.slotStart,
-    title: visit.listing.title,
-    name: nameOf(visit, otherSide(to))
-  })
-})
-
-export const howWasIt = ({ listing }: NamedVisit): Notice => ({
+export const offerWithdrawn = (visit: NamedVisit, lost: Date[]): Notice => ({
   to: 'tenant',
-  kind: 'done',
-  title: 'How was your visit?',
-  body: `Say what you thought of ${listing.title}.`
+  kind: 'visit.offer_withdrawn',
+  values: { ...factsOf(visit), lost }
 })
 
-export const signalled = (visit: NamedVisit, from: VisitSide, signal: Signal): Notice => ({
-  to: otherSide(from),
-  kind: signal,
-  title: `${nameOf(visit, from)} is ${signal === 'on_my_way' ? 'on the way' : 'running late'}`,
-  body: `${visit.listing.title}, ${formatTime(visit.slotStart)}`
+export const reminder = (visit: NamedVisit, kind: ReminderKind, side: VisitSide): Notice => ({
+  to: side === 'tenant' ? 'tenant' : 'host',
+  kind: `visit.reminder_${kind}`,
+  values: { ...factsOf(visit), side, name: side === 'tenant' ? visit.hostName : visit.tenantName },
+  names: naming(visit, visit.hostId)
 })
 
-export const markedAbsent = (visit: NamedVisit, by: VisitSide): Notice => ({
-  to: otherSide(by),
-  kind: 'no_show',
-  title: `${nameOf(visit, by)} says you did not come`,
-  body: what(visit)
-})
-
-export const absenceRetracted = (visit: NamedVisit, by: VisitSide): Notice => ({
-  to: otherSide(by),
-  kind: 'no_show_retracted',
-  title: `${nameOf(visit, by)} took back the no-show`,
-  body: what(visit)
-})
-
-export const offerWithdrawn = (visit: NamedVisit, times: Date[]): Notice => ({
+export const howWasIt = (visit: NamedVisit): Notice => ({
   to: 'tenant',
-  kind: 'offer_withdrawn',
-  title: `${listTimes(times)} is no longer on offer`,
-  body: visit.otherTimes.length
-    ? `${visit.listing.title}. You can still take ${listTimes(visit.otherTimes)}.`
-    : `${visit.listing.title}. ${NEAREST}`
+  kind: 'visit.done',
+  values: factsOf(visit)
+})
+
+const isVisitor = (actor: Actor, visit: NamedVisit): boolean => sideOf(actor, visit) === 'tenant'
+
+export const signalled = (visit: NamedVisit, by: Actor, signal: Signal): Notice => ({
+  to: isVisitor(by, visit) ? 'host' : 'tenant',
+  kind: `visit.${signal}`,
+  values: { ...factsOf(visit), name: by.name },
+  names: naming(visit, by.id)
+})
+
+export function markedAbsent(visit: NamedVisit, by: Actor): Notice[] {
+  const kind = 'visit.no_show'
+  const values = { ...factsOf(visit), name: by.name }
+  if (!isVisitor(by, visit)) return [{ to: 'tenant', kind, values, names: naming(visit, by.id) }]
+  return [
+    { to: 'host', kind, values },
+    {
+      to: 'colleagues',
+      kind,
+      values: { ...values, absentName: visit.hostName },
+      names: naming(visit, visit.hostId)
+    }
+  ]
+}
+
+export const absenceRetracted = (visit: NamedVisit, by: Actor): Notice => ({
+  to: isVisitor(by, visit) ? 'team' : 'tenant',
+  kind: 'visit.no_show_retracted',
+  values: { ...factsOf(visit), name: by.name },
+  names: naming(visit, by.id)
 })
 
 export const placeChanged = (visit: NamedVisit, address: string): Notice => ({
   to: 'tenant',
-  kind: 'address_changed',
-  title: 'The address or map pin of your visit has changed',
-  body: `${what(visit)}. Go to ${address}.`
+  kind: 'visit.address_changed',
+  values: { ...factsOf(visit), address }
 })
 
-/** It does not quote them: they can hold a gate code, which only a confirmed visitor may read. */
 export const instructionsChanged = (visit: NamedVisit, areGone: boolean): Notice => ({
   to: 'tenant',
-  kind: 'instructions_changed',
-  title: 'The meeting instructions have changed',
-  body: `${what(visit)}. ${areGone ? 'The earlier ones no longer apply.' : 'Tap to read them.'}`
+  kind: 'visit.instructions_changed',
+  values: { ...factsOf(visit), areGone }
 })
 
 export const feedback = (visit: NamedVisit, { interested, reason }: FeedbackInput): Notice => ({
-  to: 'owner',
-  kind: 'feedback',
-  title: `${visit.tenantName} is ${interested ? 'interested' : 'not interested'}`,
-  body: reason ? `${visit.listing.title}: ${reason}` : visit.listing.title
+  to: 'team',
+  kind: 'visit.feedback',
+  values: { ...factsOf(visit), interested, reason: reason ?? null }
 })
 
-/** Who hears that a visit fell through, and in what words. */
-export function fellThrough(visit: NamedVisit): Notice[] {
-  const { ending, reason, status, otherTimes, tenantName, standsAt, confirmedAt } = visit
-  const stands = standsAt && `The visit on ${formatDayAndTime(standsAt)} is still on.`
-  const sentences = (...parts: (string | null)[]): string =>
-    [`${what(visit)}.`, stands, ...parts].filter(Boolean).join(' ')
-  const quoted = reason && `“${reason}”`
-  const wayOn = visit.listedUntil > visit.liveUntil && !visit.listing.isPaused ? NEAREST : null
-  const offer = otherTimes.length ? `Offered instead: ${listTimes(otherTimes)}.` : wayOn
-  const toTenant = (title: string, ...parts: (string | null)[]): Notice => ({
-    to: 'tenant',
-    kind: ending === 'expired' ? ending : status,
-    title,
-    body: sentences(...parts)
-  })
-  const toOwner = (title: string, ...parts: (string | null)[]): Notice => ({
-    to: 'owner',
-    kind: 'cancelled',
-    title,
-    body: sentences(...parts)
-  })
+export const hostChanged = (visit: NamedVisit): Notice => ({
+  to: 'tenant',
+  kind: 'visit.host_changed',
+  values: factsOf(visit),
+  names: naming(visit, visit.hostId)
+})
 
-  switch (ending) {
-    case 'declined':
-      return [toTenant(stands ? 'New time declined' : 'Visit declined', quoted, offer)]
-    case 'owner_cancelled':
-      return [
-        toTenant(`${confirmedAt ? 'Visit' : 'Request'} cancelled by the owner`, quoted, offer)
-      ]
-    case 'slot_lost':
-      return [toTenant('That time is no longer free', reason, wayOn)]
-    case 'expired':
-      return [toTenant('Your request was not answered in time', wayOn)]
-    case 'tenant_busy':
-      return [
-        toTenant('A request clashed with your confirmed visit', wayOn),
-        toOwner(`${tenantName} is no longer free`)
-      ]
-    case 'tenant_cancelled':
-      return [toOwner(`${tenantName} cancelled a ${confirmedAt ? 'visit' : 'request'}`, quoted)]
-    default:
-      return []
+export const handedToHost = (visit: NamedVisit, by: Actor): Notice => ({
+  to: 'host',
+  kind: 'visit.handed_to_you',
+  values: { ...factsOf(visit), name: by.name, isConfirmed: visit.status === 'confirmed' },
+  names: naming(visit, by.id)
+})
+
+/** Tell it of the visit as it was, so that it reaches the former host. */
+export const takenOverBy = (was: NamedVisit, { hostId, hostName }: NamedVisit): Notice => ({
+  to: 'host',
+  kind: 'visit.handed_over',
+  values: { ...factsOf(was), hostName },
+  names: naming(was, hostId)
+})
+
+/** Who hears that a visit fell through. `by` is the person who ended it, if one did. */
+export function fellThrough(visit: NamedVisit, by?: Actor): Notice[] {
+  const { ending, standsAt = null, tenantName } = visit
+  if (!ending || ending === 'moved' || ending === 'withdrawn') return []
+  const values = { ...factsOf(visit), ending, standsAt, wasConfirmed: !!visit.confirmedAt }
+  const toTeam: Notice = {
+    to: 'team',
+    kind: 'visit.cancelled',
+    values: { ...values, name: tenantName }
   }
+  if (ending === 'tenant_cancelled') return [toTeam]
+
+  const names = by && naming(visit, by.id)
+  const toTenant: Notice = {
+    to: 'tenant',
+    kind: 'visit.fell_through',
+    values: {
+      ...values,
+      mayAskAgain: visit.listedUntil > visit.liveUntil && !visit.listing.isPaused,
+      managerName: by && authorOf(by, visit).managerId ? by.name : null
+    },
+    names
+  }
+  if (ending === 'tenant_busy') return [toTenant, toTeam]
+  if (!by || !values.wasConfirmed || by.id === visit.hostId) return [toTenant]
+  const cancelled = { ...values, name: by.name }
+  return [toTenant, { to: 'host', kind: 'visit.cancelled', values: cancelled, names }]
 }
 
-/** It names no one, since the cause may be that their account was deleted. */
-export const withdrawn = (visit: NamedVisit, to: VisitSide, namesListing: boolean): Notice => ({
-  to,
-  kind: 'cancelled',
-  title: 'Visit cancelled',
-  body: `${namesListing ? what(visit) : formatDayAndTime(visit.slotStart)}. ${visit.reason}`
-})
+/** A deleted owner's listing is not named, since its title goes with their account. */
+export function withdrawn(visit: NamedVisit, cause: WithdrawalCause): Notice[] {
+  const isOwnerGone = cause === 'owner_deleted'
+  const notice = (to: Audience): Notice => ({
+    to,
+    kind: 'visit.withdrawn',
+    values: { slotStart: visit.slotStart, title: isOwnerGone ? null : visit.listing.title, cause },
+    names: isOwnerGone ? [] : [visit.ownerId]
+  })
+  if (cause === 'tenant_left' || cause === 'tenant_deleted') return [notice('team')]
+  const hasOtherHost = visit.confirmedAt && visit.hostId !== visit.ownerId
+  return hasOtherHost ? [notice('tenant'), notice('host')] : [notice('tenant')]
+}

@@ -1,22 +1,19 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import { HOUR } from '@/contract/time'
-import {
-  otherSide,
-  type FeedbackInput,
-  type Signal,
-  type VisitAction,
-  type VisitSide
-} from '@/contract/visits'
+import { otherSide, type FeedbackInput, type Signal, type VisitAction } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
-import { spend, type RateLimit } from '../../rate-limits'
-import { lockVisit, saveVisits, type NamedVisit } from './change-queries'
-import { lockFor, type Party } from './guards'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
+import { authorOf, sideOf } from './access'
+import { lockVisit, type NamedVisit } from './change-queries'
+import { lockFor } from './guards'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
-import { closed, feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
+import { saveVisits } from './save-queries'
+import { absenceOf, closed, feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
 
 const remarkLimit: RateLimit = {
   name: 'visit-remarks',
@@ -31,7 +28,7 @@ type Remark = [changed: NamedVisit, ...told: notices.Notice[]]
 const annotate = (
   ctx: Context,
   action: VisitAction,
-  user: Party,
+  actor: Actor,
   id: string,
   remark: (
     visit: NamedVisit,
@@ -40,41 +37,44 @@ const annotate = (
   ) => Remark | undefined | Promise<Remark | undefined>
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const was = await lockFor(tx, action, user, id)
+    const was = await lockFor(tx, action, actor, id)
     const [visit, ...told] = (await remark(was, tx.clock.now(), tx)) ?? []
     if (visit) {
-      await spend(tx, remarkLimit, user.id)
+      await consumeRateLimit(tx, remarkLimit, actor.id)
       await saveVisits(tx, visit)
       await notices.tell(tx, visit, ...told)
     }
-    return readVisit(tx, user, id)
+    return readVisit(tx, actor, id)
   })
 
-export const signal = (ctx: Context, user: Party, id: string, kind: Signal): Promise<VisitDetail> =>
-  annotate(ctx, 'signal', user, id, (visit, at) => {
-    if (signalOf(visit, user.role) === kind) return undefined
-    return [
-      withEvent(visit, { kind, by: user.role, at }),
-      notices.signalled(visit, user.role, kind)
-    ]
+export const signal = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  kind: Signal
+): Promise<VisitDetail> =>
+  annotate(ctx, 'signal', actor, id, (visit, at) => {
+    const author = authorOf(actor, visit)
+    if (signalOf(visit, author.by) === kind) return undefined
+    return [withEvent(visit, { kind, ...author, at }), notices.signalled(visit, actor, kind)]
   })
 
-const absenceSeenBy = (side: VisitSide): `${VisitSide}Absent` => `${otherSide(side)}Absent`
-
-export const recordNoShow = (ctx: Context, user: Party, id: string): Promise<VisitDetail> =>
-  annotate(ctx, 'noShow', user, id, (was, at) => {
-    const { role: by } = user
-    if (was[absenceSeenBy(by)]) return undefined
-    const visit = withEvent({ ...was, [absenceSeenBy(by)]: true }, { kind: 'no_show', by, at })
-    return [visit, notices.markedAbsent(visit, by)]
+export const recordNoShow = (ctx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
+  annotate(ctx, 'noShow', actor, id, (was, at) => {
+    const author = authorOf(actor, was)
+    const absence = absenceOf[otherSide(author.by)]
+    if (was[absence]) return undefined
+    const visit = withEvent({ ...was, [absence]: true }, { kind: 'no_show', ...author, at })
+    return [visit, ...notices.markedAbsent(visit, actor)]
   })
 
 /** It has no deadline and needs no status. Visits that inherited the history lose the entry too. */
-export const retractNoShow = (ctx: Context, user: Party, id: string): Promise<VisitDetail> =>
+export const retractNoShow = (ctx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const { role: by } = user
-    const was = await lockVisit(tx, user.id, id)
-    if (was[absenceSeenBy(by)]) {
+    const was = await lockVisit(tx, actor, id)
+    const by = sideOf(actor, was)
+    const absence = absenceOf[otherSide(by)]
+    if (was[absence]) {
       const entry = noShowRecordedBy(was, by)
       const without = (visit: NamedVisit): NamedVisit => ({
         ...visit,
@@ -83,16 +83,16 @@ export const retractNoShow = (ctx: Context, user: Party, id: string): Promise<Vi
       const heirs = (await relativesOf(tx, was)).filter(({ history }) =>
         history.some((event) => isDeepStrictEqual(event, entry))
       )
-      await saveVisits(tx, without({ ...was, [absenceSeenBy(by)]: false }), ...heirs.map(without))
-      await notices.tell(tx, was, notices.absenceRetracted(was, by))
+      await saveVisits(tx, without({ ...was, [absence]: false }), ...heirs.map(without))
+      await notices.tell(tx, was, notices.absenceRetracted(was, actor))
     }
-    return readVisit(tx, user, id)
+    return readVisit(tx, actor, id)
   })
 
 /** A verdict shows that the visit took place, so the times offered in its stead are not needed. */
 export const giveFeedback = (
   ctx: Context,
-  tenant: Party,
+  tenant: Actor,
   id: string,
   input: FeedbackInput
 ): Promise<VisitDetail> =>

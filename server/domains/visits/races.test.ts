@@ -37,7 +37,7 @@ it('refuses, in the database itself, two confirmed visits that overlap', async (
       .set({ slotStart: new Date(at('10:15')) })
       .where(eq(visits.id, id))
       .catch(brokenConstraint)
-  expect(await overlap(sameOwner)).toBe('visits_one_at_a_time_for_owner')
+  expect(await overlap(sameOwner)).toBe('visits_one_at_a_time_for_host')
   expect(await overlap(sameTenant)).toBe('visits_one_at_a_time_for_tenant')
 })
 

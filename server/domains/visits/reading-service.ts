@@ -1,9 +1,11 @@
+import { eq, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { Page } from '@/contract/paging'
-import { instantAt, SECOND } from '@/contract/time'
+import { addDays, instantAt } from '@/contract/time'
 import {
   freeByNearness,
+  isLive,
   MAX_OTHER_TIMES,
   slotRule,
   tightestTrip,
@@ -12,139 +14,127 @@ import {
   withoutNotice,
   type slotDays,
   type visit,
-  type VisitQuery,
-  type visitSummary
+  type VisitQuery
 } from '@/contract/visits'
 
+import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
-import { notFound } from '../../errors'
-import { publicUrls } from '../media'
-import { readAgenda } from './agenda-queries'
-import { readDiary, type Place } from './diary-queries'
-import type { Party } from './guards'
+import { visits } from '../../db/schema/visits'
+import { found, notFound } from '../../errors'
+import { teamAt } from '../staff'
+import { actorIdOf, sideOf } from './access'
+import { comingVisitsOf, countWaiting } from './agenda-queries'
 import { pageOfRecords } from './list-queries'
-import { recordOf, type VisitRecord } from './record-queries'
-import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
+import {
+  namesOf,
+  presentEvent,
+  presentPlace,
+  summarise,
+  summariseAll,
+  wasAgreed,
+  type Summary
+} from './presenting'
+import { readRecords, type VisitRecord } from './record-queries'
+import { readSchedule } from './schedule-queries'
+import { asOf } from './states'
 
-type Summary = z.output<typeof visitSummary>
 export type VisitDetail = z.output<typeof visit>
 type SlotDays = z.output<typeof slotDays>
 
-const presentPlace = (ctx: Context, place: Place): Summary['property'] =>
-  Object.assign(place, { cover: place.coverPhotoId ? publicUrls(ctx, place.coverPhotoId) : null })
-
-const wasAgreed = ({ status }: VisitRecord): boolean => status === 'confirmed' || status === 'done'
-
-export function summarise(ctx: Context, record: VisitRecord, now: Date): Summary {
-  const { id, propertyId, tenantId, ownerId, slotStart, note, status, reason, ending } = record
-  const { replacesId, earlierNoShows, createdAt, demand, related } = record
-  return {
-    id,
-    propertyId,
-    tenantId,
-    ownerId,
-    side: record.side,
-    hostId: ownerId,
-    hostName: record.hostName,
-    isHost: record.side === 'owner',
-    slotStart,
-    note,
-    status,
-    reason,
-    ending,
-    replacesId,
-    earlierNoShows,
-    createdAt,
-    choices: record.choices.map((start) => ({
-      start,
-      rivals: demand ? (demand[+start / SECOND] ?? 1) - 1 : undefined
-    })),
-    otherTimes: record.otherTimes.filter((time) => time > now),
-    needsNewTime: wantsNewTime(record) && record.listedUntil > now,
-    related: related && {
-      ...related,
-      slotStart: new Date(related.slotStart),
-      firstChoice: new Date(related.firstChoice)
-    },
-    property: presentPlace(ctx, record.place),
-    counterpart: { name: record.name, phone: wasAgreed(record) ? record.phone : null },
-    signals: { tenant: signalOf(record, 'tenant'), owner: signalOf(record, 'owner') },
-    noShows: noShowsOf(record),
-    feedback: feedbackOf(record)
-  }
-}
-
-export async function listFor(
+export async function listVisits(
   ctx: Context,
-  user: Party,
+  actor: Actor,
   query: VisitQuery
 ): Promise<Page<Summary>> {
-  const now = ctx.clock.now()
-  const { items, nextCursor } = await pageOfRecords(ctx, user, query)
-  return { items: items.map((record) => summarise(ctx, asOf(record, now), now)), nextCursor }
+  const { items, nextCursor } = await pageOfRecords(ctx, actor, query)
+  return { items: await summariseAll(ctx, actor, items), nextCursor }
+}
+
+/** The soonest of the team's unanswered requests, and how many there are. */
+export async function visitsToAnswer(
+  ctx: Context,
+  actor: Actor,
+  limit: number
+): Promise<{ items: Summary[]; count: number }> {
+  const { items, nextCursor } = await listVisits(ctx, actor, { status: 'pending', limit })
+  return { items, count: nextCursor ? await countWaiting(ctx, actor) : items.length }
+}
+
+/** A day's confirmed and done visits at the actor's properties, whoever shows them, in order. */
+export async function visitsOn(ctx: Context, actor: Actor, day: string): Promise<Summary[]> {
+  const isThatDay = sql`${visits.status} in ('confirmed', 'done')
+    and ${visits.slotStart} >= ${instantAt(day)} and ${visits.slotStart} < ${instantAt(addDays(day, 1))}`
+  return summariseAll(ctx, actor, await readRecords(ctx, actor, isThatDay))
 }
 
 async function alternativesTo(
   ctx: Context,
+  tenant: Actor,
   lost: VisitRecord
 ): Promise<VisitDetail['alternatives']> {
-  const diary = await readDiary(ctx, lost.propertyId, lost.tenantId)
-  if (!diary.takesVisits) return null
-  const { obstacleTo } = slotRule(withoutNotice(diary))
-  const { appointments } = await readAgenda(ctx, { id: lost.tenantId, role: 'tenant' })
-  const fixed = appointments.filter(({ status }) => status === 'confirmed')
+  const schedule = await readSchedule(ctx, lost.propertyId, { tenantId: tenant.id })
+  if (!schedule.takesVisits) return null
+  const { obstacleTo } = slotRule(withoutNotice(schedule))
+  const fixed = (await comingVisitsOf(ctx, tenant)).filter(({ status }) => status === 'confirmed')
   const isReachable = (start: Date): boolean =>
     !tightestTrip({ ...lost.place, propertyId: lost.propertyId, start }, fixed)
   return {
     offered: lost.otherTimes.filter((time) => !obstacleTo(time)),
-    nearest: freeByNearness(diary, lost.slotStart)
+    nearest: freeByNearness(schedule, lost.slotStart)
       .filter(isReachable)
       .slice(0, MAX_OTHER_TIMES)
       .sort((a, b) => +a - +b)
   }
 }
 
-export async function readVisit(ctx: Context, user: Party, id: string): Promise<VisitDetail> {
-  const now = ctx.clock.now()
-  const record = asOf(await recordOf(ctx, user, id), now)
-  const summary = summarise(ctx, record, now)
+export async function readVisit(ctx: Context, actor: Actor, id: string): Promise<VisitDetail> {
+  const record = asOf(found(await readRecords(ctx, actor, eq(visits.id, id))), ctx.clock.now())
+  const isTeam = sideOf(actor, record) === 'owner'
+  const team =
+    isTeam && isLive(record.status) ? await teamAt(ctx, record.ownerId, record.propertyId) : []
+  const inHistory = record.history.flatMap((event) => [actorIdOf(record, event), event.hostId])
+  const names = await namesOf(ctx, [record], [...team, ...inHistory])
+
+  const summary = summarise(ctx, actor, record, names)
   const homeIsLet = record.laterEndings?.some(wasLet) ?? false
   const mayTryAgain =
-    wantsNewTime(record) && !homeIsLet && (summary.needsNewTime || !record.related)
+    !isTeam && wantsNewTime(record) && !homeIsLet && (summary.needsNewTime || !record.related)
   return {
     ...summary,
     homeIsLet,
-    otherHosts: [],
-    lastNoShowId: record.lastNoShowId,
-    history: record.history,
+    lastNoShowId: isTeam ? record.lastNoShowId : undefined,
+    otherHosts: team
+      .filter((each) => each !== record.hostId)
+      .map((each) => ({ id: each, name: names.get(each) ?? '' })),
+    history: record.history.map((event) => presentEvent(record, event, names)),
     wasConfirmed: record.confirmedAt !== null,
     meetingInstructions: (wasAgreed(record) && record.meetingInstructions) || null,
-    alternatives: user.role === 'tenant' && mayTryAgain ? await alternativesTo(ctx, record) : null
+    alternatives: mayTryAgain ? await alternativesTo(ctx, actor, record) : null
   }
 }
 
-/** An owner sees their own listing's slots without the notice, as the times that they can offer. */
-export async function readSlotDays(ctx: Context, user: Party, id: string): Promise<SlotDays> {
-  const diary = await readDiary(ctx, id, user.role === 'tenant' ? user.id : null)
-  const isOwn = diary.ownerId === user.id && !diary.archived
-  if (!diary.listed && !isOwn) throw notFound()
-  const { takesVisits, autoConfirm } = diary
-  const days = slotRule(isOwn ? withoutNotice(diary) : diary).freeDays()
+/** The team sees its listing's slots without the notice, as the times that it can offer. */
+export async function readSlotDays(ctx: Context, actor: Actor, id: string): Promise<SlotDays> {
+  const schedule = await readSchedule(ctx, id, { tenantId: actor.ownerId ? null : actor.id })
+  const { ownerId, takesVisits, autoConfirm } = schedule
+  const isTeam = isManagedBy(actor, { ownerId, propertyId: id }) && !schedule.archived
+  if (!schedule.listed && !isTeam) throw notFound()
+  const days = slotRule(isTeam ? withoutNotice(schedule) : schedule).freeDays()
   return {
     takesVisits,
     autoConfirm,
-    property: presentPlace(ctx, diary.listing),
+    property: presentPlace(ctx, schedule.listing),
     days: takesVisits ? days : days.map(({ date }) => ({ date, times: [] }))
   }
 }
 
 export async function listSlotsOn(
   ctx: Context,
-  user: Party,
+  actor: Actor,
   id: string,
   date: string
 ): Promise<Page<{ start: Date }>> {
-  const { days } = await readSlotDays(ctx, user, id)
+  const { days } = await readSlotDays(ctx, actor, id)
   const times = days.find((day) => day.date === date)?.times ?? []
   return { items: times.map((time) => ({ start: instantAt(date, time) })), nextCursor: null }
 }

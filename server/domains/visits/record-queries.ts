@@ -1,41 +1,50 @@
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 
-import type { Json } from '@/contract/endpoint'
 import { DAY } from '@/contract/time'
-import { NO_SHOW_MEMORY, otherSide, type VisitSide, type VisitSummary } from '@/contract/visits'
+import { NO_SHOW_MEMORY, type VisitSummary } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtForShape, onlyRow, type Db } from '../../db/database'
-import { dateOrNull, jsonListOf, jsonOf, ONE_ROW, type Fields } from '../../db/json'
-import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
-import { visits, type VisitRow } from '../../db/schema/visits'
-import { found } from '../../errors'
+import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
+import { inScope, scopeOf, type Bound, type Scope } from './access'
 import { visitColumns } from './change-queries'
-import { placeColumns, type Place } from './diary-queries'
+import { placeColumns, type Place } from './schedule-queries'
 
-const { placeholder } = sql
-const userId = placeholder('userId')
-const now = placeholder('now')
-
-interface Surroundings {
-  place: Place
-  side: VisitSide
-  hostName: string
+interface Contact {
   name: string
   phone: string | null
-  related: VisitSummary['related']
-  /** How many of the owner's requests want each of this one's choices, by its epoch second. */
-  demand?: Record<string, number> | null
-  earlierNoShows?: number
-  lastNoShowId?: string | null
-  meetingInstructions?: string | null
-  /** How the tenant's visits to the listing have ended since this one did, itself included. */
-  laterEndings?: Pick<VisitRow, 'ending' | 'reason'>[] | null
 }
-export type VisitRecord = VisitRow & Surroundings
 
-const related = sql`(
+type Rival = [hostId: string, propertyId: string]
+
+interface Surroundings {
+  tenant: Contact
+  host: Contact
+  related: VisitSummary['related']
+  /** For the team: the requests that want each of this one's choices, by its epoch second. */
+  demand: Record<string, Rival[] | null> | null
+  earlierNoShows: number | null
+}
+export type VisitRecord = VisitRow & Surroundings & { place: Place }
+
+const NOTHING = sql<null>`null`
+
+const rival = alias(visits, 'rival')
+const missed = alias(visits, 'missed')
+
+const tenant = sql<Contact>`(
+  select json_build_object('name', name, 'phone', phone) from users
+  where users.id = ${visits.tenantId})`
+
+// Someone who has left the team keeps their number to themselves.
+const host = sql<Contact>`(
+  select json_build_object('name', name,
+    'phone', case when ${visits.ownerId} in (users.id, users.owner_id) then phone end)
+  from users where users.id = ${visits.hostId})`
+
+const related = (now: Bound<Date>): SQL<Surroundings['related']> => sql`(
   select json_build_object('id', other.id, 'status', other.status, 'slotStart', other.slot_start,
     'firstChoice', coalesce(
       (select choice from unnest(other.choices) choice where choice > ${now} limit 1),
@@ -47,90 +56,68 @@ const related = sql`(
   order by other.status limit 1)`
 
 // It names no column of the row, so PostgreSQL works it out once for a whole page.
-const demandByTime = sql`(
+const demandByTime = (scope: Scope): SQL => sql`(
   select jsonb_object_agg(second, requests) from (
-    select extract(epoch from choice)::bigint as second, count(*) as requests
+    select extract(epoch from choice)::bigint as second,
+      json_agg(array[rival.host_id, rival.property_id]) as requests
     from visits rival, unnest(rival.choices) choice
-    where rival.owner_id = ${userId} and rival.status = 'pending'
+    where ${inScope(scope, rival)} and rival.status = 'pending'
     group by choice) as wanted)`
 
-const missedVisits = sql`from visits missed
-  where missed.tenant_absent and missed.owner_id = ${visits.ownerId}
+const demand = (scope: Scope): SQL<Surroundings['demand']> => sql`(
+  select json_object_agg(second, ${demandByTime(scope)} -> second) from (
+    select extract(epoch from unnest(${visits.choices}))::bigint::text as second) as own)`
+
+const missedVisits = (scope: Scope, now: Bound<Date>): SQL => sql`from visits missed
+  where missed.tenant_absent and ${inScope(scope, missed)}
     and missed.tenant_id = ${visits.tenantId} and missed.id <> ${visits.id}
     and missed.slot_start > ${now}::timestamptz - ${sql.raw(`interval '${NO_SHOW_MEMORY / DAY} days'`)}`
 
-const forOwner = {
-  demand: sql`(
-    select json_object_agg(second, ${demandByTime} -> second) from (
-      select extract(epoch from unnest(${visits.choices}))::bigint::text as second) as own)`,
-  earlierNoShows: sql`(select count(*) ${missedVisits})`
+/** A visit with all that its summary shows but its place. */
+export function recordFields(scope: Scope, now: Bound<Date>) {
+  const isTeam = scope.side === 'owner'
+  return {
+    ...visitColumns,
+    tenant,
+    host,
+    related: related(now),
+    demand: isTeam ? demand(scope) : NOTHING,
+    earlierNoShows: isTeam
+      ? sql<number>`(select count(*)::int ${missedVisits(scope, now)})`
+      : NOTHING
+  }
 }
 
-/** A visit as one side reads it. Select it from `visitsOf`. */
-export const recordFields = (side: VisitSide): Fields => ({
-  ...visitColumns,
-  place: sql`(
-    select ${jsonOf(placeColumns)} from ${properties} where ${properties.id} = ${visits.propertyId})`,
-  side: sql`${side}::text`,
-  hostName: sql`(select name from users host where host.id = ${visits.ownerId})`,
-  name: users.name,
-  phone: users.phone,
-  related,
-  ...(side === 'owner' && forOwner)
-})
+export interface FullRecord extends VisitRecord {
+  meetingInstructions: string | null
+  /** How the tenant's visits to the listing have ended since this one did, itself included. */
+  laterEndings: Pick<VisitRow, 'ending' | 'reason'>[] | null
+  lastNoShowId: string | null
+}
 
-/** The access filter. */
-export const visitsOf = (side: VisitSide, where: SQL): SQL =>
-  sql`from ${visits} join ${users} on ${users.id} = ${visits[`${otherSide(side)}Id`]}
-    where ${visits[`${side}Id`]} = ${userId} and ${where}`
-
-const toDate = (instant: string): Date => new Date(instant)
-
-// In place, because copying forty fields for each row is slow.
-export const revive = (record: Json<VisitRecord>): VisitRecord =>
-  Object.assign(record, {
-    slotStart: toDate(record.slotStart),
-    liveUntil: toDate(record.liveUntil),
-    listedUntil: toDate(record.listedUntil),
-    createdAt: toDate(record.createdAt),
-    answeredAt: dateOrNull(record.answeredAt),
-    confirmedAt: dateOrNull(record.confirmedAt),
-    choices: record.choices.map(toDate),
-    otherTimes: record.otherTimes.map(toDate)
-  })
-
-const meetingInstructions = sql`(
-  select meeting_instructions from visit_settings where property_id = ${visits.propertyId})`
-
-const laterEndings = sql`(
+const laterEndings = sql<FullRecord['laterEndings']>`(
   select json_agg(json_build_object('ending', later.ending, 'reason', later.reason))
   from visits later
   where later.tenant_id = ${visits.tenantId} and later.property_id = ${visits.propertyId}
     and later.ending is not null and later.live_until >= ${visits.liveUntil})`
 
-const lastNoShowId = sql`(select missed.id ${missedVisits} order by missed.slot_start desc limit 1)`
-
-const recordById = (db: Db, side: VisitSide) =>
-  builtForShape(db, `visit for ${side}`, (name) => {
-    const fields = {
-      ...recordFields(side),
-      meetingInstructions,
+/** Those of these visits that the actor may see, soonest first. */
+export function readRecords(ctx: Context, actor: Actor, where: SQL): Promise<FullRecord[]> {
+  const scope = scopeOf(actor)
+  const now = ctx.clock.now()
+  const lastNoShowId = sql<string | null>`(
+    select missed.id ${missedVisits(scope, now)} order by missed.slot_start desc limit 1)`
+  return ctx.db
+    .select({
+      ...recordFields(scope, now),
+      place: placeColumns,
+      meetingInstructions: visitSettings.meetingInstructions,
       laterEndings,
-      ...(side === 'owner' && { lastNoShowId })
-    }
-    const rows = jsonListOf<Json<VisitRecord>>(
-      fields,
-      visitsOf(side, eq(visits.id, placeholder('id')))
-    )
-    return db.select({ rows }).from(ONE_ROW).prepare(name)
-  })
-
-export interface Reader {
-  id: string
-  role: VisitSide
-}
-
-export async function recordOf(ctx: Context, user: Reader, id: string): Promise<VisitRecord> {
-  const values = { id, userId: user.id, now: ctx.clock.now().toISOString() }
-  return revive(found(onlyRow(await recordById(ctx.db, user.role).execute(values)).rows))
+      lastNoShowId: scope.side === 'owner' ? lastNoShowId : NOTHING
+    })
+    .from(visits)
+    .innerJoin(properties, eq(properties.id, visits.propertyId))
+    .leftJoin(visitSettings, eq(visitSettings.propertyId, visits.propertyId))
+    .where(and(inScope(scope), where))
+    .orderBy(visits.slotStart)
 }

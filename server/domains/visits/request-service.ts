@@ -9,17 +9,19 @@ import {
   type TimeRequest
 } from '@/contract/visits'
 
+import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
-import { conflict, notFound } from '../../errors'
-import { spend, type RateLimit } from '../../rate-limits'
-import { addVisit, lockForRequest, saveVisits, upcomingOf, type NamedVisit } from './change-queries'
-import { windClock } from './clockwork'
-import { readDiary, type ListingDiary } from './diary-queries'
-import { distinctTimes, lockFor, requireFree, requireOpen, type Party } from './guards'
-import { lastVisitAt } from './lookup-queries'
+import { conflict, found, notFound } from '../../errors'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
+import { lockForRequest, upcomingOf, type NamedVisit } from './change-queries'
+import { scheduleNextVisitJob } from './jobs'
+import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
+import { lastVisitAt, peopleNamed } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { reviewTakenOffer } from './review-service'
+import { addVisit, saveVisits } from './save-queries'
+import { readSchedule, type ListingSchedule } from './schedule-queries'
 import { takeSlot } from './settlement'
 import { closed, confirmed, ended, isAmong, newVisit, waitingOn, withEvent } from './states'
 
@@ -33,26 +35,26 @@ const requestLimit: RateLimit = {
 /** Asking again this soon after a visit fell through continues the same request. */
 const SAME_REQUEST_WITHIN = 14 * DAY
 
-type Names = Pick<NamedVisit, 'tenantName' | 'ownerName'>
-
 /** Where a tenant stands with one listing, read under both people's locks. */
 interface Standing {
-  diary: ListingDiary
+  schedule: ListingSchedule
+  hostName: string
   /** Their visits there that are live or still ask for a new time. */
   here: NamedVisit[]
   pendingElsewhere: number
 }
 
 async function standingOf(tx: Context, tenantId: string, propertyId: string): Promise<Standing> {
-  const diary = await readDiary(tx, propertyId, tenantId)
-  if (!diary.listed) throw notFound()
-  requireOpen(diary)
-  await spend(tx, requestLimit, tenantId)
+  const schedule = await readSchedule(tx, propertyId, { tenantId })
+  if (!schedule.listed) throw notFound()
+  requireOpen(schedule)
+  await consumeRateLimit(tx, requestLimit, tenantId)
   const upcoming = await upcomingOf(tx, tenantId)
   const here = upcoming.filter((visit) => visit.propertyId === propertyId)
   const elsewhere = upcoming.filter((visit) => visit.propertyId !== propertyId)
   const pendingElsewhere = elsewhere.filter(({ status }) => status === 'pending').length
-  return { diary, here, pendingElsewhere }
+  const { name: hostName } = found(await peopleNamed(tx, [schedule.hostId]))
+  return { schedule, hostName, here, pendingElsewhere }
 }
 
 function requireNoneLive(visits: NamedVisit[]): void {
@@ -63,19 +65,19 @@ function requireNoneLive(visits: NamedVisit[]): void {
 }
 
 const draft = (
-  { listing, ownerId, now }: ListingDiary,
-  tenantId: string,
-  from: Names & Partial<NamedVisit>,
+  { schedule: { listing, ownerId, hostId, now }, hostName }: Standing,
+  tenant: Actor,
+  from: Partial<NamedVisit>,
   choices: Date[]
 ): NamedVisit => ({
-  ...newVisit({ propertyId: listing.id, ownerId, tenantId }, choices, now, from),
+  ...newVisit({ propertyId: listing.id, ownerId, hostId, tenantId: tenant.id }, choices, now, from),
   listing,
-  ownerName: from.ownerName,
-  tenantName: from.tenantName
+  hostName,
+  tenantName: tenant.name
 })
 
 /** A new request takes the place of an unanswered one, and of any that asked for a new time. */
-async function supersede(tx: Context, { here, diary: { now } }: Standing): Promise<void> {
+async function supersede(tx: Context, { here, schedule: { now } }: Standing): Promise<void> {
   const earlier = here.filter(({ status }) => status !== 'confirmed')
   await saveVisits(
     tx,
@@ -89,25 +91,25 @@ async function supersede(tx: Context, { here, diary: { now } }: Standing): Promi
 
 async function ask(
   tx: Context,
-  tenant: Party,
+  tenant: Actor,
   standing: Standing,
-  from: Names & Partial<NamedVisit>,
+  from: Partial<NamedVisit>,
   { slotStart, backups, note = from.note }: TimeRequest
 ): Promise<VisitDetail> {
-  const { diary, here, pendingElsewhere } = standing
-  const { now: at } = diary
+  const { schedule, hostName, here, pendingElsewhere } = standing
+  const { now: at, hostId } = schedule
   const times = distinctTimes([slotStart, ...backups])
   if (here.some((each) => each.status === 'confirmed' && isAmong(each.slotStart, times))) {
     throw conflict('same_time', 'Your visit is already confirmed for that time.')
   }
   const waiting = here.find(({ choices }) => isAmong(slotStart, choices))
-  if (waiting && !diary.autoConfirm && isDeepStrictEqual(times, waiting.choices)) {
+  if (waiting && !schedule.autoConfirm && isDeepStrictEqual(times, waiting.choices)) {
     if (note !== waiting.note) await saveVisits(tx, { ...waiting, note: note ?? null })
     return readVisit(tx, tenant, waiting.id)
   }
-  requireFree(diary, 'tenant', 'slotStart', [slotStart])
-  requireFree(diary, 'tenant', 'backups', backups)
-  if (!diary.autoConfirm && pendingElsewhere >= MAX_PENDING_REQUESTS) {
+  requireFree(schedule, 'tenant', 'slotStart', [slotStart])
+  requireFree(schedule, 'tenant', 'backups', backups)
+  if (!schedule.autoConfirm && pendingElsewhere >= MAX_PENDING_REQUESTS) {
     throw conflict(
       'too_many_pending',
       `You have ${MAX_PENDING_REQUESTS} requests waiting. Cancel one, or wait for an answer.`
@@ -117,18 +119,18 @@ async function ask(
   // A request that keeps one of its times as its first choice is amended, not moved.
   const kind = (waiting ? waiting.replacesId : from.id) ? 'move_requested' : 'requested'
   let visit = waiting
-    ? { ...waiting, ...waitingOn(times), note: note ?? null }
-    : draft(diary, tenant.id, { ...from, note }, times)
+    ? { ...waiting, ...waitingOn(times), hostId, hostName, note: note ?? null }
+    : draft(standing, tenant, { ...from, note }, times)
   visit = withEvent(visit, { kind, by: 'tenant', at, times })
   if (!waiting) await supersede(tx, standing)
 
-  if (diary.autoConfirm) {
+  if (schedule.autoConfirm) {
     visit = confirmed(visit, slotStart, { kind: 'auto_confirmed', by: null, at })
-    await takeSlot(tx, visit, diary)
-    const booked = notices.booked(visit, 'Confirmed automatically.')
-    await notices.tell(tx, visit, notices.confirmation(visit), booked)
+    const { isMove } = await takeSlot(tx, visit, schedule)
+    const coming = notices.visitorComing(visit, isMove, 'automatically')
+    await notices.tell(tx, visit, notices.confirmation(visit, isMove), coming)
   } else {
-    await windClock(tx, visit, at)
+    await scheduleNextVisitJob(tx, visit, at)
     await notices.tell(tx, visit, notices.requested(visit))
   }
   await (waiting ? saveVisits : addVisit)(tx, visit)
@@ -137,24 +139,22 @@ async function ask(
 
 export const request = (
   ctx: Context,
-  tenant: Party,
+  tenant: Actor,
   { propertyId, ...times }: TimeRequest & { propertyId: string }
 ): Promise<VisitDetail> =>
   inTransaction(ctx, async (tx) => {
-    const names = await lockForRequest(tx, tenant.id, propertyId)
+    await lockForRequest(tx, tenant.id, propertyId)
     const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
-    const [standing, last] = await Promise.all([
-      standingOf(tx, tenant.id, propertyId),
-      lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
-    ])
+    const standing = await standingOf(tx, tenant.id, propertyId)
     requireNoneLive(standing.here)
+    const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
     const requestId = last && wantsNewTime(last) ? last.requestId : undefined
-    return ask(tx, tenant, standing, { ...names, requestId }, times)
+    return ask(tx, tenant, standing, { requestId }, times)
   })
 
 export const reschedule = (
   ctx: Context,
-  tenant: Party,
+  tenant: Actor,
   id: string,
   times: TimeRequest
 ): Promise<VisitDetail> =>
@@ -167,7 +167,7 @@ export const reschedule = (
 
 export const acceptOffer = (
   ctx: Context,
-  tenant: Party,
+  tenant: Actor,
   id: string,
   start: Date
 ): Promise<VisitDetail> =>
@@ -177,16 +177,16 @@ export const acceptOffer = (
       throw conflict('not_on_offer', 'That time is no longer on offer.')
     }
     const standing = await standingOf(tx, tenant.id, offer.propertyId)
-    const { diary, here } = standing
+    const { schedule, here } = standing
     requireNoneLive(here.filter(({ calendarUid }) => calendarUid !== offer.calendarUid))
-    requireFree(withoutNotice(diary), 'tenant', 'slotStart', [start])
+    requireFree(withoutNotice(schedule), 'tenant', 'slotStart', [start])
 
-    const how = { kind: 'offer_taken', by: 'tenant', at: diary.now } as const
-    const visit = confirmed(draft(diary, tenant.id, offer, [start]), start, how)
+    const how = { kind: 'offer_taken', by: 'tenant', at: schedule.now } as const
+    const visit = confirmed(draft(standing, tenant, offer, [start]), start, how)
     await supersede(tx, standing)
-    await takeSlot(tx, visit, diary)
+    const { isMove } = await takeSlot(tx, visit, schedule)
     await addVisit(tx, visit)
-    await notices.tell(tx, visit, notices.booked(visit, 'They took a time that you offered.'))
+    await notices.tell(tx, visit, notices.visitorComing(visit, isMove, 'offer_taken'))
     await reviewTakenOffer(tx, visit, offer.liveUntil)
     return readVisit(tx, tenant, visit.id)
   })

@@ -6,30 +6,28 @@ import { OK, route, socketRoute, type Domain } from '../../http/route'
 import { stayBooked } from '../bookings'
 import { accountErased, becameStaff } from '../people'
 import { listingArchived, listingEdited } from '../properties'
+import { managerChanged, staffLeft } from '../staff'
 import { readAgenda } from './agenda-queries'
+import { SLOTS_ROOM } from './announcements'
 import { cancel, confirm, decline, withdrawOffer } from './answer-service'
-import {
-  readAvailability,
-  readSettings,
-  saveAvailability,
-  saveSettings
-} from './availability-service'
+import { dropRules, readAvailability, saveAvailability } from './availability-service'
 import { calendarFile } from './calendar-service'
-import { tick } from './clockwork'
-import { readDiary } from './diary-queries'
 import { eraseVisits, withdrawVisitsOf } from './erase'
 import { readFunnel } from './funnel-queries'
-import { cancelVisitsAt, followListingEdit, settleStoredRequests } from './listing-changes'
-import { SLOTS_ROOM } from './notices'
+import { changeHost, passVisitsToOwner } from './host-service'
+import { advanceVisit } from './jobs'
+import { applyListingEditToVisits, cancelVisitsAt, settleStoredRequests } from './listing-changes'
 import { giveFeedback, recordNoShow, retractNoShow, signal } from './outcome-service'
-import { listFor, listSlotsOn, readSlotDays, readVisit } from './reading-service'
+import { listSlotsOn, listVisits, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, request, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
+import { readSchedule } from './schedule-queries'
+import { readSettings, saveSettings } from './settings-service'
 
 const watchSlots = socketRoute(
   { event: api.WATCH_SLOTS, access: ['tenant'], payload: api.slotWatch },
   async (ctx, { payload, socket }) => {
-    const { listed, ownerId } = await readDiary(ctx, payload.propertyId, null)
+    const { listed, ownerId } = await readSchedule(ctx, payload.propertyId)
     if (!listed) throw notFound()
     for (const room of socket.rooms) if (room.startsWith(SLOTS_ROOM)) await socket.leave(room)
     await socket.join(SLOTS_ROOM + ownerId)
@@ -44,7 +42,7 @@ export const visits: Domain = {
     ),
     route(api.getSlotDays, (ctx, { actor, params }) => readSlotDays(ctx, actor, params.id)),
     route(api.requestVisit, (ctx, { actor, body }) => request(ctx, actor, body)),
-    route(api.listVisits, (ctx, { actor, query }) => listFor(ctx, actor, query)),
+    route(api.listVisits, (ctx, { actor, query }) => listVisits(ctx, actor, query)),
     route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
     route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params.id)),
     route(api.confirmVisit, (ctx, { actor, params, body }) =>
@@ -61,6 +59,9 @@ export const visits: Domain = {
     route(api.withdrawOffer, (ctx, { actor, params, body }) =>
       withdrawOffer(ctx, actor, params.id, body?.slotStart)
     ),
+    route(api.changeVisitHost, (ctx, { actor, params, body }) =>
+      changeHost(ctx, actor, params.id, body.hostId)
+    ),
     route(api.sendVisitSignal, (ctx, { actor, params, body }) =>
       signal(ctx, actor, params.id, body.signal)
     ),
@@ -74,29 +75,27 @@ export const visits: Domain = {
       reply.header('content-disposition', 'attachment; filename="visit.ics"')
       return file
     }),
-    route(api.getAvailability, (ctx, { actor }) => readAvailability(ctx, actor.id)),
-    route(api.changeAvailability, (ctx, { actor, body }) => saveAvailability(ctx, actor.id, body)),
-    route(api.getVisitSettings, (ctx, { actor, params }) => readSettings(ctx, actor.id, params.id)),
+    route(api.getAvailability, (ctx, { actor }) => readAvailability(ctx, actor)),
+    route(api.changeAvailability, (ctx, { actor, body }) => saveAvailability(ctx, actor, body)),
+    route(api.getVisitSettings, (ctx, { actor, params }) => readSettings(ctx, actor, params.id)),
     route(api.changeVisitSettings, (ctx, { actor, params, body }) =>
-      saveSettings(ctx, actor.id, params.id, body)
+      saveSettings(ctx, actor, params.id, body)
     ),
-    route(api.getVisitReview, (ctx, { actor, params }) =>
-      readReview(ctx, { id: params.id, ownerId: actor.id })
-    ),
+    route(api.getVisitReview, (ctx, { actor, params }) => readReview(ctx, actor, params.id)),
     route(api.keepVisits, (ctx, { actor, params, body }) =>
-      keepVisits(ctx, { id: params.id, ownerId: actor.id }, body.visitIds)
+      keepVisits(ctx, actor, params.id, body.visitIds)
     ),
-    route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor.id, params.id))
+    route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor, params.id))
   ],
   sockets: [watchSlots],
-  jobs: [tick, settleStoredRequests],
+  jobs: [advanceVisit, settleStoredRequests],
   hooks: [
     on(accountErased, eraseVisits),
-    on(becameStaff, (tx, { id }) => withdrawVisitsOf(tx, id)),
+    on(becameStaff, withdrawVisitsOf),
+    on(managerChanged, passVisitsToOwner),
+    on(staffLeft, (tx, { userId }) => dropRules(tx, userId)),
     on(listingArchived, cancelVisitsAt),
-    on(listingEdited, (tx, { before, after, hasMoved }) =>
-      followListingEdit(tx, before, after, hasMoved)
-    ),
+    on(listingEdited, applyListingEditToVisits),
     on(stayBooked, (tx, { property, booking }) => reviewVisitsAfterBooking(tx, property, booking))
   ]
 }

@@ -1,58 +1,72 @@
-import {
-  isLive,
-  slotRule,
-  withoutNotice,
-  type HostSchedule,
-  type SlotRule
-} from '@/contract/visits'
+import { isLive, slotRule, timesTooClose, withoutNotice, type SlotRule } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { lockRivals, lockRequestsAndOffers, saveVisits, type NamedVisit } from './change-queries'
-import { windClock } from './clockwork'
-import { readDiary, type ListingDiary } from './diary-queries'
+import type { Author } from './access'
+import { announceSlotsAt } from './announcements'
+import { lockRequestsAndOffers, lockRequestsFor, type NamedVisit } from './change-queries'
+import { scheduleNextVisitJob } from './jobs'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
+import { saveVisits } from './save-queries'
+import { readSchedule, type ListingSchedule } from './schedule-queries'
 import {
   closed,
   ended,
   feedbackOf,
-  isSameTime,
+  isAmong,
   listedAfterLoss,
   waitingOn,
   withEvent,
   type Closing
 } from './states'
 
-/** Gives those of a request's choices, or of a refusal's offers, that could still be confirmed. */
-function openChoicesUnder(diary: HostSchedule): (request: NamedVisit) => Date[] {
-  const rules = new Map<string, SlotRule>()
-  return ({ listing, choices, otherTimes }) => {
-    const rule =
-      rules.get(listing.id) ?? slotRule(withoutNotice({ ...diary, listing, tenantVisits: [] }))
-    rules.set(listing.id, rule)
-    return [...choices, ...otherTimes].filter((time) => !rule.obstacleTo(time))
-  }
-}
-
 /** A request stays pending on the choices that are still open, and falls through without any. */
-async function narrow(
+export async function narrowChoices(
   tx: Context,
   request: NamedVisit,
-  open: Date[],
-  loss: Closing
+  isOpen: (time: Date) => boolean,
+  loss: Pick<Closing, 'kind' | 'text'>
 ): Promise<NamedVisit> {
+  const at = tx.clock.now()
+  const open = request.choices.filter(isOpen)
+  const times = request.choices.filter((time) => !isOpen(time))
+  if (!times.length) return request
   if (!open.length) {
-    const lost = ended(request, loss)
+    const lost = ended(request, { ...loss, by: null, at })
     await notices.tell(tx, lost, ...notices.fellThrough(lost))
     return lost
   }
-  const times = request.choices.filter((time) => !open.includes(time))
   const standing = withEvent(
     { ...request, ...waitingOn(open) },
-    { kind: 'time_lost', by: null, at: loss.at, times }
+    { kind: 'time_lost', by: null, at, times }
   )
   await notices.tell(tx, standing, notices.backupStands(standing, times))
   return standing
+}
+
+/** Takes from other requests the times that this confirmed visit rules out. */
+export async function settleRivals(
+  tx: Context,
+  visit: NamedVisit,
+  { rules }: ListingSchedule
+): Promise<void> {
+  const tooClose = timesTooClose(visit.slotStart, rules).map((time) => new Date(time))
+  const settled: NamedVisit[] = []
+  for (const rival of await lockRequestsFor(tx, visit, tooClose)) {
+    const hasSameListing = rival.propertyId === visit.propertyId
+    const hasSameHost = rival.hostId === visit.hostId
+    if (!hasSameListing && !hasSameHost && rival.tenantId !== visit.tenantId) continue
+
+    const ruledOut = hasSameHost && !hasSameListing ? tooClose : [visit.slotStart]
+    const kind = hasSameListing || hasSameHost ? 'slot_lost' : 'tenant_busy'
+    const narrowed = await narrowChoices(tx, rival, (time) => !isAmong(time, ruledOut), { kind })
+    if (narrowed !== rival) settled.push(narrowed)
+  }
+  await saveVisits(tx, ...settled)
+  await notices.markAnswered(
+    tx,
+    settled.filter(({ ending }) => ending)
+  )
 }
 
 /** A time that passed while its move waited was not kept, unless the visitor gave a verdict. */
@@ -61,32 +75,25 @@ const isReplaceable = (visit: NamedVisit): boolean =>
 
 /**
  * Does all that follows from a visit being confirmed: it releases the time that the visit replaces
- * and settles its rivals. `diary` is as it was before. The caller stores the visit itself.
+ * and settles its rivals. The caller stores the visit itself.
  */
-export async function takeSlot(tx: Context, visit: NamedVisit, diary: ListingDiary): Promise<void> {
-  const { now: at } = diary
+export async function takeSlot(
+  tx: Context,
+  visit: NamedVisit,
+  schedule: ListingSchedule
+): Promise<{ isMove: boolean }> {
+  const { now: at } = schedule
   const relatives = visit.requestId === visit.id ? [] : await relativesOf(tx, visit)
   const replaced = relatives.filter(isReplaceable)
-  const moved = replaced.map((each) => ended(each, { kind: 'moved', by: null, at }))
-  const released = replaced.filter(({ confirmedAt }) => confirmedAt)
-  const hostVisits = diary.hostVisits
-    .filter(({ start }) => !released.some(({ slotStart }) => isSameTime(slotStart, start)))
-    .concat({ start: visit.slotStart, propertyId: visit.propertyId })
-  const openChoices = openChoicesUnder({ ...diary, hostVisits })
-
-  const settled: NamedVisit[] = []
-  for (const rival of await lockRivals(tx, visit, diary)) {
-    if (rival.requestId === visit.requestId) continue
-    const hasSameOwner = rival.ownerId === visit.ownerId
-    const open = hasSameOwner
-      ? openChoices(rival)
-      : rival.choices.filter((time) => !isSameTime(time, visit.slotStart))
-    const kind = hasSameOwner ? 'slot_lost' : 'tenant_busy'
-    settled.push(await narrow(tx, rival, open, { kind, by: null, at }))
+  await saveVisits(tx, ...replaced.map((each) => ended(each, { kind: 'moved', by: null, at })))
+  const released = replaced.find(({ status }) => status === 'confirmed')
+  if (released && released.hostId !== visit.hostId) {
+    await notices.tell(tx, released, notices.takenOverBy(released, visit))
   }
-  await saveVisits(tx, ...moved, ...settled)
-  await windClock(tx, visit, at)
-  notices.announceSlots(tx, visit.ownerId)
+  await settleRivals(tx, visit, schedule)
+  await scheduleNextVisitJob(tx, visit, at)
+  await announceSlotsAt(tx, visit)
+  return { isMove: !!released }
 }
 
 export async function declineAsPaused(tx: Context, request: NamedVisit): Promise<NamedVisit> {
@@ -101,6 +108,7 @@ export async function declineAsPaused(tx: Context, request: NamedVisit): Promise
 export async function narrowOffers(
   tx: Context,
   was: NamedVisit,
+  author: Author,
   isKept: (time: Date) => boolean
 ): Promise<NamedVisit | undefined> {
   const at = tx.clock.now()
@@ -110,37 +118,57 @@ export async function narrowOffers(
   const otherTimes = offered.filter(isKept)
   const visit = withEvent(
     { ...was, otherTimes, listedUntil: listedAfterLoss(at, otherTimes) },
-    { kind: 'time_lost', by: 'owner', at, times }
+    { kind: 'time_lost', ...author, at, times }
   )
   await notices.tell(tx, visit, notices.offerWithdrawn(visit, times))
   return visit
 }
 
-/** Settles the requests and offers that the owner's present rules would refuse, under their lock. */
-export async function settleRequests(tx: Context, ownerId: string): Promise<void> {
-  const requests = await lockRequestsAndOffers(tx, ownerId)
-  if (!requests[0]) return
-  const diary = await readDiary(tx, requests[0].propertyId, null)
-  const openChoices = openChoicesUnder(diary)
-  const text = 'The owner no longer takes visits at that time.'
-  const loss = { kind: 'slot_lost', by: null, at: diary.now, text } as const
+/** A request goes by its own host, and an offer by the listing's. */
+const hostOfTimes = (visit: NamedVisit): string | undefined =>
+  visit.ending ? visit.listing.hostId : visit.hostId
 
-  const settled: NamedVisit[] = []
-  const narrowed: NamedVisit[] = []
-  for (const visit of requests) {
-    const open = openChoices(visit)
+/** Why a request lost its times to its host's hours. */
+export const hostNotFree = ({ hostId, ownerId }: NamedVisit): Pick<Closing, 'kind' | 'text'> => ({
+  kind: 'slot_lost',
+  text: `The ${hostId === ownerId ? 'owner' : 'host'} no longer takes visits at that time.`
+})
+
+/**
+ * Settles the requests and offers that the present rules would refuse, under the owner's lock. A
+ * manager's change of their own hours reaches only the times that they would show.
+ */
+export async function settleRequests(
+  tx: Context,
+  ownerId: string,
+  changedBy = ownerId
+): Promise<void> {
+  const managerId = changedBy === ownerId ? undefined : changedBy
+  const rules = new Map<string, SlotRule>()
+  const declined: NamedVisit[] = []
+  const changed: NamedVisit[] = []
+
+  for (const visit of await lockRequestsAndOffers(tx, ownerId)) {
+    const hostId = hostOfTimes(visit)
+    if (managerId && hostId !== managerId) continue
+    const key = visit.propertyId + hostId
+    const rule =
+      rules.get(key) ??
+      slotRule(withoutNotice(await readSchedule(tx, visit.propertyId, { hostId })))
+    rules.set(key, rule)
+    const isOpen = (time: Date): boolean => !rule.obstacleTo(time)
+
     if (visit.ending) {
-      const changed = await narrowOffers(tx, visit, (time) => open.includes(time))
-      if (changed) narrowed.push(changed)
-    } else if (visit.listing.isPaused) {
-      settled.push(await declineAsPaused(tx, visit))
-    } else if (open.length < visit.choices.length) {
-      settled.push(await narrow(tx, visit, open, loss))
+      const narrowed = await narrowOffers(tx, visit, { by: 'owner', managerId }, isOpen)
+      if (narrowed) changed.push(narrowed)
+      continue
     }
+    const settled = visit.listing.isPaused
+      ? await declineAsPaused(tx, visit)
+      : await narrowChoices(tx, visit, isOpen, hostNotFree(visit))
+    if (settled !== visit) changed.push(settled)
+    if (settled.ending) declined.push(settled)
   }
-  await saveVisits(tx, ...settled, ...narrowed)
-  await notices.tellOwnerOfDeclined(
-    tx,
-    settled.filter(({ ending }) => ending)
-  )
+  await saveVisits(tx, ...changed)
+  await notices.tellOfDeclined(tx, changedBy, declined)
 }

@@ -9,12 +9,11 @@ import {
   wantsNewTime,
   type Ending,
   type Signal,
-  type VisitEvent,
   type VisitSide,
   type VisitSummary
 } from '@/contract/visits'
 
-import type { VisitRow } from '../../db/schema/visits'
+import type { StoredEvent, VisitRow } from '../../db/schema/visits'
 
 /** How long a visit that fell through stays among the tenant's upcoming ones, asking for a time. */
 const SECOND_CHANCE = 2 * DAY
@@ -33,18 +32,20 @@ export const isAmong = (time: Instant, times: Instant[]): boolean =>
 const earliest = (times: Date[]): Date => new Date(Math.min(...times.map(Number)))
 const latest = (times: Date[]): Date => new Date(Math.max(...times.map(Number)))
 
-export interface Happening extends Pick<VisitEvent, 'kind' | 'by'> {
+export interface Happening extends Pick<StoredEvent, 'kind' | 'by' | 'managerId' | 'hostId'> {
   at: Date
   times?: Date[]
   text?: string | null
 }
 
 export function withEvent<V extends Pick<VisitRow, 'history'>>(visit: V, happening: Happening): V {
-  const { kind, by, at, times, text } = happening
-  const event: VisitEvent = {
+  const { kind, by, managerId, hostId, at, times, text } = happening
+  const event: StoredEvent = {
     kind,
     by,
     at: at.toISOString(),
+    ...(managerId && { managerId }),
+    ...(hostId && { hostId }),
     ...(times?.length && { times: times.map((time) => time.toISOString()) }),
     ...(text && { text })
   }
@@ -63,7 +64,7 @@ export const waitingOn = (choices: Date[]): Waiting => ({
 
 /** A pending visit. It takes over the note, history, calendar entry and request of `earlier`. */
 export function newVisit(
-  between: Pick<VisitRow, 'propertyId' | 'ownerId' | 'tenantId'>,
+  between: Pick<VisitRow, 'propertyId' | 'ownerId' | 'tenantId' | 'hostId'>,
   choices: Date[],
   now: Date,
   earlier: Partial<VisitRow>
@@ -81,6 +82,8 @@ export function newVisit(
     reason: null,
     ending: null,
     otherTimes: [],
+    hostChanges: 0,
+    doubleBooked: false,
     nudged: false,
     tenantAbsent: false,
     ownerAbsent: false,
@@ -94,7 +97,7 @@ export function newVisit(
 export function confirmed<V extends VisitRow>(
   visit: V,
   start: Date,
-  how: Pick<Happening, 'kind' | 'by' | 'at'>
+  how: Pick<Happening, 'kind' | 'by' | 'managerId' | 'at'>
 ): V {
   const end = after(start, SLOT_LENGTH)
   return {
@@ -152,13 +155,13 @@ export function asOf<V extends VisitRow>(visit: V, now: Date): V {
     : ended({ ...visit, choices: [at] }, { kind: 'expired', by: null, at })
 }
 
-const CONFIRMATIONS: VisitEvent['kind'][] = ['confirmed', 'auto_confirmed', 'offer_taken']
+const CONFIRMATIONS: StoredEvent['kind'][] = ['confirmed', 'auto_confirmed', 'offer_taken']
 
 /** The newest event that matches since this visit, not one that it replaced, was confirmed. */
 function lastSinceConfirmed(
   { history, confirmedAt }: VisitRow,
-  matches: (event: VisitEvent) => boolean
-): VisitEvent | undefined {
+  matches: (event: StoredEvent) => boolean
+): StoredEvent | undefined {
   if (!confirmedAt) return undefined
   const event = history.findLast((each) => matches(each) || CONFIRMATIONS.includes(each.kind))
   return event && matches(event) ? event : undefined
@@ -166,7 +169,12 @@ function lastSinceConfirmed(
 
 export function signalOf(visit: VisitRow, side: VisitSide): Signal | null {
   const kinds: readonly string[] = signals
-  const event = lastSinceConfirmed(visit, ({ kind, by }) => by === side && kinds.includes(kind))
+  // What one host said does not hold for the next.
+  const event = lastSinceConfirmed(
+    visit,
+    ({ kind, by }) =>
+      (by === side && kinds.includes(kind)) || (side === 'owner' && kind === 'host_changed')
+  )
   return signals.find((signal) => signal === event?.kind) ?? null
 }
 
@@ -175,10 +183,12 @@ export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
   return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
 }
 
-export const noShowsOf = (visit: VisitRow): VisitSide[] =>
-  visitRoles.filter((side) => visit[`${side}Absent`])
+export const absenceOf = { tenant: 'tenantAbsent', owner: 'ownerAbsent' } as const
 
-export const noShowRecordedBy = (visit: VisitRow, side: VisitSide): VisitEvent | undefined =>
+export const noShowsOf = (visit: VisitRow): VisitSide[] =>
+  visitRoles.filter((side) => visit[absenceOf[side]])
+
+export const noShowRecordedBy = (visit: VisitRow, side: VisitSide): StoredEvent | undefined =>
   lastSinceConfirmed(visit, ({ kind, by }) => kind === 'no_show' && by === side)
 
 export function cameWithBackups({ history }: VisitRow): boolean {

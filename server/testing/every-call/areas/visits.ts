@@ -1,7 +1,9 @@
 import { DAY } from '@/contract/time'
 
 import { addListing } from '../../listings'
-import { about, both, idOf, own, owner, tenant } from '../shorthand'
+import { about, both, idOf, manager, own, owner, team, tenant } from '../shorthand'
+
+const everyone = [...both, ...manager]
 
 const slot = { slotStart: '2027-01-08T05:30:00Z' }
 
@@ -14,6 +16,7 @@ const bookVisit = async (scene, slotStart) =>
   idOf(scene.owner.post(`/visits/${await askForVisit(scene, slotStart)}/confirm`))
 
 export const makers = {
+  otherHost: ({ manager }) => manager.id,
   visitRequest: (scene) => askForVisit(scene, '2027-01-07T05:30:00Z'),
   visit: (scene) => bookVisit(scene, '2027-01-06T05:30:00Z'),
   async declinedVisit({ owner, get }) {
@@ -29,29 +32,30 @@ export const makers = {
 
 // prettier-ignore
 export const calls = {
-  'GET /properties/:id/slots': own(both, { date: '2027-01-07' }, ['$listing']),
-  'GET /properties/:id/slot-days': own(both, undefined, ['$listing']),
+  'GET /properties/:id/slots': own(everyone, { date: '2027-01-07' }, ['$listing']),
+  'GET /properties/:id/slot-days': own(everyone, undefined, ['$listing']),
   'SOCKET slots:watch': own(tenant, { propertyId: '$listing' }),
   'POST /visits': own(tenant, { ...slot, propertyId: '$listing' }),
-  'GET /visits': own(both),
-  'GET /me/agenda': own(both),
-  'GET /visits/:id': about(both, '$visit'),
-  'GET /visits/:id/calendar.ics': about(both, '$visit'),
-  'POST /visits/:id/confirm': about(owner, '$visitRequest'),
-  'POST /visits/:id/decline': about(owner, '$visitRequest', { reason: 'Away' }),
-  'POST /visits/:id/cancel': about(both, '$visit', { reason: 'Away' }),
+  'GET /visits': own(everyone),
+  'GET /me/agenda': own(everyone),
+  'GET /visits/:id': about(everyone, '$visit'),
+  'GET /visits/:id/calendar.ics': about(everyone, '$visit'),
+  'POST /visits/:id/confirm': about(team, '$visitRequest'),
+  'POST /visits/:id/decline': about(team, '$visitRequest', { reason: 'Away' }),
+  'POST /visits/:id/cancel': about(everyone, '$visit', { reason: 'Away' }),
   'POST /visits/:id/reschedule': about(tenant, '$visit', slot),
   'POST /visits/:id/accept': about(tenant, '$declinedVisit', slot),
-  'POST /visits/:id/withdraw-offer': about(owner, '$declinedVisit', slot),
+  'POST /visits/:id/withdraw-offer': about(team, '$declinedVisit', slot),
+  'POST /visits/:id/host': about(team, '$visit', { hostId: '$otherHost' }),
   'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
-  'POST /visits/:id/no-show': about(both, '$pastVisit'),
-  'DELETE /visits/:id/no-show': about(both, '$noShow'),
+  'POST /visits/:id/no-show': about(everyone, '$pastVisit'),
+  'DELETE /visits/:id/no-show': about(everyone, '$noShow'),
   'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),
-  'GET /me/availability': own(owner),
-  'PATCH /me/availability': own(owner, { noticeMinutes: 60 }),
+  'GET /me/availability': own(team),
+  'PATCH /me/availability': own(team, { noticeMinutes: 60 }),
   'GET /properties/:id/visit-settings': about(owner, '$listing'),
   'PATCH /properties/:id/visit-settings': about(owner, '$listing', { autoConfirm: true }),
-  'GET /properties/:id/visit-review': about(owner, '$listing'),
-  'POST /properties/:id/visit-review/keep': about(owner, '$listing', { visitIds: [] }),
+  'GET /properties/:id/visit-review': about(team, '$listing'),
+  'POST /properties/:id/visit-review/keep': about(team, '$listing', { visitIds: [] }),
   'GET /properties/:id/visit-funnel': about(owner, '$listing')
 }

@@ -4,9 +4,10 @@ import { reminderLeads, remindersFor, visitRoles, type ReminderKind } from '@/co
 import type { Context } from '../../context'
 import type { VisitRow } from '../../db/schema/visits'
 import { job, schedule } from '../../jobs/job'
-import { lockStoredVisit, saveVisits, type NamedVisit } from './change-queries'
+import { lockStoredVisit, type NamedVisit } from './change-queries'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
+import { saveVisits } from './save-queries'
 import { asOf, feedbackOf, noShowsOf } from './states'
 
 const NUDGE_LEAD = 3 * HOUR
@@ -31,10 +32,10 @@ function momentsOf({ status, slotStart, liveUntil, nudged }: VisitRow): Moment[]
 }
 
 /** Each visit has one job, for its next moment, so its reminders follow every change. */
-export async function windClock(tx: Context, visit: VisitRow, now: Date): Promise<void> {
+export async function scheduleNextVisitJob(tx: Context, visit: VisitRow, now: Date): Promise<void> {
   const next = momentsOf(visit).find(({ at }) => at > now)
   const payload = { id: visit.id, since: now.toISOString() }
-  if (next) await schedule(tx, tick, payload, { at: next.at, key: visit.id })
+  if (next) await schedule(tx, advanceVisit, payload, { at: next.at, key: visit.id })
 }
 
 async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promise<void> {
@@ -51,24 +52,27 @@ async function noticesOfEnd(tx: Context, visit: NamedVisit): Promise<notices.Not
   return isMoving || feedbackOf(visit) || noShowsOf(visit).length ? [] : [notices.howWasIt(visit)]
 }
 
-export const tick = job<{ id: string; since: string }>('visits.tick', async (tx, { id, since }) => {
-  const stored = await lockStoredVisit(tx, null, id)
-  const now = tx.clock.now()
-  let visit = asOf(stored, now)
+export const advanceVisit = job<{ id: string; since: string }>(
+  'visits.tick',
+  async (tx, { id, since }) => {
+    const stored = await lockStoredVisit(tx, null, id)
+    const now = tx.clock.now()
+    let visit = asOf(stored, now)
 
-  if (visit.status !== stored.status) {
-    await notices.tell(tx, visit, ...(await noticesOfEnd(tx, visit)))
+    if (visit.status !== stored.status) {
+      await notices.tell(tx, visit, ...(await noticesOfEnd(tx, visit)))
+    }
+
+    // A late job sends only the newest prompt, and none once the visit has begun.
+    const due = momentsOf(visit).findLast(({ at }) => at > new Date(since) && at <= now)?.prompt
+    if (due === 'nudge') {
+      visit = { ...visit, nudged: true }
+      await notices.tell(tx, visit, notices.unanswered(visit))
+    } else if (due) {
+      await remind(tx, visit, due)
+    }
+
+    if (visit !== stored) await saveVisits(tx, visit)
+    await scheduleNextVisitJob(tx, visit, now)
   }
-
-  // A late job sends only the newest prompt, and none once the visit has begun.
-  const due = momentsOf(visit).findLast(({ at }) => at > new Date(since) && at <= now)?.prompt
-  if (due === 'nudge') {
-    visit = { ...visit, nudged: true }
-    await notices.tell(tx, visit, notices.unanswered(visit))
-  } else if (due) {
-    await remind(tx, visit, due)
-  }
-
-  if (visit !== stored) await saveVisits(tx, visit)
-  await windClock(tx, visit, now)
-})
+)

@@ -1,0 +1,34 @@
+import { socketEvents, type Change } from '@/contract/realtime'
+
+import { announce, emitToRooms } from '../../announce'
+import type { Context } from '../../context'
+import type { VisitRow } from '../../db/schema/visits'
+import { userRoom } from '../../gateways/realtime'
+import { teamAt } from '../staff'
+
+export const SLOTS_ROOM = 'slots:'
+
+/** Refreshes every tenant's open slot picker at this owner's listings, and these people's. */
+export function announceSlots(ctx: Context, ownerId: string, people: string[]): void {
+  const change: Change = { topic: 'slots' }
+  emitToRooms(ctx, [SLOTS_ROOM + ownerId, ...people.map(userRoom)], socketEvents.changed, change)
+}
+
+type AtProperty = Pick<VisitRow, 'ownerId' | 'propertyId'>
+
+export async function announceSlotsAt(ctx: Context, at: AtProperty): Promise<void> {
+  announceSlots(ctx, at.ownerId, await teamAt(ctx, at.ownerId, at.propertyId))
+}
+
+/** It names no visit, since one's change shows on others too, as a rival or as a successor. */
+export async function announceVisits(
+  ctx: Context,
+  changed: (AtProperty & { tenantId?: string })[]
+): Promise<void> {
+  const people = new Set(changed.map(({ tenantId }) => tenantId))
+  const ownerByProperty = new Map(changed.map(({ propertyId, ownerId }) => [propertyId, ownerId]))
+  for (const [propertyId, ownerId] of ownerByProperty) {
+    for (const id of await teamAt(ctx, ownerId, propertyId)) people.add(id)
+  }
+  announce(ctx, [...people], { topic: 'visit' })
+}
