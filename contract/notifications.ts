@@ -68,6 +68,16 @@ export const readAllNotifications = endpoint({
   response: done
 })
 
+export const readNotificationsAbout = endpoint({
+  method: 'POST',
+  path: '/notifications/about/:id/read',
+  summary: 'Mark your notifications about one ticket, visit or other record as read',
+  access: 'signed-in',
+  repeatable: true,
+  params: idParams,
+  response: done
+})
+
 export const registerDevice = endpoint({
   method: 'POST',
   path: '/me/devices',

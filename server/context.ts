@@ -2,6 +2,7 @@ import type { Logger } from 'pino'
 
 import type { Config } from './config'
 import type { Database, Db, LongWork } from './db/database'
+import type { AlertSender } from './gateways/alert-sender'
 import type { Clock } from './gateways/clock'
 import type { CodeSender } from './gateways/code-sender'
 import type { PushGateway } from './gateways/push'
@@ -18,6 +19,7 @@ export interface Context {
   log: Logger
   storage: Storage
   codeSender: CodeSender
+  alertSender: AlertSender
   realtime: Realtime
   /** The gateway that works in the given context's transaction. */
   push: (ctx: Context) => PushGateway

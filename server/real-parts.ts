@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { join, resolve } from 'node:path'
 
 import { domains } from './domains'
+import { realAlertSender } from './gateways/alert-sender'
 import { realCodeSender } from './gateways/code-sender'
 import { s3Storage } from './gateways/s3-storage'
 import { folderStorage, type Storage } from './gateways/storage'
@@ -32,7 +33,7 @@ async function proveWritable(storage: Storage): Promise<void> {
 /** All that makes a server a real one. */
 export async function realParts(
   settings: RealSettings
-): Promise<Pick<Parts, 'config' | 'storage' | 'codeSender' | 'domains'>> {
+): Promise<Pick<Parts, 'config' | 'storage' | 'codeSender' | 'alertSender' | 'domains'>> {
   const storage = storageFrom(settings)
   await proveWritable(storage)
   return {
@@ -55,6 +56,7 @@ export async function realParts(
     },
     storage,
     codeSender: realCodeSender(settings),
+    alertSender: realAlertSender(settings),
     domains
   }
 }

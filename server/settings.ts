@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { alertSmsSettings, lengthFault, type AlertSmsSettings } from './gateways/sms/alert-settings'
+import { reporting } from './gateways/sms/endpoint'
 import { smsSettings, type SmsSettings } from './gateways/sms/settings'
 import { required, secureUrl, urlWith, webUrl, wholeNumber, withoutEndSlash } from './setting-types'
 
@@ -38,7 +40,7 @@ const real = common.extend({
   RAZORPAY_KEY_SECRET: required('the API key’s secret'),
   RAZORPAY_WEBHOOK_SECRET: required('the secret that you gave the Razorpay webhook'),
   RAZORPAY_API_URL: secureUrl('').transform(withoutEndSlash).default('https://api.razorpay.com'),
-  SMTP_URL: urlWith(['smtps://', 'smtp://'], 'the mail server that sends sign-in codes'),
+  SMTP_URL: urlWith(['smtps://', 'smtp://'], 'the mail server that sends sign-in codes and alerts'),
   MAIL_FROM: required('the sender of those e-mails').includes('@', 'must hold an e-mail address'),
   TRUSTED_PROXIES: z.string().default('loopback,uniquelocal'),
   REQUESTS_A_MINUTE: wholeNumber(1, 1e9).default(1200),
@@ -57,7 +59,9 @@ const withBucket = real.extend({
 })
 
 export type DemoSettings = z.output<typeof demoSettings>
-export type RealSettings = z.output<typeof withFolder | typeof withBucket> & SmsSettings
+export type RealSettings = z.output<typeof withFolder | typeof withBucket> &
+  SmsSettings &
+  AlertSmsSettings
 export type Environment = Record<string, string | undefined>
 
 /** Names every fault at once, and never repeats a value, which may be a secret. */
@@ -70,4 +74,10 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>, from: Enviro
 }
 
 export const readRealSettings = (from: Environment): RealSettings =>
-  readSettings<RealSettings>(smsSettings.and(from.S3_URL?.trim() ? withBucket : withFolder), from)
+  readSettings<RealSettings>(
+    smsSettings
+      .and(alertSmsSettings)
+      .and(from.S3_URL?.trim() ? withBucket : withFolder)
+      .check(reporting(lengthFault)),
+    from
+  )

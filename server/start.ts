@@ -13,7 +13,7 @@ import { createJobRunner, type JobRunner } from './jobs/runner'
 
 export type Parts = Pick<
   Context,
-  'config' | 'database' | 'clock' | 'log' | 'storage' | 'codeSender'
+  'config' | 'database' | 'clock' | 'log' | 'storage' | 'codeSender' | 'alertSender'
 > & {
   domains: Domain[]
   /** Runs once everything is assembled, before the first request can arrive. */

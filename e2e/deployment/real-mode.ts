@@ -1,16 +1,13 @@
-import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
-import { createServer } from 'node:http'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { json, text } from 'node:stream/consumers'
 
-import { SMTPServer } from 'smtp-server'
 import { onTestFinished } from 'vitest'
 
 import { spawnServer } from '@/scripts/lib/serve.mjs'
 import { apiClient } from '@/server/testing/client'
 import { createPostgresDatabase } from '@/server/testing/database'
+import { startPostOffice } from '@/server/testing/post-office'
 import { realEnvironment } from '@/server/testing/settings'
 
 export async function scratchFolder() {
@@ -25,40 +22,10 @@ export async function emptyDatabase() {
   return url
 }
 
-/** A mail server and an SMS endpoint. `onSms` may delay or refuse a text by its status. */
-async function startPostOffice() {
-  const office = { sent: [], onSms: async () => 200 }
-  const sms = createServer(async (request, response) => {
-    office.sent.push({ ...(await json(request)), authorization: request.headers.authorization })
-    response.writeHead(await office.onSms()).end()
-  }).listen(0, '127.0.0.1')
-  const mail = new SMTPServer({
-    allowInsecureAuth: true,
-    disabledCommands: ['STARTTLS'],
-    onAuth: ({ username, password }, _session, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.startsWith('nobody') ? new Error(`No mailbox ${address}`) : undefined),
-    async onData(stream, { envelope }, done) {
-      const raw = await text(stream)
-      office.sent.push({ to: envelope.rcptTo[0].address, code: /^\d{6}/m.exec(raw)[0], raw })
-      done()
-    }
-  }).listen(0, '127.0.0.1')
-  await Promise.all([once(sms, 'listening'), once(mail, 'listening')])
-  onTestFinished(() => [sms, mail].forEach((each) => each.close()))
-
-  const environment = {
-    SMS_URL: `http://127.0.0.1:${sms.address().port}/sms`,
-    SMS_AUTHORIZATION: 'Bearer sms-key',
-    SMTP_URL: `smtp://mailer:p%40ss@127.0.0.1:${mail.address().port}`
-  }
-  return { office, environment }
-}
-
 /** All that real servers need, on this machine. `start` runs one more, as its own process. */
 export async function realInstallation(settings = {}) {
-  const { office, environment: post } = await startPostOffice()
+  const { office, environment: post, close } = await startPostOffice()
+  onTestFinished(close)
   const environment = {
     ...realEnvironment,
     ...post,

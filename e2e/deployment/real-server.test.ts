@@ -24,7 +24,9 @@ it('sends codes by SMS and e-mail, and logs no code, token or contact', async ()
       to: PHONE,
       code: expect.stringMatching(/^\d{6}$/),
       text: expect.stringContaining(office.sent[0].code),
-      authorization: 'Bearer sms-key'
+      authorization: 'Bearer sms-key',
+      path: '/sms',
+      status: 200
     }
   ])
 

@@ -1,8 +1,10 @@
+import { chooseAlertChannel, getAlertSettings } from '@/contract/alerts'
 import {
   countUnreadNotifications,
   listNotifications,
   readAllNotifications,
-  readNotification
+  readNotification,
+  readNotificationsAbout
 } from '@/contract/notifications'
 
 import { api, list, read, write } from './base'
@@ -12,12 +14,19 @@ export const notificationsApi = api.injectEndpoints({
     notifications: list(build, listNotifications, 'notification'),
     unreadNotifications: read(build, countUnreadNotifications, 'notification'),
     readNotification: write(build, readNotification, 'notification'),
-    readAllNotifications: write(build, readAllNotifications, 'notification')
+    // The server announces it when there was something to read.
+    readNotificationsAbout: write(build, readNotificationsAbout),
+    readAllNotifications: write(build, readAllNotifications, 'notification'),
+    alertSettings: read(build, getAlertSettings, 'me'),
+    chooseAlertChannel: write(build, chooseAlertChannel, 'me')
   })
 })
 
 export const {
   useNotificationsInfiniteQuery,
   useUnreadNotificationsQuery,
-  useReadAllNotificationsMutation
+  useReadAllNotificationsMutation,
+  useReadNotificationsAboutMutation,
+  useAlertSettingsQuery,
+  useChooseAlertChannelMutation
 } = notificationsApi

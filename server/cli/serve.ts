@@ -43,6 +43,9 @@ async function serveForReal(flags: Flags): Promise<RunningServer> {
     clock,
     log
   })
+  if (!settings.SMS_ALERT_URL) {
+    log.warn('SMS_ALERT_URL is not set, so no alert is texted, not even an emergency')
+  }
   log.info(`The server is running at ${server.url}`)
   return server
 }

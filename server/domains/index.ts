@@ -1,5 +1,6 @@
 import type { Domain } from '../http/route'
 import { accounts } from './accounts'
+import { alerts } from './alerts'
 import { auth } from './auth'
 import { bookings } from './bookings'
 import { chat } from './chat'
@@ -39,6 +40,7 @@ export const domains: Domain[] = [
   places,
   media,
   notifications,
+  alerts,
   auth,
   accounts,
   erasure

@@ -8,7 +8,7 @@ export type VisitAlertKind =
   | 'visit_cancelled'
   | 'visit_reminder'
 
-interface TicketName {
+export interface TicketName {
   category: TicketCategory
   number: number
 }

@@ -57,3 +57,4 @@ create table device_tokens (
   token text not null
 );
 insert into device_tokens select id, device_token from sessions where device_token is not null;
+alter table sessions drop column device_token;

@@ -1,3 +1,6 @@
+import type { AlertChannel } from '@/contract/alerts'
+
+import type { AlertMessage } from '../../gateways/alert-sender'
 import { hook } from '../../hooks'
 import type { Alert } from '../../notices/alerts'
 import type { Subject } from '../../notices/notice'
@@ -15,7 +18,18 @@ export interface DueAlert {
 /** One person's alerts are about to go out. Each domain drops those that are no longer true. */
 export const alertsDue = hook<{ alerts: DueAlert[]; drop: (alert: DueAlert) => void }>('alerts due')
 
+/** A gateway has accepted this message. `propertyId` is the property that it names. */
+export const messageSent = hook<{
+  message: AlertMessage
+  userId: string
+  propertyId: string | null
+}>('message sent')
+
+export interface SentEmergency {
+  ticketId: string
+  userId: string
+  channel: AlertChannel
+}
+
 /** A gateway has accepted the message about this ticket's emergency. */
-export const emergencySent = hook<{ ticketId: string; userId: string; channel: 'sms' | 'email' }>(
-  'emergency sent'
-)
+export const emergencySent = hook<SentEmergency>('emergency sent')

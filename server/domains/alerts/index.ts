@@ -1,1 +1,3 @@
-export { alertsDue, emergencySent, type DueAlert } from './hooks'
+export { sendEmergency } from './emergencies'
+export { alertsDue, emergencySent, messageSent, type DueAlert } from './hooks'
+export { alerts } from './routes'

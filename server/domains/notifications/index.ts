@@ -1,5 +1,5 @@
 export { forgetNotifications, forgetNotificationsOf, linkAbout } from './forget'
-export { alertRaised } from './hooks'
+export { alertRaised, type RaisedAlert } from './hooks'
 export { distinctIds, type MaybeId } from './ids'
 export { localPush } from './local-push'
 export { notifications } from './routes'

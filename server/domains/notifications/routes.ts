@@ -3,6 +3,7 @@ import {
   listNotifications,
   readAllNotifications,
   readNotification,
+  readNotificationsAbout,
   registerDevice
 } from '@/contract/notifications'
 
@@ -31,6 +32,11 @@ export const notifications: Domain = {
 
     route(readAllNotifications, async (ctx, { actor }) => {
       await markNoticesRead(ctx, { userIds: [actor.id] })
+      return OK
+    }),
+
+    route(readNotificationsAbout, async (ctx, { actor, params }) => {
+      await markNoticesRead(ctx, { userIds: [actor.id], subjectIds: [params.id] })
       return OK
     }),
 

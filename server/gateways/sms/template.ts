@@ -11,13 +11,11 @@ export const fill = (
 
 export const INDIA = '+91'
 
-/** What `SMS_URL` and `SMS_BODY` can name. `to` is an E.164 number. */
-export const valuesOf = (to: string, code: string, wording: string): Record<string, string> => ({
+/** The ways in which a request can name an E.164 number. */
+export const numberValues = (to: string): Record<string, string> => ({
   to,
   digits: to.slice(1),
-  national: to.slice(INDIA.length),
-  code,
-  text: fill(wording, { code })
+  national: to.slice(INDIA.length)
 })
 
 const inJsonString = (value: string): string => JSON.stringify(value).slice(1, -1)

@@ -25,7 +25,11 @@ export const tags = [
   { name: 'Places', paths: /^\/(places|map)/, description: 'The place index and the map’s tiles.' },
   { name: 'Chat', paths: /^\/conversations/, description: 'Conversations and their messages.' },
   { name: 'Photos', paths: /^\/media/, description: 'Uploading and opening photos.' },
-  { name: 'Notifications', paths: /notifications|devices/, description: 'The in-app list.' },
+  {
+    name: 'Notifications',
+    paths: /notifications|devices|alerts/,
+    description: 'The in-app list, and the texts and e-mails that follow it.'
+  },
   {
     name: 'System',
     paths: /^\/(health|ready|me\/outcome)/,
