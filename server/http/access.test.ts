@@ -1,39 +1,68 @@
 import { expect, it } from 'vitest'
 
 import { calls } from '../testing/every-call/calls'
+import { addManagers } from '../testing/every-call/managers'
 import { operations } from '../testing/every-call/operations'
 import { addPeople, addScene } from '../testing/every-call/scene'
+import { leaked, secretsOf } from '../testing/every-call/secrets'
 import { useServer } from '../testing/use-server'
 
-const ROLES = ['tenant', 'owner', 'staff']
+const POSITIONS = ['tenant', 'owner', 'staff', 'manager']
 
 const server = useServer()
 
 let fullScene
-const sceneFor = (name) =>
-  name.startsWith('GET') ? (fullScene ??= addScene(server)) : addScene(server)
 
-async function castOf(scene) {
+/** A scene that holds what the call names, with everyone's rights settled. Reads share one. */
+async function prepare({ name }) {
+  const isRead = name.startsWith('GET')
+  const make = async () => addManagers(await addScene(server))
+  const scene = await (isRead ? (fullScene ??= make()) : make())
+  const tenantId = [scene.tenant.id]
+  const secrets = isRead
+    ? await secretsOf(scene)
+    : { fromStranger: tenantId, fromColleague: tenantId, fromManager: [] }
+  const example = await scene.fill({ on: calls[name].on, send: calls[name].send })
+  await scene.settleRights()
+  return { scene, secrets, example }
+}
+
+async function castOf(scene, { fromStranger, fromColleague, fromManager }) {
   const strangers = await addPeople(server)
+  const outsider = (who, position, person, secrets) => ({
+    who,
+    position,
+    person,
+    secrets,
+    isOutsider: true
+  })
   return [
-    { role: 'nobody', person: server.anonymous },
-    { role: 'newcomer', person: await server.person(null) },
-    ...ROLES.map((role) => ({ role, person: strangers[role], isStranger: true })),
-    ...ROLES.map((role) => ({ role, person: scene[role] }))
+    { who: 'nobody', position: 'nobody', person: server.anonymous },
+    { who: 'a newcomer', position: 'newcomer', person: await server.person(null) },
+    ...POSITIONS.map((each) => outsider(`another ${each}`, each, strangers[each], fromStranger)),
+    outsider('a manager of another property', 'manager', scene.otherManager, fromColleague),
+    outsider('a former manager', 'staff', scene.formerManager, fromColleague),
+    ...POSITIONS.map((each) => ({
+      who: `the ${each}`,
+      position: each,
+      person: scene[each],
+      secrets: fromManager
+    }))
   ]
 }
 
-async function perform(operation, scene, person) {
-  const { on, send } = calls[operation.name]
-  return operation.perform(person, await scene.fill({ on, send }))
-}
+/** A manager may make any call that plain staff may. */
+const admits = (by, position) =>
+  by.includes(position) || by.includes('nobody') || (position === 'manager' && by.includes('staff'))
 
 /** The statuses that someone may get when the call is not theirs to make. */
-function refusalsFor({ by, strangers = [404], refusal }, { access }, { role, isStranger }) {
-  if (role === 'nobody' && access !== 'public') return [401]
+function refusalsFor({ by, strangers = [404], refusal }, { access }, { position, isOutsider }) {
+  if (position === 'nobody' && access !== 'public') return [401]
   if (refusal) return refusal
-  return isStranger && by.includes(role) ? strangers : [403, 404]
+  return isOutsider && admits(by, position) ? strangers : [403, 404]
 }
+
+const summary = (who, body) => `${who}: ${JSON.stringify(body).slice(0, 200)}`
 
 it('has an entry for every route and socket event, and no others', () => {
   expect(Object.keys(calls).sort()).toEqual(operations.map(({ name }) => name).sort())
@@ -44,34 +73,33 @@ it.for(operations)(
   async (operation) => {
     const call = calls[operation.name]
     const { by, strangers } = call
-    const scene = await sceneFor(operation.name)
-    const secrets = operation.name.startsWith('GET') ? await scene.secrets() : [scene.tenant.id]
+    const { scene, secrets, example } = await prepare(operation)
 
-    for (const actor of await castOf(scene)) {
-      const { role, person, isStranger } = actor
-      const isNamed = by.includes(role) || by.includes('nobody')
-      if (isNamed && !isStranger) continue
-      const { status, body } = await perform(operation, scene, person)
-      const who = `${isStranger ? 'another' : 'the'} ${role}: ${JSON.stringify(body).slice(0, 200)}`
+    for (const member of await castOf(scene, secrets)) {
+      const { position, person, isOutsider } = member
+      if (!isOutsider && (by.includes(position) || by.includes('nobody'))) continue
+      const { status, body } = await operation.perform(person, example)
+      const who = summary(member.who, body)
 
-      if (isNamed && strangers === 'own') {
+      if (admits(by, position) && strangers === 'own') {
         expect(status, who).toBeLessThan(500)
-        expect(
-          secrets.filter((secret) => JSON.stringify(body).includes(secret)),
-          who
-        ).toEqual([])
+        expect(leaked(member.secrets, body), who).toEqual([])
       } else {
-        expect(refusalsFor(call, operation, actor), who).toContain(status)
+        expect(refusalsFor(call, operation, member), who).toContain(status)
         if (status === 404) expect(body.error.message).toBe('Not found')
       }
     }
 
-    for (const role of by) {
-      const fresh = await sceneFor(operation.name)
+    for (const position of by) {
+      const fresh = await prepare(operation)
       const person =
-        role === 'nobody' ? server.anonymous : (fresh[role] ?? (await server.person(null)))
-      const { status, body } = await perform(operation, fresh, person)
-      expect(status, `the ${role}: ${JSON.stringify(body).slice(0, 200)}`).toBeLessThan(300)
+        position === 'nobody'
+          ? server.anonymous
+          : (fresh.scene[position] ?? (await server.person(null)))
+      const { status, body } = await operation.perform(person, fresh.example)
+      const who = summary(`the ${position}`, body)
+      expect(status, who).toBeLessThan(300)
+      if (position === 'manager') expect(leaked(fresh.secrets.fromManager, body), who).toEqual([])
     }
   }
 )

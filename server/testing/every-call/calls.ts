@@ -2,7 +2,9 @@
  * Each file in areas/ has one good example of each of its routes and socket events, written apart
  * from the routes' own rules.
  *   by         the people of the scene for whom it works; the first is the one to fuzz as
- *   strangers  what another person of those roles gets: a 404 unless it lists other statuses, or
+ *              (tenant, owner, staff, and manager, who manages the scene's properties)
+ *   strangers  what another person of those roles gets, such as a manager of another property: a 404
+ *              unless it lists other statuses, or
  *              'own' for an answer about their own or public records, whatever its status
  *   refusal    the statuses for everyone else who is let in, where they are not a 403 or 404
  *   on         the path's parameters, in order

@@ -1,20 +1,5 @@
 import { makers } from './calls'
 
-/** What no stranger's answer may hold. */
-const PRIVATE_RECORDS = [
-  ...[
-    'tenant',
-    'staff',
-    'notification',
-    'draft',
-    'conversation',
-    'paidBooking',
-    'visitRequest',
-    'visit'
-  ],
-  ...['ticket', 'task', 'repair', 'commonFault', 'invitation', 'stayInvitation']
-]
-
 export async function addPeople(server) {
   const owner = await server.person('owner')
   const staff = await server.person('staff', { ownerId: owner.id })
@@ -22,7 +7,7 @@ export async function addPeople(server) {
   return { owner, staff, manager, tenant: await server.person('tenant') }
 }
 
-/** A tenant, their owner and that owner's staff. Each record between them is made when first named. */
+/** A tenant, their owner, and that owner's staff and manager. Each record is made when first named. */
 export async function addScene(server) {
   const made = new Map()
   const scene = {
@@ -39,10 +24,7 @@ export async function addScene(server) {
       return JSON.parse(json) ?? undefined
     },
 
-    secrets: async () => [
-      ...['tenant', 'owner', 'staff'].map((role) => scene[role].phone),
-      ...(await scene.fill(PRIVATE_RECORDS.map((name) => `$${name}`)))
-    ]
+    getEach: (names) => scene.fill(names.map((name) => `$${name}`))
   }
   return scene
 }

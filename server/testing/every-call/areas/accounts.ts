@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
 
-import { push } from '../../../gateways/push'
+import { notify } from '../../../domains/notifications'
+import { teamSubject } from '../../../notices/people'
+import { LEAK } from '../../tickets'
 import { about, idOf, naming, open, own, signed, signedIn, tenant } from '../shorthand'
 
 export const makers = {
   tenant: ({ tenant }) => tenant.id,
   staff: ({ staff }) => staff.id,
+  manager: ({ manager }) => manager.id,
   uuid: () => randomUUID(),
   phone: ({ server }) => server.newPhone(),
   async codeSentTo({ server, get }) {
@@ -23,9 +26,14 @@ export const makers = {
   },
   ownersUpload: async ({ owner }) => (await owner.upload()).url,
   tenantsPhoto: ({ tenant }) => idOf(tenant.upload()),
+  async ticketPhoto({ tenant, get }) {
+    const { id, url } = await tenant.upload()
+    await tenant.post('/tickets', { ...LEAK, propertyId: await get('home'), photos: [url] })
+    return id
+  },
   async notification({ server, tenant }) {
-    const notice = { category: 'account', kind: 'test', title: 'Hello', body: '', link: '/' }
-    await push(server.ctx).notify(tenant.id, notice)
+    const notice = { kind: 'staff.team_closed', values: {}, subject: teamSubject(tenant.id) }
+    await notify(server.ctx, tenant.id, notice)
     return (await tenant.get('/notifications')).items[0].id
   }
 }

@@ -1,6 +1,6 @@
 import { addBooking } from '../../bookings'
 import { addListing } from '../../listings'
-import { about, idOf, open, own, owner, signedIn } from '../shorthand'
+import { about, idOf, open, own, owner, signedIn, team } from '../shorthand'
 
 const place = { address: '12, 5th Cross', city: 'Bengaluru', postalCode: '560095' }
 const point = { lat: 12.9352, lng: 77.6245 }
@@ -26,8 +26,8 @@ export const calls = {
   'GET /map/tiles/:layer/:z/:x/:y.png': open(undefined, ['country', 4, 11, 7]),
   'GET /properties': signedIn(),
   'GET /properties/map': signedIn({ bounds: '12,77,13,78' }),
-  'GET /properties/:id': about(owner, '$draft'),
-  'GET /me/properties': own(owner),
+  'GET /properties/:id': about(team, '$draft'),
+  'GET /me/properties': own(team),
   'POST /properties': own(owner, { ...flat, ...place, ...point, ...terms, photos: ['$ownersUpload'] }),
   'PATCH /properties/:id': about(owner, '$listing', { title: 'Renamed', photos: ['$ownersUpload'] }),
   'DELETE /properties/:id': about(owner, '$listing')

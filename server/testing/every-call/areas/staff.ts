@@ -19,7 +19,7 @@ export const makers = {
 export const calls = {
   'GET /staff': own(owner),
   'POST /staff': own(owner, { phone: '$phone', name: 'Mani' }),
-  'PATCH /staff/:userId': about(owner, '$staff', { trades: ['plumbing'] }),
+  'PATCH /staff/:userId': about(owner, '$staff', { trades: ['plumbing'], manages: ['$listing'] }),
   'DELETE /staff/:userId': about(owner, '$staff'),
   'PUT /staff/rules/:category': { ...about(owner, 'plumbing', { assigneeId: '$staff' }), strangers: [400] },
   'GET /invitations': own(owner),

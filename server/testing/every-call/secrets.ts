@@ -1,0 +1,32 @@
+/** Kept from the scene's own manager too. */
+const OWNERS_RECORDS = [
+  ...['conversation', 'paidBooking', 'order', 'payment', 'invitation', 'stayInvitation'],
+  'notification'
+]
+
+/** Shared with the scene's manager, and with no one else on the team. */
+const PROPERTY_RECORDS = [
+  ...['tenant', 'visitRequest', 'visit'],
+  ...['ticket', 'task', 'repair', 'commonFault', 'ticketPhoto']
+]
+
+/** Makes all of the scene's records, and gives the text that each kind of outsider must never get. */
+export async function secretsOf(scene) {
+  const fromManager = await scene.getEach(OWNERS_RECORDS)
+  const fromColleague = [
+    ...fromManager,
+    ...(await scene.getEach(PROPERTY_RECORDS)),
+    scene.tenant.phone
+  ]
+  const fromStranger = [
+    ...fromColleague,
+    ...(await scene.getEach(['staff', 'draft'])),
+    ...['owner', 'staff', 'manager'].map((role) => scene[role].phone)
+  ]
+  return { fromManager, fromColleague, fromStranger }
+}
+
+export function leaked(secrets, body) {
+  const text = JSON.stringify(body)
+  return secrets.filter((secret) => text.includes(secret))
+}
