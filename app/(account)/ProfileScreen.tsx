@@ -10,15 +10,18 @@ import { Row, Rows } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
-import { OwnerProfileRows } from '@/components/staff/OwnerProfileRows'
+import { describeManager } from '@/components/staff/managers'
 import { PendingInvitations } from '@/components/staff/PendingInvitations'
+import { TeamProfileRows } from '@/components/staff/TeamProfileRows'
 import { formatPhone } from '@/contract/contacts'
+import { positionOf, rightsOf } from '@/contract/rights'
 import { formatInIndia } from '@/contract/time'
 import { useMe } from '@/hooks/common/useMe'
 import { openLink } from '@/lib/navigation'
 
 export default function ProfileScreen(): ReactElement {
-  const { name, role, phone, email, createdAt } = useMe()
+  const me = useMe()
+  const { name, role, phone, email, createdAt } = me
   return (
     <Screen title="Profile" className="gap-5">
       <View className="items-center gap-2">
@@ -29,13 +32,17 @@ export default function ProfileScreen(): ReactElement {
         {role && (
           <Badge
             icon="shield-checkmark"
-            label={`${roleLooks[role].label} since ${formatInIndia(createdAt, 'MMM YYYY')}`}
+            label={
+              positionOf(me) === 'manager'
+                ? describeManager(me)
+                : `${roleLooks[role].label} since ${formatInIndia(createdAt, 'MMM YYYY')}`
+            }
             className="self-center"
           />
         )}
       </View>
       <PendingInvitations />
-      {role === 'owner' && <OwnerProfileRows />}
+      {rightsOf(me).length > 0 && <TeamProfileRows />}
       <Section ruled title="Your details" className="gap-1">
         <Rows>
           <NameRow name={name} />

@@ -1,23 +1,17 @@
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { ResidentForm } from '@/components/residents/ResidentForm'
-import { MAX_PAGE_SIZE } from '@/contract/paging'
 import { useParams } from '@/hooks/common/useParams'
-import { useOwnPropertiesInfiniteQuery } from '@/lib/api/properties'
+import { useEveryOwnListing } from '@/hooks/staff/useEveryOwnListing'
 import { openLink } from '@/lib/navigation'
 
 const TITLE = 'Add resident'
 
 export default function AddResidentScreen(): ReactElement {
   const { propertyId } = useParams<{ propertyId?: string }>()
-  const query = useOwnPropertiesInfiniteQuery({ limit: MAX_PAGE_SIZE })
-  const { hasNextPage, isSuccess, isFetching, fetchNextPage } = query
-
-  useEffect(() => {
-    if (hasNextPage && isSuccess && !isFetching) void fetchNextPage()
-  }, [hasNextPage, isSuccess, isFetching, fetchNextPage])
+  const query = useEveryOwnListing()
 
   return (
     <QueryScreen title={TITLE} query={query} skeleton="rows">

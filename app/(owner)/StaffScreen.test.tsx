@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
 import { inviteStaff, listSentInvitations } from '@/contract/invitations'
+import { listOwnProperties } from '@/contract/properties'
 import {
   listStaff,
   removeStaffMember,
@@ -10,6 +11,7 @@ import {
 } from '@/contract/staff'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
+import { listingWith } from '@/lib/testing/listings'
 
 import StaffScreen from './StaffScreen'
 
@@ -18,7 +20,8 @@ const ravi = {
   name: 'Ravi Kumar',
   phone: '+919000000003',
   trades: ['plumbing'],
-  automaticFor: []
+  automaticFor: [],
+  manages: []
 }
 
 const press = async (name, role = 'button') =>
@@ -82,4 +85,44 @@ test('sets a rule and trades, and asks before removing someone', async () => {
   expect(server.callsTo(removeStaffMember)).toEqual([])
   await press('Remove')
   expect(server.callsTo(removeStaffMember)).toEqual([{ userId: 'ravi' }])
+})
+
+test('makes a manager only once a property is chosen, and keeps the choice after a refusal', async () => {
+  server.on(listOwnProperties, pageWith(listingWith({ id: 'pg', title: 'Sunrise PG' })))
+  server.on(updateStaffMember, refusal(400, 'One may have been deleted.'))
+  await openWith([ravi])
+
+  await press(/^Ravi Kumar/)
+  await press(/Make manager/)
+  expect(await screen.findByText('Cannot see income, payments or chats')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Make manager' })).toBeDisabled()
+  await press('Sunrise PG', 'checkbox')
+  await press('Make manager')
+  expect(screen.getByRole('checkbox', { name: 'Sunrise PG' })).toBeChecked()
+
+  await press(/All properties/, 'radio')
+  await press('Make manager')
+  expect(server.callsTo(updateStaffMember)).toEqual([
+    { userId: 'ravi', manages: ['pg'] },
+    { userId: 'ravi', manages: 'all' }
+  ])
+})
+
+test('says what passes to the owner before taking a manager’s properties away', async () => {
+  server.on(listOwnProperties, pageWith(listingWith({ id: 'pg', title: 'Sunrise PG' })))
+  server.on(updateStaffMember, ravi)
+  await openWith([{ ...ravi, manages: 'all' }])
+
+  await press(/^Ravi Kumar/)
+  await press(/Change which properties/)
+  await press(/Only the ones I choose/, 'radio')
+  await press('Sunrise PG', 'checkbox')
+  expect(screen.getByText(/at the other properties pass to you/)).toBeOnTheScreen()
+  await press('Close')
+
+  await press(/^Ravi Kumar/)
+  await press(/They stay on your staff/)
+  expect(server.callsTo(updateStaffMember)).toEqual([])
+  await press('Remove as manager')
+  expect(server.callsTo(updateStaffMember)).toEqual([{ userId: 'ravi', manages: [] }])
 })

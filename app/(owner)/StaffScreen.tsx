@@ -37,12 +37,14 @@ export default function StaffScreen(): ReactElement {
               <EmptyState
                 icon="people-outline"
                 title="No staff yet"
-                message="Invite your plumber, electrician or caretaker by phone number, then give them tickets."
+                message="Invite your plumber, electrician or caretaker by phone number, then give them tickets or make them a manager."
               />
             )}
             {team.length > 0 && (
               <Section title="Your team" className="gap-1">
-                <Text variant="detail">Tap someone to set their trades or remove them.</Text>
+                <Text variant="detail">
+                  Tap someone to set their trades or make them a manager.
+                </Text>
                 <Rows>
                   {team.map((member) => (
                     <StaffMemberRow key={member.id} member={member} />

@@ -31,7 +31,7 @@ export function InviteStaffSheet({ visible, onClose }: Omit<Disclosure, 'open'>)
       visible={visible}
       onClose={onClose}
       title="Invite staff"
-      subtitle="They see only the tickets that you give them."
+      subtitle="They see only the tickets that you give them. Once they join, you can make them a manager."
       offlineReason="Reconnect to send this invitation."
       footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
       <InviteeFields form={form} />

@@ -3,15 +3,28 @@ import type { ReactElement } from 'react'
 import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
 import { AddResidentRow } from '@/components/residents/ResidentsPanel'
+import { usePosition } from '@/hooks/common/usePosition'
 import { useTeamQuery, WHOLE_TEAM } from '@/lib/api/staff'
 import { openLink } from '@/lib/navigation'
 import { plural } from '@/utils/text'
 
-/** The part of Profile that only an owner has. */
-export function OwnerProfileRows(): ReactElement {
+function StaffRow(): ReactElement {
   const size = useTeamQuery(WHOLE_TEAM).data?.items.length
   return (
-    <Section ruled title="Your business" className="gap-1">
+    <Row
+      icon="people-outline"
+      title="Staff"
+      detail={size ? plural(size, 'person', 'people') : 'Repair staff and managers'}
+      onPress={() => openLink('/staff')}
+    />
+  )
+}
+
+/** The part of Profile that only an owner or a manager has. */
+export function TeamProfileRows(): ReactElement {
+  const isOwner = usePosition() === 'owner'
+  return (
+    <Section ruled title={isOwner ? 'Your business' : 'Your work'} className="gap-1">
       <Rows>
         <Row
           icon="calendar-outline"
@@ -19,13 +32,8 @@ export function OwnerProfileRows(): ReactElement {
           detail="Weekly hours, blocked dates and notice"
           onPress={() => openLink('/availability')}
         />
-        <Row
-          icon="people-outline"
-          title="Staff"
-          detail={size ? plural(size, 'person', 'people') : 'The people who do your repairs'}
-          onPress={() => openLink('/staff')}
-        />
-        <AddResidentRow />
+        {isOwner && <StaffRow />}
+        {isOwner && <AddResidentRow />}
         <Row
           icon="bar-chart-outline"
           title="Maintenance report"

@@ -45,6 +45,18 @@ export default [
   { name: 'invite-staff', ...onStaff, steps: tap('Invite staff', 'Send invitation') },
   { name: 'staff-member', ...onStaff, steps: tap(/^Suresh Babu/), shows: 'Save trades' },
   {
+    name: 'make-manager',
+    ...onStaff,
+    async steps(page) {
+      await tap(/^Suresh Babu/, /^Make manager/)(page)
+      await page.getByRole('checkbox', { name: 'Banyan PG for Students' }).click()
+    },
+    shows: 'Cannot see income',
+    docs: true
+  },
+  { name: 'staff-manager', ...onStaff, steps: tap(/^Manjula Devi/), shows: 'Remove as manager' },
+  { name: 'manager-profile', as: 'manager', path: '/profile', shows: 'Manager of 2 properties' },
+  {
     name: 'remove-staff',
     ...onStaff,
     steps: tap(/^Suresh Babu/, 'Remove from staff'),

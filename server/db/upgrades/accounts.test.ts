@@ -47,3 +47,23 @@ test('sign-ins, codes and half-made accounts stored by 0.2.0 go on working', asy
     await person.post('/me/contacts/verify', { identifier: phone, code: '000000' })
   ).toMatchObject({ id: tenant, phone, email: 'asha@example.com' })
 })
+
+test('an answer kept for a staff member by 0.3.0 is given until they are removed', async () => {
+  const database = await databaseBefore('0020')
+  const [ownerId, id] = [randomUUID(), randomUUID()]
+  await database.db.execute(sql`insert into users (id, role, name, owner_id, created_at) values
+    (${ownerId}, 'owner', 'Omkar', null, now()), (${id}, 'staff', 'Ravi', ${ownerId}, now())`)
+  await database.db
+    .execute(sql`insert into idempotency_keys (user_id, route, key, response, created_at)
+    values (${id}, '/tickets/1/notes', 'tap', '{"room": "204"}', now())`)
+
+  await migrate(database)
+  const server = await startTestServer({ database })
+  onTestFinished(server.close)
+  const ask = () =>
+    server.as({ id }).try.get('/me/outcome?method=POST&path=/tickets/1/notes&key=tap')
+
+  expect((await ask()).body).toEqual({ state: 'done', answer: { room: '204' } })
+  await server.as({ id: ownerId }).delete(`/staff/${id}`)
+  expect((await ask()).status).toBe(403)
+})
