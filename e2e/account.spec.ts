@@ -1,5 +1,5 @@
 import { MINUTE } from '@/contract/time'
-import { push } from '@/server/gateways/push'
+import { sendTestNotice } from '@/server/testing/notices'
 import { signInCalls } from '@/server/testing/sign-in'
 
 import { signIn } from './support/sign-in'
@@ -10,9 +10,7 @@ const code = (page) => page.getByLabel('Code', { exact: true })
 const tab = (page, name) => page.getByRole('tab', { name })
 
 const notify = (server, person, fields) =>
-  push(server.ctx).notify(person.id, {
-    category: 'visits',
-    kind: 'visit.confirmed',
+  sendTestNotice(server.ctx, person.id, {
     body: 'Saturday at 10:00 am',
     link: '/profile/notifications',
     ...fields
