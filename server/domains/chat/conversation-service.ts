@@ -4,7 +4,7 @@ import type { Actor } from '../../actor'
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
 import { invalid } from '../../errors'
-import { spend, type RateLimit } from '../../rate-limits'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { conversationOf, type ConversationView } from './conversation-queries'
 import { findOrStart } from './opening-queries'
 
@@ -32,7 +32,7 @@ export function open(
       tenantId,
       propertyId
     })
-    if (isNew) await spend(tx, openingLimit, actor.id)
+    if (isNew) await consumeRateLimit(tx, openingLimit, actor.id)
     announce(tx, [actor.id], { topic: 'conversation', id })
     return conversationOf(tx, actor.id, id)
   })

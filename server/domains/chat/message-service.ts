@@ -13,7 +13,7 @@ import type { Actor } from '../../actor'
 import { emitTo } from '../../announce'
 import { inTransaction, type Context } from '../../context'
 import { conflict } from '../../errors'
-import { spend, type RateLimit } from '../../rate-limits'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { attachPhotos } from '../media'
 import { markNoticesRead, replaceNotice } from '../notifications'
 import {
@@ -42,7 +42,7 @@ async function store(
   { conversationId, clientId, body, imageUrl: photoId = null }: Outgoing
 ): Promise<MessageView> {
   const side = { userId: sender.id, conversationId }
-  await spend(tx, sendingLimit, sender.id)
+  await consumeRateLimit(tx, sendingLimit, sender.id)
   const appended = await appendMessage(tx, side, { clientId, body: body ?? '', photoId })
   if (!appended) {
     await requireMember(tx, side)

@@ -9,7 +9,7 @@ import { HOUR } from '@/contract/time'
 import { invalid, notFound } from '../../errors'
 import { route, type Domain, type Route } from '../../http/route'
 import { slowCreateRoute } from '../../http/slow-create'
-import { spend, type RateLimit } from '../../rate-limits'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { readFile, removeFiles, withNewFiles, type PhotoSize } from './files'
 import { dropUnattachedPhotos, insertPhoto, isPublic } from './service'
 import { withPreparedImage, type Upload } from './upload-queue'
@@ -65,7 +65,7 @@ const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit 
     length: Number(request.headers['content-length']) || undefined,
     async receive() {
       const bytes = await receiveFile(request)
-      await spend(ctx, uploadLimit, actor.id)
+      await consumeRateLimit(ctx, uploadLimit, actor.id)
       return bytes
     },
     isAbandoned: () => request.socket.destroyed

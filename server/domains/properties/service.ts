@@ -13,7 +13,7 @@ import { photos } from '../../db/schema/media'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { forbidden, invalid } from '../../errors'
 import { runHooks } from '../../hooks'
-import { spend, type RateLimit } from '../../rate-limits'
+import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { attachPhotos, deletePhotos, photosOf } from '../media'
 import { lockPeople } from '../people'
 import { geocode, placeKey } from '../places'
@@ -70,7 +70,7 @@ export function createListing(
     // Holding the owner's row keeps a listing from outliving an account that is being deleted.
     const [owner] = await lockPeople(tx, ownerId)
     if (owner.role !== 'owner') throw forbidden()
-    await spend(tx, newListingLimit, ownerId)
+    await consumeRateLimit(tx, newListingLimit, ownerId)
     const { id } = onlyRow(
       await tx.db.insert(properties).values(values).returning({ id: properties.id })
     )
