@@ -25,6 +25,8 @@ export { default as MaintenanceReportScreen } from './(owner)/MaintenanceReportS
 export { default as NewListingScreen } from './(owner)/NewListingScreen'
 export { default as OwnListingsScreen } from './(owner)/OwnListingsScreen'
 export { default as OwnerBookingsSegment } from './(owner)/OwnerBookingsSegment'
+export { PropertyResidentsScreen, PropertyVisitsScreen } from './(owner)/PropertyListScreens'
+export { default as PropertyScreen } from './(owner)/PropertyScreen'
 export { default as StaffScreen } from './(owner)/StaffScreen'
 export { default as TicketInboxSegment } from './(owner)/TicketInboxSegment'
 export { default as VisitRequestsSegment } from './(owner)/VisitRequestsSegment'

@@ -1,8 +1,8 @@
 import { rupees } from '@/contract/money'
-import { after, MINUTE } from '@/contract/time'
+import { addDays, after, dayOf, instantAt, MINUTE } from '@/contract/time'
 import { addBooking } from '@/server/testing/bookings'
 import { jpeg } from '@/server/testing/images'
-import { addListing } from '@/server/testing/listings'
+import { addListing, addListings } from '@/server/testing/listings'
 
 import { expect, test } from './support/test'
 
@@ -216,16 +216,22 @@ test('a listing with an active booking cannot be deleted, but can be edited, and
   await addListing(server, owner, { title: 'Empty' })
   const page = await openApp(owner, '/properties')
 
-  await button(page, 'Delete Taken').click()
-  await button(page, 'Delete').click()
+  async function tryToDelete(title) {
+    await card(page, title).click()
+    await button(page, 'More').click()
+    await button(page, 'Delete listing').click()
+    await button(page, 'Delete').click()
+  }
+
+  await tryToDelete('Empty')
+  await expect(button(page, 'Add listing')).toBeVisible()
+  await expect(cards(page)).toHaveText([/Taken/])
+
+  await tryToDelete('Taken')
   await expect(page.getByRole('dialog')).toContainText('active or upcoming booking')
   await button(page, 'Keep it').click()
 
-  await button(page, 'Delete Empty').click()
-  await button(page, 'Delete').click()
-  await expect(cards(page)).toHaveText([/Taken/])
-
-  await button(page, 'Edit Taken').click()
+  await button(page, 'Edit listing').click()
   await page.getByRole('radio', { name: 'House' }).click()
   await button(page, 'Next').click()
   await page.getByRole('radio', { name: 'Unavailable' }).click()
@@ -236,5 +242,51 @@ test('a listing with an active booking cannot be deleted, but can be edited, and
   await page.getByRole('radio', { name: 'Flat' }).click()
   await button(page, 'Next').click()
   await button(page, 'Save listing').click()
-  await expect(cards(page)).toHaveText([/Unavailable.*Verified.*Taken/])
+  await expect(cards(page)).toHaveText([/Taken.*Unavailable.*Verified/])
+
+  await button(page, 'More').click()
+  await button(page, 'Reopen listing').click()
+  await expect(cards(page)).toHaveText([/Taken.*Available from/])
+})
+
+test('Properties fits five to a screen, and each opens on its own residents, tickets and visits', async ({
+  server,
+  openApp
+}) => {
+  const owner = await server.person('owner')
+  const title = 'A long name for a paying-guest home beside the metro station'
+  const fields = { title, type: 'pg', bedrooms: 8, verified: true }
+  const homes = await addListings(server, owner, [...Array(5).fill(fields), { title: 'Mine' }])
+  for (const [home, name] of [
+    [homes[5], 'Asha'],
+    [homes[0], 'Bala']
+  ]) {
+    const resident = await server.person('tenant', { name: `${name} Resident` })
+    await addBooking(server, home, resident, { endDate: dayOf(server.clock.now()) })
+    const description = `${name}’s tap is leaking`
+    await resident.post('/tickets', { propertyId: home.id, category: 'plumbing', description })
+    const visitor = await server.person('tenant', { name: `${name} Visitor` })
+    const slotStart = instantAt(addDays(dayOf(server.clock.now()), 2), '11:00')
+    await visitor.post('/visits', { propertyId: home.id, slotStart })
+  }
+  const page = await openApp(owner, '/properties')
+  await expect(cards(page)).toHaveCount(6)
+  const tabBar = await page.getByRole('tab', { name: 'Properties' }).boundingBox()
+  const bottoms = await cards(page).evaluateAll((nodes) =>
+    nodes.map((node) => node.getBoundingClientRect().bottom)
+  )
+  expect(bottoms.filter((bottom) => bottom <= tabBar.y).length).toBeGreaterThanOrEqual(5)
+
+  await card(page, 'Mine').click()
+  for (const [row, path] of [
+    [/^Asha Resident/, 'bookings'],
+    [/^Asha’s tap/, 'tickets'],
+    [/^Asha Visitor/, 'visits']
+  ]) {
+    await expect(button(page, row)).toBeVisible()
+    await expect(button(page, /Bala/)).toHaveCount(0)
+    await button(page, row).click()
+    await expect(page).toHaveURL(new RegExp(`/app/${path}/`))
+    await button(page, 'Back').click()
+  }
 })

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { Button } from '@/components/common/Button'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Gallery } from '@/components/listings/detail/Gallery'
 import { Overview } from '@/components/listings/detail/Overview'
-import { ManageListing, OwnerSummary } from '@/components/listings/detail/OwnerActions'
 import { Particulars } from '@/components/listings/detail/Particulars'
 import { MeetTheOwner, VisitOrBook } from '@/components/listings/detail/TenantActions'
+import { ListingWarnings } from '@/components/listings/ListingWarnings'
+import { ListingVisits } from '@/components/visits/ListingVisits'
 import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
 import { useRefreshOnFocus } from '@/hooks/listings/useRefreshOnFocus'
 import { usePropertyQuery } from '@/lib/api/properties'
-import { TYPE_NAMES } from '@/lib/listings/wording'
+import { headingOf } from '@/lib/listings/wording'
+import { openLink } from '@/lib/navigation'
 
 export default function ListingScreen(): ReactElement {
   const me = useMe()
@@ -31,11 +34,13 @@ export default function ListingScreen(): ReactElement {
         const footer = isTenant ? (
           <VisitOrBook listing={listing} />
         ) : (
-          isOwn && <ManageListing listing={listing} />
+          isOwn && (
+            <Button label="Edit listing" onPress={() => openLink(`/properties/${id}/edit`)} />
+          )
         )
         return (
           <Screen
-            title={`${TYPE_NAMES[listing.type]} in ${listing.area ?? listing.city}`}
+            title={headingOf(listing)}
             onRefresh={query.refetch}
             className="gap-0 p-0"
             footer={footer}
@@ -44,7 +49,8 @@ export default function ListingScreen(): ReactElement {
             <View className="gap-5 p-4">
               <Overview listing={listing} />
               {isTenant && <MeetTheOwner listing={listing} />}
-              {isOwn && <OwnerSummary listing={listing} />}
+              {isOwn && <ListingWarnings listing={listing} />}
+              {isOwn && <ListingVisits propertyId={id} />}
               <Particulars listing={listing} />
             </View>
           </Screen>

@@ -1,35 +1,17 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { EndlessList } from '@/components/common/EndlessList'
 import { IconButton } from '@/components/common/IconButton'
 import { Screen } from '@/components/common/Screen'
 import { OwnListingCard } from '@/components/listings/OwnListingCard'
-import type { PropertySummary } from '@/contract/properties'
-import { useDisclosure } from '@/hooks/common/useDisclosure'
-import { useDeletePropertyMutation, useOwnPropertiesInfiniteQuery } from '@/lib/api/properties'
+import { useOwnPropertiesInfiniteQuery } from '@/lib/api/properties'
 import { openLink } from '@/lib/navigation'
-import { toast } from '@/lib/toast'
 
 const addListing = (): void => openLink('/properties/new')
 
 export default function OwnListingsScreen(): ReactElement {
   const query = useOwnPropertiesInfiniteQuery({})
-  const [remove] = useDeletePropertyMutation()
-  const [chosen, setChosen] = useState<PropertySummary>()
-  const question = useDisclosure()
   const isEmpty = query.data?.pages[0]?.items.length === 0
-
-  function askToDelete(listing: PropertySummary): void {
-    setChosen(listing)
-    question.open()
-  }
-
-  async function deleteListing(id: string): Promise<void> {
-    await remove({ id }).unwrap()
-    toast.success('Listing deleted')
-  }
-
   return (
     <Screen
       title="Properties"
@@ -41,10 +23,7 @@ export default function OwnListingsScreen(): ReactElement {
       }>
       <EndlessList
         query={query}
-        skeleton="photos"
-        renderItem={(listing) => (
-          <OwnListingCard listing={listing} onDelete={() => askToDelete(listing)} />
-        )}
+        renderItem={(listing) => <OwnListingCard listing={listing} />}
         empty={{
           icon: 'business-outline',
           title: 'No listings yet',
@@ -52,18 +31,6 @@ export default function OwnListingsScreen(): ReactElement {
           action: { label: 'Add listing', icon: 'add', onPress: addListing }
         }}
       />
-      {chosen && (
-        <ConfirmDialog
-          {...question}
-          danger
-          needsNetwork
-          title="Delete this listing?"
-          message={`Tenants will no longer find “${chosen.title}”, and its coming visits will be cancelled. Past bookings and payments stay.`}
-          confirmLabel="Delete"
-          cancelLabel="Keep it"
-          onConfirm={() => deleteListing(chosen.id)}
-        />
-      )}
     </Screen>
   )
 }

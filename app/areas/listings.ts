@@ -9,19 +9,43 @@ export const listingsArea: Area = {
   screens: [
     {
       path: '/properties/new',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'New listing',
       Content: lazyScreen('NewListingScreen')
     },
     {
       path: '/properties/:id',
-      roles: ['tenant', 'owner'],
+      positions: ['tenant', 'manager'],
       title: 'Property',
       Content: lazyScreen('ListingScreen')
     },
     {
+      path: '/properties/:id',
+      positions: ['owner'],
+      title: 'Property',
+      Content: lazyScreen('PropertyScreen')
+    },
+    {
+      path: '/properties/:id/listing',
+      positions: ['owner'],
+      title: 'Listing',
+      Content: lazyScreen('ListingScreen')
+    },
+    {
+      path: '/properties/:id/residents',
+      positions: ['owner'],
+      title: 'Residents',
+      Content: lazyScreen('PropertyResidentsScreen')
+    },
+    {
+      path: '/properties/:id/visits',
+      positions: ['owner'],
+      title: 'Upcoming visits',
+      Content: lazyScreen('PropertyVisitsScreen')
+    },
+    {
       path: '/properties/:id/edit',
-      roles: ['owner'],
+      positions: ['owner'],
       title: 'Edit listing',
       Content: lazyScreen('EditListingScreen')
     }

@@ -5,9 +5,10 @@ import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { EndlessList } from '@/components/common/EndlessList'
 import type { Booking } from '@/contract/bookings'
 import { bookingPeriods, type BookingPeriod } from '@/contract/bookings/rules'
+import { useInsideTabs } from '@/hooks/common/useBottomSpace'
 import { useParams } from '@/hooks/common/useParams'
 import { useBookingsInfiniteQuery } from '@/lib/api/bookings'
-import { openLink } from '@/lib/navigation'
+import { openLink, replaceLink } from '@/lib/navigation'
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -16,28 +17,44 @@ const PERIODS = [
 ] as const
 
 /** The period in the link, or else Upcoming, unless only Active has something to show. */
-function usePeriod(): BookingPeriod {
+function usePeriod(filter: { propertyId?: string }): BookingPeriod {
   const asked = useParams<{ period?: string }>().period
   const chosen = bookingPeriods.find((period) => period === asked)
   const skip = { skip: !!chosen }
-  const upcoming = useBookingsInfiniteQuery({ period: 'upcoming' }, skip).data?.pages[0]?.items
-  const active = useBookingsInfiniteQuery({ period: 'active' }, skip).data?.pages[0]?.items
+  const upcoming = useBookingsInfiniteQuery({ period: 'upcoming', ...filter }, skip).data?.pages[0]
+    ?.items
+  const active = useBookingsInfiniteQuery({ period: 'active', ...filter }, skip).data?.pages[0]
+    ?.items
   return chosen ?? (upcoming?.length === 0 && active?.length ? 'active' : 'upcoming')
 }
 
 interface Props {
-  /** The segment's own path. The period goes in its query string, so that links can name one. */
+  /** The screen's own path. The period goes in its query string, so that links can name one. */
   path: string
-  header: ReactNode
+  header?: ReactNode
+  /** Keeps the bookings of one property. */
+  propertyId?: string
+  ruled?: boolean
   empty: Pick<EmptyStateProps, 'message' | 'action'>
   renderItem: (booking: Booking) => ReactElement
 }
 
-export function BookingList({ path, header, empty, renderItem }: Props): ReactElement {
-  const period = usePeriod()
+export function BookingList({
+  path,
+  header,
+  propertyId,
+  ruled,
+  empty,
+  renderItem
+}: Props): ReactElement {
+  const filter = propertyId ? { propertyId } : {}
+  const period = usePeriod(filter)
+  // On a stack, opening a link would add a screen for each chip.
+  const show = useInsideTabs() ? openLink : replaceLink
   return (
     <EndlessList
-      query={useBookingsInfiniteQuery({ period })}
+      query={useBookingsInfiniteQuery({ period, ...filter })}
+      ruled={ruled}
       renderItem={renderItem}
       empty={{ icon: 'calendar-outline', title: `No ${period} bookings`, ...empty }}
       header={
@@ -46,7 +63,7 @@ export function BookingList({ path, header, empty, renderItem }: Props): ReactEl
             label="Period"
             options={PERIODS}
             value={period}
-            onChange={(next) => openLink(`${path}?period=${next}`)}
+            onChange={(next) => show(`${path}?period=${next}`)}
           />
           {header}
         </>

@@ -9,9 +9,13 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSentInvitationsInfiniteQuery } from '@/lib/api/invitations'
 
 /** One row, however many wait, which opens the list. */
-export function WaitingResidents(): ReactElement {
+export function WaitingResidents({ propertyId }: { propertyId?: string }): ReactElement {
   const sheet = useDisclosure()
-  const query = useSentInvitationsInfiniteQuery({ kind: 'resident', limit: MAX_PAGE_SIZE })
+  const query = useSentInvitationsInfiniteQuery({
+    kind: 'resident',
+    propertyId,
+    limit: MAX_PAGE_SIZE
+  })
   const waiting = query.data?.pages.flatMap((page) => page.items) ?? []
   const names = waiting
     .slice(0, 2)

@@ -15,6 +15,12 @@ const firstOf =
     `/properties/${(await person.get(list)).items[0].id}${rest}`
 
 const aFlat = firstOf('/properties?q=Indiranagar&type=flat')
+const ownPg =
+  (rest = '') =>
+  async (owner) => {
+    const { items } = await owner.get('/me/properties')
+    return `/properties/${items.find(({ title }) => title.startsWith('Gulmohar Co-living')).id}${rest}`
+  }
 const editOwn = firstOf('/me/properties', '/edit')
 
 export default [
@@ -82,14 +88,25 @@ export default [
     path: firstOf('/properties?type=mansion'),
     shows: '/night'
   },
-  { name: 'own-properties', as: 'owner', path: '/properties', shows: 'Edit', docs: true },
-  { name: 'own-property', as: 'owner', path: firstOf('/me/properties'), shows: 'Edit listing' },
+  { name: 'own-properties', as: 'owner', path: '/properties', shows: '/month', docs: true },
+  { name: 'own-property', as: 'owner', path: ownPg(), shows: 'See all residents', docs: true },
+  { name: 'own-property-residents', as: 'owner', path: ownPg('/residents'), shows: 'Past' },
+  { name: 'own-property-visits', as: 'owner', path: ownPg('/visits'), shows: 'Confirmed' },
+  { name: 'own-listing', as: 'owner', path: ownPg('/listing'), shows: 'Edit listing' },
+  {
+    name: 'own-property-menu',
+    as: 'owner',
+    path: ownPg(),
+    steps: (page) => button(page, 'More').click(),
+    shows: 'Pause listing'
+  },
   {
     name: 'delete-refused',
     as: 'owner',
-    path: '/properties',
+    path: ownPg(),
     async steps(page) {
-      await button(page, /^Delete Gulmohar Co-living/).click()
+      await button(page, 'More').click()
+      await button(page, 'Delete listing').click()
       await button(page, 'Delete').click()
     },
     shows: 'cannot be deleted'

@@ -23,7 +23,7 @@ export const conversationWith = (fields = {}) => ({
   closed: false,
   other: { id: 'owner-1', name: 'Omkar Owner', readUpTo: 0 },
   propertyTitle: 'Sunny 2 BHK',
-  listing: { place: 'Indiranagar, Bengaluru', rentMonthly: 15_000_000, cover: null },
+  listing: { type: 'flat', place: 'Indiranagar, Bengaluru', rentMonthly: 15_000_000, cover: null },
   ...fields
 })
 

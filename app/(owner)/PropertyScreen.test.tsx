@@ -1,0 +1,73 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { listBookings } from '@/contract/bookings'
+import { listSentInvitations } from '@/contract/invitations'
+import { getProperty, listOwnProperties } from '@/contract/properties'
+import { listTickets } from '@/contract/tickets/endpoints'
+import { getVisitReview, getVisitSettings, listVisits } from '@/contract/visits'
+import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
+import { bookingWith } from '@/lib/testing/bookings'
+import { listingWith } from '@/lib/testing/listings'
+import { pageWith, ticketWith } from '@/lib/testing/tickets'
+
+import OwnListingsScreen from './OwnListingsScreen'
+import PropertyScreen from './PropertyScreen'
+
+const button = (name) => screen.findByRole('button', { name })
+const open = () => renderScreen(<PropertyScreen />, { as: 'owner', params: { id: 'listing-1' } })
+
+beforeEach(() => {
+  server.on(getProperty, listingWith())
+  for (const list of [listBookings, listTickets, listVisits, listSentInvitations]) {
+    server.on(list, pageWith())
+  }
+  for (const other of [getVisitReview, getVisitSettings]) server.on(other, refusal(503, 'Busy'))
+})
+
+async function openFromList() {
+  server.on(listOwnProperties, pageWith(listingWith()))
+  const list = await renderScreen(<OwnListingsScreen />, { as: 'owner' })
+  await button(/^Sunny 2 BHK/)
+  list.unmount()
+  await open()
+}
+
+test('opens on what the list holds, though the listing’s own call fails', async () => {
+  server.on(getProperty, refusal(503, 'Busy'))
+  await openFromList()
+  expect(await screen.findByText('No one lives here now.')).toBeOnTheScreen()
+  expect(screen.getByText('₹1,50,000/month')).toBeOnTheScreen()
+})
+
+test('a listing that was deleted elsewhere is not found, though the list still holds it', async () => {
+  server.on(getProperty, refusal(404, 'Not found'))
+  await openFromList()
+  expect(await screen.findByText('Not found')).toBeOnTheScreen()
+})
+
+test('shows three of a long list, and leads on to the rest', async () => {
+  const residents = [1, 2, 3, 4].map((n) => bookingWith({ id: `stay-${n}`, status: 'active' }))
+  server.on(listBookings, ({ period }) => pageWith(...(period === 'active' ? residents : [])))
+  await open()
+  await userEvent.press(await button('See all residents'))
+  expect(screen.getByText('Residents (4)')).toBeOnTheScreen()
+  expect(screen.getAllByText('Asha Tenant')).toHaveLength(3)
+  expect(openedLinks()).toEqual(['/properties/listing-1/residents?period=active'])
+})
+
+test('a list that fails never says that it is empty, and can be tried again', async () => {
+  server.on(listTickets, refusal(503, 'Busy'))
+  await open()
+  const retry = await button('Retry open tickets')
+  expect(screen.queryByText('Nothing needs fixing.')).toBeNull()
+  server.on(listTickets, pageWith(ticketWith({ description: 'The tap leaks' })))
+  await userEvent.press(retry)
+  expect(await screen.findByText('The tap leaks')).toBeOnTheScreen()
+})
+
+test('another owner’s property opens as its listing', async () => {
+  server.on(getProperty, listingWith({ ownerId: 'someone-else' }))
+  await open()
+  expect(await screen.findByText('About this home')).toBeOnTheScreen()
+  expect(screen.queryByText('Residents')).toBeNull()
+})

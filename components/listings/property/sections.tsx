@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+
+import { Row } from '@/components/common/Row'
+import { WaitingResidents } from '@/components/residents/WaitingResidents'
+import { VisitWarnings } from '@/components/visits/ListingVisits'
+import type { PropertySummary } from '@/contract/properties'
+import {
+  useOpenTicketsAt,
+  useResidentsAt,
+  useUpcomingBookingsAt,
+  useUpcomingVisitsAt
+} from '@/hooks/listings/usePropertyLists'
+import { openLink } from '@/lib/navigation'
+
+import { countOf, ListPreview } from './ListPreview'
+import { StayRow, TicketRow, VisitRow } from './rows'
+
+interface Props {
+  listing: PropertySummary
+}
+
+export function Residents({ listing: { id, status } }: Props): ReactElement {
+  const link = `/properties/${id}/residents`
+  const upcoming = useUpcomingBookingsAt(id).currentData?.pages[0]
+  const add = {
+    label: 'Add resident',
+    onPress: () => openLink(`/residents/new?propertyId=${id}`)
+  }
+  return (
+    <ListPreview
+      title="Residents"
+      query={useResidentsAt(id)}
+      renderItem={(booking) => <StayRow booking={booking} />}
+      empty="No one lives here now."
+      link={`${link}?period=active`}
+      action={status === 'draft' ? undefined : add}>
+      {!!upcoming?.items.length && (
+        <Row
+          icon="log-in-outline"
+          title={`Upcoming bookings (${countOf(upcoming)})`}
+          onPress={() => openLink(`${link}?period=upcoming`)}
+        />
+      )}
+      <WaitingResidents propertyId={id} />
+    </ListPreview>
+  )
+}
+
+export const OpenTickets = ({ listing: { id } }: Props): ReactElement => (
+  <ListPreview
+    title="Open tickets"
+    query={useOpenTicketsAt(id)}
+    renderItem={(ticket) => <TicketRow ticket={ticket} />}
+    empty="Nothing needs fixing."
+    link={`/requests/maintenance?propertyId=${id}`}
+    action={{ label: 'New ticket', onPress: () => openLink(`/tickets/new?propertyId=${id}`) }}
+  />
+)
+
+export const UpcomingVisits = ({ listing: { id } }: Props): ReactElement => (
+  <ListPreview
+    title="Upcoming visits"
+    query={useUpcomingVisitsAt(id)}
+    renderItem={(visit) => <VisitRow visit={visit} />}
+    empty="No visits are planned."
+    link={`/properties/${id}/visits`}>
+    <VisitWarnings propertyId={id} />
+  </ListPreview>
+)
