@@ -22,6 +22,21 @@ export async function visitScene(server, listingFields = {}) {
   return { owner, tenant, listing, at, ask, book }
 }
 
+/** `visitScene`, with a manager of its listing and a second listing that is the owner's alone. */
+export async function teamScene(server) {
+  const scene = await visitScene(server)
+  const { owner, listing } = scene
+  const addManager = (name, manages) => server.person('staff', { name, ownerId: owner.id, manages })
+  return {
+    ...scene,
+    elsewhere: await addListing(server, owner, WHITEFIELD),
+    manager: await addManager('Manjula Devi', [listing.id]),
+    addManager,
+    setHost: (host, place = listing) =>
+      owner.patch(`/properties/${place.id}/visit-settings`, { hostId: host.id })
+  }
+}
+
 /** A person's notifications about visits, oldest first. */
 export async function visitNotices(person) {
   const { items } = await person.get('/notifications?limit=100')

@@ -94,6 +94,12 @@ beforeAll(async () => {
   add = await story('paused', 'unavailable')
   await add('pending', at(2), { replaces: await add('confirmed', at(1)), listed_until: at(4) })
 
+  add = await story('hosted')
+  await add('confirmed', at(1))
+  await add('done', at(-3))
+  await database.db.execute(sql`insert into visit_settings (property_id, meeting_instructions)
+    values (${stories.hosted.listing.id}, 'Ring twice')`)
+
   add = await story('blocked')
   await add('pending', at(1), { listed_until: at(3) })
   const hours = { from: '09:00', to: '20:00' }
@@ -139,6 +145,26 @@ test('an offer does not outlive its visit, and a let home asks for no new time',
   const { tenant, paths } = open('let')
   expect((await tenant.try.post(`${paths[1]}/accept`, { slotStart: at(3) })).status).toBe(409)
   expect((await tenant.get('/me/agenda')).waitingCount).toBe(0)
+})
+
+test('every visit and listing is hosted by its owner, who keeps their hours', async () => {
+  const { rows } = await database.db.execute(sql`
+    select count(*)::int as visits, bool_and(host_id = owner_id) as "byOwner" from visits`)
+  const stored = Object.values(stories).flatMap(({ visits }) => visits)
+  expect(rows).toEqual([{ visits: stored.length, byOwner: true }])
+
+  const { owner, tenant, paths, read } = open('hosted')
+  expect(await read('visit-settings')).toMatchObject({
+    hostId: owner.id,
+    meetingInstructions: 'Ring twice'
+  })
+  expect(await tenant.get(paths[0])).toMatchObject({
+    hostId: owner.id,
+    counterpart: { name: 'owner' },
+    history: [{ kind: 'requested', actorId: tenant.id, actorName: 'tenant' }]
+  })
+  expect((await read('slots?date=2027-01-07')).items).not.toContainEqual({ start: at(1) })
+  expect((await open('blocked').owner.get('/me/availability')).blocks).toHaveLength(1)
 })
 
 test('requests that can no longer be confirmed are settled, with notice', async () => {

@@ -7,7 +7,7 @@ import { visits } from '../../db/schema/visits'
 import { onPostgres } from '../../testing/database'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
-import { noticeKinds, visitScene } from '../../testing/visits'
+import { noticeKinds, teamScene, visitScene } from '../../testing/visits'
 
 const server = useServer()
 
@@ -84,6 +84,64 @@ describe.runIf(onPostgres)('at the same moment', () => {
       .where(inArray(notifications.userId, tenantIds))
     expect(told.map(({ userId }) => userId).sort()).toEqual(tenantIds.sort())
   }, 120_000)
+
+  it('two of 200 confirmations take the half hour when there are two hosts', async () => {
+    const { owner, addManager, setHost, at, ask } = await teamScene(server)
+    const manager = await addManager('Imran', 'all')
+    const listings = await many(8, () => addListing(server, owner))
+    for (const listing of listings.slice(4)) await setHost(manager, listing)
+    const requests = await many(200, async (index) =>
+      ask(at('11:00'), { by: await server.person('tenant'), at: listings[index % 8] })
+    )
+
+    const answers = await many(200, (index) =>
+      (index % 3 ? owner : manager).try.post(`/visits/${requests[index].id}/confirm`)
+    )
+    expect(tally(answers.map(({ status }) => status))).toEqual({ 200: 2, 409: 198 })
+    const rows = await stored(requests)
+    expect(tally(rows.map(({ status, hostId }) => `${status} ${hostId}`))).toEqual({
+      [`confirmed ${owner.id}`]: 1,
+      [`declined ${owner.id}`]: 99,
+      [`confirmed ${manager.id}`]: 1,
+      [`declined ${manager.id}`]: 99
+    })
+  }, 120_000)
+
+  it('one wins when the owner and a manager confirm rival requests', async () => {
+    await many(10, async () => {
+      const { owner, manager, at, ask } = await teamScene(server)
+      const rivals = await many(2, async () =>
+        ask(at('10:00'), { by: await server.person('tenant') })
+      )
+      const answers = await many(2, (index) =>
+        [owner, manager][index].try.post(`/visits/${rivals[index].id}/confirm`)
+      )
+      expect(tally(answers.map(({ status }) => status))).toEqual({ 200: 1, 409: 1 })
+      expect(tally((await stored(rivals)).map(({ status }) => status))).toEqual({
+        confirmed: 1,
+        declined: 1
+      })
+    })
+  }, 60_000)
+
+  it('no visit stays with a host who is being removed', async () => {
+    await many(10, async () => {
+      const { owner, manager, setHost, at, ask, book } = await teamScene(server)
+      const [second, third] = await many(2, () => server.person('tenant'))
+      const owners = await book(at('09:00'))
+      await setHost(manager)
+      const waiting = await ask(at('10:00'), { by: second })
+      const answers = await Promise.all([
+        owner.try.post(`/visits/${owners.id}/host`, { hostId: manager.id }),
+        manager.try.post(`/visits/${waiting.id}/confirm`),
+        owner.try.delete(`/staff/${manager.id}`),
+        third.try.post('/visits', { propertyId: waiting.propertyId, slotStart: at('12:00') })
+      ])
+      expect(answers.filter(({ status }) => status >= 500)).toEqual([])
+      const { items } = await owner.get('/visits')
+      expect(items.map(({ hostId }) => hostId)).toEqual(Array(3).fill(owner.id))
+    })
+  }, 60_000)
 
   it('owners who share tenants double-book no one and never deadlock', async () => {
     const scenes = await many(6, () => visitScene(server))
