@@ -52,7 +52,7 @@ export const getMaintenanceReport = endpoint({
   method: 'GET',
   path: '/reports/maintenance',
   summary: 'Sum up a month of maintenance, this month unless one is given',
-  access: ['owner'],
+  access: ['manageTickets'],
   query: monthQuery,
   response: maintenanceReport
 })
@@ -61,7 +61,7 @@ export const exportMaintenanceReport = endpoint({
   method: 'GET',
   path: '/reports/maintenance.csv',
   summary: 'The same report for a spreadsheet, with a line for each completed job',
-  access: ['owner'],
+  access: ['manageTickets'],
   produces: 'text/csv',
   query: monthQuery,
   response: z.string()

@@ -13,8 +13,8 @@ const onTicket = { method: 'POST', params: idParams, response: ticket } as const
 export const createTicket = endpoint({
   method: 'POST',
   path: '/tickets',
-  summary: 'Report a fault where you live, or on a property that you own',
-  access: ['tenant', 'owner'],
+  summary: 'Report a fault where you live, or on a property that you own or manage',
+  access: ['tenant', 'manageTickets'],
   creates: true,
   body: inputs.newTicket,
   response: ticket
@@ -23,7 +23,8 @@ export const createTicket = endpoint({
 export const listTickets = endpoint({
   method: 'GET',
   path: '/tickets',
-  summary: 'List your tickets, most pressing first. The first page brings counts, except for staff',
+  summary:
+    'List your tickets, most pressing first. The first page brings counts, except of assigned tasks',
   access: roles,
   query: inputs.ticketQuery,
   response: pageOf(ticketSummary).extend({ counts: ticketCounts.optional() })
@@ -33,15 +34,23 @@ export const countTickets = endpoint({
   method: 'GET',
   path: '/tickets/counts',
   summary: 'Count your tickets by status',
-  access: ['owner'],
+  access: ['manageTickets'],
   response: ticketCounts
+})
+
+export const listEmergencies = endpoint({
+  method: 'GET',
+  path: '/tickets/emergencies',
+  summary: 'List the emergencies that nobody has acknowledged and that you can, oldest first',
+  access: ['owner', 'staff'],
+  response: pageOf(ticketSummary)
 })
 
 export const listSites = endpoint({
   method: 'GET',
   path: '/tickets/properties',
   summary: 'List where you can raise a ticket, with the open common-area faults there',
-  access: ['tenant', 'owner'],
+  access: ['tenant', 'manageTickets'],
   response: pageOf(site)
 })
 
@@ -49,7 +58,7 @@ export const listCandidates = endpoint({
   method: 'GET',
   path: '/tickets/assignees',
   summary: 'List who can take a ticket, with their open load, best fit first',
-  access: ['owner'],
+  access: ['manageTickets'],
   query: z.object({ category: ticketCategory.optional() }),
   response: pageOf(candidate)
 })
@@ -82,15 +91,22 @@ export const editTicket = endpoint({
   method: 'PATCH',
   path: '/tickets/:id',
   summary: 'Correct the category or room of any ticket, open or closed',
-  access: ['owner'],
+  access: ['manageTickets'],
   body: inputs.ticketEdit
+})
+
+export const acknowledgeTicket = endpoint({
+  ...onTicket,
+  path: '/tickets/:id/acknowledge',
+  summary: 'Say that you are on an emergency, which stops its texts. The first to say so is named',
+  access: ['owner', 'staff']
 })
 
 export const assignTicket = endpoint({
   ...onTicket,
   path: '/tickets/:id/assign',
-  summary: 'Give a ticket to one of your staff, or to yourself',
-  access: ['owner'],
+  summary: 'Give a ticket to the owner, or to one of their staff',
+  access: ['manageTickets'],
   body: inputs.assignment
 })
 
@@ -98,7 +114,7 @@ export const assignTickets = endpoint({
   method: 'POST',
   path: '/tickets/assign',
   summary: 'Give several tickets to one person: all of them, or none',
-  access: ['owner'],
+  access: ['manageTickets'],
   body: inputs.bulkAssignment,
   response: done
 })
@@ -106,7 +122,8 @@ export const assignTickets = endpoint({
 export const changeTicketStatus = endpoint({
   ...onTicket,
   path: '/tickets/:id/status',
-  summary: 'Start, complete or cancel a ticket. An owner who cancels gives the reason as `note`',
+  summary:
+    'Start, complete or cancel a ticket. The team, on cancelling, gives the reason as `note`',
   access: roles,
   body: inputs.statusChange
 })
@@ -115,14 +132,14 @@ export const fixTicketMyself = endpoint({
   ...onTicket,
   path: '/tickets/:id/fixed-myself',
   summary: 'Take a ticket and walk it to completed, with an event for each step',
-  access: ['owner'],
+  access: ['manageTickets'],
   body: inputs.completion
 })
 
 export const addTicketNote = endpoint({
   ...onTicket,
   path: '/tickets/:id/notes',
-  summary: 'Add a note or photos. A private one is for the owner and the assignee alone',
+  summary: 'Add a note or photos. A private one is for the team and the assignee alone',
   access: roles,
   body: inputs.newNote
 })
@@ -131,17 +148,17 @@ export const triageTicket = endpoint({
   ...onTicket,
   path: '/tickets/:id/urgency',
   summary: 'Change a ticket’s urgency, its due time, or both',
-  access: ['owner'],
+  access: ['manageTickets'],
   body: inputs.triage
 })
 
-export const setTicketHoldUp = endpoint({
+export const setTicketWaiting = endpoint({
   ...onTicket,
   path: '/tickets/:id/waiting',
   summary:
-    'Say what a ticket is waiting on, or that it no longer waits. A note on `owner` is private',
+    'Say what a ticket is waiting for, or that it no longer waits. A note on `owner` is private',
   access: ['owner', 'staff'],
-  body: inputs.holdUp
+  body: inputs.waiting
 })
 
 export const setRepairTime = endpoint({
@@ -156,15 +173,15 @@ export const setTicketCosts = endpoint({
   ...onTicket,
   path: '/tickets/:id/costs',
   summary: 'Correct the costs of a completed ticket',
-  access: ['owner'],
+  access: ['manageTickets'],
   body: inputs.costs
 })
 
 export const groupTickets = endpoint({
   method: 'POST',
   path: '/tickets/group',
-  summary: 'Group reports of one fault under a new or existing ticket of your own',
-  access: ['owner'],
+  summary: 'Group reports of one fault under a new or existing ticket of the team’s',
+  access: ['manageTickets'],
   body: inputs.grouping,
   response: ticket
 })
@@ -173,7 +190,7 @@ export const ungroupTicket = endpoint({
   ...onTicket,
   path: '/tickets/:id/ungroup',
   summary: 'Take a report out of its group',
-  access: ['owner']
+  access: ['manageTickets']
 })
 
 export const sayMeToo = endpoint({
@@ -198,3 +215,5 @@ export const sayNotFixed = endpoint({
   access: ['tenant'],
   body: inputs.complaint
 })
+
+export { setTicketWaiting as setTicketHoldUp }

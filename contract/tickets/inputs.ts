@@ -5,7 +5,7 @@ import { photoList } from '../media'
 import { pageQuery } from '../paging'
 import { ticketCategory } from '../ticket-categories'
 import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT, MAX_TICKETS_AT_ONCE } from './rules'
-import { entryPermissions, holdUps, ticketStatuses, urgencies } from './terms'
+import { entryPermissions, waitingReasons, ticketStatuses, urgencies } from './terms'
 
 export const MAX_TITLE = 80
 const MAX_ROOM = 40
@@ -37,7 +37,7 @@ export const newTicket = z.object({
     .object({ from: timeOfDay, to: timeOfDay })
     .refine(({ from, to }) => from < to, 'The hours must end after they start')
     .nullish(),
-  /** An owner's title makes it a common-area ticket, which residents see by that title alone. */
+  /** The team's title makes it a common-area ticket, which residents see by that title alone. */
   title: optionalText(MAX_TITLE)
 })
 export type NewTicket = z.output<typeof newTicket>
@@ -51,6 +51,8 @@ export const ticketQuery = pageQuery.extend({
     .enum([...ticketStatuses, 'open', 'closed'], 'Give a ticket status, or open or closed')
     .optional(),
   overdue: flag.optional(),
+  /** Only what is assigned to you, on any property, in the order of My Tasks and without counts. */
+  mine: flag.optional(),
   propertyId: id.optional(),
   category: ticketCategory.optional(),
   assigneeId: z.union([z.literal(NOBODY), id], `Give an id, or ${NOBODY}`).optional(),
@@ -87,16 +89,16 @@ export type NewNote = z.output<typeof newNote>
 export const triage = z.object({ urgency: urgency.optional(), dueAt: instant.optional() })
 export type Triage = z.output<typeof triage>
 
-export const NOBODY_CHOSEN = 'Choose who you are waiting on'
+export const NOBODY_CHOSEN = 'Choose who you are waiting for'
 
-export const holdUp = z.object({
-  waitingOn: z.enum(holdUps, 'Choose part, tenant or owner').nullable(),
+export const waiting = z.object({
+  waitingOn: z.enum(waitingReasons, 'Choose part, tenant or owner').nullable(),
   waitingUntil: day.nullish(),
-  /** On a group that waits on a tenant: the reports of the residents who are meant. */
+  /** On a group that waits for a tenant: the reports of the residents who are meant. */
   reportIds: ticketIds.optional(),
   note
 })
-export type HoldUpChange = z.output<typeof holdUp>
+export type WaitingChange = z.output<typeof waiting>
 
 export const repairTime = z.object({ repairAt: instant.nullable() })
 
@@ -114,3 +116,5 @@ export type Verdict = z.output<typeof verdict>
 
 export const complaint = z.object({ note, photos })
 export type Complaint = z.output<typeof complaint>
+
+export { waiting as holdUp, type WaitingChange as HoldUpChange }

@@ -4,7 +4,14 @@ import type { Received } from '../endpoint'
 import { photo } from '../media'
 import { pageOf } from '../paging'
 import { ticketCategories } from '../ticket-categories'
-import { entryPermissions, eventKinds, holdUps, ticketStatuses, urgencies } from './terms'
+import {
+  entryPermissions,
+  eventKinds,
+  waitingReasons,
+  ticketSides,
+  ticketStatuses,
+  urgencies
+} from './terms'
 
 const status = z.enum(ticketStatuses)
 const maybeText = z.string().nullable()
@@ -14,10 +21,13 @@ export const ticketSummary = z.object({
   id: z.string(),
   /** Counts up from 1 for each owner. */
   number: z.number(),
+  ownerId: z.string(),
   propertyId: z.string(),
   propertyTitle: z.string(),
   bookingId: maybeText,
   tenantId: maybeText,
+  tenantName: maybeText,
+  side: z.enum(ticketSides),
   category: z.enum(ticketCategories),
   description: z.string(),
   /** What residents see of a common-area ticket. */
@@ -27,7 +37,7 @@ export const ticketSummary = z.object({
   status,
   assigneeId: maybeText,
   assigneeName: maybeText,
-  waitingOn: z.enum(holdUps).nullable(),
+  waitingOn: z.enum(waitingReasons).nullable(),
   repairAt: z.date().nullable(),
   rating: z.number().nullable(),
   parentId: maybeText,
@@ -43,6 +53,10 @@ export const ticketSummary = z.object({
   /** Always false for a tenant, since it speaks of other people's tickets. */
   isRepeat: z.boolean(),
   cover: photo.pick({ id: true, thumbUrl: true }).nullable(),
+  /** Set while this is an open emergency that nobody has acknowledged. */
+  unacknowledgedSince: z.date().nullable(),
+  acknowledgedAt: z.date().nullable(),
+  acknowledgedByName: maybeText,
   /** A group is as old as its first report. */
   createdAt: z.date(),
   dueAt: z.date(),
@@ -50,13 +64,13 @@ export const ticketSummary = z.object({
 })
 export type TicketSummary = Received<typeof ticketSummary>
 
-const eventDetails = z
+export const eventDetails = z
   .object({
     urgency: z.enum(urgencies),
     dueAt: z.string(),
-    waitingOn: z.enum(holdUps).nullable(),
+    waitingOn: z.enum(waitingReasons).nullable(),
     waitingUntil: maybeText,
-    /** The reports whose residents a group waits on. */
+    /** The reports whose residents a group waits for. */
     reportIds: z.array(z.string()),
     repairAt: maybeText,
     category: z.enum(ticketCategories),
@@ -126,6 +140,12 @@ export const timelinePage = pageOf(timelineEntry).extend({ photos: z.array(ticke
 const contact = z.object({ id: z.string(), name: z.string(), phone: maybeText })
 export type TicketContact = Received<typeof contact>
 
+/** The property's managers, then its owner. */
+const emergencyContacts = z.array(
+  z.object({ name: z.string(), phone: z.string(), isOwner: z.boolean() })
+)
+export type EmergencyContact = Received<typeof emergencyContacts>[number]
+
 const report = ticketSummary
   .pick({
     id: true,
@@ -139,9 +159,8 @@ const report = ticketSummary
   .extend({ tenantName: z.string() })
 export type GroupedReport = Received<typeof report>
 
-/** The optional fields are for the owner and the assignee, and never reach a tenant. */
+/** The optional fields are for the team and the assignee, and never reach a tenant. */
 export const ticket = ticketSummary.extend({
-  ownerId: z.string(),
   place: z.object({ address: z.string(), lat: z.number(), lng: z.number() }),
   entryPermission: z.enum(entryPermissions).nullable(),
   entryHours: z.object({ from: z.string(), to: z.string() }).nullable(),
@@ -149,6 +168,11 @@ export const ticket = ticketSummary.extend({
   parentTitle: maybeText,
   /** The work was started by someone else, and its new holder has yet to do anything. */
   isHandedOver: z.boolean(),
+  acknowledgedById: maybeText,
+  /** When the SMS gateway first took a text about this emergency. */
+  textedAt: z.date().nullable(),
+  /** Whom the tenant of an open emergency can call. Empty for anyone else. */
+  emergencyContacts,
   events: z.array(ticketEvent),
   photos: z.array(ticketPhoto),
   earlierCursor,
@@ -157,7 +181,12 @@ export const ticket = ticketSummary.extend({
   partsCost: z.number().optional(),
   labourCost: z.number().optional(),
   people: z
-    .object({ owner: contact, tenant: contact.nullable(), assignee: contact.nullable() })
+    .object({
+      owner: contact,
+      managers: z.array(contact),
+      tenant: contact.nullable(),
+      assignee: contact.nullable()
+    })
     .optional(),
   reports: z.array(report).optional(),
   /** What was said and shown on a group's reports, cancelled ones included. */
@@ -198,6 +227,8 @@ export const site = z.object({
   title: z.string(),
   /** The room on the tenant's booking. */
   room: maybeText,
+  /** Empty for the team. */
+  emergencyContacts,
   commonFaults: z.array(z.object({ id: z.string(), title: z.string(), myTicketId: maybeText }))
 })
 export type Site = Received<typeof site>

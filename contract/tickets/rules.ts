@@ -1,11 +1,12 @@
 import type { Role } from '../endpoint'
-import { after, DAY, HOUR, type Instant } from '../time'
+import { after, DAY, HOUR, MINUTE, type Instant } from '../time'
 import { readTyped } from '../typed'
 import {
   openStatuses,
   STATUS_LABELS,
   urgencies,
-  type HoldUp,
+  type WaitingOn,
+  type TicketSide,
   type TicketStatus,
   type Urgency
 } from './terms'
@@ -20,7 +21,7 @@ export const LATEST_EVENTS = 50
 export const VERDICT_DAYS = 7
 export const REPEAT_DAYS = 60
 export const REPEAT_FAULTS = 3
-/** The owner hears of this rating or a lower one. */
+/** The team hears of this rating or a lower one. */
 export const POOR_RATING = 2
 
 export const TIME_TO_FIX: Record<Urgency, number> = {
@@ -29,11 +30,19 @@ export const TIME_TO_FIX: Record<Urgency, number> = {
   low: 7 * DAY
 }
 
+/** How long after an emergency is raised its team is texted, while nobody has acknowledged it. */
+export const EMERGENCY_TEXTS_AFTER = [0, 10 * MINUTE, 30 * MINUTE] as const
+/** The least time between two texts to one person about one property's emergencies. */
+export const EMERGENCY_TEXT_GAP = 10 * MINUTE
+
 /** From each status, where a ticket may go and who may take it there. */
-export const transitions: Record<TicketStatus, Partial<Record<TicketStatus, readonly Role[]>>> = {
-  submitted: { assigned: ['owner'], cancelled: ['owner', 'tenant'] },
-  assigned: { in_progress: ['owner', 'staff'], cancelled: ['owner'] },
-  in_progress: { completed: ['owner', 'staff'], cancelled: ['owner'] },
+export const transitions: Record<
+  TicketStatus,
+  Partial<Record<TicketStatus, readonly TicketSide[]>>
+> = {
+  submitted: { assigned: ['team'], cancelled: ['team', 'tenant'] },
+  assigned: { in_progress: ['team', 'assignee'], cancelled: ['team'] },
+  in_progress: { completed: ['team', 'assignee'], cancelled: ['team'] },
   completed: {},
   cancelled: {}
 }
@@ -69,22 +78,23 @@ export function dueTimeOnChange(
 export const isRepairLate = (ticket: { repairAt: Instant | null; dueAt: Instant }): boolean =>
   !!ticket.repairAt && millis(ticket.repairAt) > millis(ticket.dueAt)
 
-/** The ids of a group's reports whose residents it waits on. */
-export const awaitedAmong = (reports: { id: string; waitingOn: HoldUp | null }[] = []): string[] =>
-  reports.filter(({ waitingOn }) => waitingOn === 'tenant').map(({ id }) => id)
+/** The ids of a group's reports whose residents it waits for. */
+export const awaitedAmong = (
+  reports: { id: string; waitingOn: WaitingOn | null }[] = []
+): string[] => reports.filter(({ waitingOn }) => waitingOn === 'tenant').map(({ id }) => id)
 
-/** The team is the owner and the assignee. The others read a note along with the team. */
+/** The team and the assignee read every note. `awaited` and `reporters` add those residents. */
 export type Readers = 'team' | 'awaited' | 'reporters'
 
-const HOLD_UP_READERS: Record<HoldUp, Readers> = {
+const WAITING_NOTE_READERS: Record<WaitingOn, Readers> = {
   part: 'reporters',
   tenant: 'awaited',
   owner: 'team'
 }
 
-/** Who reads the note on a hold-up. One that ends a hold-up goes to those who read of it. */
-export const holdUpReaders = (before: HoldUp | null, next: HoldUp | null): Readers =>
-  HOLD_UP_READERS[next ?? before ?? 'part']
+/** Who reads the note on a wait. One that ends a wait goes to those who read of it. */
+export const waitingNoteReaders = (before: WaitingOn | null, next: WaitingOn | null): Readers =>
+  WAITING_NOTE_READERS[next ?? before ?? 'part']
 
 /** "Room No. 204", "room-204", "२०४" and "204" are one room. */
 export const roomKey = (room: string | null): string =>
@@ -101,10 +111,11 @@ export interface TicketState {
   completedAt: Instant | null
   rating: number | null
   followUpId: string | null
+  unacknowledgedSince: Instant | null
 }
 
 /** Gives the reason why not, or null. */
-type Condition = (ticket: TicketState, role: Role, now: Instant) => string | null
+type Condition = (ticket: TicketState, side: TicketSide, now: Instant) => string | null
 
 const standing = ({ status }: TicketState): string =>
   `This ticket is ${isOpen(status) ? '' : 'already '}${STATUS_LABELS[status].toLowerCase()}`
@@ -122,7 +133,7 @@ const inAGroup: Condition = ({ parentId }) => (parentId ? null : 'This ticket is
 const fromATenant: Condition = ({ tenantId }) =>
   tenantId ? null : 'Only tenants’ reports can be grouped'
 
-const recent: Condition = ({ completedAt }, _role, now) =>
+const recent: Condition = ({ completedAt }, _side, now) =>
   millis(now) <= millis(completedAt ?? 0) + VERDICT_DAYS * DAY
     ? null
     : `This was completed over ${VERDICT_DAYS} days ago`
@@ -132,51 +143,71 @@ const unrated: Condition = ({ rating }) => (rating ? 'You have already rated thi
 const notReopened: Condition = ({ followUpId }) =>
   followUpId ? 'You have already said that this is not fixed' : null
 
+const unacknowledged: Condition = ({ unacknowledgedSince }) =>
+  unacknowledgedSince ? null : 'This is not an emergency that is waiting for someone'
+
 interface Rule {
-  roles: readonly Role[]
+  sides: readonly TicketSide[]
   conditions: Condition[]
 }
 
 function move(to: TicketStatus, ...conditions: Condition[]): Rule {
-  const inOrder: Condition = (ticket, role) =>
-    transitions[ticket.status][to]?.includes(role)
+  const inOrder: Condition = (ticket, side) =>
+    transitions[ticket.status][to]?.includes(side)
       ? null
       : `${standing(ticket)}, so you cannot mark it ${STATUS_LABELS[to].toLowerCase()}`
-  const roles = Object.values(transitions).flatMap((next) => next[to] ?? [])
-  return { roles, conditions: [open, ...conditions, inOrder] }
+  const sides = Object.values(transitions).flatMap((next) => next[to] ?? [])
+  return { sides, conditions: [open, ...conditions, inOrder] }
 }
 
 const rules = {
-  assign: { roles: ['owner'], conditions: [open, onItsOwn] },
+  acknowledge: { sides: ['team', 'assignee'], conditions: [open, unacknowledged] },
+  assign: { sides: ['team'], conditions: [open, onItsOwn] },
   start: move('in_progress', onItsOwn),
   complete: move('completed', onItsOwn),
   cancel: move('cancelled'),
-  fixMyself: { roles: ['owner'], conditions: [open, onItsOwn] },
-  triage: { roles: ['owner'], conditions: [open, onItsOwn] },
-  edit: { roles: ['owner'], conditions: [] },
-  plan: { roles: ['owner', 'staff'], conditions: [open, onItsOwn] },
-  writePrivately: { roles: ['owner', 'staff'], conditions: [] },
-  editCosts: { roles: ['owner'], conditions: [completed, onItsOwn] },
-  group: { roles: ['owner'], conditions: [open, fromATenant, onItsOwn] },
-  ungroup: { roles: ['owner'], conditions: [open, inAGroup] },
-  rate: { roles: ['tenant'], conditions: [completed, recent, unrated, notReopened] },
-  sayNotFixed: { roles: ['tenant'], conditions: [completed, recent, notReopened] }
+  fixMyself: { sides: ['team'], conditions: [open, onItsOwn] },
+  triage: { sides: ['team'], conditions: [open, onItsOwn] },
+  edit: { sides: ['team'], conditions: [] },
+  plan: { sides: ['team', 'assignee'], conditions: [open, onItsOwn] },
+  writePrivately: { sides: ['team', 'assignee'], conditions: [] },
+  editCosts: { sides: ['team'], conditions: [completed, onItsOwn] },
+  group: { sides: ['team'], conditions: [open, fromATenant, onItsOwn] },
+  ungroup: { sides: ['team'], conditions: [open, inAGroup] },
+  rate: { sides: ['tenant'], conditions: [completed, recent, unrated, notReopened] },
+  sayNotFixed: { sides: ['tenant'], conditions: [completed, recent, notReopened] }
 } satisfies Record<string, Rule>
 export type TicketAction = keyof typeof rules
 
-export const isForRole = (action: TicketAction, role: Role): boolean =>
-  rules[action].roles.some((allowed) => allowed === role)
+export const isForSide = (action: TicketAction, side: TicketSide): boolean =>
+  rules[action].sides.some((allowed) => allowed === side)
 
-/** Why the ticket, as it stands, does not allow this. Null when it does. */
-export function obstacle(
+/** Why this side cannot do this to the ticket as it stands. Null when it can. */
+export function whyNot(
+  action: TicketAction,
+  side: TicketSide,
+  ticket: TicketState,
+  now: Instant
+): string | null {
+  if (!isForSide(action, side)) return 'You cannot do this on this ticket'
+  const { conditions }: Rule = rules[action]
+  return conditions.map((condition) => condition(ticket, side, now)).find(Boolean) ?? null
+}
+
+// By role, until every screen asks by side.
+const SIDES = { owner: 'team', staff: 'assignee', tenant: 'tenant' } as const
+export const isForRole = (action: TicketAction, role: Role): boolean =>
+  isForSide(action, SIDES[role])
+export const obstacle = (
   action: TicketAction,
   ticket: TicketState,
   role: Role,
   now: Instant
-): string | null {
-  const { conditions }: Rule = rules[action]
-  return conditions.map((condition) => condition(ticket, role, now)).find(Boolean) ?? null
-}
+): string | null => whyNot(action, SIDES[role], ticket, now)
+export { waitingNoteReaders as holdUpReaders }
 
-export const can = (action: TicketAction, ticket: TicketState, role: Role, now: Instant): boolean =>
-  isForRole(action, role) && !obstacle(action, ticket, role, now)
+export function can(...question: Parameters<typeof whyNot> | Parameters<typeof obstacle>): boolean {
+  return typeof question[1] === 'string'
+    ? !whyNot(...(question as Parameters<typeof whyNot>))
+    : !obstacle(...(question as Parameters<typeof obstacle>))
+}

@@ -9,8 +9,12 @@ export type Urgency = (typeof urgencies)[number]
 export const entryPermissions = ['call_first', 'when_home', 'if_away'] as const
 export type EntryPermission = (typeof entryPermissions)[number]
 
-export const holdUps = ['part', 'tenant', 'owner'] as const
-export type HoldUp = (typeof holdUps)[number]
+/** What the reader is to a ticket. Its team is the owner and the managers of its property. */
+export const ticketSides = ['team', 'assignee', 'tenant'] as const
+export type TicketSide = (typeof ticketSides)[number]
+
+export const waitingReasons = ['part', 'tenant', 'owner'] as const
+export type WaitingOn = (typeof waitingReasons)[number]
 
 /** Only `status` moves a ticket. Every other event has its status as both `from` and `to`. */
 export const eventKinds = [
@@ -25,7 +29,8 @@ export const eventKinds = [
   'ungrouped',
   'rated',
   'not_fixed',
-  'edited'
+  'edited',
+  'acknowledged'
 ] as const
 export type EventKind = (typeof eventKinds)[number]
 
@@ -49,8 +54,10 @@ export const ENTRY_LABELS: Record<EntryPermission, string> = {
   if_away: 'May enter if nobody is home'
 }
 
-export const HOLD_UP_LABELS: Record<HoldUp, string> = {
-  part: 'Waiting on a part',
-  tenant: 'Waiting on the tenant',
-  owner: 'Waiting on the owner'
+export const WAITING_LABELS: Record<WaitingOn, string> = {
+  part: 'Waiting for a part',
+  tenant: 'Waiting for the tenant',
+  owner: 'Waiting for the owner'
 }
+
+export { waitingReasons as holdUps, WAITING_LABELS as HOLD_UP_LABELS, type WaitingOn as HoldUp }

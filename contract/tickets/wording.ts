@@ -4,10 +4,10 @@ import { formatDay, formatDayAndTime } from '../time'
 import { readTyped } from '../typed'
 import type { EventDetails } from './records'
 import {
-  HOLD_UP_LABELS,
+  WAITING_LABELS,
   URGENCY_LABELS,
   type EventKind,
-  type HoldUp,
+  type WaitingOn,
   type TicketStatus
 } from './terms'
 
@@ -29,14 +29,15 @@ export const roomLabel = (room: string): string =>
 export const placeLabel = (propertyTitle: string, room: string | null): string =>
   room ? `${propertyTitle} · ${roomLabel(room)}` : propertyTitle
 
-/** `who` names the person that it waits on, in place of their role. */
-export const holdUpLabel = (waitingOn: HoldUp, until?: string | null, who?: string): string =>
-  (who ? `Waiting on ${who}` : HOLD_UP_LABELS[waitingOn]) +
+/** `who` names the person that it waits for, in place of their role. */
+export const waitingLabel = (waitingOn: WaitingOn, until?: string | null, who?: string): string =>
+  (who ? `Waiting for ${who}` : WAITING_LABELS[waitingOn]) +
   (until ? `, expected ${formatDay(until, 'ddd D MMM')}` : '')
 
 export interface Happening {
   kind: EventKind
   toStatus: TicketStatus
+  actorName: string | null
   assigneeName: string | null
   details: EventDetails
 }
@@ -57,7 +58,7 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   triaged: ({ details: { urgency = 'normal', dueAt = 0 } }) =>
     `${URGENCY_LABELS[urgency]}, due ${formatDayAndTime(dueAt)}`,
   waiting: ({ details: { waitingOn, waitingUntil } }) =>
-    waitingOn ? holdUpLabel(waitingOn, waitingUntil) : 'No longer waiting',
+    waitingOn ? waitingLabel(waitingOn, waitingUntil) : 'No longer waiting',
   repair_time: ({ details: { repairAt } }) =>
     repairAt ? `Repair set for ${formatDayAndTime(repairAt)}` : 'Repair time removed',
   costs: ({ details: { partsCost = 0, labourCost = 0 } }) =>
@@ -65,6 +66,7 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   grouped: () => 'Joined a common-area repair',
   ungrouped: () => 'Now handled on its own',
   rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,
+  acknowledged: ({ actorName }) => `Seen by ${actorName}`,
   not_fixed: () => 'Reported as not fixed',
   edited: ({ details: { category, room } }) => {
     const changed = [category && CATEGORY_LABELS[category], room && roomLabel(room)].filter(Boolean)
@@ -74,3 +76,5 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
 
 /** One line for the timeline and for notifications. */
 export const headlineOf = (event: Happening): string => HEADLINES[event.kind](event)
+
+export { waitingLabel as holdUpLabel }

@@ -6,12 +6,16 @@ import type { EventDetails } from '@/contract/tickets/records'
 import {
   entryPermissions,
   eventKinds,
-  holdUps,
+  waitingReasons,
   ticketStatuses,
   urgencies
 } from '@/contract/tickets/terms'
 
 import { instant, paise, primaryId, sequence } from './columns'
+
+/** In both sort keys, open emergencies are below the first, and closed tickets from the second on. */
+export const FIRST_ROUTINE = 10_000_000_000
+export const FIRST_CLOSED = 30_000_000_000
 
 /** The migration holds the expression. */
 const sortKey = () =>
@@ -19,7 +23,8 @@ const sortKey = () =>
     .notNull()
     .generatedAlwaysAs(sql``)
 
-export const ticketBooks = pgTable('ticket_books', {
+/** Each owner's last ticket number. Its row is also the lock on all of their tickets. */
+export const ticketCounters = pgTable('ticket_counters', {
   ownerId: uuid().primaryKey(),
   lastNumber: integer().notNull().default(0)
 })
@@ -41,7 +46,7 @@ export const tickets = pgTable('tickets', {
   entryTo: text(),
   status: text({ enum: ticketStatuses }).notNull(),
   assigneeId: uuid(),
-  waitingOn: text({ enum: holdUps }),
+  waitingOn: text({ enum: waitingReasons }),
   waitingUntil: date(),
   repairAt: instant(),
   partsCost: paise().notNull().default(0),
@@ -52,7 +57,7 @@ export const tickets = pgTable('tickets', {
   hasLostReports: boolean().notNull().default(false),
   /** The group that a report was in when it was cancelled. */
   cancelledFromId: uuid(),
-  /** What the owner gave a ticket of their own, apart from what it takes from its reports. */
+  /** What the team gave a ticket of its own, apart from what it takes from its reports. */
   chosenCategory: text({ enum: ticketCategories }),
   chosenUrgency: text({ enum: urgencies }),
   chosenDueAt: instant(),
@@ -67,6 +72,12 @@ export const tickets = pgTable('tickets', {
   completedAt: instant(),
   /** When it was completed or cancelled. */
   closedAt: instant(),
+  /** Set while it is an emergency that nobody has acknowledged. */
+  unacknowledgedSince: instant(),
+  acknowledgedAt: instant(),
+  acknowledgedById: uuid(),
+  /** When the SMS gateway first took a text about this emergency. */
+  textedAt: instant(),
   inboxOrder: sortKey(),
   taskOrder: sortKey()
 })
@@ -94,6 +105,7 @@ export const ticketEvents = pgTable('ticket_events', {
   details: jsonb().$type<EventDetails>().notNull().default({}),
   at: instant().notNull()
 })
+export type TicketEventRow = typeof ticketEvents.$inferSelect
 
 /** Due times that passed on an open ticket and were then moved. */
 export const missedDueTimes = pgTable('missed_due_times', {
@@ -102,8 +114,19 @@ export const missedDueTimes = pgTable('missed_due_times', {
   dueAt: instant().notNull()
 })
 
+/** Kept by triggers. A group counts once. */
 export const ticketTallies = pgTable('ticket_tallies', {
-  ownerId: uuid().notNull(),
+  /** The id of an owner or of a property. */
+  scopeId: uuid().notNull(),
   status: text({ enum: ticketStatuses }).notNull(),
   count: integer().notNull()
+})
+
+/** The latest text to each person about the emergencies at one property. */
+export const emergencyTexts = pgTable('emergency_texts', {
+  userId: uuid().notNull(),
+  propertyId: uuid().notNull(),
+  dueAt: instant().notNull(),
+  /** When the gateway took it, or until then when it was queued. */
+  sentAt: instant().notNull()
 })

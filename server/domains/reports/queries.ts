@@ -1,90 +1,101 @@
-import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm'
+import { and, count, eq, gte, isNull, lt, sql, type Column, type SQL } from 'drizzle-orm'
+import { union } from 'drizzle-orm/pg-core'
 
-import { shiftMonth, TREND_MONTHS, type MaintenanceReport } from '@/contract/reports'
-import { instantAt } from '@/contract/time'
+import { TREND_MONTHS, type MaintenanceReport } from '@/contract/reports'
+import { instantAt, shiftMonth } from '@/contract/time'
 
+import { managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
-import { ONE_ROW } from '../../db/json'
+import { onlyRow } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
-import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { missedDueTimes, tickets, type TicketRow } from '../../db/schema/tickets'
 
-// Each part reads one index range of one owner, so older history adds nothing to its cost.
+// Each query reads one index range of one owner, so older history adds nothing to its cost.
 
-const { placeholder } = sql
 const { number, propertyId, room, category, createdAt, dueAt, closedAt, completedAt } = tickets
 
-const startOf = (month: string): string => instantAt(`${month}-01`).toISOString()
+const startOf = (month: string): Date => instantAt(`${month}-01`)
 
-const spanOf = (month: string): Record<'start' | 'end', string> => ({
-  start: startOf(month),
-  end: startOf(shiftMonth(month, 1))
-})
+const fallsIn = (instant: Column, first: string, last = first): SQL | undefined =>
+  and(gte(instant, startOf(first)), lt(instant, startOf(shiftMonth(last, 1))))
 
-const jobsBy = (instant: Column, from = 'start'): SQL | undefined =>
-  and(
-    eq(tickets.ownerId, placeholder('ownerId')),
-    isNull(tickets.parentId),
-    sql`${instant} >= ${placeholder(from)} and ${instant} < ${placeholder('end')}`
-  )
+/** The actor's tickets, with a group counted once. */
+const jobsOf = (actor: Actor): SQL | undefined =>
+  and(managedBy(actor, tickets.ownerId, propertyId), isNull(tickets.parentId))
 
-/** Counts by the month's place in the trend, from 1. */
-const monthlyCounts = (instant: Column): SQL<Record<number, number> | null> => sql`(
-  select json_object_agg(place, total) from (
-    select width_bucket(${instant}, ${placeholder('starts')}::timestamptz[]) as place,
-      count(*) as total
-    from ${tickets} where ${jobsBy(instant, 'trendStart')} group by place) as months)`
-
-const medianWait = (until: Column, inMonth: Column): SQL<number | null> => sql`(
-  select round(percentile_cont(0.5) within group (
-    order by extract(epoch from ${until} - ${createdAt})))
-  from ${tickets} where ${jobsBy(inMonth)})`
-
-/** A report's miss counts as its group's. */
-const jobsThatMissedAnEarlierTime = sql`
-  select (select coalesce(parent_id, id) from tickets where id = ticket_id) from missed_due_times
-  where owner_id = ${placeholder('ownerId')}
-    and due_at >= ${placeholder('start')} and due_at < ${placeholder('end')}`
-
-const figures = builtOnce((db) =>
-  db
+async function countByMonth(
+  ctx: Context,
+  actor: Actor,
+  instant: Column,
+  months: string[]
+): Promise<number[]> {
+  const starts = sql.param(months.map((month) => startOf(month).toISOString()))
+  const rows = await ctx.db
     .select({
-      opened: monthlyCounts(createdAt),
-      closed: monthlyCounts(closedAt),
-      overdue: sql<number>`(
-        select count(*)::int from (
-          select ${tickets.id} from ${tickets}
-          where ${jobsBy(dueAt)} and ${dueAt} < ${placeholder('now')}
-            and (${closedAt} is null or ${closedAt} > ${dueAt})
-          union ${jobsThatMissedAnEarlierTime}) late)`,
-      medianSecondsToAssign: medianWait(tickets.assignedAt, createdAt),
-      medianSecondsToFix: medianWait(completedAt, closedAt)
+      place: sql<number>`width_bucket(${instant}, ${starts}::timestamptz[])`,
+      total: count()
     })
-    .from(ONE_ROW)
-    .prepare('maintenance_figures')
-)
+    .from(tickets)
+    .where(and(jobsOf(actor), fallsIn(instant, onlyRow(months), months.at(-1))))
+    .groupBy(sql`1`)
+  return months.map((_, index) => rows.find(({ place }) => place === index + 1)?.total ?? 0)
+}
+
+async function medianWait(ctx: Context, until: Column, where?: SQL): Promise<number | null> {
+  const seconds = sql<number | null>`round(percentile_cont(0.5) within group (
+    order by extract(epoch from ${until} - ${createdAt})))`
+  return onlyRow(await ctx.db.select({ seconds }).from(tickets).where(where)).seconds
+}
+
+function countOverdue(ctx: Context, actor: Actor, month: string): Promise<number> {
+  const late = ctx.db
+    .select({ id: tickets.id })
+    .from(tickets)
+    .where(
+      and(
+        jobsOf(actor),
+        fallsIn(dueAt, month),
+        lt(dueAt, ctx.clock.now()),
+        sql`(${closedAt} is null or ${closedAt} > ${dueAt})`
+      )
+    )
+  // A report's miss counts as its group's.
+  const missedEarlier = ctx.db
+    .select({ id: sql<string>`coalesce(${tickets.parentId}, ${tickets.id})` })
+    .from(missedDueTimes)
+    .innerJoin(tickets, eq(tickets.id, missedDueTimes.ticketId))
+    .where(
+      and(
+        managedBy(actor, missedDueTimes.ownerId, propertyId),
+        fallsIn(missedDueTimes.dueAt, month)
+      )
+    )
+  return ctx.db.$count(union(late, missedEarlier).as('overdue'))
+}
 
 type Figures = Pick<
   MaintenanceReport,
   'trend' | 'overdue' | 'medianSecondsToAssign' | 'medianSecondsToFix'
 >
 
-export async function figuresOf(ctx: Context, ownerId: string, last: string): Promise<Figures> {
+export async function figuresOf(ctx: Context, actor: Actor, last: string): Promise<Figures> {
   const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
     shiftMonth(last, index + 1 - TREND_MONTHS)
   )
-  const starts = months.map(startOf)
-  const now = ctx.clock.now().toISOString()
-  const { opened, closed, ...ofTheMonth } = onlyRow(
-    await figures(ctx.db).execute({ ownerId, now, starts, trendStart: starts[0], ...spanOf(last) })
-  )
-  const trend = months.map((month, index) => ({
-    month,
-    opened: opened?.[index + 1] ?? 0,
-    closed: closed?.[index + 1] ?? 0
-  }))
-  return { ...ofTheMonth, trend }
+  const opened = await countByMonth(ctx, actor, createdAt, months)
+  const closed = await countByMonth(ctx, actor, closedAt, months)
+  const jobsBy = (instant: Column): SQL | undefined => and(jobsOf(actor), fallsIn(instant, last))
+  return {
+    trend: months.map((month, index) => ({
+      month,
+      opened: opened[index] ?? 0,
+      closed: closed[index] ?? 0
+    })),
+    overdue: await countOverdue(ctx, actor, last),
+    medianSecondsToAssign: await medianWait(ctx, tickets.assignedAt, jobsBy(createdAt)),
+    medianSecondsToFix: await medianWait(ctx, completedAt, jobsBy(closedAt))
+  }
 }
 
 export interface CompletedJob extends Pick<
@@ -99,8 +110,8 @@ export interface CompletedJob extends Pick<
   rating: number | null
 }
 
-const completed = builtOnce((db) =>
-  db
+export const completedJobs = (ctx: Context, actor: Actor, month: string): Promise<CompletedJob[]> =>
+  ctx.db
     .select({
       ...{ number, propertyId, room, category, createdAt, completedAt },
       title: properties.title,
@@ -115,13 +126,5 @@ const completed = builtOnce((db) =>
     .from(tickets)
     .innerJoin(properties, eq(properties.id, propertyId))
     .innerJoin(users, eq(users.id, tickets.assigneeId))
-    .where(and(jobsBy(closedAt), sql`${tickets.status} = 'completed'`))
+    .where(and(jobsOf(actor), fallsIn(closedAt, month), eq(tickets.status, 'completed')))
     .orderBy(number)
-    .prepare('completed_jobs')
-)
-
-export const completedJobs = (
-  ctx: Context,
-  ownerId: string,
-  month: string
-): Promise<CompletedJob[]> => completed(ctx.db).execute({ ownerId, ...spanOf(month) })

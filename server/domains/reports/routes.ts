@@ -8,11 +8,11 @@ import { reportOn } from './service'
 export const reports: Domain = {
   routes: [
     route(getMaintenanceReport, (ctx, { actor, query }) =>
-      reportOn(ctx, actor.id, query.month ?? monthOf(ctx.clock.now()))
+      reportOn(ctx, actor, query.month ?? monthOf(ctx.clock.now()))
     ),
 
     route(exportMaintenanceReport, async (ctx, { actor, query, reply }) => {
-      const report = await reportOn(ctx, actor.id, query.month ?? monthOf(ctx.clock.now()))
+      const report = await reportOn(ctx, actor, query.month ?? monthOf(ctx.clock.now()))
       reply.header('content-disposition', `attachment; filename="${reportFileName(report.month)}"`)
       return toCsv(report, report.jobs)
     })

@@ -1,5 +1,6 @@
 import { totalOf, type MaintenanceReport, type Spending } from '@/contract/reports'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { completedJobs, figuresOf, type CompletedJob } from './queries'
@@ -40,13 +41,11 @@ function recordOf(jobs: Group): MaintenanceReport['byStaff'][number] {
 
 export async function reportOn(
   ctx: Context,
-  ownerId: string,
+  actor: Actor,
   month: string
 ): Promise<MaintenanceReport & { jobs: CompletedJob[] }> {
-  const [figures, jobs] = await Promise.all([
-    figuresOf(ctx, ownerId, month),
-    completedJobs(ctx, ownerId, month)
-  ])
+  const figures = await figuresOf(ctx, actor, month)
+  const jobs = await completedJobs(ctx, actor, month)
   return {
     ...figures,
     ...onlyRow(figures.trend.slice(-1)),

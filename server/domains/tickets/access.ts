@@ -1,105 +1,90 @@
-import { and, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
 
-import type { Role } from '@/contract/endpoint'
-import { isForRole, obstacle, type TicketAction } from '@/contract/tickets/rules'
+import { isForSide, whyNot, type TicketAction } from '@/contract/tickets/rules'
+import type { TicketSide } from '@/contract/tickets/terms'
 
-import type { Actor } from '../../actor'
+import { isManagedBy, managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce, keyIsAmong, type Db } from '../../db/database'
-import { ticketBooks, tickets, type TicketRow } from '../../db/schema/tickets'
+import { ticketCounters, tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, found, notFound } from '../../errors'
 
-export type Viewer = Pick<Actor<Role>, 'id' | 'role' | 'name' | 'ownerId'>
+/** The tickets of the properties that the actor owns or manages. */
+export const runBy = (actor: Actor): SQL => managedBy(actor, tickets.ownerId, tickets.propertyId)
 
-/** The access filter. Run its query with `viewerValues`. */
-export function visibility(role: Role): SQL {
-  const [id, employerId] = [sql.placeholder('viewerId'), sql.placeholder('employerId')]
-  if (role === 'tenant') return sql`${tickets.tenantId} = ${id}`
-  if (role === 'owner') return sql`${tickets.ownerId} = ${id}`
-  return sql`${tickets.assigneeId} = ${id} and ${tickets.ownerId} = ${employerId}`
+/** The access filter. */
+export function visibleTo(actor: Actor): SQL {
+  if (!actor.ownerId) return eq(tickets.tenantId, actor.id)
+  const isAssigned = and(eq(tickets.ownerId, actor.ownerId), eq(tickets.assigneeId, actor.id))
+  return sql`${or(runBy(actor), isAssigned)}`
 }
 
-/** `builtOnce` for a query that holds the access filter. */
-export function builtForEachRole<Query>(
-  build: (db: Db, isVisible: SQL, role: Role) => Query
-): (db: Db, viewer: Viewer) => Query {
-  const builtFor = (role: Role) => builtOnce((db) => build(db, visibility(role), role))
-  const queries = { tenant: builtFor('tenant'), owner: builtFor('owner'), staff: builtFor('staff') }
-  return (db, { role }) => queries[role](db)
+/** For a ticket that the actor can see. */
+export function sideOf(
+  actor: Actor,
+  ticket: Pick<TicketRow, 'ownerId' | 'propertyId' | 'assigneeId'>
+): TicketSide {
+  if (isManagedBy(actor, ticket)) return 'team'
+  return ticket.assigneeId === actor.id ? 'assignee' : 'tenant'
 }
 
-export const viewerValues = ({ id, ownerId }: Viewer): Record<string, string | null> => ({
-  viewerId: id,
-  employerId: ownerId
-})
+/** `is true` keeps the planner on the ids' index, since the owner's can hold any number of rows. */
+export const visibleAmong = (actor: Actor, ids: string[]): SQL =>
+  sql`${inArray(tickets.id, ids)} and (${visibleTo(actor)}) is true`
 
-const bookLock = builtOnce((db) =>
-  db
-    .insert(ticketBooks)
-    .values({ ownerId: sql.placeholder('ownerId') })
-    .onConflictDoUpdate({ target: ticketBooks.ownerId, set: { ownerId: sql`excluded.owner_id` } })
-    .prepare('lock_ticket_book')
-)
+export const visibleTickets = (ctx: Context, actor: Actor, ids: string[]): Promise<TicketRow[]> =>
+  ctx.db.select().from(tickets).where(visibleAmong(actor, ids)).orderBy(tickets.number)
+
+export const visibleTicket = async (ctx: Context, actor: Actor, id: string): Promise<TicketRow> =>
+  found(await visibleTickets(ctx, actor, [id]))
 
 /**
  * Makes changes to one owner's tickets wait their turn until the transaction ends. Groups, counts
  * and numbers span many rows, and one lock cannot deadlock. Hold any assignee before taking it.
  */
-export async function lockBook(tx: Context, ownerId: string): Promise<void> {
-  await bookLock(tx.db).execute({ ownerId })
+export async function lockOwnerTickets(tx: Context, ownerId: string): Promise<void> {
+  await tx.db
+    .insert(ticketCounters)
+    .values({ ownerId })
+    .onConflictDoUpdate({ target: ticketCounters.ownerId, set: { ownerId } })
 }
 
-const isAskedFor = (isVisible: SQL): SQL => keyIsAmong(tickets.id, 'ids', isVisible)
-
-const visible = builtForEachRole((db, isVisible, role) =>
-  db.select().from(tickets).where(isAskedFor(isVisible)).prepare(`tickets_for_${role}`)
-)
-
-export const visibleTicket = async (tx: Context, viewer: Viewer, id: string): Promise<TicketRow> =>
-  found(await visible(tx.db, viewer).execute({ ids: [id], ...viewerValues(viewer) }))
-
-// The subquery waits for the book. Locking the rows then reads them, and checks access, afresh.
-const visibleOnceLocked = builtForEachRole((db, isVisible, role) => {
-  const isTheirTurn = sql`exists (
-    select from ticket_books
-    where owner_id = (select owner_id from tickets where ${isAskedFor(isVisible)} limit 1)
-    for no key update)`
-  return db
-    .select()
-    .from(tickets)
-    .where(and(isAskedFor(isVisible), isTheirTurn))
-    .orderBy(tickets.number)
-    .for('no key update')
-    .prepare(`lock_tickets_for_${role}`)
-})
+async function ownerOf(tx: Context, actor: Actor, ids: string[]): Promise<string> {
+  if (actor.ownerId) return actor.ownerId
+  const { ownerId } = tickets
+  return found(await tx.db.select({ ownerId }).from(tickets).where(visibleAmong(actor, ids)))
+    .ownerId
+}
 
 /** Tickets of one owner, as they stand once it is this transaction's turn. */
-export async function lockTickets(
-  tx: Context,
-  viewer: Viewer,
-  ids: string[]
-): Promise<TicketRow[]> {
-  const rows = await visibleOnceLocked(tx.db, viewer).execute({ ids, ...viewerValues(viewer) })
+export async function lockTickets(tx: Context, actor: Actor, ids: string[]): Promise<TicketRow[]> {
+  await lockOwnerTickets(tx, await ownerOf(tx, actor, ids))
+  const rows = await visibleTickets(tx, actor, ids)
   if (rows.length < ids.length) throw notFound()
   return rows
 }
 
-export const lockTicket = async (tx: Context, viewer: Viewer, id: string): Promise<TicketRow> =>
-  found(await lockTickets(tx, viewer, [id]))
+export const lockTicket = async (tx: Context, actor: Actor, id: string): Promise<TicketRow> =>
+  found(await lockTickets(tx, actor, [id]))
 
-export function insist(tx: Context, viewer: Viewer, action: TicketAction, ticket: TicketRow): void {
-  if (!isForRole(action, viewer.role)) throw forbidden()
-  const reason = obstacle(action, ticket, viewer.role, tx.clock.now())
+export function assertAllowed(
+  tx: Context,
+  actor: Actor,
+  action: TicketAction,
+  ticket: TicketRow
+): void {
+  const side = sideOf(actor, ticket)
+  if (!isForSide(action, side)) throw forbidden()
+  const reason = whyNot(action, side, ticket, tx.clock.now())
   if (reason) throw conflict('ticket_state', `#${ticket.number}: ${reason}`)
 }
 
 export async function lockFor(
   tx: Context,
-  viewer: Viewer,
+  actor: Actor,
   action: TicketAction,
   id: string
 ): Promise<TicketRow> {
-  const ticket = await lockTicket(tx, viewer, id)
-  insist(tx, viewer, action, ticket)
+  const ticket = await lockTicket(tx, actor, id)
+  assertAllowed(tx, actor, action, ticket)
   return ticket
 }

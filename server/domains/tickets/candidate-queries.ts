@@ -1,23 +1,29 @@
-import { and, count, eq, isNull } from 'drizzle-orm'
+import { and, count, isNull } from 'drizzle-orm'
 
 import type { TicketCategory } from '@/contract/ticket-categories'
 import type { Candidate } from '@/contract/tickets/records'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { tickets } from '../../db/schema/tickets'
+import { readPerson } from '../people'
 import { staffOf } from '../staff'
-import type { Viewer } from './access'
+import { runBy } from './access'
 
-/** Staff of the right trade come first, the least busy of them on top. The owner comes last. */
+/**
+ * Staff of the right trade come first, the least busy of them on top. The owner comes last. A load
+ * counts only the actor's properties.
+ */
 export async function candidatesFor(
   ctx: Context,
-  owner: Viewer,
+  actor: Actor<'owner' | 'staff'>,
   category?: TicketCategory
 ): Promise<Candidate[]> {
+  const owner = actor.id === actor.ownerId ? actor : await readPerson(ctx, actor.ownerId)
   const loads = await ctx.db
     .select({ id: tickets.assigneeId, open: count() })
     .from(tickets)
-    .where(and(eq(tickets.ownerId, owner.id), isNull(tickets.closedAt), isNull(tickets.parentId)))
+    .where(and(runBy(actor), isNull(tickets.closedAt), isNull(tickets.parentId)))
     .groupBy(tickets.assigneeId)
 
   const candidate = (id: string, name: string, trades: TicketCategory[]): Candidate => ({

@@ -7,11 +7,11 @@ import type { TicketRow } from '../../db/schema/tickets'
 // What a group takes from its reports.
 
 export type Facts = Pick<TicketRow, 'createdAt' | 'assignedAt' | 'category' | 'urgency' | 'dueAt'>
-/** `isPressing`: the owner grouped it after last setting the group's urgency or due time. */
-type Member = Facts & { isPressing: boolean }
+/** `isPressing`: the team grouped it after last setting the group's urgency or due time. */
+export type Member = Facts & { isPressing: boolean }
 type Maybe<Value> = Value | null | undefined
 
-const earliest = (instants: Maybe<Date>[]): Date | undefined =>
+export const earliest = (instants: Maybe<Date>[]): Date | undefined =>
   instants.filter((instant) => !!instant).sort((left, right) => +left - +right)[0]
 
 const mostUrgent = (among: Maybe<Urgency>[]): Urgency | undefined =>
@@ -41,7 +41,7 @@ export function combined(all: Facts[]): Facts {
 export const categoryOf = (group: TicketRow, reports: Facts[]): Facts['category'] =>
   group.chosenCategory ?? commonestCategory(reports) ?? group.category
 
-/** Only the newcomers press it, so that what the owner decided about the others stands. */
+/** Only the newcomers press it, so that what the team decided about the others stands. */
 export const factsOnJoining = (group: TicketRow, joining: Facts[], earlier: Facts[]): Facts => ({
   ...combined([group, ...joining]),
   category: categoryOf(group, [...earlier, ...joining])
@@ -79,7 +79,7 @@ export function repairTimeOf(group: TicketRow, joining: TicketRow[], now: Date):
   return earliest(times.filter((at) => at && at > now)) ?? group.repairAt ?? earliest(times) ?? null
 }
 
-/** A part or the owner holds everyone up, so those come before waiting on one resident. */
-export const mostHeldUp = (reports: TicketRow[]): TicketRow | undefined =>
+/** A wait for a part or for the owner concerns everyone, so it comes before one for a resident. */
+export const widestWait = (reports: TicketRow[]): TicketRow | undefined =>
   reports.find(({ waitingOn }) => waitingOn && waitingOn !== 'tenant') ??
   reports.find(({ waitingOn }) => waitingOn)

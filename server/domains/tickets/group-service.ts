@@ -3,59 +3,61 @@ import { and, eq, sql } from 'drizzle-orm'
 import type { Grouping } from '@/contract/tickets/inputs'
 import { awaitedAmong, dueTime } from '@/contract/tickets/rules'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { onlyRow, preparedForId } from '../../db/database'
+import { onlyRow } from '../../db/database'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
-import { insist, lockBook, lockFor, lockTickets, type Viewer } from './access'
-import { combined, factsOnJoining, furthestOf, mostHeldUp, repairTimeOf } from './group-facts'
-import {
-  applyFacts,
-  catchUp,
-  everyReportOf,
-  leaveGroup,
-  personWithId,
-  recountReports
-} from './groups'
-import { openTicket } from './opening'
+import { readPerson } from '../people'
+import { assertAllowed, lockOwnerTickets, lockFor, lockTickets } from './access'
+import { emergencyOfGroup, mergeEmergencies } from './emergencies'
+import { combined, factsOnJoining, furthestOf, widestWait, repairTimeOf } from './group-facts'
+import { applyFacts, catchUp, everyReportOf, leaveGroup, recountReports } from './groups'
+import { openTicket, storeTicket } from './opening'
+import { reportsUnder } from './queries'
 import { isOpenCommonFault, staysOf } from './site-queries'
-import { assignStep, holdUpStep, moveStep, repairTimeStep } from './steps'
-import { follow, record, reportsUnder } from './timeline'
+import { assignStep, waitingStep, moveStep, repairTimeStep } from './steps'
+import { applyStep, applyStepToReport } from './timeline'
 
 /** Takes none of the reports' words or photos. */
 function openParent(
   tx: Context,
-  owner: Viewer,
+  actor: Actor,
   reports: TicketRow[],
   title = ''
 ): Promise<TicketRow> {
-  const { propertyId } = onlyRow(reports)
+  const { ownerId, propertyId } = onlyRow(reports)
   const { category, urgency, dueAt } = combined(reports)
-  const fault = { ownerId: owner.id, propertyId, category, urgency, dueAt }
-  return openTicket(tx, owner, { ...fault, title, description: title })
+  const fault = { ownerId, propertyId, category, urgency, dueAt }
+  return storeTicket(tx, actor, { ...fault, title, description: title })
 }
 
 /** No ticket goes backwards, so a group starts from the report that has got furthest. */
 async function advanceTo(
   tx: Context,
-  owner: Viewer,
+  actor: Actor,
   parent: TicketRow,
   { assigneeId, status }: TicketRow
 ): Promise<TicketRow> {
   const now = tx.clock.now()
   const assigned =
     assigneeId && !parent.assigneeId
-      ? await record(tx, owner, parent, assignStep(parent, await personWithId(tx, assigneeId), now))
+      ? await applyStep(
+          tx,
+          actor,
+          parent,
+          assignStep(parent, await readPerson(tx, assigneeId), now)
+        )
       : parent
   if (status !== 'in_progress' || assigned.status === status) return assigned
   const details = assigned.assigneeId === assigneeId ? {} : { startedByAnother: true }
-  return record(tx, owner, assigned, { ...moveStep(status, now), details })
+  return applyStep(tx, actor, assigned, { ...moveStep(status, now), details })
 }
 
-/** Takes over a repair time and a hold-up that the reports bring. */
+/** Takes over a repair time and a wait that the reports bring. */
 async function keepPlans(
   tx: Context,
-  owner: Viewer,
+  actor: Actor,
   parent: TicketRow,
   reports: TicketRow[]
 ): Promise<TicketRow> {
@@ -64,19 +66,22 @@ async function keepPlans(
   const timed =
     repairAt?.getTime() === parent.repairAt?.getTime()
       ? parent
-      : await record(tx, owner, parent, repairTimeStep(repairAt, now))
-  const heldUp = mostHeldUp(reports)
-  if (!heldUp || timed.waitingOn) return timed
-  const awaited = heldUp.waitingOn === 'tenant' ? awaitedAmong(reports) : []
-  return record(tx, owner, timed, holdUpStep(heldUp, awaited))
+      : await applyStep(tx, actor, parent, repairTimeStep(repairAt, now))
+  const waiting = widestWait(reports)
+  if (!waiting || timed.waitingOn) return timed
+  const awaited = waiting.waitingOn === 'tenant' ? awaitedAmong(reports) : []
+  return applyStep(tx, actor, timed, waitingStep(waiting, awaited))
 }
 
-export async function group(tx: Context, owner: Viewer, sent: Grouping): Promise<TicketRow> {
-  const reports = await lockTickets(tx, owner, sent.ticketIds)
-  const existing = sent.parentId ? await lockFor(tx, owner, 'assign', sent.parentId) : null
-  for (const report of reports) insist(tx, owner, 'group', report)
+export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<TicketRow> {
+  const reports = await lockTickets(tx, actor, sent.ticketIds)
+  const existing = sent.parentId ? await lockFor(tx, actor, 'assign', sent.parentId) : null
+  for (const report of reports) assertAllowed(tx, actor, 'group', report)
   if (existing?.tenantId) {
-    throw conflict('not_a_group', 'Group them under a ticket of your own, not a tenant’s')
+    throw conflict(
+      'not_a_group',
+      'Group them under a ticket that you or your team raised, not a tenant’s'
+    )
   }
   const { propertyId } = existing ?? onlyRow(reports)
   if (reports.some((report) => report.propertyId !== propertyId)) {
@@ -84,55 +89,57 @@ export async function group(tx: Context, owner: Viewer, sent: Grouping): Promise
   }
 
   const earlier = existing ? await everyReportOf(tx, existing.id) : []
-  let parent = existing ?? (await openParent(tx, owner, reports, sent.title))
-  parent = await advanceTo(tx, owner, parent, furthestOf(reports))
+  let parent = existing ?? (await openParent(tx, actor, reports, sent.title))
+  parent = await advanceTo(tx, actor, parent, furthestOf(reports))
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
-  parent = await keepPlans(tx, owner, parent, reports)
+  parent = await keepPlans(tx, actor, parent, reports)
 
   const changes = { parentId: parent.id }
-  for (const report of reports) await follow(tx, owner, report, { kind: 'grouped', changes })
-  // Those already in it too, since a newcomer's hold-up may now be theirs.
-  for (const report of await reportsUnder(tx, parent.id)) await catchUp(tx, owner, report, parent)
+  for (const report of reports)
+    await applyStepToReport(tx, actor, report, { kind: 'grouped', changes })
+  // Those already in it too, since a newcomer's wait may now be theirs.
+  for (const report of await reportsUnder(tx, parent.id)) await catchUp(tx, actor, report, parent)
+  await mergeEmergencies(tx, actor, parent, existing, reports)
   return recountReports(tx, parent.id)
 }
 
-export async function ungroup(tx: Context, owner: Viewer, id: string): Promise<void> {
-  const report = await lockFor(tx, owner, 'ungroup', id)
-  await leaveGroup(tx, owner, report)
-  await record(tx, owner, report, { kind: 'ungrouped' })
+export async function ungroup(tx: Context, actor: Actor, id: string): Promise<void> {
+  const report = await lockFor(tx, actor, 'ungroup', id)
+  await leaveGroup(tx, actor, report)
+  await applyStep(tx, actor, report, { kind: 'ungrouped' })
 }
 
 // `is true` keeps the planner off the index of all open faults, which looks empty while it is new.
-const commonFault = preparedForId('common_fault', (db, id) =>
-  db
+const commonFault = (tx: Context, id: string): Promise<TicketRow[]> =>
+  tx.db
     .select()
     .from(tickets)
     .where(and(eq(tickets.id, id), sql`${isOpenCommonFault} is true`))
-)
 
 /** Gives the resident's own ticket under this fault, opening it the first time. */
-export async function joinCommonFault(tx: Context, tenant: Viewer, id: string): Promise<TicketRow> {
+export async function joinCommonFault(tx: Context, actor: Actor, id: string): Promise<TicketRow> {
   const { ownerId, propertyId } = found(await commonFault(tx, id))
-  const stay = (await staysOf(tx, tenant.id)).find((each) => each.propertyId === propertyId)
+  const stay = (await staysOf(tx, actor.id)).find((each) => each.propertyId === propertyId)
   if (!stay) throw notFound()
 
-  await lockBook(tx, ownerId)
+  await lockOwnerTickets(tx, ownerId)
   const parent = found(await commonFault(tx, id))
-  const theirs = (await reportsUnder(tx, id)).find(({ tenantId }) => tenantId === tenant.id)
+  const theirs = (await reportsUnder(tx, id)).find(({ tenantId }) => tenantId === actor.id)
   if (theirs) return theirs
 
   const usualDueAt = dueTime(tx.clock.now(), parent.urgency)
-  const report = await openTicket(tx, tenant, {
+  const report = await openTicket(tx, actor, {
     ownerId,
     propertyId,
     bookingId: stay.id,
-    tenantId: tenant.id,
+    tenantId: actor.id,
     room: stay.room,
     category: parent.category,
     urgency: parent.urgency,
     dueAt: parent.dueAt > usualDueAt ? parent.dueAt : usualDueAt,
     description: `Me too: ${parent.title}`,
-    parentId: id
+    parentId: id,
+    ...emergencyOfGroup(parent, tx.clock.now())
   })
   await catchUp(tx, null, report, parent)
   await recountReports(tx, id)

@@ -1,10 +1,11 @@
 import { beforeEach, describe, expect, test } from 'vitest'
 
 import { inTransaction } from '../../context'
+import { runHooks } from '../../hooks'
 import { addListing } from '../../testing/listings'
 import { act, addHousehold, inboxOf, LEAK, repair, tryTo } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
-import { eraseTickets } from './erase'
+import { accountErased } from '../people'
 
 const server = useServer()
 let owner, listing, tenant, neighbour, plumber, electrician, report
@@ -129,7 +130,7 @@ describe('a common-area fault', () => {
 })
 
 describe('deleting an account', () => {
-  const erase = (person) => inTransaction(server.ctx, (tx) => eraseTickets(tx, person))
+  const erase = (person) => inTransaction(server.ctx, (tx) => runHooks(tx, accountErased, person))
 
   test('takes a tenant’s words away and cancels only their own report', async () => {
     const mine = await report({ description: 'Secret words of mine' })

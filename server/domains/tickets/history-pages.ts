@@ -4,17 +4,20 @@ import type { Page } from '@/contract/paging'
 import type { TimelineQuery } from '@/contract/tickets/endpoints'
 import type { ticket, timelinePage } from '@/contract/tickets/records'
 import { LATEST_EVENTS, MAX_WHOLE_TIMELINE } from '@/contract/tickets/rules'
+import type { TicketSide } from '@/contract/tickets/terms'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { cursorNumber, readCursor, toPage } from '../../db/paging'
-import { visibleTicket, type Viewer } from './access'
+import type { TicketRow } from '../../db/schema/tickets'
+import { sideOf, visibleTicket } from './access'
 import {
   eventsOfEarlierAttempts,
   eventsOnReports,
   keyEventsOf,
   openingsOfReports,
   ownEvents,
-  presentHistory,
+  presentPhotos,
   type StoredEvent,
   type StoredLinkedEvent
 } from './history-queries'
@@ -48,28 +51,24 @@ function presentFrom<Event extends StoredEvent>(
 ) {
   const shown = events.filter(({ sequence }) => sequence >= from).reverse()
   const openings = earlier.filter(({ sequence, fromStatus }) => sequence < from && !fromStatus)
-  return presentHistory(ctx, shown, openings)
+  return { events: shown, photos: presentPhotos(ctx, [...openings, ...shown]) }
 }
 
-/** `own` is the ticket's `timelineColumn`. `linked` says which other histories the reader gets. */
 export async function historyOf(
   ctx: Context,
-  viewer: Viewer,
-  id: string,
-  own: StoredEvent[],
-  linked: { reports: boolean; earlierAttempts: boolean }
+  side: TicketSide,
+  ticket: Pick<TicketRow, 'id' | 'reportCount' | 'hasLostReports' | 'followUpOfId'>
 ): Promise<History> {
-  const latest = { id, before: FROM_THE_END, limit: MAX_WHOLE_TIMELINE + 1 }
-  const onReports = linked.reports ? await eventsOnReports(ctx, latest) : []
+  const latest = { id: ticket.id, before: FROM_THE_END, limit: MAX_WHOLE_TIMELINE + 1 }
+  const own = await ownEvents(ctx, side, latest)
+  const showsReports = side !== 'tenant' && (ticket.reportCount > 0 || ticket.hasLostReports)
+  const onReports = showsReports ? await eventsOnReports(ctx, latest) : []
   const { from, earlierCursor } = startOf([...own, ...onReports])
-  const key = earlierCursor ? await keyEventsOf(ctx, viewer, { id }) : []
+  const key = earlierCursor ? await keyEventsOf(ctx, side, latest) : []
   const history: History = presentFrom(ctx, from, own, key)
   if (earlierCursor) {
     history.earlierCursor = earlierCursor
-    history.keyEvents = presentHistory(
-      ctx,
-      key.filter(({ sequence }) => sequence < from)
-    ).events
+    history.keyEvents = key.filter(({ sequence }) => sequence < from)
   }
 
   const shown = own.filter(({ sequence }) => sequence >= from)
@@ -78,11 +77,11 @@ export async function historyOf(
       ...event,
       position: shown.filter(({ sequence }) => sequence < event.sequence).length
     }))
-  if (linked.reports) {
+  if (showsReports) {
     const openings = earlierCursor ? await openingsOfReports(ctx, latest) : []
     history.fromReports = presentFrom(ctx, from, placed(onReports), openings.reverse())
   }
-  if (linked.earlierAttempts) {
+  if (side !== 'tenant' && ticket.followUpOfId) {
     const tried = await eventsOfEarlierAttempts(ctx, latest)
     const { from, earlierCursor } = startOf(tried)
     history.earlierAttempts = { ...presentFrom(ctx, from, placed(tried)), earlierCursor }
@@ -92,16 +91,15 @@ export async function historyOf(
 
 export async function pageOfTimeline(
   ctx: Context,
-  viewer: Viewer,
+  actor: Actor,
   id: string,
   { of, cursor, limit }: TimelineQuery
 ): Promise<z.output<typeof timelinePage>> {
-  await visibleTicket(ctx, viewer, id)
+  const side = sideOf(actor, await visibleTicket(ctx, actor, id))
   const stretch = { id, before: readCursor(cursorNumber, cursor) ?? FROM_THE_END, limit: limit + 1 }
   const readLinked = of === 'ticket' ? eventsOnReports : eventsOfEarlierAttempts
-  const own = of === 'ticket' ? await ownEvents(ctx, viewer, stretch) : []
-  const linked = viewer.role === 'tenant' ? [] : await readLinked(ctx, stretch)
+  const own = of === 'ticket' ? await ownEvents(ctx, side, stretch) : []
+  const linked = side === 'tenant' ? [] : await readLinked(ctx, stretch)
   const { items, nextCursor } = firstPage([...own, ...linked], limit)
-  const { events, photos } = presentHistory(ctx, items)
-  return { items: events, photos, nextCursor }
+  return { items, photos: presentPhotos(ctx, items), nextCursor }
 }

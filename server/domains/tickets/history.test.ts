@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest'
 
 import { inTransaction } from '../../context'
+import { runHooks } from '../../hooks'
 import { act, addHousehold, inboxOf, LEAK, repair } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
-import { eraseTickets } from './erase'
+import { accountErased } from '../people'
 
 const server = useServer()
 let owner, tenant, neighbour, plumber, electrician, report
@@ -76,7 +77,7 @@ describe('a group’s ticket', () => {
     const parent = await groupOf(mine)
     await act(tenant, mine, 'notes', { note: 'Secret words' })
     await owner.patch(`/tickets/${mine.id}`, { room: 'Secret room' })
-    await inTransaction(server.ctx, (tx) => eraseTickets(tx, tenant))
+    await inTransaction(server.ctx, (tx) => runHooks(tx, accountErased, tenant))
 
     const left = await read(owner, parent)
     expect(left).toMatchObject({ hasLostReports: true, fromReports: { photos: [] } })

@@ -1,1 +1,2 @@
+export { ticketsNeedingTeam, type TicketSection } from './pressing-queries'
 export { tickets } from './routes'

@@ -1,69 +1,123 @@
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
-import type { Role } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import type { TicketQuery } from '@/contract/tickets/inputs'
 import type { TicketCounts } from '@/contract/tickets/records'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow, type Db } from '../../db/database'
-import { jsonListOf, ONE_ROW } from '../../db/json'
 import { cursorId, cursorNumber, NIL_ID, readCursor, toPage } from '../../db/paging'
-import { tickets } from '../../db/schema/tickets'
-import { viewerValues, type Viewer } from './access'
-import { talliesWithin, toCounts } from './count-queries'
-import { builtForFilters, choiceOf, matching, scopeOf, type Filters } from './filters'
-import { presentSummary, summaryFields, type StoredSummary, type Summary } from './summaries'
+import { FIRST_CLOSED, tickets } from '../../db/schema/tickets'
+import {
+  dateOrNull,
+  jsonListOf,
+  ONE_ROW,
+  preparedByShape,
+  type JsonRow,
+  type Placeholders
+} from '../../db/tuned'
+import { talliesOf, toCounts } from './count-queries'
+import {
+  chipFilters,
+  countedFilters,
+  countOf,
+  managedIds,
+  matching,
+  reachOf,
+  readerValues,
+  readSearch,
+  type Filters,
+  type ListValues,
+  type Reach
+} from './filters'
+import { presentSummary, summaryFields, type Summary } from './summaries'
 
-/** Both sort keys put every open ticket below this and every closed one above. */
-const FIRST_CLOSED = 30_000_000_000
+/** Every connection keeps its plans for good, so only lists with this many filters get one. */
+const MAX_FILTERS_PLANNED_ONCE = 2
+
 const cursorKey = z.tuple([cursorNumber, z.int32(), cursorId])
 
-const { placeholder } = sql
+interface Shape {
+  reach: Reach
+  filters: Filters
+  /** The filters of the counts that come with the page, if any do. */
+  counted: Filters | null
+}
 
-/** `counted` is the scope of the counts that come with the page, if any do. */
-function pageQuery(db: Db, role: Role, filters: Filters, counted: Filters | null) {
-  const order = role === 'staff' ? tickets.taskOrder : tickets.inboxOrder
+interface PageValues extends ListValues {
+  lastOrder: number
+  lastNumber: number
+  lastId: string
+  endOrder: number
+  limit: number
+}
+
+function pageQuery(db: Db, given: Placeholders<PageValues>, { reach, filters, counted }: Shape) {
+  const order = reach === 'assigned' ? tickets.taskOrder : tickets.inboxOrder
   const key = sql`${order}, ${tickets.number}, ${tickets.id}`
-  const last = sql`${placeholder('order')}, ${placeholder('number')}, ${placeholder('id')}`
-  const page = sql`from ${tickets}
-    where ${matching(role, filters)} and (${key}) > (${last}) and ${order} < ${placeholder('end')}
-    order by ${key} limit ${placeholder('limit')}`
+  const isOnPage = sql`${matching(reach, filters, given)} and ${order} < ${given.endOrder}
+    and (${key}) > (${given.lastOrder}, ${given.lastNumber}, ${given.lastId})`
+  const first = sql`order by ${key} limit ${given.limit}`
+  // A manager's page is the first of each property's first, whatever the owner has elsewhere.
+  const source: SQL =
+    reach === 'someProperties'
+      ? sql`unnest(${managedIds(given)}) managed_id, lateral (
+          select * from ${tickets} where ${tickets.propertyId} = managed_id and ${isOnPage} ${first}
+        ) ${tickets}`
+      : sql`${tickets} where ${isOnPage}`
   return db
     .select({
-      rows: jsonListOf<StoredSummary & { order: number }>({ ...summaryFields, order }, page),
-      tallies: counted ? talliesWithin(role, counted) : sql<null>`null`
+      rows: jsonListOf({ ...summaryFields, order }, sql`from ${source} ${first}`),
+      tallies: counted ? talliesOf(reach, counted, given) : sql<null>`null`
     })
     .from(ONE_ROW)
 }
 
+const simplePage = preparedByShape(pageQuery)
+const rarePage = preparedByShape(pageQuery, { planEachTime: true })
+
+const withDates = (row: JsonRow<typeof summaryFields>) =>
+  Object.assign(row, {
+    createdAt: new Date(row.createdAt),
+    dueAt: new Date(row.dueAt),
+    repairAt: dateOrNull(row.repairAt),
+    completedAt: dateOrNull(row.completedAt),
+    unacknowledgedSince: dateOrNull(row.unacknowledgedSince),
+    acknowledgedAt: dateOrNull(row.acknowledgedAt)
+  })
+
 export async function pageOfTickets(
   ctx: Context,
-  viewer: Viewer,
+  actor: Actor,
   query: TicketQuery
 ): Promise<Page<Summary> & { counts?: TicketCounts }> {
-  const { status, cursor, limit } = query
+  const { status, cursor, limit, propertyId, category, assigneeId, q } = query
   const start = status === 'closed' ? FIRST_CLOSED : 0
-  const [order, number, id] = readCursor(cursorKey, cursor) ?? [start, 0, NIL_ID]
-  const end = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
-  const page = { order, number, id, end, limit: limit + 1, now: ctx.clock.now() }
+  const [lastOrder, lastNumber, lastId] = readCursor(cursorKey, cursor) ?? [start, 0, NIL_ID]
+  const endOrder = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
 
-  const scope = await scopeOf(ctx, query)
-  const filters = { ...scope, ...choiceOf(query) }
-  const counted = cursor || viewer.role === 'staff' ? null : scope
-  const statement = builtForFilters(
-    ctx.db,
-    [counted ? 'inbox' : 'page', viewer.role, filters],
-    () => pageQuery(ctx.db, viewer.role, filters, counted)
-  )
+  const typed = q ? await readSearch(ctx, q) : undefined
+  const reach = reachOf(actor, query.mine)
+  const counted = countedFilters(query, typed?.search)
+  const filters = { ...counted, ...chipFilters(query) }
+  const readPage = countOf(filters) > MAX_FILTERS_PLANNED_ONCE ? rarePage : simplePage
   const { rows, tallies } = onlyRow(
-    await statement.execute({ ...viewerValues(viewer), ...filters, ...page })
+    await readPage(
+      ctx,
+      { reach, filters, counted: cursor || reach === 'assigned' ? null : counted },
+      {
+        ...readerValues(ctx, actor),
+        ...{ propertyId, category, assigneeId, status, words: typed?.words },
+        ...{ lastOrder, lastNumber, lastId, endOrder, limit: limit + 1 }
+      }
+    )
   )
 
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.order, row.number, row.id])
   return {
-    items: items.map((row) => presentSummary(ctx, viewer.role, row)),
+    items: items.map((row) => presentSummary(ctx, actor, withDates(row))),
     nextCursor,
     counts: tallies ? toCounts(tallies) : undefined
   }

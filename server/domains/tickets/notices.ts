@@ -1,142 +1,151 @@
-import { eq, sql } from 'drizzle-orm'
-
 import { POOR_RATING } from '@/contract/tickets/rules'
-import { headlineOf, placeLabel, ticketLink, ticketName } from '@/contract/tickets/wording'
 
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
-import { properties } from '../../db/schema/properties'
 import type { TicketRow } from '../../db/schema/tickets'
-import { push } from '../../gateways/push'
-import type { Actor, Step } from './steps'
+import type { Notice, Subject } from '../../notices'
+import type { Briefing } from '../../notices/tickets'
+import { notify, type MaybeId } from '../notifications'
+import { titleOfProperty } from './queries'
+import type { Author, Step } from './steps'
 
-const EXCERPT = 140
+const subjectOf = ({ id, propertyId }: TicketRow, names: MaybeId[]): Subject => ({
+  type: 'ticket',
+  id,
+  propertyId,
+  names
+})
 
-interface Notice {
-  kind: string
-  title: string
-  body: string
-}
+const faultOf = ({ title, description }: TicketRow): string => title ?? description
 
-function excerpt(words: string): string {
-  const letters = [...words.replace(/\s+/g, ' ')]
-  return letters.slice(0, EXCERPT).join('') + (letters.length > EXCERPT ? '…' : '')
-}
+/** Those whose deletion erases what the ticket says of the fault. */
+const reportersOf = ({ tenantId, ownerId }: TicketRow): MaybeId[] => [tenantId, ownerId]
 
-export const notify = (tx: Context, to: string, ticket: TicketRow, notice: Notice): Promise<void> =>
-  push(tx).notify(to, {
-    category: 'tickets',
-    kind: `ticket.${notice.kind}`,
-    title: notice.title,
-    body: excerpt(notice.body),
-    link: ticketLink(ticket.id)
-  })
+/** Nobody is told of their own action. */
+const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
+  ids.filter((id) => id && id !== author?.id)
 
-const propertyTitle = builtOnce((db) =>
-  db
-    .select({ title: properties.title })
-    .from(properties)
-    .where(eq(properties.id, sql.placeholder('id')))
-    .prepare('title_of_tickets_property')
-)
-
-/** For someone who has not seen the ticket, or has many: where it is and what is wrong. */
-export async function briefing(
+async function briefingOn(
   tx: Context,
-  ticket: TicketRow,
-  kind: string,
-  lead: string,
-  words = ticket.title ?? ticket.description
-): Promise<Notice> {
-  const { title } = onlyRow(await propertyTitle(tx.db).execute({ id: ticket.propertyId }))
-  const body = `${placeLabel(title, ticket.room)}: ${words}`
-  return { kind, title: `${lead}: ${ticketName(ticket)}`, body }
-}
-
-export async function tellOwnerOfNew(
-  tx: Context,
-  ticket: TicketRow,
-  words?: string
-): Promise<void> {
-  const leads = [
-    ticket.followUpOfId && 'Not fixed',
-    ticket.parentId && 'One more report',
-    ticket.urgency === 'emergency' && 'Emergency',
-    ticket.isRepeat && 'Repeat fault'
-  ]
-  const kind = ticket.followUpOfId ? 'not_fixed' : 'submitted'
-  const notice = await briefing(tx, ticket, kind, leads.find(Boolean) || 'New ticket', words)
-  await notify(tx, ticket.ownerId, ticket, notice)
-}
-
-function noticeOf(ticket: TicketRow, actor: Actor, step: Step): Notice {
-  const { kind, note, assignee, details = {} } = step
-  const toStatus = ticket.status
-  const headline =
-    kind === 'note'
-      ? `${note ? 'Note' : 'Photos'} from ${actor?.name}`
-      : headlineOf({ kind, toStatus, details, assigneeName: assignee?.name ?? null })
+  ticket: TicketRow
+): Promise<{ values: Briefing; subject: Subject }> {
+  const propertyTitle = await titleOfProperty(tx, ticket.propertyId)
   return {
-    kind: kind === 'status' ? toStatus : kind,
-    title: `${ticketName(ticket)}: ${headline}`,
-    body: note ?? ticket.title ?? ticket.description
+    values: { ticket, propertyTitle, room: ticket.room, fault: faultOf(ticket) },
+    subject: subjectOf(ticket, reportersOf(ticket))
   }
 }
 
-function concernsOwner(ticket: TicketRow, { kind, details }: Step): boolean {
-  if (kind === 'status') return ticket.closedAt !== null
-  if (kind === 'rated') return (details?.rating ?? Infinity) <= POOR_RATING
-  return kind === 'note' || kind === 'waiting'
+export async function sendBriefing(
+  tx: Context,
+  to: MaybeId[],
+  kind: 'ticket.overdue' | 'ticket.reports_lost' | 'ticket.emergency',
+  ticket: TicketRow,
+  author: Author = null
+): Promise<void> {
+  await notify(tx, besides(author, to), { kind, ...(await briefingOn(tx, ticket)) })
+}
+
+/** What the team is told of a follow-up: the fault may be its group's title. */
+export interface NotFixed {
+  complaint: string | null
+  fault: string
+}
+
+export async function tellTeamOfNew(
+  tx: Context,
+  team: string[],
+  ticket: TicketRow,
+  reporter: Author,
+  notFixed?: NotFixed
+): Promise<void> {
+  const to = besides(reporter, team)
+  if (!to.length) return
+  const { values: briefing, subject } = await briefingOn(tx, ticket)
+  const { urgency, isRepeat, parentId } = ticket
+  const values = { ...briefing, urgency, isRepeat, isMeToo: !!parentId }
+  await notify(
+    tx,
+    to,
+    notFixed
+      ? { kind: 'ticket.not_fixed', values: { ...values, ...notFixed }, subject }
+      : { kind: 'ticket.submitted', values, subject }
+  )
+}
+
+function noticeOfStep(ticket: TicketRow, author: Author, step: Step): Notice {
+  const { kind, note, assignee, details = {} } = step
+  return {
+    kind: 'ticket.step',
+    values: {
+      ...{ ticket, kind, details },
+      toStatus: ticket.status,
+      actorName: author?.name ?? null,
+      assigneeName: assignee?.name ?? null,
+      hasNote: !!note,
+      words: note ?? faultOf(ticket)
+    },
+    subject: subjectOf(ticket, [author?.id, assignee?.id, ...(note ? [] : reportersOf(ticket))])
+  }
 }
 
 export async function tellTenant(
   tx: Context,
   ticket: TicketRow,
-  actor: Actor,
+  author: Author,
   step: Step
 ): Promise<void> {
-  if (step.private || step.quiet || !ticket.tenantId || ticket.tenantId === actor?.id) return
+  if (step.private || step.quiet) return
   const shared = step.privateNote ? { ...step, note: null } : step
-  await notify(tx, ticket.tenantId, ticket, noticeOf(ticket, actor, shared))
+  await notify(tx, besides(author, [ticket.tenantId]), noticeOfStep(ticket, author, shared))
 }
 
-/** The owner hears of what needs them, and the assignee of everything but costs. */
+function concernsTeam(ticket: TicketRow, { kind, details }: Step): boolean {
+  if (kind === 'status') return ticket.closedAt !== null
+  if (kind === 'rated') return (details?.rating ?? Infinity) <= POOR_RATING
+  return kind === 'note' || kind === 'waiting' || kind === 'acknowledged'
+}
+
+function concernsAssignee(team: string[], ticket: TicketRow, author: Author, step: Step): boolean {
+  if (step.kind === 'costs' || (step.kind === 'edited' && ticket.closedAt)) return false
+  // An owner who holds a ticket hears more than the rest of the team only of what a manager does.
+  return ticket.assigneeId !== ticket.ownerId || (!!author && team.includes(author.id))
+}
+
+/** The team hears of what needs them, and the assignee of everything but costs. */
 export async function tellTeam(
   tx: Context,
+  team: string[],
   ticket: TicketRow,
-  actor: Actor,
+  author: Author,
   step: Step
 ): Promise<void> {
-  const { ownerId, assigneeId } = ticket
-  if (ownerId !== actor?.id && concernsOwner(ticket, step)) {
-    await notify(tx, ownerId, ticket, noticeOf(ticket, actor, step))
-  }
-  if (!assigneeId || [ownerId, actor?.id].includes(assigneeId) || step.kind === 'costs') return
-  if (step.kind === 'edited' && ticket.closedAt) return
-  const lead = ticket.urgency === 'emergency' ? 'Emergency task' : 'New task'
-  const notice = step.assignee
-    ? await briefing(tx, ticket, 'assigned', lead)
-    : noticeOf(ticket, actor, step)
-  await notify(tx, assigneeId, ticket, notice)
+  const to = besides(author, [
+    ...(concernsTeam(ticket, step) ? team : []),
+    concernsAssignee(team, ticket, author, step) ? ticket.assigneeId : null
+  ])
+  if (!to.length) return
+  if (!step.assignee) return notify(tx, to, noticeOfStep(ticket, author, step))
+
+  const { values, subject } = await briefingOn(tx, ticket)
+  const { urgency, repairAt } = ticket
+  const neededAt = urgency === 'emergency' ? tx.clock.now() : repairAt
+  await notify(tx, to, {
+    kind: 'ticket.assigned',
+    values: { ...values, urgency, neededAt, byRule: !author },
+    subject
+  })
 }
 
-export async function tellOfLostReports(
+/** So that no one travels to a job that has gone to someone else. A rule moves only a leaver's. */
+export async function tellFormerAssignee(
   tx: Context,
-  group: TicketRow,
-  actor: Actor
+  ticket: TicketRow,
+  author: Author
 ): Promise<void> {
-  const notice = await briefing(tx, group, 'reports_lost', 'No reports left')
-  for (const to of new Set([group.ownerId, group.assigneeId])) {
-    if (to && to !== actor?.id) await notify(tx, to, group, notice)
-  }
-}
-
-/** So that no one travels to a job that has gone to someone else. */
-export async function tellFormerAssignee(tx: Context, before: TicketRow): Promise<void> {
-  if (!before.assigneeId || before.assigneeId === before.ownerId) return
-  await notify(tx, before.assigneeId, before, {
-    kind: 'unassigned',
-    title: `${ticketName(before)} is no longer yours`,
-    body: 'It has gone to someone else. There is nothing more for you to do.'
+  if (!author) return
+  await notify(tx, besides(author, [ticket.assigneeId]), {
+    kind: 'ticket.unassigned',
+    values: { ticket },
+    subject: subjectOf(ticket, [])
   })
 }

@@ -1,21 +1,22 @@
-import { eq } from 'drizzle-orm'
-
 import { isOverdue } from '@/contract/tickets/rules'
 
 import { announce } from '../../announce'
 import type { Context } from '../../context'
-import { missedDueTimes, tickets, type TicketRow } from '../../db/schema/tickets'
+import { missedDueTimes, type TicketRow } from '../../db/schema/tickets'
 import { job, schedule } from '../../jobs/job'
-import { briefing, notify } from './notices'
+import { sendBriefing } from './notices'
+import { ticketWithId } from './queries'
+import { teamOf } from './timeline'
 
 export const flagOverdue = job<{ id: string }>('tickets.flag-overdue', async (tx, { id }) => {
-  const [ticket] = await tx.db.select().from(tickets).where(eq(tickets.id, id))
-  if (!ticket || ticket.parentId || !isOverdue(ticket, tx.clock.now())) return
-  await notify(tx, ticket.ownerId, ticket, await briefing(tx, ticket, 'overdue', 'Overdue'))
-  announce(tx, [ticket.ownerId, ticket.assigneeId], { topic: 'ticket', id })
+  const ticket = await ticketWithId(tx, id)
+  if (ticket.parentId || !isOverdue(ticket, tx.clock.now())) return
+  const team = await teamOf(tx, ticket)
+  await sendBriefing(tx, team, 'ticket.overdue', ticket)
+  announce(tx, [...team, ticket.assigneeId], { topic: 'ticket', id })
 })
 
-/** One job a ticket, so the owner hears once for each due time that passes. */
+/** One job a ticket, so the team hears once for each due time that passes. */
 export async function watchDueTime(tx: Context, { id, dueAt }: TicketRow): Promise<void> {
   if (dueAt > tx.clock.now()) await schedule(tx, flagOverdue, { id }, { at: dueAt, key: id })
 }

@@ -1,46 +1,45 @@
-import { count, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import type { NewNote, TicketEdit, Triage } from '@/contract/tickets/inputs'
 import { dueTimeOnChange, MAX_NOTES } from '@/contract/tickets/rules'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce, onlyRow } from '../../db/database'
 import { ticketEvents } from '../../db/schema/tickets'
 import { conflict, invalid } from '../../errors'
-import { insist, lockFor, lockTicket, type Viewer } from './access'
+import { assertAllowed, lockFor, lockTicket } from './access'
+import { beginEmergency, endEmergency } from './emergencies'
 import { retakeCategory } from './groups'
 import { isRepeat } from './opening'
 import { keepIfMissed, watchDueTime } from './overdue'
 import { repairTimeStep, triageStep } from './steps'
-import { record } from './timeline'
+import { applyStep } from './timeline'
 
 const STILL_TO_COME = 'Pick a time that is still to come'
 
-// Counted for each person, so that reaching the limit says nothing of others' private notes.
-const notesSoFar = builtOnce((db) => {
-  const isTheirs = sql`ticket_id = ${sql.placeholder('id')} and actor_id = ${sql.placeholder('actorId')}`
-  /** Null when no event has this id yet. */
-  const isOwnId = sql<boolean | null>`(
-    select (${isTheirs}) is true from ticket_events where id = ${sql.placeholder('clientId')})`
-  return db
-    .select({ written: count(), isOwnId })
+/** Whether this person has already written this note on this ticket. */
+async function isResent(tx: Context, actor: Actor, id: string, clientId: string): Promise<boolean> {
+  const { ticketId, actorId } = ticketEvents
+  const [event] = await tx.db
+    .select({ ticketId, actorId })
     .from(ticketEvents)
-    .where(isTheirs)
-    .prepare('notes_so_far')
-})
+    .where(eq(ticketEvents.id, clientId))
+  if (!event) return false
+  if (event.ticketId === id && event.actorId === actor.id) return true
+  throw invalid('clientId', 'Use a new id for each note')
+}
 
-export async function addNote(tx: Context, user: Viewer, id: string, sent: NewNote): Promise<void> {
-  const ticket = await lockTicket(tx, user, id)
-  if (sent.private) insist(tx, user, 'writePrivately', ticket)
-  const { written, isOwnId } = onlyRow(
-    await notesSoFar(tx.db).execute({ id, actorId: user.id, clientId: sent.clientId ?? null })
-  )
-  if (isOwnId) return
-  if (isOwnId === false) throw invalid('clientId', 'Use a new id for each note')
+export async function addNote(tx: Context, actor: Actor, id: string, sent: NewNote): Promise<void> {
+  const ticket = await lockTicket(tx, actor, id)
+  if (sent.private) assertAllowed(tx, actor, 'writePrivately', ticket)
+  if (sent.clientId && (await isResent(tx, actor, id, sent.clientId))) return
+  // Counted for each person, so that reaching the limit says nothing of others' private notes.
+  const isTheirs = and(eq(ticketEvents.ticketId, id), eq(ticketEvents.actorId, actor.id))
+  const written = await tx.db.$count(ticketEvents, isTheirs)
   if (written >= MAX_NOTES) {
     throw conflict('too_many_notes', `You can add at most ${MAX_NOTES} notes to one ticket`)
   }
-  await record(tx, user, ticket, {
+  await applyStep(tx, actor, ticket, {
     id: sent.clientId,
     kind: 'note',
     note: sent.note,
@@ -49,8 +48,8 @@ export async function addNote(tx: Context, user: Viewer, id: string, sent: NewNo
   })
 }
 
-export async function triage(tx: Context, owner: Viewer, id: string, sent: Triage): Promise<void> {
-  const ticket = await lockFor(tx, owner, 'triage', id)
+export async function triage(tx: Context, actor: Actor, id: string, sent: Triage): Promise<void> {
+  const ticket = await lockFor(tx, actor, 'triage', id)
   const now = tx.clock.now()
   if (sent.dueAt && sent.dueAt <= now) throw invalid('dueAt', STILL_TO_COME)
   const { urgency = ticket.urgency, dueAt = dueTimeOnChange(ticket, urgency, now) } = sent
@@ -59,19 +58,18 @@ export async function triage(tx: Context, owner: Viewer, id: string, sent: Triag
 
   const chosen = !ticket.tenantId && { chosenUrgency: urgency, chosenDueAt: dueAt }
   const changes = { urgency, dueAt, ...chosen }
-  const triaged = await record(tx, owner, ticket, { ...triageStep(changes), changes })
+  const triaged = await applyStep(tx, actor, ticket, { ...triageStep(changes), changes })
+  if (urgency !== ticket.urgency) {
+    if (urgency === 'emergency') await beginEmergency(tx, actor, triaged)
+    if (ticket.urgency === 'emergency') await endEmergency(tx, triaged)
+  }
   if (!hasMoved) return
   await keepIfMissed(tx, ticket)
   await watchDueTime(tx, triaged)
 }
 
-export async function edit(
-  tx: Context,
-  owner: Viewer,
-  id: string,
-  sent: TicketEdit
-): Promise<void> {
-  const ticket = await lockFor(tx, owner, 'edit', id)
+export async function edit(tx: Context, actor: Actor, id: string, sent: TicketEdit): Promise<void> {
+  const ticket = await lockFor(tx, actor, 'edit', id)
   const { category = ticket.category, room = ticket.room } = sent
   const details = {
     ...(category !== ticket.category && { category }),
@@ -81,20 +79,20 @@ export async function edit(
 
   const chosen = !ticket.tenantId && details.category && { chosenCategory: category }
   const changes = { ...details, ...chosen, isRepeat: await isRepeat(tx, { ...ticket, ...details }) }
-  await record(tx, owner, ticket, { kind: 'edited', changes, details, quiet: true })
+  await applyStep(tx, actor, ticket, { kind: 'edited', changes, details, quiet: true })
   if (ticket.parentId && details.category) {
-    await retakeCategory(tx, await lockTicket(tx, owner, ticket.parentId))
+    await retakeCategory(tx, await lockTicket(tx, actor, ticket.parentId))
   }
 }
 
 export async function scheduleRepair(
   tx: Context,
-  user: Viewer,
+  actor: Actor,
   id: string,
   { repairAt }: { repairAt: Date | null }
 ): Promise<void> {
-  const ticket = await lockFor(tx, user, 'plan', id)
+  const ticket = await lockFor(tx, actor, 'plan', id)
   if (repairAt?.getTime() === ticket.repairAt?.getTime()) return
   if (repairAt && repairAt <= tx.clock.now()) throw invalid('repairAt', STILL_TO_COME)
-  await record(tx, user, ticket, repairTimeStep(repairAt, tx.clock.now()))
+  await applyStep(tx, actor, ticket, repairTimeStep(repairAt, tx.clock.now()))
 }

@@ -2,52 +2,56 @@ import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 
 import type { Site } from '@/contract/tickets/records'
 
+import { managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
-import { builtOnce } from '../../db/database'
 import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
-import { isActiveBooking, momentAt } from '../bookings'
-import type { Viewer } from './access'
+import { isActiveBooking } from '../bookings'
+import { emergencyContactsAt } from './contact-queries'
 
 const MAX_SITES = 500
 
 export type Stay = Pick<BookingRow, 'id' | 'ownerId' | 'propertyId' | 'room'> & { title: string }
 
-const activeStays = builtOnce((db) => {
+/** Where the tenant lives today, latest move first. */
+export function staysOf(ctx: Context, tenantId: string): Promise<Stay[]> {
   const { id, ownerId, propertyId, room } = bookings
-  return db
+  return ctx.db
     .select({ id, ownerId, propertyId, room, title: properties.title })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, propertyId))
-    .where(and(eq(bookings.tenantId, sql.placeholder('tenantId')), isActiveBooking()))
+    .where(and(eq(bookings.tenantId, tenantId), isActiveBooking(ctx.clock.now())))
     .orderBy(desc(bookings.startDate), id)
-    .prepare('active_stays_of_tenant')
-})
+}
 
-/** Where the tenant lives today, latest move first. */
-export const staysOf = (ctx: Context, tenantId: string): Promise<Stay[]> =>
-  activeStays(ctx.db).execute({ tenantId, ...momentAt(ctx.clock.now()) })
+type Place = Omit<Site, 'commonFaults'>
 
-async function placesOf(ctx: Context, viewer: Viewer): Promise<Omit<Site, 'commonFaults'>[]> {
-  if (viewer.role === 'tenant') {
-    const stays = await staysOf(ctx, viewer.id)
-    return stays
-      .filter((stay) => stay === stays.find(({ propertyId }) => propertyId === stay.propertyId))
-      .map(({ propertyId, title, room }) => ({ id: propertyId, title, room }))
+async function homesOf(ctx: Context, tenantId: string): Promise<Place[]> {
+  const homes: Place[] = []
+  for (const stay of await staysOf(ctx, tenantId)) {
+    const { propertyId: id, title, room } = stay
+    if (homes.some((home) => home.id === id)) continue
+    homes.push({ id, title, room, emergencyContacts: await emergencyContactsAt(ctx, stay) })
   }
-  return ctx.db
-    .select({ id: properties.id, title: properties.title, room: sql<null>`null` })
+  return homes
+}
+
+async function propertiesRunBy(ctx: Context, actor: Actor): Promise<Place[]> {
+  const { id, ownerId, title, archivedAt } = properties
+  const rows = await ctx.db
+    .select({ id, title })
     .from(properties)
-    .where(and(eq(properties.ownerId, viewer.id), isNull(properties.archivedAt)))
-    .orderBy(properties.title)
+    .where(and(managedBy(actor, ownerId, id), isNull(archivedAt)))
+    .orderBy(title)
     .limit(MAX_SITES)
+  return rows.map((row) => ({ ...row, room: null, emergencyContacts: [] }))
 }
 
 export const isOpenCommonFault = and(isNotNull(tickets.title), isNull(tickets.closedAt))
 
-export async function sitesOf(ctx: Context, viewer: Viewer): Promise<Site[]> {
-  const places = await placesOf(ctx, viewer)
+export async function sitesOf(ctx: Context, actor: Actor): Promise<Site[]> {
+  const places = actor.ownerId ? await propertiesRunBy(ctx, actor) : await homesOf(ctx, actor.id)
   const ids = places.map(({ id }) => id)
   const faults = await ctx.db
     .select({
@@ -56,7 +60,7 @@ export async function sitesOf(ctx: Context, viewer: Viewer): Promise<Site[]> {
       title: sql<string>`title`,
       myTicketId: sql<string | null>`(
         select id from tickets report
-        where report.parent_id = tickets.id and report.tenant_id = ${viewer.id} limit 1)`
+        where report.parent_id = tickets.id and report.tenant_id = ${actor.id} limit 1)`
     })
     .from(tickets)
     .where(and(inArray(tickets.propertyId, ids), isOpenCommonFault))

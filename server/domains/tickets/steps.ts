@@ -2,21 +2,21 @@ import type { EventDetails } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
 import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
 
-import type { NewTicketRow, TicketRow } from '../../db/schema/tickets'
+import type { TicketRow } from '../../db/schema/tickets'
 
 export interface Person {
   id: string
   name: string
 }
 
-/** Null when a rule acts, as in an automatic assignment. */
-export type Actor = Person | null
+/** Who takes a step. Null when a rule acts, as in an automatic assignment. */
+export type Author = Person | null
 
 /** One entry of the timeline, with what it changes on the ticket. */
 export interface Step {
   kind: EventKind
   id?: string
-  changes?: Partial<NewTicketRow>
+  changes?: Partial<TicketRow>
   /** Who the step gives the ticket to. */
   assignee?: Person
   note?: string | null
@@ -29,11 +29,11 @@ export interface Step {
   details?: EventDetails
 }
 
-export type HoldUpState = Pick<TicketRow, 'waitingOn' | 'waitingUntil'>
-export const NO_HOLD_UP: HoldUpState = { waitingOn: null, waitingUntil: null }
+export type WaitingState = Pick<TicketRow, 'waitingOn' | 'waitingUntil'>
+export const NOT_WAITING: WaitingState = { waitingOn: null, waitingUntil: null }
 
 export function moveStep(status: TicketStatus, now: Date, note?: string | null): Step {
-  const closing = { closedAt: now, ...NO_HOLD_UP }
+  const closing = { closedAt: now, unacknowledgedSince: null, ...NOT_WAITING }
   const changes = {
     status,
     ...(!isOpen(status) && closing),
@@ -42,10 +42,10 @@ export function moveStep(status: TicketStatus, now: Date, note?: string | null):
   return { kind: 'status', changes, note }
 }
 
-/** Someone begins the work, so whatever it waited on has come. */
+/** Someone begins the work, so whatever it waited for has come. */
 export const startStep = (note?: string | null): Step => ({
   kind: 'status',
-  changes: { status: 'in_progress', ...NO_HOLD_UP },
+  changes: { status: 'in_progress', ...NOT_WAITING },
   note
 })
 
@@ -56,8 +56,8 @@ export function assignStep(ticket: TicketRow, assignee: Person, now: Date): Step
     : { kind: 'reassigned', assignee, changes: { assigneeId } }
 }
 
-export function holdUpStep(
-  { waitingOn, waitingUntil }: HoldUpState,
+export function waitingStep(
+  { waitingOn, waitingUntil }: WaitingState,
   reportIds: string[] = []
 ): Step {
   const changes = { waitingOn, waitingUntil }

@@ -1,38 +1,69 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { z } from 'zod'
 
-import type { Role } from '@/contract/endpoint'
 import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { columnsNamed, dateOrNull } from '../../db/json'
 import { tickets } from '../../db/schema/tickets'
+import { columnsIn } from '../../db/tuned'
 import { signedUrls } from '../media'
+import { sideOf } from './access'
 
 export type Summary = z.output<typeof ticketSummary>
-export type StoredSummary = Omit<TicketSummary, 'cover'> & { cover: string | null }
 
 /** The group that the report with this id is in. */
 export const groupOf = (reportId: SQLWrapper): SQL<TicketSummary['followUpOfGroup']> => sql`(
   select json_build_object('id', id, 'number', number, 'title', title) from tickets parent
   where id = (select parent_id from tickets report where id = ${reportId}))`
 
+/** `column` is written with its table, as in `tickets.tenant_id`. */
+export const nameOf = (column: string): SQL<string | null> =>
+  sql.raw(
+    `case when ${column} is not null then (select name from users where id = ${column}) end`
+  ) as SQL<string | null>
+
 /** Subqueries rather than joins, so that the plan always walks the index and stops at the limit. */
 export const summaryFields = {
-  ...columnsNamed(tickets, Object.keys(ticketSummary.shape)),
-  cover: tickets.coverPhotoId,
-  followUpOfGroup: sql`case when tickets.follow_up_of_id is not null
+  ...columnsIn(tickets, ticketSummary.shape),
+  coverPhotoId: tickets.coverPhotoId,
+  followUpOfGroup: sql<Summary['followUpOfGroup']>`case when tickets.follow_up_of_id is not null
     then ${groupOf(sql`tickets.follow_up_of_id`)} end`,
-  propertyTitle: sql`(select title from properties where id = tickets.property_id)`,
-  assigneeName: sql`(select name from users where id = tickets.assignee_id)`
+  propertyTitle: sql<string>`(select title from properties where id = tickets.property_id)`,
+  tenantName: nameOf('tickets.tenant_id'),
+  assigneeName: nameOf('tickets.assignee_id'),
+  acknowledgedByName: nameOf('tickets.acknowledged_by_id')
 }
 
-export const presentSummary = (ctx: Context, role: Role, stored: StoredSummary): Summary =>
-  Object.assign(stored, {
-    isRepeat: stored.isRepeat && role !== 'tenant',
-    cover: stored.cover ? signedUrls(ctx, stored.cover) : null,
-    createdAt: new Date(stored.createdAt),
-    dueAt: new Date(stored.dueAt),
-    repairAt: dateOrNull(stored.repairAt),
-    completedAt: dateOrNull(stored.completedAt)
+type StoredSummary = Omit<Summary, 'side' | 'cover'> & { coverPhotoId: string | null }
+
+export function presentSummary<Stored extends StoredSummary>(
+  ctx: Context,
+  actor: Actor,
+  stored: Stored
+): Stored & Summary {
+  const side = sideOf(actor, stored)
+  const { isRepeat, coverPhotoId } = stored
+  return Object.assign(stored, {
+    side,
+    isRepeat: isRepeat && side !== 'tenant',
+    cover: coverPhotoId ? signedUrls(ctx, coverPhotoId) : null
   })
+}
+
+/** For a short list other than the inbox. `where` must hold the access filter. */
+export async function readSummaries(
+  ctx: Context,
+  actor: Actor,
+  where: SQL | undefined,
+  order: SQLWrapper[],
+  limit: number
+): Promise<Summary[]> {
+  const rows = await ctx.db
+    .select(summaryFields)
+    .from(tickets)
+    .where(where)
+    .orderBy(...order.map((key) => sql`${key}`))
+    .limit(limit)
+  return rows.map((row) => presentSummary(ctx, actor, row))
+}

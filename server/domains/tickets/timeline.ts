@@ -1,96 +1,95 @@
-import { randomUUID } from 'node:crypto'
-
-import { eq, sql } from 'drizzle-orm'
-
 import type { EventKind } from '@/contract/tickets/terms'
 
 import { announce } from '../../announce'
-import { beforeCommit, type Context } from '../../context'
-import { builtOnce } from '../../db/database'
-import { insertRow, updateRow } from '../../db/rows'
-import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
+import type { Context } from '../../context'
+import { ticketEvents, type TicketRow } from '../../db/schema/tickets'
 import { attachPhotos } from '../media'
+import { teamAt } from '../staff'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
-import type { Actor, Step } from './steps'
+import { reportsUnder, updateTicket } from './queries'
+import type { Author, Step } from './steps'
 
-/** What every report copies from its group. A hold-up may concern only some of them. */
-const FOLLOWED: EventKind[] = ['status', 'reassigned', 'repair_time', 'note']
+/** What every report copies from its group. A wait may concern only some of them. */
+const COPIED_TO_REPORTS: EventKind[] = ['status', 'reassigned', 'repair_time', 'note']
+
+export const teamOf = (ctx: Context, { ownerId, propertyId }: TicketRow): Promise<string[]> =>
+  teamAt(ctx, ownerId, propertyId)
+
+export const announceTicket = (tx: Context, team: string[], ticket: TicketRow): void =>
+  announce(tx, [...team, ticket.assigneeId, ticket.tenantId], { topic: 'ticket', id: ticket.id })
 
 export async function writeEvent(
   tx: Context,
-  actor: Actor,
+  author: Author,
   before: TicketRow | null,
   ticket: TicketRow,
   step: Step,
   /** Photos that belong to an earlier ticket, and show here too. */
   carriedPhotoIds: string[] = []
 ): Promise<void> {
-  const { id, kind, note = null, photoIds = [], details = {}, private: isPrivate = false } = step
-  if (actor) await attachPhotos(tx, actor.id, { type: 'ticket', id: ticket.id }, photoIds)
-  const event = insertRow(tx.db, ticketEvents, {
-    id: id ?? randomUUID(),
+  const { id, kind, note, photoIds = [], details, privateNote } = step
+  if (author) await attachPhotos(tx, author.id, { type: 'ticket', id: ticket.id }, photoIds)
+  await tx.db.insert(ticketEvents).values({
+    ...{ id, kind, note, details, privateNote },
     ticketId: ticket.id,
-    actorId: actor?.id ?? null,
-    kind,
-    fromStatus: before?.status ?? null,
+    actorId: author?.id,
+    fromStatus: before?.status,
     toStatus: ticket.status,
     assigneeId: ticket.assigneeId,
-    note,
-    private: isPrivate,
-    privateNote: step.privateNote ?? false,
+    private: step.private,
     photoIds: [...photoIds, ...carriedPhotoIds],
-    details,
     at: tx.clock.now()
   })
-  await beforeCommit(tx, event)
-  const team = [ticket.ownerId, ticket.assigneeId, before?.assigneeId]
-  announce(tx, isPrivate ? team : [...team, ticket.tenantId], { topic: 'ticket', id: ticket.id })
 }
 
-/** Applies a step to one ticket and tells its tenant. For a report that follows its group. */
-export async function follow(
+/** Changes the one ticket, writes its event and tells its tenant. */
+async function writeStep(
   tx: Context,
-  actor: Actor,
+  team: string[],
+  author: Author,
   before: TicketRow,
   step: Step
 ): Promise<TicketRow> {
-  const ticket = step.changes ? await updateRow(tx.db, tickets, before.id, step.changes) : before
-  await writeEvent(tx, actor, before, ticket, step)
-  await tellTenant(tx, ticket, actor, step)
+  const ticket = step.changes ? await updateTicket(tx, before, step.changes) : before
+  await writeEvent(tx, author, before, ticket, step)
+  await tellTenant(tx, ticket, author, step)
+  const readers = [...team, ticket.assigneeId, before.assigneeId]
+  announce(tx, step.private ? readers : [...readers, ticket.tenantId], {
+    topic: 'ticket',
+    id: ticket.id
+  })
   return ticket
 }
 
-const reports = builtOnce((db) =>
-  db
-    .select()
-    .from(tickets)
-    .where(eq(tickets.parentId, sql.placeholder('parentId')))
-    .orderBy(tickets.number)
-    .prepare('reports_of_ticket')
-)
-
-export const reportsUnder = (tx: Context, parentId: string): Promise<TicketRow[]> =>
-  reports(tx.db).execute({ parentId })
-
-/** Every change to a ticket goes through here, with its owner's book locked. */
-export async function record(
+/** For a report that follows its group, of whose step the team and the assignee have been told. */
+export const applyStepToReport = async (
   tx: Context,
-  actor: Actor,
+  author: Author,
+  report: TicketRow,
+  step: Step
+): Promise<TicketRow> => writeStep(tx, await teamOf(tx, report), author, report, step)
+
+/** Every step of a ticket goes through here, with its owner's tickets locked. */
+export async function applyStep(
+  tx: Context,
+  author: Author,
   before: TicketRow,
   step: Step
 ): Promise<TicketRow> {
-  const ticket = await follow(tx, actor, before, step)
-  await tellTeam(tx, ticket, actor, step)
-  if (step.assignee && actor) await tellFormerAssignee(tx, before)
+  const team = await teamOf(tx, before)
+  const ticket = await writeStep(tx, team, author, before, step)
+  await tellTeam(tx, team, ticket, author, step)
+  if (step.assignee) await tellFormerAssignee(tx, before, author)
   if (ticket.parentId) {
-    announce(tx, [ticket.ownerId, ticket.assigneeId], { topic: 'ticket', id: ticket.parentId })
+    announce(tx, [...team, ticket.assigneeId], { topic: 'ticket', id: ticket.parentId })
   }
 
   // Photos stay behind, since they may show one resident's room.
   const { kind, changes, assignee, note, details, quiet } = step
-  if (ticket.reportCount && FOLLOWED.includes(kind) && !step.private && (changes || note)) {
+  const isCopied = COPIED_TO_REPORTS.includes(kind) && !step.private && (changes || note)
+  if (ticket.reportCount && isCopied) {
     for (const report of await reportsUnder(tx, ticket.id)) {
-      await follow(tx, actor, report, { kind, changes, assignee, note, details, quiet })
+      await writeStep(tx, team, author, report, { kind, changes, assignee, note, details, quiet })
     }
   }
   return ticket

@@ -1,47 +1,59 @@
 import type { Completion, Costs, StatusChange } from '@/contract/tickets/inputs'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, invalid, notFound } from '../../errors'
+import { readPerson } from '../people'
 import { holdStaffMember } from '../staff'
-import { insist, lockFor, lockTicket, lockTickets, type Viewer } from './access'
+import { assertAllowed, lockFor, lockTicket, lockTickets, sideOf } from './access'
+import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
-import { assignStep, costsStep, moveStep, startStep, type Actor, type Person } from './steps'
-import { record } from './timeline'
+import { assignStep, costsStep, moveStep, startStep, type Person } from './steps'
+import { applyStep } from './timeline'
 
-const giveTo = async (
+/** Assigning by hand acknowledges an emergency, even when a rule had chosen the same person. */
+async function giveTo(
   tx: Context,
   actor: Actor,
   ticket: TicketRow,
   to: Person
-): Promise<TicketRow> =>
-  ticket.assigneeId === to.id
-    ? ticket
-    : record(tx, actor, ticket, assignStep(ticket, to, tx.clock.now()))
+): Promise<TicketRow> {
+  if (ticket.assigneeId === to.id) {
+    await applyAcknowledgement(tx, actor, ticket)
+    return ticket
+  }
+  await markAcknowledged(tx, actor, ticket)
+  return applyStep(tx, actor, ticket, assignStep(ticket, to, tx.clock.now()))
+}
 
 export async function assign(
   tx: Context,
-  owner: Viewer,
+  actor: Actor<'owner' | 'staff'>,
   ids: string[],
   assigneeId: string
 ): Promise<void> {
-  const assignee = assigneeId === owner.id ? owner : await holdStaffMember(tx, owner.id, assigneeId)
+  const { ownerId } = actor
+  const assignee =
+    assigneeId === ownerId
+      ? await readPerson(tx, ownerId)
+      : await holdStaffMember(tx, ownerId, assigneeId)
   if (!assignee) throw notFound()
-  for (const ticket of await lockTickets(tx, owner, ids)) {
-    insist(tx, owner, 'assign', ticket)
-    await giveTo(tx, owner, ticket, assignee)
+  for (const ticket of await lockTickets(tx, actor, ids)) {
+    assertAllowed(tx, actor, 'assign', ticket)
+    await giveTo(tx, actor, ticket, assignee)
   }
 }
 
-async function setCosts(tx: Context, user: Viewer, ticket: TicketRow, sent: Costs): Promise<void> {
+async function setCosts(tx: Context, actor: Actor, ticket: TicketRow, sent: Costs): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
   if (partsCost === ticket.partsCost && labourCost === ticket.labourCost) return
-  await record(tx, user, ticket, costsStep({ partsCost, labourCost }))
+  await applyStep(tx, actor, ticket, costsStep({ partsCost, labourCost }))
 }
 
 async function complete(
   tx: Context,
-  user: Viewer,
+  actor: Actor,
   ticket: TicketRow,
   { note, photos, beforePhotos, ...costs }: Completion
 ): Promise<void> {
@@ -49,58 +61,60 @@ async function complete(
   if (new Set(photoIds).size < photoIds.length) {
     throw invalid('photos', 'The same photo is there as both before and after')
   }
-  const completed = await record(tx, user, ticket, {
+  const completed = await applyStep(tx, actor, ticket, {
     ...moveStep('completed', tx.clock.now(), note),
     photoIds,
     details: { beforeCount: beforePhotos.length }
   })
-  await setCosts(tx, user, completed, costs)
+  await setCosts(tx, actor, completed, costs)
 }
 
 const ACTIONS = { in_progress: 'start', completed: 'complete', cancelled: 'cancel' } as const
 
 export async function changeStatus(
   tx: Context,
-  user: Viewer,
+  actor: Actor,
   id: string,
   { status, ...sent }: StatusChange
 ): Promise<void> {
-  const ticket = await lockTicket(tx, user, id)
+  const ticket = await lockTicket(tx, actor, id)
+  const side = sideOf(actor, ticket)
   if (status === 'submitted' || status === 'assigned') {
-    if (user.role === 'tenant') throw forbidden()
+    if (side === 'tenant') throw forbidden()
     const isNext = status === 'assigned' && ticket.status === 'submitted'
     throw conflict('ticket_state', isNext ? 'Assign it to someone' : 'A ticket cannot go back')
   }
-  insist(tx, user, ACTIONS[status], ticket)
-  if (status === 'completed') return complete(tx, user, ticket, sent)
+  assertAllowed(tx, actor, ACTIONS[status], ticket)
+  if (status === 'completed') return complete(tx, actor, ticket, sent)
 
   if (sent.partsCost || sent.labourCost || sent.beforePhotos.length) {
     throw invalid('status', 'Costs and before photos go with completing a ticket')
   }
   const isCancelling = status === 'cancelled'
-  if (isCancelling && user.role === 'owner' && !sent.note) throw invalid('note', 'Enter a reason')
+  if (isCancelling && side === 'team' && !sent.note) throw invalid('note', 'Enter a reason')
   const step = isCancelling ? moveStep(status, tx.clock.now(), sent.note) : startStep(sent.note)
-  const moved = await record(tx, user, ticket, { ...step, photoIds: sent.photos })
-  if (isCancelling) await leaveGroup(tx, user, moved)
+  if (!isCancelling) await markAcknowledged(tx, actor, ticket)
+  const moved = await applyStep(tx, actor, ticket, { ...step, photoIds: sent.photos })
+  if (isCancelling) await leaveGroup(tx, actor, moved)
 }
 
 export async function fixMyself(
   tx: Context,
-  owner: Viewer,
+  actor: Actor,
   id: string,
   completion: Completion
 ): Promise<void> {
-  const taken = await giveTo(tx, owner, await lockFor(tx, owner, 'fixMyself', id), owner)
+  const taken = await giveTo(tx, actor, await lockFor(tx, actor, 'fixMyself', id), actor)
   const started =
-    taken.status === 'in_progress' ? taken : await record(tx, owner, taken, startStep())
-  await complete(tx, owner, started, completion)
+    taken.status === 'in_progress' ? taken : await applyStep(tx, actor, taken, startStep())
+  await complete(tx, actor, started, completion)
 }
 
 export async function correctCosts(
   tx: Context,
-  owner: Viewer,
+  actor: Actor,
   id: string,
   costs: Costs
 ): Promise<void> {
-  await setCosts(tx, owner, await lockFor(tx, owner, 'editCosts', id), costs)
+  await setCosts(tx, actor, await lockFor(tx, actor, 'editCosts', id), costs)
 }

@@ -1,19 +1,21 @@
-import { NOBODY_CHOSEN, type HoldUpChange } from '@/contract/tickets/inputs'
-import { awaitedAmong, holdUpReaders } from '@/contract/tickets/rules'
+import { NOBODY_CHOSEN, type WaitingChange } from '@/contract/tickets/inputs'
+import { awaitedAmong, waitingNoteReaders } from '@/contract/tickets/rules'
 import { dayOf } from '@/contract/time'
 
+import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
 import { invalid } from '../../errors'
-import { lockFor, type Viewer } from './access'
-import { holdUpStep, NO_HOLD_UP, type Actor, type HoldUpState } from './steps'
-import { follow, record, reportsUnder } from './timeline'
+import { lockFor } from './access'
+import { reportsUnder } from './queries'
+import { waitingStep, NOT_WAITING, type WaitingState } from './steps'
+import { applyStep, applyStepToReport } from './timeline'
 
-const isSameHoldUp = (one: HoldUpState, other: HoldUpState): boolean =>
+const isSameWait = (one: WaitingState, other: WaitingState): boolean =>
   one.waitingOn === other.waitingOn && one.waitingUntil === other.waitingUntil
 
-/** The reports whose residents a group is to wait on. They need naming when there is a choice. */
-function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: HoldUpChange): string[] {
+/** The reports whose residents a group is to wait for. They need naming when there is a choice. */
+function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: WaitingChange): string[] {
   if (waitingOn !== 'tenant') return []
   const all = reports.map(({ id }) => id)
   const meant = reportIds ?? (all.length > 1 ? awaitedAmong(reports) : all)
@@ -24,29 +26,29 @@ function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: HoldUpChan
   return all.filter((id) => meant.includes(id))
 }
 
-/** The group's hold-up, if it concerns everyone and the report has none of its own. */
-export const holdUpToShare = (group: TicketRow, report: TicketRow): HoldUpState | undefined =>
+/** The group's wait, if it concerns everyone and the report has none of its own. */
+export const waitToShare = (group: TicketRow, report: TicketRow): WaitingState | undefined =>
   group.waitingOn && group.waitingOn !== 'tenant' && !report.waitingOn ? group : undefined
 
-async function changeHoldUp(
+async function changeWaiting(
   tx: Context,
   actor: Actor,
   ticket: TicketRow,
-  sent: HoldUpChange
+  sent: WaitingChange
 ): Promise<void> {
   const { waitingOn, note } = sent
   const next = { waitingOn, waitingUntil: (waitingOn && sent.waitingUntil) ?? null }
   const reports = ticket.reportCount ? await reportsUnder(tx, ticket.id) : []
   const [awaited, meant] = [awaitedAmong(reports), reportsMeant(reports, sent)]
-  // A report can have come into the group waiting on its resident, while the group waits on more.
+  // A report can have come into the group waiting for its resident, while the group waits for more.
   const stillAwaited = [ticket.waitingOn, waitingOn].includes('tenant') ? [] : awaited
   const isSame =
-    isSameHoldUp(ticket, next) && (waitingOn !== 'tenant' || awaited.join() === meant.join())
+    isSameWait(ticket, next) && (waitingOn !== 'tenant' || awaited.join() === meant.join())
   if (isSame && !note) return
 
-  const readers = holdUpReaders(ticket.waitingOn, waitingOn)
-  const changed = await record(tx, actor, ticket, {
-    ...holdUpStep(next, meant),
+  const readers = waitingNoteReaders(ticket.waitingOn, waitingOn)
+  const changed = await applyStep(tx, actor, ticket, {
+    ...waitingStep(next, meant),
     note,
     privateNote: readers === 'team' && !!note,
     private: readers === 'team' && isSame
@@ -54,25 +56,30 @@ async function changeHoldUp(
 
   for (const report of reports) {
     const isBystander = readers === 'awaited' && !(waitingOn ? meant : awaited).includes(report.id)
-    const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NO_HOLD_UP : next
+    const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NOT_WAITING : next
     const theirNote = isBystander || readers === 'team' ? null : note
-    if (isSameHoldUp(report, theirs) && !theirNote) continue
-    await follow(tx, actor, report, { ...holdUpStep(theirs), note: theirNote, quiet: isBystander })
+    if (isSameWait(report, theirs) && !theirNote) continue
+    await applyStepToReport(tx, actor, report, {
+      ...waitingStep(theirs),
+      note: theirNote,
+      quiet: isBystander
+    })
   }
 
   const remaining = reports.find(({ id }) => stillAwaited.includes(id))
-  if (remaining && !waitingOn) await record(tx, actor, changed, holdUpStep(remaining, stillAwaited))
+  if (remaining && !waitingOn)
+    await applyStep(tx, actor, changed, waitingStep(remaining, stillAwaited))
 }
 
-export async function setHoldUp(
+export async function setWaiting(
   tx: Context,
-  user: Viewer,
+  actor: Actor,
   id: string,
-  sent: HoldUpChange
+  sent: WaitingChange
 ): Promise<void> {
-  const ticket = await lockFor(tx, user, 'plan', id)
+  const ticket = await lockFor(tx, actor, 'plan', id)
   if (sent.waitingUntil && sent.waitingUntil < dayOf(tx.clock.now())) {
     throw invalid('waitingUntil', 'Pick today or a later day')
   }
-  await changeHoldUp(tx, user, ticket, sent)
+  await changeWaiting(tx, actor, ticket, sent)
 }

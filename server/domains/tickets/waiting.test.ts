@@ -78,7 +78,7 @@ describe('a group that waits on a resident', () => {
     const refusal = async (reportIds) =>
       (await plumber.try.post(`/tickets/${parent.id}/waiting`, { waitingOn: 'tenant', reportIds }))
         .body.error.fields.reportIds
-    expect(await refusal(undefined)).toBe('Choose who you are waiting on')
+    expect(await refusal(undefined)).toBe('Choose who you are waiting for')
     expect(await refusal([(await report()).id])).toBe('One of those reports is not in this group')
   })
 
@@ -105,7 +105,7 @@ test('a report that came in waiting on its resident still does once the group’
   expect(await allSeenBy(neighbour, theirs)).not.toContain('No longer')
 })
 
-test('a hold-up ends when work starts, on a group’s reports too', async () => {
+test('a wait ends when work starts, on a group’s reports too', async () => {
   const mine = await report()
   const parent = await groupOf(mine)
   await act(plumber, parent, 'waiting', { waitingOn: 'part', waitingUntil: '2027-01-08' })

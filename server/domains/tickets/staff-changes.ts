@@ -1,0 +1,42 @@
+import { and, eq, isNull } from 'drizzle-orm'
+
+import type { Context } from '../../context'
+import { tickets } from '../../db/schema/tickets'
+import { readPerson } from '../people'
+import { lockOwnerTickets } from './access'
+import { forgetEmergencyTexts } from './emergency-texts'
+import { assignStep } from './steps'
+import { applyStep } from './timeline'
+
+interface Employment {
+  ownerId: string
+  userId: string
+}
+
+/** For a staff member who is leaving. Their account is locked, so nothing new reaches them. */
+export async function passTicketsToOwner(
+  tx: Context,
+  { ownerId, userId }: Employment
+): Promise<void> {
+  await lockOwnerTickets(tx, ownerId)
+  const owner = await readPerson(tx, ownerId)
+  const held = await tx.db
+    .select()
+    .from(tickets)
+    .where(
+      and(
+        eq(tickets.assigneeId, userId),
+        eq(tickets.ownerId, ownerId),
+        isNull(tickets.closedAt),
+        isNull(tickets.parentId)
+      )
+    )
+  for (const ticket of held) {
+    await applyStep(tx, null, ticket, assignStep(ticket, owner, tx.clock.now()))
+  }
+  await forgetEmergencyTexts(tx, userId)
+}
+
+/** A step under way may still notify them, so it must end before their notifications are cleared. */
+export const awaitStepsUnderWay = (tx: Context, { ownerId }: Employment): Promise<void> =>
+  lockOwnerTickets(tx, ownerId)
