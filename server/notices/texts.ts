@@ -14,7 +14,7 @@ const SENTENCES = {
   visit_requested: 'A visit is requested for {time}. Please confirm or decline.',
   visit_confirmed: 'Your visit on {time} is confirmed.',
   visit_declined: 'Your visit request for {time} was declined.',
-  visit_moved: 'There is a change to your visit. See the details for {time}.',
+  visit_moved: 'Your visit has been moved to {time}.',
   visit_cancelled: 'The visit on {time} is cancelled.',
   visit_reminder: 'Reminder: you have a visit on {time}.',
   ticket_new: '{category} ticket {number} has been reported.',

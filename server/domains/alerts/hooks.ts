@@ -16,7 +16,12 @@ export interface DueAlert {
 }
 
 /** One person's alerts are about to go out. Each domain drops those that are no longer true. */
-export const alertsDue = hook<{ alerts: DueAlert[]; drop: (alert: DueAlert) => void }>('alerts due')
+export const alertsDue = hook<{
+  alerts: DueAlert[]
+  drop: (alert: DueAlert) => void
+  /** For one that is still true, but of another time. */
+  retime: (alert: DueAlert, at: Date) => void
+}>('alerts due')
 
 /** A gateway has accepted this message. `propertyId` is the property that it names. */
 export const messageSent = hook<{

@@ -98,8 +98,7 @@ async function claimBatch(tx: Context, userId: string): Promise<Batch | null> {
 
   const { preferred: contact } = await reachOf(tx, userId)
   const [, unread] = split(all, ({ readAt }) => readAt !== null)
-  const ahead = unread.filter((row) => !isOver(row, now))
-  const waiting = contact ? await stillTrue(tx, ahead) : []
+  const waiting = contact ? (await stillTrue(tx, unread)).filter((row) => !isOver(row, now)) : []
   const kept = new Set(waiting)
   const dropped = all.filter((row) => !kept.has(row))
   await removeAlerts(tx, dropped)

@@ -71,7 +71,11 @@ export async function stillTrue<Row extends AlertRow>(tx: Context, rows: Row[]):
     asked.set({ ...row, kind }, row)
   }
   const drop = (alert: DueAlert): void => void asked.delete(alert)
-  if (asked.size) await runHooks(tx, alertsDue, { alerts: [...asked.keys()], drop })
+  function retime(alert: DueAlert, at: Date): void {
+    const row = asked.get(alert)
+    if (row) row.at = at
+  }
+  if (asked.size) await runHooks(tx, alertsDue, { alerts: [...asked.keys()], drop, retime })
   return [...asked.values()]
 }
 
