@@ -276,3 +276,53 @@ test('an owner withdraws an offer, says that the home is let, and pauses it', as
     expect(items).toMatchObject([{ counterpart: { name: 'Kiran Kept' } }])
   })
 })
+
+test('a manager hosts a listing, and what collides when they leave is settled', async ({
+  server,
+  openApp
+}) => {
+  const { owner, tenant, listing, at, ask, book } = await visitScene(server)
+  const ravi = await server.person('staff', {
+    name: 'Ravi Kumar',
+    ownerId: owner.id,
+    manages: [listing.id]
+  })
+  const lake = await addListing(server, owner, WHITEFIELD)
+  await book(at('11:00'), { by: await server.person('tenant', { name: 'Bilal Khan' }), at: lake })
+  const office = await openApp(owner, `/properties/${listing.id}/visit-settings`)
+  await office.getByRole('radio', { name: 'Ravi Kumar' }).click()
+  await button(office, 'Save').click()
+  await expect(text(office, 'Visit settings saved')).toBeVisible()
+
+  const visit = await ask(at('11:00'))
+  const [desk, guest] = await Promise.all([
+    openApp(ravi, '/requests/visits'),
+    openApp(tenant, `/visits/${visit.id}`)
+  ])
+
+  await test.step('two hosts show two places at 11:00, and the visitor gets the host', async () => {
+    await button(desk, 'Confirm Asha Tenant, Tomorrow, 11:00 am').click()
+    await expect(text(guest, /^Your host · \+91/)).toBeVisible()
+    await expect(text(guest, 'Ravi confirmed')).toBeVisible()
+    await expect(desk.getByText('Bilal Khan')).toHaveCount(0)
+
+    await office.goto('/app/requests/visits')
+    await office.getByRole('radio', { name: 'Agenda' }).click()
+    await expect(text(office, 'Bilal Khan')).toBeVisible()
+    await text(office, 'Shown by Ravi Kumar').click()
+    await button(office, 'Change host').click()
+    await office.getByRole('button', { name: /Show it myself/ }).click()
+    await expect(sheet(office, 'Who shows this visit?').getByRole('alert')).toBeVisible()
+  })
+
+  await test.step('his visit passes to the owner, who hands it on', async () => {
+    await server.person('staff', { name: 'Lata Rao', ownerId: owner.id, manages: 'all' })
+    await owner.patch(`/staff/${ravi.id}`, { manages: [] })
+    await office.goto('/app/availability')
+    await office.getByRole('button', { name: /Asha Tenant.*Same time as another/s }).click()
+    await button(office, 'Change host').click()
+    await office.getByRole('button', { name: /Lata Rao/ }).click()
+    await expect(text(guest, 'Omkar made Lata Rao the host')).toBeVisible()
+    await expect(status(office, 'Same time as another of your visits')).toHaveCount(0)
+  })
+})
