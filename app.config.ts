@@ -33,6 +33,7 @@ const configWith = ({
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112 }],
     ['expo-notifications', { icon: './assets/notification.png', color: INK }],
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-image-picker',

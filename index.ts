@@ -3,6 +3,8 @@ import './lib/zodConfig'
 
 import { registerRootComponent } from 'expo'
 
-import { App } from './app/App'
+import { App, sessionStarted } from './app/App'
+import { startBackgroundTask } from './lib/device/backgroundTask'
 
+startBackgroundTask(sessionStarted)
 registerRootComponent(App)

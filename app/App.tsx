@@ -19,7 +19,7 @@ import { store } from '@/lib/store'
 import { SessionGate } from './SessionGate'
 
 void SplashScreen.preventAutoHideAsync()
-const sessionStarted = startSession().then(requestFirstListings).catch(reportCrash)
+export const sessionStarted = startSession().then(requestFirstListings).catch(reportCrash)
 // Bugsnag uses NetInfo, which would probe Google if the session had not set it up first.
 startCrashReports()
 

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications'
 
-import { reportCrash } from './crashReports'
+import { inTurn, mayNotify } from './localNotifications'
+
+export { clearNotifications as clearReminders } from './localNotifications'
 
 export interface Reminder {
   /** Android may ring it up to an hour late, so its words name the clock time, never "in an hour". */
@@ -15,27 +17,6 @@ const CHANNEL = 'reminders'
 /** iOS keeps 64 for the whole app. */
 const MAX_PER_KEY = 48
 
-let queue: Promise<void> = Promise.resolve()
-/** Android allows a second question, which would otherwise come with the next change of agenda. */
-let wasRefused = false
-
-/** Changes run one after another, so that an older list never outlives a newer one. */
-const inTurn = (change: () => Promise<void>): Promise<void> =>
-  (queue = queue.then(change).catch(reportCrash))
-
-async function mayRemind(): Promise<boolean> {
-  // Android asks for permission only once a channel exists.
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Reminders',
-    importance: Notifications.AndroidImportance.HIGH
-  })
-  // Not `status`, which Android 13 gives as denied before it has ever asked.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
-  if (granted || !canAskAgain || wasRefused) return granted
-  wasRefused = !(await Notifications.requestPermissionsAsync()).granted
-  return !wasRefused
-}
-
 /** Makes these the only reminders scheduled under `key`. Past ones are left out. */
 export const setReminders = (key: string, reminders: Reminder[]): Promise<void> =>
   inTurn(async () => {
@@ -48,12 +29,12 @@ export const setReminders = (key: string, reminders: Reminder[]): Promise<void> 
       .filter(({ at }) => at.getTime() > Date.now())
       .sort((one, other) => one.at.getTime() - other.at.getTime())
       .slice(0, MAX_PER_KEY)
-    if (coming.length === 0 || !(await mayRemind())) return
+    if (coming.length === 0 || !(await mayNotify(CHANNEL))) return
 
     for (const [index, { at, title, body, link }] of coming.entries()) {
       await Notifications.scheduleNotificationAsync({
         identifier: `${key}:${at.getTime()}:${index}`,
-        content: { title, body, data: { link } },
+        content: { title, body, sound: true, data: { link } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: at,
@@ -62,21 +43,3 @@ export const setReminders = (key: string, reminders: Reminder[]): Promise<void> 
       })
     }
   })
-
-export const clearReminders = (): Promise<void> =>
-  inTurn(async () => {
-    wasRefused = false
-    await Notifications.cancelAllScheduledNotificationsAsync()
-    await Notifications.dismissAllNotificationsAsync()
-  })
-
-export function onReminderTapped(open: (link: string) => void): void {
-  const receive = (response: Notifications.NotificationResponse | null): void => {
-    const link = response?.notification.request.content.data?.link
-    if (typeof link !== 'string') return
-    Notifications.clearLastNotificationResponse()
-    open(link)
-  }
-  receive(Notifications.getLastNotificationResponse())
-  Notifications.addNotificationResponseReceivedListener(receive)
-}

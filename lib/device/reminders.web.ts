@@ -2,5 +2,3 @@
 export async function setReminders(): Promise<void> {}
 
 export async function clearReminders(): Promise<void> {}
-
-export function onReminderTapped(): void {}

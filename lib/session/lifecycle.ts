@@ -17,7 +17,7 @@ import { api, everythingChanged } from '@/lib/api/base'
 import { call } from '@/lib/api/call'
 import { isTemporary, statusOf } from '@/lib/api/errors'
 import { forgetAddress, onIncomingLink } from '@/lib/device/incomingLinks'
-import { clearReminders, onReminderTapped } from '@/lib/device/reminders'
+import { clearReminders } from '@/lib/device/reminders'
 import { eraseSharedFiles } from '@/lib/device/share'
 import { eraseStagedFiles } from '@/lib/device/stagedFiles'
 import { openLink } from '@/lib/navigation'
@@ -179,7 +179,6 @@ function catchUpWithServer(): void {
 export async function startSession(): Promise<void> {
   watchConnectivity()
   onIncomingLink(openLink)
-  onReminderTapped(openLink)
   signInRejected.listen(() => {
     void endSession({ keepDrafts: !isDeletionUnanswered })
     toast.info('You were signed out', { body: 'Sign in again to carry on where you left off.' })

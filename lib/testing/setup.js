@@ -40,15 +40,9 @@ jest.mock('expo-image', () => ({
   })
 }))
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map()
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key)
-  }
-})
-
+jest.mock('expo-secure-store', () => require('./keychain').secureStore)
+jest.mock('expo-background-task', () => require('./backgroundTask').backgroundTask)
+jest.mock('expo-task-manager', () => require('./backgroundTask').taskManager)
 jest.mock('expo-image-picker', () => require('./sensors').imagePicker)
 jest.mock('expo-location', () => require('./sensors').locator)
 jest.mock('expo-image-manipulator', () => require('./images').manipulator)

@@ -1,3 +1,4 @@
+import type { User } from '@/contract/accounts'
 import { after } from '@/contract/time'
 import {
   reminderLeads,
@@ -7,7 +8,7 @@ import {
   type Appointment,
   type VisitSide
 } from '@/contract/visits'
-import type { Reminder } from '@/lib/device/reminders'
+import { setReminders, type Reminder } from '@/lib/device/reminders'
 
 /** An owner's agenda has every host's visits, and only their own should ring. */
 export const remindersOf = (appointments: Appointment[], side: VisitSide): Reminder[] =>
@@ -20,3 +21,12 @@ export const remindersOf = (appointments: Appointment[], side: VisitSide): Remin
         link: visitPath(appointment.visitId)
       }))
     )
+
+/** Makes the phone's visit reminders those of this agenda. */
+export function setVisitReminders(
+  { role, notificationSettings }: User,
+  appointments: Appointment[]
+): Promise<void> {
+  const side = role === 'tenant' ? 'tenant' : 'owner'
+  return setReminders('visits', notificationSettings.visits ? remindersOf(appointments, side) : [])
+}
