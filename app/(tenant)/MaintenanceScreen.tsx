@@ -5,6 +5,7 @@ import { ChoiceChips } from '@/components/common/Chip'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { EndlessList } from '@/components/common/EndlessList'
 import { Screen } from '@/components/common/Screen'
+import { ReportButton } from '@/components/tickets/form/ReportButton'
 import { Headed } from '@/components/tickets/Headed'
 import { statusOptions } from '@/components/tickets/looks'
 import { TicketCard } from '@/components/tickets/TicketCard'
@@ -41,7 +42,7 @@ export default function MaintenanceScreen(): ReactElement {
         ticket={ticket}
         now={now}
         action={
-          can('rate', ticket, 'tenant', now) && (
+          can('rate', ticket.side, ticket, now) && (
             <Button
               small
               variant="soft"
@@ -57,12 +58,7 @@ export default function MaintenanceScreen(): ReactElement {
   )
 
   return (
-    <Screen
-      title="Maintenance"
-      scroll={false}
-      footer={
-        <Button icon="add" label="Report a problem" onPress={() => openLink('/tickets/new')} />
-      }>
+    <Screen title="Maintenance" scroll={false} footer={<ReportButton />}>
       <EndlessList
         query={query}
         header={

@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Touchable } from '@/components/common/Touchable'
 import { EndStayButton } from '@/components/residents/EndStayButton'
+import { ReportButton } from '@/components/tickets/form/ReportButton'
 import type { Booking } from '@/contract/bookings'
 import { paymentLink, TENANTS_BANK_WAIT } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
@@ -64,6 +65,9 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
       </Touchable>
       {isPayer && awaitsBank(booking) && <Callout icon="hourglass" {...BANK_WAIT} />}
       {isOwner && awaitsBank(booking) && <Callout icon="hourglass" message={TENANTS_BANK_WAIT} />}
+      {!isOwner && status === 'active' && (
+        <ReportButton variant="outline" propertyId={property.id} />
+      )}
       <HoldNote seconds={seconds} />
       {isOwner && <ReleaseHoldButton booking={booking} isHeld={seconds > 0} />}
       <RefundNotes payments={booking.payments} />

@@ -10,7 +10,7 @@ import { useSayMeTooMutation } from '@/lib/api/tickets'
 import { toast } from '@/lib/toast'
 
 /** Saves a resident from reporting what the owner already knows. */
-export function CommonFaults({ faults }: { faults: Site['commonFaults'] }): ReactElement | null {
+export function AlreadyReported({ faults }: { faults: Site['commonFaults'] }): ReactElement | null {
   const [sayMeToo] = useSayMeTooMutation()
   const { replaceLink } = useScreenLinks()
   if (faults.length === 0) return null

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+
+import { Callout } from '@/components/common/Callout'
+import { ChoiceChips } from '@/components/common/Chip'
+import { Field } from '@/components/common/Field'
+import { RestoredDraft } from '@/components/common/RestoredDraft'
+import { IconLine } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import type { TicketCategory } from '@/contract/ticket-categories'
+import type { Site } from '@/contract/tickets/records'
+import { useOnline } from '@/hooks/common/useOnline'
+import { useNewTicket } from '@/hooks/tickets/useNewTicket'
+import {
+  COMMON_PROBLEMS,
+  describeAs,
+  problemNamedIn,
+  type CommonProblem
+} from '@/lib/tickets/commonProblems'
+import { TENANTS_READERS } from '@/lib/tickets/readers'
+
+import { EmergencyPanel } from '../emergency/EmergencyPanel'
+import { AlreadyReported } from './AlreadyReported'
+import { EntryFields } from './EntryFields'
+import { FaultFields, OFFLINE_REASON, SubmitTicket, UrgencyField } from './FormParts'
+
+const PROBLEM_OPTIONS = [
+  ...COMMON_PROBLEMS.map((problem) => ({ value: problem, label: problem.label })),
+  { value: null, label: 'Something else' }
+]
+
+/** A resident's report, which opens with the problem. */
+export function ReportForm({ title, sites }: { title: string; sites: Site[] }): ReactElement {
+  const { form, photos, draftKeys, site, chooseSite, discard } = useNewTicket(sites, 'sent')
+  const [description, urgency] = useWatch({
+    control: form.control,
+    name: ['description', 'urgency']
+  })
+  // Held, so that the advice does not jump away while its description is being rewritten.
+  const [problem, setProblem] = useState<CommonProblem | null | undefined>(() =>
+    problemNamedIn(description)
+  )
+  const online = useOnline()
+  const only = sites.length === 1 ? site : undefined
+  const isEmergency = urgency === 'emergency'
+
+  function choose(next: CommonProblem | null): void {
+    setProblem(next)
+    if (next === problem || !(next || problem)) return
+    const options = { shouldValidate: form.formState.isSubmitted }
+    form.setValue('description', describeAs(next, description), options)
+    form.setValue('category', (next?.category ?? null) as TicketCategory, options)
+    form.setValue('urgency', next?.urgency ?? 'normal')
+  }
+
+  // It stands beside whichever choice made this an emergency.
+  const isPanelFirst = problem?.urgency === 'emergency'
+  const panel = isEmergency && (
+    <EmergencyPanel description={description} contacts={site?.emergencyContacts ?? []} />
+  )
+
+  return (
+    <Screen
+      title={title}
+      subtitle={only?.title}
+      className="gap-5"
+      offlineReason={
+        isEmergency ? 'This cannot be sent offline, so call. Your draft is kept.' : OFFLINE_REASON
+      }
+      footer={
+        <>
+          {isEmergency && online && (
+            <IconLine icon="warning" tone="danger" text="This goes as an emergency" />
+          )}
+          <SubmitTicket form={form} label="Submit ticket" />
+        </>
+      }>
+      <RestoredDraft
+        draftKeys={draftKeys}
+        onDiscard={() => {
+          discard()
+          setProblem(undefined)
+        }}
+      />
+      {!only && (
+        <Field label="Where?" error={form.formState.errors.propertyId?.message}>
+          <ChoiceChips
+            label="Where?"
+            options={sites.map(({ id, title: label }) => ({ value: id, label }))}
+            value={site?.id}
+            onChange={chooseSite}
+          />
+        </Field>
+      )}
+      <Field label="What is the problem?">
+        <ChoiceChips label="Problem" options={PROBLEM_OPTIONS} value={problem} onChange={choose} />
+      </Field>
+      {isPanelFirst && panel}
+      {!!problem?.quickCheck && (
+        <Callout icon="bulb" title="Quick check" message={problem.quickCheck} />
+      )}
+      {site && <AlreadyReported faults={site.commonFaults} />}
+      <FaultFields form={form} photos={photos} readers={TENANTS_READERS} />
+      <UrgencyField form={form} />
+      {!isPanelFirst && panel}
+      <EntryFields control={form.control} />
+    </Screen>
+  )
+}
