@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 
 import * as api from '@/contract/visits'
 import { refusal, renderScreen, server } from '@/lib/testing'
+import { InFront } from '@/lib/testing/InFront'
 import {
   at,
   atTenOnWednesday,
@@ -28,7 +29,12 @@ const button = (name) => screen.queryByRole('button', { name })
 
 async function open(visit, as) {
   server.on(api.getVisit, visit)
-  await renderScreen(<VisitScreen />, { as, params: { id: visit.id } })
+  await renderScreen(
+    <InFront>
+      <VisitScreen />
+    </InFront>,
+    { as, params: { id: visit.id } }
+  )
   await screen.findByText('History')
 }
 

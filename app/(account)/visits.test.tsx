@@ -7,6 +7,7 @@ import { useVisitReminders } from '@/hooks/visits/useVisitReminders'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
+import { InFront } from '@/lib/testing/InFront'
 import { askPerson, notifying } from '@/lib/testing/permissions'
 import {
   at,
@@ -103,7 +104,12 @@ describe('a visit', () => {
   async function open(fields, as = 'tenant') {
     server.on(api.getVisit, as === 'owner' ? teamVisitWith(fields) : visitWith(fields))
     server.onEvent(api.WATCH_SLOTS, () => ({ ok: true }))
-    await renderScreen(<VisitScreen />, { as, params: { id: 'visit-1' } })
+    await renderScreen(
+      <InFront>
+        <VisitScreen />
+      </InFront>,
+      { as, params: { id: 'visit-1' } }
+    )
   }
 
   it('can be phoned offline, and takes “on my way” only online', async () => {
