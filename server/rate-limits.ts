@@ -70,8 +70,6 @@ export async function consumeRateLimit(
   if (count > limit.max) throw rateLimitError(ctx, limit, resetsAt)
 }
 
-export const spend = consumeRateLimit
-
 const usesOf = (allowances: Allowance[], count: number): Use[] =>
   allowances.map((allowance) => ({ ...allowance, count }))
 

@@ -5,7 +5,7 @@ import { after, HOUR, MINUTE, SECOND } from '@/contract/time'
 
 import { inTransaction } from '../context'
 import { jobs } from '../db/schema/system'
-import { push } from '../gateways/push'
+import { sendTestNotice } from '../testing/notices'
 import { createLog } from '../log'
 import { countingRowsOf } from '../testing/rows-read'
 import { useServer } from '../testing/use-server'
@@ -17,7 +17,7 @@ let ticks = 0
 let onCallOut = async () => {}
 
 const greet = job('test.greet', async (ctx, { userId, title }) => {
-  await push(ctx).notify(userId, { category: 'account', kind: 'test', title, body: '', link: '/' })
+  await sendTestNotice(ctx, userId, { title })
   if (failuresLeft-- > 0) throw new Error('Not this time')
 })
 const callOut = job('test.call-out', () => onCallOut(), { callsOut: 'storage' })

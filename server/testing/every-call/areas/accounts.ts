@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { notify } from '../../../domains/notifications'
-import { teamSubject } from '../../../notices/people'
+import { sendTestNotice } from '../../notices'
 import { LEAK } from '../../tickets'
 import { about, idOf, naming, open, own, signed, signedIn, tenant } from '../shorthand'
 
@@ -32,8 +31,7 @@ export const makers = {
     return id
   },
   async notification({ server, tenant }) {
-    const notice = { kind: 'staff.team_closed', values: {}, subject: teamSubject(tenant.id) }
-    await notify(server.ctx, tenant.id, notice)
+    await sendTestNotice(server.ctx, tenant.id)
     return (await tenant.get('/notifications')).items[0].id
   }
 }

@@ -1,5 +1,5 @@
 import { addListing } from '../../listings'
-import { about, idOf, naming, own, owner, signedIn, tenant } from '../shorthand'
+import { about, idOf, naming, own, owner, signedIn, team, tenant } from '../shorthand'
 
 const resident = { phone: '$phone', name: 'Mani', startDate: '2026-06-01', endDate: '2027-05-31' }
 
@@ -27,8 +27,8 @@ export const calls = {
   'GET /me/invitations': signedIn(),
   'POST /me/invitations/:id/accept': about(tenant, '$stayInvitation'),
   'POST /me/invitations/:id/decline': about(tenant, '$stayInvitation'),
-  'GET /reports/maintenance': own(owner),
-  'GET /reports/maintenance.csv': own(owner),
+  'GET /reports/maintenance': own(team),
+  'GET /reports/maintenance.csv': own(team),
   'POST /residents': naming(owner, { ...resident, propertyId: '$home' }),
   'POST /residents/:id/end': about(owner, '$residence')
 }
