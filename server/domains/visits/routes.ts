@@ -3,11 +3,13 @@ import * as api from '@/contract/visits'
 import { notFound } from '../../errors'
 import { on } from '../../hooks'
 import { OK, route, socketRoute, type Domain } from '../../http/route'
+import { alertsDue } from '../alerts'
 import { stayBooked } from '../bookings'
 import { accountErased, becameStaff } from '../people'
 import { listingArchived, listingEdited } from '../properties'
 import { managerChanged, staffLeft } from '../staff'
 import { readAgenda } from './agenda-queries'
+import { dropUntrueAlerts } from './alerts'
 import { SLOTS_ROOM } from './announcements'
 import { cancel, confirm, decline, withdrawOffer } from './answer-service'
 import { dropRules, readAvailability, saveAvailability } from './availability-service'
@@ -90,6 +92,7 @@ export const visits: Domain = {
   sockets: [watchSlots],
   jobs: [advanceVisit, settleStoredRequests],
   hooks: [
+    on(alertsDue, dropUntrueAlerts),
     on(accountErased, eraseVisits),
     on(becameStaff, withdrawVisitsOf),
     on(managerChanged, passVisitsToOwner),

@@ -1,0 +1,52 @@
+import { inArray } from 'drizzle-orm'
+
+import { isLive } from '@/contract/visits'
+
+import type { Context } from '../../context'
+import { visits } from '../../db/schema/visits'
+import type { DueAlert } from '../alerts'
+import { teamAt } from '../staff'
+import { readVisits, upcomingOf, type NamedVisit } from './change-queries'
+import { isSameTime } from './states'
+
+/** What became of the visit is old news once its visitor has arranged another at that listing. */
+async function isOvertaken(tx: Context, visit: NamedVisit, isTenant: boolean): Promise<boolean> {
+  return (await upcomingOf(tx, visit.tenantId)).some(
+    ({ id, propertyId, status, slotStart }) =>
+      propertyId === visit.propertyId &&
+      id !== visit.replacesId &&
+      // A host still needs to hear that their time is free, unless it has been taken again.
+      (isTenant ? isLive(status) : status === 'confirmed' && isSameTime(slotStart, visit.slotStart))
+  )
+}
+
+/** A request is for the whole team. All else is for the two who were to meet. */
+async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Promise<boolean> {
+  const { userId, kind } = alert
+  const isTenant = userId === visit.tenantId
+  if (!isTenant && !(await teamAt(tx, visit.ownerId, visit.propertyId)).includes(userId)) {
+    return false
+  }
+  if (kind === 'visit_requested') return visit.status === 'pending'
+  if (!isTenant && (userId !== visit.hostId || !visit.confirmedAt)) return false
+  if (kind === 'visit_declined' || kind === 'visit_cancelled') {
+    return !(await isOvertaken(tx, visit, isTenant))
+  }
+  return visit.status === 'confirmed'
+}
+
+interface Due {
+  alerts: DueAlert[]
+  drop: (alert: DueAlert) => void
+}
+
+export async function dropUntrueAlerts(tx: Context, { alerts, drop }: Due): Promise<void> {
+  const due = alerts.filter(({ subjectType }) => subjectType === 'visit')
+  if (!due.length) return
+  const ids = due.map(({ subjectId }) => subjectId)
+  const concerned = await readVisits(tx, inArray(visits.id, ids))
+  for (const alert of due) {
+    const visit = concerned.find(({ id }) => id === alert.subjectId)
+    if (visit && !(await isStillTrue(tx, alert, visit))) drop(alert)
+  }
+}
