@@ -15,10 +15,12 @@ function median(values) {
 export class VisitModel {
   visits = []
   bookedAt = new Map()
-  blockedDay = null
+  /** By host. */
+  blockedDays = new Map()
 
-  constructor(now) {
+  constructor(now, owner) {
     this.now = now
+    this.owner = this.host = owner
   }
 
   of = (tenant) => this.visits.filter((visit) => visit.tenant === tenant)
@@ -28,11 +30,11 @@ export class VisitModel {
   relativesOf = (visit) =>
     this.visits.filter((each) => each !== visit && each.request === visit.request)
 
-  areFree = (times) =>
+  areFree = (times, host = this.host) =>
     times.every(
       (time) =>
         time > this.now() &&
-        dayOf(time) !== this.blockedDay &&
+        dayOf(time) !== this.blockedDays.get(host) &&
         !this.visits.some(({ status, start }) => status === 'confirmed' && start === time)
     )
 
@@ -78,7 +80,15 @@ export class VisitModel {
       earlier.offers = []
       if (earlier.status === 'pending') this.end(earlier, 'cancelled')
     }
-    const visit = { id, tenant, request, choices, status: 'pending', askedAt: this.now() }
+    const visit = {
+      id,
+      tenant,
+      request,
+      choices,
+      host: this.host,
+      status: 'pending',
+      askedAt: this.now()
+    }
     this.visits.push(Object.assign(visit, { offers: [], everOffered: [] }))
     return visit
   }
@@ -87,7 +97,7 @@ export class VisitModel {
     const [live] = this.liveOf(tenant)
     const amended = this.of(tenant).find(({ choices }) => choices.includes(times[0]))
     if (amended) {
-      amended.choices = times
+      Object.assign(amended, { choices: times, host: this.host })
       return 'amended'
     }
     const last = this.of(tenant)
@@ -140,12 +150,51 @@ export class VisitModel {
     visit.verdict = true
   }
 
-  block(date) {
-    this.blockedDay = date
-    for (const visit of this.visits)
+  /** Gives how many requests fell through. A manager's change reaches only their own times. */
+  settle(by = this.owner) {
+    const isReached = (host) => by === this.owner || by === host
+    for (const visit of isReached(this.host) ? this.visits : [])
       visit.offers = visit.offers.filter((time) => this.areFree([time]))
-    const lost = this.waiting().filter((visit) => this.lose(visit, (time) => dayOf(time) === date))
-    return lost.length ? 'lost to a block' : undefined
+    return this.waiting().filter(
+      (visit) =>
+        isReached(visit.host) && this.lose(visit, (time) => !this.areFree([time], visit.host))
+    ).length
+  }
+
+  block(host, date) {
+    this.blockedDays.set(host, date)
+    return this.settle(host) ? 'lost to a block' : undefined
+  }
+
+  setHost(host) {
+    if (host === this.host) return undefined
+    const passed = this.waiting().filter((visit) => visit.host === this.host)
+    for (const visit of [...passed, this]) visit.host = host
+    this.settle()
+    return passed.length ? 'requests passed on' : undefined
+  }
+
+  mayHand = (visit, host) =>
+    this.liveOf(visit.tenant).includes(visit) &&
+    (visit.host === host ||
+      (visit.status === 'confirmed'
+        ? dayOf(visit.start) !== this.blockedDays.get(host)
+        : visit.choices.some((time) => this.areFree([time], host))))
+
+  hand(visit, host) {
+    if (visit.host === host) return undefined
+    visit.host = host
+    this.lose(visit, (time) => !this.areFree([time], host))
+    return `handed over, ${visit.status}`
+  }
+
+  /** The manager loses the listing, and with it their visits. */
+  dropManager() {
+    const passed = this.visits.filter(
+      ({ host, status }) => host !== this.owner && ['pending', 'confirmed'].includes(status)
+    )
+    for (const visit of [...passed, this]) visit.host = this.owner
+    return passed.length ? 'passed to the owner' : undefined
   }
 
   pause() {

@@ -38,15 +38,19 @@ async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Pro
 interface Due {
   alerts: DueAlert[]
   drop: (alert: DueAlert) => void
+  retime: (alert: DueAlert, at: Date) => void
 }
 
-export async function dropUntrueAlerts(tx: Context, { alerts, drop }: Due): Promise<void> {
+export async function dropUntrueAlerts(tx: Context, { alerts, drop, retime }: Due): Promise<void> {
   const due = alerts.filter(({ subjectType }) => subjectType === 'visit')
   if (!due.length) return
   const ids = due.map(({ subjectId }) => subjectId)
   const concerned = await readVisits(tx, inArray(visits.id, ids))
   for (const alert of due) {
     const visit = concerned.find(({ id }) => id === alert.subjectId)
-    if (visit && !(await isStillTrue(tx, alert, visit))) drop(alert)
+    if (!visit) continue
+    // A request that has lost its earliest time stands on the next.
+    if (await isStillTrue(tx, alert, visit)) retime(alert, visit.slotStart)
+    else drop(alert)
   }
 }

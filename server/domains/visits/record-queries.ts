@@ -64,9 +64,11 @@ const demandByTime = (scope: Scope): SQL => sql`(
     where ${inScope(scope, rival)} and rival.status = 'pending'
     group by choice) as wanted)`
 
-const demand = (scope: Scope): SQL<Surroundings['demand']> => sql`(
+const demand = (
+  scope: Scope
+): SQL<Surroundings['demand']> => sql`case when ${visits.status} = 'pending' then (
   select json_object_agg(second, ${demandByTime(scope)} -> second) from (
-    select extract(epoch from unnest(${visits.choices}))::bigint::text as second) as own)`
+    select extract(epoch from unnest(${visits.choices}))::bigint::text as second) as own) end`
 
 const missedVisits = (scope: Scope, now: Bound<Date>): SQL => sql`from visits missed
   where missed.tenant_absent and ${inScope(scope, missed)}
