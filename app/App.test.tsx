@@ -4,6 +4,7 @@ import { completeOnboarding, getMe, requestCode, verifyCode } from '@/contract/a
 import { listMyInvitations } from '@/contract/invitations'
 import { listNotifications } from '@/contract/notifications'
 import { getHealth } from '@/contract/system'
+import { listEmergencies } from '@/contract/tickets/endpoints'
 import * as navigation from '@/lib/navigation'
 import { refusal, server, TOKENS, userWith } from '@/lib/testing'
 
@@ -35,6 +36,7 @@ it('takes a newcomer through sign-in and onboarding to the link that opened the 
   server.on(getHealth, { status: 'ok', demo: false })
   server.on(getMe, () => user)
   server.on(listMyInvitations, { items: [], nextCursor: null })
+  server.on(listEmergencies, { items: [], nextCursor: null })
   server.on(listNotifications, { items: [], nextCursor: null })
   server.on(completeOnboarding, ({ role, name }) => (user = { ...user, role, name }))
   server.on(verifyCode, refusal(429, 'Too many', undefined, { retryAfterSeconds: 600 }))

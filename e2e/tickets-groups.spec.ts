@@ -6,7 +6,7 @@ import { MORNING, button, finish, fromMenu, radio, sheet, text, timeline } from 
 
 test.use({ serverOptions: { now: MORNING } })
 
-const HOLD_UP = 'What is holding it up?'
+const WAITING = 'What is it waiting for?'
 
 test('a group keeps what its reports knew, and each note finds only its readers', async ({
   server,
@@ -41,29 +41,33 @@ test('a group keeps what its reports knew, and each note finds only its readers'
   })
 
   await test.step('one resident is waited on, and answers on the group', async () => {
-    await button(page, /^Hold-up/).click()
-    await radio(page, 'Waiting on a resident').click()
+    await button(page, /^Waiting for:/).click()
+    await radio(page, 'Waiting for a resident').click()
     await page.getByRole('checkbox', { name: /Asha Menon/ }).click()
     await page.getByLabel('Note (optional)').fill('Need 204 unlocked')
-    await finish(page, HOLD_UP, 'Save')
-    await expect(button(page, 'Hold-up: Waiting on Asha Menon')).toBeVisible()
+    await finish(page, WAITING, 'Save')
+    await expect(button(page, 'Waiting for: Asha Menon')).toBeVisible()
     await act(tenant, mine, 'notes', { note: 'The key is with the guard' })
     await expect(timeline(page).first()).toContainText(/Asha Menon.*Room 204.*with the guard/)
   })
 
   await test.step('a note for the owner stays with the team', async () => {
-    await button(page, /^Hold-up/).click()
-    await radio(page, 'Waiting on the owner').click()
+    await button(page, /^Waiting for:/).click()
+    await radio(page, 'Waiting for the owner').click()
     await page.getByLabel('Note (optional)').fill('New motor Rs 2400, ok?')
-    await expect(sheet(page, HOLD_UP)).toContainText('Only the owner and the assignee read this.')
-    await finish(page, HOLD_UP, 'Save')
-    await expect(timeline(neighbours).first()).toContainText('Waiting on the owner')
-    await expect(neighbours.locator('body')).not.toContainText(/2400|unlocked|guard|Waiting on you/)
+    await expect(sheet(page, WAITING)).toContainText(
+      'Only the owner, any managers and whoever does the repair read this.'
+    )
+    await finish(page, WAITING, 'Save')
+    await expect(timeline(neighbours).first()).toContainText('Waiting for the owner')
+    await expect(neighbours.locator('body')).not.toContainText(
+      /2400|unlocked|guard|Waiting for you/
+    )
   })
 
   await test.step('a started job changes hands', async () => {
     await button(page, 'Mark started').click()
-    await expect(button(page, 'Hold-up: None')).toBeVisible()
+    await expect(button(page, 'Waiting for: Nothing')).toBeVisible()
     await fromMenu(page, 'More actions', 'Reassign')
     await finish(page, 'Reassign #3', /Suresh Babu/)
     await expect(text(neighbours, 'Handed over to Suresh Babu')).toBeVisible()

@@ -121,7 +121,7 @@ test('the owner’s week', async ({ server, openApp }) => {
   })
 
   await test.step('raises a common-area ticket', async () => {
-    await fromMenu(page, 'More', /^New ticket/)
+    await button(page, 'New ticket').click()
     await radio(page, 'Electrical').click()
     await page.getByLabel('What is wrong?').fill('It stops between floors')
     await page.getByLabel('Title that residents see').fill('The lift is out of order')

@@ -53,10 +53,10 @@ test('the staff member’s week', async ({ server, openApp }) => {
     await choosePhotos(page, button(page, 'Choose photos'), await jpeg())
     await expect(text(page, '1 of 5')).toBeVisible()
     await finish(page, 'Add a note', 'Send')
-    await button(page, /^Hold-up/).click()
+    await button(page, /^Waiting for:/).click()
     await radio(page, 'Tomorrow').click()
-    await finish(page, 'What is holding it up?', 'Save')
-    await expect(text(page, 'Waiting on a part, expected Thu 7 Jan')).toBeVisible()
+    await finish(page, 'What is it waiting for?', 'Save')
+    await expect(text(page, 'Waiting for a part, expected Thu 7 Jan')).toBeVisible()
 
     const seen = await tenant.get(`/tickets/${flood.id}`)
     expect(seen).toMatchObject({ waitingOn: 'part', photos: [{ stage: 'progress' }] })

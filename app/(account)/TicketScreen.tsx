@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 
 import { IconButton } from '@/components/common/IconButton'
 import { Screen } from '@/components/common/Screen'
+import { Acknowledgement } from '@/components/tickets/detail/Acknowledgement'
 import { ActionBar } from '@/components/tickets/detail/ActionBar'
 import { FaultSummary } from '@/components/tickets/detail/FaultSummary'
 import { GettingThere } from '@/components/tickets/detail/GettingThere'
@@ -10,14 +11,16 @@ import { Progress } from '@/components/tickets/detail/Progress'
 import { GroupedReports, LinkedTickets, LostReports } from '@/components/tickets/detail/Related'
 import { EarlierAttempts, Timeline } from '@/components/tickets/detail/Timeline'
 import { Verdict } from '@/components/tickets/detail/Verdict'
+import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
 import { TicketSheets, type SheetName } from '@/components/tickets/sheets/TicketSheets'
 import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
-import { isForRole } from '@/contract/tickets/rules'
+import { isForSide } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
-import { useViewer } from '@/hooks/tickets/useViewer'
+import { useReadNoticesAbout } from '@/hooks/account/useReadNoticesAbout'
+import { useParams } from '@/hooks/common/useParams'
 
 export default function TicketScreen(): ReactElement {
-  const { role } = useViewer()
+  useReadNoticesAbout(useParams().id)
   const [shown, show] = useState<SheetName>()
   return (
     <TicketQueryScreen>
@@ -25,7 +28,7 @@ export default function TicketScreen(): ReactElement {
         <Screen
           title={ticketName(ticket)}
           actions={
-            isForRole('edit', role) && (
+            isForSide('edit', ticket.side) && (
               <IconButton
                 icon="create-outline"
                 label="Change category or room"
@@ -35,13 +38,19 @@ export default function TicketScreen(): ReactElement {
           }
           onRefresh={refetch}
           footer={<ActionBar ticket={ticket} show={show} />}>
+          <ResidentEmergency ticket={ticket} />
           <FaultSummary ticket={ticket} />
+          {ticket.side !== 'tenant' && <Acknowledgement ticket={ticket} />}
           <LostReports ticket={ticket} show={show} />
-          {role === 'staff' && <GettingThere ticket={ticket} />}
+          {ticket.side === 'assignee' && <GettingThere ticket={ticket} />}
           <Progress ticket={ticket} />
-          {role === 'tenant' ? <Verdict ticket={ticket} /> : <Plan ticket={ticket} show={show} />}
+          {ticket.side === 'tenant' ? (
+            <Verdict ticket={ticket} />
+          ) : (
+            <Plan ticket={ticket} show={show} />
+          )}
           <LinkedTickets ticket={ticket} />
-          {role !== 'staff' && <GettingThere ticket={ticket} />}
+          {ticket.side !== 'assignee' && <GettingThere ticket={ticket} />}
           <GroupedReports ticket={ticket} />
           <EarlierAttempts ticket={ticket} />
           <Timeline ticket={ticket} />

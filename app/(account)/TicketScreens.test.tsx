@@ -4,7 +4,16 @@ import { Linking, Platform, Share } from 'react-native'
 import { listBookings } from '@/contract/bookings'
 import { listMyInvitations } from '@/contract/invitations'
 import * as calls from '@/contract/tickets/endpoints'
-import { openedLinks, refusal, renderScreen, server, setNetwork, willPick } from '@/lib/testing'
+import {
+  openedLinks,
+  refusal,
+  renderScreen,
+  server,
+  setNetwork,
+  signInAs,
+  willPick
+} from '@/lib/testing'
+import { InFront } from '@/lib/testing/InFront'
 import { completedAgo, HOME, pageWith, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
 import { askPerson } from '@/lib/testing/permissions'
 
@@ -22,10 +31,18 @@ const press = async (name, role = 'button') =>
 const type = async (label, words) =>
   fireEvent.changeText(await screen.findByLabelText(label), words)
 
+const MANAGER = { id: 'manager-1', role: 'staff', name: 'Meera Manager', manages: 'all' }
+const USUAL_SIDE = { owner: 'team', manager: 'team', staff: 'assignee', tenant: 'tenant' }
+
 async function open(as, fields = {}) {
-  const ticket = ticketWith(fields)
+  const ticket = ticketWith({ side: USUAL_SIDE[as], ...fields })
   server.on(calls.getTicket, ticket)
-  await renderScreen(<TicketScreen />, { as, params: { id: ticket.id } })
+  await renderScreen(
+    <InFront>
+      <TicketScreen />
+    </InFront>,
+    { as: as === 'manager' ? MANAGER : as, params: { id: ticket.id } }
+  )
   await screen.findByText('Timeline')
   return ticket
 }
@@ -46,6 +63,13 @@ describe('a ticket’s screen', () => {
     ['owner', 'assigned', WITH_SUNIL, ['Mark started', 'More actions']],
     ['owner', 'grouped', { ...WITH_SUNIL, parentId: 'pump' }, ['More actions']],
     ['owner', 'completed', completedAgo(1), []],
+    ['manager', 'submitted', {}, ['Assign', 'More actions']],
+    [
+      'manager',
+      'their task in another building',
+      { ...WITH_SUNIL, assigneeId: 'manager-1', side: 'assignee' },
+      ['Start work']
+    ],
     ['staff', 'assigned', WITH_SUNIL, ['Start work']],
     ['staff', 'started', { ...WITH_SUNIL, status: 'in_progress' }, ['Complete']],
     ['tenant', 'submitted', {}, ['Cancel ticket']],
@@ -152,36 +176,43 @@ describe('a ticket’s sheets', () => {
 
   test('bring back a note for the owner as an unsaved draft, still for the owner', async () => {
     await open('staff', { ...WITH_SUNIL, waitingOn: 'part' })
-    await press(/^Hold-up/)
-    await press('Waiting on the owner', 'radio')
+    await press(/^Waiting for:/)
+    await press('Waiting for the owner', 'radio')
     await type('Note (optional)', 'New element Rs 2400, ok?')
     // It would send the note to those who were told of the part.
     expect(button('No longer waiting')).toBeNull()
     screen.unmount()
 
-    await renderScreen(<TicketScreen />, { params: { id: 'ticket-7' } })
-    await press(/^Hold-up/)
-    expect(await radio('Waiting on the owner')).toBeChecked()
-    expect(screen.getByText('Only the owner and the assignee read this.')).toBeVisible()
+    await renderScreen(
+      <InFront>
+        <TicketScreen />
+      </InFront>,
+      { params: { id: 'ticket-7' } }
+    )
+    await press(/^Waiting for:/)
+    expect(await radio('Waiting for the owner')).toBeChecked()
+    expect(
+      screen.getByText('Only the owner, any managers and whoever does the repair read this.')
+    ).toBeVisible()
     await press('Discard')
     await press('Yes, discard')
-    await waitFor(async () => expect(await radio('Waiting on a part')).toBeChecked())
+    await waitFor(async () => expect(await radio('Waiting for a part')).toBeChecked())
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('')
   })
 
-  test('ask which resident a group waits on', async () => {
+  test('ask which resident a group waits for', async () => {
     const reports = [resident('a', 1, 'Asha'), resident('b', 2, 'Bilal')]
     const ticket = await open('staff', { ...WITH_SUNIL, tenantId: null, reportCount: 2, reports })
-    server.on(calls.setTicketHoldUp, ticket)
-    await press(/^Hold-up/)
-    await press('Waiting on a resident', 'radio')
+    server.on(calls.setTicketWaiting, ticket)
+    await press(/^Waiting for:/)
+    await press('Waiting for a resident', 'radio')
     await press('Save')
-    expect(await screen.findByText('Choose who you are waiting on')).toBeVisible()
+    expect(await screen.findByText('Choose who you are waiting for')).toBeVisible()
     await press('#2 Bilal', 'checkbox')
     expect(screen.getByText('This goes to Bilal, and to no other resident.')).toBeVisible()
     await press('Save')
     await waitFor(() =>
-      expect(server.callsTo(calls.setTicketHoldUp)).toMatchObject([{ reportIds: ['b'] }])
+      expect(server.callsTo(calls.setTicketWaiting)).toMatchObject([{ reportIds: ['b'] }])
     )
   })
 })
@@ -282,6 +313,21 @@ describe('the inbox', () => {
     await waitFor(() => expect(screen.queryByText('Assign #7')).toBeNull())
     expect(server.callsTo(calls.listCandidates)[0]).toEqual({ category: 'plumbing' })
     expect(server.callsTo(calls.assignTicket)).toEqual([{ id: 'ticket-7', assigneeId: 'staff-1' }])
+  })
+
+  test('offers a manager the ticket by their own name, and no change of staff', async () => {
+    const free = { trades: [], fits: false, openCount: 0 }
+    const me = { ...free, id: 'manager-1', name: 'Meera Manager', isOwner: false }
+    const owner = { ...free, id: 'owner-1', name: 'Omkar Owner', isOwner: true }
+    server.on(calls.listCandidates, pageWith(me, owner))
+    await signInAs(MANAGER)
+    await openInbox(ticketWith())
+    await press('More')
+    expect([/^Monthly report/, /^Staff/].map((name) => !!button(name))).toEqual([true, false])
+    await press('Close')
+    await press('Assign #7')
+    await screen.findByRole('button', { name: 'Take it myself, Free' })
+    expect(button('Omkar Owner, Owner, Free')).toBeVisible()
   })
 
   test('starts selecting on a long press, and will not group across properties', async () => {

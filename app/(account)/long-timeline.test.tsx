@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 
 import { getTicket, listTimeline } from '@/contract/tickets/endpoints'
 import { refusal, renderScreen, server } from '@/lib/testing'
+import { InFront } from '@/lib/testing/InFront'
 import { ticketWith } from '@/lib/testing/tickets'
 
 import TicketScreen from './TicketScreen'
@@ -24,7 +25,12 @@ it('keeps a follow-up’s complaint, and the latest entries when earlier ones fa
   })
   server.on(getTicket, ticket)
   server.on(listTimeline, refusal(500, 'Down'))
-  await renderScreen(<TicketScreen />, { as: 'owner', params: { id: ticket.id } })
+  await renderScreen(
+    <InFront>
+      <TicketScreen />
+    </InFront>,
+    { as: 'owner', params: { id: ticket.id } }
+  )
   await screen.findByText(/It still drips/)
 
   await press('Show earlier')

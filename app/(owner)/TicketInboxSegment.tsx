@@ -2,20 +2,17 @@ import { useState, type ReactElement } from 'react'
 
 import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { EndlessList } from '@/components/common/EndlessList'
-import { Headed } from '@/components/tickets/Headed'
 import { AssignButton } from '@/components/tickets/inbox/AssignButton'
+import { InboxCard } from '@/components/tickets/inbox/InboxCard'
 import { InboxHeader } from '@/components/tickets/inbox/InboxHeader'
 import { SelectionBar } from '@/components/tickets/inbox/SelectionBar'
 import { AssignSheet } from '@/components/tickets/sheets/AssignSheet'
 import { GroupSheet } from '@/components/tickets/sheets/GroupSheet'
-import { TicketCard } from '@/components/tickets/TicketCard'
 import type { TicketSummary } from '@/contract/tickets/records'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
 import { useInbox, type Inbox } from '@/hooks/tickets/useInbox'
 import { useSelection } from '@/hooks/tickets/useSelection'
-import { openLink } from '@/lib/navigation'
-import { inboxHeading } from '@/lib/tickets/phrases'
 
 function emptyStateOf({ view, isFiltered, isSearching, clear }: Inbox): EmptyStateProps {
   if (isFiltered || isSearching) {
@@ -33,8 +30,7 @@ function emptyStateOf({ view, isFiltered, isSearching, clear }: Inbox): EmptySta
   return {
     icon: 'checkmark-done-outline',
     title: 'Nothing needs fixing',
-    message: 'What your tenants report shows up here. You can also raise a ticket yourself.',
-    action: { label: 'New ticket', icon: 'add', onPress: () => openLink('/tickets/new') }
+    message: 'What residents report shows up here. You can also raise a ticket yourself.'
   }
 }
 
@@ -45,31 +41,27 @@ export default function TicketInboxSegment(): ReactElement {
   const assignSheet = useDisclosure()
   const groupSheet = useDisclosure()
   // A copy, so that a sheet keeps its words while the list changes beneath it.
-  const [inHand, setInHand] = useState<TicketSummary[]>([])
+  const [sheetTickets, setSheetTickets] = useState<TicketSummary[]>([])
 
-  function pickUp(tickets: TicketSummary[], openSheet: () => void): void {
-    setInHand(tickets)
-    openSheet()
+  function openSheetFor(tickets: TicketSummary[], sheet: { open: () => void }): void {
+    setSheetTickets(tickets)
+    sheet.open()
   }
 
-  function renderTicket(ticket: TicketSummary, previous?: TicketSummary): ReactElement {
-    const isLive = selection.canPick(ticket)
-    const isPicking = isLive && selection.active
-    const assign = (): void => pickUp([ticket], assignSheet.open)
+  function renderTicket(ticket: TicketSummary): ReactElement {
+    const canPick = selection.canPick(ticket)
+    const isPicking = canPick && selection.active
+    const assign = (): void => openSheetFor([ticket], assignSheet)
     return (
-      <Headed
-        heading={inboxHeading(ticket, now)}
-        previous={previous && inboxHeading(previous, now)}>
-        <TicketCard
-          ticket={ticket}
-          now={now}
-          picked={isPicking ? selection.tickets.includes(ticket) : undefined}
-          onPick={isLive ? () => selection.toggle(ticket) : undefined}
-          action={
-            <AssignButton ticket={ticket} onPress={isLive && !isPicking ? assign : undefined} />
-          }
-        />
-      </Headed>
+      <InboxCard
+        ticket={ticket}
+        now={now}
+        picked={isPicking ? selection.tickets.includes(ticket) : undefined}
+        onPick={canPick ? () => selection.toggle(ticket) : undefined}
+        action={
+          <AssignButton ticket={ticket} onPress={canPick && !isPicking ? assign : undefined} />
+        }
+      />
     )
   }
 
@@ -84,12 +76,12 @@ export default function TicketInboxSegment(): ReactElement {
       {selection.active && (
         <SelectionBar
           selection={selection}
-          onAssign={() => pickUp(selection.tickets, assignSheet.open)}
-          onGroup={() => pickUp(selection.tickets, groupSheet.open)}
+          onAssign={() => openSheetFor(selection.tickets, assignSheet)}
+          onGroup={() => openSheetFor(selection.tickets, groupSheet)}
         />
       )}
-      <AssignSheet {...assignSheet} tickets={inHand} onDone={selection.end} />
-      <GroupSheet {...groupSheet} tickets={inHand} onDone={selection.end} />
+      <AssignSheet {...assignSheet} tickets={sheetTickets} onDone={selection.end} />
+      <GroupSheet {...groupSheet} tickets={sheetTickets} onDone={selection.end} />
     </>
   )
 }

@@ -8,8 +8,7 @@ import { NextStepButton } from '@/components/tickets/NextStepButton'
 import { TicketCard } from '@/components/tickets/TicketCard'
 import { isOpen } from '@/contract/tickets/rules'
 import { useNow } from '@/hooks/common/useNow'
-import { OPEN_TASKS } from '@/hooks/tickets/useBadges'
-import { useTicketsInfiniteQuery } from '@/lib/api/tickets'
+import { OPEN_TASKS, useTicketsInfiniteQuery } from '@/lib/api/tickets'
 
 const STAGES = [
   { value: 'open', label: 'To do' },
@@ -21,7 +20,7 @@ const EMPTY: Record<Stage, EmptyStateProps> = {
   open: {
     icon: 'checkmark-done-outline',
     title: 'No tasks right now',
-    message: 'You will be told as soon as the owner gives you one.'
+    message: 'You will be told as soon as you are given one.'
   },
   closed: {
     icon: 'file-tray-outline',
@@ -33,7 +32,9 @@ const EMPTY: Record<Stage, EmptyStateProps> = {
 export default function TasksScreen(): ReactElement {
   const now = useNow()
   const [stage, setStage] = useState<Stage>('open')
-  const query = useTicketsInfiniteQuery(stage === 'open' ? OPEN_TASKS : { status: stage })
+  const query = useTicketsInfiniteQuery(
+    stage === 'open' ? OPEN_TASKS : { mine: true, status: stage }
+  )
   return (
     <Screen title="My Tasks" scroll={false}>
       <EndlessList

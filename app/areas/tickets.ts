@@ -1,3 +1,4 @@
+import { NewTicketButton } from '@/components/tickets/inbox/NewTicketButton'
 import {
   useTenantsTurnCount,
   useUnassignedCount,
@@ -15,6 +16,7 @@ export const tenantTicketsPane: Pane = {
 }
 export const ticketInboxPane: Pane = {
   Content: lazyScreen('TicketInboxSegment'),
+  Action: NewTicketButton,
   useCount: useUnassignedCount
 }
 export const tasksPane: Pane = { Content: TasksScreen, useCount: useUnstartedCount }

@@ -1,11 +1,12 @@
 import type { ComponentType } from 'react'
 
-import type { Role } from '@/contract/endpoint'
 import type { Position } from '@/contract/rights'
 
 /** What fills a tab, or one segment of a tab. */
 export interface Pane {
   Content: ComponentType
+  /** A segment's button, in its tab's header. */
+  Action?: ComponentType
   /** The live number on its badge. */
   useCount?: () => number | undefined
 }
@@ -13,8 +14,7 @@ export interface Pane {
 export interface StackScreen {
   /** Such as `/tickets/:id`. Two positions can have different screens at one path. */
   path: string
-  positions?: readonly Position[]
-  roles?: readonly Role[]
+  positions: readonly Position[]
   /** For the browser's tab and history. */
   title: string
   Content: ComponentType
@@ -23,5 +23,5 @@ export interface StackScreen {
 export interface Area {
   screens: StackScreen[]
   /** Runs for as long as someone with one of these positions is signed in. */
-  background?: { positions?: readonly Position[]; roles?: readonly Role[]; useWork: () => void }[]
+  background?: { positions: readonly Position[]; useWork: () => void }[]
 }

@@ -18,7 +18,7 @@ import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
 import { loadLazyScreens } from '../lazyScreen'
-import { isFor, linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
+import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
 import { TabNavigator } from './TabNavigator'
 
 /** Long enough for the first screen to have had the network to itself. */
@@ -87,7 +87,7 @@ export function Navigator({ position }: { position: Position }): ReactElement {
         .flatMap((area) => area.background ?? [])
         .map(
           (work, index) =>
-            isFor(work, position) && <Background key={index} useWork={work.useWork} />
+            work.positions.includes(position) && <Background key={index} useWork={work.useWork} />
         )}
     </NavigationContainer>
   )

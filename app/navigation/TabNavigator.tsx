@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useState, type ReactElement } from 'react'
 
+import { EmergencyBanner } from '@/components/tickets/EmergencyBanner'
 import type { Position } from '@/contract/rights'
 import { lastTabLink } from '@/lib/session/lastTab'
 
@@ -24,15 +25,18 @@ export function TabNavigator({ position }: { position: Position }): ReactElement
   }
 
   return (
-    <Tabs.Navigator
-      initialRouteName={lastTab?.label}
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <FloatingTabBar tabs={tabs} {...bar} />}>
-      {tabs.map((tab) => (
-        <Tabs.Screen key={tab.label} name={tab.label} initialParams={initialParamsOf(tab)}>
-          {() => <TabScene tab={tab} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <>
+      {position !== 'tenant' && <EmergencyBanner />}
+      <Tabs.Navigator
+        initialRouteName={lastTab?.label}
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => <FloatingTabBar tabs={tabs} {...bar} />}>
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.label} name={tab.label} initialParams={initialParamsOf(tab)}>
+            {() => <TabScene tab={tab} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </>
   )
 }

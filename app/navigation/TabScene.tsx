@@ -14,9 +14,9 @@ function SegmentedScreen({ tab }: { tab: Tab }): ReactElement {
   const { segment: chosen } = useParams<{ segment: string }>()
   const counts = usePaneCounts(tab)
   const segments = segmentsOf(tab)
-  const { Content } = segments.find(({ name }) => name === chosen) ?? tab.panes[0]
+  const { Content, Action } = segments.find(({ name }) => name === chosen) ?? tab.panes[0]
   return (
-    <Screen title={tab.label} scroll={false}>
+    <Screen title={tab.label} actions={Action && <Action />} scroll={false}>
       <View className="px-4 pb-2">
         <Segments
           label={tab.label}

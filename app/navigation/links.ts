@@ -7,14 +7,8 @@ import { segmentsOf, tabsByPosition, type Tab } from './tabs'
 
 export const NOT_FOUND_ROUTE = 'not-found'
 
-export const isFor = (
-  { positions, roles }: Pick<StackScreen, 'positions' | 'roles'>,
-  position: Position
-): boolean =>
-  !!(positions?.includes(position) ?? roles?.includes(position === 'manager' ? 'staff' : position))
-
 export const screensFor = (position: Position): StackScreen[] =>
-  areas.flatMap((area) => area.screens).filter((screen) => isFor(screen, position))
+  areas.flatMap((area) => area.screens).filter((screen) => screen.positions.includes(position))
 
 function patternOf(tab: Tab): string {
   const names = segmentsOf(tab).map((segment) => segment.name)

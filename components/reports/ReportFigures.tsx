@@ -40,8 +40,8 @@ export const ReportFigures = ({ report }: { report: MaintenanceReport }): ReactE
       <Figure label="Overdue" value={report.overdue} alarming={report.overdue > 0} />
     </View>
     <View className="flex-row gap-2">
-      <Figure label="Median to assign" value={formatWait(report.medianSecondsToAssign)} />
-      <Figure label="Median to fix" value={formatWait(report.medianSecondsToFix)} />
+      <Figure label="Typical time to assign" value={formatWait(report.medianSecondsToAssign)} />
+      <Figure label="Typical time to fix" value={formatWait(report.medianSecondsToFix)} />
     </View>
   </View>
 )

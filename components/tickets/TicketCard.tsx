@@ -1,25 +1,22 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Icon, IconTile } from '@/components/common/Icon'
-import { Photo } from '@/components/common/Photo'
+import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { CATEGORY_LABELS } from '@/contract/ticket-categories'
 import type { TicketSummary } from '@/contract/tickets/records'
-import { isOpen, isOverdue } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
-import { placeLabel, roomLabel, ticketLink } from '@/contract/tickets/wording'
-import { useViewer } from '@/hooks/tickets/useViewer'
+import { roomLabel, ticketLink } from '@/contract/tickets/wording'
+import { useMe } from '@/hooks/common/useMe'
 import { openLink } from '@/lib/navigation'
-import { duePhrase, formatMoment } from '@/lib/tickets/phrases'
+import { spokenSummary, timePhrase } from '@/lib/tickets/phrases'
 import { cn } from '@/utils/classes'
 import { formatAgo } from '@/utils/time'
 
-import { CATEGORY_ICONS, CATEGORY_TONES, STATUS_LOOKS } from './looks'
+import { STATUS_LOOKS } from './looks'
 import { flagsOf, TicketFlags } from './TicketFlags'
-
-const THUMBNAIL = 60
+import { TicketThumbnail } from './TicketThumbnail'
 
 interface Props {
   ticket: TicketSummary
@@ -31,23 +28,14 @@ interface Props {
   onPick?: () => void
 }
 
-function timing(ticket: TicketSummary, now: number, showsDue: boolean): string | null {
-  if (ticket.completedAt) return formatMoment(ticket.completedAt, now)
-  if (!isOpen(ticket.status)) return null
-  if (ticket.repairAt) return `Repair: ${formatMoment(ticket.repairAt, now)}`
-  return showsDue && !isOverdue(ticket, now) ? duePhrase(ticket, now) : null
-}
-
 export function TicketCard({ ticket, now, action, picked, onPick }: Props): ReactElement {
-  const { role } = useViewer()
-  const { number, category, status, cover } = ticket
+  const { role } = useMe()
+  const { number, category } = ticket
   const isPicking = picked !== undefined
   const name = `#${number} · ${CATEGORY_LABELS[category]}`
   const fault = ticket.title ?? ticket.description
-  const place = placeLabel(ticket.propertyTitle, ticket.room)
   const flags = flagsOf(ticket, role, now)
-  const when = timing(ticket, now, role !== 'tenant')
-  const spoken = [name, fault, place, STATUS_LABELS[status], ...flags.map(({ label }) => label)]
+  const when = timePhrase(ticket, now)
   const open = (): void => openLink(ticketLink(ticket.id))
 
   return (
@@ -59,25 +47,12 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
       <Touchable
         role={isPicking ? 'checkbox' : 'button'}
         aria-checked={picked}
-        aria-label={spoken.join(', ')}
+        aria-label={spokenSummary(ticket, flags)}
         onPress={isPicking ? onPick : open}
         onLongPress={onPick}
         className="gap-2 px-3 pb-2.5 pt-3">
         <View className="flex-row gap-3">
-          {cover ? (
-            <Photo
-              photo={{ ...cover, url: cover.thumbUrl }}
-              label=""
-              className="rounded-xl"
-              style={{ width: THUMBNAIL, height: THUMBNAIL }}
-            />
-          ) : (
-            <IconTile
-              name={CATEGORY_ICONS[category]}
-              tone={CATEGORY_TONES[category]}
-              size={THUMBNAIL}
-            />
-          )}
+          <TicketThumbnail ticket={ticket} size={60} />
           <View className="flex-1 gap-0.5">
             <View className="flex-row flex-wrap justify-between gap-x-2">
               <Text variant="caption" className="font-semibold">

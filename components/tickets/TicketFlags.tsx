@@ -7,17 +7,17 @@ import type { TicketSummary } from '@/contract/tickets/records'
 import { isOpen, isOverdue, isRepairLate, POOR_RATING } from '@/contract/tickets/rules'
 import { URGENCY_LABELS } from '@/contract/tickets/terms'
 import { groupName } from '@/contract/tickets/wording'
-import { duePhrase, holdUpPhrase } from '@/lib/tickets/phrases'
+import { duePhrase, waitingPhrase } from '@/lib/tickets/phrases'
 import { plural } from '@/utils/text'
 
 import { URGENCY_LOOKS } from './looks'
 
 /** What sets a ticket apart. An ordinary one has none, so that these catch the eye. */
-export function flagsOf(ticket: TicketSummary, role: Role, now: number): BadgeProps[] {
+export function flagsOf(ticket: TicketSummary, role: Role | null, now: number): BadgeProps[] {
   const { urgency, reportCount, followUpOfGroup: group } = ticket
-  const isTheirsToDo = role !== 'tenant' && !ticket.parentId && isOpen(ticket.status)
+  const isTheirsToDo = ticket.side !== 'tenant' && !ticket.parentId && isOpen(ticket.status)
   const isLate = isOverdue(ticket, now)
-  const holdUp = holdUpPhrase(ticket, role)
+  const waiting = waitingPhrase(ticket, role)
   const flags: (BadgeProps | false | null)[] = [
     isOpen(ticket.status) &&
       urgency !== 'normal' && { label: URGENCY_LABELS[urgency], ...URGENCY_LOOKS[urgency] },
@@ -29,7 +29,7 @@ export function flagsOf(ticket: TicketSummary, role: Role, now: number): BadgePr
         icon: 'calendar',
         tone: 'warning'
       },
-    !!holdUp && { label: holdUp, icon: 'pause-circle', tone: 'warning' },
+    !!waiting && { label: waiting, icon: 'pause-circle', tone: 'warning' },
     isTheirsToDo &&
       ticket.hasLostReports && { label: 'No reports left', icon: 'people', tone: 'warning' },
     reportCount > 0 && { label: plural(reportCount, 'report'), icon: 'people', tone: 'info' },

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { QueryScreen } from '@/components/common/Screen'
 import type { Ticket } from '@/contract/tickets/records'
-import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
+import { usePosition } from '@/hooks/common/usePosition'
 import { useTicketQuery } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
 
 const NO_LONGER_YOURS: EmptyStateProps = {
   icon: 'swap-horizontal',
   title: 'This task is no longer yours',
-  message: 'The owner has given it to someone else. There is nothing more for you to do.',
+  message: 'It is with someone else now. There is nothing more for you to do.',
   action: { label: 'Back to My Tasks', onPress: () => openLink('/tasks') }
 }
 
@@ -22,7 +22,8 @@ interface Props {
 /** Loads the ticket that the screen's path names. */
 export function TicketQueryScreen({ children }: Props): ReactElement {
   const query = useTicketQuery({ id: useParams().id })
-  const isStaff = useMe().role === 'staff'
+  const position = usePosition()
+  const isStaff = position === 'staff'
   return (
     <QueryScreen
       title={isStaff ? 'Task' : 'Ticket'}

@@ -21,7 +21,7 @@ async function selectTwo(page) {
 }
 
 export default [
-  { name: 'ticket-inbox', as: 'owner', path: INBOX, shows: 'Emergencies', docs: true },
+  { name: 'ticket-inbox', as: 'owner', path: INBOX, shows: /^Emergency$/, docs: true },
   {
     name: 'ticket-assign',
     as: 'owner',
@@ -69,12 +69,12 @@ export default [
     shows: 'Reported by'
   },
   {
-    name: 'ticket-group-hold-up',
+    name: 'ticket-group-waiting',
     as: 'owner',
     path: ticketAbout('water pump'),
     async steps(page) {
-      await tap(/^Hold-up/)(page)
-      await page.getByRole('radio', { name: 'Waiting on a resident' }).click()
+      await tap(/^Waiting for:/)(page)
+      await page.getByRole('radio', { name: 'Waiting for a resident' }).click()
       await page.getByRole('checkbox').first().click()
     },
     shows: 'and to no other resident'
@@ -106,10 +106,10 @@ export default [
   { name: 'task', as: 'staff', path: leak, shows: 'Start work', docs: true },
   { name: 'task-note', as: 'staff', path: leak, steps: tap('Add a note'), shows: 'Nobody home' },
   {
-    name: 'task-hold-up',
+    name: 'task-waiting',
     as: 'staff',
     path: ticketAbout('geyser'),
-    steps: tap(/^Hold-up/),
+    steps: tap(/^Waiting for:/),
     shows: 'No longer waiting'
   },
   {

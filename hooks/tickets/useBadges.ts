@@ -1,10 +1,7 @@
 import type { TicketSummary } from '@/contract/tickets/records'
 import { can } from '@/contract/tickets/rules'
 import { useNow } from '@/hooks/common/useNow'
-import { useTicketCountsQuery, useTicketsInfiniteQuery } from '@/lib/api/tickets'
-
-/** The list that a tab opens on, so that its badge costs no request of its own. */
-export const OPEN_TASKS = { status: 'open', limit: 50 } as const
+import { OPEN_TASKS, useTicketCountsQuery, useTicketsInfiniteQuery } from '@/lib/api/tickets'
 
 export function useOpenTasks(): TicketSummary[] | undefined {
   return useTicketsInfiniteQuery(OPEN_TASKS).data?.pages[0]?.items
@@ -15,10 +12,10 @@ export const useUnassignedCount = (): number | undefined => useTicketCountsQuery
 export const useUnstartedCount = (): number | undefined =>
   useOpenTasks()?.filter(({ status }) => status === 'assigned').length
 
-/** Tickets that wait on the tenant, or for their verdict. */
+/** Tickets that wait for the tenant, or for their rating. */
 export function useTenantsTurnCount(): number | undefined {
   const now = useNow()
   return useTicketsInfiniteQuery({}).data?.pages[0]?.items.filter(
-    (ticket) => ticket.waitingOn === 'tenant' || can('rate', ticket, 'tenant', now)
+    (ticket) => ticket.waitingOn === 'tenant' || can('rate', ticket.side, ticket, now)
   ).length
 }

@@ -3,24 +3,50 @@ import { useState } from 'react'
 
 import type { TicketQuery } from '@/contract/tickets/inputs'
 import type { TicketCounts, TicketSummary } from '@/contract/tickets/records'
-import type { TicketStatus } from '@/contract/tickets/terms'
 import { useDebounced } from '@/hooks/common/useDebounced'
+import { useParams } from '@/hooks/common/useParams'
 import { useTicketsInfiniteQuery } from '@/lib/api/tickets'
+import { openLink } from '@/lib/navigation'
+import { inboxLink, inboxViews, type InboxView } from '@/lib/tickets/inboxLink'
 
-export type InboxView = TicketStatus | 'open' | 'overdue' | 'all'
 export type InboxFilters = Pick<TicketQuery, 'propertyId' | 'category' | 'assigneeId'>
 
-const choiceOf = (view: InboxView): Pick<TicketQuery, 'status' | 'overdue'> =>
+const queryOf = (view: InboxView): Pick<TicketQuery, 'status' | 'overdue'> =>
   view === 'overdue' ? { overdue: true } : { status: view === 'all' ? undefined : view }
 
+interface Choices {
+  view: InboxView
+  filters: InboxFilters
+  typed: string
+}
+
+/** What the inbox shows. A link that names a property or a view replaces all earlier choices. */
+function useChoices(): [Choices, (changes: Partial<Choices>) => void] {
+  const { propertyId, view: named } = useParams<{ propertyId?: string; view?: string }>()
+  const view = inboxViews.find((each) => each === named)
+  const link = propertyId || view ? inboxLink({ propertyId, view }) : null
+  const fromLink: Choices = { view: view ?? 'open', filters: { propertyId }, typed: '' }
+  const [choices, setChoices] = useState(fromLink)
+  const [followedLink, setFollowedLink] = useState(link)
+  if (link !== followedLink) {
+    setFollowedLink(link)
+    if (link) setChoices(fromLink)
+  }
+
+  function choose(changes: Partial<Choices>): void {
+    setChoices({ ...choices, ...changes })
+    // The link no longer describes the list, and has to work when it is opened again.
+    if (link) openLink(inboxLink())
+  }
+  return [choices, choose]
+}
+
 export function useInbox() {
-  const [view, setView] = useState<InboxView>('open')
-  const [filters, setFilters] = useState<InboxFilters>({})
-  const [typed, setTyped] = useState('')
+  const [{ view, filters, typed }, choose] = useChoices()
   const isSearching = typed.trim() !== ''
   const words = useDebounced(typed.trim())
   const query = useTicketsInfiniteQuery({
-    ...choiceOf(view),
+    ...queryOf(view),
     ...filters,
     q: (isSearching && words) || undefined
   })
@@ -34,13 +60,7 @@ export function useInbox() {
   /** A search looks through closed tickets too. */
   function search(next: string): void {
     const willSearch = next.trim() !== ''
-    if (willSearch !== isSearching) setView(willSearch ? 'all' : 'open')
-    setTyped(next)
-  }
-
-  function clear(): void {
-    search('')
-    setFilters({})
+    choose({ typed: next, view: willSearch === isSearching ? view : willSearch ? 'all' : 'open' })
   }
 
   const isFiltered = Object.values(filters).some(Boolean)
@@ -49,14 +69,14 @@ export function useInbox() {
     counts,
     listed,
     view,
-    setView,
+    setView: (next: InboxView) => choose({ view: next }),
     filters,
-    setFilters,
+    setFilters: (next: InboxFilters) => choose({ filters: next }),
     isFiltered,
     typed,
     search,
     isSearching,
-    clear
+    clear: () => choose({ typed: '', filters: {}, view: isSearching ? 'open' : view })
   }
 }
 export type Inbox = ReturnType<typeof useInbox>

@@ -18,7 +18,7 @@ export interface Selection {
 export function useSelection(listed: TicketSummary[]): Selection {
   const now = useNow()
   const [ids, setIds] = useState<string[] | null>(null)
-  const canPick = (ticket: TicketSummary): boolean => can('assign', ticket, 'owner', now)
+  const canPick = (ticket: TicketSummary): boolean => can('assign', ticket.side, ticket, now)
   const pickable = listed.filter(canPick)
   return {
     active: ids !== null,

@@ -4,12 +4,16 @@ import type { Ticket } from '@/contract/tickets/records'
 
 import { api, list, read, tagsChanged, write } from './base'
 
+/** The list that My Tasks opens on, so that its badge costs no request of its own. */
+export const OPEN_TASKS = { mine: true, status: 'open', limit: 50 } as const
+
 export const ticketReads = api.injectEndpoints({
   endpoints: (build) => ({
     tickets: list(build, calls.listTickets, 'ticket'),
     ticket: read(build, calls.getTicket, 'ticket'),
     ticketTimeline: list(build, calls.listTimeline, 'ticket'),
     ticketCounts: read(build, calls.countTickets, 'ticket'),
+    emergencies: read(build, calls.listEmergencies, 'ticket'),
     ticketSites: read(build, calls.listSites, 'ticket', 'booking', 'property'),
     ticketCandidates: read(build, calls.listCandidates, 'ticket', 'staff')
   })
@@ -36,13 +40,14 @@ const ticketWrites = api.injectEndpoints({
   endpoints: (build) => ({
     createTicket: change(build, calls.createTicket),
     editTicket: change(build, calls.editTicket),
+    acknowledgeTicket: change(build, calls.acknowledgeTicket),
     assignTicket: change(build, calls.assignTicket),
     assignTickets: write(build, calls.assignTickets, 'ticket'),
     changeTicketStatus: change(build, calls.changeTicketStatus),
     fixTicketMyself: change(build, calls.fixTicketMyself),
     addTicketNote: change(build, calls.addTicketNote),
     triageTicket: change(build, calls.triageTicket),
-    setTicketHoldUp: change(build, calls.setTicketHoldUp),
+    setTicketWaiting: change(build, calls.setTicketWaiting),
     setRepairTime: change(build, calls.setRepairTime),
     setTicketCosts: change(build, calls.setTicketCosts),
     groupTickets: change(build, calls.groupTickets),
@@ -58,6 +63,7 @@ export const {
   useTicketQuery,
   useTicketTimelineInfiniteQuery,
   useTicketCountsQuery,
+  useEmergenciesQuery,
   useTicketSitesQuery,
   useTicketCandidatesQuery
 } = ticketReads
@@ -65,13 +71,14 @@ export const {
 export const {
   useCreateTicketMutation,
   useEditTicketMutation,
+  useAcknowledgeTicketMutation,
   useAssignTicketMutation,
   useAssignTicketsMutation,
   useChangeTicketStatusMutation,
   useFixTicketMyselfMutation,
   useAddTicketNoteMutation,
   useTriageTicketMutation,
-  useSetTicketHoldUpMutation,
+  useSetTicketWaitingMutation,
   useSetRepairTimeMutation,
   useSetTicketCostsMutation,
   useGroupTicketsMutation,

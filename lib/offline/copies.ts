@@ -23,6 +23,7 @@ export const MAX_CHARACTERS = 600_000
 
 interface Saved {
   version: number
+  /** The id of the person who read them. */
   owner: string
   changes: ChangeLog
   copies: [key: string, shape: number, asOf: number, answer: unknown][]
@@ -30,7 +31,7 @@ interface Saved {
 
 type Entry = [key: string, copy: { shape: number; json: string }]
 
-let owner: string | null = null
+let userIdOfCopies: string | null = null
 /** Oldest first. */
 let copies = new Map<Entry[0], Entry[1]>()
 /** The latest change heard of when each copy was last asked of the server. */
@@ -58,12 +59,16 @@ function trim(): void {
 
 // A full disk costs only the offline copy, so it is not worth interrupting anyone for.
 const persist = throttle((): void => {
-  if (!owner) return
+  if (!userIdOfCopies) return
   const rows = [...copies].map(
     ([key, { shape, json }]) =>
       `[${JSON.stringify(key)},${shape},${readAsOf.get(key) ?? 0},${json}]`
   )
-  const head = JSON.stringify({ version: VERSION, owner, changes: changeLog() }).slice(0, -1)
+  const head = JSON.stringify({
+    version: VERSION,
+    owner: userIdOfCopies,
+    changes: changeLog()
+  }).slice(0, -1)
   AsyncStorage.setItem(STORAGE_KEY, `${head},"copies":[${rows}]}`).catch(noop)
 }, 250)
 
@@ -93,7 +98,7 @@ export const copiedArgs = ({ path }: Endpoint): unknown[] =>
     .map(([key]) => JSON.parse(key.slice(path.length)))
 
 export function keepCopy(endpoint: Endpoint, args: unknown, answer: unknown): void {
-  if (!owner) return
+  if (!userIdOfCopies) return
   const key = keyOf(endpoint, args)
   copies.delete(key)
   copies.set(key, { shape: shapeOf(endpoint), json: JSON.stringify(answer) })
@@ -123,7 +128,7 @@ export async function openCopies(userId: string): Promise<void> {
     .catch(() => null)
   const own = saved?.version === VERSION && saved.owner === userId ? saved : undefined
   const rows = own?.copies ?? []
-  owner = userId
+  userIdOfCopies = userId
   copies = new Map(
     rows.map(([key, shape, , answer]) => [key, { shape, json: JSON.stringify(answer) }])
   )
@@ -140,7 +145,7 @@ export function dropAllCopies(): void {
 }
 
 export async function eraseCopies(): Promise<void> {
-  owner = null
+  userIdOfCopies = null
   dropAllCopies()
   persist.cancel()
   await AsyncStorage.removeItem(STORAGE_KEY)

@@ -3,7 +3,7 @@ import { listConversations } from '@/contract/chat'
 import type { Endpoint } from '@/contract/endpoint'
 import type { Topic } from '@/contract/realtime'
 import type { Position } from '@/contract/rights'
-import { getTicket, listTickets } from '@/contract/tickets/endpoints'
+import { getTicket, listSites, listTickets } from '@/contract/tickets/endpoints'
 import { isOpen } from '@/contract/tickets/rules'
 import type { TicketStatus } from '@/contract/tickets/terms'
 import { dayOf } from '@/contract/time'
@@ -15,6 +15,7 @@ import {
   type Agenda,
   type VisitStatus
 } from '@/contract/visits'
+import { OPEN_TASKS } from '@/lib/api/tickets'
 
 import { readCopy } from './copies'
 
@@ -28,7 +29,7 @@ export interface RecordRule {
   isCurrent: (row: Row) => boolean
 }
 
-/** One kind of record, and the lists on which a person's current ones stand. */
+/** One kind of record, and the lists that hold a person's current ones. */
 export interface CurrentKind {
   topic: Topic
   list: Endpoint
@@ -43,6 +44,9 @@ const bookings: CurrentKind = {
   list: listBookings,
   views: [{ period: 'upcoming' }, { period: 'active' }]
 }
+
+/** Whom a resident calls in an emergency. It comes first, since it matters most offline. */
+const homes: CurrentKind = { topic: 'booking', list: listSites, views: [{}] }
 
 const chats: CurrentKind = { topic: 'conversation', list: listConversations, views: [{}] }
 
@@ -66,8 +70,8 @@ function nextBusyDay(): object[] {
 }
 
 export const currentKindsOf: Record<Position, () => CurrentKind[]> = {
-  tenant: () => [bookings, chats, visits({ view: 'upcoming' }), tickets({})],
+  tenant: () => [homes, bookings, chats, visits({ view: 'upcoming' }), tickets({})],
   owner: () => [bookings, chats, visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
-  manager: () => [visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
-  staff: () => [tickets({ status: 'open', limit: 50 })]
+  manager: () => [visits(...nextBusyDay(), {}), tickets(OPEN_TASKS, { status: 'open' })],
+  staff: () => [tickets(OPEN_TASKS)]
 }

@@ -10,7 +10,7 @@ import { dayOf } from '@/contract/time'
 import { hasChangedSince, isFromEarlierRun } from './changes'
 import { copiedArgs, copyAsOf, readCopy } from './copies'
 
-// Which copy may stand in for the server's answer.
+// Which copy is shown in place of the server's answer.
 
 /** Compiles only while each row of the list is the whole record. */
 const listedIn = <One extends Endpoint, List extends Endpoint>(
@@ -52,7 +52,7 @@ function hasStayBegun(endpoint: Endpoint, args: unknown): boolean {
   )
 }
 
-/** Stale rows beat none, but an empty list that has since changed would tell a falsehood. */
+/** Stale rows are better than none, but an empty list that has since changed would mislead. */
 export function copyWhenOffline(endpoint: Endpoint, args: unknown, follows: Topic[]): unknown {
   const copy = newestCopy(endpoint, args)
   if (!isEmptyList(copy)) return copy

@@ -3,7 +3,7 @@ import times from 'lodash/times'
 import { getBooking, listBookings } from '@/contract/bookings'
 import { listConversations, listMessages } from '@/contract/chat'
 import { MINUTE, SECOND } from '@/contract/time'
-import { getTicket, listTickets } from '@/contract/tickets/endpoints'
+import { getTicket, listSites, listTickets } from '@/contract/tickets/endpoints'
 import { getVisit, listVisits } from '@/contract/visits'
 import { api, everythingChanged, tagsChanged } from '@/lib/api/base'
 import { bookingsApi } from '@/lib/api/bookings'
@@ -13,7 +13,7 @@ import { store } from '@/lib/store'
 import { refusal, server, signInAs } from '@/lib/testing'
 import { bookingWith } from '@/lib/testing/bookings'
 import { conversationWith, messageWith } from '@/lib/testing/chat'
-import { pageWith, ticketWith } from '@/lib/testing/tickets'
+import { HOME, pageWith, ticketWith } from '@/lib/testing/tickets'
 import { visitWith } from '@/lib/testing/visits'
 
 import { setOnline } from './connectivity'
@@ -25,6 +25,7 @@ const READS = {
   getBooking,
   listVisits,
   getVisit,
+  listSites,
   listTickets,
   getTicket,
   listConversations,
@@ -63,6 +64,7 @@ beforeEach(() => {
   }
   const find = (all, id) => all.find((each) => each.id === id) ?? refusal(404)
   const signed = (ticket) => ({ ...ticket, cover: { id: 'photo-1', thumbUrl: `${Date.now()}` } })
+  server.on(listSites, pageWith(HOME))
   server.on(listBookings, () => pageWith(...data.bookings))
   server.on(listVisits, () => pageWith(...data.visits))
   server.on(getVisit, ({ id }) => find(data.visits, id))
@@ -83,6 +85,7 @@ describe('the keeper', () => {
   it('reads each current record once, and then nothing while nothing changes', async () => {
     data.tickets.push(ticketWith({ id: 'done', status: 'completed' }))
     expect(await startAs('tenant')).toEqual({
+      listSites: 1,
       listBookings: 2,
       listConversations: 1,
       listVisits: 1,

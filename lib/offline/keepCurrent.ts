@@ -30,7 +30,7 @@ const MAX_RECORDS = 50
 export const MAX_THREADS = 10
 
 /** Long enough for an open screen to read what changed, which then is not read twice. */
-const SETTLE = 0.5 * SECOND
+const PAUSE_AFTER_CHANGE = 0.5 * SECOND
 const LONGEST_WAIT = 5 * SECOND
 const CHECK_EVERY = MINUTE
 /** A change that names no record, such as a reconnect, has each one read at most this often. */
@@ -45,10 +45,14 @@ interface Tracked {
 }
 
 /** A cover's url is signed afresh on every read. */
-const describe = (row: Row): string => JSON.stringify(omit(row, 'cover'))
+const fingerprintOf = (row: Row): string => JSON.stringify(omit(row, 'cover'))
 
 /** A copy that says "confirmed" or "open" must not outlive its place among the current rows. */
-function dropEnded({ endpoint, isCurrent }: RecordRule, pages: Page<Row>[], asOf: number): void {
+function dropClosedRecords(
+  { endpoint, isCurrent }: RecordRule,
+  pages: Page<Row>[],
+  asOf: number
+): void {
   const rows = pages.flatMap(({ items }) => items)
   // Current rows come first, so the pages hold them all once they reach one that is not.
   const holdsAll = pages.every(({ items, nextCursor }) => !nextCursor || !items.every(isCurrent))
@@ -66,17 +70,17 @@ function dropEnded({ endpoint, isCurrent }: RecordRule, pages: Page<Row>[], asOf
  */
 export function keepCurrent(position: Position): () => void {
   let trackedIn: Partial<Record<Topic, Map<string, Tracked>>> = {}
-  const unnamedAsOf: Partial<Record<Topic, number>> = {}
+  const topicChangedAsOf: Partial<Record<Topic, number>> = {}
   let isRunning = false
   let runsAgain = false
   let isStopped = false
   let drops = 0
 
-  const mayRead = (): boolean => !isStopped && isOnline()
+  const canRead = (): boolean => !isStopped && isOnline()
 
-  /** False when the server did not answer. The next pass then asks again. */
+  /** False when the server did not answer. The next refresh then asks again. */
   async function read(endpoint: Endpoint, args: object): Promise<boolean> {
-    if (!mayRead()) return false
+    if (!canRead()) return false
     const dropsBefore = drops
     try {
       const answer = await readForCopy(endpoint, args, () => send(endpoint, args))
@@ -102,20 +106,20 @@ export function keepCurrent(position: Position): () => void {
       readAsOf: -1,
       readAt: Date.now()
     }
-    const hasRested = Date.now() - tracked.readAt >= REREAD_AFTER
+    const isDueAgain = Date.now() - tracked.readAt >= REREAD_AFTER
     const changedAsOf = Math.max(
       tracked.changedAsOf,
-      tracked.row === describe(row) ? 0 : listAsOf,
-      hasRested ? (unnamedAsOf[topic] ?? 0) : 0
+      tracked.row === fingerprintOf(row) ? 0 : listAsOf,
+      isDueAgain ? (topicChangedAsOf[topic] ?? 0) : 0
     )
-    return { ...tracked, row: describe(row), changedAsOf }
+    return { ...tracked, row: fingerprintOf(row), changedAsOf }
   }
 
   async function keepRecords({ topic, list, views, record }: CurrentKind): Promise<void> {
     const listAsOf = Math.min(...views.map((args) => copyAsOf(list, args)))
     if (!record || isFromEarlierRun(listAsOf)) return
     const pages = views.map((args) => readCopy(list, args) as Page<Row>)
-    dropEnded(record, pages, listAsOf)
+    dropClosedRecords(record, pages, listAsOf)
     const rows = uniqBy(
       pages.flatMap(({ items }) => items),
       'id'
@@ -126,7 +130,7 @@ export function keepCurrent(position: Position): () => void {
     trackedIn[topic] = all
 
     for (const [id, tracked] of all) {
-      // Its own count stands for a copy that a full store gave up, which would be read for ever.
+      // A copy that was dropped for lack of room counts as read, or it would be read for ever.
       if (Math.max(copyAsOf(record.endpoint, { id }), tracked.readAsOf) >= tracked.changedAsOf)
         continue
       const readAsOf = changeLog().latest
@@ -138,13 +142,13 @@ export function keepCurrent(position: Position): () => void {
   async function keepThreads(): Promise<void> {
     const page = readCopy(listConversations, {}) as Page<Conversation> | undefined
     for (const conversation of page?.items.slice(0, MAX_THREADS) ?? []) {
-      if (mayRead()) await readAhead(conversation)
+      if (canRead()) await readAhead(conversation)
     }
   }
 
-  async function pass(): Promise<void> {
+  async function refresh(): Promise<void> {
     if (isRunning) return void (runsAgain = true)
-    if (!mayRead()) return
+    if (!canRead()) return
     isRunning = true
     runsAgain = false
     try {
@@ -155,29 +159,29 @@ export function keepCurrent(position: Position): () => void {
     } finally {
       isRunning = false
     }
-    if (runsAgain) passSoon()
+    if (runsAgain) refreshSoon()
   }
-  const passSoon = debounce(() => void pass(), SETTLE, { maxWait: LONGEST_WAIT })
+  const refreshSoon = debounce(() => void refresh(), PAUSE_AFTER_CHANGE, { maxWait: LONGEST_WAIT })
 
   const stopListening = changeNoted.listen(({ topic, id }: Change) => {
-    const named = id && trackedIn[topic]?.get(id)
-    if (named) named.changedAsOf = changeLog().latest
-    if (!id) unnamedAsOf[topic] = changeLog().latest
-    passSoon()
+    const tracked = id && trackedIn[topic]?.get(id)
+    if (tracked) tracked.changedAsOf = changeLog().latest
+    if (!id) topicChangedAsOf[topic] = changeLog().latest
+    refreshSoon()
   })
   const stopWatchingDrops = copiesDropped.listen(() => {
     drops++
     trackedIn = {}
-    passSoon()
+    refreshSoon()
   })
-  const checking = setInterval(passSoon, CHECK_EVERY)
-  void pass()
+  const checking = setInterval(refreshSoon, CHECK_EVERY)
+  void refresh()
 
   return () => {
     isStopped = true
     stopListening()
     stopWatchingDrops()
     clearInterval(checking)
-    passSoon.cancel()
+    refreshSoon.cancel()
   }
 }

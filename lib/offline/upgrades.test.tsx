@@ -17,6 +17,7 @@ import { store } from '@/lib/store'
 import { renderScreen, server } from '@/lib/testing'
 import { serveThread } from '@/lib/testing/chat'
 import stored from '@/lib/testing/stored-by-0.2.0.json'
+import { HOME, pageWith } from '@/lib/testing/tickets'
 
 import { readCopy } from './copies'
 import { STORED_VERSION, upgradeStored } from './upgrades'
@@ -47,8 +48,7 @@ it('opens the sign-in, drafts, photos and queue of 0.2.0 whole, and none of its 
   expect(store.getState().drafts).toEqual(drafts)
   expect(readCopy(listBookings, { period: 'active' })).toBeUndefined()
 
-  const site = { id: 'home-1', title: 'Sunrise PG', room: '204', commonFaults: [] }
-  server.on(listSites, { items: [site] })
+  server.on(listSites, pageWith({ ...HOME, id: 'home-1' }))
   await renderScreen(<NewTicketScreen />)
   await screen.findByDisplayValue('The kitchen tap drips all night')
   expect(screen.getByRole('radio', { name: 'Plumbing' })).toBeChecked()

@@ -6,6 +6,7 @@ export const HOME = {
   id: '00000000-0000-4000-8000-0000000000aa',
   title: 'Sunrise PG',
   room: '204',
+  emergencyContacts: [],
   commonFaults: []
 }
 
@@ -18,6 +19,8 @@ export const ticketWith = (fields = {}) => ({
   propertyTitle: HOME.title,
   bookingId: 'booking-1',
   tenantId: 'tenant-1',
+  tenantName: 'Asha Tenant',
+  side: 'team',
   category: 'plumbing',
   description: 'The kitchen tap drips all night',
   title: null,
@@ -40,6 +43,12 @@ export const ticketWith = (fields = {}) => ({
   hasLostReports: false,
   isRepeat: false,
   cover: null,
+  unacknowledgedSince: null,
+  acknowledgedAt: null,
+  acknowledgedById: null,
+  acknowledgedByName: null,
+  textedAt: null,
+  emergencyContacts: [],
   createdAt: hoursFromNow(-2),
   dueAt: hoursFromNow(46),
   completedAt: null,
@@ -50,6 +59,7 @@ export const ticketWith = (fields = {}) => ({
   photos: [],
   people: {
     owner: { id: 'owner-1', name: 'Omkar Owner', phone: '+919000000002' },
+    managers: [],
     tenant: { id: 'tenant-1', name: 'Asha Tenant', phone: '+919845012345' },
     assignee: null
   },

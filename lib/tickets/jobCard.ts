@@ -1,6 +1,6 @@
 import { formatPhone } from '@/contract/contacts'
 import { CATEGORY_LABELS } from '@/contract/ticket-categories'
-import type { Ticket } from '@/contract/tickets/records'
+import type { Ticket, TicketContact } from '@/contract/tickets/records'
 import { URGENCY_LABELS } from '@/contract/tickets/terms'
 import { placeLabel } from '@/contract/tickets/wording'
 import { formatDayAndTime } from '@/contract/time'
@@ -19,11 +19,10 @@ function withoutPhones(words: string): string {
 }
 
 /** Plain text for a tradesperson without the app. It takes no notes, costs or tenant's details. */
-export function jobCardOf(ticket: Ticket): string {
-  const { number, category, urgency, title, description, place, repairAt, dueAt, people } = ticket
+export function jobCardOf(ticket: Ticket, sender: Omit<TicketContact, 'id'>): string {
+  const { number, category, urgency, title, description, place, repairAt, dueAt } = ticket
   const entry = entryPhrase(ticket)
   const complaint = complaintOf(ticket)
-  const owner = people?.owner
   const paragraphs = [
     [
       `Job #${number}: ${CATEGORY_LABELS[category]} (${URGENCY_LABELS[urgency].toLowerCase()})`,
@@ -39,7 +38,7 @@ export function jobCardOf(ticket: Ticket): string {
     [
       repairAt ? `Come at: ${formatDayAndTime(repairAt)}` : `Due: ${formatDayAndTime(dueAt)}`,
       entry && `Entry: ${entry}`,
-      owner?.phone && `Contact: ${owner.name}, ${formatPhone(owner.phone)}`
+      sender.phone && `Contact: ${sender.name}, ${formatPhone(sender.phone)}`
     ]
   ]
   return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n')

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/contract/time'
 
-import { duePhrase, holdUpPhrase } from './phrases'
+import { duePhrase, waitingPhrase } from './phrases'
 
 const NOW = Date.parse('2027-01-06T04:00:00Z')
 
@@ -20,18 +20,20 @@ test.each([
   )
 })
 
-test('only the person who is holding a ticket up reads "you", and a group names its resident', () => {
+test('only the person who is waited for reads "you", and a group names its resident', () => {
   const on = (waitingOn, more = {}) => ({ waitingOn, reportCount: 0, ...more })
-  expect(holdUpPhrase(on('tenant'), 'tenant', '2027-01-08')).toBe(
-    'Waiting on you, expected Fri 8 Jan'
+  expect(waitingPhrase(on('tenant'), 'tenant', '2027-01-08')).toBe(
+    'Waiting for you, expected Fri 8 Jan'
   )
-  expect(holdUpPhrase(on('tenant'), 'owner')).toBe('Waiting on the tenant')
-  expect(holdUpPhrase(on('owner'), 'owner')).toBe('Waiting on you')
+  expect(waitingPhrase(on('tenant'), 'owner')).toBe('Waiting for the tenant')
+  expect(waitingPhrase(on('owner'), 'owner')).toBe('Waiting for you')
+
+  expect(waitingPhrase(on('owner'), 'staff')).toBe('Waiting for the owner')
 
   const reports = [
     on('tenant', { id: 'a', tenantName: 'Asha' }),
     on(null, { id: 'b', tenantName: 'Bilal' })
   ]
-  expect(holdUpPhrase(on('tenant', { reportCount: 2, reports }), 'staff')).toBe('Waiting on Asha')
-  expect(holdUpPhrase(on('tenant', { reportCount: 2 }), 'staff')).toBe('Waiting on a resident')
+  expect(waitingPhrase(on('tenant', { reportCount: 2, reports }), 'staff')).toBe('Waiting for Asha')
+  expect(waitingPhrase(on('tenant', { reportCount: 2 }), 'staff')).toBe('Waiting for a resident')
 })

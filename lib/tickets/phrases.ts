@@ -1,8 +1,9 @@
 import type { Role } from '@/contract/endpoint'
+import { CATEGORY_LABELS } from '@/contract/ticket-categories'
 import type { Ticket, TicketSummary } from '@/contract/tickets/records'
 import { awaitedAmong, isOpen, isOverdue } from '@/contract/tickets/rules'
-import { ENTRY_LABELS } from '@/contract/tickets/terms'
-import { holdUpLabel } from '@/contract/tickets/wording'
+import { ENTRY_LABELS, STATUS_LABELS, type WaitingOn } from '@/contract/tickets/terms'
+import { placeLabel, waitingLabel } from '@/contract/tickets/wording'
 import { DAY, dayOf, formatTime, HOUR, MINUTE, type Instant } from '@/contract/time'
 import { plural } from '@/utils/text'
 import { formatNearDay, formatTimeOfDay } from '@/utils/time'
@@ -39,25 +40,59 @@ export const entryPhrase = ({ entryPermission, entryHours }: Ticket): string =>
     .filter(Boolean)
     .join('. ')
 
-type HeldUp = Pick<Ticket, 'waitingOn' | 'reportCount' | 'reports'>
-
-/** The person who is holding it up reads "Waiting on you". A group names its residents if it can. */
-export function holdUpPhrase(ticket: HeldUp, role: Role, until?: string | null): string | null {
-  const { waitingOn, reportCount, reports } = ticket
-  if (!waitingOn) return null
-  const residents =
-    waitingOn === 'tenant' && reportCount > 0
-      ? namesAmong(ticket, awaitedAmong(reports)) || 'a resident'
-      : undefined
-  return holdUpLabel(waitingOn, until, waitingOn === role ? 'you' : residents)
+/** When it was done, or else when someone is coming, or else how long the team has left. */
+export function timePhrase(ticket: TicketSummary, now: number): string | null {
+  if (ticket.completedAt) return formatMoment(ticket.completedAt, now)
+  if (!isOpen(ticket.status)) return null
+  if (ticket.repairAt) return `Repair: ${formatMoment(ticket.repairAt, now)}`
+  return ticket.side === 'tenant' || isOverdue(ticket, now) ? null : duePhrase(ticket, now)
 }
 
+type Wait = Pick<Ticket, 'waitingOn' | 'reportCount' | 'reports'>
+
+const WAITED_FOR: Record<WaitingOn, string> = {
+  part: 'a part',
+  tenant: 'the tenant',
+  owner: 'the owner'
+}
+
+/** Only the tenant or the owner themselves read "you". A group names its residents if it can. */
+export function waitedFor(ticket: Wait, role: Role | null): string | undefined {
+  const { waitingOn, reportCount, reports } = ticket
+  if (!waitingOn) return undefined
+  if (waitingOn === role) return 'you'
+  if (waitingOn !== 'tenant' || reportCount === 0) return WAITED_FOR[waitingOn]
+  return namesAmong(ticket, awaitedAmong(reports)) || 'a resident'
+}
+
+export const waitingPhrase = (
+  ticket: Wait,
+  role: Role | null,
+  until?: string | null
+): string | null =>
+  ticket.waitingOn && waitingLabel(ticket.waitingOn, until, waitedFor(ticket, role))
+
+/** What a screen reader says of a ticket's card. */
+export const spokenSummary = (ticket: TicketSummary, flags: { label: string }[]): string =>
+  [
+    `#${ticket.number} · ${CATEGORY_LABELS[ticket.category]}`,
+    ticket.title ?? ticket.description,
+    ticket.side === 'team' && ticket.tenantName,
+    placeLabel(ticket.propertyTitle, ticket.room),
+    STATUS_LABELS[ticket.status],
+    ...flags.map(({ label }) => label)
+  ]
+    .filter(Boolean)
+    .join(', ')
+
 /** Where the ticket stands, in a line. */
-export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): string {
-  const isMine = ticket.assigneeId === me.id
+export function statusPhrase(ticket: Ticket, readerId: string): string {
+  const isMine = ticket.assigneeId === readerId
   const name = isMine ? 'you' : ticket.assigneeName
+  const untouched = ticket.side === 'team' ? 'Nobody is on this yet' : 'Sent to the owner'
   return {
-    submitted: me.role === 'owner' ? 'Nobody is on this yet' : 'Sent to the owner',
+    // An emergency has a line of its own about who has seen it.
+    submitted: ticket.urgency === 'emergency' ? 'Not assigned yet' : untouched,
     assigned: `Assigned to ${name}`,
     in_progress: ticket.isHandedOver
       ? `Handed over to ${name}`
@@ -70,10 +105,3 @@ export function standingPhrase(ticket: Ticket, me: { id: string; role: Role }): 
 /** What the tenant said when they opened this ticket with "Not fixed". */
 export const complaintOf = ({ followUpOfId, events, keyEvents }: Ticket): string | null =>
   (followUpOfId && (keyEvents?.[0] ?? events[0])?.note) || null
-
-/** The heading that a ticket stands under in the owner's inbox. These follow the server's order. */
-export function inboxHeading(ticket: TicketSummary, now: number): string {
-  if (!isOpen(ticket.status)) return 'Closed'
-  if (ticket.urgency === 'emergency') return 'Emergencies'
-  return isOverdue(ticket, now) ? 'Overdue' : 'Coming due'
-}

@@ -1,4 +1,3 @@
-import type { Role } from '@/contract/endpoint'
 import type { GroupedReport, Ticket } from '@/contract/tickets/records'
 import type { Readers } from '@/contract/tickets/rules'
 import { placeLabel } from '@/contract/tickets/wording'
@@ -6,8 +5,8 @@ import { placeLabel } from '@/contract/tickets/wording'
 // Every field that takes a note says who will read it, in these words.
 
 export const TENANTS_READERS =
-  'The owner and whoever does the repair read this. No other resident does.'
-export const TEAM_ONLY = 'Only the owner and the assignee read this.'
+  'The owner, any managers and whoever does the repair read this. No other resident does.'
+export const TEAM_ONLY = 'Only the owner, any managers and whoever does the repair read this.'
 
 /** "Asha Menon · Room 204" */
 export const residentOf = ({ tenantName, room }: GroupedReport): string =>
@@ -21,11 +20,10 @@ export function namesAmong({ reports = [] }: Pick<Ticket, 'reports'>, ids: strin
 
 export function whoReads(
   ticket: Ticket,
-  role: Role,
   readers: Readers = 'reporters',
   awaitedIds: string[] = []
 ): string {
-  if (role === 'tenant') return TENANTS_READERS
+  if (ticket.side === 'tenant') return TENANTS_READERS
   if (ticket.tenantId && readers !== 'team') return 'The tenant reads this, and is notified.'
   if (readers === 'team' || ticket.reportCount === 0) return TEAM_ONLY
   if (readers === 'awaited') {

@@ -5,7 +5,7 @@ import { Button, ButtonRow } from '@/components/common/Button'
 import { IconButton } from '@/components/common/IconButton'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
-import { useAllowed } from '@/hooks/tickets/useAllowed'
+import { useCan } from '@/hooks/tickets/useCan'
 import { useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useUngroupTicketMutation } from '@/lib/api/tickets'
 import { shareText } from '@/lib/device/share'
@@ -17,34 +17,35 @@ import type { TicketPartProps } from '../sheets/TicketSheets'
 
 const SIDE_BUTTON = 'h-14 w-14 rounded-2xl'
 
-function OwnersMenu({ ticket, show }: TicketPartProps): ReactElement {
-  const may = useAllowed(ticket)
+function TeamMenu({ ticket, show }: TicketPartProps): ReactElement {
+  const can = useCan(ticket)
+  const me = useMe()
   const menu = useDisclosure()
   const [ungroup] = useUngroupTicketMutation()
   const items: (MenuItem | false)[] = [
-    may('fixMyself') && {
+    can('fixMyself') && {
       icon: 'hammer-outline',
       title: 'I fixed it myself',
       detail: 'Complete it in one step',
       onPress: () => openCompletion(ticket.id, { myself: true })
     },
-    may('assign') &&
+    can('assign') &&
       !!ticket.assigneeId && {
         icon: 'swap-horizontal',
         title: 'Reassign',
         onPress: () => show('assign')
       },
-    may('plan') && {
+    can('plan') && {
       icon: 'calendar-outline',
       title: 'Set the repair time',
       onPress: () => show('repairTime')
     },
-    may('plan') && {
+    can('plan') && {
       icon: 'pause-circle-outline',
-      title: 'Note a hold-up',
-      onPress: () => show('holdUp')
+      title: 'Say what it is waiting for',
+      onPress: () => show('waiting')
     },
-    may('triage') && {
+    can('triage') && {
       icon: 'alarm-outline',
       title: 'Change urgency or due time',
       onPress: () => show('urgency')
@@ -53,14 +54,14 @@ function OwnersMenu({ ticket, show }: TicketPartProps): ReactElement {
       icon: 'share-outline',
       title: 'Share a job card',
       detail: 'For a tradesperson without the app',
-      onPress: () => shareText(jobCardOf(ticket))
+      onPress: () => shareText(jobCardOf(ticket, me))
     },
-    may('group') && {
+    can('group') && {
       icon: 'git-merge',
       title: 'Group under a common-area fault',
       onPress: () => show('group')
     },
-    may('ungroup') && {
+    can('ungroup') && {
       icon: 'git-branch',
       title: 'Take it out of the group',
       onPress: () => ungroup({ id: ticket.id })
@@ -76,30 +77,26 @@ function OwnersMenu({ ticket, show }: TicketPartProps): ReactElement {
         onPress={menu.open}
         className={SIDE_BUTTON}
       />
-      <MenuSheet
-        {...menu}
-        title={`Ticket #${ticket.number}`}
-        items={items.filter((item) => !!item)}
-      />
+      <MenuSheet {...menu} title={`Ticket #${ticket.number}`} items={items} />
     </>
   )
 }
 
 /** Everything that moves a ticket on, within reach of a thumb. */
 export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
-  const { role } = useMe()
-  const may = useAllowed(ticket)
+  const isTenant = ticket.side === 'tenant'
+  const can = useCan(ticket)
   const hasUnsent = useHasUnsentNote(ticket.id)
   const writing = {
-    label: `${hasUnsent ? 'Finish your' : 'Add a'} ${role === 'tenant' ? 'comment' : 'note'}`,
+    label: `${hasUnsent ? 'Finish your' : 'Add a'} ${isTenant ? 'comment' : 'note'}`,
     onPress: () => show('note')
   }
   const writingIcon = hasUnsent ? 'chatbubble-ellipses' : 'chatbubble-outline'
 
-  if (role === 'tenant') {
+  if (isTenant) {
     return (
       <ButtonRow>
-        {may('cancel') && (
+        {can('cancel') && (
           <Button
             needsNetwork
             variant="outline"
@@ -113,10 +110,10 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
   }
 
   const nextStep =
-    may('start') || may('complete') ? (
+    can('start') || can('complete') ? (
       <NextStepButton ticket={ticket} />
     ) : (
-      may('assign') && (
+      can('assign') && (
         <Button needsNetwork icon="person-add" label="Assign" onPress={() => show('assign')} />
       )
     )
@@ -128,7 +125,7 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
       <View className="flex-1">
         {nextStep || <Button variant="outline" icon={writingIcon} {...writing} />}
       </View>
-      {may('cancel') && <OwnersMenu ticket={ticket} show={show} />}
+      {can('cancel') && <TeamMenu ticket={ticket} show={show} />}
     </View>
   )
 }

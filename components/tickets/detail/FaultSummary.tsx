@@ -7,7 +7,7 @@ import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import type { Ticket } from '@/contract/tickets/records'
 import { placeLabel } from '@/contract/tickets/wording'
-import { useViewer } from '@/hooks/tickets/useViewer'
+import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { complaintOf } from '@/lib/tickets/phrases'
 
@@ -25,7 +25,7 @@ export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
   // A group is not fixed while any of its residents says so.
   const followUpId =
     ticket.followUpId ?? reports.find((each) => each.followUpId)?.followUpId ?? null
-  const flags = flagsOf({ ...ticket, ...untold, followUpId }, useViewer().role, useNow())
+  const flags = flagsOf({ ...ticket, ...untold, followUpId }, useMe().role, useNow())
   return (
     <View className="gap-3">
       <TicketFlags flags={flags} />

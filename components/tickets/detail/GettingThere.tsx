@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy'
 import type { ReactElement } from 'react'
 
 import { Avatar } from '@/components/common/Avatar'
@@ -40,11 +41,15 @@ function Contact({
 export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | null {
   const me = useMe()
   const { place, people, entryPermission, entryHours } = ticket
-  const contacts = [
-    { part: 'Tenant', person: people?.tenant },
-    { part: 'Assignee', person: people?.assignee },
-    { part: 'Owner', person: people?.owner }
-  ]
+  const contacts = uniqBy(
+    [
+      { part: 'Tenant', person: people?.tenant },
+      { part: 'Doing the repair', person: people?.assignee },
+      ...(people?.managers ?? []).map((person) => ({ part: 'Manager', person })),
+      { part: 'Owner', person: people?.owner }
+    ],
+    'person.id'
+  )
   const showsEntry = entryPermission && isOpen(ticket.status)
   if (!people && !showsEntry) return null
   return (
@@ -73,7 +78,7 @@ export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | nul
       )}
       {contacts.map(
         ({ part, person }) =>
-          person && person.id !== me.id && <Contact key={part} person={person} part={part} />
+          person && person.id !== me.id && <Contact key={person.id} person={person} part={part} />
       )}
     </Rows>
   )

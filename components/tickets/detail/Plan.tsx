@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -7,10 +8,10 @@ import { Touchable } from '@/components/common/Touchable'
 import { formatRupees } from '@/contract/money'
 import { isOpen } from '@/contract/tickets/rules'
 import { URGENCY_LABELS } from '@/contract/tickets/terms'
+import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
-import { useAllowed } from '@/hooks/tickets/useAllowed'
-import { useViewer } from '@/hooks/tickets/useViewer'
-import { formatMoment, holdUpPhrase } from '@/lib/tickets/phrases'
+import { useCan } from '@/hooks/tickets/useCan'
+import { formatMoment, waitedFor } from '@/lib/tickets/phrases'
 
 import type { TicketPartProps } from '../sheets/TicketSheets'
 
@@ -45,23 +46,23 @@ function Tile({ icon, label, value, onPress }: TileProps): ReactElement {
   )
 }
 
-/** What the owner and the assignee decide, each a tap from its sheet. */
+/** What the team and the assignee decide, each a tap from its sheet. */
 export function Plan({ ticket, show }: TicketPartProps): ReactElement | null {
   const now = useNow()
-  const { role } = useViewer()
-  const may = useAllowed(ticket)
+  const { role } = useMe()
+  const can = useCan(ticket)
   const { status, assigneeName, urgency, dueAt, repairAt } = ticket
   if (ticket.parentId || status === 'cancelled') return null
 
-  const editCosts = may('editCosts') && ((): void => show('costs'))
+  const editCosts = can('editCosts') && ((): void => show('costs'))
   return (
     <View className="flex-row flex-wrap gap-2">
       {isOpen(status) ? (
         <>
-          {may('assign') && (
+          {can('assign') && (
             <Tile
               icon="person-outline"
-              label="Assignee"
+              label="Assigned to"
               value={assigneeName ?? 'Nobody yet'}
               onPress={() => show('assign')}
             />
@@ -70,7 +71,7 @@ export function Plan({ ticket, show }: TicketPartProps): ReactElement | null {
             icon="alarm-outline"
             label={`Due · ${URGENCY_LABELS[urgency]}`}
             value={formatMoment(dueAt, now)}
-            onPress={may('triage') && (() => show('urgency'))}
+            onPress={can('triage') && (() => show('urgency'))}
           />
           <Tile
             icon="calendar-outline"
@@ -80,9 +81,9 @@ export function Plan({ ticket, show }: TicketPartProps): ReactElement | null {
           />
           <Tile
             icon="pause-circle-outline"
-            label="Hold-up"
-            value={holdUpPhrase(ticket, role) ?? 'None'}
-            onPress={() => show('holdUp')}
+            label="Waiting for"
+            value={upperFirst(waitedFor(ticket, role) ?? 'nothing')}
+            onPress={() => show('waiting')}
           />
         </>
       ) : (

@@ -8,9 +8,9 @@ import { colors, tones } from '@/constants/theme'
 import type { Ticket } from '@/contract/tickets/records'
 import { isOpen, repairSteps } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
-import { useViewer } from '@/hooks/tickets/useViewer'
+import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
-import { formatMoment, holdUpPhrase, standingPhrase } from '@/lib/tickets/phrases'
+import { formatMoment, waitingPhrase, statusPhrase } from '@/lib/tickets/phrases'
 
 import { STATUS_LOOKS } from '../looks'
 
@@ -47,12 +47,12 @@ function Track({ ticket: { status } }: { ticket: Ticket }): ReactElement {
   )
 }
 
-/** Where the repair stands, what it waits on and when someone is coming. */
+/** Where the repair stands, what it waits for and when someone is coming. */
 export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
-  const me = useViewer()
+  const me = useMe()
   const now = useNow()
   const { status, repairAt, waitingUntil, events, keyEvents = [] } = ticket
-  const holdUp = holdUpPhrase(ticket, me.role, waitingUntil)
+  const waiting = waitingPhrase(ticket, me.role, waitingUntil)
   const { icon, tone } = STATUS_LOOKS[status]
   const lastMove = [...keyEvents, ...events].findLast(
     ({ kind }) => kind === 'status' || kind === 'reassigned'
@@ -65,7 +65,7 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
         <IconTile name={icon} tone={tone} />
         <View className="flex-1">
           <Text variant="strong" role="status">
-            {standingPhrase(ticket, me)}
+            {statusPhrase(ticket, me.id)}
           </Text>
           <Text variant="detail">{formatMoment(since, now)}</Text>
         </View>
@@ -78,7 +78,7 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
       {isOpen(status) && !!repairAt && (
         <IconLine icon="calendar" tone="info" text={`Repair: ${formatMoment(repairAt, now)}`} />
       )}
-      {!!holdUp && <IconLine icon="pause-circle" tone="warning" text={holdUp} />}
+      {!!waiting && <IconLine icon="pause-circle" tone="warning" text={waiting} />}
     </View>
   )
 }

@@ -9,25 +9,23 @@ import { Section } from '@/components/common/Section'
 import type { Ticket } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
 import { groupName, ticketLink } from '@/contract/tickets/wording'
-import { useMe } from '@/hooks/common/useMe'
-import { useAllowed } from '@/hooks/tickets/useAllowed'
+import { useCan } from '@/hooks/tickets/useCan'
 import { openLink } from '@/lib/navigation'
 import { residentOf } from '@/lib/tickets/readers'
 
 import type { TicketPartProps } from '../sheets/TicketSheets'
 import { TicketFlags, verdictFlags } from '../TicketFlags'
 
-const AWAITED: BadgeProps = { label: 'Waiting on them', icon: 'pause-circle', tone: 'warning' }
+const AWAITED: BadgeProps = { label: 'Waiting for them', icon: 'pause-circle', tone: 'warning' }
 
 const opener = (id: string) => (): void => openLink(ticketLink(id))
 
 /** The group that a ticket follows, and the tickets before and after a "Not fixed". */
 export function LinkedTickets({ ticket }: { ticket: Ticket }): ReactElement | null {
-  const { role } = useMe()
-  const { parentId, parentTitle, followUpId, followUpOfId, followUpOfGroup: group } = ticket
+  const { side, parentId, parentTitle, followUpId, followUpOfId, followUpOfGroup: group } = ticket
   if (!parentId && !followUpId && !followUpOfId) return null
   // The other attempt may have been someone else's task.
-  const toAttempt = (id: string) => (role === 'staff' ? undefined : opener(id))
+  const toAttempt = (id: string) => (side === 'assignee' ? undefined : opener(id))
   return (
     <Rows>
       {!!parentId && (
@@ -36,7 +34,7 @@ export function LinkedTickets({ ticket }: { ticket: Ticket }): ReactElement | nu
           tone="info"
           title={parentTitle ?? 'A common-area repair'}
           detail="This ticket follows that repair"
-          onPress={role === 'tenant' ? undefined : opener(parentId)}
+          onPress={side === 'tenant' ? undefined : opener(parentId)}
         />
       )}
       {!!followUpOfId && (
@@ -45,7 +43,7 @@ export function LinkedTickets({ ticket }: { ticket: Ticket }): ReactElement | nu
           tone="accent"
           title={group ? groupName(group) : 'The first attempt'}
           detail={`That ${group ? 'common-area ' : ''}repair did not hold`}
-          onPress={toAttempt(group && role === 'owner' ? group.id : followUpOfId)}
+          onPress={toAttempt(group && side === 'team' ? group.id : followUpOfId)}
         />
       )}
       {!!followUpId && (
@@ -87,14 +85,14 @@ export const GroupedReports = ({ ticket: { reports } }: { ticket: Ticket }): Rea
 
 /** A group stays open when its reports go, since the fault may still be there. */
 export function LostReports({ ticket, show }: TicketPartProps): ReactElement | null {
-  const may = useAllowed(ticket)
+  const can = useCan(ticket)
   if (!ticket.hasLostReports || !isOpen(ticket.status)) return null
   return (
     <Callout
       tone="warning"
       title="No reports left"
       message="Every report in this group was cancelled or taken out. Check whether the fault is still there.">
-      {may('cancel') && (
+      {can('cancel') && (
         <Button
           small
           needsNetwork

@@ -10,7 +10,7 @@ import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
 import type { Ticket, TicketPhoto, TimelineEntry } from '@/contract/tickets/records'
 import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
-import { headlineOf, holdUpLabel, placeLabel } from '@/contract/tickets/wording'
+import { headlineOf, waitingLabel, placeLabel } from '@/contract/tickets/wording'
 import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { useEarlierEntries, type EarlierEntries } from '@/hooks/tickets/useEarlierEntries'
@@ -31,6 +31,7 @@ const LOOKS: Record<Exclude<EventKind, 'status'>, Look> = {
   ungrouped: { icon: 'person', tone: 'neutral' },
   rated: { icon: 'star', tone: 'warning' },
   not_fixed: { icon: 'thumbs-down', tone: 'danger' },
+  acknowledged: { icon: 'eye', tone: 'success' },
   edited: { icon: 'create', tone: 'neutral' }
 }
 
@@ -74,7 +75,7 @@ function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactEleme
   const actor = actorId === me.id ? 'You' : actorId ? actorName || 'Deleted account' : 'Automatic'
   const isPrivate = event.private || event.privateNote
   const caption = [
-    kind !== 'note' && actor,
+    kind !== 'note' && kind !== 'acknowledged' && actor,
     event.ticketNumber && placeLabel(`#${event.ticketNumber}`, event.room ?? null),
     formatMoment(event.at, now)
   ]
@@ -173,7 +174,7 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
   function describe(event: TimelineEntry): string {
     const { reportIds, waitingUntil } = event.details
     if (reportIds)
-      return holdUpLabel('tenant', waitingUntil, namesAmong(ticket, reportIds) || 'a resident')
+      return waitingLabel('tenant', waitingUntil, namesAmong(ticket, reportIds) || 'a resident')
     const isReportsMove = event.ticketId !== id && event.kind === 'status'
     return (isReportsMove && REPORT_HEADLINES[event.toStatus]) || headlineOf(event)
   }

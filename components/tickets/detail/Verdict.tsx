@@ -11,7 +11,7 @@ import { ticketLink } from '@/contract/tickets/wording'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useDraft } from '@/hooks/common/useDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
-import { useAllowed } from '@/hooks/tickets/useAllowed'
+import { useCan } from '@/hooks/tickets/useCan'
 import { useRateTicketMutation, useSayNotFixedMutation } from '@/lib/api/tickets'
 import { TENANTS_READERS } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
@@ -57,7 +57,7 @@ function Rating({ id }: { id: string }): ReactElement {
 /** The tenant's last word on a completed repair: stars, or "Not fixed". */
 export function Verdict({ ticket }: { ticket: Ticket }): ReactElement {
   const { id } = ticket
-  const may = useAllowed(ticket)
+  const can = useCan(ticket)
   const { openLink } = useScreenLinks()
   const complaint = useDisclosure()
   const [sayNotFixed] = useSayNotFixedMutation()
@@ -69,9 +69,9 @@ export function Verdict({ ticket }: { ticket: Ticket }): ReactElement {
 
   return (
     <>
-      {may('sayNotFixed') && (
+      {can('sayNotFixed') && (
         <View className="gap-2 rounded-2xl bg-surface p-4">
-          {may('rate') && <Rating id={id} />}
+          {can('rate') && <Rating id={id} />}
           <View className="flex-row flex-wrap items-center justify-center">
             <Text variant="detail">Is the problem still there?</Text>
             <Button small variant="dangerLink" label="Not fixed" onPress={complaint.open} />

@@ -10,10 +10,9 @@ import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
 import { completion } from '@/contract/tickets/inputs'
 import type { Ticket } from '@/contract/tickets/records'
-import { MAX_TICKET_PHOTOS, obstacle } from '@/contract/tickets/rules'
+import { MAX_TICKET_PHOTOS, whyNot } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
-import { useViewer } from '@/hooks/tickets/useViewer'
 import { useNow } from '@/hooks/common/useNow'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
@@ -28,13 +27,12 @@ const schema = typedCosts.extend({ note: completion.shape.note })
 
 interface Props {
   ticket: Ticket
-  /** The owner takes the ticket and walks it through its statuses. */
+  /** Someone of the team takes the ticket and walks it through its statuses. */
   byMyself: boolean
 }
 
 export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
   const { id, number } = ticket
-  const { role } = useViewer()
   const { goBack } = useScreenLinks()
   const draftKey = `ticket-completion:${id}`
   const [beforeKey, afterKey] = [`${draftKey}:before`, `${draftKey}:after`]
@@ -42,7 +40,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
   const after = usePhotoDraft(afterKey, { max: MAX_TICKET_PHOTOS })
   const [changeStatus] = useChangeTicketStatusMutation()
   const [fixMyself] = useFixTicketMyselfMutation()
-  const refusal = obstacle(byMyself ? 'fixMyself' : 'complete', ticket, role, useNow())
+  const refusal = whyNot(byMyself ? 'fixMyself' : 'complete', ticket.side, ticket, useNow())
 
   const form = useApiForm({
     schema,
@@ -92,7 +90,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         name="note"
         label="What was done? (optional)"
         placeholder="e.g. Replaced the washer and tested it"
-        hint={whoReads(ticket, role)}
+        hint={whoReads(ticket)}
         inputClassName="min-h-20"
       />
       <PhotoPicker draft={before} label="Before photos" />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
 import { Icon } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
@@ -30,19 +29,16 @@ export function AssignButton({ ticket, onPress }: Props): ReactElement | null {
         label="Assign"
         spokenLabel={`Assign #${number}`}
         onPress={onPress}
-        className="px-4"
+        className="max-w-full"
       />
     ) : null
   }
   const who = (
-    <>
-      <Avatar name={assigneeName} size={28} />
-      <Text variant="label" numberOfLines={1} className="shrink">
-        {assigneeId === me.id ? 'You' : assigneeName}
-      </Text>
-    </>
+    <Text variant="label" numberOfLines={2} className="shrink text-right leading-4">
+      {assigneeId === me.id ? 'You' : assigneeName}
+    </Text>
   )
-  const layout = 'min-h-11 flex-row items-center gap-1.5'
+  const layout = 'min-h-11 max-w-full flex-row items-center justify-end gap-1'
   return onPress && online ? (
     <Touchable
       aria-label={`Reassign #${number}, now with ${assigneeName}`}

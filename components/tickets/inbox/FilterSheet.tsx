@@ -6,6 +6,7 @@ import { Field } from '@/components/common/Field'
 import { Sheet } from '@/components/common/Sheet'
 import { NOBODY } from '@/contract/tickets/inputs'
 import type { Disclosure } from '@/hooks/common/useDisclosure'
+import { useMe } from '@/hooks/common/useMe'
 import type { InboxFilters } from '@/hooks/tickets/useInbox'
 import { useTicketCandidatesQuery, useTicketSitesQuery } from '@/lib/api/tickets'
 import { plural } from '@/utils/text'
@@ -20,14 +21,15 @@ export interface Facet {
 
 /** What the inbox can be narrowed by. Nothing is read until it is `wanted`. */
 export function useFacets(wanted: boolean): Facet[] {
+  const me = useMe()
   const sites = useTicketSitesQuery(undefined, { skip: !wanted }).data?.items ?? []
   const team = useTicketCandidatesQuery({}, { skip: !wanted }).data?.items ?? []
-  const people = team.map(({ id, name, isOwner }) => ({ value: id, label: isOwner ? 'Me' : name }))
+  const people = team.map(({ id, name }) => ({ value: id, label: id === me.id ? 'Me' : name }))
   return [
     { name: 'category', label: 'Category', options: CATEGORY_OPTIONS },
     {
       name: 'assigneeId',
-      label: 'Assignee',
+      label: 'Assigned to',
       options: [{ value: NOBODY, label: 'Unassigned' }, ...people]
     },
     {

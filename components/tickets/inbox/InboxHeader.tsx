@@ -6,8 +6,10 @@ import { IconButton } from '@/components/common/IconButton'
 import { SearchBox } from '@/components/common/SearchBox'
 import type { TicketCounts } from '@/contract/tickets/records'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
-import type { Inbox, InboxView } from '@/hooks/tickets/useInbox'
+import { useMe } from '@/hooks/common/useMe'
+import type { Inbox } from '@/hooks/tickets/useInbox'
 import { openLink } from '@/lib/navigation'
+import type { InboxView } from '@/lib/tickets/inboxLink'
 
 import { statusOptions } from '../looks'
 import { MenuSheet } from '../sheets/MenuSheet'
@@ -31,13 +33,18 @@ export function InboxHeader({
   onSelect: () => void
 }): ReactElement {
   const { filters, setFilters, view } = inbox
+  const isOwner = useMe().role === 'owner'
   const filterSheet = useDisclosure()
   const menu = useDisclosure()
   const facets = useFacets(filterSheet.visible || inbox.isFiltered)
   const views = viewsOf(inbox.counts, inbox.isSearching)
-  const applied = facets.flatMap(({ name, options }) =>
-    options.filter(({ value }) => value === filters[name]).map(({ label }) => ({ name, label }))
-  )
+  // A filter stays removable when its choice is gone, such as a property that is no longer theirs.
+  const applied = facets
+    .filter(({ name }) => filters[name])
+    .map(({ name, label, options }) => ({
+      name,
+      label: options.find(({ value }) => value === filters[name])?.label ?? label
+    }))
 
   return (
     <>
@@ -83,12 +90,6 @@ export function InboxHeader({
         title="Maintenance"
         items={[
           {
-            icon: 'add',
-            title: 'New ticket',
-            detail: 'For a common area or an empty room',
-            onPress: () => openLink('/tickets/new')
-          },
-          {
             icon: 'checkmark-done-outline',
             title: 'Select several',
             detail: 'Assign them together, or group duplicates',
@@ -100,10 +101,10 @@ export function InboxHeader({
             detail: 'Speed, costs and ratings',
             onPress: () => openLink('/reports/maintenance')
           },
-          {
+          isOwner && {
             icon: 'people-outline',
             title: 'Staff',
-            detail: 'Trades and automatic assignment',
+            detail: 'Managers, trades and automatic assignment',
             onPress: () => openLink('/staff')
           }
         ]}

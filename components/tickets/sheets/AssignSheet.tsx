@@ -13,6 +13,7 @@ import { describeTrades } from '@/components/staff/trades'
 import type { Candidate, TicketSummary } from '@/contract/tickets/records'
 import { placeLabel } from '@/contract/tickets/wording'
 import { useAction } from '@/hooks/common/useAction'
+import { useMe } from '@/hooks/common/useMe'
 import { useOnline } from '@/hooks/common/useOnline'
 import {
   useAssignTicketMutation,
@@ -40,9 +41,10 @@ interface CandidateProps {
 
 function CandidateRow({ person, isBest, hasIt, disabled, onPick }: CandidateProps): ReactElement {
   const { run } = useAction(onPick)
-  const name = person.isOwner ? 'Take it myself' : person.name
+  const isMe = person.id === useMe().id
+  const name = isMe ? 'Take it myself' : person.name
   const mark = hasIt ? 'Has it now' : isBest && 'Best fit'
-  const trades = !person.isOwner && describeTrades(person.trades)
+  const trades = !isMe && (person.isOwner ? 'Owner' : describeTrades(person.trades))
   const load = person.openCount ? `${person.openCount} open` : 'Free'
   return (
     <Touchable
@@ -69,6 +71,7 @@ const nameOf = ([first, ...others]: TicketSummary[]): string =>
   others.length > 0 ? plural(others.length + 1, 'ticket') : `#${first?.number}`
 
 function Candidates({ tickets, onClose, onDone }: Props): ReactElement {
+  const me = useMe()
   const online = useOnline()
   const [first] = tickets
   const category = tickets.every((each) => each.category === first?.category)
@@ -78,13 +81,13 @@ function Candidates({ tickets, onClose, onDone }: Props): ReactElement {
   const [assignOne, one] = useAssignTicketMutation()
   const [assignAll, all] = useAssignTicketsMutation()
 
-  async function giveTo({ id: assigneeId, name, isOwner }: Candidate): Promise<void> {
+  async function giveTo({ id: assigneeId, name }: Candidate): Promise<void> {
     await (
       first && tickets.length === 1
         ? assignOne({ id: first.id, assigneeId })
         : assignAll({ ticketIds: tickets.map(({ id }) => id), assigneeId })
     ).unwrap()
-    toast.success(`${nameOf(tickets)} assigned to ${isOwner ? 'you' : name}`)
+    toast.success(`${nameOf(tickets)} assigned to ${assigneeId === me.id ? 'you' : name}`)
     onClose()
     onDone?.()
   }
@@ -108,7 +111,7 @@ function Candidates({ tickets, onClose, onDone }: Props): ReactElement {
               onPick={() => giveTo(person)}
             />
           ))}
-          {items.length === 1 && (
+          {me.role === 'owner' && items.length === 1 && (
             <Row
               icon="person-add-outline"
               title="Invite staff"

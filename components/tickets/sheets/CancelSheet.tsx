@@ -3,14 +3,13 @@ import type { ReactElement } from 'react'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { Text } from '@/components/common/Text'
 import { MAX_TICKET_TEXT } from '@/contract/tickets/rules'
-import { useViewer } from '@/hooks/tickets/useViewer'
 import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
 import { whoReads } from '@/lib/tickets/readers'
 import { plural } from '@/utils/text'
 
 import type { TicketSheetProps } from './types'
 
-const OWNERS_REASONS = [
+const TEAMS_REASONS = [
   'Already reported',
   'No fault found',
   'Fixed by the tenant',
@@ -20,8 +19,7 @@ const TENANTS_REASONS = ['It works again', 'I fixed it myself', 'Sent by mistake
 
 export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id, number, reportCount } = ticket
-  const { role } = useViewer()
-  const isOwner = role === 'owner'
+  const isTeam = ticket.side === 'team'
   const [changeStatus] = useChangeTicketStatusMutation()
   const consequence = reportCount
     ? `This also cancels ${plural(reportCount, 'report')}.`
@@ -33,13 +31,13 @@ export function CancelSheet({ ticket, ...sheet }: TicketSheetProps): ReactElemen
       draftKey={`ticket-cancel:${id}`}
       title={`Cancel #${number}?`}
       subtitle={consequence}
-      presets={isOwner ? OWNERS_REASONS : TENANTS_REASONS}
-      optional={!isOwner}
+      presets={isTeam ? TEAMS_REASONS : TENANTS_REASONS}
+      optional={!isTeam}
       maxLength={MAX_TICKET_TEXT}
       confirmLabel="Cancel ticket"
       onConfirm={(note) => changeStatus({ id, status: 'cancelled', note })}>
       <Text variant="detail" className="-mt-2">
-        {whoReads(ticket, role)}
+        {whoReads(ticket)}
       </Text>
     </ReasonSheet>
   )

@@ -25,12 +25,12 @@ const titled = z.object({ title: ticketTitle })
 const untitled = z.object({ title: z.string() })
 
 interface Props extends Showing {
-  /** Tenants' reports, and perhaps the owner's own ticket that they are to follow. */
+  /** Tenants' reports, and perhaps the team's own ticket that they are to follow. */
   tickets: TicketSummary[]
   onDone?: () => void
 }
 
-function objectionTo(tickets: TicketSummary[]): string | undefined {
+function whyNotGroup(tickets: TicketSummary[]): string | undefined {
   if (new Set(tickets.map(({ propertyId }) => propertyId)).size > 1) {
     return 'These tickets are on different properties. Choose reports from one property.'
   }
@@ -48,7 +48,7 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
   const own = tickets.find(({ tenantId }) => !tenantId)
   const faults = sites?.find(({ id }) => id === tickets[0]?.propertyId)?.commonFaults ?? []
   const parentId = (own ?? faults.find(({ id }) => id === values.picked))?.id
-  const objection = objectionTo(tickets)
+  const reason = whyNotGroup(tickets)
 
   const form = useApiForm({
     schema: parentId ? untitled : titled,
@@ -64,10 +64,10 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
     }
   })
 
-  if (objection) {
+  if (reason) {
     return (
       <Sheet {...sheet} title="These cannot be grouped">
-        <Callout tone="warning" message={objection} />
+        <Callout tone="warning" message={reason} />
       </Sheet>
     )
   }

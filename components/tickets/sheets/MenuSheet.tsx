@@ -1,3 +1,4 @@
+import compact from 'lodash/compact'
 import type { ComponentProps, ReactElement } from 'react'
 
 import { Row, Rows } from '@/components/common/Row'
@@ -9,13 +10,14 @@ export type MenuItem = ComponentProps<typeof Row> & { onPress: () => unknown }
 
 interface Props extends Showing {
   title: string
-  items: MenuItem[]
+  /** False for one that is not on offer. */
+  items: (MenuItem | false)[]
 }
 
 export const MenuSheet = ({ items, ...sheet }: Props): ReactElement => (
   <Sheet {...sheet}>
     <Rows>
-      {items.map((item) => (
+      {compact(items).map((item) => (
         <Row
           key={item.title}
           {...item}

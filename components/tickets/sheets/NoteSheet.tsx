@@ -2,20 +2,19 @@ import { randomUUID } from 'expo-crypto'
 import { useRef, type ReactElement } from 'react'
 
 import { Segments } from '@/components/common/Segments'
-import type { Role } from '@/contract/endpoint'
-import { isForRole } from '@/contract/tickets/rules'
+import { isForSide } from '@/contract/tickets/rules'
+import type { TicketSide } from '@/contract/tickets/terms'
 import { useDraft } from '@/hooks/common/useDraft'
 import { noteDraftKey, useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
-import { useViewer } from '@/hooks/tickets/useViewer'
 import { useAddTicketNoteMutation } from '@/lib/api/tickets'
 import { whoReads } from '@/lib/tickets/readers'
 
 import type { TicketSheetProps } from './types'
 import { WritingSheet, type Writing } from './WritingSheet'
 
-const PRESETS: Record<Role, string[]> = {
-  staff: ['Needs a part', 'Nobody home', 'On my way', 'Coming back tomorrow'],
-  owner: ['We are on it', 'Someone will come today', 'Please send a photo'],
+const PRESETS: Record<TicketSide, string[]> = {
+  assignee: ['Needs a part', 'Nobody home', 'On my way', 'Coming back tomorrow'],
+  team: ['We are on it', 'Someone will come today', 'Please send a photo'],
   tenant: []
 }
 
@@ -25,9 +24,8 @@ const AUDIENCES = [
 ]
 
 export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
-  const { id } = ticket
-  const { role } = useViewer()
-  const isTeam = isForRole('writePrivately', role)
+  const { id, side } = ticket
+  const hasPrivateNotes = isForSide('writePrivately', side)
   const [addNote] = useAddTicketNoteMutation()
   // Kept with the words, so that a private draft never comes back as a shared one.
   const [isPrivate, setPrivate, forgetAudience] = useDraft(`ticket-note-private:${id}`, false)
@@ -53,15 +51,15 @@ export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
     <WritingSheet
       {...sheet}
       onClose={close}
-      title={isTeam ? 'Add a note' : 'Add a comment'}
+      title={hasPrivateNotes ? 'Add a note' : 'Add a comment'}
       draftKey={noteDraftKey(id)}
-      label={isTeam ? 'Note' : 'Comment'}
-      readers={whoReads(ticket, role, isPrivate ? 'team' : 'reporters')}
+      label={hasPrivateNotes ? 'Note' : 'Comment'}
+      readers={whoReads(ticket, isPrivate ? 'team' : 'reporters')}
       onDiscard={forgetAudience}
-      presets={PRESETS[role]}
+      presets={PRESETS[side]}
       sendLabel={isPrivate ? 'Save private note' : 'Send'}
       onSend={send}>
-      {isTeam && (
+      {hasPrivateNotes && (
         <Segments label="Who sees it" options={AUDIENCES} value={isPrivate} onChange={setPrivate} />
       )}
     </WritingSheet>

@@ -1,20 +1,33 @@
 import type { ReactElement } from 'react'
 
 import type { Ticket } from '@/contract/tickets/records'
+import { isForSide, type TicketAction } from '@/contract/tickets/rules'
 
 import { AssignSheet } from './AssignSheet'
 import { CancelSheet } from './CancelSheet'
 import { CostsSheet } from './CostsSheet'
 import { EditSheet } from './EditSheet'
 import { GroupSheet } from './GroupSheet'
-import { HoldUpSheet } from './HoldUpSheet'
+import { WaitingSheet } from './WaitingSheet'
 import { NoteSheet } from './NoteSheet'
 import { RepairTimeSheet } from './RepairTimeSheet'
 import type { Showing } from './types'
 import { UrgencySheet } from './UrgencySheet'
 
-export type SheetName =
-  'assign' | 'edit' | 'group' | 'note' | 'repairTime' | 'holdUp' | 'urgency' | 'costs' | 'cancel'
+/** What each sheet does. Anyone who can read a ticket can write a note. */
+const ACTIONS = {
+  assign: 'assign',
+  edit: 'edit',
+  group: 'group',
+  note: null,
+  repairTime: 'plan',
+  waiting: 'plan',
+  urgency: 'triage',
+  costs: 'editCosts',
+  cancel: 'cancel'
+} satisfies Record<string, TicketAction | null>
+
+export type SheetName = keyof typeof ACTIONS
 
 /** For the parts of a ticket's screen that open its sheets. */
 export interface TicketPartProps {
@@ -29,7 +42,10 @@ interface Props {
 }
 
 export function TicketSheets({ ticket, shown, onClose }: Props): ReactElement {
-  const showing = (name: SheetName): Showing => ({ visible: shown === name, onClose })
+  // A sheet closes when its reader's side changes beneath it.
+  const action = shown && ACTIONS[shown]
+  const isTheirs = !action || isForSide(action, ticket.side)
+  const showing = (name: SheetName): Showing => ({ visible: isTheirs && shown === name, onClose })
   return (
     <>
       <AssignSheet tickets={[ticket]} {...showing('assign')} />
@@ -37,7 +53,7 @@ export function TicketSheets({ ticket, shown, onClose }: Props): ReactElement {
       <EditSheet ticket={ticket} {...showing('edit')} />
       <NoteSheet ticket={ticket} {...showing('note')} />
       <RepairTimeSheet ticket={ticket} {...showing('repairTime')} />
-      <HoldUpSheet ticket={ticket} {...showing('holdUp')} />
+      <WaitingSheet ticket={ticket} {...showing('waiting')} />
       <UrgencySheet ticket={ticket} {...showing('urgency')} />
       <CostsSheet ticket={ticket} {...showing('costs')} />
       <CancelSheet ticket={ticket} {...showing('cancel')} />

@@ -6,26 +6,24 @@ import { Field } from '@/components/common/Field'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { TextField } from '@/components/common/TextField'
-import { holdUpReaders, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
-import { HOLD_UP_LABELS, holdUps } from '@/contract/tickets/terms'
-import { useHoldUpForm } from '@/hooks/tickets/useHoldUpForm'
-import { useViewer } from '@/hooks/tickets/useViewer'
+import { waitingNoteReaders, MAX_TICKET_TEXT } from '@/contract/tickets/rules'
+import { WAITING_LABELS, waitingReasons } from '@/contract/tickets/terms'
+import { useWaitingForm } from '@/hooks/tickets/useWaitingForm'
 import { residentOf, whoReads } from '@/lib/tickets/readers'
 
 import { OptionRows } from '../OptionRows'
 import { ComingDays } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
-export function HoldUpSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
-  const { role } = useViewer()
-  const { values, edit, draftKey, discard, error, save, end } = useHoldUpForm(ticket, sheet)
+export function WaitingSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
+  const { values, edit, draftKey, discard, error, save, end } = useWaitingForm(ticket, sheet)
   const { waitingOn, waitingUntil, reportIds, note } = values
   const { reports = [] } = ticket
 
   return (
     <Sheet
       {...sheet}
-      title="What is holding it up?"
+      title="What is it waiting for?"
       offlineReason={RECONNECT}
       footer={
         <ButtonRow>
@@ -35,11 +33,11 @@ export function HoldUpSheet({ ticket, ...sheet }: TicketSheetProps): ReactElemen
       }>
       <RestoredDraft draftKeys={[draftKey]} onDiscard={discard} />
       <OptionRows
-        label="Waiting on"
-        options={holdUps.map((value) => ({
+        label="Waiting for"
+        options={waitingReasons.map((value) => ({
           value,
           label:
-            value === 'tenant' && reports.length ? 'Waiting on a resident' : HOLD_UP_LABELS[value]
+            value === 'tenant' && reports.length ? 'Waiting for a resident' : WAITING_LABELS[value]
         }))}
         value={waitingOn}
         onChange={(next) => edit({ waitingOn: next })}
@@ -64,7 +62,7 @@ export function HoldUpSheet({ ticket, ...sheet }: TicketSheetProps): ReactElemen
       />
       <TextField
         label="Note (optional)"
-        hint={whoReads(ticket, role, holdUpReaders(null, waitingOn), reportIds)}
+        hint={whoReads(ticket, waitingNoteReaders(null, waitingOn), reportIds)}
         value={note}
         onChangeText={(next) => edit({ note: next })}
         maxLength={MAX_TICKET_TEXT}

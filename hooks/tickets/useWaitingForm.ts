@@ -4,39 +4,39 @@ import xor from 'lodash/xor'
 import { NOBODY_CHOSEN } from '@/contract/tickets/inputs'
 import type { Ticket } from '@/contract/tickets/records'
 import { awaitedAmong } from '@/contract/tickets/rules'
-import type { HoldUp } from '@/contract/tickets/terms'
+import type { WaitingOn } from '@/contract/tickets/terms'
 import { dayOf } from '@/contract/time'
 import { isBlank } from '@/contract/typed'
 import { useDraft } from '@/hooks/common/useDraft'
 import { useNow } from '@/hooks/common/useNow'
 import { useRefusalInView } from '@/hooks/common/useRefusalInView'
-import { useSetTicketHoldUpMutation } from '@/lib/api/tickets'
+import { useSetTicketWaitingMutation } from '@/lib/api/tickets'
 import { readDraft } from '@/lib/offline/drafts'
 
 import { useEdits } from './useEdits'
 
 interface Values {
-  waitingOn: HoldUp
+  waitingOn: WaitingOn
   waitingUntil: string | null
   reportIds: string[]
   note: string
 }
 
-interface HoldUpForm {
+interface WaitingForm {
   values: Values
   edit: (changes: Partial<Values>) => void
   draftKey: string
   discard: () => void
   error: string | undefined
   save: () => unknown
-  /** Absent unless the form shows the hold-up that stands, whose readers get the note. */
+  /** Absent unless the form shows the ticket's current wait, whose readers get the note. */
   end: (() => unknown) | undefined
 }
 
-export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>[1]): HoldUpForm {
+export function useWaitingForm(ticket: Ticket, sheet: Parameters<typeof useEdits>[1]): WaitingForm {
   const { id, waitingUntil: until } = ticket
   const today = dayOf(useNow())
-  const [setHoldUp] = useSetTicketHoldUpMutation()
+  const [setWaiting] = useSetTicketWaitingMutation()
   const showRefusal = useRefusalInView()
   const draftKey = `ticket-hold-up:${id}`
   const [draft, keepDraft, dropDraft] = useDraft<Partial<Values>>(draftKey, {})
@@ -69,8 +69,8 @@ export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>
     else keepDraft(next)
   }
 
-  async function send(change: Omit<Parameters<typeof setHoldUp>[0], 'id'>): Promise<void> {
-    await edits.save(setHoldUp({ id, note, ...change }))
+  async function send(change: Omit<Parameters<typeof setWaiting>[0], 'id'>): Promise<void> {
+    await edits.save(setWaiting({ id, note, ...change }))
     // The answer can come late, after something new has been written.
     if (readDraft<Values>(draftKey)?.note === note) dropDraft()
   }
@@ -82,7 +82,7 @@ export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>
     showRefusal(NOBODY_CHOSEN)
   }
 
-  const showsWhatStands =
+  const showsCurrentWait =
     waitingOn === ticket.waitingOn && !(namesResidents && xor(awaited, reportIds).length)
   return {
     values,
@@ -94,6 +94,6 @@ export function useHoldUpForm(ticket: Ticket, sheet: Parameters<typeof useEdits>
     },
     error: wasRefused && lacksResident ? NOBODY_CHOSEN : undefined,
     save,
-    end: showsWhatStands ? () => send({ waitingOn: null }) : undefined
+    end: showsCurrentWait ? () => send({ waitingOn: null }) : undefined
   }
 }
