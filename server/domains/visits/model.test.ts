@@ -49,7 +49,7 @@ const step = fc.noBias(
 const RARE_STEPS = [
   ...[['ask', 1], ['confirm'], ['ask', 2], ['decline', 3], ['cancel', 2]],
   ...[['ask', 1], ['confirm'], ['ask', 3], ['wait'], ['confirm']],
-  ...[['ask', 2], ['block', 2], ['wait']]
+  ...[['ask', 1], ['block', 1], ['wait']]
 ].map(([kind, days = 1]) => ({ kinds: [kind], pick: 6, roll: 9, slots: [{ days, time: '10:00' }] }))
 
 const isWaiting = ({ status }) => status === 'pending'
