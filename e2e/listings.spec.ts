@@ -8,7 +8,7 @@ import { expect, test } from './support/test'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-const cards = (page) => page.getByRole('button', { name: /\/month, / })
+const cards = (page) => page.getByRole('button', { name: /\/month( per bed)?, / })
 const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, .*/month`) })
 
 async function fill(page, values) {
@@ -278,6 +278,9 @@ test('Properties fits five to a screen, and each opens on its own residents, tic
   expect(bottoms.filter((bottom) => bottom <= tabBar.y).length).toBeGreaterThanOrEqual(5)
 
   await card(page, 'Mine').click()
+  for (const list of ['Residents', 'Open tickets', 'Upcoming visits']) {
+    await expect(button(page, `${list}: 1`)).toBeInViewport()
+  }
   for (const [row, path] of [
     [/^Asha Resident/, 'bookings'],
     [/^Asha’s tap/, 'tickets'],

@@ -47,10 +47,12 @@ test('a listing that was deleted elsewhere is not found, though the list still h
 
 test('shows three of a long list, and leads on to the rest', async () => {
   const residents = [1, 2, 3, 4].map((n) => bookingWith({ id: `stay-${n}`, status: 'active' }))
-  server.on(listBookings, ({ period }) => pageWith(...(period === 'active' ? residents : [])))
+  server.on(listBookings, ({ period }) =>
+    period === 'active' ? { ...pageWith(...residents), count: 24 } : pageWith()
+  )
   await open()
   await userEvent.press(await button('See all residents'))
-  expect(screen.getByText('Residents (4)')).toBeOnTheScreen()
+  expect(await button('Residents: 24')).toBeOnTheScreen()
   expect(screen.getAllByText('Asha Tenant')).toHaveLength(3)
   expect(openedLinks()).toEqual(['/properties/listing-1/residents?period=active'])
 })

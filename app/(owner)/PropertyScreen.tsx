@@ -5,6 +5,7 @@ import { Touchable } from '@/components/common/Touchable'
 import { ListingBadges } from '@/components/listings/ListingBadges'
 import { ListingStrip } from '@/components/listings/ListingStrip'
 import { ListingWarnings } from '@/components/listings/ListingWarnings'
+import { Counts } from '@/components/listings/property/Counts'
 import { PropertyActions } from '@/components/listings/property/PropertyActions'
 import { OpenTickets, Residents, UpcomingVisits } from '@/components/listings/property/sections'
 import { useMe } from '@/hooks/common/useMe'
@@ -45,6 +46,7 @@ export default function PropertyScreen(): ReactElement {
               <ListingBadges listing={listing} />
             </Touchable>
             <ListingWarnings listing={listing} />
+            <Counts propertyId={id} />
             <Residents listing={listing} />
             <OpenTickets listing={listing} />
             <UpcomingVisits listing={listing} />

@@ -141,7 +141,10 @@ export const listBookings = endpoint({
     status: z.enum(bookingStatuses).optional(),
     propertyId: id.optional()
   }),
-  response: pageOf(booking)
+  response: pageOf(booking).extend({
+    /** The length of the whole list. On the first page of one property's active or upcoming ones. */
+    count: z.number().optional()
+  })
 })
 export type BookingsQuery = z.output<typeof listBookings.query>
 

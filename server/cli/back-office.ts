@@ -5,12 +5,8 @@ import { formatRupees } from '@/contract/money'
 import { dayOf, timeOf } from '@/contract/time'
 
 import type { Db } from '../db/database'
-import {
-  listFailedRefunds,
-  settleRefund,
-  type FailedRefund
-} from '../domains/payments/failed-refunds'
-import { listUnverified, setVerified, type Unverified } from '../domains/properties/verification'
+import { listFailedRefunds, settleRefund, type FailedRefund } from '../domains/payments'
+import { listUnverified, setVerified, type Unverified } from '../domains/properties'
 import { systemClock } from '../gateways/clock'
 import { withDatabase, type Flags } from './installation'
 

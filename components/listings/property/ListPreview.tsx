@@ -11,10 +11,6 @@ import { openLink } from '@/lib/navigation'
 
 const ROWS_SHOWN = 3
 
-/** "7", or "20+" when more follow. */
-export const countOf = ({ items, nextCursor }: Page<unknown>): string =>
-  `${items.length}${nextCursor ? '+' : ''}`
-
 interface Props<Item> {
   title: string
   query: Query<{ pages: Page<Item>[] }>
@@ -43,7 +39,7 @@ export function ListPreview<Item extends { id: string }>({
   return (
     <Section
       ruled
-      title={page?.items.length ? `${title} (${countOf(page)})` : title}
+      title={title}
       action={action && <Button small variant="link" className="-my-2.5" {...action} />}
       className="gap-0 pt-4">
       {!page && !hasFailed && <Skeleton shape="rows" count={1} />}

@@ -11,6 +11,8 @@ import { useDeletePropertyMutation, useUpdatePropertyMutation } from '@/lib/api/
 import { openLink } from '@/lib/navigation'
 import { toast } from '@/lib/toast'
 
+import { listLinksOf } from './links'
+
 export function PropertyActions({ listing }: { listing: PropertySummary }): ReactElement {
   const { id, title, status } = listing
   const path = `/properties/${id}`
@@ -46,7 +48,7 @@ export function PropertyActions({ listing }: { listing: PropertySummary }): Reac
     {
       icon: 'calendar-outline',
       title: 'Past bookings',
-      onPress: () => openLink(`${path}/residents?period=past`)
+      onPress: () => openLink(listLinksOf(id).pastBookings)
     },
     ...statusChange[status],
     { icon: 'trash-outline', tone: 'danger', title: 'Delete listing', onPress: deleting.open }

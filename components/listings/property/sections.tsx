@@ -11,8 +11,10 @@ import {
   useUpcomingVisitsAt
 } from '@/hooks/listings/usePropertyLists'
 import { openLink } from '@/lib/navigation'
+import { plural } from '@/utils/text'
 
-import { countOf, ListPreview } from './ListPreview'
+import { listLinksOf } from './links'
+import { ListPreview } from './ListPreview'
 import { StayRow, TicketRow, VisitRow } from './rows'
 
 interface Props {
@@ -20,8 +22,8 @@ interface Props {
 }
 
 export function Residents({ listing: { id, status } }: Props): ReactElement {
-  const link = `/properties/${id}/residents`
-  const upcoming = useUpcomingBookingsAt(id).currentData?.pages[0]
+  const links = listLinksOf(id)
+  const upcoming = useUpcomingBookingsAt(id).currentData?.pages[0]?.count
   const add = {
     label: 'Add resident',
     onPress: () => openLink(`/residents/new?propertyId=${id}`)
@@ -32,13 +34,13 @@ export function Residents({ listing: { id, status } }: Props): ReactElement {
       query={useResidentsAt(id)}
       renderItem={(booking) => <StayRow booking={booking} />}
       empty="No one lives here now."
-      link={`${link}?period=active`}
+      link={links.residents}
       action={status === 'draft' ? undefined : add}>
-      {!!upcoming?.items.length && (
+      {!!upcoming && (
         <Row
           icon="log-in-outline"
-          title={`Upcoming bookings (${countOf(upcoming)})`}
-          onPress={() => openLink(`${link}?period=upcoming`)}
+          title={plural(upcoming, 'upcoming booking')}
+          onPress={() => openLink(links.upcomingBookings)}
         />
       )}
       <WaitingResidents propertyId={id} />
@@ -52,7 +54,7 @@ export const OpenTickets = ({ listing: { id } }: Props): ReactElement => (
     query={useOpenTicketsAt(id)}
     renderItem={(ticket) => <TicketRow ticket={ticket} />}
     empty="Nothing needs fixing."
-    link={`/requests/maintenance?propertyId=${id}`}
+    link={listLinksOf(id).tickets}
     action={{ label: 'New ticket', onPress: () => openLink(`/tickets/new?propertyId=${id}`) }}
   />
 )
@@ -63,7 +65,7 @@ export const UpcomingVisits = ({ listing: { id } }: Props): ReactElement => (
     query={useUpcomingVisitsAt(id)}
     renderItem={(visit) => <VisitRow visit={visit} />}
     empty="No visits are planned."
-    link={`/properties/${id}/visits`}>
+    link={listLinksOf(id).visits}>
     <VisitWarnings propertyId={id} />
   </ListPreview>
 )

@@ -17,12 +17,10 @@ export const momentAt = (now: Date): Moment => ({ now: now.toISOString(), today:
 
 type MomentInSql = Record<keyof Moment, string | Placeholder>
 
-const PLACEHOLDERS = { now: sql.placeholder('now'), today: sql.placeholder('today') }
-
 /** A prepared query passes its placeholders for a `Moment`. */
 const asOf =
   (condition: (moment: MomentInSql) => SQL) =>
-  (when: Date | MomentInSql = PLACEHOLDERS): SQL =>
+  (when: Date | MomentInSql): SQL =>
     condition(when instanceof Date ? momentAt(when) : when)
 
 /** Held, confirmed or active: the booking keeps a bed from someone else. */

@@ -1,5 +1,4 @@
-export { isActiveBooking, isLiveBooking, momentAt } from '../../db/conditions/bookings'
-export { lockListing as lockBeds } from '../properties'
+export { isActiveBooking, isLiveBooking } from '../../db/conditions/bookings'
 export { liveStays, type LiveStay } from './beds'
 export { announceBooking } from './changes'
 export { confirmBooking } from './confirm'

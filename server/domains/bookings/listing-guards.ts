@@ -35,6 +35,6 @@ export async function requireNoLiveBookings(tx: Context, { id }: { id: string })
   if (!(await hasLiveBookings(tx, id))) return
   throw conflict(
     'has_live_bookings',
-    'This listing has an active or upcoming booking, so it cannot be deleted. Mark it unavailable to stop new ones.'
+    'This listing has an active or upcoming booking, so it cannot be deleted. Pause it to stop new ones.'
   )
 }

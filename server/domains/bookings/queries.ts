@@ -72,25 +72,29 @@ export async function pageOfBookings(
   ctx: Context,
   actor: Actor,
   { period, status, propertyId, cursor, limit }: BookingsQuery
-): Promise<Page<BookingAnswer>> {
+): Promise<Page<BookingAnswer> & { count?: number }> {
   const now = ctx.clock.now()
   const seen = readCursor(cursorKey, cursor)
   const [direction, beyond] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`]
   const order = [direction(bookings.startDate), direction(bookings.id)]
+  const matching = and(
+    bookingsOf(actor),
+    period && isInPeriod[period](now),
+    status && eq(bookingStatusAt(now), status),
+    propertyId ? eq(bookings.propertyId, propertyId) : undefined
+  )
+  const isUnseen =
+    seen && sql`(${bookings.startDate}, ${bookings.id}) ${beyond} (${seen[0]}, ${seen[1]})`
   const pageIds = ctx.db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(
-      and(
-        bookingsOf(actor),
-        period && isInPeriod[period](now),
-        status && eq(bookingStatusAt(now), status),
-        propertyId ? eq(bookings.propertyId, propertyId) : undefined,
-        seen && sql`(${bookings.startDate}, ${bookings.id}) ${beyond} (${seen[0]}, ${seen[1]})`
-      )
-    )
+    .where(and(matching, isUnseen))
     .orderBy(...order)
     .limit(limit + 1)
   const items = await readBookings(ctx, inArray(bookings.id, pageIds), order)
-  return toPage(items, limit, ({ startDate, id }) => [startDate, id])
+  const page = toPage(items, limit, ({ startDate, id }) => [startDate, id])
+
+  // A property's beds bound its live bookings, so counting them never grows with its history.
+  const isCounted = propertyId && !seen && (period === 'active' || period === 'upcoming')
+  return isCounted ? { ...page, count: await ctx.db.$count(bookings, matching) } : page
 }

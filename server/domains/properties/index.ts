@@ -7,13 +7,7 @@ export {
   type ListingEdit
 } from './hooks'
 export { withSearchKeys } from './keys'
-export {
-  isOwnListing,
-  lockListing,
-  lockOwnListing,
-  lockOwnListing as lockOwn,
-  newestCursor
-} from './queries'
+export { lockListing, lockOwnListing, newestCursor } from './queries'
 export { properties } from './routes'
 export { saveVisitHours } from './service'
 export {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Page, PageQuery } from '@/contract/paging'
@@ -13,13 +13,8 @@ import { properties, type PropertyRow } from '../../db/schema/properties'
 import { found } from '../../errors'
 import { presentSummary, summaryColumns, type Summary } from './summaries'
 
-export const ownedBy = (ownerId: string | Placeholder): SQL =>
+export const ownedBy = (ownerId: string): SQL =>
   sql`${eq(properties.ownerId, ownerId)} and ${isNull(properties.archivedAt)}`
-
-export const isOwnListing = and(
-  eq(properties.id, sql.placeholder('id')),
-  ownedBy(sql.placeholder('ownerId'))
-)
 
 export const newestCursor = z.tuple([cursorInstant, cursorId])
 

@@ -1,0 +1,8 @@
+/** The screens with a property's whole lists. */
+export const listLinksOf = (id: string) => ({
+  residents: `/properties/${id}/residents?period=active`,
+  upcomingBookings: `/properties/${id}/residents?period=upcoming`,
+  pastBookings: `/properties/${id}/residents?period=past`,
+  tickets: `/requests/maintenance?propertyId=${id}`,
+  visits: `/properties/${id}/visits`
+})
