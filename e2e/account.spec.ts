@@ -1,5 +1,7 @@
 import { MINUTE } from '@/contract/time'
+import { shortLink } from '@/server/notices/links'
 import { sendTestNotice } from '@/server/testing/notices'
+import { visitScene } from '@/server/testing/visits'
 import { signInCalls } from '@/server/testing/sign-in'
 
 import { signIn } from './support/sign-in'
@@ -203,4 +205,31 @@ test('a notification shows as a toast, on the bell and in the list, unless it is
   await expect(button(page, /^Visit declined/)).toBeVisible()
   await button(page, 'Mark all as read').click()
   await expect(button(page, /^Unread/)).toBeHidden()
+})
+
+test('a text’s link opens its visit after signing in, and Profile turns texts to e-mail', async ({
+  server,
+  openApp
+}) => {
+  const { owner, at, ask } = await visitScene(server)
+  const soon = await ask(at('12:00', 3))
+  const link = shortLink(server.url, { type: 'visit', id: soon.id })
+  const page = await openApp(null)
+  await page.goto(link)
+  await page.getByLabel('Phone or e-mail').fill(owner.phone)
+  await button(page, 'Send code').click()
+  await code(page).fill('000000')
+  await expect(page).toHaveURL(new RegExp(`/app/visits/${soon.id}$`))
+  await expect.poll(() => owner.get('/notifications/unread')).toEqual({ count: 0 })
+
+  await page.goto(`${server.url}/app/profile/notifications`)
+  await expect(page.getByRole('radio', { name: 'Text me' })).toBeChecked()
+  await button(page, 'Add an e-mail').click()
+  await page.getByLabel('E-mail', { exact: true }).fill('omkar.alerts@example.com')
+  await button(page, 'Send code').click()
+  await code(page).fill('000000')
+  await expect(page.getByRole('radio', { name: 'E-mail me' })).toBeChecked()
+  await page.getByRole('radio', { name: 'Neither' }).click()
+  await expect.poll(async () => (await owner.get('/me/alerts')).channel).toBe('off')
+  await expect(page.getByText('only in the app')).toBeVisible()
 })

@@ -29,15 +29,8 @@ export interface Context {
   ownOrigin: string
   subscriptions: Subscription[]
   wakeJobs: () => void
-  /** Null outside a transaction. */
-  pending: Pending | null
-}
-
-interface Pending {
-  /** What the commit waits for. */
-  statements: Promise<unknown>[]
-  /** What waits for the commit. */
-  effects: (() => void)[]
+  /** What waits for the commit. Null outside a transaction. */
+  pending: (() => void)[] | null
 }
 
 /**
@@ -51,26 +44,15 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   if (ctx.pending) return work(ctx)
   const { result, effects } = await ctx.database.transaction(async (db) => {
-    const pending: Pending = { statements: [], effects: [] }
-    const done = work({ ...ctx, db, pending }).finally(() => Promise.all(pending.statements))
-    return { result: await done, effects: pending.effects }
+    const pending: (() => void)[] = []
+    return { result: await work({ ...ctx, db, pending }), effects: pending }
   }, long)
   for (const effect of effects) effect()
   return result
 }
 
-/**
- * For a statement, already sent, whose result the caller does not need. A transaction goes on
- * without the round trip: its later statements still run after this one, and fail with it.
- */
-export async function beforeCommit(ctx: Context, statement: Promise<unknown>): Promise<void> {
-  if (!ctx.pending) return void (await statement)
-  ctx.pending.statements.push(statement)
-  statement.catch(() => {})
-}
-
 /** No one may hear of a change that is then rolled back, or that they cannot read yet. */
 export function afterCommit(ctx: Context, effect: () => void): void {
-  if (ctx.pending) ctx.pending.effects.push(effect)
+  if (ctx.pending) ctx.pending.push(effect)
   else effect()
 }

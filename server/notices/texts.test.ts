@@ -46,6 +46,8 @@ it.each([
 
 it('has every template printed in the docs, and no other', () => {
   const page = readFileSync(packagePath('docs/sms.md'), 'utf8')
+  const room = 160 - longestText('', shortLink('', { type: 'visit', id: '0'.repeat(32) }))
+  expect(page).toContain(`leaves ${room} characters`)
   const printed = [...page.matchAll(/^\| `(\w+)` +\| `(\{brand\}.*?)` +\|/gm)]
   expect(printed.map(([, kind, template]) => [kind, template])).toEqual(
     textKinds.map((kind) => [kind, templateOf(kind)])

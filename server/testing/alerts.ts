@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest'
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest'
 
 import { dayOf, instantAt, MINUTE, timeOf } from '@/contract/time'
 
@@ -49,5 +49,12 @@ export function useServerWithPost(settings = {}) {
   const linesOf = (person) =>
     receivedBy(person).map(({ time, kind }) => (kind ? `${time} sms ${kind}` : `${time} email`))
 
-  return { server, post, senderWith, runJobs, runUntil, receivedBy, linesOf }
+  /** For the rest of the test. */
+  function replace(part, value) {
+    const before = server.ctx[part]
+    server.ctx[part] = value
+    onTestFinished(() => void (server.ctx[part] = before))
+  }
+
+  return { server, replace, post, senderWith, runJobs, runUntil, receivedBy, linesOf }
 }

@@ -119,7 +119,7 @@ interface Emergency {
 
 /**
  * Texts each person at once, at any hour, whatever they chose in Profile, or e-mails one who cannot
- * be texted. It takes the place of an earlier message about the ticket that has yet to go.
+ * be texted. It takes the place of an earlier message about that property that has yet to go.
  */
 export async function sendEmergency(
   tx: Context,
@@ -133,7 +133,7 @@ export async function sendEmergency(
       .where(
         and(
           eq(alerts.userId, userId),
-          eq(alerts.subjectId, ticketId),
+          eq(alerts.propertyId, propertyId),
           isNull(alerts.notificationId)
         )
       )

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import fc from 'fast-check'
-import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { after, HOUR, instantAt, MINUTE, timeOf } from '@/contract/time'
 
@@ -12,7 +12,8 @@ import { signInCalls } from '../../testing/sign-in'
 import { sendNews } from './news'
 import { outsideQuietHours } from './quiet-hours'
 
-const { server, post, senderWith, runJobs, runUntil, receivedBy, linesOf } = useServerWithPost()
+const { server, replace, post, senderWith, runJobs, runUntil, receivedBy, linesOf } =
+  useServerWithPost()
 
 const today = (time) => instantAt('2027-01-06', time)
 const tomorrow = (time) => instantAt('2027-01-07', time)
@@ -20,12 +21,6 @@ const newTicket = { kind: 'ticket_new', ticket: { category: 'plumbing', number: 
 const raise = (person, alert = newTicket, id = randomUUID()) =>
   sendTestNotice(server.ctx, person.id, { alert, subject: { id } })
 const withEmail = () => server.person('owner', { email: `${randomUUID()}@example.com` })
-
-function replace(part, value) {
-  const before = server.ctx[part]
-  server.ctx[part] = value
-  onTestFinished(() => void (server.ctx[part] = before))
-}
 
 describe('news that stays unread', () => {
   it('is texted once, after ten minutes, or e-mailed to someone who has an address', async () => {

@@ -1,4 +1,3 @@
-export { forgetNotifications, forgetNotificationsOf, linkAbout } from './forget'
 export { alertRaised, type RaisedAlert } from './hooks'
 export { distinctIds, type MaybeId } from './ids'
 export { localPush } from './local-push'

@@ -77,8 +77,5 @@ export function lengthFault(
   const link = shortLink(settings.PUBLIC_URL, { type: 'ticket', id: randomUUID() })
   const excess = longestText(settings.SMS_ALERT_BRAND, link) - SMS_LENGTH
   if (!settings.SMS_ALERT_URL || excess <= 0) return undefined
-  return [
-    'SMS_ALERT_BRAND',
-    `and PUBLIC_URL are together ${excess} characters too long for one SMS`
-  ]
+  return ['SMS_ALERT_BRAND', `and PUBLIC_URL are together too long for one SMS, by ${excess}`]
 }
