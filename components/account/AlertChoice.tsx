@@ -18,7 +18,7 @@ import { useChooseAlertChannelMutation } from '@/lib/api/notifications'
 import { announceFailure } from '@/lib/failures'
 import { openLink } from '@/lib/navigation'
 
-const LABELS: Record<Choice, string> = { sms: 'Text me', email: 'E-mail me', off: 'Neither' }
+const LABELS: Record<Choice, string> = { sms: 'Text me', email: 'E-mail me', off: 'App only' }
 
 const WHEN = `when news of a visit or repair stays unread for ${UNREAD_FOR / MINUTE} minutes`
 const AT_NIGHT = 'From 9 pm to 7 am it waits, unless it is about the next three hours.'

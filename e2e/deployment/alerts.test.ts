@@ -26,7 +26,7 @@ it('texts an emergency once from two servers, through an outage and the senderâ€
     startDate,
     endDate: addDays(startDate, 30)
   })
-  await resident.post(`/invitations/${invitation.id}/accept`)
+  await resident.post(`/me/invitations/${invitation.id}/accept`)
 
   const attempts = () => office.sent.filter(({ path }) => path === '/alerts')
   const skipTheWait = () =>

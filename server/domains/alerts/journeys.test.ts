@@ -17,7 +17,7 @@ it('follows a repair from report to completion, without a word that anyone typed
   await runUntil('10:30')
   await act(owner, ticket, 'assign', { assigneeId: plumber.id, note: 'SECRET note' })
   await runUntil('11:00')
-  await plumber.put(`/tickets/${ticket.id}/repair-time`, {
+  await plumber.post(`/tickets/${ticket.id}/repair-time`, {
     repairAt: instantAt('2027-01-06', '15:00')
   })
   await runUntil('15:00')
