@@ -13,12 +13,14 @@ export async function addHousehold(server) {
     await addBooking(server, listing, resident, { bed: ++beds, room })
     return resident
   }
-  const hire = (name) => server.person('staff', { name, ownerId: owner.id })
+  const hire = (name, more = {}) => server.person('staff', { name, ownerId: owner.id, ...more })
   const tenant = await moveIn('Asha Menon', '204')
   return {
     owner,
     listing,
     tenant,
+    moveIn,
+    hire,
     neighbour: await moveIn('Bilal Khan', '305'),
     plumber: await hire('Ravi Kumar'),
     electrician: await hire('Suresh Babu'),

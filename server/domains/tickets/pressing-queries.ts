@@ -27,9 +27,14 @@ export interface TicketSection {
 export async function ticketsNeedingTeam(
   ctx: Context,
   actor: Actor,
-  limit: number
+  rows: number,
+  repairRows = rows
 ): Promise<Record<'emergencies' | 'toAssign' | 'overdue' | 'repairsToday', TicketSection>> {
-  async function section(order: SQLWrapper[], ...conditions: SQL[]): Promise<TicketSection> {
+  async function section(
+    limit: number,
+    order: SQLWrapper[],
+    ...conditions: SQL[]
+  ): Promise<TicketSection> {
     const where = and(runBy(actor), isNull(tickets.parentId), ...conditions)
     const items = await readSummaries(ctx, actor, where, [...order, number], limit)
     if (items.length < limit) return { items, count: items.length }
@@ -47,17 +52,20 @@ export async function ticketsNeedingTeam(
   const isRoutine = gte(inboxOrder, FIRST_ROUTINE)
   return {
     emergencies: await section(
+      rows,
       [isNull(unacknowledgedSince), inboxOrder],
       lt(inboxOrder, FIRST_ROUTINE)
     ),
-    toAssign: await section([inboxOrder], isRoutine, eq(status, 'submitted')),
+    toAssign: await section(rows, [inboxOrder], isRoutine, eq(status, 'submitted')),
     overdue: await section(
+      rows,
       [tickets.dueAt],
       overdueAt(now),
       ne(tickets.urgency, 'emergency'),
       ne(status, 'submitted')
     ),
     repairsToday: await section(
+      repairRows,
       [repairAt],
       isNull(tickets.closedAt),
       gte(repairAt, instantAt(today)),

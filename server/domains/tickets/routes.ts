@@ -21,7 +21,7 @@ import { addNote, edit, scheduleRepair, triage } from './plan-service'
 import { unacknowledgedEmergencies } from './pressing-queries'
 import { raiseTicket, rate, reopen } from './report-service'
 import { sitesOf } from './site-queries'
-import { awaitStepsUnderWay, passTicketsToOwner } from './staff-changes'
+import { applyChangeOfManagers, passTicketsToOwner } from './staff-changes'
 import { dropStaleAlerts } from './stale-alerts'
 import { setWaiting } from './waiting'
 import { assign, changeStatus, correctCosts, fixMyself } from './work-service'
@@ -98,7 +98,7 @@ export const tickets: Domain = {
   hooks: [
     on(accountErased, eraseTickets),
     on(staffLeft, passTicketsToOwner),
-    on(managerChanged, awaitStepsUnderWay),
+    on(managerChanged, applyChangeOfManagers),
     on(alertsDue, dropStaleAlerts),
     on(emergencySent, noteEmergencySent)
   ]

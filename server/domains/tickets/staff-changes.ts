@@ -1,7 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm'
 
+import { announce } from '../../announce'
 import type { Context } from '../../context'
+import { bookings } from '../../db/schema/bookings'
 import { tickets } from '../../db/schema/tickets'
+import { isActiveBooking } from '../bookings'
 import { readPerson } from '../people'
 import { lockOwnerTickets } from './access'
 import { forgetEmergencyTexts } from './emergency-texts'
@@ -37,6 +40,17 @@ export async function passTicketsToOwner(
   await forgetEmergencyTexts(tx, userId)
 }
 
-/** A step under way may still notify them, so it must end before their notifications are cleared. */
-export const awaitStepsUnderWay = (tx: Context, { ownerId }: Employment): Promise<void> =>
-  lockOwnerTickets(tx, ownerId)
+export async function applyChangeOfManagers(tx: Context, { ownerId }: Employment): Promise<void> {
+  // A step under way may still notify them, so it must end before their notifications are cleared.
+  await lockOwnerTickets(tx, ownerId)
+  // Residents' phones keep the numbers to call in an emergency.
+  const residents = await tx.db
+    .select({ id: bookings.tenantId })
+    .from(bookings)
+    .where(and(eq(bookings.ownerId, ownerId), isActiveBooking(tx.clock.now())))
+  announce(
+    tx,
+    residents.map(({ id }) => id),
+    { topic: 'ticket' }
+  )
+}
