@@ -96,14 +96,14 @@ export const ticketNotices = {
     values: briefing.extend({
       urgency: z.enum(urgencies),
       byRule: z.boolean(),
-      /** When they are expected: at once for an emergency, or else at any repair time. */
-      neededAt: storedTime.nullable()
+      /** Any repair time, or for an emergency one so near that its text passes the quiet hours. */
+      neededBy: storedTime.nullable()
     }),
     inApp: (values, id) =>
       briefingWords(values.urgency === 'emergency' ? 'Emergency task' : 'New task', values, id),
     // An emergency's automatic assignee is texted along with its team.
-    alert: ({ ticket, urgency, byRule, neededAt }) =>
-      byRule && urgency === 'emergency' ? null : { kind: 'ticket_assigned', ticket, at: neededAt }
+    alert: ({ ticket, urgency, byRule, neededBy }) =>
+      byRule && urgency === 'emergency' ? null : { kind: 'ticket_assigned', ticket, at: neededBy }
   }),
 
   'ticket.unassigned': noticeKind({

@@ -1,4 +1,6 @@
+import { TOO_NEAR_TO_WAIT } from '@/contract/alerts'
 import { POOR_RATING } from '@/contract/tickets/rules'
+import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
@@ -128,10 +130,10 @@ export async function tellTeam(
 
   const { values, subject } = await briefingOn(tx, ticket)
   const { urgency, repairAt } = ticket
-  const neededAt = urgency === 'emergency' ? tx.clock.now() : repairAt
+  const neededBy = urgency === 'emergency' ? after(tx.clock.now(), TOO_NEAR_TO_WAIT) : repairAt
   await notify(tx, to, {
     kind: 'ticket.assigned',
-    values: { ...values, urgency, neededAt, byRule: !author },
+    values: { ...values, urgency, neededBy, byRule: !author },
     subject
   })
 }

@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
 import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
@@ -56,14 +57,14 @@ export async function readSummaries(
   ctx: Context,
   actor: Actor,
   where: SQL | undefined,
-  order: SQLWrapper[],
+  order: PgColumn[],
   limit: number
 ): Promise<Summary[]> {
   const rows = await ctx.db
     .select(summaryFields)
     .from(tickets)
     .where(where)
-    .orderBy(...order.map((key) => sql`${key}`))
+    .orderBy(...order)
     .limit(limit)
   return rows.map((row) => presentSummary(ctx, actor, row))
 }
