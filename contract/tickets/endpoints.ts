@@ -215,5 +215,3 @@ export const sayNotFixed = endpoint({
   access: ['tenant'],
   body: inputs.complaint
 })
-
-export { setTicketWaiting as setTicketHoldUp }

@@ -116,5 +116,3 @@ export type Verdict = z.output<typeof verdict>
 
 export const complaint = z.object({ note, photos })
 export type Complaint = z.output<typeof complaint>
-
-export { waiting as holdUp, type WaitingChange as HoldUpChange }

@@ -1,4 +1,3 @@
-import type { Role } from '../endpoint'
 import { after, DAY, HOUR, MINUTE, type Instant } from '../time'
 import { readTyped } from '../typed'
 import {
@@ -194,20 +193,4 @@ export function whyNot(
   return conditions.map((condition) => condition(ticket, side, now)).find(Boolean) ?? null
 }
 
-// By role, until every screen asks by side.
-const SIDES = { owner: 'team', staff: 'assignee', tenant: 'tenant' } as const
-export const isForRole = (action: TicketAction, role: Role): boolean =>
-  isForSide(action, SIDES[role])
-export const obstacle = (
-  action: TicketAction,
-  ticket: TicketState,
-  role: Role,
-  now: Instant
-): string | null => whyNot(action, SIDES[role], ticket, now)
-export { waitingNoteReaders as holdUpReaders }
-
-export function can(...question: Parameters<typeof whyNot> | Parameters<typeof obstacle>): boolean {
-  return typeof question[1] === 'string'
-    ? !whyNot(...(question as Parameters<typeof whyNot>))
-    : !obstacle(...(question as Parameters<typeof obstacle>))
-}
+export const can = (...question: Parameters<typeof whyNot>): boolean => whyNot(...question) === null

@@ -59,5 +59,3 @@ export const WAITING_LABELS: Record<WaitingOn, string> = {
   tenant: 'Waiting for the tenant',
   owner: 'Waiting for the owner'
 }
-
-export { waitingReasons as holdUps, WAITING_LABELS as HOLD_UP_LABELS, type WaitingOn as HoldUp }

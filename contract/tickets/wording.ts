@@ -76,5 +76,3 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
 
 /** One line for the timeline and for notifications. */
 export const headlineOf = (event: Happening): string => HEADLINES[event.kind](event)
-
-export { waitingLabel as holdUpLabel }

@@ -181,7 +181,7 @@ describe('an owner who works a ticket', () => {
     ])
   })
 
-  test('shows the tenant the hold-up and the repair time, until it is done', async () => {
+  test('shows the tenant the wait and the repair time, until it is done', async () => {
     const ticket = await report()
     const repairAt = '2027-01-09T05:30:00.000Z'
     await act(owner, ticket, 'waiting', { waitingOn: 'part', waitingUntil: '2027-01-08' })
