@@ -44,7 +44,9 @@ function breaksOf(earlier, now) {
 
 // After adding a kind or widening one, run this test with --update.
 it('still reads the values of every notice that has been stored', async () => {
-  const kinds = Object.keys(noticeKinds).sort()
+  const kinds = Object.keys(noticeKinds)
+    .filter((kind) => !kind.startsWith('test.'))
+    .sort()
   const shapes = Object.fromEntries(kinds.map((kind) => [kind, shapeOf(noticeKinds[kind].values)]))
   const breaks = Object.entries(JSON.parse(readFileSync(FILE, 'utf8'))).flatMap(([kind, earlier]) =>
     breaksOf(earlier, shapes[kind]).map((path) => `${kind}: ${path}`)
