@@ -21,7 +21,6 @@ const renderBooking = (booking: Booking): ReactElement => (
 export default function OwnerBookingsSegment(): ReactElement {
   return (
     <BookingList
-      path="/requests/bookings"
       header={<ResidentsPanel />}
       empty={{ message: 'Bookings of your listings show here, with the tenant’s contact.' }}
       renderItem={renderBooking}

@@ -27,7 +27,6 @@ export function PropertyResidentsScreen(): ReactElement {
     <ListScreen title="Residents">
       <BookingList
         ruled
-        path={`/properties/${id}/residents`}
         propertyId={id}
         renderItem={(booking) => <StayRow booking={booking} />}
         empty={{ message: 'Tenants who book, and residents whom you add, show here.' }}

@@ -9,7 +9,6 @@ import { openLink } from '@/lib/navigation'
 export default function StaysSegment(): ReactElement {
   return (
     <BookingList
-      path="/bookings"
       header={<PendingInvitations kind="resident" />}
       empty={{
         message: 'Find a place that you like, and book it in a minute.',

@@ -1,14 +1,13 @@
-import type { ReactElement, ReactNode } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { useContext, type ReactElement, type ReactNode } from 'react'
 
 import { ChoiceChips } from '@/components/common/Chip'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { EndlessList } from '@/components/common/EndlessList'
 import type { Booking } from '@/contract/bookings'
 import { bookingPeriods, type BookingPeriod } from '@/contract/bookings/rules'
-import { useInsideTabs } from '@/hooks/common/useBottomSpace'
 import { useParams } from '@/hooks/common/useParams'
 import { useBookingsInfiniteQuery } from '@/lib/api/bookings'
-import { openLink, replaceLink } from '@/lib/navigation'
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -29,8 +28,6 @@ function usePeriod(filter: { propertyId?: string }): BookingPeriod {
 }
 
 interface Props {
-  /** The screen's own path. The period goes in its query string, so that links can name one. */
-  path: string
   header?: ReactNode
   /** Keeps the bookings of one property. */
   propertyId?: string
@@ -39,18 +36,10 @@ interface Props {
   renderItem: (booking: Booking) => ReactElement
 }
 
-export function BookingList({
-  path,
-  header,
-  propertyId,
-  ruled,
-  empty,
-  renderItem
-}: Props): ReactElement {
+export function BookingList({ header, propertyId, ruled, empty, renderItem }: Props): ReactElement {
   const filter = propertyId ? { propertyId } : {}
   const period = usePeriod(filter)
-  // On a stack, opening a link would add a screen for each chip.
-  const show = useInsideTabs() ? openLink : replaceLink
+  const navigation = useContext(NavigationContext)
   return (
     <EndlessList
       query={useBookingsInfiniteQuery({ period, ...filter })}
@@ -63,7 +52,7 @@ export function BookingList({
             label="Period"
             options={PERIODS}
             value={period}
-            onChange={(next) => show(`${path}?period=${next}`)}
+            onChange={(next) => navigation?.setParams({ period: next })}
           />
           {header}
         </>

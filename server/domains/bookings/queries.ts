@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
@@ -91,7 +91,8 @@ export async function pageOfBookings(
     .where(and(matching, isUnseen))
     .orderBy(...order)
     .limit(limit + 1)
-  const items = await readBookings(ctx, inArray(bookings.id, pageIds), order)
+  // Given `in`, the planner may join the page to the whole table.
+  const items = await readBookings(ctx, sql`${bookings.id} = any(array${pageIds})`, order)
   const page = toPage(items, limit, ({ startDate, id }) => [startDate, id])
 
   // A property's beds bound its live bookings, so counting them never grows with its history.
