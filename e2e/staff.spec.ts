@@ -135,7 +135,12 @@ test('an owner reads last month’s report and exports it', async ({ server, ope
   await expect(page.getByText('No job was completed in January')).toBeVisible()
   await page.getByRole('radio', { name: 'December 2026: 2 opened, 1 closed' }).click()
 
-  for (const figure of ['Opened: 2', 'Overdue: 1', 'Median to fix: 3 h', 'Rated 4.0 out of 5'])
+  for (const figure of [
+    'Opened: 2',
+    'Overdue: 1',
+    'Typical time to fix: 3 h',
+    'Rated 4.0 out of 5'
+  ])
     await expect(page.getByLabel(figure)).toBeVisible()
   await page.getByRole('tab', { name: 'By category' }).click()
   await expect(page.getByText('Plumbing · 1 job').locator('..')).toContainText('₹1,25,800.50')

@@ -87,7 +87,7 @@ export default [
     name: 'maintenance-report',
     ...onReport,
     steps: tap('Previous month'),
-    shows: 'Median to fix',
+    shows: 'Typical time to fix',
     docs: true
   },
   {
