@@ -84,15 +84,20 @@ export function ManagerSheet({
       visible={visible}
       onClose={close}
       title="Manager"
-      subtitle={`At the properties that you choose, ${member.name} can:`}
+      subtitle={`What ${member.name} can do at the properties that you choose`}
       offlineReason="Reconnect to change your staff."
       footer={
-        <Button
-          needsNetwork
-          label={isManager(member) ? 'Save properties' : 'Make manager'}
-          disabled={!hasChosen}
-          onPress={save}
-        />
+        <>
+          {hasChosen && !includesAll(manages, saved) && (
+            <Callout message="Visits that they were to show at the other properties pass to you." />
+          )}
+          <Button
+            needsNetwork
+            label={isManager(member) ? 'Save properties' : 'Make manager'}
+            disabled={!hasChosen}
+            onPress={save}
+          />
+        </>
       }>
       <View className="gap-1.5">
         {CAN.map((text) => (
@@ -111,9 +116,6 @@ export function ManagerSheet({
         />
       </Field>
       {!isAll && <ListingChips value={ids} onChange={(next) => setDraft({ isAll, ids: next })} />}
-      {hasChosen && !includesAll(manages, saved) && (
-        <Callout message="Visits that they were to show at the other properties pass to you." />
-      )}
     </Sheet>
   )
 }
