@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
+import { MINUTE } from '@/contract/time'
+
 import { calls } from '../testing/every-call/calls'
 import { addManagers } from '../testing/every-call/managers'
 import { operations } from '../testing/every-call/operations'
@@ -50,7 +52,7 @@ describe('what happens at a property', () => {
     const before = [await allThatIsShownTo(otherManager), await allThatIsShownTo(formerManager)]
     const sockets = [await otherManager.connect(), await formerManager.connect()]
 
-    await setRights(formerManager, 'all')
+    for (const manager of [scene.manager, formerManager]) await setRights(manager, 'all')
     const { fromColleague } = await secretsOf(scene)
     await settleRights()
 
@@ -90,4 +92,56 @@ describe('what happens at a property', () => {
     const [photo] = tickets.flatMap(({ photos }) => photos)
     expect((await server.anonymous.try.get(photo.url)).status).toBe(200)
   })
+})
+
+describe('phone numbers', () => {
+  it('give a visitor the host’s and never the owner’s', async () => {
+    const scene = await addScene(server)
+    const { tenant, owner, manager } = scene
+    const socket = await tenant.connect()
+    const id = await scene.get('hostedVisit')
+    const visit = await tenant.get(`/visits/${id}`)
+    await socket.caughtUp()
+    const shown = [
+      visit,
+      await tenant.get(`/visits/${id}/calendar.ics`),
+      await tenant.get(`/properties/${visit.propertyId}`),
+      await allThatIsShownTo(tenant),
+      socket.heard()
+    ]
+    expect(leaked([owner.phone, manager.phone], shown)).toEqual([manager.phone])
+  })
+
+  it('stop giving a manager’s to residents and visitors once they are no longer one', async () => {
+    const scene = await addManagers(await addScene(server))
+    const { tenant, manager, otherManager, setRights } = scene
+    const [emergency, visit] = await scene.getEach(['emergency', 'hostedVisit'])
+    const phonesShown = async () =>
+      leaked(
+        [manager.phone, otherManager.phone],
+        [
+          await tenant.get(`/tickets/${emergency}`),
+          await tenant.get(`/visits/${visit}`),
+          await allThatIsShownTo(tenant)
+        ]
+      )
+    expect(await phonesShown()).toEqual([manager.phone])
+    await setRights(manager, [])
+    expect(await phonesShown()).toEqual([])
+  })
+})
+
+it('sends no waiting text about a property to someone who has lost it', async () => {
+  const scene = await addManagers(await addScene(server))
+  await scene.getEach(['emergency', 'ticket', 'visitRequest', 'hostedVisit'])
+  await scene.settleRights()
+  for (let minutes = 0; minutes <= 30; minutes += 10) {
+    await server.runJobs()
+    server.clock.advance(10 * MINUTE)
+  }
+  const textsTo = async ({ phone }) =>
+    (await server.anonymous.get(`/demo/outbox?to=${encodeURIComponent(phone)}`)).items
+
+  expect((await textsTo(scene.manager)).length).toBeGreaterThan(1)
+  expect([await textsTo(scene.formerManager), await textsTo(scene.otherManager)]).toEqual([[], []])
 })

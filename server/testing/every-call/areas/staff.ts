@@ -11,6 +11,12 @@ export const makers = {
     const propertyId = await idOf(addListing(server, owner))
     return idOf(owner.post('/residents', { ...stay, propertyId, phone: tenant.phone }))
   },
+  async hostedVisit({ server, owner, tenant, manager }) {
+    const propertyId = await idOf(addListing(server, owner))
+    await owner.patch(`/properties/${propertyId}/visit-settings`, { hostId: manager.id })
+    const { id } = await tenant.post('/visits', { propertyId, slotStart: '2027-01-06T09:30:00Z' })
+    return idOf(manager.post(`/visits/${id}/confirm`))
+  },
   residence: async ({ tenant, get }) =>
     (await tenant.post(`/me/invitations/${await get('stayInvitation')}/accept`)).bookingId
 }
