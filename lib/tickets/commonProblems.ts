@@ -40,15 +40,15 @@ export const COMMON_PROBLEMS: CommonProblem[] = [
     quickCheck: 'See that its switch and its light are on, and give it 15 minutes.'
   },
   {
-    label: 'Tap leaking',
-    category: 'plumbing',
-    description: 'A tap is leaking.',
-    urgency: 'normal'
-  },
-  {
     label: 'Toilet blocked',
     category: 'plumbing',
     description: 'The toilet is blocked.',
+    urgency: 'normal'
+  },
+  {
+    label: 'Tap leaking',
+    category: 'plumbing',
+    description: 'A tap is leaking.',
     urgency: 'normal'
   },
   {
@@ -58,15 +58,15 @@ export const COMMON_PROBLEMS: CommonProblem[] = [
     urgency: 'emergency'
   },
   {
-    label: 'Sparks or burning smell',
-    category: 'electrical',
-    description: 'There are sparks or a burning smell.',
-    urgency: 'emergency'
-  },
-  {
     label: 'Gas smell',
     category: 'other',
     description: 'There is a smell of gas.',
+    urgency: 'emergency'
+  },
+  {
+    label: 'Sparks or burning smell',
+    category: 'electrical',
+    description: 'There are sparks or a burning smell.',
     urgency: 'emergency'
   }
 ]

@@ -7,6 +7,7 @@ import { Field } from '@/components/common/Field'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { IconLine } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
+import { Revealed } from '@/components/common/Scroller'
 import type { TicketCategory } from '@/contract/ticket-categories'
 import type { Site } from '@/contract/tickets/records'
 import { useOnline } from '@/hooks/common/useOnline'
@@ -56,7 +57,9 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
   // It stands beside whichever choice made this an emergency.
   const isPanelFirst = problem?.urgency === 'emergency'
   const panel = isEmergency && (
-    <EmergencyPanel description={description} contacts={site?.emergencyContacts ?? []} />
+    <Revealed key={problem?.label}>
+      <EmergencyPanel description={description} contacts={site?.emergencyContacts ?? []} />
+    </Revealed>
   )
 
   return (
@@ -92,13 +95,18 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
           />
         </Field>
       )}
-      <Field label="What is the problem?">
-        <ChoiceChips label="Problem" options={PROBLEM_OPTIONS} value={problem} onChange={choose} />
+      <Field label="Choose the problem">
+        <ChoiceChips
+          label="Choose the problem"
+          options={PROBLEM_OPTIONS}
+          value={problem}
+          onChange={choose}
+        />
       </Field>
-      {isPanelFirst && panel}
       {!!problem?.quickCheck && (
         <Callout icon="bulb" title="Quick check" message={problem.quickCheck} />
       )}
+      {isPanelFirst && panel}
       {site && <AlreadyReported faults={site.commonFaults} />}
       <FaultFields form={form} photos={photos} readers={TENANTS_READERS} />
       <UrgencyField form={form} />
