@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs')
+
 const expo = require('eslint-config-expo/flat')
 const { defineConfig } = require('eslint/config')
 const globals = require('globals')
@@ -5,7 +7,27 @@ const globals = require('globals')
 const appLayers = ['app', 'components', 'hooks', 'lib', 'utils', 'constants']
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**']
 
+/** Lowest first. A domain that is missing here may import no other, and none may import it. */
+const domainLayers = [
+  ...['system', 'places', 'media', 'people', 'notifications', 'auth', 'alerts'],
+  ...['properties', 'bookings', 'payments', 'search', 'invitations', 'staff', 'residents'],
+  ...['erasure', 'accounts', 'visits', 'tickets', 'chat', 'reports', 'today']
+]
+
+const domainZones = readdirSync(`${__dirname}/server/domains`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => {
+    const below = domainLayers.slice(0, Math.max(domainLayers.indexOf(name), 0))
+    return {
+      target: `server/domains/${name}`,
+      from: 'server/domains',
+      except: [name, ...below.map((lower) => `${lower}/index.ts`)],
+      message: 'A domain imports only the index.ts of a lower one. To reach upward, use a hook.'
+    }
+  })
+
 const zones = [
+  ...domainZones,
   ...appLayers.map((layer, depth) => ({
     target: layer,
     from: [...appLayers.slice(0, depth), 'server'],
@@ -19,7 +41,7 @@ const zones = [
     message: 'The database layer knows no domain.'
   },
   {
-    target: 'server/domains/*/**',
+    target: 'server/domains/*/!(index.ts)',
     from: 'server/domains/*/routes.ts',
     message: 'Imports run one way: routes → service → queries → db.'
   },
@@ -37,16 +59,7 @@ const zones = [
 
 module.exports = defineConfig([
   {
-    ignores: [
-      'dist',
-      '.expo',
-      '.cache',
-      '.data',
-      'test-results',
-      'ios',
-      'android',
-      'assets/generated'
-    ]
+    ignores: ['dist', '.expo', '.cache', '.data', 'test-results', 'ios', 'android']
   },
   expo,
   {
@@ -93,6 +106,18 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'off',
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off'
+    }
+  },
+  {
+    files: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CallExpression[callee.property.name="retryTimes"]',
+          'CallExpression[callee.name=/^(it|test|describe)$/] > ObjectExpression > Property[key.name="retry"]'
+        ].map((selector) => ({ selector, message: 'A test must pass the first time.' }))
+      ]
     }
   },
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } }

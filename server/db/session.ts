@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+
 import { drizzle } from 'drizzle-orm/node-postgres'
 import type pg from 'pg'
 
@@ -13,7 +15,7 @@ export type Query = (
 export const dbOver = (query: Query): Db =>
   drizzle({ client: { query } as pg.PoolClient, ...drizzleOptions }) as unknown as Db
 
-/** One connection, and the Drizzle queries that were built for it. */
+/** One connection, and the Drizzle that runs on it. */
 export interface Session {
   client: pg.PoolClient
   db: Db
@@ -30,7 +32,24 @@ export interface Session {
   release(): void
 }
 
+/** A list's length changes a statement's text, so without a limit they could fill PostgreSQL's memory. */
+export const MAX_PREPARED_STATEMENTS = 500
+
+/** Names each of a connection's statements after its text, so that PostgreSQL parses it once. */
+function statementNamer(): (statement: string | pg.QueryConfig) => string | pg.QueryConfig {
+  const names = new Map<string, string>()
+  return (statement) => {
+    if (typeof statement === 'string' || statement.name !== undefined) return statement
+    const { text } = statement
+    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) {
+      names.set(text, hash('sha1', text))
+    }
+    return { ...statement, name: names.get(text) }
+  }
+}
+
 export function sessionOn(client: pg.PoolClient): Session {
+  const named = statementNamer()
   let begun: Promise<unknown> | undefined
   let deadline: number | undefined
   let firstFailure: unknown
@@ -48,11 +67,13 @@ export function sessionOn(client: pg.PoolClient): Session {
       .query(deadline ? answeredWithin(deadline, statement) : statement, values)
       .catch(noteFailure)
 
-  const query: Query = async (...args) => {
+  const query: Query = async (statement, values) => {
     // A branch of failed work could otherwise write after the rollback.
     if (firstFailure) throw firstFailure
     // BEGIN is not waited for, so each statement fails with it.
-    return (await Promise.all([begun, send(...args)]))[1]
+    return (
+      await Promise.all([begun, send(values?.length ? named(statement) : statement, values)])
+    )[1]
   }
 
   return {
