@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
-import { exportMaintenanceReport, getMaintenanceReport, shiftMonth } from '@/contract/reports'
-import { monthOf } from '@/contract/time'
+import { exportMaintenanceReport, getMaintenanceReport } from '@/contract/reports'
+import { monthOf, shiftMonth } from '@/contract/time'
 import { shareFile } from '@/lib/device/share'
 import { renderScreen, server } from '@/lib/testing'
 

@@ -102,6 +102,8 @@ export default [
     docs: true
   },
   { name: 'ticket-new-by-owner', as: 'owner', path: '/tickets/new', shows: 'Create ticket' },
+  { name: 'ticket-emergency', as: 'owner', path: ticketAbout('switchboard'), shows: 'Timeline' },
+  { name: 'manager-inbox', as: 'manager', path: INBOX, shows: /^Submitted$/ },
   { name: 'tasks', as: 'staff', path: '/tasks', shows: 'Start work', docs: true },
   { name: 'task', as: 'staff', path: leak, shows: 'Start work', docs: true },
   { name: 'task-note', as: 'staff', path: leak, steps: tap('Add a note'), shows: 'Nobody home' },

@@ -42,3 +42,10 @@ export async function fromMenu(page, opener, item) {
   await button(page, opener).click()
   await button(page.getByRole('dialog'), item).click()
 }
+
+export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) })
+
+export const expectTabs = (page, labels) =>
+  expect(page.getByRole('tablist', { name: 'Main' }).getByRole('tab')).toHaveText(
+    labels.map((label) => new RegExp(`${label}$`))
+  )
