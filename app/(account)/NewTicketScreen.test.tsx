@@ -88,11 +88,15 @@ describe('an emergency', () => {
     await waitFor(() => expect(Linking.openURL).toHaveBeenLastCalledWith('tel:112'))
   })
 
-  it('in the resident’s own words gets advice for them', async () => {
+  it('is suggested for words of danger, and gets advice for them', async () => {
     await open()
-    fireEvent.changeText(await screen.findByLabelText('What is wrong?'), 'Geyser is sparking')
-    await press(/^Emergency/, 'radio')
+    fireEvent.changeText(await screen.findByLabelText('What is wrong?'), 'The burner is loose')
+    expect(screen.queryByText('Make it an emergency')).toBeNull()
+    fireEvent.changeText(description(), 'Geyser is sparking')
+    await press('Make it an emergency')
     expect(screen.getByText(/Turn off the main switch/)).toBeVisible()
+    await press('Electrical', 'radio')
+    expect(await send()).toMatchObject({ urgency: 'emergency' })
   })
 
   it('claims a text only once one has gone, and a reader only once there is one', async () => {

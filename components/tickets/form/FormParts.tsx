@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useController, useFormState } from 'react-hook-form'
 
 import { Button, type ButtonProps } from '@/components/common/Button'
@@ -16,11 +16,18 @@ type FormProps = Pick<NewTicket, 'form'>
 
 export const OFFLINE_REASON = 'Reconnect to send this. Your draft is kept.'
 
+interface FaultProps extends Pick<NewTicket, 'form' | 'photos'> {
+  /** Who reads the description. */
+  readers: string
+  underDescription?: ReactNode
+}
+
 export const FaultFields = ({
   form,
   photos,
-  readers
-}: Pick<NewTicket, 'form' | 'photos'> & { readers: string }): ReactElement => (
+  readers,
+  underDescription
+}: FaultProps): ReactElement => (
   <>
     <FormText
       multiline
@@ -30,6 +37,7 @@ export const FaultFields = ({
       placeholder="e.g. The kitchen tap has been dripping since Monday"
       hint={readers}
     />
+    {underDescription}
     <FormChips form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
     <PhotoPicker draft={photos} label="Photos (optional)" />
     <FormText

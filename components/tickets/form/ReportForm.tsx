@@ -1,6 +1,8 @@
+import uniqBy from 'lodash/uniqBy'
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 
+import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { ChoiceChips } from '@/components/common/Chip'
 import { Field } from '@/components/common/Field'
@@ -19,6 +21,7 @@ import {
   type CommonProblem
 } from '@/lib/tickets/commonProblems'
 import { TENANTS_READERS } from '@/lib/tickets/readers'
+import { soundsDangerous } from '@/lib/tickets/safetyAdvice'
 
 import { EmergencyPanel } from '../emergency/EmergencyPanel'
 import { AlreadyReported } from './AlreadyReported'
@@ -29,6 +32,18 @@ const PROBLEM_OPTIONS = [
   ...COMMON_PROBLEMS.map((problem) => ({ value: problem, label: problem.label })),
   { value: null, label: 'Something else' }
 ]
+
+const DangerHint = ({ onAgree }: { onAgree: () => void }): ReactElement => (
+  <Callout tone="warning" message="This may be dangerous. An emergency is passed on at any hour.">
+    <Button
+      small
+      variant="link"
+      label="Make it an emergency"
+      onPress={onAgree}
+      className="-my-2 -ml-2 self-start"
+    />
+  </Callout>
+)
 
 /** A resident's report, which opens with the problem. */
 export function ReportForm({ title, sites }: { title: string; sites: Site[] }): ReactElement {
@@ -54,11 +69,18 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
     form.setValue('urgency', next?.urgency ?? 'normal')
   }
 
+  // Until a home is chosen, someone to call beats no one.
+  const contacts =
+    site?.emergencyContacts ??
+    uniqBy(
+      sites.flatMap((each) => each.emergencyContacts),
+      'phone'
+    )
   // It stands beside whichever choice made this an emergency.
   const isPanelFirst = problem?.urgency === 'emergency'
   const panel = isEmergency && (
     <Revealed key={problem?.label}>
-      <EmergencyPanel description={description} contacts={site?.emergencyContacts ?? []} />
+      <EmergencyPanel description={description} contacts={contacts} />
     </Revealed>
   )
 
@@ -108,7 +130,17 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
       )}
       {isPanelFirst && panel}
       {site && <AlreadyReported faults={site.commonFaults} />}
-      <FaultFields form={form} photos={photos} readers={TENANTS_READERS} />
+      <FaultFields
+        form={form}
+        photos={photos}
+        readers={TENANTS_READERS}
+        underDescription={
+          !isEmergency &&
+          soundsDangerous(description) && (
+            <DangerHint onAgree={() => form.setValue('urgency', 'emergency')} />
+          )
+        }
+      />
       <UrgencyField form={form} />
       {!isPanelFirst && panel}
       <EntryFields control={form.control} />
