@@ -45,7 +45,7 @@ export async function realInstallation(settings = {}) {
   /** Signs in with the code that was really sent, and gives the tokens and the user. */
   async function signUp(server, role, phone) {
     await server.anonymous.post('/auth/otp/request', { identifier: phone })
-    const { code } = office.sent.findLast(({ to }) => to === phone)
+    const { code } = office.sent.findLast(({ to, code }) => to === phone && code)
     const account = await server.anonymous.post('/auth/otp/verify', { identifier: phone, code })
     await server.as(account).post('/me/onboarding', { role, name: 'Meera Pillai', phone })
     return account
