@@ -5,6 +5,7 @@ import type { VisitSide } from '@/contract/visits'
 import { isManagedBy, managedBy, type Actor } from '../../actor'
 import { properties } from '../../db/schema/properties'
 import { visits, type StoredEvent, type VisitRow } from '../../db/schema/visits'
+import type { Placeholders } from '../../db/tuned'
 
 /** A value, or its placeholder in a prepared query. */
 export type Bound<Value> = Value | Placeholder<string, Value>
@@ -21,6 +22,29 @@ export const scopeOf = ({ id, ownerId, manages }: Actor) =>
   (ownerId
     ? { side: 'owner', id: ownerId, propertyIds: manages === 'all' ? null : manages }
     : { side: 'tenant', id, propertyIds: null }) satisfies Scope
+
+// A prepared query is built for a scope's shape, and run with its values.
+export interface ScopeShape {
+  side: VisitSide
+  managesSome: boolean
+}
+export interface ScopeValues {
+  scopeId: string
+  managed: string[]
+}
+
+export function splitScope(actor: Actor): { shape: ScopeShape; values: ScopeValues } {
+  const { side, id, propertyIds } = scopeOf(actor)
+  return {
+    shape: { side, managesSome: !!propertyIds },
+    values: { scopeId: id, managed: propertyIds ?? [] }
+  }
+}
+
+export const preparedScope = (
+  { side, managesSome }: ScopeShape,
+  { scopeId, managed }: Pick<Placeholders<ScopeValues>, keyof ScopeValues>
+): Scope => ({ side, id: scopeId, propertyIds: managesSome ? managed : null })
 
 type Columns = Record<'tenantId' | 'ownerId' | 'propertyId', Column>
 

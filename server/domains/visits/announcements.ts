@@ -23,12 +23,17 @@ export async function announceSlotsAt(ctx: Context, at: AtProperty): Promise<voi
 /** It names no visit, since one's change shows on others too, as a rival or as a successor. */
 export async function announceVisits(
   ctx: Context,
-  changed: (AtProperty & { tenantId?: string })[]
+  changed: (AtProperty & Partial<Pick<VisitRow, 'tenantId' | 'confirmedAt'>>)[]
 ): Promise<void> {
   const people = new Set(changed.map(({ tenantId }) => tenantId))
   const ownerByProperty = new Map(changed.map(({ propertyId, ownerId }) => [propertyId, ownerId]))
   for (const [propertyId, ownerId] of ownerByProperty) {
-    for (const id of await teamAt(ctx, ownerId, propertyId)) people.add(id)
+    const team = await teamAt(ctx, ownerId, propertyId)
+    for (const id of team) people.add(id)
+    const holdsOrHeldTime = changed.some(
+      (each) => each.propertyId === propertyId && each.confirmedAt
+    )
+    if (holdsOrHeldTime) announceSlots(ctx, ownerId, team)
   }
   announce(ctx, [...people], { topic: 'visit' })
 }

@@ -4,7 +4,6 @@ import type { Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
 import { authorOf } from './access'
-import { announceSlotsAt } from './announcements'
 import type { NamedVisit } from './change-queries'
 import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
 import { relativesOf } from './lookup-queries'
@@ -122,7 +121,6 @@ export const cancel = (
     await saveVisits(tx, visit, ...moves)
     if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
     await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
-    if (heldSlot) await announceSlotsAt(tx, visit)
     return readVisit(tx, actor, id)
   })
 

@@ -9,7 +9,7 @@ import { visits } from '../../db/schema/visits'
 import { conflict, found } from '../../errors'
 import { sideOf, visibleTo } from './access'
 import { icsFile } from './ics'
-import { readRecords } from './record-queries'
+import { readRecord } from './record-queries'
 
 /**
  * The calendar entry as it stands now, whichever of its visits is asked for. SEQUENCE counts the
@@ -35,7 +35,7 @@ export async function calendarFile(ctx: Context, actor: Actor, id: string): Prom
   const latest = confirmations.at(-1)
   if (!latest) throw conflict('never_confirmed', 'This visit has not been confirmed.')
 
-  const visit = found(await readRecords(ctx, actor, eq(visits.id, latest.id)))
+  const visit = await readRecord(ctx, actor, latest.id)
   const { place } = visit
   const isTenant = sideOf(actor, visit) === 'tenant'
   const { name, phone } = isTenant ? visit.host : visit.tenant

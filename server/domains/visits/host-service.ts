@@ -18,7 +18,7 @@ import { visits, visitSettings } from '../../db/schema/visits'
 import { conflict, found, invalid } from '../../errors'
 import { notify } from '../notifications'
 import { authorOf } from './access'
-import { announceSlots, announceSlotsAt } from './announcements'
+import { announceSlots } from './announcements'
 import { lockUpcoming, type NamedVisit } from './change-queries'
 import { collisionsOf } from './collisions'
 import { lockFor } from './guards'
@@ -86,7 +86,6 @@ export const changeHost = (
     await saveVisits(tx, visit)
     if (visit.status === 'confirmed') {
       await settleRivals(tx, visit, schedule)
-      await announceSlotsAt(tx, visit)
       if (was.hostId !== actor.id) await notices.tell(tx, was, notices.takenOverBy(was, visit))
     }
     if (host.id !== actor.id) await notices.tell(tx, visit, notices.handedToHost(visit, actor))

@@ -4,7 +4,7 @@ import { z } from 'zod'
 import type { Json } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import { after, DAY, instantAt } from '@/contract/time'
-import type { VisitQuery, VisitSide } from '@/contract/visits'
+import type { VisitQuery } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -13,7 +13,7 @@ import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/pa
 import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
 import { dateOrNull, jsonOf, preparedByShape, type Placeholders } from '../../db/tuned'
-import { inScope, scopeOf, type Scope } from './access'
+import { inScope, preparedScope, splitScope, type ScopeShape, type ScopeValues } from './access'
 import { recordFields, type VisitRecord } from './record-queries'
 import { placeColumns, type Place } from './schedule-queries'
 
@@ -36,13 +36,9 @@ const ORDERS = {
 } as const
 type Section = keyof typeof ORDERS
 
-interface Values {
-  /** The scope's. */
-  id: string
+interface Values extends ScopeValues {
   readerId: string
-  /** What the reader manages. */
-  managed: string[]
-  /** What they ask for. */
+  /** The properties to read, when the shape `wantsSome`. */
   wanted: string[]
   now: Date
   dayEnd: Date
@@ -53,10 +49,8 @@ interface Values {
   earliest: Date
 }
 
-interface Shape {
-  side: VisitSide
+interface Shape extends ScopeShape {
   isManager: boolean
-  managesSome: boolean
   wantsSome: boolean
   sections: Section[]
 }
@@ -89,8 +83,8 @@ const place = sql<Place>`(
   select ${jsonOf(placeColumns)} from ${properties} where ${properties.id} = ${visits.propertyId})`
 
 function sectionQuery(shape: Shape, values: Placeholders<Values>, section: Section): SQL {
-  const { side, managesSome, wantsSome, sections } = shape
-  const scope: Scope = { side, id: values.id, propertyIds: managesSome ? values.managed : null }
+  const { wantsSome, sections } = shape
+  const scope = preparedScope(shape, values)
   const isAscending = ORDERS[section] === 'asc'
   const direction = sql.raw(ORDERS[section])
   const firstPage = sql`order by ${slotStart} ${direction}, ${visits.id} ${direction}
@@ -159,22 +153,19 @@ export async function pageOfRecords(
   const beginning = ORDERS[all[0]] === 'asc' ? earliest : 'infinity'
   const [first, afterStart, afterId] = cursor ?? [all[0], beginning, NIL_ID]
 
-  const { side, id, propertyIds: managed } = scopeOf(actor)
-  const wanted = propertyId ? [propertyId] : managed
+  const { shape, values } = splitScope(actor)
   const rows = await readPage(
     ctx,
     {
-      side,
-      isManager: id !== actor.id,
-      managesSome: !!managed,
-      wantsSome: !!wanted,
+      ...shape,
+      isManager: values.scopeId !== actor.id,
+      wantsSome: !!propertyId || shape.managesSome,
       sections: all.slice(all.indexOf(first))
     },
     {
-      id,
+      ...values,
       readerId: actor.id,
-      managed: managed ?? [],
-      wanted: wanted ?? [],
+      wanted: propertyId ? [propertyId] : values.managed,
       now,
       earliest,
       dayEnd: after(earliest, DAY),

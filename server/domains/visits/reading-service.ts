@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { Page } from '@/contract/paging'
@@ -20,7 +20,7 @@ import {
 import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
-import { found, notFound } from '../../errors'
+import { notFound } from '../../errors'
 import { teamAt } from '../staff'
 import { actorIdOf, sideOf } from './access'
 import { comingVisitsOf, countWaiting } from './agenda-queries'
@@ -34,7 +34,7 @@ import {
   wasAgreed,
   type Summary
 } from './presenting'
-import { readRecords, type VisitRecord } from './record-queries'
+import { readRecord, readRecords, type VisitRecord } from './record-queries'
 import { readSchedule } from './schedule-queries'
 import { asOf } from './states'
 
@@ -88,7 +88,7 @@ async function alternativesTo(
 }
 
 export async function readVisit(ctx: Context, actor: Actor, id: string): Promise<VisitDetail> {
-  const record = asOf(found(await readRecords(ctx, actor, eq(visits.id, id))), ctx.clock.now())
+  const record = asOf(await readRecord(ctx, actor, id), ctx.clock.now())
   const isTeam = sideOf(actor, record) === 'owner'
   const team =
     isTeam && isLive(record.status) ? await teamAt(ctx, record.ownerId, record.propertyId) : []

@@ -6,9 +6,21 @@ import { NO_SHOW_MEMORY, type VisitSummary } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
+import type { Db } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
-import { inScope, scopeOf, type Bound, type Scope } from './access'
+import { preparedByShape, type Placeholders } from '../../db/tuned'
+import { found } from '../../errors'
+import {
+  inScope,
+  preparedScope,
+  scopeOf,
+  splitScope,
+  type Bound,
+  type Scope,
+  type ScopeShape,
+  type ScopeValues
+} from './access'
 import { visitColumns } from './change-queries'
 import { placeColumns, type Place } from './schedule-queries'
 
@@ -103,13 +115,10 @@ const laterEndings = sql<FullRecord['laterEndings']>`(
   where later.tenant_id = ${visits.tenantId} and later.property_id = ${visits.propertyId}
     and later.ending is not null and later.live_until >= ${visits.liveUntil})`
 
-/** Those of these visits that the actor may see, soonest first. */
-export function readRecords(ctx: Context, actor: Actor, where: SQL): Promise<FullRecord[]> {
-  const scope = scopeOf(actor)
-  const now = ctx.clock.now()
+function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
   const lastNoShowId = sql<string | null>`(
     select missed.id ${missedVisits(scope, now)} order by missed.slot_start desc limit 1)`
-  return ctx.db
+  return db
     .select({
       ...recordFields(scope, now),
       place: placeColumns,
@@ -121,5 +130,19 @@ export function readRecords(ctx: Context, actor: Actor, where: SQL): Promise<Ful
     .innerJoin(properties, eq(properties.id, visits.propertyId))
     .leftJoin(visitSettings, eq(visitSettings.propertyId, visits.propertyId))
     .where(and(inScope(scope), where))
-    .orderBy(visits.slotStart)
+}
+
+/** Those of these visits that the actor may see, soonest first. */
+export const readRecords = (ctx: Context, actor: Actor, where: SQL): Promise<FullRecord[]> =>
+  selectRecords(ctx.db, scopeOf(actor), ctx.clock.now(), where).orderBy(visits.slotStart)
+
+// Every write answers with this, and it is as wide as a row of the inbox.
+const recordById = preparedByShape(
+  (db: Db, values: Placeholders<ScopeValues & { id: string; now: Date }>, shape: ScopeShape) =>
+    selectRecords(db, preparedScope(shape, values), values.now, eq(visits.id, values.id))
+)
+
+export async function readRecord(ctx: Context, actor: Actor, id: string): Promise<FullRecord> {
+  const { shape, values } = splitScope(actor)
+  return found(await recordById(ctx, shape, { ...values, id, now: ctx.clock.now() }))
 }

@@ -2,7 +2,6 @@ import { isLive, slotRule, timesTooClose, withoutNotice, type SlotRule } from '@
 
 import type { Context } from '../../context'
 import type { Author } from './access'
-import { announceSlotsAt } from './announcements'
 import { lockRequestsAndOffers, lockRequestsFor, type NamedVisit } from './change-queries'
 import { scheduleNextVisitJob } from './jobs'
 import { relativesOf } from './lookup-queries'
@@ -92,7 +91,6 @@ export async function takeSlot(
   }
   await settleRivals(tx, visit, schedule)
   await scheduleNextVisitJob(tx, visit, at)
-  await announceSlotsAt(tx, visit)
   return { isMove: !!released }
 }
 

@@ -3,7 +3,6 @@ import type { SQL } from 'drizzle-orm'
 import { isLive, withdrawalReasons, type WithdrawalCause } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import { announceSlotsAt } from './announcements'
 import { lockUpcoming, type NamedVisit } from './change-queries'
 import * as notices from './notices'
 import { saveVisits } from './save-queries'
@@ -22,7 +21,6 @@ export async function withdraw(tx: Context, among: SQL, cause: WithdrawalCause):
     tx,
     ...upcoming.map((visit) => (isLive(visit.status) ? cancel(visit) : closed(visit, at)))
   )
-  for (const visit of held) await announceSlotsAt(tx, visit)
 
   const isMoveOfHeld = ({ replacesId }: NamedVisit): boolean =>
     held.some(({ id }) => id === replacesId)
