@@ -15,7 +15,13 @@ import { users } from '../../db/schema/accounts'
 import { bookings, payments } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { found } from '../../errors'
-import { presentBooking, type BookingAnswer, type StoredBooking } from './present'
+import {
+  bookingColumns,
+  paymentColumns,
+  presentBooking,
+  type BookingAnswer,
+  type StoredBooking
+} from './present'
 
 const owners = alias(users, 'owners')
 
@@ -33,11 +39,11 @@ async function readBookings(
 ): Promise<BookingAnswer[]> {
   const rows = await ctx.db
     .select({
-      booking: bookings,
+      booking: bookingColumns,
       property: { id: properties.id, type: properties.type, coverPhotoId: properties.coverPhotoId },
       tenant: { id: users.id, name: users.name, phone: users.phone, email: users.email },
       owner: { id: owners.id, name: owners.name, phone: owners.phone },
-      payment: payments
+      payment: paymentColumns
     })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, bookings.propertyId))
