@@ -75,7 +75,7 @@ export function updateMember(
   return inTransaction(ctx, async (tx) => {
     const chosen = Array.isArray(manages) ? manages : []
     // Listings are locked before people, as everywhere.
-    const listingIds = await holdListings(tx, ownerId, chosen)
+    const listingIds = chosen.length ? await holdListings(tx, ownerId, chosen) : []
     const { owner, member } = await lockEmployment(tx, ownerId, userId)
     if (!includesAll(listingIds, chosen)) {
       throw invalid('manages', 'Choose among your own properties. One may have been deleted.')
