@@ -77,7 +77,7 @@ const rate = z.object({ unit: z.enum(stayUnits), rent: z.number() })
 export const getBookingOptions = endpoint({
   method: 'GET',
   path: '/properties/:id/booking-options',
-  summary: 'Read what a listing is let by, and every run of days on which a bed is free',
+  summary: 'Read a listing’s rates, and every run of days on which a bed is free',
   access: ['tenant'],
   params: idParams,
   response: z.object({

@@ -39,11 +39,11 @@ export const lastStartDate = (today: string): string => addMonths(today, MAX_MON
 export const overlap = (one: Stay, other: Stay): boolean =>
   one.startDate <= other.endDate && other.startDate <= one.endDate
 
-/** A PG is let bed by bed, and anything else whole. */
+/** A PG is rented bed by bed, and anything else whole. */
 export const bedsOf = (listing: { type: string; bedrooms: number }): number =>
   listing.type === 'pg' ? listing.bedrooms : 1
 
-/** The units that a listing is let by, the shortest first. */
+/** The units that a listing is booked by, the shortest first. */
 export const unitsOf = (listing: {
   type: string
   nightlyRate: number | null

@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 
 import { afterCommit, type Context } from '../context'
+import type { Db } from '../db/database'
 import { jobs } from '../db/schema/system'
 
 export type OutsideService = 'razorpay' | 'storage' | 'alerts' | 'emergencies'
@@ -33,22 +34,34 @@ export const recurringJob = (
   options: Options = {}
 ): Job => ({ kind, run, every, ...options })
 
-/** Call it in the transaction that causes the job. A `key` replaces that key's earlier job. */
-export async function schedule<Payload extends object>(
-  ctx: Context,
-  { kind }: Pick<Job<Payload>, 'kind'> & Partial<Job<Payload>>,
+type JobOf<Payload> = Pick<Job<Payload>, 'kind'> & Partial<Job<Payload>>
+
+/** Wakes no runner, as the command line has none. A server calls `schedule`. */
+export async function storeJob<Payload extends object>(
+  db: Db,
+  { kind }: JobOf<Payload>,
   payload: Payload,
-  { at, key }: { at?: Date; key?: string } = {}
+  { runAt, key }: { runAt: Date; key?: string }
 ): Promise<void> {
-  const now = ctx.clock.now()
-  const runAt = at ?? now
-  await ctx.db
+  await db
     .insert(jobs)
     .values({ kind, key, payload, runAt })
     .onConflictDoUpdate({
       target: [jobs.kind, jobs.key],
       set: { payload, runAt, attempts: 0, leaseId: null }
     })
+}
+
+/** Call it in the transaction that causes the job. A `key` replaces that key's earlier job. */
+export async function schedule<Payload extends object>(
+  ctx: Context,
+  job: JobOf<Payload>,
+  payload: Payload,
+  { at, key }: { at?: Date; key?: string } = {}
+): Promise<void> {
+  const now = ctx.clock.now()
+  const runAt = at ?? now
+  await storeJob(ctx.db, job, payload, { runAt, key })
   if (runAt <= now) afterCommit(ctx, ctx.wakeJobs)
 }
 

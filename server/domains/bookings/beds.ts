@@ -32,7 +32,7 @@ export const liveStays = async (ctx: Context, propertyId: string): Promise<LiveS
   (await storedStays(ctx, propertyId)).filter(({ isLive }) => isLive)
 
 /** Lapsed holds and ended stays still count in the overlap constraint until this runs. */
-async function vacateBeds(tx: Context, propertyId: string): Promise<void> {
+async function freeLapsedBeds(tx: Context, propertyId: string): Promise<void> {
   const now = tx.clock.now()
   await tx.db
     .update(bookings)
@@ -49,7 +49,7 @@ export async function findBed(
   const stored = await storedStays(tx, property.id)
   const live = stored.filter(({ isLive }) => isLive)
   const bed = freeBed(live, bedsOf(property), stay)
-  if (bed && live.length < stored.length) await vacateBeds(tx, property.id)
+  if (bed && live.length < stored.length) await freeLapsedBeds(tx, property.id)
   return bed
 }
 
@@ -67,8 +67,8 @@ export async function fitBookingsInto(
   const packed = packIntoBeds(stays, beds)
   if (!packed) return false
 
-  await vacateBeds(tx, propertyId)
-  // The overlap constraint is checked row by row, so all step aside before any moves.
+  await freeLapsedBeds(tx, propertyId)
+  // The overlap constraint is checked row by row, so every number is made negative first.
   const ids = stays.map(({ id }) => id)
   await tx.db
     .update(bookings)

@@ -26,7 +26,11 @@ export function assertAllowed(ctx: Context, action: BookingAction, booking: Book
 }
 
 /** Releases the tenant's hold on this property, and refuses when they hold too many others. */
-async function makeRoomForHold(tx: Context, tenantId: string, propertyId: string): Promise<void> {
+async function replaceOrLimitHolds(
+  tx: Context,
+  tenantId: string,
+  propertyId: string
+): Promise<void> {
   // Asking for holds in SQL would let the planner read everyone's, by the status job's index.
   const beds = await tx.db
     .select()
@@ -65,7 +69,7 @@ export function holdDates(
     if (!(await lockTenant(tx, tenantId))) throw forbidden()
     await runHooks(tx, beforeHold, { propertyId, tenantId })
     await requireHoldTimeLeft(tx, { propertyId, tenantId })
-    await makeRoomForHold(tx, tenantId, propertyId)
+    await replaceOrLimitHolds(tx, tenantId, propertyId)
     const bed = await findBed(tx, property, stay)
     if (!bed) throw datesUnavailable()
     requireAsShown(stay, request)

@@ -10,7 +10,7 @@ import type { PreparedImage } from './images'
 const SIZES = ['full', 'thumb'] as const
 export const PHOTOS_A_BATCH = 10
 /** Far longer than storing a photo and writing its row may take. */
-const UNCLAIMED_LIFE = 10 * MINUTE
+const UNKEPT_FILE_LIFE = 10 * MINUTE
 
 export type PhotoSize = (typeof SIZES)[number]
 export const fileKey = (id: string, size: PhotoSize): string => `${id}-${size}.jpg`
@@ -76,7 +76,7 @@ export async function withNewFiles<Result>(
     afterCommit(tx, () => (isKept = true))
   }
 
-  const at = after(ctx.clock.now(), UNCLAIMED_LIFE)
+  const at = after(ctx.clock.now(), UNKEPT_FILE_LIFE)
   await schedule(ctx, removeFiles, { ids: [id] }, { at, key: id })
   try {
     await allFinished(SIZES.map((size) => ctx.storage.put(fileKey(id, size), image[size]))).catch(

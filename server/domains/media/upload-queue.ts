@@ -20,9 +20,9 @@ const HEAVY_SENDER_BYTES = 16 * MEGABYTE
 const LEAST_COUNTED_BYTES = MAX_PHOTO_BYTES / 8
 const RETRY_SECONDS = 5
 
-type Turns = <Result>(work: () => Promise<Result>) => Promise<Result>
+type Queue = <Result>(work: () => Promise<Result>) => Promise<Result>
 
-function takingTurns(atOnce: number): Turns {
+function queueOf(atOnce: number): Queue {
   const queue = fastq.promise((work: () => Promise<unknown>) => work(), atOnce)
   return (work) => queue.push(work) as ReturnType<typeof work>
 }
@@ -30,11 +30,11 @@ function takingTurns(atOnce: number): Turns {
 interface Sender {
   uploads: number
   bytes: number
-  inTurn: Turns
+  ownQueue: Queue
 }
 
-const inAll = takingTurns(IMAGES_AT_ONCE)
-const amongLarge = takingTurns(1)
+const sharedQueue = queueOf(IMAGES_AT_ONCE)
+const largeImageQueue = queueOf(1)
 const senders = new Map<string, Sender>()
 let heldBytes = 0
 
@@ -47,17 +47,17 @@ export interface Upload {
 }
 
 async function prepare(upload: Upload, bytes: Buffer): Promise<PreparedImage> {
-  const inSharedTurn: Turns = (work) =>
-    inAll(async () => {
+  const unlessAbandoned: Queue = (work) =>
+    sharedQueue(async () => {
       if (upload.isAbandoned()) throw new ApiError(400, 'abandoned', 'The upload was called off')
       return work()
     })
-  const encode = (): Promise<PreparedImage> => inSharedTurn(() => prepareImage(bytes))
-  const pixels = await inSharedTurn(() => measureImage(bytes))
-  return pixels > LARGE_PIXELS ? amongLarge(encode) : encode()
+  const encode = (): Promise<PreparedImage> => unlessAbandoned(() => prepareImage(bytes))
+  const pixels = await unlessAbandoned(() => measureImage(bytes))
+  return pixels > LARGE_PIXELS ? largeImageQueue(encode) : encode()
 }
 
-function requireRoom(sender: Sender, bytes: number): void {
+function requireCapacity(sender: Sender, bytes: number): void {
   if (sender.uploads >= MAX_UPLOADS_AT_ONCE) {
     throw tooMany('Your other photos are still uploading. Try again in a moment.', RETRY_SECONDS)
   }
@@ -77,7 +77,7 @@ export async function withPreparedImage<Result>(
   use: (image: PreparedImage) => Promise<Result>
 ): Promise<Result> {
   const { userId, length = MAX_PHOTO_BYTES } = upload
-  const sender = senders.get(userId) ?? { uploads: 0, bytes: 0, inTurn: takingTurns(1) }
+  const sender = senders.get(userId) ?? { uploads: 0, bytes: 0, ownQueue: queueOf(1) }
   const counted = Math.min(Math.max(length, LEAST_COUNTED_BYTES), MAX_PHOTO_BYTES)
   function count(change: 1 | -1): void {
     sender.uploads += change
@@ -87,11 +87,11 @@ export async function withPreparedImage<Result>(
     else senders.delete(userId)
   }
 
-  requireRoom(sender, counted)
+  requireCapacity(sender, counted)
   count(1)
   try {
     const bytes = await upload.receive()
-    return await use(await sender.inTurn(() => prepare(upload, bytes)))
+    return await use(await sender.ownQueue(() => prepare(upload, bytes)))
   } finally {
     count(-1)
   }

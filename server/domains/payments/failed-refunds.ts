@@ -6,7 +6,7 @@ import type { Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { bookings, payments, type PaymentRow } from '../../db/schema/bookings'
 import { jobs } from '../../db/schema/system'
-import { job } from '../../jobs/job'
+import { job, storeJob } from '../../jobs/job'
 import { announceBooking, findBooking, lockBooking, notifyOfBooking } from '../bookings'
 import { changePayment, findPayment, readPayment } from './queries'
 import { sendRefund } from './refunds'
@@ -78,7 +78,7 @@ export async function settleRefund(
   await lockBooking({ db }, payment.bookingId)
   const problem = whyNotSettle(await readPayment({ db }, id))
   if (problem) throw new Error(problem)
-  await db.insert(jobs).values({ kind: announceSettledRefund.kind, payload: { id }, runAt: now })
+  await storeJob(db, announceSettledRefund, { id }, { runAt: now })
   return changePayment({ db }, id, {
     status: 'refunded',
     refundStatus: 'processed',

@@ -1,7 +1,7 @@
 const setOf = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/))
 
 /** They say what is wanted, or join the sentence, and are never part of a place's name. */
-const WISHES = setOf(`
+const FILLER_WORDS = setOf(`
   pg pgs paying guest hostel hostels coliving co living flat flats apartment apartments studio house
   houses home homes villa villas bungalow mansion farmhouse duplex penthouse room rooms bed beds
   bedroom bedrooms bhk rk property properties accommodation stay rent rents rental rentals lease let
@@ -35,12 +35,12 @@ const LANDMARKS = setOf(`
 /** Landmarks that often bear the name of some other town. */
 const NAMED_FOR_TOWNS = setOf('bazaar bank gate public hospital')
 
-/** Wishes that also end the names of buildings. */
+/** Filler words that also end the names of buildings. */
 const BUILDINGS = setOf('apartments homes house villa villas mansion')
 
 export const isBuilding = (word: string): boolean => BUILDINGS.has(word)
 export const isNamedForATown = (word = ''): boolean => NAMED_FOR_TOWNS.has(word)
-export const isWish = (word: string): boolean => WISHES.has(word)
+export const isFillerWord = (word: string): boolean => FILLER_WORDS.has(word)
 export const isNameEnding = (word = ''): boolean => NAME_ENDINGS.has(word)
 export const isRoad = (word = ''): boolean => ROADS.has(word)
 export const isLandmark = (word: string): boolean => LANDMARKS.has(word)
@@ -50,4 +50,4 @@ export const isNumber = (word: string): boolean => /^\d/.test(word)
 export const isDistinctive = (word: string): boolean =>
   word.length > 1 &&
   !isNumber(word) &&
-  ![WISHES, NAME_ENDINGS, ROADS, ADDRESS_PARTS, LANDMARKS].some((words) => words.has(word))
+  ![FILLER_WORDS, NAME_ENDINGS, ROADS, ADDRESS_PARTS, LANDMARKS].some((words) => words.has(word))

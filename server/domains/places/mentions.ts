@@ -4,7 +4,7 @@ import {
   isNameEnding,
   isNumber,
   isRoad,
-  isWish
+  isFillerWord
 } from './common-words'
 import { isInMetroOf, SIDES } from './filters'
 import { isWellKnown, localitiesSpelled, type Locality } from './gazetteer'
@@ -47,7 +47,7 @@ export function spansOf(words: string[]): Span[] {
   for (let length = MAX_WORDS_IN_A_NAME; length > 0; length--) {
     for (let start = 0; start + length <= words.length; start++) {
       const some = words.slice(start, start + length)
-      if (!some.some(isWish)) spans.push({ start, end: start + length, words: some })
+      if (!some.some(isFillerWord)) spans.push({ start, end: start + length, words: some })
     }
   }
   return spans

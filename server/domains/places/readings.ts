@@ -7,7 +7,7 @@ import {
   isNameEnding,
   isNumber,
   isRoad,
-  isWish
+  isFillerWord
 } from './common-words'
 import {
   areaInCity,
@@ -88,7 +88,7 @@ const asAddress = (words: string[], town?: Pick<Locality, 'city'>): Reading => (
 /** A name's last word and the next one, if an address could have them together. */
 function pairAt({ end }: Span, sentence: string[]): string[][] {
   const next = sentence[end]
-  const isOfAName = next && !isNumber(next) && (!isWish(next) || isBuilding(next))
+  const isOfAName = next && !isNumber(next) && (!isFillerWord(next) || isBuilding(next))
   return isOfAName ? [sentence.slice(end - 1, end + 1)] : []
 }
 
@@ -178,7 +178,8 @@ function readSentence(sentence: string[]): Reading[] {
 /** What a search's text may mean, likeliest first. Each is tried until one has a listing. */
 export function readingsOf(text: string): Reading[] {
   const typed = sentenceOf(text)
-  const namesNoPlace = typed.some(isWish) && typed.every((word) => isWish(word) || isNumber(word))
+  const namesNoPlace =
+    typed.some(isFillerWord) && typed.every((word) => isFillerWord(word) || isNumber(word))
   if (namesNoPlace) return [{ label: 'India', kind: 'known', filters: [] }]
 
   const [literal, meant] = [readSentence(typed), respelled(typed)]

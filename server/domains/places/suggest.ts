@@ -1,7 +1,7 @@
 import type { Place } from '@/contract/places'
 import { isBlank, readDigits } from '@/contract/typed'
 
-import { isNumber, isWish } from './common-words'
+import { isNumber, isFillerWord } from './common-words'
 import { isInMetroOf } from './filters'
 import {
   addTo,
@@ -44,7 +44,7 @@ function postalCodePlace([code, entry]: [string, PostalCodeEntry]): Place {
 }
 
 const withoutWishes = (words: string[]): string[] =>
-  words.filter((word) => !isWish(word) && !isNumber(word))
+  words.filter((word) => !isFillerWord(word) && !isNumber(word))
 
 /** The well-known place among other words, as in "PG near Forum Mall, Koramangala". */
 function mentionedIn(words: string[]): readonly Locality[] {
