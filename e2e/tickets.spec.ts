@@ -47,7 +47,7 @@ test('a fault with two photos is reported, assigned and fixed, live on three pho
     await expect(button(home, /^Photo of the fault/)).toHaveCount(2)
 
     await radio(office, 'Submitted, 1').click()
-    await expect(card(office, 1)).toContainText(/Sunrise PG.*Room 204/)
+    await expect(card(office, 1)).toContainText('Asha Menon · Room 204 · Sunrise PG')
     await expect(office.getByRole('tab', { name: 'Requests, 1' })).toBeVisible()
 
     const { items } = await tenant.get('/tickets')
