@@ -87,8 +87,9 @@ export const countWaiting = (ctx: Context, actor: Actor): Promise<number> =>
   ctx.db.$count(visits, and(visibleTo(actor), isWaitingFor(scopeOf(actor).side, ctx.clock.now())))
 
 export async function readAgenda(ctx: Context, actor: Actor): Promise<z.output<typeof agenda>> {
-  return {
-    appointments: await comingVisitsOf(ctx, actor),
-    waitingCount: await countWaiting(ctx, actor)
-  }
+  const [appointments, waitingCount] = await Promise.all([
+    comingVisitsOf(ctx, actor),
+    countWaiting(ctx, actor)
+  ])
+  return { appointments, waitingCount }
 }
