@@ -88,7 +88,10 @@ test('sets a rule and trades, and asks before removing someone', async () => {
 })
 
 test('makes a manager only once a property is chosen, and keeps the choice after a refusal', async () => {
-  server.on(listOwnProperties, pageWith(listingWith({ id: 'pg', title: 'Sunrise PG' })))
+  const twins = ['1st Main', '2nd Main'].map((id) =>
+    listingWith({ id, title: 'Flat', address: id })
+  )
+  server.on(listOwnProperties, pageWith(listingWith({ id: 'pg', title: 'Sunrise PG' }), ...twins))
   server.on(updateStaffMember, refusal(400, 'One may have been deleted.'))
   await openWith([ravi])
 
@@ -96,6 +99,7 @@ test('makes a manager only once a property is chosen, and keeps the choice after
   await press(/Make manager/)
   expect(await screen.findByText('Cannot see income, payments or chats')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Make manager' })).toBeDisabled()
+  expect(await screen.findByRole('checkbox', { name: 'Flat, 2nd Main' })).not.toBeChecked()
   await press('Sunrise PG', 'checkbox')
   await press('Make manager')
   expect(screen.getByRole('checkbox', { name: 'Sunrise PG' })).toBeChecked()

@@ -1,9 +1,10 @@
+import countBy from 'lodash/countBy'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { MultiChips } from '@/components/common/Chip'
+import { MultiChips, type Option } from '@/components/common/Chip'
 import { Field } from '@/components/common/Field'
 import { QueryState } from '@/components/common/QueryState'
 import { IconLine } from '@/components/common/Row'
@@ -33,6 +34,17 @@ const CANNOT = [
   'Cannot change prices, listings or your staff'
 ]
 
+/** Listings that share a title are told apart by their address. */
+function listingOptions(
+  listings: { id: string; title: string; address: string }[]
+): Option<string>[] {
+  const uses = countBy(listings, 'title')
+  return listings.map(({ id, title, address }) => ({
+    value: id,
+    label: uses[title] === 1 ? title : `${title}, ${address}`
+  }))
+}
+
 function ListingChips({
   value,
   onChange
@@ -43,9 +55,7 @@ function ListingChips({
   return (
     <QueryState query={useEveryOwnListing()} skeleton="rows">
       {({ pages }) => {
-        const options = pages
-          .flatMap(({ items }) => items)
-          .map(({ id, title }) => ({ value: id, label: title }))
+        const options = listingOptions(pages.flatMap(({ items }) => items))
         return options.length ? (
           <MultiChips label="Properties" options={options} value={value} onChange={onChange} />
         ) : (

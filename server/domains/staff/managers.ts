@@ -34,7 +34,11 @@ export async function holdListings(tx: Context, ownerId: string, ids: string[]):
 }
 
 /** Notifications quote tickets and visits. Only the open tickets assigned to them stay theirs. */
-async function forgetNoticesBeyond(tx: Context, userId: string, kept: string[]): Promise<void> {
+async function forgetLostNotices(
+  tx: Context,
+  { id: userId, manages: before }: UserRow,
+  kept: string[]
+): Promise<void> {
   const assigned = await tx.db
     .select({ id: tickets.id })
     .from(tickets)
@@ -42,6 +46,7 @@ async function forgetNoticesBeyond(tx: Context, userId: string, kept: string[]):
   await forgetNotices(tx, {
     userIds: [userId],
     categories: ['tickets', 'visits'],
+    propertyIds: before === 'all' ? undefined : before,
     exceptPropertyIds: kept,
     exceptSubjectIds: assigned.map(({ id }) => id)
   })
@@ -51,16 +56,17 @@ async function forgetNoticesBeyond(tx: Context, userId: string, kept: string[]):
 export async function changeRights(
   tx: Context,
   ownerId: string,
-  { id: userId, manages: before }: UserRow,
+  member: UserRow,
   after: ManagedProperties
 ): Promise<boolean> {
+  const { id: userId, manages: before } = member
   const losesAny = !includesAll(after, before)
   if (!losesAny && includesAll(before, after)) return false
 
   await updatePerson(tx, userId, { manages: after })
   await runHooks(tx, managerChanged, { ownerId, userId, before, after })
   await forgetNotices(tx, { userIds: [userId], kinds: ['manager.appointed', 'manager.ended'] })
-  if (losesAny && after !== 'all') await forgetNoticesBeyond(tx, userId, after)
+  if (losesAny && after !== 'all') await forgetLostNotices(tx, member, after)
 
   for (const topic of ['ticket', 'visit'] as const) announce(tx, [userId], { topic })
   announce(tx, [ownerId], { topic: 'staff' })
