@@ -6,12 +6,14 @@ import { Text } from '@/components/common/Text'
 import {
   alertChoices,
   MAX_TEXTS_A_DAY,
+  QUIET_HOURS,
+  TOO_NEAR_TO_WAIT,
   UNREAD_FOR,
   type AlertChoice as Choice,
   type AlertSettings
 } from '@/contract/alerts'
 import { formatPhone } from '@/contract/contacts'
-import { MINUTE } from '@/contract/time'
+import { formatInIndia, HOUR, instantAt, MINUTE } from '@/contract/time'
 import { useMe } from '@/hooks/common/useMe'
 import { useOnline } from '@/hooks/common/useOnline'
 import { useChooseAlertChannelMutation } from '@/lib/api/notifications'
@@ -21,7 +23,8 @@ import { openLink } from '@/lib/navigation'
 const LABELS: Record<Choice, string> = { sms: 'Text me', email: 'E-mail me', off: 'App only' }
 
 const WHEN = `when news of a visit or repair stays unread for ${UNREAD_FOR / MINUTE} minutes`
-const AT_NIGHT = 'From 9 pm to 7 am it waits, unless it is about the next three hours.'
+const hourOf = (time: string): string => formatInIndia(instantAt('2027-01-01', time), 'h a')
+const AT_NIGHT = `From ${hourOf(QUIET_HOURS.from)} to ${hourOf(QUIET_HOURS.until)} it waits, unless it is about the next ${TOO_NEAR_TO_WAIT / HOUR} hours.`
 
 interface Props {
   settings: AlertSettings

@@ -14,10 +14,11 @@ alter table notifications
 drop index notifications_about_person, notifications_about_chats;
 
 -- Until now only the link said what a notification was about, and after "?about=" whom it named.
-with linked as (
+with linked as materialized (
   select id, user_id, category, link,
-    substring(link from '^[^?]*/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})')::uuid as record_id,
-    substring(link from '\?about=([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$')::uuid as person_id
+    case when link ~ '^/(tickets|visits|bookings|chats|properties)/[0-9a-f]{8}-'
+      then left(split_part(link, '/', 3), 36)::uuid end as record_id,
+    nullif(split_part(link, '?about=', 2), '')::uuid as person_id
   from notifications),
 subjects as (
   select linked.id,

@@ -15,7 +15,8 @@ create table alerts (
   created_at timestamptz(3) not null,
   due_at timestamptz(3) not null,
   claimed_until timestamptz(3),
-  failures integer not null default 0
+  failures integer not null default 0,
+  unanswered integer not null default 0
 );
 create index alerts_by_user on alerts (user_id, sequence);
 

@@ -29,7 +29,9 @@ export const alerts = pgTable('alerts', {
   dueAt: instant().notNull(),
   /** A server is sending it, and no other may until then. */
   claimedUntil: instant(),
-  failures: integer().notNull().default(0)
+  failures: integer().notNull().default(0),
+  /** Of an emergency's failures, those after which its text may have arrived all the same. */
+  unanswered: integer().notNull().default(0)
 })
 export type AlertRow = typeof alerts.$inferSelect
 

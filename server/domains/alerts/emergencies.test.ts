@@ -71,6 +71,16 @@ it('gives only the latest word after a long outage', async () => {
   expect(receivedBy(home.owner).map(({ kind }) => kind)).toEqual(['emergency_unanswered'])
 })
 
+it('is tried only a few times when each text may have arrived', async () => {
+  post.office.onSms = async () => 504
+  await home.report(SPARKS)
+  await runUntil('01:00')
+  const tries = post.office.sent.filter(({ to }) => to === home.owner.phone)
+  expect(tries.map(({ time }) => time).join(' ')).toBe(
+    '02:00 02:01 02:04 02:10 02:11 02:14 02:24 02:30 02:31 02:34 02:44 03:14 05:14'
+  )
+})
+
 it('has the budget’s reserve, and goes by e-mail once that is spent too', async () => {
   replace('codeSender', { ...server.ctx.codeSender, textBudget: { india: 3, abroad: 0 } })
   while (await takeText(server.ctx, home.owner.phone, 'news'));

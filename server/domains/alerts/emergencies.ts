@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm'
 
-import { MINUTE } from '@/contract/time'
+import { after, MINUTE } from '@/contract/time'
 
 import { inTransaction, type Context } from '../../context'
 import { onlyRow } from '../../db/database'
@@ -28,6 +28,8 @@ import {
 } from './queue'
 
 const LONGEST_RETRY = 2 * MINUTE
+/** Few, since each of these texts may reach its person and be charged for. */
+const WAITS_AFTER_NO_ANSWER = [1, 3, 10, 30, 120].map((minutes) => minutes * MINUTE)
 
 async function queue(tx: Context, alert: Omit<typeof alerts.$inferInsert, 'dueAt'>): Promise<void> {
   const values = { ...alert, dueAt: tx.clock.now() }
@@ -36,11 +38,22 @@ async function queue(tx: Context, alert: Omit<typeof alerts.$inferInsert, 'dueAt
 }
 
 /** The text is tried again, and meanwhile it goes by e-mail, once. */
-async function retryLater(tx: Context, row: AlertRow): Promise<void> {
+async function retryLater(tx: Context, row: AlertRow, mayHaveArrived = false): Promise<void> {
   const { id, sequence: _, ...same } = row
-  await schedule(tx, sendEmergencyMessage, { id }, { at: await backOff(tx, [row], LONGEST_RETRY) })
-  if (!row.failures && !row.onlyChannel)
+  if (!row.failures && !row.onlyChannel) {
     await queue(tx, { ...same, onlyChannel: 'email', claimedUntil: null })
+  }
+  let at = await backOff(tx, [row], LONGEST_RETRY)
+  if (mayHaveArrived) {
+    const wait = WAITS_AFTER_NO_ANSWER[row.unanswered]
+    if (!wait) return removeAlerts(tx, [row])
+    at = after(tx.clock.now(), wait)
+    await tx.db
+      .update(alerts)
+      .set({ dueAt: at, unanswered: row.unanswered + 1 })
+      .where(eq(alerts.id, id))
+  }
+  await schedule(tx, sendEmergencyMessage, { id }, { at })
 }
 
 async function claim(
@@ -82,9 +95,10 @@ async function deliver(ctx: Context, { id }: { id: string }): Promise<void> {
     ctx,
     async (tx) => {
       if (failure) {
-        await retryLater(tx, channel === 'email' ? { ...row, onlyChannel: channel } : row)
-        if (failure instanceof SmsRefused) await returnText(tx, message.to)
-        return
+        if (channel === 'email') return retryLater(tx, { ...row, onlyChannel: channel })
+        if (!(failure instanceof SmsRefused)) return retryLater(tx, row, true)
+        await retryLater(tx, row)
+        return returnText(tx, message.to)
       }
       await recordSent(tx, [row], message)
       await schedule(tx, announceEmergencySent, {

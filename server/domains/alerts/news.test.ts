@@ -110,6 +110,15 @@ describe('news that stays unread', () => {
     expect([linesOf(owner), linesOf(reader)]).toEqual([['10:10 sms ticket_completed'], []])
   })
 
+  it('does not swallow a reminder, which goes at once with its time', async () => {
+    const owner = await server.person('owner')
+    await raise(owner)
+    await runUntil('10:05')
+    await raise(owner, { kind: 'visit_reminder', at: today('11:05') })
+    await runUntil('11:00')
+    expect(linesOf(owner)).toEqual(['10:05 sms visit_reminder', '10:10 sms ticket_new'])
+  })
+
   it('reads only that person’s alerts', async () => {
     const [owner, other] = [await server.person('owner'), await server.person('owner')]
     await raise(owner)
@@ -165,8 +174,9 @@ describe('the quiet hours', () => {
 })
 
 describe('limits', () => {
-  it('gives a person ten texts a day, and the rest in one the next morning', async () => {
+  it('gives a person ten texts a day, and the rest by e-mail or in one the next morning', async () => {
     const [texted, mailed] = [await server.person('owner'), await withEmail()]
+    await mailed.put('/me/alerts', { channel: 'sms' })
     for (let count = 0; count < 12; count++) {
       await raise(texted)
       await raise(mailed)
@@ -174,6 +184,7 @@ describe('limits', () => {
     }
     await runUntil('23:59')
     expect([receivedBy(texted).length, receivedBy(mailed).length]).toEqual([10, 12])
+    expect(linesOf(mailed).slice(9)).toEqual(['12:25 sms ticket_new', '12:40 email', '12:55 email'])
     await runUntil('09:00')
     expect(linesOf(texted).slice(10)).toEqual(['07:00 sms several'])
   })

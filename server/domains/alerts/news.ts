@@ -63,6 +63,8 @@ function split<Row extends AlertRow>(rows: Row[], passes: (row: Row) => boolean)
   return [rows.filter(isCovered), rows.filter((row) => !isCovered(row))]
 }
 
+const isReminder = ({ kind }: Pick<AlertRow, 'kind'>): boolean => kind === 'visit_reminder'
+
 /** A task is still someone's after the time that was set for it. */
 const isOver = ({ kind, at }: AlertRow, now: Date): boolean =>
   at !== null && at <= now && kind !== 'ticket_assigned'
@@ -96,7 +98,7 @@ async function claimBatch(tx: Context, userId: string): Promise<Batch | null> {
   )
   if (claims.length) return lookAgain(tx, userId, latest(...claims)).then(() => null)
 
-  const { preferred: contact } = await reachOf(tx, userId)
+  const { preferred: contact, contacts } = await reachOf(tx, userId)
   const [, unread] = split(all, ({ readAt }) => readAt !== null)
   const waiting = contact ? (await stillTrue(tx, unread)).filter((row) => !isOver(row, now)) : []
   const kept = new Set(waiting)
@@ -105,20 +107,24 @@ async function claimBatch(tx: Context, userId: string): Promise<Batch | null> {
   if (!contact || !waiting.length) return null
 
   const turnOf = (row: AlertRow): Date => outsideQuietHours(latest(row.dueAt, now), row.at)
-  // Younger news goes along with what is due, rather than in a message of its own.
-  const isAnyDue = waiting.some((row) => turnOf(row) <= now)
-  const [rows, left] = split(waiting, ({ at }) => isAnyDue && outsideQuietHours(now, at) <= now)
+  const due = waiting.filter((row) => turnOf(row) <= now)
+  // Younger news goes along with what is due. A reminder goes alone, so that it gives its time.
+  const goesNow = due.some(isReminder)
+    ? isReminder
+    : ({ at }: AlertRow) => due.length > 0 && outsideQuietHours(now, at) <= now
+  const [rows, left] = split(waiting, goesNow)
   if (left.length) await lookAgain(tx, userId, earliest(...left.map(turnOf)))
   if (!rows.length) return null
 
   const heldUntil = contact.channel === 'sms' && (await reserveText(tx, userId, contact.to, now))
-  if (heldUntil) {
+  const email = contacts.find(({ channel }) => channel === 'email')
+  if (heldUntil && !email) {
     await putOff(tx, rows, heldUntil)
     await lookAgain(tx, userId, heldUntil)
     return null
   }
   await claimAlerts(tx, rows)
-  return { rows, message: messageFor(tx, rows, contact), day: dayOf(now) }
+  return { rows, message: messageFor(tx, rows, (heldUntil && email) || contact), day: dayOf(now) }
 }
 
 async function deliver(ctx: Context, { userId }: { userId: string }): Promise<void> {
@@ -148,7 +154,7 @@ export async function queueNews(
 ): Promise<void> {
   const now = tx.clock.now()
   // A reminder is timed already.
-  const dueAt = alert.kind === 'visit_reminder' ? now : after(now, UNREAD_FOR)
+  const dueAt = isReminder(alert) ? now : after(now, UNREAD_FOR)
   const ticket = 'ticket' in alert ? alert.ticket : undefined
   await tx.db.insert(alerts).values({
     userId,
