@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm'
+import { and, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 
 import { openStatuses, type TicketStatus } from '@/contract/tickets/terms'
@@ -6,10 +6,9 @@ import { addDays, dayOf, instantAt, SECOND } from '@/contract/time'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { FIRST_ROUTINE, tickets } from '../../db/schema/tickets'
+import { FIRST_CLOSED, FIRST_ROUTINE, tickets } from '../../db/schema/tickets'
 import { runBy, visibleAmong } from './access'
 import { unacknowledgedFor } from './emergency-texts'
-import { overdueAt } from './filters'
 import { readSummaries, type Summary } from './summaries'
 
 const MAX_COUNT = 100
@@ -33,30 +32,36 @@ async function firstIds(
   return rows.map((row) => row.id)
 }
 
-/** The first of the inbox that match. Each status of each property is a short range of an index. */
+/**
+ * The first of a stretch of the inbox. Each status of each property is a short range of an index,
+ * which the planner takes only while it is told the status and has no other filter to guess at.
+ */
 async function firstIdsInInbox(
   ctx: Context,
   actor: Actor,
   statuses: readonly TicketStatus[],
-  ...conditions: SQL[]
+  [from, before]: [number, number]
 ): Promise<string[]> {
   const [scope, scopeIds] =
     actor.manages === 'all'
       ? [tickets.ownerId, [actor.ownerId]]
       : [tickets.propertyId, actor.manages]
-  const where = and(
-    eq(scope, sql`scope_id`),
-    eq(tickets.status, sql`wanted_status`),
-    isNull(tickets.parentId),
-    sql`(${runBy(actor)}) is true`,
-    ...conditions
-  )
   const first = sql`order by inbox_order, number limit ${MAX_COUNT}`
+  const ranges = statuses.map((status) => {
+    const where = and(
+      eq(scope, sql`scope_id`),
+      eq(tickets.status, status),
+      isNull(tickets.parentId),
+      gte(inboxOrder, from),
+      lt(inboxOrder, before)
+    )
+    return sql`(select id, owner_id, property_id, inbox_order, number from ${tickets}
+      where ${where} ${first})`
+  })
   const { rows } = await ctx.db.execute<{ id: string }>(sql`
     select id from unnest(${sql.param(scopeIds)}::uuid[]) scope_id,
-      unnest(${sql.param(statuses)}::text[]) wanted_status,
-      lateral (select id, inbox_order, number from ${tickets} where ${where} ${first}) found
-    ${first}`)
+      lateral (${sql.join(ranges, sql` union all `)}) ${tickets}
+    where ${runBy(actor)} ${first}`)
   return rows.map((row) => row.id)
 }
 
@@ -75,7 +80,8 @@ export async function ticketsNeedingTeam(
 ): Promise<Record<'emergencies' | 'toAssign' | 'overdue' | 'repairsToday', TicketSection>> {
   const now = ctx.clock.now()
   const today = dayOf(now)
-  const dueByNow = FIRST_ROUTINE + Math.ceil(now.getTime() / SECOND)
+  // The inbox is in order of due time, to the second.
+  const firstNotDue = FIRST_ROUTINE + Math.round(now.getTime() / SECOND) + 1
 
   const unacknowledged = await firstIds(
     ctx,
@@ -83,15 +89,14 @@ export async function ticketsNeedingTeam(
     runBy(actor),
     unacknowledgedFor(actor)
   )
-  const open = await firstIdsInInbox(ctx, actor, openStatuses, lt(inboxOrder, FIRST_ROUTINE))
+  const open = await firstIdsInInbox(ctx, actor, openStatuses, [0, FIRST_ROUTINE])
   const emergencies = [...new Set([...unacknowledged, ...open])]
-  const toAssign = await firstIdsInInbox(ctx, actor, ['submitted'], gte(inboxOrder, FIRST_ROUTINE))
+  const toAssign = await firstIdsInInbox(ctx, actor, ['submitted'], [FIRST_ROUTINE, FIRST_CLOSED])
   const overdue = await firstIdsInInbox(
     ctx,
     actor,
     ['assigned', 'in_progress'],
-    between(inboxOrder, FIRST_ROUTINE, dueByNow),
-    sql`(${overdueAt(now)}) is true`
+    [FIRST_ROUTINE, firstNotDue]
   )
   const repairs = await firstIds(
     ctx,
