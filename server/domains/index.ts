@@ -17,6 +17,7 @@ import { search } from './search'
 import { managedListings, staff } from './staff'
 import { system } from './system'
 import { tickets } from './tickets'
+import { today } from './today'
 import { visits } from './visits'
 
 /**
@@ -30,6 +31,7 @@ export const domains: Domain[] = [
   residents,
   tickets,
   reports,
+  today,
   visits,
   managedListings,
   chat,

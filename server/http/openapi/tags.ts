@@ -1,6 +1,7 @@
 /** A call takes the first tag that its path matches. */
 export const tags = [
   { name: 'Demo', paths: /^\/demo/, description: 'On a demo server only.' },
+  { name: 'Today', paths: /^\/today/, description: 'What needs an owner or a manager.' },
   {
     name: 'Visits',
     paths: /visit|slot|agenda|availability/,

@@ -18,9 +18,10 @@ import * as listings from './areas/listings'
 import * as staff from './areas/staff'
 import * as system from './areas/system'
 import * as tickets from './areas/tickets'
+import * as today from './areas/today'
 import * as visits from './areas/visits'
 
-const areas = [accounts, alerts, bookings, chat, listings, staff, system, tickets, visits]
+const areas = [accounts, alerts, bookings, chat, listings, staff, system, tickets, today, visits]
 
 export const calls = Object.assign({}, ...areas.map((area) => area.calls))
 

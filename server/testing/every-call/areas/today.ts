@@ -1,0 +1,5 @@
+import { own, team } from '../shorthand'
+
+export const makers = {}
+
+export const calls = { 'GET /today': own(team) }
