@@ -12,7 +12,6 @@ import { Touchable } from '@/components/common/Touchable'
 import { formatPhone } from '@/contract/contacts'
 import { can, visitPath, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
-import { usePosition } from '@/hooks/common/usePosition'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
@@ -48,7 +47,6 @@ export function VisitBody({ visit, children }: Props): ReactElement {
     visit
   const { side } = visit
   const now = useNow()
-  const opensListings = usePosition() !== 'manager'
   const isComing = status === 'confirmed'
   return (
     <>
@@ -56,9 +54,7 @@ export function VisitBody({ visit, children }: Props): ReactElement {
       {children}
       {can('signal', side, visit, now) && <SignalButtons visit={visit} />}
       {isComing && <QuickActions visit={visit} />}
-      <Card
-        onPress={opensListings ? () => openLink(`/properties/${property.id}`) : undefined}
-        className="p-3">
+      <Card onPress={() => openLink(`/properties/${property.id}`)} className="p-3">
         <PlaceLine property={property}>
           <Text variant="detail">
             {[property.address, property.area, property.city].filter(Boolean).join(', ')}

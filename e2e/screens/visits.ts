@@ -156,7 +156,25 @@ export default [
     shows: 'still on unless you cancel',
     docs: true
   },
-  { name: 'visit-hosting', as: 'owner', path: visitPage('status=confirmed'), shows: 'Their note' },
+  {
+    name: 'visit-hosting',
+    as: 'owner',
+    path: visitPage('status=confirmed', ({ note }) => note),
+    shows: 'Their note'
+  },
+  {
+    name: 'visit-change-host',
+    as: 'owner',
+    path: visitPage('status=confirmed', ({ isHost }) => !isHost),
+    steps: (page) => tap(page, 'button', 'Change host'),
+    shows: 'Show it myself'
+  },
+  {
+    name: 'visit-manager',
+    as: 'manager',
+    path: visitPage('status=confirmed', ({ isHost }) => isHost),
+    shows: 'You confirmed'
+  },
   { name: 'availability', as: 'owner', path: '/availability', shows: 'Blocked dates', docs: true },
   {
     name: 'availability-hours',
@@ -175,8 +193,9 @@ export default [
   {
     name: 'visit-settings',
     as: 'owner',
-    path: listingPage('Whitefield', 'visit-settings'),
-    steps: (page) => page.getByText('typical time to answer').scrollIntoViewIfNeeded(),
+    path: async (owner) =>
+      `/properties/${(await find(owner, 'status=confirmed', ({ isHost }) => !isHost)).propertyId}/visit-settings`,
+    shows: 'Who shows this place',
     docs: true
   }
 ]
