@@ -1,6 +1,7 @@
 // All but sign-in and each role's first screen. Reach these through `lazyScreen`.
 export { FilterSheet } from '@/components/listings/explore/FilterSheet'
 export { MapResults } from '@/components/listings/explore/MapResults'
+export { AssignSheet } from '@/components/tickets/sheets/AssignSheet'
 
 export { default as BookingScreen } from './(account)/BookingScreen'
 export { default as CompleteTicketScreen } from './(account)/CompleteTicketScreen'

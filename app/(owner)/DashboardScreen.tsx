@@ -1,55 +1,54 @@
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 
-import { CountTile } from '@/components/bookings/CountTile'
-import { IncomeChart } from '@/components/bookings/IncomeChart'
-import { OccupancyCard } from '@/components/bookings/OccupancyCard'
 import { QueryState } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
-import { useWaitingVisits } from '@/hooks/visits/useAgenda'
+import { Figures } from '@/components/today/Figures'
+import { FirstSteps } from '@/components/today/FirstSteps'
+import { TodayList } from '@/components/today/TodayList'
+import type { TicketSummary } from '@/contract/tickets/records'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { usePosition } from '@/hooks/common/usePosition'
+import { useToday } from '@/hooks/today/useToday'
 import { everythingChanged } from '@/lib/api/base'
-import { useIncomeQuery, useOccupancyQuery } from '@/lib/api/bookings'
-import { useTicketCountsQuery } from '@/lib/api/tickets'
 import { store } from '@/lib/store'
 
+import { lazyScreen, SheetFallback } from '../lazyScreen'
+
+const AssignSheet = lazyScreen('AssignSheet', SheetFallback)
+
+/** An owner's Dashboard, and without the figures a manager's Today. */
 export default function DashboardScreen(): ReactElement {
-  const income = useIncomeQuery()
-  const occupancy = useOccupancyQuery()
-  const tickets = useTicketCountsQuery().data
-  const visits = useWaitingVisits()
+  const isOwner = usePosition() === 'owner'
+  const query = useToday()
+  const sheet = useDisclosure()
+  // A copy, so that the sheet keeps its words while the list changes beneath it.
+  const [assigning, setAssigning] = useState<TicketSummary[]>([])
+  const isNew = query.data?.firstSteps?.hasProperty === false
+  // The figures wait for the list, which would otherwise push them down as it arrived.
+  const isSettled = !!query.data || query.isError
+
+  function assign(ticket: TicketSummary): void {
+    setAssigning([ticket])
+    sheet.open()
+  }
 
   function refresh(): unknown {
     store.dispatch(everythingChanged())
-    return income.refetch()
+    return query.refetch()
   }
 
   return (
-    <Screen title="Dashboard" onRefresh={refresh} className="gap-3 pt-1">
-      <View className="flex-row gap-3">
-        <CountTile
-          label="Pending visits"
-          count={visits}
-          icon="calendar"
-          tone="info"
-          link="/requests/visits"
-        />
-        <CountTile
-          label="Open tickets"
-          count={tickets?.open}
-          alert={tickets?.overdue ? `${tickets.overdue} overdue` : undefined}
-          icon="construct"
-          tone="warning"
-          link="/requests/maintenance"
-        />
-      </View>
-      <QueryState query={income}>
-        {({ items }) => (
+    <Screen title={isOwner ? 'Dashboard' : 'Today'} onRefresh={refresh} className="gap-5 pt-1">
+      <QueryState query={query} skeleton="rows">
+        {(today) => (
           <>
-            <IncomeChart months={items} />
-            <QueryState query={occupancy}>{(shares) => <OccupancyCard {...shares} />}</QueryState>
+            {!isNew && <TodayList today={today} onAssign={assign} />}
+            {today.firstSteps && <FirstSteps steps={today.firstSteps} />}
           </>
         )}
       </QueryState>
+      {isOwner && isSettled && !isNew && <Figures />}
+      <AssignSheet {...sheet} tickets={assigning} />
     </Screen>
   )
 }

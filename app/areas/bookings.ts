@@ -1,10 +1,8 @@
-import DashboardScreen from '../(owner)/DashboardScreen'
 import { lazyScreen } from '../lazyScreen'
 import type { Area, Pane } from './types'
 
 export const staysPane: Pane = { Content: lazyScreen('StaysSegment') }
 export const ownerBookingsPane: Pane = { Content: lazyScreen('OwnerBookingsSegment') }
-export const dashboardPane: Pane = { Content: DashboardScreen }
 
 export const bookingsArea: Area = {
   screens: [

@@ -1,10 +1,11 @@
 import type { Position } from '@/contract/rights'
 
 import { profilePane } from '../areas/account'
-import { dashboardPane, ownerBookingsPane, staysPane } from '../areas/bookings'
+import { ownerBookingsPane, staysPane } from '../areas/bookings'
 import { chatsPane } from '../areas/chat'
 import { explorePane, ownListingsPane } from '../areas/listings'
 import { tasksPane, tenantTicketsPane, ticketInboxPane } from '../areas/tickets'
+import { todayPane } from '../areas/today'
 import type { Pane } from '../areas/types'
 import { myVisitsPane, visitRequestsPane } from '../areas/visits'
 
@@ -23,6 +24,7 @@ export interface Tab {
     | 'construct'
     | 'person'
     | 'stats-chart'
+    | 'today'
     | 'business'
     | 'file-tray-full'
   /** With several segments, each one's name follows this. */
@@ -63,13 +65,18 @@ export const tabsByPosition: Record<Position, Tab[]> = {
     profile
   ],
   owner: [
-    { label: 'Dashboard', icon: 'stats-chart', path: '/dashboard', panes: [dashboardPane] },
+    { label: 'Dashboard', icon: 'stats-chart', path: '/dashboard', panes: [todayPane] },
     { label: 'Properties', icon: 'business', path: '/properties', panes: [ownListingsPane] },
     requests({ name: 'bookings', label: 'Bookings', ...ownerBookingsPane }),
     chats,
     profile
   ],
-  manager: [requests(), tasks, profile],
+  manager: [
+    { label: 'Today', icon: 'today', path: '/today', panes: [todayPane] },
+    requests(),
+    tasks,
+    profile
+  ],
   staff: [tasks, profile]
 }
 

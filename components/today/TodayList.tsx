@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react'
+
+import { Callout } from '@/components/common/Callout'
+import { useConfirming } from '@/components/visits/useConfirming'
+import type { TicketSummary } from '@/contract/tickets/records'
+import type { ScheduleEntry, Today } from '@/contract/today'
+import { useNow } from '@/hooks/common/useNow'
+import { useOnline } from '@/hooks/common/useOnline'
+import { openLink } from '@/lib/navigation'
+import { inboxLink } from '@/lib/tickets/inboxLink'
+import { clockTime } from '@/lib/visits/times'
+import { formatNearDay } from '@/utils/time'
+
+import { TicketRow } from './TicketRow'
+import { TodaySection } from './TodaySection'
+import { OverlapRow, RequestRow, ScheduledVisitRow } from './VisitRows'
+
+const FIRST_ENTRIES = 5
+const VISITS = '/requests/visits'
+
+interface Props {
+  today: Today
+  onAssign: (ticket: TicketSummary) => void
+}
+
+const NothingWaits = (): ReactElement => (
+  <Callout
+    tone="success"
+    icon="checkmark-circle"
+    message={
+      useOnline() ? 'Nothing needs you right now.' : 'Nothing needed you when you were last online.'
+    }
+  />
+)
+
+/** What needs the team, the most pressing first, and then the day in time order. */
+export function TodayList({ today, onAssign }: Props): ReactElement {
+  const { emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue, schedule } =
+    today
+  const now = useNow()
+  const confirming = useConfirming()
+  const [showsWholeDay, setShowsWholeDay] = useState(false)
+  const waiting = [emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue]
+
+  const ticketRow = (ticket: TicketSummary, time?: string): ReactElement => (
+    <TicketRow key={ticket.id} {...{ ticket, now, time, onAssign }} />
+  )
+  const entryRow = ({ at, visit, repair }: ScheduleEntry): ReactElement | [] =>
+    visit ? (
+      <ScheduledVisitRow key={visit.id} visit={visit} />
+    ) : repair ? (
+      ticketRow(repair, clockTime(at))
+    ) : (
+      []
+    )
+
+  return (
+    <>
+      {waiting.every(({ count }) => !count) && <NothingWaits />}
+      <TodaySection
+        title="Emergencies"
+        icon="warning"
+        tone="danger"
+        count={emergencies.count}
+        onSeeAll={() => openLink(inboxLink({ view: 'open' }))}>
+        {emergencies.items.map((ticket) => ticketRow(ticket))}
+      </TodaySection>
+      <TodaySection
+        title="Visits to answer"
+        icon="calendar"
+        tone="info"
+        count={visitsToAnswer.count}
+        onSeeAll={() => openLink(VISITS)}>
+        {visitsToAnswer.items.map((visit) => (
+          <RequestRow key={visit.id} visit={visit} confirming={confirming} />
+        ))}
+      </TodaySection>
+      <TodaySection
+        title="Two visits at once"
+        icon="alert-circle"
+        tone="warning"
+        count={overlappingVisits.count}
+        onSeeAll={() => openLink('/availability')}>
+        {overlappingVisits.items.map((collision) => (
+          <OverlapRow key={collision.visitId} collision={collision} />
+        ))}
+      </TodaySection>
+      <TodaySection
+        title="Tickets to assign"
+        icon="construct"
+        tone="warning"
+        count={ticketsToAssign.count}
+        onSeeAll={() => openLink(inboxLink({ view: 'submitted' }))}>
+        {ticketsToAssign.items.map((ticket) => ticketRow(ticket))}
+      </TodaySection>
+      <TodaySection
+        title="Overdue"
+        icon="alarm"
+        tone="warning"
+        count={overdue.count}
+        onSeeAll={() => openLink(inboxLink({ view: 'overdue' }))}>
+        {overdue.items.map((ticket) => ticketRow(ticket))}
+      </TodaySection>
+      <TodaySection
+        title={`${formatNearDay(today.day, now)}’s visits and repairs`}
+        icon="time"
+        tone="neutral"
+        count={schedule.count}
+        onSeeAll={() => (showsWholeDay ? openLink(VISITS) : setShowsWholeDay(true))}>
+        {schedule.items.slice(0, showsWholeDay ? undefined : FIRST_ENTRIES).flatMap(entryRow)}
+      </TodaySection>
+      {confirming.overlays}
+    </>
+  )
+}
