@@ -6,8 +6,6 @@ import { ticketCategory } from './ticket-categories'
 
 export const TREND_MONTHS = 6
 
-export { shiftMonth } from './time'
-
 const spending = z.object({ jobs: z.number(), parts: z.number(), labour: z.number() })
 export type Spending = Received<typeof spending>
 

@@ -54,6 +54,7 @@ create index tickets_unacknowledged on tickets (owner_id, unacknowledged_since)
 create table emergency_texts (
   user_id uuid not null references users,
   property_id uuid not null references properties,
+  category text not null,
   due_at timestamptz(3) not null,
   sent_at timestamptz(3) not null,
   primary key (user_id, property_id)

@@ -126,6 +126,7 @@ export const ticketTallies = pgTable('ticket_tallies', {
 export const emergencyTexts = pgTable('emergency_texts', {
   userId: uuid().notNull(),
   propertyId: uuid().notNull(),
+  category: text({ enum: ticketCategories }).notNull(),
   dueAt: instant().notNull(),
   /** When the gateway took it, or until then when it was queued. */
   sentAt: instant().notNull()

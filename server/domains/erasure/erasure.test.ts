@@ -113,7 +113,7 @@ async function livedIn() {
   await act(manager, emergency, 'notes', { note: words(manager), photos: [manager.photo.url] })
   await act(manager, emergency, 'assign', { assigneeId: manager.id })
   // What a manager logs is the building's record, and goes with its owner.
-  const logged = { description: words(owner), title: 'No water', room: owner.word }
+  const logged = { description: words(owner), title: words(owner), room: owner.word }
   const common = await manager.post('/tickets', { ...fault, ...logged })
   await act(tenant, common, 'me-too')
   await act(manager, common, 'assign', { assigneeId: staff.id })

@@ -9,6 +9,9 @@ type ColumnRules = {
   }
 }
 
+/** Before its group's title, in the description of a resident's "Me too". */
+export const ME_TOO = 'Me too: '
+
 const BLANK = { becomes: null }
 
 /** A new column does not compile until it has a line here. */

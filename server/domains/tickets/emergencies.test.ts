@@ -182,6 +182,18 @@ describe('many reports', () => {
     )
   })
 
+  test('never hold another kind of fault behind one that someone is on', async () => {
+    const pipe = await report({ urgency: 'emergency' })
+    await runUntil('02:01')
+    await act(owner, pipe, 'acknowledge')
+    await runUntil('02:02')
+    await emergency(neighbour)
+    await runUntil('02:03')
+    await report({ category: 'other', urgency: 'emergency' })
+    await runUntil('02:20')
+    expect(receivedBy(owner).map(({ time }) => time)).toEqual(['02:00', '02:02', '02:12'])
+  })
+
   test('at any minutes are each texted within 10, and never twice in 10', async () => {
     const minutesOf = (person) =>
       receivedBy(person).map(({ time }) => (time[1] - 2) * 60 + +time.slice(3))
@@ -261,6 +273,17 @@ describe('a group', () => {
       owner.id,
       []
     ])
+  })
+
+  test('goes on texting when its emergency report is cancelled, if others still wait', async () => {
+    const [ticket, ordinary] = [await emergency(), await report({}, neighbour)]
+    await runUntil('02:05')
+    await group([ticket, ordinary])
+    await act(tenant, ticket, 'status', { status: 'cancelled' })
+    await runUntil('02:15')
+    await act(neighbour, ordinary, 'status', { status: 'cancelled' })
+    await runUntil('03:00')
+    expect(linesOf(owner)).toEqual([FIRST, REMINDERS[0]])
   })
 
   test('hands the emergency back with a report that is taken out', async () => {

@@ -9,7 +9,7 @@ import { earliest } from './group-facts'
 import { sendBriefing } from './notices'
 import { updateTicket } from './queries'
 import type { Person } from './steps'
-import { announceTicket, applyStep, applyStepToReport, teamOf } from './timeline'
+import { announceTicket, applyStep, teamOf, writeStep } from './timeline'
 
 // A group and its emergency reports are acknowledged together.
 
@@ -43,8 +43,11 @@ export async function applyAcknowledgement(
   by: Person,
   ticket: TicketRow
 ): Promise<void> {
+  if (!ticket.unacknowledgedSince) return
+  const step = { kind: 'acknowledged' } as const
+  const team = await teamOf(tx, ticket)
   for (const each of await markAcknowledged(tx, by, ticket)) {
-    await (each.parentId ? applyStepToReport : applyStep)(tx, by, each, { kind: 'acknowledged' })
+    await (each.parentId ? writeStep(tx, team, by, each, step) : applyStep(tx, by, each, step))
   }
 }
 

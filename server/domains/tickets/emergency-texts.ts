@@ -59,13 +59,20 @@ const latest = (...instants: Date[]): Date => new Date(Math.max(...instants.map(
 /** Sends the text, or holds it until the gap has passed. Lock the owner's tickets first. */
 async function textWhenAllowed(tx: Context, text: DueText): Promise<void> {
   const { userId, propertyId, isRepeat } = text
+  const waiting = await unacknowledgedAt(tx, actorOf(await readPerson(tx, userId)), propertyId)
+  const [ticket] = waiting
+  if (!ticket) return
+
   const now = tx.clock.now()
   let dueAt = new Date(text.dueAt)
   const [last] = await tx.db.select().from(emergencyTexts).where(lastTextTo(text))
-  if (last) {
+  const isFirstTry = !isRepeat && !text.wasHeld
+  // A gas smell does not wait for the gap after a burst pipe that someone is already on.
+  const isAnotherFault = isFirstTry && waiting.every(({ category }) => category !== last?.category)
+  if (last && !isAnotherFault) {
     // By due times, so that a job that ran late does not swallow the next round.
     const nextDueAt = after(last.dueAt, EMERGENCY_TEXT_GAP)
-    const wasCounted = (isRepeat || text.wasHeld) && dueAt < nextDueAt
+    const wasCounted = !isFirstTry && dueAt < nextDueAt
     if (wasCounted) return
     dueAt = latest(dueAt, nextDueAt)
     const at = after(last.sentAt, EMERGENCY_TEXT_GAP)
@@ -79,15 +86,13 @@ async function textWhenAllowed(tx: Context, text: DueText): Promise<void> {
     }
   }
 
-  const waiting = await unacknowledgedAt(tx, actorOf(await readPerson(tx, userId)), propertyId)
-  const [ticket] = waiting
-  if (!ticket) return
+  const sent = { category: ticket.category, dueAt, sentAt: now }
   await tx.db
     .insert(emergencyTexts)
-    .values({ userId, propertyId, dueAt, sentAt: now })
+    .values({ userId, propertyId, ...sent })
     .onConflictDoUpdate({
       target: [emergencyTexts.userId, emergencyTexts.propertyId],
-      set: { dueAt, sentAt: now }
+      set: sent
     })
   await sendEmergency(tx, [userId], {
     ticketId: ticket.id,
@@ -122,15 +127,23 @@ async function recipientsOf(tx: Context, ticket: TicketRow, round: Round): Promi
   return new Set([...first, ...assignee].filter(isUnaware))
 }
 
+/** A report that was cancelled leaves its texts to its group, while others there still wait. */
+async function stillWaiting(tx: Context, { id, since }: Round): Promise<TicketRow | null> {
+  const ticket = await ticketWithId(tx, id)
+  if (ticket.unacknowledgedSince?.toISOString() === since) return ticket
+  const group = ticket.cancelledFromId ? await ticketWithId(tx, ticket.cancelledFromId) : null
+  return group?.reportCount && group.unacknowledgedSince?.toISOString() === since ? group : null
+}
+
 export const textRound = job<Round>('tickets.emergency-round', async (tx, round) => {
-  const { id, ownerId, since, delay } = round
+  const { ownerId, since, delay } = round
   // After an outage, only the latest round that is due goes out.
   const isDue = (each: number): boolean => after(since, each) <= tx.clock.now()
   if (EMERGENCY_TEXTS_AFTER.some((each) => each > delay && isDue(each))) return
 
   await lockOwnerTickets(tx, ownerId)
-  const ticket = await ticketWithId(tx, id)
-  if (ticket.unacknowledgedSince?.toISOString() !== since) return
+  const ticket = await stillWaiting(tx, round)
+  if (!ticket) return
   const { propertyId } = ticket
   const dueAt = after(since, delay).toISOString()
   for (const userId of await recipientsOf(tx, ticket, round)) {

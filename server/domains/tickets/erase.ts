@@ -4,7 +4,7 @@ import type { Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { lockOwnerTickets } from './access'
-import { ERASED_COLUMNS } from './columns'
+import { ERASED_COLUMNS, ME_TOO } from './columns'
 import { forgetEmergencyTexts } from './emergency-texts'
 import { leaveGroup } from './groups'
 import { moveStep } from './steps'
@@ -20,15 +20,24 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
   await tx.db.update(tickets).set({ coverPhotoId: null }).where(inArray(tickets.id, opened))
   await tx.db.update(ticketEvents).set({ note: null, photoIds: [] }).where(byThem)
 
+  const isOwnedByThem = eq(tickets.ownerId, id)
   const isReportedByThem = or(
     eq(tickets.tenantId, id),
-    and(eq(tickets.ownerId, id), isNull(tickets.tenantId))
+    and(isOwnedByThem, isNull(tickets.tenantId))
   )
   const reported = tx.db.select({ id: tickets.id }).from(tickets).where(isReportedByThem)
   await tx.db
     .update(ticketEvents)
     .set({ details: sql`${ticketEvents.details} - 'room'` })
     .where(and(eq(ticketEvents.kind, 'edited'), inArray(ticketEvents.ticketId, reported)))
+  const quotes = tx.db
+    .select({ words: sql`${ME_TOO}::text || ${tickets.title}` })
+    .from(tickets)
+    .where(isOwnedByThem)
+  await tx.db
+    .update(tickets)
+    .set({ description: ERASED_COLUMNS.description })
+    .where(and(isOwnedByThem, inArray(tickets.description, quotes)))
   await tx.db.update(tickets).set(ERASED_COLUMNS).where(isReportedByThem)
 }
 

@@ -10,6 +10,7 @@ import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
 import { readPerson } from '../people'
 import { assertAllowed, lockOwnerTickets, lockFor, lockTickets } from './access'
+import { ME_TOO } from './columns'
 import { emergencyOfGroup, mergeEmergencies } from './emergencies'
 import { combined, factsOnJoining, furthestOf, widestWait, repairTimeOf } from './group-facts'
 import { applyFacts, catchUp, everyReportOf, leaveGroup, recountReports } from './groups'
@@ -17,7 +18,7 @@ import { openTicket, storeTicket } from './opening'
 import { reportsUnder } from './queries'
 import { isOpenCommonFault, staysOf } from './site-queries'
 import { assignStep, waitingStep, moveStep, repairTimeStep } from './steps'
-import { applyStep, applyStepToReport } from './timeline'
+import { applyStep, teamOf, writeStep } from './timeline'
 
 /** Takes none of the reports' words or photos. */
 function openParent(
@@ -94,13 +95,15 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
   parent = await keepPlans(tx, actor, parent, reports)
 
+  const team = await teamOf(tx, parent)
   const changes = { parentId: parent.id }
   for (const report of reports)
-    await applyStepToReport(tx, actor, report, { kind: 'grouped', changes })
+    await writeStep(tx, team, actor, report, { kind: 'grouped', changes })
   // Those already in it too, since a newcomer's wait may now be theirs.
-  for (const report of await reportsUnder(tx, parent.id)) await catchUp(tx, actor, report, parent)
+  for (const report of await reportsUnder(tx, parent.id))
+    await catchUp(tx, team, actor, report, parent)
   await mergeEmergencies(tx, actor, parent, existing, reports)
-  return recountReports(tx, parent.id)
+  return recountReports(tx, team, parent.id)
 }
 
 export async function ungroup(tx: Context, actor: Actor, id: string): Promise<void> {
@@ -137,11 +140,12 @@ export async function joinCommonFault(tx: Context, actor: Actor, id: string): Pr
     category: parent.category,
     urgency: parent.urgency,
     dueAt: parent.dueAt > usualDueAt ? parent.dueAt : usualDueAt,
-    description: `Me too: ${parent.title}`,
+    description: ME_TOO + parent.title,
     parentId: id,
     ...emergencyOfGroup(parent, tx.clock.now())
   })
-  await catchUp(tx, null, report, parent)
-  await recountReports(tx, id)
+  const team = await teamOf(tx, parent)
+  await catchUp(tx, team, null, report, parent)
+  await recountReports(tx, team, id)
   return report
 }

@@ -21,7 +21,7 @@ import {
   type Author,
   type Step
 } from './steps'
-import { announceTicket, applyStep, applyStepToReport, teamOf } from './timeline'
+import { announceTicket, applyStep, teamOf, writeStep } from './timeline'
 import { waitToShare } from './waiting'
 
 /** A cancelled report still tells how old and how urgent the fault is. */
@@ -38,7 +38,7 @@ export function everyReportOf(tx: Context, id: string): Promise<Member[]> {
     .orderBy(tickets.number)
 }
 
-export async function recountReports(tx: Context, id: string): Promise<TicketRow> {
+export async function recountReports(tx: Context, team: string[], id: string): Promise<TicketRow> {
   const count = sql`(select count(*) from tickets where parent_id = ${id})`
   // A ticket that the team raised stands without reports, so one taken out is no loss to it.
   const reliedOnThem = sql`${tickets.chosenDueAt} is null
@@ -50,7 +50,7 @@ export async function recountReports(tx: Context, id: string): Promise<TicketRow
       .where(eq(tickets.id, id))
       .returning()
   )
-  announceTicket(tx, await teamOf(tx, group), group)
+  announceTicket(tx, team, group)
   return group
 }
 
@@ -93,21 +93,22 @@ export async function leaveGroup(tx: Context, author: Author, report: TicketRow)
   if (!parentId) return
   const cancelledFromId = status === 'cancelled' ? parentId : null
   await updateTicket(tx, report, { parentId: null, cancelledFromId })
-  const counted = await recountReports(tx, parentId)
+  const team = await teamOf(tx, report)
+  const counted = await recountReports(tx, team, parentId)
   const group = cancelledFromId ? counted : await retakeFacts(tx, counted)
 
   if (group.waitingOn === 'tenant' && !awaitedAmong(await reportsUnder(tx, parentId)).length) {
     await applyStep(tx, null, group, waitingStep(NOT_WAITING))
   }
   if (group.hasLostReports) {
-    const to = [...(await teamOf(tx, group)), group.assigneeId]
-    await sendBriefing(tx, to, 'ticket.reports_lost', group, author)
+    await sendBriefing(tx, [...team, group.assigneeId], 'ticket.reports_lost', group, author)
   }
 }
 
 /** Brings a report level with its group, one event for each difference. It loses nothing. */
 export async function catchUp(
   tx: Context,
+  team: string[],
   author: Author,
   joined: TicketRow,
   group: TicketRow
@@ -127,5 +128,5 @@ export async function catchUp(
   }
 
   let report = joined
-  for (const step of steps) report = await applyStepToReport(tx, author, report, step)
+  for (const step of steps) report = await writeStep(tx, team, author, report, step)
 }

@@ -42,8 +42,8 @@ export async function writeEvent(
   })
 }
 
-/** Changes the one ticket, writes its event and tells its tenant. */
-async function writeStep(
+/** Changes the one ticket, writes its event and tells its tenant. A group's report needs no more. */
+export async function writeStep(
   tx: Context,
   team: string[],
   author: Author,
@@ -60,14 +60,6 @@ async function writeStep(
   })
   return ticket
 }
-
-/** For a report that follows its group, of whose step the team and the assignee have been told. */
-export const applyStepToReport = async (
-  tx: Context,
-  author: Author,
-  report: TicketRow,
-  step: Step
-): Promise<TicketRow> => writeStep(tx, await teamOf(tx, report), author, report, step)
 
 /** Every step of a ticket goes through here, with its owner's tickets locked. */
 export async function applyStep(

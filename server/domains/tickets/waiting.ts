@@ -9,7 +9,7 @@ import { invalid } from '../../errors'
 import { lockFor } from './access'
 import { reportsUnder } from './queries'
 import { waitingStep, NOT_WAITING, type WaitingState } from './steps'
-import { applyStep, applyStepToReport } from './timeline'
+import { applyStep, teamOf, writeStep } from './timeline'
 
 const isSameWait = (one: WaitingState, other: WaitingState): boolean =>
   one.waitingOn === other.waitingOn && one.waitingUntil === other.waitingUntil
@@ -54,12 +54,13 @@ async function changeWaiting(
     private: readers === 'team' && isSame
   })
 
+  const team = reports.length ? await teamOf(tx, ticket) : []
   for (const report of reports) {
     const isBystander = readers === 'awaited' && !(waitingOn ? meant : awaited).includes(report.id)
     const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NOT_WAITING : next
     const theirNote = isBystander || readers === 'team' ? null : note
     if (isSameWait(report, theirs) && !theirNote) continue
-    await applyStepToReport(tx, actor, report, {
+    await writeStep(tx, team, actor, report, {
       ...waitingStep(theirs),
       note: theirNote,
       quiet: isBystander
