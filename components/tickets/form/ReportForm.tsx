@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy'
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
@@ -56,6 +56,7 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
   const [problem, setProblem] = useState<CommonProblem | null | undefined>(() =>
     problemNamedIn(description)
   )
+  const [tookHint, setTookHint] = useState(false)
   const online = useOnline()
   const only = sites.length === 1 ? site : undefined
   const isEmergency = urgency === 'emergency'
@@ -69,6 +70,11 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
     form.setValue('urgency', next?.urgency ?? 'normal')
   }
 
+  function agreeToHint(): void {
+    setTookHint(true)
+    form.setValue('urgency', 'emergency')
+  }
+
   // Until a home is chosen, someone to call beats no one.
   const contacts =
     site?.emergencyContacts ??
@@ -77,12 +83,15 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
       'phone'
     )
   // It stands beside whichever choice made this an emergency.
-  const isPanelFirst = problem?.urgency === 'emergency'
-  const panel = isEmergency && (
-    <Revealed key={problem?.label}>
-      <EmergencyPanel description={description} contacts={contacts} />
-    </Revealed>
-  )
+  const otherPlace = tookHint ? 'description' : 'urgency'
+  const panelPlace = problem?.urgency === 'emergency' ? 'problem' : otherPlace
+  const panelAt = (place: typeof panelPlace): ReactNode =>
+    isEmergency &&
+    place === panelPlace && (
+      <Revealed key={problem?.label}>
+        <EmergencyPanel description={description} contacts={contacts} />
+      </Revealed>
+    )
 
   return (
     <Screen
@@ -128,21 +137,20 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
       {!!problem?.quickCheck && (
         <Callout icon="bulb" title="Quick check" message={problem.quickCheck} />
       )}
-      {isPanelFirst && panel}
+      {panelAt('problem')}
       {site && <AlreadyReported faults={site.commonFaults} />}
       <FaultFields
         form={form}
         photos={photos}
         readers={TENANTS_READERS}
         underDescription={
-          !isEmergency &&
-          soundsDangerous(description) && (
-            <DangerHint onAgree={() => form.setValue('urgency', 'emergency')} />
-          )
+          isEmergency
+            ? panelAt('description')
+            : soundsDangerous(description) && <DangerHint onAgree={agreeToHint} />
         }
       />
       <UrgencyField form={form} />
-      {!isPanelFirst && panel}
+      {panelAt('urgency')}
       <EntryFields control={form.control} />
     </Screen>
   )
