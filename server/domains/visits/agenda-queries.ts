@@ -1,19 +1,14 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm'
-import { alias } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
 
 import type { agenda, appointment, VisitSide } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
 import { scopeOf, sideOf, visibleTo } from './access'
 import { isComing } from './lookup-queries'
-
-const tenant = alias(users, 'tenant')
-const host = alias(users, 'host')
 
 /** With the listing's visiting hours, by which a collision is judged. */
 export type AgendaEntry = z.output<typeof appointment> & { slotStart: string; slotEnd: string }
@@ -39,13 +34,11 @@ export async function readAppointments(
       lng: properties.lng,
       slotStart: properties.slotStart,
       slotEnd: properties.slotEnd,
-      tenantName: tenant.name,
-      hostName: host.name
+      tenantName: sql<string>`(select name from users where id = visits.tenant_id)`,
+      hostName: sql<string>`(select name from users where id = visits.host_id)`
     })
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
-    .innerJoin(tenant, eq(tenant.id, visits.tenantId))
-    .innerJoin(host, eq(host.id, visits.hostId))
     .where(and(visibleTo(actor), where))
 
   return rows
