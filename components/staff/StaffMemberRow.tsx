@@ -2,17 +2,16 @@ import { useState, type ReactElement } from 'react'
 
 import { Avatar } from '@/components/common/Avatar'
 import { Button } from '@/components/common/Button'
+import { CallButton } from '@/components/common/CallButton'
 import { MultiChips } from '@/components/common/Chip'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { Field } from '@/components/common/Field'
-import { IconButton } from '@/components/common/IconButton'
 import { Row, Rows } from '@/components/common/Row'
 import { Sheet } from '@/components/common/Sheet'
 import { CATEGORY_OPTIONS } from '@/components/tickets/looks'
 import { formatPhone } from '@/contract/contacts'
 import type { StaffMember } from '@/contract/staff'
 import { useRemoveStaffMemberMutation, useUpdateStaffMemberMutation } from '@/lib/api/staff'
-import { callPhone } from '@/lib/device/otherApps'
 import { toast } from '@/lib/toast'
 
 import { describeManager, isManager } from './managers'
@@ -55,16 +54,7 @@ export function StaffMemberRow({ member }: { member: StaffMember }): ReactElemen
         detail={manager ? describeManager(member) : describeTrades(member.trades)}
         leading={<Avatar name={name} size={44} />}
         onPress={openDetails}
-        trailing={
-          phone ? (
-            <IconButton
-              variant="soft"
-              icon="call-outline"
-              label={`Call ${name}`}
-              onPress={() => callPhone(phone)}
-            />
-          ) : undefined
-        }
+        trailing={phone ? <CallButton name={name} phone={phone} /> : undefined}
       />
       <Sheet
         visible={showing === 'details'}
