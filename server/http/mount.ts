@@ -36,7 +36,7 @@ function keyedWrite(
 
 /** Adds a route with its sign-in guard, validation and idempotency. */
 export function mount(scope: FastifyInstance, base: Context, guard: Guard, route: Route): void {
-  const { endpoint, handle } = route
+  const { endpoint, handle, isOneTransaction } = route
   const { method, path, access, creates, produces } = endpoint
 
   // Runs before the body is read, so that a stranger cannot make the server buffer an upload.
@@ -73,9 +73,12 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
         const earlier = write && (await firstAnswer(ctx, write))
         return send(earlier ?? (await handle(ctx, { ...call, commit } as never)))
       }
-      if (write) return send(await (creates ? createOnce : actOnce)(ctx, write, givingJson(run)))
+      if (write)
+        return send(
+          await (creates || isOneTransaction ? createOnce : actOnce)(ctx, write, givingJson(run))
+        )
 
-      const answer = await run(ctx)
+      const answer = await (isOneTransaction ? inTransaction(ctx, async (tx) => run(tx)) : run(ctx))
       if (produces) reply.type(produces)
       if (creates) reply.code(201)
       return answer

@@ -36,6 +36,7 @@ type Answer<E extends Endpoint> = E extends { produces: string }
 export interface Route {
   endpoint: Endpoint
   handle: (ctx: Context, call: never) => unknown
+  isOneTransaction?: true
 }
 
 /** Fields that the endpoint's response schema does not name are dropped from the answer. */
@@ -43,6 +44,12 @@ export const route = <E extends Endpoint>(
   endpoint: E,
   handle: (ctx: Context, call: Call<E>) => Answer<E> | Promise<Answer<E>>
 ): Route => ({ endpoint, handle })
+
+/** A write that is all one transaction, which its Idempotency-Key then shares. */
+export const transactionRoute = <E extends Endpoint>(
+  endpoint: E,
+  handle: (tx: Context, call: Call<E>) => Promise<Answer<E>>
+): Route => ({ endpoint, handle, isOneTransaction: true })
 
 export interface SocketRoute {
   event: string
