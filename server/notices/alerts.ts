@@ -6,6 +6,7 @@ export type VisitAlertKind =
   | 'visit_declined'
   | 'visit_moved'
   | 'visit_cancelled'
+  | 'visit_handed_over'
   | 'visit_reminder'
 
 export interface TicketName {

@@ -16,6 +16,7 @@ const SENTENCES = {
   visit_declined: 'Your visit request for {time} was declined.',
   visit_moved: 'Your visit has been moved to {time}.',
   visit_cancelled: 'The visit on {time} is cancelled.',
+  visit_handed_over: 'You no longer need to show the visit on {time}.',
   visit_reminder: 'Reminder: you have a visit on {time}.',
   ticket_new: '{category} ticket {number} has been reported.',
   ticket_assigned: '{category} ticket {number} has been assigned.',

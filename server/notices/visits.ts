@@ -203,7 +203,7 @@ export const visitNotices = {
 
   'visit.host_changed': aboutVisit(visit.extend({ hostName: name }), (values) => ({
     title: `${values.hostName} will show you round`,
-    body: `${what(values)}. The time has not changed.`
+    body: what(values)
   })),
   'visit.handed_to_you': aboutVisit(
     visit.extend({ name, tenantName: name, isConfirmed: z.boolean() }),
@@ -214,10 +214,14 @@ export const visitNotices = {
     ({ isConfirmed, slotStart }) =>
       isConfirmed ? { kind: 'visit_confirmed', at: slotStart } : null
   ),
-  'visit.handed_over': aboutVisit(visit.extend({ hostName: name }), (values) => ({
-    title: `${values.hostName} is showing this visit now`,
-    body: `${what(values)}. You do not need to be there.`
-  })),
+  'visit.handed_over': aboutVisit(
+    visit.extend({ hostName: name }),
+    (values) => ({
+      title: `${values.hostName} is showing this visit now`,
+      body: `${what(values)}. You do not need to be there.`
+    }),
+    ({ slotStart }) => ({ kind: 'visit_handed_over', at: slotStart })
+  ),
   /** It does not name the host, who may have deleted their account. */
   'visit.host_left': noticeKind({
     category: 'visits',

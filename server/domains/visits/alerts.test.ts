@@ -91,9 +91,19 @@ it('follows a visit to its new host, and leaves out a former manager', async () 
   await owner.patch(`/staff/${manager.id}`, { manages: [] })
   await runUntil('13:00')
   expect(textsOf(manager, imran)).toEqual([
-    [],
+    ['10:10 handed_over'],
     ['10:10 confirmed', '12:00 reminder', '12:40 requested']
   ])
+})
+
+it('reminds the owner at once of a visit within the hour whose host has left', async () => {
+  const { owner, manager, setHost, at, book } = await teamScene(server)
+  await setHost(manager)
+  await book(at('12:00', 0), { host: manager })
+  await runUntil('11:20')
+  await manager.delete('/me')
+  await runUntil('12:00')
+  expect(textsOf(owner)).toEqual([['11:20 reminder']])
 })
 
 it('holds a late request until three hours before its time, or the morning', async () => {

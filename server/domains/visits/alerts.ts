@@ -20,7 +20,7 @@ async function isOvertaken(tx: Context, visit: NamedVisit, isTenant: boolean): P
   )
 }
 
-/** A request is for the whole team. All else is for the two who were to meet. */
+/** A request is for the whole team. All else is for those who were to meet. */
 async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Promise<boolean> {
   const { userId, kind } = alert
   const isTenant = userId === visit.tenantId
@@ -28,6 +28,7 @@ async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Pro
     return false
   }
   if (kind === 'visit_requested') return visit.status === 'pending'
+  if (kind === 'visit_handed_over') return visit.status !== 'confirmed' || userId !== visit.hostId
   if (!isTenant && (userId !== visit.hostId || !visit.confirmedAt)) return false
   if (kind === 'visit_declined' || kind === 'visit_cancelled') {
     return !(await isOvertaken(tx, visit, isTenant))

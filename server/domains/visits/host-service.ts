@@ -5,6 +5,7 @@ import { after } from '@/contract/time'
 import {
   FULL_DAY,
   isLive,
+  reminderLeads,
   slotRule,
   withoutNotice,
   type Host,
@@ -146,7 +147,11 @@ export async function passVisitsToOwner(tx: Context, change: ManagerChange): Pro
     doubleBooked: isAmong(visit.slotStart, busy)
   }))
   await saveVisits(tx, ...passed)
-  for (const visit of passed) await notices.tell(tx, visit, notices.hostChanged(visit))
+  for (const visit of passed) {
+    await notices.tell(tx, visit, notices.hostChanged(visit))
+    const hasMissedReminder = after(visit.slotStart, -reminderLeads.hour) <= tx.clock.now()
+    if (hasMissedReminder) await notices.tell(tx, visit, notices.reminder(visit, 'hour', 'owner'))
+  }
 
   const collisions = (await collisionsOf(tx, owner)).filter(({ visitId }) =>
     passed.some(({ id }) => id === visitId)

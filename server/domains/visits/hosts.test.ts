@@ -193,13 +193,14 @@ describe('handing a visit over', () => {
     expect((await hand(manager, visit, owner)).status).toBe(409)
   })
 
-  it('lasts until it is moved, when the former host is told', async () => {
+  it('lasts until it is moved, when the former host and the visitor are told', async () => {
     const { owner, manager, tenant, at, book } = await hostScene()
     const visit = await book(at('11:00'))
     await hand(owner, visit, owner)
     const move = await tenant.post(`/visits/${visit.id}/reschedule`, { slotStart: at('15:00') })
     await manager.post(`/visits/${move.id}/confirm`)
     expect((await noticeKinds(owner)).at(-1)).toBe('handed_over')
+    expect((await visitNotices(tenant)).at(-2).title).toBe('Manjula Devi will show you round')
     expect(await calendarOf(tenant, visit)).toMatch(/SEQUENCE:2\r.*Manjula/s)
   })
 })

@@ -88,6 +88,7 @@ export async function takeSlot(
   const released = replaced.find(({ status }) => status === 'confirmed')
   if (released && released.hostId !== visit.hostId) {
     await notices.tell(tx, released, notices.takenOverBy(released, visit))
+    await notices.tell(tx, visit, notices.hostChanged(visit))
   }
   await settleRivals(tx, visit, schedule)
   await scheduleNextVisitJob(tx, visit, at)
