@@ -1,10 +1,22 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
 import { Linking } from 'react-native'
 
 import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
+import { uploadPhoto } from '@/contract/media'
 import { createTicket, listSites } from '@/contract/tickets/endpoints'
+import { stagedUri } from '@/lib/device/stagedFiles'
 import { keepCopy } from '@/lib/offline/copies'
-import { openedLinks, renderScreen, server, setNetwork, signInAs } from '@/lib/testing'
+import { readDraft } from '@/lib/offline/drafts'
+import {
+  openedLinks,
+  refusal,
+  renderScreen,
+  server,
+  setNetwork,
+  signInAs,
+  willPick
+} from '@/lib/testing'
 import { HOME, pageWith, ticketWith } from '@/lib/testing/tickets'
 
 import NewTicketScreen from './NewTicketScreen'
@@ -99,6 +111,20 @@ describe('an emergency', () => {
     expect(await send()).toMatchObject({ urgency: 'emergency' })
   })
 
+  it('goes without a photo that fails, which then waits on the ticket', async () => {
+    await open()
+    server.on(uploadPhoto, refusal(503))
+    await press('Burst pipe', 'radio')
+    willPick('camera', 'flood.jpg')
+    await press('Take photo')
+    await screen.findByRole('button', { name: 'Retry photo 1' })
+    expect(await send()).toMatchObject({ urgency: 'emergency', photos: [] })
+    expect(screen.getByText('Ticket #7 sent, without its photos')).toBeOnTheScreen()
+    const [photo] = readDraft('photos:ticket-note:ticket-7')
+    expect(new File(await stagedUri(photo.id)).exists).toBe(true)
+    expect(readDraft('photos:ticket:new')).toBeUndefined()
+  })
+
   it('claims a text only once one has gone, and a reader only once there is one', async () => {
     const at = new Date().toISOString()
     const shown = (fields?) => (
@@ -122,6 +148,18 @@ it('takes the room of the stay that it was opened from', async () => {
   await open([home, flat], { params: { propertyId: flat.id } })
   await press('Wi-Fi down', 'radio')
   expect(await send()).toMatchObject({ propertyId: flat.id, room: '3B' })
+})
+
+it('keeps what was written for one property off another’s form', async () => {
+  async function openOn({ id }) {
+    await open([home, flat], { as: 'owner', params: { propertyId: id } })
+    return screen.findByLabelText('What is wrong?')
+  }
+  fireEvent.changeText(await openOn(home), 'The lift is stuck')
+  screen.unmount()
+  expect(await openOn(flat)).toHaveDisplayValue('')
+  screen.unmount()
+  expect(await openOn(home)).toHaveDisplayValue('The lift is stuck')
 })
 
 it('gives a manager the team’s form, on the property that it was opened from', async () => {

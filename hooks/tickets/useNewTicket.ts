@@ -1,18 +1,35 @@
+import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { newTicket, type TypedTicket } from '@/contract/tickets/inputs'
 import type { Site } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS } from '@/contract/tickets/rules'
 import { ticketLink } from '@/contract/tickets/wording'
+import { SECOND } from '@/contract/time'
 import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
 import { useParams } from '@/hooks/common/useParams'
 import { usePhotoDraft, type PhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useCreateTicketMutation } from '@/lib/api/tickets'
+import { saveDraft } from '@/lib/offline/drafts'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
 import { toast } from '@/lib/toast'
 
+import { noteDraftKey } from './useNoteDraft'
+
 const DRAFT = 'ticket:new'
+const EMERGENCY_WAITS_FOR_PHOTOS = 5 * SECOND
+
+/** Gives null when they fail or are slow, since an emergency must go without them. */
+function uploadQuickly(photos: PhotoDraft): Promise<string[] | null> {
+  return new Promise((give) => {
+    const timer = setTimeout(() => give(null), EMERGENCY_WAITS_FOR_PHOTOS)
+    void photos
+      .upload()
+      .then(give, () => give(null))
+      .finally(() => clearTimeout(timer))
+  })
+}
 
 export interface NewTicket {
   form: ApiForm<TypedTicket>
@@ -26,12 +43,14 @@ export interface NewTicket {
 
 /** The state of the resident's report and of the team's new ticket. */
 export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTicket {
-  const photos = usePhotoDraft(DRAFT, { max: MAX_TICKET_PHOTOS })
   const [create] = useCreateTicketMutation()
   const { replaceLink } = useScreenLinks()
   const linkedId = useParams<{ propertyId?: string }>().propertyId
   const siteOf = (id?: string): Site | undefined => sites.find((site) => site.id === id)
   const opensOn = sites.length === 1 ? sites[0] : siteOf(linkedId)
+  // What was written for one of several properties must not come back under another.
+  const [draftKey] = useState(sites.length > 1 && opensOn ? `${DRAFT}:${opensOn.id}` : DRAFT)
+  const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
 
   const form = useApiForm<TypedTicket>({
     schema: newTicket,
@@ -43,11 +62,18 @@ export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTic
       entryPermission: 'call_first',
       entryHours: null
     },
-    draftKey: DRAFT,
+    draftKey,
     async onSubmit(values): Promise<void> {
-      const ticket = await create({ ...values, photos: await photos.upload() }).unwrap()
-      photos.clearSent()
-      toast.success(`Ticket #${ticket.number} ${outcome}`)
+      const urls = await (values.urgency === 'emergency' ? uploadQuickly(photos) : photos.upload())
+      const ticket = await create({ ...values, photos: urls ?? [] }).unwrap()
+      const done = `Ticket #${ticket.number} ${outcome}`
+      if (urls) {
+        photos.clearSent()
+        toast.success(done)
+      } else {
+        saveDraft(photoDraftKey(noteDraftKey(ticket.id)), photos.take())
+        toast.info(`${done}, without its photos`, { body: 'They are kept on it, ready to send.' })
+      }
       replaceLink(ticketLink(ticket.id))
     }
   })
@@ -55,7 +81,7 @@ export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTic
   return {
     form,
     photos,
-    draftKeys: [DRAFT, photoDraftKey(DRAFT)],
+    draftKeys: [draftKey, photoDraftKey(draftKey)],
     site: siteOf(useWatch({ control: form.control, name: 'propertyId' })),
     chooseSite(id) {
       const room = siteOf(id)?.room

@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import difference from 'lodash/difference'
 import map from 'lodash/map'
 import noop from 'lodash/noop'
-import partition from 'lodash/partition'
+import reject from 'lodash/reject'
 
 import { listNotifications, type AppNotification } from '@/contract/notifications'
 import { call } from '@/lib/api/call'
-import { dismissNotifications, showNotifications } from '@/lib/device/localNotifications'
+import {
+  dismissNotifications,
+  shownNotificationIds,
+  showNotifications
+} from '@/lib/device/localNotifications'
 import { isInFront } from '@/lib/liveUpdates'
 import { guardSignIn } from '@/lib/session/credentials'
 
@@ -24,27 +29,26 @@ function afterOthers(work: () => Promise<void>): Promise<void> {
   return done
 }
 
-/**
- * Shows each unread notification once, unless the app is in front, where its bell and toasts tell
- * of them. One that has been read or answered elsewhere leaves the tray.
- */
+/** Shows each unread one once, unless the app is in front, where its bell and toasts tell of it. */
 export function takeNews(newestFirst: AppNotification[]): Promise<void> {
   const ensureSameSignIn = guardSignIn()
   return afterOthers(async () => {
     const known: string[] = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]')
     ensureSameSignIn()
-    const [read, unread] = partition(newestFirst, 'readAt')
-    const fresh = unread.filter(({ id }) => !known.includes(id))
+    const fresh = newestFirst.filter(({ id, readAt }) => !readAt && !known.includes(id))
     if (!isInFront()) await showNotifications([...fresh].reverse())
-    await dismissNotifications(map(read, 'id'))
     const kept = [...map(fresh, 'id'), ...known].slice(0, MAX_KNOWN)
     await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(kept))
   })
 }
 
+/** Also takes out of the tray what has since been read, answered or deleted. */
 export async function fetchNews(): Promise<void> {
+  // Before the call, or what the socket shows meanwhile would look deleted.
+  const shown = await shownNotificationIds()
   const { items } = await call(listNotifications, { limit: MAX_NEWS })
   await takeNews(items)
+  await dismissNotifications(difference(shown, map(reject(items, 'readAt'), 'id')))
 }
 
 export const forgetNews = (): Promise<void> =>

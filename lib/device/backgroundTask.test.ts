@@ -93,10 +93,22 @@ it('shows once what the socket and the task bring at the same moment', async () 
   expect(sounded).toEqual(['Emergency'])
 })
 
-it('opens a tapped notification and marks it read, and takes back one read elsewhere', async () => {
+it('keeps one entry for a chat, whose notice the server replaces with each message', async () => {
+  await signInAndLeave()
+  for (const title of ['Asha', 'Asha (2 new messages)']) {
+    const notice = { ...arrives(title), category: 'chat', link: '/chats/chat-1' }
+    await server.push(socketEvents.notification, notice)
+  }
+  await settle()
+  expect(await tray()).toMatchObject([{ content: { title: 'Asha (2 new messages)' } }])
+})
+
+it('opens a tapped notification and marks it read, and takes back the read and the deleted', async () => {
   await signInAndLeave()
   const [tapped, answered] = [arrives('Tapped'), arrives('Answered by the manager')]
+  arrives('Deleted')
   await runBackgroundTasks()
+  stored.shift()
   answered.readAt = new Date().toISOString()
   await runBackgroundTasks()
   const [request, ...others] = await tray()

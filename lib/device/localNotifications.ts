@@ -38,25 +38,34 @@ export async function mayNotify(channel: Channel): Promise<boolean> {
   return !wasRefused
 }
 
-/** One that is shown again replaces itself. */
+/** One that is shown again replaces itself, and a chat's replaces that chat's last. */
 export const showNotifications = (notifications: AppNotification[]): Promise<void> =>
   inTurn(async () => {
     if (notifications.length === 0 || !(await mayNotify('updates'))) return
-    for (const { id, title, body, link } of notifications) {
+    for (const { id, category, title, body, link } of notifications) {
       await Notifications.scheduleNotificationAsync({
-        identifier: id,
+        identifier: category === 'chat' ? link : id,
         content: { title, body, sound: true, data: { link, notificationId: id } satisfies Tap },
         trigger: { channelId: 'updates' }
       })
     }
   })
 
+async function presented(): Promise<{ identifier: string; id?: string }[]> {
+  return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => ({
+    identifier: request.identifier,
+    id: (request.content.data as Tap | undefined)?.notificationId
+  }))
+}
+
+/** The ids of the server's notifications that are in the tray. */
+export const shownNotificationIds = async (): Promise<string[]> =>
+  (await presented()).flatMap(({ id }) => id ?? [])
+
 export const dismissNotifications = (ids: string[]): Promise<void> =>
   inTurn(async () => {
-    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-      if (ids.includes(request.identifier)) {
-        await Notifications.dismissNotificationAsync(request.identifier)
-      }
+    for (const { identifier, id } of await presented()) {
+      if (id && ids.includes(id)) await Notifications.dismissNotificationAsync(identifier)
     }
   })
 
