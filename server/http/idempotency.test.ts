@@ -8,7 +8,7 @@ import { calls } from '../testing/every-call/calls'
 import { operations } from '../testing/every-call/operations'
 import { addScene } from '../testing/every-call/scene'
 import { useServer } from '../testing/use-server'
-import { actOnce, createOnce } from './idempotency'
+import { actOnce, commitOnce } from './idempotency'
 
 const server = useServer()
 
@@ -79,7 +79,7 @@ it('answers an action that took effect, though its answer could not be kept', as
 it.runIf(onPostgres)('says that a create is running before it has committed', async () => {
   const tenant = await server.person('tenant')
   const write = { actor: tenant, method: 'POST', path: '/tickets', key: 'tap' }
-  await createOnce(server.ctx, write, async () =>
+  await commitOnce(server.ctx, write, async () =>
     JSON.stringify({ meanwhile: await outcome(tenant, 'POST', '/tickets') })
   )
   expect((await outcome(tenant, 'POST', '/tickets')).answer).toEqual({

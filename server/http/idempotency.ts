@@ -52,7 +52,7 @@ function assertStillHasAccess({ ownerId, manages }: Actor, { staffAccess: then }
   throw forbidden('That was done, but your access has changed since')
 }
 
-/** A running create's key is not committed yet, so only its lock shows. */
+/** The key of a running `commitOnce` is not committed yet, so only its lock shows. */
 export async function outcomeOf(ctx: Context, write: KeyedWrite): Promise<Outcome> {
   const [lock] = await ctx.db
     .select({ isFree: sql<boolean>`pg_try_advisory_xact_lock_shared(${lockName(write)})` })
@@ -89,7 +89,7 @@ async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefi
       set: claim,
       setWhere: and(isNull(keys.response), lte(keys.createdAt, abandonedBefore(ctx)))
     })
-    .returning({ key: keys.key })
+    .returning({ lock: sql`pg_advisory_xact_lock(${lockName(write)})::text` })
   if (taken.length > 0) return undefined
   const answer = await firstAnswer(ctx, write)
   if (answer) return answer
@@ -105,12 +105,11 @@ const keepAnswer = async (ctx: Context, write: KeyedWrite, answer: string): Prom
     .where(isKeyOf(write))
 
 /**
- * Creates at most once for a key, and gives the first answer each time. A simultaneous repeat waits
- * its turn; a failed create rolls the key back, so that it can be tried again.
+ * Commits the work with its key, at most once, and gives the first answer each time. A simultaneous
+ * repeat waits its turn; a failure rolls the key back, so that the write can be tried again.
  */
-export const createOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
+export const commitOnce = (ctx: Context, write: KeyedWrite, work: Work): Promise<string> =>
   inTransaction(ctx, async (tx) => {
-    await tx.db.execute(sql`select pg_advisory_xact_lock(${lockName(write)})`)
     const earlier = await takeKey(tx, write)
     if (earlier) return earlier
     const answer = await work(tx)

@@ -5,7 +5,7 @@ import { takesKey, type Endpoint } from '@/contract/endpoint'
 import type { SignedIn } from '../actor'
 import { inTransaction, type Context } from '../context'
 import type { Guard } from './guard'
-import { actOnce, createOnce, firstAnswer, type KeyedWrite } from './idempotency'
+import { actOnce, commitOnce, firstAnswer, type KeyedWrite } from './idempotency'
 import type { Route } from './route'
 import type { Commit } from './slow-create'
 
@@ -69,14 +69,12 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
 
       if ('isSlowCreate' in route) {
         const commit: Commit = (work) =>
-          write ? createOnce(ctx, write, givingJson(work)) : inTransaction(ctx, givingJson(work))
+          write ? commitOnce(ctx, write, givingJson(work)) : inTransaction(ctx, givingJson(work))
         const earlier = write && (await firstAnswer(ctx, write))
         return send(earlier ?? (await handle(ctx, { ...call, commit } as never)))
       }
-      if (write)
-        return send(
-          await (creates || isOneTransaction ? createOnce : actOnce)(ctx, write, givingJson(run))
-        )
+      const once = creates || isOneTransaction ? commitOnce : actOnce
+      if (write) return send(await once(ctx, write, givingJson(run)))
 
       const answer = await (isOneTransaction ? inTransaction(ctx, async (tx) => run(tx)) : run(ctx))
       if (produces) reply.type(produces)

@@ -7,7 +7,7 @@ import {
   verifyContactCode
 } from '@/contract/accounts'
 
-import { route, type Domain } from '../../http/route'
+import { route, transactionRoute, type Domain } from '../../http/route'
 import { askerOf, redeemCode, sendCode } from '../auth'
 import { readPerson } from '../people'
 import { noteUnprovenPhone, removeEmail, setContact } from './contacts'
@@ -34,6 +34,6 @@ export const accounts: Domain = {
       return setContact(ctx, actor, body.identifier)
     }),
 
-    route(removeMyEmail, (ctx, { actor }) => removeEmail(ctx, actor))
+    transactionRoute(removeMyEmail, (ctx, { actor }) => removeEmail(ctx, actor))
   ]
 }

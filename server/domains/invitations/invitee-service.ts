@@ -74,10 +74,8 @@ export function accept(
       ...(stay ? { role: 'tenant' } : { role: 'staff', ownerId })
     })
     announce(tx, [ownerId, person.id], { topic: 'invitation' })
-    if (!stay) {
-      await dropInvitations(tx, eq(invitations.ownerId, person.id))
-      await runHooks(tx, becameStaff, before)
-    }
+    if (before.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, person.id))
+    if (before.role && !stay) await runHooks(tx, becameStaff, before)
     await runHooks(tx, invitationAccepted, { invitation, person })
     return { ...person, bookingId: stay && (await bookingOfStay(tx, person.id, stay)) }
   })

@@ -7,7 +7,7 @@ import {
 } from '@/contract/invitations'
 
 import { on } from '../../hooks'
-import { OK, route, type Domain } from '../../http/route'
+import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { accountErased } from '../people'
 import { accept, pageOfReceived } from './invitee-service'
 import { pageOfInvitations } from './queries'
@@ -18,13 +18,13 @@ export const invitations: Domain = {
     route(listSentInvitations, (ctx, { actor, query }) =>
       pageOfInvitations(ctx, { ownerId: actor.id }, query)
     ),
-    route(withdrawInvitation, async (ctx, { actor, params }) => {
+    transactionRoute(withdrawInvitation, async (ctx, { actor, params }) => {
       await withdraw(ctx, actor.id, params.id)
       return OK
     }),
     route(listMyInvitations, (ctx, { actor, query }) => pageOfReceived(ctx, actor, query)),
-    route(acceptInvitation, (ctx, { actor, params }) => accept(ctx, actor, params.id)),
-    route(declineInvitation, async (ctx, { actor, params }) => {
+    transactionRoute(acceptInvitation, (ctx, { actor, params }) => accept(ctx, actor, params.id)),
+    transactionRoute(declineInvitation, async (ctx, { actor, params }) => {
       await decline(ctx, actor, params.id)
       return OK
     })

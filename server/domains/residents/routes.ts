@@ -1,14 +1,14 @@
 import { endStay, inviteResident } from '@/contract/residents'
 
 import { on } from '../../hooks'
-import { route, type Domain } from '../../http/route'
+import { route, transactionRoute, type Domain } from '../../http/route'
 import { invitationAccepted } from '../invitations'
 import { end, invite, moveIn } from './service'
 
 export const residents: Domain = {
   routes: [
     route(inviteResident, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
-    route(endStay, (ctx, { actor, params, body }) =>
+    transactionRoute(endStay, (ctx, { actor, params, body }) =>
       end(ctx, { ...body, bookingId: params.id, ownerId: actor.id })
     )
   ],

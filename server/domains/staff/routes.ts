@@ -7,7 +7,7 @@ import {
 } from '@/contract/staff'
 
 import { on } from '../../hooks'
-import { OK, route, type Domain } from '../../http/route'
+import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { invitationAccepted } from '../invitations'
 import { accountErased } from '../people'
 import { listingArchived } from '../properties'
@@ -20,17 +20,20 @@ export const staff: Domain = {
   routes: [
     route(listStaff, (ctx, { actor, query }) => pageOfStaff(ctx, actor.id, query)),
     route(inviteStaff, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
-    route(updateStaffMember, (ctx, { actor, params, body }) =>
+    transactionRoute(updateStaffMember, (ctx, { actor, params, body }) =>
       updateMember(ctx, actor.id, params.userId, body)
     ),
-    route(removeStaffMember, async (ctx, { actor, params }) => {
+    transactionRoute(removeStaffMember, async (ctx, { actor, params }) => {
       await dismiss(ctx, actor.id, params.userId)
       return OK
     }),
-    route(setAssignmentRule, async (ctx, { actor, params: { category }, body: { assigneeId } }) => {
-      await setRule(ctx, actor.id, category, assigneeId)
-      return { category, assigneeId }
-    })
+    transactionRoute(
+      setAssignmentRule,
+      async (ctx, { actor, params: { category }, body: { assigneeId } }) => {
+        await setRule(ctx, actor.id, category, assigneeId)
+        return { category, assigneeId }
+      }
+    )
   ],
   hooks: [
     on(invitationAccepted, (tx, { person, invitation }) => welcome(tx, person, invitation)),

@@ -13,7 +13,7 @@ import { teamSubject } from '../../notices/people'
 import { assertIsMobile } from '../auth'
 import { sendInvitation, type Invitation } from '../invitations'
 import { forgetNotices, notify } from '../notifications'
-import { lockPeople, readPerson, updatePerson } from '../people'
+import { lockPeople, updatePerson } from '../people'
 import { staffLeft } from './hooks'
 import { changeRights, holdListings, setManaged } from './managers'
 import { dropTradesAndRules, holdStaffMember, saveRule, saveTrades, staffOf } from './queries'
@@ -59,10 +59,8 @@ async function lockEmployment(
   ownerId: string,
   userId: string
 ): Promise<{ owner: UserRow; member: UserRow }> {
-  const [owner] = await lockPeople(tx, ownerId)
-  // Checked first, so that no request can lock a stranger's account.
-  if ((await readPerson(tx, userId)).ownerId !== ownerId) throw notFound()
-  const [member] = await lockPeople(tx, userId)
+  const [owner, member] = await lockPeople(tx, ownerId, userId)
+  if (member.ownerId !== ownerId) throw notFound()
   return { owner, member }
 }
 
@@ -111,7 +109,6 @@ export async function endEmployment(tx: Context, ownerId: string, member: UserRo
   await dropTradesAndRules(tx, userId)
   // These quote tickets that are no longer theirs to read.
   await forgetNotices(tx, { userIds: [userId], categories: ['tickets'] })
-  await forgetNotices(tx, { userIds: [userId], kinds: ['manager.ended'] })
   announce(tx, [userId], { topic: 'invitation' })
   announce(tx, [ownerId], { topic: 'staff' })
 }
