@@ -24,28 +24,28 @@ const fallsIn = (instant: Column, first: string, last = first): SQL | undefined 
 const jobsOf = (actor: Actor): SQL | undefined =>
   and(managedBy(actor, tickets.ownerId, propertyId), isNull(tickets.parentId))
 
-async function countByMonth(
+/** How many fall in each month by `instant`, and the last month's median wait `until` another. */
+async function monthlyFigures(
   ctx: Context,
   actor: Actor,
+  months: string[],
   instant: Column,
-  months: string[]
-): Promise<number[]> {
-  const starts = sql.param(months.map((month) => startOf(month).toISOString()))
+  until: Column
+): Promise<{ totals: number[]; medianWait: number | null }> {
+  const starts = months.map((month) => startOf(month).toISOString())
   const rows = await ctx.db
     .select({
-      place: sql<number>`width_bucket(${instant}, ${starts}::timestamptz[])`,
-      total: count()
+      place: sql<number>`width_bucket(${instant}, ${sql.param(starts)}::timestamptz[])`,
+      total: count(),
+      wait: sql<number | null>`round(percentile_cont(0.5) within group (
+        order by extract(epoch from ${until} - ${createdAt}))
+        filter (where ${instant} >= ${starts.at(-1)}))`
     })
     .from(tickets)
     .where(and(jobsOf(actor), fallsIn(instant, onlyRow(months), months.at(-1))))
     .groupBy(sql`1`)
-  return months.map((_, index) => rows.find(({ place }) => place === index + 1)?.total ?? 0)
-}
-
-async function medianWait(ctx: Context, until: Column, where?: SQL): Promise<number | null> {
-  const seconds = sql<number | null>`round(percentile_cont(0.5) within group (
-    order by extract(epoch from ${until} - ${createdAt})))`
-  return onlyRow(await ctx.db.select({ seconds }).from(tickets).where(where)).seconds
+  const byMonth = months.map((_, index) => rows.find(({ place }) => place === index + 1))
+  return { totals: byMonth.map((row) => row?.total ?? 0), medianWait: byMonth.at(-1)?.wait ?? null }
 }
 
 function countOverdue(ctx: Context, actor: Actor, month: string): Promise<number> {
@@ -83,18 +83,17 @@ export async function figuresOf(ctx: Context, actor: Actor, last: string): Promi
   const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
     shiftMonth(last, index + 1 - TREND_MONTHS)
   )
-  const opened = await countByMonth(ctx, actor, createdAt, months)
-  const closed = await countByMonth(ctx, actor, closedAt, months)
-  const jobsBy = (instant: Column): SQL | undefined => and(jobsOf(actor), fallsIn(instant, last))
+  const opened = await monthlyFigures(ctx, actor, months, createdAt, tickets.assignedAt)
+  const closed = await monthlyFigures(ctx, actor, months, closedAt, completedAt)
   return {
     trend: months.map((month, index) => ({
       month,
-      opened: opened[index] ?? 0,
-      closed: closed[index] ?? 0
+      opened: opened.totals[index] ?? 0,
+      closed: closed.totals[index] ?? 0
     })),
     overdue: await countOverdue(ctx, actor, last),
-    medianSecondsToAssign: await medianWait(ctx, tickets.assignedAt, jobsBy(createdAt)),
-    medianSecondsToFix: await medianWait(ctx, completedAt, jobsBy(closedAt))
+    medianSecondsToAssign: opened.medianWait,
+    medianSecondsToFix: closed.medianWait
   }
 }
 

@@ -7,6 +7,7 @@ import { isManagedBy, managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { ticketCounters, tickets, type TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, found, notFound } from '../../errors'
+import { loadTickets, type LoadedTicket } from './queries'
 
 /** The tickets of the properties that the actor owns or manages. */
 export const runBy = (actor: Actor): SQL => managedBy(actor, tickets.ownerId, tickets.propertyId)
@@ -31,11 +32,17 @@ export function sideOf(
 export const visibleAmong = (actor: Actor, ids: string[]): SQL =>
   sql`${inArray(tickets.id, ids)} and (${visibleTo(actor)}) is true`
 
-export const visibleTickets = (ctx: Context, actor: Actor, ids: string[]): Promise<TicketRow[]> =>
-  ctx.db.select().from(tickets).where(visibleAmong(actor, ids)).orderBy(tickets.number)
+export const visibleTickets = (
+  ctx: Context,
+  actor: Actor,
+  ids: string[]
+): Promise<LoadedTicket[]> => loadTickets(ctx, visibleAmong(actor, ids))
 
-export const visibleTicket = async (ctx: Context, actor: Actor, id: string): Promise<TicketRow> =>
-  found(await visibleTickets(ctx, actor, [id]))
+export const visibleTicket = async (
+  ctx: Context,
+  actor: Actor,
+  id: string
+): Promise<LoadedTicket> => found(await visibleTickets(ctx, actor, [id]))
 
 /**
  * Makes changes to one owner's tickets wait their turn until the transaction ends. Groups, counts
@@ -56,21 +63,25 @@ async function ownerOf(tx: Context, actor: Actor, ids: string[]): Promise<string
 }
 
 /** Tickets of one owner, as they stand once it is this transaction's turn. */
-export async function lockTickets(tx: Context, actor: Actor, ids: string[]): Promise<TicketRow[]> {
+export async function lockTickets(
+  tx: Context,
+  actor: Actor,
+  ids: string[]
+): Promise<LoadedTicket[]> {
   await lockOwnerTickets(tx, await ownerOf(tx, actor, ids))
   const rows = await visibleTickets(tx, actor, ids)
   if (rows.length < ids.length) throw notFound()
   return rows
 }
 
-export const lockTicket = async (tx: Context, actor: Actor, id: string): Promise<TicketRow> =>
+export const lockTicket = async (tx: Context, actor: Actor, id: string): Promise<LoadedTicket> =>
   found(await lockTickets(tx, actor, [id]))
 
 export function assertAllowed(
   tx: Context,
   actor: Actor,
   action: TicketAction,
-  ticket: TicketRow
+  ticket: LoadedTicket
 ): void {
   const side = sideOf(actor, ticket)
   if (!isForSide(action, side)) throw forbidden()
@@ -83,7 +94,7 @@ export async function lockFor(
   actor: Actor,
   action: TicketAction,
   id: string
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   const ticket = await lockTicket(tx, actor, id)
   assertAllowed(tx, actor, action, ticket)
   return ticket

@@ -1,19 +1,21 @@
-import { eq, sql } from 'drizzle-orm'
+import { and, eq, or, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
-import type { GroupedReport, ticket as ticketRecord } from '@/contract/tickets/records'
+import type { TicketContact, ticket as ticketRecord } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { users } from '../../db/schema/accounts'
+import type { Db } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
+import { dateOrNull, jsonListOf, jsonOf, preparedByShape, type Placeholders } from '../../db/tuned'
 import { found } from '../../errors'
-import { sideOf, visibleAmong } from './access'
-import { emergencyContactsAt, peopleOf } from './contact-queries'
+import { contactOf, managersOf, toEmergencyContacts } from './contacts'
+import { reachOf, readerValues, within, type ListValues, type Reach } from './filters'
 import { historyOf } from './history-pages'
-import { presentSummary, summaryFields } from './summaries'
+import { latestEvents, readEvents } from './history-queries'
+import { presentSummary, summaryFields, withDates } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
 
@@ -23,12 +25,11 @@ const { entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, tex
 const detailFields = {
   ...summaryFields,
   ...{ entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, textedAt },
-  costs: { partsCost: tickets.partsCost, labourCost: tickets.labourCost },
-  place: {
+  place: jsonOf({
     address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,
     lat,
     lng
-  },
+  }),
   parentTitle: sql<string | null>`(select title from tickets parent where id = tickets.parent_id)`,
   // A report goes by its group's timeline.
   isHandedOver: sql<boolean>`tickets.status = 'in_progress' and (
@@ -38,52 +39,62 @@ const detailFields = {
     order by sequence desc limit 1) is true`
 }
 
-function reportsOf(ctx: Context, parentId: string): Promise<GroupedReport[]> {
-  const { id, number, room, description, rating, waitingOn, followUpId } = tickets
-  return ctx.db
-    .select({
-      id,
-      number,
-      room,
-      description,
-      rating,
-      waitingOn,
-      followUpId,
-      tenantName: users.name
-    })
-    .from(tickets)
-    .innerJoin(users, eq(users.id, tickets.tenantId))
-    .where(eq(tickets.parentId, parentId))
-    .orderBy(number)
-}
+const people = jsonOf({
+  owner: contactOf<TicketContact>('tickets.owner_id'),
+  managers: managersOf('tickets'),
+  tenant: contactOf<TicketContact | null>('tickets.tenant_id'),
+  assignee: contactOf<TicketContact | null>('tickets.assignee_id')
+})
 
-export async function readTicket(ctx: Context, actor: Actor, id: string): Promise<TicketDetail> {
-  const {
-    costs,
-    entryFrom: from,
-    entryTo: to,
-    ...row
-  } = found(
-    await ctx.db
-      .select(detailFields)
+const { id, number, room, description, rating, waitingOn, followUpId } = tickets
+
+/** For the team and the assignee. It is never even read for a tenant. */
+const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
+  partsCost: tickets.partsCost,
+  labourCost: tickets.labourCost,
+  reports: jsonListOf(
+    {
+      ...{ id, number, room, description, rating, waitingOn, followUpId },
+      tenantName: sql<string>`(select name from users where id = tickets.tenant_id)`
+    },
+    sql`from ${tickets} where ${tickets.parentId} = ${parentId} order by ${number}`
+  )
+})
+
+// Tuned as the inbox is, because every write answers with it.
+const readDetail = preparedByShape(
+  (db: Db, given: Placeholders<ListValues & { id: string }>, reach: Reach) => {
+    const isTenant = reach === 'reported'
+    const isVisible = or(within(reach, given), isTenant ? undefined : within('assigned', given))
+    return db
+      .select({
+        ticket: jsonOf(detailFields),
+        events: latestEvents(isTenant),
+        people,
+        forTeam: isTenant ? sql<null>`null` : jsonOf(privateFields(given.id))
+      })
       .from(tickets)
       .innerJoin(properties, eq(properties.id, tickets.propertyId))
-      .where(visibleAmong(actor, [id]))
-  )
-  const side = sideOf(actor, row)
-  const shared = {
-    ...presentSummary(ctx, actor, row),
-    ...(await historyOf(ctx, side, row)),
-    entryHours: from && to ? { from, to } : null
+      .where(and(eq(id, given.id), sql`${isVisible} is true`))
   }
-  if (side === 'tenant') {
-    const isEmergency = row.urgency === 'emergency' && isOpen(row.status)
-    return { ...shared, emergencyContacts: isEmergency ? await emergencyContactsAt(ctx, row) : [] }
-  }
+)
 
-  const people = await peopleOf(ctx, row)
+export async function readTicket(ctx: Context, actor: Actor, id: string): Promise<TicketDetail> {
+  const values = { ...readerValues(ctx, actor), id }
+  const { ticket, events, people, forTeam } = found(await readDetail(ctx, reachOf(actor), values))
+  const summary = presentSummary(ctx, actor, withDates(ticket))
+  const { side, status, urgency } = summary
+  const { entryFrom: from, entryTo: to } = ticket
   // Staff need the tenant's number only while there is work to do.
-  if (side === 'assignee' && !isOpen(row.status) && people.tenant) people.tenant.phone = null
-  const reports = row.reportCount ? await reportsOf(ctx, id) : []
-  return { ...shared, ...costs, people, reports, emergencyContacts: [] }
+  if (side === 'assignee' && !isOpen(status) && people.tenant) people.tenant.phone = null
+  const needsNumbers = side === 'tenant' && urgency === 'emergency' && isOpen(status)
+  return {
+    ...ticket,
+    ...summary,
+    ...(await historyOf(ctx, side, ticket, readEvents(side, events))),
+    ...(forTeam && { ...forTeam, people }),
+    entryHours: from && to ? { from, to } : null,
+    textedAt: dateOrNull(ticket.textedAt),
+    emergencyContacts: needsNumbers ? toEmergencyContacts(people) : []
+  }
 }

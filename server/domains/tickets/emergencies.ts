@@ -7,9 +7,9 @@ import { assertAllowed, lockTicket } from './access'
 import { scheduleEmergencyTexts } from './emergency-texts'
 import { earliest } from './group-facts'
 import { sendBriefing } from './notices'
-import { updateTicket } from './queries'
+import { loadedFields, teamOf, updateTicket, type LoadedTicket } from './queries'
 import type { Person } from './steps'
-import { announceTicket, applyStep, teamOf, writeStep } from './timeline'
+import { announceTicket, applyStep, writeStep } from './timeline'
 
 // A group and its emergency reports are acknowledged together.
 
@@ -20,34 +20,32 @@ const NO_EMERGENCY = {
   textedAt: null
 }
 
-const withItsReports = ({ id }: TicketRow): SQL | undefined =>
+const withItsReports = ({ id }: LoadedTicket): SQL | undefined =>
   or(eq(tickets.id, id), eq(tickets.parentId, id))
 
 /** Gives the rows that it changed, if any. The step that acknowledges tells everyone. */
 export async function markAcknowledged(
   tx: Context,
   by: Person,
-  ticket: TicketRow
-): Promise<TicketRow[]> {
+  ticket: LoadedTicket
+): Promise<LoadedTicket[]> {
   if (!ticket.unacknowledgedSince) return []
   return tx.db
     .update(tickets)
     .set({ unacknowledgedSince: null, acknowledgedAt: tx.clock.now(), acknowledgedById: by.id })
     .where(and(withItsReports(ticket), isNotNull(tickets.unacknowledgedSince)))
-    .returning()
+    .returning(loadedFields)
 }
 
 /** As a step of its own. */
 export async function applyAcknowledgement(
   tx: Context,
   by: Person,
-  ticket: TicketRow
+  ticket: LoadedTicket
 ): Promise<void> {
-  if (!ticket.unacknowledgedSince) return
   const step = { kind: 'acknowledged' } as const
-  const team = await teamOf(tx, ticket)
   for (const each of await markAcknowledged(tx, by, ticket)) {
-    await (each.parentId ? writeStep(tx, team, by, each, step) : applyStep(tx, by, each, step))
+    await (each.parentId ? writeStep(tx, by, each, step) : applyStep(tx, by, each, step))
   }
 }
 
@@ -61,25 +59,23 @@ export async function acknowledge(tx: Context, actor: Actor, id: string): Promis
 }
 
 /** For a ticket whose urgency has just been raised to emergency. */
-export async function beginEmergency(tx: Context, by: Person, before: TicketRow): Promise<void> {
+export async function beginEmergency(tx: Context, by: Person, before: LoadedTicket): Promise<void> {
   const changes = { ...NO_EMERGENCY, unacknowledgedSince: tx.clock.now() }
   const ticket = await updateTicket(tx, before, changes)
-  const team = await teamOf(tx, ticket)
-  const unaware = team.filter((id) => id !== ticket.assigneeId)
+  const unaware = teamOf(ticket).filter((id) => id !== ticket.assigneeId)
   await sendBriefing(tx, unaware, 'ticket.emergency', ticket, by)
   await scheduleEmergencyTexts(tx, ticket, by)
-  announceTicket(tx, team, ticket)
+  announceTicket(tx, ticket)
 }
 
 /** For a ticket whose urgency has just been lowered from emergency. */
-export async function endEmergency(tx: Context, ticket: TicketRow): Promise<void> {
-  const team = await teamOf(tx, ticket)
+export async function endEmergency(tx: Context, ticket: LoadedTicket): Promise<void> {
   const ended = await tx.db
     .update(tickets)
     .set(NO_EMERGENCY)
     .where(withItsReports(ticket))
-    .returning()
-  for (const each of ended) announceTicket(tx, team, each)
+    .returning(loadedFields)
+  for (const each of ended) announceTicket(tx, each)
 }
 
 /**
@@ -89,9 +85,9 @@ export async function endEmergency(tx: Context, ticket: TicketRow): Promise<void
 export async function mergeEmergencies(
   tx: Context,
   by: Person,
-  group: TicketRow,
-  existing: TicketRow | null,
-  joined: TicketRow[]
+  group: LoadedTicket,
+  existing: LoadedTicket | null,
+  joined: LoadedTicket[]
 ): Promise<void> {
   const parts = [group, ...joined]
   const since = earliest(parts.map((each) => each.unacknowledgedSince))
@@ -110,14 +106,13 @@ export async function mergeEmergencies(
   })
   if (first || wasHeld || group.status === 'in_progress') {
     const waiting = { ...merged, unacknowledgedSince: since ?? null }
-    const team = await teamOf(tx, group)
-    for (const each of await markAcknowledged(tx, by, waiting)) announceTicket(tx, team, each)
+    for (const each of await markAcknowledged(tx, by, waiting)) announceTicket(tx, each)
   }
 }
 
 /** What a "Me too" takes from its group. If that is unacknowledged, it has texts of its own. */
 export const emergencyOfGroup = (
-  { unacknowledgedSince, acknowledgedAt, acknowledgedById, textedAt }: TicketRow,
+  { unacknowledgedSince, acknowledgedAt, acknowledgedById, textedAt }: LoadedTicket,
   now: Date
 ): Pick<TicketRow, keyof typeof NO_EMERGENCY> => ({
   unacknowledgedSince: unacknowledgedSince && now,

@@ -1,19 +1,18 @@
-import { and, desc, eq, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm'
 
 import { EMERGENCY_TEXT_GAP, EMERGENCY_TEXTS_AFTER } from '@/contract/tickets/rules'
 import { after } from '@/contract/time'
 
 import { actorOf, type Actor } from '../../actor'
 import type { Context } from '../../context'
-import { emergencyTexts, tickets, type TicketRow } from '../../db/schema/tickets'
+import { emergencyTexts, tickets } from '../../db/schema/tickets'
 import { job, schedule } from '../../jobs/job'
 import { sendEmergency } from '../alerts'
 import { readPerson } from '../people'
-import { managersAt } from '../staff'
 import { lockOwnerTickets, visibleTo } from './access'
-import { ticketWithId } from './queries'
+import { loadedFields, loadTickets, ticketWithId, type LoadedTicket } from './queries'
 import type { Person } from './steps'
-import { announceTicket, teamOf } from './timeline'
+import { announceTicket } from './timeline'
 
 /*
  * Each emergency has a round of texts at once, after 10 minutes and after 30. A text counts all that
@@ -25,17 +24,12 @@ import { announceTicket, teamOf } from './timeline'
 export const unacknowledgedFor = (actor: Actor): SQL | undefined =>
   and(visibleTo(actor), isNotNull(tickets.unacknowledgedSince), isNull(tickets.parentId))
 
-/** Latest first. */
 export const unacknowledgedAt = (
   tx: Context,
   actor: Actor,
   propertyId: string
-): Promise<TicketRow[]> =>
-  tx.db
-    .select()
-    .from(tickets)
-    .where(and(unacknowledgedFor(actor), eq(tickets.propertyId, propertyId)))
-    .orderBy(desc(tickets.number))
+): Promise<LoadedTicket[]> =>
+  loadTickets(tx, and(unacknowledgedFor(actor), eq(tickets.propertyId, propertyId)))
 
 interface Recipient {
   ownerId: string
@@ -60,7 +54,7 @@ const latest = (...instants: Date[]): Date => new Date(Math.max(...instants.map(
 async function textWhenAllowed(tx: Context, text: DueText): Promise<void> {
   const { userId, propertyId, isRepeat } = text
   const waiting = await unacknowledgedAt(tx, actorOf(await readPerson(tx, userId)), propertyId)
-  const [ticket] = waiting
+  const ticket = waiting.at(-1)
   if (!ticket) return
 
   const now = tx.clock.now()
@@ -117,9 +111,8 @@ interface Round {
   raisedById: string
 }
 
-async function recipientsOf(tx: Context, ticket: TicketRow, round: Round): Promise<Set<string>> {
-  const { ownerId, propertyId, assigneeId } = ticket
-  const managers = await managersAt(tx, ownerId, propertyId)
+function recipientsOf(ticket: LoadedTicket, round: Round): Set<string> {
+  const { ownerId, managerIds: managers, assigneeId } = ticket
   const assignee = assigneeId ? [assigneeId] : []
   if (round.delay) return new Set([ownerId, ...managers, ...assignee])
   const isUnaware = (id: string): boolean => id !== round.raisedById
@@ -128,7 +121,7 @@ async function recipientsOf(tx: Context, ticket: TicketRow, round: Round): Promi
 }
 
 /** A report that was cancelled leaves its texts to its group, while others there still wait. */
-async function stillWaiting(tx: Context, { id, since }: Round): Promise<TicketRow | null> {
+async function stillWaiting(tx: Context, { id, since }: Round): Promise<LoadedTicket | null> {
   const ticket = await ticketWithId(tx, id)
   if (ticket.unacknowledgedSince?.toISOString() === since) return ticket
   const group = ticket.cancelledFromId ? await ticketWithId(tx, ticket.cancelledFromId) : null
@@ -146,7 +139,7 @@ export const textRound = job<Round>('tickets.emergency-round', async (tx, round)
   if (!ticket) return
   const { propertyId } = ticket
   const dueAt = after(since, delay).toISOString()
-  for (const userId of await recipientsOf(tx, ticket, round)) {
+  for (const userId of recipientsOf(ticket, round)) {
     await textWhenAllowed(tx, { ownerId, propertyId, userId, dueAt, isRepeat: delay > 0 })
   }
 })
@@ -154,7 +147,7 @@ export const textRound = job<Round>('tickets.emergency-round', async (tx, round)
 /** Does nothing unless the ticket is an unacknowledged emergency. */
 export async function scheduleEmergencyTexts(
   tx: Context,
-  { id, ownerId, unacknowledgedSince: since }: TicketRow,
+  { id, ownerId, unacknowledgedSince: since }: LoadedTicket,
   raisedBy: Person
 ): Promise<void> {
   if (!since) return
@@ -169,8 +162,7 @@ export async function noteEmergencySent(
   tx: Context,
   { ticketId, userId, channel }: { ticketId: string; userId: string; channel: 'sms' | 'email' }
 ): Promise<void> {
-  const ticket = await ticketWithId(tx, ticketId)
-  const { ownerId, propertyId } = ticket
+  const { ownerId, propertyId } = await ticketWithId(tx, ticketId)
   await lockOwnerTickets(tx, ownerId)
   const now = tx.clock.now()
   const thisText = lastTextTo({ ownerId, propertyId, userId })
@@ -195,9 +187,8 @@ export async function noteEmergencySent(
     .where(
       and(or(inArray(tickets.id, ids), inArray(tickets.parentId, ids)), isNull(tickets.textedAt))
     )
-    .returning()
-  const team = await teamOf(tx, ticket)
-  for (const each of texted) announceTicket(tx, team, each)
+    .returning(loadedFields)
+  for (const each of texted) announceTicket(tx, each)
 }
 
 export async function forgetEmergencyTexts(tx: Context, userId: string): Promise<void> {

@@ -7,6 +7,7 @@ import { lockOwnerTickets } from './access'
 import { ERASED_COLUMNS, ME_TOO } from './columns'
 import { forgetEmergencyTexts } from './emergency-texts'
 import { leaveGroup } from './groups'
+import { loadTickets } from './queries'
 import { moveStep } from './steps'
 import { applyStep } from './timeline'
 
@@ -53,10 +54,7 @@ export async function eraseTickets(tx: Context, user: UserRow): Promise<void> {
   await blankWordsAndPhotos(tx, user.id)
   await forgetEmergencyTexts(tx, user.id)
 
-  const open = await tx.db
-    .select()
-    .from(tickets)
-    .where(and(isTheirs, isNull(tickets.closedAt)))
+  const open = await loadTickets(tx, and(isTheirs, isNull(tickets.closedAt)))
   for (const ticket of open) {
     const isOwner = ticket.ownerId === user.id
     // An owner's grouped reports are cancelled with the ticket that they follow.

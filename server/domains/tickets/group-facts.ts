@@ -67,7 +67,7 @@ export function factsOnUngrouping(
   }
 }
 
-export const furthestOf = (reports: TicketRow[]): TicketRow =>
+export const furthestOf = <Report extends TicketRow>(reports: Report[]): Report =>
   reports.reduce((lead, each) =>
     repairSteps.indexOf(each.status) > repairSteps.indexOf(lead.status) ? each : lead
   )

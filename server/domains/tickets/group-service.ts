@@ -6,7 +6,7 @@ import { awaitedAmong, dueTime } from '@/contract/tickets/rules'
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { tickets } from '../../db/schema/tickets'
 import { conflict, found, notFound } from '../../errors'
 import { readPerson } from '../people'
 import { assertAllowed, lockOwnerTickets, lockFor, lockTickets } from './access'
@@ -15,18 +15,18 @@ import { emergencyOfGroup, mergeEmergencies } from './emergencies'
 import { combined, factsOnJoining, furthestOf, widestWait, repairTimeOf } from './group-facts'
 import { applyFacts, catchUp, everyReportOf, leaveGroup, recountReports } from './groups'
 import { openTicket, storeTicket } from './opening'
-import { reportsUnder } from './queries'
+import { loadTickets, reportsUnder, type LoadedTicket } from './queries'
 import { isOpenCommonFault, staysOf } from './site-queries'
 import { assignStep, waitingStep, moveStep, repairTimeStep } from './steps'
-import { applyStep, teamOf, writeStep } from './timeline'
+import { applyStep, writeStep } from './timeline'
 
 /** Takes none of the reports' words or photos. */
 function openParent(
   tx: Context,
   actor: Actor,
-  reports: TicketRow[],
+  reports: LoadedTicket[],
   title = ''
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   const { ownerId, propertyId } = onlyRow(reports)
   const { category, urgency, dueAt } = combined(reports)
   const fault = { ownerId, propertyId, category, urgency, dueAt }
@@ -37,9 +37,9 @@ function openParent(
 async function advanceTo(
   tx: Context,
   actor: Actor,
-  parent: TicketRow,
-  { assigneeId, status }: TicketRow
-): Promise<TicketRow> {
+  parent: LoadedTicket,
+  { assigneeId, status }: LoadedTicket
+): Promise<LoadedTicket> {
   const now = tx.clock.now()
   const assigned =
     assigneeId && !parent.assigneeId
@@ -59,9 +59,9 @@ async function advanceTo(
 async function keepPlans(
   tx: Context,
   actor: Actor,
-  parent: TicketRow,
-  reports: TicketRow[]
-): Promise<TicketRow> {
+  parent: LoadedTicket,
+  reports: LoadedTicket[]
+): Promise<LoadedTicket> {
   const now = tx.clock.now()
   const repairAt = repairTimeOf(parent, reports, now)
   const timed =
@@ -74,7 +74,7 @@ async function keepPlans(
   return applyStep(tx, actor, timed, waitingStep(waiting, awaited))
 }
 
-export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<TicketRow> {
+export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<LoadedTicket> {
   const reports = await lockTickets(tx, actor, sent.ticketIds)
   const existing = sent.parentId ? await lockFor(tx, actor, 'assign', sent.parentId) : null
   for (const report of reports) assertAllowed(tx, actor, 'group', report)
@@ -95,15 +95,15 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
   parent = await keepPlans(tx, actor, parent, reports)
 
-  const team = await teamOf(tx, parent)
-  const changes = { parentId: parent.id }
-  for (const report of reports)
-    await writeStep(tx, team, actor, report, { kind: 'grouped', changes })
   // Those already in it too, since a newcomer's wait may now be theirs.
-  for (const report of await reportsUnder(tx, parent.id))
-    await catchUp(tx, team, actor, report, parent)
+  const members = existing ? await reportsUnder(tx, existing.id) : []
+  const changes = { parentId: parent.id }
+  for (const report of reports) {
+    members.push(await writeStep(tx, actor, report, { kind: 'grouped', changes }))
+  }
+  for (const report of members) await catchUp(tx, actor, report, parent)
   await mergeEmergencies(tx, actor, parent, existing, reports)
-  return recountReports(tx, team, parent.id)
+  return recountReports(tx, parent.id)
 }
 
 export async function ungroup(tx: Context, actor: Actor, id: string): Promise<void> {
@@ -113,14 +113,15 @@ export async function ungroup(tx: Context, actor: Actor, id: string): Promise<vo
 }
 
 // `is true` keeps the planner off the index of all open faults, which looks empty while it is new.
-const commonFault = (tx: Context, id: string): Promise<TicketRow[]> =>
-  tx.db
-    .select()
-    .from(tickets)
-    .where(and(eq(tickets.id, id), sql`${isOpenCommonFault} is true`))
+const commonFault = (tx: Context, id: string): Promise<LoadedTicket[]> =>
+  loadTickets(tx, and(eq(tickets.id, id), sql`${isOpenCommonFault} is true`))
 
 /** Gives the resident's own ticket under this fault, opening it the first time. */
-export async function joinCommonFault(tx: Context, actor: Actor, id: string): Promise<TicketRow> {
+export async function joinCommonFault(
+  tx: Context,
+  actor: Actor,
+  id: string
+): Promise<LoadedTicket> {
   const { ownerId, propertyId } = found(await commonFault(tx, id))
   const stay = (await staysOf(tx, actor.id)).find((each) => each.propertyId === propertyId)
   if (!stay) throw notFound()
@@ -144,8 +145,7 @@ export async function joinCommonFault(tx: Context, actor: Actor, id: string): Pr
     parentId: id,
     ...emergencyOfGroup(parent, tx.clock.now())
   })
-  const team = await teamOf(tx, parent)
-  await catchUp(tx, team, null, report, parent)
-  await recountReports(tx, team, id)
+  await catchUp(tx, null, report, parent)
+  await recountReports(tx, id)
   return report
 }

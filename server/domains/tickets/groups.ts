@@ -1,16 +1,18 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import { eq, min, or, sql } from 'drizzle-orm'
 
 import { awaitedAmong } from '@/contract/tickets/rules'
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { ticketEvents, tickets, type TicketRow } from '../../db/schema/tickets'
+import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { readPerson } from '../people'
 import { endEmergency } from './emergencies'
 import { categoryOf, factsOnUngrouping, type Facts, type Member } from './group-facts'
 import { sendBriefing, tellFormerAssignee } from './notices'
 import { watchDueTime } from './overdue'
-import { reportsUnder, updateTicket } from './queries'
+import { loadedFields, reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
 import {
   assignStep,
   waitingStep,
@@ -21,7 +23,7 @@ import {
   type Author,
   type Step
 } from './steps'
-import { announceTicket, applyStep, teamOf, writeStep } from './timeline'
+import { announceTicket, applyStep, writeStep } from './timeline'
 import { waitToShare } from './waiting'
 
 /** A cancelled report still tells how old and how urgent the fault is. */
@@ -38,7 +40,7 @@ export function everyReportOf(tx: Context, id: string): Promise<Member[]> {
     .orderBy(tickets.number)
 }
 
-export async function recountReports(tx: Context, team: string[], id: string): Promise<TicketRow> {
+export async function recountReports(tx: Context, id: string): Promise<LoadedTicket> {
   const count = sql`(select count(*) from tickets where parent_id = ${id})`
   // A ticket that the team raised stands without reports, so one taken out is no loss to it.
   const reliedOnThem = sql`${tickets.chosenDueAt} is null
@@ -48,14 +50,19 @@ export async function recountReports(tx: Context, team: string[], id: string): P
       .update(tickets)
       .set({ reportCount: count, hasLostReports: sql`${count} = 0 and (${reliedOnThem})` })
       .where(eq(tickets.id, id))
-      .returning()
+      .returning(loadedFields)
   )
-  announceTicket(tx, team, group)
+  announceTicket(tx, group)
   return group
 }
 
 /** A change of urgency or due time goes on the timeline, so the assignee hears of it. */
-export async function applyFacts(tx: Context, before: TicketRow, facts: Facts): Promise<TicketRow> {
+export async function applyFacts(
+  tx: Context,
+  before: LoadedTicket,
+  facts: Facts
+): Promise<LoadedTicket> {
+  if (isDeepStrictEqual({ ...before, ...facts }, before)) return before
   const group = await updateTicket(tx, before, facts)
   const hasMoved = group.dueAt.getTime() !== before.dueAt.getTime()
   if (hasMoved) await watchDueTime(tx, group)
@@ -66,13 +73,13 @@ export async function applyFacts(tx: Context, before: TicketRow, facts: Facts): 
 }
 
 /** For a group one of whose reports has changed its category. */
-export async function retakeCategory(tx: Context, group: TicketRow): Promise<void> {
+export async function retakeCategory(tx: Context, group: LoadedTicket): Promise<void> {
   const category = categoryOf(group, await everyReportOf(tx, group.id))
   await updateTicket(tx, group, { category })
 }
 
 /** The group gives back the age, urgency and due time that a report had brought it. */
-async function retakeFacts(tx: Context, group: TicketRow): Promise<TicketRow> {
+async function retakeFacts(tx: Context, group: LoadedTicket): Promise<LoadedTicket> {
   const { at, assigneeId, ticketId } = ticketEvents
   const { createdAt, assignedAt } = onlyRow(
     await tx.db
@@ -88,30 +95,34 @@ async function retakeFacts(tx: Context, group: TicketRow): Promise<TicketRow> {
 }
 
 /** For a report that was just cancelled, or that the team says is another fault after all. */
-export async function leaveGroup(tx: Context, author: Author, report: TicketRow): Promise<void> {
+export async function leaveGroup(tx: Context, author: Author, report: LoadedTicket): Promise<void> {
   const { parentId, status } = report
   if (!parentId) return
   const cancelledFromId = status === 'cancelled' ? parentId : null
   await updateTicket(tx, report, { parentId: null, cancelledFromId })
-  const team = await teamOf(tx, report)
-  const counted = await recountReports(tx, team, parentId)
+  const counted = await recountReports(tx, parentId)
   const group = cancelledFromId ? counted : await retakeFacts(tx, counted)
 
   if (group.waitingOn === 'tenant' && !awaitedAmong(await reportsUnder(tx, parentId)).length) {
     await applyStep(tx, null, group, waitingStep(NOT_WAITING))
   }
   if (group.hasLostReports) {
-    await sendBriefing(tx, [...team, group.assigneeId], 'ticket.reports_lost', group, author)
+    await sendBriefing(
+      tx,
+      [...teamOf(group), group.assigneeId],
+      'ticket.reports_lost',
+      group,
+      author
+    )
   }
 }
 
 /** Brings a report level with its group, one event for each difference. It loses nothing. */
 export async function catchUp(
   tx: Context,
-  team: string[],
   author: Author,
-  joined: TicketRow,
-  group: TicketRow
+  joined: LoadedTicket,
+  group: LoadedTicket
 ): Promise<void> {
   const { assigneeId, status, repairAt } = group
   const now = tx.clock.now()
@@ -128,5 +139,5 @@ export async function catchUp(
   }
 
   let report = joined
-  for (const step of steps) report = await writeStep(tx, team, author, report, step)
+  for (const step of steps) report = await writeStep(tx, author, report, step)
 }

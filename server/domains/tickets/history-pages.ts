@@ -57,10 +57,11 @@ function presentFrom<Event extends StoredEvent>(
 export async function historyOf(
   ctx: Context,
   side: TicketSide,
-  ticket: Pick<TicketRow, 'id' | 'reportCount' | 'hasLostReports' | 'followUpOfId'>
+  ticket: Pick<TicketRow, 'id' | 'reportCount' | 'hasLostReports' | 'followUpOfId'>,
+  /** The ticket's `latestEvents`. */
+  own: StoredEvent[]
 ): Promise<History> {
   const latest = { id: ticket.id, before: FROM_THE_END, limit: MAX_WHOLE_TIMELINE + 1 }
-  const own = await ownEvents(ctx, side, latest)
   const showsReports = side !== 'tenant' && (ticket.reportCount > 0 || ticket.hasLostReports)
   const onReports = showsReports ? await eventsOnReports(ctx, latest) : []
   const { from, earlierCursor } = startOf([...own, ...onReports])

@@ -1,39 +1,61 @@
-import { and, desc, eq, getTableColumns, inArray, lt, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm'
 
 import type { TicketPhoto } from '@/contract/tickets/records'
+import { MAX_WHOLE_TIMELINE } from '@/contract/tickets/rules'
 import type { TicketSide } from '@/contract/tickets/terms'
+import type { Instant } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { photos, type PhotoRow } from '../../db/schema/media'
+import type { PhotoRow } from '../../db/schema/media'
 import { ticketEvents, tickets, type TicketEventRow } from '../../db/schema/tickets'
+import { jsonListOf } from '../../db/tuned'
 import { presentPhoto } from '../media'
-import { nameOf } from './summaries'
+import { nameOf } from './contacts'
 
 // The caller has checked access to the ticket. A photo shows only through an event.
 
 const { sequence, ticketId } = ticketEvents
 
+type StoredPhoto = Pick<PhotoRow, 'id' | 'parentType' | 'width' | 'height' | 'order'>
+
 const eventFields = {
   ...getTableColumns(ticketEvents),
   actorName: nameOf('ticket_events.actor_id'),
-  assigneeName: nameOf('ticket_events.assignee_id')
+  assigneeName: nameOf('ticket_events.assignee_id'),
+  photos: sql<StoredPhoto[] | null>`case when cardinality(ticket_events.photo_ids) > 0 then (
+    select json_agg(photo) from (
+      select id, parent_type as "parentType", width, height, "order"
+      from photos where id = any(ticket_events.photo_ids)) photo) end`
 }
 
-type NamedEvent = TicketEventRow & Record<'actorName' | 'assigneeName', string | null>
-export type StoredEvent = NamedEvent & { photos: PhotoRow[] }
+export interface StoredEvent extends TicketEventRow {
+  actorName: string | null
+  assigneeName: string | null
+  photos: StoredPhoto[] | null
+}
 export type StoredLinkedEvent = StoredEvent & { ticketNumber: number; room: string | null }
 
-async function withPhotos<Event extends NamedEvent>(
-  ctx: Context,
-  events: Event[]
-): Promise<(Event & StoredEvent)[]> {
-  const ids = events.flatMap(({ photoIds }) => photoIds)
-  const rows = ids.length ? await ctx.db.select().from(photos).where(inArray(photos.id, ids)) : []
-  return events.map((event) => ({
+const isReadable = (byTenant: boolean): SQL | undefined =>
+  byTenant ? sql`not ${ticketEvents.private}` : undefined
+
+/** The outer query's ticket's events, newest first, with one more than a whole timeline has. */
+export const latestEvents = (forTenant: boolean) =>
+  jsonListOf(
+    eventFields,
+    sql`from ${ticketEvents} where ${and(eq(ticketId, tickets.id), isReadable(forTenant))}
+      order by ${sequence} desc limit ${sql.raw(String(MAX_WHOLE_TIMELINE + 1))}`
+  )
+
+/** A tenant sees an event whose note is private without that note. */
+export const readEvents = (
+  side: TicketSide,
+  events: (Omit<StoredEvent, 'at'> & { at: Instant })[]
+): StoredEvent[] =>
+  events.map((event) => ({
     ...event,
-    photos: rows.filter(({ id }) => event.photoIds.includes(id))
+    ...(side === 'tenant' && event.privateNote && { note: null, privateNote: false }),
+    at: new Date(event.at)
   }))
-}
 
 function stageOf({ fromStatus, details }: StoredEvent, position: number): TicketPhoto['stage'] {
   if (!fromStatus) return 'fault'
@@ -45,7 +67,7 @@ export const presentPhotos = (ctx: Context, events: StoredEvent[]): TicketPhoto[
   events
     .flatMap((event) =>
       event.photoIds.flatMap((photoId, position) => {
-        const row = event.photos.find(({ id }) => id === photoId)
+        const row = event.photos?.find(({ id }) => id === photoId)
         const place = { eventId: event.id, stage: stageOf(event, position) }
         return row ? [{ ...presentPhoto(ctx, row), ...place }] : []
       })
@@ -65,16 +87,13 @@ export async function ownEvents(
   { id, before, limit }: Stretch,
   wanted?: SQL
 ): Promise<StoredEvent[]> {
-  const isShared = side === 'tenant' ? eq(ticketEvents.private, false) : undefined
   const events = await ctx.db
     .select(eventFields)
     .from(ticketEvents)
-    .where(and(eq(ticketId, id), lt(sequence, before), isShared, wanted))
+    .where(and(eq(ticketId, id), lt(sequence, before), isReadable(side === 'tenant'), wanted))
     .orderBy(desc(sequence))
     .limit(limit)
-  const asRead = (event: NamedEvent): NamedEvent =>
-    side === 'tenant' && event.privateNote ? { ...event, note: null, privateNote: false } : event
-  return withPhotos(ctx, events.map(asRead))
+  return readEvents(side, events)
 }
 
 /** The first event and the latest move, oldest first. */
@@ -91,20 +110,19 @@ export async function keyEventsOf(
 }
 
 /** The events that pass `wanted`, of the tickets whose ids `linked` selects. */
-async function linkedEvents(
+function linkedEvents(
   ctx: Context,
   { before, limit }: Stretch,
   linked: SQL,
   wanted: SQL
 ): Promise<StoredLinkedEvent[]> {
-  const events = await ctx.db
+  return ctx.db
     .select({ ...eventFields, ticketNumber: tickets.number, room: tickets.room })
     .from(tickets)
     .innerJoin(ticketEvents, eq(ticketId, tickets.id))
     .where(and(sql`${tickets.id} = any(array(${linked}))`, wanted, lt(sequence, before)))
     .orderBy(desc(sequence))
     .limit(limit)
-  return withPhotos(ctx, events)
 }
 
 const { actorId, fromStatus, toStatus, kind, note, photoIds } = ticketEvents

@@ -10,14 +10,7 @@ import type { Context } from '../../context'
 import { onlyRow, type Db } from '../../db/database'
 import { cursorId, cursorNumber, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { FIRST_CLOSED, tickets } from '../../db/schema/tickets'
-import {
-  dateOrNull,
-  jsonListOf,
-  ONE_ROW,
-  preparedByShape,
-  type JsonRow,
-  type Placeholders
-} from '../../db/tuned'
+import { jsonListOf, ONE_ROW, preparedByShape, type Placeholders } from '../../db/tuned'
 import { talliesOf, toCounts } from './count-queries'
 import {
   chipFilters,
@@ -32,7 +25,7 @@ import {
   type ListValues,
   type Reach
 } from './filters'
-import { presentSummary, summaryFields, type Summary } from './summaries'
+import { presentSummary, summaryFields, withDates, type Summary } from './summaries'
 
 /** Every connection keeps its plans for good, so only lists with this many filters get one. */
 const MAX_FILTERS_PLANNED_ONCE = 2
@@ -77,16 +70,6 @@ function pageQuery(db: Db, given: Placeholders<PageValues>, { reach, filters, co
 
 const simplePage = preparedByShape(pageQuery)
 const rarePage = preparedByShape(pageQuery, { planEachTime: true })
-
-const withDates = (row: JsonRow<typeof summaryFields>) =>
-  Object.assign(row, {
-    createdAt: new Date(row.createdAt),
-    dueAt: new Date(row.dueAt),
-    repairAt: dateOrNull(row.repairAt),
-    completedAt: dateOrNull(row.completedAt),
-    unacknowledgedSince: dateOrNull(row.unacknowledgedSince),
-    acknowledgedAt: dateOrNull(row.acknowledgedAt)
-  })
 
 export async function pageOfTickets(
   ctx: Context,

@@ -3,48 +3,46 @@ import { POOR_RATING } from '@/contract/tickets/rules'
 import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
-import type { TicketRow } from '../../db/schema/tickets'
 import type { Notice, Subject } from '../../notices'
 import type { Briefing } from '../../notices/tickets'
 import { notify, type MaybeId } from '../notifications'
-import { titleOfProperty } from './queries'
+import { teamOf, type LoadedTicket } from './queries'
 import type { Author, Step } from './steps'
 
-const subjectOf = ({ id, propertyId }: TicketRow, names: MaybeId[]): Subject => ({
+const subjectOf = ({ id, propertyId }: LoadedTicket, names: MaybeId[]): Subject => ({
   type: 'ticket',
   id,
   propertyId,
   names
 })
 
-const faultOf = ({ title, description }: TicketRow): string => title ?? description
+const faultOf = ({ title, description }: LoadedTicket): string => title ?? description
 
 /** Those whose deletion erases what the ticket says of the fault. */
-const reportersOf = ({ tenantId, ownerId }: TicketRow): MaybeId[] => [tenantId, ownerId]
+const reportersOf = ({ tenantId, ownerId }: LoadedTicket): MaybeId[] => [tenantId, ownerId]
 
 /** Nobody is told of their own action. */
 const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
   ids.filter((id) => id && id !== author?.id)
 
-async function briefingOn(
-  tx: Context,
-  ticket: TicketRow
-): Promise<{ values: Briefing; subject: Subject }> {
-  const propertyTitle = await titleOfProperty(tx, ticket.propertyId)
-  return {
-    values: { ticket, propertyTitle, room: ticket.room, fault: faultOf(ticket) },
-    subject: subjectOf(ticket, reportersOf(ticket))
-  }
-}
+const briefingOn = (ticket: LoadedTicket): { values: Briefing; subject: Subject } => ({
+  values: {
+    ticket,
+    propertyTitle: ticket.propertyTitle,
+    room: ticket.room,
+    fault: faultOf(ticket)
+  },
+  subject: subjectOf(ticket, reportersOf(ticket))
+})
 
 export async function sendBriefing(
   tx: Context,
   to: MaybeId[],
   kind: 'ticket.overdue' | 'ticket.reports_lost' | 'ticket.emergency',
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   author: Author = null
 ): Promise<void> {
-  await notify(tx, besides(author, to), { kind, ...(await briefingOn(tx, ticket)) })
+  await notify(tx, besides(author, to), { kind, ...briefingOn(ticket) })
 }
 
 /** What the team is told of a follow-up: the fault may be its group's title. */
@@ -55,26 +53,23 @@ export interface NotFixed {
 
 export async function tellTeamOfNew(
   tx: Context,
-  team: string[],
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   reporter: Author,
   notFixed?: NotFixed
 ): Promise<void> {
-  const to = besides(reporter, team)
-  if (!to.length) return
-  const { values: briefing, subject } = await briefingOn(tx, ticket)
+  const { values: briefing, subject } = briefingOn(ticket)
   const { urgency, isRepeat, parentId } = ticket
   const values = { ...briefing, urgency, isRepeat, isMeToo: !!parentId }
   await notify(
     tx,
-    to,
+    besides(reporter, teamOf(ticket)),
     notFixed
       ? { kind: 'ticket.not_fixed', values: { ...values, ...notFixed }, subject }
       : { kind: 'ticket.submitted', values, subject }
   )
 }
 
-function noticeOfStep(ticket: TicketRow, author: Author, step: Step): Notice {
+function noticeOfStep(ticket: LoadedTicket, author: Author, step: Step): Notice {
   const { kind, note, assignee, details = {} } = step
   return {
     kind: 'ticket.step',
@@ -92,7 +87,7 @@ function noticeOfStep(ticket: TicketRow, author: Author, step: Step): Notice {
 
 export async function tellTenant(
   tx: Context,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   author: Author,
   step: Step
 ): Promise<void> {
@@ -101,34 +96,32 @@ export async function tellTenant(
   await notify(tx, besides(author, [ticket.tenantId]), noticeOfStep(ticket, author, shared))
 }
 
-function concernsTeam(ticket: TicketRow, { kind, details }: Step): boolean {
+function concernsTeam(ticket: LoadedTicket, { kind, details }: Step): boolean {
   if (kind === 'status') return ticket.closedAt !== null
   if (kind === 'rated') return (details?.rating ?? Infinity) <= POOR_RATING
   return kind === 'note' || kind === 'waiting' || kind === 'acknowledged'
 }
 
-function concernsAssignee(team: string[], ticket: TicketRow, author: Author, step: Step): boolean {
+function concernsAssignee(ticket: LoadedTicket, author: Author, step: Step): boolean {
   if (step.kind === 'costs' || (step.kind === 'edited' && ticket.closedAt)) return false
   // An owner who holds a ticket hears more than the rest of the team only of what a manager does.
-  return ticket.assigneeId !== ticket.ownerId || (!!author && team.includes(author.id))
+  return ticket.assigneeId !== ticket.ownerId || (!!author && teamOf(ticket).includes(author.id))
 }
 
 /** The team hears of what needs them, and the assignee of everything but costs. */
 export async function tellTeam(
   tx: Context,
-  team: string[],
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   author: Author,
   step: Step
 ): Promise<void> {
   const to = besides(author, [
-    ...(concernsTeam(ticket, step) ? team : []),
-    concernsAssignee(team, ticket, author, step) ? ticket.assigneeId : null
+    ...(concernsTeam(ticket, step) ? teamOf(ticket) : []),
+    concernsAssignee(ticket, author, step) ? ticket.assigneeId : null
   ])
-  if (!to.length) return
   if (!step.assignee) return notify(tx, to, noticeOfStep(ticket, author, step))
 
-  const { values, subject } = await briefingOn(tx, ticket)
+  const { values, subject } = briefingOn(ticket)
   const { urgency, repairAt } = ticket
   const neededBy = urgency === 'emergency' ? after(tx.clock.now(), TOO_NEAR_TO_WAIT) : repairAt
   await notify(tx, to, {
@@ -141,7 +134,7 @@ export async function tellTeam(
 /** So that no one travels to a job that has gone to someone else. A rule moves only a leaver's. */
 export async function tellFormerAssignee(
   tx: Context,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   author: Author
 ): Promise<void> {
   if (!author) return

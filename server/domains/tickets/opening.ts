@@ -9,8 +9,9 @@ import { ticketCounters, tickets, type NewTicketRow, type TicketRow } from '../.
 import { scheduleEmergencyTexts } from './emergency-texts'
 import { tellTeamOfNew, type NotFixed } from './notices'
 import { watchDueTime } from './overdue'
+import { loadedFields, type LoadedTicket } from './queries'
 import type { Person } from './steps'
-import { announceTicket, teamOf, writeEvent } from './timeline'
+import { announceTicket, writeEvent } from './timeline'
 
 export type Fault = Omit<NewTicketRow, 'number' | 'status' | 'createdAt' | 'dueAt' | 'urgency'> &
   Pick<TicketRow, 'urgency'> & { dueAt?: Date }
@@ -63,7 +64,7 @@ export async function storeTicket(
   fault: Fault,
   photoIds: string[] = [],
   followUp?: FollowUp
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   const number = await takeNumber(tx, fault.ownerId)
   const now = tx.clock.now()
   const values: NewTicketRow = {
@@ -75,7 +76,7 @@ export async function storeTicket(
     dueAt: fault.dueAt ?? dueTime(now, fault.urgency)
   }
   values.isRepeat = await isRepeat(tx, values)
-  const ticket = onlyRow(await tx.db.insert(tickets).values(values).returning())
+  const ticket = onlyRow(await tx.db.insert(tickets).values(values).returning(loadedFields))
   const opening = { kind: 'status', note: followUp?.complaint, photoIds } as const
   await writeEvent(tx, reporter, null, ticket, opening, followUp?.carriedPhotoIds)
   await watchDueTime(tx, ticket)
@@ -89,7 +90,7 @@ export async function openTicket(
   fault: Fault,
   photoIds: string[] = [],
   followUp?: FollowUp
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   const now = tx.clock.now()
   const { category, urgency, dueAt = dueTime(now, urgency) } = fault
   const values = {
@@ -103,9 +104,8 @@ export async function openTicket(
     dueAt
   }
   const ticket = await storeTicket(tx, reporter, values, photoIds, followUp)
-  const team = await teamOf(tx, ticket)
-  await tellTeamOfNew(tx, team, ticket, reporter, followUp)
+  await tellTeamOfNew(tx, ticket, reporter, followUp)
   await scheduleEmergencyTexts(tx, ticket, reporter)
-  announceTicket(tx, team, ticket)
+  announceTicket(tx, ticket)
   return ticket
 }

@@ -1,29 +1,39 @@
-import { eq } from 'drizzle-orm'
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { properties } from '../../db/schema/properties'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { managerIds } from './contacts'
 
 // None of these checks access.
 
-export const ticketWithId = async (ctx: Context, id: string): Promise<TicketRow> =>
-  onlyRow(await ctx.db.select().from(tickets).where(eq(tickets.id, id)))
+/** With all that telling people of a step needs. */
+export interface LoadedTicket extends TicketRow {
+  managerIds: string[]
+  propertyTitle: string
+}
 
-export const reportsUnder = (ctx: Context, parentId: string): Promise<TicketRow[]> =>
-  ctx.db.select().from(tickets).where(eq(tickets.parentId, parentId)).orderBy(tickets.number)
+export const propertyTitle = sql<string>`(select title from properties where id = tickets.property_id)`
+
+export const loadedFields = { ...getTableColumns(tickets), managerIds, propertyTitle }
+
+export const teamOf = (ticket: LoadedTicket): string[] => [ticket.ownerId, ...ticket.managerIds]
+
+export const loadTickets = (ctx: Context, where: SQL | undefined): Promise<LoadedTicket[]> =>
+  ctx.db.select(loadedFields).from(tickets).where(where).orderBy(tickets.number)
+
+export const ticketWithId = async (ctx: Context, id: string): Promise<LoadedTicket> =>
+  onlyRow(await loadTickets(ctx, eq(tickets.id, id)))
+
+export const reportsUnder = (ctx: Context, parentId: string): Promise<LoadedTicket[]> =>
+  loadTickets(ctx, eq(tickets.parentId, parentId))
 
 /** With the owner's tickets locked, so that the row need not be read again. */
 export async function updateTicket(
   tx: Context,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   changes: Partial<TicketRow>
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   await tx.db.update(tickets).set(changes).where(eq(tickets.id, ticket.id))
   return { ...ticket, ...changes }
-}
-
-export async function titleOfProperty(ctx: Context, id: string): Promise<string> {
-  const { title } = properties
-  return onlyRow(await ctx.db.select({ title }).from(properties).where(eq(properties.id, id))).title
 }

@@ -8,13 +8,14 @@ import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { properties } from '../../db/schema/properties'
-import { ticketEvents, type TicketRow } from '../../db/schema/tickets'
+import { ticketEvents } from '../../db/schema/tickets'
 import { conflict, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { automaticAssignee } from '../staff'
 import { assertAllowed, lockFor, lockTicket, visibleTicket } from './access'
 import { copiedOnReopening } from './columns'
 import { openTicket, type Fault, type FollowUp } from './opening'
+import { type LoadedTicket } from './queries'
 import { staysOf } from './site-queries'
 import { assignStep, type Person } from './steps'
 import { groupOf } from './summaries'
@@ -35,9 +36,9 @@ const currentProperty = (tx: Context, id: string) =>
 
 const assignByRule = async (
   tx: Context,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   assignee?: Person
-): Promise<TicketRow> =>
+): Promise<LoadedTicket> =>
   assignee ? applyStep(tx, null, ticket, assignStep(ticket, assignee, tx.clock.now())) : ticket
 
 type Origin = Omit<Fault, 'category' | 'description' | 'urgency'>
@@ -69,7 +70,11 @@ async function tenantsOrigin(tx: Context, actor: Actor, sent: NewTicket): Promis
   }
 }
 
-export async function raiseTicket(tx: Context, actor: Actor, sent: NewTicket): Promise<TicketRow> {
+export async function raiseTicket(
+  tx: Context,
+  actor: Actor,
+  sent: NewTicket
+): Promise<LoadedTicket> {
   const { category, description, urgency, photos } = sent
   const origin = await (actor.ownerId ? teamsOrigin : tenantsOrigin)(tx, actor, sent)
   await consumeRateLimit(tx, NEW_TICKETS, actor.id)
@@ -83,7 +88,7 @@ export async function rate(
   actor: Actor,
   id: string,
   { rating, note }: Verdict
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   const ticket = await lockFor(tx, actor, 'rate', id)
   const changes = { rating }
   return applyStep(tx, actor, ticket, { kind: 'rated', changes, details: changes, note })
@@ -91,7 +96,7 @@ export async function rate(
 
 async function followUpTo(
   tx: Context,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   complaint: string | null
 ): Promise<FollowUp> {
   const { photoIds, group } = onlyRow(

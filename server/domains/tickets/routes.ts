@@ -1,15 +1,15 @@
 import * as calls from '@/contract/tickets/endpoints'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { on } from '../../hooks'
-import { OK, route, type Domain } from '../../http/route'
+import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue, emergencySent } from '../alerts'
 import { accountErased } from '../people'
 import { managerChanged, staffLeft } from '../staff'
 import { candidatesFor } from './candidate-queries'
 import { inboxCounts } from './count-queries'
-import { readTicket, type TicketDetail } from './detail-queries'
+import { readTicket } from './detail-queries'
 import { acknowledge } from './emergencies'
 import { noteEmergencySent, sendHeldText, textRound } from './emergency-texts'
 import { eraseTickets } from './erase'
@@ -26,21 +26,15 @@ import { dropStaleAlerts } from './stale-alerts'
 import { setWaiting } from './waiting'
 import { assign, changeStatus, correctCosts, fixMyself } from './work-service'
 
-/** Does the work in one transaction, and answers with the ticket that it gives. */
-const answerWith = (
-  ctx: Context,
-  actor: Actor,
-  work: (tx: Context) => Promise<{ id: string }>
-): Promise<TicketDetail> =>
-  inTransaction(ctx, async (tx) => readTicket(tx, actor, (await work(tx)).id))
-
 type Action<Body> = (tx: Context, actor: Actor, id: string, body: Body) => Promise<unknown>
 
 /** Handles a call that changes the ticket in its path, and answers with that ticket. */
 const acting =
   <Body>(action: Action<Body>) =>
-  (ctx: Context, { actor, params, body }: { actor: Actor; params: { id: string }; body: Body }) =>
-    answerWith(ctx, actor, (tx) => action(tx, actor, params.id, body).then(() => params))
+  async (tx: Context, call: { actor: Actor; params: { id: string }; body: Body }) => {
+    await action(tx, call.actor, call.params.id, call.body)
+    return readTicket(tx, call.actor, call.params.id)
+  }
 
 const whole = <Item>(items: Item[]) => ({ items, nextCursor: null })
 
@@ -60,39 +54,38 @@ export const tickets: Domain = {
       candidatesFor(ctx, actor, query.category).then(whole)
     ),
 
-    route(calls.createTicket, (ctx, { actor, body }) =>
-      answerWith(ctx, actor, (tx) => raiseTicket(tx, actor, body))
+    transactionRoute(calls.createTicket, async (tx, { actor, body }) =>
+      readTicket(tx, actor, (await raiseTicket(tx, actor, body)).id)
     ),
-    route(calls.groupTickets, (ctx, { actor, body }) =>
-      answerWith(ctx, actor, (tx) => group(tx, actor, body))
+    transactionRoute(calls.groupTickets, async (tx, { actor, body }) =>
+      readTicket(tx, actor, (await group(tx, actor, body)).id)
     ),
-    route(calls.sayMeToo, (ctx, { actor, params }) =>
-      answerWith(ctx, actor, (tx) => joinCommonFault(tx, actor, params.id))
+    transactionRoute(calls.sayMeToo, async (tx, { actor, params }) =>
+      readTicket(tx, actor, (await joinCommonFault(tx, actor, params.id)).id)
     ),
-    route(calls.sayNotFixed, (ctx, { actor, params, body }) =>
-      answerWith(ctx, actor, (tx) => reopen(tx, actor, params.id, body))
+    transactionRoute(calls.sayNotFixed, async (tx, { actor, params, body }) =>
+      readTicket(tx, actor, (await reopen(tx, actor, params.id, body)).id)
     ),
 
-    route(calls.assignTickets, async (ctx, { actor, body }) => {
-      await inTransaction(ctx, (tx) => assign(tx, actor, body.ticketIds, body.assigneeId))
+    transactionRoute(calls.assignTickets, async (tx, { actor, body }) => {
+      await assign(tx, actor, body.ticketIds, body.assigneeId)
       return OK
     }),
-    route(calls.assignTicket, (ctx, { actor, params, body }) =>
-      answerWith(ctx, actor, (tx) =>
-        assign(tx, actor, [params.id], body.assigneeId).then(() => params)
-      )
-    ),
-    route(calls.acknowledgeTicket, acting<undefined>(acknowledge)),
-    route(calls.editTicket, acting(edit)),
-    route(calls.changeTicketStatus, acting(changeStatus)),
-    route(calls.fixTicketMyself, acting(fixMyself)),
-    route(calls.addTicketNote, acting(addNote)),
-    route(calls.triageTicket, acting(triage)),
-    route(calls.setTicketWaiting, acting(setWaiting)),
-    route(calls.setRepairTime, acting(scheduleRepair)),
-    route(calls.setTicketCosts, acting(correctCosts)),
-    route(calls.ungroupTicket, acting<undefined>(ungroup)),
-    route(calls.rateTicket, acting(rate))
+    transactionRoute(calls.assignTicket, async (tx, { actor, params, body }) => {
+      await assign(tx, actor, [params.id], body.assigneeId)
+      return readTicket(tx, actor, params.id)
+    }),
+    transactionRoute(calls.acknowledgeTicket, acting<undefined>(acknowledge)),
+    transactionRoute(calls.editTicket, acting(edit)),
+    transactionRoute(calls.changeTicketStatus, acting(changeStatus)),
+    transactionRoute(calls.fixTicketMyself, acting(fixMyself)),
+    transactionRoute(calls.addTicketNote, acting(addNote)),
+    transactionRoute(calls.triageTicket, acting(triage)),
+    transactionRoute(calls.setTicketWaiting, acting(setWaiting)),
+    transactionRoute(calls.setRepairTime, acting(scheduleRepair)),
+    transactionRoute(calls.setTicketCosts, acting(correctCosts)),
+    transactionRoute(calls.ungroupTicket, acting<undefined>(ungroup)),
+    transactionRoute(calls.rateTicket, acting(rate))
   ],
   jobs: [flagOverdue, textRound, sendHeldText],
   hooks: [

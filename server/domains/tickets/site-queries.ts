@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 
-import type { Site } from '@/contract/tickets/records'
+import type { Site, TicketContact } from '@/contract/tickets/records'
 
 import { managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -8,17 +8,29 @@ import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
 import { isActiveBooking } from '../bookings'
-import { emergencyContactsAt } from './contact-queries'
+import { contactOf, managersOf, toEmergencyContacts } from './contacts'
 
 const MAX_SITES = 500
 
-export type Stay = Pick<BookingRow, 'id' | 'ownerId' | 'propertyId' | 'room'> & { title: string }
+export type Stay = Pick<BookingRow, 'id' | 'ownerId' | 'propertyId' | 'room'> & {
+  title: string
+  owner: TicketContact
+  managers: TicketContact[]
+}
 
 /** Where the tenant lives today, latest move first. */
 export function staysOf(ctx: Context, tenantId: string): Promise<Stay[]> {
   const { id, ownerId, propertyId, room } = bookings
   return ctx.db
-    .select({ id, ownerId, propertyId, room, title: properties.title })
+    .select({
+      id,
+      ownerId,
+      propertyId,
+      room,
+      title: properties.title,
+      owner: contactOf<TicketContact>('bookings.owner_id'),
+      managers: managersOf('bookings')
+    })
     .from(bookings)
     .innerJoin(properties, eq(properties.id, propertyId))
     .where(and(eq(bookings.tenantId, tenantId), isActiveBooking(ctx.clock.now())))
@@ -32,7 +44,7 @@ async function homesOf(ctx: Context, tenantId: string): Promise<Place[]> {
   for (const stay of await staysOf(ctx, tenantId)) {
     const { propertyId: id, title, room } = stay
     if (homes.some((home) => home.id === id)) continue
-    homes.push({ id, title, room, emergencyContacts: await emergencyContactsAt(ctx, stay) })
+    homes.push({ id, title, room, emergencyContacts: toEmergencyContacts(stay) })
   }
   return homes
 }

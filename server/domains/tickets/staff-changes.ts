@@ -8,6 +8,7 @@ import { isActiveBooking } from '../bookings'
 import { readPerson } from '../people'
 import { lockOwnerTickets } from './access'
 import { forgetEmergencyTexts } from './emergency-texts'
+import { loadTickets } from './queries'
 import { assignStep } from './steps'
 import { applyStep } from './timeline'
 
@@ -23,17 +24,11 @@ export async function passTicketsToOwner(
 ): Promise<void> {
   await lockOwnerTickets(tx, ownerId)
   const owner = await readPerson(tx, ownerId)
-  const held = await tx.db
-    .select()
-    .from(tickets)
-    .where(
-      and(
-        eq(tickets.assigneeId, userId),
-        eq(tickets.ownerId, ownerId),
-        isNull(tickets.closedAt),
-        isNull(tickets.parentId)
-      )
-    )
+  const isHeld = and(eq(tickets.assigneeId, userId), eq(tickets.ownerId, ownerId))
+  const held = await loadTickets(
+    tx,
+    and(isHeld, isNull(tickets.closedAt), isNull(tickets.parentId))
+  )
   for (const ticket of held) {
     await applyStep(tx, null, ticket, assignStep(ticket, owner, tx.clock.now()))
   }

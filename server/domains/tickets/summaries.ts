@@ -7,9 +7,11 @@ import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { tickets } from '../../db/schema/tickets'
-import { columnsIn } from '../../db/tuned'
+import { columnsIn, dateOrNull, type JsonRow } from '../../db/tuned'
 import { signedUrls } from '../media'
 import { sideOf } from './access'
+import { nameOf } from './contacts'
+import { propertyTitle } from './queries'
 
 export type Summary = z.output<typeof ticketSummary>
 
@@ -18,23 +20,27 @@ export const groupOf = (reportId: SQLWrapper): SQL<TicketSummary['followUpOfGrou
   select json_build_object('id', id, 'number', number, 'title', title) from tickets parent
   where id = (select parent_id from tickets report where id = ${reportId}))`
 
-/** `column` is written with its table, as in `tickets.tenant_id`. */
-export const nameOf = (column: string): SQL<string | null> =>
-  sql.raw(
-    `case when ${column} is not null then (select name from users where id = ${column}) end`
-  ) as SQL<string | null>
-
 /** Subqueries rather than joins, so that the plan always walks the index and stops at the limit. */
 export const summaryFields = {
   ...columnsIn(tickets, ticketSummary.shape),
   coverPhotoId: tickets.coverPhotoId,
   followUpOfGroup: sql<Summary['followUpOfGroup']>`case when tickets.follow_up_of_id is not null
     then ${groupOf(sql`tickets.follow_up_of_id`)} end`,
-  propertyTitle: sql<string>`(select title from properties where id = tickets.property_id)`,
+  propertyTitle,
   tenantName: nameOf('tickets.tenant_id'),
   assigneeName: nameOf('tickets.assignee_id'),
   acknowledgedByName: nameOf('tickets.acknowledged_by_id')
 }
+
+export const withDates = (row: JsonRow<typeof summaryFields>) =>
+  Object.assign(row, {
+    createdAt: new Date(row.createdAt),
+    dueAt: new Date(row.dueAt),
+    repairAt: dateOrNull(row.repairAt),
+    completedAt: dateOrNull(row.completedAt),
+    unacknowledgedSince: dateOrNull(row.unacknowledgedSince),
+    acknowledgedAt: dateOrNull(row.acknowledgedAt)
+  })
 
 type StoredSummary = Omit<Summary, 'side' | 'cover'> & { coverPhotoId: string | null }
 

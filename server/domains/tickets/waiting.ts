@@ -4,18 +4,17 @@ import { dayOf } from '@/contract/time'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import type { TicketRow } from '../../db/schema/tickets'
 import { invalid } from '../../errors'
 import { lockFor } from './access'
-import { reportsUnder } from './queries'
+import { reportsUnder, type LoadedTicket } from './queries'
 import { waitingStep, NOT_WAITING, type WaitingState } from './steps'
-import { applyStep, teamOf, writeStep } from './timeline'
+import { applyStep, writeStep } from './timeline'
 
 const isSameWait = (one: WaitingState, other: WaitingState): boolean =>
   one.waitingOn === other.waitingOn && one.waitingUntil === other.waitingUntil
 
 /** The reports whose residents a group is to wait for. They need naming when there is a choice. */
-function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: WaitingChange): string[] {
+function reportsMeant(reports: LoadedTicket[], { waitingOn, reportIds }: WaitingChange): string[] {
   if (waitingOn !== 'tenant') return []
   const all = reports.map(({ id }) => id)
   const meant = reportIds ?? (all.length > 1 ? awaitedAmong(reports) : all)
@@ -27,13 +26,13 @@ function reportsMeant(reports: TicketRow[], { waitingOn, reportIds }: WaitingCha
 }
 
 /** The group's wait, if it concerns everyone and the report has none of its own. */
-export const waitToShare = (group: TicketRow, report: TicketRow): WaitingState | undefined =>
+export const waitToShare = (group: LoadedTicket, report: LoadedTicket): WaitingState | undefined =>
   group.waitingOn && group.waitingOn !== 'tenant' && !report.waitingOn ? group : undefined
 
 async function changeWaiting(
   tx: Context,
   actor: Actor,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   sent: WaitingChange
 ): Promise<void> {
   const { waitingOn, note } = sent
@@ -54,13 +53,12 @@ async function changeWaiting(
     private: readers === 'team' && isSame
   })
 
-  const team = reports.length ? await teamOf(tx, ticket) : []
   for (const report of reports) {
     const isBystander = readers === 'awaited' && !(waitingOn ? meant : awaited).includes(report.id)
     const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NOT_WAITING : next
     const theirNote = isBystander || readers === 'team' ? null : note
     if (isSameWait(report, theirs) && !theirNote) continue
-    await writeStep(tx, team, actor, report, {
+    await writeStep(tx, actor, report, {
       ...waitingStep(theirs),
       note: theirNote,
       quiet: isBystander

@@ -2,13 +2,13 @@ import type { Completion, Costs, StatusChange } from '@/contract/tickets/inputs'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import type { TicketRow } from '../../db/schema/tickets'
 import { conflict, forbidden, invalid, notFound } from '../../errors'
 import { readPerson } from '../people'
 import { holdStaffMember } from '../staff'
 import { assertAllowed, lockFor, lockTicket, lockTickets, sideOf } from './access'
 import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
+import { type LoadedTicket } from './queries'
 import { assignStep, costsStep, moveStep, startStep, type Person } from './steps'
 import { applyStep } from './timeline'
 
@@ -16,9 +16,9 @@ import { applyStep } from './timeline'
 async function giveTo(
   tx: Context,
   actor: Actor,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   to: Person
-): Promise<TicketRow> {
+): Promise<LoadedTicket> {
   if (ticket.assigneeId === to.id) {
     await applyAcknowledgement(tx, actor, ticket)
     return ticket
@@ -45,7 +45,12 @@ export async function assign(
   }
 }
 
-async function setCosts(tx: Context, actor: Actor, ticket: TicketRow, sent: Costs): Promise<void> {
+async function setCosts(
+  tx: Context,
+  actor: Actor,
+  ticket: LoadedTicket,
+  sent: Costs
+): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
   if (partsCost === ticket.partsCost && labourCost === ticket.labourCost) return
   await applyStep(tx, actor, ticket, costsStep({ partsCost, labourCost }))
@@ -54,7 +59,7 @@ async function setCosts(tx: Context, actor: Actor, ticket: TicketRow, sent: Cost
 async function complete(
   tx: Context,
   actor: Actor,
-  ticket: TicketRow,
+  ticket: LoadedTicket,
   { note, photos, beforePhotos, ...costs }: Completion
 ): Promise<void> {
   const photoIds = [...beforePhotos, ...photos]
