@@ -5,8 +5,7 @@ import { isLive } from '@/contract/visits'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import type { DueAlert } from '../alerts'
-import { teamAt } from '../staff'
-import { readVisits, upcomingOf, type NamedVisit } from './change-queries'
+import { readVisits, teamOf, upcomingOf, type NamedVisit } from './change-queries'
 import { isSameTime } from './states'
 
 /** What became of the visit is old news once its visitor has arranged another at that listing. */
@@ -24,7 +23,7 @@ async function isOvertaken(tx: Context, visit: NamedVisit, isTenant: boolean): P
 async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Promise<boolean> {
   const { userId, kind } = alert
   const isTenant = userId === visit.tenantId
-  if (!isTenant && !(await teamAt(tx, visit.ownerId, visit.propertyId)).includes(userId)) {
+  if (!isTenant && !(await teamOf(tx, visit)).includes(userId)) {
     return false
   }
   if (kind === 'visit_requested') return visit.status === 'pending'

@@ -1,10 +1,12 @@
+import uniqBy from 'lodash/uniqBy'
+
 import { socketEvents, type Change } from '@/contract/realtime'
 
 import { announce, emitToRooms } from '../../announce'
 import type { Context } from '../../context'
 import type { VisitRow } from '../../db/schema/visits'
 import { userRoom } from '../../gateways/realtime'
-import { teamAt } from '../staff'
+import { teamOf, type AtProperty } from './change-queries'
 
 export const SLOTS_ROOM = 'slots:'
 
@@ -14,10 +16,8 @@ export function announceSlots(ctx: Context, ownerId: string, people: string[]): 
   emitToRooms(ctx, [SLOTS_ROOM + ownerId, ...people.map(userRoom)], socketEvents.changed, change)
 }
 
-type AtProperty = Pick<VisitRow, 'ownerId' | 'propertyId'>
-
 export async function announceSlotsAt(ctx: Context, at: AtProperty): Promise<void> {
-  announceSlots(ctx, at.ownerId, await teamAt(ctx, at.ownerId, at.propertyId))
+  announceSlots(ctx, at.ownerId, await teamOf(ctx, at))
 }
 
 /** It names no visit, since one's change shows on others too, as a rival or as a successor. */
@@ -26,9 +26,9 @@ export async function announceVisits(
   changed: (AtProperty & Partial<Pick<VisitRow, 'tenantId' | 'confirmedAt'>>)[]
 ): Promise<void> {
   const people = new Set(changed.map(({ tenantId }) => tenantId))
-  const ownerByProperty = new Map(changed.map(({ propertyId, ownerId }) => [propertyId, ownerId]))
-  for (const [propertyId, ownerId] of ownerByProperty) {
-    const team = await teamAt(ctx, ownerId, propertyId)
+  for (const at of uniqBy(changed, 'propertyId')) {
+    const { ownerId, propertyId } = at
+    const team = await teamOf(ctx, at)
     for (const id of team) people.add(id)
     const holdsOrHeldTime = changed.some(
       (each) => each.propertyId === propertyId && each.confirmedAt

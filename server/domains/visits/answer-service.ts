@@ -1,7 +1,7 @@
 import { isLive, saysLet, withoutNotice, type Cancellation, type Refusal } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
 import { authorOf } from './access'
 import type { NamedVisit } from './change-queries'
@@ -14,36 +14,35 @@ import { readSchedule } from './schedule-queries'
 import { narrowOffers, takeSlot } from './settlement'
 import { cameWithBackups, closed, confirmed, ended, isAmong, isSameTime } from './states'
 
-export const confirm = (
-  ctx: Context,
+export async function confirm(
+  tx: Context,
   actor: Actor,
   id: string,
   named: Date | undefined
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const request = await lockFor(tx, 'confirm', actor, id)
-    if (!named && cameWithBackups(request)) throw invalid('slotStart', 'Say which time to confirm')
-    const start = named ?? request.slotStart
-    const { tenantId, hostId } = request
-    const schedule = await readSchedule(tx, request.propertyId, { tenantId, hostId })
-    const { now: at } = schedule
-    requireOpen(schedule)
-    if (start <= at || !isAmong(start, request.choices)) {
-      throw conflict('not_on_offer', 'That time is no longer on offer.')
-    }
-    requireFree(withoutNotice(schedule), 'owner', 'slotStart', [start])
+): Promise<VisitDetail> {
+  const request = await lockFor(tx, 'confirm', actor, id)
+  if (!named && cameWithBackups(request)) throw invalid('slotStart', 'Say which time to confirm')
+  const start = named ?? request.slotStart
+  const { tenantId, hostId } = request
+  const schedule = await readSchedule(tx, request.propertyId, { tenantId, hostId })
+  const { now: at } = schedule
+  requireOpen(schedule)
+  if (start <= at || !isAmong(start, request.choices)) {
+    throw conflict('not_on_offer', 'That time is no longer on offer.')
+  }
+  requireFree(withoutNotice(schedule), 'owner', 'slotStart', [start])
 
-    const answered = { ...request, answeredAt: at }
-    const visit = confirmed(answered, start, { kind: 'confirmed', ...authorOf(actor, request), at })
-    const { isMove } = await takeSlot(tx, visit, schedule)
-    await saveVisits(tx, visit)
-    await notices.markAnswered(tx, [visit])
-    await notices.tell(tx, visit, notices.confirmation(visit, isMove))
-    if (hostId !== actor.id) {
-      await notices.tell(tx, visit, notices.confirmedForHost(visit, isMove, actor))
-    }
-    return readVisit(tx, actor, id)
-  })
+  const answered = { ...request, answeredAt: at }
+  const visit = confirmed(answered, start, { kind: 'confirmed', ...authorOf(actor, request), at })
+  const { isMove } = await takeSlot(tx, visit, schedule)
+  await saveVisits(tx, visit)
+  await notices.markAnswered(tx, [visit])
+  await notices.tell(tx, visit, notices.confirmation(visit, isMove))
+  if (hostId !== actor.id) {
+    await notices.tell(tx, visit, notices.confirmedForHost(visit, isMove, actor))
+  }
+  return readVisit(tx, actor, request)
+}
 
 /** The tenant's own visits are left out of the check, since they are none of the team's business. */
 async function offerable(
@@ -63,88 +62,85 @@ async function offerable(
   return distinctTimes(times).sort((a, b) => +a - +b)
 }
 
-export const decline = (
-  ctx: Context,
+export async function decline(
+  tx: Context,
   actor: Actor,
   id: string,
   { reason: text, otherTimes }: Refusal
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const request = await lockFor(tx, 'decline', actor, id)
-    const times = await offerable(tx, request, text, otherTimes)
-    const at = tx.clock.now()
-    const answered = { ...request, answeredAt: at }
-    const visit = ended(answered, {
-      kind: 'declined',
-      ...authorOf(actor, request),
-      at,
-      text,
-      times
-    })
-    await saveVisits(tx, visit)
-    await notices.markAnswered(tx, [visit])
-    // A home that is let cannot be seen at the time that this request would have moved, either.
-    const relatives = saysLet(text) ? await relativesOf(tx, visit) : []
-    const standing = relatives.find(({ status }) => status === 'confirmed')
-    if (standing) await cancel(tx, actor, standing.id, { reason: text, otherTimes: [] })
-    else await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
-    return readVisit(tx, actor, id)
+): Promise<VisitDetail> {
+  const request = await lockFor(tx, 'decline', actor, id)
+  const times = await offerable(tx, request, text, otherTimes)
+  const at = tx.clock.now()
+  const answered = { ...request, answeredAt: at }
+  const visit = ended(answered, {
+    kind: 'declined',
+    ...authorOf(actor, request),
+    at,
+    text,
+    times
   })
+  await saveVisits(tx, visit)
+  await notices.markAnswered(tx, [visit])
+  // A home that is let cannot be seen at the time that this request would have moved, either.
+  const relatives = saysLet(text) ? await relativesOf(tx, visit) : []
+  const standing = relatives.find(({ status }) => status === 'confirmed')
+  if (standing) await cancel(tx, actor, standing.id, { reason: text, otherTimes: [] })
+  else await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
+  return readVisit(tx, actor, request)
+}
 
-export const cancel = (
-  ctx: Context,
+export async function cancel(
+  tx: Context,
   actor: Actor,
   id: string,
   input: Cancellation
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const { reason: text, otherTimes = [] } = input ?? {}
-    const was = await lockFor(tx, 'cancel', actor, id)
-    const author = authorOf(actor, was)
-    if (author.by === 'owner' && !text) throw invalid('reason', 'Enter a reason')
-    if (author.by === 'tenant' && otherTimes.length)
-      throw forbidden('Only the owner or a manager offers times')
+): Promise<VisitDetail> {
+  const { reason: text, otherTimes = [] } = input ?? {}
+  const was = await lockFor(tx, 'cancel', actor, id)
+  const author = authorOf(actor, was)
+  if (author.by === 'owner' && !text) throw invalid('reason', 'Enter a reason')
+  if (author.by === 'tenant' && otherTimes.length)
+    throw forbidden('Only the owner or a manager offers times')
 
-    const closing = { kind: `${author.by}_cancelled`, ...author, at: tx.clock.now() } as const
-    const visit = ended(was, {
-      ...closing,
-      text,
-      times: await offerable(tx, was, text, otherTimes)
-    })
-    const heldSlot = was.status === 'confirmed'
-    // Its moves, waiting or refused, go with it, and leave asking for a new time to the visit itself.
-    const moves = (heldSlot ? await relativesOf(tx, was) : [])
-      .filter(({ listedUntil }) => listedUntil > closing.at)
-      .map((move) =>
-        closed(isLive(move.status) ? ended(move, { ...closing, text }) : move, closing.at)
-      )
-    await saveVisits(tx, visit, ...moves)
-    if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
-    await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
-    return readVisit(tx, actor, id)
+  const closing = { kind: `${author.by}_cancelled`, ...author, at: tx.clock.now() } as const
+  const visit = ended(was, {
+    ...closing,
+    text,
+    times: await offerable(tx, was, text, otherTimes)
   })
+  const heldSlot = was.status === 'confirmed'
+  // Its moves, waiting or refused, go with it, and leave asking for a new time to the visit itself.
+  const moves = (heldSlot ? await relativesOf(tx, was) : [])
+    .filter(({ listedUntil }) => listedUntil > closing.at)
+    .map((move) =>
+      closed(isLive(move.status) ? ended(move, { ...closing, text }) : move, closing.at)
+    )
+  await saveVisits(tx, visit, ...moves)
+  if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
+  await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
+  return readVisit(tx, actor, was)
+}
 
 /** A time that is not on offer needs no withdrawing, unless that is because it has been taken. */
-export const withdrawOffer = (
-  ctx: Context,
+export async function withdrawOffer(
+  tx: Context,
   actor: Actor,
   id: string,
   named: Date | undefined
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const was = await lockFor(tx, 'withdrawOffer', actor, id)
-    const isMeant = (time: Date): boolean => !named || isSameTime(time, named)
-    const visit = await narrowOffers(tx, was, authorOf(actor, was), (time) => !isMeant(time))
-    if (visit) {
-      await saveVisits(tx, visit)
-    } else {
-      const held = (await relativesOf(tx, was)).find(({ status }) => status === 'confirmed')
-      if (held?.replacesId === id && isMeant(held.slotStart)) {
-        throw conflict(
-          'offer_taken',
-          `${was.tenantName} has taken that time. You can cancel the visit.`
-        )
-      }
+): Promise<VisitDetail> {
+  const was = await lockFor(tx, 'withdrawOffer', actor, id)
+  const isMeant = (time: Date): boolean => !named || isSameTime(time, named)
+  const visit = await narrowOffers(tx, was, authorOf(actor, was), (time) => !isMeant(time))
+  if (visit) {
+    await saveVisits(tx, visit)
+  } else {
+    const held = (await relativesOf(tx, was)).find(({ status }) => status === 'confirmed')
+    if (held?.replacesId === id && isMeant(held.slotStart)) {
+      throw conflict(
+        'offer_taken',
+        `${was.tenantName} has taken that time. You can cancel the visit.`
+      )
     }
-    return readVisit(tx, actor, id)
-  })
+  }
+  return readVisit(tx, actor, was)
+}

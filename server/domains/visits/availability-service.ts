@@ -4,7 +4,7 @@ import { dayOf } from '@/contract/time'
 import type { AvailabilityChanges, HostRules } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { hostAvailability } from '../../db/schema/visits'
 import { lockPeople } from '../people'
 import { announceSlots } from './announcements'
@@ -27,23 +27,22 @@ export async function readAvailability(ctx: Context, actor: Actor): Promise<Avai
   return { ...rules, collisions: await collisionsOf(ctx, actor) }
 }
 
-export const saveAvailability = (
-  ctx: Context,
+export async function saveAvailability(
+  tx: Context,
   actor: Actor<'owner' | 'staff'>,
   changes: AvailabilityChanges
-): Promise<Availability> =>
-  inTransaction(ctx, async (tx) => {
-    const { id: hostId, ownerId } = actor
-    await lockPeople(tx, ownerId, hostId)
-    const rules = withoutPastBlocks(tx, { ...(await readRules(tx, hostId)), ...changes })
-    await tx.db
-      .insert(hostAvailability)
-      .values({ hostId, rules })
-      .onConflictDoUpdate({ target: hostAvailability.hostId, set: { rules } })
-    await settleRequests(tx, ownerId, hostId)
-    announceSlots(tx, ownerId, [ownerId, hostId])
-    return { ...rules, collisions: await collisionsOf(tx, actor) }
-  })
+): Promise<Availability> {
+  const { id: hostId, ownerId } = actor
+  await lockPeople(tx, ownerId, hostId)
+  const rules = withoutPastBlocks(tx, { ...(await readRules(tx, hostId)), ...changes })
+  await tx.db
+    .insert(hostAvailability)
+    .values({ hostId, rules })
+    .onConflictDoUpdate({ target: hostAvailability.hostId, set: { rules } })
+  await settleRequests(tx, ownerId, hostId)
+  announceSlots(tx, ownerId, [ownerId, hostId])
+  return { ...rules, collisions: await collisionsOf(tx, actor) }
+}
 
 export async function dropRules(tx: Context, hostId: string): Promise<void> {
   await tx.db.delete(hostAvailability).where(eq(hostAvailability.hostId, hostId))

@@ -10,6 +10,7 @@ import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
 import { found, notFound } from '../../errors'
+import { teamAt } from '../staff'
 import { visibleTo } from './access'
 import { isPaused, listingHostId } from './schedule-queries'
 import { asOf } from './states'
@@ -32,7 +33,14 @@ export interface NamedVisit extends VisitRow {
   hostName: string
   /** The confirmed time that this request would move. */
   standsAt?: Date | null
+  /** The owner and the listing's managers, read once for the visit that a change locks. */
+  team?: string[]
 }
+
+export type AtProperty = Pick<NamedVisit, 'ownerId' | 'propertyId' | 'team'>
+
+export const teamOf = async (ctx: Context, at: AtProperty): Promise<string[]> =>
+  at.team ?? teamAt(ctx, at.ownerId, at.propertyId)
 
 const selectVisits = (ctx: Context, where: SQL | undefined) =>
   ctx.db
@@ -91,7 +99,8 @@ export async function lockStoredVisit(
   const isThisOne = eq(visits.id, id)
   const where = actor ? and(isThisOne, visibleTo(actor)) : isThisOne
   found(await lockAccounts(tx, sql`(select array[owner_id, tenant_id] from visits where ${where})`))
-  return found(await lockRows(tx, isThisOne))
+  const visit = found(await lockRows(tx, isThisOne))
+  return { ...visit, team: await teamOf(tx, visit) }
 }
 
 export const lockVisit = async (tx: Context, actor: Actor, id: string): Promise<NamedVisit> =>

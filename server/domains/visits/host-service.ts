@@ -13,7 +13,7 @@ import {
 } from '@/contract/visits'
 
 import { actorOf, type Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { visits, visitSettings } from '../../db/schema/visits'
 import { conflict, found, invalid } from '../../errors'
@@ -63,36 +63,35 @@ const WHY_NOT_FREE: Partial<Record<Obstacle, string>> = {
   travel: 'would have too little time to travel from or to another visit'
 }
 
-export const changeHost = (
-  ctx: Context,
+export async function changeHost(
+  tx: Context,
   actor: Actor,
   id: string,
   hostId: string
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const was = await lockFor(tx, 'changeHost', actor, id)
-    const host = await requireHost(tx, { id: was.propertyId, ownerId: was.ownerId }, hostId)
-    if (host.id === was.hostId) return readVisit(tx, actor, id)
+): Promise<VisitDetail> {
+  const was = await lockFor(tx, 'changeHost', actor, id)
+  const host = await requireHost(tx, { id: was.propertyId, ownerId: was.ownerId }, hostId)
+  if (host.id === was.hostId) return readVisit(tx, actor, was)
 
-    const schedule = await readSchedule(tx, was.propertyId, { hostId })
-    const isOpen = (time: Date): boolean => !obstacleFor(schedule, was, time)
-    const obstacle = !was.choices.some(isOpen) && obstacleFor(schedule, was, was.slotStart)
-    if (obstacle) {
-      const why = WHY_NOT_FREE[obstacle] ?? 'does not take visits at that time'
-      throw conflict(`slot_${obstacle}`, `${host.name} ${why}.`)
-    }
+  const schedule = await readSchedule(tx, was.propertyId, { hostId })
+  const isOpen = (time: Date): boolean => !obstacleFor(schedule, was, time)
+  const obstacle = !was.choices.some(isOpen) && obstacleFor(schedule, was, was.slotStart)
+  if (obstacle) {
+    const why = WHY_NOT_FREE[obstacle] ?? 'does not take visits at that time'
+    throw conflict(`slot_${obstacle}`, `${host.name} ${why}.`)
+  }
 
-    const handed = handedTo(was, host, { ...authorOf(actor, was), at: schedule.now })
-    const visit = await narrowChoices(tx, handed, isOpen, hostNotFree(handed))
-    await saveVisits(tx, visit)
-    if (visit.status === 'confirmed') {
-      await settleRivals(tx, visit, schedule)
-      if (was.hostId !== actor.id) await notices.tell(tx, was, notices.takenOverBy(was, visit))
-    }
-    if (host.id !== actor.id) await notices.tell(tx, visit, notices.handedToHost(visit, actor))
-    await notices.tell(tx, visit, notices.hostChanged(visit))
-    return readVisit(tx, actor, id)
-  })
+  const handed = handedTo(was, host, { ...authorOf(actor, was), at: schedule.now })
+  const visit = await narrowChoices(tx, handed, isOpen, hostNotFree(handed))
+  await saveVisits(tx, visit)
+  if (visit.status === 'confirmed') {
+    await settleRivals(tx, visit, schedule)
+    if (was.hostId !== actor.id) await notices.tell(tx, was, notices.takenOverBy(was, visit))
+  }
+  if (host.id !== actor.id) await notices.tell(tx, visit, notices.handedToHost(visit, actor))
+  await notices.tell(tx, visit, notices.hostChanged(visit))
+  return readVisit(tx, actor, was)
+}
 
 /** Waiting requests follow their listing's host. A confirmed visitor knows whom to meet, so theirs stays. */
 export async function passRequests(

@@ -13,7 +13,7 @@ import type { News } from '../../notices'
 import { markNoticesRead, notify } from '../notifications'
 import { teamAt } from '../staff'
 import { authorOf, sideOf } from './access'
-import type { NamedVisit } from './change-queries'
+import { teamOf, type NamedVisit } from './change-queries'
 import type { OwnListing } from './lookup-queries'
 
 /** `colleagues` is the team without the host. */
@@ -28,7 +28,7 @@ export type Notice = News & {
 /** A host who has since left the team hears nothing. */
 async function recipients(ctx: Context, visit: VisitRow, to: Audience): Promise<string[]> {
   if (to === 'tenant') return [visit.tenantId]
-  const team = await teamAt(ctx, visit.ownerId, visit.propertyId)
+  const team = await teamOf(ctx, visit)
   return team.filter((id) => to === 'team' || (id === visit.hostId) === (to === 'host'))
 }
 

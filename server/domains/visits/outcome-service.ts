@@ -4,7 +4,7 @@ import { HOUR } from '@/contract/time'
 import { otherSide, type FeedbackInput, type Signal, type VisitAction } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { authorOf, sideOf } from './access'
 import { lockVisit, type NamedVisit } from './change-queries'
@@ -25,42 +25,32 @@ const remarkLimit: RateLimit = {
 type Remark = [changed: NamedVisit, ...told: notices.Notice[]]
 
 /** Adds to a visit without moving it. `remark` gives nothing for a repeat, which tells no one. */
-const annotate = (
-  ctx: Context,
+async function annotate(
+  tx: Context,
   action: VisitAction,
   actor: Actor,
   id: string,
-  remark: (
-    visit: NamedVisit,
-    at: Date,
-    tx: Context
-  ) => Remark | undefined | Promise<Remark | undefined>
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const was = await lockFor(tx, action, actor, id)
-    const [visit, ...told] = (await remark(was, tx.clock.now(), tx)) ?? []
-    if (visit) {
-      await consumeRateLimit(tx, remarkLimit, actor.id)
-      await saveVisits(tx, visit)
-      await notices.tell(tx, visit, ...told)
-    }
-    return readVisit(tx, actor, id)
-  })
+  remark: (visit: NamedVisit, at: Date) => Remark | undefined | Promise<Remark | undefined>
+): Promise<VisitDetail> {
+  const was = await lockFor(tx, action, actor, id)
+  const [visit, ...told] = (await remark(was, tx.clock.now())) ?? []
+  if (visit) {
+    await consumeRateLimit(tx, remarkLimit, actor.id)
+    await saveVisits(tx, visit)
+    await notices.tell(tx, visit, ...told)
+  }
+  return readVisit(tx, actor, was)
+}
 
-export const signal = (
-  ctx: Context,
-  actor: Actor,
-  id: string,
-  kind: Signal
-): Promise<VisitDetail> =>
-  annotate(ctx, 'signal', actor, id, (visit, at) => {
+export const signal = (tx: Context, actor: Actor, id: string, kind: Signal): Promise<VisitDetail> =>
+  annotate(tx, 'signal', actor, id, (visit, at) => {
     const author = authorOf(actor, visit)
     if (signalOf(visit, author.by) === kind) return undefined
     return [withEvent(visit, { kind, ...author, at }), notices.signalled(visit, actor, kind)]
   })
 
-export const recordNoShow = (ctx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
-  annotate(ctx, 'noShow', actor, id, (was, at) => {
+export const recordNoShow = (tx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
+  annotate(tx, 'noShow', actor, id, (was, at) => {
     const author = authorOf(actor, was)
     const absence = absenceOf[otherSide(author.by)]
     if (was[absence]) return undefined
@@ -69,34 +59,33 @@ export const recordNoShow = (ctx: Context, actor: Actor, id: string): Promise<Vi
   })
 
 /** It has no deadline and needs no status. Visits that inherited the history lose the entry too. */
-export const retractNoShow = (ctx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const was = await lockVisit(tx, actor, id)
-    const by = sideOf(actor, was)
-    const absence = absenceOf[otherSide(by)]
-    if (was[absence]) {
-      const entry = noShowRecordedBy(was, by)
-      const without = (visit: NamedVisit): NamedVisit => ({
-        ...visit,
-        history: visit.history.filter((event) => !isDeepStrictEqual(event, entry))
-      })
-      const heirs = (await relativesOf(tx, was)).filter(({ history }) =>
-        history.some((event) => isDeepStrictEqual(event, entry))
-      )
-      await saveVisits(tx, without({ ...was, [absence]: false }), ...heirs.map(without))
-      await notices.tell(tx, was, notices.absenceRetracted(was, actor))
-    }
-    return readVisit(tx, actor, id)
-  })
+export async function retractNoShow(tx: Context, actor: Actor, id: string): Promise<VisitDetail> {
+  const was = await lockVisit(tx, actor, id)
+  const by = sideOf(actor, was)
+  const absence = absenceOf[otherSide(by)]
+  if (was[absence]) {
+    const entry = noShowRecordedBy(was, by)
+    const without = (visit: NamedVisit): NamedVisit => ({
+      ...visit,
+      history: visit.history.filter((event) => !isDeepStrictEqual(event, entry))
+    })
+    const heirs = (await relativesOf(tx, was)).filter(({ history }) =>
+      history.some((event) => isDeepStrictEqual(event, entry))
+    )
+    await saveVisits(tx, without({ ...was, [absence]: false }), ...heirs.map(without))
+    await notices.tell(tx, was, notices.absenceRetracted(was, actor))
+  }
+  return readVisit(tx, actor, was)
+}
 
 /** A verdict shows that the visit took place, so the times offered in its stead are not needed. */
 export const giveFeedback = (
-  ctx: Context,
+  tx: Context,
   tenant: Actor,
   id: string,
   input: FeedbackInput
 ): Promise<VisitDetail> =>
-  annotate(ctx, 'feedback', tenant, id, async (visit, at, tx) => {
+  annotate(tx, 'feedback', tenant, id, async (visit, at) => {
     const { interested, reason: text } = input
     const earlier = feedbackOf(visit)
     const keepsReason = text === undefined || text === earlier?.reason

@@ -21,9 +21,9 @@ import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import { notFound } from '../../errors'
-import { teamAt } from '../staff'
 import { actorIdOf, sideOf } from './access'
 import { comingVisitsOf, countWaiting } from './agenda-queries'
+import { teamOf, type NamedVisit } from './change-queries'
 import { pageOfRecords } from './list-queries'
 import {
   namesOf,
@@ -87,11 +87,15 @@ async function alternativesTo(
   }
 }
 
-export async function readVisit(ctx: Context, actor: Actor, id: string): Promise<VisitDetail> {
+/** A change gives the `team` that it has read. */
+export async function readVisit(
+  ctx: Context,
+  actor: Actor,
+  { id, team: known }: Pick<NamedVisit, 'id' | 'team'>
+): Promise<VisitDetail> {
   const record = asOf(await readRecord(ctx, actor, id), ctx.clock.now())
   const isTeam = sideOf(actor, record) === 'owner'
-  const team =
-    isTeam && isLive(record.status) ? await teamAt(ctx, record.ownerId, record.propertyId) : []
+  const team = isTeam && isLive(record.status) ? await teamOf(ctx, { ...record, team: known }) : []
   const inHistory = record.history.flatMap((event) => [actorIdOf(record, event), event.hostId])
   const names = await namesOf(ctx, [record], [...team, ...inHistory])
 

@@ -10,10 +10,10 @@ import {
 } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { conflict, found, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
-import { lockForRequest, upcomingOf, type NamedVisit } from './change-queries'
+import { lockForRequest, teamOf, upcomingOf, type NamedVisit } from './change-queries'
 import { scheduleNextVisitJob } from './jobs'
 import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
 import { lastVisitAt, peopleNamed } from './lookup-queries'
@@ -39,6 +39,7 @@ const SAME_REQUEST_WITHIN = 14 * DAY
 interface Standing {
   schedule: ListingSchedule
   hostName: string
+  team: string[]
   /** Their visits there that are live or still ask for a new time. */
   here: NamedVisit[]
   pendingElsewhere: number
@@ -54,7 +55,8 @@ async function standingOf(tx: Context, tenantId: string, propertyId: string): Pr
   const elsewhere = upcoming.filter((visit) => visit.propertyId !== propertyId)
   const pendingElsewhere = elsewhere.filter(({ status }) => status === 'pending').length
   const { name: hostName } = found(await peopleNamed(tx, [schedule.hostId]))
-  return { schedule, hostName, here, pendingElsewhere }
+  const team = await teamOf(tx, { ownerId: schedule.ownerId, propertyId })
+  return { schedule, hostName, team, here, pendingElsewhere }
 }
 
 function requireNoneLive(visits: NamedVisit[]): void {
@@ -65,13 +67,14 @@ function requireNoneLive(visits: NamedVisit[]): void {
 }
 
 const draft = (
-  { schedule: { listing, ownerId, hostId, now }, hostName }: Standing,
+  { schedule: { listing, ownerId, hostId, now }, hostName, team }: Standing,
   tenant: Actor,
   from: Partial<NamedVisit>,
   choices: Date[]
 ): NamedVisit => ({
   ...newVisit({ propertyId: listing.id, ownerId, hostId, tenantId: tenant.id }, choices, now, from),
   listing,
+  team,
   hostName,
   tenantName: tenant.name
 })
@@ -105,7 +108,7 @@ async function ask(
   const waiting = here.find(({ choices }) => isAmong(slotStart, choices))
   if (waiting && !schedule.autoConfirm && isDeepStrictEqual(times, waiting.choices)) {
     if (note !== waiting.note) await saveVisits(tx, { ...waiting, note: note ?? null })
-    return readVisit(tx, tenant, waiting.id)
+    return readVisit(tx, tenant, waiting)
   }
   requireFree(schedule, 'tenant', 'slotStart', [slotStart])
   requireFree(schedule, 'tenant', 'backups', backups)
@@ -134,59 +137,56 @@ async function ask(
     await notices.tell(tx, visit, notices.requested(visit))
   }
   await (waiting ? saveVisits : addVisit)(tx, visit)
-  return readVisit(tx, tenant, visit.id)
+  return readVisit(tx, tenant, visit)
 }
 
-export const request = (
-  ctx: Context,
+export async function request(
+  tx: Context,
   tenant: Actor,
   { propertyId, ...times }: TimeRequest & { propertyId: string }
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    await lockForRequest(tx, tenant.id, propertyId)
-    const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
-    const standing = await standingOf(tx, tenant.id, propertyId)
-    requireNoneLive(standing.here)
-    const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
-    const requestId = last && wantsNewTime(last) ? last.requestId : undefined
-    return ask(tx, tenant, standing, { requestId }, times)
-  })
+): Promise<VisitDetail> {
+  await lockForRequest(tx, tenant.id, propertyId)
+  const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
+  const standing = await standingOf(tx, tenant.id, propertyId)
+  requireNoneLive(standing.here)
+  const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
+  const requestId = last && wantsNewTime(last) ? last.requestId : undefined
+  return ask(tx, tenant, standing, { requestId }, times)
+}
 
-export const reschedule = (
-  ctx: Context,
+export async function reschedule(
+  tx: Context,
   tenant: Actor,
   id: string,
   times: TimeRequest
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const visit = await lockFor(tx, 'reschedule', tenant, id)
-    const standing = await standingOf(tx, tenant.id, visit.propertyId)
-    const replaced = standing.here.find(({ status }) => status === 'confirmed') ?? visit
-    return ask(tx, tenant, standing, { ...visit, id: replaced.id }, times)
-  })
+): Promise<VisitDetail> {
+  const visit = await lockFor(tx, 'reschedule', tenant, id)
+  const standing = await standingOf(tx, tenant.id, visit.propertyId)
+  const replaced = standing.here.find(({ status }) => status === 'confirmed') ?? visit
+  return ask(tx, tenant, standing, { ...visit, id: replaced.id }, times)
+}
 
-export const acceptOffer = (
-  ctx: Context,
+export async function acceptOffer(
+  tx: Context,
   tenant: Actor,
   id: string,
   start: Date
-): Promise<VisitDetail> =>
-  inTransaction(ctx, async (tx) => {
-    const offer = await lockFor(tx, 'accept', tenant, id)
-    if (start <= tx.clock.now() || !isAmong(start, offer.otherTimes)) {
-      throw conflict('not_on_offer', 'That time is no longer on offer.')
-    }
-    const standing = await standingOf(tx, tenant.id, offer.propertyId)
-    const { schedule, here } = standing
-    requireNoneLive(here.filter(({ calendarUid }) => calendarUid !== offer.calendarUid))
-    requireFree(withoutNotice(schedule), 'tenant', 'slotStart', [start])
+): Promise<VisitDetail> {
+  const offer = await lockFor(tx, 'accept', tenant, id)
+  if (start <= tx.clock.now() || !isAmong(start, offer.otherTimes)) {
+    throw conflict('not_on_offer', 'That time is no longer on offer.')
+  }
+  const standing = await standingOf(tx, tenant.id, offer.propertyId)
+  const { schedule, here } = standing
+  requireNoneLive(here.filter(({ calendarUid }) => calendarUid !== offer.calendarUid))
+  requireFree(withoutNotice(schedule), 'tenant', 'slotStart', [start])
 
-    const how = { kind: 'offer_taken', by: 'tenant', at: schedule.now } as const
-    const visit = confirmed(draft(standing, tenant, offer, [start]), start, how)
-    await supersede(tx, standing)
-    const { isMove } = await takeSlot(tx, visit, schedule)
-    await addVisit(tx, visit)
-    await notices.tell(tx, visit, notices.visitorComing(visit, isMove, 'offer_taken'))
-    await reviewTakenOffer(tx, visit, offer.liveUntil)
-    return readVisit(tx, tenant, visit.id)
-  })
+  const how = { kind: 'offer_taken', by: 'tenant', at: schedule.now } as const
+  const visit = confirmed(draft(standing, tenant, offer, [start]), start, how)
+  await supersede(tx, standing)
+  const { isMove } = await takeSlot(tx, visit, schedule)
+  await addVisit(tx, visit)
+  await notices.tell(tx, visit, notices.visitorComing(visit, isMove, 'offer_taken'))
+  await reviewTakenOffer(tx, visit, offer.liveUntil)
+  return readVisit(tx, tenant, visit)
+}

@@ -2,7 +2,7 @@ import * as api from '@/contract/visits'
 
 import { notFound } from '../../errors'
 import { on } from '../../hooks'
-import { OK, route, socketRoute, type Domain } from '../../http/route'
+import { OK, route, socketRoute, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue } from '../alerts'
 import { stayBooked } from '../bookings'
 import { accountErased, becameStaff } from '../people'
@@ -43,34 +43,42 @@ export const visits: Domain = {
       listSlotsOn(ctx, actor, params.id, query.date)
     ),
     route(api.getSlotDays, (ctx, { actor, params }) => readSlotDays(ctx, actor, params.id)),
-    route(api.requestVisit, (ctx, { actor, body }) => request(ctx, actor, body)),
+    transactionRoute(api.requestVisit, (tx, { actor, body }) => request(tx, actor, body)),
     route(api.listVisits, (ctx, { actor, query }) => listVisits(ctx, actor, query)),
     route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
-    route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params.id)),
-    route(api.confirmVisit, (ctx, { actor, params, body }) =>
-      confirm(ctx, actor, params.id, body?.slotStart)
+    route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params)),
+    transactionRoute(api.confirmVisit, (tx, { actor, params, body }) =>
+      confirm(tx, actor, params.id, body?.slotStart)
     ),
-    route(api.declineVisit, (ctx, { actor, params, body }) => decline(ctx, actor, params.id, body)),
-    route(api.cancelVisit, (ctx, { actor, params, body }) => cancel(ctx, actor, params.id, body)),
-    route(api.rescheduleVisit, (ctx, { actor, params, body }) =>
-      reschedule(ctx, actor, params.id, body)
+    transactionRoute(api.declineVisit, (tx, { actor, params, body }) =>
+      decline(tx, actor, params.id, body)
     ),
-    route(api.acceptOtherTime, (ctx, { actor, params, body }) =>
-      acceptOffer(ctx, actor, params.id, body.slotStart)
+    transactionRoute(api.cancelVisit, (tx, { actor, params, body }) =>
+      cancel(tx, actor, params.id, body)
     ),
-    route(api.withdrawOffer, (ctx, { actor, params, body }) =>
-      withdrawOffer(ctx, actor, params.id, body?.slotStart)
+    transactionRoute(api.rescheduleVisit, (tx, { actor, params, body }) =>
+      reschedule(tx, actor, params.id, body)
     ),
-    route(api.changeVisitHost, (ctx, { actor, params, body }) =>
-      changeHost(ctx, actor, params.id, body.hostId)
+    transactionRoute(api.acceptOtherTime, (tx, { actor, params, body }) =>
+      acceptOffer(tx, actor, params.id, body.slotStart)
     ),
-    route(api.sendVisitSignal, (ctx, { actor, params, body }) =>
-      signal(ctx, actor, params.id, body.signal)
+    transactionRoute(api.withdrawOffer, (tx, { actor, params, body }) =>
+      withdrawOffer(tx, actor, params.id, body?.slotStart)
     ),
-    route(api.recordNoShow, (ctx, { actor, params }) => recordNoShow(ctx, actor, params.id)),
-    route(api.retractNoShow, (ctx, { actor, params }) => retractNoShow(ctx, actor, params.id)),
-    route(api.giveVisitFeedback, (ctx, { actor, params, body }) =>
-      giveFeedback(ctx, actor, params.id, body)
+    transactionRoute(api.changeVisitHost, (tx, { actor, params, body }) =>
+      changeHost(tx, actor, params.id, body.hostId)
+    ),
+    transactionRoute(api.sendVisitSignal, (tx, { actor, params, body }) =>
+      signal(tx, actor, params.id, body.signal)
+    ),
+    transactionRoute(api.recordNoShow, (tx, { actor, params }) =>
+      recordNoShow(tx, actor, params.id)
+    ),
+    transactionRoute(api.retractNoShow, (tx, { actor, params }) =>
+      retractNoShow(tx, actor, params.id)
+    ),
+    transactionRoute(api.giveVisitFeedback, (tx, { actor, params, body }) =>
+      giveFeedback(tx, actor, params.id, body)
     ),
     route(api.getVisitCalendar, async (ctx, { actor, params, reply }) => {
       const file = await calendarFile(ctx, actor, params.id)
@@ -78,14 +86,16 @@ export const visits: Domain = {
       return file
     }),
     route(api.getAvailability, (ctx, { actor }) => readAvailability(ctx, actor)),
-    route(api.changeAvailability, (ctx, { actor, body }) => saveAvailability(ctx, actor, body)),
+    transactionRoute(api.changeAvailability, (tx, { actor, body }) =>
+      saveAvailability(tx, actor, body)
+    ),
     route(api.getVisitSettings, (ctx, { actor, params }) => readSettings(ctx, actor, params.id)),
-    route(api.changeVisitSettings, (ctx, { actor, params, body }) =>
-      saveSettings(ctx, actor, params.id, body)
+    transactionRoute(api.changeVisitSettings, (tx, { actor, params, body }) =>
+      saveSettings(tx, actor, params.id, body)
     ),
     route(api.getVisitReview, (ctx, { actor, params }) => readReview(ctx, actor, params.id)),
-    route(api.keepVisits, (ctx, { actor, params, body }) =>
-      keepVisits(ctx, actor, params.id, body.visitIds)
+    transactionRoute(api.keepVisits, (tx, { actor, params, body }) =>
+      keepVisits(tx, actor, params.id, body.visitIds)
     ),
     route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor, params.id))
   ],

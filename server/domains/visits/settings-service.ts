@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { VisitSettings, VisitSettingsChanges } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
-import { inTransaction, type Context } from '../../context'
+import type { Context } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { visitSettings } from '../../db/schema/visits'
 import { found } from '../../errors'
@@ -49,34 +49,33 @@ export const readSettings = async (
   collisions: await collisionsAt(ctx, owner, id)
 })
 
-export const saveSettings = (
-  ctx: Context,
+export async function saveSettings(
+  tx: Context,
   owner: Actor<'owner'>,
   id: string,
   { hours, hostId: named, ...changes }: VisitSettingsChanges
-): Promise<Settings> =>
-  inTransaction(ctx, async (tx) => {
-    const { ownerId } = owner
-    const listing = await lockOwnListing(tx, ownerId, id)
-    await lockPeople(tx, ownerId)
-    const was = await readStored(tx, owner, id)
-    const hostId = named === undefined ? was.hostId : (named ?? ownerId)
-    const hasNewHost = hostId !== was.hostId
-    if (hasNewHost) await requireHost(tx, listing, hostId)
+): Promise<Settings> {
+  const { ownerId } = owner
+  const listing = await lockOwnListing(tx, ownerId, id)
+  await lockPeople(tx, ownerId)
+  const was = await readStored(tx, owner, id)
+  const hostId = named === undefined ? was.hostId : (named ?? ownerId)
+  const hasNewHost = hostId !== was.hostId
+  if (hasNewHost) await requireHost(tx, listing, hostId)
 
-    const values = { propertyId: id, hostId: hostId === ownerId ? null : hostId, ...changes }
-    await tx.db
-      .insert(visitSettings)
-      .values(values)
-      .onConflictDoUpdate({ target: visitSettings.propertyId, set: values })
-    if (hours) await saveVisitHours(tx, listing, hours)
-    if (hasNewHost) await passRequests(tx, id, was.hostId, hostId)
-    if (hours || hasNewHost) await settleRequests(tx, ownerId)
+  const values = { propertyId: id, hostId: hostId === ownerId ? null : hostId, ...changes }
+  await tx.db
+    .insert(visitSettings)
+    .values(values)
+    .onConflictDoUpdate({ target: visitSettings.propertyId, set: values })
+  if (hours) await saveVisitHours(tx, listing, hours)
+  if (hasNewHost) await passRequests(tx, id, was.hostId, hostId)
+  if (hours || hasNewHost) await settleRequests(tx, ownerId)
 
-    const { meetingInstructions = was.meetingInstructions } = changes
-    if (meetingInstructions !== was.meetingInstructions) {
-      await tellVisitors(tx, listing, (visit) => instructionsChanged(visit, !meetingInstructions))
-    }
-    await announceSlotsAt(tx, { ownerId, propertyId: id })
-    return readSettings(tx, owner, id)
-  })
+  const { meetingInstructions = was.meetingInstructions } = changes
+  if (meetingInstructions !== was.meetingInstructions) {
+    await tellVisitors(tx, listing, (visit) => instructionsChanged(visit, !meetingInstructions))
+  }
+  await announceSlotsAt(tx, { ownerId, propertyId: id })
+  return readSettings(tx, owner, id)
+}
