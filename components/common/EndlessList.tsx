@@ -8,6 +8,7 @@ import type { Page } from '@/contract/paging'
 import { SECOND } from '@/contract/time'
 import { useBottomSpace } from '@/hooks/common/useBottomSpace'
 import { useDebounced } from '@/hooks/common/useDebounced'
+import { useListKey } from '@/hooks/common/useListKey'
 import { useOnline } from '@/hooks/common/useOnline'
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh'
 import { cn } from '@/utils/classes'
@@ -60,6 +61,7 @@ export function EndlessList<Item extends { id: string }>({
   // A quick refresh leaves the empty state alone, so that it does not blink.
   const isRereadingEmpty = !!pages && items.length === 0 && query.isFetching
   const isInDoubt = useDebounced(isRereadingEmpty, SECOND) && isRereadingEmpty
+  const listKey = useListKey(items.length > 0)
   const online = useOnline()
   const gutter = flush ? 'px-4' : undefined
   const loadMore = (): void => {
@@ -68,6 +70,7 @@ export function EndlessList<Item extends { id: string }>({
 
   return (
     <FlashList
+      key={listKey}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}

@@ -7,6 +7,7 @@ import { getTicket, listSites, listTickets } from '@/contract/tickets/endpoints'
 import { isOpen } from '@/contract/tickets/rules'
 import type { TicketStatus } from '@/contract/tickets/terms'
 import { dayOf } from '@/contract/time'
+import { getToday } from '@/contract/today'
 import {
   getAgenda,
   getVisit,
@@ -48,6 +49,12 @@ const bookings: CurrentKind = {
 /** Whom a resident calls in an emergency. It comes first, since it matters most offline. */
 const homes: CurrentKind = { topic: 'booking', list: listSites, views: [{}] }
 
+const today: CurrentKind[] = (['ticket', 'visit'] as const).map((topic) => ({
+  topic,
+  list: getToday,
+  views: [{}]
+}))
+
 const chats: CurrentKind = { topic: 'conversation', list: listConversations, views: [{}] }
 
 const visits = (...views: object[]): CurrentKind => ({
@@ -71,7 +78,13 @@ function nextBusyDay(): object[] {
 
 export const currentKindsOf: Record<Position, () => CurrentKind[]> = {
   tenant: () => [homes, bookings, chats, visits({ view: 'upcoming' }), tickets({})],
-  owner: () => [bookings, chats, visits(...nextBusyDay(), {}), tickets({ status: 'open' })],
-  manager: () => [visits(...nextBusyDay(), {}), tickets(OPEN_TASKS, { status: 'open' })],
+  owner: () => [
+    ...today,
+    bookings,
+    chats,
+    visits(...nextBusyDay(), {}),
+    tickets({ status: 'open' })
+  ],
+  manager: () => [...today, visits(...nextBusyDay(), {}), tickets(OPEN_TASKS, { status: 'open' })],
   staff: () => [tickets(OPEN_TASKS)]
 }

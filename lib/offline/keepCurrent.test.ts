@@ -14,10 +14,11 @@ import { refusal, server, signInAs } from '@/lib/testing'
 import { bookingWith } from '@/lib/testing/bookings'
 import { conversationWith, messageWith } from '@/lib/testing/chat'
 import { HOME, pageWith, ticketWith } from '@/lib/testing/tickets'
+import { haveToday } from '@/lib/testing/today'
 import { visitWith } from '@/lib/testing/visits'
 
 import { setOnline } from './connectivity'
-import { readCopy } from './copies'
+import { dropAllCopies, readCopy } from './copies'
 import { keepCurrent, MAX_THREADS, REREAD_AFTER } from './keepCurrent'
 
 const READS = {
@@ -64,6 +65,7 @@ beforeEach(() => {
   }
   const find = (all, id) => all.find((each) => each.id === id) ?? refusal(404)
   const signed = (ticket) => ({ ...ticket, cover: { id: 'photo-1', thumbUrl: `${Date.now()}` } })
+  haveToday()
   server.on(listSites, pageWith(HOME))
   server.on(listBookings, () => pageWith(...data.bookings))
   server.on(listVisits, () => pageWith(...data.visits))
@@ -80,6 +82,20 @@ describe('the keeper', () => {
     forgetThreads()
     jest.runOnlyPendingTimers()
     jest.useRealTimers()
+  })
+
+  it('keeps no answer that was on its way when the copies were dropped, and starts again', async () => {
+    await startAs('staff')
+    const [lost, ...rest] = data.tickets
+    server.on(getTicket, ({ id }) => {
+      if (id !== lost.id) return rest.find((ticket) => ticket.id === id)
+      data.tickets = rest
+      dropAllCopies()
+      return lost
+    })
+    await callsIn(10 * SECOND, () => hear({ topic: 'ticket', id: lost.id }))
+    expect(readCopy(getTicket, { id: lost.id })).toBeUndefined()
+    expect(readCopy(getTicket, { id: rest[0].id })).toEqual(rest[0])
   })
 
   it('reads each current record once, and then nothing while nothing changes', async () => {
