@@ -278,7 +278,7 @@ test('Properties fits five to a screen, and each opens on its own residents, tic
   expect(bottoms.filter((bottom) => bottom <= tabBar.y).length).toBeGreaterThanOrEqual(5)
 
   await card(page, 'Mine').click()
-  for (const list of ['Residents', 'Open tickets', 'Upcoming visits']) {
+  for (const list of ['Resident', 'Open ticket', 'Upcoming visit']) {
     await expect(button(page, `${list}: 1`)).toBeInViewport()
   }
   for (const [row, path] of [

@@ -5,7 +5,9 @@ import { listSentInvitations } from '@/contract/invitations'
 import { getProperty, listOwnProperties } from '@/contract/properties'
 import { listTickets } from '@/contract/tickets/endpoints'
 import { getVisitReview, getVisitSettings, listVisits } from '@/contract/visits'
-import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
+import { bookingsApi } from '@/lib/api/bookings'
+import { store } from '@/lib/store'
+import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { bookingWith } from '@/lib/testing/bookings'
 import { listingWith } from '@/lib/testing/listings'
 import { pageWith, ticketWith } from '@/lib/testing/tickets'
@@ -24,11 +26,12 @@ beforeEach(() => {
   for (const other of [getVisitReview, getVisitSettings]) server.on(other, refusal(503, 'Busy'))
 })
 
-async function openFromList() {
+async function openFromList(meanwhile?) {
   server.on(listOwnProperties, pageWith(listingWith()))
   const list = await renderScreen(<OwnListingsScreen />, { as: 'owner' })
   await button(/^Sunny 2 BHK/)
   list.unmount()
+  await meanwhile?.()
   await open()
 }
 
@@ -65,6 +68,20 @@ test('a list that fails never says that it is empty, and can be tried again', as
   server.on(listTickets, pageWith(ticketWith({ description: 'The tap leaks' })))
   await userEvent.press(retry)
   expect(await screen.findByText('The tap leaks')).toBeOnTheScreen()
+})
+
+test('offline, it shows its own rows of the lists that the device keeps', async () => {
+  const stayAt = (propertyId, room) => bookingWith({ id: room, propertyId, room, status: 'active' })
+  server.on(listBookings, pageWith(stayAt('listing-1', '101'), stayAt('listing-2', '202')))
+  await openFromList(async () => {
+    await store.dispatch(
+      bookingsApi.endpoints.bookings.initiate({ period: 'active' }, { subscribe: false })
+    )
+    await setNetwork(false)
+  })
+  expect(await screen.findByText(/^Room 101/)).toBeOnTheScreen()
+  expect(screen.queryByText(/^Room 202|Nothing needs fixing|Retry/)).toBeNull()
+  expect(screen.getAllByText(/^Reconnect to see/)).toHaveLength(3)
 })
 
 test('another owner’s property opens as its listing', async () => {

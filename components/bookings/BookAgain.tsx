@@ -70,22 +70,18 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
   if (!options) return <OtherDatesButton booking={booking} />
 
   const own = ownStayDuring(options, booking)
-  const obstacle =
+  const whyNot =
     (booking.startDate < options.today && 'The first day of this stay has passed.') ||
     (!options.rates.some(({ unit }) => unit === booking.unit) &&
       'This home can no longer be booked by the night.') ||
     (!fits(options.free, booking) && 'Someone else has taken these dates.')
 
   // Its Pay button asks before a second bed, and leaves no room for a note.
-  if (asRetry && !obstacle) return <RetryButton booking={booking} />
+  if (asRetry && !whyNot) return <RetryButton booking={booking} />
   return (
     <>
-      {own ? (
-        <OwnStayNote stay={own} />
-      ) : (
-        !!obstacle && <Callout tone="neutral" message={obstacle} />
-      )}
-      {obstacle ? <OtherDatesButton booking={booking} /> : <ReviewButton booking={booking} />}
+      {own ? <OwnStayNote stay={own} /> : !!whyNot && <Callout tone="neutral" message={whyNot} />}
+      {whyNot ? <OtherDatesButton booking={booking} /> : <ReviewButton booking={booking} />}
     </>
   )
 }

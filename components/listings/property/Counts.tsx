@@ -14,21 +14,25 @@ import { openLink } from '@/lib/navigation'
 import { listLinksOf } from './links'
 
 interface CountProps {
-  label: string
+  /** For one of them. */
+  noun: string
   /** Undefined until it has loaded. */
   count: number | string | undefined
   link: string
 }
 
-const Count = ({ label, count, link }: CountProps): ReactElement => (
-  <Touchable
-    aria-label={`${label}: ${count ?? 'not loaded'}`}
-    onPress={() => openLink(link)}
-    className="shrink grow justify-start rounded-2xl bg-surface px-3 py-2">
-    <Text variant="title">{count ?? '–'}</Text>
-    <Text variant="caption">{label}</Text>
-  </Touchable>
-)
+function Count({ noun, count, link }: CountProps): ReactElement {
+  const label = String(count) === '1' ? noun : `${noun}s`
+  return (
+    <Touchable
+      aria-label={`${label}: ${count ?? 'not loaded'}`}
+      onPress={() => openLink(link)}
+      className="shrink grow justify-start rounded-2xl bg-surface px-3 py-2">
+      <Text variant="title">{count ?? '–'}</Text>
+      <Text variant="caption">{label}</Text>
+    </Touchable>
+  )
+}
 
 export function Counts({ propertyId }: { propertyId: string }): ReactElement {
   const links = listLinksOf(propertyId)
@@ -37,10 +41,10 @@ export function Counts({ propertyId }: { propertyId: string }): ReactElement {
   const visits = answerOf(useUpcomingVisitsAt(propertyId))?.pages[0]
   return (
     <View className="flex-row gap-2 pb-1">
-      <Count label="Residents" count={residents?.count} link={links.residents} />
-      <Count label="Open tickets" count={tickets?.counts?.open} link={links.tickets} />
+      <Count noun="Resident" count={residents?.count} link={links.residents} />
+      <Count noun="Open ticket" count={tickets?.counts?.open} link={links.tickets} />
       <Count
-        label="Upcoming visits"
+        noun="Upcoming visit"
         count={visits && `${visits.items.length}${visits.nextCursor ? '+' : ''}`}
         link={links.visits}
       />

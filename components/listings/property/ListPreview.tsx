@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section'
 import { Skeleton } from '@/components/common/Skeleton'
 import { Text } from '@/components/common/Text'
 import type { Page } from '@/contract/paging'
-import { messageOf } from '@/lib/api/errors'
+import { messageOf, statusOf } from '@/lib/api/errors'
 import { openLink } from '@/lib/navigation'
 
 const ROWS_SHOWN = 3
@@ -14,6 +14,8 @@ const ROWS_SHOWN = 3
 interface Props<Item> {
   title: string
   query: Query<{ pages: Page<Item>[] }>
+  /** The rows to show when the server is out of reach, which may not be all. */
+  kept: () => Item[]
   renderItem: (item: Item) => ReactElement
   /** The sentence for an empty list. */
   empty: string
@@ -28,6 +30,7 @@ interface Props<Item> {
 export function ListPreview<Item extends { id: string }>({
   title,
   query,
+  kept,
   renderItem,
   empty,
   link,
@@ -35,14 +38,16 @@ export function ListPreview<Item extends { id: string }>({
   children
 }: Props<Item>): ReactElement {
   const page = answerOf(query)?.pages[0]
-  const hasFailed = !page && !!query.error && !query.isFetching
+  const isOffline = !page && !!query.error && statusOf(query.error) === 0
+  const hasFailed = !page && !!query.error && !isOffline && !query.isFetching
+  const rows = page?.items ?? (isOffline ? kept() : [])
   return (
     <Section
       ruled
       title={title}
       action={action && <Button small variant="link" className="-my-2.5" {...action} />}
       className="gap-0 pt-4">
-      {!page && !hasFailed && <Skeleton shape="rows" count={1} />}
+      {!page && !hasFailed && !isOffline && <Skeleton shape="rows" count={1} />}
       {hasFailed && (
         <>
           <Text variant="detail" className="pt-2">
@@ -63,9 +68,14 @@ export function ListPreview<Item extends { id: string }>({
           {empty}
         </Text>
       )}
-      {page?.items.slice(0, ROWS_SHOWN).map((item) => (
+      {rows.slice(0, ROWS_SHOWN).map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
+      {isOffline && (
+        <Text variant="detail" className="py-2">
+          {rows.length ? 'Reconnect to see the whole list.' : 'Reconnect to see this list.'}
+        </Text>
+      )}
       {!!page && page.items.length > ROWS_SHOWN && (
         <Button
           small

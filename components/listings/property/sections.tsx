@@ -10,6 +10,7 @@ import {
   useUpcomingBookingsAt,
   useUpcomingVisitsAt
 } from '@/hooks/listings/usePropertyLists'
+import { keptOpenTicketsAt, keptResidentsAt, keptUpcomingVisitsAt } from '@/lib/listings/keptRows'
 import { openLink } from '@/lib/navigation'
 import { plural } from '@/utils/text'
 
@@ -32,6 +33,7 @@ export function Residents({ listing: { id, status } }: Props): ReactElement {
     <ListPreview
       title="Residents"
       query={useResidentsAt(id)}
+      kept={() => keptResidentsAt(id)}
       renderItem={(booking) => <StayRow booking={booking} />}
       empty="No one lives here now."
       link={links.residents}
@@ -52,6 +54,7 @@ export const OpenTickets = ({ listing: { id } }: Props): ReactElement => (
   <ListPreview
     title="Open tickets"
     query={useOpenTicketsAt(id)}
+    kept={() => keptOpenTicketsAt(id)}
     renderItem={(ticket) => <TicketRow ticket={ticket} />}
     empty="Nothing needs fixing."
     link={listLinksOf(id).tickets}
@@ -63,6 +66,7 @@ export const UpcomingVisits = ({ listing: { id } }: Props): ReactElement => (
   <ListPreview
     title="Upcoming visits"
     query={useUpcomingVisitsAt(id)}
+    kept={() => keptUpcomingVisitsAt(id)}
     renderItem={(visit) => <VisitRow visit={visit} />}
     empty="No visits are planned."
     link={listLinksOf(id).visits}>

@@ -30,7 +30,12 @@ export async function lockBooking(
   id: string,
   access?: SQL
 ): Promise<LockedBooking> {
-  const { propertyId } = await findBooking(tx, id, access)
+  const { propertyId } = found(
+    await tx.db
+      .select({ propertyId: bookings.propertyId })
+      .from(bookings)
+      .where(and(eq(bookings.id, id), access))
+  )
   const property = await lockListing(tx, propertyId)
   return { property, booking: found(await selectBooking(tx, id).for('no key update')) }
 }

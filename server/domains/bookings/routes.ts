@@ -9,7 +9,7 @@ import {
 import { getOccupancy } from '@/contract/bookings/income'
 
 import { on } from '../../hooks'
-import { route, type Domain } from '../../http/route'
+import { route, transactionRoute, type Domain } from '../../http/route'
 import { accountErased } from '../people'
 import { beforeListingDelete, beforeListingEdit } from '../properties'
 import { storeDueStatuses } from './calendar'
@@ -33,7 +33,7 @@ export const bookings: Domain = {
     route(listBookings, (ctx, { actor, query }) => pageOfBookings(ctx, actor, query)),
     route(getBooking, (ctx, { actor, params }) => readBooking(ctx, actor, params.id)),
 
-    route(cancelBooking, async (ctx, { actor, params }) => {
+    transactionRoute(cancelBooking, async (ctx, { actor, params }) => {
       await cancel(ctx, actor, params.id)
       return readBooking(ctx, actor, params.id)
     }),

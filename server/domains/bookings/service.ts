@@ -33,7 +33,12 @@ async function replaceOrLimitHolds(
 ): Promise<void> {
   // Asking for holds in SQL would let the planner read everyone's, by the status job's index.
   const beds = await tx.db
-    .select()
+    .select({
+      id: bookings.id,
+      propertyId: bookings.propertyId,
+      holdExpiresAt: bookings.holdExpiresAt,
+      heldUntil: bookings.heldUntil
+    })
     .from(bookings)
     .where(and(eq(bookings.tenantId, tenantId), bookings.holdsBed))
   const now = tx.clock.now()

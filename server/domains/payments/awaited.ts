@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, ne } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNotNull, isNull, ne, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { isRecentBooking } from '../../db/conditions/bookings'
@@ -7,28 +7,30 @@ import { conflict } from '../../errors'
 
 type Payer = Pick<BookingRow, 'propertyId' | 'tenantId'>
 
+const isUnpaidOrderOf = ({ propertyId, tenantId }: Payer, now: Date): SQL | undefined =>
+  and(
+    eq(bookings.propertyId, propertyId),
+    eq(bookings.tenantId, tenantId),
+    ne(bookings.status, 'cancelled'),
+    isRecentBooking(now),
+    isNull(payments.paidAt)
+  )
+
 /** The orders on which this tenant may yet turn out to have paid here, whatever their dates. */
-export const unpaidOrdersFor = (
-  ctx: Context,
-  { propertyId, tenantId }: Payer
-): Promise<PaymentRow[]> =>
+export const unpaidOrdersFor = (ctx: Context, payer: Payer): Promise<PaymentRow[]> =>
   ctx.db
     .select(getTableColumns(payments))
     .from(bookings)
     .innerJoin(payments, eq(payments.bookingId, bookings.id))
-    .where(
-      and(
-        eq(bookings.propertyId, propertyId),
-        eq(bookings.tenantId, tenantId),
-        ne(bookings.status, 'cancelled'),
-        isRecentBooking(ctx.clock.now()),
-        isNull(payments.paidAt)
-      )
-    )
+    .where(isUnpaidOrderOf(payer, ctx.clock.now()))
 
 export async function requireNothingWithBank(ctx: Context, payer: Payer): Promise<void> {
-  const orders = await unpaidOrdersFor(ctx, payer)
-  if (!orders.some(({ awaitedPaymentId }) => awaitedPaymentId)) return
+  const awaited = await ctx.db
+    .select({ id: payments.id })
+    .from(bookings)
+    .innerJoin(payments, eq(payments.bookingId, bookings.id))
+    .where(and(isUnpaidOrderOf(payer, ctx.clock.now()), isNotNull(payments.awaitedPaymentId)))
+  if (!awaited.length) return
   throw conflict(
     'payment_in_progress',
     'Your bank is still confirming your last payment for this home. That can take ten minutes.'

@@ -17,3 +17,6 @@ export const listingEdited = hook<ListingEdit & { hasMoved: boolean }>('listing 
 export const beforeListingDelete = hook<PropertyRow>('before listing delete')
 
 export const listingArchived = hook<Pick<PropertyRow, 'id' | 'ownerId'>>('listing archived')
+
+/** It was added, changed in any way, or archived. The owner's apps have been told. */
+export const listingSaved = hook<Pick<PropertyRow, 'id' | 'ownerId'>>('listing saved')

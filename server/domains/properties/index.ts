@@ -4,6 +4,7 @@ export {
   beforeListingEdit,
   listingArchived,
   listingEdited,
+  listingSaved,
   type ListingEdit
 } from './hooks'
 export { withSearchKeys } from './keys'

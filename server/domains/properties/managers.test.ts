@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 
+import { socketEvents } from '@/contract/realtime'
+
 import { actorOf } from '../../actor'
 import { addBooking } from '../../testing/bookings'
 import { addListing, addListings, idsOf } from '../../testing/listings'
@@ -51,6 +53,20 @@ test('a manager changes no listing, and sees no booking', async () => {
     manager.try.get(`/bookings/${booking.id}`)
   ]
   expect(await Promise.all(calls.map(statusOf))).toEqual([403, 403, 403, 404])
+})
+
+test('a listing’s own managers hear that it changed, and no others', async () => {
+  const { owner, mine, other, staff } = await scene()
+  const sockets = [
+    await (await staff([mine.id])).connect(),
+    await (await staff([other.id])).connect()
+  ]
+  await owner.patch(`/properties/${mine.id}`, { title: 'Renamed' })
+  await Promise.all(sockets.map((socket) => socket.caughtUp()))
+  const heard = sockets.map((socket) =>
+    socket.heard(socketEvents.changed).filter(({ topic }) => topic === 'property')
+  )
+  expect(heard).toEqual([[{ topic: 'property', id: mine.id }], []])
 })
 
 test('a page of the list reads no more for an owner with thousands', async () => {

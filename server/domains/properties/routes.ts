@@ -7,7 +7,7 @@ import {
 } from '@/contract/properties'
 
 import { on } from '../../hooks'
-import { OK, route, type Domain } from '../../http/route'
+import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { accountErased } from '../people'
 import { pinWarning } from '../places'
 import { readProperty, type Detail } from './detail'
@@ -28,10 +28,10 @@ export const properties: Domain = {
     route(createProperty, (ctx, { actor, body }) =>
       createListing(ctx, actor, body).then(withPinWarning)
     ),
-    route(updateProperty, (ctx, { actor, params, body }) =>
+    transactionRoute(updateProperty, (ctx, { actor, params, body }) =>
       updateListing(ctx, actor, params.id, body).then(withPinWarning)
     ),
-    route(deleteProperty, async (ctx, { actor, params }) => {
+    transactionRoute(deleteProperty, async (ctx, { actor, params }) => {
       await deleteListing(ctx, actor, params.id)
       return OK
     })

@@ -18,7 +18,13 @@ import { attachPhotos, deletePhotos, photosOf } from '../media'
 import { lockPeople } from '../people'
 import { geocode, placeKey } from '../places'
 import { readProperty, type Detail } from './detail'
-import { beforeListingDelete, beforeListingEdit, listingArchived, listingEdited } from './hooks'
+import {
+  beforeListingDelete,
+  beforeListingEdit,
+  listingArchived,
+  listingEdited,
+  listingSaved
+} from './hooks'
 import { withSearchKeys } from './keys'
 import { lockOwnListing } from './queries'
 
@@ -48,6 +54,11 @@ function pinOf(address: Parameters<typeof geocode>[0], { lat, lng }: Partial<Poi
 const nightlyRateOf = ({ type, nightlyRate }: Pick<PropertyRow, 'type' | 'nightlyRate'>) =>
   (type === 'mansion' && nightlyRate) || null
 
+async function announceListing(tx: Context, id: string, ownerId: string): Promise<void> {
+  announce(tx, [ownerId], { topic: 'property', id })
+  await runHooks(tx, listingSaved, { id, ownerId })
+}
+
 export function createListing(
   ctx: Context,
   actor: Actor<'owner'>,
@@ -75,7 +86,7 @@ export function createListing(
       await tx.db.insert(properties).values(values).returning({ id: properties.id })
     )
     await attachPhotos(tx, ownerId, { type: 'property', id }, photoIds)
-    announce(tx, [ownerId], { topic: 'property', id })
+    await announceListing(tx, id, ownerId)
     return readProperty(tx, actor, id)
   })
 }
@@ -91,7 +102,7 @@ async function saveListing(
   changes: Partial<typeof properties.$inferInsert>
 ): Promise<void> {
   await tx.db.update(properties).set(changes).where(eq(properties.id, id))
-  announce(tx, [ownerId], { topic: 'property', id })
+  await announceListing(tx, id, ownerId)
 }
 
 /** Runs no hook, so the caller locks the listing and brings its visits in line. */
