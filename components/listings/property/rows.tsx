@@ -2,7 +2,7 @@ import truncate from 'lodash/truncate'
 import type { ReactElement } from 'react'
 
 import { Avatar } from '@/components/common/Avatar'
-import { IconButton } from '@/components/common/IconButton'
+import { CallButton } from '@/components/common/CallButton'
 import { Row } from '@/components/common/Row'
 import { CATEGORY_ICONS, CATEGORY_TONES, URGENCY_LOOKS } from '@/components/tickets/looks'
 import type { Booking } from '@/contract/bookings'
@@ -14,7 +14,6 @@ import { formatDay } from '@/contract/time'
 import { visitPath, type VisitSummary } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 import { badgeOf, datesOf, endsOf } from '@/lib/bookings/wording'
-import { callPhone } from '@/lib/device/otherApps'
 import { openLink } from '@/lib/navigation'
 import { dayAndTime, mainTime } from '@/lib/visits/times'
 import { statusLookOf } from '@/lib/visits/wording'
@@ -37,16 +36,7 @@ export function StayRow({ booking }: { booking: Booking }): ReactElement {
       title={name}
       detail={dotted(booking.room && roomLabel(booking.room), when)}
       onPress={() => openLink(`/bookings/${booking.id}`)}
-      trailing={
-        phone ? (
-          <IconButton
-            variant="soft"
-            icon="call-outline"
-            label={`Call ${name}`}
-            onPress={() => callPhone(phone)}
-          />
-        ) : undefined
-      }
+      trailing={phone ? <CallButton name={name} phone={phone} /> : undefined}
     />
   )
 }
