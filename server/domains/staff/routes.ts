@@ -6,15 +6,17 @@ import {
   updateStaffMember
 } from '@/contract/staff'
 
+import { announce } from '../../announce'
 import { on } from '../../hooks'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { invitationAccepted } from '../invitations'
 import { accountErased } from '../people'
-import { listingArchived } from '../properties'
+import { listingArchived, listingSaved } from '../properties'
 import { eraseStaff } from './erase'
 import { dropManagedListing } from './managers'
 import { pageOfStaff } from './queries'
 import { dismiss, invite, setRule, updateMember, welcome } from './service'
+import { managersAt } from './team'
 
 export const staff: Domain = {
   routes: [
@@ -44,5 +46,10 @@ export const staff: Domain = {
 /** Listed after visits, so that a deleted listing's visits are cancelled and not first handed over. */
 export const managedListings: Domain = {
   routes: [],
-  hooks: [on(listingArchived, dropManagedListing)]
+  hooks: [
+    on(listingArchived, dropManagedListing),
+    on(listingSaved, async (tx, { id, ownerId }) =>
+      announce(tx, await managersAt(tx, ownerId, id), { topic: 'property', id })
+    )
+  ]
 }
