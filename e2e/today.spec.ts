@@ -32,6 +32,15 @@ test('the owner and a manager open on what needs them, and each sees the other d
   await office.getByRole('button', { name: /^Ravi Kumar/ }).click()
   await expect(desk.getByText('Nothing needs you right now.')).toBeVisible()
 
+  await test.step('a figure leads to its list, whichever view was left open', async () => {
+    await office.getByRole('tab', { name: /^Requests/ }).click()
+    await office.getByRole('radio', { name: 'Past' }).click()
+    await expect(office.getByText('No past visits')).toBeVisible()
+    await office.getByRole('tab', { name: 'Dashboard' }).click()
+    await button(office, 'Pending visits: 0').click()
+    await expect(office.getByRole('radio', { name: 'Inbox' })).toBeChecked()
+  })
+
   await test.step('it opens with no network', async () => {
     await desk.evaluate(() => navigator.serviceWorker.ready)
     await expect

@@ -38,9 +38,9 @@ async function open(visit, as) {
   await screen.findByText('History')
 }
 
-async function openList(as, ...items) {
+async function openList(view, ...items) {
   server.on(api.listVisits, { items, nextCursor: null })
-  await renderScreen(<VisitRequestsSegment />, { as })
+  await renderScreen(<VisitRequestsSegment />, { as: 'owner', params: { view } })
 }
 
 it('says nothing of hosts to an owner who works alone', async () => {
@@ -113,7 +113,7 @@ it('checks a request against its own host’s day, and not the reader’s', asyn
     farAppointment(at('12:00'), hostedByRavi),
     farAppointment(at('15:30'), hostedByRavi)
   )
-  await openList('owner', teamVisitWith({ status: 'pending', choices, ...hostedByRavi }))
+  await openList('inbox', teamVisitWith({ status: 'pending', choices, ...hostedByRavi }))
   expect(await screen.findByText(/^14 km from Ravi’s 3:30 pm visit/)).toBeOnTheScreen()
   expect(screen.getByText('Shown by Ravi Kumar')).toBeOnTheScreen()
   expect(button(/^Confirm .* 10:00 am/)).toBeEnabled()
@@ -123,12 +123,11 @@ it('checks a request against its own host’s day, and not the reader’s', asyn
 it('draws each host’s own journeys in the owner’s agenda', async () => {
   const far = { propertyId: 'flat-2', property: { ...place, id: 'flat-2', lng: 77.75 } }
   await openList(
-    'owner',
+    'agenda',
     teamVisitWith({ slotStart: at('10:00') }),
     teamVisitWith({ id: 'visit-2', slotStart: at('10:00'), ...far, ...hostedByRavi }),
     teamVisitWith({ id: 'visit-3', slotStart: at('16:00'), ...far })
   )
-  await press('radio', 'Agenda')
   expect(await screen.findByText(/ km · /)).toHaveTextContent(/^You: 14 km/)
   expect(screen.getByText('Shown by Ravi Kumar')).toBeOnTheScreen()
 })

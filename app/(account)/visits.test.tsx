@@ -212,8 +212,7 @@ it('names the agenda’s closed days', async () => {
   const weekly = [null, ...api.NO_RULES.weekly.slice(1)]
   server.on(api.getAvailability, { ...api.NO_RULES, weekly, blocks, collisions: [] })
   server.on(api.listVisits, { items: [], nextCursor: null })
-  await renderScreen(<VisitRequestsSegment />, { as: 'owner' })
-  await press('radio', 'Agenda')
+  await renderScreen(<VisitRequestsSegment />, { as: 'owner', params: { view: 'agenda' } })
   await press('radio', 'Thursday 7 January, Blocked')
   await press('radio', 'Sunday 10 January, Day off')
   await press('radio', 'Friday 8 January, Free')

@@ -57,7 +57,7 @@ it('shows the owner’s figures, and each opens its list', async () => {
     'Payments in March': '/income/2027-03',
     'Occupancy: 7 of 10 PG beds': '/requests/bookings?period=active',
     'Pending visits: 2': '/requests/visits',
-    'Open tickets: 4, 1 overdue': '/requests/maintenance'
+    'Open tickets: 4, 1 overdue': '/requests/maintenance?view=open'
   }
   for (const name of Object.keys(links)) await press(name)
   expect(openedLinks()).toEqual(Object.values(links))

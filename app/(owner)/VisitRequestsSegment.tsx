@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ChoiceChips } from '@/components/common/Chip'
@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { DayAgenda } from '@/components/visits/DayAgenda'
 import { DayGroupedList } from '@/components/visits/DayGroupedList'
 import { RequestInbox } from '@/components/visits/RequestInbox'
+import { useParams } from '@/hooks/common/useParams'
 import { openLink } from '@/lib/navigation'
 
 const VIEWS = [
@@ -15,11 +16,18 @@ const VIEWS = [
 ] as const
 
 export default function VisitRequestsSegment(): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('inbox')
+  // In the link, so that the Dashboard's links lead to the inbox whatever was last looked at.
+  const named = useParams<{ view?: string }>().view
+  const view = VIEWS.find(({ value }) => value === named)?.value ?? 'inbox'
   const header = (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
-        <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
+        <ChoiceChips
+          label="Show"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => openLink(`/requests/visits?view=${next}`)}
+        />
       </View>
       <IconButton
         variant="soft"

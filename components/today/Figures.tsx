@@ -9,6 +9,7 @@ import { Section } from '@/components/common/Section'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
 import { useIncomeQuery, useOccupancyQuery } from '@/lib/api/bookings'
 import { useTicketCountsQuery } from '@/lib/api/tickets'
+import { inboxLink } from '@/lib/tickets/inboxLink'
 
 /** The owner's alone, since it shows money. */
 export function Figures(): ReactElement {
@@ -33,7 +34,7 @@ export function Figures(): ReactElement {
           alert={tickets?.overdue ? `${tickets.overdue} overdue` : undefined}
           icon="construct"
           tone="warning"
-          link="/requests/maintenance"
+          link={inboxLink({ view: 'open' })}
         />
       </View>
       <QueryState query={income}>
