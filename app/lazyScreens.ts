@@ -1,4 +1,5 @@
 // All but sign-in and each role's first screen. Reach these through `lazyScreen`.
+export { ConfirmDialog } from '@/components/common/ConfirmDialog'
 export { FilterSheet } from '@/components/listings/explore/FilterSheet'
 export { MapResults } from '@/components/listings/explore/MapResults'
 export { AssignSheet } from '@/components/tickets/sheets/AssignSheet'

@@ -1,5 +1,6 @@
 import { addListing } from '@/server/testing/listings'
 import { addHousehold } from '@/server/testing/tickets'
+import { WHITEFIELD } from '@/server/testing/visits'
 
 import { expect, test } from './support/test'
 
@@ -31,6 +32,14 @@ test('the owner and a manager open on what needs them, and each sees the other d
   await button(office, 'Assign #1').click()
   await office.getByRole('button', { name: /^Ravi Kumar/ }).click()
   await expect(desk.getByText('Nothing needs you right now.')).toBeVisible()
+
+  await test.step('a visit that is too far from another is asked about first', async () => {
+    const { id: propertyId } = await addListing(server, owner, WHITEFIELD)
+    await neighbour.post('/visits', { propertyId, slotStart: '2027-01-06T11:00:00Z' })
+    await button(office, 'Confirm Bilal Khan, Today, 4:30 pm').click()
+    await button(office, 'Confirm anyway').click()
+    await expect(section(office, 'Today’s visits and repairs')).toContainText('Lake view')
+  })
 
   await test.step('a figure leads to its list, whichever view was left open', async () => {
     await office.getByRole('tab', { name: /^Requests/ }).click()

@@ -9,17 +9,20 @@ import type { TicketSummary } from '@/contract/tickets/records'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { usePosition } from '@/hooks/common/usePosition'
 import { useToday } from '@/hooks/today/useToday'
+import { useConfirming } from '@/hooks/visits/useConfirming'
 import { everythingChanged } from '@/lib/api/base'
 import { store } from '@/lib/store'
 
 import { lazyScreen, SheetFallback } from '../lazyScreen'
 
 const AssignSheet = lazyScreen('AssignSheet', SheetFallback)
+const ConfirmDialog = lazyScreen('ConfirmDialog', SheetFallback)
 
 /** An owner's Dashboard, and without the figures a manager's Today. */
 export default function DashboardScreen(): ReactElement {
   const isOwner = usePosition() === 'owner'
   const query = useToday()
+  const confirming = useConfirming()
   const sheet = useDisclosure()
   // A copy, so that the sheet keeps its words while the list changes beneath it.
   const [assigning, setAssigning] = useState<TicketSummary[]>([])
@@ -42,13 +45,14 @@ export default function DashboardScreen(): ReactElement {
       <QueryState query={query} skeleton="rows">
         {(today) => (
           <>
-            {!isNew && <TodayList today={today} onAssign={assign} />}
+            {!isNew && <TodayList today={today} confirming={confirming} onAssign={assign} />}
             {today.firstSteps && <FirstSteps steps={today.firstSteps} />}
           </>
         )}
       </QueryState>
       {isOwner && isSettled && !isNew && <Figures />}
       <AssignSheet {...sheet} tickets={assigning} />
+      {confirming.question && <ConfirmDialog {...confirming.question} />}
     </Screen>
   )
 }

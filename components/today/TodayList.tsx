@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 
 import { Callout } from '@/components/common/Callout'
-import { useConfirming } from '@/components/visits/useConfirming'
 import type { TicketSummary } from '@/contract/tickets/records'
 import type { ScheduleEntry, Today } from '@/contract/today'
 import { useNow } from '@/hooks/common/useNow'
 import { useOnline } from '@/hooks/common/useOnline'
+import type { Confirming } from '@/hooks/visits/useConfirming'
 import { openLink } from '@/lib/navigation'
 import { inboxLink } from '@/lib/tickets/inboxLink'
 import { clockTime } from '@/lib/visits/times'
@@ -20,6 +20,7 @@ const VISITS = '/requests/visits'
 
 interface Props {
   today: Today
+  confirming: Confirming
   onAssign: (ticket: TicketSummary) => void
 }
 
@@ -34,11 +35,10 @@ const NothingWaits = (): ReactElement => (
 )
 
 /** What needs the team, the most pressing first, and then the day in time order. */
-export function TodayList({ today, onAssign }: Props): ReactElement {
+export function TodayList({ today, confirming, onAssign }: Props): ReactElement {
   const { emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue, schedule } =
     today
   const now = useNow()
-  const confirming = useConfirming()
   const [showsWholeDay, setShowsWholeDay] = useState(false)
   const waiting = [emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue]
 
@@ -109,7 +109,6 @@ export function TodayList({ today, onAssign }: Props): ReactElement {
         onSeeAll={() => (showsWholeDay ? openLink(VISITS) : setShowsWholeDay(true))}>
         {schedule.items.slice(0, showsWholeDay ? undefined : FIRST_ENTRIES).flatMap(entryRow)}
       </TodaySection>
-      {confirming.overlays}
     </>
   )
 }

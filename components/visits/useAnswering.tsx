@@ -1,14 +1,17 @@
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import type { VisitSummary } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useConfirming, type Confirming } from '@/hooks/visits/useConfirming'
 
 import { DeclineSheet } from './DeclineSheet'
-import { useConfirming, type Confirming } from './useConfirming'
 
 export interface Answering extends Confirming {
   /** Declines a request, or cancels a confirmed visit. */
   decline: (visit: VisitSummary, initialReason?: string) => void
+  /** Render it once, outside any list. */
+  overlays: ReactElement
 }
 
 export function useAnswering(): Answering {
@@ -27,7 +30,7 @@ export function useAnswering(): Answering {
     },
     overlays: (
       <>
-        {confirming.overlays}
+        {confirming.question && <ConfirmDialog {...confirming.question} />}
         {declining && <DeclineSheet key={openings} {...sheet} {...declining} />}
       </>
     )

@@ -1,20 +1,30 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState } from 'react'
 
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import type { VisitSummary } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
-import { useChoiceCheck, type CheckChoice } from '@/hooks/visits/useChoiceCheck'
 import { useConfirmVisitMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName } from '@/lib/visits/wording'
 
+import { useChoiceCheck, type CheckChoice } from './useChoiceCheck'
+
+interface Question {
+  visible: boolean
+  onClose: () => void
+  needsNetwork: boolean
+  title: string
+  message: string
+  confirmLabel: string
+  onConfirm: () => unknown
+}
+
 export interface Confirming {
   check: CheckChoice
   /** One tap, unless the journey from or to another visit needs a second look. */
   confirm: (visit: VisitSummary, start: string) => unknown
-  /** Render it once, outside any list. */
-  overlays: ReactNode
+  /** That second look, for a `ConfirmDialog`. The Dashboard keeps dialogs out of the first load. */
+  question?: Question
 }
 
 interface TightTrip {
@@ -34,16 +44,14 @@ export function useConfirming(): Confirming {
     toast.success('Visit confirmed', { body: `${counterpart.name}, ${dayAndTime(slotStart)}` })
   }
 
-  const askAbout = ({ visit, start, warning }: TightTrip): ReactElement => (
-    <ConfirmDialog
-      {...dialog}
-      needsNetwork
-      title={`Can ${visit.isHost ? 'you' : firstName(visit.hostName)} get there in time?`}
-      message={`This one is ${warning}`}
-      confirmLabel="Confirm anyway"
-      onConfirm={() => send(visit, start)}
-    />
-  )
+  const askAbout = ({ visit, start, warning }: TightTrip): Question => ({
+    ...dialog,
+    needsNetwork: true,
+    title: `Can ${visit.isHost ? 'you' : firstName(visit.hostName)} get there in time?`,
+    message: `This one is ${warning}`,
+    confirmLabel: 'Confirm anyway',
+    onConfirm: () => send(visit, start)
+  })
 
   return {
     check,
@@ -53,6 +61,6 @@ export function useConfirming(): Confirming {
       setTightTrip({ visit, start, warning })
       return dialog.open()
     },
-    overlays: tightTrip && askAbout(tightTrip)
+    question: tightTrip && askAbout(tightTrip)
   }
 }
