@@ -166,4 +166,8 @@ test('the app starts with no network, stays readable, and catches up when it is 
   await context.setOffline(false)
   await expect(page.getByText('The geyser trips the fuse').first()).toBeVisible()
   await expect(page.getByText('You’re offline')).toBeHidden()
+
+  // A link wins over the last tab.
+  await page.goto('/app/profile')
+  await expect(tab(page, 'Profile')).toHaveAttribute('aria-selected', 'true')
 })

@@ -41,17 +41,16 @@ test('the inbox shows four tickets beneath an emergency’s banner, and opens fr
     await page.goto(`/app${INBOX}?propertyId=${listing.id}&view=overdue`)
     await expect(radio(page, /^Overdue/)).toBeChecked()
     await expectListed(page, [1])
-  })
-
-  await test.step('the app reopens here, unless a link says otherwise', async () => {
-    await page.goto('/app/')
-    await expectListed(page, [2, 1, 3, 4, 5])
-    await page.goto('/app/profile')
-    await expect(tab(page, 'Profile')).toHaveAttribute('aria-selected', 'true')
+    await radio(page, /^Open/).click()
+    await expectListed(page, [2, 1, 3, 4])
+    await button(page, 'New ticket').click()
+    await expect(page).toHaveURL(new RegExp(`/tickets/new.propertyId=${listing.id}`))
   })
 
   await test.step('the banner is on every tab until someone is on it', async () => {
-    for (const name of ['Dashboard', 'Properties', 'Chats']) {
+    await page.goto('/app/')
+    await expect(tab(page, 'Dashboard')).toHaveAttribute('aria-selected', 'true')
+    for (const name of ['Properties', 'Chats', 'Profile']) {
       await tab(page, name).click()
       await expect(banner).toBeVisible()
     }

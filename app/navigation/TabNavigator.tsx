@@ -11,9 +11,9 @@ import { TabScene } from './TabScene'
 
 const Tabs = createBottomTabNavigator()
 
-/** Opens on the tab that was last used, unless a link names one. */
+/** Unless a link names a tab, a tenant opens on their last, and the rest on what needs them. */
 export function TabNavigator({ position }: { position: Position }): ReactElement {
-  const [lastLink] = useState(lastTabLink)
+  const [lastLink] = useState(position === 'tenant' ? lastTabLink() : null)
   const tabs = tabsByPosition[position]
   const lastSegmentOf = (tab: Tab): string | undefined =>
     segmentsOf(tab).find(({ name }) => tab.path + name === lastLink)?.name

@@ -9,18 +9,24 @@ import { toast } from '@/lib/toast'
 const LABEL = 'I’m on it'
 
 interface Props extends Pick<ButtonProps, 'small' | 'variant' | 'className'> {
-  ticket: Pick<TicketSummary, 'id' | 'number'>
+  ticket: TicketSummary
+  /** Other reports of the same fault, which are acknowledged with it. */
+  alike?: TicketSummary[]
 }
 
 /** Tells the resident and the rest of the team that someone has seen an emergency. */
-export function AcknowledgeButton({ ticket: { id, number }, ...look }: Props): ReactElement {
+export function AcknowledgeButton({ ticket, alike = [], ...look }: Props): ReactElement {
   const me = useMe()
+  const name = `#${ticket.number}${alike.length ? ` and ${alike.length} more` : ''}`
   const [acknowledge] = useAcknowledgeTicketMutation()
 
   async function send(): Promise<void> {
-    const { acknowledgedById, acknowledgedByName } = await acknowledge({ id }).unwrap()
-    if (acknowledgedById === me.id) toast.success(`You are on #${number}`)
-    else if (acknowledgedByName) toast.info(`${acknowledgedByName} is already on #${number}`)
+    const [{ acknowledgedById, acknowledgedByName }] = await Promise.all([
+      acknowledge({ id: ticket.id }).unwrap(),
+      ...alike.map(({ id }) => acknowledge({ id }).unwrap())
+    ])
+    if (acknowledgedById === me.id) toast.success(`You are on ${name}`)
+    else if (acknowledgedByName) toast.info(`${acknowledgedByName} is already on #${ticket.number}`)
   }
 
   return (
@@ -28,7 +34,7 @@ export function AcknowledgeButton({ ticket: { id, number }, ...look }: Props): R
       needsNetwork
       variant="danger"
       label={LABEL}
-      spokenLabel={look.small ? `${LABEL}, #${number}` : undefined}
+      spokenLabel={look.small ? `${LABEL}, ${name}` : undefined}
       onPress={send}
       {...look}
     />

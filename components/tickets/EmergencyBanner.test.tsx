@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import remove from 'lodash/remove'
 
 import { acknowledgeTicket, listEmergencies } from '@/contract/tickets/endpoints'
 import { openedLinks, renderScreen, server, setNetwork } from '@/lib/testing'
@@ -6,24 +7,46 @@ import { pageWith, ticketWith } from '@/lib/testing/tickets'
 
 import { EmergencyBanner } from './EmergencyBanner'
 
-const emergency = (number, description) =>
+const emergency = (number, category, description, more = {}) =>
   ticketWith({
     number,
+    category,
     description,
     urgency: 'emergency',
-    unacknowledgedSince: new Date().toISOString()
+    unacknowledgedSince: new Date().toISOString(),
+    ...more
   })
+const SPARKS = emergency(1, 'electrical', 'The geyser is sparking')
+const PIPE = emergency(2, 'plumbing', 'A pipe has burst')
 const button = (name) => screen.findByRole('button', { name })
 
-async function showBanner(acknowledgedById, acknowledgedByName) {
-  const waiting = [emergency(1, 'The geyser is sparking'), emergency(2, 'A pipe has burst')]
+async function showBanner(
+  waiting,
+  acknowledgedById = 'owner-1',
+  acknowledgedByName = 'Omkar Owner'
+) {
   server.on(listEmergencies, () => pageWith(...waiting))
-  server.on(acknowledgeTicket, () => ({ ...waiting.shift(), acknowledgedById, acknowledgedByName }))
+  server.on(acknowledgeTicket, ({ id }) => {
+    const [ticket] = remove(waiting, { id })
+    return { ...ticket, acknowledgedById, acknowledgedByName }
+  })
   await renderScreen(<EmergencyBanner />, { as: 'owner' })
 }
 
+it('takes reports of one kind at one property in one tap, and no others', async () => {
+  const alike = [3, 4].map((number) => emergency(number, 'plumbing', 'Water everywhere'))
+  const elsewhere = emergency(5, 'plumbing', 'The tank overflows', { propertyId: 'elsewhere' })
+  const waiting = [PIPE, SPARKS, elsewhere, ...alike]
+  await showBanner(waiting)
+  await userEvent.press(await button(/^3 plumbing emergencies/))
+  expect(openedLinks()).toEqual([`/requests/maintenance?propertyId=${PIPE.propertyId}&view=open`])
+  await userEvent.press(await button('I’m on it, #2 and 2 more'))
+  await button(/^Emergency 1 of 2/)
+  expect(waiting).toEqual([SPARKS, elsewhere])
+})
+
 it('shows each emergency in turn, until none is left', async () => {
-  await showBanner('owner-1', 'Omkar Owner')
+  await showBanner([SPARKS, PIPE])
   await userEvent.press(await button(/^Emergency 1 of 2: The geyser is sparking/))
   expect(openedLinks()).toEqual(['/tickets/ticket-1'])
   await userEvent.press(await button('I’m on it, #1'))
@@ -33,13 +56,13 @@ it('shows each emergency in turn, until none is left', async () => {
 })
 
 it('says who was first', async () => {
-  await showBanner('manager-1', 'Meera Manager')
+  await showBanner([SPARKS], 'manager-1', 'Meera Manager')
   await userEvent.press(await button('I’m on it, #1'))
   await screen.findByText('Meera Manager is already on #1')
 })
 
 it('stays up offline, where it cannot be acknowledged', async () => {
-  await showBanner()
+  await showBanner([SPARKS])
   await button('I’m on it, #1')
   await setNetwork(false)
   expect(await button('I’m on it, #1')).toBeDisabled()

@@ -28,7 +28,7 @@ export function TicketQueryScreen({ children }: Props): ReactElement {
     <QueryScreen
       title={isStaff ? 'Task' : 'Ticket'}
       query={query}
-      gone={isStaff ? NO_LONGER_YOURS : undefined}>
+      gone={isStaff || position === 'manager' ? NO_LONGER_YOURS : undefined}>
       {(ticket) => children(ticket, query.refetch)}
     </QueryScreen>
   )

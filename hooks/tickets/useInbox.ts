@@ -7,7 +7,7 @@ import { useDebounced } from '@/hooks/common/useDebounced'
 import { useParams } from '@/hooks/common/useParams'
 import { useTicketsInfiniteQuery } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
-import { inboxLink, inboxViews, type InboxView } from '@/lib/tickets/inboxLink'
+import { inboxPath, inboxViews, type InboxView } from '@/lib/tickets/inboxLink'
 
 export type InboxFilters = Pick<TicketQuery, 'propertyId' | 'category' | 'assigneeId'>
 
@@ -20,23 +20,27 @@ interface Choices {
   typed: string
 }
 
-/** What the inbox shows. A link that names a property or a view replaces all earlier choices. */
+/**
+ * What the inbox shows. The property is kept in its path, where New ticket reads it too. A link
+ * that names a view replaces all earlier choices.
+ */
 function useChoices(): [Choices, (changes: Partial<Choices>) => void] {
   const { propertyId, view: named } = useParams<{ propertyId?: string; view?: string }>()
   const view = inboxViews.find((each) => each === named)
-  const link = propertyId || view ? inboxLink({ propertyId, view }) : null
-  const fromLink: Choices = { view: view ?? 'open', filters: { propertyId }, typed: '' }
-  const [choices, setChoices] = useState(fromLink)
-  const [followedLink, setFollowedLink] = useState(link)
-  if (link !== followedLink) {
-    setFollowedLink(link)
-    if (link) setChoices(fromLink)
+  const fromLink: Choices = { view: view ?? 'open', filters: {}, typed: '' }
+  const [kept, keep] = useState(fromLink)
+  const [followedView, setFollowedView] = useState(view)
+  if (view !== followedView) {
+    setFollowedView(view)
+    if (view) keep(fromLink)
   }
+  const choices = { ...kept, filters: { ...kept.filters, propertyId } }
 
   function choose(changes: Partial<Choices>): void {
-    setChoices({ ...choices, ...changes })
-    // The link no longer describes the list, and has to work when it is opened again.
-    if (link) openLink(inboxLink())
+    const next = { ...choices, ...changes }
+    keep(next)
+    // The view leaves the path, so that the same link works when it is opened again.
+    if (view || next.filters.propertyId !== propertyId) openLink(inboxPath(next.filters.propertyId))
   }
   return [choices, choose]
 }

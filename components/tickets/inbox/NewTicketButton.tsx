@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button'
 import { useParams } from '@/hooks/common/useParams'
 import { openLink } from '@/lib/navigation'
 
-/** An inbox that was opened on one property starts the ticket there. */
+/** An inbox that shows one property starts the ticket there. */
 export function NewTicketButton(): ReactElement {
   const { propertyId } = useParams<{ propertyId?: string }>()
   return (
