@@ -23,15 +23,11 @@ interface Props {
   now: number
   /** Stands opposite the status, outside the card's own button. */
   action?: ReactNode
-  /** Makes the card a checkbox. */
-  picked?: boolean
-  onPick?: () => void
 }
 
-export function TicketCard({ ticket, now, action, picked, onPick }: Props): ReactElement {
+export function TicketCard({ ticket, now, action }: Props): ReactElement {
   const { role } = useMe()
   const { number, category } = ticket
-  const isPicking = picked !== undefined
   const name = `#${number} · ${CATEGORY_LABELS[category]}`
   const fault = ticket.title ?? ticket.description
   const flags = flagsOf(ticket, role, now)
@@ -39,17 +35,10 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
   const open = (): void => openLink(ticketLink(ticket.id))
 
   return (
-    <View
-      className={cn(
-        'overflow-hidden rounded-2xl border bg-white',
-        picked ? 'border-ink' : 'border-line'
-      )}>
+    <View className="overflow-hidden rounded-2xl border border-line bg-white">
       <Touchable
-        role={isPicking ? 'checkbox' : 'button'}
-        aria-checked={picked}
         aria-label={spokenSummary(ticket, flags)}
-        onPress={isPicking ? onPick : open}
-        onLongPress={onPick}
+        onPress={open}
         className="gap-2 px-3 pb-2.5 pt-3">
         <View className="flex-row gap-3">
           <TicketThumbnail ticket={ticket} size={60} />
@@ -65,13 +54,6 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
             </Text>
             <Place ticket={ticket} />
           </View>
-          {isPicking && (
-            <Icon
-              name={picked ? 'checkmark-circle' : 'ellipse-outline'}
-              size={26}
-              color={picked ? 'ink' : 'outline'}
-            />
-          )}
         </View>
         <TicketFlags flags={flags} />
       </Touchable>
@@ -80,7 +62,7 @@ export function TicketCard({ ticket, now, action, picked, onPick }: Props): Reac
           accessible={false}
           role="none"
           tabIndex={-1}
-          onPress={isPicking ? onPick : open}
+          onPress={open}
           className={cn(
             'flex-1 py-1.5',
             action
