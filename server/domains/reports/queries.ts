@@ -83,15 +83,18 @@ export async function figuresOf(ctx: Context, actor: Actor, last: string): Promi
   const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
     shiftMonth(last, index + 1 - TREND_MONTHS)
   )
-  const opened = await monthlyFigures(ctx, actor, months, createdAt, tickets.assignedAt)
-  const closed = await monthlyFigures(ctx, actor, months, closedAt, completedAt)
+  const [opened, closed, overdue] = await Promise.all([
+    monthlyFigures(ctx, actor, months, createdAt, tickets.assignedAt),
+    monthlyFigures(ctx, actor, months, closedAt, completedAt),
+    countOverdue(ctx, actor, last)
+  ])
   return {
     trend: months.map((month, index) => ({
       month,
       opened: opened.totals[index] ?? 0,
       closed: closed.totals[index] ?? 0
     })),
-    overdue: await countOverdue(ctx, actor, last),
+    overdue,
     medianSecondsToAssign: opened.medianWait,
     medianSecondsToFix: closed.medianWait
   }

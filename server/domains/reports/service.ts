@@ -44,8 +44,10 @@ export async function reportOn(
   actor: Actor,
   month: string
 ): Promise<MaintenanceReport & { jobs: CompletedJob[] }> {
-  const figures = await figuresOf(ctx, actor, month)
-  const jobs = await completedJobs(ctx, actor, month)
+  const [figures, jobs] = await Promise.all([
+    figuresOf(ctx, actor, month),
+    completedJobs(ctx, actor, month)
+  ])
   return {
     ...figures,
     ...onlyRow(figures.trend.slice(-1)),
