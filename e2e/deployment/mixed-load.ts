@@ -31,7 +31,7 @@ async function persistently(work) {
 }
 
 /** Repeats a request, on either server and under one key, until it is answered. */
-function insist(urls, person, path, body) {
+function postUntilAnswered(urls, person, path, body) {
   const headers = { 'idempotency-key': randomUUID() }
   return persistently(async () => {
     const client = apiClient(urls[turn++ % 2], person.accessToken)
@@ -62,13 +62,16 @@ export async function repairs(setUp, urls) {
   const ids = []
   return {
     async round() {
-      const raised = await insist(urls, tenant, '/tickets', { ...LEAK, propertyId: listing.id })
+      const raised = await postUntilAnswered(urls, tenant, '/tickets', {
+        ...LEAK,
+        propertyId: listing.id
+      })
       expect(raised.status).toBe(201)
       const path = `/tickets/${raised.body.id}`
       ids.push(raised.body.id)
-      await insist(urls, owner, `${path}/assign`, { assigneeId: plumber.id })
+      await postUntilAnswered(urls, owner, `${path}/assign`, { assigneeId: plumber.id })
       for (const status of ['in_progress', 'completed']) {
-        await insist(urls, plumber, `${path}/status`, { status })
+        await postUntilAnswered(urls, plumber, `${path}/status`, { status })
       }
       await pause(600)
     },
@@ -100,9 +103,10 @@ export async function visitRaces(setUp, urls) {
   return {
     async round() {
       const { owner, tenants, listing } = await persistently(() => addRivals(setUp))
-      const ask = (tenant) => insist(urls, tenant, '/visits', { propertyId: listing.id, slotStart })
+      const ask = (tenant) =>
+        postUntilAnswered(urls, tenant, '/visits', { propertyId: listing.id, slotStart })
       const ids = (await Promise.all(tenants.map(ask))).map(({ body }) => body.id)
-      await Promise.all(ids.map((id) => insist(urls, owner, `/visits/${id}/confirm`)))
+      await Promise.all(ids.map((id) => postUntilAnswered(urls, owner, `/visits/${id}/confirm`)))
       races.push({ owner, tenants, ids })
       await pause(300)
     },
@@ -133,13 +137,17 @@ export async function bookingRaces(setUp, urls) {
     async round() {
       const { owner, tenants, listing } = await persistently(() => addRivals(setUp))
       const hold = (tenant) =>
-        insist(urls, tenant, '/bookings', { ...stay, propertyId: listing.id })
+        postUntilAnswered(urls, tenant, '/bookings', { ...stay, propertyId: listing.id })
       const answers = await Promise.all(tenants.map(hold))
       expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409])
       const winner = answers.findIndex(({ status }) => status === 201)
       const [tenant, booking] = [tenants[winner], answers[winner].body]
-      const { providerOrderId } = (await insist(urls, tenant, `/bookings/${booking.id}/pay`)).body
-      await insist(urls, tenant, `/demo/payments/${providerOrderId}`, { outcome: 'success' })
+      const { providerOrderId } = (
+        await postUntilAnswered(urls, tenant, `/bookings/${booking.id}/pay`)
+      ).body
+      await postUntilAnswered(urls, tenant, `/demo/payments/${providerOrderId}`, {
+        outcome: 'success'
+      })
       races.push({ owner, tenant, booking })
       await pause(300)
     },
