@@ -21,7 +21,7 @@ test('the owner and a manager open on what needs them, and each sees the other d
     openApp(manager, '/', { serviceWorkers: 'allow' })
   ])
   for (const page of [office, desk])
-    await expect(page.getByText('Nothing needs you right now.')).toBeVisible()
+    await expect(page.getByText('Nothing to answer or assign, and nothing overdue.')).toBeVisible()
   await expect(office.getByText('Your figures')).toBeVisible()
   await expect(desk.getByText('₹')).toHaveCount(0)
 
@@ -31,7 +31,7 @@ test('the owner and a manager open on what needs them, and each sees the other d
   await expect(section(office, 'Today’s visits and repairs')).toContainText('Visit by Bilal Khan')
   await button(office, 'Assign #1').click()
   await office.getByRole('button', { name: /^Ravi Kumar/ }).click()
-  await expect(desk.getByText('Nothing needs you right now.')).toBeVisible()
+  await expect(desk.getByText('Nothing to answer or assign, and nothing overdue.')).toBeVisible()
 
   await test.step('a visit that is too far from another is asked about first', async () => {
     const { id: propertyId } = await addListing(server, owner, WHITEFIELD)

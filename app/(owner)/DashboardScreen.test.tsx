@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { getIncome, getOccupancy } from '@/contract/bookings/income'
-import { countTickets } from '@/contract/tickets/endpoints'
+import { countTickets, listEmergencies } from '@/contract/tickets/endpoints'
 import { getToday } from '@/contract/today'
 import { confirmVisit, getAgenda } from '@/contract/visits/endpoints'
 import { openedLinks, renderScreen, server, setNetwork } from '@/lib/testing'
@@ -18,6 +18,7 @@ import {
 import DashboardScreen from './DashboardScreen'
 
 atTenOnWednesday()
+beforeEach(() => void server.on(listEmergencies, { items: [], nextCursor: null }))
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 const headings = () => screen.getAllByRole('heading').map(({ props }) => props.children)
@@ -112,8 +113,21 @@ it('confirms a first choice in one tap, and opens a request whose time is taken'
   await press('Answer: Meera Pillai')
   expect(openedLinks()).toEqual(['/visits/visit-2'])
   await press('Confirm Meera Pillai, Tomorrow, 10:00 am')
-  expect(await screen.findByText('Nothing needs you right now.')).toBeOnTheScreen()
+  expect(
+    await screen.findByText('Nothing to answer or assign, and nothing overdue.')
+  ).toBeOnTheScreen()
   expect(server.callsTo(confirmVisit)).toEqual([{ id: 'visit-1', slotStart: at('10:00') }])
+})
+
+it('says who has seen an emergency, and does not offer to reassign work that is waiting', async () => {
+  const waiting = { assigneeId: 'staff-2', assigneeName: 'Ravi Kumar', waitingOn: 'owner' }
+  await openAsManager({
+    emergencies: section(ticket(1, { urgency: 'emergency', acknowledgedByName: 'Lata Rao' })),
+    overdue: section(ticket(2, { ...waiting, status: 'assigned', dueAt: at('08:00', 0) }))
+  })
+  expect(await screen.findByText(/· Seen by Lata$/)).toBeOnTheScreen()
+  expect(screen.getByText(/· Waiting for the owner$/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Reassign #2' })).toBeNull()
 })
 
 it('unfolds a long day in place', async () => {
@@ -129,9 +143,9 @@ it('unfolds a long day in place', async () => {
 
 it('does not claim that all is well while it cannot know', async () => {
   await openAsManager()
-  await screen.findByText('Nothing needs you right now.')
+  await screen.findByText('Nothing to answer or assign, and nothing overdue.')
   await setNetwork(false)
-  expect(screen.getByText('Nothing needed you when you were last online.')).toBeOnTheScreen()
+  expect(screen.getByText('Nothing was waiting when you were last online.')).toBeOnTheScreen()
 })
 
 it('asks again, once, for a list that was read before midnight', async () => {

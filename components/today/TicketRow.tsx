@@ -3,15 +3,17 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { AcknowledgeButton } from '@/components/tickets/AcknowledgeButton'
 import { NextStepButton } from '@/components/tickets/NextStepButton'
+import type { User } from '@/contract/accounts'
 import type { TicketSummary } from '@/contract/tickets/records'
 import { isOverdue } from '@/contract/tickets/rules'
 import { roomLabel, ticketLink } from '@/contract/tickets/wording'
 import { useMe } from '@/hooks/common/useMe'
-import { duePhrase } from '@/lib/tickets/phrases'
+import { duePhrase, waitingPhrase } from '@/lib/tickets/phrases'
 import { firstName } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
 import { formatAgo } from '@/utils/time'
 
+import { OpenButton } from './OpenButton'
 import { TodayRow, type Remark } from './TodayRow'
 
 interface Props {
@@ -23,19 +25,21 @@ interface Props {
 
 const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ')
 
-function remarkOn(ticket: TicketSummary, readerId: string, now: number): Remark {
-  const { assigneeId, assigneeName, unacknowledgedSince, reportCount, tenantName } = ticket
+function whoIsInvolved(ticket: TicketSummary, me: User): string | null {
+  const { assigneeId, assigneeName, acknowledgedByName, reportCount, tenantName } = ticket
+  if (assigneeName) return `With ${assigneeId === me.id ? 'you' : firstName(assigneeName)}`
+  if (acknowledgedByName) return `Seen by ${firstName(acknowledgedByName)}`
+  return reportCount ? plural(reportCount, 'report') : tenantName
+}
+
+function remarkOn(ticket: TicketSummary, me: User, now: number): Remark {
+  const { unacknowledgedSince } = ticket
   if (unacknowledgedSince) {
     return { tone: 'danger', text: `Nobody is on it · ${formatAgo(unacknowledgedSince, now)}` }
   }
-  const who = assigneeName
-    ? `With ${assigneeId === readerId ? 'you' : firstName(assigneeName)}`
-    : reportCount
-      ? plural(reportCount, 'report')
-      : tenantName
   return {
     tone: isOverdue(ticket, now) ? 'danger' : undefined,
-    text: joined(duePhrase(ticket, now), who)
+    text: joined(duePhrase(ticket, now), whoIsInvolved(ticket, me), waitingPhrase(ticket, me.role))
   }
 }
 
@@ -46,6 +50,9 @@ export function TicketRow({ ticket, now, time, onAssign }: Props): ReactElement 
   function action(): ReactElement {
     // Assigning acknowledges too, and the red banner above already offers "I'm on it".
     if (ticket.unacknowledgedSince && assigneeId) return <AcknowledgeButton small ticket={ticket} />
+    // Another pair of hands would wait for the same thing.
+    if (ticket.waitingOn && assigneeId)
+      return <OpenButton label="Open" name={`#${number}`} link={ticketLink(id)} />
     const isStuck = !time && isOverdue(ticket, now) && assigneeId !== me.id
     if (assigneeId && !isStuck) return <NextStepButton small ticket={ticket} />
     const label = assigneeId ? 'Reassign' : 'Assign'
@@ -66,7 +73,7 @@ export function TicketRow({ ticket, now, time, onAssign }: Props): ReactElement 
       time={time}
       title={ticket.title ?? ticket.description}
       detail={joined(room && roomLabel(room), ticket.propertyTitle)}
-      remark={remarkOn(ticket, me.id, now)}
+      remark={remarkOn(ticket, me, now)}
       link={ticketLink(id)}
       action={action()}
     />

@@ -6,6 +6,7 @@ import type { ScheduleEntry, Today } from '@/contract/today'
 import { useNow } from '@/hooks/common/useNow'
 import { useOnline } from '@/hooks/common/useOnline'
 import type { Confirming } from '@/hooks/visits/useConfirming'
+import { useEmergenciesQuery } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
 import { inboxLink } from '@/lib/tickets/inboxLink'
 import { clockTime } from '@/lib/visits/times'
@@ -24,15 +25,14 @@ interface Props {
   onAssign: (ticket: TicketSummary) => void
 }
 
-const NothingWaits = (): ReactElement => (
-  <Callout
-    tone="success"
-    icon="checkmark-circle"
-    message={
-      useOnline() ? 'Nothing needs you right now.' : 'Nothing needed you when you were last online.'
-    }
-  />
-)
+function NothingWaits(): ReactElement | null {
+  const message = useOnline()
+    ? 'Nothing to answer or assign, and nothing overdue.'
+    : 'Nothing was waiting when you were last online.'
+  // A manager's own task at another property is in the red banner, but not in this list.
+  const hasEmergency = !!useEmergenciesQuery().data?.items.length
+  return hasEmergency ? null : <Callout tone="success" icon="checkmark-circle" message={message} />
+}
 
 /** What needs the team, the most pressing first, and then the day in time order. */
 export function TodayList({ today, confirming, onAssign }: Props): ReactElement {

@@ -6,21 +6,11 @@ import { hostLine, moveLine, signalLine } from '@/components/visits/statusLines'
 import { visitPath, type Collision, type VisitSummary } from '@/contract/visits'
 import type { Confirming } from '@/hooks/visits/useConfirming'
 import { callPhone } from '@/lib/device/otherApps'
-import { openLink } from '@/lib/navigation'
 import { clockTime, dayAndTime, mainTime } from '@/lib/visits/times'
 import { plural } from '@/utils/text'
 
+import { OpenButton } from './OpenButton'
 import { TodayRow, type Remark } from './TodayRow'
-
-const OpenButton = (props: { label: string; visitId: string; name: string }): ReactElement => (
-  <Button
-    small
-    variant="outline"
-    label={props.label}
-    spokenLabel={`${props.label}: ${props.name}`}
-    onPress={() => openLink(visitPath(props.visitId))}
-  />
-)
 
 /** The one thing most worth knowing before confirming. The request's own screen has the rest. */
 function remarkOn(visit: VisitSummary): Remark | undefined {
@@ -40,16 +30,16 @@ interface RequestProps {
 export function RequestRow({ visit, confirming }: RequestProps): ReactElement {
   const { name } = visit.counterpart
   const start = mainTime(visit)
-  const { obstacle } = confirming.check(visit, start)
+  const { whyNot } = confirming.check(visit, start)
   return (
     <TodayRow
       title={dayAndTime(start)}
       detail={`${name} · ${visit.property.title}`}
-      remark={obstacle ? { tone: 'danger', text: obstacle } : remarkOn(visit)}
+      remark={whyNot ? { tone: 'danger', text: whyNot } : remarkOn(visit)}
       link={visitPath(visit.id)}
       action={
-        obstacle ? (
-          <OpenButton label="Answer" visitId={visit.id} name={name} />
+        whyNot ? (
+          <OpenButton label="Answer" link={visitPath(visit.id)} name={name} />
         ) : (
           <Button
             small
@@ -71,7 +61,7 @@ export function OverlapRow({ collision }: { collision: Collision }): ReactElemen
       title={dayAndTime(start)}
       detail={`${name} · ${title}`}
       link={visitPath(visitId)}
-      action={<OpenButton label="Change" visitId={visitId} name={name} />}
+      action={<OpenButton label="Change" link={visitPath(visitId)} name={name} />}
     />
   )
 }

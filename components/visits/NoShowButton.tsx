@@ -15,8 +15,8 @@ export function NoShowButton({ visit }: { visit: Visit }): ReactElement | null {
   const dialog = useDisclosure()
   const name = firstName(counterpart.name)
   const isRecorded = noShows.includes(otherSide(side))
-  const mayRecord = can('noShow', side, visit, useNow())
-  if (!isRecorded && !mayRecord) return null
+  const canRecord = can('noShow', side, visit, useNow())
+  if (!isRecorded && !canRecord) return null
 
   return (
     <>

@@ -74,7 +74,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
   }
 
   const verb = autoConfirm ? 'Book' : 'Request'
-  const mayAddBackup = !autoConfirm && times.length <= MAX_BACKUPS
+  const canAddBackup = !autoConfirm && times.length <= MAX_BACKUPS
   return (
     <Screen
       title={current ? 'Change time' : 'Schedule visit'}
@@ -88,7 +88,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
             times={times}
             warningFor={warningFor}
             isAddingBackup={isAddingBackup}
-            onToggleBackup={mayAddBackup ? () => setWantsBackup(!isAddingBackup) : undefined}
+            onToggleBackup={canAddBackup ? () => setWantsBackup(!isAddingBackup) : undefined}
           />
           <Button
             needsNetwork

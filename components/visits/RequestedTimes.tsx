@@ -20,7 +20,7 @@ export const RequestedTimes = ({
 }): ReactElement => (
   <View className="gap-2">
     {visit.choices.map(({ start, rivals = 0 }, rank) => {
-      const { obstacle, warning } = check(visit, start)
+      const { whyNot, warning } = check(visit, start)
       return (
         <View key={visit.id + start} className="gap-1 rounded-xl bg-surface py-2 pl-3 pr-2">
           <View className="flex-row items-center gap-2">
@@ -38,7 +38,7 @@ export const RequestedTimes = ({
               variant={rank ? 'outline' : 'primary'}
               label="Confirm"
               spokenLabel={`Confirm ${visit.counterpart.name}, ${dayAndTime(start)}`}
-              disabled={!!obstacle}
+              disabled={!!whyNot}
               onPress={() => confirm(visit, start)}
             />
           </View>
@@ -49,7 +49,7 @@ export const RequestedTimes = ({
               text={`${plural(rivals, 'other request')} for this time`}
             />
           )}
-          {!!obstacle && <IconLine icon="ban" tone="danger" text={obstacle} />}
+          {!!whyNot && <IconLine icon="ban" tone="danger" text={whyNot} />}
           {!!warning && <IconLine icon="warning" tone="warning" text={warning} />}
         </View>
       )

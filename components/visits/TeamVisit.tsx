@@ -22,7 +22,7 @@ interface Props {
 export function TeamVisit({ visit, onRefresh }: Props): ReactElement {
   const answering = useAnswering()
   const now = useNow()
-  const isRequest = can('confirm', 'owner', visit, now)
+  const isRequest = can('confirm', visit.side, visit, now)
   const feedback = feedbackLine(visit)
 
   return (
@@ -30,7 +30,7 @@ export function TeamVisit({ visit, onRefresh }: Props): ReactElement {
       title={isRequest ? 'Visit request' : 'Visit'}
       onRefresh={onRefresh}
       footer={
-        can('cancel', 'owner', visit, now) && (
+        can('cancel', visit.side, visit, now) && (
           <Button
             needsNetwork
             variant="soft"

@@ -27,10 +27,10 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   const now = useNow()
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
-  const hasVisited = can('feedback', 'tenant', visit, now)
+  const hasVisited = can('feedback', visit.side, visit, now)
 
   function footer(): ReactElement | undefined {
-    if (can('cancel', 'tenant', visit, now)) {
+    if (can('cancel', visit.side, visit, now)) {
       return (
         <ButtonRow>
           <Button needsNetwork variant="soft" label={cancelLabel} onPress={sheet.open} />

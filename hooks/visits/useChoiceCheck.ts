@@ -13,7 +13,7 @@ import { useAppointments } from './useAgenda'
 
 export interface ChoiceProblems {
   /** Why the server would refuse to confirm it. */
-  obstacle?: string
+  whyNot?: string
   warning?: string
 }
 export type CheckChoice = (visit: VisitSummary, start: string) => ChoiceProblems
@@ -34,7 +34,7 @@ export function useChoiceCheck(): CheckChoice {
     const obstacle = slotRule(schedule).obstacleTo(start)
     // A phone's clock can be wrong, so what depends on it is left to the server.
     if (obstacle && obstacle !== 'past' && obstacle !== 'too_far') {
-      return { obstacle: obstacleMessages[obstacle] }
+      return { whyNot: obstacleMessages[obstacle] }
     }
     const whose = isHost ? 'your' : `${firstName(hostName)}’s`
     return { warning: travelWarning({ ...listing, propertyId, start }, hostVisits, whose) }
