@@ -44,7 +44,7 @@ export interface HostSchedule {
   tenantVisits: Instant[]
 }
 
-export const obstacleMessages = {
+export const closedReasonMessages = {
   not_a_slot: 'Visits start on the hour or half hour, from 9:00 am to 7:30 pm India time.',
   past: 'That time has passed.',
   too_far: `Pick a time in the next ${PICKER_DAYS} days.`,
@@ -55,7 +55,7 @@ export const obstacleMessages = {
   travel: 'That leaves too little time to travel from or to another visit.',
   tenant_busy: 'The tenant has another visit at that time.'
 } as const
-export type Obstacle = keyof typeof obstacleMessages
+export type ClosedReason = keyof typeof closedReasonMessages
 
 const millis = (instant: Instant): number =>
   typeof instant === 'number' ? instant : new Date(instant).getTime()
@@ -105,8 +105,8 @@ function busyStarts({
   rules,
   hostVisits,
   tenantVisits
-}: HostSchedule): Map<number, Obstacle> {
-  const busy = new Map<number, Obstacle>()
+}: HostSchedule): Map<number, ClosedReason> {
+  const busy = new Map<number, ClosedReason>()
   for (const { start, propertyId } of hostVisits) {
     if (propertyId === listing.id) continue
     for (const time of timesTooClose(start, rules)) busy.set(time, 'travel')
@@ -118,7 +118,7 @@ function busyStarts({
 
 export interface SlotRule {
   /** Why a visit cannot start then, or null when it can. */
-  obstacleTo(start: Instant): Obstacle | null
+  whyNot(start: Instant): ClosedReason | null
   /** The picker's days, each with the HH:mm of its free slots. */
   freeDays(): { date: string; times: string[] }[]
 }
@@ -137,7 +137,7 @@ export function slotRule(schedule: HostSchedule): SlotRule {
     return { hours: hours && spanOf(hours), blocks: blocksOn(rules.blocks, date).map(spanOf) }
   })
 
-  function obstacleTo(instant: Instant): Obstacle | null {
+  function whyNot(instant: Instant): ClosedReason | null {
     const start = millis(instant)
     if (start <= now) return 'past'
     const offset = (start - midnight) % DAY
@@ -155,12 +155,12 @@ export function slotRule(schedule: HostSchedule): SlotRule {
   const freeDays = (): ReturnType<SlotRule['freeDays']> =>
     dates.map((date, index) => ({
       date,
-      times: GRID.filter(({ offset }) => !obstacleTo(midnight + index * DAY + offset)).map(
+      times: GRID.filter(({ offset }) => !whyNot(midnight + index * DAY + offset)).map(
         ({ time }) => time
       )
     }))
 
-  return { obstacleTo, freeDays }
+  return { whyNot, freeDays }
 }
 
 /** Why the host takes no visits at all on a day, or null when some time is open. */

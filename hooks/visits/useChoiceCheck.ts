@@ -1,6 +1,6 @@
 import {
   NO_RULES,
-  obstacleMessages,
+  closedReasonMessages,
   slotRule,
   withoutNotice,
   type VisitSummary
@@ -31,10 +31,10 @@ export function useChoiceCheck(): CheckChoice {
     )
     const rules = (isHost && ownRules) || NO_RULES
     const schedule = withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] })
-    const obstacle = slotRule(schedule).obstacleTo(start)
+    const closedReason = slotRule(schedule).whyNot(start)
     // A phone's clock can be wrong, so what depends on it is left to the server.
-    if (obstacle && obstacle !== 'past' && obstacle !== 'too_far') {
-      return { whyNot: obstacleMessages[obstacle] }
+    if (closedReason && closedReason !== 'past' && closedReason !== 'too_far') {
+      return { whyNot: closedReasonMessages[closedReason] }
     }
     const whose = isHost ? 'your' : `${firstName(hostName)}’s`
     return { warning: travelWarning({ ...listing, propertyId, start }, hostVisits, whose) }

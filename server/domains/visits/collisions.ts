@@ -1,6 +1,6 @@
 import type { z } from 'zod'
 
-import { slotRule, withoutNotice, type collision, type Obstacle } from '@/contract/visits'
+import { slotRule, withoutNotice, type collision, type ClosedReason } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -10,7 +10,7 @@ import { readRules } from './schedule-queries'
 
 export type Collision = z.output<typeof collision>
 
-const CAUSES: Partial<Record<Obstacle, Collision['cause']>> = {
+const CAUSES: Partial<Record<ClosedReason, Collision['cause']>> = {
   outside_hours: 'outside_hours',
   blocked: 'blocked',
   travel: 'travel',
@@ -32,8 +32,8 @@ async function collisionsAmong(
     const listing = { ...entry, id: entry.propertyId }
     const rule = slotRule(withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] }))
     const overlaps = hostVisits.some(({ start }) => +start === +entry.start)
-    const obstacle = overlaps ? 'taken' : rule.obstacleTo(entry.start)
-    const cause = obstacle && CAUSES[obstacle]
+    const closedReason = overlaps ? 'taken' : rule.whyNot(entry.start)
+    const cause = closedReason && CAUSES[closedReason]
     return cause ? { ...entry, cause } : []
   })
 }

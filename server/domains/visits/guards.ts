@@ -1,9 +1,9 @@
 import {
-  obstacleMessages,
+  closedReasonMessages,
   whyNot,
   slotRule,
   type HostSchedule,
-  type Obstacle,
+  type ClosedReason,
   type VisitAction,
   type VisitSide
 } from '@/contract/visits'
@@ -41,9 +41,9 @@ export function requireOpen({ takesVisits }: { takesVisits: boolean }): void {
   if (!takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
 }
 
-const BAD_INPUT: Obstacle[] = ['not_a_slot', 'past', 'too_far']
+const BAD_INPUT: ClosedReason[] = ['not_a_slot', 'past', 'too_far']
 
-const toldToTenant: Partial<Record<Obstacle, string>> = {
+const toldToTenant: Partial<Record<ClosedReason, string>> = {
   blocked: 'No one can show it then.',
   travel: 'The host has a visit elsewhere around that time.',
   tenant_busy: 'You have another visit at that time.'
@@ -55,14 +55,15 @@ export function requireFree(
   field: string,
   times: Date[]
 ): void {
-  const { obstacleTo } = slotRule(schedule)
+  const { whyNot } = slotRule(schedule)
   for (const time of times) {
-    const obstacle = obstacleTo(time)
-    if (!obstacle) continue
-    const message = (side === 'tenant' && toldToTenant[obstacle]) || obstacleMessages[obstacle]
-    throw BAD_INPUT.includes(obstacle)
-      ? invalid(field, message, `slot_${obstacle}`)
-      : conflict(`slot_${obstacle}`, message)
+    const closedReason = whyNot(time)
+    if (!closedReason) continue
+    const message =
+      (side === 'tenant' && toldToTenant[closedReason]) || closedReasonMessages[closedReason]
+    throw BAD_INPUT.includes(closedReason)
+      ? invalid(field, message, `slot_${closedReason}`)
+      : conflict(`slot_${closedReason}`, message)
   }
 }
 

@@ -9,7 +9,7 @@ import {
   slotRule,
   withoutNotice,
   type Host,
-  type Obstacle
+  type ClosedReason
 } from '@/contract/visits'
 
 import { actorOf, type Actor } from '../../actor'
@@ -47,7 +47,7 @@ const handedTo = (visit: NamedVisit, host: Host, how: Omit<Happening, 'kind'>): 
 })
 
 /** What stands in the host's way. The visit itself, its listing's hours and its having begun do not. */
-function obstacleFor(schedule: ListingSchedule, visit: NamedVisit, time: Date): Obstacle | null {
+function whyNotFree(schedule: ListingSchedule, visit: NamedVisit, time: Date): ClosedReason | null {
   const isItself = ({ start, propertyId }: ListingSchedule['hostVisits'][number]): boolean =>
     visit.status === 'confirmed' && propertyId === visit.propertyId && isSameTime(start, time)
   return slotRule({
@@ -55,10 +55,10 @@ function obstacleFor(schedule: ListingSchedule, visit: NamedVisit, time: Date): 
     now: time > schedule.now ? schedule.now : after(time, -1),
     listing: { id: visit.propertyId, slotStart: FULL_DAY.from, slotEnd: FULL_DAY.to },
     hostVisits: schedule.hostVisits.filter((each) => !isItself(each))
-  }).obstacleTo(time)
+  }).whyNot(time)
 }
 
-const WHY_NOT_FREE: Partial<Record<Obstacle, string>> = {
+const WHY_NOT_FREE: Partial<Record<ClosedReason, string>> = {
   taken: 'has another visit at that time',
   travel: 'would have too little time to travel from or to another visit'
 }
@@ -74,11 +74,11 @@ export async function changeHost(
   if (host.id === was.hostId) return readVisit(tx, actor, was)
 
   const schedule = await readSchedule(tx, was.propertyId, { hostId })
-  const isOpen = (time: Date): boolean => !obstacleFor(schedule, was, time)
-  const obstacle = !was.choices.some(isOpen) && obstacleFor(schedule, was, was.slotStart)
-  if (obstacle) {
-    const why = WHY_NOT_FREE[obstacle] ?? 'does not take visits at that time'
-    throw conflict(`slot_${obstacle}`, `${host.name} ${why}.`)
+  const isOpen = (time: Date): boolean => !whyNotFree(schedule, was, time)
+  const closedReason = !was.choices.some(isOpen) && whyNotFree(schedule, was, was.slotStart)
+  if (closedReason) {
+    const why = WHY_NOT_FREE[closedReason] ?? 'does not take visits at that time'
+    throw conflict(`slot_${closedReason}`, `${host.name} ${why}.`)
   }
 
   const handed = handedTo(was, host, { ...authorOf(actor, was), at: schedule.now })

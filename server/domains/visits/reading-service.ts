@@ -74,12 +74,12 @@ async function alternativesTo(
 ): Promise<VisitDetail['alternatives']> {
   const schedule = await readSchedule(ctx, lost.propertyId, { tenantId: tenant.id })
   if (!schedule.takesVisits) return null
-  const { obstacleTo } = slotRule(withoutNotice(schedule))
+  const { whyNot } = slotRule(withoutNotice(schedule))
   const fixed = (await comingVisitsOf(ctx, tenant)).filter(({ status }) => status === 'confirmed')
   const isReachable = (start: Date): boolean =>
     !tightestTrip({ ...lost.place, propertyId: lost.propertyId, start }, fixed)
   return {
-    offered: lost.otherTimes.filter((time) => !obstacleTo(time)),
+    offered: lost.otherTimes.filter((time) => !whyNot(time)),
     nearest: freeByNearness(schedule, lost.slotStart)
       .filter(isReachable)
       .slice(0, MAX_OTHER_TIMES)

@@ -155,7 +155,7 @@ export async function settleRequests(
       rules.get(key) ??
       slotRule(withoutNotice(await readSchedule(tx, visit.propertyId, { hostId })))
     rules.set(key, rule)
-    const isOpen = (time: Date): boolean => !rule.obstacleTo(time)
+    const isOpen = (time: Date): boolean => !rule.whyNot(time)
 
     if (visit.ending) {
       const narrowed = await narrowOffers(tx, visit, { by: 'owner', managerId }, isOpen)
