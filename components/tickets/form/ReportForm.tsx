@@ -10,16 +10,10 @@ import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { IconLine } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Revealed } from '@/components/common/Scroller'
-import type { TicketCategory } from '@/contract/ticket-categories'
 import type { Site } from '@/contract/tickets/records'
 import { useOnline } from '@/hooks/common/useOnline'
+import { useCommonProblem } from '@/hooks/tickets/useCommonProblem'
 import { useNewTicket } from '@/hooks/tickets/useNewTicket'
-import {
-  COMMON_PROBLEMS,
-  describeAs,
-  problemNamedIn,
-  type CommonProblem
-} from '@/lib/tickets/commonProblems'
 import { TENANTS_READERS } from '@/lib/tickets/readers'
 import { soundsDangerous } from '@/lib/tickets/safetyAdvice'
 
@@ -27,11 +21,7 @@ import { EmergencyPanel } from '../emergency/EmergencyPanel'
 import { AlreadyReported } from './AlreadyReported'
 import { EntryFields } from './EntryFields'
 import { FaultFields, OFFLINE_REASON, SubmitTicket, UrgencyField } from './FormParts'
-
-const PROBLEM_OPTIONS = [
-  ...COMMON_PROBLEMS.map((problem) => ({ value: problem, label: problem.label })),
-  { value: null, label: 'Something else' }
-]
+import { ProblemField } from './ProblemField'
 
 const DangerHint = ({ onAgree }: { onAgree: () => void }): ReactElement => (
   <Callout tone="warning" message="This may be dangerous. An emergency is passed on at any hour.">
@@ -52,23 +42,11 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
     control: form.control,
     name: ['description', 'urgency']
   })
-  // Held, so that the advice does not jump away while its description is being rewritten.
-  const [problem, setProblem] = useState<CommonProblem | null | undefined>(() =>
-    problemNamedIn(description)
-  )
+  const { problem, choose, forget } = useCommonProblem(form)
   const [tookHint, setTookHint] = useState(false)
   const online = useOnline()
   const only = sites.length === 1 ? site : undefined
   const isEmergency = urgency === 'emergency'
-
-  function choose(next: CommonProblem | null): void {
-    setProblem(next)
-    if (next === problem || !(next || problem)) return
-    const options = { shouldValidate: form.formState.isSubmitted }
-    form.setValue('description', describeAs(next, description), options)
-    form.setValue('category', (next?.category ?? null) as TicketCategory, options)
-    form.setValue('urgency', next?.urgency ?? 'normal')
-  }
 
   function agreeToHint(): void {
     setTookHint(true)
@@ -113,7 +91,7 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
         draftKeys={draftKeys}
         onDiscard={() => {
           discard()
-          setProblem(undefined)
+          forget()
         }}
       />
       {!only && (
@@ -126,17 +104,7 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
           />
         </Field>
       )}
-      <Field label="Choose the problem">
-        <ChoiceChips
-          label="Choose the problem"
-          options={PROBLEM_OPTIONS}
-          value={problem}
-          onChange={choose}
-        />
-      </Field>
-      {!!problem?.quickCheck && (
-        <Callout icon="bulb" title="Quick check" message={problem.quickCheck} />
-      )}
+      <ProblemField problem={problem} choose={choose} />
       {panelAt('problem')}
       {site && <AlreadyReported faults={site.commonFaults} />}
       <FaultFields
