@@ -7,6 +7,7 @@ import { done, id, idParams } from './fields'
 import { pageOf, pageQuery } from './paging'
 import { trades } from './staff'
 import { ticketCategory } from './ticket-categories'
+import { readTyped } from './typed'
 
 export const INVITATION_DAYS = 30
 
@@ -29,10 +30,12 @@ export const sentInvitation = z.object({
       propertyTitle: z.string(),
       room: z.string().nullable(),
       startDate: z.string(),
-      endDate: z.string()
+      /** Null for a stay with no last day. */
+      endDate: z.string().nullable()
     })
     .nullable(),
   createdAt: z.date(),
+  /** A resident’s waits until their stay ends. */
   expiresAt: z.date()
 })
 export type SentInvitation = Received<typeof sentInvitation>
@@ -48,6 +51,9 @@ export type ReceivedInvitation = Received<typeof receivedInvitation>
 /** Without it, inviting a number that waits under another name or property is a 409. */
 export const replacesInvitation = z.boolean('Give true or false').optional()
 export const ALREADY_INVITED = 'already_invited'
+
+export const isSameName = (one: { name: string }, other: { name: string }): boolean =>
+  readTyped(one.name).toLowerCase() === readTyped(other.name).toLowerCase()
 
 export const inviteStaff = endpoint({
   method: 'POST',
@@ -79,7 +85,7 @@ export const listSentInvitations = endpoint({
 export const withdrawInvitation = endpoint({
   method: 'DELETE',
   path: '/invitations/:id',
-  summary: 'Withdraw an invitation that you sent',
+  summary: 'Withdraw an invitation that you sent, which frees a resident’s bed',
   access: ['owner'],
   params: idParams,
   response: done

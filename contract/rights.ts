@@ -3,7 +3,7 @@ import { z } from 'zod'
 import type { Role } from './endpoint'
 
 /** What an owner can share with a manager. All else of theirs asks for the owner's role. */
-export const rights = ['manageTickets', 'manageVisits'] as const
+export const rights = ['manageTickets', 'manageVisits', 'manageResidents'] as const
 export type Right = (typeof rights)[number]
 
 /** The properties where someone's rights hold. `all` covers those added later too. */

@@ -36,6 +36,8 @@ export const booking = pricedStay.extend({
   id: z.string(),
   propertyId: z.string(),
   tenantId: z.string(),
+  /** Null for a resident whose stay has no last day. */
+  endDate: z.string().nullable(),
   status: z.enum(bookingStatuses),
   source: z.enum(bookingSources),
   room: z.string().nullable(),
@@ -87,7 +89,12 @@ export const getBookingOptions = endpoint({
     free: z.array(z.object({ from: z.string(), to: z.string().nullable() })),
     /** The caller's own live bookings here. `free` counts the dates of their unpaid hold as free. */
     own: z.array(
-      z.object({ id: z.string(), startDate: z.string(), endDate: z.string(), isPaid: z.boolean() })
+      z.object({
+        id: z.string(),
+        startDate: z.string(),
+        endDate: z.string().nullable(),
+        isPaid: z.boolean()
+      })
     ),
     /** Set while the caller cannot hold this listing again. */
     nextHoldAt: z.date().nullable()

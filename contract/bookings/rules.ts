@@ -1,6 +1,6 @@
 import { rupees } from '../money'
 import { addDays, addMonths, dayOf, MINUTE, type Instant } from '../time'
-import type { Stay, StayUnit } from './stays'
+import type { StayUnit } from './stays'
 
 export const bookingStatuses = [
   'pending_payment',
@@ -22,7 +22,13 @@ export const HOLD_MINUTES = 15
 export const HOLD = HOLD_MINUTES * MINUTE
 export const MAX_LIVE_HOLDS = 3
 
-export interface BookingState extends Stay {
+/** A null `endDate` is a stay with no last day. */
+export interface BookedDates {
+  startDate: string
+  endDate: string | null
+}
+
+export interface BookingState extends BookedDates {
   status: BookingStatus
   source: (typeof bookingSources)[number]
   /** Null once the booking is paid, cancelled or released. */
@@ -35,8 +41,11 @@ export const isHeld = (
 ): boolean => holdExpiresAt !== null && new Date(holdExpiresAt) > new Date(now)
 
 /** The status of a stay that needs no more payment. */
-export function statusByCalendar({ startDate, endDate }: Stay, today: string): BookingStatus {
-  if (today > endDate) return 'completed'
+export function statusByCalendar(
+  { startDate, endDate }: BookedDates,
+  today: string
+): BookingStatus {
+  if (endDate && today > endDate) return 'completed'
   return today >= startDate ? 'active' : 'confirmed'
 }
 

@@ -12,6 +12,12 @@ export interface Stay {
   endDate: string
 }
 
+/** Stands in for the last day of a stay that has none, so that all stays compare alike. */
+export const OPEN_END = '2999-12-31'
+
+/** The last day as an answer gives it. */
+export const lastDayOf = (endDate: string): string | null => (endDate === OPEN_END ? null : endDate)
+
 export interface BedStay extends Stay {
   bed: number
 }
@@ -57,7 +63,6 @@ export function freeBed(taken: BedStay[], beds: number, stay: Stay): number | nu
   return null
 }
 
-const NO_END = '9999'
 const byStart = (one: Stay, other: Stay): number => one.startDate.localeCompare(other.startDate)
 
 /** Every longest run of free days on one bed, from `today` on, earliest first. */
@@ -70,7 +75,9 @@ export function freeWindows(taken: BedStay[], beds: number, today: string): Free
     if (startDate > from) gaps.push({ startDate: from, endDate: addDays(startDate, -1) })
     freeFrom[bed - 1] = addDays(endDate, 1)
   }
-  gaps.push(...freeFrom.map((startDate) => ({ startDate, endDate: NO_END })))
+  for (const startDate of freeFrom) {
+    if (startDate <= OPEN_END) gaps.push({ startDate, endDate: OPEN_END })
+  }
   gaps.sort((one, other) => byStart(one, other) || other.endDate.localeCompare(one.endDate))
 
   const windows: FreeWindow[] = []
@@ -78,7 +85,7 @@ export function freeWindows(taken: BedStay[], beds: number, today: string): Free
   for (const { startDate, endDate } of gaps) {
     if (endDate <= reach) continue
     reach = endDate
-    windows.push({ from: startDate, to: endDate === NO_END ? null : endDate })
+    windows.push({ from: startDate, to: lastDayOf(endDate) })
   }
   return windows
 }

@@ -20,7 +20,8 @@ export function availabilityOf(listing: Rentable, taken: BedStay[], today: strin
   if (!taken.length) return { state: 'now', from: today, bedsLeft: isPg ? beds : null }
 
   const [unit] = unitsOf(listing)
-  const from = firstFreeDay(freeWindows(taken, beds, today), unit) ?? today
+  const from = firstFreeDay(freeWindows(taken, beds, today), unit)
+  if (!from) return { state: 'unavailable', from, bedsLeft: isPg ? 0 : null }
   const shortestStay = stayOf(from, unit, 1)
   const busy = new Set(taken.filter((stay) => overlap(stay, shortestStay)).map(({ bed }) => bed))
   return { state: from === today ? 'now' : 'later', from, bedsLeft: isPg ? beds - busy.size : null }

@@ -10,6 +10,7 @@ export const propertyStatuses = ['draft', 'available', 'unavailable'] as const
 export type PropertyStatus = (typeof propertyStatuses)[number]
 
 export const availability = z.object({
+  /** Also `unavailable` while residents with no last day have every bed. A PG's `bedsLeft` is then 0. */
   state: z.enum(['now', 'later', 'unavailable']),
   /** The first day on which the shortest stay can start. */
   from: z.string().nullable(),

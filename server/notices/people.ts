@@ -124,14 +124,30 @@ export const peopleNotices = {
       link: `/bookings/${bookingId}`
     })
   }),
+  'resident.unlinked': noticeKind({
+    category: 'account',
+    values: z.object({ name: z.string(), place: z.string(), hadJoined: z.boolean() }),
+    inApp: ({ name, place, hadJoined }, residentId) => ({
+      kind: hadJoined ? 'resident.unlinked' : 'invitation.declined',
+      title: 'Check a resident’s number',
+      body: `The person on ${name}’s number says that they don’t live at ${place}. Correct the number, or end the stay.`,
+      link: `/residents/${residentId}`
+    })
+  }),
   'resident.ended': noticeKind({
     category: 'bookings',
-    values: z.object({ isOver: z.boolean(), endDate: z.string() }),
+    values: z.object({ isOver: z.boolean(), endDate: z.string().nullable() }),
     inApp: ({ isOver, endDate }, bookingId) => ({
-      title: isOver ? 'Your stay has ended' : 'Your stay has a new last day',
+      title: isOver
+        ? 'Your stay has ended'
+        : endDate
+          ? 'Your stay has a new last day'
+          : 'Your stay goes on',
       body: isOver
         ? 'The owner ended your stay. Tickets that you raised stay open.'
-        : `The owner set your last day to ${formatDay(endDate)}.`,
+        : endDate
+          ? `The owner set your last day to ${formatDay(endDate)}.`
+          : 'The owner extended your stay, with no last day.',
       link: `/bookings/${bookingId}`
     })
   })

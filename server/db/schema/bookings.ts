@@ -17,8 +17,10 @@ export const bookings = pgTable('bookings', {
   id: primaryId(),
   propertyId: uuid().notNull(),
   ownerId: uuid().notNull(),
-  tenantId: uuid().notNull(),
+  /** Null for a resident who has not joined. */
+  tenantId: uuid(),
   startDate: date().notNull(),
+  /** `OPEN_END` for a stay with no last day. */
   endDate: date().notNull(),
   unit: text({ enum: stayUnits }).notNull(),
   quantity: integer().notNull(),

@@ -1,6 +1,6 @@
 import { and, eq, inArray, not, sql } from 'drizzle-orm'
 
-import { bedsOf, freeBed, packIntoBeds, type Stay } from '@/contract/bookings/stays'
+import { bedsOf, freeBed, packIntoBeds, type BedStay, type Stay } from '@/contract/bookings/stays'
 
 import type { Context } from '../../context'
 import { bookingStatusAt, isLiveBooking } from '../../db/conditions/bookings'
@@ -32,7 +32,7 @@ export const liveStays = async (ctx: Context, propertyId: string): Promise<LiveS
   (await storedStays(ctx, propertyId)).filter(({ isLive }) => isLive)
 
 /** Lapsed holds and ended stays still count in the overlap constraint until this runs. */
-async function freeLapsedBeds(tx: Context, propertyId: string): Promise<void> {
+export async function freeLapsedBeds(tx: Context, propertyId: string): Promise<void> {
   const now = tx.clock.now()
   await tx.db
     .update(bookings)
@@ -53,9 +53,22 @@ export async function findBed(
   return bed
 }
 
+/** A bed number names no real bed, so no one has to move. */
+async function renumberBeds(tx: Context, packed: (BedStay & { id: string })[]): Promise<void> {
+  // The overlap constraint is checked row by row, so every number is made negative first.
+  const ids = packed.map(({ id }) => id)
+  await tx.db
+    .update(bookings)
+    .set({ bed: sql`-${bookings.bed}` })
+    .where(inArray(bookings.id, ids))
+  for (const { id, bed } of packed) {
+    await tx.db.update(bookings).set({ bed }).where(eq(bookings.id, id))
+  }
+}
+
 /**
  * Renumbers the live bookings into the first `beds` beds, or answers false when they cannot fit.
- * A bed number names no real bed, so no one has to move. The property must be locked.
+ * The property must be locked.
  */
 export async function fitBookingsInto(
   tx: Context,
@@ -68,14 +81,26 @@ export async function fitBookingsInto(
   if (!packed) return false
 
   await freeLapsedBeds(tx, propertyId)
-  // The overlap constraint is checked row by row, so every number is made negative first.
-  const ids = stays.map(({ id }) => id)
-  await tx.db
-    .update(bookings)
-    .set({ bed: sql`-${bookings.bed}` })
-    .where(inArray(bookings.id, ids))
-  for (const { id, bed } of packed) {
-    await tx.db.update(bookings).set({ bed }).where(eq(bookings.id, id))
-  }
+  await renumberBeds(tx, packed)
   return true
+}
+
+/**
+ * A bed for a booking's new dates, for which the others are renumbered if need be. The property
+ * must be locked, and the booking then be given that bed.
+ */
+export async function findBedForNewDates(
+  tx: Context,
+  property: PropertyRow,
+  moved: Stay & { id: string }
+): Promise<number | null> {
+  await freeLapsedBeds(tx, property.id)
+  const others = (await liveStays(tx, property.id)).filter(({ id }) => id !== moved.id)
+  const bed = freeBed(others, bedsOf(property), moved)
+  const packed = !bed && packIntoBeds([...others, moved], bedsOf(property))
+  if (!packed) return bed
+
+  await tx.db.update(bookings).set({ holdsBed: false }).where(eq(bookings.id, moved.id))
+  await renumberBeds(tx, packed)
+  return packed.find(({ id }) => id === moved.id)?.bed ?? null
 }

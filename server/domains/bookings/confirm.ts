@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, lte, ne, or } from 'drizzle-orm'
+import { and, eq, gt, gte, lte, ne, or, sql } from 'drizzle-orm'
 
 import type { RefundReason } from '@/contract/bookings/payments'
 import { isHeld, statusByCalendar } from '@/contract/bookings/rules'
@@ -20,7 +20,7 @@ async function hasBookedAgain(tx: Context, booking: BookingRow): Promise<boolean
     bookings,
     and(
       eq(bookings.propertyId, booking.propertyId),
-      eq(bookings.tenantId, booking.tenantId),
+      sql`${bookings.tenantId} = ${booking.tenantId}`,
       ne(bookings.id, booking.id),
       lte(bookings.startDate, booking.endDate),
       gte(bookings.endDate, booking.startDate),

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { isLiveBooking, isRecentBooking } from '../../db/conditions/bookings'
@@ -9,13 +9,13 @@ import { REMOVED_LISTING } from '../properties'
 const involves = (userId: string): SQL | undefined =>
   or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId))
 
-/** Why this account cannot be deleted yet, or null. */
+/** Why this account cannot be deleted yet, or null. Residents who never joined do not hold it up. */
 export async function liveBookingReason(ctx: Context, userId: string): Promise<string | null> {
   const now = ctx.clock.now()
   const [live] = await ctx.db
     .select({ ownerId: bookings.ownerId, source: bookings.source })
     .from(bookings)
-    .where(and(involves(userId), isLiveBooking(now)))
+    .where(and(involves(userId), isLiveBooking(now), isNotNull(bookings.tenantId)))
     .limit(1)
   if (live?.ownerId === userId) {
     return 'One of your properties has a current or upcoming booking. Try again once it has ended.'
@@ -53,5 +53,11 @@ export async function eraseBookings(tx: Context, { id }: { id: string }): Promis
   await tx.db
     .update(bookings)
     .set({ propertyTitle: REMOVED_LISTING, propertyAddress: '', propertyArea: null })
-    .where(and(involves(id), isGone(bookings.ownerId), or(isGone(bookings.tenantId), wasNeverPaid)))
+    .where(
+      and(
+        involves(id),
+        isGone(bookings.ownerId),
+        or(isNull(bookings.tenantId), isGone(bookings.tenantId), wasNeverPaid)
+      )
+    )
 }

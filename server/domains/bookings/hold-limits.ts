@@ -4,10 +4,10 @@ import { holdRefusal, nextHoldAt, type PastHold } from '@/contract/bookings/hold
 import { after, DAY, SECOND } from '@/contract/time'
 
 import type { Context } from '../../context'
-import { bookings, type BookingRow } from '../../db/schema/bookings'
+import { bookings } from '../../db/schema/bookings'
 import { ApiError } from '../../errors'
 
-type Holder = Pick<BookingRow, 'propertyId' | 'tenantId'>
+type Holder = Record<'propertyId' | 'tenantId', string>
 
 export async function nextHoldOf(ctx: Context, holder: Holder): Promise<Date | null> {
   const now = ctx.clock.now()

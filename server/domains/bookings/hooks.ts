@@ -6,7 +6,7 @@ import { hook } from '../../hooks'
 export const stayBooked = hook<{ property: PropertyRow; booking: BookingRow }>('stay booked')
 
 /** A tenant asks to hold dates, with the listing locked. A handler refuses by throwing. */
-export const beforeHold = hook<Pick<BookingRow, 'propertyId' | 'tenantId'>>('before hold')
+export const beforeHold = hook<{ propertyId: string; tenantId: string }>('before hold')
 
 /** Its tenant has cancelled a confirmed booking, which is locked. */
 export const paidBookingCancelled = hook<BookingRow>('paid booking cancelled')

@@ -7,6 +7,15 @@ export { beforeHold, paidBookingCancelled, stayBooked } from './hooks'
 export { findBooking, lockBooking } from './locks'
 export { notifyOfBooking } from './notices'
 export { bookingsOf, readBooking } from './queries'
-export { bookResident, endResidentStay } from './residents'
+export {
+  bookResidents,
+  endResidentStay,
+  endResidentStaysOf,
+  noBedLeft,
+  setResidentDates,
+  setRoom,
+  setTenant,
+  type ResidentStay
+} from './residents'
 export { bookings } from './routes'
 export { assertAllowed, releaseHold, setUnpaidStatus } from './service'

@@ -19,22 +19,25 @@ export async function requireBookingsFit(
     throw fieldConflict(
       'type',
       'type_is_fixed',
-      'The type cannot change while this listing has bookings.'
+      'The type cannot change while this listing has bookings or residents.'
     )
   }
   if (bedsOf(after) < bedsOf(before) && !(await fitBookingsInto(tx, before.id, bedsOf(after)))) {
     throw fieldConflict(
       'bedrooms',
       'too_few_beds',
-      'The current and upcoming bookings need more beds than that.'
+      'The current and upcoming stays need more beds than that.'
     )
   }
 }
 
 export async function requireNoLiveBookings(tx: Context, { id }: { id: string }): Promise<void> {
-  if (!(await hasLiveBookings(tx, id))) return
+  const stays = await liveStays(tx, id)
+  if (!stays.length) return
   throw conflict(
     'has_live_bookings',
-    'This listing has an active or upcoming booking, so it cannot be deleted. Pause it to stop new ones.'
+    stays.some(({ tenantId }) => tenantId)
+      ? 'This listing has an active or upcoming booking, so it cannot be deleted. Pause it to stop new ones.'
+      : 'This listing has residents, so it cannot be deleted. End their stays first, or pause it.'
   )
 }

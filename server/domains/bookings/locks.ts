@@ -41,7 +41,8 @@ export async function lockBooking(
 }
 
 /** False when the account was deleted, or took another role, while the request waited. */
-export async function lockTenant(tx: Context, id: string): Promise<boolean> {
+export async function lockTenant(tx: Context, id: string | null): Promise<boolean> {
+  if (!id) return false
   const [account] = await tx.db
     .select({ role: users.role, deletedAt: users.deletedAt })
     .from(users)

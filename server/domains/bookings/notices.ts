@@ -7,7 +7,7 @@ import { notify } from '../notifications'
 export const notifyOfBooking = (
   ctx: Context,
   { id, propertyId, ownerId }: BookingRow,
-  userId: string,
+  userId: string | null,
   news: News
 ): Promise<void> =>
   notify(ctx, userId, { ...news, subject: { type: 'booking', id, propertyId, names: [ownerId] } })

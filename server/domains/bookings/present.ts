@@ -6,6 +6,7 @@ import type { z } from 'zod'
 import type { BookedProperty, booking as bookingSchema } from '@/contract/bookings'
 import { BANK_ANSWERS_WITHIN, type payment } from '@/contract/bookings/payments'
 import { isHeld, statusAt } from '@/contract/bookings/rules'
+import { lastDayOf } from '@/contract/bookings/stays'
 import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
@@ -79,6 +80,8 @@ export function presentBooking(ctx: Context, stored: StoredBooking): BookingAnsw
   const attempts = stored.payments.map((each) => presentPayment(each, booking, now))
   return {
     ...booking,
+    tenantId: tenant.id,
+    endDate: lastDayOf(booking.endDate),
     status,
     holdExpiresAt: isHeld(booking, now) ? booking.holdExpiresAt : null,
     readAt: now,

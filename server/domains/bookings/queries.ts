@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 
@@ -25,10 +25,14 @@ import {
 
 const owners = alias(users, 'owners')
 
-/** The access filter. A booking holds amounts, so no manager or other staff may see it. */
+/**
+ * The access filter. A booking holds amounts, so no manager or other staff may see it. Someone who
+ * has not joined is only in the resident list.
+ */
 export function bookingsOf({ id, role }: Actor): SQL {
   if (role === 'tenant') return eq(bookings.tenantId, id)
-  return role === 'owner' ? eq(bookings.ownerId, id) : sql`false`
+  if (role !== 'owner') return sql`false`
+  return sql`${and(eq(bookings.ownerId, id), isNotNull(bookings.tenantId))}`
 }
 
 /** In one statement, so that a booking and its payments are read as they were at one moment. */

@@ -6,6 +6,7 @@ import { priceOf, refundTermsOf } from '@/contract/bookings/rules'
 import {
   bedsOf,
   freeWindows,
+  lastDayOf,
   lastStartDate,
   MAX_MONTHS_AHEAD,
   stayOf,
@@ -120,7 +121,11 @@ export async function bookingOptions(
     today,
     rates: [rateBy(shortest), ...longer.map(rateBy)],
     free: freeWindows(taken, bedsOf(property), today),
-    own: own.map((stay) => ({ ...stay, isPaid: !stay.holdExpiresAt })),
+    own: own.map((stay) => ({
+      ...stay,
+      endDate: lastDayOf(stay.endDate),
+      isPaid: !stay.holdExpiresAt
+    })),
     nextHoldAt
   }
 }

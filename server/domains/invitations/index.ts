@@ -1,4 +1,6 @@
-export { invitationAccepted } from './hooks'
+export { invitationAccepted, stayDeclined, stayWithdrawn } from './hooks'
 export type { Invitation } from './queries'
 export { invitations } from './routes'
+export { whyNotMoveIn } from './rules'
 export { sendInvitation } from './service'
+export { dropStayInvitation, inviteToStays, reviseStayInvitation } from './stay-service'

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
@@ -6,24 +6,15 @@ import type { Page, PageQuery } from '@/contract/paging'
 import type { Actor } from '../../actor'
 import { announce } from '../../announce'
 import { inTransaction, type Context } from '../../context'
-import { onlyRow } from '../../db/database'
 import type { UserRow } from '../../db/schema/accounts'
-import { bookings } from '../../db/schema/bookings'
 import { invitations } from '../../db/schema/staff'
 import { conflict } from '../../errors'
 import { runHooks } from '../../hooks'
 import { becameStaff, lockPeople, updatePerson } from '../people'
-import { lockListing } from '../properties'
 import { invitationAccepted } from './hooks'
-import {
-  pageOfInvitations,
-  readInvitation,
-  takeInvitation,
-  type Invitation,
-  type Stay
-} from './queries'
+import { pageOfInvitations, takeInvitation, type Invitation } from './queries'
 import { whyNot } from './rules'
-import { dropInvitations } from './service'
+import { dropInvitations, lockPlaceOf } from './service'
 
 export async function pageOfReceived(
   ctx: Context,
@@ -41,29 +32,13 @@ export async function pageOfReceived(
   }
 }
 
-async function bookingOfStay(tx: Context, tenantId: string, stay: Stay): Promise<string> {
-  const rows = await tx.db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.tenantId, tenantId),
-        eq(bookings.propertyId, stay.propertyId),
-        eq(bookings.startDate, stay.startDate),
-        inArray(bookings.status, ['confirmed', 'active'])
-      )
-    )
-  return onlyRow(rows).id
-}
-
 export function accept(
   ctx: Context,
   actor: Actor,
   id: string
 ): Promise<UserRow & { bookingId: string | null }> {
   return inTransaction(ctx, async (tx) => {
-    const { ownerId, stay } = await readInvitation(tx, { phone: actor.phone }, id)
-    if (stay) await lockListing(tx, stay.propertyId)
+    const { ownerId, stay } = await lockPlaceOf(tx, { phone: actor.phone }, id)
     const [, before] = await lockPeople(tx, ownerId, actor.id)
     const invitation = await takeInvitation(tx, { phone: before.phone }, id)
     const reason = await whyNot(tx, before, invitation.kind)
@@ -77,6 +52,6 @@ export function accept(
     if (before.role === 'owner') await dropInvitations(tx, eq(invitations.ownerId, person.id))
     if (before.role && !stay) await runHooks(tx, becameStaff, before)
     await runHooks(tx, invitationAccepted, { invitation, person })
-    return { ...person, bookingId: stay && (await bookingOfStay(tx, person.id, stay)) }
+    return { ...person, bookingId: stay && invitation.id }
   })
 }

@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm'
 
+import { lastDayOf } from '@/contract/bookings/stays'
 import type { InvitationKind } from '@/contract/invitations'
 import type { Page, PageQuery } from '@/contract/paging'
 
@@ -9,12 +10,12 @@ import { cursorNumber, readCursor, toPage } from '../../db/paging'
 import { invitations, type InvitationRow } from '../../db/schema/staff'
 import { found } from '../../errors'
 
-export interface Stay {
+interface Stay {
   propertyId: string
   propertyTitle: string
   room: string | null
   startDate: string
-  endDate: string
+  endDate: string | null
 }
 
 interface DescribedRow extends InvitationRow {
@@ -34,7 +35,7 @@ export type Draft = Omit<typeof invitations.$inferInsert, 'createdAt' | 'expires
 /** The owner who sent it, or whoever has proven the phone that it waits for. */
 export type Party = { ownerId: string } | { phone: string | null }
 
-const described = {
+export const described = {
   ...getTableColumns(invitations),
   ownerName: sql<string>`(select name from users where id = invitations.owner_id)`,
   ownerPhone: sql<string | null>`(select phone from users where id = invitations.owner_id)`,
@@ -43,10 +44,15 @@ const described = {
   holderId: sql<string | null>`(select id from users where phone = invitations.phone)`
 }
 
-function withStay(row: DescribedRow): Invitation {
+export function withStay(row: DescribedRow): Invitation {
   const { propertyId, propertyTitle, room, startDate, endDate } = row
   const hasStay = propertyId && propertyTitle && startDate && endDate
-  return { ...row, stay: hasStay ? { propertyId, propertyTitle, room, startDate, endDate } : null }
+  return {
+    ...row,
+    stay: hasStay
+      ? { propertyId, propertyTitle, room, startDate, endDate: lastDayOf(endDate) }
+      : null
+  }
 }
 
 const isWaiting = (ctx: Context): SQL | undefined =>

@@ -29,7 +29,7 @@ async function whyNotJoinStaff(ctx: Context, { id, role }: Person): Promise<stri
   return booking && `A staff account cannot hold bookings. ${booking}`
 }
 
-const whyNotMoveIn = ({ role }: Person): string | null =>
+export const whyNotMoveIn = ({ role }: Pick<Person, 'role'>): string | null =>
   role === 'owner' || role === 'staff'
     ? `Only a tenant can be a resident, and this is ${role === 'owner' ? 'an owner’s' : 'a staff'} account. Ask to be added on another number.`
     : null

@@ -1,10 +1,8 @@
-import { eq, lte, or, type SQL } from 'drizzle-orm'
+import { and, eq, lte, or, type SQL } from 'drizzle-orm'
 
 import { formatPhone } from '@/contract/contacts'
-import { ALREADY_INVITED, INVITATION_DAYS } from '@/contract/invitations'
-import { placeLabel } from '@/contract/tickets/wording'
+import { ALREADY_INVITED, INVITATION_DAYS, isSameName } from '@/contract/invitations'
 import { after, DAY, HOUR } from '@/contract/time'
-import { readTyped } from '@/contract/typed'
 
 import type { Actor } from '../../actor'
 import { announce } from '../../announce'
@@ -12,19 +10,23 @@ import { inTransaction, type Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { invitations } from '../../db/schema/staff'
 import { conflict, forbidden, invalid } from '../../errors'
+import { runHooks } from '../../hooks'
 import { recurringJob } from '../../jobs/job'
-import type { Notice } from '../../notices'
 import { teamSubject } from '../../notices/people'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { forgetNotices, notify } from '../notifications'
+import { lockListing } from '../properties'
+import { stayDeclined, stayWithdrawn } from './hooks'
 import {
   countWaitingForOthers,
   deleteInvitations,
   earlierInvitation,
+  readInvitation,
   storeInvitation,
   takeInvitation,
   type Draft,
-  type Invitation
+  type Invitation,
+  type Party
 } from './queries'
 
 const dailyLimit: RateLimit = {
@@ -34,7 +36,7 @@ const dailyLimit: RateLimit = {
   message: 'You have sent as many invitations as one day allows'
 }
 // An invitation notifies a stranger, so it must not become a way to pester one.
-const sameNumberLimit: RateLimit = {
+export const sameNumberLimit: RateLimit = {
   name: 'invitations-to-one-number',
   max: 5,
   window: DAY,
@@ -47,28 +49,17 @@ interface Quota {
   whenFull: string
 }
 
-function inviteeNotice({ ownerId, ownerName, stay }: Invitation): Notice {
-  const subject = teamSubject(ownerId, ownerId)
-  return stay
-    ? { kind: 'invitation.resident', values: { ...stay, ownerName }, subject }
-    : { kind: 'invitation.staff', values: { ownerName }, subject }
-}
-
-/** Inviting the same person to the same place again only renews or corrects their invitation. */
+/** Inviting the same person again only renews or corrects their invitation. */
 async function assertReplacesNoOne(tx: Context, draft: Draft): Promise<void> {
   const earlier = await earlierInvitation(tx, draft)
-  if (!earlier) return
-  const { name, phone, stay, propertyId } = earlier
-  const isSameName = readTyped(name).toLowerCase() === readTyped(draft.name).toLowerCase()
-  if (isSameName && propertyId === (draft.propertyId ?? null)) return
-  const place = stay ? placeLabel(stay.propertyTitle, stay.room) : 'your staff'
+  if (!earlier || isSameName(earlier, draft)) return
   throw conflict(
     ALREADY_INVITED,
-    `${name} is already invited to ${place} on ${formatPhone(phone)}.`
+    `${earlier.name} is already invited to your staff on ${formatPhone(earlier.phone)}.`
   )
 }
 
-/** The owner's row must be locked, so that the quota holds. */
+/** Invites someone to the staff. The owner's row must be locked, so that the quota holds. */
 export async function sendInvitation(
   tx: Context,
   owner: UserRow,
@@ -87,7 +78,11 @@ export async function sendInvitation(
   await consumeRateLimit(tx, sameNumberLimit, owner.id + draft.phone)
 
   const invitation = await storeInvitation(tx, draft, after(tx.clock.now(), INVITATION_DAYS * DAY))
-  await notify(tx, invitation.holderId, inviteeNotice(invitation))
+  await notify(tx, invitation.holderId, {
+    kind: 'invitation.staff',
+    values: { ownerName: owner.name },
+    subject: teamSubject(owner.id, owner.id)
+  })
   announce(tx, [owner.id, invitation.holderId], { topic: 'invitation' })
   return invitation
 }
@@ -99,32 +94,48 @@ export async function dropInvitations(ctx: Context, matching: SQL | undefined): 
   }
 }
 
+/** A resident's invitation stays, or the team would learn that its number had an account. */
 export function eraseInvitations(tx: Context, { id, phone }: UserRow): Promise<void> {
-  return dropInvitations(tx, or(eq(invitations.ownerId, id), eq(invitations.phone, phone ?? '')))
+  const asStaff = and(eq(invitations.phone, phone ?? ''), eq(invitations.kind, 'staff'))
+  return dropInvitations(tx, or(eq(invitations.ownerId, id), asStaff))
 }
+
+/** An answer to a resident's invitation changes their booking, so the listing's lock comes first. */
+export async function lockPlaceOf(tx: Context, party: Party, id: string): Promise<Invitation> {
+  const invitation = await readInvitation(tx, party, id)
+  if (invitation.stay) await lockListing(tx, invitation.stay.propertyId)
+  return invitation
+}
+
+/** Deletes what the invitation's holder was told of it. */
+export const forgetInvitationNotice = (
+  tx: Context,
+  { holderId, ownerId, kind }: Pick<Invitation, 'holderId' | 'ownerId' | 'kind'>
+): Promise<void> =>
+  forgetNotices(tx, { userIds: [holderId], subjectIds: [ownerId], kinds: [`invitation.${kind}`] })
 
 export function withdraw(ctx: Context, ownerId: string, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { holderId, kind } = await takeInvitation(tx, { ownerId }, id)
-    await forgetNotices(tx, {
-      userIds: [holderId],
-      subjectIds: [ownerId],
-      kinds: [`invitation.${kind}`]
-    })
-    announce(tx, [ownerId, holderId], { topic: 'invitation' })
+    await lockPlaceOf(tx, { ownerId }, id)
+    const invitation = await takeInvitation(tx, { ownerId }, id)
+    await forgetInvitationNotice(tx, invitation)
+    announce(tx, [ownerId, invitation.holderId], { topic: 'invitation' })
+    if (invitation.stay) await runHooks(tx, stayWithdrawn, { residentId: id })
   })
 }
 
 export function decline(ctx: Context, actor: Actor, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
+    await lockPlaceOf(tx, { phone: actor.phone }, id)
     const invitation = await takeInvitation(tx, { phone: actor.phone }, id)
     const { ownerId } = invitation
+    announce(tx, [ownerId, actor.id], { topic: 'invitation' })
+    if (invitation.stay) return runHooks(tx, stayDeclined, { residentId: id, userId: actor.id })
     await notify(tx, ownerId, {
       kind: 'invitation.declined',
       values: invitation,
       subject: teamSubject(ownerId, actor.id)
     })
-    announce(tx, [ownerId, actor.id], { topic: 'invitation' })
   })
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNotNull, isNull, ne, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import { isRecentBooking } from '../../db/conditions/bookings'
@@ -10,7 +10,7 @@ type Payer = Pick<BookingRow, 'propertyId' | 'tenantId'>
 const isUnpaidOrderOf = ({ propertyId, tenantId }: Payer, now: Date): SQL | undefined =>
   and(
     eq(bookings.propertyId, propertyId),
-    eq(bookings.tenantId, tenantId),
+    sql`${bookings.tenantId} = ${tenantId}`,
     ne(bookings.status, 'cancelled'),
     isRecentBooking(now),
     isNull(payments.paidAt)

@@ -14,7 +14,7 @@ export const tags = [
   },
   {
     name: 'Staff and residents',
-    paths: /staff|invitations|residents/,
+    paths: /staff|invitations|residents|me\/stays/,
     description: 'The people whom an owner invites.'
   },
   {

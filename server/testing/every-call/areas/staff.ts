@@ -35,6 +35,10 @@ export const calls = {
   'POST /me/invitations/:id/decline': about(tenant, '$stayInvitation'),
   'GET /reports/maintenance': own(team),
   'GET /reports/maintenance.csv': own(team),
-  'POST /residents': naming(owner, { ...resident, propertyId: '$home' }),
-  'POST /residents/:id/end': about(owner, '$residence')
+  'GET /residents': own(team),
+  'GET /residents/:id': about(team, '$residence'),
+  'POST /residents': naming(team, { ...resident, propertyId: '$home' }),
+  'PATCH /residents/:id': about(team, '$residence', { room: '12', endDate: '2027-08-31' }),
+  'POST /residents/:id/end': about(team, '$residence'),
+  'POST /me/stays/:id/disown': about(tenant, '$residence')
 }
