@@ -9,6 +9,7 @@ export const topics = [
   'visit',
   'ticket',
   'booking',
+  'buildingNotice',
   'conversation'
 ] as const
 export type Topic = (typeof topics)[number]

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { postedNotice } from '../building-notices'
 import type { Received } from '../endpoint'
 import { photo } from '../media'
 import { pageOf } from '../paging'
@@ -229,6 +230,15 @@ export const site = z.object({
   room: maybeText,
   /** Empty for the team. */
   emergencyContacts,
-  commonFaults: z.array(z.object({ id: z.string(), title: z.string(), myTicketId: maybeText }))
+  /** The running notices, latest first. Empty for the team. */
+  notices: z.array(postedNotice),
+  commonFaults: z.array(
+    z.object({
+      id: z.string(),
+      title: z.string(),
+      repairAt: z.date().nullable(),
+      myTicketId: maybeText
+    })
+  )
 })
 export type Site = Received<typeof site>

@@ -7,6 +7,7 @@ export const HOME = {
   title: 'Sunrise PG',
   room: '204',
   emergencyContacts: [],
+  notices: [],
   commonFaults: []
 }
 

@@ -3,6 +3,7 @@ import { accounts } from './accounts'
 import { alerts } from './alerts'
 import { auth } from './auth'
 import { bookings } from './bookings'
+import { buildingNotices } from './building-notices'
 import { chat } from './chat'
 import { erasure } from './erasure'
 import { invitations } from './invitations'
@@ -29,6 +30,7 @@ export const domains: Domain[] = [
   invitations,
   staff,
   residents,
+  buildingNotices,
   tickets,
   reports,
   today,

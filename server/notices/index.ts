@@ -1,12 +1,19 @@
 import type { z } from 'zod'
 
+import { buildingNoticeKinds } from './buildings'
 import type { NoticeKind, Subject } from './notice'
 import { peopleNotices } from './people'
 import { stayNotices } from './stays'
 import { ticketNotices } from './tickets'
 import { visitNotices } from './visits'
 
-const kinds = { ...peopleNotices, ...stayNotices, ...ticketNotices, ...visitNotices }
+const kinds = {
+  ...buildingNoticeKinds,
+  ...peopleNotices,
+  ...stayNotices,
+  ...ticketNotices,
+  ...visitNotices
+}
 type Kinds = typeof kinds
 
 /** Every kind of notice, by the name that it is stored under. */

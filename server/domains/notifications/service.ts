@@ -10,7 +10,8 @@ import { distinctIds, type MaybeId } from './ids'
 
 /** Tells each of these people once. */
 export async function notify(ctx: Context, to: MaybeId | MaybeId[], notice: Notice): Promise<void> {
-  for (const userId of distinctIds([to].flat())) await ctx.push(ctx).notify(userId, notice)
+  const userIds = distinctIds([to].flat())
+  if (userIds.length) await ctx.push(ctx).notify(userIds, notice)
 }
 
 /** The notice takes the place of all that this person was told of its subject before. */

@@ -119,8 +119,12 @@ describe('a common-area fault', () => {
     expect(again.id).toBe(mine.id)
     expect(mine).toMatchObject({ status: 'assigned', assigneeId: plumber.id, parentId: fault.id })
     expect(JSON.stringify(mine)).not.toContain(LEAK.description)
-    expect(await faults(tenant)).toEqual([{ id: fault.id, title: TITLE, myTicketId: mine.id }])
-    expect(await faults(neighbour)).toEqual([{ id: fault.id, title: TITLE, myTicketId: null }])
+    expect(await faults(tenant)).toEqual([
+      { id: fault.id, title: TITLE, repairAt: null, myTicketId: mine.id }
+    ])
+    expect(await faults(neighbour)).toEqual([
+      { id: fault.id, title: TITLE, repairAt: null, myTicketId: null }
+    ])
     expect(await tryTo(await server.person('tenant'), fault, 'me-too')).toBe(404)
 
     await repair(owner, plumber, fault)

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
+import type { z } from 'zod'
 
-import type { Site, TicketContact } from '@/contract/tickets/records'
+import type { site, TicketContact } from '@/contract/tickets/records'
 
 import { managedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -8,6 +9,7 @@ import { bookings, type BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
 import { isActiveBooking } from '../bookings'
+import { runningNoticesAt } from '../building-notices'
 import { contactOf, managersOf, toEmergencyContacts } from './contacts'
 
 const MAX_SITES = 500
@@ -37,14 +39,21 @@ export function staysOf(ctx: Context, tenantId: string): Promise<Stay[]> {
     .orderBy(desc(bookings.startDate), id)
 }
 
+type Site = z.output<typeof site>
 type Place = Omit<Site, 'commonFaults'>
 
 async function homesOf(ctx: Context, tenantId: string): Promise<Place[]> {
   const homes: Place[] = []
-  for (const stay of await staysOf(ctx, tenantId)) {
+  const stays = await staysOf(ctx, tenantId)
+  const running = await runningNoticesAt(
+    ctx,
+    stays.map(({ propertyId: id, ownerId }) => ({ id, ownerId }))
+  )
+  for (const stay of stays) {
     const { propertyId: id, title, room } = stay
     if (homes.some((home) => home.id === id)) continue
-    homes.push({ id, title, room, emergencyContacts: toEmergencyContacts(stay) })
+    const notices = running.filter(({ propertyIds }) => propertyIds.includes(id))
+    homes.push({ id, title, room, notices, emergencyContacts: toEmergencyContacts(stay) })
   }
   return homes
 }
@@ -57,7 +66,7 @@ async function propertiesRunBy(ctx: Context, actor: Actor): Promise<Place[]> {
     .where(and(managedBy(actor, ownerId, id), isNull(archivedAt)))
     .orderBy(title)
     .limit(MAX_SITES)
-  return rows.map((row) => ({ ...row, room: null, emergencyContacts: [] }))
+  return rows.map((row) => ({ ...row, room: null, emergencyContacts: [], notices: [] }))
 }
 
 export const isOpenCommonFault = and(isNotNull(tickets.title), isNull(tickets.closedAt))
@@ -70,6 +79,7 @@ export async function sitesOf(ctx: Context, actor: Actor): Promise<Site[]> {
       id: tickets.id,
       propertyId: tickets.propertyId,
       title: sql<string>`title`,
+      repairAt: tickets.repairAt,
       myTicketId: sql<string | null>`(
         select id from tickets report
         where report.parent_id = tickets.id and report.tenant_id = ${actor.id} limit 1)`

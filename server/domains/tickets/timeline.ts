@@ -3,6 +3,7 @@ import type { EventKind } from '@/contract/tickets/terms'
 import { announce } from '../../announce'
 import type { Context } from '../../context'
 import { ticketEvents } from '../../db/schema/tickets'
+import { announceToResidents } from '../building-notices'
 import { attachPhotos } from '../media'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import { reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
@@ -16,6 +17,10 @@ export const announceTicket = (tx: Context, ticket: LoadedTicket): void =>
     topic: 'ticket',
     id: ticket.id
   })
+
+/** What every resident of the building sees of a ticket, as one value to compare. */
+const postedPartOf = (ticket: LoadedTicket | null): string | null =>
+  ticket?.title && !ticket.closedAt ? `${ticket.repairAt?.getTime()} ${ticket.title}` : null
 
 export async function writeEvent(
   tx: Context,
@@ -39,6 +44,8 @@ export async function writeEvent(
     photoIds: [...photoIds, ...carriedPhotoIds],
     at: tx.clock.now()
   })
+  if (postedPartOf(before) !== postedPartOf(ticket))
+    await announceToResidents(tx, [ticket.propertyId])
 }
 
 /** Changes the one ticket, writes its event and tells its tenant. A group's report needs no more. */

@@ -13,6 +13,11 @@ export const tags = [
     description: 'Maintenance tickets and their monthly report.'
   },
   {
+    name: 'Building notices',
+    paths: /^\/notices/,
+    description: 'What the team posts for a building’s residents.'
+  },
+  {
     name: 'Staff and residents',
     paths: /staff|invitations|residents|me\/stays/,
     description: 'The people whom an owner invites.'

@@ -13,6 +13,7 @@
 import * as accounts from './areas/accounts'
 import * as alerts from './areas/alerts'
 import * as bookings from './areas/bookings'
+import * as buildingNotices from './areas/building-notices'
 import * as chat from './areas/chat'
 import * as listings from './areas/listings'
 import * as staff from './areas/staff'
@@ -21,7 +22,19 @@ import * as tickets from './areas/tickets'
 import * as today from './areas/today'
 import * as visits from './areas/visits'
 
-const areas = [accounts, alerts, bookings, chat, listings, staff, system, tickets, today, visits]
+const areas = [
+  accounts,
+  alerts,
+  bookings,
+  buildingNotices,
+  chat,
+  listings,
+  staff,
+  system,
+  tickets,
+  today,
+  visits
+]
 
 export const calls = Object.assign({}, ...areas.map((area) => area.calls))
 

@@ -7,7 +7,8 @@ const OWNERS_RECORDS = [
 /** Shared with the scene's manager, and with no one else on the team. */
 const PROPERTY_RECORDS = [
   ...['tenant', 'visitRequest', 'visit', 'hostedVisit'],
-  ...['ticket', 'task', 'repair', 'commonFault', 'emergency', 'ticketPhoto']
+  ...['ticket', 'task', 'repair', 'commonFault', 'emergency', 'ticketPhoto'],
+  'buildingNotice'
 ]
 
 /** Makes all of the scene's records, and gives the text that each kind of outsider must never get. */

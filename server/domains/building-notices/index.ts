@@ -1,0 +1,3 @@
+export { announceToResidents } from './audience'
+export { runningNoticesAt } from './queries'
+export { buildingNotices } from './routes'
