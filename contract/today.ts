@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { endpoint, type Received } from './endpoint'
+import { joinRequest } from './joining'
 import { ticketSummary } from './tickets/records'
 import { collision, visitSummary } from './visits'
 
@@ -47,6 +48,7 @@ const today = z.object({
   overlappingVisits: section(collision),
   ticketsToAssign: section(ticketSummary),
   overdue: section(ticketSummary),
+  joinRequests: section(joinRequest),
   /** The day's confirmed visits and open repairs, in time order. */
   schedule: section(scheduleEntry),
   /** Null for a manager. */

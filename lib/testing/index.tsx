@@ -6,6 +6,7 @@ import { Provider } from 'react-redux'
 
 import { ToastHost } from '@/components/common/ToastHost'
 import { getMe, requestCode, signOut, verifyCode } from '@/contract/accounts'
+import { listJoinRequests, listOwnJoinRequests } from '@/contract/joining'
 import { uploadPhoto } from '@/contract/media'
 import { countUnreadNotifications, registerDevice } from '@/contract/notifications'
 import { getOutcome } from '@/contract/system'
@@ -102,6 +103,8 @@ function answerRoutineCalls() {
   server.on(getOutcome, { state: 'none' })
   server.on(signOut, { ok: true })
   server.on(countUnreadNotifications, { count: 0 })
+  server.on(listJoinRequests, { items: [], nextCursor: null })
+  server.on(listOwnJoinRequests, { items: [], nextCursor: null })
   server.on(uploadPhoto, () =>
     photoWith(`00000000-0000-4000-8000-${String(++uploads).padStart(12, '0')}`)
   )

@@ -13,6 +13,7 @@ export const haveToday = (fields = {}) =>
     overlappingVisits: section(),
     ticketsToAssign: section(),
     overdue: section(),
+    joinRequests: section(),
     schedule: section(),
     firstSteps: { hasProperty: true, hasResidents: true, hasStaff: true },
     ...fields

@@ -7,6 +7,8 @@ import { buildingNotices } from './building-notices'
 import { chat } from './chat'
 import { erasure } from './erasure'
 import { invitations } from './invitations'
+import { joining } from './joining'
+import { links } from './links'
 import { media } from './media'
 import { notifications } from './notifications'
 import { payments } from './payments'
@@ -30,6 +32,8 @@ export const domains: Domain[] = [
   invitations,
   staff,
   residents,
+  joining,
+  links,
   buildingNotices,
   tickets,
   reports,

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 
 import { buildingNoticeKinds } from './buildings'
+import { joiningNotices } from './joining'
 import type { NoticeKind, Subject } from './notice'
 import { peopleNotices } from './people'
 import { stayNotices } from './stays'
@@ -9,6 +10,7 @@ import { visitNotices } from './visits'
 
 const kinds = {
   ...buildingNoticeKinds,
+  ...joiningNotices,
   ...peopleNotices,
   ...stayNotices,
   ...ticketNotices,

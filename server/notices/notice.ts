@@ -11,6 +11,7 @@ export const subjectTypes = [
   'booking',
   'conversation',
   'property',
+  'join_request',
   'building_notice',
   'team'
 ] as const

@@ -7,7 +7,6 @@ import type { Context } from '../../context'
 import { alertChannelChoices, alerts as waitingAlerts } from '../../db/schema/alerts'
 import { on } from '../../hooks'
 import { route, type Domain } from '../../http/route'
-import { pathOfShortLink } from '../../notices/links'
 import { alertRaised } from '../notifications'
 import { accountErased } from '../people'
 import { alertSettingsOf, chooseChannel } from './channels'
@@ -30,12 +29,5 @@ export const alerts: Domain = {
     })
   ],
   jobs: [sendNews, sendEmergencyMessage, announceEmergencySent],
-  hooks: [on(alertRaised, queueNews), on(accountErased, eraseAlerts)],
-  setUp(scope) {
-    scope.get<{ Querystring: { t?: unknown } }>(
-      '/l',
-      { schema: { hide: true } },
-      (request, reply) => reply.redirect(`/app${pathOfShortLink(String(request.query.t))}`)
-    )
-  }
+  hooks: [on(alertRaised, queueNews), on(accountErased, eraseAlerts)]
 }

@@ -11,6 +11,7 @@ import {
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
+import { waitingRequests } from '../joining'
 import { ticketsNeedingTeam } from '../tickets'
 import { collisionsOf, visitsOn, visitsToAnswer } from '../visits'
 import { firstStepsOf } from './queries'
@@ -43,6 +44,7 @@ export async function todayOf(
     overlappingVisits: cut({ items: overlapping, count: overlapping.length }),
     ticketsToAssign: cut(tickets.toAssign),
     overdue: cut(tickets.overdue),
+    joinRequests: await waitingRequests(ctx, actor, SECTION_ROWS),
     schedule: cut(
       { items: schedule, count: visits.length + tickets.repairsToday.count },
       SCHEDULE_ROWS

@@ -3,6 +3,11 @@ export const tags = [
   { name: 'Demo', paths: /^\/demo/, description: 'On a demo server only.' },
   { name: 'Today', paths: /^\/today/, description: 'What needs an owner or a manager.' },
   {
+    name: 'Joining a building',
+    paths: /\/join/,
+    description: 'A building’s link, and requests to join it.'
+  },
+  {
     name: 'Visits',
     paths: /visit|slot|agenda|availability/,
     description: 'Requests to see a listing, and the times on offer.'

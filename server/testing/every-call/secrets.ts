@@ -6,7 +6,7 @@ const OWNERS_RECORDS = [
 
 /** Shared with the scene's manager, and with no one else on the team. */
 const PROPERTY_RECORDS = [
-  ...['tenant', 'visitRequest', 'visit', 'hostedVisit'],
+  ...['tenant', 'visitRequest', 'visit', 'hostedVisit', 'joinRequest'],
   ...['ticket', 'task', 'repair', 'commonFault', 'emergency', 'ticketPhoto'],
   'buildingNotice'
 ]

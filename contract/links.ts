@@ -1,0 +1,22 @@
+import { z } from 'zod'
+
+/** A link's token is its kind's letter and 128 bits. The links in texts have taken n, t and v. */
+export const linkKinds = {
+  building: { letter: 'b', path: '/join' }
+} as const
+export type LinkKind = keyof typeof linkKinds
+
+export const isLinkToken = (text: string): boolean => /^[a-z][\w-]{22}$/.test(text)
+
+/** A token that is cut short or mistyped is "Not found", like one that has ended. */
+export const tokenParams = z.object({ token: z.string().max(100) })
+
+/** The screen of the app that a link's token opens. */
+export const pathOfToken = (kind: LinkKind, token: string): string =>
+  `${linkKinds[kind].path}/${token}`
+
+/** The token in a path that `pathOfToken` made. */
+export function tokenInPath(kind: LinkKind, path: string): string | null {
+  const start = pathOfToken(kind, '')
+  return (path.startsWith(start) && /^[\w-]+/.exec(path.slice(start.length))?.[0]) || null
+}

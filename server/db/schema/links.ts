@@ -1,0 +1,15 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core'
+
+import type { LinkKind } from '@/contract/links'
+
+import { instant } from './columns'
+
+export const links = pgTable('links', {
+  tokenHash: text().primaryKey(),
+  kind: text().$type<LinkKind>().notNull(),
+  /** The one record that it opens. */
+  subjectId: uuid().notNull(),
+  /** Gives the token again, but only together with the server's signing secret. */
+  seed: text().notNull(),
+  createdAt: instant().notNull()
+})

@@ -1,0 +1,2 @@
+export { waitingRequests } from './queries'
+export { joining } from './routes'

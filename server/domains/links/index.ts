@@ -1,0 +1,2 @@
+export { links } from './routes'
+export { endLinks, findLink, makeLink, subjectOfToken } from './service'

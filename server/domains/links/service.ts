@@ -1,0 +1,63 @@
+import { createHash, randomBytes } from 'node:crypto'
+
+import { and, eq, type SQL } from 'drizzle-orm'
+
+import { isLinkToken, linkKinds, type LinkKind } from '@/contract/links'
+
+import type { Context } from '../../context'
+import { links } from '../../db/schema/links'
+import { found, notFound } from '../../errors'
+import { sign } from '../../signing'
+
+const TOKEN_BYTES = 16
+
+const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url')
+
+function tokenOf(ctx: Context, kind: LinkKind, seed: string): string {
+  const signature = Buffer.from(sign(ctx.config.signingSecret, 'link', seed), 'base64url')
+  return linkKinds[kind].letter + signature.subarray(0, TOKEN_BYTES).toString('base64url')
+}
+
+const urlOf = (ctx: Context, token: string): string => `${ctx.origin}/l?t=${token}`
+
+const leadingTo = (kind: LinkKind, subjectId: string): SQL | undefined =>
+  and(eq(links.kind, kind), eq(links.subjectId, subjectId))
+
+/** A link that was made under an earlier signing secret still opens, but cannot be given again. */
+export async function findLink(
+  ctx: Context,
+  kind: LinkKind,
+  subjectId: string
+): Promise<string | null> {
+  for (const { seed, tokenHash } of await ctx.db
+    .select()
+    .from(links)
+    .where(leadingTo(kind, subjectId))) {
+    const token = tokenOf(ctx, kind, seed)
+    if (hashOf(token) === tokenHash) return urlOf(ctx, token)
+  }
+  return null
+}
+
+/** Gives the record's link, making it if there is none. The caller holds the record's lock. */
+export async function makeLink(tx: Context, kind: LinkKind, subjectId: string): Promise<string> {
+  const existing = await findLink(tx, kind, subjectId)
+  if (existing) return existing
+  const seed = randomBytes(TOKEN_BYTES).toString('base64url')
+  const token = tokenOf(tx, kind, seed)
+  await tx.db
+    .insert(links)
+    .values({ tokenHash: hashOf(token), kind, subjectId, seed, createdAt: tx.clock.now() })
+  return urlOf(tx, token)
+}
+
+export async function endLinks(tx: Context, kind: LinkKind, subjectId: string): Promise<void> {
+  await tx.db.delete(links).where(leadingTo(kind, subjectId))
+}
+
+/** The id of the record that a token opens, or "Not found". */
+export async function subjectOfToken(ctx: Context, kind: LinkKind, token: string): Promise<string> {
+  if (!isLinkToken(token)) throw notFound()
+  const isIt = and(eq(links.tokenHash, hashOf(token)), eq(links.kind, kind))
+  return found(await ctx.db.select().from(links).where(isIt)).subjectId
+}
