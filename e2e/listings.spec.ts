@@ -282,7 +282,7 @@ test('Properties fits five to a screen, and each opens on its own residents, tic
     await expect(button(page, `${list}: 1`)).toBeInViewport()
   }
   for (const [row, path] of [
-    [/^Asha Resident/, 'bookings'],
+    [/^Asha Resident/, 'residents'],
     [/^Asha’s tap/, 'tickets'],
     [/^Asha Visitor/, 'visits']
   ]) {

@@ -70,5 +70,5 @@ test('a new owner is led through the first steps', async ({ server, openApp }) =
   await addListing(server, owner)
   await page.reload()
   await page.getByRole('button', { name: /Add its residents/ }).click()
-  await expect(page.getByRole('heading', { name: 'Add resident' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'No residents yet' })).toBeVisible()
 })

@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
-import { listSentInvitations } from '@/contract/invitations'
 import { listOwnProperties } from '@/contract/properties'
 import { inviteResident } from '@/contract/residents'
 import { renderScreen, server } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
 import { listingWith } from '@/lib/testing/listings'
+import { residentWith } from '@/lib/testing/residents'
 
 import AddResidentScreen from './AddResidentScreen'
 
@@ -23,16 +23,17 @@ test('finds a property on a later page, and keeps it for the next resident', asy
   server.on(listOwnProperties, ({ cursor }) =>
     cursor ? pageWith(pg) : { items: [draft], nextCursor: 'next' }
   )
-  server.on(listSentInvitations, pageWith())
-  server.on(inviteResident, invitation())
+  server.on(inviteResident, { ...invitation(), ...residentWith({ name: 'Meera' }) })
   await renderScreen(<AddResidentScreen />, { as: 'owner' })
 
   await userEvent.paste(await screen.findByLabelText('Name'), 'Meera')
   await userEvent.paste(screen.getByLabelText('Phone number'), '91609 12345')
-  await userEvent.press(screen.getByRole('button', { name: 'Send invitation' }))
+  await userEvent.press(screen.getByRole('button', { name: 'Add resident' }))
 
-  expect(await screen.findByText('Meera is invited')).toBeOnTheScreen()
-  expect(server.callsTo(inviteResident)).toMatchObject([{ propertyId: pg.id, name: 'Meera' }])
+  expect(await screen.findByText('Meera is added')).toBeOnTheScreen()
+  expect(server.callsTo(inviteResident)).toMatchObject([
+    { propertyId: pg.id, name: 'Meera', endDate: null }
+  ])
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('')
   expect(screen.getByRole('button', { name: 'Property: Sunrise PG' })).toBeOnTheScreen()
 })

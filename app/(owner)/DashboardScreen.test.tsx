@@ -158,7 +158,7 @@ describe('a new owner', () => {
     haveToday({ firstSteps: { hasProperty: false, hasResidents: false, hasStaff: false } })
     await renderScreen(<DashboardScreen />, { as: 'owner' })
     for (const name of [/Add a property/, /Add its residents/, /Add your staff/]) await press(name)
-    expect(openedLinks()).toEqual(['/properties/new', '/residents/new', '/staff'])
+    expect(openedLinks()).toEqual(['/properties/new', '/residents', '/staff'])
     expect(headings()).toEqual(['Dashboard', 'First steps'])
   })
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
+import { IconButton } from '@/components/common/IconButton'
 import { QueryState } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
 import { Figures } from '@/components/today/Figures'
@@ -11,6 +12,8 @@ import { usePosition } from '@/hooks/common/usePosition'
 import { useToday } from '@/hooks/today/useToday'
 import { useConfirming } from '@/hooks/visits/useConfirming'
 import { everythingChanged } from '@/lib/api/base'
+import { openLink } from '@/lib/navigation'
+import { residentsLink } from '@/lib/residents/links'
 import { store } from '@/lib/store'
 
 import { lazyScreen, SheetFallback } from '../lazyScreen'
@@ -41,7 +44,19 @@ export default function DashboardScreen(): ReactElement {
   }
 
   return (
-    <Screen title={isOwner ? 'Dashboard' : 'Today'} onRefresh={refresh} className="gap-5 pt-1">
+    <Screen
+      title={isOwner ? 'Dashboard' : 'Today'}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="people-outline"
+            label="Residents"
+            onPress={() => openLink(residentsLink())}
+          />
+        )
+      }
+      onRefresh={refresh}
+      className="gap-5 pt-1">
       <QueryState query={query} skeleton="rows">
         {(today) => (
           <>

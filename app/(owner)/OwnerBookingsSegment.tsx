@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { BookingCard } from '@/components/bookings/BookingCard'
 import { BookingList } from '@/components/bookings/BookingList'
 import { Counterpart } from '@/components/bookings/Counterpart'
-import { ResidentsPanel } from '@/components/residents/ResidentsPanel'
+import { ResidentsRow } from '@/components/residents/ResidentsRow'
 import type { Booking } from '@/contract/bookings'
 
 const renderBooking = (booking: Booking): ReactElement => (
@@ -21,7 +21,11 @@ const renderBooking = (booking: Booking): ReactElement => (
 export default function OwnerBookingsSegment(): ReactElement {
   return (
     <BookingList
-      header={<ResidentsPanel />}
+      header={
+        <View className="rounded-2xl border border-line px-3">
+          <ResidentsRow detail="With those who have not joined yet" />
+        </View>
+      }
       empty={{ message: 'Bookings of your listings show here, with the tenant’s contact.' }}
       renderItem={renderBooking}
     />

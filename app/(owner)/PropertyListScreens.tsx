@@ -21,15 +21,15 @@ function ListScreen({ title, children }: { title: string; children: ReactNode })
   )
 }
 
-export function PropertyResidentsScreen(): ReactElement {
+export function PropertyBookingsScreen(): ReactElement {
   const id = usePropertyId()
   return (
-    <ListScreen title="Residents">
+    <ListScreen title="Bookings">
       <BookingList
         ruled
         propertyId={id}
         renderItem={(booking) => <StayRow booking={booking} />}
-        empty={{ message: 'Tenants who book, and residents whom you add, show here.' }}
+        empty={{ message: 'Tenants who book, and residents who have joined, show here.' }}
       />
     </ListScreen>
   )

@@ -1,15 +1,16 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { listBookings } from '@/contract/bookings'
-import { listSentInvitations } from '@/contract/invitations'
 import { getProperty, listOwnProperties } from '@/contract/properties'
+import { listResidents } from '@/contract/residents'
 import { listTickets } from '@/contract/tickets/endpoints'
 import { getVisitReview, getVisitSettings, listVisits } from '@/contract/visits'
-import { bookingsApi } from '@/lib/api/bookings'
+import { residentsApi } from '@/lib/api/residents'
+import { wholeList } from '@/lib/residents/kept'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork } from '@/lib/testing'
-import { bookingWith } from '@/lib/testing/bookings'
 import { listingWith } from '@/lib/testing/listings'
+import { residentsPage, residentWith } from '@/lib/testing/residents'
 import { pageWith, ticketWith } from '@/lib/testing/tickets'
 
 import OwnListingsScreen from './OwnListingsScreen'
@@ -20,7 +21,7 @@ const open = () => renderScreen(<PropertyScreen />, { as: 'owner', params: { id:
 
 beforeEach(() => {
   server.on(getProperty, listingWith())
-  for (const list of [listBookings, listTickets, listVisits, listSentInvitations]) {
+  for (const list of [listBookings, listTickets, listVisits, listResidents]) {
     server.on(list, pageWith())
   }
   for (const other of [getVisitReview, getVisitSettings]) server.on(other, refusal(503, 'Busy'))
@@ -49,15 +50,13 @@ test('a listing that was deleted elsewhere is not found, though the list still h
 })
 
 test('shows three of a long list, and leads on to the rest', async () => {
-  const residents = [1, 2, 3, 4].map((n) => bookingWith({ id: `stay-${n}`, status: 'active' }))
-  server.on(listBookings, ({ period }) =>
-    period === 'active' ? { ...pageWith(...residents), count: 24 } : pageWith()
-  )
+  const page = residentsPage(...[1, 2, 3, 4].map((n) => residentWith({ id: `stay-${n}` })))
+  server.on(listResidents, { ...page, counts: { ...page.counts, all: 24 } })
   await open()
   await userEvent.press(await button('See all residents'))
   expect(await button('Residents: 24')).toBeOnTheScreen()
-  expect(screen.getAllByText('Asha Tenant')).toHaveLength(3)
-  expect(openedLinks()).toEqual(['/properties/listing-1/residents?period=active'])
+  expect(screen.getAllByText('Meera Pillai')).toHaveLength(3)
+  expect(openedLinks()).toEqual(['/residents?propertyId=listing-1'])
 })
 
 test('a list that fails never says that it is empty, and can be tried again', async () => {
@@ -71,11 +70,12 @@ test('a list that fails never says that it is empty, and can be tried again', as
 })
 
 test('offline, it shows its own rows of the lists that the device keeps', async () => {
-  const stayAt = (propertyId, room) => bookingWith({ id: room, propertyId, room, status: 'active' })
-  server.on(listBookings, pageWith(stayAt('listing-1', '101'), stayAt('listing-2', '202')))
+  const stayAt = (propertyId, room) => residentWith({ id: room, propertyId, room })
+  const page = residentsPage(stayAt('listing-1', '101'), stayAt('listing-2', '202'))
+  server.on(listResidents, page)
   await openFromList(async () => {
     await store.dispatch(
-      bookingsApi.endpoints.bookings.initiate({ period: 'active' }, { subscribe: false })
+      residentsApi.endpoints.residents.initiate(wholeList(), { subscribe: false })
     )
     await setNetwork(false)
   })

@@ -2,6 +2,7 @@ import { accountArea } from './account'
 import { bookingsArea } from './bookings'
 import { chatArea } from './chat'
 import { listingsArea } from './listings'
+import { residentsArea } from './residents'
 import { staffArea } from './staff'
 import { ticketsArea } from './tickets'
 import { visitsArea } from './visits'
@@ -11,6 +12,7 @@ export const areas = [
   bookingsArea,
   chatArea,
   listingsArea,
+  residentsArea,
   staffArea,
   ticketsArea,
   visitsArea

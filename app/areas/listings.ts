@@ -32,10 +32,10 @@ export const listingsArea: Area = {
       Content: lazyScreen('ListingScreen')
     },
     {
-      path: '/properties/:id/residents',
+      path: '/properties/:id/bookings',
       positions: ['owner'],
-      title: 'Residents',
-      Content: lazyScreen('PropertyResidentsScreen')
+      title: 'Bookings',
+      Content: lazyScreen('PropertyBookingsScreen')
     },
     {
       path: '/properties/:id/visits',

@@ -12,12 +12,6 @@ export const staffArea: Area = {
       Content: lazyScreen('InvitationsScreen')
     },
     {
-      path: '/residents/new',
-      positions: ['owner'],
-      title: 'Add resident',
-      Content: lazyScreen('AddResidentScreen')
-    },
-    {
       path: '/reports/maintenance',
       positions: team,
       title: 'Maintenance report',

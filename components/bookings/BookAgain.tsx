@@ -7,7 +7,7 @@ import type { Booking } from '@/contract/bookings'
 import { fits } from '@/contract/bookings/stays'
 import { useBookingOptionsQuery, useQuoteQuery } from '@/lib/api/bookings'
 import { isTemporary } from '@/lib/api/errors'
-import { ownStayDuring, quoteAt } from '@/lib/bookings/state'
+import { bookedStay, ownStayDuring, quoteAt } from '@/lib/bookings/state'
 import { whyNoHold } from '@/lib/bookings/wording'
 import { openLink } from '@/lib/navigation'
 
@@ -69,12 +69,13 @@ export function BookAgain({ booking, asRetry = false }: Props): ReactElement {
   }
   if (!options) return <OtherDatesButton booking={booking} />
 
-  const own = ownStayDuring(options, booking)
+  const stay = bookedStay(booking)
+  const own = ownStayDuring(options, stay)
   const whyNot =
     (booking.startDate < options.today && 'The first day of this stay has passed.') ||
     (!options.rates.some(({ unit }) => unit === booking.unit) &&
       'This home can no longer be booked by the night.') ||
-    (!fits(options.free, booking) && 'Someone else has taken these dates.')
+    (!fits(options.free, stay) && 'Someone else has taken these dates.')
 
   // Its Pay button asks before a second bed, and leaves no room for a note.
   if (asRetry && !whyNot) return <RetryButton booking={booking} />

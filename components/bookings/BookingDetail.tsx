@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 
 import { Badge } from '@/components/common/Badge'
+import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Fact } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Touchable } from '@/components/common/Touchable'
+import { DisownStayButton } from '@/components/residents/DisownStayButton'
 import { EndStayButton } from '@/components/residents/EndStayButton'
 import { ReportButton } from '@/components/tickets/form/ReportButton'
 import type { Booking } from '@/contract/bookings'
@@ -16,6 +18,7 @@ import { useMe } from '@/hooks/common/useMe'
 import { awaitsBank, isUnpaid } from '@/lib/bookings/state'
 import { addressOf, badgeOf, BANK_WAIT } from '@/lib/bookings/wording'
 import { openLink, replaceLink } from '@/lib/navigation'
+import { residentLink } from '@/lib/residents/links'
 
 import { BookAgain } from './BookAgain'
 import { BookedPlace } from './BookedPlace'
@@ -40,6 +43,7 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
   const isOwner = useMe().role === 'owner'
   const seconds = useHoldSeconds(booking)
   const isPayer = !isOwner && isUnpaid(booking)
+  const isLive = status === 'confirmed' || status === 'active'
 
   const nextStep = seconds ? (
     <PayHeld
@@ -88,7 +92,17 @@ export function BookingDetail({ booking, reread }: Props): ReactElement {
           <ReceiptButton booking={booking} />
         </Section>
       )}
-      {isOwner ? <EndStayButton booking={booking} /> : <CancelBookingButton booking={booking} />}
+      {isOwner && isLive && (
+        <Button
+          variant="soft"
+          label={source === 'resident' ? 'Change the room or dates' : 'Change the room'}
+          onPress={() => openLink(residentLink(booking.id))}
+        />
+      )}
+      {isLive &&
+        source === 'resident' &&
+        (isOwner ? <EndStayButton stay={booking} /> : <DisownStayButton booking={booking} />)}
+      {!isOwner && <CancelBookingButton booking={booking} />}
     </Screen>
   )
 }

@@ -3,11 +3,10 @@ import { View } from 'react-native'
 
 import { Fact } from '@/components/common/Row'
 import { Divider } from '@/components/common/Section'
-import type { PricedStay } from '@/contract/bookings'
 import { formatRupees } from '@/contract/money'
-import { priceLines } from '@/lib/bookings/wording'
+import { priceLines, type StayPrice } from '@/lib/bookings/wording'
 
-export const PriceBreakdown = ({ stay }: { stay: PricedStay }): ReactElement => (
+export const PriceBreakdown = ({ stay }: { stay: StayPrice }): ReactElement => (
   <View className="gap-2">
     {priceLines(stay).map(([label, value]) => (
       <Fact key={label} label={label} value={value} />

@@ -18,6 +18,8 @@ export interface Option<Value> {
 
 interface ChipProps extends Omit<Option<never>, 'value'> {
   selected?: boolean
+  /** Shows a count past 99 as it is. */
+  isExact?: boolean
   onPress: () => void
   role?: 'button' | 'radio' | 'checkbox'
   className?: string
@@ -29,13 +31,14 @@ export const Chip = ({
   count,
   disabled,
   selected = false,
+  isExact = false,
   onPress,
   role = 'button',
   className
 }: ChipProps): ReactElement => (
   <Touchable
     role={role}
-    aria-label={count === undefined ? label : `${label}, ${formatCount(count)}`}
+    aria-label={count === undefined ? label : `${label}, ${isExact ? count : formatCount(count)}`}
     aria-checked={role === 'button' ? undefined : selected}
     disabled={disabled}
     onPress={onPress}
@@ -50,7 +53,7 @@ export const Chip = ({
     </Text>
     {count !== undefined && (
       <Text variant="detail" className={cn(selected && 'text-line')}>
-        {formatCount(count)}
+        {isExact ? count : formatCount(count)}
       </Text>
     )}
   </Touchable>

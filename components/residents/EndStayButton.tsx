@@ -5,16 +5,15 @@ import { ChoiceChips } from '@/components/common/Chip'
 import { DayPicker } from '@/components/common/DayPicker'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
-import type { BookingStatus } from '@/contract/bookings/rules'
-import type { Stay } from '@/contract/bookings/stays'
+import type { Resident } from '@/contract/residents'
 import { dayOf, formatDay } from '@/contract/time'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
-import { useEndStayMutation } from '@/lib/api/invitations'
+import { useEndStayMutation } from '@/lib/api/residents'
 import { toast } from '@/lib/toast'
 
 interface Props {
-  booking: Stay & { id: string; source: string; status: BookingStatus }
+  stay: Pick<Resident, 'id' | 'startDate' | 'endDate'>
 }
 
 const WHEN = [
@@ -22,17 +21,14 @@ const WHEN = [
   { value: true, label: 'On a later day' }
 ]
 
-/** Shows only for a resident whose stay is not over. */
-export function EndStayButton({ booking }: Props): ReactElement | null {
-  const { id, startDate, endDate } = booking
+export function EndStayButton({ stay }: Props): ReactElement {
+  const { id, startDate, endDate } = stay
   const sheet = useDisclosure()
   const today = dayOf(useNow())
   const earliest = startDate > today ? startDate : today
   const [later, setLater] = useState(false)
   const [lastDay, setLastDay] = useState(earliest)
   const [endStay] = useEndStayMutation()
-  if (booking.source !== 'resident' || !['confirmed', 'active'].includes(booking.status))
-    return null
 
   async function end(): Promise<void> {
     await endStay({ id, lastDay: later ? lastDay : undefined }).unwrap()
@@ -52,7 +48,7 @@ export function EndStayButton({ booking }: Props): ReactElement | null {
       <Sheet
         {...sheet}
         title="End this stay"
-        subtitle={`It now runs until ${formatDay(endDate)}.`}
+        subtitle={endDate ? `It now runs until ${formatDay(endDate)}.` : 'It now has no last day.'}
         footer={
           <Button
             needsNetwork
@@ -68,7 +64,7 @@ export function EndStayButton({ booking }: Props): ReactElement | null {
             value={lastDay}
             onChange={setLastDay}
             min={earliest}
-            max={endDate}
+            max={endDate ?? undefined}
           />
         )}
         <Text variant="detail">

@@ -12,6 +12,20 @@ interface Props {
   error?: string
 }
 
+export const PropertyRows = ({ properties, value, onChange }: Props): ReactElement => (
+  <Rows>
+    {properties.map(({ id, title, area, city }) => (
+      <Row
+        key={id}
+        title={title}
+        detail={area ?? city}
+        trailing={id === value && <Icon name="checkmark" />}
+        onPress={() => onChange(id)}
+      />
+    ))}
+  </Rows>
+)
+
 export const PropertyField = ({ properties, value, onChange, error }: Props): ReactElement => (
   <UnfoldingField
     label="Property"
@@ -19,18 +33,6 @@ export const PropertyField = ({ properties, value, onChange, error }: Props): Re
     placeholder="Choose the property"
     chosen={properties.find(({ id }) => id === value)?.title}
     error={error}>
-    {(fold) => (
-      <Rows>
-        {properties.map(({ id, title, area, city }) => (
-          <Row
-            key={id}
-            title={title}
-            detail={area ?? city}
-            trailing={id === value && <Icon name="checkmark" />}
-            onPress={over(() => onChange(id), fold)}
-          />
-        ))}
-      </Rows>
-    )}
+    {(fold) => <PropertyRows {...{ properties, value }} onChange={over(onChange, fold)} />}
   </UnfoldingField>
 )

@@ -1,31 +1,26 @@
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { Controller } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
 import { FormText } from '@/components/common/FormFields'
-import { DayField } from '@/components/common/PickerFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
-import { announceInvited } from '@/components/staff/invitationMessage'
 import { InviteeFields } from '@/components/staff/InviteeFields'
 import { useReplaceQuestion } from '@/components/staff/useReplaceQuestion'
-import { endOfStay } from '@/contract/bookings/stays'
-import type { PropertySummary } from '@/contract/properties/records'
 import { newResident } from '@/contract/residents'
 import { dayOf } from '@/contract/time'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useNow } from '@/hooks/common/useNow'
-import { useInviteResidentMutation } from '@/lib/api/invitations'
+import { useInviteResidentMutation } from '@/lib/api/residents'
+import { shareWithResident } from '@/lib/residents/messages'
+import { toast } from '@/lib/toast'
 
+import { FormDays } from './FormDays'
 import { PropertyField } from './PropertyField'
-import { WaitingResidents } from './WaitingResidents'
-
-/** The usual length of a rental agreement in India. */
-const AGREEMENT_MONTHS = 11
 
 interface Props {
-  properties: PropertySummary[]
+  properties: ComponentProps<typeof PropertyField>['properties']
   propertyId?: string
 }
 
@@ -43,10 +38,14 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
       phone: '',
       room: '',
       startDate: today,
-      endDate: endOfStay(today, 'month', AGREEMENT_MONTHS)
+      endDate: null
     },
     async onSubmit(resident): Promise<void> {
-      announceInvited(await replacing.send((replace) => invite({ ...resident, replace }).unwrap()))
+      const added = await replacing.send((replace) => invite({ ...resident, replace }).unwrap())
+      toast.info(`${added.name} is added`, {
+        body: 'Send them a message, so they know to sign in.',
+        action: { label: 'Share', onPress: () => void shareWithResident(added) }
+      })
       // A PG has many residents to add, so the property and dates stay for the next one.
       form.reset({ ...resident, name: '', phone: '', room: '' })
     }
@@ -55,13 +54,13 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
   return (
     <Screen
       title="Add resident"
-      offlineReason="Reconnect to send this invitation."
-      footer={<Button needsNetwork label="Send invitation" onPress={form.submit} />}>
+      offlineReason="Reconnect to add this resident."
+      footer={<Button needsNetwork label="Add resident" onPress={form.submit} />}>
       <RestoredDraft draftKeys={[draftKey]} onDiscard={form.discard} />
       <Text variant="detail">
-        Once they accept, they take a bed and can report repairs. Their rent stays outside the app.
+        They take a bed at once, and can report repairs once they sign in. Their rent stays outside
+        the app.
       </Text>
-      <WaitingResidents />
       <Controller
         control={form.control}
         name="propertyId"
@@ -76,33 +75,7 @@ export function ResidentForm({ properties, propertyId }: Props): ReactElement {
       />
       <InviteeFields form={form} />
       <FormText form={form} name="room" label="Room (optional)" icon="bed-outline" />
-      <Controller
-        control={form.control}
-        name="startDate"
-        render={({ field, fieldState }) => (
-          <DayField
-            label="Living there from"
-            hint="Today is fine if you do not have the date."
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="endDate"
-        render={({ field, fieldState }) => (
-          <DayField
-            label="Last day"
-            hint="You can end the stay sooner."
-            min={today}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormDays form={form} />
       {replacing.dialog}
     </Screen>
   )

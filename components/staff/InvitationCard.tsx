@@ -10,13 +10,14 @@ import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { formatPhone } from '@/contract/contacts'
 import type { ReceivedInvitation } from '@/contract/invitations'
+import { placeLabel } from '@/contract/tickets/wording'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useAcceptInvitationMutation, useDeclineInvitationMutation } from '@/lib/api/invitations'
+import { datesOfStay } from '@/lib/residents/wording'
 import { toast } from '@/lib/toast'
 
-import { datesOfStay, placeOfStay } from './stayWording'
 import { describeTrades } from './trades'
 
 interface Props {
@@ -45,7 +46,13 @@ export function InvitationCard({ invitation, opensBooking = true }: Props): Reac
     <Card
       actions={
         <ButtonRow>
-          <Button small needsNetwork variant="outline" label="Decline" onPress={declining.open} />
+          <Button
+            small
+            needsNetwork
+            variant="outline"
+            label={stay ? 'I don’t live here' : 'Decline'}
+            onPress={declining.open}
+          />
           <Button
             small
             needsNetwork
@@ -61,7 +68,9 @@ export function InvitationCard({ invitation, opensBooking = true }: Props): Reac
           {ownerName} {stay ? 'added you as a resident' : 'invited you to join their staff'}
         </Text>
       </View>
-      {stay && <IconLine icon="location-outline" text={placeOfStay(stay)} />}
+      {stay && (
+        <IconLine icon="location-outline" text={placeLabel(stay.propertyTitle, stay.room)} />
+      )}
       {stay && <IconLine icon="calendar-outline" text={datesOfStay(stay)} />}
       {trades.length > 0 && <IconLine icon="hammer-outline" text={describeTrades(trades)} />}
       {!!ownerPhone && <IconLine icon="call-outline" text={formatPhone(ownerPhone)} />}
@@ -87,9 +96,9 @@ export function InvitationCard({ invitation, opensBooking = true }: Props): Reac
         {...declining}
         danger
         needsNetwork
-        title="Decline this invitation?"
-        message={`${ownerName} will be told, and can invite you again.`}
-        confirmLabel="Yes, decline"
+        title={stay ? 'Not your home?' : 'Decline this invitation?'}
+        message={`${ownerName} will be told, and can ${stay ? 'check the number' : 'invite you again'}.`}
+        confirmLabel={stay ? 'Tell them' : 'Yes, decline'}
         onConfirm={() => decline({ id })}
       />
     </Card>

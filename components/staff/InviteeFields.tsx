@@ -3,7 +3,7 @@ import type { Control, Path } from 'react-hook-form'
 
 import { FormText } from '@/components/common/FormFields'
 
-export function InviteeFields<Values extends { name: string; phone: string }>({
+export function InviteeFields<Values extends { name?: string; phone?: string }>({
   form
 }: {
   form: { control: Control<Values> }

@@ -27,6 +27,7 @@ const SCOPES = [
 const CAN = [
   'Log, assign and complete tickets, and see what repairs cost',
   'Answer visit requests and show rooms',
+  'Add residents, change their stays and post notices',
   'Call residents and visitors'
 ]
 const CANNOT = [

@@ -12,11 +12,10 @@ import { useWithdrawInvitationMutation } from '@/lib/api/invitations'
 import { toast } from '@/lib/toast'
 
 import { shareInvitation } from './invitationMessage'
-import { datesOfStay, placeOfStay } from './stayWording'
 import { describeTrades } from './trades'
 
 export function SentInvitationCard({ invitation }: { invitation: SentInvitation }): ReactElement {
-  const { id, name, phone, trades, stay, expiresAt } = invitation
+  const { id, name, phone, trades, expiresAt } = invitation
   const [withdrawInvitation] = useWithdrawInvitationMutation()
 
   async function withdraw(): Promise<void> {
@@ -54,14 +53,7 @@ export function SentInvitationCard({ invitation }: { invitation: SentInvitation 
         <Text variant="caption">Expires {formatInIndia(expiresAt, 'D MMM')}</Text>
       </View>
       <IconLine icon="call-outline" text={formatPhone(phone)} />
-      {stay ? (
-        <>
-          <IconLine icon="home-outline" text={placeOfStay(stay)} />
-          <IconLine icon="calendar-outline" text={datesOfStay(stay)} />
-        </>
-      ) : (
-        <IconLine icon="construct-outline" text={describeTrades(trades)} />
-      )}
+      <IconLine icon="construct-outline" text={describeTrades(trades)} />
     </Card>
   )
 }

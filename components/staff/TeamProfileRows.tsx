@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
-import { AddResidentRow } from '@/components/residents/ResidentsPanel'
+import { ResidentsRow } from '@/components/residents/ResidentsRow'
 import { usePosition } from '@/hooks/common/usePosition'
 import { useTeamQuery, WHOLE_TEAM } from '@/lib/api/staff'
 import { openLink } from '@/lib/navigation'
@@ -33,7 +33,7 @@ export function TeamProfileRows(): ReactElement {
           onPress={() => openLink('/availability')}
         />
         {isOwner && <StaffRow />}
-        {isOwner && <AddResidentRow />}
+        <ResidentsRow detail="Who lives where, and who has yet to join" />
         <Row
           icon="bar-chart-outline"
           title="Maintenance report"

@@ -5,14 +5,10 @@ import { shareText } from '@/lib/device/share'
 import { toast } from '@/lib/toast'
 
 /** The server texts no one, so the owner passes the word on in an app of their choice. */
-export function shareInvitation({ name, phone, stay }: SentInvitation): Promise<void> {
-  const offer = stay
-    ? `I have added you as a resident of ${stay.propertyTitle}, so you can report repairs from your phone.`
-    : 'I have invited you to my maintenance team.'
-  return shareText(
-    `Hi ${name}, ${offer} Sign in with ${formatPhone(phone)} to accept: ${API_URL}/app/`
+export const shareInvitation = ({ name, phone }: SentInvitation): Promise<void> =>
+  shareText(
+    `Hi ${name}, I have invited you to my maintenance team. Sign in with ${formatPhone(phone)} to accept: ${API_URL}/app/`
   )
-}
 
 export function announceInvited(invitation: SentInvitation): void {
   toast.info(`${invitation.name} is invited`, {

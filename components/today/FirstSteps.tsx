@@ -21,8 +21,8 @@ const STEPS = [
     done: 'hasResidents',
     icon: 'people',
     title: 'Add its residents',
-    detail: 'They report problems to you here',
-    link: '/residents/new'
+    detail: 'Import your sheet, or add them one by one',
+    link: '/residents'
   },
   {
     done: 'hasStaff',

@@ -90,7 +90,7 @@ export default [
   },
   { name: 'own-properties', as: 'owner', path: '/properties', shows: '/month', docs: true },
   { name: 'own-property', as: 'owner', path: ownPg(), shows: 'See all residents', docs: true },
-  { name: 'own-property-residents', as: 'owner', path: ownPg('/residents'), shows: 'Past' },
+  { name: 'own-property-bookings', as: 'owner', path: ownPg('/bookings'), shows: 'Past' },
   { name: 'own-property-visits', as: 'owner', path: ownPg('/visits'), shows: 'Confirmed' },
   { name: 'own-listing', as: 'owner', path: ownPg('/listing'), shows: 'Edit listing' },
   {

@@ -4,10 +4,10 @@ import { colors } from '@/constants/theme'
 import type { Booking } from '@/contract/bookings'
 import { chargeOf, type Payment } from '@/contract/bookings/payments'
 import { formatRupees } from '@/contract/money'
-import { formatDay, formatInIndia } from '@/contract/time'
+import { formatInIndia } from '@/contract/time'
 import { sharePdf } from '@/lib/device/share'
 
-import { addressOf, adjustmentLines, endsOf, priceLines, type Line } from './wording'
+import { addressOf, adjustmentLines, endsOf, formatEnd, priceLines, type Line } from './wording'
 
 const STYLE = `
   @page { margin: 20mm }
@@ -46,7 +46,7 @@ ${section('Stay', [
   ['Owner', booking.owner.name],
   ['Property', booking.property.title],
   ['Address', addressOf(booking.property)],
-  ...endsOf(booking).map(([label, day]): Line => [label, formatDay(day)])
+  ...endsOf(booking).map(([label, day]): Line => [label, formatEnd(day)])
 ])}
 ${section('Amounts', [...priceLines(booking), ...adjustmentLines(booking, payment)])}
 <p class="total">Total paid ${formatRupees(chargeOf(payment))}</p>

@@ -38,16 +38,21 @@ export const BANK_WAIT = {
   message: 'That can take ten minutes. Do not pay again: we will show its answer here.'
 }
 
-/** Someone whose last hold is still live is on their way to pay, so the form stays. */
-export const whyNoHold = ({ nextHoldAt, own }: BookingOptions): string | null =>
-  nextHoldAt && own.every(({ isPaid }) => isPaid) ? holdRefusal(nextHoldAt) : null
+export const FULLY_OCCUPIED = 'It is fully occupied, and no one has a date to leave.'
 
-export type StayDates = Pick<PricedStay, 'startDate' | 'endDate' | 'unit'>
+export function whyNoHold({ nextHoldAt, own, free }: BookingOptions): string | null {
+  if (free.length === 0) return FULLY_OCCUPIED
+  // Someone whose last hold is still live is on their way to pay, so the form stays.
+  return nextHoldAt && own.every(({ isPaid }) => isPaid) ? holdRefusal(nextHoldAt) : null
+}
+
+export type StayDates = Pick<Booking, 'startDate' | 'endDate' | 'unit'>
 export type Line = [label: string, value: string]
+type End<Day = string> = [label: string, day: Day]
 
 /** A guest thinks of the morning after their last night, and a tenant of their last day. */
-export const endsOf = ({ startDate, endDate, unit }: StayDates): [Line, Line] =>
-  unit === 'night'
+export const endsOf = ({ startDate, endDate, unit }: StayDates): [End, End<string | null>] =>
+  unit === 'night' && endDate
     ? [
         ['Check-in', startDate],
         ['Check-out', addDays(endDate, 1)]
@@ -57,9 +62,12 @@ export const endsOf = ({ startDate, endDate, unit }: StayDates): [Line, Line] =>
         ['Last day', endDate]
       ]
 
-/** "1 Feb – 28 Feb 2027" */
+export const formatEnd = (day: string | null): string => (day ? formatDay(day) : 'Not set')
+
+/** "1 Feb – 28 Feb 2027", or "From 1 Feb 2027" with no last day. */
 export function datesOf(stay: StayDates): string {
   const [[, first], [, last]] = endsOf(stay)
+  if (!last) return `From ${formatDay(first)}`
   const sameYear = first.slice(0, 4) === last.slice(0, 4)
   return `${formatDay(first, sameYear ? 'D MMM' : undefined)} – ${formatDay(last)}`
 }
@@ -67,16 +75,15 @@ export function datesOf(stay: StayDates): string {
 export const addressOf = ({ address, area, city }: BookedProperty): string =>
   [address, area, city].filter(Boolean).join(', ')
 
-export const priceLines = ({ rent, quantity, unit, deposit }: PricedStay): Line[] => [
+export type StayPrice = Omit<PricedStay, 'startDate' | 'endDate'>
+
+export const priceLines = ({ rent, quantity, unit, deposit }: StayPrice): Line[] => [
   [`${formatRupees(rent)} × ${plural(quantity, unit)}`, formatRupees(rent * quantity)],
   ['Security deposit', formatRupees(deposit)]
 ]
 
 /** What Razorpay added to the total or took off it. */
-export function adjustmentLines(
-  { total }: PricedStay,
-  { amount, convenienceFee }: Payment
-): Line[] {
+export function adjustmentLines({ total }: StayPrice, { amount, convenienceFee }: Payment): Line[] {
   if (convenienceFee) return [['Razorpay convenience fee', formatRupees(convenienceFee)]]
   return amount < total ? [['Razorpay offer', formatRupees(amount - total)]] : []
 }

@@ -1,4 +1,3 @@
-import { listBookings, type Booking } from '@/contract/bookings'
 import type { Endpoint } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import { listTickets } from '@/contract/tickets/endpoints'
@@ -13,8 +12,6 @@ const keptAt =
   (id: string): Row[] =>
     (readCopy(list, args) as Page<Row> | undefined)?.items.filter((row) => row.propertyId === id) ??
     []
-
-export const keptResidentsAt = keptAt<Booking>(listBookings, { period: 'active' })
 
 export const keptOpenTicketsAt = keptAt<TicketSummary>(listTickets, { status: 'open' })
 

@@ -31,6 +31,8 @@ test.each([
   ['available', { state: 'now', from: '2027-01-06', bedsLeft: 1 }, '1 bed left'],
   ['available', { state: 'later', from: '2027-06-01', bedsLeft: 2 }, 'Available from 1 Jun'],
   ['available', { state: 'later', from: '2028-06-01' }, 'Available from 1 Jun 2028'],
+  ['available', { state: 'unavailable', from: null, bedsLeft: 0 }, 'No beds left'],
+  ['available', { state: 'unavailable', from: null, bedsLeft: null }, 'Occupied'],
   ['unavailable', { state: 'unavailable', from: null }, 'Unavailable'],
   ['draft', { state: 'unavailable', from: null }, 'Draft']
 ])('a listing that is %s with %j has the badge "%s"', (status, availability, label) => {

@@ -60,7 +60,8 @@ export function availabilityWording(
 ): { label: string; tone: Tone } {
   const { state, from, bedsLeft } = availability
   if (status === 'draft') return { label: 'Draft', tone: 'warning' }
-  if (state === 'unavailable' || !from) return { label: 'Unavailable', tone: 'neutral' }
+  if (status === 'unavailable') return { label: 'Unavailable', tone: 'neutral' }
+  if (!from) return { label: bedsLeft === 0 ? 'No beds left' : 'Occupied', tone: 'neutral' }
   if (state === 'now') {
     return {
       label: bedsLeft ? `${plural(bedsLeft, 'bed')} left` : 'Available now',

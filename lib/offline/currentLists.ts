@@ -2,6 +2,7 @@ import { listBookings } from '@/contract/bookings'
 import { listConversations } from '@/contract/chat'
 import type { Endpoint } from '@/contract/endpoint'
 import type { Topic } from '@/contract/realtime'
+import { listResidents } from '@/contract/residents'
 import type { Position } from '@/contract/rights'
 import { getTicket, listSites, listTickets } from '@/contract/tickets/endpoints'
 import { isOpen } from '@/contract/tickets/rules'
@@ -17,6 +18,7 @@ import {
   type VisitStatus
 } from '@/contract/visits'
 import { OPEN_TASKS } from '@/lib/api/tickets'
+import { wholeList } from '@/lib/residents/kept'
 
 import { readCopy } from './copies'
 
@@ -48,6 +50,8 @@ const bookings: CurrentKind = {
 
 /** Whom a resident calls in an emergency. It comes first, since it matters most offline. */
 const homes: CurrentKind = { topic: 'booking', list: listSites, views: [{}] }
+
+const residents: CurrentKind = { topic: 'booking', list: listResidents, views: [wholeList()] }
 
 const today: CurrentKind[] = (['ticket', 'visit'] as const).map((topic) => ({
   topic,
@@ -83,8 +87,14 @@ export const currentKindsOf: Record<Position, () => CurrentKind[]> = {
     bookings,
     chats,
     visits(...nextBusyDay(), {}),
-    tickets({ status: 'open' })
+    tickets({ status: 'open' }),
+    residents
   ],
-  manager: () => [...today, visits(...nextBusyDay(), {}), tickets(OPEN_TASKS, { status: 'open' })],
+  manager: () => [
+    ...today,
+    visits(...nextBusyDay(), {}),
+    tickets(OPEN_TASKS, { status: 'open' }),
+    residents
+  ],
   staff: () => [tickets(OPEN_TASKS)]
 }

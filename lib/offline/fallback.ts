@@ -5,6 +5,7 @@ import { getConversation, listConversations } from '@/contract/chat'
 import type { Endpoint, ResponseOf } from '@/contract/endpoint'
 import type { Page } from '@/contract/paging'
 import type { Topic } from '@/contract/realtime'
+import { getResident, listResidents } from '@/contract/residents'
 import { dayOf } from '@/contract/time'
 
 import { hasChangedSince, isFromEarlierRun } from './changes'
@@ -20,6 +21,7 @@ const listedIn = <One extends Endpoint, List extends Endpoint>(
 
 const LIST_OF = new Map([
   listedIn(getBooking, listBookings),
+  listedIn(getResident, listResidents),
   listedIn(getConversation, listConversations)
 ])
 

@@ -2,6 +2,7 @@ import times from 'lodash/times'
 
 import { getBooking, listBookings } from '@/contract/bookings'
 import { listConversations, listMessages } from '@/contract/chat'
+import { listResidents } from '@/contract/residents'
 import { MINUTE, SECOND } from '@/contract/time'
 import { getTicket, listSites, listTickets } from '@/contract/tickets/endpoints'
 import { getVisit, listVisits } from '@/contract/visits'
@@ -66,6 +67,7 @@ beforeEach(() => {
   const find = (all, id) => all.find((each) => each.id === id) ?? refusal(404)
   const signed = (ticket) => ({ ...ticket, cover: { id: 'photo-1', thumbUrl: `${Date.now()}` } })
   haveToday()
+  server.on(listResidents, pageWith())
   server.on(listSites, pageWith(HOME))
   server.on(listBookings, () => pageWith(...data.bookings))
   server.on(listVisits, () => pageWith(...data.visits))

@@ -7,6 +7,7 @@ import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
 import type { Property } from '@/contract/properties'
 import { useOpenChat } from '@/hooks/chat/useOpenChat'
+import { FULLY_OCCUPIED } from '@/lib/bookings/wording'
 import { openLink } from '@/lib/navigation'
 
 export function MeetTheOwner({ listing }: { listing: Property }): ReactElement {
@@ -33,13 +34,15 @@ export function MeetTheOwner({ listing }: { listing: Property }): ReactElement {
   )
 }
 
-export function VisitOrBook({ listing: { id, status } }: { listing: Property }): ReactElement {
+export function VisitOrBook({ listing }: { listing: Property }): ReactElement {
+  const { id, status, availability } = listing
   const isClosed = status !== 'available'
+  const isUnavailable = isClosed || availability.state === 'unavailable'
   return (
     <>
-      {isClosed && (
+      {isUnavailable && (
         <Text variant="detail" className="text-center">
-          The owner is not taking visits or bookings for now.
+          {isClosed ? 'The owner is not taking visits or bookings for now.' : FULLY_OCCUPIED}
         </Text>
       )}
       <ButtonRow>
@@ -53,7 +56,7 @@ export function VisitOrBook({ listing: { id, status } }: { listing: Property }):
         <Button
           needsNetwork
           label="Book now"
-          disabled={isClosed}
+          disabled={isUnavailable}
           onPress={() => openLink(`/properties/${id}/book`)}
         />
       </ButtonRow>

@@ -41,7 +41,7 @@ export function Counts({ propertyId }: { propertyId: string }): ReactElement {
   const visits = answerOf(useUpcomingVisitsAt(propertyId))?.pages[0]
   return (
     <View className="flex-row gap-2 pb-1">
-      <Count noun="Resident" count={residents?.count} link={links.residents} />
+      <Count noun="Resident" count={residents?.counts?.all} link={links.residents} />
       <Count noun="Open ticket" count={tickets?.counts?.open} link={links.tickets} />
       <Count
         noun="Upcoming visit"

@@ -27,7 +27,7 @@ export function StayRow({ booking }: { booking: Booking }): ReactElement {
   const { name, phone } = booking.tenant
   const [, [, lastDay]] = endsOf(booking)
   const when =
-    booking.status === 'active'
+    booking.status === 'active' && lastDay
       ? `Until ${formatDay(lastDay)}`
       : dotted(datesOf(booking), badgeOf(booking).label)
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Row } from '@/components/common/Row'
-import { WaitingResidents } from '@/components/residents/WaitingResidents'
+import { ResidentRow } from '@/components/residents/ResidentRow'
 import { VisitWarnings } from '@/components/visits/ListingVisits'
 import type { PropertySummary } from '@/contract/properties'
 import {
@@ -10,13 +10,14 @@ import {
   useUpcomingBookingsAt,
   useUpcomingVisitsAt
 } from '@/hooks/listings/usePropertyLists'
-import { keptOpenTicketsAt, keptResidentsAt, keptUpcomingVisitsAt } from '@/lib/listings/keptRows'
+import { keptOpenTicketsAt, keptUpcomingVisitsAt } from '@/lib/listings/keptRows'
 import { openLink } from '@/lib/navigation'
+import { keptResidentsAt } from '@/lib/residents/kept'
 import { plural } from '@/utils/text'
 
 import { listLinksOf } from './links'
 import { ListPreview } from './ListPreview'
-import { StayRow, TicketRow, VisitRow } from './rows'
+import { TicketRow, VisitRow } from './rows'
 
 interface Props {
   listing: PropertySummary
@@ -25,19 +26,19 @@ interface Props {
 export function Residents({ listing: { id, status } }: Props): ReactElement {
   const links = listLinksOf(id)
   const upcoming = useUpcomingBookingsAt(id).currentData?.pages[0]?.count
-  const add = {
-    label: 'Add resident',
-    onPress: () => openLink(`/residents/new?propertyId=${id}`)
-  }
   return (
     <ListPreview
       title="Residents"
       query={useResidentsAt(id)}
-      kept={() => keptResidentsAt(id)}
-      renderItem={(booking) => <StayRow booking={booking} />}
+      kept={() => keptResidentsAt(id)?.items ?? []}
+      renderItem={(resident) => <ResidentRow resident={resident} />}
       empty="No one lives here now."
       link={links.residents}
-      action={status === 'draft' ? undefined : add}>
+      action={
+        status === 'draft'
+          ? undefined
+          : { label: 'Add or import', onPress: () => openLink(links.residents) }
+      }>
       {!!upcoming && (
         <Row
           icon="log-in-outline"
@@ -45,7 +46,6 @@ export function Residents({ listing: { id, status } }: Props): ReactElement {
           onPress={() => openLink(links.upcomingBookings)}
         />
       )}
-      <WaitingResidents propertyId={id} />
     </ListPreview>
   )
 }

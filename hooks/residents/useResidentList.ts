@@ -1,0 +1,54 @@
+import isMatch from 'lodash/isMatch'
+import { useMemo } from 'react'
+
+import type { PagedQuery } from '@/components/common/EndlessList'
+import type { ResponseOf } from '@/contract/endpoint'
+import type { listResidents, Resident } from '@/contract/residents'
+import { useOnline } from '@/hooks/common/useOnline'
+import { useResidentsInfiniteQuery } from '@/lib/api/residents'
+import { matchesSearch, VIEW_FILTERS, type ResidentView } from '@/lib/residents/filter'
+import { keptResidentsAt, wholeList } from '@/lib/residents/kept'
+
+export type ResidentCounts = NonNullable<ResponseOf<typeof listResidents>['counts']>
+
+interface Filter {
+  propertyId?: string
+  search: string
+  view: ResidentView
+}
+
+interface ResidentList {
+  query: PagedQuery<Resident>
+  /** Of the whole list, whatever the search and the view. */
+  counts?: ResidentCounts
+  /** The app is offline, and the device holds only part of the list. */
+  isPartial: boolean
+}
+
+/** The server searches and filters. Offline, the rows that the device holds are narrowed here. */
+export function useResidentList({ propertyId, search, view }: Filter): ResidentList {
+  const online = useOnline()
+  const isNarrowed = search !== '' || view !== 'all'
+  const whole = useResidentsInfiniteQuery(wholeList(propertyId))
+  const narrowed = useResidentsInfiniteQuery(
+    { propertyId, q: search || undefined, ...VIEW_FILTERS[view] },
+    { skip: !isNarrowed || !online }
+  )
+  const loaded = whole.currentData?.pages
+  const counts = loaded?.[0]?.counts
+
+  const held = useMemo(() => {
+    const kept = !online && propertyId ? keptResidentsAt(propertyId) : undefined
+    const pages = online ? [] : (loaded ?? (kept ? [kept] : []))
+    const rows = pages.flatMap(({ items }) => items)
+    if (rows.length === 0) return null
+    const items = rows.filter(
+      (row) => isMatch(row, VIEW_FILTERS[view]) && matchesSearch(row, search)
+    )
+    return { pages: [{ items, nextCursor: null }], isPartial: !!pages.at(-1)?.nextCursor }
+  }, [online, loaded, propertyId, search, view])
+
+  if (!held) return { query: isNarrowed && online ? narrowed : whole, counts, isPartial: false }
+  const query = { ...whole, currentData: held, error: undefined, hasNextPage: false }
+  return { query, counts, isPartial: held.isPartial }
+}
