@@ -33,7 +33,7 @@ export async function holdListings(tx: Context, ownerId: string, ids: string[]):
   return held.map(({ id }) => id)
 }
 
-/** Notifications quote tickets and visits. Only the open tickets assigned to them stay theirs. */
+/** Notifications quote tickets, visits and residents. Only the open tickets assigned to them stay theirs. */
 async function forgetLostNotices(
   tx: Context,
   { id: userId, manages: before }: UserRow,
@@ -45,7 +45,7 @@ async function forgetLostNotices(
     .where(and(eq(tickets.assigneeId, userId), isNull(tickets.closedAt)))
   await forgetNotices(tx, {
     userIds: [userId],
-    categories: ['tickets', 'visits'],
+    categories: ['tickets', 'visits', 'account'],
     propertyIds: before === 'all' ? undefined : before,
     exceptPropertyIds: kept,
     exceptSubjectIds: assigned.map(({ id }) => id)
