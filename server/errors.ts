@@ -42,6 +42,8 @@ export const notFound = (): ApiError => new ApiError(404, 'not_found', 'Not foun
 export const conflict = (code: string, message: string): ApiError =>
   new ApiError(409, code, message)
 
+export const tooLarge = (message: string): ApiError => new ApiError(413, 'too_large', message)
+
 export const tooMany = (message: string, retryAfterSeconds: number, code = 'too_many'): ApiError =>
   new ApiError(429, code, message, { retryAfterSeconds })
 

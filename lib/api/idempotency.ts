@@ -18,10 +18,16 @@ interface Unanswered {
   sentAt: number
 }
 
-async function sendWithKey(endpoint: Endpoint, args: unknown, key: string): Promise<unknown> {
+/** Sends a write under this key, and asks what became of it if the reply is lost. */
+export async function sendWithKey(
+  endpoint: Endpoint,
+  args: unknown,
+  key: string,
+  sendWith = (headers: Record<string, string>): Promise<unknown> => send(endpoint, args, headers)
+): Promise<unknown> {
   const leavesDevice = isOnline()
   try {
-    return await send(endpoint, args, { 'Idempotency-Key': key })
+    return await sendWith({ 'Idempotency-Key': key })
   } catch (error) {
     if (leavesDevice && isLostReply(error)) return recoverAnswer(endpoint, args, key)
     throw error

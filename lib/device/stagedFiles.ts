@@ -1,13 +1,4 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system'
-
-import type { Reply } from '@/lib/api/transport'
-
-export interface Upload {
-  url: string
-  headers: Record<string, string>
-  signal: AbortSignal
-  onProgress: (fraction: number) => void
-}
+import { Directory, File, Paths } from 'expo-file-system'
 
 // Not the cache folder, which the system may empty. iOS moves the folder when the app is updated,
 // so drafts hold ids and never paths.
@@ -23,21 +14,6 @@ export async function stageFile(id: string, uri: string): Promise<void> {
 }
 
 export const stagedUri = async (id: string): Promise<string> => fileOf(id).uri
-
-export const uploadStagedFile = (
-  id: string,
-  { url, headers, signal, onProgress }: Upload
-): Promise<Reply> =>
-  fileOf(id).upload(url, {
-    uploadType: UploadType.MULTIPART,
-    fieldName: 'file',
-    mimeType: 'image/jpeg',
-    // A background session would wait for the network silently, instead of offering Retry.
-    sessionType: 'foreground',
-    headers,
-    signal,
-    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes)
-  })
 
 export async function deleteStagedFile(id: string): Promise<void> {
   if (fileOf(id).exists) fileOf(id).delete()

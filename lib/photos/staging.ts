@@ -1,22 +1,15 @@
 import { nanoid } from '@reduxjs/toolkit'
 import { ImageManipulator } from 'expo-image-manipulator'
-import debounce from 'lodash/debounce'
 
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE, uploadPhoto, type Photo } from '@/contract/media'
-import { SECOND } from '@/contract/time'
-import { API_URL } from '@/lib/api/address'
-import { NO_CONNECTION } from '@/lib/api/errors'
-import { readReply } from '@/lib/api/transport'
+import { upload } from '@/lib/api/upload'
 import { decodableUri, protectTransparency } from '@/lib/device/pickedImages'
-import { sizeOfFile, stageFile, uploadStagedFile } from '@/lib/device/stagedFiles'
-import { isOnline } from '@/lib/offline/connectivity'
-import { withAuthorization } from '@/lib/session/credentials'
+import { sizeOfFile, stagedUri, stageFile } from '@/lib/device/stagedFiles'
 import { store } from '@/lib/store'
 
 import { uploadEnded, uploadProgressed } from './uploadsSlice'
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2]
-const STALL_TIMEOUT = 30 * SECOND
 
 /** A compressed photo in a file on this device. */
 export interface StagedPhoto {
@@ -54,22 +47,14 @@ export async function stagePhoto(uri: string): Promise<StagedPhoto> {
 
 /** Uploads a staged photo and leaves its file in place. Rejects with an `ApiError`. */
 export async function uploadStaged(id: string): Promise<Photo> {
-  if (!isOnline()) throw NO_CONNECTION
-  const abort = new AbortController()
-  const giveUpIfStalled = debounce(() => abort.abort(), STALL_TIMEOUT)
   const onProgress = (fraction: number): void => {
-    giveUpIfStalled()
     store.dispatch(uploadProgressed({ id, fraction }))
   }
   onProgress(0)
   try {
-    return await withAuthorization(async (headers) => {
-      const upload = { url: API_URL + uploadPhoto.path, headers, signal: abort.signal, onProgress }
-      const reply = await uploadStagedFile(id, upload).catch(() => Promise.reject(NO_CONNECTION))
-      return readReply(reply) as Photo
-    })
+    const file = { uri: await stagedUri(id), mimeType: 'image/jpeg' }
+    return await upload(uploadPhoto, undefined, { file, onProgress })
   } finally {
-    giveUpIfStalled.cancel()
     store.dispatch(uploadEnded(id))
   }
 }

@@ -4,7 +4,7 @@ import type { Logger } from 'pino'
 import { SECOND } from '@/contract/time'
 
 import { isUnavailable } from '../db/unavailable'
-import { ApiError, notFound } from '../errors'
+import { ApiError, notFound, tooLarge } from '../errors'
 
 let quietUntil = 0
 
@@ -24,12 +24,9 @@ export function toApiError(error: unknown, log: Pick<Logger, 'error'>): ApiError
       retryAfterSeconds: 2
     })
   }
-  const { statusCode = 500, code, message } = error as FastifyError
+  const { statusCode = 500, message } = error as FastifyError
   if (statusCode === 404) return notFound()
-  if (code === 'FST_REQ_FILE_TOO_LARGE') {
-    return new ApiError(413, 'too_large', 'That photo is over 2 MB')
-  }
-  if (statusCode === 413) return new ApiError(413, 'too_large', 'The request is too large')
+  if (statusCode === 413) return tooLarge('The request is too large')
   if (statusCode < 500) return new ApiError(400, 'invalid', message)
   log.error({ err: error }, 'A request failed')
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.')

@@ -1,14 +1,10 @@
-import { finished } from 'node:stream/promises'
-
-import fastifyMultipart from '@fastify/multipart'
-import type { FastifyInstance, FastifyRequest } from 'fastify'
-
 import { MAX_PHOTO_BYTES, openPhoto, openThumbnail, uploadPhoto } from '@/contract/media'
 import { HOUR } from '@/contract/time'
 
-import { invalid, notFound } from '../../errors'
+import { notFound } from '../../errors'
 import { route, type Domain, type Route } from '../../http/route'
 import { slowCreateRoute } from '../../http/slow-create'
+import { acceptUploads, receiveUpload, type UploadRules } from '../../http/uploads'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { readFile, removeFiles, withNewFiles, type PhotoSize } from './files'
 import { dropUnattachedPhotos, insertPhoto, isPublic } from './service'
@@ -32,31 +28,11 @@ const photoRoute = (endpoint: typeof openPhoto, size: PhotoSize): Route =>
     return bytes
   })
 
-async function acceptUploads(scope: FastifyInstance): Promise<void> {
-  await scope.register(fastifyMultipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
-    // The plugin's own check misses a limit that falls between two chunks of the stream.
-    throwFileSizeLimit: false
-  })
-}
-
-async function readFilePart(request: FastifyRequest): Promise<Buffer | undefined> {
-  const part = await request.file().catch(() => undefined)
-  const bytes = await part?.toBuffer().catch(() => undefined)
-  if (part?.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError()
-  return bytes
-}
-
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  const reading = readFilePart(request)
-  // The plugin waits for ever on a request that was cut off before it began to read.
-  const unlessCutOff = finished(request.raw).then(
-    () => reading,
-    () => undefined
-  )
-  const bytes = await Promise.race([reading, unlessCutOff])
-  if (!bytes) throw invalid('file', 'Send one photo as the multipart field "file"')
-  return bytes
+const photoUpload: UploadRules = {
+  maxBytes: MAX_PHOTO_BYTES,
+  maxFieldBytes: 1024,
+  tooLarge: 'That photo is over 2 MB',
+  missing: 'Send one photo as the multipart field "file"'
 }
 
 const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit }) => {
@@ -64,7 +40,7 @@ const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit 
     userId: actor.id,
     length: Number(request.headers['content-length']) || undefined,
     async receive() {
-      const bytes = await receiveFile(request)
+      const { bytes } = await receiveUpload(request, photoUpload)
       await consumeRateLimit(ctx, uploadLimit, actor.id)
       return bytes
     },
@@ -78,7 +54,7 @@ const uploadRoute = slowCreateRoute(uploadPhoto, (ctx, { actor, request, commit 
 })
 
 export const media: Domain = {
-  setUp: acceptUploads,
+  setUp: (scope) => acceptUploads(scope, photoUpload),
   routes: [uploadRoute, photoRoute(openPhoto, 'full'), photoRoute(openThumbnail, 'thumb')],
   jobs: [removeFiles, dropUnattachedPhotos]
 }
