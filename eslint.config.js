@@ -11,7 +11,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**']
 const domainLayers = [
   ...['system', 'places', 'media', 'people', 'notifications', 'auth', 'alerts'],
   ...['properties', 'bookings', 'payments', 'search', 'invitations', 'staff', 'residents'],
-  ...['links', 'joining', 'building-notices'],
+  ...['imports', 'links', 'joining', 'building-notices'],
   ...['erasure', 'accounts', 'visits', 'tickets', 'chat', 'reports', 'today']
 ]
 

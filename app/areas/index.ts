@@ -1,6 +1,7 @@
 import { accountArea } from './account'
 import { bookingsArea } from './bookings'
 import { chatArea } from './chat'
+import { importsArea } from './imports'
 import { listingsArea } from './listings'
 import { residentsArea } from './residents'
 import { staffArea } from './staff'
@@ -11,6 +12,7 @@ export const areas = [
   accountArea,
   bookingsArea,
   chatArea,
+  importsArea,
   listingsArea,
   residentsArea,
   staffArea,

@@ -6,6 +6,7 @@ import { bookings } from './bookings'
 import { buildingNotices } from './building-notices'
 import { chat } from './chat'
 import { erasure } from './erasure'
+import { imports } from './imports'
 import { invitations } from './invitations'
 import { joining } from './joining'
 import { links } from './links'
@@ -32,6 +33,7 @@ export const domains: Domain[] = [
   invitations,
   staff,
   residents,
+  imports,
   joining,
   links,
   buildingNotices,

@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { receiveWebhook, returnFromCheckout } from '@/contract/bookings/payments'
 import { takesKey, type Endpoint } from '@/contract/endpoint'
+import { importResidents, rowFixes } from '@/contract/imports'
 import { rights } from '@/contract/rights'
 import { MAX_KEY_LENGTH } from '@/contract/system'
 
@@ -39,6 +40,9 @@ export function aboutCall(endpoint: Endpoint): FastifySchema {
     ...(endpoint.uploads && {
       consumes: ['multipart/form-data'],
       body: z.object({ file: z.file() })
+    }),
+    ...(endpoint === importResidents && {
+      body: z.object({ file: z.file(), fixes: rowFixes.optional() })
     }),
     ...(endpoint === receiveWebhook && {
       description:

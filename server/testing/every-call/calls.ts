@@ -15,6 +15,7 @@ import * as alerts from './areas/alerts'
 import * as bookings from './areas/bookings'
 import * as buildingNotices from './areas/building-notices'
 import * as chat from './areas/chat'
+import * as imports from './areas/imports'
 import * as joining from './areas/joining'
 import * as listings from './areas/listings'
 import * as staff from './areas/staff'
@@ -29,6 +30,7 @@ const areas = [
   bookings,
   buildingNotices,
   chat,
+  imports,
   joining,
   listings,
   staff,

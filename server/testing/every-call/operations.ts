@@ -1,4 +1,5 @@
 import { demoDomains } from '../../demo/parts'
+import { csv, importSheet, residentRows } from '../sheets'
 
 const STATUS_OF = { unauthorized: 401, forbidden: 403, not_found: 404, server_error: 500 }
 
@@ -10,6 +11,7 @@ async function overSocket(person, event, payload) {
 }
 
 function overHttp(person, { method, path, uploads }, { on = [], send }) {
+  if (path === '/residents/import') return importSheet(person.try, csv(residentRows(1)), send)
   if (uploads) return person.try.upload()
   const parameters = [...on]
   const url = path.replace(/:\w+/g, () => encodeURIComponent(parameters.shift()))

@@ -1,0 +1,115 @@
+import { sheetFields, type ColumnChoice, type SheetField } from '@/contract/imports'
+import { readTyped } from '@/contract/typed'
+
+import { invalid } from '../../errors'
+import { isNothing, readDay } from './cells'
+import { columnLetter, type Line } from './grid'
+import {
+  countHeadings,
+  isAboutSomethingElse,
+  plainWords,
+  recogniseColumns,
+  type Columns
+} from './headings'
+
+/** Where a tab keeps what. */
+export interface Layout {
+  header?: Line
+  /** The lines below the header. */
+  body: Line[]
+  columns: Columns
+  width: number
+}
+
+const LINES_EXAMINED = 30
+
+const isDate = (cell: string): boolean => !/^[\d.]{0,5}$/.test(cell) && !!readDay(cell).value
+
+/** A quick look, since every cell of the opening lines gets one. An Aadhaar number does not pass. */
+const isPhone = (cell: string): boolean =>
+  /(^|\D)((0|0{0,2}91)?[6-9]\d{9})+(\D|$)|\+\d{8}|\dE\+\d/i.test(
+    readTyped(cell).replace(/[ ()-]|,(?=\d{2,3}\b)/g, '')
+  )
+
+const LOOKS_LIKE = {
+  phone: isPhone,
+  name: (cell: string) => /^\p{L}[\p{L}\p{M}\u200C\u200D .,'’()-]+$/u.test(cell),
+  room: (cell: string) => /^(room )?[a-z]{0,2}[- ]?\d{1,3}[- ]?[a-z]?$/i.test(readTyped(cell)),
+  startDate: isDate
+} satisfies Partial<Record<SheetField, (cell: string) => boolean>>
+
+const filled = (cells: string[]): string[] => cells.filter((cell) => !isNothing(cell))
+
+/** The line with the most known headings above the first phone number, or else a line of words. */
+function findHeader(lines: Line[]): Line | undefined {
+  const opening = lines.slice(0, LINES_EXAMINED)
+  const firstPerson = opening.findIndex(({ cells }) => cells.some(isPhone))
+  // A title may give the owner's own number, so a line with two known headings counts anywhere.
+  const scores = opening.map(({ cells }) => (cells.some(isPhone) ? 0 : countHeadings(cells)))
+  const best = Math.max(...scores)
+  if (best >= 2) return opening[scores.indexOf(best)]
+  const above = opening[firstPerson - 1]
+  const words = filled(above?.cells ?? [])
+  return words.length >= 2 && !/\d/.test(words.join()) ? above : undefined
+}
+
+const countsUp = (values: string[]): boolean =>
+  values.every((value, index) => parseInt(value) === index + 1)
+
+/** Fills in, from what the cells hold, the fields that no heading named. */
+function guessColumns({ header, body, width, columns: named }: Layout): Columns {
+  const columns = { ...named }
+  const sample = body.slice(0, LINES_EXAMINED)
+  const wanted = header ? (['phone', 'name'] as const) : Object.keys(LOOKS_LIKE)
+  for (const field of wanted as (keyof typeof LOOKS_LIKE)[]) {
+    if (field in columns) continue
+    const fitting = Array.from({ length: width }, (_, index) => index).filter((index) => {
+      const isTaken = Object.values(columns).includes(index)
+      if (isTaken || isAboutSomethingElse(header?.cells[index] ?? '')) return false
+      const values = filled(sample.map(({ cells }) => cells[index] ?? ''))
+      return values.filter(LOOKS_LIKE[field]).length * 2 >= values.length && !countsUp(values)
+    })
+    const isNeeded = field === 'phone' || field === 'name'
+    if (fitting.length === 1 || (fitting.length && isNeeded)) columns[field] = fitting[0]
+  }
+  return columns
+}
+
+export function layoutOf(lines: Line[]): Layout {
+  const header = findHeader(lines)
+  const layout = {
+    header,
+    body: lines.filter(({ number }) => number > (header?.number ?? 0)),
+    columns: recogniseColumns(header?.cells ?? []),
+    width: Math.max(0, ...lines.map(({ cells }) => cells.length))
+  }
+  return { ...layout, columns: guessColumns(layout) }
+}
+
+export function withChosenColumns(layout: Layout, choice: ColumnChoice): Layout {
+  const letters = Array.from({ length: layout.width }, (_, index) => columnLetter(index))
+  const columns: Columns = {}
+  for (const field of sheetFields) {
+    const letter = choice[field]
+    if (!letter) continue
+    if (!letters.includes(letter)) throw invalid('columns', `The sheet has no column ${letter}`)
+    columns[field] = letters.indexOf(letter)
+  }
+  return { ...layout, columns }
+}
+
+const TOTAL = /^((grand|sub) ?)?totals?( |$)|^(sum|count|कुल)( \d+)?$/
+const NOBODY = /^(vacant|empty|available|free)( (bed|room))?$|(^| )floor( \d+)?$/
+
+/** False for totals, empty beds, a floor's heading, and the header when it comes again. */
+export function namesSomeone({ cells }: Line, { columns, header }: Layout): boolean {
+  const [name = '', phone = ''] = [columns.name, columns.phone].map((at) => cells[at ?? -1])
+  if (isPhone(phone)) return true
+  if (isNothing(name) && isNothing(phone)) return false
+  const words = filled(cells.slice(0, 12)).map(plainWords)
+  const isHeaderAgain = header && countHeadings([name, phone]) === 2
+  // With no header, nothing else sets a title apart.
+  const isTitle = !header && words.length === 1
+  const isTotal = words.some((word) => TOTAL.test(word))
+  return !(isHeaderAgain || isTitle || isTotal || NOBODY.test(plainWords(name)))
+}

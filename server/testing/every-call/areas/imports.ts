@@ -1,0 +1,5 @@
+import { naming, team } from '../shorthand'
+
+export const makers = {}
+
+export const calls = { 'POST /residents/import': naming(team, { propertyId: '$listing' }) }
