@@ -13,9 +13,7 @@ import { job, schedule } from '../../jobs/job'
 import { endAllSessions } from '../auth'
 import { liveBookingReason } from '../bookings'
 import { deletePhotos } from '../media'
-import { accountErased, lockPeople, updatePerson } from '../people'
-
-export const DELETED_NAME = 'Deleted user'
+import { accountErased, DELETED_NAME, lockPeople, updatePerson } from '../people'
 
 type Person = Pick<UserRow, 'id' | 'ownerId'>
 

@@ -1,4 +1,4 @@
 export { accountFor, contactKind, holderOf } from './holders'
 export { accountErased, becameStaff } from './hooks'
 export { lockPeople } from './locks'
-export { readPerson, updatePerson, updatePersonIf } from './queries'
+export { DELETED_NAME, readPerson, updatePerson, updatePersonIf } from './queries'

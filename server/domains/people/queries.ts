@@ -37,3 +37,6 @@ export async function updatePerson(
   if (!person) throw notFound()
   return person
 }
+
+/** What others see in place of an erased name. */
+export const DELETED_NAME = 'Deleted user'

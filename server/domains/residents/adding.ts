@@ -3,7 +3,6 @@ import { isSameName } from '@/contract/invitations'
 import { isManagedBy, type Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { conflict } from '../../errors'
 import { dropStayInvitation, inviteToStays, type Invitation } from '../invitations'
 import { applyChanges, closeStay } from './editing'
 import {
@@ -17,24 +16,13 @@ import {
 } from './entering'
 import { linkResident } from './linking'
 import { findResident, saveTyped, type ResidentRecord } from './queries'
-import { alreadyInvited, knownByPhone, livesThere, waitingOn, type Known } from './repeats'
+import { knownByPhone, livesThere, numberTaken, waitingOn, type Known } from './repeats'
 
 type Entry = ResidentEntry & { replace?: boolean }
 
 async function waitingFor(tx: Context, actor: Actor, phone: string): Promise<Known | undefined> {
   const known = await knownByPhone(tx, actor.ownerId ?? actor.id, [phone])
   return waitingOn(tx, known(phone), phone)
-}
-
-/** A manager is not shown who waits at a property that is not theirs, and cannot replace them. */
-function refuseUnlessReplaced(actor: Actor, waiting: Known, { replace }: Entry): void {
-  if (!isManagedBy(actor, waiting)) {
-    throw conflict(
-      'number_in_use',
-      'This number is on the list of another property. Ask the owner.'
-    )
-  }
-  if (!replace) throw alreadyInvited(waiting)
 }
 
 /** Entering the same name and number at the same property again only corrects their record. */
@@ -59,7 +47,7 @@ async function enterOne(
     return { id: waiting.id, premises }
   }
   if (waiting) {
-    refuseUnlessReplaced(actor, waiting, entry)
+    if (!entry.replace || !isManagedBy(actor, waiting)) throw numberTaken(actor, waiting)
     await closeStay(tx, waiting.id)
   }
   const placed = (await bedFinder(tx, premises))(newcomer)

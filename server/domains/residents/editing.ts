@@ -1,4 +1,3 @@
-import { OPEN_END } from '@/contract/bookings/stays'
 import { stayProblem, type ResidentChanges } from '@/contract/residents'
 import { dayOf } from '@/contract/time'
 
@@ -33,6 +32,24 @@ const tellOfLastDay = (tx: Context, resident: ResidentRecord): Promise<void> =>
     subject: { type: 'booking', id: resident.id, propertyId: resident.propertyId }
   })
 
+async function moveDates(tx: Context, resident: ResidentRecord): Promise<void> {
+  if (resident.source === 'app') throw bookedInApp()
+  const problem = stayProblem(resident, dayOf(tx.clock.now()))
+  if (problem) throw invalid(problem.field, problem.message)
+
+  const stay = { ...resident, ...datesOf(resident), phone: resident.phone ?? '' }
+  const known = (await knownByPhone(tx, stay.ownerId, [stay.phone]))(stay.phone)
+  if (
+    livesThere(
+      known.filter(({ id }) => id !== stay.id),
+      stay
+    )
+  ) {
+    throw conflict('already_resident', 'They have another stay there for part of these dates')
+  }
+  await setResidentDates(tx, await lockBooking(tx, stay.id), datesOf(resident))
+}
+
 /** The earlier number's holder is no longer asked, and the new one's is. */
 async function correctPhone(
   tx: Context,
@@ -63,23 +80,17 @@ export async function applyChanges(
   const { id } = before
   const { name = before.name, room = before.room, phone = before.phone } = changes
   const { startDate = before.startDate, endDate = before.endDate } = changes
+  const edited = { ...before, name, room, phone, startDate, endDate }
   const hasNewDates = startDate !== before.startDate || endDate !== before.endDate
   if (before.accepted && (name !== before.name || phone !== before.phone)) {
     throw conflict('already_joined', 'They have joined, so their name and number stay as they are')
   }
 
   if (hasNewDates || !before.hasBed) {
-    if (before.source === 'app') throw bookedInApp()
-    const problem = stayProblem({ startDate, endDate }, dayOf(tx.clock.now()))
-    if (problem) throw invalid(problem.field, problem.message)
-    await setResidentDates(tx, await lockBooking(tx, id), {
-      startDate,
-      endDate: endDate ?? OPEN_END
-    })
+    await moveDates(tx, edited)
   }
   if (room !== before.room) await setRoom(tx, id, room)
   if (name !== before.name) await saveTyped(tx, id, { name })
-  const edited = { ...before, name, room, startDate, endDate }
   if (phone && phone !== before.phone) await correctPhone(tx, actor, { ...edited, phone })
   else await reviseStayInvitation(tx, edited)
 

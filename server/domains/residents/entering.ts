@@ -190,7 +190,7 @@ export function enterResidents(
       const result =
         faultOf(tx, actor, premises, newcomer) ??
         (earlier && conflict('repeated', `This number is already given for ${earlier.name}.`)) ??
-        repeatInSheet(tx, known(entry.phone), newcomer, !!entry.startDate) ??
+        repeatInSheet(tx, actor, known(entry.phone), newcomer, !!entry.startDate) ??
         findBed(newcomer)
       const dates = { startDate: newcomer.startDate, endDate: lastDayOf(newcomer.endDate) }
       if (result instanceof Error) return { ...dates, id: null, problem: problemOf(result) }

@@ -18,6 +18,7 @@ import {
   isCurrent,
   residentName,
   residentPhone,
+  residentsOf,
   selectResidents,
   type ResidentRecord
 } from './queries'
@@ -27,12 +28,11 @@ type Answer = z.input<typeof listResidents.response>
 const placeInProperty = sql<string>`(room_order(${bookings.room}) || ' ' || lower(${residentName})
   || ' ' || ${bookings.id}) collate "C"`
 
-const isListed = (actor: Actor, propertyId: string | undefined, now: Date): SQL | undefined =>
+const isListed = (actor: Actor, propertyId?: string): SQL | undefined =>
   and(
     managedBy(actor, properties.ownerId, properties.id),
     isNull(properties.archivedAt),
-    propertyId ? eq(properties.id, propertyId) : undefined,
-    isCurrent(now)
+    propertyId ? eq(properties.id, propertyId) : undefined
   )
 
 /** Shorter digits mean a room. */
@@ -57,7 +57,7 @@ function matches(q: string): SQL | undefined {
 }
 
 /** A cursor names the last resident seen, since a room and a name may not fit in one. */
-async function comesAfter(ctx: Context, actor: Actor, id: string): Promise<SQL> {
+async function comesAfter(ctx: Context, actor: Actor, id: string): Promise<Record<'isSameOrLaterProperty' | 'isLaterPlace', SQL>> {
   const [seen] = await ctx.db
     .select({ createdAt: properties.createdAt, propertyId: properties.id, place: placeInProperty })
     .from(bookings)
@@ -66,9 +66,11 @@ async function comesAfter(ctx: Context, actor: Actor, id: string): Promise<SQL> 
     .leftJoin(users, eq(users.id, bookings.tenantId))
     .where(and(eq(bookings.id, id), eq(bookings.ownerId, actor.ownerId ?? actor.id)))
   if (!seen) throw invalid('cursor', 'This cursor does not belong to this list')
-  return sql`((${properties.createdAt}, ${properties.id})
-      <= (${seen.createdAt.toISOString()}, ${seen.propertyId})
-    and (${properties.id} <> ${seen.propertyId} or ${placeInProperty} > ${seen.place}))`
+  return {
+    isSameOrLaterProperty: sql`(${properties.createdAt}, ${properties.id})
+      <= (${seen.createdAt.toISOString()}, ${seen.propertyId})`,
+    isLaterPlace: sql`(${properties.id} <> ${seen.propertyId} or ${placeInProperty} > ${seen.place})`
+  }
 }
 
 async function countsAt(
@@ -87,7 +89,7 @@ async function countsAt(
       })
       .from(bookings)
       .innerJoin(properties, eq(properties.id, bookings.propertyId))
-      .where(isListed(actor, propertyId, now))
+      .where(and(isListed(actor, propertyId), residentsOf(actor), isCurrent(now)))
   )
 }
 
@@ -99,18 +101,36 @@ export async function pageOfResidents(
 ): Promise<Answer> {
   const now = ctx.clock.now()
   const seenId = readCursor(cursorId, cursor)
-  const rows: ResidentRecord[] = await selectResidents(ctx)
+  const seen = seenId ? await comesAfter(ctx, actor, seenId) : undefined
+  const firstInProperty = ctx.db
+    .select({ id: bookings.id, place: placeInProperty.as('place') })
+    .from(bookings)
+    .leftJoin(residents, eq(residents.id, bookings.id))
+    .leftJoin(users, eq(users.id, bookings.tenantId))
     .where(
       and(
-        isListed(actor, propertyId, now),
+        eq(bookings.propertyId, properties.id),
+        isCurrent(now),
         accepted === undefined ? undefined : (accepted ? isNotNull : isNull)(bookings.tenantId),
         hasBed === undefined ? undefined : hasBed ? not(awaitsBed(now)) : awaitsBed(now),
         q ? matches(q) : undefined,
-        seenId ? await comesAfter(ctx, actor, seenId) : undefined
+        seen?.isLaterPlace
       )
     )
-    .orderBy(desc(properties.createdAt), desc(properties.id), placeInProperty)
+    .orderBy(placeInProperty)
     .limit(limit + 1)
+    .as('first_in_property')
+  const newestFirst = [desc(properties.createdAt), desc(properties.id)]
+  const pageIds = ctx.db
+    .select({ id: firstInProperty.id })
+    .from(properties)
+    .innerJoinLateral(firstInProperty, sql`true`)
+    .where(and(isListed(actor, propertyId), seen?.isSameOrLaterProperty))
+    .orderBy(...newestFirst, sql`${firstInProperty.place}`)
+    .limit(limit + 1)
+  const rows: ResidentRecord[] = await selectResidents(ctx)
+    .where(sql`${bookings.id} = any(array${pageIds})`)
+    .orderBy(...newestFirst, placeInProperty)
   const page = toPage(rows, limit, ({ id }) => id)
   return seenId ? page : { ...page, counts: await countsAt(ctx, actor, propertyId) }
 }

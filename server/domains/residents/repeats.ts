@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
 import groupBy from 'lodash/groupBy'
 
 import { OPEN_END, overlap, type Stay } from '@/contract/bookings/stays'
@@ -7,6 +7,7 @@ import { ALREADY_INVITED, isSameName } from '@/contract/invitations'
 import { placeLabel } from '@/contract/tickets/wording'
 import { dayOf, formatDay } from '@/contract/time'
 
+import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { bookings } from '../../db/schema/bookings'
@@ -51,7 +52,7 @@ export async function knownByPhone(
     and(
       inArray(bookings.id, sql`(${typed.union(joined)})`),
       eq(bookings.ownerId, ownerId),
-      sql`${properties.archivedAt} is null`
+      isNull(properties.archivedAt)
     )
   )
   const byPhone = groupBy(rows, 'phone')
@@ -65,11 +66,16 @@ export const waitingOn = (ctx: Context, known: Known[], phone: string): Known | 
     (each) => each.phone === phone && !each.accepted && isStaying(each, dayOf(ctx.clock.now()))
   )
 
-export const alreadyInvited = ({ name, phone, propertyTitle, room }: Known): ApiError =>
-  conflict(
-    ALREADY_INVITED,
-    `${name} is already invited to ${placeLabel(propertyTitle, room)} on ${formatPhone(phone ?? '')}.`
-  )
+/** A manager is not shown who waits at a property that is not theirs. */
+export function numberTaken(actor: Actor, waiting: Known): ApiError {
+  const { name, phone, propertyTitle, room } = waiting
+  return isManagedBy(actor, waiting)
+    ? conflict(
+        ALREADY_INVITED,
+        `${name} is already invited to ${placeLabel(propertyTitle, room)} on ${formatPhone(phone ?? '')}.`
+      )
+    : conflict('number_in_use', 'This number is on the list of another property. Ask the owner.')
+}
 
 const alreadyThere = ({ name, propertyTitle, room }: Known): ApiError =>
   conflict(
@@ -96,6 +102,7 @@ export function livesThere(known: Known[], newcomer: Newcomer): ApiError | null 
  */
 export function repeatInSheet(
   ctx: Context,
+  actor: Actor,
   known: Known[],
   newcomer: Newcomer,
   hasFirstDay: boolean
@@ -104,7 +111,7 @@ export function repeatInSheet(
   const waiting = waitingOn(ctx, known, newcomer.phone)
   if (waiting) {
     const isThem = here.includes(waiting) && isSameName(waiting, newcomer)
-    return isThem ? alreadyThere(waiting) : alreadyInvited(waiting)
+    return isThem ? alreadyThere(waiting) : numberTaken(actor, waiting)
   }
   const namesakes = here.filter((each) => isSameName(each, newcomer))
   const renumbered = namesakes.find((each) => each.hasBed && overlap(datesOf(each), newcomer))
