@@ -26,6 +26,8 @@ export { default as ImportResidentsScreen } from './(owner)/ImportResidentsScree
 export { default as IncomeMonthScreen } from './(owner)/IncomeMonthScreen'
 export { default as MaintenanceReportScreen } from './(owner)/MaintenanceReportScreen'
 export { default as NewListingScreen } from './(owner)/NewListingScreen'
+export { EditNoticeScreen, NewNoticeScreen } from './(owner)/NoticeFormScreens'
+export { default as NoticesScreen } from './(owner)/NoticesScreen'
 export { default as OwnListingsScreen } from './(owner)/OwnListingsScreen'
 export { default as OwnerBookingsSegment } from './(owner)/OwnerBookingsSegment'
 export { PropertyBookingsScreen, PropertyVisitsScreen } from './(owner)/PropertyListScreens'

@@ -1,19 +1,15 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { EmptyState, type EmptyStateProps } from '@/components/common/EmptyState'
-import { answerOf, Waiting } from '@/components/common/QueryState'
+import { Waiting } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
 import { NotLivingThereYet } from '@/components/residents/NotLivingThereYet'
 import { EmergencyPanel } from '@/components/tickets/emergency/EmergencyPanel'
 import { ReportForm } from '@/components/tickets/form/ReportForm'
 import { TicketForm } from '@/components/tickets/form/TicketForm'
-import type { Page } from '@/contract/paging'
-import { listSites } from '@/contract/tickets/endpoints'
-import type { Site } from '@/contract/tickets/records'
 import { useMe } from '@/hooks/common/useMe'
-import { useTicketSitesQuery } from '@/lib/api/tickets'
+import { useSites } from '@/components/tickets/useSites'
 import { openLink } from '@/lib/navigation'
-import { readCopy } from '@/lib/offline/copies'
 
 const NO_PROPERTY: EmptyStateProps = {
   icon: 'business-outline',
@@ -22,20 +18,11 @@ const NO_PROPERTY: EmptyStateProps = {
   action: { label: 'Go to Properties', onPress: () => openLink('/properties') }
 }
 
-/** On a weak signal, an emergency must not wait for the server to say whom to call. */
-function keptSites(): Site[] | undefined {
-  const kept = (readCopy(listSites, undefined) as Page<Site> | undefined)?.items
-  return kept?.length ? kept : undefined
-}
-
 export default function NewTicketScreen(): ReactElement {
   const { role } = useMe()
   const isTenant = role === 'tenant'
   const title = isTenant ? 'Report a problem' : 'New ticket'
-  // Residents hear nothing of a common-area fault until they join it, so this is read afresh.
-  const query = useTicketSitesQuery(undefined, { refetchOnMountOrArgChange: true })
-  const [kept] = useState(keptSites)
-  const sites = answerOf(query)?.items ?? kept
+  const { sites, query } = useSites()
 
   if (sites?.length) {
     const Form = isTenant ? ReportForm : TicketForm

@@ -23,7 +23,7 @@ interface Setting {
 }
 
 const SETTINGS: Setting[] = [
-  { category: 'tickets', label: 'Maintenance', detail: 'Tickets, progress and notes' },
+  { category: 'tickets', label: 'Maintenance', detail: 'Tickets, notes and building notices' },
   { category: 'visits', label: 'Visits', detail: 'Requests, answers and reminders' },
   { category: 'bookings', label: 'Bookings', detail: 'Payments, cancellations and refunds' },
   { category: 'chat', label: 'Chats', detail: 'New messages' }

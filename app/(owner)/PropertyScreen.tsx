@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { PropertyNotices } from '@/components/building-notices/PropertyNotices'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Touchable } from '@/components/common/Touchable'
 import { ListingBadges } from '@/components/listings/ListingBadges'
@@ -49,6 +50,7 @@ export default function PropertyScreen(): ReactElement {
             <Counts propertyId={id} />
             <Residents listing={listing} />
             <OpenTickets listing={listing} />
+            <PropertyNotices propertyId={id} />
             <UpcomingVisits listing={listing} />
           </Screen>
         ) : (

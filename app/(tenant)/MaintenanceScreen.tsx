@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
+import { BuildingBoard } from '@/components/building-notices/BuildingBoard'
 import { Button } from '@/components/common/Button'
 import { ChoiceChips } from '@/components/common/Chip'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
@@ -14,6 +15,7 @@ import { can, isOpen } from '@/contract/tickets/rules'
 import type { TicketStatus } from '@/contract/tickets/terms'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useNow } from '@/hooks/common/useNow'
+import { useSites } from '@/components/tickets/useSites'
 import { useTicketsInfiniteQuery } from '@/lib/api/tickets'
 import { openLink } from '@/lib/navigation'
 
@@ -33,6 +35,7 @@ export default function MaintenanceScreen(): ReactElement {
   const now = useNow()
   const [status, setStatus] = useState<TicketStatus>()
   const query = useTicketsInfiniteQuery({ status })
+  const { sites = [], query: homes } = useSites()
   const counts = query.data?.pages[0]?.counts
   const total = counts ? counts.open + counts.completed + counts.cancelled : 0
 
@@ -60,17 +63,23 @@ export default function MaintenanceScreen(): ReactElement {
   return (
     <Screen title="Maintenance" scroll={false} footer={<ReportButton />}>
       <EndlessList
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), homes.refetch()]) }}
         header={
-          total > 0 && (
-            <ChoiceChips<TicketStatus | undefined>
-              scroll
-              label="Status"
-              options={[{ value: undefined, label: 'All', count: total }, ...statusOptions(counts)]}
-              value={status}
-              onChange={setStatus}
-            />
-          )
+          <>
+            <BuildingBoard homes={sites} />
+            {total > 0 && (
+              <ChoiceChips<TicketStatus | undefined>
+                scroll
+                label="Status"
+                options={[
+                  { value: undefined, label: 'All', count: total },
+                  ...statusOptions(counts)
+                ]}
+                value={status}
+                onChange={setStatus}
+              />
+            )}
+          </>
         }
         empty={status ? NONE_WITH_STATUS : NO_TICKETS}
         renderItem={renderTicket}

@@ -1,5 +1,6 @@
 import { accountArea } from './account'
 import { bookingsArea } from './bookings'
+import { buildingNoticesArea } from './buildingNotices'
 import { chatArea } from './chat'
 import { importsArea } from './imports'
 import { listingsArea } from './listings'
@@ -11,6 +12,7 @@ import { visitsArea } from './visits'
 export const areas = [
   accountArea,
   bookingsArea,
+  buildingNoticesArea,
   chatArea,
   importsArea,
   listingsArea,

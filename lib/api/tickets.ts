@@ -14,7 +14,7 @@ export const ticketReads = api.injectEndpoints({
     ticketTimeline: list(build, calls.listTimeline, 'ticket'),
     ticketCounts: read(build, calls.countTickets, 'ticket'),
     emergencies: read(build, calls.listEmergencies, 'ticket'),
-    ticketSites: read(build, calls.listSites, 'ticket', 'booking', 'property'),
+    ticketSites: read(build, calls.listSites, 'ticket', 'booking', 'property', 'buildingNotice'),
     ticketCandidates: read(build, calls.listCandidates, 'ticket', 'staff')
   })
 })

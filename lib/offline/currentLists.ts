@@ -48,8 +48,12 @@ const bookings: CurrentKind = {
   views: [{ period: 'upcoming' }, { period: 'active' }]
 }
 
-/** Whom a resident calls in an emergency. It comes first, since it matters most offline. */
-const homes: CurrentKind = { topic: 'booking', list: listSites, views: [{}] }
+/** Whom a resident calls in an emergency, and their notices. It matters most offline, so is first. */
+const homes: CurrentKind[] = (['booking', 'buildingNotice'] as const).map((topic) => ({
+  topic,
+  list: listSites,
+  views: [{}]
+}))
 
 const residents: CurrentKind = { topic: 'booking', list: listResidents, views: [wholeList()] }
 
@@ -81,7 +85,7 @@ function nextBusyDay(): object[] {
 }
 
 export const currentKindsOf: Record<Position, () => CurrentKind[]> = {
-  tenant: () => [homes, bookings, chats, visits({ view: 'upcoming' }), tickets({})],
+  tenant: () => [...homes, bookings, chats, visits({ view: 'upcoming' }), tickets({})],
   owner: () => [
     ...today,
     bookings,

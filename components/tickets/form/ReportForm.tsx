@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
+import { BuildingBoard } from '@/components/building-notices/BuildingBoard'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { ChoiceChips } from '@/components/common/Chip'
@@ -18,7 +19,6 @@ import { TENANTS_READERS } from '@/lib/tickets/readers'
 import { soundsDangerous } from '@/lib/tickets/safetyAdvice'
 
 import { EmergencyPanel } from '../emergency/EmergencyPanel'
-import { AlreadyReported } from './AlreadyReported'
 import { EntryFields } from './EntryFields'
 import { FaultFields, OFFLINE_REASON, SubmitTicket, UrgencyField } from './FormParts'
 import { ProblemField } from './ProblemField'
@@ -94,6 +94,7 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
           forget()
         }}
       />
+      <BuildingBoard brief homes={sites} />
       {!only && (
         <Field label="Where?" error={form.formState.errors.propertyId?.message}>
           <ChoiceChips
@@ -106,7 +107,6 @@ export function ReportForm({ title, sites }: { title: string; sites: Site[] }): 
       )}
       <ProblemField problem={problem} choose={choose} />
       {panelAt('problem')}
-      {site && <AlreadyReported faults={site.commonFaults} />}
       <FaultFields
         form={form}
         photos={photos}

@@ -8,6 +8,7 @@ import type { TicketCounts } from '@/contract/tickets/records'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import type { Inbox } from '@/hooks/tickets/useInbox'
+import { noticesLink } from '@/lib/building-notices/links'
 import { openLink } from '@/lib/navigation'
 import type { InboxView } from '@/lib/tickets/inboxLink'
 
@@ -94,6 +95,12 @@ export function InboxHeader({
             title: 'Select several',
             detail: 'Assign them together, or group duplicates',
             onPress: onSelect
+          },
+          {
+            icon: 'megaphone-outline',
+            title: 'Notices',
+            detail: 'Tell residents before they report it',
+            onPress: () => openLink(noticesLink(filters.propertyId))
           },
           {
             icon: 'bar-chart-outline',
