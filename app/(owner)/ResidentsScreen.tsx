@@ -9,6 +9,7 @@ import { EndlessList } from '@/components/common/EndlessList'
 import { Screen } from '@/components/common/Screen'
 import { SearchBox } from '@/components/common/SearchBox'
 import { Text } from '@/components/common/Text'
+import { BuildingButtons } from '@/components/residents/BuildingButtons'
 import { ListFilters } from '@/components/residents/ListFilters'
 import { ListNotes } from '@/components/residents/ListNotes'
 import { ResidentRow } from '@/components/residents/ResidentRow'
@@ -98,6 +99,9 @@ export default function ResidentsScreen(): ReactElement {
                 icon="cloud-offline"
                 message="Only the start of this list is on the device. Reconnect to see everyone."
               />
+            )}
+            {!search && view === 'all' && properties.length > 0 && (
+              <BuildingButtons properties={properties} propertyId={propertyId ?? property?.id} />
             )}
             {!search && (
               <ListNotes {...{ view, counts }} onView={setView} propertyTitle={property?.title} />

@@ -102,7 +102,8 @@ describe('the list', () => {
 })
 
 describe('a resident', () => {
-  async function open(resident, as = 'owner') {
+  async function open(resident, position = 'owner') {
+    const as = position === 'manager' ? { role: 'staff', manages: 'all' } : position
     server.on(getResident, resident)
     await renderScreen(<ResidentScreen />, { as, params: { id: resident.id } })
     await screen.findByText(resident.name)
