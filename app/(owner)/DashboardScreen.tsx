@@ -49,7 +49,7 @@ export default function DashboardScreen(): ReactElement {
       actions={
         !isNew && (
           <IconButton
-            icon="people-outline"
+            variant="soft" icon="people-outline"
             label="Residents"
             onPress={() => openLink(residentsLink())}
           />

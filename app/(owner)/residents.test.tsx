@@ -75,7 +75,7 @@ describe('the list', () => {
     )
     await open()
     await press('See who')
-    expect(await button(/Kavya Rao.*No bed/)).toBeOnTheScreen()
+    expect(await screen.findByText('Room 301 · No bed')).toBeOnTheScreen()
     expect(screen.queryByText('Meera Pillai')).toBeNull()
   })
 

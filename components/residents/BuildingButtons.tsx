@@ -2,13 +2,12 @@ import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
 import { Sheet } from '@/components/common/Sheet'
+import { joinLinkPath } from '@/contract/joining'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { noticesLink } from '@/lib/building-notices/links'
 import { openLink } from '@/lib/navigation'
-import { noticesLink } from '@/lib/residents/links'
 
 import { PropertyRows } from './PropertyField'
-
-const joinLinkPath = (id: string): string => `/properties/${id}/join`
 
 interface Props {
   properties: { id: string; title: string }[]

@@ -45,5 +45,5 @@ export default [
   },
   { name: 'add-resident', ...onForm, shows: 'No last day', docs: true },
   { name: 'stay-invitation', as: demoInvitees.resident.phone, path: '/', shows: 'Accept' },
-  { name: 'entered-stay', as: '+919000070031', path: aStayWithNoLastDay, shows: 'Not set' }
+  { name: 'entered-stay', as: '+919000070025', path: aStayWithNoLastDay, shows: 'Not set' }
 ]

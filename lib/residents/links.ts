@@ -7,6 +7,4 @@ export const addResidentLink = (propertyId?: string): string => at('/residents/n
 
 export const importLink = (propertyId?: string): string => at('/residents/import', propertyId)
 
-export const noticesLink = (propertyId?: string): string => at('/notices', propertyId)
-
 export const residentLink = (id: string): string => `/residents/${id}`
