@@ -4,6 +4,7 @@ import { Linking } from 'react-native'
 
 import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
 import { uploadPhoto } from '@/contract/media'
+import { getResident, listResidents } from '@/contract/residents'
 import { createTicket, listSites } from '@/contract/tickets/endpoints'
 import { stagedUri } from '@/lib/device/stagedFiles'
 import { keepCopy } from '@/lib/offline/copies'
@@ -169,4 +170,59 @@ it('gives a manager the team’s form, on the property that it was opened from',
   fireEvent.changeText(description(), 'The sump pump is noisy')
   expect(screen.queryByText('Gas smell')).toBeNull()
   expect(await send('Create ticket')).toMatchObject({ propertyId: flat.id })
+})
+
+describe('“Reported by”', () => {
+  const kiran = {
+    id: HOME.id.replace('aa', 'cc'),
+    propertyId: flat.id,
+    propertyTitle: flat.title,
+    name: 'Kiran Shetty',
+    phone: '+919845012345',
+    room: '107',
+    startDate: '2026-01-01',
+    endDate: null,
+    accepted: false,
+    declined: false,
+    source: 'resident',
+    status: 'active',
+    hasBed: true
+  }
+
+  async function openAsOwner(params?) {
+    server.on(listResidents, pageWith(kiran))
+    server.on(getResident, kiran)
+    const sites = [HOME, flat].map((site) => ({ ...site, room: null }))
+    await open(sites, { as: 'owner', params })
+  }
+
+  async function pickKiran() {
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'kir')
+    await press(/Kiran Shetty/)
+  }
+
+  it('fills in the property and room, leaves a title behind, and is kept in the draft', async () => {
+    await openAsOwner()
+    fireEvent.changeText(await screen.findByLabelText(/^Title/), 'The lift')
+    await pickKiran()
+    await press('Tap leaking', 'radio')
+    screen.unmount()
+
+    await openAsOwner()
+    expect(await screen.findByText('Kiran Shetty')).toBeVisible()
+    const sent = await send('Create ticket')
+    expect(sent).toMatchObject({ residentId: kiran.id, propertyId: flat.id, room: '107' })
+    expect(sent.title).toBeUndefined()
+  })
+
+  it('takes the room away with the resident, but not a spot that was typed', async () => {
+    const room = () => screen.getByLabelText(/^Room/)
+    await openAsOwner({ residentId: kiran.id })
+    await waitFor(() => expect(room()).toHaveDisplayValue('107'))
+    await press('Remove this resident')
+    expect(room()).toHaveDisplayValue('')
+    fireEvent.changeText(room(), 'Kitchen')
+    await pickKiran()
+    expect(room()).toHaveDisplayValue('Kitchen')
+  })
 })

@@ -30,6 +30,12 @@ export const ticketsArea: Area = {
       Content: lazyScreen('NewTicketScreen')
     },
     {
+      path: '/tickets/history',
+      positions: team,
+      title: 'Tickets',
+      Content: lazyScreen('TicketHistoryScreen')
+    },
+    {
       path: '/tickets/:id',
       positions: everyone,
       title: 'Ticket',

@@ -13,7 +13,7 @@ const onTicket = { method: 'POST', params: idParams, response: ticket } as const
 export const createTicket = endpoint({
   method: 'POST',
   path: '/tickets',
-  summary: 'Report a fault where you live, or on a property that you own or manage',
+  summary: 'Report a fault where you live, or log one on a property that you own or manage',
   access: ['tenant', 'manageTickets'],
   creates: true,
   body: inputs.newTicket,

@@ -29,7 +29,9 @@ export const newTicket = z.object({
   category: ticketCategory,
   description: text('a description', { min: 10, max: MAX_TICKET_TEXT }),
   photos,
-  /** A tenant's defaults to the room on their booking. */
+  /** From the team: the resident who reported it, whose ticket it then is. */
+  residentId: id.nullish(),
+  /** A resident's defaults to the room on their booking. */
   room: optionalText(MAX_ROOM),
   urgency: urgency.default('normal'),
   entryPermission: z.enum(entryPermissions, 'Choose how staff may enter').default('call_first'),
@@ -54,6 +56,9 @@ export const ticketQuery = pageQuery.extend({
   /** Only what is assigned to you, on any property, in the order of My Tasks and without counts. */
   mine: flag.optional(),
   propertyId: id.optional(),
+  /** This and `room` also find the reports in groups. */
+  residentId: id.optional(),
+  room: optionalText(MAX_ROOM),
   category: ticketCategory.optional(),
   assigneeId: z.union([z.literal(NOBODY), id], `Give an id, or ${NOBODY}`).optional(),
   q: optionalText(MAX_SEARCH)

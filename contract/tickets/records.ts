@@ -25,7 +25,9 @@ export const ticketSummary = z.object({
   ownerId: z.string(),
   propertyId: z.string(),
   propertyTitle: z.string(),
+  /** The resident, as `GET /residents` names them. Null on the team's own ticket. */
   bookingId: maybeText,
+  /** Null too while the resident for whom it was logged has not joined. */
   tenantId: maybeText,
   tenantName: maybeText,
   side: z.enum(ticketSides),
@@ -79,6 +81,8 @@ export const eventDetails = z
     partsCost: z.number(),
     labourCost: z.number(),
     rating: z.number(),
+    /** The event's actor logged the ticket for its resident. */
+    logged: z.boolean(),
     /** A group is in progress because someone else had started one of its reports. */
     startedByAnother: z.boolean(),
     /** How many of a completion's photos were taken before the work. */
@@ -151,6 +155,7 @@ const report = ticketSummary
   .pick({
     id: true,
     number: true,
+    tenantId: true,
     room: true,
     description: true,
     waitingOn: true,
@@ -185,6 +190,7 @@ export const ticket = ticketSummary.extend({
     .object({
       owner: contact,
       managers: z.array(contact),
+      /** Until they join, their `id` is the ticket's `bookingId`. */
       tenant: contact.nullable(),
       assignee: contact.nullable()
     })

@@ -105,13 +105,16 @@ export const roomKey = (room: string | null): string =>
 /** What the rules need to know of a ticket. A database row and an API record both fit. */
 export interface TicketState {
   status: TicketStatus
-  tenantId: string | null
+  bookingId: string | null
   parentId: string | null
   completedAt: Instant | null
   rating: number | null
   followUpId: string | null
   unacknowledgedSince: Instant | null
 }
+
+/** A resident's ticket, and not the team's own. It has no `tenantId` until they have joined. */
+export const isReport = ({ bookingId }: { bookingId?: string | null }): boolean => !!bookingId
 
 /** Gives the reason why not, or null. */
 type Condition = (ticket: TicketState, side: TicketSide, now: Instant) => string | null
@@ -129,8 +132,8 @@ const onItsOwn: Condition = ({ parentId }) =>
 
 const inAGroup: Condition = ({ parentId }) => (parentId ? null : 'This ticket is not in a group')
 
-const fromATenant: Condition = ({ tenantId }) =>
-  tenantId ? null : 'Only tenants’ reports can be grouped'
+const fromATenant: Condition = (ticket) =>
+  isReport(ticket) ? null : 'Only tenants’ reports can be grouped'
 
 const recent: Condition = ({ completedAt }, _side, now) =>
   millis(now) <= millis(completedAt ?? 0) + VERDICT_DAYS * DAY

@@ -51,8 +51,10 @@ const STATUS_HEADLINES: Record<TicketStatus, string> = {
 }
 
 const HEADLINES: Record<EventKind, (event: Happening) => string> = {
-  status: ({ toStatus, assigneeName }) =>
-    toStatus === 'assigned' ? `Assigned to ${assigneeName}` : STATUS_HEADLINES[toStatus],
+  status({ toStatus, actorName, assigneeName, details }) {
+    if (details.logged) return `Logged by ${actorName}`
+    return toStatus === 'assigned' ? `Assigned to ${assigneeName}` : STATUS_HEADLINES[toStatus]
+  },
   reassigned: ({ assigneeName }) => `Reassigned to ${assigneeName}`,
   note: () => 'Note',
   triaged: ({ details: { urgency = 'normal', dueAt = 0 } }) =>

@@ -20,6 +20,22 @@ async function selectTwo(page) {
     await page.getByRole('checkbox', { name }).click()
 }
 
+async function searchResidents(page) {
+  await page.getByRole('searchbox').fill('an')
+  await page.getByRole('button', { name: /\+91/ }).first().waitFor()
+}
+
+async function logComplaint(page) {
+  await searchResidents(page)
+  await tap(/\+91/)(page)
+  await page.getByRole('radio', { name: 'Geyser not heating' }).click()
+}
+
+async function ticketsOfResident(person) {
+  const { items } = await person.get('/tickets?q=washbasin')
+  return `/tickets/history?residentId=${items[0].bookingId}`
+}
+
 export default [
   { name: 'ticket-inbox', as: 'owner', path: INBOX, shows: /^Emergency$/, docs: true },
   {
@@ -102,6 +118,21 @@ export default [
     docs: true
   },
   { name: 'ticket-new-by-owner', as: 'owner', path: '/tickets/new', shows: 'Create ticket' },
+  {
+    name: 'ticket-reporters',
+    as: 'owner',
+    path: '/tickets/new',
+    steps: searchResidents,
+    shows: 'Keep typing'
+  },
+  {
+    name: 'ticket-logging',
+    as: 'manager',
+    path: '/tickets/new',
+    steps: logComplaint,
+    shows: 'Quick check'
+  },
+  { name: 'ticket-history', as: 'owner', path: ticketsOfResident, shows: /washbasin/ },
   { name: 'ticket-emergency', as: 'owner', path: ticketAbout('switchboard'), shows: 'Timeline' },
   { name: 'manager-inbox', as: 'manager', path: INBOX, shows: /^Submitted$/ },
   { name: 'tasks', as: 'staff', path: '/tasks', shows: 'Start work', docs: true },

@@ -41,15 +41,27 @@ export interface NewTicket {
   discard: () => void
 }
 
+/** The resident whom a link names. Where they live follows once it is read. */
+interface LinkedResident {
+  id: string
+  propertyId?: string
+  room?: string | null
+}
+
 /** The state of the resident's report and of the team's new ticket. */
-export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTicket {
+export function useNewTicket(
+  sites: Site[],
+  outcome: 'sent' | 'created',
+  resident?: LinkedResident
+): NewTicket {
   const [create] = useCreateTicketMutation()
   const { replaceLink } = useScreenLinks()
   const linkedId = useParams<{ propertyId?: string }>().propertyId
   const siteOf = (id?: string): Site | undefined => sites.find((site) => site.id === id)
-  const opensOn = sites.length === 1 ? sites[0] : siteOf(linkedId)
-  // What was written for one of several properties must not come back under another.
-  const [draftKey] = useState(sites.length > 1 && opensOn ? `${DRAFT}:${opensOn.id}` : DRAFT)
+  const opensOn = sites.length === 1 ? sites[0] : siteOf(resident?.propertyId ?? linkedId)
+  // What was written for one resident or one of several properties must not come back under another.
+  const openedFor = resident?.id ?? (sites.length > 1 && opensOn?.id)
+  const [draftKey] = useState(openedFor ? `${DRAFT}:${openedFor}` : DRAFT)
   const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
 
   const form = useApiForm<TypedTicket>({
@@ -57,7 +69,8 @@ export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTic
     defaultValues: {
       propertyId: opensOn?.id ?? '',
       description: '',
-      room: opensOn?.room ?? '',
+      residentId: resident?.id ?? null,
+      room: resident?.room ?? opensOn?.room ?? '',
       urgency: 'normal',
       entryPermission: 'call_first',
       entryHours: null
@@ -65,7 +78,9 @@ export function useNewTicket(sites: Site[], outcome: 'sent' | 'created'): NewTic
     draftKey,
     async onSubmit(values): Promise<void> {
       const urls = await (values.urgency === 'emergency' ? uploadQuickly(photos) : photos.upload())
-      const ticket = await create({ ...values, photos: urls ?? [] }).unwrap()
+      // The form keeps a title that was typed before a resident was picked, out of sight.
+      const title = values.residentId ? undefined : values.title
+      const ticket = await create({ ...values, title, photos: urls ?? [] }).unwrap()
       const done = `Ticket #${ticket.number} ${outcome}`
       if (urls) {
         photos.clearSent()

@@ -103,5 +103,5 @@ export function statusPhrase(ticket: Ticket, readerId: string): string {
 }
 
 /** What the tenant said when they opened this ticket with "Not fixed". */
-export const complaintOf = ({ followUpOfId, events, keyEvents }: Ticket): string | null =>
-  (followUpOfId && (keyEvents?.[0] ?? events[0])?.note) || null
+export const complaintOf = ({ followUpOfId, events, keyEvents = [] }: Ticket): string | null =>
+  (followUpOfId && [...keyEvents, ...events].find(({ fromStatus }) => !fromStatus)?.note) || null

@@ -1,5 +1,6 @@
+import type { Resident } from '@/contract/residents'
 import type { GroupedReport, Ticket } from '@/contract/tickets/records'
-import type { Readers } from '@/contract/tickets/rules'
+import { isReport, type Readers } from '@/contract/tickets/rules'
 import { placeLabel } from '@/contract/tickets/wording'
 
 // Every field that takes a note says who will read it, in these words.
@@ -7,6 +8,13 @@ import { placeLabel } from '@/contract/tickets/wording'
 export const TENANTS_READERS =
   'The owner, any managers and whoever does the repair read this. No other resident does.'
 export const TEAM_ONLY = 'Only the owner, any managers and whoever does the repair read this.'
+
+const notJoined = (names: string | null): string =>
+  `Not on the app yet: ${names}. Call them, since they read this only once they join.`
+
+/** For the description of a ticket that the team logs for a resident. */
+export const loggedFor = (resident?: Pick<Resident, 'name' | 'accepted'>): string =>
+  `${resident?.name ?? 'The resident'} reads this too${resident?.accepted === false ? ', once they join' : ''}.`
 
 /** "Asha Menon · Room 204" */
 export const residentOf = ({ tenantName, room }: GroupedReport): string =>
@@ -18,16 +26,34 @@ export function namesAmong({ reports = [] }: Pick<Ticket, 'reports'>, ids: strin
   return [...new Set(names)].join(', ')
 }
 
+/** Who hears of a repair time, when anyone reported the fault. */
+export function whoIsTold({ reports = [], ...ticket }: Ticket): string | undefined {
+  const reporters = isReport(ticket) ? [ticket] : reports
+  if (!reporters.length) return undefined
+  const unreached = reporters.filter(({ tenantId }) => !tenantId)
+  if (!unreached.length) return 'Whoever reported it is told at once'
+  return `Call those not on the app yet: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
+}
+
 export function whoReads(
   ticket: Ticket,
   readers: Readers = 'reporters',
   awaitedIds: string[] = []
 ): string {
   if (ticket.side === 'tenant') return TENANTS_READERS
-  if (ticket.tenantId && readers !== 'team') return 'The tenant reads this, and is notified.'
+  if (isReport(ticket) && readers !== 'team') {
+    return ticket.tenantId
+      ? 'The tenant reads this, and is notified.'
+      : notJoined(ticket.tenantName)
+  }
   if (readers === 'team' || ticket.reportCount === 0) return TEAM_ONLY
   if (readers === 'awaited') {
-    return `This goes to ${namesAmong(ticket, awaitedIds) || 'whoever you choose'}, and to no other resident.`
+    const unreached = namesAmong(
+      { reports: ticket.reports?.filter(({ tenantId }) => !tenantId) },
+      awaitedIds
+    )
+    const goesTo = `This goes to ${namesAmong(ticket, awaitedIds) || 'whoever you choose'}, and to no other resident.`
+    return unreached ? `${goesTo} ${notJoined(unreached)}` : goesTo
   }
   return 'Every resident who reported it reads the words. They see no photos.'
 }

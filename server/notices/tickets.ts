@@ -134,6 +134,8 @@ export const ticketNotices = {
     alert: alertOfStep
   }),
 
+  /** To the resident, when the team logs it or when they join. */
+  'ticket.logged': briefingKind('Logged for you'),
   'ticket.overdue': briefingKind('Overdue'),
   'ticket.reports_lost': briefingKind('No reports left'),
   'ticket.emergency': briefingKind('Now an emergency')

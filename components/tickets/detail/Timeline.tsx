@@ -75,7 +75,7 @@ function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactEleme
   const actor = actorId === me.id ? 'You' : actorId ? actorName || 'Deleted account' : 'Automatic'
   const isPrivate = event.private || event.privateNote
   const caption = [
-    kind !== 'note' && kind !== 'acknowledged' && actor,
+    kind !== 'note' && kind !== 'acknowledged' && !event.details.logged && actor,
     event.ticketNumber && placeLabel(`#${event.ticketNumber}`, event.room ?? null),
     formatMoment(event.at, now)
   ]
@@ -175,7 +175,7 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
     const { reportIds, waitingUntil } = event.details
     if (reportIds)
       return waitingLabel('tenant', waitingUntil, namesAmong(ticket, reportIds) || 'a resident')
-    const isReportsMove = event.ticketId !== id && event.kind === 'status'
+    const isReportsMove = event.ticketId !== id && event.kind === 'status' && !event.details.logged
     return (isReportsMove && REPORT_HEADLINES[event.toStatus]) || headlineOf(event)
   }
 

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { MAX_TITLE, ticketTitle } from '@/contract/tickets/inputs'
 import type { TicketSummary } from '@/contract/tickets/records'
+import { isReport } from '@/contract/tickets/rules'
 import { ticketLink } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
@@ -34,7 +35,7 @@ function whyNotGroup(tickets: TicketSummary[]): string | undefined {
   if (new Set(tickets.map(({ propertyId }) => propertyId)).size > 1) {
     return 'These tickets are on different properties. Choose reports from one property.'
   }
-  const own = tickets.filter(({ tenantId }) => !tenantId).length
+  const own = tickets.filter((ticket) => !isReport(ticket)).length
   if (own === tickets.length) return 'Choose at least one ticket that a tenant reported.'
   return own > 1 ? 'Choose at most one ticket of your own for the reports to follow.' : undefined
 }
@@ -44,8 +45,8 @@ export function GroupSheet({ tickets, onDone, ...sheet }: Props): ReactElement {
   const sites = useTicketSitesQuery(undefined, { skip: !sheet.visible }).data?.items
   const { values, edit } = useEdits({ picked: NEW_GROUP }, sheet)
   const { openLink } = useScreenLinks()
-  const reports = tickets.filter(({ tenantId }) => tenantId)
-  const own = tickets.find(({ tenantId }) => !tenantId)
+  const reports = tickets.filter(isReport)
+  const own = tickets.find((ticket) => !isReport(ticket))
   const faults = sites?.find(({ id }) => id === tickets[0]?.propertyId)?.commonFaults ?? []
   const parentId = (own ?? faults.find(({ id }) => id === values.picked))?.id
   const reason = whyNotGroup(tickets)

@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/common/useNow'
 import { useEdits } from '@/hooks/tickets/useEdits'
 import { useSetRepairTimeMutation } from '@/lib/api/tickets'
 import { entryPhrase } from '@/lib/tickets/phrases'
+import { whoIsTold } from '@/lib/tickets/readers'
 
 import { LateRepairWarning } from './LateRepairWarning'
 import { ANY_HOUR, firstTimeOn, instantOf, MomentPicker, type Moment } from './MomentPicker'
@@ -33,9 +34,7 @@ export function RepairTimeSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
     <Sheet
       {...sheet}
       title="Repair time"
-      subtitle={
-        ticket.tenantId || ticket.reportCount ? 'Whoever reported it is told at once' : undefined
-      }
+      subtitle={whoIsTold(ticket)}
       offlineReason={RECONNECT}
       footer={
         <>

@@ -36,6 +36,8 @@ export const tickets = pgTable('tickets', {
   propertyId: uuid().notNull(),
   bookingId: uuid(),
   tenantId: uuid(),
+  /** The team logged it for the resident, and `tenantId` follows their booking's. */
+  isLogged: boolean().notNull().default(false),
   category: text({ enum: ticketCategories }).notNull(),
   description: text().notNull(),
   title: text(),

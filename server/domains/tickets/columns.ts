@@ -4,7 +4,7 @@ type ColumnRules = {
   [Column in keyof TicketRow]: {
     /** Whether the ticket that "Not fixed" opens takes this from the one before it. */
     reopening: 'copied' | 'fresh'
-    /** When the reporter deletes their account. For a ticket of the team's, that is the owner. */
+    /** When the reporter deletes their account. For what the team wrote, the owner does too. */
     erasure: 'kept' | { becomes: TicketRow[Column] }
   }
 }
@@ -22,6 +22,7 @@ const COLUMN_RULES = {
   propertyId: { reopening: 'copied', erasure: 'kept' },
   bookingId: { reopening: 'copied', erasure: 'kept' },
   tenantId: { reopening: 'copied', erasure: 'kept' },
+  isLogged: { reopening: 'copied', erasure: 'kept' },
   category: { reopening: 'copied', erasure: 'kept' },
   description: {
     reopening: 'copied',

@@ -26,6 +26,21 @@ export const contactOf = <Contact extends TicketContact | null>(column: string):
 export const nameOf = (column: string): SQL<string | null> =>
   raw(`case when ${column} is not null then (select name from users where id = ${column}) end`)
 
+/** A ticket's resident: their account, or until they join what the team typed. */
+const ofResident = (ofAccount: string, asTyped: string): string => `case
+  when tickets.tenant_id is not null then (select ${ofAccount} from users where id = tickets.tenant_id)
+  when tickets.is_logged then (select ${asTyped} from residents where id = tickets.booking_id) end`
+
+export const residentName = raw<string | null>(ofResident('name', 'name'))
+
+/** A number whose holder has said that they do not live there is nobody to call. */
+export const residentContact = raw<TicketContact | null>(
+  ofResident(
+    CONTACT,
+    `json_build_object('id', id, 'name', name, 'phone', case when declined_at is null then phone end)`
+  )
+)
+
 export const toEmergencyContacts = ({
   owner,
   managers

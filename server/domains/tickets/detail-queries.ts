@@ -11,7 +11,13 @@ import { properties } from '../../db/schema/properties'
 import { tickets } from '../../db/schema/tickets'
 import { dateOrNull, jsonListOf, jsonOf, preparedByShape, type Placeholders } from '../../db/tuned'
 import { found } from '../../errors'
-import { contactOf, managersOf, toEmergencyContacts } from './contacts'
+import {
+  contactOf,
+  managersOf,
+  residentContact,
+  residentName,
+  toEmergencyContacts
+} from './contacts'
 import { reachOf, readerValues, within, type ListValues, type Reach } from './filters'
 import { historyOf } from './history-pages'
 import { latestEvents, readEvents } from './history-queries'
@@ -42,11 +48,11 @@ const detailFields = {
 const people = jsonOf({
   owner: contactOf<TicketContact>('tickets.owner_id'),
   managers: managersOf('tickets'),
-  tenant: contactOf<TicketContact | null>('tickets.tenant_id'),
+  tenant: residentContact,
   assignee: contactOf<TicketContact | null>('tickets.assignee_id')
 })
 
-const { id, number, room, description, rating, waitingOn, followUpId } = tickets
+const { id, number, tenantId, room, description, rating, waitingOn, followUpId } = tickets
 
 /** For the team and the assignee. It is never even read for a tenant. */
 const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
@@ -54,8 +60,8 @@ const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
   labourCost: tickets.labourCost,
   reports: jsonListOf(
     {
-      ...{ id, number, room, description, rating, waitingOn, followUpId },
-      tenantName: sql<string>`(select name from users where id = tickets.tenant_id)`
+      ...{ id, number, tenantId, room, description, rating, waitingOn, followUpId },
+      tenantName: sql<string>`${residentName}`
     },
     sql`from ${tickets} where ${tickets.parentId} = ${parentId} order by ${number}`
   )

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
+import { forgetNotices } from '../notifications'
 import { lockOwnerTickets } from './access'
 import { ERASED_COLUMNS, ME_TOO } from './columns'
 import { forgetEmergencyTexts } from './emergency-texts'
@@ -24,7 +25,7 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
   const isOwnedByThem = eq(tickets.ownerId, id)
   const isReportedByThem = or(
     eq(tickets.tenantId, id),
-    and(isOwnedByThem, isNull(tickets.tenantId))
+    and(isOwnedByThem, or(isNull(tickets.tenantId), eq(tickets.isLogged, true)))
   )
   const reported = tx.db.select({ id: tickets.id }).from(tickets).where(isReportedByThem)
   await tx.db
@@ -39,7 +40,13 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
     .update(tickets)
     .set({ description: ERASED_COLUMNS.description })
     .where(and(isOwnedByThem, inArray(tickets.description, quotes)))
-  await tx.db.update(tickets).set(ERASED_COLUMNS).where(isReportedByThem)
+  const erased = await tx.db
+    .update(tickets)
+    .set(ERASED_COLUMNS)
+    .where(isReportedByThem)
+    .returning({ id: tickets.id, isLogged: tickets.isLogged })
+  // Notices from before the resident joined quote the ticket without naming their account.
+  await forgetNotices(tx, { subjectIds: erased.flatMap((each) => (each.isLogged ? each.id : [])) })
 }
 
 /** Removes this person's words from tickets, and cancels what they leave open. */

@@ -27,7 +27,7 @@ export function reachOf({ ownerId, manages }: Actor, mine = false): Reach {
 /** What a list's query is run with. */
 export interface ListValues extends Pick<
   TicketQuery,
-  'propertyId' | 'category' | 'assigneeId' | 'status'
+  'propertyId' | 'residentId' | 'room' | 'category' | 'assigneeId' | 'status'
 > {
   readerId: string
   ownerId: string | null
@@ -69,6 +69,8 @@ type Search = number | 'ticketNumber' | 'shortNumber' | 'longNumber'
 /** The filters that a query uses, without their values. They alone decide its SQL. */
 export interface Filters {
   propertyId?: boolean
+  residentId?: boolean
+  room?: boolean
   category?: boolean
   assignee?: 'someone' | 'nobody'
   search?: Search
@@ -82,12 +84,14 @@ export const countOf = (filters: Filters): number =>
 /** The text may be anywhere on the ticket. Notes are not searched. */
 function hasText(reached: SQL, isIn: (folded: SQL) => SQL): SQL {
   // Each property and tenant is looked up once, however many tickets they have.
-  const isNamed = (column: PgColumn, table: SQL, name: SQL): SQL =>
+  const isNamed = (column: PgColumn, table: SQL, name: SQL, among = reached): SQL =>
     sql`${column} in (select id from ${table} where ${isIn(sql`fold_for_search(${name})`)}
-      and id = any(array(select distinct ${column} from tickets where ${reached})))`
+      and id = any(array(select distinct ${column} from tickets where ${among})))`
   return sql`(${isIn(ticketSearchText)}
     or ${isNamed(tickets.propertyId, sql`properties`, sql`title`)}
-    or ${isNamed(tickets.tenantId, sql`users`, sql`name`)})`
+    or ${isNamed(tickets.tenantId, sql`users`, sql`name`)}
+    or (${tickets.isLogged}
+      and ${isNamed(tickets.bookingId, sql`residents`, sql`name`, sql`${reached} and ${tickets.isLogged}`)}))`
 }
 
 function searchCondition(reached: SQL, search: Search, { words }: Given): SQL | undefined {
@@ -132,6 +136,8 @@ export async function readSearch(
 /** The filters that the counts follow. */
 export const countedFilters = (query: TicketQuery, search?: Search): Filters => ({
   propertyId: !!query.propertyId,
+  residentId: !!query.residentId,
+  room: !!query.room,
   category: !!query.category,
   assignee: query.assigneeId ? (query.assigneeId === NOBODY ? 'nobody' : 'someone') : undefined,
   search
@@ -143,13 +149,17 @@ export const chipFilters = ({ status, overdue }: TicketQuery): Filters => ({
   overdue: !!overdue
 })
 
-/** The team and staff see a group as its one ticket, but a search also finds the reports in it. */
+/** The team and staff see a group as its one ticket, except when they look for particular reports. */
 export function matching(reach: Reach, filters: Filters, given: Given): SQL | undefined {
   const reached = within(reach, given)
+  const findsReports = reach === 'reported' || filters.search || filters.residentId || filters.room
   const conditions = [
     reached,
-    reach !== 'reported' && !filters.search && isNull(tickets.parentId),
+    !findsReports && isNull(tickets.parentId),
     filters.propertyId && eq(tickets.propertyId, given.propertyId),
+    filters.residentId && eq(tickets.bookingId, given.residentId),
+    filters.room &&
+      sql`${tickets.room} is not null and room_key(${tickets.room}) = room_key(${given.room})`,
     filters.category && eq(tickets.category, given.category),
     filters.assignee === 'someone' && eq(tickets.assigneeId, given.assigneeId),
     filters.assignee === 'nobody' && isNull(tickets.assigneeId),

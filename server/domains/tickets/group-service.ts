@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 
 import type { Grouping } from '@/contract/tickets/inputs'
-import { awaitedAmong, dueTime } from '@/contract/tickets/rules'
+import { awaitedAmong, dueTime, isReport } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -78,7 +78,7 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   const reports = await lockTickets(tx, actor, sent.ticketIds)
   const existing = sent.parentId ? await lockFor(tx, actor, 'assign', sent.parentId) : null
   for (const report of reports) assertAllowed(tx, actor, 'group', report)
-  if (existing?.tenantId) {
+  if (existing && isReport(existing)) {
     throw conflict(
       'not_a_group',
       'Group them under a ticket that you or your team raised, not a tenant’s'

@@ -129,7 +129,7 @@ const { actorId, fromStatus, toStatus, kind, note, photoIds } = ticketEvents
 const hasPhotos = sql`cardinality(${photoIds}) > 0`
 
 /** What was said or shown on a report, rather than copied to it from its group. */
-const isSaidOnReport = sql`(${actorId} = ${tickets.tenantId} or ${hasPhotos}
+const isSaidOnReport = sql`(${fromStatus} is null or ${actorId} = ${tickets.tenantId} or ${hasPhotos}
   or (${note} is not null and not exists (
     select from ticket_events original
     where original.ticket_id = coalesce(${tickets.parentId}, ${tickets.cancelledFromId})

@@ -76,7 +76,7 @@ export async function pageOfTickets(
   actor: Actor,
   query: TicketQuery
 ): Promise<Page<Summary> & { counts?: TicketCounts }> {
-  const { status, cursor, limit, propertyId, category, assigneeId, q } = query
+  const { status, cursor, limit, propertyId, residentId, room, category, assigneeId, q } = query
   const start = status === 'closed' ? FIRST_CLOSED : 0
   const [lastOrder, lastNumber, lastId] = readCursor(cursorKey, cursor) ?? [start, 0, NIL_ID]
   const endOrder = status === 'open' || query.overdue ? FIRST_CLOSED : Number.MAX_SAFE_INTEGER
@@ -92,7 +92,7 @@ export async function pageOfTickets(
       { reach, filters, counted: cursor || reach === 'assigned' ? null : counted },
       {
         ...readerValues(ctx, actor),
-        ...{ propertyId, category, assigneeId, status, words: typed?.words },
+        ...{ propertyId, residentId, room, category, assigneeId, status, words: typed?.words },
         ...{ lastOrder, lastNumber, lastId, endOrder, limit: limit + 1 }
       }
     )

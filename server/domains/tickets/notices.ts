@@ -38,7 +38,7 @@ const briefingOn = (ticket: LoadedTicket): { values: Briefing; subject: Subject 
 export async function sendBriefing(
   tx: Context,
   to: MaybeId[],
-  kind: 'ticket.overdue' | 'ticket.reports_lost' | 'ticket.emergency',
+  kind: 'ticket.overdue' | 'ticket.reports_lost' | 'ticket.emergency' | 'ticket.logged',
   ticket: LoadedTicket,
   author: Author = null
 ): Promise<void> {

@@ -1,13 +1,13 @@
 import { and, between, eq, isNull, ne, sql } from 'drizzle-orm'
 
-import { dueTime, REPEAT_DAYS, REPEAT_FAULTS, roomKey } from '@/contract/tickets/rules'
+import { dueTime, isReport, REPEAT_DAYS, REPEAT_FAULTS, roomKey } from '@/contract/tickets/rules'
 import { after, DAY } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { ticketCounters, tickets, type NewTicketRow, type TicketRow } from '../../db/schema/tickets'
 import { scheduleEmergencyTexts } from './emergency-texts'
-import { tellTeamOfNew, type NotFixed } from './notices'
+import { sendBriefing, tellTeamOfNew, type NotFixed } from './notices'
 import { watchDueTime } from './overdue'
 import { loadedFields, type LoadedTicket } from './queries'
 import type { Person } from './steps'
@@ -77,7 +77,8 @@ export async function storeTicket(
   }
   values.isRepeat = await isRepeat(tx, values)
   const ticket = onlyRow(await tx.db.insert(tickets).values(values).returning(loadedFields))
-  const opening = { kind: 'status', note: followUp?.complaint, photoIds } as const
+  const details = fault.isLogged && !followUp ? { logged: true } : {}
+  const opening = { kind: 'status', note: followUp?.complaint, photoIds, details } as const
   await writeEvent(tx, reporter, null, ticket, opening, followUp?.carriedPhotoIds)
   await watchDueTime(tx, ticket)
   return ticket
@@ -95,7 +96,7 @@ export async function openTicket(
   const { category, urgency, dueAt = dueTime(now, urgency) } = fault
   const values = {
     unacknowledgedSince: urgency === 'emergency' ? now : null,
-    ...(!fault.tenantId && {
+    ...(!isReport(fault) && {
       chosenCategory: category,
       chosenUrgency: urgency,
       chosenDueAt: dueAt
@@ -105,6 +106,7 @@ export async function openTicket(
   }
   const ticket = await storeTicket(tx, reporter, values, photoIds, followUp)
   await tellTeamOfNew(tx, ticket, reporter, followUp)
+  await sendBriefing(tx, [ticket.tenantId], 'ticket.logged', ticket, reporter)
   await scheduleEmergencyTexts(tx, ticket, reporter)
   announceTicket(tx, ticket)
   return ticket

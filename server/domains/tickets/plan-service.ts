@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm'
 
 import type { NewNote, TicketEdit, Triage } from '@/contract/tickets/inputs'
-import { dueTimeOnChange, MAX_NOTES } from '@/contract/tickets/rules'
+import { dueTimeOnChange, isReport, MAX_NOTES } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -56,7 +56,7 @@ export async function triage(tx: Context, actor: Actor, id: string, sent: Triage
   const hasMoved = dueAt.getTime() !== ticket.dueAt.getTime()
   if (!hasMoved && urgency === ticket.urgency) return
 
-  const chosen = !ticket.tenantId && { chosenUrgency: urgency, chosenDueAt: dueAt }
+  const chosen = !isReport(ticket) && { chosenUrgency: urgency, chosenDueAt: dueAt }
   const changes = { urgency, dueAt, ...chosen }
   const triaged = await applyStep(tx, actor, ticket, { ...triageStep(changes), changes })
   if (urgency !== ticket.urgency) {
@@ -77,7 +77,7 @@ export async function edit(tx: Context, actor: Actor, id: string, sent: TicketEd
   }
   if (!Object.keys(details).length) return
 
-  const chosen = !ticket.tenantId && details.category && { chosenCategory: category }
+  const chosen = !isReport(ticket) && details.category && { chosenCategory: category }
   const changes = { ...details, ...chosen, isRepeat: await isRepeat(tx, { ...ticket, ...details }) }
   await applyStep(tx, actor, ticket, { kind: 'edited', changes, details, quiet: true })
   if (ticket.parentId && details.category) {

@@ -7,13 +7,15 @@ import { HOUR } from '@/contract/time'
 import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
+import type { BookingRow } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { ticketEvents } from '../../db/schema/tickets'
-import { conflict, notFound } from '../../errors'
+import { conflict, invalid, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { automaticAssignee } from '../staff'
 import { assertAllowed, lockFor, lockTicket, visibleTicket } from './access'
 import { copiedOnReopening } from './columns'
+import { lockReporter } from './logging'
 import { openTicket, type Fault, type FollowUp } from './opening'
 import { type LoadedTicket } from './queries'
 import { staysOf } from './site-queries'
@@ -43,31 +45,34 @@ const assignByRule = async (
 
 type Origin = Omit<Fault, 'category' | 'description' | 'urgency'>
 
+function originIn(
+  stay: Pick<BookingRow, 'id' | 'ownerId' | 'propertyId' | 'tenantId' | 'room'>,
+  { room = stay.room, entryPermission, entryHours }: NewTicket
+): Origin {
+  const { id: bookingId, ownerId, propertyId, tenantId } = stay
+  const entry = { entryPermission, entryFrom: entryHours?.from, entryTo: entryHours?.to }
+  return { ownerId, propertyId, bookingId, tenantId, room, ...entry }
+}
+
 async function teamsOrigin(tx: Context, actor: Actor, sent: NewTicket): Promise<Origin> {
-  const { propertyId, room, title } = sent
+  const { propertyId, residentId, room, title } = sent
   const [property] = await currentProperty(tx, propertyId)
   if (!property || !isManagedBy(actor, { ...property, propertyId })) throw notFound()
-  return { ownerId: property.ownerId, propertyId, room, title }
+  if (!residentId) return { ownerId: property.ownerId, propertyId, room, title }
+  return { ...originIn(await lockReporter(tx, actor, residentId, sent), sent), isLogged: true }
 }
 
 async function tenantsOrigin(tx: Context, actor: Actor, sent: NewTicket): Promise<Origin> {
-  const { propertyId, entryPermission, entryHours } = sent
+  const { propertyId, residentId } = sent
+  if (residentId)
+    throw invalid('residentId', 'Only the owner or a manager can report for a resident')
   const stay = (await staysOf(tx, actor.id)).find((each) => each.propertyId === propertyId)
   if (!stay) {
     const [property] = await currentProperty(tx, propertyId)
     if (!property?.listed) throw notFound()
     throw conflict('no_active_booking', 'You can report a fault only where your booking is active')
   }
-  return {
-    ownerId: stay.ownerId,
-    propertyId,
-    bookingId: stay.id,
-    tenantId: actor.id,
-    room: sent.room === undefined ? stay.room : sent.room,
-    entryPermission,
-    entryFrom: entryHours?.from,
-    entryTo: entryHours?.to
-  }
+  return originIn({ ...stay, tenantId: actor.id }, sent)
 }
 
 export async function raiseTicket(

@@ -6,6 +6,7 @@ import { on } from '../../hooks'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue, emergencySent } from '../alerts'
 import { accountErased } from '../people'
+import { residentJoined, residentUnlinked } from '../residents'
 import { managerChanged, staffLeft } from '../staff'
 import { candidatesFor } from './candidate-queries'
 import { inboxCounts } from './count-queries'
@@ -16,6 +17,7 @@ import { eraseTickets } from './erase'
 import { group, joinCommonFault, ungroup } from './group-service'
 import { pageOfTimeline } from './history-pages'
 import { pageOfTickets } from './list-queries'
+import { giveLoggedTickets, takeBackLoggedTickets } from './logging'
 import { flagOverdue } from './overdue'
 import { addNote, edit, scheduleRepair, triage } from './plan-service'
 import { unacknowledgedEmergencies } from './pressing-queries'
@@ -90,6 +92,8 @@ export const tickets: Domain = {
   jobs: [flagOverdue, textRound, sendHeldText],
   hooks: [
     on(accountErased, eraseTickets),
+    on(residentJoined, giveLoggedTickets),
+    on(residentUnlinked, takeBackLoggedTickets),
     on(staffLeft, passTicketsToOwner),
     on(managerChanged, applyChangeOfManagers),
     on(alertsDue, dropStaleAlerts),

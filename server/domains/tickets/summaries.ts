@@ -10,7 +10,7 @@ import { tickets } from '../../db/schema/tickets'
 import { columnsIn, dateOrNull, type JsonRow } from '../../db/tuned'
 import { signedUrls } from '../media'
 import { sideOf } from './access'
-import { nameOf } from './contacts'
+import { nameOf, residentName } from './contacts'
 import { propertyTitle } from './queries'
 
 export type Summary = z.output<typeof ticketSummary>
@@ -27,7 +27,7 @@ export const summaryFields = {
   followUpOfGroup: sql<Summary['followUpOfGroup']>`case when tickets.follow_up_of_id is not null
     then ${groupOf(sql`tickets.follow_up_of_id`)} end`,
   propertyTitle,
-  tenantName: nameOf('tickets.tenant_id'),
+  tenantName: residentName,
   assigneeName: nameOf('tickets.assignee_id'),
   acknowledgedByName: nameOf('tickets.acknowledged_by_id')
 }
