@@ -45,6 +45,7 @@ export default function NoticesScreen(): ReactElement {
       title="Notices"
       subtitle={building?.title}
       scroll={false}
+      className="pt-3"
       footer={
         <Button
           icon="megaphone-outline"
@@ -66,7 +67,7 @@ export default function NoticesScreen(): ReactElement {
           danger
           needsNetwork
           title="Withdraw this notice?"
-          message={`Residents of ${buildingsPhrase(asked)} will no longer see it, and are not told. If plans have changed, a changed notice tells them.`}
+          message={`It comes down at ${buildingsPhrase(asked)}. Residents are not notified of this.`}
           confirmLabel="Withdraw"
           cancelLabel="Keep it"
           onConfirm={async () => {

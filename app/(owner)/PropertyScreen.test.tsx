@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { listBookings } from '@/contract/bookings'
+import { listBuildingNotices } from '@/contract/building-notices'
 import { getProperty, listOwnProperties } from '@/contract/properties'
 import { listResidents } from '@/contract/residents'
 import { listTickets } from '@/contract/tickets/endpoints'
@@ -21,7 +22,7 @@ const open = () => renderScreen(<PropertyScreen />, { as: 'owner', params: { id:
 
 beforeEach(() => {
   server.on(getProperty, listingWith())
-  for (const list of [listBookings, listTickets, listVisits, listResidents]) {
+  for (const list of [listBookings, listTickets, listVisits, listResidents, listBuildingNotices]) {
     server.on(list, pageWith())
   }
   for (const other of [getVisitReview, getVisitSettings]) server.on(other, refusal(503, 'Busy'))
@@ -81,7 +82,7 @@ test('offline, it shows its own rows of the lists that the device keeps', async 
   })
   expect(await screen.findByText(/^Room 101/)).toBeOnTheScreen()
   expect(screen.queryByText(/^Room 202|Nothing needs fixing|Retry/)).toBeNull()
-  expect(screen.getAllByText(/^Reconnect to see/)).toHaveLength(3)
+  expect(screen.getAllByText(/^Reconnect to see/)).toHaveLength(4)
 })
 
 test('another owner’s property opens as its listing', async () => {

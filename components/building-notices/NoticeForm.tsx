@@ -60,8 +60,8 @@ export function NoticeForm({
   const { goBack } = useScreenLinks()
   const today = dayOf(useNow())
   const linkedId = useParams<{ propertyId?: string }>().propertyId
-  const only = buildings.length === 1 ? buildings[0] : undefined
-  const opensOn = only ?? buildings.find(({ id }) => id === linkedId)
+  const opensOn =
+    buildings.length === 1 ? buildings[0] : buildings.find(({ id }) => id === linkedId)
   // What was written for one building must not come back under another.
   const draftKey = `notice:${saved?.id ?? `new:${opensOn?.id ?? ''}`}`
 
@@ -80,7 +80,9 @@ export function NoticeForm({
       goBack()
     }
   })
-  const left = MAX_NOTICE_LENGTH - useWatch({ control: form.control, name: 'text' }).trim().length
+  const [text, propertyIds] = useWatch({ control: form.control, name: ['text', 'propertyIds'] })
+  const chosen = buildings.filter(({ id }) => propertyIds.includes(id))
+  const left = MAX_NOTICE_LENGTH - text.trim().length
   const readers = saved
     ? 'If you change the text, residents are notified again.'
     : 'Residents who have joined are notified. You can share it with the rest afterwards.'
@@ -88,7 +90,7 @@ export function NoticeForm({
   return (
     <Screen
       title={title}
-      subtitle={only?.title}
+      subtitle={chosen.length > 1 ? `${chosen.length} buildings` : chosen[0]?.title}
       className="gap-5"
       offlineReason="Reconnect to send this. Your draft is kept."
       footer={
@@ -103,7 +105,6 @@ export function NoticeForm({
         placeholder="e.g. No water on Tuesday, 10 to 2"
         hint={left < 0 ? `${plural(-left, 'character')} too long` : readers}
       />
-      <BuildingsField control={form.control} buildings={buildings} />
       <Controller
         control={form.control}
         name="until"
@@ -119,6 +120,7 @@ export function NoticeForm({
           />
         )}
       />
+      <BuildingsField control={form.control} buildings={buildings} />
     </Screen>
   )
 }

@@ -26,7 +26,11 @@ export function PropertyNotices({ propertyId }: { propertyId: string }): ReactEl
         <Row
           icon="megaphone-outline"
           tone="info"
-          title={truncate(text.replace(/\s+/g, ' '), { length: 80, separator: ' ', omission: '…' })}
+          title={truncate(text.replace(/\s+/g, ' '), {
+            length: 64,
+            separator: /,? /,
+            omission: '…'
+          })}
           detail={untilPhrase(until, now)}
           onPress={() => openLink(link)}
         />
