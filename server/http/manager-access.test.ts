@@ -35,7 +35,7 @@ const withoutIds = (shown) => JSON.parse(JSON.stringify(shown).replace(UUID, 'id
 
 it('keeps money, chats, listings and the team from managers', () => {
   const OWNERS_ALONE =
-    /^\w+ \/(income|occupancy|bookings|payments|conversations|staff|invitations|residents)|^SOCKET message|^(POST \/properties|(PATCH|DELETE) \/properties\/:id)$/
+    /^\w+ \/(income|occupancy|bookings|payments|conversations|staff|invitations)|^SOCKET message|^(POST \/properties|(PATCH|DELETE) \/properties\/:id)$/
   const theirs = operations.filter(({ name }) => OWNERS_ALONE.test(name))
   expect(theirs.length).toBeGreaterThan(30)
   // The access test then shows that each of these refuses a manager.

@@ -18,7 +18,6 @@ import {
   isCurrent,
   residentName,
   residentPhone,
-  residentsOf,
   selectResidents,
   type ResidentRecord
 } from './queries'
@@ -57,7 +56,11 @@ function matches(q: string): SQL | undefined {
 }
 
 /** A cursor names the last resident seen, since a room and a name may not fit in one. */
-async function comesAfter(ctx: Context, actor: Actor, id: string): Promise<Record<'isSameOrLaterProperty' | 'isLaterPlace', SQL>> {
+async function comesAfter(
+  ctx: Context,
+  actor: Actor,
+  id: string
+): Promise<Record<'isSameOrLaterProperty' | 'isLaterPlace', SQL>> {
   const [seen] = await ctx.db
     .select({ createdAt: properties.createdAt, propertyId: properties.id, place: placeInProperty })
     .from(bookings)
@@ -79,17 +82,28 @@ async function countsAt(
   propertyId?: string
 ): Promise<Answer['counts']> {
   const now = ctx.clock.now()
-  const those = (condition: SQL) => sql`count(*) filter (where ${condition})`.mapWith(Number)
+  const those = (condition: SQL) => sql`count(*) filter (where ${condition})`
+  // Counted property by property, which keeps the planner off each one's history.
+  const inProperty = ctx.db
+    .select({
+      all: count().as('everyone'),
+      notJoined: those(isNull(bookings.tenantId)).as('not_joined'),
+      withoutBed: those(awaitsBed(now)).as('without_bed')
+    })
+    .from(bookings)
+    .where(and(eq(bookings.propertyId, properties.id), isCurrent(now)))
+    .as('in_property')
+  const total = (part: SQL.Aliased) => sql`coalesce(sum(${part}), 0)`.mapWith(Number)
   return onlyRow(
     await ctx.db
       .select({
-        all: count(),
-        notJoined: those(isNull(bookings.tenantId)),
-        withoutBed: those(awaitsBed(now))
+        all: total(inProperty.all),
+        notJoined: total(inProperty.notJoined),
+        withoutBed: total(inProperty.withoutBed)
       })
-      .from(bookings)
-      .innerJoin(properties, eq(properties.id, bookings.propertyId))
-      .where(and(isListed(actor, propertyId), residentsOf(actor), isCurrent(now)))
+      .from(properties)
+      .innerJoinLateral(inProperty, sql`true`)
+      .where(isListed(actor, propertyId))
   )
 }
 

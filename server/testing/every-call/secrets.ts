@@ -1,11 +1,10 @@
 /** Kept from the scene's own manager too. */
-const OWNERS_RECORDS = [
-  ...['conversation', 'paidBooking', 'order', 'payment', 'invitation', 'stayInvitation'],
-  'notification'
-]
+const OWNERS_RECORDS = [...['conversation', 'order', 'payment', 'invitation'], 'notification']
 
 /** Shared with the scene's manager, and with no one else on the team. */
 const PROPERTY_RECORDS = [
+  // A stay's id is its resident's. Its amounts are the owner's alone.
+  ...['paidBooking', 'stayInvitation'],
   ...['tenant', 'visitRequest', 'visit', 'hostedVisit', 'joinRequest'],
   ...['ticket', 'task', 'repair', 'commonFault', 'emergency', 'ticketPhoto'],
   'buildingNotice'
