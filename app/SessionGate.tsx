@@ -1,23 +1,39 @@
-import { memo, useEffect, type ReactElement } from 'react'
+import { memo, useEffect, useSyncExternalStore, type ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
 import { Waiting } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
+import { tokenInPath } from '@/contract/links'
 import { positionOf } from '@/contract/rights'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { useMeQuery } from '@/lib/api/account'
+import { forgetAddress } from '@/lib/device/incomingLinks'
 import { followChanges } from '@/lib/liveUpdates'
+import { dropWaitingLink, readWaitingLink, waitingLinkChanged } from '@/lib/navigation'
 import { signOut } from '@/lib/session/lifecycle'
 
 import { SignInScreen } from './(auth)/SignInScreen'
 import { lazyScreen } from './lazyScreen'
 import { Navigator } from './navigation/Navigator'
 
+const JoinBuilding = lazyScreen('JoinBuilding')
 const OnboardingScreen = lazyScreen('OnboardingScreen')
 const ProvePhoneScreen = lazyScreen('ProvePhoneScreen')
 
 // Reading the account again must not render every open screen again.
 const Screens = memo(Navigator)
+
+function leaveJoining(): void {
+  forgetAddress()
+  dropWaitingLink()
+}
+
+/** A building's link takes the place of each step on the way in, since it asks for less. */
+function WayIn({ children }: { children: ReactElement }): ReactElement {
+  const link = useSyncExternalStore(waitingLinkChanged.listen, readWaitingLink)
+  const token = link && tokenInPath('building', link)
+  return token ? <JoinBuilding token={token} onLeave={leaveJoining} /> : children
+}
 
 function SignedIn(): ReactElement {
   const user = useAppSelector((state) => state.session.user)
@@ -32,13 +48,18 @@ function SignedIn(): ReactElement {
     )
   }
   const position = positionOf(user)
-  if (!position) return <OnboardingScreen />
-  if (!user.phone) return <ProvePhoneScreen />
-  return <Screens key={user.role} position={position} />
+  if (position && user.phone) return <Screens key={user.role} position={position} />
+  return <WayIn>{position ? <ProvePhoneScreen /> : <OnboardingScreen />}</WayIn>
 }
 
 /** Shows sign-in, onboarding or the person's tabs, whichever the account is ready for. */
 export function SessionGate(): ReactElement {
   const userId = useAppSelector((state) => state.session.userId)
-  return userId ? <SignedIn key={userId} /> : <SignInScreen />
+  return userId ? (
+    <SignedIn key={userId} />
+  ) : (
+    <WayIn>
+      <SignInScreen />
+    </WayIn>
+  )
 }

@@ -10,6 +10,8 @@ import {
 } from '@react-navigation/native'
 import isEqual from 'lodash/isEqual'
 
+import { createSignal } from './signal'
+
 export const TABS_ROUTE = 'tabs'
 
 export type LinkConfig = NonNullable<LinkingOptions<ParamListBase>['config']>
@@ -19,11 +21,18 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>()
 let config: LinkConfig | null = null
 let waitingLink: string | null = null
 
+export const waitingLinkChanged = createSignal()
+
+/** The link that came while there were no screens to open it in. */
+export const readWaitingLink = (): string | null => waitingLink
+
+function setWaitingLink(link: string | null): void {
+  waitingLink = link
+  waitingLinkChanged.emit()
+}
+
 function go(link: string, move: 'push' | 'replace'): void {
-  if (!config || !navigationRef.isReady()) {
-    waitingLink = link
-    return
-  }
+  if (!config || !navigationRef.isReady()) return setWaitingLink(link)
   const state = getStateFromPath(link, config)
   const target = state && findFocusedRoute(state)
   if (!target) return
@@ -56,6 +65,9 @@ export function currentLink(): string | null {
 export function connectNavigator(paths: LinkConfig | null): void {
   config = paths
   const link = waitingLink
-  waitingLink = null
-  if (link) openLink(link)
+  if (!paths || !link) return
+  setWaitingLink(null)
+  openLink(link)
 }
+
+export const dropWaitingLink = (): void => setWaitingLink(null)

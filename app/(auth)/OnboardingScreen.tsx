@@ -8,6 +8,7 @@ import { Welcome } from '@/components/account/Welcome'
 import { Button } from '@/components/common/Button'
 import { FormText } from '@/components/common/FormFields'
 import { Screen } from '@/components/common/Screen'
+import { OwnJoinRequests } from '@/components/joining/OwnJoinRequests'
 import { PendingInvitations } from '@/components/staff/PendingInvitations'
 import { completeOnboarding } from '@/contract/accounts'
 import { formatPhone } from '@/contract/contacts'
@@ -30,6 +31,7 @@ export default function OnboardingScreen(): ReactElement {
       offlineReason="Reconnect to continue."
       footer={<Button needsNetwork label="Continue" onPress={form.submit} />}>
       <Welcome title="About you" message="Three details, and you are in." />
+      <OwnJoinRequests />
       <PendingInvitations />
       <Controller
         control={form.control}

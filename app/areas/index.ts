@@ -3,6 +3,7 @@ import { bookingsArea } from './bookings'
 import { buildingNoticesArea } from './buildingNotices'
 import { chatArea } from './chat'
 import { importsArea } from './imports'
+import { joiningArea } from './joining'
 import { listingsArea } from './listings'
 import { residentsArea } from './residents'
 import { staffArea } from './staff'
@@ -15,6 +16,7 @@ export const areas = [
   buildingNoticesArea,
   chatArea,
   importsArea,
+  joiningArea,
   listingsArea,
   residentsArea,
   staffArea,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 
 import { Callout } from '@/components/common/Callout'
+import { JOIN_REQUESTS_PATH } from '@/contract/joining'
 import type { TicketSummary } from '@/contract/tickets/records'
 import type { ScheduleEntry, Today } from '@/contract/today'
 import { useNow } from '@/hooks/common/useNow'
@@ -12,6 +13,7 @@ import { inboxLink } from '@/lib/tickets/inboxLink'
 import { clockTime } from '@/lib/visits/times'
 import { formatNearDay } from '@/utils/time'
 
+import { JoinRequestRow } from './JoinRequestRow'
 import { TicketRow } from './TicketRow'
 import { TodaySection } from './TodaySection'
 import { OverlapRow, RequestRow, ScheduledVisitRow } from './VisitRows'
@@ -38,9 +40,17 @@ function NothingWaits(): ReactElement | null {
 export function TodayList({ today, confirming, onAssign }: Props): ReactElement {
   const { emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue, schedule } =
     today
+  const { joinRequests } = today
   const now = useNow()
   const [showsWholeDay, setShowsWholeDay] = useState(false)
-  const waiting = [emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue]
+  const waiting = [
+    emergencies,
+    visitsToAnswer,
+    overlappingVisits,
+    ticketsToAssign,
+    overdue,
+    joinRequests
+  ]
 
   const ticketRow = (ticket: TicketSummary, time?: string): ReactElement => (
     <TicketRow key={ticket.id} {...{ ticket, now, time, onAssign }} />
@@ -100,6 +110,16 @@ export function TodayList({ today, confirming, onAssign }: Props): ReactElement 
         count={overdue.count}
         onSeeAll={() => openLink(inboxLink({ view: 'overdue' }))}>
         {overdue.items.map((ticket) => ticketRow(ticket))}
+      </TodaySection>
+      <TodaySection
+        title="Asking to join"
+        icon="person-add"
+        tone="info"
+        count={joinRequests.count}
+        onSeeAll={() => openLink(JOIN_REQUESTS_PATH)}>
+        {joinRequests.items.map((request) => (
+          <JoinRequestRow key={request.id} request={request} />
+        ))}
       </TodaySection>
       <TodaySection
         title={`${formatNearDay(today.day, now)}’s visits and repairs`}

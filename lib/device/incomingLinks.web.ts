@@ -1,7 +1,12 @@
+import { tokenInPath } from '@/contract/links'
+
 export const LINK_BASE: string | undefined = 'app'
 
-/** React Navigation reads the address bar itself, once someone has signed in. */
-export function onIncomingLink(): void {}
+/** React Navigation reads the address bar once someone has signed in. A building's link cannot wait. */
+export function onIncomingLink(open: (link: string) => void): void {
+  const path = window.location.pathname.slice(`/${LINK_BASE}`.length)
+  if (tokenInPath('building', path)) open(path)
+}
 
 /** The next person starts at home, not on the last person's screen. */
 export const forgetAddress = (): void => window.history.replaceState(null, '', `/${LINK_BASE}/`)
