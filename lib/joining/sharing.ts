@@ -17,8 +17,8 @@ export const QR_OPTIONS = { ecc: 'M', border: 4 } as const
 const STYLE = `
   @page { margin: 12mm }
   body { font: 20px/1.4 -apple-system, Roboto, sans-serif; color: ${colors.ink}; text-align: center }
-  h1 { font-size: 40px; line-height: 1.15; margin: 8px 0; overflow-wrap: anywhere }
-  p { margin: 6px 0 } svg { width: 380px; height: 380px }
+  h1 { font-size: 34px; line-height: 1.15; margin: 8px 0; overflow-wrap: anywhere }
+  p { margin: 6px 0 } svg { width: 360px; height: 360px }
   ol { display: inline-block; margin: 0 0 12px; text-align: left }
   .lead { font-size: 26px; font-weight: 600 }
   .link { font: 15px monospace; overflow-wrap: anywhere }
