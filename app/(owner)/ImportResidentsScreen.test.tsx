@@ -65,7 +65,14 @@ async function pick(size = 10) {
 
 beforeEach(async () => {
   uploads = jest.spyOn(File.prototype, 'upload').mockClear()
-  const site = { id: PG, title: 'Sri Sai PG', room: null, emergencyContacts: [], commonFaults: [] }
+  const site = {
+    id: PG,
+    title: 'Sri Sai PG',
+    room: null,
+    emergencyContacts: [],
+    commonFaults: [],
+    notices: []
+  }
   server.on(listSites, { items: [site], nextCursor: null })
   server.on(importResidents, reportOf(asha, balaUnread))
   await renderScreen(<ImportResidentsScreen />, { as: 'owner' })
@@ -126,7 +133,7 @@ it('says why a file is refused, and waits for a connection', async () => {
   await screen.findByText(/over 5 MB/)
   expect(uploads).not.toHaveBeenCalled()
 
-  server.on(importResidents, refusal(400, 'unreadable', 'That file is not a sheet'))
+  server.on(importResidents, refusal(400, 'That file is not a sheet'))
   const file = await pick()
   await screen.findByText('That file is not a sheet')
   expect(file.exists).toBe(false)

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { useContext, type ReactElement } from 'react'
 
 import { EmptyState } from '@/components/common/EmptyState'
 import { QueryScreen, Screen } from '@/components/common/Screen'
@@ -9,7 +10,7 @@ import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useSheetImport } from '@/hooks/imports/useSheetImport'
 import { useTicketSitesQuery } from '@/lib/api/tickets'
 import { countOutcome } from '@/lib/imports/wording'
-import { discardDraft } from '@/lib/offline/drafts'
+import { discardDraft, readDraft } from '@/lib/offline/drafts'
 import { residentsLink } from '@/lib/residents/links'
 import { toast } from '@/lib/toast'
 import { plural } from '@/utils/text'
@@ -18,19 +19,23 @@ export default function ImportResidentsScreen(): ReactElement {
   const { propertyId } = useParams<{ propertyId?: string }>()
   const query = useTicketSitesQuery()
   const sheet = useSheetImport()
-  const { replaceLink } = useScreenLinks()
+  const { goBack, replaceLink } = useScreenLinks()
+  const navigation = useContext(NavigationContext)
   const { preview } = sheet
 
   function seeResidents(): void {
+    if (preview?.source.identity === readDraft(PASTED_DRAFT)) discardDraft(PASTED_DRAFT)
     const [only, another] = new Set(preview?.report.rows.flatMap((row) => row.propertyId ?? []))
-    replaceLink(residentsLink(another ? undefined : only))
+    const isOverList = navigation?.getState().routes.at(-2)?.name === residentsLink()
+    const showsThem = !propertyId || (only === propertyId && !another)
+    if (isOverList && showsThem) goBack()
+    else replaceLink(residentsLink(another ? undefined : only))
   }
 
   async function add(): Promise<void> {
     const report = await sheet.add()
     // Rows to fix, and other tabs, keep the preview open.
     if (countOutcome(report, 'problem') || report.tabs.length > 1) return
-    discardDraft(PASTED_DRAFT)
     toast.success(`${plural(countOutcome(report, 'added'), 'resident')} added`)
     seeResidents()
   }

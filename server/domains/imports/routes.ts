@@ -31,7 +31,7 @@ const sheetLimit: RateLimit = {
 }
 
 // These bound one process's memory, so they are counted here and not in the database.
-const MAX_HELD = 24
+const MAX_HELD = 32
 const MAX_HELD_FOR_ONE = 8
 const RETRY_SECONDS = 5
 const senders: string[] = []
