@@ -81,7 +81,7 @@ beforeEach(async () => {
 it('sends a fix with the file, and brings it back when the same file is picked again', async () => {
   const file = await pick()
   await press(/Bala/)
-  fireEvent.changeText(screen.getByLabelText('Phone'), '99000 54321')
+  fireEvent.changeText(await screen.findByLabelText('Phone'), '99000 54321')
   server.on(importResidents, reportOf(asha, bala))
   await press('Save')
   await screen.findByText('2 of 2 rows ready')
