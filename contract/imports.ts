@@ -13,12 +13,12 @@ export const SHEET_TOO_LARGE = `That file is over ${MAX_SHEET_MEGABYTES} MB. Cop
 
 export const sheetFields = [
   'name',
-  'surname',
   'phone',
   'room',
   'startDate',
   'endDate',
-  'property'
+  'property',
+  'surname'
 ] as const
 export type SheetField = (typeof sheetFields)[number]
 

@@ -52,8 +52,12 @@ test('a new owner goes from a sheet of 60 to a resident’s first ticket', async
   await test.step('the preview shows what is wrong, and takes no bed', async () => {
     await expectBedsTaken(0)
     await page.getByRole('tab', { name: /^Properties/ }).click()
-    await button(page, /^Sri Sai PG/).first().click()
-    await button(page, /^Residents/).click()
+    await button(page, /^Sri Sai PG/)
+      .first()
+      .click()
+    await button(page, /^Residents/)
+      .last()
+      .click()
     await chooseSheet()
     await expect(text(page, '58 of 60 rows ready')).toBeVisible()
     await expect(button(page, new RegExp(ASHA.name))).toContainText(
@@ -83,7 +87,7 @@ test('a new owner goes from a sheet of 60 to a resident’s first ticket', async
   })
 
   await test.step('a resident joins by the building’s link, and reports a leak', async () => {
-    await button(page, 'Building link').click()
+    await button(page, 'Share join link').click()
     await button(page, 'Make the link').click()
     const link = await text(page, /\/l\?t=/).textContent()
     await back(page)
