@@ -49,7 +49,8 @@ export default function DashboardScreen(): ReactElement {
       actions={
         !isNew && (
           <IconButton
-            variant="soft" icon="people-outline"
+            variant="soft"
+            icon="people-outline"
             label="Residents"
             onPress={() => openLink(residentsLink())}
           />
