@@ -9,6 +9,7 @@ import { EndlessList } from '@/components/common/EndlessList'
 import { Screen } from '@/components/common/Screen'
 import { SearchBox } from '@/components/common/SearchBox'
 import { Text } from '@/components/common/Text'
+import { JoinRequestsNote } from '@/components/joining/JoinRequestsNote'
 import { BuildingButtons } from '@/components/residents/BuildingButtons'
 import { ListFilters } from '@/components/residents/ListFilters'
 import { ListNotes } from '@/components/residents/ListNotes'
@@ -100,6 +101,7 @@ export default function ResidentsScreen(): ReactElement {
                 message="Only the start of this list is on the device. Reconnect to see everyone."
               />
             )}
+            {!search && <JoinRequestsNote propertyId={propertyId} />}
             {!search && view === 'all' && properties.length > 0 && (
               <BuildingButtons properties={properties} propertyId={propertyId ?? property?.id} />
             )}

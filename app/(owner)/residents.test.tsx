@@ -1,12 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
-import { editResident, getResident, listResidents } from '@/contract/residents'
+import { editResident, getResident, inviteResident, listResidents } from '@/contract/residents'
 import { listSites } from '@/contract/tickets/endpoints'
 import { residentsApi } from '@/lib/api/residents'
 import { wholeList } from '@/lib/residents/kept'
 import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server, setNetwork, signInAs } from '@/lib/testing'
+import { invitation } from '@/lib/testing/invitations'
 import { residentsPage, residentWith } from '@/lib/testing/residents'
 import { HOME, pageWith } from '@/lib/testing/tickets'
 
@@ -148,6 +149,17 @@ describe('a resident', () => {
     expect(await screen.findAllByText(message)).not.toHaveLength(0)
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('91609 12345')
     expect(server.callsTo(editResident)).toEqual([{ id: kavya.id, phone: '91609 12345' }])
+  })
+
+  it('is invited again with their room and dates as they are', async () => {
+    const stay = { propertyId: '5b0f6d2e-3f0b-4c57-9d3a-0c1e2f3a4b5c', endDate: '2027-06-30' }
+    server.on(inviteResident, { ...invitation(), ...kavya })
+    await open({ ...kavya, ...stay, declined: true })
+    await press(/invite again/)
+    await screen.findByText('Kavya Rao is invited again')
+    expect(server.callsTo(inviteResident)).toMatchObject([
+      { ...stay, phone: kavya.phone, room: '301', startDate: kavya.startDate }
+    ])
   })
 
   it('can lose their last day', async () => {

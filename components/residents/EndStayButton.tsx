@@ -31,9 +31,9 @@ export function EndStayButton({ stay }: Props): ReactElement {
   const [endStay] = useEndStayMutation()
 
   async function end(): Promise<void> {
-    await endStay({ id, lastDay: later ? lastDay : undefined }).unwrap()
+    const { hasBed } = await endStay({ id, lastDay: later ? lastDay : undefined }).unwrap()
     sheet.onClose()
-    toast.success(later ? `The stay ends on ${formatDay(lastDay)}` : 'The stay has ended')
+    toast.success(hasBed ? `The stay ends on ${formatDay(lastDay)}` : 'The stay has ended')
   }
 
   return (

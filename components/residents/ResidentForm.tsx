@@ -27,7 +27,7 @@ interface Props {
 export function ResidentForm({ properties, propertyId }: Props): ReactElement {
   const today = dayOf(useNow())
   const [invite] = useInviteResidentMutation()
-  const replacing = useReplaceQuestion()
+  const replacing = useReplaceQuestion('Replacing ends that stay and frees its bed.')
   const draftKey = `resident:${propertyId ?? 'any'}`
   const form = useApiForm({
     schema: newResident,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import type { Resident } from '@/contract/residents'
-import { useEditResidentMutation } from '@/lib/api/residents'
+import { useEditResidentMutation, useInviteResidentMutation } from '@/lib/api/residents'
 import { shareWithResident } from '@/lib/residents/messages'
 import { isStaying } from '@/lib/residents/wording'
 import { toast } from '@/lib/toast'
@@ -17,12 +17,19 @@ interface Props {
 
 /** Why this resident is not fully in, and what the team can do about it. */
 export function StandingNote({ resident, onCorrect }: Props): ReactElement | null {
-  const { id, name, endDate, hasBed, declined, accepted } = resident
+  const { id, propertyId, name, phone, room, startDate, endDate, hasBed, declined, accepted } =
+    resident
   const [edit] = useEditResidentMutation()
+  const [invite] = useInviteResidentMutation()
 
   async function findBed(): Promise<void> {
     await edit({ id, endDate }).unwrap()
     toast.success(`${name} has a bed`)
+  }
+
+  async function askAgain(): Promise<void> {
+    await invite({ propertyId, name, phone: phone ?? '', room, startDate, endDate }).unwrap()
+    toast.success(`${name} is invited again`)
   }
 
   if (!isStaying(resident)) return <Callout tone="neutral" message="This stay has ended." />
@@ -43,6 +50,15 @@ export function StandingNote({ resident, onCorrect }: Props): ReactElement | nul
         title="Check the number"
         message="Whoever holds it says that they do not live here. The bed is kept until you correct the number or end the stay.">
         <Button {...NOTE_BUTTON} label="Correct the number" onPress={onCorrect} />
+        {!!phone && (
+          <Button
+            {...NOTE_BUTTON}
+            needsNetwork
+            label="It is right: invite again"
+            onPress={askAgain}
+            className="-mb-2 -ml-2 self-start"
+          />
+        )}
       </Callout>
     )
   }

@@ -10,7 +10,7 @@ interface ReplaceQuestion {
   dialog: ReactElement
 }
 
-export function useReplaceQuestion(): ReplaceQuestion {
+export function useReplaceQuestion(consequence = 'A number can hold only one.'): ReplaceQuestion {
   const [question, setQuestion] = useState<{ message: string; answer: (yes: boolean) => void }>()
   const [visible, setVisible] = useState(false)
 
@@ -32,7 +32,7 @@ export function useReplaceQuestion(): ReplaceQuestion {
       needsNetwork
       visible={visible}
       title="Replace the earlier invitation?"
-      message={`${question?.message} A number can hold only one.`}
+      message={`${question?.message} ${consequence}`}
       confirmLabel="Replace"
       cancelLabel="Keep it"
       onConfirm={() => question?.answer(true)}
