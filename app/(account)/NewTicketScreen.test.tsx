@@ -18,6 +18,7 @@ import {
   signInAs,
   willPick
 } from '@/lib/testing'
+import { residentsPage, residentWith } from '@/lib/testing/residents'
 import { HOME, pageWith, ticketWith } from '@/lib/testing/tickets'
 
 import NewTicketScreen from './NewTicketScreen'
@@ -173,24 +174,15 @@ it('gives a manager the team’s form, on the property that it was opened from',
 })
 
 describe('“Reported by”', () => {
-  const kiran = {
+  const kiran = residentWith({
     id: HOME.id.replace('aa', 'cc'),
     propertyId: flat.id,
-    propertyTitle: flat.title,
     name: 'Kiran Shetty',
-    phone: '+919845012345',
-    room: '107',
-    startDate: '2026-01-01',
-    endDate: null,
-    accepted: false,
-    declined: false,
-    source: 'resident',
-    status: 'active',
-    hasBed: true
-  }
+    room: '107'
+  })
 
   async function openAsOwner(params?) {
-    server.on(listResidents, pageWith(kiran))
+    server.on(listResidents, residentsPage(kiran))
     server.on(getResident, kiran)
     const sites = [HOME, flat].map((site) => ({ ...site, room: null }))
     await open(sites, { as: 'owner', params })

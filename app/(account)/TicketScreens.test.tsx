@@ -147,6 +147,7 @@ describe('a ticket’s sheets', () => {
   const resident = (id, number, tenantName) => ({
     id,
     number,
+    tenantId: `tenant-${id}`,
     tenantName,
     room: null,
     description: 'Dry',
@@ -200,9 +201,22 @@ describe('a ticket’s sheets', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('')
   })
 
+  test('say to call a resident who has not joined', async () => {
+    await open('staff', { ...WITH_SUNIL, tenantId: null })
+    await press(/^Waiting for:/)
+    await press('Waiting for the tenant', 'radio')
+    expect(screen.getByText(/^Not on the app yet: Asha Tenant. Call them/)).toBeVisible()
+  })
+
   test('ask which resident a group waits for', async () => {
     const reports = [resident('a', 1, 'Asha'), resident('b', 2, 'Bilal')]
-    const ticket = await open('staff', { ...WITH_SUNIL, tenantId: null, reportCount: 2, reports })
+    const ticket = await open('staff', {
+      ...WITH_SUNIL,
+      tenantId: null,
+      bookingId: null,
+      reportCount: 2,
+      reports
+    })
     server.on(calls.setTicketWaiting, ticket)
     await press(/^Waiting for:/)
     await press('Waiting for a resident', 'radio')

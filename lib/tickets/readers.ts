@@ -9,6 +9,8 @@ export const TENANTS_READERS =
   'The owner, any managers and whoever does the repair read this. No other resident does.'
 export const TEAM_ONLY = 'Only the owner, any managers and whoever does the repair read this.'
 
+const hasNotJoined = ({ tenantId }: Pick<Ticket, 'tenantId'>): boolean => tenantId === null
+
 const notJoined = (names: string | null): string =>
   `Not on the app yet: ${names}. Call them, since they read this only once they join.`
 
@@ -30,7 +32,7 @@ export function namesAmong({ reports = [] }: Pick<Ticket, 'reports'>, ids: strin
 export function whoIsTold({ reports = [], ...ticket }: Ticket): string | undefined {
   const reporters = isReport(ticket) ? [ticket] : reports
   if (!reporters.length) return undefined
-  const unreached = reporters.filter(({ tenantId }) => !tenantId)
+  const unreached = reporters.filter(hasNotJoined)
   if (!unreached.length) return 'Whoever reported it is told at once'
   return `Call those not on the app yet: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
 }
@@ -48,10 +50,7 @@ export function whoReads(
   }
   if (readers === 'team' || ticket.reportCount === 0) return TEAM_ONLY
   if (readers === 'awaited') {
-    const unreached = namesAmong(
-      { reports: ticket.reports?.filter(({ tenantId }) => !tenantId) },
-      awaitedIds
-    )
+    const unreached = namesAmong({ reports: ticket.reports?.filter(hasNotJoined) }, awaitedIds)
     const goesTo = `This goes to ${namesAmong(ticket, awaitedIds) || 'whoever you choose'}, and to no other resident.`
     return unreached ? `${goesTo} ${notJoined(unreached)}` : goesTo
   }
