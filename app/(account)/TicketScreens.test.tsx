@@ -205,7 +205,7 @@ describe('a ticket’s sheets', () => {
     await open('staff', { ...WITH_SUNIL, tenantId: null })
     await press(/^Waiting for:/)
     await press('Waiting for the tenant', 'radio')
-    expect(screen.getByText(/^Not on the app yet: Asha Tenant. Call them/)).toBeVisible()
+    expect(screen.getByText(/^Not joined yet: Asha Tenant. Call them/)).toBeVisible()
   })
 
   test('ask which resident a group waits for', async () => {

@@ -26,6 +26,7 @@ export default function TicketHistoryScreen(): ReactElement {
       title="Tickets"
       subtitle={room ? roomLabel(room) : resident?.name}
       scroll={false}
+      className="pt-2"
       footer={
         isStaying && (
           <Button label="New ticket" onPress={() => openLink(logTicketLink(resident.id))} />

@@ -12,7 +12,7 @@ export const TEAM_ONLY = 'Only the owner, any managers and whoever does the repa
 const hasNotJoined = ({ tenantId }: Pick<Ticket, 'tenantId'>): boolean => tenantId === null
 
 const notJoined = (names: string | null): string =>
-  `Not on the app yet: ${names}. Call them, since they read this only once they join.`
+  `Not joined yet: ${names}. Call them, since they read this only once they join.`
 
 /** For the description of a ticket that the team logs for a resident. */
 export const loggedFor = (resident?: Pick<Resident, 'name' | 'accepted'>): string =>
@@ -34,7 +34,7 @@ export function whoIsTold({ reports = [], ...ticket }: Ticket): string | undefin
   if (!reporters.length) return undefined
   const unreached = reporters.filter(hasNotJoined)
   if (!unreached.length) return 'Whoever reported it is told at once'
-  return `Call those not on the app yet: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
+  return `Call those who have not joined: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
 }
 
 export function whoReads(
