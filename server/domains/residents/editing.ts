@@ -11,7 +11,7 @@ import { notify } from '../notifications'
 import { lockPeople } from '../people'
 import { announceResidents } from './announcements'
 import { ownNumber } from './entering'
-import { residentLeft } from './hooks'
+import { residentCorrected, residentLeft } from './hooks'
 import { findResident, isStaying, residentsOf, saveTyped, type ResidentRecord } from './queries'
 import { datesOf, knownByPhone, livesThere, waitingOn } from './repeats'
 
@@ -97,6 +97,7 @@ export async function applyChanges(
   const resident = await findResident(tx, id)
   if (endDate !== before.endDate) await tellOfLastDay(tx, resident)
   await announceResidents(tx, resident)
+  if (!resident.accepted) await runHooks(tx, residentCorrected, { resident })
   return resident
 }
 

@@ -13,3 +13,6 @@ export const residentUnlinked = hook<{ resident: ResidentRecord; userId: string 
 
 /** The team has ended the stay with effect from now. It does not run when a last day passes. */
 export const residentLeft = hook<{ resident: ResidentRecord }>('resident left')
+
+/** The name or number to call of someone who has not joined may have changed. */
+export const residentCorrected = hook<{ resident: ResidentRecord }>('resident corrected')

@@ -1,6 +1,6 @@
 export { addResident } from './adding'
 export { enterResidents, type EntryOutcome, type ResidentEntry } from './entering'
-export { residentJoined, residentLeft, residentUnlinked } from './hooks'
+export { residentCorrected, residentJoined, residentLeft, residentUnlinked } from './hooks'
 export { linkResident } from './linking'
 export { findWaitingResident, isStaying, readResident, type ResidentRecord } from './queries'
 export { residents } from './routes'

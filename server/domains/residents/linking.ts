@@ -17,7 +17,7 @@ import { forgetNotices, notify } from '../notifications'
 import { lockPeople, updatePerson } from '../people'
 import { teamAt } from '../staff'
 import { announceResidents } from './announcements'
-import { residentJoined, residentUnlinked } from './hooks'
+import { residentCorrected, residentJoined, residentUnlinked } from './hooks'
 import { findResident, isStaying, saveTyped, type ResidentRecord } from './queries'
 
 /** Gives the stay to a tenant who has accepted it. They and the listing must be locked. */
@@ -84,6 +84,7 @@ export async function recordDenial(
     subject: { type: 'booking', id, propertyId, names: [userId, ownerId] }
   })
   await announceResidents(tx, resident)
+  await runHooks(tx, residentCorrected, { resident: await findResident(tx, id) })
 }
 
 /** "I don't live here", from someone who had accepted. */

@@ -37,6 +37,8 @@ const isListed = (actor: Actor, propertyId?: string): SQL | undefined =>
 /** Shorter digits mean a room. */
 const PHONE_DIGITS = 4
 const MAX_WORDS = 8
+/** Screens write "Room 204" for the room "204". */
+const ROOM_WORD = /\b(room|flat)\b\s*(no\b\.?)?\s*/i
 
 const holds = (text: SQL, part: string): SQL => sql`strpos(${text}, lower(${part})) > 0`
 
@@ -48,7 +50,7 @@ function matches(q: string): SQL | undefined {
     const isPhone = digits.length >= PHONE_DIGITS && /^\d+$/.test(digits)
     return isPhone ? holds(residentPhone, digits) : sql`false`
   }
-  const words = readTyped(q).split(/\s+/).slice(0, MAX_WORDS)
+  const words = readTyped(q).replace(ROOM_WORD, '').split(/\s+/).slice(0, MAX_WORDS)
   const everyWord = and(
     ...words.map((word) => sql`(${holds(nameAndRoom, word)} or ${inPhone(word)})`)
   )

@@ -55,7 +55,15 @@ it('finds by name, room or number, counts who has not joined, and has those who 
   await enter({ name: 'ಕಾವ್ಯ', room: '12' })
   const names = async (query) => (await everyPage(owner, query)).map(({ name }) => name)
 
-  for (const q of ['nair mee', '204', 'a204', '+91 91609-12345', '091609 12345', '२३४५']) {
+  for (const q of [
+    'nair mee',
+    '204',
+    'Room no. 204',
+    'a204',
+    '+91 91609-12345',
+    '091609 12345',
+    '२३४५'
+  ]) {
     expect(await names(`&q=${encodeURIComponent(q)}`), q).toEqual(['Meera Nair'])
   }
   expect(await names(`&q=${encodeURIComponent('ಕಾ')}`)).toEqual(['ಕಾವ್ಯ'])
