@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button'
 import { FormText } from '@/components/common/FormFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
+import { Text } from '@/components/common/Text'
 import { InviteeFields } from '@/components/staff/InviteeFields'
 import { formatPhone } from '@/contract/contacts'
 import { residentChanges, type Resident } from '@/contract/residents'
@@ -89,6 +90,14 @@ export const DatesSheet = (props: SheetProps): ReactElement => (
 
 export const ContactSheet = (props: SheetProps): ReactElement => (
   <EditSheet {...props} title="Correct the name or number" fields={['phone', 'name']}>
-    {(form) => <InviteeFields form={form} />}
+    {(form) => (
+      <>
+        <InviteeFields form={form} />
+        <Text variant="detail">
+          Tickets logged for them go to whoever joins on this number. For a new person, end this
+          stay and add them.
+        </Text>
+      </>
+    )}
   </EditSheet>
 )

@@ -1,10 +1,8 @@
-import type { Query } from '@/components/common/QueryState'
-import type { Resident } from '@/contract/residents'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { residentsApi, useResidentQuery } from '@/lib/api/residents'
 
 /** A resident's query, which answers with their row of a loaded list until the server does. */
-export function useResident(id: string): Query<Resident> {
+export function useResident(id: string) {
   const query = useResidentQuery({ id })
   const currentData = useAppSelector(
     (state) =>

@@ -1,9 +1,8 @@
 import isMatch from 'lodash/isMatch'
 import { useMemo } from 'react'
 
-import type { PagedQuery } from '@/components/common/EndlessList'
 import type { ResponseOf } from '@/contract/endpoint'
-import type { listResidents, Resident } from '@/contract/residents'
+import type { listResidents } from '@/contract/residents'
 import { useOnline } from '@/hooks/common/useOnline'
 import { useResidentsInfiniteQuery } from '@/lib/api/residents'
 import { matchesSearch, VIEW_FILTERS, type ResidentView } from '@/lib/residents/filter'
@@ -17,16 +16,11 @@ interface Filter {
   view: ResidentView
 }
 
-interface ResidentList {
-  query: PagedQuery<Resident>
-  /** Of the whole list, whatever the search and the view. */
-  counts?: ResidentCounts
-  /** The app is offline, and the device holds only part of the list. */
-  isPartial: boolean
-}
-
-/** The server searches and filters. Offline, the rows that the device holds are narrowed here. */
-export function useResidentList({ propertyId, search, view }: Filter): ResidentList {
+/**
+ * The server searches and filters. Offline, the rows that the device holds are narrowed here, and
+ * `isPartial` says that those are not all. `counts` are of the whole list.
+ */
+export function useResidentList({ propertyId, search, view }: Filter) {
   const online = useOnline()
   const isNarrowed = search !== '' || view !== 'all'
   const whole = useResidentsInfiniteQuery(wholeList(propertyId))
