@@ -33,6 +33,7 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
   const { problem, choose, forget } = useCommonProblem(form)
   const { errors } = form.formState
   const only = sites.length === 1 ? site : undefined
+  const knownFaults = site?.commonFaults.map((fault) => fault.title).join(' · ')
 
   function chooseReporter(next: Resident | null): void {
     form.setValue('residentId', next?.id ?? null, { shouldValidate: true })
@@ -73,7 +74,17 @@ export function TicketForm({ title, sites }: { title: string; sites: Site[] }): 
         error={residentId ? (errors.residentId ?? errors.propertyId)?.message : undefined}
       />
       {residentId ? (
-        <ProblemField problem={problem} choose={choose} />
+        <>
+          {!!knownFaults && (
+            <IconLine
+              icon="construct-outline"
+              tone="info"
+              text={`Already open in this building: ${knownFaults}`}
+              lines={3}
+            />
+          )}
+          <ProblemField problem={problem} choose={choose} />
+        </>
       ) : (
         !only && (
           <PropertyField

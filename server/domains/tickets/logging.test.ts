@@ -135,6 +135,15 @@ describe('the wrong person', () => {
     expect((await read(owner, ticket)).people.tenant.phone).toBe(right.phone)
   })
 
+  test('leaves the worker’s open app as soon as the number is corrected', async () => {
+    const ticket = await act(owner, await log(), 'assign', { assigneeId: plumber.id })
+    const socket = await plumber.connect()
+    await owner.patch(`/residents/${resident.id}`, { phone: '+919845012345' })
+    await socket.caughtUp()
+    socket.close()
+    expect(socket.heard('changed')).toContainEqual({ topic: 'ticket', id: ticket.id })
+  })
+
   test('keeps only what they raised, and the right one gets none of their words', async () => {
     await accept(kiran)
     const [logged, own] = [await log(), await report({}, kiran)]

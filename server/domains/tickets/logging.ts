@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm'
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm'
 
 import type { NewTicket } from '@/contract/tickets/inputs'
 import { isOpen } from '@/contract/tickets/rules'
@@ -13,7 +13,7 @@ import { lockListing } from '../properties'
 import { isStaying, readResident, type ResidentRecord } from '../residents'
 import { lockOwnerTickets } from './access'
 import { sendBriefing } from './notices'
-import { loadedFields, type LoadedTicket } from './queries'
+import { loadedFields, loadTickets, type LoadedTicket } from './queries'
 import { announceTicket } from './timeline'
 
 // A ticket that the team logs belongs to the stay, and so to whichever account has accepted it.
@@ -43,16 +43,19 @@ interface Link {
   userId: string
 }
 
+const loggedFor = ({ id }: ResidentRecord): SQL | undefined =>
+  and(eq(tickets.bookingId, id), eq(tickets.isLogged, true))
+
 async function setTenantOfLogged(
   tx: Context,
-  { id, ownerId }: ResidentRecord,
+  resident: ResidentRecord,
   tenantId: string | null
 ): Promise<LoadedTicket[]> {
-  await lockOwnerTickets(tx, ownerId)
+  await lockOwnerTickets(tx, resident.ownerId)
   return tx.db
     .update(tickets)
     .set({ tenantId, rating: null })
-    .where(and(eq(tickets.bookingId, id), eq(tickets.isLogged, true)))
+    .where(loggedFor(resident))
     .returning(loadedFields)
 }
 
@@ -61,6 +64,15 @@ export async function giveLoggedTickets(tx: Context, { resident, userId }: Link)
     if (isOpen(ticket.status)) await sendBriefing(tx, [userId], 'ticket.logged', ticket)
     announceTicket(tx, ticket)
   }
+}
+
+/** So that nobody goes on calling a number that has been corrected or disowned. */
+export async function announceNewContact(
+  tx: Context,
+  { resident }: Pick<Link, 'resident'>
+): Promise<void> {
+  const open = await loadTickets(tx, and(loggedFor(resident), isNull(tickets.closedAt)))
+  for (const ticket of open) announceTicket(tx, ticket)
 }
 
 /** What this person said on them stays with the team, and never reaches whoever joins next. */

@@ -6,7 +6,7 @@ import { on } from '../../hooks'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue, emergencySent } from '../alerts'
 import { accountErased } from '../people'
-import { residentJoined, residentUnlinked } from '../residents'
+import { residentCorrected, residentJoined, residentUnlinked } from '../residents'
 import { managerChanged, staffLeft } from '../staff'
 import { candidatesFor } from './candidate-queries'
 import { inboxCounts } from './count-queries'
@@ -17,7 +17,7 @@ import { eraseTickets } from './erase'
 import { group, joinCommonFault, ungroup } from './group-service'
 import { pageOfTimeline } from './history-pages'
 import { pageOfTickets } from './list-queries'
-import { giveLoggedTickets, takeBackLoggedTickets } from './logging'
+import { announceNewContact, giveLoggedTickets, takeBackLoggedTickets } from './logging'
 import { flagOverdue } from './overdue'
 import { addNote, edit, scheduleRepair, triage } from './plan-service'
 import { unacknowledgedEmergencies } from './pressing-queries'
@@ -93,6 +93,7 @@ export const tickets: Domain = {
   hooks: [
     on(accountErased, eraseTickets),
     on(residentJoined, giveLoggedTickets),
+    on(residentCorrected, announceNewContact),
     on(residentUnlinked, takeBackLoggedTickets),
     on(staffLeft, passTicketsToOwner),
     on(managerChanged, applyChangeOfManagers),
