@@ -102,12 +102,10 @@ export default function ResidentsScreen(): ReactElement {
               />
             )}
             {!search && <JoinRequestsNote propertyId={propertyId} />}
-            {!search && view === 'all' && properties.length > 0 && (
+            {!search && view !== 'withoutBed' && properties.length > 0 && (
               <BuildingButtons properties={properties} propertyId={propertyId ?? property?.id} />
             )}
-            {!search && (
-              <ListNotes {...{ view, counts }} onView={setView} propertyTitle={property?.title} />
-            )}
+            {!search && <ListNotes {...{ view, counts }} onView={setView} />}
           </>
         }
       />

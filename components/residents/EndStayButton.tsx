@@ -27,7 +27,9 @@ export function EndStayButton({ stay }: Props): ReactElement {
   const today = dayOf(useNow())
   const earliest = startDate > today ? startDate : today
   const [later, setLater] = useState(false)
-  const [lastDay, setLastDay] = useState(earliest)
+  const [picked, setLastDay] = useState(earliest)
+  // The stay's dates can change while this screen is open.
+  const lastDay = picked < earliest ? earliest : endDate && picked > endDate ? endDate : picked
   const [endStay] = useEndStayMutation()
 
   async function end(): Promise<void> {

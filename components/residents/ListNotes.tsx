@@ -4,14 +4,12 @@ import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import type { ResidentCounts } from '@/hooks/residents/useResidentList'
 import type { ResidentView } from '@/lib/residents/filter'
-import { shareWithEveryone } from '@/lib/residents/messages'
 import { plural } from '@/utils/text'
 
 interface Props {
   view: ResidentView
   onView: (view: ResidentView) => void
   counts?: ResidentCounts
-  propertyTitle?: string
 }
 
 export const NOTE_BUTTON = {
@@ -21,17 +19,10 @@ export const NOTE_BUTTON = {
 } as const
 
 /** What the team should know or do about the view that is open. */
-export function ListNotes({ view, onView, counts, propertyTitle }: Props): ReactElement | null {
+export function ListNotes({ view, onView, counts }: Props): ReactElement | null {
   if (view === 'notJoined') {
     return counts?.notJoined === 0 ? null : (
-      <Callout message="Their beds are kept. They can report repairs once they sign in with their number.">
-        <Button
-          {...NOTE_BUTTON}
-          icon="share-outline"
-          label="Send everyone a message"
-          onPress={() => shareWithEveryone(propertyTitle)}
-        />
-      </Callout>
+      <Callout message="Their beds are kept. Post the join link in the building’s group, or send each a message." />
     )
   }
   if (!counts?.withoutBed) return null

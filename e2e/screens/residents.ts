@@ -31,7 +31,7 @@ export default [
     as: 'manager',
     path: '/residents',
     steps: (page) => choose(page, /^Not joined/),
-    shows: 'Send everyone a message'
+    shows: 'Their beds are kept'
   },
   { name: 'resident', ...onResident(false), shows: 'Not joined yet', docs: true },
   { name: 'resident-stay', ...onResident(true), steps: tap(/^Stay/), shows: 'Living there from' },

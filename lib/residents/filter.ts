@@ -20,9 +20,10 @@ export const searchOf = (typed: string): string => typed.trim().replace(/^room\s
 /** Stands in for the server's search while it is out of reach. */
 export function matchesSearch({ name, room, phone }: Resident, search: string): boolean {
   const nameAndRoom = folded(`${name} ${room ?? ''}`)
-  const digits = readDigits(search).replace(/^[+0]+/, '')
-  if (digits.length >= MIN_PHONE_DIGITS && phone?.includes(digits)) return true
-  return folded(search)
-    .split(/\s+/)
-    .every((word) => nameAndRoom.includes(word))
+  const isInPhone = (typed: string): boolean => {
+    const digits = readDigits(typed).replace(/^[+0]+/, '')
+    return digits.length >= MIN_PHONE_DIGITS && !!phone?.includes(digits)
+  }
+  const words = folded(search).split(/\s+/)
+  return isInPhone(search) || words.every((word) => nameAndRoom.includes(word) || isInPhone(word))
 }
