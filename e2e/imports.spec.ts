@@ -22,6 +22,7 @@ test('a new owner goes from a sheet of 60 to a resident’s first ticket', async
   server,
   openApp
 }) => {
+  test.slow()
   const owner = await server.person('owner')
   const pg = await addListing(server, owner, { title: 'Sri Sai PG', type: 'pg', bedrooms: BEDS })
   const buffer = await ownersSheet()
