@@ -7,6 +7,7 @@ import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import type { ImportedRow } from '@/contract/imports'
+import { roomLabel } from '@/contract/tickets/wording'
 import { rowText, stayText } from '@/lib/imports/wording'
 
 const badges: Partial<Record<ImportedRow['outcome'], BadgeProps>> = {
@@ -27,7 +28,7 @@ export function PreviewRow({ row, propertyTitle, onPress }: Props): ReactElement
   const { name, phone, room } = rowText(row)
   const badge = badges[row.outcome]
   const lines = [
-    [phone, room && (/^\d|^\w\W?\d/.test(room) ? `Room ${room}` : room)],
+    [phone, room && roomLabel(room)],
     [stayText(row), propertyTitle]
   ].map((parts) => parts.filter(Boolean).join(' · '))
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 
 import type { ImportReport, RowFix } from '@/contract/imports'
 import { useDraft } from '@/hooks/common/useDraft'
+import { isGone } from '@/lib/api/errors'
 import { sendSheet, type SheetChoices } from '@/lib/api/imports'
 import { releaseFile } from '@/lib/device/sheetFiles'
 import type { SheetSource } from '@/lib/imports/sources'
@@ -65,11 +66,14 @@ export function useSheetImport(): SheetImport {
   }
 
   async function open(source: SheetSource, propertyId?: string): Promise<void> {
-    const earlier = kept?.identity === source.identity ? kept.choices : { fixes: [] }
+    const earlier: SheetChoices = kept?.identity === source.identity ? kept.choices : { fixes: [] }
+    const choices = { ...earlier, propertyId: propertyId ?? earlier.propertyId }
     try {
-      await send({ source, choices: { ...earlier, propertyId }, added: 0 })
+      await send({ source, choices, added: 0 })
     } catch (error) {
       releaseFile(source.uri)
+      // What was kept may name a property that is gone.
+      if (isGone(error)) forget()
       throw error
     }
   }

@@ -1,6 +1,7 @@
 import { formatPhone } from '@/contract/contacts'
 import type { ImportedRow, ImportReport, SheetField } from '@/contract/imports'
 import { formatDay } from '@/contract/time'
+import { datesOfStay } from '@/lib/residents/wording'
 
 export const countOutcome = ({ rows }: ImportReport, outcome: ImportedRow['outcome']): number =>
   rows.filter((row) => row.outcome === outcome).length
@@ -27,8 +28,7 @@ export function rowText(row: ImportedRow): RowText {
 
 /** "5 Mar 2026 to 4 Feb 2027" */
 export function stayText({ startDate, endDate }: ImportedRow): string {
-  if (startDate && endDate) return `${formatDay(startDate)} to ${formatDay(endDate)}`
-  if (startDate) return `From ${formatDay(startDate)}`
+  if (startDate) return datesOfStay({ startDate, endDate })
   return endDate ? `Until ${formatDay(endDate)}` : ''
 }
 

@@ -55,9 +55,13 @@ const ABOUT_SOMETHING_ELSE = having(
     'rent|fee|fees|deposit|advance|amount|paid|due|type|sharing|status|address|पिता'
 )
 
+const OURS_ALL_THE_SAME = /^(rent start|room no|name father)/
+
 /** Such as "Father's mobile" or "Room rent". */
-export const isAboutSomethingElse = (heading: string): boolean =>
-  ABOUT_SOMETHING_ELSE.test(plainWords(heading).replace(/^rent (?=start)/, ''))
+export function isAboutSomethingElse(heading: string): boolean {
+  const words = plainWords(heading)
+  return ABOUT_SOMETHING_ELSE.test(words) && !OURS_ALL_THE_SAME.test(words)
+}
 
 /** The index of the column that holds each field. */
 export type Columns = Partial<Record<SheetField, number>>

@@ -53,6 +53,23 @@ function findHeader(lines: Line[]): Line | undefined {
   return words.length >= 2 && !/\d/.test(words.join()) ? above : undefined
 }
 
+/** Joins a second line of headings to the first, as with "Contact" over "Self" and "Father". */
+function withSubheadings(header: Line, lines: Line[]): Line {
+  const below = lines.find(({ number }) => number === header.number + 1)
+  const words = filled(below?.cells ?? [])
+  const hasHeadings = countHeadings(words) > 0 || words.some(isAboutSomethingElse)
+  const isUnderSpan = below?.cells.some((cell, index) => cell && !header.cells[index])
+  if (!below || !isUnderSpan || !hasHeadings || /\d{2}/.test(words.join())) return header
+  let spanning = ''
+  const length = Math.max(header.cells.length, below.cells.length)
+  const cells = Array.from({ length }, (_, index) => {
+    const [upper = '', lower = ''] = [header.cells[index], below.cells[index]]
+    spanning = upper || spanning
+    return lower ? `${spanning} ${lower}`.trim() : upper
+  })
+  return { number: below.number, cells }
+}
+
 const countsUp = (values: string[]): boolean =>
   values.every((value, index) => parseInt(value) === index + 1)
 
@@ -76,10 +93,15 @@ function guessColumns({ header, body, width, columns: named }: Layout): Columns 
 }
 
 export function layoutOf(lines: Line[]): Layout {
-  const header = findHeader(lines)
+  const found = findHeader(lines)
+  const header = found && withSubheadings(found, lines)
+  // With no header, single cells at the top are taken for titles.
+  const start = header
+    ? header.number + 1
+    : lines.find(({ cells }) => filled(cells).length > 1)?.number
   const layout = {
     header,
-    body: lines.filter(({ number }) => number > (header?.number ?? 0)),
+    body: lines.filter(({ number }) => number >= (start ?? 0)),
     columns: recogniseColumns(header?.cells ?? []),
     width: Math.max(0, ...lines.map(({ cells }) => cells.length))
   }
@@ -101,6 +123,12 @@ export function withChosenColumns(layout: Layout, choice: ColumnChoice): Layout 
 const TOTAL = /^((grand|sub) ?)?totals?( |$)|^(sum|count|कुल)( \d+)?$/
 const NOBODY = /^(vacant|empty|available|free)( (bed|room))?$|(^| )floor( \d+)?$/
 
+/** The room of a line that says only "Room 101". */
+export function roomHeadedBy(cells: string[]): string | undefined {
+  const [only = '', another] = cells.filter(Boolean)
+  return another ? undefined : /^room(?: no)?[ .:#-]*(\S*\d\S*)$/i.exec(only)?.[1]
+}
+
 /** False for totals, empty beds, a floor's heading, and the header when it comes again. */
 export function namesSomeone({ cells }: Line, { columns, header }: Layout): boolean {
   const [name = '', phone = ''] = [columns.name, columns.phone].map((at) => cells[at ?? -1])
@@ -108,8 +136,6 @@ export function namesSomeone({ cells }: Line, { columns, header }: Layout): bool
   if (isNothing(name) && isNothing(phone)) return false
   const words = filled(cells.slice(0, 12)).map(plainWords)
   const isHeaderAgain = header && countHeadings([name, phone]) === 2
-  // With no header, nothing else sets a title apart.
-  const isTitle = !header && words.length === 1
   const isTotal = words.some((word) => TOTAL.test(word))
-  return !(isHeaderAgain || isTitle || isTotal || NOBODY.test(plainWords(name)))
+  return !(isHeaderAgain || isTotal || roomHeadedBy(cells) || NOBODY.test(plainWords(name)))
 }

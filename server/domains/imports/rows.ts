@@ -12,7 +12,7 @@ import {
   type Reading
 } from './cells'
 import { plainWords } from './headings'
-import type { TypedRow } from './sheet'
+import type { TypedRow } from './typed-rows'
 
 export interface Destination {
   properties: { id: string; title: string }[]
@@ -70,6 +70,12 @@ export function readRows(rows: TypedRow[], fixes: RowFix[], to: Destination): Im
       return problem ? [{ field, text: typed[field], problem }] : []
     })
     const notes = Object.values<Reading>(read).flatMap(({ note }) => note ?? [])
+    if (row.sharesRoom && fix?.room === undefined)
+      notes.push('The room is taken from the row above')
+    const hasLeft = row.leftAs && fix?.leaveOut !== false
+    const problem = hasLeft
+      ? `The sheet says “${row.leftAs}”. Leave the row out, or save it if they still live here.`
+      : unread[0]?.problem
     return {
       line: row.line,
       name: read.name.value,
@@ -78,8 +84,8 @@ export function readRows(rows: TypedRow[], fixes: RowFix[], to: Destination): Im
       startDate: read.startDate.value,
       endDate: read.endDate.value,
       propertyId: read.property.value,
-      outcome: fix?.leaveOut ? 'left_out' : unread.length ? 'problem' : 'ready',
-      problem: fix?.leaveOut ? 'Left out' : (unread[0]?.problem ?? null),
+      outcome: fix?.leaveOut ? 'left_out' : problem ? 'problem' : 'ready',
+      problem: fix?.leaveOut ? 'Left out' : (problem ?? null),
       unread,
       note: notes.join('. ') || null
     }

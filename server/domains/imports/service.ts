@@ -8,7 +8,7 @@ import { properties } from '../../db/schema/properties'
 import { notFound } from '../../errors'
 import { enterResidents, type EntryOutcome } from '../residents'
 import { readRows, type Destination } from './rows'
-import type { TypedRow } from './sheet'
+import type { TypedRow } from './typed-rows'
 
 type Refusal = NonNullable<EntryOutcome['problem']>
 

@@ -115,7 +115,7 @@ describe('a sheet as people keep it', () => {
   })
 
   it('shows a person with no number, or a number with no name, as a problem', async () => {
-    const rows = await rowsOf(csv([HEADER, ['Asha Rao'], ['', '9845012345']]))
+    const rows = await rowsOf(csv([HEADER, ['Asha Rao', '', 'Guest room'], ['', '9845012345']]))
     expect(rows.map(({ problem }) => problem)).toEqual([
       'The phone number is missing',
       'The name is missing'
@@ -128,6 +128,39 @@ describe('a sheet as people keep it', () => {
       startDate: '2026-03-05',
       note: '05/03/26 is read as 5 Mar 2026, but row 3 has the month first'
     })
+  })
+
+  it.for([
+    'Name,Contact Details,,Room\n,Father,Self,\nAsha,9900012345,9845012345,101',
+    'S.No,Tenant,Contact,,Room\n,Name,Self,Father,No\n1,Asha,9845012345,9900012345,101',
+    'Name / Father Name,Mobile,Room No & Sharing\nAsha,9845012345,101',
+    'Name,Mobile\nRoom 101,\nAsha,9845012345'
+  ])('finds the resident’s own name, number and room in %j', async (text) => {
+    expect(await read(text)).toEqual([['Asha', '+919845012345', '101', null, null]])
+  })
+
+  it('gives a merged room to those who share it, and says so', async () => {
+    const rooms = async (...cells) => {
+      const people = cells.map((room, index) => [room, 'Asha', 9845012340 + index])
+      const rows = await rowsOf(csv([['Room', 'Name', 'Phone'], ...people]))
+      return rows.map(({ room, note }) => (note ? `${room}?` : room))
+    }
+    expect(await rooms('101', '', '102', '')).toEqual(['101', '101?', '102', '102?'])
+    expect(await rooms('101', '101', '', '')).toEqual(['101', '101', null, null])
+  })
+
+  it('holds back someone marked as having left, until the owner says otherwise', async () => {
+    const text = 'Name,Phone,Status\nAsha,9845012345,Vacated\nMani,9900054321,Active'
+    const { rows } = await readSheet(Buffer.from(text))
+    const outcomes = (fixes) =>
+      readRows(rows, fixes, { properties: [], defaultId: 'home' }).map(({ outcome }) => outcome)
+    expect(outcomes([])).toEqual(['problem', 'ready'])
+    expect(outcomes([{ line: 2, leaveOut: false }])).toEqual(['ready', 'ready'])
+  })
+
+  it('skips a title over rows with no header, but not a lone name among them', async () => {
+    const rows = await rowsOf('Sri Sai PG\nAsha,9845012345\nBala,\nMani,9900054321')
+    expect(rows.map(({ name }) => name)).toEqual(['Asha', 'Bala', 'Mani'])
   })
 
   it('takes the columns that the owner chose', async () => {
@@ -162,6 +195,7 @@ describe('a file that cannot be imported', () => {
   it.for([
     ['empty', () => '', 'no rows'],
     ['only a header', () => csv([HEADER]), 'no rows'],
+    ['copied from a chat', () => 'Asha 9845012345\nMani 9900054321', 'one column'],
     ['without phones', () => 'Name,Room\nAsha,101', 'phone numbers'],
     [
       'with only parents’ phones',

@@ -6,18 +6,15 @@ import {
   MAX_SHEET_ROWS,
   sheetFields,
   type ColumnChoice,
-  type ImportReport,
-  type SheetField
+  type ImportReport
 } from '@/contract/imports'
 
 import { invalid } from '../../errors'
 import { readDelimited } from './delimited'
 import { columnLetter, TOO_MANY_LINES, tooManyRows, unreadable, type Line, type Tab } from './grid'
 import { layoutOf, namesSomeone, withChosenColumns, type Layout } from './layout'
+import { typedRows, type TypedRow } from './typed-rows'
 import { readWorkbook } from './workbook'
-
-/** One person's cells, as they stand in the sheet. */
-export type TypedRow = { line: number } & Record<SheetField, string>
 
 export type Sheet = Omit<ImportReport, 'rows'> & { rows: TypedRow[] }
 
@@ -28,7 +25,6 @@ export interface SheetChoices {
 
 const FILES_AT_ONCE = 2
 const MAX_TABS = 40
-const DITTO = /^("|''|”|,,|-? ?do ?-?|ditto|same)$/i
 
 async function readTabs(bytes: Buffer): Promise<Tab[]> {
   const signature = bytes.toString('hex', 0, 4)
@@ -41,25 +37,14 @@ async function readTabs(bytes: Buffer): Promise<Tab[]> {
 
 const readers = fastq.promise(readTabs, FILES_AT_ONCE)
 
-function whyNoResidents({ columns, body }: Layout): string | null {
+function whyNoResidents({ columns, body, width }: Layout): string | null {
   if (!body.length) return 'That sheet has no rows of residents'
+  if (width === 1)
+    return 'Each row is all in one column. Put a comma between the name and the number.'
   if (columns.phone === undefined) {
     return 'No column of the residents’ phone numbers was found. Head one “Phone”.'
   }
   return columns.name === undefined ? 'No column of names was found. Head one “Name”.' : null
-}
-
-function typedRows(lines: Line[], { columns }: Layout): TypedRow[] {
-  let above: TypedRow | undefined
-  return lines.map(({ number, cells }) => {
-    const typed = sheetFields.map((field) => {
-      const cell = cells[columns[field] ?? -1] ?? ''
-      const isDitto = field !== 'name' && DITTO.test(cell)
-      return [field, isDitto && above ? above[field] : cell]
-    })
-    above = { line: number, ...Object.fromEntries(typed) } as TypedRow
-    return above
-  })
 }
 
 const describeColumns = (people: Line[], layout: Layout): Sheet['columns'] =>
@@ -88,12 +73,12 @@ export async function readSheet(bytes: Buffer, choices: SheetChoices = {}): Prom
   const people = layout.body.filter((line) => namesSomeone(line, layout))
   if (people.length > MAX_SHEET_ROWS) throw tooManyRows()
 
-  const read = new Set([layout.header, ...people])
+  const read = new Set([layout.header, ...people].map((line) => line?.number))
   return {
     rows: typedRows(people, layout),
     columns: describeColumns(people, layout),
     skipped: tab.lines
-      .filter((line) => !read.has(line))
+      .filter(({ number }) => !read.has(number))
       .map(({ number, cells }) => ({
         line: number,
         text: cells.filter(Boolean).slice(0, 3).join(' · ')
