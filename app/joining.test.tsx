@@ -38,7 +38,9 @@ it('takes a phone from a building’s link to living there, with no role to pick
   server.on(verifyCode, { user, ...TOKENS })
   server.on(getBuilding, refusal(404, 'Not found'))
   server.on(getStanding, () =>
-    user.role ? { standing: 'resident', ...stay } : { standing: 'listed', name: 'Meera', ...stay }
+    user.role
+      ? { standing: 'resident', ...stay }
+      : { standing: 'listed', id: 'resident-1', name: 'Meera', ...stay }
   )
   server.on(joinBuilding, () => (user = { ...user, role: 'tenant', name: 'Meera' }))
   // Loading it starts the session, so the server must be answering first.

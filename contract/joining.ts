@@ -86,7 +86,8 @@ const stay = { room: z.string().nullable(), startDate: z.string() }
 /** What the link can do for its reader. */
 const standing = z.discriminatedUnion('standing', [
   z.object({ standing: z.literal('resident'), ...stay }),
-  z.object({ standing: z.literal('listed'), name: z.string(), ...stay }),
+  /** `id` is also the invitation's, for declining it. */
+  z.object({ standing: z.literal('listed'), id: z.string(), name: z.string(), ...stay }),
   z.object({ standing: z.literal('asked'), request: ownRequest }),
   z.object({ standing: z.literal('unlisted') }),
   z.object({ standing: z.literal('team'), propertyId: z.string() }),

@@ -47,6 +47,7 @@ test('one link lets in a listed resident, and a stranger once the owner approves
   await button(office, 'Add as a new resident').click()
   await expect(office.getByRole('alert').filter({ hasText: /bed/ })).toBeVisible()
   await button(office, 'Same person as Kiran R').click()
+  await button(office, 'Yes, approve').click()
   await expect(text(office, 'No one is waiting')).toBeVisible()
   await expect(text(phone, 'You’re in')).toBeVisible()
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
+import { Button, ButtonRow } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
 import { Row, Rows } from '@/components/common/Row'
 import { SearchBox } from '@/components/common/SearchBox'
@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text'
 import { TextField } from '@/components/common/TextField'
 import { formatPhone } from '@/contract/contacts'
 import type { JoinRequest } from '@/contract/joining'
+import type { Resident } from '@/contract/residents'
 import { roomLabel } from '@/contract/tickets/wording'
 import { useDebounced } from '@/hooks/common/useDebounced'
 import { isGone, messageOf } from '@/lib/api/errors'
@@ -21,7 +22,7 @@ const MATCHES_SHOWN = 4
 
 interface MatchesProps {
   request: JoinRequest
-  onPick: (residentId: string) => unknown
+  onPick: (listed: Resident) => void
 }
 
 /** A mistyped number in the owner's sheet must not cost a second bed. */
@@ -59,7 +60,7 @@ function ListedResidents({ request, onPick }: MatchesProps): ReactElement | null
                 variant="outline"
                 label="Same person"
                 spokenLabel={`Same person as ${listed.name}`}
-                onPress={() => onPick(listed.id)}
+                onPress={() => onPick(listed)}
               />
             }
           />
@@ -78,7 +79,13 @@ interface Props {
 export function ApproveSheet({ request, visible, onClose }: Props): ReactElement {
   const { id, name, propertyTitle } = request
   const [room, setRoom] = useState(request.room ?? '')
-  const [send, { error }] = useApproveJoinRequestMutation()
+  const [picked, setPicked] = useState<Resident>()
+  const [send, { error, reset }] = useApproveJoinRequestMutation()
+
+  function pick(listed?: Resident): void {
+    reset()
+    setPicked(listed)
+  }
 
   async function approve(as: { room: string } | { residentId: string }): Promise<void> {
     if ((await send({ id, ...as })).error) return
@@ -94,7 +101,18 @@ export function ApproveSheet({ request, visible, onClose }: Props): ReactElement
       subtitle={propertyTitle}
       offlineReason="Reconnect to approve."
       footer={
-        <Button needsNetwork label="Add as a new resident" onPress={() => approve({ room })} />
+        picked ? (
+          <ButtonRow>
+            <Button variant="outline" label="Go back" onPress={() => pick()} />
+            <Button
+              needsNetwork
+              label="Yes, approve"
+              onPress={() => approve({ residentId: picked.id })}
+            />
+          </ButtonRow>
+        ) : (
+          <Button needsNetwork label="Add as a new resident" onPress={() => approve({ room })} />
+        )
       }>
       {!!error && (
         <Callout
@@ -104,13 +122,23 @@ export function ApproveSheet({ request, visible, onClose }: Props): ReactElement
           }
         />
       )}
-      <TextField
-        label="Room"
-        hint="A new resident takes a free bed from today."
-        value={room}
-        onChangeText={setRoom}
-      />
-      <ListedResidents request={request} onPick={(residentId) => approve({ residentId })} />
+      {picked ? (
+        <Callout
+          tone="warning"
+          title={`Is this ${picked.name}?`}
+          message={`${name}, ${formatPhone(request.phone)}, gets ${picked.name}’s bed and tickets. You cannot undo this.`}
+        />
+      ) : (
+        <>
+          <TextField
+            label="Room"
+            hint="A new resident takes a free bed from today."
+            value={room}
+            onChangeText={setRoom}
+          />
+          <ListedResidents request={request} onPick={pick} />
+        </>
+      )}
     </Sheet>
   )
 }

@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text'
 import { joinLinkPath, type Standing } from '@/contract/joining'
 import { dayOf, formatDay } from '@/contract/time'
 import { useMe } from '@/hooks/common/useMe'
+import { useDeclineInvitationMutation } from '@/lib/api/invitations'
 import { useJoinBuildingMutation } from '@/lib/api/joining'
 import { openLink, replaceLink } from '@/lib/navigation'
 
@@ -19,6 +20,7 @@ type Of<Name> = Extract<Standing, { standing: Name }>
 function Listed({ token, stay }: { token: string; stay: Of<'listed'> }): ReactElement {
   const { role } = useMe()
   const [join] = useJoinBuildingMutation()
+  const [decline] = useDeclineInvitationMutation()
   return (
     <>
       <Card>
@@ -33,6 +35,13 @@ function Listed({ token, stay }: { token: string; stay: Of<'listed'> }): ReactEl
       <Text variant="detail" className="text-center">
         {`The owner and managers will see that you have joined.${role ? '' : ' This becomes a tenant’s account.'}`}
       </Text>
+      <Button
+        small
+        needsNetwork
+        variant="link"
+        label="That is not me"
+        onPress={() => decline({ id: stay.id })}
+      />
     </>
   )
 }

@@ -76,7 +76,7 @@ export async function standingOf(
   const stay = await ownStayAt(ctx, reader.id, propertyId)
   if (stay) return { standing: 'resident', ...stay }
   const listed = await findWaitingResident(ctx, propertyId, reader.phone)
-  if (listed) return { standing: 'listed', ...listed }
+  if (listed && !listed.declined) return { standing: 'listed', ...listed }
   const [request] = await readRequests(ctx, madeBy(reader.id, propertyId))
   return request ? { standing: 'asked', request } : { standing: 'unlisted' }
 }
@@ -95,11 +95,10 @@ async function lockJoining(
 }
 
 export async function join(tx: Context, actor: Actor, token: string): Promise<UserRow> {
-  const { property, person, standing } = await lockJoining(tx, actor, token)
+  const { person, standing } = await lockJoining(tx, actor, token)
   if (standing.standing === 'resident') return person
-  const listed = await findWaitingResident(tx, property.id, person.phone ?? '')
-  if (!listed) throw conflict('not_listed', 'Your number is not on the list. Ask to join instead.')
-  return linkResident(tx, listed.id, person.id)
+  if (standing.standing === 'listed') return linkResident(tx, standing.id, person.id)
+  throw conflict('not_listed', 'Your number is not on the list. Ask to join instead.')
 }
 
 async function assertRoomToWait(tx: Context, propertyId: string): Promise<void> {

@@ -11,6 +11,7 @@ import { links } from '../../db/schema/links'
 import { onPostgres } from '../../testing/database'
 import { addBuilding, tokenIn } from '../../testing/joining'
 import { addListing } from '../../testing/listings'
+import { FEBRUARY } from '../../testing/payments'
 import { countingRowsOf } from '../../testing/rows-read'
 import { LEAK } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
@@ -121,6 +122,7 @@ describe('someone on the list', () => {
     const { id } = await enter(meera.phone)
     expect(await meera.get(`${path}/me`)).toEqual({
       standing: 'listed',
+      id,
       name: 'Meera Nair',
       room: '204',
       startDate: '2027-01-06'
@@ -146,6 +148,21 @@ describe('someone on the list', () => {
     expect((await unproven.get(`${path}/me`)).standing).toBe('refused')
     expect(await refusalOf(unproven.try.post(`${path}/accept`))).toBe('cannot_accept')
     expect(await refusalOf(meera.try.post(`${other.path}/accept`))).toBe('not_listed')
+  })
+
+  it('can say that the entry is someone else’s, and then ask for a bed of their own', async () => {
+    const { owner, path, enter } = await addBuilding(server)
+    const kiran = await server.person(null)
+    const meera = await enter(kiran.phone)
+    await kiran.post(`/me/invitations/${(await kiran.get(`${path}/me`)).id}/decline`)
+    expect(await kiran.get(`${path}/me`)).toEqual({ standing: 'unlisted' })
+    const { id } = await kiran.post(`${path}/requests`, { name: 'Kiran' })
+    const approve = () => owner.try.post(`/join-requests/${id}/approve`, {})
+
+    expect(await refusalOf(approve())).toBe('number_in_use')
+    await owner.patch(`/residents/${meera.id}`, { phone: server.newPhone() })
+    await approve()
+    expect((await owner.get('/residents')).counts).toMatchObject({ all: 2, notJoined: 1 })
   })
 
   it('keeps their role if they are an owner or staff', async () => {
@@ -239,6 +256,18 @@ describe('a request to join', () => {
     expect(await refusalOf(owner.try.post(`/join-requests/${id}/approve`, {}))).toBe(
       'cannot_accept'
     )
+  })
+
+  it('goes when the asker pays for a stay there', async () => {
+    const { owner, propertyId, path } = await addBuilding(server)
+    const tenant = await server.person('tenant')
+    await tenant.post(`${path}/requests`, { name: 'Asha' })
+    const { id } = await tenant.post('/bookings', { propertyId, ...FEBRUARY })
+    const { providerOrderId } = await tenant.post(`/bookings/${id}/pay`)
+    expect(await itemsOf(owner, '/join-requests')).toHaveLength(1)
+    await server.anonymous.post(`/demo/payments/${providerOrderId}`, { outcome: 'success' })
+    expect(await itemsOf(owner, '/join-requests')).toEqual([])
+    expect((await tenant.get(`${path}/me`)).standing).toBe('resident')
   })
 
   it('is erased with either account', async () => {

@@ -6,6 +6,7 @@ import type { Context } from '../../context'
 import { joinRequests } from '../../db/schema/joining'
 import { on } from '../../hooks'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
+import { stayBooked } from '../bookings'
 import { publicUrls } from '../media'
 import { accountErased, becameStaff } from '../people'
 import { listingArchived } from '../properties'
@@ -66,6 +67,9 @@ export const joining: Domain = {
     on(residentJoined, (tx, { resident, userId }) =>
       dropRequests(tx, madeBy(userId, resident.propertyId))
     ),
+    on(stayBooked, async (tx, { booking: { tenantId, propertyId } }) => {
+      if (tenantId) await dropRequests(tx, madeBy(tenantId, propertyId))
+    }),
     on(listingArchived, closeBuilding),
     on(accountErased, dropOwnRequests),
     on(becameStaff, dropOwnRequests)

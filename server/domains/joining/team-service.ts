@@ -47,6 +47,12 @@ async function moveIn(
   if (listed.propertyId !== propertyId) {
     throw invalid('residentId', 'This resident belongs to another building')
   }
+  if (listed.declined && !residentId) {
+    throw conflict(
+      'number_in_use',
+      `This number is on your list for ${listed.name}. Correct that first, or choose Same person.`
+    )
+  }
   await linkResident(tx, listed.id, userId)
   return listed.id
 }
