@@ -21,7 +21,7 @@ export const resident = z.object({
   propertyTitle: z.string(),
   /** As the team typed it, or the account's own for someone who booked in the app. */
   name: z.string(),
-  /** As the team typed it until they join, and then their account's. Null once erased. */
+  /** As the team typed it until they join, and then their account's. Null if erased or moved. */
   phone: z.string().nullable(),
   room: z.string().nullable(),
   startDate: z.string(),

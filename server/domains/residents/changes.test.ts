@@ -41,6 +41,16 @@ describe('editing a resident', () => {
     expect(await codeOf(owner.try.patch(path, { phone: person.phone }))).toBe('already_joined')
   })
 
+  it('can swap two numbers once one holder has said that it is not their stay', async () => {
+    const { owner, person, id, path, enter } = await entered()
+    const other = await enter({ name: 'Kiran' })
+    await person.post(`/me/invitations/${id}/decline`)
+
+    await owner.patch(`/residents/${other.id}`, { phone: person.phone })
+    expect(await owner.patch(path, { phone: other.phone })).toMatchObject({ declined: false })
+    expect(await invitationsOf(person)).toMatchObject([{ id: other.id }])
+  })
+
   it('tells someone who has joined of a new last day, and gives no one two beds', async () => {
     const { owner, person, path, accept, enter } = await entered({ endDate: '2027-03-31' })
     await accept()

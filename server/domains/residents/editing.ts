@@ -1,7 +1,7 @@
 import { stayProblem, type ResidentChanges } from '@/contract/residents'
 import { dayOf } from '@/contract/time'
 
-import type { Actor } from '../../actor'
+import { isManagedBy, type Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
 import { ApiError, conflict, invalid } from '../../errors'
 import { runHooks } from '../../hooks'
@@ -13,7 +13,7 @@ import { announceResidents } from './announcements'
 import { ownNumber } from './entering'
 import { residentCorrected, residentLeft } from './hooks'
 import { findResident, isStaying, residentsOf, saveTyped, type ResidentRecord } from './queries'
-import { datesOf, knownByPhone, livesThere, waitingOn } from './repeats'
+import { datesOf, knownByPhone, livesThere, numberTaken, waitingOn } from './repeats'
 
 const bookedInApp = (): ApiError =>
   conflict('booked_in_app', 'They booked and paid in the app, so only their room can be changed')
@@ -22,7 +22,10 @@ async function lockStaying(tx: Context, actor: Actor, id: string): Promise<Resid
   await lockBooking(tx, id, residentsOf(actor))
   const resident = await findResident(tx, id)
   if (isStaying(resident, dayOf(tx.clock.now()))) return resident
-  throw conflict('stay_ended', 'This stay has already ended')
+  throw conflict(
+    'stay_ended',
+    'This stay has already ended. Add them again if they are staying on.'
+  )
 }
 
 const tellOfLastDay = (tx: Context, resident: ResidentRecord): Promise<void> =>
@@ -61,10 +64,16 @@ async function correctPhone(
   const fault = ownNumber(actor, owner, phone)
   if (fault) throw fault
   const known = (await knownByPhone(tx, owner.id, [phone]))(phone)
-  if (waitingOn(tx, known, phone) ?? livesThere(known, { ...resident, ...datesOf(resident) })) {
-    const message = 'Another resident already has this number'
-    throw new ApiError(409, 'number_in_use', message, { fields: { phone: message } })
+  const waiting = waitingOn(tx, known, phone)
+  // A number is free once its holder has denied the other stay, which lets two be swapped.
+  const isFreed = waiting?.declined && isManagedBy(actor, waiting)
+  const taken =
+    livesThere(known, { ...resident, ...datesOf(resident) }) ??
+    (waiting && !isFreed ? numberTaken(actor, waiting) : null)
+  if (taken) {
+    throw new ApiError(409, 'number_in_use', taken.message, { fields: { phone: taken.message } })
   }
+  if (waiting) await saveTyped(tx, waiting.id, { phone: null })
   await saveTyped(tx, id, { phone, declinedAt: null })
   await dropStayInvitation(tx, id)
   await inviteToStays(tx, owner, [resident])

@@ -39,6 +39,12 @@ export async function moveIn(tx: Context, tenant: UserRow, id: string): Promise<
 
   const resident = await findResident(tx, id)
   await forgetNotices(tx, { subjectIds: [id], kinds: ['resident.unlinked'] })
+  // A whole building joins within minutes of its link being posted, so only the latest is kept.
+  await forgetNotices(tx, {
+    userIds: [resident.ownerId],
+    propertyIds: [resident.propertyId],
+    kinds: ['resident.joined']
+  })
   await notify(tx, resident.ownerId, {
     kind: 'resident.joined',
     values: { name: tenant.name, propertyTitle: resident.propertyTitle },
