@@ -113,7 +113,8 @@ describe('posting', () => {
     const late = await owner.try.post('/notices', draft({ until }))
     expect(late.body.error.fields).toEqual({ until: 'This day has already passed' })
 
-    await owner.patch(`/notices/${id}`, { until: inDays(0) })
+    expect((await owner.patch(`/notices/${id}`, { until: inDays(0) })).notified).toBe(2)
+    expect(await toldTo(tenant)).toEqual([`Notice at Sunrise PG: ${WATER}`])
     expect(await textsOf(tenant)).toEqual([WATER])
   })
 

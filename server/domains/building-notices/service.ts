@@ -87,7 +87,7 @@ export async function postNotice(
   return { ...(await readNotice(tx, actor, notice.id)), notified }
 }
 
-/** A new text replaces every notification. Otherwise only added buildings are notified. */
+/** A new text, or a notice that was over, is news everywhere. Otherwise only at added buildings. */
 export async function editNotice(
   tx: Context,
   sender: Team,
@@ -113,12 +113,14 @@ export async function editNotice(
       .returning()
   )
 
-  const wasAt = (propertyId: string): boolean => before.propertyIds.includes(propertyId)
+  const wasOver = before.until < dayOf(tx.clock.now())
+  const isNews = isReworded || wasOver
+  const wasAt = (propertyId: string): boolean => !wasOver && before.propertyIds.includes(propertyId)
   await forgetNotices(tx, {
     subjectIds: [id],
-    exceptPropertyIds: isReworded ? undefined : propertyIds
+    exceptPropertyIds: isNews ? undefined : propertyIds
   })
-  const toTell = buildings.filter((building) => isReworded || !wasAt(building.id))
+  const toTell = buildings.filter((building) => isNews || !wasAt(building.id))
   const notified = await notifyResidents(tx, notice, toTell, wasAt)
   await announceNotice(tx, notice.ownerId, [...before.propertyIds, ...propertyIds])
   return { ...(await readNotice(tx, actor, id)), notified }
