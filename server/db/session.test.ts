@@ -21,7 +21,7 @@ it.runIf(onPostgres)('prepares a connection’s statements once each, up to a li
       (await db.execute(sql`select from pg_prepared_statements`)).rows.length
 
     const atFirst = await countPrepared()
-    for (const _time of [1, 2, 3]) await find(2)
+    for (const length of [2, 2, 2]) await find(length)
     expect(await countPrepared()).toBe(atFirst + 1)
 
     for (let length = 1; length < MAX_PREPARED_STATEMENTS + 20; length++) {
