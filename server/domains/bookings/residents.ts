@@ -63,17 +63,15 @@ export async function bookResidents(
     total: 0,
     createdAt: tx.clock.now()
   } as const
-  await tx.db
-    .insert(bookings)
-    .values(
-      stays.map(({ id, room, bed, ...stay }) => ({
-        id,
-        room,
-        bed,
-        ...shared,
-        ...datedFields(tx, stay)
-      }))
-    )
+  await tx.db.insert(bookings).values(
+    stays.map(({ id, room, bed, ...stay }) => ({
+      id,
+      room,
+      bed,
+      ...shared,
+      ...datedFields(tx, stay)
+    }))
+  )
   await runHooks(tx, stayBooked, { property, booking: await findBooking(tx, latest.id) })
 }
 
