@@ -87,6 +87,12 @@ module.exports = defineConfig([
     }
   },
   {
+    // The packed server is installed without the phone's libraries.
+    files: ['{server,contract}/**/*.{ts,mjs}'],
+    ignores: tests,
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] }
+  },
+  {
     files: ['server/**/*.ts'],
     ignores: [...tests, 'server/gateways/clock.ts'],
     rules: {
