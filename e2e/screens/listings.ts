@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const searchBox = (page) => page.getByRole('searchbox')
 
@@ -143,8 +145,13 @@ export default [
     async steps(page) {
       await scrollTo('Street address')(page)
       for (let step = 0; step < 4; step++) await button(page, 'Zoom out').click()
-      await page.getByTestId('map').click({ position: { x: 20, y: 120 } })
-      await page.getByText('Tenants get directions to it').scrollIntoViewIfNeeded()
+      const warning = page.getByText('Tenants get directions to it')
+      // A tap while the map is still zooming out lands near the address.
+      await expect(async () => {
+        await page.getByTestId('map').click({ position: { x: 20, y: 120 } })
+        await expect(warning).toBeVisible({ timeout: 3000 })
+      }).toPass({ timeout: 30_000 })
+      await warning.scrollIntoViewIfNeeded()
     },
     shows: 'km from'
   }
