@@ -5,6 +5,10 @@ import type { Right } from './rights'
 export const roles = ['tenant', 'owner', 'staff'] as const
 export type Role = (typeof roles)[number]
 
+/** The links that `POST /links/open` turns into access to one record. */
+export const recordLinkKinds = ['job', 'visit', 'listing'] as const
+export type RecordLinkKind = (typeof recordLinkKinds)[number]
+
 /** A list admits anyone with one of its roles or rights. `signed-in` needs no role yet. */
 export type Access = 'public' | 'signed-in' | readonly (Role | Right)[]
 
@@ -14,6 +18,8 @@ export interface Endpoint {
   path: string
   summary: string
   access: Access
+  /** The kinds of link that may make the call too. Its `:id`, if it has one, must be the link's record. */
+  links?: readonly RecordLinkKind[]
   /** A create answers 201. */
   creates?: true
   /** A write that is harmless to repeat, or whose answer holds a secret. It takes no key. */

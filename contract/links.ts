@@ -1,8 +1,14 @@
 import { z } from 'zod'
 
+import { user } from './accounts'
+import { endpoint, recordLinkKinds } from './endpoint'
+
 /** A link's token is its kind's letter and 128 bits. The links in texts have taken n, t and v. */
 export const linkKinds = {
-  building: { letter: 'b', path: '/join' }
+  building: { letter: 'b', path: '/join' },
+  job: { letter: 'j', path: '/job' },
+  visit: { letter: 'g', path: '/visit' },
+  listing: { letter: 'h', path: '/home' }
 } as const
 export type LinkKind = keyof typeof linkKinds
 
@@ -20,3 +26,21 @@ export function tokenInPath(kind: LinkKind, path: string): string | null {
   const start = pathOfToken(kind, '')
   return (path.startsWith(start) && /^[\w-]+/.exec(path.slice(start.length))?.[0]) || null
 }
+
+export const openRecordLink = endpoint({
+  method: 'POST',
+  path: '/links/open',
+  summary:
+    'Trade the `t` of a job’s, visit’s or listing’s link for 15 minutes of access to that record',
+  access: 'public',
+  body: tokenParams,
+  response: z.object({
+    accessToken: z.string(),
+    kind: z.enum(recordLinkKinds),
+    /** The id of the ticket, visit or listing. */
+    subjectId: z.string(),
+    isReadOnly: z.boolean(),
+    /** Whom the link acts as. */
+    user
+  })
+})

@@ -40,6 +40,7 @@ export const uploadPhoto = endpoint({
   path: '/media',
   summary: 'Upload a JPEG, PNG or WebP photo of up to 2 MB, as the multipart field `file`',
   access: 'signed-in',
+  links: ['job'],
   creates: true,
   uploads: true,
   response: photo

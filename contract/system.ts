@@ -26,6 +26,7 @@ export const getOutcome = endpoint({
   path: '/me/outcome',
   summary: 'Ask what became of your write whose reply was lost, without sending it again',
   access: 'signed-in',
+  links: ['job', 'visit'],
   query: z.object({
     method: z.enum(['POST', 'PUT', 'PATCH', 'DELETE'], 'Give POST, PUT, PATCH or DELETE'),
     path: z.string().regex(/^\/[!-~]{1,300}$/, 'Give the path that the write was sent to'),

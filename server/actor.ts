@@ -1,9 +1,16 @@
 import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm'
 
-import type { Role } from '@/contract/endpoint'
+import type { RecordLinkKind, Role } from '@/contract/endpoint'
 import { managesProperty, rightsOf, type ManagedProperties, type Right } from '@/contract/rights'
 
 import type { UserRow } from './db/schema/accounts'
+
+export interface LinkAccess {
+  kind: RecordLinkKind
+  /** The one record that it opens. */
+  subjectId: string
+  isReadOnly: boolean
+}
 
 /** Who acts, for which owner, on which properties and with which rights. Read afresh for each request. */
 export interface Actor<R extends Role | null = Role | null> {
@@ -17,9 +24,11 @@ export interface Actor<R extends Role | null = Role | null> {
   /** An owner manages `all`. */
   manages: ManagedProperties
   rights: readonly Right[]
+  /** Set when they came by a link. */
+  link?: LinkAccess
 }
 
-/** An actor who came through a sign-in. */
+/** An actor who made a request. A link's hash stands for its session. */
 export type SignedIn<R extends Role | null = Role | null> = Actor<R> & { sessionId: string }
 
 type Person = Pick<UserRow, 'id' | 'name' | 'phone' | 'role' | 'ownerId' | 'manages'>

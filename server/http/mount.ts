@@ -4,7 +4,7 @@ import { takesKey, type Endpoint } from '@/contract/endpoint'
 
 import type { SignedIn } from '../actor'
 import { inTransaction, type Context } from '../context'
-import type { Guard } from './guard'
+import { assertLinkOpens, assertLinkWrites, type Guard } from './guard'
 import { actOnce, commitOnce, firstAnswer, type KeyedWrite } from './idempotency'
 import type { Route } from './route'
 import type { Commit } from './slow-create'
@@ -37,13 +37,16 @@ function keyedWrite(
 /** Adds a route with its sign-in guard, validation and idempotency. */
 export function mount(scope: FastifyInstance, base: Context, guard: Guard, route: Route): void {
   const { endpoint, handle, isOneTransaction } = route
-  const { method, path, access, creates, produces } = endpoint
+  const { method, path, access, links, creates, produces } = endpoint
 
   // Runs before the body is read, so that a stranger cannot make the server buffer an upload.
   async function admit(request: FastifyRequest): Promise<void> {
     if (access === 'public') return guard.admitStranger(request.ip)
     const token = request.headers.authorization?.replace(/^bearer +/i, '')
-    request.actor = (await guard.admit(token, access)).actor
+    request.actor = (
+      await guard.admit(token, access, links && { kinds: links, address: request.ip })
+    ).actor
+    assertLinkOpens(request.actor, request.params)
   }
 
   const givingJson = (work: (ctx: Context) => unknown) => async (ctx: Context) =>
@@ -59,7 +62,11 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
       const ctx = origin === base.origin ? base : { ...base, origin }
       const { actor, params, query, body } = request
       const call = { actor, params, query, body, request, reply }
-      const run = (within: Context): unknown => handle(within, call as never)
+      // Checked after the key, so that the write which finished a job can be repeated.
+      const run = (within: Context, extras?: object): unknown => {
+        if (actor && method !== 'GET') assertLinkWrites(actor)
+        return handle(within, (extras ? { ...call, ...extras } : call) as never)
+      }
       const write = keyedWrite(endpoint, request)
       const send = (json: unknown): FastifyReply =>
         reply
@@ -71,7 +78,7 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
         const commit: Commit = (work) =>
           write ? commitOnce(ctx, write, givingJson(work)) : inTransaction(ctx, givingJson(work))
         const earlier = write && (await firstAnswer(ctx, write))
-        return send(earlier ?? (await handle(ctx, { ...call, commit } as never)))
+        return send(earlier ?? (await run(ctx, { commit })))
       }
       const once = creates || isOneTransaction ? commitOnce : actOnce
       if (write) return send(await once(ctx, write, givingJson(run)))

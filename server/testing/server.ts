@@ -48,6 +48,13 @@ export async function startTestServer({ now, seeded = false, database, change = 
     return { ...user, ...apiClient(url, accessToken) }
   }
 
+  /** A client that holds only this link. It opens it once, so after 15 minutes ask for another. */
+  async function byLink(linkUrl) {
+    const token = new URL(linkUrl).searchParams.get('t')
+    const opened = await apiClient(url).post('/links/open', { token })
+    return { ...opened.user, ...apiClient(url, async () => opened.accessToken), opened }
+  }
+
   const newPhone = () => `+9198${String(++phones).padStart(8, '0')}`
 
   /** A new signed-in user. Staff need `{ ownerId }`; a null role has not finished onboarding. */
@@ -65,6 +72,7 @@ export async function startTestServer({ now, seeded = false, database, change = 
     runJobs: jobs.runDue,
     anonymous: apiClient(url),
     as,
+    byLink,
     person,
     newPhone,
     close: () => close().then(() => rm(folder, { recursive: true }))

@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { roles } from '@/contract/endpoint'
 import type { NotificationSettings } from '@/contract/notifications'
@@ -13,6 +13,9 @@ export const users = pgTable('users', {
   phone: text(),
   email: text(),
   unprovenPhone: text(),
+  /** A tradesperson or a visitor whom a team entered, and who acts only through a link. */
+  isGuest: boolean().notNull().default(false),
+  guestPhone: text(),
   ownerId: uuid(),
   manages: jsonb().$type<ManagedProperties>().notNull().default([]),
   notificationSettings: jsonb()

@@ -9,6 +9,10 @@ export const links = pgTable('links', {
   kind: text().$type<LinkKind>().notNull(),
   /** The one record that it opens. */
   subjectId: uuid().notNull(),
+  /** The guest whom it acts as. */
+  personId: uuid(),
+  /** Once set, the link only reads, and it ends at this time. */
+  readOnlyUntil: instant(),
   /** Gives the token again, but only together with the server's signing secret. */
   seed: text().notNull(),
   createdAt: instant().notNull()

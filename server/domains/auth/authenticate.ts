@@ -6,6 +6,7 @@ import type { Context } from '../../context'
 import { sessions, users } from '../../db/schema/accounts'
 import { isAmong, prepared, type Placeholders } from '../../db/tuned'
 import { unauthorized } from '../../errors'
+import { holderOfLink } from './link-holders'
 import { accessTokenReader } from './tokens'
 
 export interface SignIn {
@@ -21,6 +22,11 @@ const peopleOfSessions = prepared((db, { sessionIds }: Placeholders<{ sessionIds
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(isAmong(sessions.id, sessionIds))
 })
+
+async function actorOfLink(ctx: Context, tokenHash: string): Promise<SignedIn | undefined> {
+  const holder = await holderOfLink(ctx, tokenHash)
+  return holder && { ...actorOf(holder.user), link: holder.link, sessionId: tokenHash }
+}
 
 export function createAuthenticator(ctx: Context): (token: unknown) => Promise<SignIn> {
   const readAccessToken = accessTokenReader(ctx)
@@ -40,8 +46,10 @@ export function createAuthenticator(ctx: Context): (token: unknown) => Promise<S
 
   return async (token) => {
     const claims = readAccessToken(token)
-    const actor = claims && (await actors.load(claims.sessionId))
-    if (!claims || !actor) throw unauthorized()
-    return { actor, expiresAt: claims.expiresAt }
+    if (!claims) throw unauthorized()
+    const { sessionId, isLink, expiresAt } = claims
+    const actor = await (isLink ? actorOfLink(ctx, sessionId) : actors.load(sessionId))
+    if (!actor) throw unauthorized()
+    return { actor, expiresAt }
   }
 }

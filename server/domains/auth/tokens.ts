@@ -8,7 +8,9 @@ import { equalInConstantTime, sign } from '../../signing'
 const ACCESS_TOKEN_LIFE = 15 * MINUTE
 
 interface AccessClaims {
+  /** For a link, its token's hash. */
   sessionId: string
+  isLink: boolean
   expiresAt: number
 }
 
@@ -19,21 +21,21 @@ interface RefreshClaims {
 
 const keyFrom = (secret: string): string => sign(secret, 'access-token')
 
+function signAccessToken(secret: string, claims: object, now: Date): string {
+  const iat = Math.floor(now.getTime() / SECOND)
+  const exp = iat + ACCESS_TOKEN_LIFE / SECOND
+  return createSigner({ key: keyFrom(secret), algorithm: 'HS256' })({ ...claims, iat, exp })
+}
+
 /** It names no role: that is read on each request, so that a change takes effect at once. */
-export function makeAccessToken(
+export const makeAccessToken = (
   secret: string,
   session: { id: string; userId: string },
   now: Date
-): string {
-  const iat = Math.floor(now.getTime() / SECOND)
-  const claims = {
-    sub: session.userId,
-    sid: session.id,
-    iat,
-    exp: iat + ACCESS_TOKEN_LIFE / SECOND
-  }
-  return createSigner({ key: keyFrom(secret), algorithm: 'HS256' })(claims)
-}
+): string => signAccessToken(secret, { sub: session.userId, sid: session.id }, now)
+
+export const makeLinkAccessToken = (ctx: Context, tokenHash: string): string =>
+  signAccessToken(ctx.config.signingSecret, { sid: tokenHash, link: true }, ctx.clock.now())
 
 /** Gives the claims of a token that is genuine and, by our clock, still alive. */
 export function accessTokenReader(ctx: Context): (token: unknown) => AccessClaims | undefined {
@@ -41,9 +43,10 @@ export function accessTokenReader(ctx: Context): (token: unknown) => AccessClaim
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true })
   return (token) => {
     try {
-      const { sid, exp } = verify(token as string)
+      const { sid, link, exp } = verify(token as string)
       const expiresAt = exp * SECOND
-      return expiresAt > ctx.clock.now().getTime() ? { sessionId: sid, expiresAt } : undefined
+      if (expiresAt <= ctx.clock.now().getTime()) return undefined
+      return { sessionId: sid, isLink: !!link, expiresAt }
     } catch {
       return undefined
     }

@@ -1,2 +1,10 @@
+export { linkOpened } from './hooks'
 export { links } from './routes'
-export { endLinks, findLink, makeLink, subjectOfToken } from './service'
+export {
+  endLinks,
+  findLink,
+  makeLink,
+  makeLinksReadOnly,
+  moveLinks,
+  subjectOfToken
+} from './service'

@@ -1,7 +1,9 @@
-import { linkKinds, pathOfToken, type LinkKind } from '@/contract/links'
+import { linkKinds, openRecordLink, pathOfToken, type LinkKind } from '@/contract/links'
 
-import type { Domain } from '../../http/route'
+import { transactionRoute, type Domain } from '../../http/route'
 import { pathOfShortLink } from '../../notices/links'
+import { open } from './opening'
+import { dropEndedLinks } from './service'
 
 /** The token's first letter picks the screen, so that a chat app's preview reads and learns nothing. */
 function pathOf(given: string): string {
@@ -13,7 +15,8 @@ function pathOf(given: string): string {
 }
 
 export const links: Domain = {
-  routes: [],
+  routes: [transactionRoute(openRecordLink, (tx, { body }) => open(tx, body.token))],
+  jobs: [dropEndedLinks],
   setUp(scope) {
     scope.get<{ Querystring: { t?: unknown } }>(
       '/l',

@@ -1,17 +1,20 @@
 import { createHash, randomBytes } from 'node:crypto'
 
-import { and, eq, type SQL } from 'drizzle-orm'
+import { and, eq, lte, type SQL } from 'drizzle-orm'
 
 import { isLinkToken, linkKinds, type LinkKind } from '@/contract/links'
+import { DAY } from '@/contract/time'
 
 import type { Context } from '../../context'
 import { links } from '../../db/schema/links'
 import { found, notFound } from '../../errors'
+import { recurringJob } from '../../jobs/job'
 import { sign } from '../../signing'
 
 const TOKEN_BYTES = 16
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url')
+export const hashOf = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url')
 
 function tokenOf(ctx: Context, kind: LinkKind, seed: string): string {
   const signature = Buffer.from(sign(ctx.config.signingSecret, 'link', seed), 'base64url')
@@ -39,21 +42,57 @@ export async function findLink(
   return null
 }
 
-/** Gives the record's link, making it if there is none. The caller holds the record's lock. */
-export async function makeLink(tx: Context, kind: LinkKind, subjectId: string): Promise<string> {
+/**
+ * Gives the record's link, making it if there is none. The caller holds the record's lock, and ends
+ * the link when the record passes to another guest.
+ */
+export async function makeLink(
+  tx: Context,
+  kind: LinkKind,
+  subjectId: string,
+  { personId }: { personId?: string } = {}
+): Promise<string> {
   const existing = await findLink(tx, kind, subjectId)
   if (existing) return existing
   const seed = randomBytes(TOKEN_BYTES).toString('base64url')
   const token = tokenOf(tx, kind, seed)
-  await tx.db
-    .insert(links)
-    .values({ tokenHash: hashOf(token), kind, subjectId, seed, createdAt: tx.clock.now() })
+  await tx.db.insert(links).values({
+    tokenHash: hashOf(token),
+    kind,
+    subjectId,
+    personId,
+    seed,
+    createdAt: tx.clock.now()
+  })
   return urlOf(tx, token)
 }
 
 export async function endLinks(tx: Context, kind: LinkKind, subjectId: string): Promise<void> {
   await tx.db.delete(links).where(leadingTo(kind, subjectId))
 }
+
+export async function makeLinksReadOnly(
+  tx: Context,
+  kind: LinkKind,
+  subjectId: string,
+  until: Date
+): Promise<void> {
+  await tx.db.update(links).set({ readOnlyUntil: until }).where(leadingTo(kind, subjectId))
+}
+
+/** For a record that another takes the place of. */
+export async function moveLinks(
+  tx: Context,
+  kind: LinkKind,
+  fromId: string,
+  toId: string
+): Promise<void> {
+  await tx.db.update(links).set({ subjectId: toId }).where(leadingTo(kind, fromId))
+}
+
+export const dropEndedLinks = recurringJob('links.drop-ended', DAY, async (ctx) => {
+  await ctx.db.delete(links).where(lte(links.readOnlyUntil, ctx.clock.now()))
+})
 
 /** The id of the record that a token opens, or "Not found". */
 export async function subjectOfToken(ctx: Context, kind: LinkKind, token: string): Promise<string> {

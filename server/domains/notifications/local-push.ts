@@ -21,7 +21,10 @@ type Content = Omit<
 >
 type Stored = { id: string; userId: string; isMuted: boolean }
 
-/** One statement for any number of people. Whoever has muted its category gets it already read. */
+/**
+ * One statement for any number of people. Whoever has muted its category gets it already read, and a
+ * guest, who has no list, gets nothing.
+ */
 async function store(ctx: Context, userIds: string[], content: Content): Promise<Stored[]> {
   const { category, kind, noticeValues, subjectType, subjectId, propertyId, namedIds } = content
   const now = sql`${content.createdAt.toISOString()}::timestamptz`
@@ -33,6 +36,7 @@ async function store(ctx: Context, userIds: string[], content: Content): Promise
       (select ${now} from ${users}
         where ${users.id} = recipient and ${users.notificationSettings} ->> ${category}::text = 'false')
     from unnest(${sql.param(userIds)}::uuid[]) recipient
+    where not (select ${users.isGuest} from ${users} where ${users.id} = recipient)
     returning id, user_id as "userId", read_at is not null as "isMuted"`)
   return rows
 }

@@ -1,3 +1,4 @@
+export { createGuest, eraseGuests, updateGuest } from './guests'
 export { accountFor, contactKind, holderOf } from './holders'
 export { accountErased, becameStaff } from './hooks'
 export { lockPeople } from './locks'

@@ -24,7 +24,11 @@ const holdersOf = (access: string): string[] =>
 
 /** What a call adds to the schemas that validate it. */
 export function aboutCall(endpoint: Endpoint): FastifySchema {
-  const { summary, access, path } = endpoint
+  const { summary, access, links = [], path } = endpoint
+  const holders = [
+    ...[access].flat().flatMap(holdersOf),
+    ...links.map((kind) => `a ${kind}’s link`)
+  ]
   return {
     operationId: operationIdOf(endpoint),
     tags: tags
@@ -32,7 +36,7 @@ export function aboutCall(endpoint: Endpoint): FastifySchema {
       .slice(0, 1)
       .map(({ name }) => name),
     summary,
-    description: `Open to: ${[access].flat().flatMap(holdersOf).join(', ')}.`,
+    description: `Open to: ${holders.join(', ')}.`,
     security: access === 'public' ? [] : [{ accessToken: [] }],
     ...(takesKey(endpoint) && { headers: keyHeader }),
     ...(endpoint === returnFromCheckout && { consumes: ['application/x-www-form-urlencoded'] }),

@@ -3,6 +3,11 @@ export const tags = [
   { name: 'Demo', paths: /^\/demo/, description: 'On a demo server only.' },
   { name: 'Today', paths: /^\/today/, description: 'What needs an owner or a manager.' },
   {
+    name: 'Links',
+    paths: /^\/links/,
+    description: 'Opening a job, a visit or a listing with no account.'
+  },
+  {
     name: 'Joining a building',
     paths: /\/join/,
     description: 'A building’s link, and requests to join it.'
