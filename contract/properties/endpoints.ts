@@ -39,6 +39,7 @@ export const getProperty = endpoint({
   path: '/properties/:id',
   summary: 'Read a listing. A draft opens for its owner, its managers and those who booked it',
   access: 'signed-in',
+  links: ['listing'],
   params: idParams,
   response: property
 })

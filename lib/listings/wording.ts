@@ -1,15 +1,11 @@
 import type { Tone } from '@/constants/theme'
 import { formatRupees } from '@/contract/money'
-import type { PropertySummary, PropertyType } from '@/contract/properties'
+import type { PropertySummary } from '@/contract/properties'
+import { placeOf, rentOf, TYPE_NAMES } from '@/contract/properties/wording'
 import { dayOf, formatDay } from '@/contract/time'
 import { plural } from '@/utils/text'
 
-export const TYPE_NAMES: Record<PropertyType, string> = {
-  pg: 'PG',
-  flat: 'Flat',
-  house: 'House',
-  mansion: 'Mansion'
-}
+export * from '@/contract/properties/wording'
 
 type Sized = Pick<PropertySummary, 'type' | 'bedrooms'>
 
@@ -21,19 +17,9 @@ export function sizeOf({ type, bedrooms }: Sized): string {
 /** "Flat · 2 bedrooms" */
 export const kindOf = (listing: Sized): string => `${TYPE_NAMES[listing.type]} · ${sizeOf(listing)}`
 
-export const placeOf = ({ area, city }: Pick<PropertySummary, 'area' | 'city'>): string =>
-  area ? `${area}, ${city}` : city
-
 /** "PG in Koramangala" */
 export const headingOf = (listing: Pick<PropertySummary, 'type' | 'area' | 'city'>): string =>
   `${TYPE_NAMES[listing.type]} in ${listing.area ?? listing.city}`
-
-export const rentUnitOf = ({ type }: Pick<PropertySummary, 'type'>): string =>
-  type === 'pg' ? '/month per bed' : '/month'
-
-/** "₹8,500/month per bed" */
-export const rentOf = (listing: Pick<PropertySummary, 'type' | 'rentMonthly'>): string =>
-  `${formatRupees(listing.rentMonthly)}${rentUnitOf(listing)}`
 
 /** A mansion's other price, if it has one. */
 export const nightlyRateOf = ({

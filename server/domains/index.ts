@@ -18,6 +18,7 @@ import { properties } from './properties'
 import { reports } from './reports'
 import { residents } from './residents'
 import { search } from './search'
+import { sharing } from './sharing'
 import { managedListings, staff } from './staff'
 import { system } from './system'
 import { tickets } from './tickets'
@@ -36,6 +37,7 @@ export const domains: Domain[] = [
   imports,
   joining,
   links,
+  sharing,
   buildingNotices,
   tickets,
   reports,

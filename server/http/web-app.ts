@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises'
+
 import fastifyStatic from '@fastify/static'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyReply } from 'fastify'
 
 import type { Config } from '../config'
 import { notFound } from '../errors'
@@ -7,6 +9,17 @@ import { packagePath } from '../paths'
 import { webAppPolicy } from './headers'
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}[.@]/
+
+/** The web app's page, for a route that gives it a title and tags of its own. They must be escaped. */
+export async function webAppPage(
+  config: Config,
+  reply: FastifyReply,
+  head?: string
+): Promise<string> {
+  const page = await readFile(packagePath('dist/web/index.html'), 'utf8')
+  reply.header('content-security-policy', webAppPolicy(config))
+  return page.replace(/<title>.*<\/title>/, (title) => head ?? title)
+}
 
 /** Serves the app's web build under /app/. A path that is no file is one of the app's screens. */
 export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {

@@ -9,6 +9,8 @@ export const links = pgTable('links', {
   kind: text().$type<LinkKind>().notNull(),
   /** The one record that it opens. */
   subjectId: uuid().notNull(),
+  /** Tells apart a listing's links: the team's, the gate sign's, and each sharer's by their id. */
+  madeFor: text(),
   /** The guest whom it acts as. */
   personId: uuid(),
   /** Once set, the link only reads, and it ends at this time. */

@@ -1,7 +1,7 @@
 export { askerOf } from './allowances'
 export { createAuthenticator, type SignIn } from './authenticate'
 export { redeemCode, sendCode } from './codes'
-export { holderOfLink } from './link-holders'
+export { holderOfLink, stranger } from './link-holders'
 export { auth } from './routes'
 export { endAllSessions, moveSession } from './sessions'
 export { hasTextBudget, returnText, takeText } from './text-budget'

@@ -10,7 +10,7 @@ import { links } from '../../db/schema/links'
 /** No account has this id, so nothing is theirs. */
 const NOBODY = '00000000-0000-0000-0000-000000000000'
 
-const stranger = (createdAt: Date): UserRow => ({
+export const stranger = (createdAt: Date): UserRow => ({
   ...{ id: NOBODY, role: 'tenant', name: '', ownerId: null, manages: [] },
   ...{ phone: null, email: null, unprovenPhone: null, isGuest: true, guestPhone: null },
   notificationSettings: { visits: false, tickets: false, bookings: false, chat: false },

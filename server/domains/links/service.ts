@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto'
 
-import { and, eq, lte, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm'
 
 import { isLinkToken, linkKinds, type LinkKind } from '@/contract/links'
 import { DAY } from '@/contract/time'
@@ -30,12 +30,13 @@ const leadingTo = (kind: LinkKind, subjectId: string): SQL | undefined =>
 export async function findLink(
   ctx: Context,
   kind: LinkKind,
-  subjectId: string
+  subjectId: string,
+  madeFor?: string
 ): Promise<string | null> {
   for (const { seed, tokenHash } of await ctx.db
     .select()
     .from(links)
-    .where(leadingTo(kind, subjectId))) {
+    .where(and(leadingTo(kind, subjectId), madeFor ? eq(links.madeFor, madeFor) : undefined))) {
     const token = tokenOf(ctx, kind, seed)
     if (hashOf(token) === tokenHash) return urlOf(ctx, token)
   }
@@ -50,9 +51,9 @@ export async function makeLink(
   tx: Context,
   kind: LinkKind,
   subjectId: string,
-  { personId }: { personId?: string } = {}
+  { personId, madeFor }: { personId?: string; madeFor?: string } = {}
 ): Promise<string> {
-  const existing = await findLink(tx, kind, subjectId)
+  const existing = await findLink(tx, kind, subjectId, madeFor)
   if (existing) return existing
   const seed = randomBytes(TOKEN_BYTES).toString('base64url')
   const token = tokenOf(tx, kind, seed)
@@ -61,6 +62,7 @@ export async function makeLink(
     kind,
     subjectId,
     personId,
+    madeFor,
     seed,
     createdAt: tx.clock.now()
   })
@@ -69,6 +71,16 @@ export async function makeLink(
 
 export async function endLinks(tx: Context, kind: LinkKind, subjectId: string): Promise<void> {
   await tx.db.delete(links).where(leadingTo(kind, subjectId))
+}
+
+/** Without `subjectId`, to whatever they lead. */
+export async function endLinksMadeFor(
+  tx: Context,
+  whom: string[],
+  subjectId?: string
+): Promise<void> {
+  const there = subjectId ? eq(links.subjectId, subjectId) : undefined
+  await tx.db.delete(links).where(and(inArray(links.madeFor, whom), there))
 }
 
 export async function makeLinksReadOnly(
@@ -94,9 +106,19 @@ export const dropEndedLinks = recurringJob('links.drop-ended', DAY, async (ctx) 
   await ctx.db.delete(links).where(lte(links.readOnlyUntil, ctx.clock.now()))
 })
 
-/** The id of the record that a token opens, or "Not found". */
-export async function subjectOfToken(ctx: Context, kind: LinkKind, token: string): Promise<string> {
+/** The link that a token belongs to, or "Not found". */
+export async function linkOfToken(
+  ctx: Context,
+  kind: LinkKind,
+  token: string
+): Promise<{ subjectId: string; madeFor: string | null }> {
   if (!isLinkToken(token)) throw notFound()
   const isIt = and(eq(links.tokenHash, hashOf(token)), eq(links.kind, kind))
-  return found(await ctx.db.select().from(links).where(isIt)).subjectId
+  return found(await ctx.db.select().from(links).where(isIt))
 }
+
+export const subjectOfToken = async (
+  ctx: Context,
+  kind: LinkKind,
+  token: string
+): Promise<string> => (await linkOfToken(ctx, kind, token)).subjectId

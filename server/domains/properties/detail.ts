@@ -13,6 +13,7 @@ import { properties } from '../../db/schema/properties'
 import { jsonListOf, jsonOf, prepared, type Placeholders } from '../../db/tuned'
 import { found } from '../../errors'
 import { presentPhoto } from '../media'
+import { forStrangers, withoutContacts } from './strangers'
 import { presentSummary, summaryFields, type Reader } from './summaries'
 
 export type Detail = z.output<typeof property>
@@ -54,6 +55,13 @@ const readDetail = prepared((db, values: Placeholders<Values>) =>
     )
 )
 
+const seenByLink = (listing: Detail): Detail => ({
+  ...forStrangers(listing),
+  description: withoutContacts(listing.description, listing),
+  amenities: listing.amenities.map((amenity) => withoutContacts(amenity, listing)),
+  ownerName: ''
+})
+
 /** A draft opens for its owner, its managers, and those who have a booking there. */
 export async function readProperty(ctx: Context, actor: Actor, id: string): Promise<Detail> {
   const moment = momentAt(ctx.clock.now())
@@ -61,7 +69,8 @@ export async function readProperty(ctx: Context, actor: Actor, id: string): Prom
   const { summary, gallery, ...rest } = found(
     await readDetail(ctx, { id, readerId: actor.id, teamOwnerId, ...moment })
   )
-  return Object.assign(presentSummary(ctx, summary, moment.today), rest, {
+  const listing = Object.assign(presentSummary(ctx, summary, moment.today), rest, {
     photos: gallery.map((photo) => presentPhoto(ctx, photo))
   })
+  return actor.link ? seenByLink(listing) : listing
 }

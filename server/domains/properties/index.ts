@@ -1,3 +1,4 @@
+export { readProperty } from './detail'
 export { REMOVED_LISTING } from './erase'
 export {
   beforeListingDelete,
@@ -11,6 +12,7 @@ export { withSearchKeys } from './keys'
 export { lockListing, lockOwnListing, newestCursor } from './queries'
 export { properties } from './routes'
 export { saveVisitHours } from './service'
+export { forStrangers } from './strangers'
 export {
   presentSummary,
   summaryFields,

@@ -1,3 +1,3 @@
 export { collisionsOf } from './collisions'
-export { visitsOn, visitsToAnswer } from './reading-service'
+export { readSlotDays, visitsOn, visitsToAnswer } from './reading-service'
 export { visits } from './routes'

@@ -18,6 +18,7 @@ import * as chat from './areas/chat'
 import * as imports from './areas/imports'
 import * as joining from './areas/joining'
 import * as listings from './areas/listings'
+import * as sharing from './areas/sharing'
 import * as staff from './areas/staff'
 import * as system from './areas/system'
 import * as tickets from './areas/tickets'
@@ -33,6 +34,7 @@ const areas = [
   imports,
   joining,
   listings,
+  sharing,
   staff,
   system,
   tickets,

@@ -1,0 +1,14 @@
+import { tokenIn } from '../../joining'
+import { about, open, team } from '../shorthand'
+
+export const makers = {
+  homeToken: async ({ owner, get }) =>
+    tokenIn((await owner.post(`/properties/${await get('listing')}/link`)).url)
+}
+
+export const calls = {
+  'POST /properties/:id/link': about(team, '$draft'),
+  'DELETE /properties/:id/link': about(team, '$draft'),
+  'GET /home/:token': open(undefined, ['$homeToken']),
+  'GET /app/home/:token': open(undefined, ['$homeToken'])
+}
