@@ -9,7 +9,13 @@ import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { useMeQuery } from '@/lib/api/account'
 import { forgetAddress } from '@/lib/device/incomingLinks'
 import { followChanges } from '@/lib/liveUpdates'
-import { dropWaitingLink, readWaitingLink, waitingLinkChanged } from '@/lib/navigation'
+import {
+  dropWaitingLink,
+  readRecordLink,
+  readWaitingLink,
+  recordLinkChanged,
+  waitingLinkChanged
+} from '@/lib/navigation'
 import { signOut } from '@/lib/session/lifecycle'
 
 import { SignInScreen } from './(auth)/SignInScreen'
@@ -17,6 +23,7 @@ import { lazyScreen } from './lazyScreen'
 import { Navigator } from './navigation/Navigator'
 
 const JoinBuilding = lazyScreen('JoinBuilding')
+const LinkShell = lazyScreen('LinkShell')
 const OnboardingScreen = lazyScreen('OnboardingScreen')
 const ProvePhoneScreen = lazyScreen('ProvePhoneScreen')
 
@@ -52,9 +59,11 @@ function SignedIn(): ReactElement {
   return <WayIn>{position ? <ProvePhoneScreen /> : <OnboardingScreen />}</WayIn>
 }
 
-/** Shows sign-in, onboarding or the person's tabs, whichever the account is ready for. */
+/** Shows a record's link, or else sign-in, onboarding or tabs, whichever the account is ready for. */
 export function SessionGate(): ReactElement {
   const userId = useAppSelector((state) => state.session.userId)
+  const token = useSyncExternalStore(recordLinkChanged.listen, readRecordLink)
+  if (token) return <LinkShell key={token} token={token} />
   return userId ? (
     <SignedIn key={userId} />
   ) : (

@@ -27,6 +27,10 @@ export function tokenInPath(kind: LinkKind, path: string): string | null {
   return (path.startsWith(start) && /^[\w-]+/.exec(path.slice(start.length))?.[0]) || null
 }
 
+/** The token in the path of a job's or a visit's link, which the app shows as its guest. */
+export const recordTokenInPath = (path: string): string | null =>
+  tokenInPath('job', path) ?? tokenInPath('visit', path)
+
 export const openRecordLink = endpoint({
   method: 'POST',
   path: '/links/open',

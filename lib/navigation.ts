@@ -10,9 +10,14 @@ import {
 } from '@react-navigation/native'
 import isEqual from 'lodash/isEqual'
 
+import { recordTokenInPath } from '@/contract/links'
+
+import { forgetAddress } from './device/incomingLinks'
 import { createSignal } from './signal'
 
 export const TABS_ROUTE = 'tabs'
+/** The first screen of a record's link, as the tabs are the account's. */
+export const RECORD_ROUTE = 'record'
 
 export type LinkConfig = NonNullable<LinkingOptions<ParamListBase>['config']>
 
@@ -20,6 +25,7 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>()
 
 let config: LinkConfig | null = null
 let waitingLink: string | null = null
+let recordLink: string | null = null
 
 export const waitingLinkChanged = createSignal()
 
@@ -31,7 +37,31 @@ function setWaitingLink(link: string | null): void {
   waitingLinkChanged.emit()
 }
 
+export const recordLinkChanged = createSignal()
+
+/** The token of the job's or visit's link that is shown in front of the account. */
+export const readRecordLink = (): string | null => recordLink
+
+function setRecordLink(token: string | null): void {
+  if (token === recordLink) return
+  recordLink = token
+  config = null
+  recordLinkChanged.emit()
+}
+
+export function leaveRecordLink(): void {
+  forgetAddress()
+  setRecordLink(null)
+}
+
 function go(link: string, move: 'push' | 'replace'): void {
+  const token = recordTokenInPath(link)
+  if (token) {
+    dropWaitingLink()
+    return setRecordLink(token)
+  }
+  // A screen that the link lacks is the account's.
+  if (recordLink && !(config && getStateFromPath(link, config))) leaveRecordLink()
   if (!config || !navigationRef.isReady()) return setWaitingLink(link)
   const state = getStateFromPath(link, config)
   const target = state && findFocusedRoute(state)
@@ -39,7 +69,9 @@ function go(link: string, move: 'push' | 'replace'): void {
   const { name, params } = target
   const current = navigationRef.getCurrentRoute()
 
-  if (state.routes.at(-1)?.name === TABS_ROUTE) {
+  if (name === RECORD_ROUTE) {
+    navigationRef.dispatch(StackActions.popTo(RECORD_ROUTE))
+  } else if (state.routes.at(-1)?.name === TABS_ROUTE) {
     navigationRef.dispatch(StackActions.popTo(TABS_ROUTE, { screen: name, params }))
   } else if (current?.name !== name || !isEqual(current.params, params)) {
     navigationRef.dispatch(StackActions[move](name, params))
@@ -54,6 +86,7 @@ export const replaceLink = (link: string): void => go(link, 'replace')
 
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.dispatch(CommonActions.goBack())
+  else if (recordLink) leaveRecordLink()
 }
 
 export function currentLink(): string | null {

@@ -3,11 +3,15 @@ import {
   combineReducers,
   configureStore,
   isRejectedWithValue,
-  type Middleware
+  type EnhancedStore,
+  type Middleware,
+  type ThunkDispatch,
+  type UnknownAction
 } from '@reduxjs/toolkit'
-import { persistReducer } from 'redux-persist'
+import { persistReducer, type PersistConfig } from 'redux-persist'
 
 import { api, everythingChanged } from './api/base'
+import { account, type Caller } from './api/call'
 import { statusOf } from './api/errors'
 import { announceFailure } from './failures'
 import { draftsSlice } from './offline/draftsSlice'
@@ -37,23 +41,27 @@ const reducer = combineReducers({
 
 export type AppState = ReturnType<typeof reducer>
 
-export const store = configureStore({
-  reducer: persistReducer(
-    {
-      key: 'account',
-      storage: AsyncStorage,
-      whitelist: ['session', 'drafts'],
-      version: STORED_VERSION,
-      migrate: upgradeStored,
-      // With a timeout, a slow disk would read as empty, and the drafts would be written over.
-      timeout: 0
-    },
-    reducer
-  ),
-  middleware: (defaults) =>
-    defaults({ serializableCheck: false, immutableCheck: false }).concat(
-      api.middleware,
-      mirrorAnswers,
-      announceFailedReads
-    )
+export type AppStore = EnhancedStore<AppState> & {
+  dispatch: ThunkDispatch<AppState, Caller, UnknownAction>
+}
+
+/** A cache whose calls carry this caller's credentials. Only the account's has offline copies. */
+export const createStore = (caller: Caller, kept: PersistConfig<AppState>): AppStore =>
+  configureStore({
+    // With a timeout, a slow disk would read as empty, and the drafts would be written over.
+    reducer: persistReducer({ ...kept, timeout: 0 }, reducer),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: caller },
+        serializableCheck: false,
+        immutableCheck: false
+      }).concat(api.middleware, ...(caller === account ? [mirrorAnswers] : []), announceFailedReads)
+  }) as unknown as AppStore
+
+export const store = createStore(account, {
+  key: 'account',
+  storage: AsyncStorage,
+  whitelist: ['session', 'drafts'],
+  version: STORED_VERSION,
+  migrate: upgradeStored
 })

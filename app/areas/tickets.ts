@@ -38,12 +38,14 @@ export const ticketsArea: Area = {
     {
       path: '/tickets/:id',
       positions: everyone,
+      opensBy: 'job',
       title: 'Ticket',
       Content: lazyScreen('TicketScreen')
     },
     {
       path: '/tickets/:id/complete',
       positions: [...team, 'staff'],
+      links: ['job'],
       title: 'Complete the job',
       Content: lazyScreen('CompleteTicketScreen')
     }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import type { RecordLinkKind } from '@/contract/endpoint'
 import type { Position } from '@/contract/rights'
 
 /** What fills a tab, or one segment of a tab. */
@@ -15,6 +16,10 @@ export interface StackScreen {
   /** Such as `/tickets/:id`. Two positions can have different screens at one path. */
   path: string
   positions: readonly Position[]
+  /** The kind of link that opens on this screen, with its record as `:id`. */
+  opensBy?: RecordLinkKind
+  /** The kinds of link that may move on to it. */
+  links?: readonly RecordLinkKind[]
   /** For the browser's tab and history. */
   title: string
   Content: ComponentType

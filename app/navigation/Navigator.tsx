@@ -1,12 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { NavigationContainer } from '@react-navigation/native'
 import noop from 'lodash/noop'
 import { useEffect, useMemo, type ReactElement } from 'react'
 import { Platform } from 'react-native'
 
 import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
-import { colors } from '@/constants/theme'
 import { PRODUCT_NAME } from '@/contract/product'
 import type { Position } from '@/contract/rights'
 import { SECOND } from '@/contract/time'
@@ -19,14 +17,11 @@ import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 import { areas } from '../areas'
 import { loadLazyScreens } from '../lazyScreen'
 import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
+import { Stack, theme } from './stack'
 import { TabNavigator } from './TabNavigator'
 
 /** Long enough for the first screen to have had the network to itself. */
 const HEAD_START = 2 * SECOND
-
-const Stack = createNativeStackNavigator()
-
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } }
 
 const NotFoundScreen = (): ReactElement => (
   <Screen title={PRODUCT_NAME}>

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useContext, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { useInsideTabs } from '@/hooks/common/useBottomSpace'
+import { NothingBehindContext } from '@/hooks/common/useLink'
 import { goBack } from '@/lib/navigation'
 
 import { IconButton } from './IconButton'
@@ -18,6 +19,7 @@ export interface HeaderProps {
 
 /** On a tab, a large title and the bell. Anywhere else, Back and a centred title. */
 export function Header({ title, subtitle, actions, onBack = goBack }: HeaderProps): ReactElement {
+  const hasBack = !useContext(NothingBehindContext) || onBack !== goBack
   if (useInsideTabs()) {
     return (
       <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
@@ -39,7 +41,7 @@ export function Header({ title, subtitle, actions, onBack = goBack }: HeaderProp
   return (
     <View className="min-h-14 flex-row items-center gap-1 border-b border-line px-1.5">
       <View className="w-11 grow flex-row">
-        <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />
+        {hasBack && <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />}
       </View>
       <View className="shrink items-center py-1">
         <Text

@@ -15,7 +15,7 @@ import { noteChange } from '@/lib/offline/changes'
 import { readForCopy } from '@/lib/offline/copies'
 import { copyWhenOffline, copyWhileLoading, isEmptyList } from '@/lib/offline/fallback'
 
-import { send } from './call'
+import { account, send, type Caller } from './call'
 import { statusOf, type ApiError } from './errors'
 import { sendOnce } from './idempotency'
 import type { ArgsOf } from './transport'
@@ -56,7 +56,9 @@ function showCopy({ endpoint, args, topics: follows }: Request, context: BaseQue
 
 async function runQuery(request: Request, context: BaseQueryApi): Promise<Answer> {
   const { endpoint, args, topics: follows, cursor } = request
-  if (cursor) return { data: await send(endpoint, { ...(args as object), cursor }) }
+  const caller = context.extra as Caller
+  if (cursor) return { data: await send(endpoint, { ...(args as object), cursor }, caller) }
+  if (caller !== account) return { data: await send(endpoint, args, caller) }
   endpointOfQuery.set(context.endpoint, endpoint)
   const onScreen = (context.getState() as CacheState).api.queries[context.queryCacheKey ?? '']?.data
   if (cursor === '' && !onScreen) showCopy(request, context)
@@ -76,7 +78,9 @@ async function runMutation(request: Request, context: BaseQueryApi): Promise<Ans
   try {
     return { data: await sendOnce(endpoint, args, context) }
   } finally {
-    for (const topic of changes) noteChange({ topic, id: idIn(args) })
+    if (context.extra === account) {
+      for (const topic of changes) noteChange({ topic, id: idIn(args) })
+    }
   }
 }
 

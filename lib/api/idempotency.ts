@@ -6,7 +6,7 @@ import { HOUR } from '@/contract/time'
 import { isOnline } from '@/lib/offline/connectivity'
 import { draftSaved, type Drafts } from '@/lib/offline/draftsSlice'
 
-import { send } from './call'
+import { account, send, type Caller } from './call'
 import { isLostReply, isTemporary, statusOf } from './errors'
 import { recoverAnswer } from './lostReplies'
 
@@ -23,13 +23,14 @@ export async function sendWithKey(
   endpoint: Endpoint,
   args: unknown,
   key: string,
-  sendWith = (headers: Record<string, string>): Promise<unknown> => send(endpoint, args, headers)
+  sendWith: (headers: Record<string, string>) => Promise<unknown>,
+  caller = account
 ): Promise<unknown> {
   const leavesDevice = isOnline()
   try {
     return await sendWith({ 'Idempotency-Key': key })
   } catch (error) {
-    if (leavesDevice && isLostReply(error)) return recoverAnswer(endpoint, args, key)
+    if (leavesDevice && isLostReply(error)) return recoverAnswer(endpoint, args, key, caller)
     throw error
   }
 }
@@ -42,10 +43,13 @@ export async function sendWithKey(
 export async function sendOnce(
   endpoint: Endpoint,
   args: unknown,
-  { getState, dispatch }: BaseQueryApi
+  { getState, dispatch, extra }: BaseQueryApi
 ): Promise<unknown> {
-  if (!takesKey(endpoint)) return send(endpoint, args)
-  if (!endpoint.creates) return sendWithKey(endpoint, args, nanoid())
+  const caller = extra as Caller
+  const sendUnder = (key: string): Promise<unknown> =>
+    sendWithKey(endpoint, args, key, (headers) => send(endpoint, args, caller, headers), caller)
+  if (!takesKey(endpoint)) return send(endpoint, args, caller)
+  if (!endpoint.creates) return sendUnder(nanoid())
 
   const draftKey = `unanswered:${endpoint.path}:${JSON.stringify(args)}`
   const earlier = (getState() as { drafts: Drafts }).drafts[draftKey] as Unanswered | undefined
@@ -54,7 +58,7 @@ export async function sendOnce(
 
   remember({ key, sentAt: Date.now() })
   try {
-    const answer = await sendWithKey(endpoint, args, key)
+    const answer = await sendUnder(key)
     remember()
     return answer
   } catch (error) {

@@ -2,11 +2,10 @@ import type { Endpoint } from '@/contract/endpoint'
 import { getOutcome } from '@/contract/system'
 import { SECOND } from '@/contract/time'
 import { isOnline, onlineChanged } from '@/lib/offline/connectivity'
-import { guardSignIn } from '@/lib/session/credentials'
 import { toast } from '@/lib/toast'
 
 import { API_URL } from './address'
-import { call } from './call'
+import { call, type Caller } from './call'
 import { NO_ANSWER_YET, NOT_RECEIVED, statusOf } from './errors'
 import { toRequest } from './transport'
 
@@ -30,18 +29,21 @@ async function waitUntilOnline(): Promise<void> {
 export async function recoverAnswer(
   endpoint: Endpoint,
   args: unknown,
-  key: string
+  key: string,
+  caller: Caller
 ): Promise<unknown> {
-  const ensureSameSignIn = guardSignIn()
+  const ensureSameSignIn = caller.guardSignIn()
   const method = endpoint.method as Exclude<Endpoint['method'], 'GET'>
   const path = toRequest(endpoint, args).url.slice(API_URL.length).replace(/\?.*/, '')
 
   for (const pause of PAUSES) {
     await waitUntilOnline()
     ensureSameSignIn()
-    const outcome = await call(getOutcome, { method, path, key }).catch((error: unknown) => {
-      if (statusOf(error) === 401 || statusOf(error) === 403) throw error
-    })
+    const outcome = await call(getOutcome, { method, path, key }, caller).catch(
+      (error: unknown) => {
+        if (statusOf(error) === 401 || statusOf(error) === 403) throw error
+      }
+    )
     if (outcome?.state === 'done') return outcome.answer
     // The first question can overtake the write itself.
     if (outcome?.state === 'none' && pause !== PAUSES[0]) throw NOT_RECEIVED

@@ -4,8 +4,8 @@ import type { Endpoint, ResponseOf } from '@/contract/endpoint'
 import { SECOND } from '@/contract/time'
 import { uploadFile, type DeviceFile, type Upload } from '@/lib/device/upload'
 import { isOnline } from '@/lib/offline/connectivity'
-import { withAuthorization } from '@/lib/session/credentials'
 
+import { account, type Caller } from './call'
 import { NO_CONNECTION } from './errors'
 import { readReply, toRequest, type ArgsOf } from './transport'
 
@@ -14,20 +14,21 @@ const STALL_TIMEOUT = 30 * SECOND
 export interface Sending extends Pick<Upload, 'fields' | 'onProgress'> {
   file: DeviceFile
   headers?: Upload['headers']
+  caller?: Caller
 }
 
 /** A call that takes a file. Rejects with an `ApiError`. */
 export async function upload<E extends Endpoint & { uploads: true }>(
   endpoint: E,
   args: ArgsOf<E>,
-  { file, fields, headers, onProgress }: Sending
+  { file, fields, headers, onProgress, caller = account }: Sending
 ): Promise<ResponseOf<E>> {
   if (!isOnline()) throw NO_CONNECTION
   const abort = new AbortController()
   const giveUpIfStalled = debounce(() => abort.abort(), STALL_TIMEOUT)
   giveUpIfStalled()
   try {
-    return await withAuthorization(async (signed) => {
+    return await caller.withAuthorization(async (signed) => {
       const reply = await uploadFile(file, {
         url: toRequest(endpoint, args).url,
         headers: { ...headers, ...signed },

@@ -5,6 +5,7 @@ import type { Conversation } from '@/contract/chat'
 import { isTemporary, statusOf } from '@/lib/api/errors'
 import { isOnline } from '@/lib/offline/connectivity'
 import { readDraft, saveDraft } from '@/lib/offline/drafts'
+import { store } from '@/lib/store'
 
 import { deliverReadMark } from './delivery'
 
@@ -15,7 +16,7 @@ export type UnsentMarks = Record<string, { upTo: number; unreadCleared: number }
 
 const sending = new Set<string>()
 
-const unsent = (): UnsentMarks => readDraft<UnsentMarks>(READ_MARKS_KEY) ?? {}
+const unsent = (): UnsentMarks => readDraft<UnsentMarks>(READ_MARKS_KEY, store) ?? {}
 
 /** How many messages stay unread once those up to a position are read. */
 export const unreadAfter = ({ unreadCount, lastMessage }: Conversation, upTo: number): number =>
@@ -31,7 +32,7 @@ async function send(id: string): Promise<void> {
   const isSettled = await deliverReadMark(id, upTo).then(() => true, isRefusedForGood)
   sending.delete(id)
   if (!isSettled) return
-  if (unsent()[id]?.upTo === upTo) saveDraft(READ_MARKS_KEY, omit(unsent(), id))
+  if (unsent()[id]?.upTo === upTo) saveDraft(READ_MARKS_KEY, omit(unsent(), id), store)
   else await send(id)
 }
 
@@ -42,7 +43,7 @@ export function markRead(conversation: Conversation, upTo: number): void {
   const { id, unreadCount } = conversation
   if (upTo > (unsent()[id]?.upTo ?? 0)) {
     const unreadCleared = unreadCount - unreadAfter(conversation, upTo)
-    saveDraft(READ_MARKS_KEY, { ...unsent(), [id]: { upTo, unreadCleared } })
+    saveDraft(READ_MARKS_KEY, { ...unsent(), [id]: { upTo, unreadCleared } }, store)
   }
   void send(id)
 }

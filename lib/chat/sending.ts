@@ -13,6 +13,7 @@ import {
   type PhotoSlot
 } from '@/lib/photos/photoDraft'
 import { createSignal } from '@/lib/signal'
+import { store } from '@/lib/store'
 import { toast } from '@/lib/toast'
 
 import { deliverMessage } from './delivery'
@@ -47,8 +48,8 @@ function announceUnsent({ conversationId, failure }: Queued): void {
 }
 
 const ports: OutboxPorts = {
-  load: () => readDraft<Queued[]>(QUEUE_KEY) ?? [],
-  save: (queue) => saveDraft(QUEUE_KEY, queue),
+  load: () => readDraft<Queued[]>(QUEUE_KEY, store) ?? [],
+  save: (queue) => saveDraft(QUEUE_KEY, queue, store),
   isConnected: isOnline,
   // Through the composer's slot, so that an upload it has begun is joined and not repeated.
   upload: async (id, photo) => (await uploadDraftPhoto(composerSlot(id), photo)).url,

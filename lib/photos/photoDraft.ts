@@ -6,10 +6,10 @@ import type { Photo } from '@/contract/media'
 import { HOUR } from '@/contract/time'
 import { openSettings } from '@/lib/device/settings'
 import { deleteStagedFile } from '@/lib/device/stagedFiles'
+import { inFront } from '@/lib/links/front'
 import { currentLink, openLink } from '@/lib/navigation'
 import { discardDraft, readDraft, saveDraft } from '@/lib/offline/drafts'
 import { createSignal } from '@/lib/signal'
-import { store } from '@/lib/store'
 import { toast } from '@/lib/toast'
 
 import { interruptedImages, pickImages, type PhotoSource } from './picker'
@@ -86,14 +86,16 @@ export async function uploadDraft(slot: PhotoSlot): Promise<{ id: string; url: s
 const roomIn = (slot: PhotoSlot): number =>
   Math.max(0, slot.max - photosIn(slot).length - countPreparing(slot.key))
 
+const authorId = (): string | null => inFront().store.getState().session.userId
+
 function addImages(slot: PhotoSlot, uris: string[]): Promise<void> {
   const room = roomIn(slot)
   if (uris.length > room) toast.info(`You can add up to ${slot.max} photos`)
   const preparation = preparations.get(slot.key) ?? { left: 0, done: Promise.resolve() }
   preparations.set(slot.key, preparation)
-  const { userId } = store.getState().session
+  const userId = authorId()
   const isStillWanted = (): boolean =>
-    preparations.get(slot.key) === preparation && store.getState().session.userId === userId
+    preparations.get(slot.key) === preparation && authorId() === userId
 
   for (const uri of uris.slice(0, room)) {
     preparation.left++
@@ -119,10 +121,12 @@ const announceUnreadable = (): void =>
   toast.error('That file could not be read as a photo', { body: 'Try a JPEG or a PNG.' })
 
 export async function pickIntoDraft(slot: PhotoSlot, source: PhotoSource): Promise<void> {
+  const scope = inFront()
   saveDraft(OPEN_PICKER, { slot, link: currentLink() })
   const uris = await pickImages(source, roomIn(slot))
     .catch(announceUnreadable)
-    .finally(() => discardDraft(OPEN_PICKER))
+    .finally(() => saveDraft(OPEN_PICKER, undefined, scope.store))
+  if (scope !== inFront()) return
   if (uris === 'denied') {
     return toast.error('The camera is switched off for this app', {
       body: 'Allow it in Settings, choose from your library, or go on without photos.',

@@ -5,7 +5,7 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE, uploadPhoto, type Photo } from '@/cont
 import { upload } from '@/lib/api/upload'
 import { decodableUri, protectTransparency } from '@/lib/device/pickedImages'
 import { sizeOfFile, stagedUri, stageFile } from '@/lib/device/stagedFiles'
-import { store } from '@/lib/store'
+import { inFront } from '@/lib/links/front'
 
 import { uploadEnded, uploadProgressed } from './uploadsSlice'
 
@@ -47,13 +47,14 @@ export async function stagePhoto(uri: string): Promise<StagedPhoto> {
 
 /** Uploads a staged photo and leaves its file in place. Rejects with an `ApiError`. */
 export async function uploadStaged(id: string): Promise<Photo> {
+  const { store, caller } = inFront()
   const onProgress = (fraction: number): void => {
     store.dispatch(uploadProgressed({ id, fraction }))
   }
   onProgress(0)
   try {
     const file = { uri: await stagedUri(id), mimeType: 'image/jpeg' }
-    return await upload(uploadPhoto, undefined, { file, onProgress })
+    return await upload(uploadPhoto, undefined, { file, onProgress, caller })
   } finally {
     store.dispatch(uploadEnded(id))
   }

@@ -1,0 +1,73 @@
+import { NavigationContainer, NavigationRouteContext, useRoute } from '@react-navigation/native'
+import noop from 'lodash/noop'
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react'
+import { Platform } from 'react-native'
+
+import { pathOfToken } from '@/contract/links'
+import { NothingBehindContext, type ShownLink } from '@/hooks/common/useLink'
+import { LINK_BASE } from '@/lib/device/incomingLinks'
+import { connectNavigator, navigationRef, RECORD_ROUTE, type LinkConfig } from '@/lib/navigation'
+import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
+
+import { areas } from '../areas'
+import { Stack, theme } from './stack'
+
+const allScreens = areas.flatMap((area) => area.screens)
+
+/** The record's id comes from the link, so that the address stays the one that was sent. */
+function WithRecord({ id, Content }: { id: string; Content: ComponentType }): ReactElement {
+  const route = useRoute()
+  const withId = useMemo(() => ({ ...route, params: { id } }), [route, id])
+  return (
+    <NavigationRouteContext value={withId}>
+      <Content key={id} />
+    </NavigationRouteContext>
+  )
+}
+
+interface Props {
+  link: ShownLink
+  canLeave: boolean
+}
+
+/** The screen that this kind of link opens on, and the others that are open to it. */
+export function LinkNavigator({ link: { kind, token, subjectId }, canLeave }: Props): ReactElement {
+  const { first, others, paths, linking } = useMemo(() => {
+    const first = allScreens.find(({ opensBy }) => opensBy === kind)
+    if (!first) throw new Error(`No screen opens by a ${kind} link`)
+    const others = allScreens.filter(({ links }) => links?.includes(kind))
+    const paths: LinkConfig = {
+      initialRouteName: RECORD_ROUTE,
+      screens: {
+        [RECORD_ROUTE]: { path: '', alias: [first.path] },
+        ...Object.fromEntries(others.map(({ path }) => [path, path]))
+      }
+    }
+    const config = { ...paths, path: LINK_BASE + pathOfToken(kind, token) }
+    const linking = { enabled: Platform.OS === 'web', prefixes: [], config }
+    return { first, others, paths, linking }
+  }, [kind, token])
+  useEffect(() => () => connectNavigator(null), [])
+
+  function onReady(): void {
+    connectNavigator(paths)
+    resumeInterruptedPick().catch(noop)
+  }
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={RECORD_ROUTE} options={{ title: first.title }}>
+          {() => (
+            <NothingBehindContext value={!canLeave}>
+              <WithRecord id={subjectId} Content={first.Content} />
+            </NothingBehindContext>
+          )}
+        </Stack.Screen>
+        {others.map(({ path, title, Content }) => (
+          <Stack.Screen key={path} name={path} component={Content} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react'
+
+import type { OpenedLink } from '@/lib/links/session'
+
+export type ShownLink = Pick<OpenedLink, 'kind' | 'subjectId'> & {
+  token: string
+  /** Someone is signed in on this device, behind the link. */
+  hasAccount: boolean
+}
+
+export const LinkContext = createContext<ShownLink | null>(null)
+
+/** The link that this screen was opened by, or null on the account's own screens. */
+export const useLink = (): ShownLink | null => useContext(LinkContext)
+
+/** True on a link's first screen in a stranger's browser, where nothing lies behind. */
+export const NothingBehindContext = createContext(false)
