@@ -8,7 +8,10 @@ import * as inputs from './inputs'
 import { candidate, site, ticket, ticketCounts, ticketSummary, timelinePage } from './records'
 
 /** A call that acts on one ticket and answers with a ticket. */
-const onTicket = { method: 'POST', params: idParams, response: ticket } as const
+export const onTicket = { method: 'POST', params: idParams, response: ticket } as const
+
+/** One for whoever does the work, by sign-in or by link, and for the team. */
+export const workersCall = { ...onTicket, access: ['owner', 'staff'], links: ['job'] } as const
 
 export const createTicket = endpoint({
   method: 'POST',
@@ -57,7 +60,7 @@ export const listSites = endpoint({
 export const listCandidates = endpoint({
   method: 'GET',
   path: '/tickets/assignees',
-  summary: 'List who can take a ticket, with their open load, best fit first',
+  summary: 'List who can take a ticket, with their open load and rating, best fit first',
   access: ['manageTickets'],
   query: z.object({ category: ticketCategory.optional() }),
   response: pageOf(candidate)
@@ -68,7 +71,8 @@ export const getTicket = endpoint({
   method: 'GET',
   path: '/tickets/:id',
   summary: 'Read a ticket with its timeline and photos',
-  access: roles
+  access: roles,
+  links: ['job']
 })
 
 const timelineQuery = pageQuery.extend({
@@ -81,6 +85,7 @@ export const listTimeline = endpoint({
   path: '/tickets/:id/timeline',
   summary: 'Read a ticket’s timeline page by page, newest first',
   access: roles,
+  links: ['job'],
   params: idParams,
   query: timelineQuery,
   response: timelinePage
@@ -96,16 +101,15 @@ export const editTicket = endpoint({
 })
 
 export const acknowledgeTicket = endpoint({
-  ...onTicket,
+  ...workersCall,
   path: '/tickets/:id/acknowledge',
-  summary: 'Say that you are on an emergency, which stops its texts. The first to say so is named',
-  access: ['owner', 'staff']
+  summary: 'Say that you are on an emergency, which stops its texts. The first to say so is named'
 })
 
 export const assignTicket = endpoint({
   ...onTicket,
   path: '/tickets/:id/assign',
-  summary: 'Give a ticket to the owner, or to one of their staff',
+  summary: 'Give a ticket to the owner, or to one of their staff or tradespeople',
   access: ['manageTickets'],
   body: inputs.assignment
 })
@@ -125,6 +129,7 @@ export const changeTicketStatus = endpoint({
   summary:
     'Start, complete or cancel a ticket. The team, on cancelling, gives the reason as `note`',
   access: roles,
+  links: ['job'],
   body: inputs.statusChange
 })
 
@@ -141,6 +146,7 @@ export const addTicketNote = endpoint({
   path: '/tickets/:id/notes',
   summary: 'Add a note or photos. A private one is for the team and the assignee alone',
   access: roles,
+  links: ['job'],
   body: inputs.newNote
 })
 
@@ -153,19 +159,17 @@ export const triageTicket = endpoint({
 })
 
 export const setTicketWaiting = endpoint({
-  ...onTicket,
+  ...workersCall,
   path: '/tickets/:id/waiting',
   summary:
     'Say what a ticket is waiting for, or that it no longer waits. A note on `owner` is private',
-  access: ['owner', 'staff'],
   body: inputs.waiting
 })
 
 export const setRepairTime = endpoint({
-  ...onTicket,
+  ...workersCall,
   path: '/tickets/:id/repair-time',
   summary: 'Set or clear the time of the repair',
-  access: ['owner', 'staff'],
   body: inputs.repairTime
 })
 

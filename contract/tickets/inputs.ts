@@ -105,7 +105,11 @@ export const waiting = z.object({
 })
 export type WaitingChange = z.output<typeof waiting>
 
-export const repairTime = z.object({ repairAt: instant.nullable() })
+export const repairTime = z.object({
+  repairAt: instant.nullable(),
+  /** From the team: the tradesperson gave this time, and it is recorded for them. */
+  forWorker: z.boolean('Give true or false').optional()
+})
 
 export const grouping = z
   .object({ ticketIds, parentId: id.optional(), title: ticketTitle.optional() })

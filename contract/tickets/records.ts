@@ -8,6 +8,7 @@ import { ticketCategories } from '../ticket-categories'
 import {
   entryPermissions,
   eventKinds,
+  jobStates,
   waitingReasons,
   ticketSides,
   ticketStatuses,
@@ -40,6 +41,8 @@ export const ticketSummary = z.object({
   status,
   assigneeId: maybeText,
   assigneeName: maybeText,
+  /** Only where an outside tradesperson holds it, and never for a tenant. */
+  jobState: z.enum(jobStates).optional(),
   waitingOn: z.enum(waitingReasons).nullable(),
   repairAt: z.date().nullable(),
   rating: z.number().nullable(),
@@ -83,6 +86,9 @@ export const eventDetails = z
     rating: z.number(),
     /** The event's actor logged the ticket for its resident. */
     logged: z.boolean(),
+    /** The event's actor entered it for the tradesperson who held the ticket. */
+    recorded: z.boolean(),
+    sharesResidentNumber: z.boolean(),
     /** A group is in progress because someone else had started one of its reports. */
     startedByAnother: z.boolean(),
     /** How many of a completion's photos were taken before the work. */
@@ -174,6 +180,12 @@ export const ticket = ticketSummary.extend({
   parentTitle: maybeText,
   /** The work was started by someone else, and its new holder has yet to do anything. */
   isHandedOver: z.boolean(),
+  /** While the worker has lately said "On my way", and has not started since. */
+  onMyWayAt: z.date().optional(),
+  /** With `jobState`: whether the job's link shows the resident's number. */
+  sharesResidentNumber: z.boolean().optional(),
+  /** With `jobState`: whether a link has been made, and has not ended. */
+  hasJobLink: z.boolean().optional(),
   acknowledgedById: maybeText,
   /** When the SMS gateway first took a text about this emergency. */
   textedAt: z.date().nullable(),
@@ -221,10 +233,14 @@ export const candidate = z.object({
   id: z.string(),
   name: z.string(),
   isOwner: z.boolean(),
+  /** Outside the staff: they get each job by a link. */
+  isTradesperson: z.boolean(),
   trades: z.array(z.enum(ticketCategories)),
   /** Whether one of their trades is the category asked for. */
   fits: z.boolean(),
-  openCount: z.number()
+  openCount: z.number(),
+  /** The mean of their latest `RECENT_RATINGS`, or null before the first. */
+  rating: z.number().nullable()
 })
 export type Candidate = Received<typeof candidate>
 

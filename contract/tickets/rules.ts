@@ -4,6 +4,8 @@ import {
   openStatuses,
   STATUS_LABELS,
   urgencies,
+  type EventKind,
+  type JobState,
   type WaitingOn,
   type TicketSide,
   type TicketStatus,
@@ -34,6 +36,17 @@ export const EMERGENCY_TEXTS_AFTER = [0, 10 * MINUTE, 30 * MINUTE] as const
 /** The least time between two texts to one person about one property's emergencies. */
 export const EMERGENCY_TEXT_GAP = 10 * MINUTE
 
+/** How long a tradesperson has to answer before the team is nudged. */
+export const ANSWER_WITHIN: Record<Urgency, number> = {
+  emergency: 15 * MINUTE,
+  normal: 2 * HOUR,
+  low: 2 * HOUR
+}
+/** How long a job's link can still be read after the job is completed. */
+export const LINK_READABLE_DAYS = 7
+export const RECENT_RATINGS = 20
+const ON_THE_WAY_FOR = 2 * HOUR
+
 /** From each status, where a ticket may go and who may take it there. */
 export const transitions: Record<
   TicketStatus,
@@ -58,6 +71,24 @@ export const isOverdue = (
   ticket: { status: TicketStatus; dueAt: Instant },
   now: Instant
 ): boolean => isOpen(ticket.status) && millis(ticket.dueAt) <= millis(now)
+
+export const isUnanswered = ({
+  status,
+  jobState
+}: Pick<TicketState, 'status' | 'jobState'>): boolean =>
+  isOpen(status) && (jobState === 'assigned' || jobState === 'opened')
+
+/** "On my way", and the entries that end it. */
+export const JOURNEY_EVENTS: EventKind[] = ['on_my_way', 'status', 'reassigned', 'repair_time']
+
+/** When the worker set out, while that is still news. `events` are oldest first. */
+export function onTheWaySince(
+  events: { kind: EventKind; at: Date }[],
+  now: Date
+): Date | undefined {
+  const last = events.filter(({ kind }) => JOURNEY_EVENTS.includes(kind)).at(-1)
+  return last?.kind === 'on_my_way' && after(last.at, ON_THE_WAY_FOR) > now ? last.at : undefined
+}
 
 export const dueTime = (from: Instant, urgency: Urgency): Date => after(from, TIME_TO_FIX[urgency])
 
@@ -111,6 +142,7 @@ export interface TicketState {
   rating: number | null
   followUpId: string | null
   unacknowledgedSince: Instant | null
+  jobState?: JobState | null
 }
 
 /** A resident's ticket, and not the team's own. It has no `tenantId` until they have joined. */
@@ -148,6 +180,23 @@ const notReopened: Condition = ({ followUpId }) =>
 const unacknowledged: Condition = ({ unacknowledgedSince }) =>
   unacknowledgedSince ? null : 'This is not an emergency that is waiting for someone'
 
+const assigned: Condition = ({ status }) =>
+  status === 'submitted' ? 'Assign it to someone first' : null
+
+const withTradesperson: Condition = ({ jobState }) =>
+  jobState ? null : 'This ticket is not with an outside tradesperson'
+
+const hasResident: Condition = (ticket) =>
+  isReport(ticket) ? null : 'This ticket is not a resident’s'
+
+const notYet =
+  (answer: JobState, reason: string): Condition =>
+  ({ jobState }) =>
+    jobState === answer ? reason : null
+
+const notBegun: Condition = ({ status, jobState }) =>
+  status === 'in_progress' && jobState === 'accepted' ? 'The work has already started' : null
+
 interface Rule {
   sides: readonly TicketSide[]
   conditions: Condition[]
@@ -172,6 +221,18 @@ const rules = {
   triage: { sides: ['team'], conditions: [open, onItsOwn] },
   edit: { sides: ['team'], conditions: [] },
   plan: { sides: ['team', 'assignee'], conditions: [open, onItsOwn] },
+  accept: {
+    sides: ['team', 'assignee'],
+    conditions: [open, withTradesperson, notYet('accepted', 'This job is already accepted')]
+  },
+  turnDown: {
+    sides: ['team', 'assignee'],
+    conditions: [open, withTradesperson, notBegun, notYet('turned_down', 'This job is turned down')]
+  },
+  sayOnMyWay: { sides: ['team', 'assignee'], conditions: [open, onItsOwn, assigned] },
+  sendLink: { sides: ['team'], conditions: [open, onItsOwn, withTradesperson] },
+  withdrawLink: { sides: ['team'], conditions: [withTradesperson] },
+  shareNumber: { sides: ['team'], conditions: [open, withTradesperson, hasResident] },
   writePrivately: { sides: ['team', 'assignee'], conditions: [] },
   editCosts: { sides: ['team'], conditions: [completed, onItsOwn] },
   group: { sides: ['team'], conditions: [open, fromATenant, onItsOwn] },

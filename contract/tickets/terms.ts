@@ -16,6 +16,10 @@ export type TicketSide = (typeof ticketSides)[number]
 export const waitingReasons = ['part', 'tenant', 'owner'] as const
 export type WaitingOn = (typeof waitingReasons)[number]
 
+/** How far an outside tradesperson has got with answering a job. */
+export const jobStates = ['assigned', 'opened', 'accepted', 'turned_down'] as const
+export type JobState = (typeof jobStates)[number]
+
 /** Only `status` moves a ticket. Every other event has its status as both `from` and `to`. */
 export const eventKinds = [
   'status',
@@ -30,7 +34,13 @@ export const eventKinds = [
   'rated',
   'not_fixed',
   'edited',
-  'acknowledged'
+  'acknowledged',
+  'opened',
+  'accepted',
+  'turned_down',
+  'on_my_way',
+  'number_shared',
+  'link_withdrawn'
 ] as const
 export type EventKind = (typeof eventKinds)[number]
 

@@ -69,6 +69,13 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   ungrouped: () => 'Now handled on its own',
   rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,
   acknowledged: ({ actorName }) => `Seen by ${actorName}`,
+  opened: ({ assigneeName }) => `${assigneeName} opened the link`,
+  accepted: ({ assigneeName }) => `${assigneeName} accepted the job`,
+  turned_down: ({ assigneeName }) => `${assigneeName} turned it down`,
+  on_my_way: ({ assigneeName }) => `${assigneeName} is on the way`,
+  number_shared: ({ assigneeName, details: { sharesResidentNumber } }) =>
+    `Tenant’s number ${sharesResidentNumber ? 'shared with' : 'hidden from'} ${assigneeName}`,
+  link_withdrawn: () => 'Job link withdrawn',
   not_fixed: () => 'Reported as not fixed',
   edited: ({ details: { category, room } }) => {
     const changed = [category && CATEGORY_LABELS[category], room && roomLabel(room)].filter(Boolean)

@@ -20,7 +20,7 @@ export const ticketReads = api.injectEndpoints({
 })
 
 /** Shows the ticket that comes back at once, so that no screen offers a step already taken. */
-function change<E extends Endpoint>(
+export function change<E extends Endpoint>(
   build: Parameters<typeof write>[0],
   endpoint: E
 ): ReturnType<typeof write<E>> {

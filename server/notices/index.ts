@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 
 import { buildingNoticeKinds } from './buildings'
+import { jobNotices } from './jobs'
 import { joiningNotices } from './joining'
 import type { NoticeKind, Subject } from './notice'
 import { peopleNotices } from './people'
@@ -10,6 +11,7 @@ import { visitNotices } from './visits'
 
 const kinds = {
   ...buildingNoticeKinds,
+  ...jobNotices,
   ...joiningNotices,
   ...peopleNotices,
   ...stayNotices,

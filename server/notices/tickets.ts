@@ -10,12 +10,12 @@ import { noticeKind, storedTime, type InAppWords } from './notice'
 
 const EXCERPT = 140
 
-function excerpt(words: string): string {
+export function excerpt(words: string): string {
   const letters = [...words.replace(/\s+/g, ' ')]
   return letters.slice(0, EXCERPT).join('') + (letters.length > EXCERPT ? '…' : '')
 }
 
-const ticket = z.object({ category: ticketCategory, number: z.number() })
+export const ticket = z.object({ category: ticketCategory, number: z.number() })
 
 /** For someone who has not seen the ticket, or has many: where it is and what is wrong. */
 const briefing = z.object({
@@ -53,7 +53,8 @@ const step = z.object({
 
 function alertOfStep(values: z.output<typeof step>): Alert | null {
   const { ticket, kind, toStatus, assigneeName, details } = values
-  if (assigneeName) return { kind: 'ticket_assigned', ticket }
+  if (assigneeName && (kind === 'status' || kind === 'reassigned'))
+    return { kind: 'ticket_assigned', ticket }
   if (details.repairAt) return { kind: 'repair_time', ticket, at: new Date(details.repairAt) }
   return kind === 'status' && toStatus === 'completed' ? { kind: 'ticket_completed', ticket } : null
 }

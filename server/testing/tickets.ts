@@ -33,6 +33,19 @@ export async function addHousehold(server) {
 export const act = (person, ticket, action, body = {}) =>
   person.post(`/tickets/${ticket.id}/${action}`, body)
 
+export const addTradesperson = (server, team, details = {}) =>
+  team.post('/tradespeople', {
+    ...{ name: 'Imran Pasha', phone: server.newPhone(), trades: ['plumbing'] },
+    ...details
+  })
+
+/** Assigns the ticket to a tradesperson, and gives a client that holds only its link, with its `url`. */
+export async function sendJob(server, team, ticket, tradesperson) {
+  await act(team, ticket, 'assign', { assigneeId: tradesperson.id })
+  const { url } = await act(team, ticket, 'link')
+  return { ...(await server.byLink(url)), url }
+}
+
 export async function repair(owner, assignee, ticket, completion = {}) {
   await act(owner, ticket, 'assign', { assigneeId: assignee.id })
   await act(assignee, ticket, 'status', { status: 'in_progress' })

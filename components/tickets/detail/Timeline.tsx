@@ -32,8 +32,23 @@ const LOOKS: Record<Exclude<EventKind, 'status'>, Look> = {
   rated: { icon: 'star', tone: 'warning' },
   not_fixed: { icon: 'thumbs-down', tone: 'danger' },
   acknowledged: { icon: 'eye', tone: 'success' },
+  opened: { icon: 'eye', tone: 'neutral' },
+  accepted: { icon: 'thumbs-up', tone: 'success' },
+  turned_down: { icon: 'hand-left', tone: 'danger' },
+  on_my_way: { icon: 'bicycle', tone: 'info' },
+  number_shared: { icon: 'call', tone: 'neutral' },
+  link_withdrawn: { icon: 'unlink', tone: 'neutral' },
   edited: { icon: 'create', tone: 'neutral' }
 }
+
+const NAMING_THEIR_ACTOR: EventKind[] = [
+  'note',
+  'acknowledged',
+  'opened',
+  'accepted',
+  'turned_down',
+  'on_my_way'
+]
 
 /** The fault's own photos stand at the top of the screen. */
 const STAGES = [
@@ -74,8 +89,11 @@ function Entry({ event, headline, photos, isLast, now }: EntryProps): ReactEleme
   const { icon, tone } = kind === 'status' ? STATUS_LOOKS[event.toStatus] : LOOKS[kind]
   const actor = actorId === me.id ? 'You' : actorId ? actorName || 'Deleted account' : 'Automatic'
   const isPrivate = event.private || event.privateNote
+  const byline = event.details.recorded
+    ? `Recorded for ${event.assigneeName} by ${actorId === me.id ? 'you' : actor}`
+    : !NAMING_THEIR_ACTOR.includes(kind) && !event.details.logged && actor
   const caption = [
-    kind !== 'note' && kind !== 'acknowledged' && !event.details.logged && actor,
+    byline,
     event.ticketNumber && placeLabel(`#${event.ticketNumber}`, event.room ?? null),
     formatMoment(event.at, now)
   ]

@@ -11,6 +11,14 @@ export const staffTrades = pgTable('staff_trades', {
   trades: category().array().notNull()
 })
 
+/** A removed one stays here, since their guest no longer names the owner. */
+export const tradespeople = pgTable('tradespeople', {
+  userId: uuid().primaryKey(),
+  ownerId: uuid().notNull(),
+  trades: category().array().notNull(),
+  removedAt: instant()
+})
+
 export const assignmentRules = pgTable('assignment_rules', {
   ownerId: uuid().notNull(),
   category: category().notNull(),

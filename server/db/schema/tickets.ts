@@ -6,6 +6,7 @@ import type { EventDetails } from '@/contract/tickets/records'
 import {
   entryPermissions,
   eventKinds,
+  jobStates,
   waitingReasons,
   ticketStatuses,
   urgencies
@@ -48,6 +49,9 @@ export const tickets = pgTable('tickets', {
   entryTo: text(),
   status: text({ enum: ticketStatuses }).notNull(),
   assigneeId: uuid(),
+  /** Set while a tradesperson holds it, except on a report in a group. */
+  jobState: text({ enum: jobStates }),
+  sharesResidentNumber: boolean().notNull().default(false),
   waitingOn: text({ enum: waitingReasons }),
   waitingUntil: date(),
   repairAt: instant(),

@@ -15,7 +15,7 @@ async function whyNotGiveUpOwning(ctx: Context, id: string): Promise<string | nu
   if (await ctx.db.$count(properties, listings)) {
     return 'You have listings of your own. Delete them first, or be invited on another number.'
   }
-  return (await ctx.db.$count(users, eq(users.ownerId, id)))
+  return (await ctx.db.$count(users, and(eq(users.ownerId, id), eq(users.isGuest, false))))
     ? 'You have staff of your own. Remove them first, or be invited on another number.'
     : null
 }

@@ -2,6 +2,7 @@ export { linkOpened } from './hooks'
 export { links } from './routes'
 export {
   endLinks,
+  endLinksOf,
   endLinksMadeFor,
   findLink,
   linkOfToken,

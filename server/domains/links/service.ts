@@ -83,6 +83,12 @@ export async function endLinksMadeFor(
   await tx.db.delete(links).where(and(inArray(links.madeFor, whom), there))
 }
 
+/** Ends every link that acts as this guest, and gives the ids of their records. */
+export async function endLinksOf(tx: Context, personId: string): Promise<string[]> {
+  const ended = await tx.db.delete(links).where(eq(links.personId, personId)).returning()
+  return ended.map(({ subjectId }) => subjectId)
+}
+
 export async function makeLinksReadOnly(
   tx: Context,
   kind: LinkKind,

@@ -7,10 +7,12 @@ interface Employment {
   userId: string
 }
 
-/** Runs once they have left, with both accounts locked. */
+/** Runs once a staff member or a tradesperson has left, with both accounts locked. */
 export const staffLeft = hook<Employment>('staff left')
 
 /** Runs once the rights have changed, with both accounts locked. A manager who leaves goes to none first. */
 export const managerChanged = hook<
   Employment & { before: ManagedProperties; after: ManagedProperties }
 >('manager changed')
+
+export const tradespersonRenumbered = hook<Employment>('tradesperson renumbered')

@@ -1,4 +1,5 @@
-export { managerChanged, staffLeft } from './hooks'
+export { managerChanged, staffLeft, tradespersonRenumbered } from './hooks'
 export { automaticAssignee, holdStaffMember, staffOf } from './queries'
 export { managedListings, staff } from './routes'
 export { managersAt, teamAt } from './team'
+export { tradespeopleOf } from './tradespeople'

@@ -10,7 +10,7 @@ import { cursorId, readCursor, toPage } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { assignmentRules, staffTrades } from '../../db/schema/staff'
 
-/** The owner's whole team by name. `MAX_STAFF` keeps it small. */
+/** The owner's whole staff by name, without tradespeople. `MAX_STAFF` keeps it small. */
 export const staffOf = (ctx: Context, ownerId: string): Promise<StaffMember[]> =>
   ctx.db
     .select({
@@ -25,7 +25,7 @@ export const staffOf = (ctx: Context, ownerId: string): Promise<StaffMember[]> =
     })
     .from(users)
     .leftJoin(staffTrades, eq(staffTrades.userId, users.id))
-    .where(eq(users.ownerId, ownerId))
+    .where(and(eq(users.ownerId, ownerId), eq(users.isGuest, false)))
     .orderBy(users.name, users.id)
 
 export async function pageOfStaff(
@@ -39,10 +39,10 @@ export async function pageOfStaff(
   return toPage(members.slice(start), limit, ({ id }) => [id])
 }
 
-export type Assignee = Pick<StaffMember, 'id' | 'name' | 'manages'>
+export type Assignee = Pick<StaffMember, 'id' | 'name' | 'manages'> & { isGuest: boolean }
 
 /**
- * This person if they work for the owner. Until the transaction ends they cannot be removed and
+ * This person if they are the owner's staff or tradesperson. Until the transaction ends they cannot be removed and
  * their rights cannot change, so call it before locking a ticket.
  */
 export async function holdStaffMember(
@@ -51,7 +51,7 @@ export async function holdStaffMember(
   userId: string
 ): Promise<Assignee | undefined> {
   const [member] = await ctx.db
-    .select({ id: users.id, name: users.name, manages: users.manages })
+    .select({ id: users.id, name: users.name, manages: users.manages, isGuest: users.isGuest })
     .from(users)
     .where(and(eq(users.id, userId), eq(users.ownerId, ownerId)))
     .for('share')

@@ -17,9 +17,12 @@ import { dropManagedListing } from './managers'
 import { pageOfStaff } from './queries'
 import { dismiss, invite, setRule, updateMember, welcome } from './service'
 import { managersAt } from './team'
+import { eraseTradespeople } from './tradespeople'
+import { tradespeopleRoutes } from './tradespeople-routes'
 
 export const staff: Domain = {
   routes: [
+    ...tradespeopleRoutes,
     route(listStaff, (ctx, { actor, query }) => pageOfStaff(ctx, actor.id, query)),
     route(inviteStaff, (ctx, { actor, body }) => invite(ctx, actor.id, body)),
     transactionRoute(updateStaffMember, (ctx, { actor, params, body }) =>
@@ -39,7 +42,8 @@ export const staff: Domain = {
   ],
   hooks: [
     on(invitationAccepted, (tx, { person, invitation }) => welcome(tx, person, invitation)),
-    on(accountErased, eraseStaff)
+    on(accountErased, eraseStaff),
+    on(accountErased, eraseTradespeople)
   ]
 }
 

@@ -60,7 +60,7 @@ async function lockEmployment(
   userId: string
 ): Promise<{ owner: UserRow; member: UserRow }> {
   const [owner, member] = await lockPeople(tx, ownerId, userId)
-  if (member.ownerId !== ownerId) throw notFound()
+  if (member.ownerId !== ownerId || member.isGuest) throw notFound()
   return { owner, member }
 }
 
@@ -92,7 +92,8 @@ export function setRule(
   assigneeId: string | null
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    if (assigneeId && !(await holdStaffMember(tx, ownerId, assigneeId))) {
+    const member = assigneeId ? await holdStaffMember(tx, ownerId, assigneeId) : undefined
+    if (assigneeId && (!member || member.isGuest)) {
       throw invalid('assigneeId', 'Choose someone who is on your staff')
     }
     await saveRule(tx, ownerId, category, assigneeId)

@@ -16,6 +16,7 @@ export const runBy = (actor: Actor): SQL => managedBy(actor, tickets.ownerId, ti
 export function visibleTo(actor: Actor): SQL {
   if (!actor.ownerId) return eq(tickets.tenantId, actor.id)
   const isAssigned = and(eq(tickets.ownerId, actor.ownerId), eq(tickets.assigneeId, actor.id))
+  if (actor.link) return sql`${and(isAssigned, eq(tickets.id, actor.link.subjectId))}`
   return sql`${or(runBy(actor), isAssigned)}`
 }
 

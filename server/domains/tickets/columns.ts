@@ -37,6 +37,8 @@ const COLUMN_RULES = {
   coverPhotoId: { reopening: 'fresh', erasure: BLANK },
   status: { reopening: 'fresh', erasure: 'kept' },
   assigneeId: { reopening: 'fresh', erasure: 'kept' },
+  jobState: { reopening: 'fresh', erasure: 'kept' },
+  sharesResidentNumber: { reopening: 'fresh', erasure: { becomes: false } },
   waitingOn: { reopening: 'fresh', erasure: 'kept' },
   waitingUntil: { reopening: 'fresh', erasure: 'kept' },
   repairAt: { reopening: 'fresh', erasure: 'kept' },

@@ -10,7 +10,7 @@ type Table = 'tickets' | 'bookings'
 const fromManagers = (table: Table): string => `from users where owner_id = ${table}.owner_id
   and (manages = '"all"' or manages @> to_jsonb(${table}.property_id::text)) order by name, id`
 
-const CONTACT = `json_build_object('id', id, 'name', name, 'phone', phone)`
+const CONTACT = `json_build_object('id', id, 'name', name, 'phone', coalesce(phone, guest_phone))`
 
 const raw = <Value>(text: string): SQL<Value> => sql<Value>`${sql.raw(text)}`
 

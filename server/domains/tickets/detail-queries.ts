@@ -2,7 +2,7 @@ import { and, eq, or, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { TicketContact, ticket as ticketRecord } from '@/contract/tickets/records'
-import { isOpen } from '@/contract/tickets/rules'
+import { isOpen, onTheWaySince } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -21,6 +21,7 @@ import {
 import { reachOf, readerValues, within, type ListValues, type Reach } from './filters'
 import { historyOf } from './history-pages'
 import { latestEvents, readEvents } from './history-queries'
+import { forLinkHolder } from './link-view'
 import { presentSummary, summaryFields, withDates } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
@@ -58,6 +59,10 @@ const { id, number, tenantId, room, description, rating, waitingOn, followUpId }
 const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
   partsCost: tickets.partsCost,
   labourCost: tickets.labourCost,
+  job: sql<{ sharesResidentNumber: boolean; hasJobLink: boolean } | null>`
+    case when tickets.job_state is not null then json_build_object(
+      'sharesResidentNumber', tickets.shares_resident_number,
+      'hasJobLink', exists (select from links where kind = 'job' and subject_id = tickets.id)) end`,
   reports: jsonListOf(
     {
       ...{ id, number, tenantId, room, description, rating, waitingOn, followUpId },
@@ -69,13 +74,14 @@ const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
 
 // Tuned as the inbox is, because every write answers with it.
 const readDetail = preparedByShape(
-  (db: Db, given: Placeholders<ListValues & { id: string }>, reach: Reach) => {
+  (db: Db, given: Placeholders<ListValues & { id: string }>, reach: Reach | 'link') => {
     const isTenant = reach === 'reported'
-    const isVisible = or(within(reach, given), isTenant ? undefined : within('assigned', given))
+    const isAssigned = isTenant ? undefined : within('assigned', given)
+    const isVisible = or(reach === 'link' ? undefined : within(reach, given), isAssigned)
     return db
       .select({
         ticket: jsonOf(detailFields),
-        events: latestEvents(isTenant),
+        events: latestEvents(isTenant || reach === 'link'),
         people,
         forTeam: isTenant ? sql<null>`null` : jsonOf(privateFields(given.id))
       })
@@ -87,20 +93,29 @@ const readDetail = preparedByShape(
 
 export async function readTicket(ctx: Context, actor: Actor, id: string): Promise<TicketDetail> {
   const values = { ...readerValues(ctx, actor), id }
-  const { ticket, events, people, forTeam } = found(await readDetail(ctx, reachOf(actor), values))
+  const reach = actor.link ? 'link' : reachOf(actor)
+  const { ticket, events, people, forTeam } = found(await readDetail(ctx, reach, values))
   const summary = presentSummary(ctx, actor, withDates(ticket))
   const { side, status, urgency } = summary
   const { entryFrom: from, entryTo: to } = ticket
   // Staff need the tenant's number only while there is work to do.
   if (side === 'assignee' && !isOpen(status) && people.tenant) people.tenant.phone = null
   const needsNumbers = side === 'tenant' && urgency === 'emergency' && isOpen(status)
-  return {
+  const readsAs = actor.link ? 'tenant' : side
+  const history = await historyOf(ctx, readsAs, ticket, readEvents(readsAs, events))
+  const detail = {
     ...ticket,
     ...summary,
-    ...(await historyOf(ctx, side, ticket, readEvents(side, events))),
-    ...(forTeam && { ...forTeam, people }),
+    ...history,
+    jobState: summary.jobState,
+    ...(forTeam && { ...forTeam, ...forTeam.job, people }),
+    onMyWayAt:
+      summary.jobState === 'turned_down'
+        ? undefined
+        : onTheWaySince(history.events, ctx.clock.now()),
     entryHours: from && to ? { from, to } : null,
     textedAt: dateOrNull(ticket.textedAt),
     emergencyContacts: needsNumbers ? toEmergencyContacts(people) : []
   }
+  return actor.link ? forLinkHolder(actor, detail) : detail
 }

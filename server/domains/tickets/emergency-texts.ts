@@ -113,7 +113,8 @@ interface Round {
 
 function recipientsOf(ticket: LoadedTicket, round: Round): Set<string> {
   const { ownerId, managerIds: managers, assigneeId } = ticket
-  const assignee = assigneeId ? [assigneeId] : []
+  // A tradesperson's number is unproven, so it is never texted.
+  const assignee = assigneeId && !ticket.jobState ? [assigneeId] : []
   if (round.delay) return new Set([ownerId, ...managers, ...assignee])
   const isUnaware = (id: string): boolean => id !== round.raisedById
   const first = managers.some(isUnaware) ? managers : [ownerId]

@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
 
 import type { Context } from '../../context'
 import type { UserRow } from '../../db/schema/accounts'
+import { tradespeople } from '../../db/schema/staff'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { forgetNotices } from '../notifications'
 import { lockOwnerTickets } from './access'
@@ -21,6 +22,14 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
     .where(and(byThem, isNull(ticketEvents.fromStatus)))
   await tx.db.update(tickets).set({ coverPhotoId: null }).where(inArray(tickets.id, opened))
   await tx.db.update(ticketEvents).set({ note: null, photoIds: [] }).where(byThem)
+  const theirTradespeople = tx.db
+    .select({ id: tradespeople.userId })
+    .from(tradespeople)
+    .where(eq(tradespeople.ownerId, id))
+  await tx.db
+    .update(ticketEvents)
+    .set({ note: null, photoIds: [] })
+    .where(inArray(ticketEvents.actorId, theirTradespeople))
 
   const isOwnedByThem = eq(tickets.ownerId, id)
   const isReportedByThem = or(

@@ -14,6 +14,7 @@ import { ME_TOO } from './columns'
 import { emergencyOfGroup, mergeEmergencies } from './emergencies'
 import { combined, factsOnJoining, furthestOf, widestWait, repairTimeOf } from './group-facts'
 import { applyFacts, catchUp, everyReportOf, leaveGroup, recountReports } from './groups'
+import { carryJobToGroup } from './job-service'
 import { openTicket, storeTicket } from './opening'
 import { loadTickets, reportsUnder, type LoadedTicket } from './queries'
 import { isOpenCommonFault, staysOf } from './site-queries'
@@ -92,6 +93,7 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   const earlier = existing ? await everyReportOf(tx, existing.id) : []
   let parent = existing ?? (await openParent(tx, actor, reports, sent.title))
   parent = await advanceTo(tx, actor, parent, furthestOf(reports))
+  parent = await carryJobToGroup(tx, parent, reports)
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
   parent = await keepPlans(tx, actor, parent, reports)
 

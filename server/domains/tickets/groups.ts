@@ -10,6 +10,7 @@ import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { readPerson } from '../people'
 import { endEmergency } from './emergencies'
 import { categoryOf, factsOnUngrouping, type Facts, type Member } from './group-facts'
+import { awaitAnswer, jobOf } from './job-state'
 import { sendBriefing, tellFormerAssignee } from './notices'
 import { watchDueTime } from './overdue'
 import { loadedFields, reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
@@ -99,8 +100,12 @@ export async function leaveGroup(tx: Context, author: Author, report: LoadedTick
   const { parentId, status } = report
   if (!parentId) return
   const cancelledFromId = status === 'cancelled' ? parentId : null
-  await updateTicket(tx, report, { parentId: null, cancelledFromId })
+  const left = await updateTicket(tx, report, { parentId: null, cancelledFromId })
   const counted = await recountReports(tx, parentId)
+  // It is now a job of its own, which the group's tradesperson has yet to be sent.
+  if (counted.jobState && !cancelledFromId) {
+    await awaitAnswer(tx, await updateTicket(tx, left, jobOf('assigned')))
+  }
   const group = cancelledFromId ? counted : await retakeFacts(tx, counted)
 
   if (group.waitingOn === 'tenant' && !awaitedAmong(await reportsUnder(tx, parentId)).length) {

@@ -21,6 +21,7 @@ import {
   type StoredEvent,
   type StoredLinkedEvent
 } from './history-queries'
+import { entriesForLinkHolder } from './link-view'
 
 type Detail = z.output<typeof ticket>
 type History = Pick<
@@ -96,11 +97,13 @@ export async function pageOfTimeline(
   id: string,
   { of, cursor, limit }: TimelineQuery
 ): Promise<z.output<typeof timelinePage>> {
-  const side = sideOf(actor, await visibleTicket(ctx, actor, id))
+  const ticket = await visibleTicket(ctx, actor, id)
+  const side = actor.link ? 'tenant' : sideOf(actor, ticket)
   const stretch = { id, before: readCursor(cursorNumber, cursor) ?? FROM_THE_END, limit: limit + 1 }
   const readLinked = of === 'ticket' ? eventsOnReports : eventsOfEarlierAttempts
   const own = of === 'ticket' ? await ownEvents(ctx, side, stretch) : []
   const linked = side === 'tenant' ? [] : await readLinked(ctx, stretch)
   const { items, nextCursor } = firstPage([...own, ...linked], limit)
-  return { items, photos: presentPhotos(ctx, items), nextCursor }
+  const shown = actor.link ? entriesForLinkHolder(actor, ticket, items) : items
+  return { items: shown, photos: presentPhotos(ctx, items), nextCursor }
 }

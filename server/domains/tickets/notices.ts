@@ -4,10 +4,11 @@ import { after } from '@/contract/time'
 
 import type { Context } from '../../context'
 import type { Notice, Subject } from '../../notices'
+import type { JobNews } from '../../notices/jobs'
 import type { Briefing } from '../../notices/tickets'
 import { notify, type MaybeId } from '../notifications'
 import { teamOf, type LoadedTicket } from './queries'
-import type { Author, Step } from './steps'
+import type { Author, Person, Step } from './steps'
 
 const subjectOf = ({ id, propertyId }: LoadedTicket, names: MaybeId[]): Subject => ({
   type: 'ticket',
@@ -70,7 +71,7 @@ export async function tellTeamOfNew(
 }
 
 function noticeOfStep(ticket: LoadedTicket, author: Author, step: Step): Notice {
-  const { kind, note, assignee, details = {} } = step
+  const { kind, note, assignee = step.worker, details = {} } = step
   return {
     kind: 'ticket.step',
     values: {
@@ -99,7 +100,7 @@ export async function tellTenant(
 function concernsTeam(ticket: LoadedTicket, { kind, details }: Step): boolean {
   if (kind === 'status') return ticket.closedAt !== null
   if (kind === 'rated') return (details?.rating ?? Infinity) <= POOR_RATING
-  return kind === 'note' || kind === 'waiting' || kind === 'acknowledged'
+  return kind === 'note' || kind === 'waiting' || kind === 'acknowledged' || kind === 'accepted'
 }
 
 function concernsAssignee(ticket: LoadedTicket, author: Author, step: Step): boolean {
@@ -142,5 +143,21 @@ export async function tellFormerAssignee(
     kind: 'ticket.unassigned',
     values: { ticket },
     subject: subjectOf(ticket, [])
+  })
+}
+
+export async function tellTeamOfJob(
+  tx: Context,
+  ticket: LoadedTicket,
+  worker: Person,
+  news: JobNews,
+  author: Author = null,
+  note: string | null = null
+): Promise<void> {
+  const isEmergency = ticket.urgency === 'emergency'
+  await notify(tx, besides(author, teamOf(ticket)), {
+    kind: 'ticket.job',
+    values: { ticket, news, note, isEmergency, workerName: worker.name },
+    subject: subjectOf(ticket, [worker.id, author?.id])
   })
 }

@@ -89,10 +89,11 @@ export async function scheduleRepair(
   tx: Context,
   actor: Actor,
   id: string,
-  { repairAt }: { repairAt: Date | null }
+  { repairAt, forWorker }: { repairAt: Date | null; forWorker?: boolean }
 ): Promise<void> {
   const ticket = await lockFor(tx, actor, 'plan', id)
   if (repairAt?.getTime() === ticket.repairAt?.getTime()) return
   if (repairAt && repairAt <= tx.clock.now()) throw invalid('repairAt', STILL_TO_COME)
-  await applyStep(tx, actor, ticket, repairTimeStep(repairAt, tx.clock.now()))
+  const isWorkers = !!repairAt && (forWorker || actor.id === ticket.assigneeId)
+  await applyStep(tx, actor, ticket, { ...repairTimeStep(repairAt, tx.clock.now()), isWorkers })
 }

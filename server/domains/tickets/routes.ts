@@ -1,13 +1,13 @@
 import * as calls from '@/contract/tickets/endpoints'
 
-import type { Actor } from '../../actor'
-import type { Context } from '../../context'
 import { on } from '../../hooks'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue, emergencySent } from '../alerts'
+import { linkOpened } from '../links'
 import { accountErased } from '../people'
 import { residentCorrected, residentJoined, residentUnlinked } from '../residents'
-import { managerChanged, staffLeft } from '../staff'
+import { managerChanged, staffLeft, tradespersonRenumbered } from '../staff'
+import { acting } from './acting'
 import { candidatesFor } from './candidate-queries'
 import { inboxCounts } from './count-queries'
 import { readTicket } from './detail-queries'
@@ -16,6 +16,9 @@ import { noteEmergencySent, sendHeldText, textRound } from './emergency-texts'
 import { eraseTickets } from './erase'
 import { group, joinCommonFault, ungroup } from './group-service'
 import { pageOfTimeline } from './history-pages'
+import { jobRoutes } from './job-routes'
+import { endLinksOfWorker, noteOpened } from './job-service'
+import { nudgeTeam } from './job-state'
 import { pageOfTickets } from './list-queries'
 import { announceNewContact, giveLoggedTickets, takeBackLoggedTickets } from './logging'
 import { flagOverdue } from './overdue'
@@ -27,16 +30,6 @@ import { applyChangeOfManagers, passTicketsToOwner } from './staff-changes'
 import { dropStaleAlerts } from './stale-alerts'
 import { setWaiting } from './waiting'
 import { assign, changeStatus, correctCosts, fixMyself } from './work-service'
-
-type Action<Body> = (tx: Context, actor: Actor, id: string, body: Body) => Promise<unknown>
-
-/** Handles a call that changes the ticket in its path, and answers with that ticket. */
-const acting =
-  <Body>(action: Action<Body>) =>
-  async (tx: Context, call: { actor: Actor; params: { id: string }; body: Body }) => {
-    await action(tx, call.actor, call.params.id, call.body)
-    return readTicket(tx, call.actor, call.params.id)
-  }
 
 const whole = <Item>(items: Item[]) => ({ items, nextCursor: null })
 
@@ -87,15 +80,19 @@ export const tickets: Domain = {
     transactionRoute(calls.setRepairTime, acting(scheduleRepair)),
     transactionRoute(calls.setTicketCosts, acting(correctCosts)),
     transactionRoute(calls.ungroupTicket, acting<undefined>(ungroup)),
-    transactionRoute(calls.rateTicket, acting(rate))
+    transactionRoute(calls.rateTicket, acting(rate)),
+    ...jobRoutes
   ],
-  jobs: [flagOverdue, textRound, sendHeldText],
+  jobs: [flagOverdue, textRound, sendHeldText, nudgeTeam],
   hooks: [
     on(accountErased, eraseTickets),
     on(residentJoined, giveLoggedTickets),
     on(residentCorrected, announceNewContact),
     on(residentUnlinked, takeBackLoggedTickets),
     on(staffLeft, passTicketsToOwner),
+    on(staffLeft, endLinksOfWorker),
+    on(tradespersonRenumbered, endLinksOfWorker),
+    on(linkOpened, noteOpened),
     on(managerChanged, applyChangeOfManagers),
     on(alertsDue, dropStaleAlerts),
     on(emergencySent, noteEmergencySent)

@@ -7,6 +7,8 @@ import type { TicketRow } from '../../db/schema/tickets'
 export interface Person {
   id: string
   name: string
+  /** An outside tradesperson. */
+  isGuest?: boolean
 }
 
 /** Who takes a step. Null when a rule acts, as in an automatic assignment. */
@@ -19,12 +21,16 @@ export interface Step {
   changes?: Partial<TicketRow>
   /** Who the step gives the ticket to. */
   assignee?: Person
+  /** The assignee, where the step's notice names them. */
+  worker?: Person
   note?: string | null
   private?: boolean
   /** The tenant sees the entry without its note. */
   privateNote?: boolean
   /** The tenant is not notified. */
   quiet?: boolean
+  /** The worker's to take, though the team may record it for a tradesperson. */
+  isWorkers?: boolean
   photoIds?: string[]
   details?: EventDetails
 }
@@ -46,6 +52,7 @@ export function moveStep(status: TicketStatus, now: Date, note?: string | null):
 export const startStep = (note?: string | null): Step => ({
   kind: 'status',
   changes: { status: 'in_progress', ...NOT_WAITING },
+  isWorkers: true,
   note
 })
 

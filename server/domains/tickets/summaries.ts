@@ -6,7 +6,7 @@ import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { tickets } from '../../db/schema/tickets'
+import { tickets, type TicketRow } from '../../db/schema/tickets'
 import { columnsIn, dateOrNull, type JsonRow } from '../../db/tuned'
 import { signedUrls } from '../media'
 import { sideOf } from './access'
@@ -42,17 +42,19 @@ export const withDates = (row: JsonRow<typeof summaryFields>) =>
     acknowledgedAt: dateOrNull(row.acknowledgedAt)
   })
 
-type StoredSummary = Omit<Summary, 'side' | 'cover'> & { coverPhotoId: string | null }
+type StoredSummary = Omit<Summary, 'side' | 'cover' | 'jobState'> &
+  Pick<TicketRow, 'coverPhotoId' | 'jobState'>
 
 export function presentSummary<Stored extends StoredSummary>(
   ctx: Context,
   actor: Actor,
   stored: Stored
-): Stored & Summary {
+): Omit<Stored, 'jobState'> & Summary {
   const side = sideOf(actor, stored)
-  const { isRepeat, coverPhotoId } = stored
-  return Object.assign(stored, {
+  const { isRepeat, coverPhotoId, jobState } = stored
+  return Object.assign(stored as Omit<Stored, 'jobState'> & Omit<StoredSummary, 'jobState'>, {
     side,
+    jobState: (side !== 'tenant' && jobState) || undefined,
     isRepeat: isRepeat && side !== 'tenant',
     cover: coverPhotoId ? signedUrls(ctx, coverPhotoId) : null
   })

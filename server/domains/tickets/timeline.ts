@@ -5,12 +5,13 @@ import type { Context } from '../../context'
 import { ticketEvents } from '../../db/schema/tickets'
 import { announceToResidents } from '../building-notices'
 import { attachPhotos } from '../media'
+import { asRecorded, followJob, jobChanges } from './job-state'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import { reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
 import type { Author, Step } from './steps'
 
 /** What every report copies from its group. A wait may concern only some of them. */
-const COPIED_TO_REPORTS: EventKind[] = ['status', 'reassigned', 'repair_time', 'note']
+const COPIED_TO_REPORTS: EventKind[] = ['status', 'reassigned', 'repair_time', 'on_my_way', 'note']
 
 export const announceTicket = (tx: Context, ticket: LoadedTicket): void =>
   announce(tx, [...teamOf(ticket), ticket.assigneeId, ticket.tenantId], {
@@ -55,8 +56,11 @@ export async function writeStep(
   before: LoadedTicket,
   step: Step
 ): Promise<LoadedTicket> {
-  const ticket = step.changes ? await updateTicket(tx, before, step.changes) : before
-  await writeEvent(tx, author, before, ticket, step)
+  const ofJob = jobChanges(before, step)
+  const changes = ofJob ? { ...ofJob, ...step.changes } : step.changes
+  const ticket = changes ? await updateTicket(tx, before, changes) : before
+  await writeEvent(tx, author, before, ticket, asRecorded(author, before, step))
+  await followJob(tx, author, before, ticket, step)
   await tellTenant(tx, ticket, author, step)
   const readers = [...teamOf(ticket), ticket.assigneeId, before.assigneeId]
   announce(tx, step.private ? readers : [...readers, ticket.tenantId], {
@@ -81,11 +85,12 @@ export async function applyStep(
   }
 
   // Photos stay behind, since they may show one resident's room.
-  const { kind, changes, assignee, note, details, quiet } = step
-  const isCopied = COPIED_TO_REPORTS.includes(kind) && !step.private && (changes || note)
+  const { kind, changes, assignee, worker, note, quiet } = step
+  const { details } = asRecorded(author, before, step)
+  const isCopied = COPIED_TO_REPORTS.includes(kind) && !step.private && (kind !== 'note' || note)
   if (ticket.reportCount && isCopied) {
     for (const report of await reportsUnder(tx, ticket.id)) {
-      await writeStep(tx, author, report, { kind, changes, assignee, note, details, quiet })
+      await writeStep(tx, author, report, { kind, changes, assignee, worker, note, details, quiet })
     }
   }
   return ticket

@@ -68,6 +68,7 @@ async function complete(
   }
   const completed = await applyStep(tx, actor, ticket, {
     ...moveStep('completed', tx.clock.now(), note),
+    isWorkers: true,
     photoIds,
     details: { beforeCount: beforePhotos.length }
   })

@@ -29,8 +29,8 @@ export const tags = [
   },
   {
     name: 'Staff and residents',
-    paths: /staff|invitations|residents|me\/stays/,
-    description: 'The people whom an owner invites.'
+    paths: /staff|tradespeople|invitations|residents|me\/stays/,
+    description: 'The people whom an owner invites, and outside tradespeople.'
   },
   {
     name: 'Bookings',

@@ -16,6 +16,7 @@ import * as bookings from './areas/bookings'
 import * as buildingNotices from './areas/building-notices'
 import * as chat from './areas/chat'
 import * as imports from './areas/imports'
+import * as jobs from './areas/jobs'
 import * as joining from './areas/joining'
 import * as listings from './areas/listings'
 import * as sharing from './areas/sharing'
@@ -32,6 +33,7 @@ const areas = [
   buildingNotices,
   chat,
   imports,
+  jobs,
   joining,
   listings,
   sharing,

@@ -1,0 +1,138 @@
+import { and, desc, eq, inArray } from 'drizzle-orm'
+
+import { JOURNEY_EVENTS, onTheWaySince } from '@/contract/tickets/rules'
+
+import type { Actor, LinkAccess } from '../../actor'
+import type { Context } from '../../context'
+import { ticketEvents, tickets } from '../../db/schema/tickets'
+import { endLinks, endLinksOf, findLink, makeLink, moveLinks } from '../links'
+import { readPerson } from '../people'
+import { assertAllowed, lockFor, lockOwnerTickets, lockTicket } from './access'
+import { markAcknowledged } from './emergencies'
+import { jobOf } from './job-state'
+import { tellTeamOfJob } from './notices'
+import { loadTickets, updateTicket, type LoadedTicket } from './queries'
+import { repairTimeStep, type Person } from './steps'
+import { announceTicket, applyStep, writeStep } from './timeline'
+
+export async function linkToJob(tx: Context, actor: Actor, id: string): Promise<string> {
+  const ticket = await lockFor(tx, actor, 'sendLink', id)
+  announceTicket(tx, ticket)
+  return makeLink(tx, 'job', id, { personId: ticket.assigneeId ?? undefined })
+}
+
+export async function withdrawLink(tx: Context, actor: Actor, id: string): Promise<void> {
+  const ticket = await lockFor(tx, actor, 'withdrawLink', id)
+  if (!(await findLink(tx, 'job', id))) return
+  await endLinks(tx, 'job', id)
+  // Whoever opened it may not have been the tradesperson.
+  const changes = jobOf(ticket.jobState === 'opened' ? 'assigned' : ticket.jobState)
+  await writeStep(tx, actor, ticket, { kind: 'link_withdrawn', private: true, changes })
+}
+
+/** For a tradesperson who was removed, or whose links may have gone to a wrong number. */
+export async function endLinksOfWorker(
+  tx: Context,
+  { ownerId, userId }: { ownerId: string; userId: string }
+): Promise<void> {
+  await lockOwnerTickets(tx, ownerId)
+  const ids = await endLinksOf(tx, userId)
+  const wasOpened = and(inArray(tickets.id, ids), eq(tickets.jobState, 'opened'))
+  if (ids.length) await tx.db.update(tickets).set({ jobState: 'assigned' }).where(wasOpened)
+}
+
+export async function setNumberSharing(
+  tx: Context,
+  actor: Actor,
+  id: string,
+  changes: { sharesResidentNumber: boolean }
+): Promise<void> {
+  const ticket = await lockFor(tx, actor, 'shareNumber', id)
+  if (ticket.sharesResidentNumber === changes.sharesResidentNumber) return
+  await writeStep(tx, actor, ticket, {
+    kind: 'number_shared',
+    changes,
+    details: changes,
+    quiet: true
+  })
+}
+
+export async function noteOpened(tx: Context, { kind, subjectId }: LinkAccess): Promise<void> {
+  if (kind !== 'job') return
+  const isUnopened = and(eq(tickets.id, subjectId), eq(tickets.jobState, 'assigned'))
+  const [unopened] = await loadTickets(tx, isUnopened)
+  if (!unopened) return
+  await lockOwnerTickets(tx, unopened.ownerId)
+  const [ticket] = await loadTickets(tx, isUnopened)
+  if (!ticket?.assigneeId || ticket.assigneeId !== unopened.assigneeId) return
+  const worker = await readPerson(tx, ticket.assigneeId)
+  await writeStep(tx, worker, ticket, {
+    kind: 'opened',
+    private: true,
+    changes: { jobState: 'opened' }
+  })
+}
+
+const workerOf = async (
+  tx: Context,
+  actor: Actor,
+  { assigneeId }: LoadedTicket
+): Promise<Person> => (assigneeId && assigneeId !== actor.id ? readPerson(tx, assigneeId) : actor)
+
+export async function accept(tx: Context, actor: Actor, id: string): Promise<void> {
+  const ticket = await lockTicket(tx, actor, id)
+  if (ticket.jobState === 'accepted') return
+  assertAllowed(tx, actor, 'accept', ticket)
+  await markAcknowledged(tx, actor, ticket)
+  const worker = await workerOf(tx, actor, ticket)
+  await applyStep(tx, actor, ticket, { kind: 'accepted', worker, isWorkers: true, quiet: true })
+}
+
+/** The job stays theirs until the team reassigns it, so a slip of the thumb can be taken back. */
+export async function turnDown(
+  tx: Context,
+  actor: Actor,
+  id: string,
+  { note }: { note?: string | null }
+): Promise<void> {
+  const before = await lockTicket(tx, actor, id)
+  if (before.jobState === 'turned_down') return
+  assertAllowed(tx, actor, 'turnDown', before)
+  const ticket = await writeStep(tx, actor, before, {
+    ...{ kind: 'turned_down', note, private: true, isWorkers: true },
+    changes: jobOf('turned_down')
+  })
+  await tellTeamOfJob(tx, ticket, await workerOf(tx, actor, ticket), 'turned_down', actor, note)
+  // The resident would otherwise wait in for someone who has said that they are not coming.
+  if (before.jobState === 'accepted' && ticket.repairAt) {
+    await applyStep(tx, null, ticket, repairTimeStep(null, tx.clock.now()))
+  }
+}
+
+export async function sayOnTheWay(tx: Context, actor: Actor, id: string): Promise<void> {
+  const ticket = await lockFor(tx, actor, 'sayOnMyWay', id)
+  const [last] = await tx.db
+    .select({ kind: ticketEvents.kind, at: ticketEvents.at })
+    .from(ticketEvents)
+    .where(and(eq(ticketEvents.ticketId, id), inArray(ticketEvents.kind, JOURNEY_EVENTS)))
+    .orderBy(desc(ticketEvents.sequence))
+    .limit(1)
+  if (last && onTheWaySince([last], tx.clock.now())) return
+  await markAcknowledged(tx, actor, ticket)
+  const worker = await workerOf(tx, actor, ticket)
+  await applyStep(tx, actor, ticket, { kind: 'on_my_way', worker, isWorkers: true })
+}
+
+/** A tradesperson who held a report and now holds its group goes on with the same link and answer. */
+export async function carryJobToGroup(
+  tx: Context,
+  group: LoadedTicket,
+  reports: LoadedTicket[]
+): Promise<LoadedTicket> {
+  if (group.jobState !== 'assigned' || (await findLink(tx, 'job', group.id))) return group
+  const held = reports.filter((each) => each.jobState && each.assigneeId === group.assigneeId)
+  const report = held.find(({ jobState }) => jobState !== 'assigned') ?? held[0]
+  if (!report) return group
+  await moveLinks(tx, 'job', report.id, group.id)
+  return updateTicket(tx, group, jobOf(report.jobState))
+}
