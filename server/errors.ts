@@ -2,7 +2,7 @@ import type { z } from 'zod'
 
 import type { ErrorBody } from '@/contract/errors'
 
-type Details = Pick<ErrorBody['error'], 'fields' | 'retryAfterSeconds'>
+type Details = Omit<ErrorBody['error'], 'code' | 'message'>
 
 /** A refusal whose message is written for the person who made the request. */
 export class ApiError extends Error {

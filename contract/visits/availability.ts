@@ -4,7 +4,7 @@ import type { Received } from '../endpoint'
 import { day, id, optionalText, timeOfDay } from '../fields'
 import { appointment, host } from './records'
 import { MAX_VISIT_TEXT } from './rules'
-import { FULL_DAY, SLOT_TIMES, type Hours } from './slots'
+import { FULL_DAY, MAX_VISITORS_PER_SLOT, SLOT_TIMES, type Hours } from './slots'
 
 export const MAX_BLOCKS = 200
 export const MAX_NOTICE_MINUTES = 7 * 24 * 60
@@ -19,6 +19,13 @@ const runsForwards = ({ from, to }: Hours): boolean => from < to
 const BACKWARDS = { path: ['to'], error: 'The hours must end after they start' }
 
 export const hoursInput = z.object({ from: edge, to: edge }).refine(runsForwards, BACKWARDS)
+
+const dayHoursInput = hoursInput
+  .safeExtend({ break: hoursInput.optional() })
+  .refine(({ from, to, break: pause }) => !pause || (from < pause.from && pause.to < to), {
+    path: ['break'],
+    error: 'A break must start after the hours do, and end before them'
+  })
 
 export const blockInput = z
   .object({
@@ -39,7 +46,7 @@ const minutes = (max: number) =>
 
 export const availabilityChanges = z
   .object({
-    weekly: z.array(hoursInput.nullable()).length(7, 'Give seven days, Sunday first'),
+    weekly: z.array(dayHoursInput.nullable()).length(7, 'Give seven days, Sunday first'),
     blocks: z.array(blockInput).max(MAX_BLOCKS, `Keep at most ${MAX_BLOCKS} blocks`),
     noticeMinutes: minutes(MAX_NOTICE_MINUTES),
     travelMinutes: minutes(MAX_TRAVEL_MINUTES)
@@ -56,7 +63,7 @@ export type Collision = Received<typeof collision>
 const hours = z.object({ from: z.string(), to: z.string() })
 
 export const hostAvailability = z.object({
-  weekly: z.array(hours.nullable()),
+  weekly: z.array(hours.extend({ break: hours.optional() }).nullable()),
   blocks: z.array(hours.extend({ date: z.string(), lastDate: z.string() })),
   noticeMinutes: z.number(),
   travelMinutes: z.number(),
@@ -70,6 +77,11 @@ export const visitSettingsChanges = z
     /** The owner, or a manager of the listing. Null is the owner. */
     hostId: id.nullable(),
     autoConfirm: z.boolean('Give true or false'),
+    visitorsPerSlot: z
+      .int('Give a whole number')
+      .min(1, 'Allow at least 1 visitor')
+      .max(MAX_VISITORS_PER_SLOT, `Allow at most ${MAX_VISITORS_PER_SLOT} visitors`),
+    offersVideoCall: z.boolean('Give true or false'),
     meetingInstructions: optionalText(MAX_VISIT_TEXT)
   })
   .partial()
@@ -83,6 +95,8 @@ export const visitSettings = z.object({
   /** All who could be its host: the owner, then its managers. */
   hosts: z.array(host),
   autoConfirm: z.boolean(),
+  visitorsPerSlot: z.number(),
+  offersVideoCall: z.boolean(),
   meetingInstructions: z.string().nullable(),
   collisions: z.array(collision)
 })

@@ -14,16 +14,27 @@ import {
   cancellation,
   confirmation,
   feedbackInput,
+  groupConfirmation,
   hostChange,
   keptVisits,
   offerWithdrawal,
+  proposal,
   refusal,
   signalInput,
+  slotQuery,
   timeRequest,
   visitQuery,
   visitRequest
 } from './inputs'
-import { agenda, slotDays, visit, visitFunnel, visitReview, visitSummary } from './records'
+import {
+  agenda,
+  requestGroup,
+  slotDays,
+  visit,
+  visitFunnel,
+  visitReview,
+  visitSummary
+} from './records'
 import { visitAccess } from './rules'
 
 /** App to server. The socket then hears when that listing's slots change, until it watches another. */
@@ -35,9 +46,10 @@ export const listSlots = endpoint({
   path: '/properties/:id/slots',
   summary: 'List all of one day’s free visit slots',
   access: visitAccess,
+  links: ['listing'],
   params: idParams,
-  query: z.object({ date: day }),
-  response: pageOf(z.object({ start: z.date() }))
+  query: slotQuery.extend({ date: day }),
+  response: pageOf(z.object({ start: z.date(), placesLeft: z.number().optional() }))
 })
 
 export const getSlotDays = endpoint({
@@ -45,7 +57,9 @@ export const getSlotDays = endpoint({
   path: '/properties/:id/slot-days',
   summary: 'Read the free visit slots of all 14 days',
   access: visitAccess,
+  links: ['listing'],
   params: idParams,
+  query: slotQuery,
   response: slotDays
 })
 
@@ -94,6 +108,38 @@ export const confirmVisit = endpoint({
   body: confirmation
 })
 
+export const listRequestGroups = endpoint({
+  method: 'GET',
+  path: '/me/visit-groups',
+  summary: 'List the slots with room for several whose requests can be confirmed together',
+  access: ['manageVisits'],
+  response: pageOf(requestGroup)
+})
+
+export const confirmVisits = endpoint({
+  method: 'POST',
+  path: '/visits/confirm',
+  summary: 'Confirm several requests for one slot, all or none',
+  access: ['manageVisits'],
+  body: groupConfirmation,
+  response: pageOf(visitSummary)
+})
+
+export const proposeVisitTime = endpoint({
+  ...onVisit,
+  path: '/visits/:id/propose',
+  summary: 'Propose up to three new times. The confirmed one stands until the tenant accepts',
+  access: ['manageVisits'],
+  body: proposal
+})
+
+export const keepVisitTime = endpoint({
+  ...onVisit,
+  path: '/visits/:id/keep-time',
+  summary: 'Turn down the proposed times, and keep the confirmed one',
+  access: ['tenant']
+})
+
 export const declineVisit = endpoint({
   ...onVisit,
   path: '/visits/:id/decline',
@@ -122,7 +168,7 @@ export const rescheduleVisit = endpoint({
 export const acceptOtherTime = endpoint({
   ...onVisit,
   path: '/visits/:id/accept',
-  summary: 'Take a time that the owner offered, which makes a confirmed visit',
+  summary: 'Take a time that the team offered or proposed, which makes a confirmed visit',
   access: ['tenant'],
   creates: true,
   body: acceptance

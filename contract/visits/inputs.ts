@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
-import { day, id, instant, optionalText, text } from '../fields'
+import { day, flag, id, instant, optionalText, text } from '../fields'
 import { pageQuery } from '../paging'
 import { MAX_BACKUPS, MAX_OTHER_TIMES, MAX_VISIT_TEXT, signals, visitStatuses } from './rules'
-import { PICKER_DAYS, SLOT_TIMES } from './slots'
+import { MAX_VISITORS_PER_SLOT, PICKER_DAYS, SLOT_TIMES } from './slots'
 
 const times = (max: number) =>
   z.array(instant, 'Give a list of times').max(max, `Offer at most ${max} other times`).default([])
@@ -12,13 +12,42 @@ export const timeRequest = z.object({
   /** The first choice. */
   slotStart: instant,
   backups: times(MAX_BACKUPS),
+  /** When it is left out of a reschedule, the visit stays as it was. */
+  isVideo: z.boolean('Give true or false').optional(),
   note: optionalText(MAX_VISIT_TEXT)
 })
 export type TimeRequest = z.output<typeof timeRequest>
 
 export const visitRequest = timeRequest.extend({ propertyId: id })
 
-export const confirmation = z.object({ slotStart: instant.optional() }).nullish()
+export const slotQuery = z.object({ isVideo: flag.optional() })
+
+/** For the requests that lose their last time to a confirmation. */
+export const turningAway = z.object({
+  /** With more of them, nothing is confirmed and the answer is a 409, `turns_others_away`. */
+  turnAwayAtMost: z.int('Give a whole number').min(0, 'Give 0 or more').optional(),
+  /** Each is offered those of these that are free at their listing. */
+  otherTimes: times(MAX_OTHER_TIMES).unwrap().optional()
+})
+export type TurningAway = z.output<typeof turningAway>
+
+export const confirmation = turningAway.extend({ slotStart: instant.optional() }).nullish()
+export type Confirmation = z.output<typeof confirmation>
+
+export const groupConfirmation = turningAway.extend({
+  slotStart: instant,
+  visitIds: z
+    .array(id, 'Give a list of requests')
+    .min(1, 'Give at least one request')
+    .max(MAX_VISITORS_PER_SLOT, `Give at most ${MAX_VISITORS_PER_SLOT} requests`)
+})
+export type GroupConfirmation = z.output<typeof groupConfirmation>
+
+export const proposal = z.object({
+  otherTimes: times(MAX_OTHER_TIMES).unwrap().min(1, 'Pick a time to propose'),
+  reason: optionalText(MAX_VISIT_TEXT)
+})
+export type Proposal = z.output<typeof proposal>
 
 export const refusal = z.object({
   reason: text('a reason', { max: MAX_VISIT_TEXT }),
@@ -36,7 +65,7 @@ export const offerWithdrawal = z.object({ slotStart: instant.optional() }).nulli
 
 export const hostChange = z.object({ hostId: id })
 
-const MOST_CONFIRMED_VISITS = PICKER_DAYS * SLOT_TIMES.length
+const MOST_CONFIRMED_VISITS = PICKER_DAYS * SLOT_TIMES.length * MAX_VISITORS_PER_SLOT
 
 export const keptVisits = z.object({
   visitIds: z

@@ -10,6 +10,8 @@ export const visitEventKinds = [
   'confirmed',
   'auto_confirmed',
   'offer_taken',
+  'time_proposed',
+  'time_kept',
   'time_lost',
   'host_changed',
   'done',
@@ -91,7 +93,9 @@ export const visitSummary = z.object({
   endedBy: host.optional(),
   /** A request's open times, in the tenant's order of preference. Only the team sees `rivals`. */
   choices: z.array(z.object({ start: z.date(), rivals: z.number().optional() })),
-  /** The times that the owner offered instead, while they lie ahead. */
+  /** A video call, for which the host rings the visitor. */
+  isVideo: z.literal(true).optional(),
+  /** The times that the team offered instead, or proposed for a confirmed visit, while they lie ahead. */
   otherTimes: z.array(z.date()),
   /** It fell through lately, and the tenant has not asked again. */
   needsNewTime: z.boolean(),
@@ -124,7 +128,7 @@ export const visit = visitSummary.extend({
   otherHosts: z.array(host),
   /** Oldest first, including that of the visits which this one replaced. */
   history: z.array(visitEvent),
-  /** For the tenant of a visit that fell through: what is free now. */
+  /** For the tenant of a visit that fell through or has a proposal: what is free now. */
   alternatives: z.object({ offered: z.array(z.date()), nearest: z.array(z.date()) }).nullable()
 })
 export type Visit = Received<typeof visit>
@@ -139,6 +143,7 @@ export const appointment = z.object({
   area: z.string(),
   lat: z.number(),
   lng: z.number(),
+  isVideo: z.literal(true).optional(),
   /** The visitor's name, or for the visitor the host's. */
   name: z.string(),
   ...hosting,
@@ -162,10 +167,31 @@ export const slotDays = z.object({
   property: visitedProperty,
   takesVisits: z.boolean(),
   autoConfirm: z.boolean(),
-  /** Each free slot's start as HH:mm in India. */
-  days: z.array(z.object({ date: z.string(), times: z.array(z.string()) }))
+  offersVideoCall: z.literal(true).optional(),
+  /** Only when it is more than one. */
+  visitorsPerSlot: z.number().optional(),
+  days: z.array(
+    z.object({
+      date: z.string(),
+      /** Each free slot's start as HH:mm in India. */
+      times: z.array(z.string()),
+      /** With `visitorsPerSlot`, for each of `times`. */
+      placesLeft: z.array(z.number()).optional()
+    })
+  )
 })
 export type SlotDays = Received<typeof slotDays>
+
+/** Requests whose first choice is one slot that has room for several. */
+export const requestGroup = z.object({
+  propertyId: z.string(),
+  title: z.string(),
+  slotStart: z.date(),
+  placesLeft: z.number(),
+  /** Those who asked first come first. */
+  requests: z.array(z.object({ id: z.string(), name: z.string() }))
+})
+export type RequestGroup = Received<typeof requestGroup>
 
 export const visitReview = z.object({
   title: z.string(),

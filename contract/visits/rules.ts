@@ -95,6 +95,8 @@ export type VisitAction =
   | 'decline'
   | 'cancel'
   | 'reschedule'
+  | 'propose'
+  | 'keepTime'
   | 'accept'
   | 'withdrawOffer'
   | 'changeHost'
@@ -120,8 +122,10 @@ const actionRules: Record<VisitAction, ActionRule> = {
   decline: { by: ['owner'], from: ['pending'] },
   cancel: { by: visitRoles, from: ['pending', 'confirmed'] },
   reschedule: { by: ['tenant'], from: ['pending', 'confirmed'] },
-  accept: { by: ['tenant'], from: ['declined', 'cancelled'] },
-  withdrawOffer: { by: ['owner'], from: ['declined', 'cancelled'] },
+  propose: { by: ['owner'], from: ['confirmed'] },
+  keepTime: { by: ['tenant'], from: ['confirmed'] },
+  accept: { by: ['tenant'], from: ['confirmed', 'declined', 'cancelled'] },
+  withdrawOffer: { by: ['owner'], from: ['confirmed', 'declined', 'cancelled'] },
   changeHost: { by: ['owner'], from: ['pending', 'confirmed'] },
   signal: { by: visitRoles, from: ['confirmed'], objection: whyNoSignal },
   noShow: { by: visitRoles, from: ['confirmed', 'done'], objection: whyNoNoShow },

@@ -4,6 +4,7 @@ import { addDays, DAY, dayOf, instantAt, MINUTE, weekdayOf, type Instant } from 
 export const SLOT_MINUTES = 30
 export const SLOT_LENGTH = SLOT_MINUTES * MINUTE
 export const PICKER_DAYS = 14
+export const MAX_VISITORS_PER_SLOT = 10
 
 /** From one HH:mm up to another. */
 export interface Hours {
@@ -18,9 +19,13 @@ export interface Block extends Hours {
   lastDate: string
 }
 
+export interface DayHours extends Hours {
+  break?: Hours
+}
+
 export interface HostRules {
   /** Sunday first. Null is a day off. */
-  weekly: (Hours | null)[]
+  weekly: (DayHours | null)[]
   blocks: Block[]
   noticeMinutes: number
   travelMinutes: number
@@ -39,9 +44,13 @@ export interface HostSchedule {
   listing: { id: string; slotStart: string; slotEnd: string }
   rules: HostRules
   /** The host's confirmed visits at any listing, and this listing's under any host. */
-  hostVisits: { start: Instant; propertyId: string }[]
+  hostVisits: { start: Instant; propertyId: string; isVideo?: boolean }[]
   /** The starts of the tenant's confirmed visits, with any owner. */
   tenantVisits: Instant[]
+  /** One, unless it is given. */
+  visitorsPerSlot?: number
+  /** The time is for a video call, which needs no travel and has the host to itself. */
+  isVideo?: boolean
 }
 
 export const closedReasonMessages = {
@@ -69,6 +78,18 @@ const holds = ([from, to]: Span, offset: number): boolean =>
   offset >= from && offset + SLOT_LENGTH <= to
 const overlaps = ([from, to]: Span, offset: number): boolean =>
   offset < to && offset + SLOT_LENGTH > from
+
+/** A day's hours, as the one or two parts that its break leaves. */
+export const openHours = ({ from, to, break: pause }: DayHours): Hours[] =>
+  pause
+    ? [
+        { from, to: pause.from },
+        { from: pause.to, to }
+      ]
+    : [{ from, to }]
+
+const spansOf = (hours: DayHours | null | undefined): Span[] =>
+  hours ? openHours(hours).map(spanOf) : []
 
 const FULL_SPAN = spanOf(FULL_DAY)
 const OFFSETS = Array.from({ length: DAY / SLOT_LENGTH }, (_, index) => index * SLOT_LENGTH).filter(
@@ -99,20 +120,30 @@ export function timesTooClose(start: Instant, { travelMinutes }: HostRules): num
   return times
 }
 
+/** How many more visitors can join at a start. Only visits in person to one listing share it. */
+export function placesLeft(schedule: HostSchedule): (start: Instant) => number {
+  const { listing, hostVisits, isVideo, visitorsPerSlot = 1 } = schedule
+  const places = isVideo ? 1 : visitorsPerSlot
+  const taken = new Map<number, number>()
+  for (const visit of hostVisits) {
+    const start = millis(visit.start)
+    const isShared = visit.propertyId === listing.id && !visit.isVideo
+    taken.set(start, (taken.get(start) ?? 0) + (isShared ? 1 : places))
+  }
+  return (start) => Math.max(0, places - (taken.get(millis(start)) ?? 0))
+}
+
 /** The starts that confirmed visits rule out, each with its most direct cause. */
-function busyStarts({
-  listing,
-  rules,
-  hostVisits,
-  tenantVisits
-}: HostSchedule): Map<number, ClosedReason> {
+function busyStarts(schedule: HostSchedule): Map<number, ClosedReason> {
+  const { listing, rules, hostVisits, tenantVisits } = schedule
   const busy = new Map<number, ClosedReason>()
-  for (const { start, propertyId } of hostVisits) {
-    if (propertyId === listing.id) continue
+  for (const { start, propertyId, isVideo } of hostVisits) {
+    if (propertyId === listing.id || isVideo || schedule.isVideo) continue
     for (const time of timesTooClose(start, rules)) busy.set(time, 'travel')
   }
   for (const start of tenantVisits) busy.set(millis(start), 'tenant_busy')
-  for (const { start } of hostVisits) busy.set(millis(start), 'taken')
+  const placesAt = placesLeft(schedule)
+  for (const { start } of hostVisits) if (!placesAt(start)) busy.set(millis(start), 'taken')
   return busy
 }
 
@@ -132,10 +163,11 @@ export function slotRule(schedule: HostSchedule): SlotRule {
   const firstWeekday = weekdayOf(dayOf(now))
   const listingHours = spanOf({ from: listing.slotStart, to: listing.slotEnd })
   const busy = busyStarts(schedule)
-  const days = dates.map((date, index) => {
-    const hours = rules.weekly[(firstWeekday + index) % 7]
-    return { hours: hours && spanOf(hours), blocks: blocksOn(rules.blocks, date).map(spanOf) }
-  })
+  const week = rules.weekly.map(spansOf)
+  const days = dates.map((date, index) => ({
+    hours: week[(firstWeekday + index) % 7] ?? [],
+    blocks: blocksOn(rules.blocks, date).map(spanOf)
+  }))
 
   function whyNot(instant: Instant): ClosedReason | null {
     const start = millis(instant)
@@ -144,7 +176,7 @@ export function slotRule(schedule: HostSchedule): SlotRule {
     if (offset % SLOT_LENGTH || !holds(FULL_SPAN, offset)) return 'not_a_slot'
     const day = days[Math.floor((start - midnight) / DAY)]
     if (!day) return 'too_far'
-    if (!day.hours || !holds(day.hours, offset) || !holds(listingHours, offset)) {
+    if (!day.hours.some((span) => holds(span, offset)) || !holds(listingHours, offset)) {
       return 'outside_hours'
     }
     if (day.blocks.some((block) => overlaps(block, offset))) return 'blocked'
@@ -165,11 +197,11 @@ export function slotRule(schedule: HostSchedule): SlotRule {
 
 /** Why the host takes no visits at all on a day, or null when some time is open. */
 export function closureOf({ weekly, blocks }: HostRules, date: string): 'off' | 'blocked' | null {
-  const hours = weekly[weekdayOf(date)]
-  if (!hours) return 'off'
+  const hours = spansOf(weekly[weekdayOf(date)])
+  if (!hours.length) return 'off'
   const closed = blocksOn(blocks, date).map(spanOf)
   const isOpen = (offset: number): boolean =>
-    holds(spanOf(hours), offset) && !closed.some((block) => overlaps(block, offset))
+    hours.some((span) => holds(span, offset)) && !closed.some((block) => overlaps(block, offset))
   return OFFSETS.some(isOpen) ? null : 'blocked'
 }
 

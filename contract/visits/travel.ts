@@ -7,6 +7,7 @@ const CITY_SPEED_KMH = 15
 export interface Stop extends Point {
   propertyId: string
   start: Instant
+  isVideo?: boolean
 }
 
 export interface Trip {
@@ -22,7 +23,8 @@ export function tripBetween(a: Stop, b: Stop): Trip {
   const minutesNeeded = Math.round((km / CITY_SPEED_KMH) * 60)
   const apart = Math.abs(new Date(a.start).getTime() - new Date(b.start).getTime())
   const minutesFree = apart / MINUTE - SLOT_MINUTES
-  const isTight = a.propertyId !== b.propertyId && minutesNeeded > minutesFree
+  const hasJourney = a.propertyId !== b.propertyId && !a.isVideo && !b.isVideo
+  const isTight = hasJourney && minutesNeeded > minutesFree
   return { km, minutesNeeded, minutesFree, isTight }
 }
 

@@ -14,12 +14,23 @@ export const listTimes = (times: Instant[]): string =>
 export function reminderText(
   kind: ReminderKind,
   side: VisitSide,
-  { start, title, name }: { start: Instant; title: string; name: string }
+  {
+    start,
+    title,
+    name,
+    isVideo
+  }: { start: Instant; title: string; name: string; isVideo?: boolean }
 ): { title: string; body: string } {
   const time = `${formatTime(start)} IST`
+  const bodies = isVideo
+    ? {
+        owner: `Ring ${name} to show ${title} by video.`,
+        tenant: `${name} will ring you to show ${title} by video.`
+      }
+    : { owner: `${name} is coming to see ${title}.`, tenant: `${name} will show you ${title}.` }
+  const what = isVideo ? 'Video call' : 'Visit'
   return {
-    title: kind === 'day' ? `Visit tomorrow at ${time}` : `Visit soon, at ${time}`,
-    body:
-      side === 'owner' ? `${name} is coming to see ${title}.` : `${name} will show you ${title}.`
+    title: kind === 'day' ? `${what} tomorrow at ${time}` : `${what} soon, at ${time}`,
+    body: bodies[side]
   }
 }

@@ -67,6 +67,8 @@ const eventTitles: Record<VisitEvent['kind'], (who: string, event: VisitEvent) =
   confirmed: (who) => `${who} confirmed`,
   auto_confirmed: () => 'Confirmed automatically',
   offer_taken: (who) => `${who} took an offered time`,
+  time_proposed: (who) => `${who} proposed a new time`,
+  time_kept: (who) => `${who} kept the confirmed time`,
   time_lost: (who, { by }) => (by ? `${who} withdrew an offer` : 'A time is no longer free'),
   host_changed: (who, { by, hostName }) =>
     by ? `${who} made ${hostName} the host` : `${hostName} became the host`,

@@ -5,6 +5,7 @@ export type VisitAlertKind =
   | 'visit_confirmed'
   | 'visit_declined'
   | 'visit_moved'
+  | 'visit_proposed'
   | 'visit_cancelled'
   | 'visit_handed_over'
   | 'visit_reminder'

@@ -15,6 +15,7 @@ const SENTENCES = {
   visit_confirmed: 'Your visit on {time} is confirmed.',
   visit_declined: 'Your visit request for {time} was declined.',
   visit_moved: 'Your visit has been moved to {time}.',
+  visit_proposed: 'A new time is proposed for your visit on {time}.',
   visit_cancelled: 'The visit on {time} is cancelled.',
   visit_handed_over: 'You no longer need to show the visit on {time}.',
   visit_reminder: 'Reminder: you have a visit on {time}.',

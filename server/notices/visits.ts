@@ -22,6 +22,7 @@ const NEAREST = 'Tap to see the nearest free times.'
 
 const name = z.string()
 const times = z.array(storedTime)
+const isVideo = z.boolean().optional()
 
 /** The listing's title, and the visit's time. */
 const visit = z.object({ title: z.string(), slotStart: storedTime })
@@ -45,17 +46,17 @@ const aboutVisit = <Schema extends z.ZodType>(
     alert
   })
 
-const request = (asksFor: string) =>
+const request = (asksFor: string, asksForCall: string) =>
   aboutVisit(
-    visit.extend({ tenantName: name, choices: times }),
-    ({ tenantName, title, choices }) => ({
-      title: `${tenantName} asks ${asksFor}`,
+    visit.extend({ tenantName: name, choices: times, isVideo }),
+    ({ tenantName, title, choices, isVideo }) => ({
+      title: `${tenantName} asks ${isVideo ? asksForCall : asksFor}`,
       body: `${title}, ${listTimes(choices)}`
     }),
     ({ slotStart }) => ({ kind: 'visit_requested', at: slotStart })
   )
 
-const agreed = visit.extend({ isMove: z.boolean() })
+const agreed = visit.extend({ isMove: z.boolean(), isVideo })
 
 const agreedAlert = ({ isMove, slotStart }: z.output<typeof agreed>): Alert => ({
   kind: isMove ? 'visit_moved' : 'visit_confirmed',
@@ -64,7 +65,7 @@ const agreedAlert = ({ isMove, slotStart }: z.output<typeof agreed>): Alert => (
 
 const reminder = (kind: ReminderKind) =>
   aboutVisit(
-    visit.extend({ side: z.enum(visitRoles), name }),
+    visit.extend({ side: z.enum(visitRoles), name, isVideo }),
     (values) => reminderText(kind, values.side, { ...values, start: values.slotStart }),
     ({ slotStart }) => (kind === 'hour' ? { kind: 'visit_reminder', at: slotStart } : null)
   )
@@ -113,7 +114,7 @@ function endingToTenant(values: z.output<typeof endedForTenant>): Omit<InAppWord
     case 'declined':
       return words(standsAt ? 'New time declined' : 'Visit declined', quoted(reason), offer)
     case 'slot_lost':
-      return words('That time is no longer free', reason, wayOn)
+      return words('That time is no longer free', reason, offer)
     case 'expired':
       return words('Your request was not answered in time', wayOn)
     case 'tenant_busy':
@@ -129,8 +130,8 @@ const counted = (count: number, one: string, many: string): string =>
   count === 1 ? one : many.replace('#', String(count))
 
 export const visitNotices = {
-  'visit.requested': request('for a visit'),
-  'visit.reschedule_requested': request('to move a visit'),
+  'visit.requested': request('for a visit', 'for a video call'),
+  'visit.reschedule_requested': request('to move a visit', 'for a video call at a new time'),
   'visit.unanswered': aboutVisit(visit.extend({ tenantName: name }), (values) => ({
     title: `${values.tenantName} is waiting for your answer`,
     body: what(values)
@@ -138,7 +139,10 @@ export const visitNotices = {
 
   'visit.confirmed': aboutVisit(
     agreed,
-    (values) => ({ title: 'Visit confirmed', body: what(values) }),
+    (values) => ({
+      title: `${values.isVideo ? 'Video call' : 'Visit'} confirmed`,
+      body: what(values)
+    }),
     agreedAlert
   ),
   'visit.visitor_coming': aboutVisit(
@@ -148,7 +152,7 @@ export const visitNotices = {
     }),
     ({ how, ...values }) => ({
       kind: 'visit.confirmed',
-      title: `${values.tenantName} is coming for a visit`,
+      title: `${values.tenantName} ${values.isVideo ? 'expects your video call' : 'is coming for a visit'}`,
       body: sentences(
         `${what(values)}.`,
         how === 'automatically' && 'Confirmed automatically.',
@@ -166,12 +170,32 @@ export const visitNotices = {
     })
   ),
   'visit.offer_withdrawn': aboutVisit(
-    z.object({ title: z.string(), lost: times, otherTimes: times }),
-    ({ title, lost, otherTimes }) => ({
+    z.object({ title: z.string(), lost: times, otherTimes: times, stands: z.boolean().optional() }),
+    ({ title, lost, otherTimes, stands }) => ({
       title: `${listTimes(lost)} is no longer on offer`,
-      body: `${title}. ${otherTimes.length ? `You can still take ${listTimes(otherTimes)}.` : NEAREST}`
+      body: sentences(
+        `${title}.`,
+        stands && 'Your visit is still on.',
+        otherTimes.length ? `You can still take ${listTimes(otherTimes)}.` : !stands && NEAREST
+      )
     })
   ),
+  'visit.time_proposed': aboutVisit(
+    visit.extend({ name, otherTimes: times, reason: z.string().nullable() }),
+    ({ name, title, slotStart, otherTimes, reason }) => ({
+      title: `${name} proposes a new time`,
+      body: sentences(
+        `${title}, ${listTimes(otherTimes)}.`,
+        quoted(reason),
+        `${formatDayAndTime(slotStart)} stands until you accept.`
+      )
+    }),
+    ({ slotStart }) => ({ kind: 'visit_proposed', at: slotStart })
+  ),
+  'visit.time_kept': aboutVisit(visit.extend({ tenantName: name }), (values) => ({
+    title: `${values.tenantName} is keeping the confirmed time`,
+    body: what(values)
+  })),
 
   'visit.fell_through': aboutVisit(endedForTenant, endingToTenant, ({ ending, slotStart }) => {
     if (ending === 'owner_cancelled') return { kind: 'visit_cancelled', at: slotStart }

@@ -24,6 +24,9 @@ export const visits = pgTable('visits', {
   /** Its host left, and it came to an owner who was busy then. The overlap constraint lets it be. */
   doubleBooked: boolean().notNull().default(false),
   slotStart: instant().notNull(),
+  /** Which of its slot's places it holds, from 1. No two confirmed visits hold the same. */
+  seat: integer().notNull().default(1),
+  isVideo: boolean().notNull().default(false),
   note: text(),
   status: text({ enum: visitStatuses }).notNull(),
   reason: text(),
@@ -50,7 +53,8 @@ export const visits = pgTable('visits', {
   confirmedAt: instant(),
   autoConfirmed: boolean().notNull().default(false)
 })
-export type VisitRow = Omit<typeof visits.$inferSelect, 'sequence'>
+/** Only a change reads the seat. */
+export type VisitRow = Omit<typeof visits.$inferSelect, 'sequence' | 'seat'> & { seat?: number }
 
 /** Confirmed visits that their owner has yet to keep or cancel, after a pause or a booking. */
 export const visitReviews = pgTable('visit_reviews', {
@@ -69,5 +73,7 @@ export const visitSettings = pgTable('visit_settings', {
   /** Null is the owner. */
   hostId: uuid(),
   autoConfirm: boolean().notNull().default(false),
+  visitorsPerSlot: integer().notNull().default(1),
+  offersVideoCall: boolean().notNull().default(false),
   meetingInstructions: text()
 })

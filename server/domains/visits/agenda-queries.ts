@@ -28,6 +28,7 @@ export async function readAppointments(
       start: visits.slotStart,
       choices: visits.choices,
       note: visits.note,
+      isVideo: visits.isVideo,
       title: properties.title,
       area: sql<string>`coalesce(${properties.area}, ${properties.city})`,
       lat: properties.lat,
@@ -46,6 +47,7 @@ export async function readAppointments(
       const entry = {
         ...row,
         ...(sideOf(actor, row) === 'tenant' ? { name: row.hostName, note } : { name: tenantName }),
+        isVideo: row.isVideo || undefined,
         isHost: row.hostId === actor.id
       }
       if (!choices.length) return [{ ...entry, status: 'confirmed' }]

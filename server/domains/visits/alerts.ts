@@ -27,6 +27,7 @@ async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Pro
     return false
   }
   if (kind === 'visit_requested') return visit.status === 'pending'
+  if (kind === 'visit_proposed') return visit.status === 'confirmed' && !!visit.otherTimes.length
   if (kind === 'visit_handed_over') return visit.status !== 'confirmed' || userId !== visit.hostId
   if (!isTenant && (userId !== visit.hostId || !visit.confirmedAt)) return false
   if (kind === 'visit_declined' || kind === 'visit_cancelled') {

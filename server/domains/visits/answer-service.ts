@@ -7,45 +7,15 @@ import { authorOf } from './access'
 import type { NamedVisit } from './change-queries'
 import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
 import { relativesOf } from './lookup-queries'
+import { narrowOffers } from './narrowing'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { saveVisits } from './save-queries'
 import { readSchedule } from './schedule-queries'
-import { narrowOffers, takeSlot } from './settlement'
-import { cameWithBackups, closed, confirmed, ended, isAmong, isSameTime } from './states'
-
-export async function confirm(
-  tx: Context,
-  actor: Actor,
-  id: string,
-  named: Date | undefined
-): Promise<VisitDetail> {
-  const request = await lockFor(tx, 'confirm', actor, id)
-  if (!named && cameWithBackups(request)) throw invalid('slotStart', 'Say which time to confirm')
-  const start = named ?? request.slotStart
-  const { tenantId, hostId } = request
-  const schedule = await readSchedule(tx, request.propertyId, { tenantId, hostId })
-  const { now: at } = schedule
-  requireOpen(schedule)
-  if (start <= at || !isAmong(start, request.choices)) {
-    throw conflict('not_on_offer', 'That time is no longer on offer.')
-  }
-  requireFree(withoutNotice(schedule), 'owner', 'slotStart', [start])
-
-  const answered = { ...request, answeredAt: at }
-  const visit = confirmed(answered, start, { kind: 'confirmed', ...authorOf(actor, request), at })
-  const { isMove } = await takeSlot(tx, visit, schedule)
-  await saveVisits(tx, visit)
-  await notices.markAnswered(tx, [visit])
-  await notices.tell(tx, visit, notices.confirmation(visit, isMove))
-  if (hostId !== actor.id) {
-    await notices.tell(tx, visit, notices.confirmedForHost(visit, isMove, actor))
-  }
-  return readVisit(tx, actor, request)
-}
+import { closed, ended, isAmong, isSameTime } from './states'
 
 /** The tenant's own visits are left out of the check, since they are none of the team's business. */
-async function offerable(
+export async function offerable(
   tx: Context,
   visit: NamedVisit,
   reason: string | null | undefined,
@@ -56,7 +26,7 @@ async function offerable(
   if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
     throw invalid('otherTimes', 'Offer a different time from the one that you are turning down')
   }
-  const schedule = await readSchedule(tx, visit.propertyId)
+  const schedule = await readSchedule(tx, visit.propertyId, { isVideo: visit.isVideo })
   requireOpen(schedule)
   requireFree(withoutNotice(schedule), 'owner', 'otherTimes', times)
   return distinctTimes(times).sort((a, b) => +a - +b)

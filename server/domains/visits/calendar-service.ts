@@ -45,7 +45,7 @@ export async function calendarFile(ctx: Context, actor: Actor, id: string): Prom
     : [
         [name, phone].filter(Boolean).join(', '),
         !isTenant && visit.hostId !== actor.id && `Shown by ${visit.host.name}`,
-        visit.meetingInstructions,
+        visit.isVideo ? 'The host rings the visitor’s number.' : visit.meetingInstructions,
         visit.note
       ]
   const changes = confirmations.reduce(
@@ -61,10 +61,11 @@ export async function calendarFile(ctx: Context, actor: Actor, id: string): Prom
     start: visit.slotStart,
     end: after(visit.slotStart, SLOT_LENGTH),
     isCancelled,
-    summary: `Visit: ${place.title}`,
+    summary: `${visit.isVideo ? 'Video call' : 'Visit'}: ${place.title}`,
     description: lines.filter(Boolean).join('\n\n'),
-    location: [place.address, place.area, place.city].filter(Boolean).join(', '),
-    point: place,
+    place: visit.isVideo
+      ? undefined
+      : { ...place, address: [place.address, place.area, place.city].filter(Boolean).join(', ') },
     url: `${ctx.origin}/app${visitPath(visit.id)}`,
     alarmLead: reminderLeads.hour
   })

@@ -1,5 +1,17 @@
-import { and, arrayOverlaps, eq, getTableColumns, gt, ne, or, sql, type SQL } from 'drizzle-orm'
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  notInArray,
+  or,
+  sql,
+  type SQL
+} from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
+import map from 'lodash/map'
 
 import { after, DAY } from '@/contract/time'
 import type { HostSchedule } from '@/contract/visits'
@@ -22,7 +34,7 @@ import { asOf } from './states'
 const tenant = alias(users, 'tenant')
 const host = alias(users, 'host')
 
-const { sequence: _, ...columns } = getTableColumns(visits)
+const { sequence: _, seat, ...columns } = getTableColumns(visits)
 export const visitColumns = columns
 
 /** A visit with what its notifications say of it. */
@@ -46,6 +58,7 @@ const selectVisits = (ctx: Context, where: SQL | undefined) =>
   ctx.db
     .select({
       ...columns,
+      seat,
       listing: {
         id: properties.id,
         title: properties.title,
@@ -87,7 +100,7 @@ const lockAccounts = (tx: Context, ids: SQL) =>
     .select({ name: users.name, role: users.role, deletedAt: users.deletedAt })
     .from(users)
     .where(sql`${users.id} = any(${ids}::uuid[])`)
-    .orderBy(sql`${users.role} is distinct from 'owner'`)
+    .orderBy(sql`${users.role} is distinct from 'owner'`, users.id)
     .for('no key update')
 
 /** Locks the owner and the tenant, and reads the visit as it is stored. A null actor is the clock. */
@@ -105,6 +118,15 @@ export async function lockStoredVisit(
 
 export const lockVisit = async (tx: Context, actor: Actor, id: string): Promise<NamedVisit> =>
   asOf(await lockStoredVisit(tx, actor, id), tx.clock.now())
+
+/** Before several visits are locked one by one, so that their tenants' locks are taken in order. */
+export function lockPartiesTo(tx: Context, actor: Actor, ids: string[]): Promise<unknown> {
+  const where = and(inArray(visits.id, ids), visibleTo(actor))
+  return lockAccounts(
+    tx,
+    sql`array(select unnest(array[owner_id, tenant_id]) from visits where ${where})`
+  )
+}
 
 export const lockOwner = (tx: Context, ownerId: string): Promise<unknown> =>
   lockAccounts(tx, sql`array[${ownerId}]`)
@@ -142,10 +164,10 @@ export const lockRequestsAndOffers = (tx: Context, ownerId: string): Promise<Nam
       and ${tx.clock.now()}::timestamptz < any(${visits.choices} || ${visits.otherTimes})`
   )
 
-/** The requests, to this visit's owner or from its tenant, with a choice among these times. */
+/** The requests, to these visits' owner or from their tenants, with a choice among these times. */
 export const lockRequestsFor = (
   tx: Context,
-  { ownerId, tenantId, requestId }: VisitRow,
+  group: [VisitRow, ...VisitRow[]],
   times: Date[]
 ): Promise<NamedVisit[]> =>
   lockVisits(
@@ -153,8 +175,11 @@ export const lockRequestsFor = (
     and(
       sql`${visits.status} = 'pending'`,
       gt(visits.liveUntil, tx.clock.now()),
-      or(eq(visits.ownerId, ownerId), and(eq(visits.tenantId, tenantId), isUpcoming(tx))),
+      or(
+        eq(visits.ownerId, group[0].ownerId),
+        and(inArray(visits.tenantId, map(group, 'tenantId')), isUpcoming(tx))
+      ),
       arrayOverlaps(visits.choices, times),
-      ne(visits.requestId, requestId)
+      notInArray(visits.requestId, map(group, 'requestId'))
     )
   )

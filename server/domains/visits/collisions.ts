@@ -17,7 +17,7 @@ const CAUSES: Partial<Record<ClosedReason, Collision['cause']>> = {
   taken: 'overlap'
 }
 
-/** Those of one host's confirmed visits that their rules would refuse if asked for now. */
+/** Those of one host's confirmed visits that their rules would refuse if asked for now. A full slot is no cause. */
 async function collisionsAmong(
   ctx: Context,
   hostId: string,
@@ -28,9 +28,11 @@ async function collisionsAmong(
   const rules = await readRules(ctx, hostId)
   const now = ctx.clock.now()
   return hosted.flatMap((entry) => {
-    const hostVisits = hosted.filter((other) => other !== entry)
+    const hostVisits = hosted.filter(({ propertyId }) => propertyId !== entry.propertyId)
     const listing = { ...entry, id: entry.propertyId }
-    const rule = slotRule(withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] }))
+    const rule = slotRule(
+      withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [], isVideo: entry.isVideo })
+    )
     const overlaps = hostVisits.some(({ start }) => +start === +entry.start)
     const closedReason = overlaps ? 'taken' : rule.whyNot(entry.start)
     const cause = closedReason && CAUSES[closedReason]

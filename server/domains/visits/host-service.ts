@@ -24,12 +24,14 @@ import { lockUpcoming, type NamedVisit } from './change-queries'
 import { collisionsOf } from './collisions'
 import { lockFor } from './guards'
 import { possibleHosts, type OwnListing } from './lookup-queries'
+import { narrowChoices } from './narrowing'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
+import { settleRivals } from './rivals'
 import { saveVisits } from './save-queries'
 import { readSchedule, type ListingSchedule } from './schedule-queries'
-import { hostNotFree, narrowChoices, settleRivals } from './settlement'
-import { isAmong, isSameTime, withEvent, type Happening } from './states'
+import { hostNotFree } from './settlement'
+import { isSameTime, withEvent, type Happening } from './states'
 
 /** Call it under the owner's lock, which a change of rights also takes. */
 export async function requireHost(tx: Context, listing: OwnListing, id: string): Promise<Host> {
@@ -46,7 +48,7 @@ const handedTo = (visit: NamedVisit, host: Host, how: Omit<Happening, 'kind'>): 
   doubleBooked: false
 })
 
-/** What stands in the host's way. The visit itself, its listing's hours and its having begun do not. */
+/** What stands in the host's way. The visit and its group, its listing's hours and its having begun do not. */
 function whyNotFree(schedule: ListingSchedule, visit: NamedVisit, time: Date): ClosedReason | null {
   const isItself = ({ start, propertyId }: ListingSchedule['hostVisits'][number]): boolean =>
     visit.status === 'confirmed' && propertyId === visit.propertyId && isSameTime(start, time)
@@ -73,7 +75,7 @@ export async function changeHost(
   const host = await requireHost(tx, { id: was.propertyId, ownerId: was.ownerId }, hostId)
   if (host.id === was.hostId) return readVisit(tx, actor, was)
 
-  const schedule = await readSchedule(tx, was.propertyId, { hostId })
+  const schedule = await readSchedule(tx, was.propertyId, { hostId, isVideo: was.isVideo })
   const isOpen = (time: Date): boolean => !whyNotFree(schedule, was, time)
   const closedReason = !was.choices.some(isOpen) && whyNotFree(schedule, was, was.slotStart)
   if (closedReason) {
@@ -85,7 +87,7 @@ export async function changeHost(
   const visit = await narrowChoices(tx, handed, isOpen, hostNotFree(handed))
   await saveVisits(tx, visit)
   if (visit.status === 'confirmed') {
-    await settleRivals(tx, visit, schedule)
+    await settleRivals(tx, [visit], schedule)
     if (was.hostId !== actor.id) await notices.tell(tx, was, notices.takenOverBy(was, visit))
   }
   if (host.id !== actor.id) await notices.tell(tx, visit, notices.handedToHost(visit, actor))
@@ -138,12 +140,13 @@ export async function passVisitsToOwner(tx: Context, change: ManagerChange): Pro
   const confirmed = lost.filter(({ status }) => status === 'confirmed')
   if (!confirmed.length) return
   const owner = actorOf(found(await tx.db.select().from(users).where(eq(users.id, ownerId))))
-  const busy = upcoming
-    .filter(({ hostId, status }) => hostId === ownerId && status === 'confirmed')
-    .map(({ slotStart }) => slotStart)
+  const own = upcoming.filter(({ hostId, status }) => hostId === ownerId && status === 'confirmed')
   const passed = confirmed.map((visit) => ({
     ...handedTo(visit, owner, { by: null, at: tx.clock.now() }),
-    doubleBooked: isAmong(visit.slotStart, busy)
+    doubleBooked: own.some(
+      ({ propertyId, slotStart }) =>
+        propertyId !== visit.propertyId && isSameTime(slotStart, visit.slotStart)
+    )
   }))
   await saveVisits(tx, ...passed)
   for (const visit of passed) {

@@ -16,8 +16,7 @@ interface CalendarEntry {
   isCancelled: boolean
   summary: string
   description: string
-  location: string
-  point: Point
+  place?: Point & { address: string }
   url: string
   /** Milliseconds before the start. */
   alarmLead: number
@@ -43,7 +42,7 @@ function component(
 }
 
 export function icsFile(entry: CalendarEntry): string {
-  const { uid, sequence, summary, description, location, point, url, isCancelled } = entry
+  const { uid, sequence, summary, description, place, url, isCancelled } = entry
   const alarm = component('valarm', {
     action: 'DISPLAY',
     trigger: ICAL.Duration.fromSeconds(-entry.alarmLead / SECOND),
@@ -60,8 +59,7 @@ export function icsFile(entry: CalendarEntry): string {
       status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
       summary,
       description,
-      location,
-      geo: [point.lat, point.lng],
+      ...(place && { location: place.address, geo: [place.lat, place.lng] }),
       url
     },
     ...(isCancelled ? [] : [alarm])

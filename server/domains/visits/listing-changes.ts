@@ -8,6 +8,7 @@ import type { ListingEdit } from '../properties'
 import { announceSlotsAt, announceVisits } from './announcements'
 import { lockOwner, lockUpcoming, type NamedVisit } from './change-queries'
 import { confirmedVisitsAt, type OwnListing } from './lookup-queries'
+import { narrowOffers } from './narrowing'
 import * as notices from './notices'
 import { addToReview } from './review-queries'
 import { saveVisits } from './save-queries'
@@ -23,13 +24,16 @@ export async function cancelVisitsAt(tx: Context, { id, ownerId }: OwnListing): 
   await announceSlotsAt(tx, { ownerId, propertyId: id })
 }
 
+/** Of where to go, so it spares those with a video call. */
 export async function tellVisitors(
   tx: Context,
   listing: OwnListing,
   noticeFor: (visit: NamedVisit) => notices.Notice
 ): Promise<void> {
   const confirmed = await confirmedVisitsAt(tx, listing)
-  for (const visit of confirmed) await notices.tell(tx, visit, noticeFor(visit))
+  for (const visit of confirmed) {
+    if (!visit.isVideo) await notices.tell(tx, visit, noticeFor(visit))
+  }
   await announceTo(tx, listing, confirmed)
 }
 
@@ -47,7 +51,11 @@ async function pauseVisitsAt(tx: Context, { id, ownerId }: OwnListing): Promise<
     if (visit.status === 'pending') declined.push(await declineAsPaused(tx, visit))
   }
   const lost = upcoming.filter(({ ending }) => ending)
+  const proposed = upcoming.filter(({ ending, otherTimes }) => !ending && otherTimes.length)
   await saveVisits(tx, ...declined, ...lost.map((visit) => closed(visit, tx.clock.now())))
+  for (const was of proposed) {
+    await saveVisits(tx, (await narrowOffers(tx, was, { by: 'owner' }, () => false)) ?? was)
+  }
   await notices.tellOfDeclined(tx, ownerId, declined)
   await addToReview(
     tx,

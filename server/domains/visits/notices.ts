@@ -136,7 +136,20 @@ export const backupStands = (visit: NamedVisit, lost: Date[]): Notice => ({
 export const offerWithdrawn = (visit: NamedVisit, lost: Date[]): Notice => ({
   to: 'tenant',
   kind: 'visit.offer_withdrawn',
-  values: { ...factsOf(visit), lost }
+  values: { ...factsOf(visit), lost, stands: !visit.ending }
+})
+
+export const proposed = (visit: NamedVisit, by: Actor, reason: string | null): Notice => ({
+  to: 'tenant',
+  kind: 'visit.time_proposed',
+  values: { ...factsOf(visit), name: by.name, reason },
+  names: naming(visit, by.id)
+})
+
+export const timeKept = (visit: NamedVisit): Notice => ({
+  to: 'team',
+  kind: 'visit.time_kept',
+  values: factsOf(visit)
 })
 
 export const reminder = (visit: NamedVisit, kind: ReminderKind, side: VisitSide): Notice => ({

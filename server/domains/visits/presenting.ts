@@ -53,7 +53,7 @@ function enderOf(record: VisitRecord): string | undefined {
   return event ? actorIdOf(record, event) : undefined
 }
 
-/** The other requests that confirming this choice would take the time from. */
+/** The other requests for this time, at its listing or with its host. */
 function rivalsFor({ demand, hostId, propertyId }: VisitRecord, start: Date): number | undefined {
   const requests = demand?.[+start / SECOND]
   if (!requests) return demand ? 0 : undefined
@@ -85,6 +85,7 @@ export function summarise(ctx: Context, actor: Actor, record: VisitRecord, names
     reason,
     ending,
     endedBy: enderId ? { id: enderId, name: names.get(enderId) ?? '' } : undefined,
+    isVideo: record.isVideo || undefined,
     replacesId,
     earlierNoShows: record.earlierNoShows ?? undefined,
     createdAt,

@@ -5,13 +5,18 @@ import type { Page } from '@/contract/paging'
 import { addDays, instantAt } from '@/contract/time'
 import {
   freeByNearness,
+  FULL_DAY,
   isLive,
   MAX_OTHER_TIMES,
+  placesLeft,
+  SLOT_LENGTH,
+  SLOT_TIMES,
   slotRule,
   tightestTrip,
   wantsNewTime,
   wasLet,
   withoutNotice,
+  type HostSchedule,
   type slotDays,
   type visit,
   type VisitQuery
@@ -21,6 +26,7 @@ import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import { notFound } from '../../errors'
+import { forStrangers } from '../properties'
 import { actorIdOf, sideOf } from './access'
 import { comingVisitsOf, countWaiting } from './agenda-queries'
 import { teamOf, type NamedVisit } from './change-queries'
@@ -72,14 +78,17 @@ async function alternativesTo(
   tenant: Actor,
   lost: VisitRecord
 ): Promise<VisitDetail['alternatives']> {
-  const schedule = await readSchedule(ctx, lost.propertyId, { tenantId: tenant.id })
+  const { propertyId, isVideo } = lost
+  const schedule = await readSchedule(ctx, propertyId, { tenantId: tenant.id, isVideo })
   if (!schedule.takesVisits) return null
   const { whyNot } = slotRule(withoutNotice(schedule))
+  const offered = lost.otherTimes.filter((time) => !whyNot(time))
+  if (!lost.ending || (isVideo && !schedule.offersVideoCall)) return { offered, nearest: [] }
   const fixed = (await comingVisitsOf(ctx, tenant)).filter(({ status }) => status === 'confirmed')
   const isReachable = (start: Date): boolean =>
-    !tightestTrip({ ...lost.place, propertyId: lost.propertyId, start }, fixed)
+    !tightestTrip({ ...lost.place, propertyId, start, isVideo }, fixed)
   return {
-    offered: lost.otherTimes.filter((time) => !whyNot(time)),
+    offered,
     nearest: freeByNearness(schedule, lost.slotStart)
       .filter(isReachable)
       .slice(0, MAX_OTHER_TIMES)
@@ -103,6 +112,7 @@ export async function readVisit(
   const homeIsLet = record.laterEndings?.some(wasLet) ?? false
   const mayTryAgain =
     !isTeam && wantsNewTime(record) && !homeIsLet && (summary.needsNewTime || !record.related)
+  const hasProposal = !isTeam && !record.ending && summary.otherTimes.length > 0
   return {
     ...summary,
     homeIsLet,
@@ -112,23 +122,46 @@ export async function readVisit(
       .map((each) => ({ id: each, name: names.get(each) ?? '' })),
     history: record.history.map((event) => presentEvent(record, event, names)),
     wasConfirmed: record.confirmedAt !== null,
-    meetingInstructions: (wasAgreed(record) && record.meetingInstructions) || null,
-    alternatives: mayTryAgain ? await alternativesTo(ctx, actor, record) : null
+    meetingInstructions:
+      (wasAgreed(record) && !record.isVideo && record.meetingInstructions) || null,
+    alternatives: mayTryAgain || hasProposal ? await alternativesTo(ctx, actor, record) : null
   }
 }
 
+function withPlacesLeft(schedule: HostSchedule, days: SlotDays['days']): SlotDays['days'] {
+  const placesAt = placesLeft(schedule)
+  return days.map(({ date, times }) => {
+    const opening = +instantAt(date, FULL_DAY.from)
+    const startOf = (time: string): number => opening + SLOT_TIMES.indexOf(time) * SLOT_LENGTH
+    return { date, times, placesLeft: times.map((time) => placesAt(startOf(time))) }
+  })
+}
+
 /** The team sees its listing's slots without the notice, as the times that it can offer. */
-export async function readSlotDays(ctx: Context, actor: Actor, id: string): Promise<SlotDays> {
-  const schedule = await readSchedule(ctx, id, { tenantId: actor.ownerId ? null : actor.id })
-  const { ownerId, takesVisits, autoConfirm } = schedule
+export async function readSlotDays(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  { isVideo }: { isVideo?: boolean } = {}
+): Promise<SlotDays> {
+  const schedule = await readSchedule(ctx, id, {
+    tenantId: actor.ownerId ? null : actor.id,
+    isVideo
+  })
+  const { ownerId, takesVisits, autoConfirm, offersVideoCall, visitorsPerSlot } = schedule
   const isTeam = isManagedBy(actor, { ownerId, propertyId: id }) && !schedule.archived
   if (!schedule.listed && !isTeam) throw notFound()
-  const days = slotRule(isTeam ? withoutNotice(schedule) : schedule).freeDays()
+  const isOpen = takesVisits && (!isVideo || offersVideoCall || isTeam)
+  const free = slotRule(isTeam ? withoutNotice(schedule) : schedule).freeDays()
+  const days = isOpen ? free : free.map(({ date }) => ({ date, times: [] }))
+  const isShared = visitorsPerSlot > 1 && !isVideo
   return {
     takesVisits,
     autoConfirm,
-    property: presentPlace(ctx, schedule.listing),
-    days: takesVisits ? days : days.map(({ date }) => ({ date, times: [] }))
+    property: presentPlace(ctx, actor.link ? forStrangers(schedule.listing) : schedule.listing),
+    offersVideoCall: offersVideoCall || undefined,
+    visitorsPerSlot: isShared ? visitorsPerSlot : undefined,
+    days: isShared ? withPlacesLeft(schedule, days) : days
   }
 }
 
@@ -136,9 +169,13 @@ export async function listSlotsOn(
   ctx: Context,
   actor: Actor,
   id: string,
-  date: string
-): Promise<Page<{ start: Date }>> {
-  const { days } = await readSlotDays(ctx, actor, id)
-  const times = days.find((day) => day.date === date)?.times ?? []
-  return { items: times.map((time) => ({ start: instantAt(date, time) })), nextCursor: null }
+  { date, isVideo }: { date: string; isVideo?: boolean }
+): Promise<Page<{ start: Date; placesLeft?: number }>> {
+  const { days } = await readSlotDays(ctx, actor, id, { isVideo })
+  const { times = [], placesLeft: left } = days.find((day) => day.date === date) ?? {}
+  const items = times.map((time, index) => ({
+    start: instantAt(date, time),
+    placesLeft: left?.[index]
+  }))
+  return { items, nextCursor: null }
 }

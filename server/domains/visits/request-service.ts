@@ -45,8 +45,12 @@ interface Standing {
   pendingElsewhere: number
 }
 
-async function standingOf(tx: Context, tenantId: string, propertyId: string): Promise<Standing> {
-  const schedule = await readSchedule(tx, propertyId, { tenantId })
+async function standingOf(
+  tx: Context,
+  tenantId: string,
+  { propertyId, isVideo }: { propertyId: string; isVideo?: boolean }
+): Promise<Standing> {
+  const schedule = await readSchedule(tx, propertyId, { tenantId, isVideo })
   if (!schedule.listed) throw notFound()
   requireOpen(schedule)
   await consumeRateLimit(tx, requestLimit, tenantId)
@@ -100,13 +104,20 @@ async function ask(
   { slotStart, backups, note = from.note }: TimeRequest
 ): Promise<VisitDetail> {
   const { schedule, hostName, here, pendingElsewhere } = standing
-  const { now: at, hostId } = schedule
+  const { now: at, hostId, isVideo = false } = schedule
+  if (isVideo && !schedule.offersVideoCall) {
+    throw conflict('no_video_calls', 'This home is shown in person only.')
+  }
   const times = distinctTimes([slotStart, ...backups])
   if (here.some((each) => each.status === 'confirmed' && isAmong(each.slotStart, times))) {
     throw conflict('same_time', 'Your visit is already confirmed for that time.')
   }
   const waiting = here.find(({ choices }) => isAmong(slotStart, choices))
-  if (waiting && !schedule.autoConfirm && isDeepStrictEqual(times, waiting.choices)) {
+  if (
+    waiting?.isVideo === isVideo &&
+    !schedule.autoConfirm &&
+    isDeepStrictEqual(times, waiting.choices)
+  ) {
     if (note !== waiting.note) await saveVisits(tx, { ...waiting, note: note ?? null })
     return readVisit(tx, tenant, waiting)
   }
@@ -122,14 +133,15 @@ async function ask(
   // A request that keeps one of its times as its first choice is amended, not moved.
   const kind = (waiting ? waiting.replacesId : from.id) ? 'move_requested' : 'requested'
   let visit = waiting
-    ? { ...waiting, ...waitingOn(times), hostId, hostName, note: note ?? null }
-    : draft(standing, tenant, { ...from, note }, times)
+    ? { ...waiting, ...waitingOn(times), hostId, hostName, isVideo, note: note ?? null }
+    : draft(standing, tenant, { ...from, isVideo, note }, times)
   visit = withEvent(visit, { kind, by: 'tenant', at, times })
   if (!waiting) await supersede(tx, standing)
 
   if (schedule.autoConfirm) {
-    visit = confirmed(visit, slotStart, { kind: 'auto_confirmed', by: null, at })
-    const { isMove } = await takeSlot(tx, visit, schedule)
+    const how = { kind: 'auto_confirmed', by: null, at } as const
+    const { isMove, ...placed } = await takeSlot(tx, confirmed(visit, slotStart, how), schedule)
+    visit = placed.visit
     const coming = notices.visitorComing(visit, isMove, 'automatically')
     await notices.tell(tx, visit, notices.confirmation(visit, isMove), coming)
   } else {
@@ -147,7 +159,7 @@ export async function request(
 ): Promise<VisitDetail> {
   await lockForRequest(tx, tenant.id, propertyId)
   const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
-  const standing = await standingOf(tx, tenant.id, propertyId)
+  const standing = await standingOf(tx, tenant.id, { propertyId, ...times })
   requireNoneLive(standing.here)
   const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
   const requestId = last && wantsNewTime(last) ? last.requestId : undefined
@@ -161,7 +173,10 @@ export async function reschedule(
   times: TimeRequest
 ): Promise<VisitDetail> {
   const visit = await lockFor(tx, 'reschedule', tenant, id)
-  const standing = await standingOf(tx, tenant.id, visit.propertyId)
+  const standing = await standingOf(tx, tenant.id, {
+    ...visit,
+    isVideo: times.isVideo ?? visit.isVideo
+  })
   const replaced = standing.here.find(({ status }) => status === 'confirmed') ?? visit
   return ask(tx, tenant, standing, { ...visit, id: replaced.id }, times)
 }
@@ -176,17 +191,21 @@ export async function acceptOffer(
   if (start <= tx.clock.now() || !isAmong(start, offer.otherTimes)) {
     throw conflict('not_on_offer', 'That time is no longer on offer.')
   }
-  const standing = await standingOf(tx, tenant.id, offer.propertyId)
+  const standing = await standingOf(tx, tenant.id, offer)
   const { schedule, here } = standing
   requireNoneLive(here.filter(({ calendarUid }) => calendarUid !== offer.calendarUid))
   requireFree(withoutNotice(schedule), 'tenant', 'slotStart', [start])
 
   const how = { kind: 'offer_taken', by: 'tenant', at: schedule.now } as const
-  const visit = confirmed(draft(standing, tenant, offer, [start]), start, how)
+  const taken = confirmed(draft(standing, tenant, offer, [start]), start, how)
   await supersede(tx, standing)
-  const { isMove } = await takeSlot(tx, visit, schedule)
+  const { visit, isMove } = await takeSlot(tx, taken, schedule)
   await addVisit(tx, visit)
   await notices.tell(tx, visit, notices.visitorComing(visit, isMove, 'offer_taken'))
-  await reviewTakenOffer(tx, visit, offer.liveUntil)
+  await reviewTakenOffer(
+    tx,
+    visit,
+    offer.ending ? offer.liveUntil : (offer.confirmedAt ?? offer.createdAt)
+  )
   return readVisit(tx, tenant, visit)
 }

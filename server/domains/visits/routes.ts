@@ -11,15 +11,18 @@ import { managerChanged, staffLeft } from '../staff'
 import { readAgenda } from './agenda-queries'
 import { dropUntrueAlerts } from './alerts'
 import { SLOTS_ROOM } from './announcements'
-import { cancel, confirm, decline, withdrawOffer } from './answer-service'
+import { cancel, decline, withdrawOffer } from './answer-service'
 import { dropRules, readAvailability, saveAvailability } from './availability-service'
 import { calendarFile } from './calendar-service'
+import { confirm, confirmAll } from './confirm-service'
 import { eraseVisits, withdrawVisitsOf } from './erase'
 import { readFunnel } from './funnel-queries'
+import { listRequestGroups } from './group-queries'
 import { changeHost, passVisitsToOwner } from './host-service'
 import { advanceVisit } from './jobs'
 import { applyListingEditToVisits, cancelVisitsAt, settleStoredRequests } from './listing-changes'
 import { giveFeedback, recordNoShow, retractNoShow, signal } from './outcome-service'
+import { keepTime, propose } from './proposal-service'
 import { listSlotsOn, listVisits, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, request, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
@@ -40,16 +43,24 @@ const watchSlots = socketRoute(
 export const visits: Domain = {
   routes: [
     route(api.listSlots, (ctx, { actor, params, query }) =>
-      listSlotsOn(ctx, actor, params.id, query.date)
+      listSlotsOn(ctx, actor, params.id, query)
     ),
-    route(api.getSlotDays, (ctx, { actor, params }) => readSlotDays(ctx, actor, params.id)),
+    route(api.getSlotDays, (ctx, { actor, params, query }) =>
+      readSlotDays(ctx, actor, params.id, query)
+    ),
     transactionRoute(api.requestVisit, (tx, { actor, body }) => request(tx, actor, body)),
     route(api.listVisits, (ctx, { actor, query }) => listVisits(ctx, actor, query)),
     route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
     route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params)),
     transactionRoute(api.confirmVisit, (tx, { actor, params, body }) =>
-      confirm(tx, actor, params.id, body?.slotStart)
+      confirm(tx, actor, params.id, body)
     ),
+    route(api.listRequestGroups, (ctx, { actor }) => listRequestGroups(ctx, actor)),
+    transactionRoute(api.confirmVisits, (tx, { actor, body }) => confirmAll(tx, actor, body)),
+    transactionRoute(api.proposeVisitTime, (tx, { actor, params, body }) =>
+      propose(tx, actor, params.id, body)
+    ),
+    transactionRoute(api.keepVisitTime, (tx, { actor, params }) => keepTime(tx, actor, params.id)),
     transactionRoute(api.declineVisit, (tx, { actor, params, body }) =>
       decline(tx, actor, params.id, body)
     ),

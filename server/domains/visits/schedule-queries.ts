@@ -40,6 +40,9 @@ export type Place = Pick<PropertyRow & { isPaused: boolean }, keyof typeof place
 export interface ListingSchedule extends HostSchedule {
   now: Date
   listing: Place
+  hostVisits: (HostSchedule['hostVisits'][number] & { seat: number })[]
+  visitorsPerSlot: number
+  offersVideoCall: boolean
   ownerId: string
   hostId: string
   /** Whether anyone but its team may see it. */
@@ -71,9 +74,12 @@ const scheduleOfListing = prepared((db: Db, values: Placeholders<Values>) => {
       listed: properties.listed,
       archived: sql<boolean>`${properties.archivedAt} is not null`,
       autoConfirm: visitSettings.autoConfirm,
+      visitorsPerSlot: visitSettings.visitorsPerSlot,
+      offersVideoCall: visitSettings.offersVideoCall,
       rules: hostAvailability.rules,
-      hostVisits: sql<HostSchedule['hostVisits'] | null>`(
-        select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id))
+      hostVisits: sql<ListingSchedule['hostVisits'] | null>`(
+        select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id,
+          'isVideo', is_video, 'seat', seat))
         from visits
         where owner_id = ${properties.ownerId} and status in ('confirmed', 'done')
           and slot_start >= ${values.since}
@@ -117,7 +123,7 @@ const LONGEST_REACH = (MAX_TRAVEL_MINUTES / SLOT_MINUTES + 1) * SLOT_LENGTH
 export async function readSchedule(
   ctx: Context,
   propertyId: string,
-  { tenantId = null, hostId = null }: Whose = {}
+  { tenantId = null, hostId = null, isVideo }: Whose & Pick<HostSchedule, 'isVideo'> = {}
 ): Promise<ListingSchedule> {
   const now = ctx.clock.now()
   const row = found(
@@ -132,6 +138,9 @@ export async function readSchedule(
   return {
     ...row,
     now,
+    isVideo,
+    visitorsPerSlot: row.visitorsPerSlot ?? 1,
+    offersVideoCall: !!row.offersVideoCall,
     autoConfirm:
       !!row.autoConfirm && (!tenantId || (await isWithinAutomaticLimits(ctx, tenantId, row))),
     takesVisits: !row.listing.isPaused,

@@ -23,20 +23,27 @@ type Settings = Omit<VisitSettings, 'collisions'> & { collisions: Collision[] }
 type Stored = Omit<Settings, 'collisions' | 'hosts'>
 
 async function readStored(ctx: Context, owner: Actor, id: string): Promise<Stored> {
-  const { autoConfirm, ...settings } = found(
+  const { autoConfirm, visitorsPerSlot, offersVideoCall, ...settings } = found(
     await ctx.db
       .select({
         title: properties.title,
         hours: { from: properties.slotStart, to: properties.slotEnd },
         hostId: listingHostId,
         autoConfirm: visitSettings.autoConfirm,
+        visitorsPerSlot: visitSettings.visitorsPerSlot,
+        offersVideoCall: visitSettings.offersVideoCall,
         meetingInstructions: visitSettings.meetingInstructions
       })
       .from(properties)
       .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
       .where(isManagedListing(owner, id))
   )
-  return { ...settings, autoConfirm: autoConfirm ?? false }
+  return {
+    ...settings,
+    autoConfirm: autoConfirm ?? false,
+    visitorsPerSlot: visitorsPerSlot ?? 1,
+    offersVideoCall: offersVideoCall ?? false
+  }
 }
 
 export const readSettings = async (
@@ -70,7 +77,8 @@ export async function saveSettings(
     .onConflictDoUpdate({ target: visitSettings.propertyId, set: values })
   if (hours) await saveVisitHours(tx, listing, hours)
   if (hasNewHost) await passRequests(tx, id, was.hostId, hostId)
-  if (hours || hasNewHost) await settleRequests(tx, ownerId)
+  const hasFewerPlaces = (changes.visitorsPerSlot ?? Infinity) < was.visitorsPerSlot
+  if (hours || hasNewHost || hasFewerPlaces) await settleRequests(tx, ownerId)
 
   const { meetingInstructions = was.meetingInstructions } = changes
   if (meetingInstructions !== was.meetingInstructions) {

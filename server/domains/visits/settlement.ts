@@ -1,87 +1,22 @@
-import { isLive, slotRule, timesTooClose, withoutNotice, type SlotRule } from '@/contract/visits'
+import { isLive, slotRule, withoutNotice, type SlotRule } from '@/contract/visits'
 
 import type { Context } from '../../context'
-import type { Author } from './access'
-import { lockRequestsAndOffers, lockRequestsFor, type NamedVisit } from './change-queries'
+import { lockRequestsAndOffers, type NamedVisit } from './change-queries'
 import { scheduleNextVisitJob } from './jobs'
 import { relativesOf } from './lookup-queries'
+import { narrowChoices, narrowOffers, type Loss } from './narrowing'
 import * as notices from './notices'
+import { settleRivals, type Group, type Terms } from './rivals'
 import { saveVisits } from './save-queries'
 import { readSchedule, type ListingSchedule } from './schedule-queries'
-import {
-  closed,
-  ended,
-  feedbackOf,
-  isAmong,
-  listedAfterLoss,
-  waitingOn,
-  withEvent,
-  type Closing
-} from './states'
-
-/** A request stays pending on the choices that are still open, and falls through without any. */
-export async function narrowChoices(
-  tx: Context,
-  request: NamedVisit,
-  isOpen: (time: Date) => boolean,
-  loss: Pick<Closing, 'kind' | 'text'>
-): Promise<NamedVisit> {
-  const at = tx.clock.now()
-  const open = request.choices.filter(isOpen)
-  const times = request.choices.filter((time) => !isOpen(time))
-  if (!times.length) return request
-  if (!open.length) {
-    const lost = ended(request, { ...loss, by: null, at })
-    await notices.tell(tx, lost, ...notices.fellThrough(lost))
-    return lost
-  }
-  const standing = withEvent(
-    { ...request, ...waitingOn(open) },
-    { kind: 'time_lost', by: null, at, times }
-  )
-  await notices.tell(tx, standing, notices.backupStands(standing, times))
-  return standing
-}
-
-/** Takes from other requests the times that this confirmed visit rules out. */
-export async function settleRivals(
-  tx: Context,
-  visit: NamedVisit,
-  { rules }: ListingSchedule
-): Promise<void> {
-  const tooClose = timesTooClose(visit.slotStart, rules).map((time) => new Date(time))
-  const settled: NamedVisit[] = []
-  for (const rival of await lockRequestsFor(tx, visit, tooClose)) {
-    const hasSameListing = rival.propertyId === visit.propertyId
-    const hasSameHost = rival.hostId === visit.hostId
-    if (!hasSameListing && !hasSameHost && rival.tenantId !== visit.tenantId) continue
-
-    const ruledOut = hasSameHost && !hasSameListing ? tooClose : [visit.slotStart]
-    const kind = hasSameListing || hasSameHost ? 'slot_lost' : 'tenant_busy'
-    const narrowed = await narrowChoices(tx, rival, (time) => !isAmong(time, ruledOut), { kind })
-    if (narrowed !== rival) settled.push(narrowed)
-  }
-  await saveVisits(tx, ...settled)
-  await notices.markAnswered(
-    tx,
-    settled.filter(({ ending }) => ending)
-  )
-}
+import { closed, ended, feedbackOf, isSameTime } from './states'
 
 /** A time that passed while its move waited was not kept, unless the visitor gave a verdict. */
 const isReplaceable = (visit: NamedVisit): boolean =>
   isLive(visit.status) || (visit.status === 'done' && !feedbackOf(visit))
 
-/**
- * Does all that follows from a visit being confirmed: it releases the time that the visit replaces
- * and settles its rivals. The caller stores the visit itself.
- */
-export async function takeSlot(
-  tx: Context,
-  visit: NamedVisit,
-  schedule: ListingSchedule
-): Promise<{ isMove: boolean }> {
-  const { now: at } = schedule
+/** Ends the times that this visit replaces, and says whether one of them was confirmed. */
+async function releaseReplaced(tx: Context, visit: NamedVisit, at: Date): Promise<boolean> {
   const relatives = visit.requestId === visit.id ? [] : await relativesOf(tx, visit)
   const replaced = relatives.filter(isReplaceable)
   await saveVisits(tx, ...replaced.map((each) => ended(each, { kind: 'moved', by: null, at })))
@@ -90,10 +25,55 @@ export async function takeSlot(
     await notices.tell(tx, released, notices.takenOverBy(released, visit))
     await notices.tell(tx, visit, notices.hostChanged(visit))
   }
-  await settleRivals(tx, visit, schedule)
-  await scheduleNextVisitJob(tx, visit, at)
-  return { isMove: !!released }
+  return !!released
 }
+
+/** Gives each the lowest of the slot's seats that is free. */
+function seated(group: Group, { hostVisits }: ListingSchedule): Group {
+  const [{ propertyId, slotStart }] = group
+  const held = hostVisits
+    .filter((each) => each.propertyId === propertyId && isSameTime(each.start, slotStart))
+    .map(({ seat }) => seat)
+  let seat = 0
+  return group.map((visit) => {
+    do seat++
+    while (held.includes(seat))
+    return { ...visit, seat }
+  }) as Group
+}
+
+export interface Placed {
+  /** With its seat. The caller stores it. */
+  visit: NamedVisit
+  isMove: boolean
+}
+
+/**
+ * Does all that follows from visits being confirmed: it seats them, releases the times that they
+ * replace and settles their rivals. The caller has checked that there is room.
+ */
+export async function takePlaces(
+  tx: Context,
+  confirmed: Group,
+  schedule: ListingSchedule,
+  terms?: Terms
+): Promise<[Placed, ...Placed[]]> {
+  const group = seated(confirmed, schedule)
+  const placed: Placed[] = []
+  for (const visit of group) {
+    placed.push({ visit, isMove: await releaseReplaced(tx, visit, schedule.now) })
+    await scheduleNextVisitJob(tx, visit, schedule.now)
+  }
+  await settleRivals(tx, group, schedule, terms)
+  return placed as [Placed, ...Placed[]]
+}
+
+export const takeSlot = async (
+  tx: Context,
+  visit: NamedVisit,
+  schedule: ListingSchedule,
+  terms?: Terms
+): Promise<Placed> => (await takePlaces(tx, [visit], schedule, terms))[0]
 
 export async function declineAsPaused(tx: Context, request: NamedVisit): Promise<NamedVisit> {
   const at = tx.clock.now()
@@ -103,32 +83,12 @@ export async function declineAsPaused(tx: Context, request: NamedVisit): Promise
   return declined
 }
 
-/** Takes back those of a visit's offers that are ahead and not kept. It gives nothing if none is. */
-export async function narrowOffers(
-  tx: Context,
-  was: NamedVisit,
-  author: Author,
-  isKept: (time: Date) => boolean
-): Promise<NamedVisit | undefined> {
-  const at = tx.clock.now()
-  const offered = was.otherTimes.filter((time) => time > at)
-  const times = offered.filter((time) => !isKept(time))
-  if (!times.length) return undefined
-  const otherTimes = offered.filter(isKept)
-  const visit = withEvent(
-    { ...was, otherTimes, listedUntil: listedAfterLoss(at, otherTimes) },
-    { kind: 'time_lost', ...author, at, times }
-  )
-  await notices.tell(tx, visit, notices.offerWithdrawn(visit, times))
-  return visit
-}
-
 /** A request goes by its own host, and an offer by the listing's. */
 const hostOfTimes = (visit: NamedVisit): string | undefined =>
-  visit.ending ? visit.listing.hostId : visit.hostId
+  visit.status === 'pending' ? visit.hostId : visit.listing.hostId
 
 /** Why a request lost its times to its host's hours. */
-export const hostNotFree = ({ hostId, ownerId }: NamedVisit): Pick<Closing, 'kind' | 'text'> => ({
+export const hostNotFree = ({ hostId, ownerId }: NamedVisit): Loss => ({
   kind: 'slot_lost',
   text: `The ${hostId === ownerId ? 'owner' : 'host'} no longer takes visits at that time.`
 })
@@ -150,21 +110,28 @@ export async function settleRequests(
   for (const visit of await lockRequestsAndOffers(tx, ownerId)) {
     const hostId = hostOfTimes(visit)
     if (managerId && hostId !== managerId) continue
-    const key = visit.propertyId + hostId
+    const { propertyId, isVideo } = visit
+    const key = `${propertyId} ${hostId} ${isVideo}`
     const rule =
       rules.get(key) ??
-      slotRule(withoutNotice(await readSchedule(tx, visit.propertyId, { hostId })))
+      slotRule(withoutNotice(await readSchedule(tx, propertyId, { hostId, isVideo })))
     rules.set(key, rule)
     const isOpen = (time: Date): boolean => !rule.whyNot(time)
+    const isFull = ({ slotStart }: NamedVisit): boolean => rule.whyNot(slotStart) === 'taken'
 
-    if (visit.ending) {
+    if (visit.status !== 'pending') {
       const narrowed = await narrowOffers(tx, visit, { by: 'owner', managerId }, isOpen)
       if (narrowed) changed.push(narrowed)
       continue
     }
     const settled = visit.listing.isPaused
       ? await declineAsPaused(tx, visit)
-      : await narrowChoices(tx, visit, isOpen, hostNotFree(visit))
+      : await narrowChoices(
+          tx,
+          visit,
+          isOpen,
+          isFull(visit) ? { kind: 'slot_lost' } : hostNotFree(visit)
+        )
     if (settled !== visit) changed.push(settled)
     if (settled.ending) declined.push(settled)
   }

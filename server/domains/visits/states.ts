@@ -75,6 +75,7 @@ export function newVisit(
     ...waitingOn(choices),
     id,
     note: earlier.note ?? null,
+    isVideo: earlier.isVideo ?? false,
     replacesId: earlier.id ?? null,
     calendarUid: earlier.calendarUid ?? id,
     requestId: earlier.requestId ?? id,
@@ -146,7 +147,7 @@ export const closed = <V extends VisitRow>(visit: V, at: Date): V => ({
 export function asOf<V extends VisitRow>(visit: V, now: Date): V {
   const { status, slotStart, liveUntil: at } = visit
   if (status === 'confirmed' && at <= now) {
-    return { ...withEvent(visit, { kind: 'done', by: null, at }), status: 'done' }
+    return { ...withEvent(visit, { kind: 'done', by: null, at }), status: 'done', otherTimes: [] }
   }
   if (status !== 'pending' || slotStart > now) return visit
   const open = visit.choices.filter((choice) => choice > now)

@@ -1,7 +1,7 @@
 import { DAY } from '@/contract/time'
 
 import { addListing } from '../../listings'
-import { about, both, idOf, manager, own, owner, team, tenant } from '../shorthand'
+import { about, both, idOf, manager, naming, own, owner, team, tenant } from '../shorthand'
 
 const everyone = [...both, ...manager]
 
@@ -41,6 +41,10 @@ export const calls = {
   'GET /visits/:id': about(everyone, '$visit'),
   'GET /visits/:id/calendar.ics': about(everyone, '$visit'),
   'POST /visits/:id/confirm': about(team, '$visitRequest'),
+  'GET /me/visit-groups': own(team),
+  'POST /visits/confirm': naming(team, { visitIds: ['$visitRequest'], slotStart: '2027-01-07T05:30:00Z' }),
+  'POST /visits/:id/propose': about(team, '$visit', { otherTimes: [slot.slotStart] }),
+  'POST /visits/:id/keep-time': about(tenant, '$visit'),
   'POST /visits/:id/decline': about(team, '$visitRequest', { reason: 'Away' }),
   'POST /visits/:id/cancel': about(everyone, '$visit', { reason: 'Away' }),
   'POST /visits/:id/reschedule': about(tenant, '$visit', slot),
