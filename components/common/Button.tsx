@@ -15,6 +15,7 @@ const variants = {
   outline: { box: 'border-ink bg-white', color: 'ink' },
   soft: { box: 'border-surface bg-surface', color: 'ink' },
   danger: { box: 'border-danger bg-danger', color: 'white' },
+  success: { box: 'border-success bg-success', color: 'white' },
   link: { box: 'border-transparent px-2', color: 'link' },
   dangerLink: { box: 'border-transparent px-2', color: 'danger' }
 } satisfies Record<string, { box: string; color: ColorName }>
@@ -25,6 +26,8 @@ export interface ButtonProps {
   onPress: () => unknown
   variant?: keyof typeof variants
   small?: boolean
+  /** For someone who goes by the picture more than the word. */
+  large?: boolean
   icon?: IconName
   loading?: boolean
   disabled?: boolean
@@ -40,6 +43,7 @@ export function Button({
   onPress,
   variant = 'primary',
   small = false,
+  large = false,
   icon,
   loading = false,
   disabled = false,
@@ -63,18 +67,20 @@ export function Button({
       className={cn(
         'flex-row items-center justify-center gap-2 border px-3 py-1.5',
         small ? 'rounded-xl' : 'min-h-14 rounded-2xl',
+        large && 'min-h-16',
         box,
         className
       )}>
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={colors[color]} />
       ) : (
-        shownIcon && <Icon name={shownIcon} size={small ? 18 : 20} color={color} />
+        shownIcon && <Icon name={shownIcon} size={small ? 18 : large ? 28 : 20} color={color} />
       )}
       <Text
         className={cn(
           'shrink text-center',
-          small ? 'text-sm font-semibold' : 'font-bold leading-5'
+          small ? 'text-sm font-semibold' : 'font-bold leading-5',
+          large && 'text-xl'
         )}
         style={{ color: colors[color] }}>
         {label}

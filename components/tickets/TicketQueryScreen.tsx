@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import type { EmptyStateProps } from '@/components/common/EmptyState'
 import { QueryScreen } from '@/components/common/Screen'
 import type { Ticket } from '@/contract/tickets/records'
+import { useLink } from '@/hooks/common/useLink'
 import { useParams } from '@/hooks/common/useParams'
 import { usePosition } from '@/hooks/common/usePosition'
 import { useTicketQuery } from '@/lib/api/tickets'
@@ -23,12 +24,14 @@ interface Props {
 export function TicketQueryScreen({ children }: Props): ReactElement {
   const query = useTicketQuery({ id: useParams().id })
   const position = usePosition()
+  const isByLink = !!useLink()
   const isStaff = position === 'staff'
+  const isWorker = isStaff || position === 'manager'
   return (
     <QueryScreen
       title={isStaff ? 'Task' : 'Ticket'}
       query={query}
-      gone={isStaff || position === 'manager' ? NO_LONGER_YOURS : undefined}>
+      gone={isWorker ? { ...NO_LONGER_YOURS, ...(isByLink && { action: undefined }) } : undefined}>
       {(ticket) => children(ticket, query.refetch)}
     </QueryScreen>
   )

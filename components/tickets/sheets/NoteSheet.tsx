@@ -5,6 +5,7 @@ import { Segments } from '@/components/common/Segments'
 import { isForSide } from '@/contract/tickets/rules'
 import type { TicketSide } from '@/contract/tickets/terms'
 import { useDraft } from '@/hooks/common/useDraft'
+import { useLink } from '@/hooks/common/useLink'
 import { noteDraftKey, useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useAddTicketNoteMutation } from '@/lib/api/tickets'
 import { whoReads } from '@/lib/tickets/readers'
@@ -13,7 +14,7 @@ import type { TicketSheetProps } from './types'
 import { WritingSheet, type Writing } from './WritingSheet'
 
 const PRESETS: Record<TicketSide, string[]> = {
-  assignee: ['Needs a part', 'Nobody home', 'On my way', 'Coming back tomorrow'],
+  assignee: ['Needs a part', 'Nobody home', 'Coming back tomorrow'],
   team: ['We are on it', 'Someone will come today', 'Please send a photo'],
   tenant: []
 }
@@ -25,7 +26,9 @@ const AUDIENCES = [
 
 export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id, side } = ticket
-  const hasPrivateNotes = isForSide('writePrivately', side)
+  const writesNotes = isForSide('writePrivately', side)
+  // A link reads no private note, not even its own.
+  const hasPrivateNotes = !useLink() && writesNotes
   const [addNote] = useAddTicketNoteMutation()
   // Kept with the words, so that a private draft never comes back as a shared one.
   const [isPrivate, setPrivate, forgetAudience] = useDraft(`ticket-note-private:${id}`, false)
@@ -51,9 +54,9 @@ export function NoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement 
     <WritingSheet
       {...sheet}
       onClose={close}
-      title={hasPrivateNotes ? 'Add a note' : 'Add a comment'}
+      title={writesNotes ? 'Add a note' : 'Add a comment'}
       draftKey={noteDraftKey(id)}
-      label={hasPrivateNotes ? 'Note' : 'Comment'}
+      label={writesNotes ? 'Note' : 'Comment'}
       readers={whoReads(ticket, isPrivate ? 'team' : 'reporters')}
       onDiscard={forgetAudience}
       presets={PRESETS[side]}
