@@ -66,8 +66,8 @@ export const getSlotDays = endpoint({
 export const requestVisit = endpoint({
   method: 'POST',
   path: '/visits',
-  summary: 'Ask for a visit, with up to two backup times',
-  access: ['tenant'],
+  summary: 'Ask for a visit, with up to two backup times. The team adds one for a `visitor`',
+  access: visitAccess,
   creates: true,
   body: visitRequest,
   response: visit
@@ -97,7 +97,8 @@ export const getVisit = endpoint({
   method: 'GET',
   path: '/visits/:id',
   summary: 'Read a visit with its history',
-  access: visitAccess
+  access: visitAccess,
+  links: ['visit']
 })
 
 export const confirmVisit = endpoint({
@@ -153,6 +154,7 @@ export const cancelVisit = endpoint({
   path: '/visits/:id/cancel',
   summary: 'Cancel a visit. The team gives a reason, and may offer other times',
   access: visitAccess,
+  links: ['visit'],
   body: cancellation
 })
 
@@ -195,6 +197,7 @@ export const sendVisitSignal = endpoint({
   path: '/visits/:id/signal',
   summary: 'Say that you are on your way or running late',
   access: visitAccess,
+  links: ['visit'],
   body: signalInput
 })
 
@@ -216,6 +219,7 @@ export const giveVisitFeedback = endpoint({
   path: '/visits/:id/feedback',
   summary: 'Say whether you are interested after a visit',
   access: ['tenant'],
+  links: ['visit'],
   body: feedbackInput
 })
 
@@ -224,6 +228,7 @@ export const getVisitCalendar = endpoint({
   path: '/visits/:id/calendar.ics',
   summary: 'Download a visit that has been confirmed as a calendar file',
   access: visitAccess,
+  links: ['visit'],
   params: idParams,
   produces: 'text/calendar; charset=utf-8',
   response: z.string()

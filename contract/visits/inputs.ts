@@ -4,6 +4,7 @@ import { day, flag, id, instant, optionalText, text } from '../fields'
 import { pageQuery } from '../paging'
 import { MAX_BACKUPS, MAX_OTHER_TIMES, MAX_VISIT_TEXT, signals, visitStatuses } from './rules'
 import { MAX_VISITORS_PER_SLOT, PICKER_DAYS, SLOT_TIMES } from './slots'
+import { visitor, visitSources } from './visitors'
 
 const times = (max: number) =>
   z.array(instant, 'Give a list of times').max(max, `Offer at most ${max} other times`).default([])
@@ -18,8 +19,6 @@ export const timeRequest = z.object({
 })
 export type TimeRequest = z.output<typeof timeRequest>
 
-export const visitRequest = timeRequest.extend({ propertyId: id })
-
 export const slotQuery = z.object({ isVideo: flag.optional() })
 
 /** For the requests that lose their last time to a confirmation. */
@@ -30,6 +29,17 @@ export const turningAway = z.object({
   otherTimes: times(MAX_OTHER_TIMES).unwrap().optional()
 })
 export type TurningAway = z.output<typeof turningAway>
+
+export const visitRequest = timeRequest.extend({
+  propertyId: id,
+  /** Only the team gives it, and with it what to do about those who lose the time. */
+  visitor: visitor.optional(),
+  ...turningAway.shape,
+  source: z.enum(visitSources, `Pick one of ${visitSources.join(', ')}`).optional()
+})
+
+export const visitMove = turningAway.extend({ slotStart: instant })
+export type VisitMove = z.output<typeof visitMove>
 
 export const confirmation = turningAway.extend({ slotStart: instant.optional() }).nullish()
 export type Confirmation = z.output<typeof confirmation>

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { Received } from '../endpoint'
 import { property } from '../properties'
 import { endingNames, signals, visitRoles, visitStatuses } from './rules'
+import { visitSources } from './visitors'
 
 export const visitEventKinds = [
   'requested',
@@ -12,6 +13,10 @@ export const visitEventKinds = [
   'offer_taken',
   'time_proposed',
   'time_kept',
+  'added',
+  'time_changed',
+  'still_coming',
+  'came',
   'time_lost',
   'host_changed',
   'done',
@@ -107,6 +112,12 @@ export const visitSummary = z.object({
   counterpart: z.object({ name: z.string(), phone: z.string().nullable() }),
   /** For the team: how often this tenant failed to come to their other visits in a year. */
   earlierNoShows: z.number().optional(),
+  /** The team added the visitor, who has no account and hears nothing from the server. */
+  isGuest: z.literal(true).optional(),
+  /** The visitor has answered "Still coming?" with Yes. */
+  saidComing: z.literal(true).optional(),
+  /** The team has recorded that the visitor came. */
+  came: z.literal(true).optional(),
   /** The latest word from each side on the day. */
   signals: z.object({ tenant: z.enum(signals).nullable(), owner: z.enum(signals).nullable() }),
   /** Who was recorded as not having come. */
@@ -118,6 +129,10 @@ export type VisitSummary = Received<typeof visitSummary>
 
 export const visit = visitSummary.extend({
   wasConfirmed: z.boolean(),
+  /** For the team: where the request came from. */
+  source: z.enum(visitSources).optional(),
+  /** Whether the reader can open a chat about it. */
+  canChat: z.boolean().optional(),
   /** Shown once the visit is confirmed. */
   meetingInstructions: z.string().nullable(),
   /** The owner has said that it is let, of this visit or a later one. */

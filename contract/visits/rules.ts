@@ -59,15 +59,16 @@ export const wantsNewTime = (visit: Ended): boolean =>
 export const signals = ['on_my_way', 'running_late'] as const
 export type Signal = (typeof signals)[number]
 
-export const reminderLeads = { day: DAY, hour: HOUR } as const
+export const reminderLeads = { day: DAY, check: 3 * HOUR, hour: HOUR } as const
 export type ReminderKind = keyof typeof reminderLeads
 
 /** A host may show twenty people round in a day, so they are spared the day-before one. */
 export const remindersFor: Record<VisitSide, ReminderKind[]> = {
-  tenant: ['day', 'hour'],
+  tenant: ['day', 'check', 'hour'],
   owner: ['hour']
 }
 
+const EARLIEST_ARRIVAL = 30 * MINUTE
 const NO_SHOW_GRACE = 15 * MINUTE
 const NO_SHOW_WINDOW = 7 * DAY
 
@@ -81,6 +82,8 @@ interface Standing {
   feedback: object | null
   /** Whether the person who asks is the one who shows it. */
   isHost: boolean
+  isGuest?: boolean
+  came?: boolean
 }
 
 interface ActionRule {
@@ -100,6 +103,9 @@ export type VisitAction =
   | 'accept'
   | 'withdrawOffer'
   | 'changeHost'
+  | 'move'
+  | 'stillComing'
+  | 'markCame'
   | 'signal'
   | 'noShow'
   | 'feedback'
@@ -112,7 +118,30 @@ function whyNoNoShow({ slotStart, feedback }: Standing, now: Date): string | nul
     : 'A no-show can be recorded from 15 minutes after the start, for 7 days.'
 }
 
-function whyNoSignal({ slotStart, isHost }: Standing, now: Date, side: VisitSide): string | null {
+const whyNoArrival = ({ slotStart }: Standing, now: Date): string | null =>
+  after(slotStart, -EARLIEST_ARRIVAL) <= now && now <= after(slotStart, NO_SHOW_WINDOW)
+    ? null
+    : 'You can record this from 30 minutes before the start, for 7 days.'
+
+const unlessCame = ({ came }: Standing): string | null =>
+  came ? 'This visit is recorded as having taken place.' : null
+
+const whyNoMove = (visit: Standing): string | null =>
+  visit.isGuest ? unlessCame(visit) : 'This visitor has an account, so they choose a new time.'
+
+const whyNoProposal = (visit: Standing): string | null =>
+  visit.isGuest
+    ? 'This visitor has no account. Agree a time with them, and change it.'
+    : unlessCame(visit)
+
+const whyNoAnswer = (visit: Standing, now: Date): string | null =>
+  after(visit.slotStart, -reminderLeads.check) <= now
+    ? unlessCame(visit)
+    : 'You can answer this from three hours before the visit.'
+
+function whyNoSignal(visit: Standing, now: Date, side: VisitSide): string | null {
+  const { slotStart, isHost, came } = visit
+  if (came) return unlessCame(visit)
   if (side === 'owner' && !isHost) return 'Only the host of this visit can send this.'
   return dayOf(slotStart) === dayOf(now) ? null : 'You can send this on the day of the visit.'
 }
@@ -120,13 +149,16 @@ function whyNoSignal({ slotStart, isHost }: Standing, now: Date, side: VisitSide
 const actionRules: Record<VisitAction, ActionRule> = {
   confirm: { by: ['owner'], from: ['pending'] },
   decline: { by: ['owner'], from: ['pending'] },
-  cancel: { by: visitRoles, from: ['pending', 'confirmed'] },
-  reschedule: { by: ['tenant'], from: ['pending', 'confirmed'] },
-  propose: { by: ['owner'], from: ['confirmed'] },
+  cancel: { by: visitRoles, from: ['pending', 'confirmed'], objection: unlessCame },
+  reschedule: { by: ['tenant'], from: ['pending', 'confirmed'], objection: unlessCame },
+  propose: { by: ['owner'], from: ['confirmed'], objection: whyNoProposal },
   keepTime: { by: ['tenant'], from: ['confirmed'] },
   accept: { by: ['tenant'], from: ['confirmed', 'declined', 'cancelled'] },
   withdrawOffer: { by: ['owner'], from: ['confirmed', 'declined', 'cancelled'] },
   changeHost: { by: ['owner'], from: ['pending', 'confirmed'] },
+  move: { by: ['owner'], from: ['confirmed'], objection: whyNoMove },
+  stillComing: { by: ['tenant'], from: ['confirmed'], objection: whyNoAnswer },
+  markCame: { by: ['owner'], from: ['confirmed', 'done'], objection: whyNoArrival },
   signal: { by: visitRoles, from: ['confirmed'], objection: whyNoSignal },
   noShow: { by: visitRoles, from: ['confirmed', 'done'], objection: whyNoNoShow },
   feedback: {

@@ -211,12 +211,11 @@ export const withoutNotice = (schedule: HostSchedule): HostSchedule => ({
   rules: { ...schedule.rules, noticeMinutes: 0 }
 })
 
-/** The other free slots, those closest to a time that fell through first. */
+/** The free slots, those closest to a time that fell through first. */
 export function freeByNearness(schedule: HostSchedule, wanted: Instant): Date[] {
   const gap = (start: Date): number => Math.abs(start.getTime() - millis(wanted))
   return slotRule(schedule)
     .freeDays()
     .flatMap(({ date, times }) => times.map((time) => instantAt(date, time)))
-    .filter((start) => gap(start) > 0)
     .sort((a, b) => gap(a) - gap(b))
 }

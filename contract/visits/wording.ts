@@ -22,6 +22,10 @@ export function reminderText(
   }: { start: Instant; title: string; name: string; isVideo?: boolean }
 ): { title: string; body: string } {
   const time = `${formatTime(start)} IST`
+  if (kind === 'check') {
+    const plan = isVideo ? `will ring you to show ${title}` : `expects you at ${title}`
+    return { title: 'Still coming?', body: `${name} ${plan} at ${time}. Tap to answer.` }
+  }
   const bodies = isVideo
     ? {
         owner: `Ring ${name} to show ${title} by video.`,

@@ -69,6 +69,10 @@ const eventTitles: Record<VisitEvent['kind'], (who: string, event: VisitEvent) =
   offer_taken: (who) => `${who} took an offered time`,
   time_proposed: (who) => `${who} proposed a new time`,
   time_kept: (who) => `${who} kept the confirmed time`,
+  added: (who) => `${who} added the visit`,
+  time_changed: (who) => `${who} changed the time`,
+  still_coming: (who) => `${who} said “Still coming”`,
+  came: (who) => `${who} recorded that the visitor came`,
   time_lost: (who, { by }) => (by ? `${who} withdrew an offer` : 'A time is no longer free'),
   host_changed: (who, { by, hostName }) =>
     by ? `${who} made ${hostName} the host` : `${hostName} became the host`,

@@ -8,6 +8,8 @@ export type VisitAlertKind =
   | 'visit_proposed'
   | 'visit_cancelled'
   | 'visit_handed_over'
+  | 'visit_still_coming'
+  | 'visit_time_freed'
   | 'visit_reminder'
 
 export interface TicketName {

@@ -18,6 +18,8 @@ const SENTENCES = {
   visit_proposed: 'A new time is proposed for your visit on {time}.',
   visit_cancelled: 'The visit on {time} is cancelled.',
   visit_handed_over: 'You no longer need to show the visit on {time}.',
+  visit_still_coming: 'Are you still coming on {time}? Please answer.',
+  visit_time_freed: 'The visit time that you asked for, {time}, is free again.',
   visit_reminder: 'Reminder: you have a visit on {time}.',
   ticket_new: '{category} ticket {number} has been reported.',
   ticket_assigned: '{category} ticket {number} has been assigned.',

@@ -63,11 +63,13 @@ const agreedAlert = ({ isMove, slotStart }: z.output<typeof agreed>): Alert => (
   at: slotStart
 })
 
+const REMINDER_ALERTS = { check: 'visit_still_coming', hour: 'visit_reminder' } as const
+
 const reminder = (kind: ReminderKind) =>
   aboutVisit(
     visit.extend({ side: z.enum(visitRoles), name, isVideo }),
     (values) => reminderText(kind, values.side, { ...values, start: values.slotStart }),
-    ({ slotStart }) => (kind === 'hour' ? { kind: 'visit_reminder', at: slotStart } : null)
+    ({ slotStart }) => (kind === 'day' ? null : { kind: REMINDER_ALERTS[kind], at: slotStart })
   )
 
 const signal = (is: string) =>
@@ -169,6 +171,14 @@ export const visitNotices = {
       body: `Your request for ${title} still stands for ${listTimes(choices)}.`
     })
   ),
+  'visit.time_freed': aboutVisit(
+    visit,
+    ({ title, slotStart }) => ({
+      title: `${formatDayAndTime(slotStart)} is free again`,
+      body: `You asked to see ${title} then. Tap to ask again.`
+    }),
+    ({ slotStart }) => ({ kind: 'visit_time_freed', at: slotStart })
+  ),
   'visit.offer_withdrawn': aboutVisit(
     z.object({ title: z.string(), lost: times, otherTimes: times, stands: z.boolean().optional() }),
     ({ title, lost, otherTimes, stands }) => ({
@@ -262,6 +272,7 @@ export const visitNotices = {
   }),
 
   'visit.reminder_day': reminder('day'),
+  'visit.reminder_check': reminder('check'),
   'visit.reminder_hour': reminder('hour'),
   'visit.on_my_way': signal('on the way'),
   'visit.running_late': signal('running late'),

@@ -31,7 +31,13 @@ function canOpen(db: Db, { openerId, asTenant, tenantId, propertyId }: Opening):
     db
       .select({ id: users.id })
       .from(users)
-      .where(and(eq(users.id, asTenant ? properties.ownerId : tenantId), isNull(users.deletedAt)))
+      .where(
+        and(
+          eq(users.id, asTenant ? properties.ownerId : tenantId),
+          eq(users.isGuest, false),
+          isNull(users.deletedAt)
+        )
+      )
   )
   const hasReason = or(asTenant ? properties.listed : undefined, hasOne(bookings), hasOne(visits))
   return and(

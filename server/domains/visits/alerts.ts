@@ -6,7 +6,8 @@ import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import type { DueAlert } from '../alerts'
 import { readVisits, teamOf, upcomingOf, type NamedVisit } from './change-queries'
-import { isSameTime } from './states'
+import { isStillFree } from './freed-time'
+import { isSameTime, saidComing } from './states'
 
 /** What became of the visit is old news once its visitor has arranged another at that listing. */
 async function isOvertaken(tx: Context, visit: NamedVisit, isTenant: boolean): Promise<boolean> {
@@ -28,6 +29,7 @@ async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Pro
   }
   if (kind === 'visit_requested') return visit.status === 'pending'
   if (kind === 'visit_proposed') return visit.status === 'confirmed' && !!visit.otherTimes.length
+  if (kind === 'visit_still_coming') return visit.status === 'confirmed' && !saidComing(visit)
   if (kind === 'visit_handed_over') return visit.status !== 'confirmed' || userId !== visit.hostId
   if (!isTenant && (userId !== visit.hostId || !visit.confirmedAt)) return false
   if (kind === 'visit_declined' || kind === 'visit_cancelled') {
@@ -50,6 +52,10 @@ export async function dropUntrueAlerts(tx: Context, { alerts, drop, retime }: Du
   for (const alert of due) {
     const visit = concerned.find(({ id }) => id === alert.subjectId)
     if (!visit) continue
+    if (alert.kind === 'visit_time_freed') {
+      if (!alert.at || !(await isStillFree(tx, visit, alert.at))) drop(alert)
+      continue
+    }
     // A request that has lost its earliest time stands on the next.
     if (await isStillTrue(tx, alert, visit)) retime(alert, visit.slotStart)
     else drop(alert)

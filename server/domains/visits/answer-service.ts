@@ -5,6 +5,7 @@ import type { Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
 import { authorOf } from './access'
 import type { NamedVisit } from './change-queries'
+import { tellThoseWhoLost } from './freed-time'
 import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
 import { relativesOf } from './lookup-queries'
 import { narrowOffers } from './narrowing'
@@ -22,6 +23,11 @@ export async function offerable(
   times: Date[]
 ): Promise<Date[]> {
   if (!times.length) return []
+  if (visit.isGuest)
+    throw invalid(
+      'otherTimes',
+      'A visitor with no account cannot take an offer. Change the visit’s time instead'
+    )
   if (saysLet(reason)) throw invalid('otherTimes', 'A home that has been let has no times to offer')
   if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
     throw invalid('otherTimes', 'Offer a different time from the one that you are turning down')
@@ -88,6 +94,7 @@ export async function cancel(
   await saveVisits(tx, visit, ...moves)
   if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
   await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
+  if (heldSlot && author.by === 'tenant') await tellThoseWhoLost(tx, visit)
   return readVisit(tx, actor, was)
 }
 

@@ -7,6 +7,7 @@ import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import { conflict, found } from '../../errors'
+import { findLink } from '../links'
 import { sideOf, visibleTo } from './access'
 import { icsFile } from './ics'
 import { readRecord } from './record-queries'
@@ -54,6 +55,7 @@ export async function calendarFile(ctx: Context, actor: Actor, id: string): Prom
     0
   )
 
+  const link = actor.link && (await findLink(ctx, 'visit', actor.link.subjectId))
   return icsFile({
     uid: visit.calendarUid,
     sequence: changes - 1,
@@ -66,7 +68,7 @@ export async function calendarFile(ctx: Context, actor: Actor, id: string): Prom
     place: visit.isVideo
       ? undefined
       : { ...place, address: [place.address, place.area, place.city].filter(Boolean).join(', ') },
-    url: `${ctx.origin}/app${visitPath(visit.id)}`,
+    url: link ?? `${ctx.origin}/app${visitPath(visit.id)}`,
     alarmLead: reminderLeads.hour
   })
 }

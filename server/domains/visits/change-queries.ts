@@ -43,6 +43,8 @@ export interface NamedVisit extends VisitRow {
   listing: HostSchedule['listing'] & { title: string; isPaused?: boolean; hostId?: string }
   tenantName: string
   hostName: string
+  /** The team added the visitor, who has no account. */
+  isGuest?: boolean
   /** The confirmed time that this request would move. */
   standsAt?: Date | null
   /** The owner and the listing's managers, read once for the visit that a change locks. */
@@ -68,6 +70,7 @@ const selectVisits = (ctx: Context, where: SQL | undefined) =>
         hostId: listingHostId
       },
       tenantName: tenant.name,
+      isGuest: tenant.isGuest,
       hostName: host.name,
       standsAt: sql`(
         select slot_start from visits standing

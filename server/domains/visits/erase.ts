@@ -3,7 +3,9 @@ import { eq, inArray, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type StoredEvent } from '../../db/schema/visits'
+import { eraseGuests } from '../people'
 import { dropRules } from './availability-service'
+import { visitorIdsOf } from './visitor-queries'
 import { withdraw } from './withdrawal'
 
 /** For a tenant who takes another role. The caller holds their lock. */
@@ -32,6 +34,9 @@ async function blankWords(tx: Context, among: SQL, author: Partial<StoredEvent>)
 const hasEventsBy = (managerId: string): SQL =>
   sql`${visits.history} @? '$[*].managerId' and ${visits.history} @> ${asJson([{ managerId }])}`
 
+const isAnyOf = (tenantIds: string[]): SQL =>
+  sql`${visits.tenantId} = any(${sql.param(tenantIds)}::uuid[])`
+
 /** Every part is erased, since a person may have held another role before their present one. */
 export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<void> {
   const asTenant = eq(visits.tenantId, id)
@@ -41,6 +46,10 @@ export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<
   await blankWords(tx, asTenant, { by: 'tenant' })
   await blankWords(tx, asOwner, { by: 'owner' })
   await blankWords(tx, hasEventsBy(id), { managerId: id })
+
+  const visitorIds = await visitorIdsOf(tx, id)
+  await blankWords(tx, isAnyOf(visitorIds), { by: 'tenant' })
+  await eraseGuests(tx, visitorIds)
 
   const listings = tx.db
     .select({ id: properties.id })

@@ -13,7 +13,7 @@ import type { Context } from '../../context'
 import { conflict, forbidden, invalid } from '../../errors'
 import { sideOf } from './access'
 import { lockVisit, type NamedVisit } from './change-queries'
-import { feedbackOf, noShowsOf } from './states'
+import { arrivalOf, feedbackOf, noShowsOf } from './states'
 
 /** Locks a visit, and refuses unless this person may do that to it now. */
 export async function lockFor(
@@ -27,6 +27,7 @@ export async function lockFor(
     ...visit,
     feedback: feedbackOf(visit),
     noShows: noShowsOf(visit),
+    came: !!arrivalOf(visit),
     isHost: visit.hostId === actor.id
   }
   const side = sideOf(actor, visit)
@@ -39,6 +40,15 @@ export async function lockFor(
 
 export function requireOpen({ takesVisits }: { takesVisits: boolean }): void {
   if (!takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
+}
+
+export function requireVideoOffered(schedule: {
+  isVideo?: boolean
+  offersVideoCall: boolean
+}): void {
+  if (schedule.isVideo && !schedule.offersVideoCall) {
+    throw conflict('no_video_calls', 'This home is shown in person only.')
+  }
 }
 
 const BAD_INPUT: ClosedReason[] = ['not_a_slot', 'past', 'too_far']

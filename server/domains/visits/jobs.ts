@@ -8,7 +8,7 @@ import { lockStoredVisit, type NamedVisit } from './change-queries'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { saveVisits } from './save-queries'
-import { asOf, feedbackOf, noShowsOf } from './states'
+import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
 
 const NUDGE_LEAD = 3 * HOUR
 
@@ -26,6 +26,7 @@ function momentsOf({ status, slotStart, liveUntil, nudged }: VisitRow): Moment[]
   if (status !== 'confirmed') return []
   return [
     { at: after(slotStart, -reminderLeads.day), prompt: 'day' },
+    { at: after(slotStart, -reminderLeads.check), prompt: 'check' },
     { at: after(slotStart, -reminderLeads.hour), prompt: 'hour' },
     { at: liveUntil }
   ]
@@ -41,6 +42,7 @@ export async function scheduleNextVisitJob(tx: Context, visit: VisitRow, now: Da
 async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promise<void> {
   const isNoLongerTomorrow = kind === 'day' && dayOf(visit.slotStart) === dayOf(tx.clock.now())
   if (isNoLongerTomorrow || visit.slotStart <= tx.clock.now()) return
+  if (kind === 'check' && signalOf(visit, 'tenant')) return
   const sides = visitRoles.filter((side) => remindersFor[side].includes(kind))
   await notices.tell(tx, visit, ...sides.map((side) => notices.reminder(visit, kind, side)))
 }

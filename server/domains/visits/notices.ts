@@ -133,6 +133,12 @@ export const backupStands = (visit: NamedVisit, lost: Date[]): Notice => ({
   values: { ...factsOf(visit), lost }
 })
 
+export const timeFreed = (visit: NamedVisit, time: Date): Notice => ({
+  to: 'tenant',
+  kind: 'visit.time_freed',
+  values: { ...factsOf(visit), slotStart: time }
+})
+
 export const offerWithdrawn = (visit: NamedVisit, lost: Date[]): Notice => ({
   to: 'tenant',
   kind: 'visit.offer_withdrawn',

@@ -1,19 +1,36 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import { HOUR } from '@/contract/time'
-import { otherSide, type FeedbackInput, type Signal, type VisitAction } from '@/contract/visits'
+import {
+  otherSide,
+  type FeedbackInput,
+  type Signal,
+  type VisitAction,
+  type VisitSide
+} from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
+import type { StoredEvent } from '../../db/schema/visits'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { authorOf, sideOf } from './access'
+import { cancel } from './answer-service'
 import { lockVisit, type NamedVisit } from './change-queries'
 import { lockFor } from './guards'
 import { relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { saveVisits } from './save-queries'
-import { absenceOf, closed, feedbackOf, noShowRecordedBy, signalOf, withEvent } from './states'
+import {
+  absenceOf,
+  arrivalOf,
+  closed,
+  feedbackOf,
+  noShowRecordedBy,
+  saidComing,
+  signalOf,
+  withEvent
+} from './states'
 
 const remarkLimit: RateLimit = {
   name: 'visit-remarks',
@@ -49,12 +66,65 @@ export const signal = (tx: Context, actor: Actor, id: string, kind: Signal): Pro
     return [withEvent(visit, { kind, ...author, at }), notices.signalled(visit, actor, kind)]
   })
 
+const NOT_COMING = 'I can no longer come'
+
+export async function answerStillComing(
+  tx: Context,
+  tenant: Actor,
+  id: string,
+  isComing: boolean
+): Promise<VisitDetail> {
+  if (!isComing) {
+    await lockFor(tx, 'stillComing', tenant, id)
+    return cancel(tx, tenant, id, { reason: NOT_COMING, otherTimes: [] })
+  }
+  return annotate(tx, 'stillComing', tenant, id, (visit, at) =>
+    saidComing(visit) ? undefined : [withEvent(visit, { kind: 'still_coming', by: 'tenant', at })]
+  )
+}
+
+/** Takes an entry out of the history of the visits that inherited it, and gives this one without it. */
+async function strikeOut(
+  tx: Context,
+  visit: NamedVisit,
+  entry: StoredEvent | undefined
+): Promise<NamedVisit> {
+  if (!entry) return visit
+  const isEntry = (event: StoredEvent): boolean => isDeepStrictEqual(event, entry)
+  const without = (each: NamedVisit): NamedVisit => ({
+    ...each,
+    history: each.history.filter((event) => !isEntry(event))
+  })
+  const heirs = (await relativesOf(tx, visit)).filter(({ history }) => history.some(isEntry))
+  await saveVisits(tx, ...heirs.map(without))
+  return without(visit)
+}
+
+const withoutNoShow = (tx: Context, visit: NamedVisit, by: VisitSide): Promise<NamedVisit> =>
+  strikeOut(tx, { ...visit, [absenceOf[otherSide(by)]]: false }, noShowRecordedBy(visit, by))
+
+export const markCame = (tx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
+  annotate(tx, 'markCame', actor, id, async (was, at) => {
+    if (arrivalOf(was)) return undefined
+    const arrival = { kind: 'came', ...authorOf(actor, was), at } as const
+    const visit = withEvent(await withoutNoShow(tx, was, 'owner'), arrival)
+    return was.tenantAbsent ? [visit, notices.absenceRetracted(visit, actor)] : [visit]
+  })
+
+export async function unmarkCame(tx: Context, actor: Actor, id: string): Promise<VisitDetail> {
+  const was = await lockVisit(tx, actor, id)
+  const arrival = arrivalOf(was)
+  if (arrival) await saveVisits(tx, await strikeOut(tx, was, arrival))
+  return readVisit(tx, actor, was)
+}
+
 export const recordNoShow = (tx: Context, actor: Actor, id: string): Promise<VisitDetail> =>
-  annotate(tx, 'noShow', actor, id, (was, at) => {
+  annotate(tx, 'noShow', actor, id, async (was, at) => {
     const author = authorOf(actor, was)
     const absence = absenceOf[otherSide(author.by)]
     if (was[absence]) return undefined
-    const visit = withEvent({ ...was, [absence]: true }, { kind: 'no_show', ...author, at })
+    const rest = author.by === 'owner' ? await strikeOut(tx, was, arrivalOf(was)) : was
+    const visit = withEvent({ ...rest, [absence]: true }, { kind: 'no_show', ...author, at })
     return [visit, ...notices.markedAbsent(visit, actor)]
   })
 
@@ -62,17 +132,8 @@ export const recordNoShow = (tx: Context, actor: Actor, id: string): Promise<Vis
 export async function retractNoShow(tx: Context, actor: Actor, id: string): Promise<VisitDetail> {
   const was = await lockVisit(tx, actor, id)
   const by = sideOf(actor, was)
-  const absence = absenceOf[otherSide(by)]
-  if (was[absence]) {
-    const entry = noShowRecordedBy(was, by)
-    const without = (visit: NamedVisit): NamedVisit => ({
-      ...visit,
-      history: visit.history.filter((event) => !isDeepStrictEqual(event, entry))
-    })
-    const heirs = (await relativesOf(tx, was)).filter(({ history }) =>
-      history.some((event) => isDeepStrictEqual(event, entry))
-    )
-    await saveVisits(tx, without({ ...was, [absence]: false }), ...heirs.map(without))
+  if (was[absenceOf[otherSide(by)]]) {
+    await saveVisits(tx, await withoutNoShow(tx, was, by))
     await notices.tell(tx, was, notices.absenceRetracted(was, actor))
   }
   return readVisit(tx, actor, was)

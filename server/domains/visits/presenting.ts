@@ -11,7 +11,7 @@ import { actorIdOf, sideOf } from './access'
 import { peopleNamed } from './lookup-queries'
 import type { VisitRecord } from './record-queries'
 import type { Place } from './schedule-queries'
-import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
+import { arrivalOf, asOf, feedbackOf, noShowsOf, saidComing, signalOf } from './states'
 
 export type Summary = z.output<typeof visitSummary>
 
@@ -99,6 +99,9 @@ export function summarise(ctx: Context, actor: Actor, record: VisitRecord, names
     },
     property: presentPlace(ctx, record.place),
     counterpart: { name, phone: wasAgreed(record) ? phone : null },
+    isGuest: record.tenant.isGuest || undefined,
+    saidComing: saidComing(record) || undefined,
+    came: arrivalOf(record) && true,
     signals: { tenant: signalOf(record, 'tenant'), owner: signalOf(record, 'owner') },
     noShows: noShowsOf(record),
     feedback: feedbackOf(record)

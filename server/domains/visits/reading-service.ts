@@ -42,7 +42,7 @@ import {
 } from './presenting'
 import { readRecord, readRecords, type VisitRecord } from './record-queries'
 import { readSchedule } from './schedule-queries'
-import { asOf } from './states'
+import { asOf, isSameTime } from './states'
 
 export type VisitDetail = z.output<typeof visit>
 type SlotDays = z.output<typeof slotDays>
@@ -90,6 +90,7 @@ async function alternativesTo(
   return {
     offered,
     nearest: freeByNearness(schedule, lost.slotStart)
+      .filter((start) => lost.ending === 'slot_lost' || !isSameTime(start, lost.slotStart))
       .filter(isReachable)
       .slice(0, MAX_OTHER_TIMES)
       .sort((a, b) => +a - +b)
@@ -111,11 +112,19 @@ export async function readVisit(
   const summary = summarise(ctx, actor, record, names)
   const homeIsLet = record.laterEndings?.some(wasLet) ?? false
   const mayTryAgain =
-    !isTeam && wantsNewTime(record) && !homeIsLet && (summary.needsNewTime || !record.related)
+    !isTeam &&
+    !actor.link &&
+    wantsNewTime(record) &&
+    !homeIsLet &&
+    (summary.needsNewTime || !record.related)
   const hasProposal = !isTeam && !record.ending && summary.otherTimes.length > 0
   return {
     ...summary,
     homeIsLet,
+    // A link opens one visit, and says nothing of the visitor's others.
+    related: actor.link ? null : summary.related,
+    source: record.source ?? undefined,
+    canChat: record.bothHaveChats && actor.role !== 'staff',
     lastNoShowId: isTeam ? record.lastNoShowId : undefined,
     otherHosts: team
       .filter((each) => each !== record.hostId)

@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 
 import { DAY } from '@/contract/time'
-import { NO_SHOW_MEMORY, type VisitSummary } from '@/contract/visits'
+import { NO_SHOW_MEMORY, type VisitSource, type VisitSummary } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -23,6 +23,7 @@ import {
 } from './access'
 import { visitColumns } from './change-queries'
 import { placeColumns, type Place } from './schedule-queries'
+import { visitSource } from './source-queries'
 
 interface Contact {
   name: string
@@ -32,7 +33,7 @@ interface Contact {
 type Rival = [hostId: string, propertyId: string]
 
 interface Surroundings {
-  tenant: Contact
+  tenant: Contact & { isGuest: boolean }
   host: Contact
   related: VisitSummary['related']
   /** For the team: the requests that want each of this one's choices, by its epoch second. */
@@ -46,9 +47,9 @@ const NOTHING = sql<null>`null`
 const rival = alias(visits, 'rival')
 const missed = alias(visits, 'missed')
 
-const tenant = sql<Contact>`(
-  select json_build_object('name', name, 'phone', phone) from users
-  where users.id = ${visits.tenantId})`
+const tenant = sql<Surroundings['tenant']>`(
+  select json_build_object('name', name, 'phone', coalesce(phone, guest_phone), 'isGuest', is_guest)
+  from users where users.id = ${visits.tenantId})`
 
 // Someone who has left the team keeps their number to themselves.
 const host = sql<Contact>`(
@@ -107,7 +108,14 @@ export interface FullRecord extends VisitRecord {
   /** How the tenant's visits to the listing have ended since this one did, itself included. */
   laterEndings: Pick<VisitRow, 'ending' | 'reason'>[] | null
   lastNoShowId: string | null
+  source: VisitSource | null
+  /** The visitor and the owner both still have accounts with chats. */
+  bothHaveChats: boolean
 }
+
+const bothHaveChats = sql<boolean>`(
+  select bool_and(deleted_at is null and not is_guest and role in ('tenant', 'owner'))
+  from users where users.id in (${visits.tenantId}, ${visits.ownerId}))`
 
 const laterEndings = sql<FullRecord['laterEndings']>`(
   select json_agg(json_build_object('ending', later.ending, 'reason', later.reason))
@@ -124,6 +132,8 @@ function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
       place: placeColumns,
       meetingInstructions: visitSettings.meetingInstructions,
       laterEndings,
+      bothHaveChats,
+      source: scope.side === 'owner' ? visitSource : NOTHING,
       lastNoShowId: scope.side === 'owner' ? lastNoShowId : NOTHING
     })
     .from(visits)

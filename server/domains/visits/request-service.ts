@@ -15,7 +15,7 @@ import { conflict, found, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
 import { lockForRequest, teamOf, upcomingOf, type NamedVisit } from './change-queries'
 import { scheduleNextVisitJob } from './jobs'
-import { distinctTimes, lockFor, requireFree, requireOpen } from './guards'
+import { distinctTimes, lockFor, requireFree, requireOpen, requireVideoOffered } from './guards'
 import { lastVisitAt, peopleNamed } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
@@ -105,9 +105,7 @@ async function ask(
 ): Promise<VisitDetail> {
   const { schedule, hostName, here, pendingElsewhere } = standing
   const { now: at, hostId, isVideo = false } = schedule
-  if (isVideo && !schedule.offersVideoCall) {
-    throw conflict('no_video_calls', 'This home is shown in person only.')
-  }
+  requireVideoOffered(schedule)
   const times = distinctTimes([slotStart, ...backups])
   if (here.some((each) => each.status === 'confirmed' && isAmong(each.slotStart, times))) {
     throw conflict('same_time', 'Your visit is already confirmed for that time.')

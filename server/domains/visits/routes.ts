@@ -5,6 +5,7 @@ import { on } from '../../hooks'
 import { OK, route, socketRoute, transactionRoute, type Domain } from '../../http/route'
 import { alertsDue } from '../alerts'
 import { stayBooked } from '../bookings'
+import { linkOpened } from '../links'
 import { accountErased, becameStaff } from '../people'
 import { listingArchived, listingEdited } from '../properties'
 import { managerChanged, staffLeft } from '../staff'
@@ -20,14 +21,24 @@ import { readFunnel } from './funnel-queries'
 import { listRequestGroups } from './group-queries'
 import { changeHost, passVisitsToOwner } from './host-service'
 import { advanceVisit } from './jobs'
+import { endVisitLink, giveVisitLink, refuseOldVisitLink } from './link-service'
 import { applyListingEditToVisits, cancelVisitsAt, settleStoredRequests } from './listing-changes'
-import { giveFeedback, recordNoShow, retractNoShow, signal } from './outcome-service'
+import {
+  answerStillComing,
+  giveFeedback,
+  markCame,
+  recordNoShow,
+  retractNoShow,
+  signal,
+  unmarkCame
+} from './outcome-service'
 import { keepTime, propose } from './proposal-service'
 import { listSlotsOn, listVisits, readSlotDays, readVisit } from './reading-service'
-import { acceptOffer, request, reschedule } from './request-service'
+import { acceptOffer, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
 import { readSchedule } from './schedule-queries'
 import { readSettings, saveSettings } from './settings-service'
+import { createVisit, moveVisit } from './visitor-service'
 
 const watchSlots = socketRoute(
   { event: api.WATCH_SLOTS, access: ['tenant'], payload: api.slotWatch },
@@ -48,7 +59,7 @@ export const visits: Domain = {
     route(api.getSlotDays, (ctx, { actor, params, query }) =>
       readSlotDays(ctx, actor, params.id, query)
     ),
-    transactionRoute(api.requestVisit, (tx, { actor, body }) => request(tx, actor, body)),
+    transactionRoute(api.requestVisit, (tx, { actor, body }) => createVisit(tx, actor, body)),
     route(api.listVisits, (ctx, { actor, query }) => listVisits(ctx, actor, query)),
     route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
     route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params)),
@@ -82,6 +93,20 @@ export const visits: Domain = {
     transactionRoute(api.sendVisitSignal, (tx, { actor, params, body }) =>
       signal(tx, actor, params.id, body.signal)
     ),
+    transactionRoute(api.moveVisit, (tx, { actor, params, body }) =>
+      moveVisit(tx, actor, params.id, body)
+    ),
+    transactionRoute(api.makeVisitLink, (tx, { actor, params }) =>
+      giveVisitLink(tx, actor, params.id)
+    ),
+    transactionRoute(api.endVisitLink, (tx, { actor, params }) =>
+      endVisitLink(tx, actor, params.id).then(() => OK)
+    ),
+    transactionRoute(api.answerStillComing, (tx, { actor, params, body }) =>
+      answerStillComing(tx, actor, params.id, body.coming)
+    ),
+    transactionRoute(api.markCame, (tx, { actor, params }) => markCame(tx, actor, params.id)),
+    transactionRoute(api.unmarkCame, (tx, { actor, params }) => unmarkCame(tx, actor, params.id)),
     transactionRoute(api.recordNoShow, (tx, { actor, params }) =>
       recordNoShow(tx, actor, params.id)
     ),
@@ -114,6 +139,7 @@ export const visits: Domain = {
   jobs: [advanceVisit, settleStoredRequests],
   hooks: [
     on(alertsDue, dropUntrueAlerts),
+    on(linkOpened, refuseOldVisitLink),
     on(accountErased, eraseVisits),
     on(becameStaff, withdrawVisitsOf),
     on(managerChanged, passVisitsToOwner),

@@ -9,11 +9,11 @@ import * as notices from './notices'
 import { settleRivals, type Group, type Terms } from './rivals'
 import { saveVisits } from './save-queries'
 import { readSchedule, type ListingSchedule } from './schedule-queries'
-import { closed, ended, feedbackOf, isSameTime } from './states'
+import { arrivalOf, closed, ended, feedbackOf, isSameTime } from './states'
 
-/** A time that passed while its move waited was not kept, unless the visitor gave a verdict. */
+/** A time that passed while its move waited was not kept, unless the visitor came or gave a verdict. */
 const isReplaceable = (visit: NamedVisit): boolean =>
-  isLive(visit.status) || (visit.status === 'done' && !feedbackOf(visit))
+  !arrivalOf(visit) && (isLive(visit.status) || (visit.status === 'done' && !feedbackOf(visit)))
 
 /** Ends the times that this visit replaces, and says whether one of them was confirmed. */
 async function releaseReplaced(tx: Context, visit: NamedVisit, at: Date): Promise<boolean> {

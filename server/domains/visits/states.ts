@@ -156,7 +156,13 @@ export function asOf<V extends VisitRow>(visit: V, now: Date): V {
     : ended({ ...visit, choices: [at] }, { kind: 'expired', by: null, at })
 }
 
-const CONFIRMATIONS: StoredEvent['kind'][] = ['confirmed', 'auto_confirmed', 'offer_taken']
+const CONFIRMATIONS: StoredEvent['kind'][] = [
+  'confirmed',
+  'auto_confirmed',
+  'offer_taken',
+  'added',
+  'time_changed'
+]
 
 /** The newest event that matches since this visit, not one that it replaced, was confirmed. */
 function lastSinceConfirmed(
@@ -183,6 +189,12 @@ export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
   const event = lastSinceConfirmed(visit, ({ kind }) => kind.endsWith('interested'))
   return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
 }
+
+export const saidComing = (visit: VisitRow): boolean =>
+  !!lastSinceConfirmed(visit, ({ kind }) => kind === 'still_coming')
+
+export const arrivalOf = (visit: VisitRow): StoredEvent | undefined =>
+  lastSinceConfirmed(visit, ({ kind }) => kind === 'came')
 
 export const absenceOf = { tenant: 'tenantAbsent', owner: 'ownerAbsent' } as const
 

@@ -1,4 +1,5 @@
-import { DAY } from '@/contract/time'
+import { after, DAY, HOUR } from '@/contract/time'
+import { slotUnderWay } from '@/contract/visits'
 
 import { addListing } from '../../listings'
 import { about, both, idOf, manager, naming, own, owner, team, tenant } from '../shorthand'
@@ -15,6 +16,12 @@ async function askForVisit({ server, owner, tenant }, slotStart) {
 const bookVisit = async (scene, slotStart) =>
   idOf(scene.owner.post(`/visits/${await askForVisit(scene, slotStart)}/confirm`))
 
+async function addForCaller({ server, owner }, slotStart) {
+  const propertyId = await idOf(addListing(server, owner))
+  const visitor = { name: 'Kiran Rao', phone: '98450 12345' }
+  return idOf(owner.post('/visits', { propertyId, slotStart, visitor }))
+}
+
 export const makers = {
   otherHost: ({ manager }) => manager.id,
   visitRequest: (scene) => askForVisit(scene, '2027-01-07T05:30:00Z'),
@@ -26,6 +33,11 @@ export const makers = {
   async pastVisit(scene) {
     scene.server.clock.advance(-DAY)
     return bookVisit(scene, '2027-01-05T05:30:00Z').finally(() => scene.server.clock.advance(DAY))
+  },
+  addedVisit: (scene) => addForCaller(scene, '2027-01-09T05:30:00Z'),
+  async imminentVisit(scene) {
+    const { server } = scene
+    return bookVisit(scene, after(slotUnderWay(server.clock.now()), HOUR).toISOString())
   },
   noShow: async ({ owner, get }) => idOf(owner.post(`/visits/${await get('pastVisit')}/no-show`))
 }
@@ -52,6 +64,12 @@ export const calls = {
   'POST /visits/:id/withdraw-offer': about(team, '$declinedVisit', slot),
   'POST /visits/:id/host': about(team, '$visit', { hostId: '$otherHost' }),
   'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
+  'POST /visits/:id/link': about(team, '$addedVisit'),
+  'DELETE /visits/:id/link': about(team, '$addedVisit'),
+  'POST /visits/:id/move': about(team, '$addedVisit', slot),
+  'POST /visits/:id/still-coming': about(tenant, '$imminentVisit', { coming: true }),
+  'POST /visits/:id/came': about(team, '$pastVisit'),
+  'DELETE /visits/:id/came': about(team, '$pastVisit'),
   'POST /visits/:id/no-show': about(everyone, '$pastVisit'),
   'DELETE /visits/:id/no-show': about(everyone, '$noShow'),
   'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),

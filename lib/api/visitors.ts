@@ -1,0 +1,23 @@
+import * as visits from '@/contract/visits'
+
+import { api, write } from './base'
+
+export const visitorsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    moveVisit: write(build, visits.moveVisit, 'visit'),
+    makeVisitLink: write(build, visits.makeVisitLink),
+    endVisitLink: write(build, visits.endVisitLink),
+    answerStillComing: write(build, visits.answerStillComing, 'visit'),
+    markCame: write(build, visits.markCame, 'visit'),
+    unmarkCame: write(build, visits.unmarkCame, 'visit')
+  })
+})
+
+export const {
+  useMoveVisitMutation,
+  useMakeVisitLinkMutation,
+  useEndVisitLinkMutation,
+  useAnswerStillComingMutation,
+  useMarkCameMutation,
+  useUnmarkCameMutation
+} = visitorsApi

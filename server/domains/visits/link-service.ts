@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm'
+
+import { after } from '@/contract/time'
+import { VISIT_LINK_AFTERLIFE } from '@/contract/visits'
+
+import type { Actor, LinkAccess } from '../../actor'
+import type { Context } from '../../context'
+import { visits, type VisitRow } from '../../db/schema/visits'
+import { conflict, found, notFound } from '../../errors'
+import { endLinks, makeLink } from '../links'
+import { lockVisit } from './change-queries'
+
+const isLongOver = (ctx: Context, { liveUntil }: Pick<VisitRow, 'liveUntil'>): boolean =>
+  after(liveUntil, VISIT_LINK_AFTERLIFE) <= ctx.clock.now()
+
+/** A link acts as its visitor, so the team never gets one for someone who has an account. */
+export async function giveVisitLink(
+  tx: Context,
+  actor: Actor,
+  id: string
+): Promise<{ url: string }> {
+  const visit = await lockVisit(tx, actor, id)
+  if (!visit.isGuest) {
+    throw conflict('has_account', `${visit.tenantName} has this visit in their own app.`)
+  }
+  if (visit.ending === 'moved') throw conflict('visit_cancelled', 'This visit has been moved.')
+  if (isLongOver(tx, visit)) throw conflict(`visit_${visit.status}`, 'This visit is over.')
+  return { url: await makeLink(tx, 'visit', id, { personId: visit.tenantId }) }
+}
+
+export async function endVisitLink(tx: Context, actor: Actor, id: string): Promise<void> {
+  await lockVisit(tx, actor, id)
+  await endLinks(tx, 'visit', id)
+}
+
+export async function refuseOldVisitLink(tx: Context, link: LinkAccess): Promise<void> {
+  if (link.kind !== 'visit') return
+  const visit = found(
+    await tx.db
+      .select({ liveUntil: visits.liveUntil })
+      .from(visits)
+      .where(eq(visits.id, link.subjectId))
+  )
+  if (isLongOver(tx, visit)) throw notFound()
+}
