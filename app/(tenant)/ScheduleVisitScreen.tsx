@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { EmptyState } from '@/components/common/EmptyState'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { RequestForm } from '@/components/visits/RequestForm'
+import { instant } from '@/contract/fields'
 import { MINUTE } from '@/contract/time'
 import { useParams } from '@/hooks/common/useParams'
 import { useWatchedSlots } from '@/hooks/visits/useWatchedSlots'
@@ -15,13 +16,13 @@ const TITLE = 'Schedule visit'
 const KEEP_FRESH = { pollingInterval: MINUTE, refetchOnMountOrArgChange: true }
 
 export default function ScheduleVisitScreen(): ReactElement {
-  const { id } = useParams()
+  const { id, start } = useParams<{ id: string; start?: string }>()
   useWatchedSlots(id)
   return (
     <QueryScreen title={TITLE} query={useSlotDaysQuery({ id }, KEEP_FRESH)} skeleton="rows">
       {(slots) =>
         slots.takesVisits ? (
-          <RequestForm slots={slots} />
+          <RequestForm slots={slots} firstChoice={instant.safeParse(start).data?.toISOString()} />
         ) : (
           <Screen title={TITLE}>
             <EmptyState

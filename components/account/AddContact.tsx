@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import { requestContactCode } from '@/contract/accounts'
 import { useMe } from '@/hooks/common/useMe'
@@ -7,14 +7,11 @@ import { call } from '@/lib/api/call'
 import { currentCredentials } from '@/lib/session/credentials'
 import { withDeviceKey } from '@/lib/session/deviceKey'
 
-import { ContactProof } from './ContactProof'
+import { ContactProof, type ContactProofProps } from './ContactProof'
 
-interface Props {
+interface Props extends Omit<ContactProofProps, 'request' | 'verify'> {
   kind: 'phone' | 'email'
-  given?: string | null
-  sendAtOnce?: boolean
   onAdded?: () => void
-  children?: ReactNode
 }
 
 /** Adds a phone or e-mail to the signed-in account, or replaces the one it has. */

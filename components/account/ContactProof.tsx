@@ -16,13 +16,17 @@ const RESUMES_WITHIN = HOUR
 const formatContact = (contact: string): string =>
   isEmail(contact) ? contact : formatPhone(contact)
 
-interface Props {
+export interface ContactProofProps {
   kind: ContactKind
   /** A contact that was typed on an earlier screen. */
   given?: string | null
   sendAtOnce?: boolean
   request: (identifier: string) => Promise<unknown>
   verify: (identifier: string, code: string) => Promise<unknown>
+  /** Other fields of the first step. */
+  above?: ReactNode
+  /** Checks those fields before a code is sent. */
+  mayRequest?: (identifier: string) => boolean
   /** Shown beneath the first step only. */
   children?: ReactNode
 }
@@ -34,8 +38,10 @@ export function ContactProof({
   sendAtOnce,
   request,
   verify,
+  above,
+  mayRequest = () => true,
   children
-}: Props): ReactElement {
+}: ContactProofProps): ReactElement {
   const [openedAt] = useState(Date.now)
   const proving = useAppSelector(({ session: { proving } }) =>
     proving?.kind === kind && proving.sentAt > openedAt - RESUMES_WITHIN ? proving : undefined
@@ -77,11 +83,12 @@ export function ContactProof({
   }
   return (
     <>
+      {above}
       <ContactStep
         kind={kind}
         initial={formatContact(proving?.identifier ?? given ?? '')}
         sendAtOnce={sendAtOnce && !proving}
-        onSend={send}
+        onSend={async (identifier) => (mayRequest(identifier) ? send(identifier) : undefined)}
       />
       {children}
     </>

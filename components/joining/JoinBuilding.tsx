@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react'
-import { Platform, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { AddContact } from '@/components/account/AddContact'
 import { ContactProof } from '@/components/account/ContactProof'
+import { HaveTheApp } from '@/components/account/HaveTheApp'
 import { Button } from '@/components/common/Button'
 import { OfflineNote } from '@/components/common/Callout'
 import { QueryState } from '@/components/common/QueryState'
@@ -10,9 +11,8 @@ import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { pathOfToken } from '@/contract/links'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
-import { useOnline } from '@/hooks/common/useOnline'
+import { useRetryOnReconnect } from '@/hooks/common/useRetryOnReconnect'
 import { useBuildingQuery, useStandingQuery } from '@/lib/api/joining'
-import { openInApp } from '@/lib/device/otherApps'
 import { requestSignInCode, signIn, signOut } from '@/lib/session/lifecycle'
 
 import { BuildingHeading } from './BuildingHeading'
@@ -53,14 +53,7 @@ function Steps({ token }: { token: string }): ReactElement {
         <AddContact kind="phone" given={user.unprovenPhone} />
       ) : (
         <ContactProof kind="phone" request={requestSignInCode} verify={signIn}>
-          {Platform.OS === 'web' && (
-            <Button
-              small
-              variant="link"
-              label="I have the app"
-              onPress={() => openInApp(`rentalplatform:/${pathOfToken('building', token)}`)}
-            />
-          )}
+          <HaveTheApp path={pathOfToken('building', token)} />
         </ContactProof>
       )}
     </>
@@ -75,10 +68,7 @@ export interface JoinBuildingProps {
 /** What a building's link opens, for anyone: signed out, half set up, or signed in. */
 export function JoinBuilding({ token, onLeave }: JoinBuildingProps): ReactElement {
   const query = useBuildingQuery({ token })
-  const online = useOnline()
-  // Before sign-in, nothing else reads a screen again on reconnecting.
-  const retry = useEffectEvent(() => query.isError && query.refetch())
-  useEffect(() => void (online && retry()), [online])
+  useRetryOnReconnect(query)
 
   return (
     <Screen title="Join your building" onBack={onLeave} className="px-5">

@@ -12,6 +12,7 @@ import { formatAgo } from '@/utils/time'
 
 import { hostLine, moveLine } from './statusLines'
 import { NoShowBadge } from './NoShowBadge'
+import { PlansLine } from './PlansLine'
 import { RequestedTimes } from './RequestedTimes'
 import type { Answering } from './useAnswering'
 
@@ -55,6 +56,7 @@ export function RequestCard({ visit, answering }: Props): ReactElement {
           </Text>
         </View>
       </View>
+      <PlansLine plans={visit.plans} />
       {!!note && (
         <Text numberOfLines={3} className="text-sm">
           “{note}”

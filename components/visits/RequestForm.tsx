@@ -1,6 +1,6 @@
 import without from 'lodash/without'
 import { useState, type ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
+import { Controller, useWatch } from 'react-hook-form'
 
 import { Badge } from '@/components/common/Badge'
 import { Button } from '@/components/common/Button'
@@ -10,13 +10,7 @@ import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { dayOf } from '@/contract/time'
-import {
-  listTimes,
-  MAX_BACKUPS,
-  SLOT_MINUTES,
-  type Appointment,
-  type SlotDays
-} from '@/contract/visits'
+import { MAX_BACKUPS, SLOT_MINUTES, type Appointment, type SlotDays } from '@/contract/visits'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
 import { noteDraftKey, useVisitRequest, visitToMove } from '@/hooks/visits/useVisitRequest'
@@ -24,8 +18,10 @@ import { dayAndTime } from '@/lib/visits/times'
 import { travelWarning } from '@/lib/visits/wording'
 
 import { ChosenTimes } from './ChosenTimes'
+import { LostTimes } from './LostTimes'
 import { OwnVisitsOfDay } from './OwnVisitsOfDay'
 import { PlaceLine } from './PlaceLine'
+import { PlansField } from './PlansField'
 import type { SlotRemark } from './SlotButton'
 import { SlotPicker } from './SlotPicker'
 
@@ -40,8 +36,14 @@ const describeCurrent = (
         autoConfirm ? 'A new time replaces it.' : 'You keep it until a new time is confirmed.'
       }`
 
+interface Props {
+  slots: SlotDays
+  /** A time that was picked before the form opened. */
+  firstChoice?: string
+}
+
 /** Asks for a visit, or for another time when the tenant already has one at this listing. */
-export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
+export function RequestForm({ slots, firstChoice }: Props): ReactElement {
   const { property, days, autoConfirm } = slots
   const propertyId = property.id
   const appointments = useAppointments()
@@ -50,7 +52,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
   const warningFor = (start: string): string | undefined =>
     travelWarning({ ...property, propertyId, start }, elsewhere)
 
-  const choice = useTimeChoice(days, preferred && dayOf(preferred.start))
+  const choice = useTimeChoice(days, preferred && dayOf(preferred.start), firstChoice)
   const [wantsBackup, setWantsBackup] = useState(false)
   const { times } = choice
   const isAddingBackup = wantsBackup && times.length > 0
@@ -62,6 +64,11 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
     setWantsBackup(false)
     if (times.includes(start)) choice.setTimes(without(times, start))
     else choice.setTimes(isAddingBackup ? [...times, start] : [start, ...times.slice(1)])
+  }
+
+  function pickInstead(start: string): void {
+    choice.showDay(dayOf(start))
+    pick(start)
   }
 
   function remarkOn(start: string): SlotRemark | undefined {
@@ -81,8 +88,12 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
       offlineReason="Reconnect to ask for a visit."
       footer={
         <>
-          {choice.lost.length > 0 && !isSending && (
-            <Callout tone="danger" message={`${listTimes(choice.lost)} is no longer free.`} />
+          {!isSending && (
+            <LostTimes
+              lost={choice.lost}
+              days={days}
+              onPick={times.length ? undefined : pickInstead}
+            />
           )}
           <ChosenTimes
             times={times}
@@ -100,7 +111,7 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
       }>
       <RestoredDraft
         draftKeys={[noteDraftKey(propertyId)]}
-        names={{ note: 'your note' }}
+        names={{ note: 'your note', plans: 'about you' }}
         onDiscard={form.discard}
       />
       <PlaceLine property={property}>
@@ -126,6 +137,17 @@ export function RequestForm({ slots }: { slots: SlotDays }): ReactElement {
         ownStarts={appointments.map(({ start }) => start)}>
         <OwnVisitsOfDay visits={elsewhere.filter(({ start }) => dayOf(start) === choice.date)} />
       </SlotPicker>
+      <Controller
+        control={form.control}
+        name="plans"
+        render={({ field, fieldState }) => (
+          <PlansField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
       <FormText
         form={form}
         name="note"

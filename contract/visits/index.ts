@@ -1,6 +1,7 @@
 export * from './availability'
 export * from './endpoints'
 export * from './inputs'
+export * from './plans'
 export * from './records'
 export * from './rules'
 export * from './slots'

@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { day, flag, id, instant, optionalText, text } from '../fields'
 import { pageQuery } from '../paging'
+import { plansInput } from './plans'
 import { MAX_BACKUPS, MAX_OTHER_TIMES, MAX_VISIT_TEXT, signals, visitStatuses } from './rules'
 import { MAX_VISITORS_PER_SLOT, PICKER_DAYS, SLOT_TIMES } from './slots'
 import { visitor, visitSources } from './visitors'
@@ -15,7 +16,9 @@ export const timeRequest = z.object({
   backups: times(MAX_BACKUPS),
   /** When it is left out of a reschedule, the visit stays as it was. */
   isVideo: z.boolean('Give true or false').optional(),
-  note: optionalText(MAX_VISIT_TEXT)
+  note: optionalText(MAX_VISIT_TEXT),
+  /** Left out, a move or asking again keeps the request's. Null clears them. */
+  plans: plansInput
 })
 export type TimeRequest = z.output<typeof timeRequest>
 

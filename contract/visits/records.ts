@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { Received } from '../endpoint'
 import { property } from '../properties'
+import { plans } from './plans'
 import { endingNames, signals, visitRoles, visitStatuses } from './rules'
 import { visitSources } from './visitors'
 
@@ -91,6 +92,7 @@ export const visitSummary = z.object({
   /** While pending, the earliest choice that is still open. */
   slotStart: z.date(),
   note: z.string().nullable(),
+  plans: plans.optional(),
   status: z.enum(visitStatuses),
   reason: z.string().nullable(),
   ending: z.enum(endingNames).nullable(),

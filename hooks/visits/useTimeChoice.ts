@@ -14,11 +14,17 @@ export interface TimeChoice {
   setTimes: (times: string[]) => void
 }
 
-export function useTimeChoice(days: SlotDays['days'] = [], preferred?: string): TimeChoice {
-  const [shown, showDay] = useState<string>()
-  const [picked, setTimes] = useState<string[]>([])
-  const isFree = (start: string): boolean =>
-    days.some(({ date, times }) => date === dayOf(start) && times.includes(timeOf(start)))
+export const isFreeIn = (days: SlotDays['days'], start: string): boolean =>
+  days.some(({ date, times }) => date === dayOf(start) && times.includes(timeOf(start)))
+
+export function useTimeChoice(
+  days: SlotDays['days'] = [],
+  preferred?: string,
+  first?: string
+): TimeChoice {
+  const [shown, showDay] = useState(first && dayOf(first))
+  const [picked, setTimes] = useState(first ? [first] : [])
+  const isFree = (start: string): boolean => isFreeIn(days, start)
   const open = days.filter(({ times }) => times.length)
   const day =
     days.find(({ date }) => date === shown) ??

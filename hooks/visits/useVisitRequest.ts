@@ -1,13 +1,23 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 
-import { timeRequest, visitPath, type Appointment } from '@/contract/visits'
+import type { SharedListing } from '@/contract/sharing'
+import {
+  plans as plansSchema,
+  timeRequest,
+  visitPath,
+  type Appointment,
+  type Plans
+} from '@/contract/visits'
 import { useApiForm, type ApiForm } from '@/hooks/common/useApiForm'
+import { useDraft } from '@/hooks/common/useDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
+import { useOwnPlansQuery } from '@/lib/api/sharing'
 import { useRequestVisitMutation, useRescheduleVisitMutation } from '@/lib/api/visits'
+import { sourceDraftKey } from '@/lib/sharing/source'
 
 import { useAppointments } from './useAgenda'
 
-const noteOnly = timeRequest.pick({ note: true })
+const typedPart = timeRequest.pick({ note: true }).extend({ plans: plansSchema.nullish() })
 
 export const noteDraftKey = (propertyId: string): string => `visit:${propertyId}`
 
@@ -22,7 +32,7 @@ interface Attempt {
 }
 
 export interface VisitRequest {
-  form: ApiForm<{ note?: string | null }>
+  form: ApiForm<{ note?: string | null; plans?: Plans | null }>
   /** The tenant's visits to the listing. While it is sending, as they were before. */
   here: Appointment[]
   isSending: boolean
@@ -36,19 +46,28 @@ export function useVisitRequest(propertyId: string, times: string[]): VisitReque
   const [attempt, setAttempt] = useState<Attempt>()
   const latest = useAppointments().filter((each) => each.propertyId === propertyId)
   const lastAsked = latest.find(({ status }) => status === 'pending') ?? latest[0]
+  const remembered = useOwnPlansQuery().data?.plans
+  const [source, , forgetSource] = useDraft<SharedListing['source'] | undefined>(
+    sourceDraftKey(propertyId),
+    undefined
+  )
 
   const form = useApiForm({
-    schema: noteOnly,
-    defaultValues: { note: lastAsked?.note ?? '' },
+    schema: typedPart,
+    defaultValues: { note: lastAsked?.note ?? '', plans: remembered ?? null },
     draftKey: noteDraftKey(propertyId),
-    async onSubmit({ note }) {
+    async onSubmit({ note, plans: typed }) {
+      // Null would clear what the server remembers, which may not have been read yet.
+      const plans = typed ?? (remembered ? null : undefined)
       const [slotStart = '', ...backups] = times
       const moved = visitToMove(latest)
       setAttempt({ times: [...(attempt?.times ?? []), slotStart, ...backups], before: latest })
       const sent = moved
-        ? reschedule({ id: moved.visitId, slotStart, backups, note })
-        : request({ propertyId, slotStart, backups, note: note || undefined })
-      replaceLink(visitPath((await sent.unwrap()).id))
+        ? reschedule({ id: moved.visitId, slotStart, backups, note, plans })
+        : request({ propertyId, slotStart, backups, note: note || undefined, plans, source })
+      const { id } = await sent.unwrap()
+      forgetSource()
+      replaceLink(visitPath(id))
     }
   })
 

@@ -37,7 +37,15 @@ import {
 import { keepDeviceKey, withDeviceKey } from './deviceKey'
 import { forgetLastTab, restoreLastTab } from './lastTab'
 import { queueSignOut, sendPendingSignOuts } from './pendingSignOuts'
-import { provingChanged, serverChecked, signedIn, signedOut, signInEnded, userRead } from './slice'
+import {
+  provingChanged,
+  serverChecked,
+  signedIn,
+  signedOut,
+  signInEnded,
+  userRead,
+  wishChanged
+} from './slice'
 
 let persistor: Persistor | undefined
 
@@ -113,7 +121,9 @@ async function openAccount(user: User): Promise<void> {
   if (!isReturning && draftsOwnerId()) await eraseFiles({ keepDrafts: false })
   await openCopies(user.id)
   store.dispatch(api.util.resetApiState())
+  const { wish } = store.getState().session
   store.dispatch(isReturning ? provingChanged() : signedOut())
+  store.dispatch(wishChanged(wish))
   store.dispatch(signedIn(user.id))
   store.dispatch(userRead(user))
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { User } from '@/contract/accounts'
+import type { Plans } from '@/contract/visits'
 
 /** The contact that someone is proving. It outlasts a restart, as reading the code can cause one. */
 export interface ContactBeingProven {
@@ -11,6 +12,17 @@ export interface ContactBeingProven {
   isBeingChanged?: true
 }
 
+/** The visit that a stranger asks for on a listing's link. It outlasts a restart, and their sign-in. */
+export interface VisitWish {
+  token: string
+  changedAt: number
+  start?: string
+  name: string
+  plans?: Plans | null
+  /** The number that they have agreed to send it from. */
+  phone?: string
+}
+
 interface SessionState {
   /** Who is signed in. */
   userId: string | null
@@ -19,6 +31,7 @@ interface SessionState {
   /** Whose drafts wait on this device, after their sign-in ended by itself. */
   draftsOwnerId?: string
   proving?: ContactBeingProven
+  wish?: VisitWish
 }
 
 const initialState: SessionState = { userId: null, user: null, demo: false }
@@ -40,6 +53,9 @@ export const sessionSlice = createSlice({
     provingChanged(state, { payload }: PayloadAction<ContactBeingProven | undefined>) {
       state.proving = payload
     },
+    wishChanged(state, { payload }: PayloadAction<VisitWish | undefined>) {
+      state.wish = payload
+    },
     /** Unlike `signedOut`, it leaves the drafts. */
     signInEnded: ({ demo, userId, draftsOwnerId }) => ({
       ...initialState,
@@ -50,5 +66,12 @@ export const sessionSlice = createSlice({
   }
 })
 
-export const { signedIn, userRead, serverChecked, provingChanged, signInEnded, signedOut } =
-  sessionSlice.actions
+export const {
+  signedIn,
+  userRead,
+  serverChecked,
+  provingChanged,
+  wishChanged,
+  signInEnded,
+  signedOut
+} = sessionSlice.actions

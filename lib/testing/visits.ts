@@ -1,5 +1,12 @@
 import { addDays, dayOf, instantAt } from '@/contract/time'
-import { getAgenda, getAvailability, NO_RULES, pickerDays, SLOT_TIMES } from '@/contract/visits'
+import {
+  getAgenda,
+  getAvailability,
+  getOwnPlans,
+  NO_RULES,
+  pickerDays,
+  SLOT_TIMES
+} from '@/contract/visits'
 
 import { server } from './server'
 
@@ -13,6 +20,7 @@ export function atTenOnWednesday() {
     const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-330)
     restore = () => [clock, zone].forEach((spy) => spy.mockRestore())
     server.on(getAvailability, { ...NO_RULES, collisions: [] })
+    server.on(getOwnPlans, { plans: null })
     haveAppointments()
   })
   afterEach(() => restore())

@@ -30,10 +30,16 @@ export const Particulars = ({ listing }: { listing: Property }): ReactElement =>
       </Section>
     )}
     <Section ruled title="Location">
-      <Text>
-        {listing.address}, {placeOf(listing)} {listing.postalCode}
-      </Text>
-      <PinMap point={{ lat: listing.lat, lng: listing.lng }} label={placeOf(listing)} />
+      {listing.address ? (
+        <>
+          <Text>
+            {listing.address}, {placeOf(listing)} {listing.postalCode}
+          </Text>
+          <PinMap point={{ lat: listing.lat, lng: listing.lng }} label={placeOf(listing)} />
+        </>
+      ) : (
+        <Text>{placeOf(listing)}. You get the address and the map when you ask to visit.</Text>
+      )}
     </Section>
   </>
 )

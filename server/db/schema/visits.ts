@@ -1,6 +1,12 @@
 import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
-import { endingNames, visitStatuses, type HostRules, type VisitEvent } from '@/contract/visits'
+import {
+  endingNames,
+  visitStatuses,
+  type HostRules,
+  type Plans,
+  type VisitEvent
+} from '@/contract/visits'
 
 import { instant, primaryId, sequence } from './columns'
 
@@ -28,6 +34,7 @@ export const visits = pgTable('visits', {
   seat: integer().notNull().default(1),
   isVideo: boolean().notNull().default(false),
   note: text(),
+  plans: jsonb().$type<Plans>(),
   status: text({ enum: visitStatuses }).notNull(),
   reason: text(),
   ending: text({ enum: endingNames }),

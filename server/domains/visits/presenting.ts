@@ -81,6 +81,7 @@ export function summarise(ctx: Context, actor: Actor, record: VisitRecord, names
     isHost: hostId === actor.id,
     slotStart,
     note,
+    plans: record.plans ?? undefined,
     status,
     reason,
     ending,

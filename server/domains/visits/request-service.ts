@@ -18,6 +18,7 @@ import { scheduleNextVisitJob } from './jobs'
 import { distinctTimes, lockFor, requireFree, requireOpen, requireVideoOffered } from './guards'
 import { lastVisitAt, peopleNamed } from './lookup-queries'
 import * as notices from './notices'
+import { rememberPlans } from './plans-service'
 import { readVisit, type VisitDetail } from './reading-service'
 import { reviewTakenOffer } from './review-service'
 import { addVisit, saveVisits } from './save-queries'
@@ -101,8 +102,10 @@ async function ask(
   tenant: Actor,
   standing: Standing,
   from: Partial<NamedVisit>,
-  { slotStart, backups, note = from.note }: TimeRequest
+  { slotStart, backups, note = from.note, plans }: TimeRequest
 ): Promise<VisitDetail> {
+  if (plans !== undefined) await rememberPlans(tx, tenant.id, plans)
+  const said = { note: note ?? null, plans: plans === undefined ? (from.plans ?? null) : plans }
   const { schedule, hostName, here, pendingElsewhere } = standing
   const { now: at, hostId, isVideo = false } = schedule
   requireVideoOffered(schedule)
@@ -116,7 +119,8 @@ async function ask(
     !schedule.autoConfirm &&
     isDeepStrictEqual(times, waiting.choices)
   ) {
-    if (note !== waiting.note) await saveVisits(tx, { ...waiting, note: note ?? null })
+    const amended = { ...waiting, ...said }
+    if (!isDeepStrictEqual(amended, waiting)) await saveVisits(tx, amended)
     return readVisit(tx, tenant, waiting)
   }
   requireFree(schedule, 'tenant', 'slotStart', [slotStart])
@@ -131,8 +135,8 @@ async function ask(
   // A request that keeps one of its times as its first choice is amended, not moved.
   const kind = (waiting ? waiting.replacesId : from.id) ? 'move_requested' : 'requested'
   let visit = waiting
-    ? { ...waiting, ...waitingOn(times), hostId, hostName, isVideo, note: note ?? null }
-    : draft(standing, tenant, { ...from, isVideo, note }, times)
+    ? { ...waiting, ...waitingOn(times), hostId, hostName, isVideo, ...said }
+    : draft(standing, tenant, { ...from, isVideo, ...said }, times)
   visit = withEvent(visit, { kind, by: 'tenant', at, times })
   if (!waiting) await supersede(tx, standing)
 
@@ -160,8 +164,8 @@ export async function request(
   const standing = await standingOf(tx, tenant.id, { propertyId, ...times })
   requireNoneLive(standing.here)
   const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
-  const requestId = last && wantsNewTime(last) ? last.requestId : undefined
-  return ask(tx, tenant, standing, { requestId }, times)
+  const { requestId, plans } = (last && wantsNewTime(last) && last) || {}
+  return ask(tx, tenant, standing, { requestId, plans }, times)
 }
 
 export async function reschedule(

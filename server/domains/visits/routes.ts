@@ -33,6 +33,7 @@ import {
   unmarkCame
 } from './outcome-service'
 import { keepTime, propose } from './proposal-service'
+import { erasePlans, readPlans } from './plans-service'
 import { listSlotsOn, listVisits, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
@@ -61,6 +62,7 @@ export const visits: Domain = {
     ),
     transactionRoute(api.requestVisit, (tx, { actor, body }) => createVisit(tx, actor, body)),
     route(api.listVisits, (ctx, { actor, query }) => listVisits(ctx, actor, query)),
+    route(api.getOwnPlans, async (ctx, { actor }) => ({ plans: await readPlans(ctx, actor.id) })),
     route(api.getAgenda, (ctx, { actor }) => readAgenda(ctx, actor)),
     route(api.getVisit, (ctx, { actor, params }) => readVisit(ctx, actor, params)),
     transactionRoute(api.confirmVisit, (tx, { actor, params, body }) =>
@@ -141,6 +143,7 @@ export const visits: Domain = {
     on(alertsDue, dropUntrueAlerts),
     on(linkOpened, refuseOldVisitLink),
     on(accountErased, eraseVisits),
+    on(accountErased, erasePlans),
     on(becameStaff, withdrawVisitsOf),
     on(managerChanged, passVisitsToOwner),
     on(staffLeft, (tx, { userId }) => dropRules(tx, userId)),

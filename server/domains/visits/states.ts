@@ -75,6 +75,7 @@ export function newVisit(
     ...waitingOn(choices),
     id,
     note: earlier.note ?? null,
+    plans: earlier.plans ?? null,
     isVideo: earlier.isVideo ?? false,
     replacesId: earlier.id ?? null,
     calendarUid: earlier.calendarUid ?? id,

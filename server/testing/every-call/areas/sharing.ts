@@ -1,5 +1,5 @@
 import { tokenIn } from '../../joining'
-import { about, open, team } from '../shorthand'
+import { about, open, own, team, tenant } from '../shorthand'
 
 export const makers = {
   homeToken: async ({ owner, get }) =>
@@ -9,6 +9,7 @@ export const makers = {
 export const calls = {
   'POST /properties/:id/link': about(team, '$draft'),
   'DELETE /properties/:id/link': about(team, '$draft'),
+  'GET /me/visit-plans': own(tenant),
   'GET /home/:token': open(undefined, ['$homeToken']),
   'GET /app/home/:token': open(undefined, ['$homeToken'])
 }

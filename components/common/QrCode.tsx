@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg'
 import { encode } from 'uqr'
 
 import { colors } from '@/constants/theme'
-import { QR_OPTIONS } from '@/lib/joining/sharing'
+import { QR_OPTIONS } from '@/lib/poster'
 
 const SIDE = 220
 

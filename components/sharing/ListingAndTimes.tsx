@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { HaveTheApp } from '@/components/account/HaveTheApp'
+import { Button } from '@/components/common/Button'
+import { Callout } from '@/components/common/Callout'
+import { Screen } from '@/components/common/Screen'
+import { Revealed } from '@/components/common/Scroller'
+import { Section } from '@/components/common/Section'
+import { Gallery } from '@/components/listings/detail/Gallery'
+import { Overview } from '@/components/listings/detail/Overview'
+import { Particulars } from '@/components/listings/detail/Particulars'
+import { SlotPicker } from '@/components/visits/SlotPicker'
+import { pathOfToken } from '@/contract/links'
+import type { SharedListing } from '@/contract/sharing'
+import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
+import { headingOf } from '@/lib/listings/wording'
+
+interface Props extends SharedListing {
+  token: string
+  onPick: (start: string) => void
+  onLeave: () => void
+}
+
+export function ListingAndTimes({ listing, slots, token, onPick, onLeave }: Props): ReactElement {
+  const { days, takesVisits } = slots
+  const choice = useTimeChoice(days)
+  const [askings, setAskings] = useState(0)
+  const times = (
+    <Section ruled title="Pick a time to visit">
+      <SlotPicker days={days} choice={choice} onPick={onPick} />
+    </Section>
+  )
+
+  return (
+    <Screen
+      title={headingOf(listing)}
+      onBack={onLeave}
+      className="gap-0 p-0"
+      footer={
+        takesVisits ? (
+          <Button label="See free times" onPress={() => setAskings(askings + 1)} />
+        ) : (
+          <Button label="Sign in to see other homes" onPress={onLeave} />
+        )
+      }>
+      <Gallery listing={listing} />
+      <View className="gap-5 p-4">
+        <Overview listing={listing} />
+        {!takesVisits && <Callout tone="warning" message="This home takes no visits for now." />}
+        {takesVisits && (askings ? <Revealed key={askings}>{times}</Revealed> : times)}
+        <Particulars listing={listing} />
+        <HaveTheApp path={pathOfToken('listing', token)} />
+      </View>
+    </Screen>
+  )
+}
