@@ -4,6 +4,7 @@ export { JoinBuilding } from '@/components/joining/JoinBuilding'
 export { FilterSheet } from '@/components/listings/explore/FilterSheet'
 export { MapResults } from '@/components/listings/explore/MapResults'
 export { AssignSheet } from '@/components/tickets/sheets/AssignSheet'
+export { TurnAwaySheet } from '@/components/visits/TurnAwaySheet'
 
 export { default as BookingScreen } from './(account)/BookingScreen'
 export { default as CompleteTicketScreen } from './(account)/CompleteTicketScreen'

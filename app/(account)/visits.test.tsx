@@ -186,7 +186,7 @@ describe('the owner’s inbox', () => {
     expect(await screen.findByText('That time is blocked.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: /^Confirm .* 6:00 pm/ })).toBeDisabled()
     await press('button', /^Confirm .* 2:00 pm/)
-    await sent(api.confirmVisit, { id: 'visit-1', slotStart: at('14:00') })
+    await sent(api.confirmVisit, { id: 'visit-1', slotStart: at('14:00'), turnAwayAtMost: 0 })
     await press('button', /^Confirm .* 10:00 am/)
     expect(await screen.findByText(/^This one is 14 km from your 10:30 am/)).toBeOnTheScreen()
     expect(server.callsTo(api.confirmVisit)).toHaveLength(1)

@@ -116,7 +116,9 @@ it('confirms a first choice in one tap, and opens a request whose time is taken'
   expect(
     await screen.findByText('Nothing to answer or assign, and nothing overdue.')
   ).toBeOnTheScreen()
-  expect(server.callsTo(confirmVisit)).toEqual([{ id: 'visit-1', slotStart: at('10:00') }])
+  expect(server.callsTo(confirmVisit)).toEqual([
+    { id: 'visit-1', slotStart: at('10:00'), turnAwayAtMost: 0 }
+  ])
 })
 
 it('says who has seen an emergency, and does not offer to reassign work that is waiting', async () => {

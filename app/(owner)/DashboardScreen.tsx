@@ -20,6 +20,7 @@ import { lazyScreen, SheetFallback } from '../lazyScreen'
 
 const AssignSheet = lazyScreen('AssignSheet', SheetFallback)
 const ConfirmDialog = lazyScreen('ConfirmDialog', SheetFallback)
+const TurnAwaySheet = lazyScreen('TurnAwaySheet', SheetFallback)
 
 /** An owner's Dashboard, and without the figures a manager's Today. */
 export default function DashboardScreen(): ReactElement {
@@ -69,6 +70,7 @@ export default function DashboardScreen(): ReactElement {
       {isOwner && isSettled && !isNew && <Figures />}
       <AssignSheet {...sheet} tickets={assigning} />
       {confirming.question && <ConfirmDialog {...confirming.question} />}
+      {confirming.turnAway && <TurnAwaySheet {...confirming.turnAway} />}
     </Screen>
   )
 }

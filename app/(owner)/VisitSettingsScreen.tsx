@@ -8,10 +8,11 @@ import { Row } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { SetAsideDraft } from '@/components/common/SetAsideDraft'
+import { Stepper } from '@/components/common/Stepper'
 import { Collisions, CollisionSheet } from '@/components/visits/Collisions'
 import { HoursFields } from '@/components/visits/HoursFields'
 import { VisitFunnel } from '@/components/visits/VisitFunnel'
-import { visitSettingsChanges, type VisitSettings } from '@/contract/visits'
+import { MAX_VISITORS_PER_SLOT, visitSettingsChanges, type VisitSettings } from '@/contract/visits'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useParams } from '@/hooks/common/useParams'
@@ -28,18 +29,28 @@ const FIELD_NAMES = {
   hostId: 'the host',
   hours: 'visiting hours',
   autoConfirm: 'automatic confirmation',
+  visitorsPerSlot: 'visitors at a time',
+  offersVideoCall: 'video calls',
   meetingInstructions: 'meeting instructions'
 }
 
 function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactElement {
   const { title, collisions, hostId, hosts, hours, autoConfirm, meetingInstructions } = saved
+  const { visitorsPerSlot, offersVideoCall } = saved
   const [change, { data: answer }] = useChangeVisitSettingsMutation()
   const sheet = useDisclosure()
   const { goBack } = useScreenLinks()
   const draftKey = `visit-settings:${id}`
   const form = useApiForm({
     schema: visitSettingsChanges.required(),
-    defaultValues: { hostId, hours, autoConfirm, meetingInstructions },
+    defaultValues: {
+      hostId,
+      hours,
+      autoConfirm,
+      meetingInstructions,
+      visitorsPerSlot,
+      offersVideoCall
+    },
     editsRecord: true,
     draftKey,
     async onSubmit(_values, changes) {
@@ -79,6 +90,30 @@ function Editor({ id, saved }: { id: string; saved: VisitSettings }): ReactEleme
           render={({ field }) => <HoursFields value={field.value} onChange={field.onChange} />}
         />
       </Section>
+      <Controller
+        control={form.control}
+        name="visitorsPerSlot"
+        render={({ field }) => (
+          <Stepper
+            label="Visitors at a time"
+            detail={
+              field.value < visitorsPerSlot
+                ? 'No confirmed visit is cancelled.'
+                : 'Show several people round together.'
+            }
+            min={1}
+            max={MAX_VISITORS_PER_SLOT}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormSwitch
+        form={form}
+        name="offersVideoCall"
+        label="Offer a video call"
+        detail="A first look with no travel. The host rings the tenant’s number."
+      />
       <FormSwitch
         form={form}
         name="autoConfirm"

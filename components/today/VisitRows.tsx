@@ -34,7 +34,7 @@ export function RequestRow({ visit, confirming }: RequestProps): ReactElement {
   return (
     <TodayRow
       title={dayAndTime(start)}
-      detail={`${name} · ${visit.property.title}`}
+      detail={`${name} · ${visit.isVideo ? 'Video call · ' : ''}${visit.property.title}`}
       remark={whyNot ? { tone: 'danger', text: whyNot } : remarkOn(visit)}
       link={visitPath(visit.id)}
       action={
@@ -71,7 +71,7 @@ export function ScheduledVisitRow({ visit }: { visit: VisitSummary }): ReactElem
   return (
     <TodayRow
       time={clockTime(visit.slotStart)}
-      title={`Visit by ${name}`}
+      title={`${visit.isVideo ? 'Video call with' : 'Visit by'} ${name}`}
       detail={visit.property.title}
       remark={signalLine(visit) ?? hostLine(visit)}
       link={visitPath(visit.id)}

@@ -10,6 +10,7 @@ import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useWatchedSlots } from '@/hooks/visits/useWatchedSlots'
 import {
   useAcceptOtherTimeMutation,
+  useKeepVisitTimeMutation,
   useRequestVisitMutation,
   useRescheduleVisitMutation
 } from '@/lib/api/visits'
@@ -21,27 +22,30 @@ interface Props {
   alternatives: NonNullable<Visit['alternatives']>
 }
 
-/** The way on from a visit that fell through: the times offered, or else the nearest free times. */
+/** The times offered or proposed, or else the nearest free ones to a visit that fell through. */
 export function Alternatives({ visit, alternatives }: Props): ReactElement {
   const { id, property, propertyId, otherTimes, note, counterpart, endedBy, related } = visit
+  const { isVideo, ending } = visit
   const { offered, nearest } = alternatives
   const [accept] = useAcceptOtherTimeMutation()
   const [request] = useRequestVisitMutation()
   const [reschedule] = useRescheduleVisitMutation()
+  const [keepTime] = useKeepVisitTimeMutation()
   const appointments = useAppointments()
   const { replaceLink } = useScreenLinks()
   useWatchedSlots(propertyId)
+  const proposal = visit.history.filter(({ kind }) => kind === 'time_proposed').at(-1)
 
   const askFor = (slotStart: string): Promise<Visit> =>
     related
-      ? reschedule({ id: related.id, slotStart, note }).unwrap()
-      : request({ propertyId, slotStart, note }).unwrap()
+      ? reschedule({ id: related.id, slotStart, note, isVideo: !!isVideo }).unwrap()
+      : request({ propertyId, slotStart, note, isVideo }).unwrap()
 
   const timeRow = (start: string, label: string, take: () => Promise<Visit>): ReactElement => (
     <Row
       key={start}
       title={dayAndTime(start)}
-      detail={travelWarning({ ...property, propertyId, start }, appointments)}
+      detail={travelWarning({ ...property, propertyId, start, isVideo }, appointments)}
       trailing={
         <Button
           small
@@ -60,9 +64,18 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
     <>
       {otherTimes.length > 0 && (
         <Section
-          title={`${firstName((endedBy ?? counterpart).name)} offered these times`}
+          title={
+            ending
+              ? `${firstName((endedBy ?? counterpart).name)} offered these times`
+              : `${proposal?.actorName ? firstName(proposal.actorName) : 'The owner'} proposes a new time`
+          }
           className="gap-0">
-          <Text variant="detail">The one that you take is confirmed at once.</Text>
+          {!ending && !!proposal?.text && <Text className="py-1 text-sm">“{proposal.text}”</Text>}
+          <Text variant="detail">
+            {ending
+              ? 'The one that you take is confirmed at once.'
+              : 'Your time stands unless you take another.'}
+          </Text>
           <Rows>
             {otherTimes.map((slotStart) =>
               offered.includes(slotStart) ? (
@@ -76,6 +89,15 @@ export function Alternatives({ visit, alternatives }: Props): ReactElement {
               )
             )}
           </Rows>
+          {!ending && (
+            <Button
+              small
+              needsNetwork
+              variant="soft"
+              label={`Keep ${dayAndTime(visit.slotStart)}`}
+              onPress={() => keepTime({ id })}
+            />
+          )}
         </Section>
       )}
       {!offered.length && nearest.length > 0 && (

@@ -52,7 +52,7 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
   const hasOtherHosts = visits.some(({ isHost }) => !isHost)
 
   function renderVisit(visit: VisitSummary): ReactElement {
-    const hosted = visits.filter(({ hostId }) => hostId === visit.hostId)
+    const hosted = visits.filter(({ hostId, isVideo }) => hostId === visit.hostId && !isVideo)
     const previous = hosted[hosted.findIndex(({ id }) => id === visit.id) - 1]
     return (
       <View className="gap-2">

@@ -1,23 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 
-import { Button } from '@/components/common/Button'
-import { QueryState } from '@/components/common/QueryState'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { SwitchRow } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
-import { instantAt } from '@/contract/time'
-import {
-  LET_REASON,
-  MAX_VISIT_TEXT,
-  saysLet,
-  type SlotDays,
-  type VisitSummary
-} from '@/contract/visits'
+import { LET_REASON, MAX_VISIT_TEXT, saysLet, type VisitSummary } from '@/contract/visits'
 import { useAction } from '@/hooks/common/useAction'
 import { usePosition } from '@/hooks/common/usePosition'
+import { useOffering } from '@/hooks/visits/useOffering'
 import { usePauseListing, WHAT_PAUSING_DOES } from '@/hooks/visits/usePauseListing'
-import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
-import { useCancelVisitMutation, useDeclineVisitMutation, useSlotDaysQuery } from '@/lib/api/visits'
+import { useCancelVisitMutation, useDeclineVisitMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { dayAndTime, mainTime } from '@/lib/visits/times'
 import { firstName } from '@/lib/visits/wording'
@@ -38,14 +29,6 @@ const CANCEL = {
   presets: ['Something urgent came up', 'I am unwell', 'Repairs are going on', LET_REASON]
 }
 
-const withoutChoicesOf = ({ choices }: VisitSummary, days: SlotDays['days']): SlotDays['days'] =>
-  days.map(({ date, times }) => ({
-    date,
-    times: times.filter((time) =>
-      choices.every(({ start }) => start !== instantAt(date, time).toISOString())
-    )
-  }))
-
 interface Props {
   visit: VisitSummary
   initialReason?: string
@@ -60,15 +43,15 @@ export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
   const [cancel] = useCancelVisitMutation()
   const pause = useAction(usePauseListing(property.id))
   const canPause = usePosition() === 'owner'
-  const [isOffering, setOffering] = useState(false)
   const [wantsPause, setWantsPause] = useState(false)
-  const slots = useSlotDaysQuery({ id: property.id }, { skip: !isOffering })
-  const days = withoutChoicesOf(visit, slots.currentData?.days ?? [])
-  const choice = useTimeChoice(days)
+  const offering = useOffering({
+    ...visit,
+    insteadOf: [visit.slotStart, ...visit.choices.map(({ start }) => start)]
+  })
   const name = firstName(counterpart.name)
   const [{ title, verb, done, presets }, send] =
     status === 'pending' ? [DECLINE, decline] : [CANCEL, cancel]
-  const offered = (reason: string): string[] => (saysLet(reason) ? [] : choice.times)
+  const offered = (reason: string): string[] => (saysLet(reason) ? [] : offering.choice.times)
   const pauses = (reason: string): boolean => saysLet(reason) && wantsPause
 
   function confirmLabel(reason: string): string {
@@ -91,18 +74,7 @@ export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
         )
       )
     }
-    return isOffering ? (
-      <QueryState query={slots} skeleton="rows">
-        {() => <OfferPicker days={days} choice={choice} name={name} />}
-      </QueryState>
-    ) : (
-      <Button
-        variant="soft"
-        icon="calendar-outline"
-        label="Offer other times"
-        onPress={() => setOffering(true)}
-      />
-    )
+    return <OfferPicker offering={offering} name={name} />
   }
 
   return (

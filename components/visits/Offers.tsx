@@ -11,17 +11,23 @@ import { toast } from '@/lib/toast'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName, nameFor } from '@/lib/visits/wording'
 
-/** The times that the team offered instead, each of which can be taken back. */
+/** The times that the team offered or proposed, each of which can be taken back. */
 export function Offers({ visit }: { visit: Visit }): ReactElement | null {
-  const { id, otherTimes, counterpart, endedBy } = visit
+  const { id, otherTimes, counterpart, endedBy, ending } = visit
   const [withdraw] = useWithdrawOfferMutation()
   const name = firstName(counterpart.name)
   const offeredBy = nameFor(useMe().id, endedBy)
   if (!otherTimes.length) return null
 
   return (
-    <Section title={`${offeredBy} offered these times`} className="gap-0">
-      <Text variant="detail">The one that {name} takes is confirmed at once.</Text>
+    <Section
+      title={ending ? `${offeredBy} offered these times` : 'Proposed instead'}
+      className="gap-0">
+      <Text variant="detail">
+        {ending
+          ? `The one that ${name} takes is confirmed at once.`
+          : `The confirmed time stands until ${name} takes one.`}
+      </Text>
       <Rows>
         {otherTimes.map((slotStart) => (
           <Row

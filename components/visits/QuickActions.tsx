@@ -9,7 +9,7 @@ import { useOpenChat } from '@/hooks/chat/useOpenChat'
 import { useAction } from '@/hooks/common/useAction'
 import { useOnline } from '@/hooks/common/useOnline'
 import { usePosition } from '@/hooks/common/usePosition'
-import { callPhone, openDirections } from '@/lib/device/otherApps'
+import { callPhone, openDirections, openInApp } from '@/lib/device/otherApps'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
 interface TileProps {
@@ -42,7 +42,16 @@ export function QuickActions({ visit }: { visit: Visit }): ReactElement {
   const chat = useOpenChat({ propertyId, tenantId: side === 'owner' ? tenantId : undefined })
   return (
     <View className="flex-row gap-2">
-      <Tile icon="navigate" label="Directions" onPress={() => openDirections(property)} />
+      {!visit.isVideo && (
+        <Tile icon="navigate" label="Directions" onPress={() => openDirections(property)} />
+      )}
+      {visit.isVideo && side === 'owner' && !!phone && (
+        <Tile
+          icon="logo-whatsapp"
+          label="WhatsApp"
+          onPress={() => openInApp(`https://wa.me/${phone.slice(1)}`)}
+        />
+      )}
       {!!phone && <Tile icon="call" label="Call" onPress={() => callPhone(phone)} />}
       {hasChats && (
         <Tile icon="chatbubble" label={chatLabel} disabled={isOffline} onPress={chat.run} />

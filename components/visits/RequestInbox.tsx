@@ -3,10 +3,12 @@ import type { ReactElement, ReactNode } from 'react'
 import { EndlessList } from '@/components/common/EndlessList'
 import { dayOf } from '@/contract/time'
 import type { VisitSummary } from '@/contract/visits'
+import { useRequestGroups } from '@/hooks/visits/useRequestGroups'
 import { useVisitsInfiniteQuery } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 import { dayHeading } from '@/lib/visits/times'
 
+import { GroupCard } from './GroupCard'
 import { RequestCard } from './RequestCard'
 import { UnderHeading } from './UnderHeading'
 import { useAnswering } from './useAnswering'
@@ -19,10 +21,18 @@ function headingOf({ status, slotStart }: VisitSummary): string {
 
 export function RequestInbox({ header }: { header: ReactNode }): ReactElement {
   const answering = useAnswering()
+  const query = useVisitsInfiniteQuery({})
+  const groups = useRequestGroups(query.currentData?.pages.flatMap(({ items }) => items) ?? [])
+
+  function groupFrom(visit: VisitSummary): ReactNode {
+    const group = groups.get(visit.id)
+    return group && <GroupCard group={group} visit={visit} answering={answering} />
+  }
+
   return (
     <>
       <EndlessList
-        query={useVisitsInfiniteQuery({})}
+        query={query}
         header={header}
         empty={{
           icon: 'calendar-outline',
@@ -32,6 +42,7 @@ export function RequestInbox({ header }: { header: ReactNode }): ReactElement {
         }}
         renderItem={(visit, previous) => (
           <UnderHeading {...{ visit, previous, headingOf }}>
+            {groupFrom(visit)}
             {visit.status === 'pending' ? (
               <RequestCard visit={visit} answering={answering} />
             ) : (

@@ -11,9 +11,10 @@ const ICONS = { on_my_way: 'walk', running_late: 'time-outline' } as const
 export function SignalButtons({ visit }: { visit: Visit }): ReactElement {
   const { side } = visit
   const [send] = useSendVisitSignalMutation()
+  const offered = visit.isVideo ? (['running_late'] as const) : signals
   return (
     <ButtonRow>
-      {signals.map((signal) => {
+      {offered.map((signal) => {
         const isSent = visit.signals[side] === signal
         return (
           <Button

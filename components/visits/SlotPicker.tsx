@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text'
 import { dayOf, formatDay, instantAt, timeOf } from '@/contract/time'
 import type { SlotDays } from '@/contract/visits'
 import type { TimeChoice } from '@/hooks/visits/useTimeChoice'
+import { plural } from '@/utils/text'
 import { formatNearDay } from '@/utils/time'
 
 import { DayStrip } from './DayStrip'
@@ -57,12 +58,16 @@ export function SlotPicker({
   children
 }: Props): ReactElement {
   const { date } = choice
-  const free = days.find((day) => day.date === date)?.times ?? []
+  const { times: free = [], placesLeft } = days.find((day) => day.date === date) ?? {}
   const ownOn = (day: string): string[] => ownStarts.filter((start) => dayOf(start) === day)
   const shown = free.length ? union(free, ownOn(date).map(timeOf)).sort() : []
 
   function slot(time: string): ReactElement {
     const start = instantAt(date, time).toISOString()
+    const left = placesLeft?.[free.indexOf(time)]
+    const places = left
+      ? ({ text: `${plural(left, 'place')} left`, tone: 'neutral' } as const)
+      : undefined
     const pick = (): void => {
       choice.showDay(date)
       onPick(start)
@@ -71,7 +76,7 @@ export function SlotPicker({
       <View key={time} className="w-1/3 p-1">
         <SlotButton
           start={start}
-          remark={remarkOn?.(start)}
+          remark={remarkOn?.(start) ?? places}
           selected={choice.times.includes(start)}
           onPress={free.includes(time) ? pick : undefined}
         />

@@ -22,6 +22,7 @@ interface Props extends Record<'from' | 'to', VisitSummary> {
 export function TripLine({ from, to, named = false }: Props): ReactElement | null {
   const isSameDay = dayOf(mainTime(from)) === dayOf(mainTime(to))
   if (!isSameDay || from.propertyId === to.propertyId || from.ending || to.ending) return null
+  if (from.isVideo || to.isVideo) return null
   if (to.side === 'owner' && from.hostId !== to.hostId) return null
   const who = named ? `${to.isHost ? 'You' : firstName(to.hostName)}: ` : ''
   const trip = tripBetween(stopOf(from), stopOf(to))

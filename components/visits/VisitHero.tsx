@@ -26,6 +26,10 @@ function summaryOf(visit: Visit, readerId: string, now: number): string | null {
       : `${name} is waiting for your answer.`
   }
   if (status !== 'confirmed') return whyEnded(visit, readerId)
+  if (visit.isVideo) {
+    if (side === 'tenant') return `${name} will ring your number.`
+    return shownBy(visit) ? `${firstName(hostName)} rings ${name}.` : `${name} expects your call.`
+  }
   if (shownBy(visit)) return `${firstName(hostName)} shows ${name} around.`
   const minutes = Math.ceil((Date.parse(slotStart) - now) / MINUTE)
   if (minutes <= 0) return `Happening now, with ${name}.`
@@ -48,7 +52,7 @@ export function VisitHero({ visit }: { visit: Visit }): ReactElement {
       <View className="flex-row items-center gap-1.5" aria-live="polite">
         <Icon name={icon} size={18} color={tones[tone].text} />
         <Text variant="strong" tone={tone}>
-          {label}
+          {visit.isVideo ? `Video call · ${label}` : label}
         </Text>
       </View>
       <View>

@@ -9,12 +9,14 @@ import { Section } from '@/components/common/Section'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
-import { FULL_DAY, type HostRules } from '@/contract/visits'
+import { FULL_DAY, openHours, type DayHours, type HostRules } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import type { SaveRules } from '@/hooks/visits/useAvailabilityEditor'
+import { withBreak } from '@/lib/visits/breaks'
 import { formatHours } from '@/lib/visits/times'
 import { cn } from '@/utils/classes'
 
+import { BreakFields } from './BreakFields'
 import { HoursFields } from './HoursFields'
 
 const NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday']
@@ -29,7 +31,7 @@ interface Props {
 export function WeeklyHours({ weekly, save }: Props): ReactElement {
   const sheet = useDisclosure()
   const [days, setDays] = useState<number[]>([])
-  const [hours, setHours] = useState(FULL_DAY)
+  const [hours, setHours] = useState<DayHours>(FULL_DAY)
   const [isOpen, setOpen] = useState(true)
 
   function edit(day: number): void {
@@ -50,15 +52,17 @@ export function WeeklyHours({ weekly, save }: Props): ReactElement {
       <Rows>
         {MONDAY_FIRST.map(({ value: day, name }) => {
           const own = weekly[day]
-          const words = own ? formatHours(own) : 'No visits'
+          const parts = own ? openHours(own).map(formatHours) : ['No visits']
           return (
             <Touchable
               key={day}
-              aria-label={`${name}, ${words}`}
+              aria-label={`${name}, ${parts.join(' and ')}`}
               onPress={() => edit(day)}
               className="flex-row items-center gap-2 py-2">
               <Text className={cn('flex-1 font-medium', !own && 'text-muted')}>{name}</Text>
-              <Text variant={own ? 'label' : 'detail'}>{words}</Text>
+              <Text variant={own ? 'label' : 'detail'} className="text-right">
+                {parts.join('\n')}
+              </Text>
               <Icon name="chevron-forward" size={18} color="outline" />
             </Touchable>
           )
@@ -73,7 +77,15 @@ export function WeeklyHours({ weekly, save }: Props): ReactElement {
           <MultiChips label="Days" options={DAY_CHIPS} value={days} onChange={setDays} />
         </Field>
         <SwitchRow label="Take visits" value={isOpen} onChange={setOpen} />
-        {isOpen && <HoursFields value={hours} onChange={setHours} />}
+        {isOpen && (
+          <>
+            <HoursFields
+              value={hours}
+              onChange={(next) => setHours(withBreak(next, hours.break))}
+            />
+            <BreakFields value={hours} onChange={setHours} />
+          </>
+        )}
       </Sheet>
     </Section>
   )

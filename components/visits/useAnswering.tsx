@@ -6,6 +6,7 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useConfirming, type Confirming } from '@/hooks/visits/useConfirming'
 
 import { DeclineSheet } from './DeclineSheet'
+import { TurnAwaySheet } from './TurnAwaySheet'
 
 export interface Answering extends Confirming {
   /** Declines a request, or cancels a confirmed visit. */
@@ -31,6 +32,7 @@ export function useAnswering(): Answering {
     overlays: (
       <>
         {confirming.question && <ConfirmDialog {...confirming.question} />}
+        {confirming.turnAway && <TurnAwaySheet {...confirming.turnAway} />}
         {declining && <DeclineSheet key={openings} {...sheet} {...declining} />}
       </>
     )

@@ -7,6 +7,7 @@ const CITY_SPEED_KMH = 15
 export interface Stop extends Point {
   propertyId: string
   start: Instant
+  /** A video call needs no journey. */
   isVideo?: boolean
 }
 
@@ -19,12 +20,11 @@ export interface Trip {
 }
 
 export function tripBetween(a: Stop, b: Stop): Trip {
-  const km = distanceKm(a, b)
+  const km = a.isVideo || b.isVideo ? 0 : distanceKm(a, b)
   const minutesNeeded = Math.round((km / CITY_SPEED_KMH) * 60)
   const apart = Math.abs(new Date(a.start).getTime() - new Date(b.start).getTime())
   const minutesFree = apart / MINUTE - SLOT_MINUTES
-  const hasJourney = a.propertyId !== b.propertyId && !a.isVideo && !b.isVideo
-  const isTight = hasJourney && minutesNeeded > minutesFree
+  const isTight = a.propertyId !== b.propertyId && minutesNeeded > minutesFree
   return { km, minutesNeeded, minutesFree, isTight }
 }
 

@@ -1,4 +1,5 @@
 import {
+  MAX_VISITORS_PER_SLOT,
   NO_RULES,
   closedReasonMessages,
   slotRule,
@@ -24,19 +25,21 @@ export function useChoiceCheck(): CheckChoice {
   const ownRules = useAvailabilityQuery().data
   const appointments = useAppointments()
 
-  return ({ property: listing, propertyId, related, hostId, hostName, isHost }, start) => {
+  return ({ property: listing, propertyId, related, hostId, hostName, isHost, isVideo }, start) => {
     const hostVisits = appointments.filter(
       (each) =>
         each.visitId !== related?.id && (each.hostId === hostId || each.propertyId === propertyId)
     )
     const rules = (isHost && ownRules) || NO_RULES
-    const schedule = withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [] })
+    // A request loses its time as soon as the slot fills, so one that has it still has room.
+    const room = { visitorsPerSlot: MAX_VISITORS_PER_SLOT, isVideo }
+    const schedule = withoutNotice({ now, listing, rules, hostVisits, tenantVisits: [], ...room })
     const closedReason = slotRule(schedule).whyNot(start)
     // A phone's clock can be wrong, so what depends on it is left to the server.
     if (closedReason && closedReason !== 'past' && closedReason !== 'too_far') {
       return { whyNot: closedReasonMessages[closedReason] }
     }
     const whose = isHost ? 'your' : `${firstName(hostName)}’s`
-    return { warning: travelWarning({ ...listing, propertyId, start }, hostVisits, whose) }
+    return { warning: travelWarning({ ...listing, propertyId, start, isVideo }, hostVisits, whose) }
   }
 }

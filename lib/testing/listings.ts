@@ -35,6 +35,8 @@ export const visitSettingsWith = (fields = {}) => ({
   hostId: 'owner-1',
   hosts: [{ id: 'owner-1', name: 'Omkar Owner' }],
   autoConfirm: false,
+  visitorsPerSlot: 1,
+  offersVideoCall: false,
   meetingInstructions: null,
   collisions: [],
   ...fields
