@@ -56,6 +56,7 @@ export function RequestCard({ visit, answering }: Props): ReactElement {
           </Text>
         </View>
       </View>
+      {visit.isVideo && <IconLine icon="videocam" tone="info" text="Asks for a video call" />}
       <PlansLine plans={visit.plans} />
       {!!note && (
         <Text numberOfLines={3} className="text-sm">

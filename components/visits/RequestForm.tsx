@@ -13,6 +13,7 @@ import { dayOf } from '@/contract/time'
 import { MAX_BACKUPS, SLOT_MINUTES, type Appointment, type SlotDays } from '@/contract/visits'
 import { useAppointments } from '@/hooks/visits/useAgenda'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
+import { useVisitKind } from '@/hooks/visits/useVisitKind'
 import { noteDraftKey, useVisitRequest, visitToMove } from '@/hooks/visits/useVisitRequest'
 import { dayAndTime } from '@/lib/visits/times'
 import { travelWarning } from '@/lib/visits/wording'
@@ -24,6 +25,7 @@ import { PlaceLine } from './PlaceLine'
 import { PlansField } from './PlansField'
 import type { SlotRemark } from './SlotButton'
 import { SlotPicker } from './SlotPicker'
+import { VisitKindChips } from './VisitKindChips'
 
 const describeCurrent = (
   { status, start }: Appointment,
@@ -44,19 +46,21 @@ interface Props {
 
 /** Asks for a visit, or for another time when the tenant already has one at this listing. */
 export function RequestForm({ slots, firstChoice }: Props): ReactElement {
-  const { property, days, autoConfirm } = slots
+  const { property, autoConfirm } = slots
   const propertyId = property.id
   const appointments = useAppointments()
   const elsewhere = appointments.filter((each) => each.propertyId !== propertyId)
   const preferred = visitToMove(appointments.filter((each) => each.propertyId === propertyId))
+  const kind = useVisitKind(slots, preferred?.isVideo)
+  const { days, isVideo } = kind
   const warningFor = (start: string): string | undefined =>
-    travelWarning({ ...property, propertyId, start }, elsewhere)
+    travelWarning({ ...property, propertyId, start, isVideo }, elsewhere)
 
   const choice = useTimeChoice(days, preferred && dayOf(preferred.start), firstChoice)
   const [wantsBackup, setWantsBackup] = useState(false)
   const { times } = choice
   const isAddingBackup = wantsBackup && times.length > 0
-  const { form, here, isSending } = useVisitRequest(propertyId, times)
+  const { form, here, isSending } = useVisitRequest(propertyId, times, isVideo)
   const current = visitToMove(here)
   const note = useWatch({ control: form.control, name: 'note' })
 
@@ -81,6 +85,7 @@ export function RequestForm({ slots, firstChoice }: Props): ReactElement {
   }
 
   const verb = autoConfirm ? 'Book' : 'Request'
+  const what = isVideo ? 'video call' : 'visit'
   const canAddBackup = !autoConfirm && times.length <= MAX_BACKUPS
   return (
     <Screen
@@ -103,7 +108,7 @@ export function RequestForm({ slots, firstChoice }: Props): ReactElement {
           />
           <Button
             needsNetwork
-            label={times.length ? `${verb} ${current ? 'new time' : 'visit'}` : 'Pick a time'}
+            label={times.length ? `${verb} ${current ? 'new time' : what}` : 'Pick a time'}
             disabled={!times.length}
             onPress={form.submit}
           />
@@ -129,6 +134,7 @@ export function RequestForm({ slots, firstChoice }: Props): ReactElement {
           )}
         </Callout>
       )}
+      <VisitKindChips {...kind} />
       <SlotPicker
         days={days}
         choice={choice}

@@ -39,7 +39,11 @@ export interface VisitRequest {
 }
 
 /** Sends the times as a request or a move, and opens the visit as soon as it is known to exist. */
-export function useVisitRequest(propertyId: string, times: string[]): VisitRequest {
+export function useVisitRequest(
+  propertyId: string,
+  times: string[],
+  isVideo: boolean
+): VisitRequest {
   const [request] = useRequestVisitMutation()
   const [reschedule] = useRescheduleVisitMutation()
   const { replaceLink } = useScreenLinks()
@@ -62,9 +66,19 @@ export function useVisitRequest(propertyId: string, times: string[]): VisitReque
       const [slotStart = '', ...backups] = times
       const moved = visitToMove(latest)
       setAttempt({ times: [...(attempt?.times ?? []), slotStart, ...backups], before: latest })
+      // Left out, it is in person, or as the visit was.
+      const kind = isVideo || latest.some((each) => each.isVideo) ? { isVideo } : {}
       const sent = moved
-        ? reschedule({ id: moved.visitId, slotStart, backups, note, plans })
-        : request({ propertyId, slotStart, backups, note: note || undefined, plans, source })
+        ? reschedule({ id: moved.visitId, slotStart, backups, note, plans, ...kind })
+        : request({
+            propertyId,
+            slotStart,
+            backups,
+            note: note || undefined,
+            plans,
+            source,
+            ...kind
+          })
       const { id } = await sent.unwrap()
       forgetSource()
       replaceLink(visitPath(id))
