@@ -5,8 +5,9 @@ import { joinRequest } from './joining'
 import { ticketSummary } from './tickets/records'
 import { collision, visitSummary } from './visits'
 
-/** How many rows each waiting section brings, and how many the day's schedule. */
+/** How many rows each waiting section brings, and how many the quotes and the day's schedule. */
 export const SECTION_ROWS = 3
+export const QUOTE_ROWS = 20
 export const SCHEDULE_ROWS = 30
 export const MAX_SECTION_COUNT = 100
 
@@ -30,6 +31,14 @@ const scheduleEntry = z.object({
 })
 export type ScheduleEntry = Received<typeof scheduleEntry>
 
+export const waitingQuote = z.object({
+  id: z.string(),
+  amount: z.number(),
+  note: z.string().nullable(),
+  ticket: ticketSummary
+})
+export type WaitingQuote = Received<typeof waitingQuote>
+
 /** What an owner has ever added or invited. */
 const firstSteps = z.object({
   hasProperty: z.boolean(),
@@ -46,6 +55,8 @@ const today = z.object({
   visitsToAnswer: section(visitSummary),
   /** The reader's visits at the same time as another of theirs, after a host left. */
   overlappingVisits: section(collision),
+  /** Those that the reader can approve or decline, oldest first. */
+  quotesToAnswer: section(waitingQuote),
   ticketsToAssign: section(ticketSummary),
   overdue: section(ticketSummary),
   joinRequests: section(joinRequest),

@@ -5,6 +5,7 @@ import type { Received } from '../endpoint'
 import { photo } from '../media'
 import { pageOf } from '../paging'
 import { ticketCategories } from '../ticket-categories'
+import { quoteStatuses } from './quote-rules'
 import {
   entryPermissions,
   eventKinds,
@@ -81,6 +82,16 @@ export const eventDetails = z
     repairAt: maybeText,
     category: z.enum(ticketCategories),
     room: maybeText,
+    /** The repair time was one that the resident had offered. */
+    isAgreed: z.boolean(),
+    /** The time that the resident accepted, or those that they offered. */
+    times: z.array(z.string()),
+    /** Of a quote. */
+    amount: z.number(),
+    /** The quote that this answers. */
+    quoteId: z.string(),
+    /** By how much these costs passed the approved amount. */
+    aboveQuote: z.number(),
     partsCost: z.number(),
     labourCost: z.number(),
     rating: z.number(),
@@ -171,12 +182,31 @@ const report = ticketSummary
   .extend({ tenantName: z.string() })
 export type GroupedReport = Received<typeof report>
 
-/** The optional fields are for the team and the assignee, and never reach a tenant. */
+export const quote = ticketEvent
+  .pick({ id: true, assigneeId: true, assigneeName: true, note: true, at: true })
+  .extend({
+    amount: z.number(),
+    status: z.enum(quoteStatuses),
+    photos: z.array(photo),
+    /** It has no actor where the owner's limit approved it. */
+    answer: ticketEvent.pick({ actorId: true, actorName: true, note: true, at: true }).nullable(),
+    /** Whether the reader can approve or decline it. */
+    canAnswer: z.boolean()
+  })
+export type Quote = Received<typeof quote>
+
+/** Costs, quotes, `people` and other tickets' history never reach a tenant. */
 export const ticket = ticketSummary.extend({
   place: z.object({ address: z.string(), lat: z.number(), lng: z.number() }),
   entryPermission: z.enum(entryPermissions).nullable(),
   entryHours: z.object({ from: z.string(), to: z.string() }).nullable(),
   waitingUntil: maybeText,
+  /** The resident accepted `repairAt`, or offered it. */
+  isRepairAgreed: z.boolean(),
+  /** What the resident asks for in place of `repairAt`, earliest first. */
+  offeredTimes: z.array(z.string()),
+  /** Whom the tenant can call, while someone holds the open job. */
+  worker: contact.optional(),
   parentTitle: maybeText,
   /** The work was started by someone else, and its new holder has yet to do anything. */
   isHandedOver: z.boolean(),
@@ -198,6 +228,11 @@ export const ticket = ticketSummary.extend({
   keyEvents: z.array(ticketEvent).optional(),
   partsCost: z.number().optional(),
   labourCost: z.number().optional(),
+  /** Oldest first. An assignee gets only their own. */
+  quotes: z.array(quote).optional(),
+  waitingQuoteId: maybeText.optional(),
+  /** Null until the assignee quotes, and then 0 until a quote of theirs is approved. */
+  approvedAmount: z.number().nullable().optional(),
   people: z
     .object({
       owner: contact,

@@ -143,6 +143,12 @@ export interface TicketState {
   followUpId: string | null
   unacknowledgedSince: Instant | null
   jobState?: JobState | null
+  ownerId?: string
+  assigneeId?: string | null
+  urgency?: Urgency
+  repairAt?: Instant | null
+  /** A list's row does not say. */
+  waitingQuoteId?: string | null
 }
 
 /** A resident's ticket, and not the team's own. It has no `tenantId` until they have joined. */
@@ -197,6 +203,17 @@ const notYet =
 const notBegun: Condition = ({ status, jobState }) =>
   status === 'in_progress' && jobState === 'accepted' ? 'The work has already started' : null
 
+const notTheOwners: Condition = ({ ownerId, assigneeId }) =>
+  assigneeId === ownerId ? 'The owner is doing this job, so it needs no quote' : null
+
+const noQuoteWaits: Condition = ({ waitingQuoteId, urgency }) =>
+  waitingQuoteId && urgency !== 'emergency' ? 'The quote needs an answer first' : null
+
+const timeIsTheirs: Condition = ({ repairAt, parentId }) => {
+  if (parentId) return 'The time of a common-area repair is set for everyone'
+  return repairAt ? null : 'No repair time is set'
+}
+
 interface Rule {
   sides: readonly TicketSide[]
   conditions: Condition[]
@@ -215,7 +232,7 @@ const rules = {
   acknowledge: { sides: ['team', 'assignee'], conditions: [open, unacknowledged] },
   assign: { sides: ['team'], conditions: [open, onItsOwn] },
   start: move('in_progress', onItsOwn),
-  complete: move('completed', onItsOwn),
+  complete: move('completed', onItsOwn, noQuoteWaits),
   cancel: move('cancelled'),
   fixMyself: { sides: ['team'], conditions: [open, onItsOwn] },
   triage: { sides: ['team'], conditions: [open, onItsOwn] },
@@ -233,6 +250,8 @@ const rules = {
   sendLink: { sides: ['team'], conditions: [open, onItsOwn, withTradesperson] },
   withdrawLink: { sides: ['team'], conditions: [withTradesperson] },
   shareNumber: { sides: ['team'], conditions: [open, withTradesperson, hasResident] },
+  quote: { sides: ['team', 'assignee'], conditions: [open, onItsOwn, assigned, notTheOwners] },
+  answerTime: { sides: ['tenant'], conditions: [open, timeIsTheirs] },
   writePrivately: { sides: ['team', 'assignee'], conditions: [] },
   editCosts: { sides: ['team'], conditions: [completed, onItsOwn] },
   group: { sides: ['team'], conditions: [open, fromATenant, onItsOwn] },

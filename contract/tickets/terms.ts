@@ -20,6 +20,9 @@ export type WaitingOn = (typeof waitingReasons)[number]
 export const jobStates = ['assigned', 'opened', 'accepted', 'turned_down'] as const
 export type JobState = (typeof jobStates)[number]
 
+/** Always private. A quote's id is its entry's. */
+export const quoteEventKinds = ['quoted', 'quote_approved', 'quote_declined'] as const
+
 /** Only `status` moves a ticket. Every other event has its status as both `from` and `to`. */
 export const eventKinds = [
   'status',
@@ -40,7 +43,10 @@ export const eventKinds = [
   'turned_down',
   'on_my_way',
   'number_shared',
-  'link_withdrawn'
+  'link_withdrawn',
+  ...quoteEventKinds,
+  'time_accepted',
+  'times_offered'
 ] as const
 export type EventKind = (typeof eventKinds)[number]
 

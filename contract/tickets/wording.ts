@@ -2,6 +2,7 @@ import { formatRupees } from '../money'
 import { CATEGORY_LABELS, type TicketCategory } from '../ticket-categories'
 import { formatDay, formatDayAndTime } from '../time'
 import { readTyped } from '../typed'
+import { listTimes } from '../visits/wording'
 import type { EventDetails } from './records'
 import {
   WAITING_LABELS,
@@ -61,10 +62,18 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
     `${URGENCY_LABELS[urgency]}, due ${formatDayAndTime(dueAt)}`,
   waiting: ({ details: { waitingOn, waitingUntil } }) =>
     waitingOn ? waitingLabel(waitingOn, waitingUntil) : 'No longer waiting',
-  repair_time: ({ details: { repairAt } }) =>
-    repairAt ? `Repair set for ${formatDayAndTime(repairAt)}` : 'Repair time removed',
-  costs: ({ details: { partsCost = 0, labourCost = 0 } }) =>
-    `Parts ${formatRupees(partsCost)}, labour ${formatRupees(labourCost)}`,
+  repair_time: ({ details: { repairAt, isAgreed } }) =>
+    repairAt
+      ? `Repair ${isAgreed ? 'agreed' : 'set'} for ${formatDayAndTime(repairAt)}`
+      : 'Repair time removed',
+  time_accepted: ({ details: { times = [] } }) => `Accepted ${listTimes(times)}`,
+  times_offered: ({ details: { times = [] } }) => `Asked for ${listTimes(times)}`,
+  quoted: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)}`,
+  quote_approved: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)} approved`,
+  quote_declined: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)} declined`,
+  costs: ({ details: { partsCost = 0, labourCost = 0, aboveQuote } }) =>
+    `Parts ${formatRupees(partsCost)}, labour ${formatRupees(labourCost)}` +
+    (aboveQuote ? `: ${formatRupees(aboveQuote)} more than was approved` : ''),
   grouped: () => 'Joined a common-area repair',
   ungrouped: () => 'Now handled on its own',
   rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,

@@ -35,6 +35,8 @@ export const ticketWith = (fields = {}) => ({
   repairAt: null,
   rating: null,
   parentId: null,
+  isRepairAgreed: false,
+  offeredTimes: [],
   parentTitle: null,
   isHandedOver: false,
   reportCount: 0,

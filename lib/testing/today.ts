@@ -11,6 +11,7 @@ export const haveToday = (fields = {}) =>
     emergencies: section(),
     visitsToAnswer: section(),
     overlappingVisits: section(),
+    quotesToAnswer: section(),
     ticketsToAssign: section(),
     overdue: section(),
     joinRequests: section(),

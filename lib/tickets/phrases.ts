@@ -24,6 +24,10 @@ function formatSpan(span: number): string {
 export const formatMoment = (instant: Instant, now: number): string =>
   `${formatNearDay(dayOf(instant), now)}, ${formatTime(instant).replace(' ', '\u00a0')}`
 
+/** The resident's other times that are still to come. */
+export const comingOffers = ({ offeredTimes }: Ticket, now: number): string[] =>
+  offeredTimes.filter((time) => Date.parse(time) > now)
+
 export function duePhrase(ticket: Pick<TicketSummary, 'status' | 'dueAt'>, now: number): string {
   const span = formatSpan(Math.abs(Date.parse(ticket.dueAt) - now))
   return isOverdue(ticket, now) ? `Overdue by ${span}` : `Due in ${span}`

@@ -23,6 +23,6 @@ export interface TicketName {
  */
 export type Alert =
   | { kind: VisitAlertKind; at: Date }
-  | { kind: 'ticket_new' | 'ticket_completed'; ticket: TicketName }
+  | { kind: 'ticket_new' | 'ticket_quote' | 'ticket_completed'; ticket: TicketName }
   | { kind: 'ticket_assigned'; ticket: TicketName; at?: Date | null }
   | { kind: 'repair_time'; ticket: TicketName; at: Date }

@@ -5,6 +5,7 @@ import { jobNotices } from './jobs'
 import { joiningNotices } from './joining'
 import type { NoticeKind, Subject } from './notice'
 import { peopleNotices } from './people'
+import { quoteNotices, repairTimeNotices } from './quotes'
 import { stayNotices } from './stays'
 import { ticketNotices } from './tickets'
 import { visitNotices } from './visits'
@@ -14,6 +15,8 @@ const kinds = {
   ...jobNotices,
   ...joiningNotices,
   ...peopleNotices,
+  ...quoteNotices,
+  ...repairTimeNotices,
   ...stayNotices,
   ...ticketNotices,
   ...visitNotices

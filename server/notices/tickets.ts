@@ -18,7 +18,7 @@ export function excerpt(words: string): string {
 export const ticket = z.object({ category: ticketCategory, number: z.number() })
 
 /** For someone who has not seen the ticket, or has many: where it is and what is wrong. */
-const briefing = z.object({
+export const briefing = z.object({
   ticket,
   propertyTitle: z.string(),
   room: z.string().nullable(),
@@ -26,7 +26,7 @@ const briefing = z.object({
 })
 export type Briefing = z.output<typeof briefing>
 
-const briefingWords = (lead: string, values: Briefing, id: string): InAppWords => ({
+export const briefingWords = (lead: string, values: Briefing, id: string): InAppWords => ({
   title: `${lead}: ${ticketName(values.ticket)}`,
   body: excerpt(`${placeLabel(values.propertyTitle, values.room)}: ${values.fault}`),
   link: ticketLink(id)

@@ -10,6 +10,7 @@ import { EditSheet } from './EditSheet'
 import { GroupSheet } from './GroupSheet'
 import { WaitingSheet } from './WaitingSheet'
 import { NoteSheet } from './NoteSheet'
+import { QuoteSheet } from './QuoteSheet'
 import { RepairTimeSheet } from './RepairTimeSheet'
 import type { Showing } from './types'
 import { UrgencySheet } from './UrgencySheet'
@@ -23,6 +24,7 @@ const ACTIONS = {
   repairTime: 'plan',
   waiting: 'plan',
   urgency: 'triage',
+  quote: 'quote',
   costs: 'editCosts',
   cancel: 'cancel'
 } satisfies Record<string, TicketAction | null>
@@ -55,6 +57,7 @@ export function TicketSheets({ ticket, shown, onClose }: Props): ReactElement {
       <RepairTimeSheet ticket={ticket} {...showing('repairTime')} />
       <WaitingSheet ticket={ticket} {...showing('waiting')} />
       <UrgencySheet ticket={ticket} {...showing('urgency')} />
+      <QuoteSheet ticket={ticket} {...showing('quote')} />
       <CostsSheet ticket={ticket} {...showing('costs')} />
       <CancelSheet ticket={ticket} {...showing('cancel')} />
     </>

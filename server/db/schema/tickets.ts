@@ -55,6 +55,14 @@ export const tickets = pgTable('tickets', {
   waitingOn: text({ enum: waitingReasons }),
   waitingUntil: date(),
   repairAt: instant(),
+  isRepairAgreed: boolean().notNull().default(false),
+  /** The resident's, in place of `repairAt`. */
+  offeredTimes: jsonb().$type<string[]>(),
+  quoteCount: integer().notNull().default(0),
+  /** An entry of the timeline. */
+  waitingQuoteId: uuid(),
+  /** Null until the assignee quotes, and then 0 until a quote of theirs is approved. */
+  approvedAmount: paise(),
   partsCost: paise().notNull().default(0),
   labourCost: paise().notNull().default(0),
   rating: integer(),

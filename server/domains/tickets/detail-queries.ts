@@ -22,6 +22,7 @@ import { reachOf, readerValues, within, type ListValues, type Reach } from './fi
 import { historyOf } from './history-pages'
 import { latestEvents, readEvents } from './history-queries'
 import { forLinkHolder } from './link-view'
+import { quotesOf } from './quote-queries'
 import { presentSummary, summaryFields, withDates } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
@@ -32,6 +33,8 @@ const { entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, tex
 const detailFields = {
   ...summaryFields,
   ...{ entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, textedAt },
+  isRepairAgreed: tickets.isRepairAgreed,
+  offeredTimes: tickets.offeredTimes,
   place: jsonOf({
     address: sql<string>`concat_ws(', ', ${address}, ${area}, ${city} || ' ' || ${postalCode})`,
     lat,
@@ -59,6 +62,9 @@ const { id, number, tenantId, room, description, rating, waitingOn, followUpId }
 const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
   partsCost: tickets.partsCost,
   labourCost: tickets.labourCost,
+  quoteCount: tickets.quoteCount,
+  waitingQuoteId: tickets.waitingQuoteId,
+  approvedAmount: tickets.approvedAmount,
   job: sql<{ sharesResidentNumber: boolean; hasJobLink: boolean } | null>`
     case when tickets.job_state is not null then json_build_object(
       'sharesResidentNumber', tickets.shares_resident_number,
@@ -95,6 +101,7 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
   const values = { ...readerValues(ctx, actor), id }
   const reach = actor.link ? 'link' : reachOf(actor)
   const { ticket, events, people, forTeam } = found(await readDetail(ctx, reach, values))
+  const isWorkerComing = isOpen(ticket.status) && ticket.jobState !== 'turned_down'
   const summary = presentSummary(ctx, actor, withDates(ticket))
   const { side, status, urgency } = summary
   const { entryFrom: from, entryTo: to } = ticket
@@ -109,6 +116,9 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
     ...history,
     jobState: summary.jobState,
     ...(forTeam && { ...forTeam, ...forTeam.job, people }),
+    quotes: forTeam ? await quotesOf(ctx, actor, { ...ticket, ...forTeam }) : undefined,
+    worker: (side === 'tenant' && isWorkerComing && people.assignee) || undefined,
+    offeredTimes: ticket.offeredTimes ?? [],
     onMyWayAt:
       summary.jobState === 'turned_down'
         ? undefined

@@ -17,8 +17,9 @@ import { applyFacts, catchUp, everyReportOf, leaveGroup, recountReports } from '
 import { carryJobToGroup } from './job-service'
 import { openTicket, storeTicket } from './opening'
 import { loadTickets, reportsUnder, type LoadedTicket } from './queries'
+import { mergeQuotes } from './quote-service'
 import { isOpenCommonFault, staysOf } from './site-queries'
-import { assignStep, waitingStep, moveStep, repairTimeStep } from './steps'
+import { assignStep, waitingStep, moveStep, repairTimeStep, TIME_UNANSWERED } from './steps'
 import { applyStep, writeStep } from './timeline'
 
 /** Takes none of the reports' words or photos. */
@@ -76,7 +77,7 @@ async function keepPlans(
 }
 
 export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<LoadedTicket> {
-  const reports = await lockTickets(tx, actor, sent.ticketIds)
+  let reports = await lockTickets(tx, actor, sent.ticketIds)
   const existing = sent.parentId ? await lockFor(tx, actor, 'assign', sent.parentId) : null
   for (const report of reports) assertAllowed(tx, actor, 'group', report)
   if (existing && isReport(existing)) {
@@ -94,12 +95,13 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   let parent = existing ?? (await openParent(tx, actor, reports, sent.title))
   parent = await advanceTo(tx, actor, parent, furthestOf(reports))
   parent = await carryJobToGroup(tx, parent, reports)
+  ;[parent, reports] = await mergeQuotes(tx, parent, reports)
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
   parent = await keepPlans(tx, actor, parent, reports)
 
   // Those already in it too, since a newcomer's wait may now be theirs.
   const members = existing ? await reportsUnder(tx, existing.id) : []
-  const changes = { parentId: parent.id }
+  const changes = { parentId: parent.id, ...TIME_UNANSWERED }
   for (const report of reports) {
     members.push(await writeStep(tx, actor, report, { kind: 'grouped', changes }))
   }

@@ -1,8 +1,8 @@
-import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, lt, notInArray, sql, type SQL } from 'drizzle-orm'
 
 import type { TicketPhoto } from '@/contract/tickets/records'
 import { MAX_WHOLE_TIMELINE } from '@/contract/tickets/rules'
-import type { TicketSide } from '@/contract/tickets/terms'
+import { quoteEventKinds, type TicketSide } from '@/contract/tickets/terms'
 import type { Instant } from '@/contract/time'
 
 import type { Context } from '../../context'
@@ -18,7 +18,7 @@ const { sequence, ticketId } = ticketEvents
 
 type StoredPhoto = Pick<PhotoRow, 'id' | 'parentType' | 'width' | 'height' | 'order'>
 
-const eventFields = {
+export const eventFields = {
   ...getTableColumns(ticketEvents),
   actorName: nameOf('ticket_events.actor_id'),
   assigneeName: nameOf('ticket_events.assignee_id'),
@@ -109,7 +109,7 @@ export async function keyEventsOf(
   return (await ownEvents(ctx, side, stretch, isKey)).reverse()
 }
 
-/** The events that pass `wanted`, of the tickets whose ids `linked` selects. */
+/** The events that pass `wanted`, of the tickets whose ids `linked` selects. Prices stay behind. */
 function linkedEvents(
   ctx: Context,
   { before, limit }: Stretch,
@@ -120,7 +120,14 @@ function linkedEvents(
     .select({ ...eventFields, ticketNumber: tickets.number, room: tickets.room })
     .from(tickets)
     .innerJoin(ticketEvents, eq(ticketId, tickets.id))
-    .where(and(sql`${tickets.id} = any(array(${linked}))`, wanted, lt(sequence, before)))
+    .where(
+      and(
+        sql`${tickets.id} = any(array(${linked}))`,
+        wanted,
+        notInArray(ticketEvents.kind, [...quoteEventKinds]),
+        lt(sequence, before)
+      )
+    )
     .orderBy(desc(sequence))
     .limit(limit)
 }

@@ -1,2 +1,3 @@
 export { ticketsNeedingTeam, type TicketSection } from './pressing-queries'
+export { quotesToAnswer } from './quote-queries'
 export { tickets } from './routes'

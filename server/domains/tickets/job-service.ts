@@ -12,6 +12,7 @@ import { markAcknowledged } from './emergencies'
 import { jobOf } from './job-state'
 import { tellTeamOfJob } from './notices'
 import { loadTickets, updateTicket, type LoadedTicket } from './queries'
+import { withdrawQuote } from './quote-service'
 import { repairTimeStep, type Person } from './steps'
 import { announceTicket, applyStep, writeStep } from './timeline'
 
@@ -98,7 +99,7 @@ export async function turnDown(
   const before = await lockTicket(tx, actor, id)
   if (before.jobState === 'turned_down') return
   assertAllowed(tx, actor, 'turnDown', before)
-  const ticket = await writeStep(tx, actor, before, {
+  const ticket = await writeStep(tx, actor, await withdrawQuote(tx, before), {
     ...{ kind: 'turned_down', note, private: true, isWorkers: true },
     changes: jobOf('turned_down')
   })

@@ -23,17 +23,21 @@ const faultOf = ({ title, description }: LoadedTicket): string => title ?? descr
 const reportersOf = ({ tenantId, ownerId }: LoadedTicket): MaybeId[] => [tenantId, ownerId]
 
 /** Nobody is told of their own action. */
-const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
+export const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
   ids.filter((id) => id && id !== author?.id)
 
-const briefingOn = (ticket: LoadedTicket): { values: Briefing; subject: Subject } => ({
+/** `names` are any others whom the notice will name. */
+export const briefingOn = (
+  ticket: LoadedTicket,
+  names: MaybeId[] = []
+): { values: Briefing; subject: Subject } => ({
   values: {
     ticket,
     propertyTitle: ticket.propertyTitle,
     room: ticket.room,
     fault: faultOf(ticket)
   },
-  subject: subjectOf(ticket, reportersOf(ticket))
+  subject: subjectOf(ticket, [...reportersOf(ticket), ...names])
 })
 
 export async function sendBriefing(
@@ -100,7 +104,8 @@ export async function tellTenant(
 function concernsTeam(ticket: LoadedTicket, { kind, details }: Step): boolean {
   if (kind === 'status') return ticket.closedAt !== null
   if (kind === 'rated') return (details?.rating ?? Infinity) <= POOR_RATING
-  return kind === 'note' || kind === 'waiting' || kind === 'acknowledged' || kind === 'accepted'
+  if (kind === 'time_accepted') return ticket.assigneeId === ticket.ownerId
+  return ['note', 'waiting', 'acknowledged', 'accepted', 'times_offered'].includes(kind)
 }
 
 function concernsAssignee(ticket: LoadedTicket, author: Author, step: Step): boolean {

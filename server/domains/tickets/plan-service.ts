@@ -12,10 +12,10 @@ import { beginEmergency, endEmergency } from './emergencies'
 import { retakeCategory } from './groups'
 import { isRepeat } from './opening'
 import { keepIfMissed, watchDueTime } from './overdue'
-import { repairTimeStep, triageStep } from './steps'
+import { triageStep } from './steps'
 import { applyStep } from './timeline'
 
-const STILL_TO_COME = 'Pick a time that is still to come'
+export const STILL_TO_COME = 'Pick a time that is still to come'
 
 /** Whether this person has already written this note on this ticket. */
 async function isResent(tx: Context, actor: Actor, id: string, clientId: string): Promise<boolean> {
@@ -29,16 +29,20 @@ async function isResent(tx: Context, actor: Actor, id: string, clientId: string)
   throw invalid('clientId', 'Use a new id for each note')
 }
 
-export async function addNote(tx: Context, actor: Actor, id: string, sent: NewNote): Promise<void> {
-  const ticket = await lockTicket(tx, actor, id)
-  if (sent.private) assertAllowed(tx, actor, 'writePrivately', ticket)
-  if (sent.clientId && (await isResent(tx, actor, id, sent.clientId))) return
+export async function assertRoomOnTimeline(tx: Context, actor: Actor, id: string): Promise<void> {
   // Counted for each person, so that reaching the limit says nothing of others' private notes.
   const isTheirs = and(eq(ticketEvents.ticketId, id), eq(ticketEvents.actorId, actor.id))
   const written = await tx.db.$count(ticketEvents, isTheirs)
   if (written >= MAX_NOTES) {
     throw conflict('too_many_notes', `You can add at most ${MAX_NOTES} notes to one ticket`)
   }
+}
+
+export async function addNote(tx: Context, actor: Actor, id: string, sent: NewNote): Promise<void> {
+  const ticket = await lockTicket(tx, actor, id)
+  if (sent.private) assertAllowed(tx, actor, 'writePrivately', ticket)
+  if (sent.clientId && (await isResent(tx, actor, id, sent.clientId))) return
+  await assertRoomOnTimeline(tx, actor, id)
   await applyStep(tx, actor, ticket, {
     id: sent.clientId,
     kind: 'note',
@@ -83,17 +87,4 @@ export async function edit(tx: Context, actor: Actor, id: string, sent: TicketEd
   if (ticket.parentId && details.category) {
     await retakeCategory(tx, await lockTicket(tx, actor, ticket.parentId))
   }
-}
-
-export async function scheduleRepair(
-  tx: Context,
-  actor: Actor,
-  id: string,
-  { repairAt, forWorker }: { repairAt: Date | null; forWorker?: boolean }
-): Promise<void> {
-  const ticket = await lockFor(tx, actor, 'plan', id)
-  if (repairAt?.getTime() === ticket.repairAt?.getTime()) return
-  if (repairAt && repairAt <= tx.clock.now()) throw invalid('repairAt', STILL_TO_COME)
-  const isWorkers = !!repairAt && (forWorker || actor.id === ticket.assigneeId)
-  await applyStep(tx, actor, ticket, { ...repairTimeStep(repairAt, tx.clock.now()), isWorkers })
 }

@@ -22,8 +22,12 @@ import { nudgeTeam } from './job-state'
 import { pageOfTickets } from './list-queries'
 import { announceNewContact, giveLoggedTickets, takeBackLoggedTickets } from './logging'
 import { flagOverdue } from './overdue'
-import { addNote, edit, scheduleRepair, triage } from './plan-service'
+import { addNote, edit, triage } from './plan-service'
 import { unacknowledgedEmergencies } from './pressing-queries'
+import { eraseLimits } from './quote-limits'
+import { quoteRoutes } from './quote-routes'
+import { remindOfRepair } from './repair-reminders'
+import { repairTimeRoutes } from './repair-time-routes'
 import { raiseTicket, rate, reopen } from './report-service'
 import { sitesOf } from './site-queries'
 import { applyChangeOfManagers, passTicketsToOwner } from './staff-changes'
@@ -77,15 +81,17 @@ export const tickets: Domain = {
     transactionRoute(calls.addTicketNote, acting(addNote)),
     transactionRoute(calls.triageTicket, acting(triage)),
     transactionRoute(calls.setTicketWaiting, acting(setWaiting)),
-    transactionRoute(calls.setRepairTime, acting(scheduleRepair)),
     transactionRoute(calls.setTicketCosts, acting(correctCosts)),
     transactionRoute(calls.ungroupTicket, acting<undefined>(ungroup)),
     transactionRoute(calls.rateTicket, acting(rate)),
-    ...jobRoutes
+    ...jobRoutes,
+    ...quoteRoutes,
+    ...repairTimeRoutes
   ],
-  jobs: [flagOverdue, textRound, sendHeldText, nudgeTeam],
+  jobs: [flagOverdue, textRound, sendHeldText, nudgeTeam, remindOfRepair],
   hooks: [
     on(accountErased, eraseTickets),
+    on(accountErased, eraseLimits),
     on(residentJoined, giveLoggedTickets),
     on(residentCorrected, announceNewContact),
     on(residentUnlinked, takeBackLoggedTickets),

@@ -84,3 +84,13 @@ test('an emergency assigned by hand reaches its assignee at night', async () => 
   await runUntil('06:00')
   expect([linesOf(plumber), linesOf(electrician)]).toEqual([['02:10 sms ticket_assigned'], []])
 })
+
+test.each([
+  ['waits', 'ticket_quote', () => {}],
+  ['has gone with its worker', '', () => giveTo(electrician)]
+])('a quote that %s is texted as “%s” to whoever can answer it', async (_how, sent, change) => {
+  await giveTo(plumber)
+  await act(plumber, ticket, 'quotes', { amount: 120_000 })
+  await change()
+  expect(await textsTo(owner, manager)).toEqual([sent, ''])
+})

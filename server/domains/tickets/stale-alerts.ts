@@ -40,6 +40,7 @@ async function isStillTrue(tx: Context, alert: DueAlert): Promise<boolean> {
   if (alert.kind === 'ticket_completed') return !ticket.followUpId && !(isTenant && ticket.rating)
   if (!isOpen(ticket.status)) return false
   if (alert.kind === 'repair_time') return Number(ticket.repairAt) === Number(alert.at)
+  if (alert.kind === 'ticket_quote') return !!ticket.waitingQuoteId
   if (isTenant) return true
 
   // A report's group has alerts of its own, and an emergency has its texts.

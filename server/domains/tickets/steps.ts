@@ -1,4 +1,5 @@
 import type { EventDetails } from '@/contract/tickets/records'
+import { billAboveQuote } from '@/contract/tickets/quote-rules'
 import { isOpen } from '@/contract/tickets/rules'
 import type { EventKind, TicketStatus } from '@/contract/tickets/terms'
 
@@ -38,8 +39,13 @@ export interface Step {
 export type WaitingState = Pick<TicketRow, 'waitingOn' | 'waitingUntil'>
 export const NOT_WAITING: WaitingState = { waitingOn: null, waitingUntil: null }
 
+const ON_OWNER: WaitingState = { waitingOn: 'owner', waitingUntil: null }
+
+export const NO_QUOTE = { waitingQuoteId: null, approvedAmount: null }
+export const TIME_UNANSWERED = { isRepairAgreed: false, offeredTimes: null }
+
 export function moveStep(status: TicketStatus, now: Date, note?: string | null): Step {
-  const closing = { closedAt: now, unacknowledgedSince: null, ...NOT_WAITING }
+  const closing = { closedAt: now, unacknowledgedSince: null, waitingQuoteId: null, ...NOT_WAITING }
   const changes = {
     status,
     ...(!isOpen(status) && closing),
@@ -48,19 +54,22 @@ export function moveStep(status: TicketStatus, now: Date, note?: string | null):
   return { kind: 'status', changes, note }
 }
 
-/** Someone begins the work, so whatever it waited for has come. */
-export const startStep = (note?: string | null): Step => ({
+/** Someone begins the work, so whatever it waited for has come, the answer to a quote aside. */
+export const startStep = (ticket: TicketRow, note?: string | null): Step => ({
   kind: 'status',
-  changes: { status: 'in_progress', ...NOT_WAITING },
+  changes: { status: 'in_progress', ...(ticket.waitingQuoteId ? ON_OWNER : NOT_WAITING) },
   isWorkers: true,
   note
 })
 
 export function assignStep(ticket: TicketRow, assignee: Person, now: Date): Step {
   const assigneeId = assignee.id
+  // A price is one person's, so it does not pass on with the job.
+  const endsWait = !!ticket.waitingQuoteId && ticket.waitingOn === 'owner'
+  const unquoted = { ...NO_QUOTE, ...(endsWait && NOT_WAITING) }
   return ticket.status === 'submitted'
     ? { kind: 'status', assignee, changes: { assigneeId, status: 'assigned', assignedAt: now } }
-    : { kind: 'reassigned', assignee, changes: { assigneeId } }
+    : { kind: 'reassigned', assignee, changes: { assigneeId, ...unquoted } }
 }
 
 export function waitingStep(
@@ -75,10 +84,10 @@ export function waitingStep(
   }
 }
 
-export const repairTimeStep = (repairAt: Date | null, now: Date): Step => ({
+export const repairTimeStep = (repairAt: Date | null, now: Date, isAgreed = false): Step => ({
   kind: 'repair_time',
-  changes: { repairAt },
-  details: { repairAt: repairAt?.toISOString() ?? null },
+  changes: { repairAt, ...TIME_UNANSWERED, isRepairAgreed: isAgreed },
+  details: { repairAt: repairAt?.toISOString() ?? null, ...(isAgreed && { isAgreed }) },
   quiet: !!repairAt && repairAt <= now
 })
 
@@ -88,9 +97,11 @@ export const triageStep = ({ urgency, dueAt }: Pick<TicketRow, 'urgency' | 'dueA
   details: { urgency, dueAt: dueAt.toISOString() }
 })
 
-export const costsStep = (costs: Pick<TicketRow, 'partsCost' | 'labourCost'>): Step => ({
-  kind: 'costs',
-  private: true,
-  changes: costs,
-  details: costs
-})
+export function costsStep(
+  ticket: TicketRow,
+  costs: Pick<TicketRow, 'partsCost' | 'labourCost'>
+): Step {
+  const aboveQuote = billAboveQuote({ ...ticket, ...costs })
+  const details = aboveQuote ? { ...costs, aboveQuote } : costs
+  return { kind: 'costs', private: true, changes: costs, details }
+}

@@ -8,6 +8,7 @@ import { attachPhotos } from '../media'
 import { asRecorded, followJob, jobChanges } from './job-state'
 import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import { reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
+import { watchRepairTime } from './repair-reminders'
 import type { Author, Step } from './steps'
 
 /** What every report copies from its group. A wait may concern only some of them. */
@@ -61,6 +62,7 @@ export async function writeStep(
   const ticket = changes ? await updateTicket(tx, before, changes) : before
   await writeEvent(tx, author, before, ticket, asRecorded(author, before, step))
   await followJob(tx, author, before, ticket, step)
+  if (step.kind === 'repair_time') await watchRepairTime(tx, before, ticket)
   await tellTenant(tx, ticket, author, step)
   const readers = [...teamOf(ticket), ticket.assigneeId, before.assigneeId]
   announce(tx, step.private ? readers : [...readers, ticket.tenantId], {

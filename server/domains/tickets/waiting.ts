@@ -4,10 +4,10 @@ import { dayOf } from '@/contract/time'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import { invalid } from '../../errors'
+import { conflict, invalid } from '../../errors'
 import { lockFor } from './access'
 import { reportsUnder, type LoadedTicket } from './queries'
-import { waitingStep, NOT_WAITING, type WaitingState } from './steps'
+import { waitingStep, NOT_WAITING, type Author, type WaitingState } from './steps'
 import { applyStep, writeStep } from './timeline'
 
 const isSameWait = (one: WaitingState, other: WaitingState): boolean =>
@@ -29,12 +29,13 @@ function reportsMeant(reports: LoadedTicket[], { waitingOn, reportIds }: Waiting
 export const waitToShare = (group: LoadedTicket, report: LoadedTicket): WaitingState | undefined =>
   group.waitingOn && group.waitingOn !== 'tenant' && !report.waitingOn ? group : undefined
 
-async function changeWaiting(
+export async function changeWaiting(
   tx: Context,
-  actor: Actor,
+  author: Author,
   ticket: LoadedTicket,
-  sent: WaitingChange
-): Promise<void> {
+  sent: WaitingChange,
+  takeStep = applyStep
+): Promise<LoadedTicket> {
   const { waitingOn, note } = sent
   const next = { waitingOn, waitingUntil: (waitingOn && sent.waitingUntil) ?? null }
   const reports = ticket.reportCount ? await reportsUnder(tx, ticket.id) : []
@@ -43,10 +44,10 @@ async function changeWaiting(
   const stillAwaited = [ticket.waitingOn, waitingOn].includes('tenant') ? [] : awaited
   const isSame =
     isSameWait(ticket, next) && (waitingOn !== 'tenant' || awaited.join() === meant.join())
-  if (isSame && !note) return
+  if (isSame && !note) return ticket
 
   const readers = waitingNoteReaders(ticket.waitingOn, waitingOn)
-  const changed = await applyStep(tx, actor, ticket, {
+  const changed = await takeStep(tx, author, ticket, {
     ...waitingStep(next, meant),
     note,
     privateNote: readers === 'team' && !!note,
@@ -58,7 +59,7 @@ async function changeWaiting(
     const theirs = stillAwaited.includes(report.id) ? report : isBystander ? NOT_WAITING : next
     const theirNote = isBystander || readers === 'team' ? null : note
     if (isSameWait(report, theirs) && !theirNote) continue
-    await writeStep(tx, actor, report, {
+    await writeStep(tx, author, report, {
       ...waitingStep(theirs),
       note: theirNote,
       quiet: isBystander
@@ -66,8 +67,8 @@ async function changeWaiting(
   }
 
   const remaining = reports.find(({ id }) => stillAwaited.includes(id))
-  if (remaining && !waitingOn)
-    await applyStep(tx, actor, changed, waitingStep(remaining, stillAwaited))
+  if (!remaining || waitingOn) return changed
+  return takeStep(tx, author, changed, waitingStep(remaining, stillAwaited))
 }
 
 export async function setWaiting(
@@ -80,5 +81,10 @@ export async function setWaiting(
   if (sent.waitingUntil && sent.waitingUntil < dayOf(tx.clock.now())) {
     throw invalid('waitingUntil', 'Pick today or a later day')
   }
-  await changeWaiting(tx, actor, ticket, sent)
+  const isBackToQuote = !!ticket.waitingQuoteId && !sent.waitingOn
+  if (isBackToQuote && ticket.waitingOn === 'owner') {
+    throw conflict('ticket_state', 'This waits until the quote is approved or declined')
+  }
+  const changed = await changeWaiting(tx, actor, ticket, sent)
+  if (isBackToQuote) await changeWaiting(tx, null, changed, { waitingOn: 'owner' }, writeStep)
 }

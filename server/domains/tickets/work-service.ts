@@ -9,6 +9,7 @@ import { assertAllowed, lockFor, lockTicket, lockTickets, sideOf } from './acces
 import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
 import { type LoadedTicket } from './queries'
+import { flagHighBill } from './quote-service'
 import { assignStep, costsStep, moveStep, startStep, type Person } from './steps'
 import { applyStep } from './timeline'
 
@@ -53,7 +54,8 @@ async function setCosts(
 ): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
   if (partsCost === ticket.partsCost && labourCost === ticket.labourCost) return
-  await applyStep(tx, actor, ticket, costsStep({ partsCost, labourCost }))
+  const step = costsStep(ticket, { partsCost, labourCost })
+  await flagHighBill(tx, actor, await applyStep(tx, actor, ticket, step))
 }
 
 async function complete(
@@ -98,7 +100,9 @@ export async function changeStatus(
   }
   const isCancelling = status === 'cancelled'
   if (isCancelling && side === 'team' && !sent.note) throw invalid('note', 'Enter a reason')
-  const step = isCancelling ? moveStep(status, tx.clock.now(), sent.note) : startStep(sent.note)
+  const step = isCancelling
+    ? moveStep(status, tx.clock.now(), sent.note)
+    : startStep(ticket, sent.note)
   if (!isCancelling) await markAcknowledged(tx, actor, ticket)
   const moved = await applyStep(tx, actor, ticket, { ...step, photoIds: sent.photos })
   if (isCancelling) await leaveGroup(tx, actor, moved)
@@ -112,7 +116,9 @@ export async function fixMyself(
 ): Promise<void> {
   const taken = await giveTo(tx, actor, await lockFor(tx, actor, 'fixMyself', id), actor)
   const started =
-    taken.status === 'in_progress' ? taken : await applyStep(tx, actor, taken, startStep())
+    taken.status === 'in_progress' ? taken : await applyStep(tx, actor, taken, startStep(taken))
+  // A manager's own quote may be waiting.
+  assertAllowed(tx, actor, 'complete', started)
   await complete(tx, actor, started, completion)
 }
 

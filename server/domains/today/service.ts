@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import { dayOf } from '@/contract/time'
 import {
   MAX_SECTION_COUNT,
+  QUOTE_ROWS,
   SCHEDULE_ROWS,
   SECTION_ROWS,
   type getToday,
@@ -12,7 +13,7 @@ import {
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { waitingRequests } from '../joining'
-import { ticketsNeedingTeam } from '../tickets'
+import { quotesToAnswer, ticketsNeedingTeam } from '../tickets'
 import { collisionsOf, visitsOn, visitsToAnswer } from '../visits'
 import { firstStepsOf } from './queries'
 
@@ -42,6 +43,7 @@ export async function todayOf(
     emergencies: cut(tickets.emergencies),
     visitsToAnswer: cut(requests),
     overlappingVisits: cut({ items: overlapping, count: overlapping.length }),
+    quotesToAnswer: await quotesToAnswer(ctx, actor, QUOTE_ROWS),
     ticketsToAssign: cut(tickets.toAssign),
     overdue: cut(tickets.overdue),
     joinRequests: await waitingRequests(ctx, actor, SECTION_ROWS),

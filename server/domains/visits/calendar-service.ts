@@ -7,9 +7,9 @@ import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
 import { conflict, found } from '../../errors'
+import { icsFile } from '../../ics'
 import { findLink } from '../links'
 import { sideOf, visibleTo } from './access'
-import { icsFile } from './ics'
 import { readRecord } from './record-queries'
 
 /**

@@ -19,6 +19,7 @@ import * as imports from './areas/imports'
 import * as jobs from './areas/jobs'
 import * as joining from './areas/joining'
 import * as listings from './areas/listings'
+import * as quotes from './areas/quotes'
 import * as sharing from './areas/sharing'
 import * as staff from './areas/staff'
 import * as system from './areas/system'
@@ -36,6 +37,7 @@ const areas = [
   jobs,
   joining,
   listings,
+  quotes,
   sharing,
   staff,
   system,

@@ -17,7 +17,7 @@ interface CalendarEntry {
   summary: string
   description: string
   place?: Point & { address: string }
-  url: string
+  url?: string
   /** Milliseconds before the start. */
   alarmLead: number
 }
@@ -60,7 +60,7 @@ export function icsFile(entry: CalendarEntry): string {
       summary,
       description,
       ...(place && { location: place.address, geo: [place.lat, place.lng] }),
-      url
+      ...(url && { url })
     },
     ...(isCancelled ? [] : [alarm])
   )
