@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { ChoiceChips } from '@/components/common/Chip'
 import { IconButton } from '@/components/common/IconButton'
+import { FollowUpList } from '@/components/visits/afterwards/FollowUpList'
 import { DayAgenda } from '@/components/visits/DayAgenda'
 import { DayGroupedList } from '@/components/visits/DayGroupedList'
 import { RequestInbox } from '@/components/visits/RequestInbox'
@@ -12,6 +13,7 @@ import { openLink } from '@/lib/navigation'
 const VIEWS = [
   { value: 'inbox', label: 'Inbox' },
   { value: 'agenda', label: 'Agenda' },
+  { value: 'follow-up', label: 'Follow up' },
   { value: 'past', label: 'Past' }
 ] as const
 
@@ -39,6 +41,7 @@ export default function VisitRequestsSegment(): ReactElement {
   )
 
   if (view === 'inbox') return <RequestInbox header={header} />
+  if (view === 'follow-up') return <FollowUpList header={header} />
   if (view === 'agenda') return <DayAgenda header={header} />
   return (
     <DayGroupedList

@@ -32,6 +32,18 @@ export const visitsArea: Area = {
       Content: lazyScreen('VisitScreen')
     },
     {
+      path: '/visits/:id/add-resident',
+      positions: team,
+      title: 'Add resident',
+      Content: lazyScreen('AddVisitorAsResidentScreen')
+    },
+    {
+      path: '/visit-days/:day',
+      positions: ['tenant'],
+      title: 'Your day',
+      Content: lazyScreen('VisitDayScreen')
+    },
+    {
       path: '/availability',
       positions: team,
       title: 'Availability',

@@ -1,4 +1,7 @@
+import sortBy from 'lodash/sortBy'
+
 import { colors, shadows, sizes } from '@/constants/theme'
+import type { MapPin } from '@/lib/map/surface'
 
 // These styles are written so that both React Native and the DOM can read them.
 const BUBBLE = {
@@ -36,7 +39,7 @@ export interface PinLook {
   bubble: Record<string, string | number>
 }
 
-export const priceLook = (price: string, isSelected: boolean): PinLook => ({
+const priceLook = (price: string, isSelected: boolean): PinLook => ({
   text: price,
   label: price,
   isSelected,
@@ -52,7 +55,7 @@ export const priceLook = (price: string, isSelected: boolean): PinLook => ({
   }
 })
 
-export function clusterLook(count: number, isSelected: boolean): PinLook {
+function clusterLook(count: number, isSelected: boolean): PinLook {
   const diameter = count < 10 ? 36 : count < 100 ? 40 : 44
   return {
     text: String(count),
@@ -68,6 +71,37 @@ export function clusterLook(count: number, isSelected: boolean): PinLook {
       backgroundColor: isSelected ? colors.lamp : colors.ink
     }
   }
+}
+
+function stopLook(stops: MapPin[], isSelected: boolean): PinLook {
+  const { bubble, ...look } = clusterLook(1, isSelected)
+  const { width, ...shape } = bubble
+  return {
+    ...look,
+    text: stops.map(({ stop }) => stop).join(', '),
+    label: stops.map(({ stop, label }) => `Stop ${stop}, ${label}`).join('. '),
+    bubble: { ...shape, minWidth: width ?? 0, paddingLeft: 8, paddingRight: 8 }
+  }
+}
+
+/** The numbered pins, in order. */
+export const routeThrough = (pins: readonly MapPin[]): MapPin[] =>
+  sortBy(
+    pins.filter(({ stop }) => stop),
+    'stop'
+  )
+
+/** Dashed, since it is the straight way and not the road. */
+export const ROUTE_LINE = { color: colors.ink, width: 3, dashes: [6, 8] }
+
+/** For one pin, or for several that are drawn as one. */
+export function lookOf(pins: MapPin[], selectedId?: string | null): PinLook {
+  const isSelected = pins.some(({ id }) => id === selectedId)
+  const [first, second] = pins
+  if (first?.stop) return stopLook(routeThrough(pins), isSelected)
+  return first && !second
+    ? priceLook(first.label, isSelected)
+    : clusterLook(pins.length, isSelected)
 }
 
 export const MARKER = {

@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen'
 import { can, wasLet, type Visit } from '@/contract/visits'
 import { useNow } from '@/hooks/common/useNow'
 
+import { VisitFollowUp } from './afterwards/VisitFollowUp'
 import { feedbackLine } from './statusLines'
 import { OverlapNote } from './OverlapNote'
 import { Offers } from './Offers'
@@ -47,6 +48,7 @@ export function TeamVisit({ visit, onRefresh }: Props): ReactElement {
         {feedback && (
           <Callout tone={feedback.tone ?? 'neutral'} icon={feedback.icon} message={feedback.text} />
         )}
+        <VisitFollowUp visit={visit} />
       </VisitBody>
       {answering.overlays}
     </Screen>

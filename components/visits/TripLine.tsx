@@ -3,15 +3,10 @@ import { View } from 'react-native'
 
 import { IconLine } from '@/components/common/Row'
 import { dayOf } from '@/contract/time'
-import { tripBetween, type Stop, type VisitSummary } from '@/contract/visits'
+import { tripBetween, type VisitSummary } from '@/contract/visits'
+import { stopOf } from '@/lib/visits/day'
 import { formatMinutes, mainTime } from '@/lib/visits/times'
 import { firstName, formatGap, formatKm } from '@/lib/visits/wording'
-
-const stopOf = (visit: VisitSummary): Stop => ({
-  ...visit.property,
-  propertyId: visit.propertyId,
-  start: mainTime(visit)
-})
 
 interface Props extends Record<'from' | 'to', VisitSummary> {
   /** Says whose journey it is, on a day with several hosts. */

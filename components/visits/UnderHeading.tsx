@@ -2,22 +2,32 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Text } from '@/components/common/Text'
-import type { VisitSummary } from '@/contract/visits'
 
-interface Props {
-  visit: VisitSummary
-  previous: VisitSummary | undefined
-  headingOf: (visit: VisitSummary) => string
+interface Props<Visit> {
+  visit: Visit
+  previous: Visit | undefined
+  headingOf: (visit: Visit) => string
+  /** Stands at the end of the heading's line. */
+  action?: ReactNode
   children: ReactNode
 }
 
 /** Puts a heading above the first row of each group. */
-export const UnderHeading = ({ visit, previous, headingOf, children }: Props): ReactElement => (
+export const UnderHeading = <Visit,>({
+  visit,
+  previous,
+  headingOf,
+  action,
+  children
+}: Props<Visit>): ReactElement => (
   <View className="gap-2">
     {(!previous || headingOf(previous) !== headingOf(visit)) && (
-      <Text variant="strong" role="heading" aria-level={2} className="pt-2">
-        {headingOf(visit)}
-      </Text>
+      <View className="flex-row items-center justify-between gap-2 pt-2">
+        <Text variant="strong" role="heading" aria-level={2} className="shrink">
+          {headingOf(visit)}
+        </Text>
+        {action}
+      </View>
     )}
     {children}
   </View>

@@ -15,10 +15,12 @@ import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
+import { PrivateNote } from './afterwards/PrivateNote'
 import { HostRow } from './HostRow'
 import { NoShowBadge } from './NoShowBadge'
 import { NoShowButton } from './NoShowButton'
 import { PlaceLine } from './PlaceLine'
+import { PlansLine } from './PlansLine'
 import { QuickActions } from './QuickActions'
 import { SignalButtons } from './SignalButtons'
 import { VisitHero } from './VisitHero'
@@ -70,6 +72,7 @@ export function VisitBody({ visit, children }: Props): ReactElement {
           title={counterpart.name}
           detail={contactLine(visit)}
         />
+        <PlansLine plans={visit.plans} />
         {!!lastNoShowId && (
           <Touchable
             onPress={() => openLink(visitPath(lastNoShowId))}
@@ -88,6 +91,7 @@ export function VisitBody({ visit, children }: Props): ReactElement {
             message={note}
           />
         )}
+        <PrivateNote visit={visit} />
         {side === 'owner' && <HostRow visit={visit} />}
         <NoShowButton visit={visit} />
         {mayBeInCalendar(visit, now) && (

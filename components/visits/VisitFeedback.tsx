@@ -12,7 +12,7 @@ import { firstName } from '@/lib/visits/wording'
 import { feedbackLine } from './statusLines'
 
 const FOR = ['Loved the place', 'Good location', 'Fair rent', 'Need a few days to decide']
-const AGAINST = [
+export const REASONS_AGAINST = [
   'Rent is too high',
   'Too small',
   'Not like the photos',
@@ -56,7 +56,7 @@ export function VisitFeedback({ visit }: { visit: Visit }): ReactElement {
         optional
         title={interested ? 'What did you like?' : 'What put you off?'}
         subtitle={`${firstName(visit.counterpart.name)} will see your answer.`}
-        presets={interested ? FOR : AGAINST}
+        presets={interested ? FOR : REASONS_AGAINST}
         maxLength={MAX_VISIT_TEXT}
         confirmLabel="Send"
         onConfirm={(reason) => give({ id: visit.id, interested, reason })}

@@ -9,6 +9,8 @@ import { useVisitFunnelQuery } from '@/lib/api/visits'
 import { formatMinutes } from '@/lib/visits/times'
 import { cn } from '@/utils/classes'
 
+import { FigureDetails } from './afterwards/FigureDetails'
+
 const STAGES = [
   { name: 'requests', label: 'Requests', bar: 'bg-outline' },
   { name: 'confirmed', label: 'Confirmed', bar: 'bg-muted' },
@@ -47,6 +49,7 @@ function Stages({ figures }: { figures: Figures }): ReactElement {
             : `Last 12 months · typical time to answer ${median ? formatMinutes(median) : 'under 1 min'}`
         }
       />
+      <FigureDetails figures={figures} />
     </View>
   )
 }

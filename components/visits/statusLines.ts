@@ -46,7 +46,7 @@ export function hostLine(visit: VisitSummary): StatusLine | undefined {
   return text ? { icon: 'key-outline', text } : undefined
 }
 
-export function feedbackLine({ feedback }: VisitSummary): StatusLine | undefined {
+export function feedbackLine({ feedback }: Pick<VisitSummary, 'feedback'>): StatusLine | undefined {
   if (!feedback) return undefined
   const reason = feedback.reason ? `: “${feedback.reason}”` : ''
   return feedback.interested

@@ -135,6 +135,15 @@ export const visit = visitSummary.extend({
   source: z.enum(visitSources).optional(),
   /** Whether the reader can open a chat about it. */
   canChat: z.boolean().optional(),
+  /** What the reader's side wrote for itself. */
+  privateNote: z.string().optional(),
+  /** For the team, once the visitor has come. `reason` goes with `not_going_ahead`. */
+  followUp: z
+    .object({
+      outcome: z.enum(['open', 'booked', 'not_going_ahead']),
+      reason: z.string().nullable()
+    })
+    .optional(),
   /** Shown once the visit is confirmed. */
   meetingInstructions: z.string().nullable(),
   /** The owner has said that it is let, of this visit or a later one. */
@@ -219,12 +228,21 @@ export const visitReview = z.object({
 export type VisitReview = Received<typeof visitReview>
 
 export const FUNNEL_DAYS = 365
+export const MOST_REASONS = 6
 
 export const visitFunnel = z.object({
   requests: z.number(),
   confirmed: z.number(),
   attended: z.number(),
   booked: z.number(),
-  medianAnswerMinutes: z.number().nullable()
+  medianAnswerMinutes: z.number().nullable(),
+  /** The commonest first. */
+  sources: z.array(
+    z.object({ source: z.enum(visitSources), requests: z.number(), booked: z.number() })
+  ),
+  /** Those who came and did not book, and were not interested or are not going ahead. */
+  saidNo: z.number(),
+  /** The commonest of their reasons. */
+  reasons: z.array(z.object({ reason: z.string(), count: z.number() }))
 })
 export type VisitFunnel = Received<typeof visitFunnel>

@@ -16,6 +16,9 @@ export async function openInApp(url: string): Promise<void> {
 export const callPhone = (phone: string): Promise<void> =>
   openInApp(`tel:${phone}`).catch(() => toast.info(`Call ${formatPhone(phone)}`))
 
+export const textPhone = (phone: string): Promise<void> =>
+  openInApp(`sms:${phone}`).catch(() => toast.info(`Text ${formatPhone(phone)}`))
+
 export function openDirections({ lat, lng }: Point): Promise<void> {
   const url = Platform.select({
     ios: `https://maps.apple.com/?daddr=${lat},${lng}`,

@@ -7,6 +7,8 @@ import type { TileSource } from './tileSources'
 export interface MapPin extends Point {
   id: string
   label: string
+  /** Its number on a route, which it shows in place of its label. A line joins such pins in order. */
+  stop?: number
 }
 
 /** `browse` shows price pins, `place` lets one marker be moved, and `still` is a picture. */

@@ -17,6 +17,7 @@ export const maps = {
   __esModule: true,
   default: MapView,
   Marker: host('Marker'),
+  Polyline: host('Polyline'),
   UrlTile: host('UrlTile')
 }
 

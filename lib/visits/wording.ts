@@ -110,7 +110,7 @@ export function whyEnded(visit: VisitSummary, readerId: string): string | null {
 
 export const formatKm = (km: number): string => `${km < 10 ? km.toFixed(1) : Math.round(km)} km`
 
-export const formatGap = ({ minutesFree }: Trip): string =>
+export const formatGap = ({ minutesFree }: Pick<Trip, 'minutesFree'>): string =>
   minutesFree > 0 ? `${formatMinutes(minutesFree)} between them` : 'no time between them'
 
 /** A sentence for when another appointment is too far away to reach in time. */

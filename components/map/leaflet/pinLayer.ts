@@ -4,7 +4,7 @@ import Supercluster from 'supercluster'
 import { TILE_POINTS } from '@/contract/map'
 import { CLUSTER_RADIUS, type MapPin } from '@/lib/map/surface'
 
-import { clusterLook, priceLook } from '../pinLooks'
+import { lookOf, ROUTE_LINE, routeThrough } from '../pinLooks'
 import { pinIcon } from './icons'
 
 interface PinLayer {
@@ -23,12 +23,11 @@ export function createPinLayer(map: Leaflet.Map, onPress: (ids: string[]) => voi
   }).load([])
   let selected: string | null | undefined
   let drawn = new Map<string, Leaflet.Marker>()
+  const { color, width: weight, dashes: dashArray } = ROUTE_LINE
+  const line = Leaflet.polyline([], { color, weight, dashArray, interactive: false })
 
   function markerOf(members: MapPin[], at: Leaflet.LatLng, isSelected: boolean): Leaflet.Marker {
-    const only = members.length === 1 && members[0]
-    const icon = pinIcon(
-      only ? priceLook(only.label, isSelected) : clusterLook(members.length, isSelected)
-    )
+    const icon = pinIcon(lookOf(members, selected))
     return Leaflet.marker(at, { icon, keyboard: false, zIndexOffset: isSelected ? 1000 : 0 })
       .on('click', () => onPress(members.map(({ id }) => id)))
       .addTo(map)
@@ -59,6 +58,9 @@ export function createPinLayer(map: Leaflet.Map, onPress: (ids: string[]) => voi
   return {
     show(pins, selectedId) {
       selected = selectedId
+      const route = routeThrough(pins)
+      if (route.length) line.setLatLngs(route.map(({ lat, lng }) => [lat, lng])).addTo(map)
+      else line.remove()
       index.load(
         pins.map((pin) => ({
           type: 'Feature',

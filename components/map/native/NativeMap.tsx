@@ -1,12 +1,13 @@
+import keyBy from 'lodash/keyBy'
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import ClusteredMap from 'react-native-map-clustering'
-import { UrlTile, type default as MapView } from 'react-native-maps'
+import { Polyline, UrlTile, type default as MapView } from 'react-native-maps'
 
 import { MIN_ZOOM, viewOf } from '@/lib/map/camera'
 import { CLUSTER_RADIUS, type SurfaceProps } from '@/lib/map/surface'
 
-import { clusterLook, priceLook } from '../pinLooks'
+import { lookOf, ROUTE_LINE, routeThrough } from '../pinLooks'
 import { HereMarker, PinMarker, PropertyMarker } from './markers'
 import { toBounds, toLatLng, toPoint, toRegion } from './regions'
 
@@ -26,6 +27,8 @@ export function NativeMap(props: SurfaceProps): ReactElement {
   const map = useRef<MapView | null>(null)
   const clusters = useRef<ClusterIndex | null>(null)
   const view = viewOf(camera, size)
+  const pinsById = keyBy(pins, 'id')
+  const route = routeThrough(pins)
 
   const fly = useEffectEvent(() => map.current?.animateToRegion(toRegion(view), FLIGHT_MS))
   useEffect(() => {
@@ -36,9 +39,9 @@ export function NativeMap(props: SurfaceProps): ReactElement {
     const leaves = clusters.current?.getLeaves(id, Infinity) ?? []
     const ids = leaves.map(({ properties }) => properties.pinId)
     const [lng, lat] = geometry.coordinates
-    const look = clusterLook(
-      ids.length,
-      ids.some((each) => each === selectedId)
+    const look = lookOf(
+      ids.flatMap((each) => pinsById[each] ?? []),
+      selectedId
     )
     return (
       <PinMarker
@@ -84,6 +87,14 @@ export function NativeMap(props: SurfaceProps): ReactElement {
           shouldReplaceMapContent={layer === 0}
         />
       ))}
+      {route.length > 1 && (
+        <Polyline
+          coordinates={route.map(toLatLng)}
+          strokeColor={ROUTE_LINE.color}
+          strokeWidth={ROUTE_LINE.width}
+          lineDashPattern={ROUTE_LINE.dashes}
+        />
+      )}
       {here && <HereMarker at={toLatLng(here)} />}
       {marker && (
         <PropertyMarker
@@ -94,10 +105,10 @@ export function NativeMap(props: SurfaceProps): ReactElement {
       )}
       {pins.map((pin) => (
         <PinMarker
-          key={`${pin.id} ${pin.label} ${pin.id === selectedId}`}
+          key={`${pin.id} ${pin.stop} ${pin.label} ${pin.id === selectedId}`}
           pinId={pin.id}
           coordinate={toLatLng(pin)}
-          look={priceLook(pin.label, pin.id === selectedId)}
+          look={lookOf([pin], selectedId)}
           onPress={() => onPinsPress([pin.id])}
         />
       ))}

@@ -142,7 +142,10 @@ describe('the day and after', () => {
       confirmed: 3,
       attended: 2,
       booked: 1,
-      medianAnswerMinutes: 30
+      medianAnswerMinutes: 30,
+      sources: [{ source: 'app', requests: 5, booked: 1 }],
+      saidNo: 0,
+      reasons: []
     })
     expect((await (await server.person('owner')).try.get(path)).status).toBe(404)
   })

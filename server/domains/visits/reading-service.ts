@@ -28,6 +28,7 @@ import { visits } from '../../db/schema/visits'
 import { notFound } from '../../errors'
 import { forStrangers } from '../properties'
 import { actorIdOf, sideOf } from './access'
+import { followUpOf } from './afterwards/standing-queries'
 import { comingVisitsOf, countWaiting } from './agenda-queries'
 import { teamOf, type NamedVisit } from './change-queries'
 import { pageOfRecords } from './list-queries'
@@ -118,8 +119,11 @@ export async function readVisit(
     !homeIsLet &&
     (summary.needsNewTime || !record.related)
   const hasProposal = !isTeam && !record.ending && summary.otherTimes.length > 0
+  const hasCome = summary.came || (record.status === 'done' && !summary.noShows.length)
   return {
     ...summary,
+    privateNote: (!actor.link && record.privateNote) || undefined,
+    followUp: isTeam && hasCome ? await followUpOf(ctx, id) : undefined,
     homeIsLet,
     // A link opens one visit, and says nothing of the visitor's others.
     related: actor.link ? null : summary.related,

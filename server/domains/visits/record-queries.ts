@@ -21,6 +21,7 @@ import {
   type ScopeShape,
   type ScopeValues
 } from './access'
+import { privateNoteOf } from './afterwards/conditions'
 import { visitColumns } from './change-queries'
 import { placeColumns, type Place } from './schedule-queries'
 import { visitSource } from './source-queries'
@@ -108,6 +109,7 @@ export interface FullRecord extends VisitRecord {
   /** How the tenant's visits to the listing have ended since this one did, itself included. */
   laterEndings: Pick<VisitRow, 'ending' | 'reason'>[] | null
   lastNoShowId: string | null
+  privateNote: string | null
   source: VisitSource | null
   /** The visitor and the owner both still have accounts with chats. */
   bothHaveChats: boolean
@@ -132,6 +134,7 @@ function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
       place: placeColumns,
       meetingInstructions: visitSettings.meetingInstructions,
       laterEndings,
+      privateNote: privateNoteOf(scope.side),
       bothHaveChats,
       source: scope.side === 'owner' ? visitSource : NOTHING,
       lastNoShowId: scope.side === 'owner' ? lastNoShowId : NOTHING

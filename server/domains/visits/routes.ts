@@ -9,6 +9,8 @@ import { linkOpened } from '../links'
 import { accountErased, becameStaff } from '../people'
 import { listingArchived, listingEdited } from '../properties'
 import { managerChanged, staffLeft } from '../staff'
+import { eraseNotes } from './afterwards/erase'
+import { afterwardsRoutes } from './afterwards/routes'
 import { readAgenda } from './agenda-queries'
 import { dropUntrueAlerts } from './alerts'
 import { SLOTS_ROOM } from './announcements'
@@ -135,13 +137,15 @@ export const visits: Domain = {
     transactionRoute(api.keepVisits, (tx, { actor, params, body }) =>
       keepVisits(tx, actor, params.id, body.visitIds)
     ),
-    route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor, params.id))
+    route(api.getVisitFunnel, (ctx, { actor, params }) => readFunnel(ctx, actor, params.id)),
+    ...afterwardsRoutes
   ],
   sockets: [watchSlots],
   jobs: [advanceVisit, settleStoredRequests],
   hooks: [
     on(alertsDue, dropUntrueAlerts),
     on(linkOpened, refuseOldVisitLink),
+    on(accountErased, eraseNotes),
     on(accountErased, eraseVisits),
     on(accountErased, erasePlans),
     on(becameStaff, withdrawVisitsOf),
