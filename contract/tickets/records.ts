@@ -130,7 +130,7 @@ export type TicketEvent = Received<typeof ticketEvent>
 
 export const ticketPhoto = photo.extend({
   eventId: z.string(),
-  stage: z.enum(['fault', 'progress', 'before', 'after'])
+  stage: z.enum(['fault', 'progress', 'before', 'after', 'bill'])
 })
 export type TicketPhoto = Received<typeof ticketPhoto>
 

@@ -59,7 +59,8 @@ const NAMING_THEIR_ACTOR: EventKind[] = [
 const STAGES = [
   { stage: 'progress', label: 'Photo' },
   { stage: 'before', label: 'Before' },
-  { stage: 'after', label: 'After' }
+  { stage: 'after', label: 'After' },
+  { stage: 'bill', label: 'Bill' }
 ] as const
 
 function EventPhotos({ photos }: { photos: TicketPhoto[] }): ReactElement {

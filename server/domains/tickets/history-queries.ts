@@ -57,8 +57,12 @@ export const readEvents = (
     at: new Date(event.at)
   }))
 
-function stageOf({ fromStatus, details }: StoredEvent, position: number): TicketPhoto['stage'] {
+function stageOf(
+  { kind, fromStatus, details }: StoredEvent,
+  position: number
+): TicketPhoto['stage'] {
   if (!fromStatus) return 'fault'
+  if (kind === 'costs') return 'bill'
   if (details.beforeCount === undefined) return 'progress'
   return position < details.beforeCount ? 'before' : 'after'
 }
@@ -124,7 +128,7 @@ function linkedEvents(
       and(
         sql`${tickets.id} = any(array(${linked}))`,
         wanted,
-        notInArray(ticketEvents.kind, [...quoteEventKinds]),
+        notInArray(ticketEvents.kind, [...quoteEventKinds, 'costs']),
         lt(sequence, before)
       )
     )
