@@ -26,20 +26,23 @@ const JoinBuilding = lazyScreen('JoinBuilding')
 const LinkShell = lazyScreen('LinkShell')
 const OnboardingScreen = lazyScreen('OnboardingScreen')
 const ProvePhoneScreen = lazyScreen('ProvePhoneScreen')
+const SharedListing = lazyScreen('SharedListing')
 
 // Reading the account again must not render every open screen again.
 const Screens = memo(Navigator)
 
-function leaveJoining(): void {
+function leaveLink(): void {
   forgetAddress()
   dropWaitingLink()
 }
 
-/** A building's link takes the place of each step on the way in, since it asks for less. */
+/** A building's or a listing's link takes the place of each step on the way in, since it asks for less. */
 function WayIn({ children }: { children: ReactElement }): ReactElement {
   const link = useSyncExternalStore(waitingLinkChanged.listen, readWaitingLink)
-  const token = link && tokenInPath('building', link)
-  return token ? <JoinBuilding token={token} onLeave={leaveJoining} /> : children
+  const building = link && tokenInPath('building', link)
+  const listing = link && tokenInPath('listing', link)
+  if (building) return <JoinBuilding token={building} onLeave={leaveLink} />
+  return listing ? <SharedListing key={listing} token={listing} onLeave={leaveLink} /> : children
 }
 
 function SignedIn(): ReactElement {

@@ -8,6 +8,7 @@ import { Overview } from '@/components/listings/detail/Overview'
 import { Particulars } from '@/components/listings/detail/Particulars'
 import { MeetTheOwner, VisitOrBook } from '@/components/listings/detail/TenantActions'
 import { ListingWarnings } from '@/components/listings/ListingWarnings'
+import { ShareButton } from '@/components/sharing/ShareButton'
 import { ListingVisits } from '@/components/visits/ListingVisits'
 import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
@@ -41,6 +42,7 @@ export default function ListingScreen(): ReactElement {
         return (
           <Screen
             title={headingOf(listing)}
+            actions={<ShareButton propertyId={id} />}
             onRefresh={query.refetch}
             className="gap-0 p-0"
             footer={footer}

@@ -9,6 +9,7 @@ import { ListingWarnings } from '@/components/listings/ListingWarnings'
 import { Counts } from '@/components/listings/property/Counts'
 import { PropertyActions } from '@/components/listings/property/PropertyActions'
 import { OpenTickets, Residents, UpcomingVisits } from '@/components/listings/property/sections'
+import { ShareButton } from '@/components/sharing/ShareButton'
 import { useMe } from '@/hooks/common/useMe'
 import { useParams } from '@/hooks/common/useParams'
 import { useOwnProperty } from '@/hooks/listings/useOwnProperty'
@@ -36,6 +37,7 @@ export default function PropertyScreen(): ReactElement {
         listing.ownerId === me.id ? (
           <Screen
             title={headingOf(listing)}
+            actions={<ShareButton propertyId={id} />}
             onRefresh={refresh}
             className="gap-3"
             footer={<PropertyActions listing={listing} />}>

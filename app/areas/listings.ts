@@ -1,5 +1,6 @@
 import ExploreScreen from '../(tenant)/ExploreScreen'
 import { lazyScreen } from '../lazyScreen'
+import { everyone, team } from './positions'
 import type { Area, Pane } from './types'
 
 export const explorePane: Pane = { Content: ExploreScreen }
@@ -24,6 +25,18 @@ export const listingsArea: Area = {
       positions: ['owner'],
       title: 'Property',
       Content: lazyScreen('PropertyScreen')
+    },
+    {
+      path: '/properties/:id/share',
+      positions: ['tenant', ...team],
+      title: 'Share listing',
+      Content: lazyScreen('ShareListingScreen')
+    },
+    {
+      path: '/home/:token',
+      positions: everyone,
+      title: 'Property',
+      Content: lazyScreen('SharedListingScreen')
     },
     {
       path: '/properties/:id/listing',
