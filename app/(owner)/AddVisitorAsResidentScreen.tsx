@@ -12,9 +12,13 @@ export default function AddVisitorAsResidentScreen(): ReactElement {
   const { id } = useParams()
   return (
     <QueryScreen title={TITLE} query={useVisitQuery({ id })} skeleton="rows">
-      {({ property, counterpart: { name, phone } }) =>
+      {({ property, plans, counterpart: { name, phone } }) =>
         phone ? (
-          <ResidentForm properties={[property]} propertyId={property.id} person={{ name, phone }} />
+          <ResidentForm
+            properties={[property]}
+            propertyId={property.id}
+            person={{ name, phone, moveIn: plans?.moveIn }}
+          />
         ) : (
           <Screen title={TITLE}>
             <EmptyState {...NOT_FOUND} />

@@ -27,7 +27,7 @@ interface Props {
   properties: ComponentProps<typeof PropertyField>['properties']
   propertyId?: string
   /** Someone already known, such as a visitor. The form is then for them alone. */
-  person?: { name: string; phone: string }
+  person?: { name: string; phone: string; moveIn?: string }
 }
 
 export function ResidentForm({ properties, propertyId, person }: Props): ReactElement {
@@ -41,11 +41,10 @@ export function ResidentForm({ properties, propertyId, person }: Props): ReactEl
     draftKey,
     defaultValues: {
       propertyId: propertyId ?? (properties.length === 1 ? properties[0]?.id : ''),
-      name: '',
-      phone: '',
-      ...person,
+      name: person?.name ?? '',
+      phone: person?.phone ?? '',
       room: '',
-      startDate: today,
+      startDate: person?.moveIn && person.moveIn > today ? person.moveIn : today,
       endDate: null
     },
     async onSubmit(resident): Promise<void> {

@@ -26,7 +26,8 @@ export const followUp = attendedVisit.extend({
   tenantId: z.string(),
   name: z.string(),
   phone: z.string().nullable(),
-  isGuest: visit.shape.isGuest
+  isGuest: visit.shape.isGuest,
+  plans: visit.shape.plans
 })
 export type FollowUp = Received<typeof followUp>
 

@@ -11,6 +11,7 @@ import { useFollowUpsInfiniteQuery } from '@/lib/api/afterVisits'
 import { openLink } from '@/lib/navigation'
 import { formatNearDay } from '@/utils/time'
 
+import { PlansLine } from '../PlansLine'
 import { feedbackLine } from '../statusLines'
 import { UnderHeading } from '../UnderHeading'
 import { ContactButtons, DecisionButtons } from './FollowUpButtons'
@@ -40,6 +41,7 @@ function FollowUpCard({ visitor, onNotGoingAhead }: CardProps): ReactElement {
       {verdict && !!feedback?.reason && (
         <IconLine {...verdict} text={`“${feedback.reason}”`} lines={2} />
       )}
+      <PlansLine plans={visitor.plans} />
       {!!privateNote && <IconLine icon="lock-closed-outline" text={privateNote} lines={3} />}
     </Card>
   )

@@ -74,6 +74,7 @@ async function pageOfAttended(
       propertyId: visits.propertyId,
       tenantId: visits.tenantId,
       slotStart: visits.slotStart,
+      plans: visits.plans,
       keenness,
       feedback: verdict,
       note: latestNoteOf(actor),
@@ -114,6 +115,7 @@ export async function listFollowUps(
       ...row,
       propertyTitle: row.place.title,
       isGuest: row.isGuest || undefined,
+      plans: row.plans ?? undefined,
       privateNote: row.note ?? undefined
     }))
   }
