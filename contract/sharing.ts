@@ -33,6 +33,8 @@ export const endListingLink = endpoint({
 const sharedListing = z.object({
   listing: property,
   slots: slotDays,
+  /** The free times for a video call, where the listing offers one. */
+  videoDays: slotDays.shape.days.optional(),
   /** For the `source` of a visit that comes of it. */
   source: z.enum(['link', 'sign'])
 })

@@ -16,13 +16,17 @@ const TITLE = 'Schedule visit'
 const KEEP_FRESH = { pollingInterval: MINUTE, refetchOnMountOrArgChange: true }
 
 export default function ScheduleVisitScreen(): ReactElement {
-  const { id, start } = useParams<{ id: string; start?: string }>()
+  const { id, start, by } = useParams<{ id: string; start?: string; by?: string }>()
   useWatchedSlots(id)
   return (
     <QueryScreen title={TITLE} query={useSlotDaysQuery({ id }, KEEP_FRESH)} skeleton="rows">
       {(slots) =>
         slots.takesVisits ? (
-          <RequestForm slots={slots} firstChoice={instant.safeParse(start).data?.toISOString()} />
+          <RequestForm
+            slots={slots}
+            firstChoice={instant.safeParse(start).data?.toISOString()}
+            startsAsVideo={by === 'video' || undefined}
+          />
         ) : (
           <Screen title={TITLE}>
             <EmptyState

@@ -11,23 +11,34 @@ import { Gallery } from '@/components/listings/detail/Gallery'
 import { Overview } from '@/components/listings/detail/Overview'
 import { Particulars } from '@/components/listings/detail/Particulars'
 import { SlotPicker } from '@/components/visits/SlotPicker'
+import { VisitKindChips } from '@/components/visits/VisitKindChips'
 import { pathOfToken } from '@/contract/links'
 import type { SharedListing } from '@/contract/sharing'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
+import type { VisitKind } from '@/hooks/visits/useVisitKind'
 import { headingOf } from '@/lib/listings/wording'
 
-interface Props extends SharedListing {
+interface Props extends Pick<SharedListing, 'listing' | 'slots'> {
+  kind: VisitKind
   token: string
   onPick: (start: string) => void
   onLeave: () => void
 }
 
-export function ListingAndTimes({ listing, slots, token, onPick, onLeave }: Props): ReactElement {
+export function ListingAndTimes({
+  listing,
+  slots,
+  kind,
+  token,
+  onPick,
+  onLeave
+}: Props): ReactElement {
   const { days, takesVisits } = slots
   const choice = useTimeChoice(days)
   const [askings, setAskings] = useState(0)
   const times = (
     <Section ruled title="Pick a time to visit">
+      <VisitKindChips {...kind} />
       <SlotPicker days={days} choice={choice} onPick={onPick} />
     </Section>
   )

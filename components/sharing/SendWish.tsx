@@ -31,6 +31,7 @@ export function SendWish({ shared: { listing, source }, wish, start }: Props): R
   const [request, { error, isError }] = useRequestVisitMutation()
   const { replaceLink } = useScreenLinks()
   const plans = wish.plans ?? undefined
+  const isVideo = wish.isVideo || undefined
 
   function moveOn(link: string): void {
     replaceLink(link)
@@ -39,13 +40,15 @@ export function SendWish({ shared: { listing, source }, wish, start }: Props): R
 
   function openPicker(): void {
     if (plans) saveDraft(noteDraftKey(listing.id), { plans })
-    moveOn(`/properties/${listing.id}/visit?start=${encodeURIComponent(start)}`)
+    moveOn(
+      `/properties/${listing.id}/visit?start=${encodeURIComponent(start)}${isVideo ? '&by=video' : ''}`
+    )
   }
 
   async function send(): Promise<void> {
     // Only whoever asked for the code has agreed to send it.
     if (wish.phone !== me.phone) return openPicker()
-    const sent = await request({ propertyId: listing.id, slotStart: start, plans, source })
+    const sent = await request({ propertyId: listing.id, slotStart: start, plans, isVideo, source })
     if (sent.data) return moveOn(visitPath(sent.data.id))
     if (isTemporary(sent.error) || !isApiError(sent.error)) return
     if (!SHOWN_BY_PICKER.test(sent.error.code)) toast.error(sent.error.message)

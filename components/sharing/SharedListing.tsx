@@ -34,13 +34,17 @@ export function SharedListing({ token, onLeave }: Props): ReactElement {
       </Screen>
     )
   }
-  return wish?.start && shared.slots.takesVisits ? (
-    <VisitorDetails slots={shared.slots} wish={wish} start={wish.start} onChange={change} />
+  const { listing, videoDays } = shared
+  const isVideo = !!videoDays && !!wish?.isVideo
+  const slots = isVideo ? { ...shared.slots, days: videoDays } : shared.slots
+  const setVideo = videoDays && ((chosen: boolean) => change({ isVideo: chosen }))
+  return wish?.start && slots.takesVisits ? (
+    <VisitorDetails slots={slots} wish={wish} start={wish.start} onChange={change} />
   ) : (
     <ListingAndTimes
-      {...shared}
-      token={token}
-      onPick={(start) => change({ start })}
+      {...{ listing, slots, token }}
+      kind={{ isVideo, setVideo, days: slots.days }}
+      onPick={(start) => change({ start, isVideo })}
       onLeave={onLeave}
     />
   )

@@ -76,7 +76,9 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
   const proof = { kind: 'phone', above: fields, mayRequest: agree } as const
 
   return (
-    <Screen title={autoConfirm ? 'Book visit' : 'Request visit'} onBack={pickAgain}>
+    <Screen
+      title={`${autoConfirm ? 'Book' : 'Request'} ${wish.isVideo ? 'video call' : 'visit'}`}
+      onBack={pickAgain}>
       <Card className="p-3">
         <PlaceLine property={property}>
           <View className="-my-2 flex-row items-center">

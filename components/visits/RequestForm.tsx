@@ -42,16 +42,17 @@ interface Props {
   slots: SlotDays
   /** A time that was picked before the form opened. */
   firstChoice?: string
+  startsAsVideo?: boolean
 }
 
 /** Asks for a visit, or for another time when the tenant already has one at this listing. */
-export function RequestForm({ slots, firstChoice }: Props): ReactElement {
+export function RequestForm({ slots, firstChoice, startsAsVideo }: Props): ReactElement {
   const { property, autoConfirm } = slots
   const propertyId = property.id
   const appointments = useAppointments()
   const elsewhere = appointments.filter((each) => each.propertyId !== propertyId)
   const preferred = visitToMove(appointments.filter((each) => each.propertyId === propertyId))
-  const kind = useVisitKind(slots, preferred?.isVideo)
+  const kind = useVisitKind(slots, startsAsVideo ?? preferred?.isVideo)
   const { days, isVideo } = kind
   const warningFor = (start: string): string | undefined =>
     travelWarning({ ...property, propertyId, start, isVideo }, elsewhere)

@@ -17,6 +17,7 @@ export interface VisitWish {
   token: string
   changedAt: number
   start?: string
+  isVideo?: boolean
   name: string
   plans?: Plans | null
   /** The number that they have agreed to send it from. */

@@ -52,5 +52,8 @@ export async function listingOfToken(ctx: Context, token: string): Promise<Omit<
 export async function readSharedListing(ctx: Context, token: string): Promise<Shared> {
   const shared = await listingOfToken(ctx, token)
   const { id } = shared.listing
-  return { ...shared, slots: await readSlotDays(ctx, holderOf(ctx, id), id) }
+  const holder = holderOf(ctx, id)
+  const slots = await readSlotDays(ctx, holder, id)
+  const byVideo = slots.offersVideoCall && (await readSlotDays(ctx, holder, id, { isVideo: true }))
+  return { ...shared, slots, videoDays: byVideo?.days }
 }

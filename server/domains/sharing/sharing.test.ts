@@ -86,6 +86,14 @@ test('a stranger gets the listing and its free times, and no address, pin or con
   expect(await tenant.get(path)).toMatchObject({ title: listing.title, address: listing.address })
 })
 
+test('a stranger gets the times for a video call only where one is offered', async () => {
+  const { owner, listing } = await visitScene(server)
+  const { url } = await share(owner, listing)
+  expect((await shown(url)).body).not.toHaveProperty('videoDays')
+  await owner.patch(`/properties/${listing.id}/visit-settings`, { offersVideoCall: true })
+  expect((await shown(url)).body.videoDays[1].times).toHaveLength(22)
+})
+
 test.each([
   ['Call +91 98450-12345 or 080 2345 6789', 'Call ••• or •••'],
   ['9845012345/9845012346', '•••/•••'],
