@@ -10,6 +10,8 @@ import { Chip } from './Chip'
 export interface TimePickerProps {
   label: string
   value: string | null | undefined
+  /** In place of `value`, where several can be chosen. `onChange` gets the one that was tapped. */
+  values?: string[]
   onChange: (time: string) => void
   min?: string
   max?: string
@@ -23,20 +25,24 @@ const toTime = (minutes: number): string =>
 export const TimePicker = ({
   label,
   value,
+  values,
   onChange,
   min = '07:00',
   max = '21:00',
   stepMinutes = 30
 }: TimePickerProps): ReactElement => (
-  <View role="radiogroup" aria-label={label} className="-m-1 flex-row flex-wrap">
+  <View
+    role={values ? 'group' : 'radiogroup'}
+    aria-label={label}
+    className="-m-1 flex-row flex-wrap">
     {range(toMinutes(min), toMinutes(max) + 1, stepMinutes)
       .map(toTime)
       .map((time) => (
         <View key={time} className="w-1/3 p-1">
           <Chip
-            role="radio"
+            role={values ? 'checkbox' : 'radio'}
             label={formatTimeOfDay(time)}
-            selected={time === value}
+            selected={(values ?? [value]).includes(time)}
             onPress={() => onChange(time)}
             className="px-1"
           />

@@ -14,6 +14,7 @@ import { clockTime } from '@/lib/visits/times'
 import { formatNearDay } from '@/utils/time'
 
 import { JoinRequestRow } from './JoinRequestRow'
+import { QuotesSection } from './QuotesSection'
 import { TicketRow } from './TicketRow'
 import { TodaySection } from './TodaySection'
 import { OverlapRow, RequestRow, ScheduledVisitRow } from './VisitRows'
@@ -40,13 +41,14 @@ function NothingWaits(): ReactElement | null {
 export function TodayList({ today, confirming, onAssign }: Props): ReactElement {
   const { emergencies, visitsToAnswer, overlappingVisits, ticketsToAssign, overdue, schedule } =
     today
-  const { joinRequests } = today
+  const { joinRequests, quotesToAnswer } = today
   const now = useNow()
   const [showsWholeDay, setShowsWholeDay] = useState(false)
   const waiting = [
     emergencies,
     visitsToAnswer,
     overlappingVisits,
+    quotesToAnswer,
     ticketsToAssign,
     overdue,
     joinRequests
@@ -95,6 +97,7 @@ export function TodayList({ today, confirming, onAssign }: Props): ReactElement 
           <OverlapRow key={collision.visitId} collision={collision} />
         ))}
       </TodaySection>
+      <QuotesSection {...quotesToAnswer} />
       <TodaySection
         title="Tickets to assign"
         icon="construct"

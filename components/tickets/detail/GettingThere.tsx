@@ -37,21 +37,21 @@ function Contact({
   )
 }
 
-/** The address, how to get in and whom to call. A tenant sees only what they said about entry. */
+/** The address, how to get in and whom to call. A tenant sees their entry rules and the worker. */
 export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | null {
   const me = useMe()
-  const { place, people, entryPermission, entryHours } = ticket
+  const { place, people, worker, entryPermission, entryHours } = ticket
   const contacts = uniqBy(
     [
       { part: 'Tenant', person: people?.tenant },
-      { part: 'Doing the repair', person: people?.assignee },
+      { part: 'Doing the repair', person: people?.assignee ?? worker },
       ...(people?.managers ?? []).map((person) => ({ part: 'Manager', person })),
       { part: 'Owner', person: people?.owner }
     ],
     'person.id'
   )
   const showsEntry = entryPermission && isOpen(ticket.status)
-  if (!people && !showsEntry) return null
+  if (!people && !worker && !showsEntry) return null
   return (
     <Rows>
       {people && (

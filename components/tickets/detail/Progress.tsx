@@ -76,7 +76,11 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
         <Track ticket={ticket} />
       )}
       {isOpen(status) && !!repairAt && (
-        <IconLine icon="calendar" tone="info" text={`Repair: ${formatMoment(repairAt, now)}`} />
+        <IconLine
+          icon="calendar"
+          tone="info"
+          text={`Repair: ${formatMoment(repairAt, now)}${ticket.isRepairAgreed ? ' · Agreed' : ''}`}
+        />
       )}
       {!!waiting && <IconLine icon="pause-circle" tone="warning" text={waiting} />}
     </View>

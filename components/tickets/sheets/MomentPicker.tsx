@@ -51,9 +51,11 @@ interface Props {
   value: Moment
   onChange: (moment: Moment) => void
   hours: typeof ANY_HOUR
+  /** The day's chosen times, where there can be several. */
+  times?: string[]
 }
 
-export function MomentPicker({ value, onChange, hours }: Props): ReactElement {
+export function MomentPicker({ value, onChange, hours, times }: Props): ReactElement {
   const first = firstTimeOn(value.day, hours, useNow())
   return (
     <>
@@ -65,6 +67,7 @@ export function MomentPicker({ value, onChange, hours }: Props): ReactElement {
             min={first}
             max={hours.to}
             value={value.time}
+            values={times}
             onChange={(time) => onChange({ ...value, time })}
           />
         ) : (

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button'
 import { Chip, ChipRow } from '@/components/common/Chip'
 import { Sheet } from '@/components/common/Sheet'
 import { MAX_OFFERED_TIMES } from '@/contract/tickets/repair-times'
-import { dayOf } from '@/contract/time'
+import { dayOf, timeOf } from '@/contract/time'
 import { useNow } from '@/hooks/common/useNow'
 import { useEdits } from '@/hooks/tickets/useEdits'
 import { useOfferRepairTimesMutation } from '@/lib/api/repairTimes'
@@ -63,7 +63,12 @@ export function OtherTimesSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
           />
         </>
       }>
-      <MomentPicker value={{ day }} onChange={pick} hours={ANY_HOUR} />
+      <MomentPicker
+        value={{ day }}
+        onChange={pick}
+        hours={ANY_HOUR}
+        times={times.filter((time) => dayOf(time) === day).map(timeOf)}
+      />
     </Sheet>
   )
 }
