@@ -5,20 +5,24 @@ import {
   sql,
   type Column,
   type GetColumnData,
+  type Param,
   type Placeholder,
   type SQL,
   type SQLWrapper
 } from 'drizzle-orm'
-import type { PgTable } from 'drizzle-orm/pg-core'
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core'
+import mapValues from 'lodash/mapValues'
 import { LRUCache } from 'lru-cache'
 
 import type { Json } from '@/contract/endpoint'
 
-import type { Db } from './database'
+import { drizzleOptions, type Db } from './database'
+import { instantReader, withIsoText } from './instants'
 
 /*
  * For search, listing detail, slots, the two inboxes and the sign-in check, where building a query
- * and decoding its columns cost Node more than PostgreSQL spends on it. All else is plain Drizzle.
+ * and decoding its columns cost Node more than PostgreSQL spends on it, and for the few statements
+ * that nearly every write runs. All else is plain Drizzle.
  */
 
 /** A placeholder for each value. The query's callers must give exactly these. */
@@ -82,7 +86,11 @@ export function prepared<Values extends object, Result>(
  * which a statement would be planned afresh each time. `is true` keeps the planner on the key's
  * index, since the check's, such as one by owner, can hold any number of rows.
  */
-export function isAmong(key: Column, list: Placeholder<string, string[]>, check?: SQL): SQL {
+export function isAmong(
+  key: Column,
+  list: Placeholder<string, string[]> | Param<string[]>,
+  check?: SQL
+): SQL {
   const type = sql.raw(`${key.getSQLType()}[]`)
   const isListed = sql`${key} = any((select ${list}::${type})::${type})`
   return check ? sql`${isListed} and (${check}) is true` : isListed
@@ -90,12 +98,20 @@ export function isAmong(key: Column, list: Placeholder<string, string[]>, check?
 
 export type Fields = Record<string, Column | SQL>
 
-/** What PostgreSQL's JSON gives for these fields, in which an instant is a string. */
-export type JsonRow<F extends Fields> = {
-  [Name in keyof F]: Json<
-    F[Name] extends Column ? GetColumnData<F[Name]> : F[Name] extends SQL<infer T> ? T : never
-  >
+export type Row<F extends Fields> = {
+  [Name in keyof F]: F[Name] extends Column
+    ? GetColumnData<F[Name]>
+    : F[Name] extends SQL<infer T>
+      ? T
+      : never
 }
+
+/** What PostgreSQL's JSON gives for these fields, in which an instant is a string. */
+export type JsonRow<F extends Fields> = { [Name in keyof F]: Json<Row<F>[Name]> }
+
+/** Gives a row's columns the types that plain Drizzle would. */
+export const rowReader = <F extends Fields>(fields: F) =>
+  instantReader(fields) as <R extends JsonRow<F>>(row: R) => Omit<R, keyof F> & Row<F>
 
 export const selecting = (fields: Record<string, SQLWrapper>): SQL =>
   sql`select ${sql.join(
@@ -103,13 +119,21 @@ export const selecting = (fields: Record<string, SQLWrapper>): SQL =>
     sql`, `
   )}`
 
+const selectingForJson = (fields: Fields): SQL => selecting(mapValues(fields, withIsoText))
+
 /** The fields as one value, which Node reads several times faster than a column for each. */
 export const jsonOf = <F extends Fields>(fields: F): SQL<JsonRow<F>> =>
-  sql`(select row_to_json(fields) from (${selecting(fields)}) as fields)`
+  sql`(select row_to_json(fields) from (${selectingForJson(fields)}) as fields)`
 
 /** An object for each row, in their order. `source` is the query from `from` on. */
 export const jsonListOf = <F extends Fields>(fields: F, source: SQL): SQL<JsonRow<F>[]> =>
-  sql`to_json(array(select fields from (${selecting(fields)} ${source}) as fields))`
+  sql`to_json(array(select fields from (${selectingForJson(fields)} ${source}) as fields))`
+
+/** A wide row for a plain query, which would otherwise spell out and decode each column every time. */
+export function wholeRow<F extends Fields>(fields: F): SQL<Row<F>> {
+  const spelledOut = new PgDialect(drizzleOptions).sqlToQuery(jsonOf(fields).inlineParams())
+  return sql.raw(spelledOut.sql).mapWith(rowReader(fields))
+}
 
 /** A table's columns that a response schema's shape also names. */
 export const columnsIn = <Table extends PgTable, Shape extends object>(

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, lte, or, sql, type Placeholder, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import { includesAll } from '@/contract/staff'
@@ -8,6 +8,7 @@ import { after, DAY, HOUR, MINUTE } from '@/contract/time'
 import type { Actor } from '../actor'
 import { inTransaction, type Context } from '../context'
 import { idempotencyKeys as keys } from '../db/schema/system'
+import { prepared, type Placeholders } from '../db/tuned'
 import { ApiError, forbidden, invalid } from '../errors'
 import { recurringJob } from '../jobs/job'
 
@@ -28,23 +29,23 @@ type Outcome = z.input<typeof getOutcome.response>
 type Work = (ctx: Context) => Promise<string>
 
 type KeyRow = typeof keys.$inferSelect
+type KeyId = Pick<KeyRow, 'userId' | 'route' | 'key'>
 
-function idOf({ actor, method, path, key }: KeyedWrite): Pick<KeyRow, 'userId' | 'route' | 'key'> {
+function idOf({ actor, method, path, key }: KeyedWrite): KeyId {
   if (!key || key.length > MAX_KEY_LENGTH) {
     throw invalid('Idempotency-Key', `An Idempotency-Key has 1 to ${MAX_KEY_LENGTH} characters`)
   }
   return { userId: actor.id, route: method === 'POST' ? path : `${method} ${path}`, key }
 }
 
-function isKeyOf(write: KeyedWrite): SQL | undefined {
-  const { userId, route, key } = idOf(write)
-  return and(eq(keys.userId, userId), eq(keys.route, route), eq(keys.key, key))
-}
+const hasId = (id: Record<keyof KeyId, string | Placeholder>): SQL | undefined =>
+  and(eq(keys.userId, id.userId), eq(keys.route, id.route), eq(keys.key, id.key))
+
+const isKeyOf = (write: KeyedWrite): SQL | undefined => hasId(idOf(write))
 
 const abandonedBefore = (ctx: Context): Date => after(ctx.clock.now(), -ABANDONED_AFTER)
 
-const lockName = ({ actor, key }: KeyedWrite): SQL =>
-  sql`hashtextextended(${`${actor.id} ${key}`}, 0)`
+const lockName = ({ actor, key }: KeyedWrite): string => `${actor.id} ${key}`
 
 /** The key stays taken all the same, so that a repeat does not do the work twice. */
 function assertStillHasAccess({ ownerId, manages }: Actor, { staffAccess: then }: KeyRow): void {
@@ -55,7 +56,9 @@ function assertStillHasAccess({ ownerId, manages }: Actor, { staffAccess: then }
 /** The key of a running `commitOnce` is not committed yet, so only its lock shows. */
 export async function outcomeOf(ctx: Context, write: KeyedWrite): Promise<Outcome> {
   const [lock] = await ctx.db
-    .select({ isFree: sql<boolean>`pg_try_advisory_xact_lock_shared(${lockName(write)})` })
+    .select({
+      isFree: sql<boolean>`pg_try_advisory_xact_lock_shared(hashtextextended(${lockName(write)}, 0))`
+    })
     .from(sql`(select) as once`)
   return lock?.isFree ? keptOutcome(ctx, write) : { state: 'running' }
 }
@@ -74,22 +77,49 @@ export async function firstAnswer(ctx: Context, write: KeyedWrite): Promise<stri
   return answer ? JSON.stringify(answer) : undefined
 }
 
-/** Takes the key for this request, or gives the answer of the one that already had it. */
-async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
-  const { role, ownerId, manages } = write.actor
+interface Claim extends KeyId {
+  createdAt: Date
+  /** As JSON. */
+  staffAccess: string | null
+  abandonedBefore: Date
+  lockName: string
+}
+
+// Every write runs these two, so they are built once.
+const claimKey = prepared((db, given: Placeholders<Claim>) => {
+  const { userId, route, key } = given
   const claim = {
-    createdAt: ctx.clock.now(),
-    staffAccess: role === 'staff' ? { ownerId, manages } : null
+    createdAt: sql`${given.createdAt}`,
+    staffAccess: sql`${given.staffAccess}::text::jsonb`
   }
-  const taken = await ctx.db
+  return db
     .insert(keys)
-    .values({ ...idOf(write), ...claim })
+    .values({ userId, route, key, ...claim })
     .onConflictDoUpdate({
       target: [keys.userId, keys.route, keys.key],
       set: claim,
-      setWhere: and(isNull(keys.response), lte(keys.createdAt, abandonedBefore(ctx)))
+      setWhere: and(isNull(keys.response), lte(keys.createdAt, sql`${given.abandonedBefore}`))
     })
-    .returning({ lock: sql`pg_advisory_xact_lock(${lockName(write)})::text` })
+    .returning({ lock: sql`pg_advisory_xact_lock(hashtextextended(${given.lockName}, 0))::text` })
+})
+
+const storeAnswer = prepared((db, given: Placeholders<KeyId & { answer: string }>) =>
+  db
+    .update(keys)
+    .set({ response: sql`${given.answer}::text::json` })
+    .where(hasId(given))
+)
+
+/** Takes the key for this request, or gives the answer of the one that already had it. */
+async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
+  const { role, ownerId, manages } = write.actor
+  const taken = await claimKey(ctx, {
+    ...idOf(write),
+    createdAt: ctx.clock.now(),
+    staffAccess: role === 'staff' ? JSON.stringify({ ownerId, manages }) : null,
+    abandonedBefore: abandonedBefore(ctx),
+    lockName: lockName(write)
+  })
   if (taken.length > 0) return undefined
   const answer = await firstAnswer(ctx, write)
   if (answer) return answer
@@ -98,11 +128,8 @@ async function takeKey(ctx: Context, write: KeyedWrite): Promise<string | undefi
   })
 }
 
-const keepAnswer = async (ctx: Context, write: KeyedWrite, answer: string): Promise<unknown> =>
-  ctx.db
-    .update(keys)
-    .set({ response: sql`${answer}::text::json` })
-    .where(isKeyOf(write))
+const keepAnswer = (ctx: Context, write: KeyedWrite, answer: string): Promise<unknown> =>
+  storeAnswer(ctx, { ...idOf(write), answer })
 
 /**
  * Commits the work with its key, at most once, and gives the first answer each time. A simultaneous

@@ -8,6 +8,7 @@ import { announce, emitTo } from '../../announce'
 import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { deviceTokens, notifications, type NotificationRow } from '../../db/schema/notifications'
+import { isAmong } from '../../db/tuned'
 import type { PushGateway } from '../../gateways/push'
 import { runHooks } from '../../hooks'
 import { noticeKinds, type Subject } from '../../notices'
@@ -31,12 +32,10 @@ async function store(ctx: Context, userIds: string[], content: Content): Promise
   const { rows } = await ctx.db.execute<Stored>(sql`
     insert into ${notifications} (user_id, category, kind, notice_values, subject_type, subject_id,
       property_id, named_ids, created_at, read_at)
-    select recipient, ${category}, ${kind}, ${JSON.stringify(noticeValues)}::text::json,
+    select id, ${category}, ${kind}, ${JSON.stringify(noticeValues)}::text::json,
       ${subjectType}, ${subjectId}::uuid, ${propertyId}::uuid, ${sql.param(namedIds)}::uuid[], ${now},
-      (select ${now} from ${users}
-        where ${users.id} = recipient and ${users.notificationSettings} ->> ${category}::text = 'false')
-    from unnest(${sql.param(userIds)}::uuid[]) recipient
-    where not (select ${users.isGuest} from ${users} where ${users.id} = recipient)
+      case when notification_settings ->> ${category}::text = 'false' then ${now} end
+    from ${users} where ${isAmong(users.id, sql.param(userIds))} and not is_guest
     returning id, user_id as "userId", read_at is not null as "isMuted"`)
   return rows
 }

@@ -5,6 +5,7 @@ import { availabilityOf, propertySummary } from '@/contract/properties'
 
 import type { Context } from '../../context'
 import { keepsBedFromReader, type Moment } from '../../db/conditions/bookings'
+import { ReadInstant } from '../../db/instants'
 import { bookings } from '../../db/schema/bookings'
 import { properties } from '../../db/schema/properties'
 import { columnsIn, jsonListOf, type JsonRow, type Placeholders } from '../../db/tuned'
@@ -42,7 +43,7 @@ type SummaryRow = Omit<JsonRow<ReturnType<typeof summaryFields>>, 'createdAt'> &
 
 export const presentSummary = (ctx: Context, row: SummaryRow, today: string): Summary =>
   Object.assign(row, {
-    createdAt: new Date(row.createdAt),
+    createdAt: typeof row.createdAt === 'string' ? new ReadInstant(row.createdAt) : row.createdAt,
     cover: row.coverPhotoId ? publicUrls(ctx, row.coverPhotoId) : null,
     availability: availabilityOf(row, row.occupied, today)
   })

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import { managesProperty } from '@/contract/rights'
 
@@ -14,7 +14,7 @@ export async function managersAt(
   const staff = await ctx.db
     .select({ id: users.id, role: users.role, manages: users.manages })
     .from(users)
-    .where(eq(users.ownerId, ownerId))
+    .where(and(eq(users.ownerId, ownerId), sql`${users.manages} <> '[]'`))
     .orderBy(users.id)
   return staff.filter((member) => managesProperty(member, propertyId)).map(({ id }) => id)
 }

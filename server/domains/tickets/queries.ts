@@ -1,8 +1,10 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import map from 'lodash/map'
 
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
+import { wholeRow } from '../../db/tuned'
 import { managerIds } from './contacts'
 
 // None of these checks access.
@@ -19,8 +21,10 @@ export const loadedFields = { ...getTableColumns(tickets), managerIds, propertyT
 
 export const teamOf = (ticket: LoadedTicket): string[] => [ticket.ownerId, ...ticket.managerIds]
 
-export const loadTickets = (ctx: Context, where: SQL | undefined): Promise<LoadedTicket[]> =>
-  ctx.db.select(loadedFields).from(tickets).where(where).orderBy(tickets.number)
+const loaded = { row: wholeRow(loadedFields) }
+
+export const loadTickets = async (ctx: Context, where: SQL | undefined): Promise<LoadedTicket[]> =>
+  map(await ctx.db.select(loaded).from(tickets).where(where).orderBy(tickets.number), 'row')
 
 export const ticketWithId = async (ctx: Context, id: string): Promise<LoadedTicket> =>
   onlyRow(await loadTickets(ctx, eq(tickets.id, id)))

@@ -7,7 +7,7 @@ import { ticketSummary, type TicketSummary } from '@/contract/tickets/records'
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { tickets, type TicketRow } from '../../db/schema/tickets'
-import { columnsIn, dateOrNull, type JsonRow } from '../../db/tuned'
+import { columnsIn, rowReader } from '../../db/tuned'
 import { signedUrls } from '../media'
 import { sideOf } from './access'
 import { nameOf, residentName } from './contacts'
@@ -32,15 +32,7 @@ export const summaryFields = {
   acknowledgedByName: nameOf('tickets.acknowledged_by_id')
 }
 
-export const withDates = (row: JsonRow<typeof summaryFields>) =>
-  Object.assign(row, {
-    createdAt: new Date(row.createdAt),
-    dueAt: new Date(row.dueAt),
-    repairAt: dateOrNull(row.repairAt),
-    completedAt: dateOrNull(row.completedAt),
-    unacknowledgedSince: dateOrNull(row.unacknowledgedSince),
-    acknowledgedAt: dateOrNull(row.acknowledgedAt)
-  })
+export const withDates = rowReader(summaryFields)
 
 type StoredSummary = Omit<Summary, 'side' | 'cover' | 'jobState'> &
   Pick<TicketRow, 'coverPhotoId' | 'jobState'>

@@ -21,6 +21,7 @@ import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
+import { jsonOf, wholeRow } from '../../db/tuned'
 import { found, notFound } from '../../errors'
 import { teamAt } from '../staff'
 import { visibleTo } from './access'
@@ -56,28 +57,34 @@ export type AtProperty = Pick<NamedVisit, 'ownerId' | 'propertyId' | 'team'>
 export const teamOf = async (ctx: Context, at: AtProperty): Promise<string[]> =>
   at.team ?? teamAt(ctx, at.ownerId, at.propertyId)
 
+const namedVisit = wholeRow({
+  ...columns,
+  seat,
+  listing: jsonOf({
+    id: properties.id,
+    title: properties.title,
+    slotStart: properties.slotStart,
+    slotEnd: properties.slotEnd,
+    isPaused,
+    hostId: listingHostId
+  }),
+  tenantName: tenant.name,
+  isGuest: tenant.isGuest,
+  hostName: host.name
+})
+
+const standsAt = sql`(
+  select slot_start from visits standing
+  where standing.id = ${visits.replacesId} and standing.status = 'confirmed')`.mapWith(
+  visits.slotStart
+)
+
+const toNamed = (rows: { visit: NamedVisit; standsAt: Date | null }[]): NamedVisit[] =>
+  rows.map(({ visit, standsAt }) => Object.assign(visit, { standsAt }))
+
 const selectVisits = (ctx: Context, where: SQL | undefined) =>
   ctx.db
-    .select({
-      ...columns,
-      seat,
-      listing: {
-        id: properties.id,
-        title: properties.title,
-        slotStart: properties.slotStart,
-        slotEnd: properties.slotEnd,
-        isPaused,
-        hostId: listingHostId
-      },
-      tenantName: tenant.name,
-      isGuest: tenant.isGuest,
-      hostName: host.name,
-      standsAt: sql`(
-        select slot_start from visits standing
-        where standing.id = ${visits.replacesId} and standing.status = 'confirmed')`.mapWith(
-        visits.slotStart
-      )
-    })
+    .select({ visit: namedVisit, standsAt })
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
     .innerJoin(tenant, eq(tenant.id, visits.tenantId))
@@ -87,11 +94,11 @@ const selectVisits = (ctx: Context, where: SQL | undefined) =>
 
 /** As the clock has left them. */
 export async function readVisits(ctx: Context, where: SQL | undefined): Promise<NamedVisit[]> {
-  return (await selectVisits(ctx, where)).map((row) => asOf(row, ctx.clock.now()))
+  return toNamed(await selectVisits(ctx, where)).map((row) => asOf(row, ctx.clock.now()))
 }
 
-const lockRows = (tx: Context, where: SQL | undefined): Promise<NamedVisit[]> =>
-  selectVisits(tx, where).orderBy(visits.id).for('no key update', { of: visits })
+const lockRows = async (tx: Context, where: SQL | undefined): Promise<NamedVisit[]> =>
+  toNamed(await selectVisits(tx, where).orderBy(visits.id).for('no key update', { of: visits }))
 
 async function lockVisits(tx: Context, where: SQL | undefined): Promise<NamedVisit[]> {
   return (await lockRows(tx, where)).map((row) => asOf(row, tx.clock.now()))

@@ -12,8 +12,9 @@ import type { Db } from '../../db/database'
 import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
-import { dateOrNull, jsonOf, preparedByShape, type Placeholders } from '../../db/tuned'
+import { jsonOf, preparedByShape, rowReader, type Placeholders } from '../../db/tuned'
 import { inScope, preparedScope, splitScope, type ScopeShape, type ScopeValues } from './access'
+import { visitColumns } from './change-queries'
 import { recordFields, type VisitRecord } from './record-queries'
 import { placeColumns, type Place } from './schedule-queries'
 
@@ -120,20 +121,7 @@ const readPage = preparedByShape((db: Db, values: Placeholders<Values>, shape: S
     .limit(values.limit)
 })
 
-const toDate = (instant: string): Date => new Date(instant)
-
-// In place, because copying forty fields for each row is slow.
-const withDates = (record: Json<VisitRecord>): VisitRecord =>
-  Object.assign(record, {
-    slotStart: toDate(record.slotStart),
-    liveUntil: toDate(record.liveUntil),
-    listedUntil: toDate(record.listedUntil),
-    createdAt: toDate(record.createdAt),
-    answeredAt: dateOrNull(record.answeredAt),
-    confirmedAt: dateOrNull(record.confirmedAt),
-    choices: record.choices.map(toDate),
-    otherTimes: record.otherTimes.map(toDate)
-  })
+const withDates = rowReader(visitColumns)
 
 function sectionsOf({ status, view, date }: VisitQuery): [Section, ...Section[]] {
   const only = date ? 'day' : (status ?? view)
