@@ -14,6 +14,7 @@ import { Verdict } from '@/components/tickets/detail/Verdict'
 import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
 import { TicketSheets, type SheetName } from '@/components/tickets/sheets/TicketSheets'
 import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
+import { JobPanel } from '@/components/tradespeople/JobPanel'
 import { isForSide } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useReadNoticesAbout } from '@/hooks/account/useReadNoticesAbout'
@@ -43,6 +44,7 @@ export default function TicketScreen(): ReactElement {
           {ticket.side !== 'tenant' && <Acknowledgement ticket={ticket} />}
           <LostReports ticket={ticket} show={show} />
           {ticket.side === 'assignee' && <GettingThere ticket={ticket} />}
+          <JobPanel ticket={ticket} show={show} />
           <Progress ticket={ticket} />
           {ticket.side === 'tenant' ? (
             <Verdict ticket={ticket} />

@@ -11,21 +11,24 @@ import { AssignmentRules } from '@/components/staff/AssignmentRules'
 import { InviteStaffSheet } from '@/components/staff/InviteStaffSheet'
 import { SentInvitationCard } from '@/components/staff/SentInvitationCard'
 import { StaffMemberRow } from '@/components/staff/StaffMemberRow'
+import { TradespeopleSection } from '@/components/tradespeople/TradespeopleSection'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSentInvitationsInfiniteQuery } from '@/lib/api/invitations'
+import { useTradespeopleQuery } from '@/lib/api/jobs'
 import { useTeamQuery, WHOLE_TEAM } from '@/lib/api/staff'
 
 export default function StaffScreen(): ReactElement {
   const inviting = useDisclosure()
   const teamQuery = useTeamQuery(WHOLE_TEAM)
   const sent = useSentInvitationsInfiniteQuery({ kind: 'staff', ...WHOLE_TEAM })
+  const outsiders = useTradespeopleQuery()
   const invited = sent.data?.pages[0]?.items ?? []
 
   return (
     <Screen
       title="Staff"
       className="gap-5"
-      onRefresh={() => Promise.all([teamQuery.refetch(), sent.refetch()])}
+      onRefresh={() => Promise.all([teamQuery.refetch(), sent.refetch(), outsiders.refetch()])}
       offlineReason="Reconnect to change your staff."
       footer={
         <Button needsNetwork icon="person-add" label="Invite staff" onPress={inviting.open} />
@@ -37,7 +40,7 @@ export default function StaffScreen(): ReactElement {
               <EmptyState
                 icon="people-outline"
                 title="No staff yet"
-                message="Invite your plumber, electrician or caretaker by phone number, then give them tickets or make them a manager."
+                message="Invite your caretaker or handyman by phone number, then give them tickets or make them a manager."
               />
             )}
             {team.length > 0 && (
@@ -59,6 +62,7 @@ export default function StaffScreen(): ReactElement {
                 ))}
               </Section>
             )}
+            <TradespeopleSection title="Tradespeople" />
             {team.length > 0 && <AssignmentRules team={team} />}
           </>
         )}

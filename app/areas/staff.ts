@@ -6,6 +6,12 @@ export const staffArea: Area = {
   screens: [
     { path: '/staff', positions: ['owner'], title: 'Staff', Content: lazyScreen('StaffScreen') },
     {
+      path: '/tradespeople',
+      positions: team,
+      title: 'Tradespeople',
+      Content: lazyScreen('TradespeopleScreen')
+    },
+    {
       path: '/invitations',
       positions: everyone,
       title: 'Invitations',

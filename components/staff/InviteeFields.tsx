@@ -4,9 +4,11 @@ import type { Control, Path } from 'react-hook-form'
 import { FormText } from '@/components/common/FormFields'
 
 export function InviteeFields<Values extends { name?: string; phone?: string }>({
-  form
+  form,
+  phoneHint = 'They see your invitation when they sign in with this number.'
 }: {
   form: { control: Control<Values> }
+  phoneHint?: string
 }): ReactElement {
   return (
     <>
@@ -25,7 +27,7 @@ export function InviteeFields<Values extends { name?: string; phone?: string }>(
         icon="call-outline"
         keyboardType="phone-pad"
         autoComplete="off"
-        hint="They see your invitation when they sign in with this number."
+        hint={phoneHint}
       />
     </>
   )

@@ -14,7 +14,7 @@ function StaffRow(): ReactElement {
     <Row
       icon="people-outline"
       title="Staff"
-      detail={size ? plural(size, 'person', 'people') : 'Repair staff and managers'}
+      detail={size ? plural(size, 'person', 'people') : 'Repair staff, managers and tradespeople'}
       onPress={() => openLink('/staff')}
     />
   )
@@ -32,7 +32,16 @@ export function TeamProfileRows(): ReactElement {
           detail="Weekly hours, blocked dates and notice"
           onPress={() => openLink('/availability')}
         />
-        {isOwner && <StaffRow />}
+        {isOwner ? (
+          <StaffRow />
+        ) : (
+          <Row
+            icon="hammer-outline"
+            title="Tradespeople"
+            detail="People you call in for repairs"
+            onPress={() => openLink('/tradespeople')}
+          />
+        )}
         <ResidentsRow detail="Who lives where, and who has yet to join" />
         <Row
           icon="bar-chart-outline"

@@ -10,13 +10,14 @@ import { groupName } from '@/contract/tickets/wording'
 import { duePhrase, waitingPhrase } from '@/lib/tickets/phrases'
 import { plural } from '@/utils/text'
 
-import { URGENCY_LOOKS } from './looks'
+import { jobFlagOf, URGENCY_LOOKS } from './looks'
 
 /** What sets a ticket apart. An ordinary one has none, so that these catch the eye. */
 export function flagsOf(ticket: TicketSummary, role: Role | null, now: number): BadgeProps[] {
   const { urgency, reportCount, followUpOfGroup: group } = ticket
   const isTheirsToDo = ticket.side !== 'tenant' && !ticket.parentId && isOpen(ticket.status)
   const isLate = isOverdue(ticket, now)
+  const isAtWork = ticket.status === 'in_progress' && ticket.jobState === 'accepted'
   const waiting = waitingPhrase(ticket, role)
   const flags: (BadgeProps | false | null)[] = [
     isOpen(ticket.status) &&
@@ -29,6 +30,7 @@ export function flagsOf(ticket: TicketSummary, role: Role | null, now: number): 
         icon: 'calendar',
         tone: 'warning'
       },
+    ticket.side === 'team' && isTheirsToDo && !isAtWork && jobFlagOf(ticket),
     !!waiting && { label: waiting, icon: 'pause-circle', tone: 'warning' },
     isTheirsToDo &&
       ticket.hasLostReports && { label: 'No reports left', icon: 'people', tone: 'warning' },

@@ -1,3 +1,4 @@
+import type { BadgeProps } from '@/components/common/Badge'
 import type { Option } from '@/components/common/Chip'
 import type { IconName } from '@/components/common/Icon'
 import type { Tone } from '@/constants/theme'
@@ -6,10 +7,11 @@ import {
   ticketCategories,
   type TicketCategory
 } from '@/contract/ticket-categories'
-import type { TicketCounts } from '@/contract/tickets/records'
+import type { Ticket, TicketCounts } from '@/contract/tickets/records'
 import {
   STATUS_LABELS,
   ticketStatuses,
+  type JobState,
   type TicketStatus,
   type Urgency
 } from '@/contract/tickets/terms'
@@ -47,6 +49,23 @@ export const URGENCY_LOOKS: Record<Urgency, Look> = {
   emergency: { icon: 'warning', tone: 'danger' },
   normal: { icon: 'time-outline', tone: 'neutral' },
   low: { icon: 'leaf-outline', tone: 'neutral' }
+}
+
+const JOB_FLAGS: Record<JobState, BadgeProps> = {
+  assigned: { label: 'Link not opened', icon: 'link', tone: 'warning' },
+  opened: { label: 'Opened, no answer yet', icon: 'eye', tone: 'warning' },
+  accepted: { label: 'Accepted', icon: 'thumbs-up', tone: 'success' },
+  turned_down: { label: 'Turned down', icon: 'hand-left', tone: 'danger' }
+}
+
+/** Where an outside tradesperson stands with a job. A list's row knows only its `jobState`. */
+export function jobFlagOf(
+  job: Pick<Ticket, 'jobState' | 'hasJobLink' | 'onMyWayAt'>
+): BadgeProps | null {
+  if (!job.jobState) return null
+  if (job.onMyWayAt) return { label: 'On the way', icon: 'bicycle', tone: 'info' }
+  const isUnsent = job.jobState === 'assigned' && job.hasJobLink === false
+  return { ...JOB_FLAGS[job.jobState], ...(isUnsent && { label: 'Link not sent' }) }
 }
 
 export const CATEGORY_OPTIONS: Option<TicketCategory>[] = ticketCategories.map((value) => ({

@@ -27,6 +27,8 @@ const joined = (...parts: (string | false | null)[]): string => parts.filter(Boo
 
 function whoIsInvolved(ticket: TicketSummary, me: User): string | null {
   const { assigneeId, assigneeName, acknowledgedByName, reportCount, tenantName } = ticket
+  if (assigneeName && ticket.jobState === 'turned_down')
+    return `${firstName(assigneeName)} turned it down`
   if (assigneeName) return `With ${assigneeId === me.id ? 'you' : firstName(assigneeName)}`
   if (acknowledgedByName) return `Seen by ${firstName(acknowledgedByName)}`
   return reportCount ? plural(reportCount, 'report') : tenantName
@@ -48,19 +50,20 @@ export function TicketRow({ ticket, now, time, onAssign }: Props): ReactElement 
   const me = useMe()
 
   function action(): ReactElement {
+    const isHeld = assigneeId && ticket.jobState !== 'turned_down'
     // Assigning acknowledges too, and the red banner above already offers "I'm on it".
-    if (ticket.unacknowledgedSince && assigneeId) return <AcknowledgeButton small ticket={ticket} />
+    if (ticket.unacknowledgedSince && isHeld) return <AcknowledgeButton small ticket={ticket} />
     // Another pair of hands would wait for the same thing.
-    if (ticket.waitingOn && assigneeId)
+    if (ticket.waitingOn && isHeld)
       return <OpenButton label="Open" name={`#${number}`} link={ticketLink(id)} />
     const isStuck = !time && isOverdue(ticket, now) && assigneeId !== me.id
-    if (assigneeId && !isStuck) return <NextStepButton small ticket={ticket} />
+    if (isHeld && !isStuck) return <NextStepButton small ticket={ticket} />
     const label = assigneeId ? 'Reassign' : 'Assign'
     return (
       <Button
         small
         needsNetwork
-        variant={assigneeId ? 'outline' : 'primary'}
+        variant={isHeld ? 'outline' : 'primary'}
         label={label}
         spokenLabel={`${label} #${number}`}
         onPress={() => onAssign(ticket)}

@@ -54,7 +54,7 @@ export default [
     as: 'owner',
     path: leak,
     steps: tap('More actions'),
-    shows: 'Share a job card'
+    shows: 'I fixed it myself'
   },
   {
     name: 'ticket-repair-time',

@@ -24,5 +24,5 @@ export interface TicketName {
 export type Alert =
   | { kind: VisitAlertKind; at: Date }
   | { kind: 'ticket_new' | 'ticket_quote' | 'ticket_completed'; ticket: TicketName }
-  | { kind: 'ticket_assigned'; ticket: TicketName; at?: Date | null }
+  | { kind: 'ticket_assigned' | 'ticket_unanswered'; ticket: TicketName; at?: Date | null }
   | { kind: 'repair_time'; ticket: TicketName; at: Date }

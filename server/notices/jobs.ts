@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { ticketLink, ticketName } from '@/contract/tickets/wording'
 
-import { noticeKind } from './notice'
+import { noticeKind, storedTime } from './notice'
 import { excerpt, ticket } from './tickets'
 
 const CALL = 'Call them, or give the job to someone else.'
@@ -26,7 +26,8 @@ export const jobNotices = {
       news: z.enum(Object.keys(NEWS) as JobNews[]),
       workerName: z.string(),
       note: z.string().nullable(),
-      isEmergency: z.boolean()
+      /** For an emergency, a time so near that its text passes the quiet hours. */
+      neededBy: storedTime.nullable()
     }),
     inApp({ ticket, news, workerName, note }, id) {
       const [headline, advice] = NEWS[news](workerName)
@@ -36,6 +37,7 @@ export const jobNotices = {
         body: note ? excerpt(note) : advice,
         link: ticketLink(id)
       }
-    }
+    },
+    alert: ({ ticket, neededBy }) => ({ kind: 'ticket_unanswered', ticket, at: neededBy })
   })
 }

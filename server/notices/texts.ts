@@ -24,6 +24,7 @@ const SENTENCES = {
   ticket_new: '{category} ticket {number} has been reported.',
   ticket_assigned: '{category} ticket {number} has been assigned.',
   ticket_quote: '{category} ticket {number} has a quote to approve.',
+  ticket_unanswered: 'Nobody has taken {category} ticket {number} yet.',
   repair_time: 'The repair for {category} ticket {number} is on {time}.',
   ticket_completed: '{category} ticket {number} has been completed.',
   several: 'You have {count} updates on visits or repairs.'

@@ -4,12 +4,9 @@ import { View } from 'react-native'
 import { Button, ButtonRow } from '@/components/common/Button'
 import { IconButton } from '@/components/common/IconButton'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
-import { useMe } from '@/hooks/common/useMe'
 import { useCan } from '@/hooks/tickets/useCan'
 import { useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useUngroupTicketMutation } from '@/lib/api/tickets'
-import { shareText } from '@/lib/device/share'
-import { jobCardOf } from '@/lib/tickets/jobCard'
 
 import { NextStepButton, openCompletion } from '../NextStepButton'
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet'
@@ -19,7 +16,6 @@ const SIDE_BUTTON = 'h-14 w-14 rounded-2xl'
 
 function TeamMenu({ ticket, show }: TicketPartProps): ReactElement {
   const can = useCan(ticket)
-  const me = useMe()
   const menu = useDisclosure()
   const [ungroup] = useUngroupTicketMutation()
   const items: (MenuItem | false)[] = [
@@ -49,12 +45,6 @@ function TeamMenu({ ticket, show }: TicketPartProps): ReactElement {
       icon: 'alarm-outline',
       title: 'Change urgency or due time',
       onPress: () => show('urgency')
-    },
-    {
-      icon: 'share-outline',
-      title: 'Share a job card',
-      detail: 'For a tradesperson without the app',
-      onPress: () => shareText(jobCardOf(ticket, me))
     },
     can('group') && {
       icon: 'git-merge',

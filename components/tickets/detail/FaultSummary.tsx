@@ -20,8 +20,8 @@ export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
   const { title, description, photos, fromReports, reports = [] } = ticket
   const complaint = complaintOf(ticket)
   const headline = title ?? description
-  // These three have fuller lines of their own further down.
-  const untold = { waitingOn: null, hasLostReports: false, followUpOfGroup: null }
+  // These have fuller lines of their own further down.
+  const untold = { waitingOn: null, hasLostReports: false, followUpOfGroup: null, jobState: undefined }
   // A group is not fixed while any of its residents says so.
   const followUpId =
     ticket.followUpId ?? reports.find((each) => each.followUpId)?.followUpId ?? null

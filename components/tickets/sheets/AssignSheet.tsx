@@ -2,27 +2,27 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Avatar } from '@/components/common/Avatar'
-import { Badge } from '@/components/common/Badge'
+import { Badge, type BadgeProps } from '@/components/common/Badge'
 import { OfflineNote } from '@/components/common/Callout'
 import { QueryState } from '@/components/common/QueryState'
-import { Row, Rows } from '@/components/common/Row'
+import { IconLine, Row, Rows } from '@/components/common/Row'
 import { Sheet } from '@/components/common/Sheet'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { describeTrades } from '@/components/staff/trades'
+import { AddTradespersonSheet } from '@/components/tradespeople/AddTradespersonSheet'
+import type { TicketCategory } from '@/contract/ticket-categories'
 import type { Candidate, TicketSummary } from '@/contract/tickets/records'
 import { placeLabel } from '@/contract/tickets/wording'
+import type { Tradesperson } from '@/contract/tradespeople'
 import { useAction } from '@/hooks/common/useAction'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useOnline } from '@/hooks/common/useOnline'
-import {
-  useAssignTicketMutation,
-  useAssignTicketsMutation,
-  useTicketCandidatesQuery
-} from '@/lib/api/tickets'
+import { nameOfTickets, useAssigning, type Assigning } from '@/hooks/tickets/useAssigning'
+import { useTicketCandidatesQuery } from '@/lib/api/tickets'
+import { announceFailure } from '@/lib/failures'
 import { openLink } from '@/lib/navigation'
-import { toast } from '@/lib/toast'
-import { plural } from '@/utils/text'
 
 import { RECONNECT, type Showing } from './types'
 
@@ -31,24 +31,31 @@ interface Props extends Showing {
   onDone?: () => void
 }
 
+type Mark = Pick<BadgeProps, 'label' | 'tone'>
+
+const TURNED_DOWN: Mark = { label: 'Turned it down', tone: 'danger' }
+const isTurnedDown = ({ jobState }: TicketSummary): boolean => jobState === 'turned_down'
+
 interface CandidateProps {
   person: Candidate
-  isBest: boolean
-  hasIt: boolean
+  mark?: Mark
   disabled: boolean
   onPick: () => unknown
 }
 
-function CandidateRow({ person, isBest, hasIt, disabled, onPick }: CandidateProps): ReactElement {
+function CandidateRow({ person, mark, disabled, onPick }: CandidateProps): ReactElement {
   const { run } = useAction(onPick)
   const isMe = person.id === useMe().id
   const name = isMe ? 'Take it myself' : person.name
-  const mark = hasIt ? 'Has it now' : isBest && 'Best fit'
   const trades = !isMe && (person.isOwner ? 'Owner' : describeTrades(person.trades))
+  const detail = person.isTradesperson ? `${trades} · By link` : trades
+  const rating = person.rating?.toFixed(1)
   const load = person.openCount ? `${person.openCount} open` : 'Free'
   return (
     <Touchable
-      aria-label={[name, mark, trades, load].filter(Boolean).join(', ')}
+      aria-label={[name, mark?.label, detail, rating && `rated ${rating}`, load]
+        .filter(Boolean)
+        .join(', ')}
       disabled={disabled}
       onPress={run}
       className="min-h-16 flex-row items-center gap-3 py-2.5">
@@ -58,64 +65,74 @@ function CandidateRow({ person, isBest, hasIt, disabled, onPick }: CandidateProp
           <Text variant="strong" className="shrink">
             {name}
           </Text>
-          {!!mark && <Badge label={mark} tone={hasIt ? 'info' : 'success'} />}
+          {mark && <Badge {...mark} />}
         </View>
-        {!!trades && <Text variant="detail">{trades}</Text>}
+        {!!detail && <Text variant="detail">{detail}</Text>}
       </View>
-      <Text variant="detail">{load}</Text>
+      <View className="items-end gap-0.5">
+        <Text variant="detail">{load}</Text>
+        {!!rating && <IconLine icon="star" text={rating} />}
+      </View>
     </Touchable>
   )
 }
 
-const nameOf = ([first, ...others]: TicketSummary[]): string =>
-  others.length > 0 ? plural(others.length + 1, 'ticket') : `#${first?.number}`
+interface CandidatesProps extends Assigning {
+  tickets: TicketSummary[]
+  category?: TicketCategory
+  onAdd: () => void
+  onClose: () => void
+}
 
-function Candidates({ tickets, onClose, onDone }: Props): ReactElement {
+function Candidates({
+  tickets,
+  category,
+  giveTo,
+  isBusy,
+  onAdd,
+  onClose
+}: CandidatesProps): ReactElement {
   const me = useMe()
   const online = useOnline()
-  const [first] = tickets
-  const category = tickets.every((each) => each.category === first?.category)
-    ? first?.category
-    : undefined
-  const query = useTicketCandidatesQuery({ category })
-  const [assignOne, one] = useAssignTicketMutation()
-  const [assignAll, all] = useAssignTicketsMutation()
-
-  async function giveTo({ id: assigneeId, name }: Candidate): Promise<void> {
-    await (
-      first && tickets.length === 1
-        ? assignOne({ id: first.id, assigneeId })
-        : assignAll({ ticketIds: tickets.map(({ id }) => id), assigneeId })
-    ).unwrap()
-    toast.success(`${nameOf(tickets)} assigned to ${assigneeId === me.id ? 'you' : name}`)
-    onClose()
-    onDone?.()
-  }
 
   function inviteStaff(): void {
     onClose()
     openLink('/staff')
   }
 
+  function markOf({ id }: Candidate, best?: Candidate): Mark | undefined {
+    if (tickets.every(({ assigneeId }) => assigneeId === id)) {
+      return tickets.every(isTurnedDown) ? TURNED_DOWN : { label: 'Has it now', tone: 'info' }
+    }
+    return id === best?.id && best.fits ? { label: 'Best fit', tone: 'success' } : undefined
+  }
+  const hasNotRefused = ({ id }: Candidate): boolean =>
+    !tickets.some((each) => each.assigneeId === id && isTurnedDown(each))
+
   return (
-    <QueryState query={query} skeleton="rows">
+    <QueryState query={useTicketCandidatesQuery({ category })} skeleton="rows">
       {({ items }) => (
         <Rows>
-          {items.map((person, index) => (
+          {items.map((person) => (
             <CandidateRow
               key={person.id}
               person={person}
-              isBest={index === 0 && person.fits}
-              hasIt={tickets.every(({ assigneeId }) => assigneeId === person.id)}
-              disabled={!online || one.isLoading || all.isLoading}
+              mark={markOf(person, items.find(hasNotRefused))}
+              disabled={!online || isBusy}
               onPick={() => giveTo(person)}
             />
           ))}
+          <Row
+            icon="add"
+            title="Add a tradesperson"
+            detail="They get the job as a link, with no app"
+            onPress={onAdd}
+          />
           {me.role === 'owner' && items.length === 1 && (
             <Row
               icon="person-add-outline"
               title="Invite staff"
-              detail="Your plumber, electrician or caretaker"
+              detail="Your own caretaker or handyman, in the app"
               onPress={inviteStaff}
             />
           )}
@@ -126,17 +143,42 @@ function Candidates({ tickets, onClose, onDone }: Props): ReactElement {
 }
 
 /** The second of the two taps: picking a name assigns at once. */
-export function AssignSheet(props: Props): ReactElement {
-  const { tickets, visible, onClose } = props
-  const only = tickets.length === 1 ? tickets[0] : undefined
+export function AssignSheet({ tickets, visible, onClose, onDone }: Props): ReactElement {
+  const adding = useDisclosure()
+  const [first] = tickets
+  const only = tickets.length === 1 ? first : undefined
+  const category = tickets.every((each) => each.category === first?.category)
+    ? first?.category
+    : undefined
+  const assigning = useAssigning(tickets, () => {
+    onClose()
+    onDone?.()
+  })
+
+  // They are saved by now, so a refused assignment goes back to the list that has them.
+  const assignNew = (person: Tradesperson): Promise<void> =>
+    assigning
+      .giveTo({ ...person, isTradesperson: true })
+      .catch((error) => announceFailure(error, () => void assignNew(person)))
+      .then(adding.onClose)
+
   return (
-    <Sheet
-      visible={visible}
-      onClose={onClose}
-      title={`${only?.assigneeId ? 'Reassign' : 'Assign'} ${nameOf(tickets)}`}
-      subtitle={only && placeLabel(only.propertyTitle, only.room)}>
-      <OfflineNote reason={RECONNECT} />
-      <Candidates {...props} />
-    </Sheet>
+    <>
+      <Sheet
+        visible={visible && !adding.visible}
+        onClose={onClose}
+        title={`${only?.assigneeId ? 'Reassign' : 'Assign'} ${nameOfTickets(tickets)}`}
+        subtitle={only && placeLabel(only.propertyTitle, only.room)}>
+        <OfflineNote reason={RECONNECT} />
+        <Candidates {...{ ...assigning, tickets, category, onClose }} onAdd={adding.open} />
+      </Sheet>
+      <AddTradespersonSheet
+        visible={visible && adding.visible}
+        onClose={adding.onClose}
+        trade={category}
+        saveLabel="Save and assign"
+        onSaved={assignNew}
+      />
+    </>
   )
 }

@@ -15,7 +15,12 @@ import { LateRepairWarning } from './LateRepairWarning'
 import { ANY_HOUR, firstTimeOn, instantOf, MomentPicker, type Moment } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
-export function RepairTimeSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
+interface Props extends TicketSheetProps {
+  /** The team records the time that a tradesperson gave. */
+  forWorker?: boolean
+}
+
+export function RepairTimeSheet({ ticket, forWorker, ...sheet }: Props): ReactElement {
   const { id, repairAt, entryHours } = ticket
   const now = useNow()
   const [setRepairTime] = useSetRepairTimeMutation()
@@ -52,7 +57,7 @@ export function RepairTimeSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
               needsNetwork
               label="Set time"
               disabled={!chosen}
-              onPress={() => save(setRepairTime({ id, repairAt: chosen ?? null }))}
+              onPress={() => save(setRepairTime({ id, repairAt: chosen ?? null, forWorker }))}
             />
           </ButtonRow>
         </>

@@ -153,8 +153,9 @@ export async function queueNews(
   { notificationId, userId, subject, alert }: RaisedAlert
 ): Promise<void> {
   const now = tx.clock.now()
-  // A reminder is timed already.
-  const dueAt = isReminder(alert) ? now : after(now, UNREAD_FOR)
+  // A reminder is timed already, and an emergency that nobody has taken has waited long enough.
+  const isPressing = alert.kind === 'ticket_unanswered' && !!alert.at
+  const dueAt = isReminder(alert) || isPressing ? now : after(now, UNREAD_FOR)
   const ticket = 'ticket' in alert ? alert.ticket : undefined
   await tx.db.insert(alerts).values({
     userId,

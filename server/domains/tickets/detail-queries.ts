@@ -59,7 +59,7 @@ const people = jsonOf({
 const { id, number, tenantId, room, description, rating, waitingOn, followUpId } = tickets
 
 /** For the team and the assignee. It is never even read for a tenant. */
-const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
+const privateFields = ({ id: parentId, now }: Placeholders<ListValues & { id: string }>) => ({
   partsCost: tickets.partsCost,
   labourCost: tickets.labourCost,
   quoteCount: tickets.quoteCount,
@@ -68,7 +68,8 @@ const privateFields = (parentId: Placeholders<{ id: string }>['id']) => ({
   job: sql<{ sharesResidentNumber: boolean; hasJobLink: boolean } | null>`
     case when tickets.job_state is not null then json_build_object(
       'sharesResidentNumber', tickets.shares_resident_number,
-      'hasJobLink', exists (select from links where kind = 'job' and subject_id = tickets.id)) end`,
+      'hasJobLink', exists (select from links where kind = 'job' and subject_id = tickets.id
+        and (read_only_until is null or read_only_until > ${now}))) end`,
   reports: jsonListOf(
     {
       ...{ id, number, tenantId, room, description, rating, waitingOn, followUpId },
@@ -89,7 +90,7 @@ const readDetail = preparedByShape(
         ticket: jsonOf(detailFields),
         events: latestEvents(isTenant || reach === 'link'),
         people,
-        forTeam: isTenant ? sql<null>`null` : jsonOf(privateFields(given.id))
+        forTeam: isTenant ? sql<null>`null` : jsonOf(privateFields(given))
       })
       .from(tickets)
       .innerJoin(properties, eq(properties.id, tickets.propertyId))
@@ -127,5 +128,5 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
     textedAt: dateOrNull(ticket.textedAt),
     emergencyContacts: needsNumbers ? toEmergencyContacts(people) : []
   }
-  return actor.link ? forLinkHolder(actor, detail) : detail
+  return actor.link ? forLinkHolder(ctx, actor, detail) : detail
 }

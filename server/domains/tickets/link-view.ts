@@ -1,15 +1,19 @@
 import omit from 'lodash/omit'
 
 import { withoutPhones } from '@/contract/tickets/phone-numbers'
-import type { EventDetails } from '@/contract/tickets/records'
+import type { EventDetails, TicketPhoto } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
+import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
 import type { TicketDetail } from './detail-queries'
+import { openingsOfReports, presentPhotos } from './history-queries'
 
 // A link can be forwarded to anyone, so it shows its one job and no more. Its timeline is read as a
 // resident's is, without private entries.
+
+const MAX_REPORTS_SHOWN = 10
 
 type Job = Partial<Pick<TicketRow, 'sharesResidentNumber'>> & Pick<TicketRow, 'status'>
 
@@ -35,7 +39,28 @@ export const entriesForLinkHolder = <Each extends Entry>(
     details: details.room ? { ...details, room: shown(job, details.room) } : details
   })) as Each[]
 
-export function forLinkHolder(actor: Actor, ticket: TicketDetail): TicketDetail {
+/** A group has no photos of its own, so the fault is shown by its reports', without saying whose. */
+async function photosOfReports(
+  ctx: Context,
+  { id, reports = [] }: TicketDetail
+): Promise<TicketPhoto[]> {
+  if (!reports.length) return []
+  const openings = await openingsOfReports(ctx, {
+    id,
+    before: Number.MAX_SAFE_INTEGER,
+    limit: MAX_REPORTS_SHOWN
+  })
+  const standing = openings.filter(
+    (event) => !event.private && reports.some((report) => report.id === event.ticketId)
+  )
+  return presentPhotos(ctx, standing.reverse())
+}
+
+export async function forLinkHolder(
+  ctx: Context,
+  actor: Actor,
+  ticket: TicketDetail
+): Promise<TicketDetail> {
   const { people, keyEvents } = ticket
   const hasNumber = showsNumber(ticket)
   return {
@@ -44,6 +69,7 @@ export function forLinkHolder(actor: Actor, ticket: TicketDetail): TicketDetail 
     description: shown(ticket, ticket.description),
     title: shown(ticket, ticket.title),
     room: shown(ticket, ticket.room),
+    photos: [...ticket.photos, ...(await photosOfReports(ctx, ticket))],
     events: entriesForLinkHolder(actor, ticket, ticket.events),
     keyEvents: keyEvents && entriesForLinkHolder(actor, ticket, keyEvents),
     people: people && {

@@ -27,6 +27,9 @@ export const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
   ids.filter((id) => id && id !== author?.id)
 
 /** `names` are any others whom the notice will name. */
+const soonIfEmergency = (tx: Context, { urgency }: LoadedTicket): Date | null =>
+  urgency === 'emergency' ? after(tx.clock.now(), TOO_NEAR_TO_WAIT) : null
+
 export const briefingOn = (
   ticket: LoadedTicket,
   names: MaybeId[] = []
@@ -129,7 +132,7 @@ export async function tellTeam(
 
   const { values, subject } = briefingOn(ticket)
   const { urgency, repairAt } = ticket
-  const neededBy = urgency === 'emergency' ? after(tx.clock.now(), TOO_NEAR_TO_WAIT) : repairAt
+  const neededBy = soonIfEmergency(tx, ticket) ?? repairAt
   await notify(tx, to, {
     kind: 'ticket.assigned',
     values: { ...values, urgency, neededBy, byRule: !author },
@@ -159,10 +162,10 @@ export async function tellTeamOfJob(
   author: Author = null,
   note: string | null = null
 ): Promise<void> {
-  const isEmergency = ticket.urgency === 'emergency'
+  const neededBy = soonIfEmergency(tx, ticket)
   await notify(tx, besides(author, teamOf(ticket)), {
     kind: 'ticket.job',
-    values: { ticket, news, note, isEmergency, workerName: worker.name },
+    values: { ticket, news, note, neededBy, workerName: worker.name },
     subject: subjectOf(ticket, [worker.id, author?.id])
   })
 }

@@ -15,6 +15,9 @@ const MAX_COUNT = 100
 
 const { id, inboxOrder, number, repairAt, unacknowledgedSince } = tickets
 
+/** Written out, so that the planner sees that its index fits. */
+const isTurnedDown = sql`${tickets.jobState} = 'turned_down' and ${tickets.closedAt} is null`
+
 export const unacknowledgedEmergencies = (ctx: Context, actor: Actor): Promise<Summary[]> =>
   readSummaries(ctx, actor, unacknowledgedFor(actor), [unacknowledgedSince, number], MAX_COUNT)
 
@@ -91,13 +94,22 @@ export async function ticketsNeedingTeam(
   )
   const open = await firstIdsInInbox(ctx, actor, openStatuses, [0, FIRST_ROUTINE])
   const emergencies = [...new Set([...unacknowledged, ...open])]
-  const toAssign = await firstIdsInInbox(ctx, actor, ['submitted'], [FIRST_ROUTINE, FIRST_CLOSED])
-  const overdue = await firstIdsInInbox(
+  const turnedDown = await firstIds(
+    ctx,
+    inboxOrder,
+    runBy(actor),
+    isTurnedDown,
+    gte(inboxOrder, FIRST_ROUTINE)
+  )
+  const submitted = await firstIdsInInbox(ctx, actor, ['submitted'], [FIRST_ROUTINE, FIRST_CLOSED])
+  const toAssign = [...turnedDown, ...submitted]
+  const late = await firstIdsInInbox(
     ctx,
     actor,
     ['assigned', 'in_progress'],
     [FIRST_ROUTINE, firstNotDue]
   )
+  const overdue = late.filter((each) => !turnedDown.includes(each))
   const repairs = await firstIds(
     ctx,
     repairAt,

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, isNotNull } from 'drizzle-orm'
 
 import { isOpen } from '@/contract/tickets/rules'
 
@@ -9,6 +9,7 @@ import type { DueAlert } from '../alerts'
 import { readPerson } from '../people'
 import { sideOf, visibleTickets } from './access'
 import { unacknowledgedAt } from './emergency-texts'
+import type { LoadedTicket } from './queries'
 
 /** The last person to assign or move the ticket. A rule is not one. */
 async function lastMoverOf(tx: Context, ticketId: string): Promise<string | null> {
@@ -29,6 +30,18 @@ async function lastMoverOf(tx: Context, ticketId: string): Promise<string | null
   return move?.actorId ?? null
 }
 
+/** The tradesperson has still not accepted, and nobody else has been given the job since. */
+async function needsAnother(
+  tx: Context,
+  ticket: LoadedTicket,
+  { createdAt }: DueAlert
+): Promise<boolean> {
+  if (!ticket.jobState || ticket.jobState === 'accepted') return false
+  const { ticketId, kind, at } = ticketEvents
+  const isLater = and(eq(ticketId, ticket.id), eq(kind, 'reassigned'), gt(at, createdAt))
+  return !(await tx.db.$count(ticketEvents, isLater))
+}
+
 async function isStillTrue(tx: Context, alert: DueAlert): Promise<boolean> {
   const reader = actorOf(await readPerson(tx, alert.userId))
   const [ticket] = await visibleTickets(tx, reader, [alert.subjectId])
@@ -42,6 +55,7 @@ async function isStillTrue(tx: Context, alert: DueAlert): Promise<boolean> {
   if (alert.kind === 'repair_time') return Number(ticket.repairAt) === Number(alert.at)
   if (alert.kind === 'ticket_quote') return !!ticket.waitingQuoteId
   if (isTenant) return true
+  if (alert.kind === 'ticket_unanswered') return needsAnother(tx, ticket, alert)
 
   // A report's group has alerts of its own, and an emergency has its texts.
   if (ticket.parentId || ticket.unacknowledgedSince) return false

@@ -4,6 +4,9 @@ import { about, all, both, crew, idOf, manager, naming, own, team, tenant } from
 const report = async ({ tenant, get }) =>
   tenant.post('/tickets', { ...LEAK, propertyId: await get('home') })
 
+const makeEmergency = ({ owner }, { opened }) =>
+  act(owner, { id: opened.subjectId }, 'urgency', { urgency: 'emergency' })
+
 export const makers = {
   ticket: (scene) => idOf(report(scene)),
   task: async (scene) =>
@@ -35,7 +38,7 @@ export const calls = {
   'POST /tickets/group': naming(team, { ticketIds: ['$ticket'], title: 'No water' }),
   'POST /tickets/assign': naming(team, { ticketIds: ['$ticket'], assigneeId: '$staff' }),
   'POST /tickets/:id/assign': about(team, '$ticket', { assigneeId: '$staff' }),
-  'POST /tickets/:id/acknowledge': about([...crew, ...manager], '$emergency'),
+  'POST /tickets/:id/acknowledge': { ...about([...crew, ...manager], '$emergency'), byLink: { before: makeEmergency } },
   'POST /tickets/:id/status': about([...crew, ...manager], '$task', { status: 'in_progress' }),
   'POST /tickets/:id/fixed-myself': about(team, '$ticket', { partsCost: 100 }),
   'POST /tickets/:id/notes': about([...all, ...manager], '$task', { note: 'On my way' }),
