@@ -1,3 +1,4 @@
+import { AddVisitButton } from '@/components/visits/visitors/AddVisitButton'
 import { useWaitingVisits } from '@/hooks/visits/useAgenda'
 import { useVisitReminders } from '@/hooks/visits/useVisitReminders'
 
@@ -14,6 +15,7 @@ export const myVisitsPane: Pane = {
 
 export const visitRequestsPane: Pane = {
   Content: lazyScreen('VisitRequestsSegment'),
+  Action: AddVisitButton,
   useCount: useWaitingVisits
 }
 
@@ -26,8 +28,21 @@ export const visitsArea: Area = {
       Content: lazyScreen('ScheduleVisitScreen')
     },
     {
+      path: '/visits/new',
+      positions: team,
+      title: 'Add a visit',
+      Content: lazyScreen('AddVisitScreen')
+    },
+    {
+      path: '/visits/:id/move',
+      positions: team,
+      title: 'Change time',
+      Content: lazyScreen('MoveVisitScreen')
+    },
+    {
       path: '/visits/:id',
       positions: bothSides,
+      opensBy: 'visit',
       title: 'Visit',
       Content: lazyScreen('VisitScreen')
     },

@@ -29,7 +29,10 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
   const now = useNow()
   const appointments = useAppointments()
   const [picked, setPicked] = useState<string>()
-  const date = picked ?? dayOf(appointments[0]?.start ?? now)
+  const today = dayOf(now)
+  // Today's visits stay in view once they are over, since the host has yet to mark who came.
+  const isTodayBusy = !!useVisitsInfiniteQuery({ date: today }).currentData?.pages[0]?.items.length
+  const date = picked ?? (isTodayBusy ? today : dayOf(appointments[0]?.start ?? now))
   const counts = countBy(appointments, ({ start }) => dayOf(start))
   const rules = useAvailabilityQuery().data
   const closureOn = (day: string): (typeof CLOSURES)['off'] | null => {
@@ -44,7 +47,8 @@ export function DayAgenda({ header }: { header: ReactNode }): ReactElement {
     const count = counts[day] ?? 0
     const caption = index === 0 ? `${count} left` : plural(count, 'visit')
     const whenEmpty = closureOn(day)?.caption ?? (rules ? 'Free' : 'None')
-    return { date: day, caption: count ? caption : whenEmpty, isEmpty: !count }
+    const isDone = day === today && isTodayBusy
+    return { date: day, caption: count || isDone ? caption : whenEmpty, isEmpty: !count }
   })
 
   const query = useVisitsInfiniteQuery({ date })

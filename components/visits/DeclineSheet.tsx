@@ -11,6 +11,7 @@ import { usePauseListing, WHAT_PAUSING_DOES } from '@/hooks/visits/usePauseListi
 import { useCancelVisitMutation, useDeclineVisitMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { dayAndTime, mainTime } from '@/lib/visits/times'
+import { whoKnows } from '@/lib/visits/visitors'
 import { firstName } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
 
@@ -74,7 +75,7 @@ export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
         )
       )
     }
-    return <OfferPicker offering={offering} name={name} />
+    return !visit.isGuest && <OfferPicker offering={offering} name={name} />
   }
 
   return (
@@ -89,7 +90,7 @@ export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
       confirmLabel={confirmLabel}
       onConfirm={async (reason) => {
         await send({ id, reason, otherTimes: offered(reason) }).unwrap()
-        toast.success(done, { body: `${name} has been told.` })
+        toast.success(done, { body: whoKnows(visit) })
         // The answer has gone even if the pause fails, which then has a Retry of its own.
         if (pauses(reason)) void pause.run()
       }}>

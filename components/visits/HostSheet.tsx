@@ -10,6 +10,7 @@ import { useOnline } from '@/hooks/common/useOnline'
 import { messageOf, statusOf } from '@/lib/api/errors'
 import { useChangeVisitHostMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
+import { whoKnows } from '@/lib/visits/visitors'
 import { firstName } from '@/lib/visits/wording'
 
 interface Props {
@@ -32,7 +33,7 @@ function Hosts({ visit, onClose }: Props): ReactElement {
       return setWhyNotFree(messageOf(error))
     }
     toast.success(hostId === me.id ? 'You show this visit now' : `Handed to ${name}`, {
-      body: `${firstName(visit.counterpart.name)} has been told.`
+      body: whoKnows(visit)
     })
     onClose()
   }

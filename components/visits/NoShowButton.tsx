@@ -33,7 +33,7 @@ export function NoShowButton({ visit }: { visit: Visit }): ReactElement | null {
         danger
         needsNetwork
         title={`Did ${name} not come?`}
-        message={`${name} will be told. You can take it back if they turn up.`}
+        message={`${visit.isGuest ? '' : `${name} will be told. `}You can take it back if they turn up.`}
         confirmLabel="Record it"
         onConfirm={() => record({ id })}
       />

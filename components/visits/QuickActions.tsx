@@ -5,11 +5,10 @@ import { Icon, type IconName } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import type { Visit } from '@/contract/visits'
-import { useOpenChat } from '@/hooks/chat/useOpenChat'
 import { useAction } from '@/hooks/common/useAction'
 import { useOnline } from '@/hooks/common/useOnline'
-import { usePosition } from '@/hooks/common/usePosition'
-import { callPhone, openDirections, openInApp } from '@/lib/device/otherApps'
+import { useVisitChat } from '@/hooks/visits/useVisitChat'
+import { callPhone, openDirections, openWhatsApp } from '@/lib/device/otherApps'
 import { shareCalendarFile } from '@/lib/visits/calendar'
 
 interface TileProps {
@@ -33,28 +32,21 @@ const Tile = ({ icon, label, onPress, disabled }: TileProps): ReactElement => (
 
 /** For a confirmed visit. Directions and Call work offline. */
 export function QuickActions({ visit }: { visit: Visit }): ReactElement {
-  const { id, property, propertyId, tenantId, counterpart, side, hostId, ownerId } = visit
+  const { id, property, counterpart, side } = visit
   const { phone } = counterpart
   const isOffline = !useOnline()
-  // Chats are between a tenant and the owner, whoever shows the place.
-  const hasChats = usePosition() !== 'manager'
-  const chatLabel = side === 'tenant' && hostId !== ownerId ? 'Ask owner' : 'Chat'
-  const chat = useOpenChat({ propertyId, tenantId: side === 'owner' ? tenantId : undefined })
+  const chat = useVisitChat(visit)
   return (
     <View className="flex-row gap-2">
       {!visit.isVideo && (
         <Tile icon="navigate" label="Directions" onPress={() => openDirections(property)} />
       )}
       {visit.isVideo && side === 'owner' && !!phone && (
-        <Tile
-          icon="logo-whatsapp"
-          label="WhatsApp"
-          onPress={() => openInApp(`https://wa.me/${phone.slice(1)}`)}
-        />
+        <Tile icon="logo-whatsapp" label="WhatsApp" onPress={() => openWhatsApp(phone)} />
       )}
       {!!phone && <Tile icon="call" label="Call" onPress={() => callPhone(phone)} />}
-      {hasChats && (
-        <Tile icon="chatbubble" label={chatLabel} disabled={isOffline} onPress={chat.run} />
+      {chat && (
+        <Tile icon="chatbubble" label={chat.label} disabled={isOffline} onPress={chat.open} />
       )}
       <Tile
         icon="calendar"

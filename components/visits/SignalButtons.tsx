@@ -28,7 +28,9 @@ export function SignalButtons({ visit }: { visit: Visit }): ReactElement {
             spokenLabel={isSent ? `${signalLabels[signal]}, sent` : undefined}
             onPress={async () => {
               await send({ id: visit.id, signal }).unwrap()
-              toast.success(`${firstName(visit.counterpart.name)} has been told`)
+              const name = firstName(visit.counterpart.name)
+              const isUntold = side === 'owner' && visit.isGuest
+              toast.success(isUntold ? `${name} sees this on their link` : `${name} has been told`)
             }}
           />
         )

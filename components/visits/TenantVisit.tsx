@@ -5,11 +5,13 @@ import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { Screen } from '@/components/common/Screen'
 import { MAX_VISIT_TEXT, can, type Visit } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useLink } from '@/hooks/common/useLink'
 import { useNow } from '@/hooks/common/useNow'
 import { useCancelVisitMutation } from '@/lib/api/visits'
 import { openLink } from '@/lib/navigation'
 
 import { Alternatives } from './Alternatives'
+import { StillComing } from './day/StillComing'
 import { VisitFeedback } from './VisitFeedback'
 import { VisitBody } from './VisitBody'
 
@@ -25,6 +27,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   const [cancel] = useCancelVisitMutation()
   const sheet = useDisclosure()
   const now = useNow()
+  const isByLink = !!useLink()
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
   const hasVisited = can('feedback', visit.side, visit, now)
@@ -34,12 +37,13 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
       return (
         <ButtonRow>
           <Button needsNetwork variant="soft" label={cancelLabel} onPress={sheet.open} />
-          {!property.isPaused && (
+          {!property.isPaused && !isByLink && (
             <Button needsNetwork variant="outline" label="Reschedule" onPress={pickTime} />
           )}
         </ButtonRow>
       )
     }
+    if (isByLink || status === 'confirmed') return undefined
     if (hasVisited) {
       return (
         <Button
@@ -59,6 +63,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   return (
     <Screen title="Visit" onRefresh={onRefresh} footer={footer()}>
       <VisitBody visit={visit}>
+        <StillComing visit={visit} />
         {alternatives && <Alternatives visit={visit} alternatives={alternatives} />}
         {hasVisited && <VisitFeedback visit={visit} />}
       </VisitBody>

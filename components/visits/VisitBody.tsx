@@ -11,11 +11,15 @@ import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { formatPhone } from '@/contract/contacts'
 import { can, visitPath, type Visit } from '@/contract/visits'
+import { useLink } from '@/hooks/common/useLink'
 import { useNow } from '@/hooks/common/useNow'
 import { openLink } from '@/lib/navigation'
 import { shareCalendarFile } from '@/lib/visits/calendar'
+import { sourceLabels } from '@/lib/visits/sources'
 
 import { PrivateNote } from './afterwards/PrivateNote'
+import { ChatButton } from './ChatButton'
+import { CameButton } from './day/Attendance'
 import { HostRow } from './HostRow'
 import { NoShowBadge } from './NoShowBadge'
 import { NoShowButton } from './NoShowButton'
@@ -25,10 +29,19 @@ import { QuickActions } from './QuickActions'
 import { SignalButtons } from './SignalButtons'
 import { VisitHero } from './VisitHero'
 import { VisitHistory } from './VisitHistory'
+import { EndGuestLink } from './visitors/GuestLink'
 
-function contactLine({ counterpart, status, side, hostId, ownerId }: Visit): string {
+function contactLine({
+  counterpart,
+  status,
+  side,
+  hostId,
+  ownerId,
+  source = 'app'
+}: Visit): string {
   const hostRole = hostId === ownerId ? 'Owner' : 'Your host'
-  const role = side === 'owner' ? 'Tenant' : hostRole
+  const visitorRole = source === 'app' ? 'Tenant' : sourceLabels[source]
+  const role = side === 'owner' ? visitorRole : hostRole
   if (counterpart.phone) return `${role} · ${formatPhone(counterpart.phone)}`
   return status === 'pending' ? `${role} · Phone shows once confirmed` : role
 }
@@ -50,13 +63,16 @@ export function VisitBody({ visit, children }: Props): ReactElement {
   const { side } = visit
   const now = useNow()
   const isComing = status === 'confirmed'
+  const isByLink = !!useLink()
   return (
     <>
       <VisitHero visit={visit} />
       {children}
       {can('signal', side, visit, now) && <SignalButtons visit={visit} />}
       {isComing && <QuickActions visit={visit} />}
-      <Card onPress={() => openLink(`/properties/${property.id}`)} className="p-3">
+      <Card
+        onPress={isByLink ? undefined : () => openLink(`/properties/${property.id}`)}
+        className="p-3">
         <PlaceLine property={property}>
           <Text variant="detail">
             {[property.address, property.area, property.city].filter(Boolean).join(', ')}
@@ -71,6 +87,7 @@ export function VisitBody({ visit, children }: Props): ReactElement {
           leading={<Avatar name={counterpart.name} size={44} />}
           title={counterpart.name}
           detail={contactLine(visit)}
+          trailing={!isComing && !visit.followUp && <ChatButton visit={visit} />}
         />
         <PlansLine plans={visit.plans} />
         {!!lastNoShowId && (
@@ -93,7 +110,9 @@ export function VisitBody({ visit, children }: Props): ReactElement {
         )}
         <PrivateNote visit={visit} />
         {side === 'owner' && <HostRow visit={visit} />}
-        <NoShowButton visit={visit} />
+        {can('markCame', side, visit, now) && <CameButton visit={visit} spelledOut />}
+        {!isByLink && <NoShowButton visit={visit} />}
+        {side === 'owner' && <EndGuestLink visit={visit} />}
         {mayBeInCalendar(visit, now) && (
           <Button
             small

@@ -11,10 +11,21 @@ export interface StatusLine {
   tone?: Tone
 }
 
+/** The latest word on whether the other person is coming. */
 export function signalLine(visit: VisitSummary): StatusLine | undefined {
-  const signal = visit.status === 'confirmed' && visit.signals[otherSide(visit.side)]
-  if (!signal) return undefined
+  const { status, side, came, saidComing } = visit
   const name = firstName(visit.counterpart.name)
+  if (came) {
+    return side === 'owner'
+      ? { icon: 'checkmark-circle', tone: 'success', text: `${name} came` }
+      : undefined
+  }
+  if (status !== 'confirmed') return undefined
+  const signal = visit.signals[otherSide(side)]
+  if (!signal) {
+    const text = side === 'owner' ? `${name} is still coming` : 'You said that you are coming'
+    return saidComing && { icon: 'thumbs-up', tone: 'success', text }
+  }
   return signal === 'on_my_way'
     ? { icon: 'walk', tone: 'success', text: `${name} is on the way` }
     : { icon: 'time', tone: 'warning', text: `${name} is running late` }

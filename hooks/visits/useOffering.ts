@@ -12,6 +12,8 @@ interface Wanted {
   /** The times that the offers stand in for. */
   insteadOf: string[]
   startsOpen?: boolean
+  /** For a picker that the caller shows and hides. */
+  isShown?: boolean
   opensOnSameDay?: boolean
 }
 
@@ -33,7 +35,8 @@ const without = (starts: string[], days: SlotDays['days']): SlotDays['days'] =>
 /** The times that the team picks to offer. The slots are read only once they are asked for. */
 export function useOffering(wanted: Wanted): Offering {
   const { propertyId: id, isVideo, insteadOf, startsOpen = false, opensOnSameDay } = wanted
-  const [isOpen, setOpen] = useState(startsOpen)
+  const [wasOpened, setOpen] = useState(startsOpen)
+  const isOpen = wanted.isShown ?? wasOpened
   const slots = useSlotDaysQuery(isVideo ? { id, isVideo } : { id }, { skip: !isOpen })
   const days = without(insteadOf, slots.currentData?.days ?? [])
   const [first] = insteadOf

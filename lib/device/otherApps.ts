@@ -19,6 +19,10 @@ export const callPhone = (phone: string): Promise<void> =>
 export const textPhone = (phone: string): Promise<void> =>
   openInApp(`sms:${phone}`).catch(() => toast.info(`Text ${formatPhone(phone)}`))
 
+/** Opens a chat with that number, which need not be among the phone's contacts. */
+export const openWhatsApp = (phone: string, text?: string): Promise<void> =>
+  openInApp(`https://wa.me/${phone.slice(1)}${text ? `?text=${encodeURIComponent(text)}` : ''}`)
+
 export function openDirections({ lat, lng }: Point): Promise<void> {
   const url = Platform.select({
     ios: `https://maps.apple.com/?daddr=${lat},${lng}`,

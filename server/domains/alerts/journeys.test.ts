@@ -49,10 +49,10 @@ it('follows a visit from request to reminder, and the outbox shows the same', as
 
   expect([owner, tenant].map(linesOf)).toEqual([
     ['10:10 sms visit_requested', '15:00 sms visit_reminder'],
-    ['10:40 email', '15:00 email']
+    ['10:40 email', '13:10 email', '15:00 email']
   ])
   expect(JSON.stringify(post.office.sent)).not.toContain('SECRET')
   const { items } = await server.anonymous.get('/demo/outbox')
   const said = (messages) => messages.map(({ to, text }) => [to, text])
-  expect(said(items.slice(-4))).toEqual(said(post.office.sent))
+  expect(said(items.slice(-5))).toEqual(said(post.office.sent))
 })

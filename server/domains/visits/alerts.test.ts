@@ -20,7 +20,7 @@ it('texts a request to the whole team, and its confirmation and reminder to thos
   expect(textsOf(owner, manager, tenant)).toEqual([
     ['10:10 requested'],
     ['10:10 requested', '10:30 confirmed', '14:00 reminder'],
-    ['10:30 confirmed', '14:00 reminder']
+    ['10:30 confirmed', '12:10 still_coming', '14:00 reminder']
   ])
   for (const { text } of [owner, manager, tenant].flatMap(receivedBy)) {
     expect(text).toContain('Wed 6 Jan, 3:00 pm')
@@ -58,7 +58,10 @@ it('says only the new time of a visit that moved, and reminds of that one', asyn
   const move = await tenant.post(`/visits/${id}/reschedule`, { slotStart: at('16:00', 0) })
   await owner.post(`/visits/${move.id}/confirm`)
   await runUntil('17:00')
-  expect(textsOf(tenant, owner)).toEqual([['10:15 moved', '15:00 reminder'], ['15:00 reminder']])
+  expect(textsOf(tenant, owner)).toEqual([
+    ['10:15 moved', '13:10 still_coming', '15:00 reminder'],
+    ['15:00 reminder']
+  ])
   expect(receivedBy(tenant)[0].text).toContain('4:00 pm')
 })
 

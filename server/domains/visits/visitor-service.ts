@@ -33,7 +33,7 @@ import { addVisit } from './save-queries'
 import { readSchedule, type ListingSchedule } from './schedule-queries'
 import { takeSlot } from './settlement'
 import { recordSource } from './source-queries'
-import { confirmed, isSameTime, newVisit } from './states'
+import { confirmed, isSameTime, newVisit, withEvent } from './states'
 import { findVisitor } from './visitor-queries'
 
 type Asked = z.output<typeof visitRequest>
@@ -60,6 +60,7 @@ interface Booking extends TurningAway {
   /** The visit that it takes the place of. */
   earlier?: NamedVisit
   note?: string | null
+  hasArrived?: boolean
 }
 
 /** Call it under the owner's lock, which covers their guests. */
@@ -71,6 +72,7 @@ async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promis
     earlier,
     note,
     isVideo,
+    hasArrived,
     turnAwayAtMost,
     otherTimes
   } = booking
@@ -91,7 +93,9 @@ async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promis
     isGuest: true
   }
   const kind = earlier ? 'time_changed' : 'added'
-  const agreed = confirmed(draft, start, { kind, ...authorOf(actor, draft), at })
+  const how = { ...authorOf(actor, draft), at }
+  const booked = confirmed(draft, start, { kind, ...how })
+  const agreed = hasArrived ? withEvent(booked, { kind: 'came', ...how }) : booked
   const { visit, isMove } = await takeSlot(tx, agreed, schedule, {
     actor,
     turnAwayAtMost,
@@ -136,17 +140,15 @@ async function addForVisitor(
     )
   }
   const guest = known ?? (await createGuest(tx, { ...visitor, role: 'tenant' }))
-  return bookForGuest(tx, actor, { ...asked, guest })
+  const hasArrived = asked.source === 'walk_in' && asked.slotStart <= tx.clock.now()
+  return bookForGuest(tx, actor, { ...asked, guest, hasArrived })
 }
 
 const isTeamSource = (source: VisitSource): boolean => teamSources.some((each) => each === source)
 
 /** A tenant asks for a visit of their own. The team adds one for a visitor, confirmed at once. */
-export async function createVisit(
-  tx: Context,
-  actor: Actor,
-  { visitor, source, ...asked }: Asked
-): Promise<VisitDetail> {
+export async function createVisit(tx: Context, actor: Actor, asked: Asked): Promise<VisitDetail> {
+  const { visitor, source } = asked
   const isTeam = !!actor.ownerId
   if (isTeam !== !!visitor) {
     throw forbidden(

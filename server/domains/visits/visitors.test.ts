@@ -91,6 +91,8 @@ describe('a visit that the team adds', () => {
     expect(await refused('10:30')).toEqual([400, 'slot_past'])
     expect(await refused('11:30')).toEqual([409, 'slot_outside_hours'])
     expect(await add(at('11:00'))).toMatchObject({ status: 'confirmed', source: 'walk_in' })
+    server.clock.set(at('12:10'))
+    expect(await add(at('12:00'), { source: 'walk_in' })).toMatchObject({ came: true })
   })
 
   it('knows a caller who rings again, and never matches an account or another owner’s caller', async () => {

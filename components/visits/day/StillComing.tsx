@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+
+import { Button, ButtonRow } from '@/components/common/Button'
+import { Card } from '@/components/common/Card'
+import { ConfirmDialog } from '@/components/common/ConfirmDialog'
+import { Text } from '@/components/common/Text'
+import { can, type VisitSummary } from '@/contract/visits'
+import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useNow } from '@/hooks/common/useNow'
+import { useAnswerStillComingMutation } from '@/lib/api/visitors'
+import { firstName } from '@/lib/visits/wording'
+
+/** "On my way" and "Running late" answer it too. */
+const isAsked = (visit: VisitSummary, now: number): boolean =>
+  can('stillComing', visit.side, visit, now) &&
+  now < Date.parse(visit.slotStart) &&
+  !visit.saidComing &&
+  !visit.signals.tenant
+
+export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
+  const [answer] = useAnswerStillComingMutation()
+  const dialog = useDisclosure()
+  const { id, counterpart } = visit
+  return (
+    <>
+      {isAsked(visit, useNow()) && (
+        <Card className="gap-3">
+          <Text variant="heading" role="heading" aria-level={2}>
+            Still coming?
+          </Text>
+          <ButtonRow>
+            <Button
+              small
+              needsNetwork
+              icon="checkmark"
+              label="Yes"
+              spokenLabel="Yes, I am coming"
+              onPress={() => answer({ id, coming: true })}
+            />
+            <Button
+              small
+              needsNetwork
+              variant="soft"
+              label="No"
+              spokenLabel="No, I am not coming"
+              onPress={dialog.open}
+            />
+          </ButtonRow>
+        </Card>
+      )}
+      <ConfirmDialog
+        {...dialog}
+        danger
+        needsNetwork
+        title="Give up this time?"
+        message={`The visit is cancelled, ${firstName(counterpart.name)} is told, and someone else can take the time.`}
+        confirmLabel="Give it up"
+        cancelLabel="Keep it"
+        onConfirm={() => answer({ id, coming: false })}
+      />
+    </>
+  )
+}
