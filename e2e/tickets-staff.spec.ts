@@ -53,7 +53,7 @@ test('the staff member’s week', async ({ server, openApp }) => {
     await choosePhotos(page, button(page, 'Choose photos'), await jpeg())
     await expect(text(page, '1 of 5')).toBeVisible()
     await finish(page, 'Add a note', 'Send')
-    await button(page, /^Waiting for:/).click()
+    await button(page, 'Need to wait').click()
     await radio(page, 'Tomorrow').click()
     await finish(page, 'What is it waiting for?', 'Save')
     await expect(text(page, 'Waiting for a part, expected Thu 7 Jan')).toBeVisible()

@@ -13,6 +13,7 @@ import { EarlierAttempts, Timeline } from '@/components/tickets/detail/Timeline'
 import { Verdict } from '@/components/tickets/detail/Verdict'
 import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
 import { TicketSheets, type SheetName } from '@/components/tickets/sheets/TicketSheets'
+import { TaskView } from '@/components/tickets/task/TaskView'
 import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
 import { JobPanel } from '@/components/tradespeople/JobPanel'
 import { isForSide } from '@/contract/tickets/rules'
@@ -25,40 +26,43 @@ export default function TicketScreen(): ReactElement {
   const [shown, show] = useState<SheetName>()
   return (
     <TicketQueryScreen>
-      {(ticket, refetch) => (
-        <Screen
-          title={ticketName(ticket)}
-          actions={
-            isForSide('edit', ticket.side) && (
-              <IconButton
-                icon="create-outline"
-                label="Change category or room"
-                onPress={() => show('edit')}
-              />
-            )
-          }
-          onRefresh={refetch}
-          footer={<ActionBar ticket={ticket} show={show} />}>
-          <ResidentEmergency ticket={ticket} />
-          <FaultSummary ticket={ticket} />
-          {ticket.side !== 'tenant' && <Acknowledgement ticket={ticket} />}
-          <LostReports ticket={ticket} show={show} />
-          {ticket.side === 'assignee' && <GettingThere ticket={ticket} />}
-          <JobPanel ticket={ticket} show={show} />
-          <Progress ticket={ticket} />
-          {ticket.side === 'tenant' ? (
-            <Verdict ticket={ticket} />
-          ) : (
-            <Plan ticket={ticket} show={show} />
-          )}
-          <LinkedTickets ticket={ticket} />
-          {ticket.side !== 'assignee' && <GettingThere ticket={ticket} />}
-          <GroupedReports ticket={ticket} />
-          <EarlierAttempts ticket={ticket} />
-          <Timeline ticket={ticket} />
-          <TicketSheets ticket={ticket} shown={shown} onClose={() => show(undefined)} />
-        </Screen>
-      )}
+      {(ticket, refetch) =>
+        ticket.side === 'assignee' ? (
+          <TaskView ticket={ticket} onRefresh={refetch} />
+        ) : (
+          <Screen
+            title={ticketName(ticket)}
+            actions={
+              isForSide('edit', ticket.side) && (
+                <IconButton
+                  icon="create-outline"
+                  label="Change category or room"
+                  onPress={() => show('edit')}
+                />
+              )
+            }
+            onRefresh={refetch}
+            footer={<ActionBar ticket={ticket} show={show} />}>
+            <ResidentEmergency ticket={ticket} />
+            <FaultSummary ticket={ticket} />
+            {ticket.side !== 'tenant' && <Acknowledgement ticket={ticket} />}
+            <LostReports ticket={ticket} show={show} />
+            <JobPanel ticket={ticket} show={show} />
+            <Progress ticket={ticket} />
+            {ticket.side === 'tenant' ? (
+              <Verdict ticket={ticket} />
+            ) : (
+              <Plan ticket={ticket} show={show} />
+            )}
+            <LinkedTickets ticket={ticket} />
+            <GettingThere ticket={ticket} />
+            <GroupedReports ticket={ticket} />
+            <EarlierAttempts ticket={ticket} />
+            <Timeline ticket={ticket} />
+            <TicketSheets ticket={ticket} shown={shown} onClose={() => show(undefined)} />
+          </Screen>
+        )
+      }
     </TicketQueryScreen>
   )
 }

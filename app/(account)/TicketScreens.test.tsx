@@ -195,7 +195,7 @@ describe('a ticket’s sheets', () => {
 
   test('say to call a resident who has not joined', async () => {
     await open('staff', { ...WITH_SUNIL, tenantId: null })
-    await press(/^Waiting for:/)
+    await press('Need to wait')
     await press('Waiting for the tenant', 'radio')
     expect(screen.getByText(/^Not joined yet: Asha Tenant. Call them/)).toBeVisible()
   })
@@ -210,7 +210,7 @@ describe('a ticket’s sheets', () => {
       reports
     })
     server.on(calls.setTicketWaiting, ticket)
-    await press(/^Waiting for:/)
+    await press('Need to wait')
     await press('Waiting for a resident', 'radio')
     await press('Save')
     expect(await screen.findByText('Choose who you are waiting for')).toBeVisible()

@@ -9,7 +9,7 @@ import type { Costs } from '@/contract/tickets/inputs'
 
 /** As typed, where a blank is null. */
 export const typedCosts = z.object({ partsCost: paise.nullable(), labourCost: paise.nullable() })
-type TypedCosts = z.input<typeof typedCosts>
+export type TypedCosts = z.input<typeof typedCosts>
 
 /** A blank is nothing spent. A cost that is left out stays out, and so stays as it was saved. */
 export const costsOf = ({ partsCost, labourCost }: Partial<TypedCosts>): Costs => ({

@@ -71,7 +71,13 @@ export const bulkAssignment = assignment.extend({ ticketIds })
 export const costs = z.object({ partsCost: paise.optional(), labourCost: paise.optional() })
 export type Costs = z.output<typeof costs>
 
-export const completion = costs.extend({ note, photos, beforePhotos: photos })
+export const completion = costs.extend({
+  note,
+  photos,
+  beforePhotos: photos,
+  /** Private, as the costs are. */
+  billPhotos: photoList(MAX_TICKET_PHOTOS).optional()
+})
 export type Completion = z.output<typeof completion>
 
 export const statusChange = completion.extend({ status })

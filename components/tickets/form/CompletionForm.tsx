@@ -6,8 +6,6 @@ import { FormText } from '@/components/common/FormFields'
 import { PhotoPicker } from '@/components/common/PhotoPicker'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
-import { Section } from '@/components/common/Section'
-import { Text } from '@/components/common/Text'
 import { completion } from '@/contract/tickets/inputs'
 import type { Ticket } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS, whyNot } from '@/contract/tickets/rules'
@@ -21,7 +19,8 @@ import { photoDraftKey } from '@/lib/photos/photoDraft'
 import { whoReads } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
 
-import { CostFields, costsOf, typedCosts } from '../CostFields'
+import { costsOf, typedCosts } from '../CostFields'
+import { Bill } from './Bill'
 
 const schema = typedCosts.extend({ note: completion.shape.note })
 
@@ -32,26 +31,30 @@ interface Props {
 }
 
 export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
-  const { id, number } = ticket
+  const { id, number, approvedAmount } = ticket
   const { goBack } = useScreenLinks()
   const draftKey = `ticket-completion:${id}`
-  const [beforeKey, afterKey] = [`${draftKey}:before`, `${draftKey}:after`]
-  const before = usePhotoDraft(beforeKey, { max: MAX_TICKET_PHOTOS })
-  const after = usePhotoDraft(afterKey, { max: MAX_TICKET_PHOTOS })
+  const photoKey = (stage: string): string => `${draftKey}:${stage}`
+  const before = usePhotoDraft(photoKey('before'), { max: MAX_TICKET_PHOTOS })
+  const after = usePhotoDraft(photoKey('after'), { max: MAX_TICKET_PHOTOS })
+  const bill = usePhotoDraft(photoKey('bill'), { max: MAX_TICKET_PHOTOS })
+  const drafts = [before, after, bill]
   const [changeStatus] = useChangeTicketStatusMutation()
   const [fixMyself] = useFixTicketMyselfMutation()
   const refusal = whyNot(byMyself ? 'fixMyself' : 'complete', ticket.side, ticket, useNow())
 
   const form = useApiForm({
     schema,
-    defaultValues: { note: '', partsCost: null, labourCost: null },
+    // Someone who has agreed a price should not be owed nothing for leaving the bill alone.
+    defaultValues: { note: '', partsCost: null, labourCost: (!byMyself && approvedAmount) || null },
     draftKey,
     async onSubmit(values): Promise<void> {
-      const [beforePhotos, photos] = await Promise.all([before.upload(), after.upload()])
-      const done = { id, note: values.note, ...costsOf(values), beforePhotos, photos }
+      const [beforePhotos, photos, billPhotos] = await Promise.all(
+        drafts.map((each) => each.upload())
+      )
+      const done = { id, note: values.note, ...costsOf(values), beforePhotos, photos, billPhotos }
       await (byMyself ? fixMyself(done) : changeStatus({ ...done, status: 'completed' })).unwrap()
-      before.clearSent()
-      after.clearSent()
+      drafts.forEach((each) => each.clearSent())
       toast.success(`#${number} completed`)
       goBack()
     }
@@ -59,8 +62,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
 
   function discard(): void {
     form.discard()
-    before.clear()
-    after.clear()
+    drafts.forEach((each) => each.clear())
   }
 
   return (
@@ -78,12 +80,15 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         />
       }>
       <RestoredDraft
-        draftKeys={[draftKey, photoDraftKey(beforeKey), photoDraftKey(afterKey)]}
+        draftKeys={[draftKey, ...['before', 'after', 'bill'].map(photoKey).map(photoDraftKey)]}
         onDiscard={discard}
       />
       {!!refusal && !form.formState.isSubmitting && !form.formState.isSubmitSuccessful && (
         <Callout tone="warning" message={refusal} />
       )}
+      <PhotoPicker draft={before} label="Before photos" />
+      <PhotoPicker draft={after} label="After photos" />
+      <Bill form={form} photos={bill} approvedAmount={approvedAmount} />
       <FormText
         multiline
         form={form}
@@ -93,12 +98,6 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         hint={whoReads(ticket)}
         inputClassName="min-h-20"
       />
-      <PhotoPicker draft={before} label="Before photos" />
-      <PhotoPicker draft={after} label="After photos" />
-      <Section ruled title="Costs">
-        <CostFields form={form} />
-        <Text variant="detail">Tenants never see costs.</Text>
-      </Section>
     </Screen>
   )
 }

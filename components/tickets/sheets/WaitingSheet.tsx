@@ -19,6 +19,10 @@ export function WaitingSheet({ ticket, ...sheet }: TicketSheetProps): ReactEleme
   const { values, edit, draftKey, discard, error, save, end } = useWaitingForm(ticket, sheet)
   const { waitingOn, waitingUntil, reportIds, note } = values
   const { reports = [] } = ticket
+  // A link is not told who is in a group, so it cannot say which resident it means.
+  const reasons = waitingReasons.filter(
+    (reason) => reason !== 'tenant' || reports.length > 0 || ticket.reportCount < 2
+  )
 
   return (
     <Sheet
@@ -34,7 +38,7 @@ export function WaitingSheet({ ticket, ...sheet }: TicketSheetProps): ReactEleme
       <RestoredDraft draftKeys={[draftKey]} onDiscard={discard} />
       <OptionRows
         label="Waiting for"
-        options={waitingReasons.map((value) => ({
+        options={reasons.map((value) => ({
           value,
           label:
             value === 'tenant' && reports.length ? 'Waiting for a resident' : WAITING_LABELS[value]

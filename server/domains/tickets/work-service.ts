@@ -50,11 +50,13 @@ async function setCosts(
   tx: Context,
   actor: Actor,
   ticket: LoadedTicket,
-  sent: Costs
+  sent: Costs,
+  photoIds: string[] = []
 ): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
-  if (partsCost === ticket.partsCost && labourCost === ticket.labourCost) return
-  const step = costsStep(ticket, { partsCost, labourCost })
+  const isSame = partsCost === ticket.partsCost && labourCost === ticket.labourCost
+  if (isSame && !photoIds.length) return
+  const step = { ...costsStep(ticket, { partsCost, labourCost }), photoIds }
   await flagHighBill(tx, actor, await applyStep(tx, actor, ticket, step))
 }
 
@@ -62,11 +64,14 @@ async function complete(
   tx: Context,
   actor: Actor,
   ticket: LoadedTicket,
-  { note, photos, beforePhotos, ...costs }: Completion
+  { note, photos, beforePhotos, billPhotos = [], ...costs }: Completion
 ): Promise<void> {
   const photoIds = [...beforePhotos, ...photos]
   if (new Set(photoIds).size < photoIds.length) {
     throw invalid('photos', 'The same photo is there as both before and after')
+  }
+  if (billPhotos.some((photoId) => photoIds.includes(photoId))) {
+    throw invalid('billPhotos', 'The tenant would see the bill among the photos of the work')
   }
   const completed = await applyStep(tx, actor, ticket, {
     ...moveStep('completed', tx.clock.now(), note),
@@ -74,7 +79,7 @@ async function complete(
     photoIds,
     details: { beforeCount: beforePhotos.length }
   })
-  await setCosts(tx, actor, completed, costs)
+  await setCosts(tx, actor, completed, costs, billPhotos)
 }
 
 const ACTIONS = { in_progress: 'start', completed: 'complete', cancelled: 'cancel' } as const
@@ -95,8 +100,8 @@ export async function changeStatus(
   assertAllowed(tx, actor, ACTIONS[status], ticket)
   if (status === 'completed') return complete(tx, actor, ticket, sent)
 
-  if (sent.partsCost || sent.labourCost || sent.beforePhotos.length) {
-    throw invalid('status', 'Costs and before photos go with completing a ticket')
+  if (sent.partsCost || sent.labourCost || sent.beforePhotos.length || sent.billPhotos?.length) {
+    throw invalid('status', 'Costs, the bill and before photos go with completing a ticket')
   }
   const isCancelling = status === 'cancelled'
   if (isCancelling && side === 'team' && !sent.note) throw invalid('note', 'Enter a reason')

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react'
+
+import { IconLine } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import type { Ticket } from '@/contract/tickets/records'
+import { isOpen } from '@/contract/tickets/rules'
+import { ticketName } from '@/contract/tickets/wording'
+import { useLink } from '@/hooks/common/useLink'
+import { useNow } from '@/hooks/common/useNow'
+import { formatMoment } from '@/lib/tickets/phrases'
+
+import { Acknowledgement } from '../detail/Acknowledgement'
+import { ActionBar } from '../detail/ActionBar'
+import { FaultSummary } from '../detail/FaultSummary'
+import { GettingThere } from '../detail/GettingThere'
+import { Plan } from '../detail/Plan'
+import { Progress } from '../detail/Progress'
+import { GroupedReports, LinkedTickets, LostReports } from '../detail/Related'
+import { EarlierAttempts, Timeline } from '../detail/Timeline'
+import { QuoteCard } from '../quotes/QuoteCard'
+import { TicketSheets, type SheetName } from '../sheets/TicketSheets'
+import { OfferedTimes } from '../times/OfferedTimes'
+import { RemindMe } from '../times/RemindMe'
+import { isUntaken, JobAnswer, JobStanding, TurnDownButton } from './JobAnswer'
+import { TaskSteps } from './TaskSteps'
+
+interface Props {
+  ticket: Ticket
+  onRefresh: () => unknown
+}
+
+/** A ticket for whoever does the work: staff in the app, or a tradesperson by link. */
+export function TaskView({ ticket, onRefresh }: Props): ReactElement {
+  const [shown, show] = useState<SheetName>()
+  const now = useNow()
+  const isReadOnly = !!useLink() && !isOpen(ticket.status)
+  const asksForAnswer = isUntaken(ticket)
+  return (
+    <Screen
+      title={ticketName(ticket)}
+      onRefresh={onRefresh}
+      footer={
+        asksForAnswer ? (
+          <JobAnswer ticket={ticket} />
+        ) : (
+          !isReadOnly && <ActionBar ticket={ticket} show={show} />
+        )
+      }>
+      <JobStanding ticket={ticket} />
+      <OfferedTimes ticket={ticket} />
+      <FaultSummary ticket={ticket} />
+      {/* His yes acknowledges an emergency too. */}
+      {!asksForAnswer && <Acknowledgement ticket={ticket} />}
+      <LostReports ticket={ticket} show={show} />
+      {!asksForAnswer && <TaskSteps ticket={ticket} show={show} />}
+      {!asksForAnswer && <RemindMe ticket={ticket} />}
+      <QuoteCard ticket={ticket} />
+      {!isOpen(ticket.status) && <Plan ticket={ticket} show={show} />}
+      <GettingThere ticket={ticket} />
+      <Progress ticket={ticket} />
+      {isOpen(ticket.status) && (
+        <IconLine icon="alarm-outline" text={`Finish by: ${formatMoment(ticket.dueAt, now)}`} />
+      )}
+      {!asksForAnswer && (
+        <TurnDownButton ticket={ticket} variant="dangerLink" label="I cannot do this job" />
+      )}
+      <LinkedTickets ticket={ticket} />
+      <GroupedReports ticket={ticket} />
+      <EarlierAttempts ticket={ticket} />
+      <Timeline ticket={ticket} />
+      <TicketSheets ticket={ticket} shown={shown} onClose={() => show(undefined)} />
+    </Screen>
+  )
+}
