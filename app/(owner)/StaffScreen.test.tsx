@@ -9,6 +9,7 @@ import {
   setAssignmentRule,
   updateStaffMember
 } from '@/contract/staff'
+import { listTradespeople } from '@/contract/tradespeople'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
 import { listingWith } from '@/lib/testing/listings'
@@ -29,6 +30,7 @@ const press = async (name, role = 'button') =>
 
 async function openWith(team, invited = []) {
   server.on(listStaff, pageWith(...team))
+  server.on(listTradespeople, pageWith())
   server.on(listSentInvitations, pageWith(...invited))
   await renderScreen(<StaffScreen />, { as: 'owner' })
 }

@@ -69,7 +69,8 @@ describe('answering', () => {
   it('turned down, it waits on Today, frees the resident’s time, and can be taken back', async () => {
     await act(link, ticket, 'repair-time', { repairAt: inAnHour() })
     await act(link, ticket, 'turn-down', { note: 'Out of town' })
-    const toAssign = async () => (await owner.get('/today')).toAssign.items.map(({ id }) => id)
+    const toAssign = async () =>
+      (await owner.get('/today')).ticketsToAssign.items.map(({ id }) => id)
     expect(await toAssign()).toEqual([ticket.id])
     expect((await inboxOf(owner)).at(-1)).toMatchObject({
       title: 'Plumbing #1: Imran Pasha turned it down',

@@ -3,6 +3,9 @@ import { about, all, idOf, manager, own, owner, staff, team, tenant } from '../s
 
 const TIME = '2027-01-08T05:30:00Z'
 
+const setTime = (_scene, holder) =>
+  act(holder, { id: holder.opened.subjectId }, 'repair-time', { repairAt: TIME })
+
 export const makers = {
   async quote({ owner, staff, get }) {
     await owner.patch('/tickets/quote-limits', { managerLimit: 200_000 })
@@ -22,5 +25,5 @@ export const calls = {
   'PATCH /tickets/quote-limits': own(owner, { automaticLimit: 50_000, managerLimit: 200_000 }),
   'POST /tickets/:id/repair-time/accept': about(tenant, '$timedTask', { repairAt: TIME }),
   'POST /tickets/:id/repair-time/offer': about(tenant, '$timedTask', { times: ['2027-01-09T05:30:00Z'] }),
-  'GET /tickets/:id/calendar.ics': about([...all, ...manager], '$timedTask')
+  'GET /tickets/:id/calendar.ics': { ...about([...all, ...manager], '$timedTask'), byLink: { before: setTime } }
 }
