@@ -13,12 +13,10 @@ import { readdirSync } from 'node:fs'
 import { basename, join } from 'node:path'
 
 import AxeBuilder from '@axe-core/playwright'
-import { eq } from 'drizzle-orm'
 
-import { users } from '@/server/db/schema/accounts'
-import { demoAccounts } from '@/server/demo/people'
 import { startTestServer } from '@/server/testing/server'
 
+import { personFor } from './support/demo'
 import { lengthenData } from './support/long-data'
 import { savePictures, settle } from './support/pictures'
 import { test as base, expect } from './support/test'
@@ -42,12 +40,6 @@ const test = base.extend({
   serverOptions: { now },
   server: ({ demo }, provide) => provide(demo)
 })
-
-async function personFor(server, who) {
-  const phone = demoAccounts.find(({ position }) => position === who)?.phone ?? who
-  const [user] = await server.ctx.db.select().from(users).where(eq(users.phone, phone))
-  return user ? server.as(user) : { phone }
-}
 
 /** Text and controls that run off the side of the screen, outside anything that scrolls sideways. */
 const cutOff = (page) =>

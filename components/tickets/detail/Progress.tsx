@@ -8,6 +8,7 @@ import { colors, tones } from '@/constants/theme'
 import type { Ticket } from '@/contract/tickets/records'
 import { isOpen, repairSteps } from '@/contract/tickets/rules'
 import { STATUS_LABELS } from '@/contract/tickets/terms'
+import { formatTime } from '@/contract/time'
 import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { formatMoment, waitingPhrase, statusPhrase } from '@/lib/tickets/phrases'
@@ -80,6 +81,13 @@ export function Progress({ ticket }: { ticket: Ticket }): ReactElement {
           icon="calendar"
           tone="info"
           text={`Repair: ${formatMoment(repairAt, now)}${ticket.isRepairAgreed ? ' · Agreed' : ''}`}
+        />
+      )}
+      {!!ticket.onMyWayAt && ticket.side === 'tenant' && (
+        <IconLine
+          icon="bicycle"
+          tone="success"
+          text={`On the way since ${formatTime(ticket.onMyWayAt)}`}
         />
       )}
       {!!waiting && <IconLine icon="pause-circle" tone="warning" text={waiting} />}

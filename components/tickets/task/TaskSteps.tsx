@@ -65,7 +65,7 @@ export function TaskSteps({ ticket, show }: TicketPartProps): ReactElement | nul
       <Step
         icon="calendar"
         tone="info"
-        label={repairAt ? 'Time' : 'Set time'}
+        label={repairAt ? `Time${ticket.isRepairAgreed ? ' agreed' : ''}` : 'Set time'}
         value={repairAt && formatMoment(repairAt, now)}
         onPress={() => show('repairTime')}
       />

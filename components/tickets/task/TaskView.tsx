@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
+import { Callout } from '@/components/common/Callout'
 import { IconLine } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import type { Ticket } from '@/contract/tickets/records'
@@ -7,6 +8,7 @@ import { isOpen } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useLink } from '@/hooks/common/useLink'
 import { useNow } from '@/hooks/common/useNow'
+import { useCan } from '@/hooks/tickets/useCan'
 import { formatMoment } from '@/lib/tickets/phrases'
 
 import { Acknowledgement } from '../detail/Acknowledgement'
@@ -18,11 +20,29 @@ import { Progress } from '../detail/Progress'
 import { GroupedReports, LinkedTickets, LostReports } from '../detail/Related'
 import { EarlierAttempts, Timeline } from '../detail/Timeline'
 import { QuoteCard } from '../quotes/QuoteCard'
-import { TicketSheets, type SheetName } from '../sheets/TicketSheets'
+import { TicketSheets, type SheetName, type TicketPartProps } from '../sheets/TicketSheets'
 import { OfferedTimes } from '../times/OfferedTimes'
 import { RemindMe } from '../times/RemindMe'
 import { isUntaken, JobAnswer, JobStanding, TurnDownButton } from './JobAnswer'
 import { TaskSteps } from './TaskSteps'
+
+function TaskFooter({ ticket, show }: TicketPartProps): ReactElement {
+  const can = useCan(ticket)
+  if (isUntaken(ticket)) return <JobAnswer ticket={ticket} />
+  const awaitsApproval = !!ticket.waitingQuoteId && !can('start') && !can('complete')
+  return (
+    <>
+      {awaitsApproval && (
+        <Callout
+          tone="warning"
+          icon="hourglass"
+          title="Wait for the owner’s answer to your quote"
+        />
+      )}
+      <ActionBar ticket={ticket} show={show} />
+    </>
+  )
+}
 
 interface Props {
   ticket: Ticket
@@ -39,13 +59,7 @@ export function TaskView({ ticket, onRefresh }: Props): ReactElement {
     <Screen
       title={ticketName(ticket)}
       onRefresh={onRefresh}
-      footer={
-        asksForAnswer ? (
-          <JobAnswer ticket={ticket} />
-        ) : (
-          !isReadOnly && <ActionBar ticket={ticket} show={show} />
-        )
-      }>
+      footer={!isReadOnly && <TaskFooter ticket={ticket} show={show} />}>
       <JobStanding ticket={ticket} />
       <OfferedTimes ticket={ticket} />
       <FaultSummary ticket={ticket} />
