@@ -10,13 +10,20 @@ const hours = fc
   .uniqueArray(fc.constantFrom(...SLOT_TIMES, '20:00'), { minLength: 2, maxLength: 2 })
   .map((pair) => ({ from: pair.toSorted()[0], to: pair.toSorted()[1] }))
 const wideHours = fc.oneof(hours, fc.constant({ from: '09:00', to: '20:00' }))
+const dayHours = fc.oneof(
+  wideHours,
+  fc
+    .uniqueArray(fc.constantFrom(...SLOT_TIMES, '20:00'), { minLength: 4, maxLength: 4 })
+    .map((edges) => edges.toSorted())
+    .map(([from, stops, resumes, to]) => ({ from, to, break: { from: stops, to: resumes } }))
+)
 const start = fc.tuple(dateIn, fc.constantFrom(...SLOT_TIMES)).map((pair) => instantAt(...pair))
 
 const diaries = fc.record({
   now: fc.nat(24 * 60).map((minutes) => after('2027-01-29T18:30:00Z', minutes * MINUTE)),
   listing: wideHours.map(({ from, to }) => ({ id: 'here', slotStart: from, slotEnd: to })),
   rules: fc.record({
-    weekly: fc.array(fc.option(wideHours), { minLength: 7, maxLength: 7 }),
+    weekly: fc.array(fc.option(dayHours), { minLength: 7, maxLength: 7 }),
     blocks: fc.array(
       fc
         .tuple(dateIn, fc.nat(2), wideHours)
@@ -26,12 +33,22 @@ const diaries = fc.record({
     noticeMinutes: fc.nat(2000),
     travelMinutes: fc.nat(180)
   }),
-  hostVisits: fc.array(fc.record({ start, propertyId: fc.constantFrom('here', 'there') })),
+  hostVisits: fc
+    .array(
+      fc.tuple(
+        fc.record({ start, propertyId: fc.constantFrom('here', 'there'), isVideo: fc.boolean() }),
+        fc.integer({ min: 1, max: 4 })
+      )
+    )
+    .map((groups) => groups.flatMap(([visit, size]) => Array(size).fill(visit))),
+  visitorsPerSlot: fc.constantFrom(undefined, 1, 2, 4),
+  isVideo: fc.boolean(),
   tenantVisits: fc.array(start)
 })
 
 /** The rules as the guide states them, slowly and with none of the real rule's arithmetic. */
-function isFree({ now, listing, rules, hostVisits, tenantVisits }, date, from) {
+function isFree(schedule, date, from) {
+  const { now, listing, rules, hostVisits, tenantVisits, visitorsPerSlot = 1, isVideo } = schedule
   const begins = instantAt(date, from)
   const to = timeOf(after(begins, 30 * MINUTE))
   const day = rules.weekly[weekdayOf(date)]
@@ -43,12 +60,14 @@ function isFree({ now, listing, rules, hostVisits, tenantVisits }, date, from) {
     to <= listing.slotEnd &&
     day?.from <= from &&
     to <= day.to &&
+    !(day.break?.from < to && from < day.break.to) &&
     !rules.blocks.some((b) => b.date <= date && date <= b.lastDate && b.from < to && from < b.to) &&
     tenantVisits.every((other) => minutesTo(other) >= 30) &&
-    hostVisits.every(
-      ({ start, propertyId }) =>
-        minutesTo(start) >= 30 + (propertyId === 'here' ? 0 : rules.travelMinutes)
-    )
+    hostVisits.filter(({ start }) => !minutesTo(start)).length < visitorsPerSlot &&
+    hostVisits.every((other) => {
+      if (isVideo || other.isVideo) return minutesTo(other.start) >= 30
+      return other.propertyId === 'here' || minutesTo(other.start) >= 30 + rules.travelMinutes
+    })
   )
 }
 

@@ -37,6 +37,33 @@ export async function teamScene(server) {
   }
 }
 
+/** `visitScene`, at a listing that takes this many visitors a slot. */
+export async function placesScene(server, places) {
+  const scene = await visitScene(server)
+  const { owner, tenant, listing, at, ask } = scene
+  const allow = (visitorsPerSlot) =>
+    owner.patch(`/properties/${listing.id}/visit-settings`, { visitorsPerSlot })
+  await allow(places)
+
+  /** A request by each of these new tenants in turn, with the `person` who made it. */
+  async function askAs(names, slotStart, options) {
+    const requests = []
+    for (const name of names) {
+      const person = await server.person('tenant', { name })
+      requests.push({ ...(await ask(slotStart, { ...options, by: person })), person })
+    }
+    return requests
+  }
+
+  /** As the picker shows it for an HH:mm tomorrow. */
+  async function placesAt(time) {
+    const { items } = await tenant.get(`/properties/${listing.id}/slots?date=${dayOf(at(time))}`)
+    return items.find(({ start }) => start === at(time))?.placesLeft ?? 0
+  }
+
+  return { ...scene, allow, askAs, placesAt }
+}
+
 /** A person's notifications about visits, oldest first. */
 export async function visitNotices(person) {
   const { items } = await person.get('/notifications?limit=100')

@@ -7,7 +7,7 @@ import { visits } from '../../db/schema/visits'
 import { onPostgres } from '../../testing/database'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
-import { noticeKinds, teamScene, visitScene } from '../../testing/visits'
+import { noticeKinds, placesScene, teamScene, visitScene } from '../../testing/visits'
 
 const server = useServer()
 
@@ -84,6 +84,40 @@ describe.runIf(onPostgres)('at the same moment', () => {
       .where(inArray(notifications.userId, tenantIds))
     expect(told.map(({ userId }) => userId).sort()).toEqual(tenantIds.sort())
   }, 120_000)
+
+  it('six of 200 confirmations fill a slot for six, and a cancellation frees one place', async () => {
+    const { owner, at, askAs, placesAt } = await placesScene(server, 6)
+    async function race(count) {
+      const requests = (await many(count, () => askAs(['Asha'], at('11:00')))).flat()
+      const answers = await many(count, (n) => owner.try.post(`/visits/${requests[n].id}/confirm`))
+      return { answers: tally(answers.map(({ status }) => status)), rows: await stored(requests) }
+    }
+
+    const { answers, rows } = await race(200)
+    expect(answers).toEqual({ 200: 6, 409: 194 })
+    expect(tally(rows.map(({ status }) => status))).toEqual({ confirmed: 6, declined: 194 })
+    expect(await placesAt('11:00')).toBe(0)
+
+    const { id } = rows.find(({ status, seat }) => status === 'confirmed' && seat === 3)
+    await owner.post(`/visits/${id}/cancel`, { reason: 'Away' })
+    expect(await placesAt('11:00')).toBe(1)
+    expect((await race(20)).answers).toEqual({ 200: 1, 409: 19 })
+  }, 120_000)
+
+  it('owners who confirm the same tenants as groups give each tenant one visit', async () => {
+    const scenes = await many(6, () => placesScene(server, 6))
+    const slotStart = scenes[0].at('11:00')
+    const tenants = scenes.map(({ tenant }) => tenant)
+    const groups = await many(6, (index) =>
+      many(4, (n) => scenes[index].ask(slotStart, { by: tenants[(index + n * 5) % 6] }))
+    )
+    const answers = await many(6, (index) => {
+      const visitIds = groups[index].map(({ id }) => id)
+      return scenes[index].owner.try.post('/visits/confirm', { visitIds, slotStart })
+    })
+    expect(tally(answers.map(({ status }) => status))).toEqual({ 200: 1, 409: 5 })
+    expect(tally((await stored(groups.flat())).map(({ status }) => status)).confirmed).toBe(4)
+  }, 60_000)
 
   it('two of 200 confirmations take the half hour when there are two hosts', async () => {
     const { owner, addManager, setHost, at, ask } = await teamScene(server)

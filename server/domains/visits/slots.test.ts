@@ -2,22 +2,24 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { addDays, after, dayOf, instantAt, MINUTE, timeOf } from '@/contract/time'
-import { SLOT_TIMES } from '@/contract/visits'
+import { FULL_DAY, SLOT_TIMES } from '@/contract/visits'
 
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
-import { visitScene, WHITEFIELD } from '../../testing/visits'
+import { placesScene, visitScene, WHITEFIELD } from '../../testing/visits'
 
 const server = useServer()
 
-const timesOn = async (person, listing, date) => {
-  const { items } = await person.get(`/properties/${listing.id}/slots?date=${date}`)
+const timesOn = async (person, listing, date, isVideo = false) => {
+  const { items } = await person.get(
+    `/properties/${listing.id}/slots?date=${date}&isVideo=${isVideo}`
+  )
   return items.map(({ start }) => timeOf(start))
 }
 const daysAt = async (person, listing) =>
   (await person.get(`/properties/${listing.id}/slot-days`)).days
-const tryAsking = (tenant, listing, slotStart) =>
-  tenant.try.post('/visits', { propertyId: listing.id, slotStart })
+const tryAsking = (tenant, listing, slotStart, isVideo = false) =>
+  tenant.try.post('/visits', { propertyId: listing.id, slotStart, isVideo })
 
 describe('slots', () => {
   it('are the 22 half hours from 09:00 in India when the owner has set nothing', async () => {
@@ -62,6 +64,25 @@ describe('slots', () => {
     expect(await timesOn(tenant, listing, '2027-01-08')).toEqual(['10:00', '12:00', '12:30'])
     expect(await timesOn(tenant, listing, '2027-01-09')).toHaveLength(6)
     expect(await timesOn(tenant, listing, '2027-01-10')).toEqual([])
+  })
+
+  it('leave out a break, which declines the requests in it and lists its visits', async () => {
+    const { owner, tenant, listing, at, ask, book } = await visitScene(server)
+    const held = await book(at('11:00'), { by: await server.person('tenant') })
+    const request = await ask(at('16:30'))
+    const weekly = Array(7).fill({
+      from: '09:00',
+      to: '20:00',
+      break: { from: '11:00', to: '17:00' }
+    })
+    expect(await owner.patch('/me/availability', { weekly })).toMatchObject({
+      weekly,
+      collisions: [{ visitId: held.id, cause: 'outside_hours' }]
+    })
+    expect((await timesOn(tenant, listing, '2027-01-07')).join(' ')).toBe(
+      '09:00 09:30 10:00 10:30 17:00 17:30 18:00 18:30 19:00 19:30'
+    )
+    expect((await tenant.get(`/visits/${request.id}`)).status).toBe('declined')
   })
 
   it('are taken across the owner’s listings, with travel time only between them', async () => {
@@ -119,42 +140,74 @@ describe('slots', () => {
       .uniqueArray(fc.constantFrom(...edges), { minLength: 2, maxLength: 2 })
       .map((pair) => ({ from: pair.toSorted()[0], to: pair.toSorted()[1] }))
     const wide = fc.oneof(hours, fc.constant({ from: '09:00', to: '20:00' }))
+    const withBreak = fc
+      .uniqueArray(fc.constantFrom(...edges), { minLength: 4, maxLength: 4 })
+      .map((picked) => picked.toSorted())
+      .map(([from, stops, resumes, to]) => ({ from, to, break: { from: stops, to: resumes } }))
     const world = fc.record({
       minute: fc.integer({ min: 0, max: 24 * 60 - 1 }),
       listingHours: wide,
-      weekly: fc.array(fc.option(wide), { minLength: 7, maxLength: 7 }),
+      rules: fc.record({
+        weekly: fc.array(fc.option(fc.oneof(wide, withBreak)), { minLength: 7, maxLength: 7 }),
+        noticeMinutes: fc.constantFrom(0, 45, 120, 1440),
+        travelMinutes: fc.constantFrom(0, 20, 60)
+      }),
       block: hours,
-      noticeMinutes: fc.constantFrom(0, 45, 120, 1440),
-      travelMinutes: fc.constantFrom(0, 20, 60),
-      held: fc.constantFrom(...SLOT_TIMES),
+      held: fc.uniqueArray(fc.constantFrom(...SLOT_TIMES), { minLength: 3, maxLength: 3 }),
+      visitorsPerSlot: fc.integer({ min: 1, max: 3 }),
+      hostsHere: fc.boolean(),
+      hostsThere: fc.boolean(),
+      isVideo: fc.constantFrom(false, false, true),
       day: fc.constantFrom(0, 1, 1, 1, 2, 13, 14)
     })
-    const seen = { offered: 0, refused: 0 }
+    const open = Array(7).fill({
+      from: '09:00',
+      to: '20:00',
+      break: { from: '13:00', to: '14:00' }
+    })
+    const halfFull = {
+      ...{ minute: 0, day: 1, listingHours: FULL_DAY, block: { from: '19:00', to: '20:00' } },
+      rules: { weekly: open, noticeMinutes: 0, travelMinutes: 60 },
+      ...{ held: ['10:00', '15:00', '16:00'], visitorsPerSlot: 2 },
+      ...{ hostsHere: true, hostsThere: true, isVideo: false }
+    }
+    const seen = { offered: 0, refused: 0, joined: 0 }
 
-    await fc.assert(
-      fc.asyncProperty(world, async ({ minute, listingHours, block, held, day, ...rules }) => {
-        server.clock.set(after(instantAt('2027-01-06'), minute * MINUTE))
-        const { from: slotStart, to: slotEnd } = listingHours
-        const { owner, tenant, listing, at, book } = await visitScene(server, {
-          slotStart,
-          slotEnd
-        })
-        const far = await addListing(server, owner, WHITEFIELD)
-        await book(at(held), { by: await server.person('tenant'), at: far })
-        const date = addDays(dayOf(server.clock.now()), day)
-        await owner.patch('/me/availability', { ...rules, blocks: [{ date, ...block }] })
+    async function check({ minute, listingHours, rules, block, held, day, isVideo, ...world }) {
+      server.clock.set(after(instantAt('2027-01-06'), minute * MINUTE))
+      const { owner, tenant, listing, at, book, allow } = await placesScene(server, 3)
+      const manager = await server.person('staff', { ownerId: owner.id, manages: 'all' })
+      const far = await addListing(server, owner, WHITEFIELD)
+      const settings = ({ id }, changes) => owner.patch(`/properties/${id}/visit-settings`, changes)
+      const host = world.hostsHere ? manager : owner
+      await settings(listing, { hostId: host.id, offersVideoCall: true })
+      if (world.hostsThere) await settings(far, { hostId: manager.id })
+      const [there, single, pair] = held
+      for (const [time, place] of [[there, far], [single], [pair], [pair]]) {
+        await book(at(time), { by: await server.person('tenant'), at: place })
+      }
+      await allow(world.visitorsPerSlot)
+      await settings(listing, { hours: listingHours })
+      const date = addDays(dayOf(server.clock.now()), day)
+      await host.patch('/me/availability', { ...rules, blocks: [{ date, ...block }] })
 
-        const offered = await timesOn(tenant, listing, date)
-        for (const time of ['08:30', '10:15', ...edges]) {
-          const { status, body } = await tryAsking(tenant, listing, at(time, day))
-          expect(offered.includes(time) ? [201] : [400, 409]).toContain(status)
-          seen[status === 201 ? 'offered' : 'refused']++
-          if (status === 201) await tenant.post(`/visits/${body.id}/cancel`)
+      const offered = await timesOn(tenant, listing, date, isVideo)
+      for (const time of ['08:30', '10:15', ...edges]) {
+        const { status, body } = await tryAsking(tenant, listing, at(time, day), isVideo)
+        expect(offered.includes(time) ? [201] : [400, 409]).toContain(status)
+        seen[status === 201 ? 'offered' : 'refused']++
+        if (status !== 201) continue
+        if (day === 1 && [single, pair].includes(time)) {
+          await owner.post(`/visits/${body.id}/confirm`)
+          seen.joined++
         }
-      }),
-      { numRuns: 12 }
-    )
+        await tenant.post(`/visits/${body.id}/cancel`)
+      }
+    }
+
+    await fc.assert(fc.asyncProperty(world, check), { numRuns: 14, examples: [[halfFull]] })
     expect(Math.min(seen.offered, seen.refused)).toBeGreaterThan(10)
+    expect(seen.joined).toBeGreaterThan(0)
   }, 120_000)
 })
 
@@ -184,6 +237,12 @@ describe('a change of availability', () => {
     [{ weekly: [null] }, 'Give seven days, Sunday first'],
     [{ blocks: [{ date: '2027-01-09', from: '12:00', to: '11:00' }] }, 'The hours must end after'],
     [{ blocks: [{ date: '2027-01-09', lastDate: '2027-01-08' }] }, 'The last day cannot be before'],
+    [
+      {
+        weekly: Array(7).fill({ from: '09:00', to: '12:00', break: { from: '11:00', to: '12:00' } })
+      },
+      'A break must start after'
+    ],
     [{ travelMinutes: 181 }, 'Give at most 180 minutes']
   ])('refuses %j', async (changes, message) => {
     const owner = await server.person('owner')
