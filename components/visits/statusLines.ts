@@ -72,16 +72,24 @@ function nextStep(visit: VisitSummary): StatusLine | undefined {
     const offered = `${plural(otherTimes.length, 'other time')} offered. Tap to take one`
     return { icon, tone: 'info', text: otherTimes.length ? offered : 'See the nearest free times' }
   }
+  if (!visit.ending && otherTimes.length) {
+    return { icon, tone: 'info', text: 'A new time is proposed. Tap to answer' }
+  }
   const isUnrated = status === 'done' && !feedback && !noShows.length
   return isUnrated ? { icon, tone: 'info', text: 'How was it?' } : undefined
 }
 
-const offerLine = ({ otherTimes, endedBy }: VisitSummary, readerId: string): StatusLine | false =>
+const offerLine = (
+  { otherTimes, ending, endedBy }: VisitSummary,
+  readerId: string
+): StatusLine | false =>
   otherTimes.length > 0 && {
     icon: 'calendar-outline',
     tone: 'info',
-    text: `${nameFor(readerId, endedBy)} offered ${listTimes(otherTimes)}`
+    text: `${ending ? `${nameFor(readerId, endedBy)} offered` : 'Proposed instead:'} ${listTimes(otherTimes)}`
   }
+
+const VIDEO_LINE: StatusLine = { icon: 'videocam', tone: 'info', text: 'Video call' }
 
 function backupLine({ choices }: VisitSummary): StatusLine | undefined {
   const others = choices.slice(1)
@@ -92,6 +100,7 @@ function backupLine({ choices }: VisitSummary): StatusLine | undefined {
 /** What a visit's card says besides its time, place and status. */
 export const statusLinesOf = (visit: VisitSummary, readerId: string): StatusLine[] =>
   [
+    visit.isVideo && VIDEO_LINE,
     hostLine(visit),
     signalLine(visit),
     backupLine(visit),

@@ -107,7 +107,7 @@ export const markCame = (tx: Context, actor: Actor, id: string): Promise<VisitDe
   annotate(tx, 'markCame', actor, id, async (was, at) => {
     if (arrivalOf(was)) return undefined
     const arrival = { kind: 'came', ...authorOf(actor, was), at } as const
-    const visit = withEvent(await withoutNoShow(tx, was, 'owner'), arrival)
+    const visit = withEvent({ ...(await withoutNoShow(tx, was, 'owner')), otherTimes: [] }, arrival)
     return was.tenantAbsent ? [visit, notices.absenceRetracted(visit, actor)] : [visit]
   })
 
