@@ -12,9 +12,12 @@ import { GroupedReports, LinkedTickets, LostReports } from '@/components/tickets
 import { EarlierAttempts, Timeline } from '@/components/tickets/detail/Timeline'
 import { Verdict } from '@/components/tickets/detail/Verdict'
 import { ResidentEmergency } from '@/components/tickets/emergency/ResidentEmergency'
+import { QuoteCard } from '@/components/tickets/quotes/QuoteCard'
 import { TicketSheets, type SheetName } from '@/components/tickets/sheets/TicketSheets'
 import { TaskView } from '@/components/tickets/task/TaskView'
 import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
+import { OfferedTimes } from '@/components/tickets/times/OfferedTimes'
+import { TimeAnswer } from '@/components/tickets/times/TimeAnswer'
 import { JobPanel } from '@/components/tradespeople/JobPanel'
 import { isForSide } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
@@ -47,8 +50,11 @@ export default function TicketScreen(): ReactElement {
             <FaultSummary ticket={ticket} />
             {ticket.side !== 'tenant' && <Acknowledgement ticket={ticket} />}
             <LostReports ticket={ticket} show={show} />
+            <QuoteCard ticket={ticket} />
+            <OfferedTimes ticket={ticket} />
             <JobPanel ticket={ticket} show={show} />
             <Progress ticket={ticket} />
+            <TimeAnswer ticket={ticket} />
             {ticket.side === 'tenant' ? (
               <Verdict ticket={ticket} />
             ) : (

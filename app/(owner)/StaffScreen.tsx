@@ -11,6 +11,7 @@ import { AssignmentRules } from '@/components/staff/AssignmentRules'
 import { InviteStaffSheet } from '@/components/staff/InviteStaffSheet'
 import { SentInvitationCard } from '@/components/staff/SentInvitationCard'
 import { StaffMemberRow } from '@/components/staff/StaffMemberRow'
+import { QuoteLimitsRow } from '@/components/tickets/quotes/QuoteLimitsRow'
 import { TradespeopleSection } from '@/components/tradespeople/TradespeopleSection'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useSentInvitationsInfiniteQuery } from '@/lib/api/invitations'
@@ -63,6 +64,7 @@ export default function StaffScreen(): ReactElement {
               </Section>
             )}
             <TradespeopleSection title="Tradespeople" />
+            {team.length + (outsiders.data?.items.length ?? 0) > 0 && <QuoteLimitsRow />}
             {team.length > 0 && <AssignmentRules team={team} />}
           </>
         )}

@@ -1,13 +1,13 @@
 const INBOX = '/requests/maintenance'
 
 /** The path of the first ticket that a search for these words finds. */
-const ticketAbout =
+export const ticketAbout =
   (words, more = '') =>
   async (person) => {
     const { items } = await person.get(`/tickets?q=${encodeURIComponent(words)}`)
     return `/tickets/${items[0].id}${more}`
   }
-const tap =
+export const tap =
   (...names) =>
   async (page) => {
     for (const name of names) await page.getByRole('button', { name }).first().click()

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Button, ButtonRow } from '@/components/common/Button'
 import { IconButton } from '@/components/common/IconButton'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
+import { useMe } from '@/hooks/common/useMe'
 import { useCan } from '@/hooks/tickets/useCan'
 import { useHasUnsentNote } from '@/hooks/tickets/useNoteDraft'
 import { useUngroupTicketMutation } from '@/lib/api/tickets'
@@ -16,6 +17,7 @@ const SIDE_BUTTON = 'h-14 w-14 rounded-2xl'
 
 function TeamMenu({ ticket, show }: TicketPartProps): ReactElement {
   const can = useCan(ticket)
+  const isMine = useMe().id === ticket.assigneeId
   const menu = useDisclosure()
   const [ungroup] = useUngroupTicketMutation()
   const items: (MenuItem | false)[] = [
@@ -41,6 +43,12 @@ function TeamMenu({ ticket, show }: TicketPartProps): ReactElement {
       title: 'Say what it is waiting for',
       onPress: () => show('waiting')
     },
+    can('quote') &&
+      (isMine || !!ticket.jobState) && {
+        icon: 'pricetag-outline',
+        title: isMine ? 'Send a quote' : 'Record their quote',
+        onPress: () => show('quote')
+      },
     can('triage') && {
       icon: 'alarm-outline',
       title: 'Change urgency or due time',
@@ -103,7 +111,8 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
     can('start') || can('complete') ? (
       <NextStepButton ticket={ticket} />
     ) : (
-      can('assign') && (
+      can('assign') &&
+      !ticket.assigneeId && (
         <Button needsNetwork icon="person-add" label="Assign" onPress={() => show('assign')} />
       )
     )

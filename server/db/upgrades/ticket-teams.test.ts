@@ -62,6 +62,8 @@ beforeAll(async () => {
         (${values(staff, 'staff', 'Ravi', '+919833333333', owner, THEN)});
       ${[pg, annex].map(propertySql).join('')}
       ${Object.entries(TICKETS).map(ticketSql).join('')}
+      update tickets set repair_at = '2027-01-06T12:30:00Z' where number = 3;
+      update tickets set repair_at = '2027-01-05T12:30:00Z' where number = 4;
       insert into ticket_books (owner_id, last_number) values ('${owner}', 9)`)
   )
   await migrate(database)
@@ -90,6 +92,14 @@ test('the rest show in the banner and can be acknowledged, and nobody is texted 
   expect((await server.anonymous.get('/demo/outbox')).items).toEqual([])
   await asOwner.post(`/tickets/${idOf(1)}/acknowledge`)
   expect((await asOwner.get('/tickets/emergencies')).items).toMatchObject([{ number: 2 }])
+})
+
+test('a repair time that was already set gets its reminder, unless it has passed', async () => {
+  server.clock.set('2027-01-06T11:30:00Z')
+  await server.runJobs()
+  const { items } = await server.as({ id: tenant }).get('/notifications')
+  const reminders = items.filter(({ kind }) => kind === 'ticket.repair_reminder')
+  expect(reminders).toMatchObject([{ title: 'Repair at 6:00 pm: Other #3' }])
 })
 
 test('each property has its counts, and numbers go on from the last', async () => {
