@@ -6,6 +6,7 @@ import { getMapSettings } from '@/contract/map'
 import { getVisit, listVisits } from '@/contract/visits'
 import { savePrivateNote } from '@/contract/visits/afterwards'
 import { refusal, renderScreen, server } from '@/lib/testing'
+import { InFront } from '@/lib/testing/InFront'
 import { at, atTenOnWednesday, place, teamVisitWith, visitWith } from '@/lib/testing/visits'
 
 import VisitDayScreen from '../(tenant)/VisitDayScreen'
@@ -48,7 +49,7 @@ it('draws a day’s viewings on the phone’s map, past a video call and across 
   const layout = { width: 390, height: 320 }
   await act(async () => fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } }))
 
-  expect(screen.getByText('Video call')).toBeOnTheScreen()
+  expect(screen.getByText('10:30 am · Video call')).toBeOnTheScreen()
   expect(screen.getByText('14 km · about 57 min')).toBeOnTheScreen()
   expect((await screen.findByTestId('Polyline')).props.coordinates).toEqual(
     [place, far].map(({ lat, lng }) => ({ latitude: lat, longitude: lng }))
@@ -62,7 +63,12 @@ it('draws a day’s viewings on the phone’s map, past a video call and across 
 it('keeps a private note that could not be saved', async () => {
   server.on(getVisit, visitWith())
   server.on(savePrivateNote, refusal(503, 'Try again'))
-  await renderScreen(<VisitScreen />, { params: { id: 'visit-1' } })
+  await renderScreen(
+    <InFront>
+      <VisitScreen />
+    </InFront>,
+    { params: { id: 'visit-1' } }
+  )
   await press(/Add a private note/)
   await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), 'Damp wall'))
   await press('Save note')
@@ -77,7 +83,12 @@ it('offers a text in place of a chat with a visitor who has no account', async (
   const counterpart = { name: 'Kiran Rao', phone: '+919800000009' }
   const followUp = { outcome: 'open', reason: null }
   server.on(getVisit, teamVisitWith({ status: 'done', counterpart, followUp, isGuest: true }))
-  await renderScreen(<VisitScreen />, { as: 'owner', params: { id: 'visit-1' } })
+  await renderScreen(
+    <InFront>
+      <VisitScreen />
+    </InFront>,
+    { as: 'owner', params: { id: 'visit-1' } }
+  )
   await press('Text Kiran Rao')
   await waitFor(() => expect(open).toHaveBeenCalledWith('sms:+919800000009'))
   expect(screen.queryByRole('button', { name: /^Chat/ })).toBeNull()

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { ChoiceChips } from '@/components/common/Chip'
+import { Chip, ChipRow } from '@/components/common/Chip'
 import { IconButton } from '@/components/common/IconButton'
 import { FollowUpList } from '@/components/visits/afterwards/FollowUpList'
 import { DayAgenda } from '@/components/visits/DayAgenda'
@@ -23,13 +23,19 @@ export default function VisitRequestsSegment(): ReactElement {
   const view = VIEWS.find(({ value }) => value === named)?.value ?? 'inbox'
   const header = (
     <View className="flex-row items-start gap-2">
-      <View className="flex-1">
-        <ChoiceChips
-          label="Show"
-          options={VIEWS}
-          value={view}
-          onChange={(next) => openLink(`/requests/visits?view=${next}`)}
-        />
+      <View className="flex-1 pr-2">
+        <ChipRow scroll role="radiogroup" label="Show">
+          {VIEWS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              selected={value === view}
+              onPress={() => openLink(`/requests/visits?view=${value}`)}
+              className="px-2.5"
+            />
+          ))}
+        </ChipRow>
       </View>
       <IconButton
         variant="soft"

@@ -65,8 +65,8 @@ export function HomeColumn({ home, width }: { home: VisitedHome; width: number }
       <Touchable onPress={() => openLink(terms ? `/properties/${propertyId}` : visitPath(id))}>
         <Photo photo={property.cover} label="" className="h-28" />
         <View className="gap-0.5 px-3 py-2">
-          <Text variant="label" numberOfLines={2}>
-            {`${property.title}\n\u00a0`}
+          <Text variant="label" numberOfLines={2} className="min-h-10">
+            {property.title}
           </Text>
           <Text
             variant="caption"

@@ -2,8 +2,8 @@ import { Fragment, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Badge } from '@/components/common/Badge'
-import { IconButton } from '@/components/common/IconButton'
 import { Icon } from '@/components/common/Icon'
+import { IconButton } from '@/components/common/IconButton'
 import { Row } from '@/components/common/Row'
 import { ScrollBody } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
@@ -19,17 +19,16 @@ import { statusLookOf } from '@/lib/visits/wording'
 
 import { GapLine } from './GapLine'
 
-const titleOf = (visit: VisitSummary): string =>
-  `${clockTime(mainTime(visit))} · ${visit.property.title}`
+const withTime = (visit: VisitSummary, words: string): string =>
+  `${clockTime(mainTime(visit))} · ${words}`
 
 function pinOf({ visit, number }: DayStop): MapPin[] {
-  const { lat, lng } = visit.property
-  return number ? [{ id: visit.id, lat, lng, stop: number, label: titleOf(visit) }] : []
+  const { lat, lng, title } = visit.property
+  return number ? [{ id: visit.id, lat, lng, stop: number, label: withTime(visit, title) }] : []
 }
 
 function StopRow({ visit, number }: DayStop): ReactElement {
   const { id, property, status } = visit
-  const address = [property.address, property.area ?? property.city].join(', ')
   const trailing =
     status === 'pending' ? (
       <Badge {...statusLookOf(visit)} className="self-center" />
@@ -43,8 +42,8 @@ function StopRow({ visit, number }: DayStop): ReactElement {
     ) : undefined
   return (
     <Row
-      title={titleOf(visit)}
-      detail={number ? address : 'Video call'}
+      title={withTime(visit, number ? (property.area ?? property.city) : 'Video call')}
+      detail={property.title}
       leading={
         <View className="h-9 w-9 items-center justify-center rounded-full bg-ink">
           {number ? (
