@@ -5,6 +5,7 @@ import { act } from 'react'
 import { completeOnboarding, getMe, requestCode, verifyCode } from '@/contract/accounts'
 import { getSharedListing } from '@/contract/sharing'
 import { getHealth } from '@/contract/system'
+import { listEmergencies } from '@/contract/tickets/endpoints'
 import { requestVisit } from '@/contract/visits'
 import * as navigation from '@/lib/navigation'
 import { endSession } from '@/lib/session/lifecycle'
@@ -94,6 +95,7 @@ it('keeps a tenant’s own name, and their request through a failure', async () 
 })
 
 it('tells an owner why their number cannot ask', async () => {
+  server.on(listEmergencies, { items: [], nextCursor: null })
   await pickEleven({ role: 'owner' })
   await signInAs('Omkar')
   await screen.findByText('Visits are for tenants')
