@@ -48,7 +48,8 @@ test('an owner saves a plumber while assigning, follows his answer, and ends his
   await page.getByRole('switch', { name: 'Show the tenant’s number' }).click()
   await expect.poll(numberOnLink).toBe(tenant.phone)
 
-  await fromMenu(page, 'Withdraw the link', 'Withdraw')
+  await fromMenu(page, 'Job link', 'Withdraw the link')
+  await button(page, 'Withdraw').click()
   await expect(button(page, 'Send link')).toBeVisible()
   await expect(server.byLink(url)).rejects.toThrow('404')
 

@@ -9,8 +9,12 @@ import { useCan } from '@/hooks/tickets/useCan'
 import { useAcceptJobMutation, useSayOnMyWayMutation, useTurnDownJobMutation } from '@/lib/api/jobs'
 import { useChangeTicketStatusMutation } from '@/lib/api/tickets'
 
+interface Props extends TicketSheetProps {
+  onQuote: () => void
+}
+
 /** For what a tradesperson says on the phone and never taps. */
-export function RecordStepSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
+export function RecordStepSheet({ ticket, onQuote, ...sheet }: Props): ReactElement {
   const { id } = ticket
   const can = useCan(ticket)
   const timing = useDisclosure()
@@ -30,6 +34,7 @@ export function RecordStepSheet({ ticket, ...sheet }: TicketSheetProps): ReactEl
       title: 'On the way',
       onPress: () => sayOnMyWay({ id })
     },
+    can('quote') && { icon: 'pricetag-outline', title: 'Gave a quote', onPress: onQuote },
     can('start') && {
       icon: 'play-outline',
       title: 'Started',

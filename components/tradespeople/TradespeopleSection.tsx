@@ -16,7 +16,7 @@ export function TradespeopleSection({ title }: { title?: string }): ReactElement
   const adding = useDisclosure()
   return (
     <Section ruled={!!title} title={title} className="gap-1">
-      <Text variant="detail">People you call in. They get each job as a link, with no app.</Text>
+      <Text variant="detail">People you call in. Each job goes by a link.</Text>
       <QueryState query={useTradespeopleQuery()} skeleton="rows">
         {({ items }) => (
           <Rows>

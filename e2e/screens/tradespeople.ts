@@ -10,10 +10,15 @@ const accepted = { as: 'owner', path: jobAbout('faucet') }
 const opened = { as: 'owner', path: jobAbout('exhaust') }
 
 export default [
-  { name: 'job-accepted', ...accepted, shows: 'Withdraw the link', docs: true },
+  { name: 'job-accepted', ...accepted, shows: 'Job link', docs: true },
   { name: 'job-record', ...opened, steps: tap('Record a step'), shows: 'Gave a time', docs: true },
-  { name: 'job-withdraw', ...opened, steps: tap('Withdraw the link'), shows: 'stops working' },
-  { name: 'job-done', as: 'owner', path: jobAbout('backs+up'), shows: 'can read this job' },
+  {
+    name: 'job-withdraw',
+    ...opened,
+    steps: tap('Job link', 'Withdraw the link'),
+    shows: 'stops working'
+  },
+  { name: 'job-done', as: 'owner', path: jobAbout('backs+up'), shows: 'Read-only for' },
   { name: 'job-assign', ...accepted, steps: tap(/^Assigned to/), shows: 'By link', docs: true },
   {
     name: 'add-tradesperson',

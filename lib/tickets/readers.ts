@@ -37,11 +37,7 @@ export function whoIsTold({ reports = [], ...ticket }: Ticket): string | undefin
   return `Call those who have not joined: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
 }
 
-export function whoReads(
-  ticket: Ticket,
-  readers: Readers = 'reporters',
-  awaitedIds: string[] = []
-): string {
+function whoReadsInTheApp(ticket: Ticket, readers: Readers, awaitedIds: string[]): string {
   if (ticket.side === 'tenant') return TENANTS_READERS
   if (isReport(ticket) && readers !== 'team') {
     return ticket.tenantId
@@ -55,4 +51,17 @@ export function whoReads(
     return unreached ? `${goesTo} ${notJoined(unreached)}` : goesTo
   }
   return 'Every resident who reported it reads the words. They see no photos.'
+}
+
+export function whoReads(
+  ticket: Ticket,
+  readers: Readers = 'reporters',
+  awaitedIds: string[] = []
+): string {
+  const inTheApp = whoReadsInTheApp(ticket, readers, awaitedIds)
+  const { side, jobState, assigneeName } = ticket
+  if (side !== 'team' || !jobState) return inTheApp
+  return readers === 'team'
+    ? `Only the owner, any managers and any staff who take this over read this. ${assigneeName}’s link never shows it.`
+    : `${inTheApp} ${assigneeName} sees it on the link, but is not notified.`
 }
