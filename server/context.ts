@@ -28,7 +28,8 @@ export interface Context {
   /** Where this process reaches itself. */
   ownOrigin: string
   subscriptions: Subscription[]
-  wakeJobs: () => void
+  /** Sets the workers of this kind of job going, ahead of their next poll. */
+  wakeJobs: (kind: string) => void
   /** What waits for the commit. Null outside a transaction. */
   pending: (() => void)[] | null
 }

@@ -5,6 +5,7 @@ import { after, HOUR, SECOND } from '@/contract/time'
 import { inTransaction, type Context } from './context'
 import { onlyRow } from './db/database'
 import { rateLimits } from './db/schema/system'
+import { prepared, type Placeholders } from './db/tuned'
 import { tooMany, type ApiError } from './errors'
 import { recurringJob } from './jobs/job'
 import { sign } from './signing'
@@ -32,18 +33,14 @@ export interface Use extends Allowance {
   count: number
 }
 
-/** Counts the uses, and gives the totals so far in each one's window. */
-export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { resetsAt: Date })[]> {
-  const now = ctx.clock.now()
-  const byKey = new Map(uses.map((use) => [keyOf(ctx, use.limit, use.subject), use]))
-  const hasLapsed = lte(rateLimits.resetsAt, now)
+type Counts = { keys: string[]; counts: number[]; ends: string[]; now: string }
+
+const addCounts = prepared((db, { keys, counts, ends, now }: Placeholders<Counts>) => {
+  const hasLapsed = sql`${rateLimits.resetsAt} <= ${now}`
   // In key order, so that two servers that count the same subjects cannot deadlock.
-  const rows = sql`select * from unnest(
-    ${sql.param([...byKey.keys()])}::text[],
-    ${sql.param(uses.map(({ count }) => count))}::int[],
-    ${sql.param(uses.map(({ limit }) => after(now, limit.window).toISOString()))}::timestamptz[]
-  ) order by 1`
-  const totals = await ctx.db
+  const rows = sql`select * from unnest(${keys}::text[], ${counts}::int[], ${ends}::timestamptz[])
+    order by 1`
+  return db
     .insert(rateLimits)
     .select(rows)
     .onConflictDoUpdate({
@@ -54,6 +51,18 @@ export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { res
       }
     })
     .returning()
+})
+
+/** Counts the uses, and gives the totals so far in each one's window. */
+export async function countUses(ctx: Context, uses: Use[]): Promise<(Use & { resetsAt: Date })[]> {
+  const now = ctx.clock.now()
+  const byKey = new Map(uses.map((use) => [keyOf(ctx, use.limit, use.subject), use]))
+  const totals = await addCounts(ctx, {
+    keys: [...byKey.keys()],
+    counts: uses.map(({ count }) => count),
+    ends: uses.map(({ limit }) => after(now, limit.window).toISOString()),
+    now: now.toISOString()
+  })
   return totals.map(({ key, count, resetsAt }) => ({ ...(byKey.get(key) as Use), count, resetsAt }))
 }
 

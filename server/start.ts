@@ -56,7 +56,7 @@ export async function startServer({
     origin: config.publicUrl ?? '',
     ownOrigin: '',
     subscriptions: domains.flatMap((domain) => domain.hooks ?? []),
-    wakeJobs: () => jobs.wake(),
+    wakeJobs: (kind) => jobs.wake(kind),
     pending: null
   }
 

@@ -3,6 +3,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import { afterCommit, type Context } from '../context'
 import type { Db } from '../db/database'
 import { jobs } from '../db/schema/system'
+import { prepared, type Placeholders } from '../db/tuned'
 
 export type OutsideService = 'razorpay' | 'storage' | 'alerts' | 'emergencies'
 
@@ -36,6 +37,23 @@ export const recurringJob = (
 
 type JobOf<Payload> = Pick<Job<Payload>, 'kind'> & Partial<Job<Payload>>
 
+type StoredJob = Pick<typeof jobs.$inferSelect, 'kind' | 'key' | 'payload' | 'runAt'>
+
+const upsertJob = prepared((db, { kind, key, payload, runAt }: Placeholders<StoredJob>) =>
+  db
+    .insert(jobs)
+    .values({ kind, key, payload, runAt })
+    .onConflictDoUpdate({
+      target: [jobs.kind, jobs.key],
+      set: {
+        payload: sql`excluded.payload`,
+        runAt: sql`excluded.run_at`,
+        attempts: 0,
+        leaseId: null
+      }
+    })
+)
+
 /** Wakes no runner, as the command line has none. A server calls `schedule`. */
 export async function storeJob<Payload extends object>(
   db: Db,
@@ -43,13 +61,7 @@ export async function storeJob<Payload extends object>(
   payload: Payload,
   { runAt, key }: { runAt: Date; key?: string }
 ): Promise<void> {
-  await db
-    .insert(jobs)
-    .values({ kind, key, payload, runAt })
-    .onConflictDoUpdate({
-      target: [jobs.kind, jobs.key],
-      set: { payload, runAt, attempts: 0, leaseId: null }
-    })
+  await upsertJob({ db }, { kind, key: key ?? null, payload, runAt })
 }
 
 /** Call it in the transaction that causes the job. A `key` replaces that key's earlier job. */
@@ -62,7 +74,7 @@ export async function schedule<Payload extends object>(
   const now = ctx.clock.now()
   const runAt = at ?? now
   await storeJob(ctx.db, job, payload, { runAt, key })
-  if (runAt <= now) afterCommit(ctx, ctx.wakeJobs)
+  if (runAt <= now) afterCommit(ctx, () => ctx.wakeJobs(job.kind))
 }
 
 /** Any number of jobs that are due now, in one statement. */
@@ -75,7 +87,7 @@ export async function scheduleEach<Payload extends object>(
     insert into ${jobs} (kind, payload, run_at)
     select ${kind}, value, ${ctx.clock.now().toISOString()}::timestamptz
     from jsonb_array_elements(${JSON.stringify(payloads)}::text::jsonb)`)
-  afterCommit(ctx, ctx.wakeJobs)
+  afterCommit(ctx, () => ctx.wakeJobs(kind))
 }
 
 const withKey = (kind: string, key: string): SQL | undefined =>

@@ -35,7 +35,7 @@ export interface JobRunner {
   /** Runs every job that is due, and those that they cause. */
   runDue(): Promise<void>
   start(): void
-  wake(): void
+  wake(kind: string): void
   stop(): Promise<void>
 }
 
@@ -112,16 +112,16 @@ export async function createJobRunner(ctx: Context, known: Job[]): Promise<JobRu
     lane.workers.add(worker)
   }
 
-  const wake = (): void => lanes.forEach(addWorker)
+  const poll = (): void => lanes.forEach(addWorker)
 
   await scheduleRecurring(ctx, known)
 
   return {
     runDue: () => runDue([...byKind.keys()]),
-    wake,
+    wake: (kind) => lanes.filter(({ kinds }) => kinds.includes(kind)).forEach(addWorker),
     start() {
-      timer = setInterval(wake, POLL_INTERVAL)
-      wake()
+      timer = setInterval(poll, POLL_INTERVAL)
+      poll()
     },
     async stop() {
       isStopping = true

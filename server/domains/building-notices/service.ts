@@ -149,7 +149,6 @@ export async function dropBuilding(
   tx: Context,
   { id, ownerId }: Omit<Building, 'title'>
 ): Promise<void> {
-  await lockPeople(tx, ownerId)
   const posted = await tx.db
     .select()
     .from(buildingNotices)

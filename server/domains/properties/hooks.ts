@@ -16,6 +16,7 @@ export const listingEdited = hook<ListingEdit & { hasMoved: boolean }>('listing 
 /** A handler refuses the deletion by throwing. */
 export const beforeListingDelete = hook<PropertyRow>('before listing delete')
 
+/** Its owner is locked too. */
 export const listingArchived = hook<Pick<PropertyRow, 'id' | 'ownerId'>>('listing archived')
 
 /** It was added, changed in any way, or archived. The owner's apps have been told. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Page, PageQuery } from '@/contract/paging'
@@ -10,6 +10,7 @@ import { isLiveBooking } from '../../db/conditions/bookings'
 import { cursorId, cursorInstant, readCursor, toPage } from '../../db/paging'
 import { bookings } from '../../db/schema/bookings'
 import { properties, type PropertyRow } from '../../db/schema/properties'
+import { wholeRow } from '../../db/tuned'
 import { found } from '../../errors'
 import { presentSummary, summaryColumns, type Summary } from './summaries'
 
@@ -53,6 +54,8 @@ export async function pageOfManagedListings(
   return { ...page, items }
 }
 
+const wholeListing = wholeRow(getTableColumns(properties))
+
 /**
  * Every change to a listing, its bookings or its payments takes this lock first, so none can arrive
  * between a check and the change that it allows. Without `access`, it finds a deleted listing too.
@@ -64,11 +67,11 @@ export const lockListing = async (
 ): Promise<PropertyRow> =>
   found(
     await tx.db
-      .select()
+      .select({ listing: wholeListing })
       .from(properties)
       .where(and(eq(properties.id, id), access))
       .for('no key update')
-  )
+  ).listing
 
 export const lockOwnListing = (tx: Context, ownerId: string, id: string): Promise<PropertyRow> =>
   lockListing(tx, id, ownedBy(ownerId))

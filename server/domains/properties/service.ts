@@ -145,6 +145,7 @@ export function updateListing(
 /** The row stays, so that past bookings, tickets and chats still say which home they were about. */
 export async function archiveListing(tx: Context, listing: PropertyRow): Promise<void> {
   await saveListing(tx, listing, { archivedAt: tx.clock.now() })
+  await lockPeople(tx, listing.ownerId)
   await runHooks(tx, listingArchived, { id: listing.id, ownerId: listing.ownerId })
 }
 

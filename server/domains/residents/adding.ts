@@ -44,6 +44,8 @@ async function enterOne(
     const { name, room } = newcomer
     const dates = { startDate: entry.startDate ?? undefined, endDate: entry.endDate ?? null }
     await applyChanges(tx, actor, waiting, { name, room, ...dates })
+    await saveTyped(tx, waiting.id, { declinedAt: null })
+    await dropStayInvitation(tx, waiting.id)
     return { id: waiting.id, premises }
   }
   if (waiting) {
@@ -63,8 +65,6 @@ export function inviteOne(
 ): Promise<Invitation & ResidentRecord> {
   return inTransaction(ctx, async (tx) => {
     const { id, premises } = await enterOne(tx, actor, entry)
-    await saveTyped(tx, id, { declinedAt: null })
-    await dropStayInvitation(tx, id)
     const resident = { ...(await findResident(tx, id)), phone: entry.phone }
     return { ...onlyRow(await inviteToStays(tx, premises.owner, [resident])), ...resident }
   })

@@ -3,6 +3,7 @@ import { dayOf } from '@/contract/time'
 
 import { isManagedBy, type Actor } from '../../actor'
 import { inTransaction, type Context } from '../../context'
+import type { BookingRow } from '../../db/schema/bookings'
 import { ApiError, conflict, invalid } from '../../errors'
 import { runHooks } from '../../hooks'
 import { endResidentStay, lockBooking, setResidentDates, setRoom } from '../bookings'
@@ -18,10 +19,14 @@ import { datesOf, knownByPhone, livesThere, numberTaken, waitingOn } from './rep
 const bookedInApp = (): ApiError =>
   conflict('booked_in_app', 'They booked and paid in the app, so only their room can be changed')
 
-async function lockStaying(tx: Context, actor: Actor, id: string): Promise<ResidentRecord> {
-  await lockBooking(tx, id, residentsOf(actor))
+async function lockStaying(
+  tx: Context,
+  actor: Actor,
+  id: string
+): Promise<{ resident: ResidentRecord; booking: BookingRow }> {
+  const { booking } = await lockBooking(tx, id, residentsOf(actor))
   const resident = await findResident(tx, id)
-  if (isStaying(resident, dayOf(tx.clock.now()))) return resident
+  if (isStaying(resident, dayOf(tx.clock.now()))) return { resident, booking }
   throw conflict(
     'stay_ended',
     'This stay has already ended. Add them again if they are staying on.'
@@ -117,16 +122,16 @@ export const editOne = (
   changes: ResidentChanges
 ): Promise<ResidentRecord> =>
   inTransaction(ctx, async (tx) =>
-    applyChanges(tx, actor, await lockStaying(tx, actor, id), changes)
+    applyChanges(tx, actor, (await lockStaying(tx, actor, id)).resident, changes)
   )
 
-/** Ends a stay after `lastDay`, or at once. The caller has checked access. */
-export async function closeStay(
+/** Ends a locked stay after `lastDay`, or at once. */
+async function endLocked(
   tx: Context,
-  id: string,
+  booking: BookingRow,
   lastDay?: string
 ): Promise<ResidentRecord> {
-  await endResidentStay(tx, (await lockBooking(tx, id)).booking, lastDay)
+  const { id } = await endResidentStay(tx, booking, lastDay)
   const resident = await findResident(tx, id)
   await tellOfLastDay(tx, resident)
   await announceResidents(tx, resident)
@@ -139,6 +144,10 @@ export async function closeStay(
   return resident
 }
 
+/** Ends a stay at once. The caller has checked access. */
+export const closeStay = async (tx: Context, id: string): Promise<ResidentRecord> =>
+  endLocked(tx, (await lockBooking(tx, id)).booking)
+
 export function endOne(
   ctx: Context,
   actor: Actor,
@@ -146,11 +155,11 @@ export function endOne(
   lastDay?: string
 ): Promise<ResidentRecord> {
   return inTransaction(ctx, async (tx) => {
-    const resident = await lockStaying(tx, actor, id)
+    const { resident, booking } = await lockStaying(tx, actor, id)
     if (resident.source === 'app') throw bookedInApp()
     if (lastDay && lastDay > datesOf(resident).endDate) {
       throw invalid('lastDay', 'The stay ends before that day')
     }
-    return closeStay(tx, id, lastDay)
+    return endLocked(tx, booking, lastDay)
   })
 }

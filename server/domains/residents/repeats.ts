@@ -38,7 +38,8 @@ export async function knownByPhone(
   ownerId: string,
   phones: string[]
 ): Promise<(phone: string) => Known[]> {
-  const wanted = sql`any(${sql.param(phones)}::text[])`
+  // The subquery hides the list's length, for which the statement would be planned each time.
+  const wanted = sql`any((select ${sql.param(phones)}::text[])::text[])`
   const typed = ctx.db
     .select({ id: residents.id })
     .from(residents)

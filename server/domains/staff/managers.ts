@@ -14,7 +14,7 @@ import { teamSubject, toManagedPlaces } from '../../notices/people'
 import { forgetNotices, notify } from '../notifications'
 import { lockPeople, updatePerson } from '../people'
 import { managerChanged } from './hooks'
-import { staffOf } from './queries'
+import { managersOf } from './team'
 
 /** Those of the ids that are the owner's listings. None can be deleted until the transaction ends. */
 export async function holdListings(tx: Context, ownerId: string, ids: string[]): Promise<string[]> {
@@ -114,11 +114,9 @@ export async function dropManagedListing(
   tx: Context,
   listing: Pick<PropertyRow, 'id' | 'ownerId'>
 ): Promise<void> {
-  // With the owner locked, no one's rights can change.
-  const [owner] = await lockPeople(tx, listing.ownerId)
-  for (const { id, manages } of await staffOf(tx, owner.id)) {
+  for (const { id, manages } of await managersOf(tx, listing)) {
     if (manages === 'all' || !manages.includes(listing.id)) continue
-    const [member] = await lockPeople(tx, id)
+    const [owner, member] = await lockPeople(tx, listing.ownerId, id)
     const others = manages.filter((each) => each !== listing.id)
     await setManaged(tx, owner, member, others)
   }

@@ -19,7 +19,6 @@ import { withdraw } from './withdrawal'
 // Each is called once the listing has changed, so a request that waits on the lock finds it so.
 
 export async function cancelVisitsAt(tx: Context, { id, ownerId }: OwnListing): Promise<void> {
-  await lockPeople(tx, ownerId)
   await withdraw(tx, eq(visits.propertyId, id), 'listing_removed')
   await announceSlotsAt(tx, { ownerId, propertyId: id })
 }
