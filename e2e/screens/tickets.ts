@@ -149,7 +149,8 @@ export default [
     name: 'task-completion',
     as: 'staff',
     path: ticketAbout('geyser', '/complete'),
-    shows: 'Before photos'
+    shows: 'Before photos',
+    docs: true
   },
   { name: 'maintenance', as: 'tenant', path: '/maintenance', shows: /^Rate$/ },
   { name: 'ticket-new', as: 'tenant', path: '/tickets/new', shows: 'Me too', docs: true },
