@@ -1,23 +1,27 @@
+import { personFor } from '../support/demo'
+
 const find = async (person, status, choose) =>
   (await person.get(`/visits?limit=100&status=${status}`)).items.find(choose)
 
 const visitPage = (status, choose) => async (person) =>
   `/visits/${(await find(person, status, choose)).id}`
 
-const listingPage = (search, page) => async (person) =>
-  `/properties/${(await person.get(`/properties?q=${search}`)).items[0].id}/${page}`
-
 const tap = (page, role, name) => page.getByRole(role, { name }).first().click()
 
-async function groupListing(owner) {
-  return (await owner.get('/me/visit-groups')).items[0].propertyId
+/** A screen of the listing that one of the owner's waiting requests is for. */
+const listingPage = (choose, page) => async (_person, server) => {
+  const { propertyId } = await find(await personFor(server, 'owner'), 'pending', choose)
+  return `/properties/${propertyId}/${page}`
 }
+
+const isInGroup = ({ choices }) => choices[0].rivals === 3
+const isCall = ({ isVideo }) => isVideo
 
 export default [
   {
     name: 'visit-places',
     as: 'tenant',
-    path: listingPage('Banyan PG', 'visit'),
+    path: listingPage(isInGroup, 'visit'),
     steps: (page) => tap(page, 'radio', /^Saturday/),
     shows: '6 places left',
     docs: true
@@ -25,7 +29,7 @@ export default [
   {
     name: 'visit-by-video',
     as: 'tenant',
-    path: listingPage('3 BHK with a lake view', 'visit'),
+    path: listingPage(isCall, 'visit'),
     steps: (page) => tap(page, 'radio', 'Video call'),
     shows: 'shows you round by video'
   },
@@ -73,13 +77,13 @@ export default [
   {
     name: 'visit-video-request',
     as: 'owner',
-    path: visitPage('pending', ({ isVideo }) => isVideo),
+    path: visitPage('pending', isCall),
     shows: 'Video call'
   },
   {
     name: 'visit-settings-places',
     as: 'owner',
-    path: async (owner) => `/properties/${await groupListing(owner)}/visit-settings`,
+    path: listingPage(isInGroup, 'visit-settings'),
     shows: 'Visitors at a time'
   },
   {
