@@ -5,26 +5,10 @@ import { addCover, visitScene, WHITEFIELD } from '@/server/testing/visits'
 
 import { signIn } from './support/sign-in'
 import { expect, test } from './support/test'
+import { button, day, moveClocks, pastToasts, sheet, slot, status, text } from './support/visits'
 
 // A Wednesday, 10:00 in India and still Tuesday night in New York.
 test.use({ serverOptions: { now: '2027-01-06T04:30:00Z' } })
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const slot = (page, name) => page.getByRole('checkbox', { name })
-const day = (page, name) => page.getByRole('radio', { name })
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first()
-const status = (page, word) => page.getByText(word, { exact: true }).filter({ visible: true })
-const sheet = (page, name) => page.getByRole('dialog', { name })
-
-/** A toast lies over the top of the screen for six seconds, and the test's clock can skip them. */
-const pastToasts = (page) => page.clock.fastForward(7000)
-
-async function moveClocks(server, instant, ...pages) {
-  server.clock.set(instant)
-  for (const page of pages) await page.clock.setSystemTime(new Date(instant))
-  await server.runJobs()
-  for (const page of pages) await page.reload()
-}
 
 test('a tenant gets 10:00 confirmed, moves it, comes, and says what they thought', async ({
   server,

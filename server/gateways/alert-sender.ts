@@ -33,10 +33,11 @@ export function realAlertSender(settings: AlertSmsSettings & MailSettings): Aler
   return {
     brand,
     texts: endpoint ? (reachesAbroad(endpoint) ? 'anywhere' : 'india') : 'none',
-    send(message) {
+    async send(message) {
       const { id, kind, to, channel } = message
       if (channel === 'email') return mail({ to, ...emailOf(brand, message) })
       if (!endpoint) throw new Error('SMS_ALERT_URL is not set')
+      if (templateIds && !templateIds[kind]) return
       const text = smsText(brand, message)
       const values = { id, kind, text, template: templateIds?.[kind] ?? '' }
       return postSms(

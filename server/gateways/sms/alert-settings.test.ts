@@ -46,6 +46,17 @@ it('fills in a provider’s own request, with each kind’s template id', async 
   expect(canText(sender, '+447400123456')).toBe(false)
 })
 
+it('starts without the id of an optional template, and leaves that kind untexted', async () => {
+  const registered = textKinds.filter((kind) => kind !== 'visit_still_coming')
+  const ids = JSON.stringify(Object.fromEntries(registered.map((kind) => [kind, kind])))
+  const sender = realAlertSender(read({ SMS_ALERT_TEMPLATE_IDS: ids }))
+  post.office.sent = []
+  for (const kind of ['visit_still_coming', 'visit_reminder']) {
+    await sender.send({ id: kind, channel: 'sms', to: '+919160912345', kind, link: '' })
+  }
+  expect(post.office.sent.map(({ kind }) => kind)).toEqual(['visit_reminder'])
+})
+
 const LONG_URL = `https://${'a'.repeat(31)}.in`
 
 it.each([

@@ -3,6 +3,7 @@
  * and one that has `ended`. `secrets` is text that no answer to a link may hold. A call's `:id` is
  * the link's record; its `byLink` can give another `send`, and a `before(scene, holder)`.
  */
+import { addListing } from '../listings'
 import { act, LEAK, sendJob } from '../tickets'
 
 async function jobLinks({ server, owner, tenant, get }) {
@@ -22,4 +23,19 @@ async function jobLinks({ server, owner, tenant, get }) {
   }
 }
 
-export const linkScenes = { job: jobLinks }
+/** Both are one caller's, later this morning. */
+async function visitLinks({ server, owner }) {
+  const visitor = { name: 'Kiran Rao', phone: '98450 12345' }
+  async function add(slotStart) {
+    const { id: propertyId } = await addListing(server, owner)
+    return `/visits/${(await owner.post('/visits', { propertyId, slotStart, visitor })).id}`
+  }
+  const open = async (path) => server.byLink((await owner.post(`${path}/link`)).url)
+  const [visit, another] = [await add('2027-01-06T06:30:00Z'), await add('2027-01-06T07:00:00Z')]
+  await owner.put(`${visit}/private-note`, { text: 'Haggles over everything' })
+  const ended = await open(visit)
+  await owner.delete(`${visit}/link`)
+  return { ended, toThis: await open(visit), toAnother: await open(another), secrets: ['Haggles'] }
+}
+
+export const linkScenes = { visit: visitLinks, job: jobLinks }

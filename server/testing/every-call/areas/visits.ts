@@ -1,6 +1,9 @@
+import { eq } from 'drizzle-orm'
+
 import { after, DAY, HOUR } from '@/contract/time'
 import { slotUnderWay } from '@/contract/visits'
 
+import { visits } from '../../../db/schema/visits'
 import { addListing } from '../../listings'
 import { about, both, idOf, manager, naming, own, owner, team, tenant } from '../shorthand'
 
@@ -21,6 +24,10 @@ async function addForCaller({ server, owner }, slotStart) {
   const visitor = { name: 'Kiran Rao', phone: '98450 12345' }
   return idOf(owner.post('/visits', { propertyId, slotStart, visitor }))
 }
+
+/** Moving the clock to its end would outlast the link's access token. */
+const endVisit = ({ server: { ctx } }, { opened }) =>
+  ctx.db.update(visits).set({ liveUntil: ctx.clock.now() }).where(eq(visits.id, opened.subjectId))
 
 export const makers = {
   otherHost: ({ manager }) => manager.id,
@@ -72,7 +79,7 @@ export const calls = {
   'DELETE /visits/:id/came': about(team, '$pastVisit'),
   'POST /visits/:id/no-show': about(everyone, '$pastVisit'),
   'DELETE /visits/:id/no-show': about(everyone, '$noShow'),
-  'POST /visits/:id/feedback': about(tenant, '$pastVisit', { interested: true }),
+  'POST /visits/:id/feedback': { ...about(tenant, '$pastVisit', { interested: true }), byLink: { before: endVisit } },
   'PUT /visits/:id/private-note': about(everyone, '$visit', { text: 'Ask about parking' }),
   'GET /me/visited-homes': own(tenant),
   'GET /visit-follow-ups': own(team),
