@@ -70,7 +70,8 @@ it('keeps a private note that could not be saved', async () => {
     { params: { id: 'visit-1' } }
   )
   await press(/Add a private note/)
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), 'Damp wall'))
+  const field = await screen.findByLabelText('Note')
+  await act(async () => fireEvent.changeText(field, 'Damp wall'))
   await press('Save note')
   await waitFor(() =>
     expect(server.callsTo(savePrivateNote)).toEqual([{ id: 'visit-1', text: 'Damp wall' }])
