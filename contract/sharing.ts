@@ -48,13 +48,3 @@ export const getSharedListing = endpoint({
   params: tokenParams,
   response: sharedListing
 })
-
-export const openSharedListing = endpoint({
-  method: 'GET',
-  path: '/app/home/:token',
-  summary: 'Open a listing’s link in the web app, whose page then has the listing’s preview',
-  access: 'public',
-  params: tokenParams,
-  produces: 'text/html; charset=utf-8',
-  response: z.string()
-})

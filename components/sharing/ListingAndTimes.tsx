@@ -35,7 +35,7 @@ export function ListingAndTimes({
 }: Props): ReactElement {
   const { days, takesVisits } = slots
   const choice = useTimeChoice(days)
-  const [askings, setAskings] = useState(0)
+  const [wantsTimes, setWantsTimes] = useState(false)
   const times = (
     <Section ruled title="Pick a time to visit">
       <VisitKindChips {...kind} />
@@ -50,7 +50,7 @@ export function ListingAndTimes({
       className="gap-0 p-0"
       footer={
         takesVisits ? (
-          <Button label="See free times" onPress={() => setAskings(askings + 1)} />
+          !wantsTimes && <Button label="See free times" onPress={() => setWantsTimes(true)} />
         ) : (
           <Button label="Sign in to see other homes" onPress={onLeave} />
         )
@@ -59,7 +59,7 @@ export function ListingAndTimes({
       <View className="gap-5 p-4">
         <Overview listing={listing} />
         {!takesVisits && <Callout tone="warning" message="This home takes no visits for now." />}
-        {takesVisits && (askings ? <Revealed key={askings}>{times}</Revealed> : times)}
+        {takesVisits && (wantsTimes ? <Revealed>{times}</Revealed> : times)}
         <Particulars listing={listing} />
         <HaveTheApp path={pathOfToken('listing', token)} />
       </View>

@@ -47,7 +47,7 @@ export function PlansField({ value, onChange, error }: Props): ReactElement {
             label="People"
             value={value?.people ?? 0}
             max={MAX_PEOPLE}
-            format={(people) => String(people || '–')}
+            format={(people) => String(people || 'Not set')}
             onChange={(people) => change({ people })}
           />
           <DayField

@@ -93,7 +93,7 @@ export async function buildApp(
 
   for (const { routes, setUp } of domains) {
     await app.register(async (scope) => {
-      await setUp?.(scope, ctx)
+      await setUp?.(scope, ctx, guard)
       for (const each of routes) mount(scope, ctx, guard, each)
     })
   }

@@ -34,6 +34,12 @@ function keyedWrite(
   return { actor, method: endpoint.method, path: url.replace(/\?.*/s, ''), key }
 }
 
+/** With no public URL set, links and photos are given at the address that the request came to. */
+export function contextFor(base: Context, request: FastifyRequest): Context {
+  const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
+  return origin === base.origin ? base : { ...base, origin }
+}
+
 /** Adds a route with its sign-in guard, validation and idempotency. */
 export function mount(scope: FastifyInstance, base: Context, guard: Guard, route: Route): void {
   const { endpoint, handle, isOneTransaction } = route
@@ -58,8 +64,7 @@ export function mount(scope: FastifyInstance, base: Context, guard: Guard, route
     schema: schemaOf(endpoint),
     onRequest: admit,
     async handler(request, reply) {
-      const origin = base.config.publicUrl ?? `${request.protocol}://${request.host}`
-      const ctx = origin === base.origin ? base : { ...base, origin }
+      const ctx = contextFor(base, request)
       const { actor, params, query, body } = request
       const call = { actor, params, query, body, request, reply }
       // Checked after the key, so that the write which finished a job can be repeated.

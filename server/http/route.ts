@@ -8,6 +8,7 @@ import type { SignedIn } from '../actor'
 import type { Context } from '../context'
 import type { Subscription } from '../hooks'
 import type { Job } from '../jobs/job'
+import type { Guard } from './guard'
 
 type RoleWith<Held> = Held extends Role ? Held : 'owner' | 'staff'
 
@@ -74,7 +75,7 @@ export interface Domain {
   jobs?: Job[]
   hooks?: Subscription[]
   /** Body parsers or static files. What it adds applies to this domain's routes alone. */
-  setUp?: (scope: FastifyInstance, ctx: Context) => Promise<unknown> | void
+  setUp?: (scope: FastifyInstance, ctx: Context, guard: Guard) => Promise<unknown> | void
 }
 
 export const OK = { ok: true } as const

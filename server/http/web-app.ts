@@ -17,7 +17,7 @@ export async function webAppPage(
   head?: string
 ): Promise<string> {
   const page = await readFile(packagePath('dist/web/index.html'), 'utf8')
-  reply.header('content-security-policy', webAppPolicy(config))
+  reply.type('text/html; charset=utf-8').header('content-security-policy', webAppPolicy(config))
   return page.replace(/<title>.*<\/title>/, (title) => head ?? title)
 }
 

@@ -1,6 +1,8 @@
+import { pathOfToken } from '@/contract/links'
 import * as api from '@/contract/sharing'
 
 import { on } from '../../hooks'
+import { contextFor } from '../../http/mount'
 import { OK, route, transactionRoute, type Domain } from '../../http/route'
 import { webAppPage } from '../../http/web-app'
 import { endLinks, endLinksMadeFor, linkOpened } from '../links'
@@ -18,11 +20,19 @@ export const sharing: Domain = {
       await stopSharing(tx, actor, params.id)
       return OK
     }),
-    route(api.getSharedListing, (ctx, { params }) => readSharedListing(ctx, params.token)),
-    route(api.openSharedListing, async (ctx, { params, reply }) =>
-      webAppPage(ctx.config, reply, await previewOf(ctx, params.token))
-    )
+    route(api.getSharedListing, (ctx, { params }) => readSharedListing(ctx, params.token))
   ],
+  setUp(scope, ctx, guard) {
+    scope.get<{ Params: { token: string } }>(
+      `/app${pathOfToken('listing', ':token')}`,
+      { schema: { hide: true } },
+      async (request, reply) => {
+        guard.admitStranger(request.ip)
+        const preview = await previewOf(contextFor(ctx, request), request.params.token)
+        return webAppPage(ctx.config, reply, preview)
+      }
+    )
+  },
   hooks: [
     on(linkOpened, refuseUnlisted),
     on(listingArchived, (tx, { id }) => endLinks(tx, 'listing', id)),

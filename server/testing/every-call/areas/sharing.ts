@@ -10,6 +10,5 @@ export const calls = {
   'POST /properties/:id/link': about(team, '$draft'),
   'DELETE /properties/:id/link': about(team, '$draft'),
   'GET /me/visit-plans': own(tenant),
-  'GET /home/:token': open(undefined, ['$homeToken']),
-  'GET /app/home/:token': open(undefined, ['$homeToken'])
+  'GET /home/:token': open(undefined, ['$homeToken'])
 }
