@@ -9,7 +9,7 @@ function median(values) {
 }
 
 /**
- * One listing's visits as docs/visits.md tells it, with times in milliseconds. A change gives the
+ * One listing's visits as docs/visit-rules.md tells it, with times in milliseconds. A change gives the
  * name of any rare case that it met.
  */
 export class VisitModel {
