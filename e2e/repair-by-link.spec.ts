@@ -89,7 +89,7 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await radio(van, '11:00 am').click()
     await finish(van, 'Repair time', 'Set time')
     await button(home, 'Offer other times').click()
-    await radio(home, '4:00 pm').click()
+    await home.getByRole('checkbox', { name: '4:00 pm' }).click()
     await finish(home, 'Offer other times', 'Send')
     await waitForReread(van)
     await button(van.getByRole('group', { name: 'Other times' }), /4:00/).click()
