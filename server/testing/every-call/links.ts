@@ -4,6 +4,7 @@
  * the link's record; its `byLink` can give another `send`, and a `before(scene, holder)`.
  */
 import { addListing } from '../listings'
+import { addListing } from '../listings'
 import { act, LEAK, sendJob } from '../tickets'
 
 async function jobLinks({ server, owner, tenant, get }) {
@@ -38,4 +39,18 @@ async function visitLinks({ server, owner }) {
   return { ended, toThis: await open(visit), toAnother: await open(another), secrets: ['Haggles'] }
 }
 
-export const linkScenes = { visit: visitLinks, job: jobLinks }
+async function listingLinks({ server, owner, tenant, get }) {
+  const [listing, another] = [await get('listing'), (await addListing(server, owner)).id]
+  const sharedBy = async (person, id) =>
+    server.byLink((await person.post(`/properties/${id}/link`)).url)
+  const ended = await sharedBy(tenant, listing)
+  await tenant.delete(`/properties/${listing}/link`)
+  return {
+    ended,
+    toThis: await sharedBy(owner, listing),
+    toAnother: await sharedBy(owner, another),
+    secrets: ['5th Cross', '12.9352', '77.6245', owner.phone, owner.name]
+  }
+}
+
+export const linkScenes = { listing: listingLinks, visit: visitLinks, job: jobLinks }
