@@ -2,17 +2,13 @@ import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { Card } from '@/components/common/Card'
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
-import { QrCode } from '@/components/common/QrCode'
+import { LinkCard } from '@/components/common/LinkCard'
 import { answerOf, QueryState } from '@/components/common/QueryState'
 import { IconLine } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
 import { ListingStrip } from '@/components/listings/ListingStrip'
 import type { Property } from '@/contract/properties'
 import type { ListingLink } from '@/contract/sharing'
-import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useParams } from '@/hooks/common/useParams'
 import { usePropertyQuery } from '@/lib/api/properties'
 import { useEndListingLinkMutation, useListingLinkQuery } from '@/lib/api/sharing'
@@ -23,7 +19,6 @@ const TITLE = 'Share listing'
 
 function CurrentLink({ id, url, signUrl }: ListingLink & { id: string }): ReactElement {
   const [end] = useEndListingLinkMutation()
-  const ending = useDisclosure()
 
   async function replace(): Promise<void> {
     await end({ id }).unwrap()
@@ -31,13 +26,11 @@ function CurrentLink({ id, url, signUrl }: ListingLink & { id: string }): ReactE
   }
 
   return (
-    <>
-      <Card className="items-center gap-0 pt-1">
-        <QrCode text={url} label="QR code of the listing’s link" />
-        <Text selectable variant="detail" className="max-w-full text-center">
-          {url}
-        </Text>
-      </Card>
+    <LinkCard
+      url={url}
+      label="QR code of the listing’s link"
+      endMessage={`${signUrl ? 'The link and its gate signs stop' : 'It stops'} working, and you get a new one. Visits stay as they are.`}
+      onEnd={replace}>
       <IconLine
         icon="calendar-outline"
         text="Anyone can see the photos and rent, and pick a time to visit. No app is needed."
@@ -46,17 +39,7 @@ function CurrentLink({ id, url, signUrl }: ListingLink & { id: string }): ReactE
         icon="lock-closed-outline"
         text="The address and the exact pin show only after sign-in."
       />
-      <Button small needsNetwork variant="dangerLink" label="End this link" onPress={ending.open} />
-      <ConfirmDialog
-        {...ending}
-        danger
-        needsNetwork
-        title="End this link?"
-        message={`${signUrl ? 'The link and its gate signs stop' : 'It stops'} working, and you get a new one. Visits stay as they are.`}
-        confirmLabel="End link"
-        onConfirm={replace}
-      />
-    </>
+    </LinkCard>
   )
 }
 

@@ -2,16 +2,12 @@ import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
-import { Card } from '@/components/common/Card'
-import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { EmptyState } from '@/components/common/EmptyState'
-import { QrCode } from '@/components/common/QrCode'
+import { LinkCard } from '@/components/common/LinkCard'
 import { IconLine } from '@/components/common/Row'
 import { QueryScreen, Screen } from '@/components/common/Screen'
-import { Text } from '@/components/common/Text'
 import { JoinRequestsNote } from '@/components/joining/JoinRequestsNote'
 import type { JoinLink } from '@/contract/joining'
-import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useParams } from '@/hooks/common/useParams'
 import {
   useEndJoinLinkMutation,
@@ -36,15 +32,12 @@ const ShareButtons = (link: BuildingLink): ReactElement => (
 
 function CurrentLink({ id, url }: { id: string; url: string }): ReactElement {
   const [end] = useEndJoinLinkMutation()
-  const ending = useDisclosure()
   return (
-    <>
-      <Card className="items-center gap-0 pt-1">
-        <QrCode text={url} label="QR code of the building’s link" />
-        <Text selectable variant="detail" className="max-w-full text-center">
-          {url}
-        </Text>
-      </Card>
+    <LinkCard
+      url={url}
+      label="QR code of the building’s link"
+      endMessage="The link and its posters stop working. Residents and waiting requests stay, and you can make a new link."
+      onEnd={() => end({ id })}>
       <IconLine
         icon="checkmark-circle-outline"
         text="Residents on your list confirm their phone, and are in."
@@ -54,17 +47,7 @@ function CurrentLink({ id, url }: { id: string; url: string }): ReactElement {
         text="Anyone else asks to join, and you approve or decline."
       />
       <IconLine icon="lock-closed-outline" text="The link shows no one who lives here." />
-      <Button small needsNetwork variant="dangerLink" label="End this link" onPress={ending.open} />
-      <ConfirmDialog
-        {...ending}
-        danger
-        needsNetwork
-        title="End this link?"
-        message="The link and its posters stop working. Residents and waiting requests stay, and you can make a new link."
-        confirmLabel="End link"
-        onConfirm={() => end({ id })}
-      />
-    </>
+    </LinkCard>
   )
 }
 
