@@ -17,6 +17,7 @@ import { leaveRecordLink } from '@/lib/navigation'
 import { isOnline, onlineChanged } from '@/lib/offline/connectivity'
 import { onWaking } from '@/lib/waking'
 
+import type { StackScreen } from './areas/types'
 import { LinkNavigator } from './navigation/LinkNavigator'
 
 /** A link has no socket, so asking is its only way to hear. */
@@ -37,8 +38,14 @@ function keepReading({ store, open, read }: LinkSession): () => void {
   }
 }
 
+interface Props {
+  token: string
+  /** All of the app's. Each says which links it serves. */
+  screens: StackScreen[]
+}
+
 /** Shows the record that a link opens, under the link's own credentials, cache and drafts. */
-export function LinkShell({ token }: { token: string }): ReactElement {
+export function LinkShell({ token, screens }: Props): ReactElement {
   const [session] = useState(() => createLinkSession(token))
   const { opened, hasEnded, error } = useSyncExternalStore(session.changed.listen, session.read)
   useEffect(() => {
@@ -58,7 +65,7 @@ export function LinkShell({ token }: { token: string }): ReactElement {
     return (
       <Provider store={session.store}>
         <LinkContext value={link}>
-          <LinkNavigator link={link} canLeave={canLeave} />
+          <LinkNavigator link={link} screens={screens} canLeave={canLeave} />
         </LinkContext>
       </Provider>
     )

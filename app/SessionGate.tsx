@@ -20,6 +20,7 @@ import { signOut } from '@/lib/session/lifecycle'
 
 import { SignInScreen } from './(auth)/SignInScreen'
 import { lazyScreen } from './lazyScreen'
+import { allScreens } from './navigation/links'
 import { Navigator } from './navigation/Navigator'
 
 const JoinBuilding = lazyScreen('JoinBuilding')
@@ -66,7 +67,7 @@ function SignedIn(): ReactElement {
 export function SessionGate(): ReactElement {
   const userId = useAppSelector((state) => state.session.userId)
   const token = useSyncExternalStore(recordLinkChanged.listen, readRecordLink)
-  if (token) return <LinkShell key={token} token={token} />
+  if (token) return <LinkShell key={token} token={token} screens={allScreens} />
   return userId ? (
     <SignedIn key={userId} />
   ) : (

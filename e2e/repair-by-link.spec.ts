@@ -23,7 +23,11 @@ import {
 test.use({ serverOptions: { now: MORNING } })
 
 /** A link has no socket, and reads again every 20 seconds. */
-const waitForReread = (page) => page.clock.fastForward(20 * SECOND)
+const expectOnRereading = (locator) =>
+  expect(async () => {
+    await locator.page().clock.fastForward(20 * SECOND)
+    await expect(locator).toBeVisible({ timeout: 2 * SECOND })
+  }).toPass()
 
 /** Gives the function that reads what the page last put in the share sheet. */
 async function watchShareSheet(page) {
@@ -91,8 +95,9 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await button(home, 'Offer other times').click()
     await home.getByRole('checkbox', { name: '4:00 pm' }).click()
     await finish(home, 'Offer other times', 'Send')
-    await waitForReread(van)
-    await button(van.getByRole('group', { name: 'Other times' }), /4:00/).click()
+    const otherTime = button(van.getByRole('group', { name: 'Other times' }), /4:00/)
+    await expectOnRereading(otherTime)
+    await otherTime.click()
     await expect(text(home, /4:00\spm · Agreed/)).toBeVisible()
     await button(van, 'On my way').click()
     await expect(text(home, 'Imran Pasha is on the way')).toBeVisible()
@@ -112,7 +117,7 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await tab(office, 'Dashboard').click()
     await button(office, 'Approve ₹1,200 for #1').click()
     await expect(text(office, 'Approved ₹1,200 for #1')).toBeVisible()
-    await waitForReread(van)
+    await expectOnRereading(button(van, 'Complete'))
   })
 
   await test.step('he completes with a photo and his bill, which outlast a reload', async () => {
@@ -123,9 +128,10 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await van.getByLabel('Parts').fill('150')
     await expect
       .poll(() => van.evaluate(() => Object.values(localStorage).join()))
-      .toContain('15000')
+      .toMatch(/^(?=.*uploadedAt)(?=.*partsCost)/)
     await van.reload()
     await expect(text(van, '₹150 above the quote')).toBeVisible()
+    await expect(button(van, 'Remove photo 1')).toBeVisible()
     await button(van, 'Add a photo of the bill').click()
     await choosePhotos(van, button(van, 'Choose photos').last(), await jpeg())
     await expect(van.getByText('1 of 5')).toHaveCount(2)
@@ -176,8 +182,7 @@ test('a link leaves the signed-in account alone, and ends on reassignment', asyn
   expect(await owner.get(`/tickets/${ticket.id}`)).toMatchObject({ jobState: 'turned_down' })
 
   await act(owner, ticket, 'assign', { assigneeId: plumber.id })
-  await waitForReread(page)
-  await expect(text(page, 'This link no longer works')).toBeVisible()
+  await expectOnRereading(text(page, 'This link no longer works'))
   await button(page, 'Close').click()
   await expectTabs(page, ['Explore', 'Bookings', 'Chats', 'Maintenance', 'Profile'])
   expect(await page.evaluate(() => Object.values(localStorage).join())).not.toContain('drips')

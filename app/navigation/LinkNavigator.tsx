@@ -9,10 +9,8 @@ import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { connectNavigator, navigationRef, RECORD_ROUTE, type LinkConfig } from '@/lib/navigation'
 import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
-import { areas } from '../areas'
+import type { StackScreen } from '../areas/types'
 import { Stack, theme } from './stack'
-
-const allScreens = areas.flatMap((area) => area.screens)
 
 /** The record's id comes from the link, so that the address stays the one that was sent. */
 function WithRecord({ id, Content }: { id: string; Content: ComponentType }): ReactElement {
@@ -27,15 +25,20 @@ function WithRecord({ id, Content }: { id: string; Content: ComponentType }): Re
 
 interface Props {
   link: ShownLink
+  screens: StackScreen[]
   canLeave: boolean
 }
 
 /** The screen that this kind of link opens on, and the others that are open to it. */
-export function LinkNavigator({ link: { kind, token, subjectId }, canLeave }: Props): ReactElement {
+export function LinkNavigator({
+  link: { kind, token, subjectId },
+  screens,
+  canLeave
+}: Props): ReactElement {
   const { first, others, paths, linking } = useMemo(() => {
-    const first = allScreens.find(({ opensBy }) => opensBy === kind)
+    const first = screens.find(({ opensBy }) => opensBy === kind)
     if (!first) throw new Error(`No screen opens by a ${kind} link`)
-    const others = allScreens.filter(({ links }) => links?.includes(kind))
+    const others = screens.filter(({ links }) => links?.includes(kind))
     const paths: LinkConfig = {
       initialRouteName: RECORD_ROUTE,
       screens: {
@@ -46,7 +49,7 @@ export function LinkNavigator({ link: { kind, token, subjectId }, canLeave }: Pr
     const config = { ...paths, path: LINK_BASE + pathOfToken(kind, token) }
     const linking = { enabled: Platform.OS === 'web', prefixes: [], config }
     return { first, others, paths, linking }
-  }, [kind, token])
+  }, [kind, token, screens])
   useEffect(() => () => connectNavigator(null), [])
 
   function onReady(): void {

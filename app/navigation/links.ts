@@ -7,8 +7,10 @@ import { segmentsOf, tabsByPosition, type Tab } from './tabs'
 
 export const NOT_FOUND_ROUTE = 'not-found'
 
+export const allScreens = areas.flatMap((area) => area.screens)
+
 export const screensFor = (position: Position): StackScreen[] =>
-  areas.flatMap((area) => area.screens).filter((screen) => screen.positions.includes(position))
+  allScreens.filter((screen) => screen.positions.includes(position))
 
 function patternOf(tab: Tab): string {
   const names = segmentsOf(tab).map((segment) => segment.name)

@@ -88,7 +88,6 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
       )}
       <PhotoPicker draft={before} label="Before photos" />
       <PhotoPicker draft={after} label="After photos" />
-      <Bill form={form} photos={bill} approvedAmount={approvedAmount} />
       <FormText
         multiline
         form={form}
@@ -98,6 +97,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         hint={whoReads(ticket)}
         inputClassName="min-h-20"
       />
+      <Bill form={form} photos={bill} approvedAmount={approvedAmount} />
     </Screen>
   )
 }
