@@ -12,7 +12,18 @@ const domainLayers = [
   ...['system', 'places', 'media', 'people', 'notifications', 'auth', 'alerts'],
   ...['properties', 'bookings', 'payments', 'search', 'invitations', 'staff', 'residents'],
   ...['imports', 'links', 'joining', 'building-notices'],
-  ...['erasure', 'accounts', 'visits', 'sharing', 'tickets', 'chat', 'reports', 'today']
+  ...[
+    'erasure',
+    'accounts',
+    'visits',
+    'sharing',
+    'tickets',
+    'payables',
+    'schedules',
+    'chat',
+    'reports',
+    'today'
+  ]
 ]
 
 const domainZones = readdirSync(`${__dirname}/server/domains`, { withFileTypes: true })

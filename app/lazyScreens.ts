@@ -17,6 +17,7 @@ export { default as ListingScreen } from './(account)/ListingScreen'
 export { default as NewTicketScreen } from './(account)/NewTicketScreen'
 export { default as NotificationSettingsScreen } from './(account)/NotificationSettingsScreen'
 export { default as NotificationsScreen } from './(account)/NotificationsScreen'
+export { default as PayableScreen } from './(account)/PayableScreen'
 export { default as ProfileScreen } from './(account)/ProfileScreen'
 export { default as SharedListingScreen } from './(account)/SharedListingScreen'
 export { default as ShareListingScreen } from './(account)/ShareListingScreen'
@@ -41,10 +42,17 @@ export { default as NoticesScreen } from './(owner)/NoticesScreen'
 export { default as OwnListingsScreen } from './(owner)/OwnListingsScreen'
 export { default as OwnerBookingsSegment } from './(owner)/OwnerBookingsSegment'
 export { default as MoveVisitScreen } from './(owner)/MoveVisitScreen'
+export { default as PayablesScreen } from './(owner)/PayablesScreen'
 export { PropertyBookingsScreen, PropertyVisitsScreen } from './(owner)/PropertyListScreens'
 export { default as PropertyScreen } from './(owner)/PropertyScreen'
 export { default as ResidentScreen } from './(owner)/ResidentScreen'
 export { default as ResidentsScreen } from './(owner)/ResidentsScreen'
+export {
+  EditScheduleScreen,
+  NewScheduleScreen,
+  ScheduleScreen,
+  SchedulesScreen
+} from './(owner)/ScheduleScreens'
 export { default as StaffScreen } from './(owner)/StaffScreen'
 export { default as TicketHistoryScreen } from './(owner)/TicketHistoryScreen'
 export { default as TicketInboxSegment } from './(owner)/TicketInboxSegment'

@@ -10,6 +10,8 @@ export const topics = [
   'ticket',
   'booking',
   'buildingNotice',
+  'payable',
+  'schedule',
   'conversation'
 ] as const
 export type Topic = (typeof topics)[number]

@@ -25,7 +25,7 @@ export const maintenanceReport = z.object({
   medianSecondsToAssign: z.number().nullable(),
   /** From opening to completion, of those completed in the month. */
   medianSecondsToFix: z.number().nullable(),
-  /** Of the jobs completed in the month, as are the three lists below. */
+  /** Of the jobs completed in the month, as is all below but the trend. */
   cost: spending,
   byProperty: z.array(spending.extend({ propertyId: z.string(), title: z.string() })),
   byCategory: z.array(spending.extend({ category: ticketCategory })),
@@ -39,6 +39,17 @@ export const maintenanceReport = z.object({
       rating: z.number().nullable()
     })
   ),
+  byPerson: z.array(
+    spending.extend({
+      assigneeId: z.string(),
+      name: z.string(),
+      /** These two are for the owner alone. What the owner paid directly counts as paid. */
+      paid: z.number().optional(),
+      unpaid: z.number().optional()
+    })
+  ),
+  /** What was put on residents, of the cost above. */
+  residentShares: z.object({ total: z.number(), settled: z.number() }),
   /** This month and those before it, oldest first. */
   trend: z.array(z.object({ month: z.string(), opened: z.number(), closed: z.number() }))
 })

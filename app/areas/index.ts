@@ -5,7 +5,9 @@ import { chatArea } from './chat'
 import { importsArea } from './imports'
 import { joiningArea } from './joining'
 import { listingsArea } from './listings'
+import { payablesArea } from './payables'
 import { residentsArea } from './residents'
+import { schedulesArea } from './schedules'
 import { staffArea } from './staff'
 import { ticketsArea } from './tickets'
 import { visitsArea } from './visits'
@@ -18,7 +20,9 @@ export const areas = [
   importsArea,
   joiningArea,
   listingsArea,
+  payablesArea,
   residentsArea,
+  schedulesArea,
   staffArea,
   ticketsArea,
   visitsArea

@@ -16,6 +16,8 @@ interface RowProps {
   tone?: Tone
   /** In place of the icon: an avatar or a photo. */
   leading?: ReactNode
+  /** Before the chevron, inside the row's button: an amount, say. */
+  aside?: ReactNode
   /** In place of the chevron. It is outside the row's own button, so it may be a control. */
   trailing?: ReactNode
   onPress?: () => unknown
@@ -28,6 +30,7 @@ export function Row({
   icon,
   tone,
   leading,
+  aside,
   trailing,
   onPress,
   disabled
@@ -43,6 +46,7 @@ export function Row({
         </Text>
         {!!detail && <Text variant="detail">{detail}</Text>}
       </View>
+      {aside}
     </>
   )
   return (

@@ -5,7 +5,13 @@ import { photoList } from '../media'
 import { pageQuery } from '../paging'
 import { ticketCategory } from '../ticket-categories'
 import { MAX_TICKET_PHOTOS, MAX_TICKET_TEXT, MAX_TICKETS_AT_ONCE } from './rules'
-import { entryPermissions, waitingReasons, ticketStatuses, urgencies } from './terms'
+import {
+  directPayments,
+  entryPermissions,
+  waitingReasons,
+  ticketStatuses,
+  urgencies
+} from './terms'
 
 export const MAX_TITLE = 80
 const MAX_ROOM = 40
@@ -68,7 +74,11 @@ export type TicketQuery = z.output<typeof ticketQuery>
 export const assignment = z.object({ assigneeId: id })
 export const bulkAssignment = assignment.extend({ ticketIds })
 
-export const costs = z.object({ partsCost: paise.optional(), labourCost: paise.optional() })
+export const costs = z.object({
+  partsCost: paise.optional(),
+  labourCost: paise.optional(),
+  paidDirectly: z.enum(directPayments, 'Choose nothing, parts or all').optional()
+})
 export type Costs = z.output<typeof costs>
 
 export const completion = costs.extend({

@@ -7,6 +7,7 @@ import { pageOf } from '../paging'
 import { ticketCategories } from '../ticket-categories'
 import { quoteStatuses } from './quote-rules'
 import {
+  directPayments,
   entryPermissions,
   eventKinds,
   jobStates,
@@ -94,6 +95,7 @@ export const eventDetails = z
     aboveQuote: z.number(),
     partsCost: z.number(),
     labourCost: z.number(),
+    paidDirectly: z.enum(directPayments),
     rating: z.number(),
     /** The event's actor logged the ticket for its resident. */
     logged: z.boolean(),
@@ -195,6 +197,14 @@ export const quote = ticketEvent
   })
 export type Quote = Received<typeof quote>
 
+/** The part of a repair's cost that the owner has put on its resident. */
+export const residentShare = z.object({
+  amount: z.number(),
+  reason: z.string(),
+  chargedAt: z.date(),
+  settledAt: z.date().nullable()
+})
+
 /** Costs, quotes, `people` and other tickets' history never reach a tenant. */
 export const ticket = ticketSummary.extend({
   place: z.object({ address: z.string(), lat: z.number(), lng: z.number() }),
@@ -226,6 +236,11 @@ export const ticket = ticketSummary.extend({
   earlierCursor,
   /** With `earlierCursor`: the first event and the latest move, where `events` lacks them. */
   keyEvents: z.array(ticketEvent).optional(),
+  /** For the team and the tenant, and never the assignee. */
+  residentShare: residentShare.optional(),
+  /** For the team: the planned work that opened it. */
+  scheduleId: z.string().optional(),
+  paidDirectly: z.enum(directPayments).optional(),
   partsCost: z.number().optional(),
   labourCost: z.number().optional(),
   /** Oldest first. An assignee gets only their own. */

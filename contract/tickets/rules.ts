@@ -254,6 +254,7 @@ const rules = {
   answerTime: { sides: ['tenant'], conditions: [open, timeIsTheirs] },
   writePrivately: { sides: ['team', 'assignee'], conditions: [] },
   editCosts: { sides: ['team'], conditions: [completed, onItsOwn] },
+  chargeResident: { sides: ['team'], conditions: [completed, hasResident] },
   group: { sides: ['team'], conditions: [open, fromATenant, onItsOwn] },
   ungroup: { sides: ['team'], conditions: [open, inAGroup] },
   rate: { sides: ['tenant'], conditions: [completed, recent, unrated, notReopened] },

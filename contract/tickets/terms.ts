@@ -23,6 +23,10 @@ export type JobState = (typeof jobStates)[number]
 /** Always private. A quote's id is its entry's. */
 export const quoteEventKinds = ['quoted', 'quote_approved', 'quote_declined'] as const
 
+/** Which of a job's costs the owner paid, so that they are owed to no one. */
+export const directPayments = ['nothing', 'parts', 'all'] as const
+export type PaidDirectly = (typeof directPayments)[number]
+
 /** Only `status` moves a ticket. Every other event has its status as both `from` and `to`. */
 export const eventKinds = [
   'status',

@@ -8,6 +8,7 @@ import {
   WAITING_LABELS,
   URGENCY_LABELS,
   type EventKind,
+  type PaidDirectly,
   type WaitingOn,
   type TicketStatus
 } from './terms'
@@ -51,6 +52,12 @@ const STATUS_HEADLINES: Record<TicketStatus, string> = {
   cancelled: 'Cancelled'
 }
 
+const PAID_DIRECTLY: Record<PaidDirectly, string> = {
+  nothing: '',
+  parts: '. The owner paid for the parts',
+  all: '. The owner paid directly'
+}
+
 const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   status({ toStatus, actorName, assigneeName, details }) {
     if (details.logged) return `Logged by ${actorName}`
@@ -71,9 +78,10 @@ const HEADLINES: Record<EventKind, (event: Happening) => string> = {
   quoted: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)}`,
   quote_approved: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)} approved`,
   quote_declined: ({ details: { amount = 0 } }) => `Quote of ${formatRupees(amount)} declined`,
-  costs: ({ details: { partsCost = 0, labourCost = 0, aboveQuote } }) =>
+  costs: ({ details: { partsCost = 0, labourCost = 0, aboveQuote, paidDirectly = 'nothing' } }) =>
     `Parts ${formatRupees(partsCost)}, labour ${formatRupees(labourCost)}` +
-    (aboveQuote ? `: ${formatRupees(aboveQuote)} more than was approved` : ''),
+    (aboveQuote ? `: ${formatRupees(aboveQuote)} more than was approved` : '') +
+    PAID_DIRECTLY[paidDirectly],
   grouped: () => 'Joined a common-area repair',
   ungrouped: () => 'Now handled on its own',
   rated: ({ details: { rating } }) => `Rated ${rating} out of 5`,

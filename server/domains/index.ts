@@ -12,11 +12,13 @@ import { joining } from './joining'
 import { links } from './links'
 import { media } from './media'
 import { notifications } from './notifications'
+import { payables } from './payables'
 import { payments } from './payments'
 import { places } from './places'
 import { properties } from './properties'
 import { reports } from './reports'
 import { residents } from './residents'
+import { plannedWork } from './schedules'
 import { search } from './search'
 import { sharing } from './sharing'
 import { managedListings, staff } from './staff'
@@ -40,6 +42,8 @@ export const domains: Domain[] = [
   sharing,
   buildingNotices,
   tickets,
+  payables,
+  plannedWork,
   reports,
   today,
   visits,

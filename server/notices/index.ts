@@ -4,7 +4,9 @@ import { buildingNoticeKinds } from './buildings'
 import { jobNotices } from './jobs'
 import { joiningNotices } from './joining'
 import type { NoticeKind, Subject } from './notice'
+import { payableNotices } from './payables'
 import { peopleNotices } from './people'
+import { scheduleNotices } from './schedules'
 import { quoteNotices, repairTimeNotices } from './quotes'
 import { stayNotices } from './stays'
 import { ticketNotices } from './tickets'
@@ -14,7 +16,9 @@ const kinds = {
   ...buildingNoticeKinds,
   ...jobNotices,
   ...joiningNotices,
+  ...payableNotices,
   ...peopleNotices,
+  ...scheduleNotices,
   ...quoteNotices,
   ...repairTimeNotices,
   ...stayNotices,

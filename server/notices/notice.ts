@@ -13,6 +13,7 @@ export const subjectTypes = [
   'property',
   'join_request',
   'building_notice',
+  'schedule',
   'team'
 ] as const
 

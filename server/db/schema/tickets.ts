@@ -4,6 +4,7 @@ import { bigint, boolean, date, integer, jsonb, pgTable, text, uuid } from 'driz
 import { ticketCategories } from '@/contract/ticket-categories'
 import type { EventDetails } from '@/contract/tickets/records'
 import {
+  directPayments,
   entryPermissions,
   eventKinds,
   jobStates,
@@ -19,7 +20,7 @@ export const FIRST_ROUTINE = 10_000_000_000
 export const FIRST_CLOSED = 30_000_000_000
 
 /** The migration holds the expression. */
-const sortKey = () =>
+const generated = () =>
   bigint({ mode: 'number' })
     .notNull()
     .generatedAlwaysAs(sql``)
@@ -65,6 +66,11 @@ export const tickets = pgTable('tickets', {
   approvedAmount: paise(),
   partsCost: paise().notNull().default(0),
   labourCost: paise().notNull().default(0),
+  paidDirectly: text({ enum: directPayments }).notNull().default('nothing'),
+  /** What the completed job adds to its assignee's balance. */
+  earned: generated(),
+  /** The planned work that opened it. */
+  scheduleId: uuid(),
   rating: integer(),
   parentId: uuid(),
   reportCount: integer().notNull().default(0),
@@ -92,8 +98,8 @@ export const tickets = pgTable('tickets', {
   acknowledgedById: uuid(),
   /** When the SMS gateway first took a text about this emergency. */
   textedAt: instant(),
-  inboxOrder: sortKey(),
-  taskOrder: sortKey()
+  inboxOrder: generated(),
+  taskOrder: generated()
 })
 export type TicketRow = typeof tickets.$inferSelect
 export type NewTicketRow = typeof tickets.$inferInsert

@@ -4,7 +4,7 @@ import { totalOf, type MaintenanceReport, type Spending } from '@/contract/repor
 import { CATEGORY_LABELS } from '@/contract/ticket-categories'
 import { formatDay, formatInIndia } from '@/contract/time'
 
-import type { CompletedJob } from './queries'
+import { paymentOf, sharesOf, spendingOn, type ReportedJob } from './service'
 
 type Cell = string | number | null
 
@@ -13,6 +13,14 @@ const MONEY_HEADINGS = ['Parts (₹)', 'Labour (₹)', 'Total (₹)']
 // Plain numbers, so that a spreadsheet can add them up.
 const money = (cost: Pick<Spending, 'parts' | 'labour'>): Cell[] =>
   [cost.parts, cost.labour, totalOf(cost)].map((paise) => paise / 100)
+
+const PAYMENT_HEADINGS = ['Paid (₹)', 'Unpaid (₹)', 'Residents’ shares (₹)', 'Shares settled (₹)']
+
+function payment(jobs: ReportedJob[]): Cell[] {
+  const { paid, unpaid } = paymentOf(jobs)
+  const { total, settled } = sharesOf(jobs)
+  return [paid, unpaid, total, settled].map((paise) => (paise === undefined ? null : paise / 100))
+}
 
 const twoPlaces = (value: number | null): Cell => value && Math.round(value * 100) / 100
 const hours = (seconds: number | null): Cell => twoPlaces(seconds && seconds / 3600)
@@ -29,7 +37,10 @@ const summary = (report: MaintenanceReport): Cell[][] => [
   ['Total cost (₹)', totalOf(report.cost) / 100]
 ]
 
-const breakdowns = ({ byProperty, byCategory, byStaff }: MaintenanceReport): Cell[][][] => [
+const breakdowns = (
+  { byProperty, byCategory, byStaff }: MaintenanceReport,
+  jobs: ReportedJob[]
+): Cell[][][] => [
   [
     ['Property', 'Jobs', ...MONEY_HEADINGS],
     ...byProperty.map((row) => [row.title, row.jobs, ...money(row)])
@@ -39,18 +50,28 @@ const breakdowns = ({ byProperty, byCategory, byStaff }: MaintenanceReport): Cel
     ...byCategory.map((row) => [CATEGORY_LABELS[row.category], row.jobs, ...money(row)])
   ],
   [
-    ['Done by', 'Jobs', 'Rated jobs', 'Rating out of 5'],
-    ...byStaff.map((row) => [row.name, row.jobs, row.ratedJobs, row.rating])
+    ['Done by', 'Jobs', 'Rated jobs', 'Rating out of 5', ...MONEY_HEADINGS, ...PAYMENT_HEADINGS],
+    ...byStaff.map((row) => {
+      const theirs = jobs.filter(({ assigneeId }) => assigneeId === row.assigneeId)
+      return [
+        row.name,
+        row.jobs,
+        row.ratedJobs,
+        row.rating,
+        ...money(spendingOn(theirs)),
+        ...payment(theirs)
+      ]
+    })
   ]
 ]
 
 // prettier-ignore
 const JOB_HEADINGS = [
   'Ticket', 'Property', 'Room', 'Category', 'Done by', 'Opened (IST)', 'Completed (IST)',
-  ...MONEY_HEADINGS, 'Rating'
+  ...MONEY_HEADINGS, 'Rating', ...PAYMENT_HEADINGS
 ]
 
-const jobLine = (job: CompletedJob): Cell[] => [
+const jobLine = (job: ReportedJob): Cell[] => [
   job.number,
   job.title,
   job.room,
@@ -59,12 +80,17 @@ const jobLine = (job: CompletedJob): Cell[] => [
   when(job.createdAt),
   when(job.completedAt),
   ...money(job),
-  twoPlaces(job.rating)
+  twoPlaces(job.rating),
+  ...payment([job])
 ]
 
 /** One table after another, with a blank line between. */
-export function toCsv(report: MaintenanceReport, jobs: CompletedJob[]): string {
-  const tables = [summary(report), ...breakdowns(report), [JOB_HEADINGS, ...jobs.map(jobLine)]]
+export function toCsv(report: MaintenanceReport, jobs: ReportedJob[]): string {
+  const tables = [
+    summary(report),
+    ...breakdowns(report, jobs),
+    [JOB_HEADINGS, ...jobs.map(jobLine)]
+  ]
   const lines = tables.flatMap((table) => [[], ...table]).slice(1)
   // Strict readers want every line equally wide.
   const padded = lines.map((line) => JOB_HEADINGS.map((_, column) => line[column]))

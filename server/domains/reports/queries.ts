@@ -15,7 +15,7 @@ import { missedDueTimes, tickets, type TicketRow } from '../../db/schema/tickets
 
 const { number, propertyId, room, category, createdAt, dueAt, closedAt, completedAt } = tickets
 
-const startOf = (month: string): Date => instantAt(`${month}-01`)
+export const startOf = (month: string): Date => instantAt(`${month}-01`)
 
 const fallsIn = (instant: Column, first: string, last = first): SQL | undefined =>
   and(gte(instant, startOf(first)), lt(instant, startOf(shiftMonth(last, 1))))
@@ -102,25 +102,36 @@ export async function figuresOf(ctx: Context, actor: Actor, last: string): Promi
 
 export interface CompletedJob extends Pick<
   TicketRow,
-  'number' | 'propertyId' | 'room' | 'category' | 'createdAt' | 'completedAt'
+  'id' | 'number' | 'propertyId' | 'room' | 'category' | 'createdAt' | 'completedAt'
 > {
   title: string
   assigneeId: string
   assigneeName: string
   parts: number
   labour: number
+  /** Of the cost, what is on its residents, and how much of that is settled. */
+  shared: number
+  settled: number
   rating: number | null
 }
+
+const sharesOfJob = (which: SQL): SQL<number> =>
+  sql`(select coalesce(sum(amount), 0) from resident_shares where job_id = ${tickets.id} and ${which})`.mapWith(
+    Number
+  )
 
 export const completedJobs = (ctx: Context, actor: Actor, month: string): Promise<CompletedJob[]> =>
   ctx.db
     .select({
       ...{ number, propertyId, room, category, createdAt, completedAt },
+      id: tickets.id,
       title: properties.title,
       assigneeId: users.id,
       assigneeName: users.name,
       parts: tickets.partsCost,
       labour: tickets.labourCost,
+      shared: sharesOfJob(sql`true`),
+      settled: sharesOfJob(sql`settled_at is not null`),
       rating: sql<number | null>`case when ${tickets.tenantId} is null
         then (select avg(report.rating) from tickets report where report.parent_id = ${tickets.id})
         else ${tickets.rating} end::float8`

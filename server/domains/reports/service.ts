@@ -3,11 +3,15 @@ import { totalOf, type MaintenanceReport, type Spending } from '@/contract/repor
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { onlyRow } from '../../db/database'
-import { completedJobs, figuresOf, type CompletedJob } from './queries'
+import { dueByJob } from '../payables'
+import { completedJobs, figuresOf, startOf, type CompletedJob } from './queries'
 
-type Group = [CompletedJob, ...CompletedJob[]]
+/** Only the owner learns what is paid. */
+export type ReportedJob = CompletedJob & { unpaid?: number }
 
-function groupsOf(jobs: CompletedJob[], key: 'propertyId' | 'category' | 'assigneeId'): Group[] {
+type Group = [ReportedJob, ...ReportedJob[]]
+
+function groupsOf(jobs: ReportedJob[], key: 'propertyId' | 'category' | 'assigneeId'): Group[] {
   const groups = new Map<string, Group>()
   for (const job of jobs) {
     const group = groups.get(job[key])
@@ -19,7 +23,7 @@ function groupsOf(jobs: CompletedJob[], key: 'propertyId' | 'category' | 'assign
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0)
 
-const spendingOn = (jobs: CompletedJob[]): Spending => ({
+export const spendingOn = (jobs: CompletedJob[]): Spending => ({
   jobs: jobs.length,
   parts: sum(jobs.map((job) => job.parts)),
   labour: sum(jobs.map((job) => job.labour))
@@ -27,6 +31,17 @@ const spendingOn = (jobs: CompletedJob[]): Spending => ({
 
 const dearestFirst = (left: Spending, right: Spending): number =>
   totalOf(right) - totalOf(left) || right.jobs - left.jobs
+
+export function paymentOf(jobs: ReportedJob[]): { paid?: number; unpaid?: number } {
+  if (jobs.some((job) => job.unpaid === undefined)) return {}
+  const unpaid = sum(jobs.map((job) => job.unpaid ?? 0))
+  return { paid: totalOf(spendingOn(jobs)) - unpaid, unpaid }
+}
+
+export const sharesOf = (jobs: CompletedJob[]): MaintenanceReport['residentShares'] => ({
+  total: sum(jobs.map((job) => job.shared)),
+  settled: sum(jobs.map((job) => job.settled))
+})
 
 function recordOf(jobs: Group): MaintenanceReport['byStaff'][number] {
   const ratings = jobs.flatMap((job) => job.rating ?? [])
@@ -43,11 +58,13 @@ export async function reportOn(
   ctx: Context,
   actor: Actor,
   month: string
-): Promise<MaintenanceReport & { jobs: CompletedJob[] }> {
-  const [figures, jobs] = await Promise.all([
+): Promise<MaintenanceReport & { jobs: ReportedJob[] }> {
+  const [figures, completed, due] = await Promise.all([
     figuresOf(ctx, actor, month),
-    completedJobs(ctx, actor, month)
+    completedJobs(ctx, actor, month),
+    actor.role === 'owner' ? dueByJob(ctx, actor.id, startOf(month)) : undefined
   ])
+  const jobs = completed.map((job) => ({ ...job, unpaid: due && (due.get(job.id) ?? 0) }))
   return {
     ...figures,
     ...onlyRow(figures.trend.slice(-1)),
@@ -66,6 +83,15 @@ export async function reportOn(
     byStaff: groupsOf(jobs, 'assigneeId')
       .map(recordOf)
       .sort((left, right) => right.jobs - left.jobs),
+    byPerson: groupsOf(jobs, 'assigneeId')
+      .map((group) => ({
+        assigneeId: group[0].assigneeId,
+        name: group[0].assigneeName,
+        ...spendingOn(group),
+        ...paymentOf(group)
+      }))
+      .sort(dearestFirst),
+    residentShares: sharesOf(jobs),
     jobs
   }
 }

@@ -23,6 +23,7 @@ import { historyOf } from './history-pages'
 import { latestEvents, readEvents } from './history-queries'
 import { forLinkHolder } from './link-view'
 import { quotesOf } from './quote-queries'
+import { hasShare, shareOn } from './share-queries'
 import { presentSummary, summaryFields, withDates } from './summaries'
 
 export type TicketDetail = z.output<typeof ticketRecord>
@@ -40,6 +41,7 @@ const detailFields = {
     lat,
     lng
   }),
+  hasShare,
   parentTitle: sql<string | null>`(select title from tickets parent where id = tickets.parent_id)`,
   // A report goes by its group's timeline.
   isHandedOver: sql<boolean>`tickets.status = 'in_progress' and (
@@ -62,6 +64,8 @@ const { id, number, tenantId, room, description, rating, waitingOn, followUpId }
 const privateFields = ({ id: parentId, now }: Placeholders<ListValues & { id: string }>) => ({
   partsCost: tickets.partsCost,
   labourCost: tickets.labourCost,
+  paidDirectly: tickets.paidDirectly,
+  scheduleId: tickets.scheduleId,
   quoteCount: tickets.quoteCount,
   waitingQuoteId: tickets.waitingQuoteId,
   approvedAmount: tickets.approvedAmount,
@@ -124,6 +128,8 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
       summary.jobState === 'turned_down'
         ? undefined
         : onTheWaySince(history.events, ctx.clock.now()),
+    residentShare: ticket.hasShare && side !== 'assignee' ? await shareOn(ctx, id) : undefined,
+    scheduleId: (side === 'team' && forTeam?.scheduleId) || undefined,
     entryHours: from && to ? { from, to } : null,
     textedAt: dateOrNull(ticket.textedAt),
     emergencyContacts: needsNumbers ? toEmergencyContacts(people) : []

@@ -1,3 +1,5 @@
+export { lockOwnerTickets } from './access'
+export { openPlannedTicket } from './planned'
 export { ticketsNeedingTeam, type TicketSection } from './pressing-queries'
 export { quotesToAnswer } from './quote-queries'
 export { tickets } from './routes'

@@ -10,7 +10,7 @@ import { scheduleEmergencyTexts } from './emergency-texts'
 import { sendBriefing, tellTeamOfNew, type NotFixed } from './notices'
 import { watchDueTime } from './overdue'
 import { loadedFields, type LoadedTicket } from './queries'
-import type { Person } from './steps'
+import type { Author } from './steps'
 import { announceTicket, writeEvent } from './timeline'
 
 export type Fault = Omit<NewTicketRow, 'number' | 'status' | 'createdAt' | 'dueAt' | 'urgency'> &
@@ -19,9 +19,9 @@ export type Fault = Omit<NewTicketRow, 'number' | 'status' | 'createdAt' | 'dueA
 const spotOf = ({ title, room }: Pick<Fault, 'title' | 'room'>): string =>
   `${title ? 'common area' : 'room'} ${roomKey(room ?? null)}`
 
-/** Cancelled tickets and a group's duplicates are not faults of their own. */
+/** Cancelled tickets, planned work and a group's duplicates are not faults of their own. */
 export async function isRepeat(tx: Context, fault: NewTicketRow): Promise<boolean> {
-  if (fault.parentId) return false
+  if (fault.parentId || fault.scheduleId) return false
   const earlier = await tx.db
     .select({ title: tickets.title, room: tickets.room })
     .from(tickets)
@@ -32,7 +32,8 @@ export async function isRepeat(tx: Context, fault: NewTicketRow): Promise<boolea
         between(tickets.createdAt, after(fault.createdAt, -REPEAT_DAYS * DAY), fault.createdAt),
         ne(tickets.number, fault.number),
         ne(tickets.status, 'cancelled'),
-        isNull(tickets.parentId)
+        isNull(tickets.parentId),
+        isNull(tickets.scheduleId)
       )
     )
   const spot = spotOf(fault)
@@ -60,7 +61,7 @@ export interface FollowUp extends NotFixed {
 /** Stores the ticket and its first event, and tells nobody. */
 export async function storeTicket(
   tx: Context,
-  reporter: Person,
+  reporter: Author,
   fault: Fault,
   photoIds: string[] = [],
   followUp?: FollowUp
@@ -87,7 +88,7 @@ export async function storeTicket(
 /** For a newly reported fault. An emergency is unacknowledged, unless `fault` says otherwise. */
 export async function openTicket(
   tx: Context,
-  reporter: Person,
+  reporter: Author,
   fault: Fault,
   photoIds: string[] = [],
   followUp?: FollowUp
@@ -107,7 +108,7 @@ export async function openTicket(
   const ticket = await storeTicket(tx, reporter, values, photoIds, followUp)
   await tellTeamOfNew(tx, ticket, reporter, followUp)
   await sendBriefing(tx, [ticket.tenantId], 'ticket.logged', ticket, reporter)
-  await scheduleEmergencyTexts(tx, ticket, reporter)
+  if (reporter) await scheduleEmergencyTexts(tx, ticket, reporter)
   announceTicket(tx, ticket)
   return ticket
 }

@@ -36,7 +36,7 @@ const currentProperty = (tx: Context, id: string) =>
     .from(properties)
     .where(and(eq(properties.id, id), isNull(properties.archivedAt)))
 
-const assignByRule = async (
+export const assignByRule = async (
   tx: Context,
   ticket: LoadedTicket,
   assignee?: Person

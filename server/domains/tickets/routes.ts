@@ -29,6 +29,8 @@ import { quoteRoutes } from './quote-routes'
 import { remindOfRepair } from './repair-reminders'
 import { repairTimeRoutes } from './repair-time-routes'
 import { raiseTicket, rate, reopen } from './report-service'
+import { shareRoutes } from './share-routes'
+import { eraseShareReasons } from './shares'
 import { sitesOf } from './site-queries'
 import { applyChangeOfManagers, passTicketsToOwner } from './staff-changes'
 import { dropStaleAlerts } from './stale-alerts'
@@ -84,6 +86,7 @@ export const tickets: Domain = {
     transactionRoute(calls.setTicketCosts, acting(correctCosts)),
     transactionRoute(calls.ungroupTicket, acting<undefined>(ungroup)),
     transactionRoute(calls.rateTicket, acting(rate)),
+    ...shareRoutes,
     ...jobRoutes,
     ...quoteRoutes,
     ...repairTimeRoutes
@@ -91,6 +94,7 @@ export const tickets: Domain = {
   jobs: [flagOverdue, textRound, sendHeldText, nudgeTeam, remindOfRepair],
   hooks: [
     on(accountErased, eraseTickets),
+    on(accountErased, eraseShareReasons),
     on(accountErased, eraseLimits),
     on(residentJoined, giveLoggedTickets),
     on(residentCorrected, announceNewContact),

@@ -69,7 +69,12 @@ async function propertiesRunBy(ctx: Context, actor: Actor): Promise<Place[]> {
   return rows.map((row) => ({ ...row, room: null, emergencyContacts: [], notices: [] }))
 }
 
-export const isOpenCommonFault = and(isNotNull(tickets.title), isNull(tickets.closedAt))
+/** Planned work has a title too, but is no fault. */
+export const isOpenCommonFault = and(
+  isNotNull(tickets.title),
+  isNull(tickets.closedAt),
+  isNull(tickets.scheduleId)
+)
 
 export async function sitesOf(ctx: Context, actor: Actor): Promise<Site[]> {
   const places = actor.ownerId ? await propertiesRunBy(ctx, actor) : await homesOf(ctx, actor.id)

@@ -1,3 +1,5 @@
+import omit from 'lodash/omit'
+
 import type { EventDetails } from '@/contract/tickets/records'
 import { billAboveQuote } from '@/contract/tickets/quote-rules'
 import { isOpen } from '@/contract/tickets/rules'
@@ -99,9 +101,10 @@ export const triageStep = ({ urgency, dueAt }: Pick<TicketRow, 'urgency' | 'dueA
 
 export function costsStep(
   ticket: TicketRow,
-  costs: Pick<TicketRow, 'partsCost' | 'labourCost'>
+  costs: Pick<TicketRow, 'partsCost' | 'labourCost' | 'paidDirectly'>
 ): Step {
   const aboveQuote = billAboveQuote({ ...ticket, ...costs })
-  const details = aboveQuote ? { ...costs, aboveQuote } : costs
+  const said = costs.paidDirectly === 'nothing' ? omit(costs, 'paidDirectly') : costs
+  const details = aboveQuote ? { ...said, aboveQuote } : said
   return { kind: 'costs', private: true, changes: costs, details }
 }

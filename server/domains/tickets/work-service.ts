@@ -1,3 +1,5 @@
+import isMatch from 'lodash/isMatch'
+
 import type { Completion, Costs, StatusChange } from '@/contract/tickets/inputs'
 
 import type { Actor } from '../../actor'
@@ -10,6 +12,7 @@ import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
 import { type LoadedTicket } from './queries'
 import { flagHighBill } from './quote-service'
+import { assertCoversShares } from './shares'
 import { assignStep, costsStep, moveStep, startStep, type Person } from './steps'
 import { applyStep } from './timeline'
 
@@ -54,10 +57,12 @@ async function setCosts(
   photoIds: string[] = []
 ): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
-  const isSame = partsCost === ticket.partsCost && labourCost === ticket.labourCost
-  if (isSame && !photoIds.length) return
-  const step = { ...costsStep(ticket, { partsCost, labourCost }), photoIds }
-  await flagHighBill(tx, actor, await applyStep(tx, actor, ticket, step))
+  const costs = { partsCost, labourCost, paidDirectly: sent.paidDirectly ?? ticket.paidDirectly }
+  if (isMatch(ticket, costs) && !photoIds.length) return
+  const [before, total] = [ticket.partsCost + ticket.labourCost, partsCost + labourCost]
+  if (total < before) await assertCoversShares(tx, ticket.id, total)
+  const billed = await applyStep(tx, actor, ticket, { ...costsStep(ticket, costs), photoIds })
+  if (total !== before) await flagHighBill(tx, actor, billed)
 }
 
 async function complete(

@@ -18,6 +18,16 @@ export const tags = [
     description: 'Requests to see a listing, and the times on offer.'
   },
   {
+    name: 'Paying for repairs',
+    paths: /^\/payables|resident-share/,
+    description: 'What workers are owed and were paid, and residents’ shares.'
+  },
+  {
+    name: 'Planned work',
+    paths: /^\/schedules/,
+    description: 'Jobs that open a ticket on their day.'
+  },
+  {
     name: 'Tickets',
     paths: /^\/(tickets|reports)/,
     description: 'Maintenance tickets and their monthly report.'

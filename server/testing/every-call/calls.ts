@@ -20,6 +20,8 @@ import * as jobs from './areas/jobs'
 import * as joining from './areas/joining'
 import * as listings from './areas/listings'
 import * as quotes from './areas/quotes'
+import * as payables from './areas/payables'
+import * as schedules from './areas/schedules'
 import * as sharing from './areas/sharing'
 import * as staff from './areas/staff'
 import * as system from './areas/system'
@@ -38,6 +40,8 @@ const areas = [
   joining,
   listings,
   quotes,
+  payables,
+  schedules,
   sharing,
   staff,
   system,

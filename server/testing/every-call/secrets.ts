@@ -1,5 +1,9 @@
 /** Kept from the scene's own manager too. */
-const OWNERS_RECORDS = [...['conversation', 'order', 'payment', 'invitation'], 'notification']
+const OWNERS_RECORDS = [
+  ...['conversation', 'order', 'payment', 'invitation'],
+  'notification',
+  'workPayment'
+]
 
 /** Shared with the scene's manager, and with no one else on the team. */
 const PROPERTY_RECORDS = [
@@ -7,7 +11,8 @@ const PROPERTY_RECORDS = [
   ...['paidBooking', 'stayInvitation'],
   ...['tenant', 'visitRequest', 'visit', 'hostedVisit', 'joinRequest'],
   ...['ticket', 'task', 'repair', 'commonFault', 'emergency', 'ticketPhoto'],
-  'buildingNotice'
+  'buildingNotice',
+  'schedule'
 ]
 
 /** Makes all of the scene's records, and gives the text that each kind of outsider must never get. */

@@ -1,0 +1,2 @@
+export { dueByJob } from './queries'
+export { payables } from './routes'

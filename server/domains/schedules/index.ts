@@ -1,0 +1,1 @@
+export { plannedWork } from './routes'
