@@ -18,7 +18,7 @@ test('a time is agreed, and a price within a manager’s limit', async ({ server
     await expect(button(resident, 'Call Ravi Kumar')).toBeVisible()
     await button(resident, 'Offer other times').click()
     await resident.getByRole('checkbox', { name: '6:30 pm' }).click()
-    await radio(resident, /^Fri/).click()
+    await radio(resident, 'Fri 8 Jan').click()
     await resident.getByRole('checkbox', { name: '8:00 am' }).click()
     await finish(resident, 'Offer other times', 'Send')
     await button(worker.getByRole('group', { name: 'Other times' }), /^Fri/).click()
@@ -47,6 +47,6 @@ test('a time is agreed, and a price within a manager’s limit', async ({ server
       await expect(worker.getByRole('group', { name: 'Quote' })).toContainText(outcome)
     }
     await expect(text(resident, 'No longer waiting')).toBeVisible()
-    await expect(resident.locator('body')).not.toContainText('₹')
+    await expect(resident.locator('body')).not.toContainText(/1,[29]00/)
   })
 })

@@ -9,6 +9,7 @@ import {
   setAssignmentRule,
   updateStaffMember
 } from '@/contract/staff'
+import { getQuoteLimits } from '@/contract/tickets/quotes'
 import { listTradespeople } from '@/contract/tradespeople'
 import { refusal, renderScreen, server, setNetwork } from '@/lib/testing'
 import { invitation, pageWith } from '@/lib/testing/invitations'
@@ -31,6 +32,7 @@ const press = async (name, role = 'button') =>
 async function openWith(team, invited = []) {
   server.on(listStaff, pageWith(...team))
   server.on(listTradespeople, pageWith())
+  server.on(getQuoteLimits, { automaticLimit: null, managerLimit: null })
   server.on(listSentInvitations, pageWith(...invited))
   await renderScreen(<StaffScreen />, { as: 'owner' })
 }

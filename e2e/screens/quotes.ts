@@ -12,7 +12,7 @@ async function pickTwoTimes(page) {
 export default [
   {
     name: 'quote-today', as: 'owner', path: '/dashboard', shows: 'Quotes to approve', docs: true,
-    steps: (page) => page.getByText('Tickets to assign').scrollIntoViewIfNeeded()
+    steps: (page) => page.getByText('Quotes to approve').evaluate((node) => node.scrollIntoView({ block: 'center' }))
   },
   { name: 'quote-owner', as: 'owner', path: quoted, shows: 'Quote from', docs: true },
   { name: 'quote-decline', as: 'owner', path: quoted, steps: tap(/^Decline/), shows: 'Too high' },

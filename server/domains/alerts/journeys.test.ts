@@ -30,9 +30,13 @@ it('follows a repair from report to completion, without a word that anyone typed
     [
       '10:40 Plumbing ticket 1 has been assigned.',
       '11:10 The repair for Plumbing ticket 1 is on Wed 6 Jan, 3:00 pm.',
+      '14:10 The repair for Plumbing ticket 1 is on Wed 6 Jan, 3:00 pm.',
       '15:10 Plumbing ticket 1 has been completed.'
     ],
-    ['10:40 Plumbing ticket 1 has been assigned.']
+    [
+      '10:40 Plumbing ticket 1 has been assigned.',
+      '14:10 The repair for Plumbing ticket 1 is on Wed 6 Jan, 3:00 pm.'
+    ]
   ])
 })
 
