@@ -2,8 +2,10 @@ import type { ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
 import { signals, type Visit } from '@/contract/visits'
+import { useNow } from '@/hooks/common/useNow'
 import { useSendVisitSignalMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
+import { isAskedIfComing } from '@/lib/visits/stillComing'
 import { firstName, signalLabels } from '@/lib/visits/wording'
 
 const ICONS = { on_my_way: 'walk', running_late: 'time-outline' } as const
@@ -11,6 +13,7 @@ const ICONS = { on_my_way: 'walk', running_late: 'time-outline' } as const
 export function SignalButtons({ visit }: { visit: Visit }): ReactElement {
   const { side } = visit
   const [send] = useSendVisitSignalMutation()
+  const isNextStep = !isAskedIfComing(visit, useNow()) && !visit.signals[side]
   const offered = visit.isVideo ? (['running_late'] as const) : signals
   return (
     <ButtonRow>
@@ -22,7 +25,7 @@ export function SignalButtons({ visit }: { visit: Visit }): ReactElement {
             small
             needsNetwork
             className="min-h-12 rounded-2xl"
-            variant={signal === 'on_my_way' && !visit.signals[side] ? 'primary' : 'soft'}
+            variant={signal === 'on_my_way' && isNextStep ? 'primary' : 'soft'}
             icon={isSent ? 'checkmark' : ICONS[signal]}
             label={signalLabels[signal]}
             spokenLabel={isSent ? `${signalLabels[signal]}, sent` : undefined}

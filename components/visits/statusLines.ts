@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/common/Icon'
 import type { Tone } from '@/constants/theme'
 import { isLive, listTimes, otherSide, type VisitSummary } from '@/contract/visits'
+import { isAskedIfComing } from '@/lib/visits/stillComing'
 import { dayAndTime } from '@/lib/visits/times'
 import { firstName, nameFor, shownBy } from '@/lib/visits/wording'
 import { plural } from '@/utils/text'
@@ -74,6 +75,9 @@ function nextStep(visit: VisitSummary): StatusLine | undefined {
   }
   if (!visit.ending && otherTimes.length) {
     return { icon, tone: 'info', text: 'A new time is proposed. Tap to answer' }
+  }
+  if (isAskedIfComing(visit, Date.now())) {
+    return { icon, tone: 'info', text: 'Still coming? Tap to answer' }
   }
   const isUnrated = status === 'done' && !feedback && !noShows.length
   return isUnrated ? { icon, tone: 'info', text: 'How was it?' } : undefined

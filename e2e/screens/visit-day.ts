@@ -58,5 +58,16 @@ export default [
     path: async (tenant) => `/visits/${(await tenant.get('/visits?status=confirmed')).items[0].id}`,
     shows: 'Still coming?',
     docs: true
+  },
+  {
+    name: 'visit-who-came',
+    as: 'owner',
+    path: '/requests/visits?view=agenda',
+    async steps(page) {
+      await page.clock.setSystemTime(new Date('2027-01-06T08:50:00Z'))
+      await page.reload()
+    },
+    shows: 'No-show',
+    docs: true
   }
 ]

@@ -101,6 +101,7 @@ export const visitWith = (fields = {}) => ({
   noShows: [],
   feedback: null,
   createdAt: at('09:00', 0),
+  canChat: true,
   wasConfirmed: false,
   homeIsLet: false,
   meetingInstructions: null,

@@ -4,18 +4,12 @@ import { Button, ButtonRow } from '@/components/common/Button'
 import { Card } from '@/components/common/Card'
 import { ConfirmDialog } from '@/components/common/ConfirmDialog'
 import { Text } from '@/components/common/Text'
-import { can, type VisitSummary } from '@/contract/visits'
+import type { VisitSummary } from '@/contract/visits'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useNow } from '@/hooks/common/useNow'
 import { useAnswerStillComingMutation } from '@/lib/api/visitors'
+import { isAskedIfComing } from '@/lib/visits/stillComing'
 import { firstName } from '@/lib/visits/wording'
-
-/** "On my way" and "Running late" answer it too. */
-const isAsked = (visit: VisitSummary, now: number): boolean =>
-  can('stillComing', visit.side, visit, now) &&
-  now < Date.parse(visit.slotStart) &&
-  !visit.saidComing &&
-  !visit.signals.tenant
 
 export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
   const [answer] = useAnswerStillComingMutation()
@@ -23,7 +17,7 @@ export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
   const { id, counterpart } = visit
   return (
     <>
-      {isAsked(visit, useNow()) && (
+      {isAskedIfComing(visit, useNow()) && (
         <Card className="gap-3">
           <Text variant="heading" role="heading" aria-level={2}>
             Still coming?

@@ -70,6 +70,7 @@ export function AddVisitForm({ properties }: Props): ReactElement {
   const isNow = canShowNow && wantsNow
   const slotStart = isNow ? underWay.toISOString() : (offering.choice.times[0] ?? '')
   const when = isNow ? 'now' : slotStart && dayAndTime(slotStart)
+  const missing = hasProperty ? 'Pick a time' : 'Choose the property'
 
   return (
     <Screen
@@ -78,7 +79,7 @@ export function AddVisitForm({ properties }: Props): ReactElement {
       footer={
         <Button
           needsNetwork
-          label={when ? `Confirm for ${when}` : 'Pick a time'}
+          label={when ? `Confirm for ${when}` : missing}
           disabled={!when}
           onPress={form.submit}
         />

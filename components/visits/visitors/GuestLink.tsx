@@ -63,7 +63,7 @@ export function SendGuestLink({ visit }: { visit: Visit }): ReactElement | null 
 export function EndGuestLink({ visit }: { visit: Visit }): ReactElement | null {
   const [end] = useEndVisitLinkMutation()
   const dialog = useDisclosure()
-  if (!visit.isGuest || !visit.counterpart.phone || visit.status === 'cancelled') return null
+  if (!visit.isGuest || visit.ending === 'moved') return null
   return (
     <>
       <Button small needsNetwork variant="link" label="End the visit link" onPress={dialog.open} />

@@ -13,7 +13,7 @@ import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
 import { saveVisits } from './save-queries'
 import { readSchedule } from './schedule-queries'
-import { closed, ended, isAmong, isSameTime } from './states'
+import { arrivalOf, closed, ended, isAmong, isSameTime } from './states'
 
 /** The tenant's own visits are left out of the check, since they are none of the team's business. */
 export async function offerable(
@@ -59,7 +59,7 @@ export async function decline(
   await notices.markAnswered(tx, [visit])
   // A home that is let cannot be seen at the time that this request would have moved, either.
   const relatives = saysLet(text) ? await relativesOf(tx, visit) : []
-  const standing = relatives.find(({ status }) => status === 'confirmed')
+  const standing = relatives.find((each) => each.status === 'confirmed' && !arrivalOf(each))
   if (standing) await cancel(tx, actor, standing.id, { reason: text, otherTimes: [] })
   else await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
   return readVisit(tx, actor, request)

@@ -281,6 +281,8 @@ export function withdrawn(visit: NamedVisit, cause: WithdrawalCause): Notice[] {
     names: isOwnerGone ? [] : [visit.ownerId]
   })
   if (cause === 'tenant_left' || cause === 'tenant_deleted') return [notice('team')]
+  // A guest hears only from the team, who may not have noticed that the visit has gone.
+  if (visit.isGuest && !isOwnerGone) return [notice('team')]
   const hasOtherHost = visit.confirmedAt && visit.hostId !== visit.ownerId
   return hasOtherHost ? [notice('tenant'), notice('host')] : [notice('tenant')]
 }

@@ -69,6 +69,7 @@ export function summarise(ctx: Context, actor: Actor, record: VisitRecord, names
   const now = ctx.clock.now()
   const side = sideOf(actor, record)
   const { name, phone } = side === 'tenant' ? record.host : record.tenant
+  const wasTypedByTeam = side === 'owner' && record.tenant.isGuest
   const enderId = enderOf(record)
   return {
     id,
@@ -99,7 +100,7 @@ export function summarise(ctx: Context, actor: Actor, record: VisitRecord, names
       firstChoice: new Date(related.firstChoice)
     },
     property: presentPlace(ctx, record.place),
-    counterpart: { name, phone: wasAgreed(record) ? phone : null },
+    counterpart: { name, phone: wasAgreed(record) || wasTypedByTeam ? phone : null },
     isGuest: record.tenant.isGuest || undefined,
     saidComing: saidComing(record) || undefined,
     came: arrivalOf(record) && true,

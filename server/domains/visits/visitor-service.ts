@@ -8,7 +8,6 @@ import {
   teamSources,
   withoutNotice,
   type HostSchedule,
-  type TurningAway,
   type VisitMove,
   type visitRequest,
   type Visitor,
@@ -52,30 +51,16 @@ function asTeamSees(schedule: ListingSchedule, start: Date): HostSchedule {
   return { ...schedule, listing, rules: NO_RULES, now: after(start, -1) }
 }
 
-interface Booking extends TurningAway {
-  propertyId: string
+interface Booking extends Omit<Asked, 'backups' | 'visitor' | 'source'> {
   guest: { id: string; name: string }
-  slotStart: Date
-  isVideo?: boolean
   /** The visit that it takes the place of. */
   earlier?: NamedVisit
-  note?: string | null
   hasArrived?: boolean
 }
 
 /** Call it under the owner's lock, which covers their guests. */
 async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promise<NamedVisit> {
-  const {
-    propertyId,
-    guest,
-    slotStart: start,
-    earlier,
-    note,
-    isVideo,
-    hasArrived,
-    turnAwayAtMost,
-    otherTimes
-  } = booking
+  const { propertyId, guest, slotStart: start, earlier, note, plans, isVideo } = booking
   const schedule = await readSchedule(tx, propertyId, { tenantId: guest.id, isVideo })
   const { ownerId, hostId, listing, now: at } = schedule
   requireOpen(schedule)
@@ -85,7 +70,7 @@ async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promis
 
   const between = { propertyId, ownerId, hostId, tenantId: guest.id }
   const draft: NamedVisit = {
-    ...newVisit(between, [start], at, earlier ?? { note, isVideo }),
+    ...newVisit(between, [start], at, earlier ?? { note, plans, isVideo }),
     listing,
     team: await teamOf(tx, between),
     hostName: found(await peopleNamed(tx, [hostId])).name,
@@ -95,12 +80,8 @@ async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promis
   const kind = earlier ? 'time_changed' : 'added'
   const how = { ...authorOf(actor, draft), at }
   const booked = confirmed(draft, start, { kind, ...how })
-  const agreed = hasArrived ? withEvent(booked, { kind: 'came', ...how }) : booked
-  const { visit, isMove } = await takeSlot(tx, agreed, schedule, {
-    actor,
-    turnAwayAtMost,
-    otherTimes
-  })
+  const agreed = booking.hasArrived ? withEvent(booked, { kind: 'came', ...how }) : booked
+  const { visit, isMove } = await takeSlot(tx, agreed, schedule, { ...booking, actor })
   await addVisit(tx, visit)
   if (hostId !== actor.id) {
     await notices.tell(tx, visit, notices.confirmedForHost(visit, isMove, actor))

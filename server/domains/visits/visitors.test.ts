@@ -115,6 +115,14 @@ describe('a visit that the team adds', () => {
     expect((await owner.try.post(`/visits/${id}/cancel`, offer)).status).toBe(400)
   })
 
+  it('leaves the team the number and a reminder, once it is cancelled with its listing', async () => {
+    const { owner, listing, at, add } = await callerScene()
+    const { id } = await add(at('11:00'))
+    await owner.delete(`/properties/${listing.id}`)
+    expect(await noticeKinds(owner)).toEqual(['cancelled'])
+    expect((await owner.get(`/visits/${id}`)).counterpart.phone).toBe('+919845012345')
+  })
+
   it('goes with its owner’s account: the name, the number, the words and the link', async () => {
     const { owner, at, add, linkTo } = await callerScene()
     const visit = await add(at('11:00'), { note: 'Works at Infosys' })
