@@ -35,7 +35,7 @@ function quotedAt(amount, more = {}) {
 test('an approval that meets a revised quote shows the new amount', async () => {
   await open('owner', quotedAt(100_000))
   server.on(getTicket, quotedAt(900_000))
-  server.on(approveQuote, refusal(409, 'quote_changed', 'The quote is now ₹9,000'))
+  server.on(approveQuote, refusal(409, 'The quote is now ₹9,000'))
   await userEvent.press(await button('Approve ₹1,000 for #7'))
   await button('Approve ₹9,000 for #7')
   await screen.findByText('The quote is now ₹9,000')
