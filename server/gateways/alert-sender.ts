@@ -33,12 +33,12 @@ export function realAlertSender(settings: AlertSmsSettings & MailSettings): Aler
   return {
     brand,
     texts: endpoint ? (reachesAbroad(endpoint) ? 'anywhere' : 'india') : 'none',
-    async send(message) {
-      const { id, kind, to, channel } = message
+    send(message) {
+      const { id, to, channel } = message
       if (channel === 'email') return mail({ to, ...emailOf(brand, message) })
       if (!endpoint) throw new Error('SMS_ALERT_URL is not set')
-      if (templateIds && !templateIds[kind]) return
-      const text = smsText(brand, message)
+      const kind = !templateIds || templateIds[message.kind] ? message.kind : 'several'
+      const text = smsText(brand, { ...message, kind })
       const values = { id, kind, text, template: templateIds?.[kind] ?? '' }
       return postSms(
         endpoint,

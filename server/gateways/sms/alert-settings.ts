@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { PRODUCT_NAME } from '@/contract/product'
 
 import { shortLink } from '../../notices/links'
-import { longestText, SMS_LENGTH, textKinds, variablesOf, type TextKind } from '../../notices/texts'
+import { longestText, SMS_LENGTH, textKinds, variablesOf } from '../../notices/texts'
 import {
   endpointSettings,
   faultOf,
@@ -26,19 +26,12 @@ const request = endpointSettings('SMS_ALERT', '', [
   ...Object.keys(variablesOf({ kind: 'several', link: '' }))
 ])
 
-/** A template takes days to register, so a server starts without these, and does not text them. */
-const OPTIONAL_KINDS: TextKind[] = [
-  'visit_proposed',
-  'visit_still_coming',
-  'visit_time_freed',
-  'ticket_quote',
-  'ticket_unanswered'
-]
-const requiredKinds = textKinds.filter((kind) => !OPTIONAL_KINDS.includes(kind))
+/** Any other news can go as `several`, so a template that is not registered yet loses nothing. */
+const neededKinds = textKinds.filter((kind) => kind.startsWith('emergency') || kind === 'several')
 
 const templateIds = z
   .partialRecord(z.enum(textKinds), z.string().min(1))
-  .refine((ids) => requiredKinds.every((kind) => ids[kind]))
+  .refine((ids) => neededKinds.every((kind) => ids[kind]))
 
 const fields = z.object({
   SMS_ALERT_URL: request.url.optional(),
@@ -49,7 +42,7 @@ const fields = z.object({
   SMS_ALERT_SUCCESS: request.success,
   SMS_ALERT_TEMPLATE_IDS: readBy(
     (json) => templateIds.parse(JSON.parse(json)),
-    `must be a JSON object with an id, in quotes, for each of ${requiredKinds.join(', ')}`
+    `must be a JSON object with an id, in quotes, for each of ${neededKinds.join(', ')}, and no key that is not a kind of text`
   ).optional(),
   SMS_ALERT_BRAND: z
     .string()
