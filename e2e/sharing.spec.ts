@@ -38,7 +38,7 @@ test('a stranger goes from the sign on the gate to a booked home', async ({
     await button(host, 'Share listing').click()
     await button(host, 'Gate sign').click()
     const sign = host.frameLocator('#printout')
-    await expect(sign.locator('h1')).toHaveText(title)
+    await expect(sign.locator('h1')).toHaveText(`To let: ${title}`)
     await stranger.goto(await sign.locator('.link').textContent())
     await expect(stranger.getByRole('heading', { name: title })).toBeVisible()
     await expect(stranger).toHaveTitle(title)
@@ -103,7 +103,7 @@ test('a time that goes during sign-in gives way to the nearest, and what was sai
 
   await expect(page).toHaveURL(/\/visit\?start=/)
   await expect(text(page, '11:00 am is no longer free')).toBeVisible()
-  await button(page, 'Tomorrow, 11:30 am').click()
+  await button(page, '11:30 am').click()
   await button(page, 'Request visit').click()
   await expect(text(page, /^Pending$/)).toBeVisible()
 

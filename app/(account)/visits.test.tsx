@@ -68,7 +68,7 @@ describe('the slot picker', () => {
     await act(async () => fireEvent.changeText(screen.getByLabelText(/^Note/), 'With my sister'))
     await press('button', 'Request visit')
     expect(await screen.findByText(/^Thu 7 Jan, 10:00 am is no longer free/)).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Tomorrow, 10:30 am' })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: '10:30 am' })).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Pick a time' })).toBeDisabled()
     expect(screen.getByDisplayValue('With my sister')).toBeOnTheScreen()
   })

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 
 import { Callout } from '@/components/common/Callout'
 import { Chip, ChipRow } from '@/components/common/Chip'
-import { instantAt } from '@/contract/time'
+import { dayOf, instantAt } from '@/contract/time'
 import { listTimes, MAX_OTHER_TIMES, type SlotDays } from '@/contract/visits'
-import { dayAndTime } from '@/lib/visits/times'
+import { clockTime, dayAndTime } from '@/lib/visits/times'
 
 function nearestTo(wanted: string, days: SlotDays['days']): string[] {
   const free = days.flatMap(({ date, times }) => times.map((time) => instantAt(date, time)))
@@ -33,7 +33,11 @@ export function LostTimes({ lost, days, onPick }: Props): ReactElement | null {
       {nearest.length > 0 && (
         <ChipRow label="Nearest free times">
           {nearest.map((start) => (
-            <Chip key={start} label={dayAndTime(start)} onPress={() => onPick?.(start)} />
+            <Chip
+              key={start}
+              label={dayOf(start) === dayOf(wanted) ? clockTime(start) : dayAndTime(start)}
+              onPress={() => onPick?.(start)}
+            />
           ))}
         </ChipRow>
       )}

@@ -4,5 +4,13 @@ import { IconLine } from '@/components/common/Row'
 import type { Plans } from '@/contract/visits'
 import { describePlans } from '@/lib/visits/plans'
 
-export const PlansLine = ({ plans }: { plans?: Plans }): ReactElement | null =>
-  plans ? <IconLine icon="person-outline" text={describePlans(plans)} /> : null
+interface Props {
+  plans?: Plans
+  /** The reader is the visitor. */
+  isOwn?: boolean
+}
+
+export const PlansLine = ({ plans, isOwn }: Props): ReactElement | null =>
+  plans ? (
+    <IconLine icon="person-outline" text={`${isOwn ? 'About you: ' : ''}${describePlans(plans)}`} />
+  ) : null

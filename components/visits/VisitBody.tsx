@@ -89,7 +89,7 @@ export function VisitBody({ visit, children }: Props): ReactElement {
           detail={contactLine(visit)}
           trailing={!isComing && !visit.followUp && <ChatButton visit={visit} />}
         />
-        <PlansLine plans={visit.plans} />
+        <PlansLine plans={visit.plans} isOwn={side === 'tenant'} />
         {!!lastNoShowId && (
           <Touchable
             onPress={() => openLink(visitPath(lastNoShowId))}

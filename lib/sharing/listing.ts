@@ -11,9 +11,9 @@ export const shareListingLink = (listing: PropertySummary, url: string): Promise
 /** It names no rent, which changes more often than a sign does. */
 export const gateSignOf = (listing: PropertySummary, url: string): string =>
   posterPage({
-    name: `To let: ${listing.title}`,
-    above: `To let · ${headingOf(listing)}`,
-    title: listing.title,
+    name: listing.title,
+    above: headingOf(listing),
+    title: `To let: ${listing.title}`,
     lead: 'Want to see it? Book a visit from your phone.',
     steps: ['See the photos and the rent.', 'Pick a time to visit. No app is needed.'],
     url

@@ -4,7 +4,7 @@ export const tags = [
   { name: 'Today', paths: /^\/today/, description: 'What needs an owner or a manager.' },
   {
     name: 'Links',
-    paths: /^\/(links|home|app)|^\/properties\/[^/]+\/link$/,
+    paths: /^\/(links|home)|^\/properties\/[^/]+\/link$/,
     description: 'Opening a job, a visit or a listing with no account.'
   },
   {
