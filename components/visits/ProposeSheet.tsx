@@ -63,15 +63,15 @@ export function ProposeSheet({ visit, ...sheet }: Props): ReactElement {
         />
       }>
       <RestoredDraft draftKeys={[draftKey]} onDiscard={form.discard} />
-      <QueryState query={offering.slots} skeleton="rows">
-        {() => <OfferedTimes offering={offering} />}
-      </QueryState>
       <FormText
         form={form}
         name="reason"
         label="Reason (optional)"
         placeholder="Why it has to move"
       />
+      <QueryState query={offering.slots} skeleton="rows">
+        {() => <OfferedTimes offering={offering} />}
+      </QueryState>
     </Sheet>
   )
 }

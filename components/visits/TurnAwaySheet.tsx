@@ -37,7 +37,7 @@ function Question({
     <Sheet
       {...sheet}
       title={`This turns away ${only ?? plural(count, 'other')}`}
-      subtitle={`Once ${dayAndTime(slotStart)} is taken, ${count === 1 ? 'this request is' : 'these requests are'} declined.`}
+      subtitle={`${dayAndTime(slotStart)} · ${count === 1 ? 'This request has' : 'These requests have'} no other time, and will be declined.`}
       offlineReason="Reconnect to confirm."
       footer={
         <Button

@@ -10,28 +10,33 @@ export const listTimes = (times: Instant[]): string =>
     })
     .join(' or ')
 
+interface Reminded {
+  start: Instant
+  title: string
+  name: string
+  isVideo?: boolean
+  /** A host gets one reminder for all who come together. */
+  groupSize?: number
+}
+
 /** The same words reach the in-app list and the phone's own notification. */
 export function reminderText(
   kind: ReminderKind,
   side: VisitSide,
-  {
-    start,
-    title,
-    name,
-    isVideo
-  }: { start: Instant; title: string; name: string; isVideo?: boolean }
+  { start, title, name, isVideo, groupSize = 1 }: Reminded
 ): { title: string; body: string } {
   const time = `${formatTime(start)} IST`
   if (kind === 'check') {
     const plan = isVideo ? `will ring you to show ${title}` : `expects you at ${title}`
     return { title: 'Still coming?', body: `${name} ${plan} at ${time}. Tap to answer.` }
   }
+  const who = groupSize > 1 ? `${groupSize} visitors are` : `${name} is`
   const bodies = isVideo
     ? {
         owner: `Ring ${name} to show ${title} by video.`,
         tenant: `${name} will ring you to show ${title} by video.`
       }
-    : { owner: `${name} is coming to see ${title}.`, tenant: `${name} will show you ${title}.` }
+    : { owner: `${who} coming to see ${title}.`, tenant: `${name} will show you ${title}.` }
   const what = isVideo ? 'Video call' : 'Visit'
   return {
     title: kind === 'day' ? `${what} tomorrow at ${time}` : `${what} soon, at ${time}`,

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy'
+
 import type { User } from '@/contract/accounts'
 import { after } from '@/contract/time'
 import {
@@ -11,16 +13,19 @@ import {
 import { setReminders, type Reminder } from '@/lib/device/reminders'
 
 /** An owner's agenda has every host's visits, and only their own should ring. */
-export const remindersOf = (appointments: Appointment[], side: VisitSide): Reminder[] =>
-  appointments
-    .filter(({ status, isHost }) => status === 'confirmed' && (side === 'tenant' || isHost))
-    .flatMap((appointment) =>
-      remindersFor[side].map((kind) => ({
-        ...reminderText(kind, side, appointment),
-        at: after(appointment.start, -reminderLeads[kind]),
-        link: visitPath(appointment.visitId)
-      }))
-    )
+export function remindersOf(appointments: Appointment[], side: VisitSide): Reminder[] {
+  const own = appointments.filter(
+    ({ status, isHost }) => status === 'confirmed' && (side === 'tenant' || isHost)
+  )
+  const groups = groupBy(own, ({ propertyId, start }) => propertyId + start)
+  return Object.values(groups).flatMap(([first, ...others]) =>
+    remindersFor[side].map((kind) => ({
+      ...reminderText(kind, side, { ...first, groupSize: others.length + 1 }),
+      at: after(first.start, -reminderLeads[kind]),
+      link: visitPath(first.visitId)
+    }))
+  )
+}
 
 /** Makes the phone's visit reminders those of this agenda. */
 export function setVisitReminders(

@@ -67,7 +67,7 @@ const REMINDER_ALERTS = { check: 'visit_still_coming', hour: 'visit_reminder' } 
 
 const reminder = (kind: ReminderKind) =>
   aboutVisit(
-    visit.extend({ side: z.enum(visitRoles), name, isVideo }),
+    visit.extend({ side: z.enum(visitRoles), name, isVideo, groupSize: z.number().optional() }),
     (values) => reminderText(kind, values.side, { ...values, start: values.slotStart }),
     ({ slotStart }) => (kind === 'day' ? null : { kind: REMINDER_ALERTS[kind], at: slotStart })
   )

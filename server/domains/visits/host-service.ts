@@ -23,6 +23,7 @@ import { announceSlots } from './announcements'
 import { lockUpcoming, type NamedVisit } from './change-queries'
 import { collisionsOf } from './collisions'
 import { lockFor } from './guards'
+import { remindHost } from './jobs'
 import { possibleHosts, type OwnListing } from './lookup-queries'
 import { narrowChoices } from './narrowing'
 import * as notices from './notices'
@@ -152,7 +153,7 @@ export async function passVisitsToOwner(tx: Context, change: ManagerChange): Pro
   for (const visit of passed) {
     await notices.tell(tx, visit, notices.hostChanged(visit))
     const hasMissedReminder = after(visit.slotStart, -reminderLeads.hour) <= tx.clock.now()
-    if (hasMissedReminder) await notices.tell(tx, visit, notices.reminder(visit, 'hour', 'owner'))
+    if (hasMissedReminder) await remindHost(tx, visit, 'hour')
   }
 
   const collisions = (await collisionsOf(tx, owner)).filter(({ visitId }) =>

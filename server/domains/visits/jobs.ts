@@ -1,11 +1,11 @@
 import { after, dayOf, HOUR } from '@/contract/time'
-import { reminderLeads, remindersFor, visitRoles, type ReminderKind } from '@/contract/visits'
+import { reminderLeads, remindersFor, type ReminderKind } from '@/contract/visits'
 
 import type { Context } from '../../context'
 import type { VisitRow } from '../../db/schema/visits'
 import { job, schedule } from '../../jobs/job'
 import { lockStoredVisit, type NamedVisit } from './change-queries'
-import { relativesOf } from './lookup-queries'
+import { idsInGroupOf, relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { saveVisits } from './save-queries'
 import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
@@ -39,12 +39,23 @@ export async function scheduleNextVisitJob(tx: Context, visit: VisitRow, now: Da
   if (next) await schedule(tx, advanceVisit, payload, { at: next.at, key: visit.id })
 }
 
+/** Of a group, only the first visit reminds the host. */
+export async function remindHost(
+  tx: Context,
+  visit: NamedVisit,
+  kind: ReminderKind
+): Promise<void> {
+  const group = await idsInGroupOf(tx, visit)
+  if (group[0] !== visit.id) return
+  await notices.tell(tx, visit, notices.reminder(visit, kind, 'owner', group.length))
+}
+
 async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promise<void> {
   const isNoLongerTomorrow = kind === 'day' && dayOf(visit.slotStart) === dayOf(tx.clock.now())
   if (isNoLongerTomorrow || visit.slotStart <= tx.clock.now()) return
   if (kind === 'check' && signalOf(visit, 'tenant')) return
-  const sides = visitRoles.filter((side) => remindersFor[side].includes(kind))
-  await notices.tell(tx, visit, ...sides.map((side) => notices.reminder(visit, kind, side)))
+  await notices.tell(tx, visit, notices.reminder(visit, kind, 'tenant'))
+  if (remindersFor.owner.includes(kind)) await remindHost(tx, visit, kind)
 }
 
 /** No one is asked how it was who has said so, did not come, or still waits to move it. */

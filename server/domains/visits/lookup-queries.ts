@@ -57,6 +57,25 @@ export const isComingAt = (ctx: Context, { id }: Pick<OwnListing, 'id'>): SQL =>
 export const confirmedVisitsAt = (ctx: Context, listing: OwnListing): Promise<NamedVisit[]> =>
   readVisits(ctx, isComingAt(ctx, listing))
 
+/** The confirmed visits that its host shows together with this one, itself included, by seat. */
+export async function idsInGroupOf(
+  ctx: Context,
+  { propertyId, slotStart, hostId }: VisitRow
+): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: visits.id })
+    .from(visits)
+    .where(
+      and(
+        isComingAt(ctx, { id: propertyId }),
+        eq(visits.slotStart, slotStart),
+        eq(visits.hostId, hostId)
+      )
+    )
+    .orderBy(visits.seat)
+  return rows.map(({ id }) => id)
+}
+
 /** In the order of `ids`. */
 export async function peopleNamed(ctx: Context, ids: string[]): Promise<Host[]> {
   if (!ids.length) return []

@@ -158,10 +158,20 @@ export const timeKept = (visit: NamedVisit): Notice => ({
   values: factsOf(visit)
 })
 
-export const reminder = (visit: NamedVisit, kind: ReminderKind, side: VisitSide): Notice => ({
+export const reminder = (
+  visit: NamedVisit,
+  kind: ReminderKind,
+  side: VisitSide,
+  groupSize?: number
+): Notice => ({
   to: side === 'tenant' ? 'tenant' : 'host',
   kind: `visit.reminder_${kind}`,
-  values: { ...factsOf(visit), side, name: side === 'tenant' ? visit.hostName : visit.tenantName },
+  values: {
+    ...factsOf(visit),
+    side,
+    groupSize,
+    name: side === 'tenant' ? visit.hostName : visit.tenantName
+  },
   names: naming(visit, visit.hostId)
 })
 

@@ -105,6 +105,26 @@ describe('a slot for several', () => {
     expect((await owner.get('/me/availability')).collisions).toEqual([])
   })
 
+  it('reminds each visitor, and the host once', async () => {
+    const { owner, at, askAs } = await placesScene(server, 6)
+    const requests = await askAs(['Anil', 'Bina', 'Chetan', 'Divya'], at('11:00'))
+    await owner.post('/visits/confirm', {
+      visitIds: requests.map(({ id }) => id),
+      slotStart: at('11:00')
+    })
+    await owner.post(`/visits/${requests[0].id}/cancel`, { reason: 'Away' })
+    server.clock.set(at('10:00'))
+    await server.runJobs()
+    const remindersTo = async (person) =>
+      (await visitNotices(person)).filter(({ kind }) => kind === 'visit.reminder_hour')
+    expect(await remindersTo(owner)).toMatchObject([
+      { body: expect.stringMatching(/^3 visitors are coming/) }
+    ])
+    expect(await remindersTo(requests[3].person)).toMatchObject([
+      { body: expect.stringMatching(/^Omkar Owner will show you/) }
+    ])
+  })
+
   it.each([0, 11, 2.5])('refuses %s visitors', async (visitorsPerSlot) => {
     const { allow } = await placesScene(server, 1)
     await expect(allow(visitorsPerSlot)).rejects.toThrow(/400/)
