@@ -60,7 +60,7 @@ describe('adding a visit', () => {
   })
 
   it('keeps what was typed when the time has gone, and then takes a walk-in now', async () => {
-    server.on(api.requestVisit, () => refusal(409, 'slot_taken', 'That time has gone.'))
+    server.on(api.requestVisit, () => refusal(409, 'That time has gone.'))
     await fill('98450 12345')
     await press('button', 'Confirm for Tomorrow, 11:00 am')
     server.on(api.requestVisit, caller)

@@ -57,7 +57,8 @@ it('leaves “On my way” to the host', async () => {
 })
 
 it('offers a manager no chat and no pause', async () => {
-  await open(teamVisitWith({ slotStart: at('11:30', 0), ...hostedByRavi, isHost: true }), MANAGER)
+  const shown = { slotStart: at('11:30', 0), ...hostedByRavi, isHost: true, canChat: false }
+  await open(teamVisitWith(shown), MANAGER)
   expect(button('On my way')).toBeOnTheScreen()
   expect(button('Chat')).toBeNull()
   await press('button', 'Cancel visit')
