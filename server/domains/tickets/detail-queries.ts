@@ -124,10 +124,7 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
     quotes: forTeam ? await quotesOf(ctx, actor, { ...ticket, ...forTeam }) : undefined,
     worker: (side === 'tenant' && isWorkerComing && people.assignee) || undefined,
     offeredTimes: ticket.offeredTimes ?? [],
-    onMyWayAt:
-      summary.jobState === 'turned_down'
-        ? undefined
-        : onTheWaySince(history.events, ctx.clock.now()),
+    onMyWayAt: isWorkerComing ? onTheWaySince(history.events, ctx.clock.now()) : undefined,
     residentShare: ticket.hasShare && side !== 'assignee' ? await shareOn(ctx, id) : undefined,
     scheduleId: (side === 'team' && forTeam?.scheduleId) || undefined,
     entryHours: from && to ? { from, to } : null,

@@ -118,7 +118,8 @@ export async function sayOnTheWay(tx: Context, actor: Actor, id: string): Promis
     .where(and(eq(ticketEvents.ticketId, id), inArray(ticketEvents.kind, JOURNEY_EVENTS)))
     .orderBy(desc(ticketEvents.sequence))
     .limit(1)
-  if (last && onTheWaySince([last], tx.clock.now())) return
+  const isRepeat = last && onTheWaySince([last], tx.clock.now())
+  if (isRepeat && ticket.jobState !== 'turned_down') return
   await markAcknowledged(tx, actor, ticket)
   const worker = await workerOf(tx, actor, ticket)
   await applyStep(tx, actor, ticket, { kind: 'on_my_way', worker, isWorkers: true })

@@ -68,6 +68,7 @@ describe('answering', () => {
 
   it('turned down, it waits on Today, frees the resident’s time, and can be taken back', async () => {
     await act(link, ticket, 'repair-time', { repairAt: inAnHour() })
+    await act(link, ticket, 'on-my-way')
     await act(link, ticket, 'turn-down', { note: 'Out of town' })
     const toAssign = async () =>
       (await owner.get('/today')).ticketsToAssign.items.map(({ id }) => id)
@@ -78,6 +79,7 @@ describe('answering', () => {
     })
     const seen = await read(tenant)
     expect(seen).toMatchObject({ status: 'assigned', repairAt: null })
+    expect(seen).not.toHaveProperty('onMyWayAt')
     expect(JSON.stringify([seen, await inboxOf(tenant)])).not.toMatch(/Out of town|turned/)
 
     await act(link, ticket, 'accept')
@@ -146,6 +148,8 @@ describe('what a link shows', () => {
 
   it('has the resident’s number only while the team shares it, for this worker and this job', async () => {
     await act(tenant, ticket, 'notes', { note: 'Or ९८४५० ५४३२१' })
+    const { quotes } = await act(link, ticket, 'quotes', { amount: 50_000 })
+    await act(owner, ticket, `quotes/${quotes[0].id}/approve`, { note: `Ring ${tenant.phone}` })
     const numbers = new RegExp(`${tenant.phone.slice(3)}|98450|९८४५०`)
     expect(await everything(link)).not.toMatch(numbers)
     await share(true)

@@ -72,6 +72,11 @@ export async function forLinkHolder(
     photos: [...ticket.photos, ...(await photosOfReports(ctx, ticket))],
     events: entriesForLinkHolder(actor, ticket, ticket.events),
     keyEvents: keyEvents && entriesForLinkHolder(actor, ticket, keyEvents),
+    quotes: ticket.quotes?.map(({ note, answer, ...quote }) => ({
+      ...quote,
+      note: shown(ticket, note),
+      answer: answer && { ...answer, note: shown(ticket, answer.note) }
+    })),
     people: people && {
       ...people,
       tenant: people.tenant && { ...people.tenant, phone: hasNumber ? people.tenant.phone : null }

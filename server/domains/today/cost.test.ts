@@ -1,33 +1,22 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm'
 import { expect, it } from 'vitest'
 
 import { DAY } from '@/contract/time'
 
 import { actorOf } from '../../actor'
-import { tickets } from '../../db/schema/tickets'
 import { addListing } from '../../testing/listings'
 import { countingRowsOf } from '../../testing/rows-read'
-import { act, addHousehold, repair } from '../../testing/tickets'
+import { COPIES, multiply } from '../../testing/ticket-copies'
+import { act, addHousehold, addTradesperson, repair } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
 import { todayOf } from './service'
 
 const server = useServer()
 
-const COPIES = 3000
-
-async function multiply({ id }) {
-  const { db } = server.ctx
-  const [row] = await db.select().from(tickets).where(eq(tickets.id, id))
-  const written = Object.entries(getTableColumns(tickets)).filter(([, { generated }]) => !generated)
-  const copy = Object.fromEntries(written.map(([name]) => [name, row[name]]))
-  for (let done = 0; done < COPIES; done += 500) {
-    const numbers = Array.from({ length: 500 }, (_, index) => 1000 + done + index)
-    await db.insert(tickets).values(numbers.map((number) => ({ ...copy, id: undefined, number })))
-  }
-  await db.execute(sql`analyze tickets`)
-}
-
 const backlogs = {
+  async 'turned down'({ owner }, ticket) {
+    await act(owner, ticket, 'assign', { assigneeId: (await addTradesperson(server, owner)).id })
+    return act(owner, ticket, 'turn-down')
+  },
   completed: ({ owner, plumber }, ticket) => repair(owner, plumber, ticket),
   'unassigned and overdue': (_household, ticket) => ticket,
   'assigned and overdue': ({ owner, plumber }, ticket) =>
@@ -40,7 +29,7 @@ it.each(Object.keys(backlogs))(
     const household = await addHousehold(server)
     const { owner, listing, plumber, report } = household
     const elsewhere = await addListing(server, owner)
-    await multiply(await backlogs[backlog](household, await report()))
+    await multiply(server, await backlogs[backlog](household, await report()))
     server.clock.advance(3 * DAY)
 
     const managerOf = ({ id }) => ({ ...plumber, role: 'staff', ownerId: owner.id, manages: [id] })
