@@ -4,7 +4,6 @@
  * the link's record; its `byLink` can give another `send`, and a `before(scene, holder)`.
  */
 import { addListing } from '../listings'
-import { addListing } from '../listings'
 import { act, LEAK, sendJob } from '../tickets'
 
 async function jobLinks({ server, owner, tenant, get }) {
