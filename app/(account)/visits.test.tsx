@@ -235,11 +235,11 @@ describe('the phone’s reminders', () => {
       farAppointment(at('16:00', 2), { status: 'pending' })
     )
     await renderScreen(<Reminders />)
-    await scheduled(at('10:00', 1), at('09:00', 2))
+    await scheduled(at('10:00', 1), at('07:00', 2), at('09:00', 2))
 
     haveAppointments(farAppointment(at('16:00', 2)))
     await hearOfChange()
-    await scheduled(at('16:00', 1), at('15:00', 2))
+    await scheduled(at('16:00', 1), at('13:00', 2), at('15:00', 2))
 
     haveAppointments()
     await hearOfChange()
@@ -261,6 +261,6 @@ describe('the phone’s reminders', () => {
 
     notifying.allowInSettings()
     AppState.addEventListener.mock.lastCall[1]('active')
-    await scheduled(at('10:00', 1), at('09:00', 2))
+    await scheduled(at('10:00', 1), at('07:00', 2), at('09:00', 2))
   })
 })

@@ -22,7 +22,7 @@ export function CameButton({
       small
       needsNetwork
       variant={came ? 'primary' : 'soft'}
-      icon={came ? 'checkmark-circle' : 'checkmark'}
+      icon={came ? 'checkmark-circle' : undefined}
       label={spelledOut ? (came ? 'Recorded as came' : 'Record that they came') : 'Came'}
       spokenLabel={`${counterpart.name} came${came ? ', recorded. Take it back' : ''}`}
       onPress={() => (came ? unmark : mark)({ id })}
