@@ -1,4 +1,5 @@
-import groupBy from 'lodash/groupBy'
+import countBy from 'lodash/countBy'
+import uniqBy from 'lodash/uniqBy'
 
 import type { User } from '@/contract/accounts'
 import { after } from '@/contract/time'
@@ -17,12 +18,13 @@ export function remindersOf(appointments: Appointment[], side: VisitSide): Remin
   const own = appointments.filter(
     ({ status, isHost }) => status === 'confirmed' && (side === 'tenant' || isHost)
   )
-  const groups = groupBy(own, ({ propertyId, start }) => propertyId + start)
-  return Object.values(groups).flatMap(([first, ...others]) =>
+  const slotOf = ({ propertyId, start }: Appointment): string => propertyId + start
+  const sizes = countBy(own, slotOf)
+  return uniqBy(own, slotOf).flatMap((appointment) =>
     remindersFor[side].map((kind) => ({
-      ...reminderText(kind, side, { ...first, groupSize: others.length + 1 }),
-      at: after(first.start, -reminderLeads[kind]),
-      link: visitPath(first.visitId)
+      ...reminderText(kind, side, { ...appointment, groupSize: sizes[slotOf(appointment)] }),
+      at: after(appointment.start, -reminderLeads[kind]),
+      link: visitPath(appointment.visitId)
     }))
   )
 }
