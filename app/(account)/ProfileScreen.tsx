@@ -10,6 +10,7 @@ import { Row, Rows } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Section } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
+import { MyPayRow } from '@/components/payables/MyPayRow'
 import { describeManager } from '@/components/staff/managers'
 import { PendingInvitations } from '@/components/staff/PendingInvitations'
 import { TeamProfileRows } from '@/components/staff/TeamProfileRows'
@@ -43,6 +44,11 @@ export default function ProfileScreen(): ReactElement {
       </View>
       <PendingInvitations />
       {rightsOf(me).length > 0 && <TeamProfileRows />}
+      {positionOf(me) === 'staff' && (
+        <Section ruled title="Your work" className="gap-1">
+          <MyPayRow />
+        </Section>
+      )}
       <Section ruled title="Your details" className="gap-1">
         <Rows>
           <NameRow name={name} />

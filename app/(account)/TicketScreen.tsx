@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react'
 
 import { IconButton } from '@/components/common/IconButton'
 import { Screen } from '@/components/common/Screen'
+import { TicketMoney } from '@/components/payables/TicketMoney'
+import { PlannedRow } from '@/components/schedules/PlannedRow'
 import { Acknowledgement } from '@/components/tickets/detail/Acknowledgement'
 import { ActionBar } from '@/components/tickets/detail/ActionBar'
 import { FaultSummary } from '@/components/tickets/detail/FaultSummary'
@@ -60,6 +62,8 @@ export default function TicketScreen(): ReactElement {
             ) : (
               <Plan ticket={ticket} show={show} />
             )}
+            <TicketMoney ticket={ticket} show={show} />
+            <PlannedRow ticket={ticket} />
             <LinkedTickets ticket={ticket} />
             <GettingThere ticket={ticket} />
             <GroupedReports ticket={ticket} />

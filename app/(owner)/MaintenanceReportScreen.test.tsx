@@ -21,6 +21,8 @@ const reportOf = (month, opened) => ({
   cost,
   byProperty: [{ ...cost, propertyId: 'pg', title: 'Sunrise PG' }],
   byCategory: [{ ...cost, category: 'plumbing' }],
+  byPerson: [],
+  residentShares: { total: 0, settled: 0 },
   byStaff: [{ assigneeId: 'ravi', name: 'Ravi Kumar', jobs: 2, ratedJobs: 1, rating: 4 }],
   trend: [{ month, opened, closed: 2 }]
 })

@@ -6,6 +6,7 @@ import { FormText } from '@/components/common/FormFields'
 import { DayField } from '@/components/common/PickerFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Screen } from '@/components/common/Screen'
+import type { Buildings } from '@/components/tickets/WithBuildings'
 import {
   latestLastDay,
   MAX_NOTICE_LENGTH,
@@ -13,11 +14,9 @@ import {
   type BuildingNotice,
   type TypedBuildingNotice
 } from '@/contract/building-notices'
-import type { Site } from '@/contract/tickets/records'
 import { dayOf } from '@/contract/time'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useNow } from '@/hooks/common/useNow'
-import { useParams } from '@/hooks/common/useParams'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import {
   useEditBuildingNoticeMutation,
@@ -49,19 +48,13 @@ function announceSaved(
 export function NoticeForm({
   title,
   buildings,
+  opensOn,
   saved
-}: {
-  title: string
-  buildings: Site[]
-  saved?: BuildingNotice
-}): ReactElement {
+}: Buildings & { saved?: BuildingNotice }): ReactElement {
   const [post] = usePostBuildingNoticeMutation()
   const [edit] = useEditBuildingNoticeMutation()
   const { goBack } = useScreenLinks()
   const today = dayOf(useNow())
-  const linkedId = useParams<{ propertyId?: string }>().propertyId
-  const opensOn =
-    buildings.length === 1 ? buildings[0] : buildings.find(({ id }) => id === linkedId)
   // What was written for one building must not come back under another.
   const draftKey = `notice:${saved?.id ?? `new:${opensOn?.id ?? ''}`}`
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Avatar } from '@/components/common/Avatar'
+import { Badge } from '@/components/common/Badge'
 import { Button } from '@/components/common/Button'
 import { Row } from '@/components/common/Row'
 import { CATEGORY_ICONS, CATEGORY_TONES } from '@/components/tickets/looks'
@@ -29,16 +30,26 @@ function jobState({ earned, due }: PayableJob): string {
 }
 
 export const JobRow = ({ job }: { job: PayableJob }): ReactElement => (
-  <Row
-    icon={CATEGORY_ICONS[job.category]}
-    tone={CATEGORY_TONES[job.category]}
-    title={ticketName(job)}
-    detail={`${dateOf(job.completedAt)} · ${job.propertyTitle}`}
-    aside={
-      <Amount paise={job.earned} state={jobState(job)} tone={job.due ? 'warning' : 'success'} />
-    }
-    onPress={() => openLink(ticketLink(job.id))}
-  />
+  <>
+    <Row
+      icon={CATEGORY_ICONS[job.category]}
+      tone={CATEGORY_TONES[job.category]}
+      title={ticketName(job)}
+      detail={`${dateOf(job.completedAt)} · ${job.propertyTitle}`}
+      aside={
+        <Amount paise={job.earned} state={jobState(job)} tone={job.due ? 'warning' : 'success'} />
+      }
+      onPress={() => openLink(ticketLink(job.id))}
+    />
+    {job.aboveQuote > 0 && (
+      <Badge
+        tone="warning"
+        icon="alert-circle"
+        label={`${formatRupees(job.aboveQuote)} above the quote`}
+        className="mb-2.5"
+      />
+    )}
+  </>
 )
 
 export function PaymentRow({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { Button, ButtonRow } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
@@ -60,12 +60,19 @@ export function ScheduleDetail({ schedule }: { schedule: Schedule }): ReactEleme
   const [skip] = useSkipScheduleTurnMutation()
   const [end] = useEndScheduleMutation()
   const [skipping, ending] = [useDisclosure(), useDisclosure()]
-  const dayAfter = nextDay && turnAfter(schedule, nextDay)
+  // Held while the question shows, so that a second tap cannot skip the turn after.
+  const [asked, setAsked] = useState<string | null>(null)
+  const dayAfter = asked && turnAfter(schedule, asked)
   const action = { small: true, needsNetwork: true, variant: 'soft' } as const
+
+  function askToSkip(): void {
+    setAsked(nextDay)
+    skipping.open()
+  }
 
   const actions = !!nextDay && (
     <ButtonRow>
-      {!!every && !paused && <Button {...action} label="Skip next" onPress={skipping.open} />}
+      {!!every && !paused && <Button {...action} label="Skip next" onPress={askToSkip} />}
       <Button
         {...action}
         label={paused ? 'Resume' : 'Pause'}
@@ -107,14 +114,14 @@ export function ScheduleDetail({ schedule }: { schedule: Schedule }): ReactEleme
         }
         renderItem={(turn) => <TurnRow {...turn} />}
       />
-      {!!nextDay && !!dayAfter && (
+      {!!asked && !!dayAfter && (
         <ConfirmDialog
           {...skipping}
           needsNetwork
-          title={`Skip ${formatDay(nextDay, 'D MMMM')}?`}
+          title={`Skip ${formatDay(asked, 'D MMMM')}?`}
           message={`The next ticket then opens on ${formatDay(dayAfter)}.`}
           confirmLabel="Skip it"
-          onConfirm={() => skip({ id, day: nextDay })}
+          onConfirm={() => skip({ id, day: asked })}
         />
       )}
       <ConfirmDialog

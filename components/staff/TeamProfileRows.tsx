@@ -2,7 +2,10 @@ import type { ReactElement } from 'react'
 
 import { Row, Rows } from '@/components/common/Row'
 import { Section } from '@/components/common/Section'
+import { MyPayRow } from '@/components/payables/MyPayRow'
 import { ResidentsRow } from '@/components/residents/ResidentsRow'
+import { PAYABLES_LINK } from '@/contract/payables'
+import { SCHEDULES_LINK } from '@/contract/schedules'
 import { usePosition } from '@/hooks/common/usePosition'
 import { useTeamQuery, WHOLE_TEAM } from '@/lib/api/staff'
 import { openLink } from '@/lib/navigation'
@@ -43,6 +46,22 @@ export function TeamProfileRows(): ReactElement {
           />
         )}
         <ResidentsRow detail="Who lives where, and who has yet to join" />
+        {isOwner ? (
+          <Row
+            icon="wallet-outline"
+            title="To pay"
+            detail="What each worker is owed"
+            onPress={() => openLink(PAYABLES_LINK)}
+          />
+        ) : (
+          <MyPayRow />
+        )}
+        <Row
+          icon="repeat"
+          title="Planned work"
+          detail="Jobs that open a ticket on their day"
+          onPress={() => openLink(SCHEDULES_LINK)}
+        />
         <Row
           icon="bar-chart-outline"
           title="Maintenance report"

@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/common/useMe'
 import type { Inbox } from '@/hooks/tickets/useInbox'
 import { noticesLink } from '@/lib/building-notices/links'
 import { openLink } from '@/lib/navigation'
+import { schedulesLink } from '@/lib/schedules/wording'
 import type { InboxView } from '@/lib/tickets/inboxLink'
 
 import { statusOptions } from '../looks'
@@ -101,6 +102,18 @@ export function InboxHeader({
             title: 'Notices',
             detail: 'Tell residents before they report it',
             onPress: () => openLink(noticesLink(filters.propertyId))
+          },
+          {
+            icon: 'repeat',
+            title: 'Planned work',
+            detail: 'Tank cleaning, servicing and the like',
+            onPress: () => openLink(schedulesLink(filters.propertyId))
+          },
+          isOwner && {
+            icon: 'wallet-outline',
+            title: 'To pay',
+            detail: 'What each worker is owed',
+            onPress: () => openLink('/payables')
           },
           {
             icon: 'bar-chart-outline',

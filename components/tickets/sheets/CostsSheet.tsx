@@ -1,28 +1,38 @@
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
+import { FormChips } from '@/components/common/FormFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
+import { costs } from '@/contract/tickets/inputs'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useSetTicketCostsMutation } from '@/lib/api/tickets'
 
 import { CostFields, costsOf, typedCosts } from '../CostFields'
 import { RECONNECT, type TicketSheetProps } from './types'
 
-const FIELD_NAMES = { partsCost: 'parts', labourCost: 'labour' }
+const FIELD_NAMES = { partsCost: 'parts', labourCost: 'labour', paidDirectly: 'who paid' }
+
+const schema = typedCosts.extend({ paidDirectly: costs.shape.paidDirectly })
+
+const PAID_DIRECTLY = [
+  { value: 'nothing', label: 'Nothing' },
+  { value: 'parts', label: 'The parts' },
+  { value: 'all', label: 'All of it' }
+]
 
 export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
-  const { id, partsCost, labourCost } = ticket
+  const { id, partsCost, labourCost, paidDirectly } = ticket
   const [setCosts] = useSetTicketCostsMutation()
   const draftKey = `ticket-costs:${id}`
   const form = useApiForm({
-    schema: typedCosts,
-    defaultValues: { partsCost: partsCost || null, labourCost: labourCost || null },
+    schema,
+    defaultValues: { partsCost: partsCost || null, labourCost: labourCost || null, paidDirectly },
     editsRecord: true,
     visible: sheet.visible,
     draftKey,
     async onSubmit(_values, changes): Promise<void> {
-      await setCosts({ id, ...costsOf(changes) }).unwrap()
+      await setCosts({ id, ...costsOf(changes), paidDirectly: changes.paidDirectly }).unwrap()
       sheet.onClose()
     }
   })
@@ -36,6 +46,15 @@ export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement
       footer={<Button needsNetwork label="Save" onPress={form.submit} />}>
       <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
       <CostFields form={form} />
+      {ticket.assigneeId !== ticket.ownerId && (
+        <FormChips
+          form={form}
+          name="paidDirectly"
+          label="Paid directly by the owner"
+          hint={`Whatever is left is owed to ${ticket.assigneeName}.`}
+          options={PAID_DIRECTLY}
+        />
+      )}
     </Sheet>
   )
 }
