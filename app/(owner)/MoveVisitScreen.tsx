@@ -21,7 +21,13 @@ function Loaded({ visit }: { visit: Visit }): ReactElement {
   const [move] = useMoveVisitMutation()
   const { replaceLink } = useScreenLinks()
   const turning = useTurningAway()
-  const offering = useOffering({ ...visit, insteadOf: [was], isShown: true, opensOnSameDay: true })
+  const offering = useOffering({
+    ...visit,
+    shownBy: visit.hostId,
+    insteadOf: [was],
+    isShown: true,
+    opensOnSameDay: true
+  })
   const [slotStart = ''] = offering.choice.times
 
   async function submit(): Promise<void> {

@@ -13,7 +13,7 @@ import { firstName, nameFor } from '@/lib/visits/wording'
 
 /** The times that the team offered or proposed, each of which can be taken back. */
 export function Offers({ visit }: { visit: Visit }): ReactElement | null {
-  const { id, otherTimes, counterpart, endedBy, ending } = visit
+  const { id, otherTimes, counterpart, endedBy, ending, alternatives } = visit
   const [withdraw] = useWithdrawOfferMutation()
   const name = firstName(counterpart.name)
   const offeredBy = nameFor(useMe().id, endedBy)
@@ -33,6 +33,9 @@ export function Offers({ visit }: { visit: Visit }): ReactElement | null {
           <Row
             key={slotStart}
             title={dayAndTime(slotStart)}
+            detail={
+              alternatives?.offered.includes(slotStart) === false ? 'No longer free' : undefined
+            }
             trailing={
               <Button
                 small

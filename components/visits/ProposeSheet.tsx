@@ -29,6 +29,7 @@ export function ProposeSheet({ visit, ...sheet }: Props): ReactElement {
   const [propose] = useProposeVisitTimeMutation()
   const offering = useOffering({
     ...visit,
+    shownBy: visit.hostId,
     insteadOf: [slotStart],
     startsOpen: true,
     opensOnSameDay: true

@@ -28,6 +28,7 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
   const sheet = useDisclosure()
   const now = useNow()
   const isByLink = !!useLink()
+  const openListing = (): void => openLink(`/properties/${propertyId}`)
   const pickTime = (): void => openLink(`/properties/${propertyId}/visit`)
   const cancelLabel = status === 'pending' ? 'Cancel request' : 'Cancel visit'
   const hasVisited = can('feedback', visit.side, visit, now)
@@ -44,12 +45,20 @@ export function TenantVisit({ visit, onRefresh }: Props): ReactElement {
       )
     }
     if (isByLink || status === 'confirmed') return undefined
+    if (hasVisited && visit.isVideo && !related && !property.isPaused) {
+      return (
+        <ButtonRow>
+          <Button variant="outline" label="View listing" onPress={openListing} />
+          <Button label="Visit in person" onPress={pickTime} />
+        </ButtonRow>
+      )
+    }
     if (hasVisited) {
       return (
         <Button
           variant={visit.feedback?.interested === false ? 'outline' : 'primary'}
           label="View listing and book"
-          onPress={() => openLink(`/properties/${propertyId}`)}
+          onPress={openListing}
         />
       )
     }

@@ -59,7 +59,8 @@ export const getSlotDays = endpoint({
   access: visitAccess,
   links: ['listing'],
   params: idParams,
-  query: slotQuery,
+  /** The team may ask for another host's times than the listing's. */
+  query: slotQuery.extend({ hostId: id.optional() }),
   response: slotDays
 })
 

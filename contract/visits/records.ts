@@ -154,7 +154,7 @@ export const visit = visitSummary.extend({
   otherHosts: z.array(host),
   /** Oldest first, including that of the visits which this one replaced. */
   history: z.array(visitEvent),
-  /** For the tenant of a visit that fell through or has a proposal: what is free now. */
+  /** For the tenant of a visit that fell through, and both sides of a proposal: what is free now. */
   alternatives: z.object({ offered: z.array(z.date()), nearest: z.array(z.date()) }).nullable()
 })
 export type Visit = Received<typeof visit>

@@ -9,6 +9,8 @@ import { useTimeChoice, type TimeChoice } from './useTimeChoice'
 interface Wanted {
   propertyId: string
   isVideo?: boolean
+  /** The host whose times are wanted. Without it, the listing's. */
+  shownBy?: string
   /** The times that the offers stand in for. */
   insteadOf: string[]
   startsOpen?: boolean
@@ -37,7 +39,7 @@ export function useOffering(wanted: Wanted): Offering {
   const { propertyId: id, isVideo, insteadOf, startsOpen = false, opensOnSameDay } = wanted
   const [wasOpened, setOpen] = useState(startsOpen)
   const isOpen = wanted.isShown ?? wasOpened
-  const slots = useSlotDaysQuery(isVideo ? { id, isVideo } : { id }, { skip: !isOpen })
+  const slots = useSlotDaysQuery({ id, isVideo, hostId: wanted.shownBy }, { skip: !isOpen })
   const days = without(insteadOf, slots.currentData?.days ?? [])
   const [first] = insteadOf
   const choice = useTimeChoice(days, opensOnSameDay && first ? dayOf(first) : undefined)

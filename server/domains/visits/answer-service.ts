@@ -20,7 +20,8 @@ export async function offerable(
   tx: Context,
   visit: NamedVisit,
   reason: string | null | undefined,
-  times: Date[]
+  times: Date[],
+  hostId?: string
 ): Promise<Date[]> {
   if (!times.length) return []
   if (visit.isGuest)
@@ -30,9 +31,9 @@ export async function offerable(
     )
   if (saysLet(reason)) throw invalid('otherTimes', 'A home that has been let has no times to offer')
   if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
-    throw invalid('otherTimes', 'Offer a different time from the one that you are turning down')
+    throw invalid('otherTimes', 'Offer a different time from the one that was asked for')
   }
-  const schedule = await readSchedule(tx, visit.propertyId, { isVideo: visit.isVideo })
+  const schedule = await readSchedule(tx, visit.propertyId, { hostId, isVideo: visit.isVideo })
   requireOpen(schedule)
   requireFree(withoutNotice(schedule), 'owner', 'otherTimes', times)
   return distinctTimes(times).sort((a, b) => +a - +b)

@@ -31,7 +31,7 @@ export async function propose(
   { otherTimes, reason: text = null }: Proposal
 ): Promise<VisitDetail> {
   const was = await lockFor(tx, 'propose', actor, id)
-  const times = await offerable(tx, was, text, otherTimes)
+  const times = await offerable(tx, was, text, otherTimes, was.hostId)
   if (text || !isDeepStrictEqual(times, was.otherTimes)) {
     await consumeRateLimit(tx, proposalLimit, actor.id)
     const how = { kind: 'time_proposed', ...authorOf(actor, was), at: tx.clock.now() } as const

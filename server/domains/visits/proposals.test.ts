@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 
 import { useServer } from '../../testing/use-server'
-import { addCover, noticeKinds, visitNotices, visitScene } from '../../testing/visits'
+import { addCover, noticeKinds, teamScene, visitNotices, visitScene } from '../../testing/visits'
 
 const server = useServer()
 
@@ -46,7 +46,8 @@ it('leaves the old time standing until the tenant accepts, and then moves the ca
 
 it('ends when the tenant keeps their time, which tells the team once', async () => {
   const { owner, tenant, id, read, accept } = await proposed()
-  for (const _ of [1, 2]) await tenant.post(`/visits/${id}/keep-time`)
+  await tenant.post(`/visits/${id}/keep-time`)
+  await tenant.post(`/visits/${id}/keep-time`)
   expect(await read()).toMatchObject({ status: 'confirmed', otherTimes: [], alternatives: null })
   expect(await noticeKinds(owner)).toEqual(['requested', 'time_kept'])
   expect((await accept()).body.error.code).toBe('not_on_offer')
@@ -80,13 +81,31 @@ it.each([
 })
 
 it('holds no time, so a taken one is refused and the visit stands', async () => {
-  const { otherTimes, book, read, accept } = await proposed()
+  const { owner, id, otherTimes, book, read, accept } = await proposed()
   await book(otherTimes[0], { by: await server.person('tenant') })
   expect((await accept()).body.error.code).toBe('slot_taken')
   expect(await read()).toMatchObject({
     status: 'confirmed',
     alternatives: { offered: otherTimes.slice(1) }
   })
+  expect((await owner.get(`/visits/${id}`)).alternatives.offered).toEqual(otherTimes.slice(1))
+})
+
+it('goes by the visit’s own host, who keeps it', async () => {
+  const { owner, manager, tenant, listing, at, book } = await teamScene(server)
+  const { id } = await book(at('11:00'))
+  await owner.post(`/visits/${id}/host`, { hostId: manager.id })
+  await owner.patch('/me/availability', { blocks: [{ date: '2027-01-07' }] })
+  const slotsOf = (reader, host) =>
+    reader.try.get(`/properties/${listing.id}/slot-days?hostId=${host.id}`)
+  expect((await slotsOf(manager, manager)).body.days[1].times).toContain('15:00')
+  expect((await slotsOf(tenant, manager)).status).toBe(400)
+  expect((await slotsOf(manager, await server.person('owner'))).status).toBe(400)
+
+  await manager.post(`/visits/${id}/propose`, { otherTimes: [at('15:00')] })
+  await owner.patch('/me/availability', { travelMinutes: 30 })
+  const moved = await tenant.post(`/visits/${id}/accept`, { slotStart: at('15:00') })
+  expect(moved).toMatchObject({ status: 'confirmed', hostId: manager.id })
 })
 
 it.each([

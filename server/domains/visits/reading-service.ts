@@ -25,7 +25,7 @@ import {
 import { isManagedBy, type Actor } from '../../actor'
 import type { Context } from '../../context'
 import { visits } from '../../db/schema/visits'
-import { notFound } from '../../errors'
+import { invalid, notFound } from '../../errors'
 import { forStrangers } from '../properties'
 import { actorIdOf, sideOf } from './access'
 import { followUpOf } from './afterwards/standing-queries'
@@ -76,16 +76,20 @@ export async function visitsOn(ctx: Context, actor: Actor, day: string): Promise
 
 async function alternativesTo(
   ctx: Context,
-  tenant: Actor,
+  reader: Actor,
   lost: VisitRecord
 ): Promise<VisitDetail['alternatives']> {
   const { propertyId, isVideo } = lost
-  const schedule = await readSchedule(ctx, propertyId, { tenantId: tenant.id, isVideo })
+  const schedule = await readSchedule(ctx, propertyId, {
+    tenantId: reader.ownerId ? null : reader.id,
+    hostId: lost.ending ? null : lost.hostId,
+    isVideo
+  })
   if (!schedule.takesVisits) return null
   const { whyNot } = slotRule(withoutNotice(schedule))
   const offered = lost.otherTimes.filter((time) => !whyNot(time))
   if (!lost.ending || (isVideo && !schedule.offersVideoCall)) return { offered, nearest: [] }
-  const fixed = (await comingVisitsOf(ctx, tenant)).filter(({ status }) => status === 'confirmed')
+  const fixed = (await comingVisitsOf(ctx, reader)).filter(({ status }) => status === 'confirmed')
   const isReachable = (start: Date): boolean =>
     !tightestTrip({ ...lost.place, propertyId, start, isVideo }, fixed)
   return {
@@ -118,7 +122,7 @@ export async function readVisit(
     wantsNewTime(record) &&
     !homeIsLet &&
     (summary.needsNewTime || !record.related)
-  const hasProposal = !isTeam && !record.ending && summary.otherTimes.length > 0
+  const hasProposal = !record.ending && summary.otherTimes.length > 0
   const hasCome = summary.came || (record.status === 'done' && !summary.noShows.length)
   return {
     ...summary,
@@ -155,15 +159,19 @@ export async function readSlotDays(
   ctx: Context,
   actor: Actor,
   id: string,
-  { isVideo }: { isVideo?: boolean } = {}
+  { isVideo, hostId }: { isVideo?: boolean; hostId?: string } = {}
 ): Promise<SlotDays> {
   const schedule = await readSchedule(ctx, id, {
     tenantId: actor.ownerId ? null : actor.id,
+    hostId,
     isVideo
   })
   const { ownerId, takesVisits, autoConfirm, offersVideoCall, visitorsPerSlot } = schedule
   const isTeam = isManagedBy(actor, { ownerId, propertyId: id }) && !schedule.archived
   if (!schedule.listed && !isTeam) throw notFound()
+  if (hostId && !(isTeam && (await teamOf(ctx, { ownerId, propertyId: id })).includes(hostId))) {
+    throw invalid('hostId', 'Only the team names a host, who must be one of them')
+  }
   const isOpen = takesVisits && (!isVideo || offersVideoCall || isTeam)
   const free = slotRule(isTeam ? withoutNotice(schedule) : schedule).freeDays()
   const days = isOpen ? free : free.map(({ date }) => ({ date, times: [] }))

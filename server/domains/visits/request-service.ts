@@ -49,9 +49,9 @@ interface Standing {
 async function standingOf(
   tx: Context,
   tenantId: string,
-  { propertyId, isVideo }: { propertyId: string; isVideo?: boolean }
+  { propertyId, ...whose }: { propertyId: string; isVideo?: boolean; hostId?: string }
 ): Promise<Standing> {
-  const schedule = await readSchedule(tx, propertyId, { tenantId, isVideo })
+  const schedule = await readSchedule(tx, propertyId, { ...whose, tenantId })
   if (!schedule.listed) throw notFound()
   requireOpen(schedule)
   await consumeRateLimit(tx, requestLimit, tenantId)
@@ -161,7 +161,7 @@ export async function request(
 ): Promise<VisitDetail> {
   await lockForRequest(tx, tenant.id, propertyId)
   const since = after(tx.clock.now(), -SAME_REQUEST_WITHIN)
-  const standing = await standingOf(tx, tenant.id, { propertyId, ...times })
+  const standing = await standingOf(tx, tenant.id, { propertyId, isVideo: times.isVideo })
   requireNoneLive(standing.here)
   const last = await lastVisitAt(tx, { tenantId: tenant.id, propertyId }, since)
   const { requestId, plans } = (last && wantsNewTime(last) && last) || {}
@@ -176,7 +176,7 @@ export async function reschedule(
 ): Promise<VisitDetail> {
   const visit = await lockFor(tx, 'reschedule', tenant, id)
   const standing = await standingOf(tx, tenant.id, {
-    ...visit,
+    propertyId: visit.propertyId,
     isVideo: times.isVideo ?? visit.isVideo
   })
   const replaced = standing.here.find(({ status }) => status === 'confirmed') ?? visit
@@ -193,7 +193,11 @@ export async function acceptOffer(
   if (start <= tx.clock.now() || !isAmong(start, offer.otherTimes)) {
     throw conflict('not_on_offer', 'That time is no longer on offer.')
   }
-  const standing = await standingOf(tx, tenant.id, offer)
+  const standing = await standingOf(tx, tenant.id, {
+    propertyId: offer.propertyId,
+    isVideo: offer.isVideo,
+    hostId: offer.ending ? undefined : offer.hostId
+  })
   const { schedule, here } = standing
   requireNoneLive(here.filter(({ calendarUid }) => calendarUid !== offer.calendarUid))
   requireFree(withoutNotice(schedule), 'tenant', 'slotStart', [start])

@@ -83,9 +83,9 @@ export async function declineAsPaused(tx: Context, request: NamedVisit): Promise
   return declined
 }
 
-/** A request goes by its own host, and an offer by the listing's. */
+/** A request and a proposal go by their own host, and an offer by the listing's. */
 const hostOfTimes = (visit: NamedVisit): string | undefined =>
-  visit.status === 'pending' ? visit.hostId : visit.listing.hostId
+  visit.ending ? visit.listing.hostId : visit.hostId
 
 /** Why a request lost its times to its host's hours. */
 export const hostNotFree = ({ hostId, ownerId }: NamedVisit): Loss => ({

@@ -61,7 +61,11 @@ interface Booking extends Omit<Asked, 'backups' | 'visitor' | 'source'> {
 /** Call it under the owner's lock, which covers their guests. */
 async function bookForGuest(tx: Context, actor: Actor, booking: Booking): Promise<NamedVisit> {
   const { propertyId, guest, slotStart: start, earlier, note, plans, isVideo } = booking
-  const schedule = await readSchedule(tx, propertyId, { tenantId: guest.id, isVideo })
+  const schedule = await readSchedule(tx, propertyId, {
+    tenantId: guest.id,
+    hostId: earlier?.hostId,
+    isVideo
+  })
   const { ownerId, hostId, listing, now: at } = schedule
   requireOpen(schedule)
   if (!earlier) requireVideoOffered(schedule)
