@@ -8,6 +8,7 @@ import { QueryState } from '@/components/common/QueryState'
 import { Rows } from '@/components/common/Row'
 import { Screen, ScrollBody } from '@/components/common/Screen'
 import { Segments } from '@/components/common/Segments'
+import { Text } from '@/components/common/Text'
 import { Total } from '@/components/payables/Amount'
 import { PayableRow, ShareRow } from '@/components/payables/rows'
 import { usePayablesQuery, useUnsettledSharesInfiniteQuery } from '@/lib/api/payables'
@@ -71,6 +72,9 @@ export default function PayablesScreen(): ReactElement {
           query={shares}
           skeleton="rows"
           empty={NO_SHARES}
+          header={
+            !!count && <Text variant="detail">Residents owe you these. Open one to settle it.</Text>
+          }
           renderItem={(share) => <ShareRow share={share} />}
         />
       ) : (

@@ -69,14 +69,12 @@ function ShareCard({
 }
 
 function OwnersMoney({ ticket }: { ticket: Ticket }): ReactElement | null {
-  const { id, ownerId, assigneeId, parentId, residentShare: share } = ticket
-  const { partsCost = 0, labourCost = 0, paidDirectly } = ticket
+  const { id, assigneeId, parentId, residentShare: share } = ticket
+  const { partsCost = 0, labourCost = 0, earned } = ticket
   const sheet = useDisclosure()
   const [settle] = useSettleResidentShareMutation()
   const hasCost = partsCost + labourCost > 0
-  const isOwed =
-    paidDirectly !== 'all' && (paidDirectly === 'parts' ? labourCost > 0 : hasCost) && !parentId
-  const owedTo = isOwed && assigneeId !== ownerId && assigneeId
+  const owedTo = !!earned && assigneeId
   const offersShare = useCan(ticket)('chargeResident') && !share && (hasCost || !!parentId)
   if (!owedTo && !offersShare && !share) return null
 

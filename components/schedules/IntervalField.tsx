@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 
 import { Chip, ChipRow, ChoiceChips } from '@/components/common/Chip'
 import { Field } from '@/components/common/Field'
+import { Revealed } from '@/components/common/Scroller'
 import { Stepper } from '@/components/common/Stepper'
 import {
   intervalLabel,
@@ -22,10 +23,9 @@ const UNITS = intervalUnits.map((value) => ({ value, label: `${value}s` }))
 interface Props {
   value: Interval | null
   onChange: (every: Interval | null) => void
-  hint?: string
 }
 
-export function IntervalField({ value, onChange, hint }: Props): ReactElement {
+export function IntervalField({ value, onChange }: Props): ReactElement {
   const [isOwn, setOwn] = useState(false)
   const own = (isOwn || !USUAL.some((usual) => isEqual(usual, value))) && value
 
@@ -35,7 +35,7 @@ export function IntervalField({ value, onChange, hint }: Props): ReactElement {
   }
 
   return (
-    <Field label="How often" hint={hint}>
+    <Field label="How often">
       <ChipRow role="radiogroup" label="How often">
         {USUAL.map((every) => (
           <Chip
@@ -54,7 +54,7 @@ export function IntervalField({ value, onChange, hint }: Props): ReactElement {
         />
       </ChipRow>
       {own && (
-        <>
+        <Revealed>
           <Stepper
             label="Every"
             min={1}
@@ -68,7 +68,7 @@ export function IntervalField({ value, onChange, hint }: Props): ReactElement {
             value={own.unit}
             onChange={(unit) => choose({ ...own, unit }, true)}
           />
-        </>
+        </Revealed>
       )}
     </Field>
   )

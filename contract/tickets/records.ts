@@ -241,6 +241,8 @@ export const ticket = ticketSummary.extend({
   /** For the team: the planned work that opened it. */
   scheduleId: z.string().optional(),
   paidDirectly: z.enum(directPayments).optional(),
+  /** What the completed job adds to its assignee's balance. */
+  earned: z.number().optional(),
   partsCost: z.number().optional(),
   labourCost: z.number().optional(),
   /** Oldest first. An assignee gets only their own. */

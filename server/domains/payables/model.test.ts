@@ -35,6 +35,9 @@ const earnedBy = ({ partsCost, labourCost, paidDirectly }) =>
 
 const among = (list, index) => list[index % list.length]
 
+/** So that the test fails if its steps stop getting through. */
+const seen = { quotes: 0, payments: 0, debts: 0, shares: 0 }
+
 /** Plays steps through the API, and keeps its own books from what the server accepted. */
 async function startBooks() {
   const { owner, tenant, neighbour, plumber, electrician, report } = await addHousehold(server)
@@ -56,9 +59,13 @@ async function startBooks() {
   const steps = {
     report: ({ other }) => reportAs(among(residents, other)),
     assign: ({ ticket, worker }) => post(ticket, 'assign', { assigneeId: worker.id }),
-    async quote({ ticket, amount }) {
-      const quoted = await post(ticket, 'quotes', { amount, note: 'A new valve' })
-      if (quoted) await post(ticket, `quotes/${quoted.quotes.at(-1).id}/approve`)
+    async quote({ ticket, worker, amount }) {
+      await steps.assign({ ticket, worker })
+      // The owner records a tradesperson's.
+      const by = worker.try ? worker : owner
+      const quoted = await post(ticket, 'quotes', { amount, note: 'A new valve' }, by)
+      const quote = quoted && quoted.quotes.find(({ status }) => status !== 'approved')
+      if (quote && (await post(ticket, `quotes/${quote.id}/approve`))) seen.quotes++
     },
     async complete({ ticket, worker, costs }) {
       if (!(await owner.get(`/tickets/${ticket.id}`)).assigneeId)
@@ -123,7 +130,6 @@ async function everythingSeenBy(resident, tickets) {
 }
 
 it('owes each person their completed costs less payments, and shows a resident none of it', async () => {
-  const seen = { payments: 0, debts: 0 }
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 40 }), async (steps) => {
       const { owner, workers, residents, tickets, payments, play, dueTo } = await startBooks()
@@ -150,11 +156,12 @@ it('owes each person their completed costs less payments, and shows a resident n
         const heard = JSON.stringify(sockets[index].heard())
         sockets[index].close()
         const text = (await everythingSeenBy(resident, tickets)) + heard
+        seen.shares += Number(text.includes('"amount":77'))
         // Their own share is 77 paise, and every other amount is ₹1,001 or more.
         expect(text).not.toMatch(/₹[1-9]|:\d{6,}[,}]|Cost|"quotes"|"due"|"earned"|A new valve/)
       }
     }),
     { numRuns: 8 }
   )
-  expect(Math.min(seen.payments, seen.debts)).toBeGreaterThan(0)
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(0)
 }, 120_000)

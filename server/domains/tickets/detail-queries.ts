@@ -65,6 +65,7 @@ const privateFields = ({ id: parentId, now }: Placeholders<ListValues & { id: st
   partsCost: tickets.partsCost,
   labourCost: tickets.labourCost,
   paidDirectly: tickets.paidDirectly,
+  earned: tickets.earned,
   scheduleId: tickets.scheduleId,
   quoteCount: tickets.quoteCount,
   waitingQuoteId: tickets.waitingQuoteId,
