@@ -12,13 +12,11 @@ import { formatRupees } from '@/contract/money'
 import { billAboveQuote, type QuoteStatus } from '@/contract/tickets/quote-rules'
 import type { Quote, Ticket } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
-import { ticketName } from '@/contract/tickets/wording'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useDeclineQuoteMutation } from '@/lib/api/quotes'
-import { shareText } from '@/lib/device/share'
 
-import { QuoteAnswer } from './QuoteAnswer'
+import { QuoteAnswer, tellWorker } from './QuoteAnswer'
 
 const BADGES: Record<QuoteStatus, BadgeProps> = {
   pending: { label: 'Waiting', icon: 'hourglass', tone: 'warning' },
@@ -47,20 +45,6 @@ function Answering({ ticket, quote }: { ticket: Ticket; quote: Quote }): ReactEl
         onConfirm={(note) => decline({ id: ticket.id, quoteId: quote.id, note })}
       />
     </>
-  )
-}
-
-/** A tradesperson is sent nothing, and would learn of the answer only by opening their link. */
-function TellWorker({ ticket, quote }: { ticket: Ticket; quote: Quote }): ReactElement {
-  const words = `${ticketName(ticket)}: your quote of ${formatRupees(quote.amount)} is ${quote.status}. ${quote.answer?.note ?? ''}`
-  return (
-    <Button
-      small
-      variant="soft"
-      icon="share-outline"
-      label={`Tell ${quote.assigneeName}`}
-      onPress={() => shareText(words.trim())}
-    />
   )
 }
 
@@ -118,7 +102,13 @@ export function QuoteCard({ ticket }: { ticket: Ticket }): ReactElement | null {
       <HighBill {...ticket} />
       {quote.canAnswer && <Answering key={quote.id} ticket={ticket} quote={quote} />}
       {!!answer?.actorId && !!ticket.jobState && !isMine && isOpen(ticket.status) && (
-        <TellWorker ticket={ticket} quote={quote} />
+        <Button
+          small
+          variant="soft"
+          icon="share-outline"
+          label={`Tell ${quote.assigneeName}`}
+          onPress={() => tellWorker(ticket, quote, answer.note)}
+        />
       )}
       {status === 'pending' && !quote.canAnswer && ticket.side === 'team' && (
         <IconLine icon="lock-closed" text="The owner answers this one" />

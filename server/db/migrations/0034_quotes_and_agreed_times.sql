@@ -3,6 +3,7 @@ alter table tickets
   add column quote_count integer not null default 0,
   add column waiting_quote_id uuid,
   add column approved_amount bigint,
+  add column wait_behind_quote jsonb,
   add column is_repair_agreed boolean not null default false,
   add column offered_times jsonb,
   add check (waiting_quote_id is null or closed_at is null);

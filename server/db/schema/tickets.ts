@@ -10,7 +10,8 @@ import {
   jobStates,
   waitingReasons,
   ticketStatuses,
-  urgencies
+  urgencies,
+  type WaitingOn
 } from '@/contract/tickets/terms'
 
 import { instant, paise, primaryId, sequence } from './columns'
@@ -64,6 +65,8 @@ export const tickets = pgTable('tickets', {
   waitingQuoteId: uuid(),
   /** Null until the assignee quotes, and then 0 until a quote of theirs is approved. */
   approvedAmount: paise(),
+  /** What it waited for before the quote, and goes back to after it. */
+  waitBehindQuote: jsonb().$type<{ waitingOn: WaitingOn; waitingUntil: string | null }>(),
   partsCost: paise().notNull().default(0),
   labourCost: paise().notNull().default(0),
   paidDirectly: text({ enum: directPayments }).notNull().default('nothing'),

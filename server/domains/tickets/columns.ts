@@ -46,6 +46,7 @@ const COLUMN_RULES = {
   offeredTimes: { reopening: 'fresh', erasure: BLANK },
   quoteCount: { reopening: 'fresh', erasure: 'kept' },
   waitingQuoteId: { reopening: 'fresh', erasure: 'kept' },
+  waitBehindQuote: { reopening: 'fresh', erasure: 'kept' },
   approvedAmount: { reopening: 'fresh', erasure: 'kept' },
   partsCost: { reopening: 'fresh', erasure: 'kept' },
   labourCost: { reopening: 'fresh', erasure: 'kept' },

@@ -22,7 +22,8 @@ import { reachOf, readerValues, within, type ListValues, type Reach } from './fi
 import { historyOf } from './history-pages'
 import { latestEvents, readEvents } from './history-queries'
 import { forLinkHolder } from './link-view'
-import { quotesOf } from './quote-queries'
+import { isTurnedDown } from './queries'
+import { quotesOf, withoutOthersQuotes } from './quote-queries'
 import { hasShare, shareOn } from './share-queries'
 import { presentSummary, summaryFields, withDates } from './summaries'
 
@@ -34,6 +35,7 @@ const { entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, tex
 const detailFields = {
   ...summaryFields,
   ...{ entryPermission, entryFrom, entryTo, waitingUntil, acknowledgedById, textedAt },
+  isTurnedDown,
   isRepairAgreed: tickets.isRepairAgreed,
   offeredTimes: tickets.offeredTimes,
   place: jsonOf({
@@ -107,7 +109,7 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
   const values = { ...readerValues(ctx, actor), id }
   const reach = actor.link ? 'link' : reachOf(actor)
   const { ticket, events, people, forTeam } = found(await readDetail(ctx, reach, values))
-  const isWorkerComing = isOpen(ticket.status) && ticket.jobState !== 'turned_down'
+  const isWorkerComing = isOpen(ticket.status) && !ticket.isTurnedDown
   const summary = presentSummary(ctx, actor, withDates(ticket))
   const { side, status, urgency } = summary
   const { entryFrom: from, entryTo: to } = ticket
@@ -120,6 +122,7 @@ export async function readTicket(ctx: Context, actor: Actor, id: string): Promis
     ...ticket,
     ...summary,
     ...history,
+    ...(side === 'assignee' && withoutOthersQuotes(actor, history)),
     jobState: summary.jobState,
     ...(forTeam && { ...forTeam, ...forTeam.job, people }),
     quotes: forTeam ? await quotesOf(ctx, actor, { ...ticket, ...forTeam }) : undefined,

@@ -22,6 +22,7 @@ import {
   type StoredLinkedEvent
 } from './history-queries'
 import { entriesForLinkHolder } from './link-view'
+import { isOthersQuote } from './quote-queries'
 
 type Detail = z.output<typeof ticket>
 type History = Pick<
@@ -103,7 +104,8 @@ export async function pageOfTimeline(
   const readLinked = of === 'ticket' ? eventsOnReports : eventsOfEarlierAttempts
   const own = of === 'ticket' ? await ownEvents(ctx, side, stretch) : []
   const linked = side === 'tenant' ? [] : await readLinked(ctx, stretch)
-  const { items, nextCursor } = firstPage([...own, ...linked], limit)
+  const { items: all, nextCursor } = firstPage([...own, ...linked], limit)
+  const items = side === 'assignee' ? all.filter((event) => !isOthersQuote(actor, event)) : all
   const shown = actor.link ? entriesForLinkHolder(actor, ticket, items) : items
   return { items: shown, photos: presentPhotos(ctx, items), nextCursor }
 }

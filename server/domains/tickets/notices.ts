@@ -6,7 +6,7 @@ import type { Context } from '../../context'
 import type { Notice, Subject } from '../../notices'
 import type { JobNews } from '../../notices/jobs'
 import type { Briefing } from '../../notices/tickets'
-import { notify, type MaybeId } from '../notifications'
+import { markNoticesRead, notify, type MaybeId } from '../notifications'
 import { teamOf, type LoadedTicket } from './queries'
 import type { Author, Person, Step } from './steps'
 
@@ -153,6 +153,9 @@ export async function tellFormerAssignee(
     subject: subjectOf(ticket, [])
   })
 }
+
+export const settleQuoteNotices = (tx: Context, { id }: LoadedTicket): Promise<void> =>
+  markNoticesRead(tx, { subjectIds: [id], kinds: ['ticket.quoted'] })
 
 export async function tellTeamOfJob(
   tx: Context,

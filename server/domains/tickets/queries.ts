@@ -17,6 +17,10 @@ export interface LoadedTicket extends TicketRow {
 
 export const propertyTitle = sql<string>`(select title from properties where id = tickets.property_id)`
 
+/** A report goes by its group's worker. */
+export const isTurnedDown = sql<boolean>`(case when tickets.parent_id is null then tickets.job_state
+  else (select job_state from tickets parent where id = tickets.parent_id) end = 'turned_down') is true`
+
 export const loadedFields = { ...getTableColumns(tickets), managerIds, propertyTitle }
 
 export const teamOf = (ticket: LoadedTicket): string[] => [ticket.ownerId, ...ticket.managerIds]

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, lte, ne, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 
 import type { QuoteStatus } from '@/contract/tickets/quote-rules'
-import type { quote } from '@/contract/tickets/records'
+import type { quote, TicketPhoto } from '@/contract/tickets/records'
 import { quoteEventKinds } from '@/contract/tickets/terms'
 import { MAX_SECTION_COUNT, type Section, type waitingQuote } from '@/contract/today'
 
@@ -24,12 +24,29 @@ export const quoteEventsOf = (ctx: Context, ticketId: string): Promise<StoredEve
 
 export const amountOf = ({ details }: StoredEvent): number => details.amount ?? 0
 
+type Entry = Pick<StoredEvent, 'id' | 'kind' | 'assigneeId'>
+
+/** An assignee is not shown what anyone before them asked. */
+export const isOthersQuote = (actor: Actor, { kind, assigneeId }: Entry): boolean =>
+  quoteEventKinds.some((each) => each === kind) && assigneeId !== actor.id
+
+export function withoutOthersQuotes<Event extends Entry>(
+  actor: Actor,
+  { events, photos }: { events: Event[]; photos: TicketPhoto[] }
+): { events: Event[]; photos: TicketPhoto[] } {
+  const hidden = events.filter((event) => isOthersQuote(actor, event)).map(({ id }) => id)
+  return {
+    events: events.filter(({ id }) => !hidden.includes(id)),
+    photos: photos.filter(({ eventId }) => !hidden.includes(eventId))
+  }
+}
+
 type Quoted = Pick<
   TicketRow,
   'id' | 'ownerId' | 'propertyId' | 'assigneeId' | 'waitingQuoteId' | 'quoteCount'
 >
 
-/** For the team, or for the assignee, who is not shown what anyone before them asked. */
+/** For the team or the assignee. */
 export async function quotesOf(
   ctx: Context,
   actor: Actor,
@@ -40,7 +57,7 @@ export async function quotesOf(
   const events = await quoteEventsOf(ctx, ticket.id)
   const limits = isTeam && ticket.waitingQuoteId ? await limitsOf(ctx, ticket.ownerId) : null
   const sent = events.filter(
-    ({ kind, assigneeId }) => kind === 'quoted' && (isTeam || assigneeId === actor.id)
+    (event) => event.kind === 'quoted' && (isTeam || !isOthersQuote(actor, event))
   )
 
   return sent.map((event, index) => {

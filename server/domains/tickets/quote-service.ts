@@ -3,30 +3,33 @@ import { randomUUID } from 'node:crypto'
 import { formatRupees } from '@/contract/money'
 import { billAboveQuote, isWithinLimit, MAX_QUOTES } from '@/contract/tickets/quote-rules'
 import type { NewQuote } from '@/contract/tickets/quotes'
+import { isReport } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
 import { conflict, forbidden, found } from '../../errors'
-import { markNoticesRead, notify } from '../notifications'
+import { notify } from '../notifications'
 import { readPerson } from '../people'
 import { lockFor, lockTicket, sideOf } from './access'
-import { besides, briefingOn } from './notices'
+import { besides, briefingOn, settleQuoteNotices } from './notices'
 import { teamOf, updateTicket, type LoadedTicket } from './queries'
 import { limitsOf, whyNotAnswer } from './quote-limits'
 import { amountOf, quoteEventsOf } from './quote-queries'
-import { NO_QUOTE, type Author } from './steps'
+import { NO_QUOTE, NOT_WAITING, type Author } from './steps'
 import { applyStep, writeEvent, writeStep } from './timeline'
 import { changeWaiting } from './waiting'
 
 /** All that residents learn of a quote. The team and the worker are told of the quote itself. */
 async function showWait(tx: Context, ticket: LoadedTicket): Promise<LoadedTicket> {
-  const isWaiting = !!ticket.waitingQuoteId
-  if (isWaiting === (ticket.waitingOn === 'owner')) return ticket
-  return changeWaiting(tx, null, ticket, { waitingOn: isWaiting ? 'owner' : null }, writeStep)
+  const { waitingQuoteId, waitingOn, waitingUntil, waitBehindQuote } = ticket
+  if (!!waitingQuoteId === (waitingOn === 'owner')) return ticket
+  const next = waitingQuoteId ? ({ waitingOn: 'owner' } as const) : (waitBehindQuote ?? NOT_WAITING)
+  const changed = await changeWaiting(tx, null, ticket, next, writeStep)
+  // The residents whom a group waited for may have left it by the time of the answer.
+  const comesBack = waitingOn === 'part' || (waitingOn === 'tenant' && isReport(ticket))
+  if (!comesBack) return changed
+  return updateTicket(tx, changed, { waitBehindQuote: { waitingOn, waitingUntil } })
 }
-
-const settleNotices = (tx: Context, { id }: LoadedTicket): Promise<void> =>
-  markNoticesRead(tx, { subjectIds: [id], kinds: ['ticket.quoted'] })
 
 function writeAnswer(
   tx: Context,
@@ -63,7 +66,6 @@ export async function sendQuote(
       quoteCount: before.quoteCount + 1
     }
   })
-  if (before.waitingQuoteId) await settleNotices(tx, ticket)
 
   const limits = await limitsOf(tx, ticket.ownerId)
   if (isWithinLimit(amount, limits.automaticLimit)) {
@@ -112,13 +114,12 @@ export async function answerQuote(
   if (refusal) throw forbidden(refusal)
 
   await showWait(tx, await writeAnswer(tx, actor, ticket, kind, { quoteId, amount, note }))
-  await settleNotices(tx, ticket)
 }
 
 /** For a worker who will not do the job after all. */
 export async function withdrawQuote(tx: Context, ticket: LoadedTicket): Promise<LoadedTicket> {
   if (!ticket.waitingQuoteId) return ticket
-  await settleNotices(tx, ticket)
+  await settleQuoteNotices(tx, ticket)
   return showWait(tx, await updateTicket(tx, ticket, { waitingQuoteId: null }))
 }
 
@@ -176,6 +177,7 @@ export async function mergeQuotes(
   const reports: LoadedTicket[] = []
   for (const report of joining) {
     const bare = report.approvedAmount === null ? report : await updateTicket(tx, report, NO_QUOTE)
+    if (report.waitingQuoteId) await settleQuoteNotices(tx, report)
     const waitsNoMore = report.waitingQuoteId && !group.waitingQuoteId
     reports.push(waitsNoMore ? await showWait(tx, bare) : bare)
   }

@@ -78,6 +78,34 @@ test('a stale answer says what changed, and a repeated one changes nothing', asy
   expect((await answer(plumber, ticket, second)).status).toBe(403)
 })
 
+test.each([
+  ['approved', 'part', (ticket, sent) => answer(owner, ticket, sent)],
+  [
+    'left by its worker',
+    'part',
+    (ticket) => act(owner, ticket, 'assign', { assigneeId: electrician.id })
+  ],
+  [
+    'approved after the work began',
+    null,
+    (ticket, sent) => move(ticket, 'in_progress').then(() => answer(owner, ticket, sent))
+  ]
+])(
+  'once a quote is %s, a job that waited for a part waits for %s',
+  async (_how, waitingOn, end) => {
+    const ticket = await task()
+    await act(plumber, ticket, 'waiting', { waitingOn: 'part', waitingUntil: '2027-01-20' })
+    await quote(ticket, 100)
+    const sent = await quote(ticket, 200)
+    expect((await read(tenant, ticket)).waitingOn).toBe('owner')
+    await end(ticket, sent)
+    expect(await read(tenant, ticket)).toMatchObject({
+      waitingOn,
+      waitingUntil: waitingOn && '2027-01-20'
+    })
+  }
+)
+
 describe('limits', () => {
   test('approve a small quote at once, with no wait for the resident to see', async () => {
     await setLimits({ automaticLimit: 50_000 })
@@ -156,6 +184,9 @@ test('a price does not pass to the next worker, or to a follow-up', async () => 
     approvedAmount: null,
     waitingOn: null
   })
+  expect(await allSeenBy(electrician, ticket)).not.toMatch(/777700|888800|Brass/)
+  const unread = (await inboxOf(owner)).filter(({ readAt }) => !readAt)
+  expect(unread.map(({ kind }) => kind)).not.toContain('ticket.quoted')
 
   await act(owner, ticket, 'fixed-myself')
   const again = await act(tenant, ticket, 'not-fixed')

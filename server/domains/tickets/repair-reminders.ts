@@ -1,19 +1,23 @@
+import { and, eq } from 'drizzle-orm'
+
 import { isOpen } from '@/contract/tickets/rules'
 import { after, dayOf } from '@/contract/time'
 import { reminderLeads } from '@/contract/visits'
 
 import type { Context } from '../../context'
+import { tickets } from '../../db/schema/tickets'
 import { job, schedule, unschedule } from '../../jobs/job'
 import { notify } from '../notifications'
 import { readPerson } from '../people'
 import { briefingOn } from './notices'
-import { teamOf, ticketWithId, type LoadedTicket } from './queries'
+import { isTurnedDown, teamOf, ticketWithId, type LoadedTicket } from './queries'
 
 /** Each report of a group reminds its own resident, and the group its worker. */
 async function remind(tx: Context, ticket: LoadedTicket, repairAt: Date): Promise<void> {
   const isSoon = after(repairAt, -reminderLeads.hour) <= tx.clock.now()
   if (!isSoon && dayOf(repairAt) === dayOf(tx.clock.now())) return
-  const workerId = ticket.parentId || ticket.jobState === 'turned_down' ? null : ticket.assigneeId
+  if (await tx.db.$count(tickets, and(eq(tickets.id, ticket.id), isTurnedDown))) return
+  const workerId = ticket.parentId ? null : ticket.assigneeId
   const { values, subject } = briefingOn(ticket, [workerId])
   const tell = (to: (string | null)[], workerToCall: string | null = null): Promise<void> =>
     notify(tx, to, {

@@ -75,6 +75,17 @@ test('the resident has the worker’s number only while the job is open and thei
   expect((await read(tenant)).worker).toBeUndefined()
 })
 
+test('a group’s residents neither call nor wait for a worker who turned it down', async () => {
+  const group = await owner.post('/tickets/group', { ticketIds: [ticket.id], title: 'No water' })
+  const link = await sendJob(server, owner, group, await addTradesperson(server, owner))
+  await setTime('10:00', owner, group)
+  expect((await read(tenant)).worker.name).toBe('Imran Pasha')
+  await act(link, group, 'turn-down')
+  expect((await read(tenant)).worker).toBeUndefined()
+  await reach('10:00', 1)
+  expect(await remindersOf(tenant)).toEqual([])
+})
+
 describe('reminders', () => {
   test('reach both a day and an hour before the time as it stands, once each', async () => {
     await setTime('10:00')

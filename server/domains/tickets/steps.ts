@@ -41,7 +41,7 @@ export interface Step {
 export type WaitingState = Pick<TicketRow, 'waitingOn' | 'waitingUntil'>
 export const NOT_WAITING: WaitingState = { waitingOn: null, waitingUntil: null }
 
-const ON_OWNER: WaitingState = { waitingOn: 'owner', waitingUntil: null }
+const ON_OWNER = { waitingOn: 'owner', waitingUntil: null, waitBehindQuote: null } as const
 
 export const NO_QUOTE = { waitingQuoteId: null, approvedAmount: null }
 export const TIME_UNANSWERED = { isRepairAgreed: false, offeredTimes: null }
@@ -68,7 +68,11 @@ export function assignStep(ticket: TicketRow, assignee: Person, now: Date): Step
   const assigneeId = assignee.id
   // A price is one person's, so it does not pass on with the job.
   const endsWait = !!ticket.waitingQuoteId && ticket.waitingOn === 'owner'
-  const unquoted = { ...NO_QUOTE, ...(endsWait && NOT_WAITING) }
+  const unquoted = {
+    ...NO_QUOTE,
+    ...(endsWait && (ticket.waitBehindQuote ?? NOT_WAITING)),
+    waitBehindQuote: null
+  }
   return ticket.status === 'submitted'
     ? { kind: 'status', assignee, changes: { assigneeId, status: 'assigned', assignedAt: now } }
     : { kind: 'reassigned', assignee, changes: { assigneeId, ...unquoted } }
@@ -78,11 +82,11 @@ export function waitingStep(
   { waitingOn, waitingUntil }: WaitingState,
   reportIds: string[] = []
 ): Step {
-  const changes = { waitingOn, waitingUntil }
+  const wait = { waitingOn, waitingUntil }
   return {
     kind: 'waiting',
-    changes,
-    details: reportIds.length ? { ...changes, reportIds } : changes
+    changes: { ...wait, waitBehindQuote: null },
+    details: reportIds.length ? { ...wait, reportIds } : wait
   }
 }
 

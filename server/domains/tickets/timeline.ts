@@ -6,7 +6,7 @@ import { ticketEvents } from '../../db/schema/tickets'
 import { announceToResidents } from '../building-notices'
 import { attachPhotos } from '../media'
 import { asRecorded, followJob, jobChanges } from './job-state'
-import { tellFormerAssignee, tellTeam, tellTenant } from './notices'
+import { settleQuoteNotices, tellFormerAssignee, tellTeam, tellTenant } from './notices'
 import { reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
 import { watchRepairTime } from './repair-reminders'
 import type { Author, Step } from './steps'
@@ -63,6 +63,8 @@ export async function writeStep(
   await writeEvent(tx, author, before, ticket, asRecorded(author, before, step))
   await followJob(tx, author, before, ticket, step)
   if (step.kind === 'repair_time') await watchRepairTime(tx, before, ticket)
+  const quoteId = before.waitingQuoteId
+  if (quoteId && quoteId !== ticket.waitingQuoteId) await settleQuoteNotices(tx, ticket)
   await tellTenant(tx, ticket, author, step)
   const readers = [...teamOf(ticket), ticket.assigneeId, before.assigneeId]
   announce(tx, step.private ? readers : [...readers, ticket.tenantId], {
