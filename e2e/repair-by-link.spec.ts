@@ -155,6 +155,7 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await expect(office.getByLabel('Amount')).toHaveValue('1,350')
     await office.getByLabel('Reference (optional)').fill('UPI 4417')
     await finish(office, 'Paid to Imran Pasha', 'Record')
+    await tab(office, 'Payments').click()
     await expect(text(office, 'UPI 4417')).toBeVisible()
     await back(office)
     await expect(button(office, /^Paid to Imran Pasha/)).toBeVisible()
