@@ -8,7 +8,7 @@ import { MAX_TICKET_TEXT } from './rules'
 export const makeJobLink = endpoint({
   method: 'POST',
   path: '/tickets/:id/link',
-  summary: 'Get the link that opens this job for its tradesperson, the same one until it ends',
+  summary: 'Get your link that opens this job for its tradesperson, the same one until it ends',
   access: ['manageTickets'],
   repeatable: true,
   params: idParams,
@@ -19,7 +19,7 @@ export const withdrawJobLink = endpoint({
   ...onTicket,
   method: 'DELETE',
   path: '/tickets/:id/link',
-  summary: 'End a job’s link at once. The job stays with its tradesperson',
+  summary: 'End all of a job’s links at once. The job stays with its tradesperson',
   access: ['manageTickets']
 })
 

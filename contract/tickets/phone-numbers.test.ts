@@ -4,7 +4,7 @@ import { expect, it } from 'vitest'
 import { withoutPhones } from './phone-numbers'
 
 it('removes a phone number however it is spaced', () => {
-  const gaps = fc.array(fc.constantFrom('', '', ' ', '-', '.', ' - '), {
+  const gaps = fc.array(fc.constantFrom('', '', ' ', '-', '.', ' - ', '/', '_', '–'), {
     minLength: 10,
     maxLength: 10
   })
@@ -12,7 +12,7 @@ it('removes a phone number however it is spaced', () => {
     fc.property(fc.constantFrom('', '0', '+91', '+91 ', '91-'), gaps, (prefix, spacing) => {
       const typed = prefix + [...'9845012345'].map((digit, at) => spacing[at] + digit).join('')
       expect(withoutPhones(`Tap 2 drips. Call ${typed} first.`)).toMatch(
-        /^Tap 2 drips\. Call [ .-]*\[number removed\] first\.$/
+        /^Tap 2 drips\. Call [ ./_–-]*\[number removed\] first\.$/
       )
     })
   )

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
 
 import {
   MAX_TRADESPEOPLE,
@@ -31,7 +31,7 @@ const savedBy = (ctx: Context, ownerId: string, where?: SQL): Promise<Tradespers
     .from(tradespeople)
     .innerJoin(users, eq(users.id, userId))
     .where(and(eq(tradespeople.ownerId, ownerId), where))
-    .orderBy(users.name, users.id)
+    .orderBy(desc(removedAt), users.name, users.id)
 
 /** Those whom the owner has not removed, by name. `MAX_TRADESPEOPLE` keeps it small. */
 export const tradespeopleOf = (ctx: Context, ownerId: string): Promise<Tradesperson[]> =>

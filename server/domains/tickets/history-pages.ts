@@ -107,5 +107,5 @@ export async function pageOfTimeline(
   const { items: all, nextCursor } = firstPage([...own, ...linked], limit)
   const items = side === 'assignee' ? all.filter((event) => !isOthersQuote(actor, event)) : all
   const shown = actor.link ? entriesForLinkHolder(actor, ticket, items) : items
-  return { items: shown, photos: presentPhotos(ctx, items), nextCursor }
+  return { items: shown, photos: presentPhotos(ctx, shown), nextCursor }
 }

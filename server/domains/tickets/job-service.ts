@@ -1,11 +1,13 @@
 import { and, desc, eq, inArray } from 'drizzle-orm'
 
+import { managesProperty, type ManagedProperties } from '@/contract/rights'
 import { JOURNEY_EVENTS, onTheWaySince } from '@/contract/tickets/rules'
 
 import type { Actor, LinkAccess } from '../../actor'
 import type { Context } from '../../context'
+import { links } from '../../db/schema/links'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
-import { endLinks, endLinksOf, findLink, makeLink, moveLinks } from '../links'
+import { endLinks, endLinksMadeFor, endLinksOf, findLink, makeLink, moveLinks } from '../links'
 import { readPerson } from '../people'
 import { assertAllowed, lockFor, lockOwnerTickets, lockTicket } from './access'
 import { markAcknowledged } from './emergencies'
@@ -16,10 +18,11 @@ import { withdrawQuote } from './quote-service'
 import { repairTimeStep, type Person } from './steps'
 import { announceTicket, applyStep, writeStep } from './timeline'
 
+/** Each of the team sends a link of their own, so that it can end with their rights. */
 export async function linkToJob(tx: Context, actor: Actor, id: string): Promise<string> {
   const ticket = await lockFor(tx, actor, 'sendLink', id)
   announceTicket(tx, ticket)
-  return makeLink(tx, 'job', id, { personId: ticket.assigneeId ?? undefined })
+  return makeLink(tx, 'job', id, { personId: ticket.assigneeId ?? undefined, madeFor: actor.id })
 }
 
 export async function withdrawLink(tx: Context, actor: Actor, id: string): Promise<void> {
@@ -40,6 +43,24 @@ export async function endLinksOfWorker(
   const ids = await endLinksOf(tx, userId)
   const wasOpened = and(inArray(tickets.id, ids), eq(tickets.jobState, 'opened'))
   if (ids.length) await tx.db.update(tickets).set({ jobState: 'assigned' }).where(wasOpened)
+}
+
+/** Whoever sent a link holds it too, so a manager's links end where they no longer manage. */
+export async function endLinksOfManager(
+  tx: Context,
+  { userId, after: manages }: { userId: string; after: ManagedProperties }
+): Promise<void> {
+  const sent = tx.db
+    .select({ id: links.subjectId })
+    .from(links)
+    .where(and(eq(links.kind, 'job'), eq(links.madeFor, userId)))
+  for (const ticket of await loadTickets(tx, inArray(tickets.id, sent))) {
+    if (managesProperty({ role: 'staff', manages }, ticket.propertyId)) continue
+    await endLinksMadeFor(tx, [userId], ticket.id)
+    announceTicket(tx, ticket)
+    if (ticket.closedAt || ticket.jobState === 'turned_down' || !ticket.assigneeId) continue
+    await tellTeamOfJob(tx, ticket, await readPerson(tx, ticket.assigneeId), 'to_send')
+  }
 }
 
 export async function setNumberSharing(

@@ -166,6 +166,15 @@ describe('what a link shows', () => {
     expect(await everything(next)).not.toMatch(numbers)
   })
 
+  it('is nothing that is said or shown after the job', async () => {
+    await repair(owner, link, ticket, { note: 'Taped the joint' })
+    const photo = await tenant.upload()
+    await act(tenant, ticket, 'notes', { note: 'I will not pay', photos: [photo.url] })
+    await act(tenant, ticket, 'rating', { rating: 2, note: 'Rude man' })
+    expect(await everything(link)).toContain('Taped the joint')
+    expect(await everything(link)).not.toMatch(new RegExp(`not pay|Rude|${photo.id}`))
+  })
+
   it('is nothing of an earlier attempt, or of the one after', async () => {
     await repair(owner, link, ticket, { note: 'Taped the joint' })
     const followUp = await act(tenant, ticket, 'not-fixed', { note: 'It still drips' })
@@ -188,6 +197,16 @@ describe('a link’s end', () => {
     expect((await end()).hasJobLink).toBeFalsy()
     expect((await link.try.get(`/tickets/${ticket.id}`)).status).toBe(401)
     expect(await opens(link)).toBe(false)
+  })
+
+  it('comes with the rights of the manager who sent it, and the owner is asked for another', async () => {
+    const manager = await home.hire('Manjula', { manages: 'all' })
+    const theirs = await act(manager, ticket, 'link')
+    await owner.patch(`/staff/${manager.id}`, { manages: [home.listing.id] })
+    expect(await opens(theirs)).toBe(true)
+    await owner.delete(`/staff/${manager.id}`)
+    expect([await opens(theirs), await opens(link)]).toEqual([false, true])
+    expect(await titlesOf(owner)).toContain('Plumbing #1: Send Imran Pasha the link')
   })
 
   it('is for good, even if the job comes back to him', async () => {

@@ -26,18 +26,24 @@ interface Entry {
   actorId: string | null
   note: string | null
   details: EventDetails
+  fromStatus: TicketRow['status'] | null
 }
+
+/** A rating's words, or a dispute over who pays, are between the resident and the team. */
+const isAfterTheJob = ({ fromStatus }: Entry): boolean => fromStatus === 'completed'
 
 export const entriesForLinkHolder = <Each extends Entry>(
   actor: Actor,
   job: Job,
   entries: Each[]
 ): Each[] =>
-  entries.map(({ details: { reportIds: _otherTickets, ...details }, ...entry }) => ({
-    ...entry,
-    note: entry.actorId === actor.id ? entry.note : shown(job, entry.note),
-    details: details.room ? { ...details, room: shown(job, details.room) } : details
-  })) as Each[]
+  entries
+    .filter((entry) => !isAfterTheJob(entry))
+    .map(({ details: { reportIds: _otherTickets, ...details }, ...entry }) => ({
+      ...entry,
+      note: entry.actorId === actor.id ? entry.note : shown(job, entry.note),
+      details: details.room ? { ...details, room: shown(job, details.room) } : details
+    })) as Each[]
 
 /** A group has no photos of its own, so the fault is shown by its reports', without saying whose. */
 async function photosOfReports(
@@ -63,13 +69,15 @@ export async function forLinkHolder(
 ): Promise<TicketDetail> {
   const { people, keyEvents } = ticket
   const hasNumber = showsNumber(ticket)
+  const laterIds = ticket.events.filter(isAfterTheJob).map(({ id }) => id)
+  const ownPhotos = ticket.photos.filter(({ eventId }) => !laterIds.includes(eventId))
   return {
     ...omit(ticket, 'reports'),
     ...{ followUpId: null, followUpOfId: null, followUpOfGroup: null, isRepeat: false },
     description: shown(ticket, ticket.description),
     title: shown(ticket, ticket.title),
     room: shown(ticket, ticket.room),
-    photos: [...ticket.photos, ...(await photosOfReports(ctx, ticket))],
+    photos: [...ownPhotos, ...(await photosOfReports(ctx, ticket))],
     events: entriesForLinkHolder(actor, ticket, ticket.events),
     keyEvents: keyEvents && entriesForLinkHolder(actor, ticket, keyEvents),
     quotes: ticket.quotes?.map(({ note, answer, ...quote }) => ({

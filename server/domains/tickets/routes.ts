@@ -17,7 +17,7 @@ import { eraseTickets } from './erase'
 import { group, joinCommonFault, ungroup } from './group-service'
 import { pageOfTimeline } from './history-pages'
 import { jobRoutes } from './job-routes'
-import { endLinksOfWorker, noteOpened } from './job-service'
+import { endLinksOfManager, endLinksOfWorker, noteOpened } from './job-service'
 import { nudgeTeam } from './job-state'
 import { pageOfTickets } from './list-queries'
 import { announceNewContact, giveLoggedTickets, takeBackLoggedTickets } from './logging'
@@ -104,6 +104,7 @@ export const tickets: Domain = {
     on(tradespersonRenumbered, endLinksOfWorker),
     on(linkOpened, noteOpened),
     on(managerChanged, applyChangeOfManagers),
+    on(managerChanged, endLinksOfManager),
     on(alertsDue, dropStaleAlerts),
     on(emergencySent, noteEmergencySent)
   ]
