@@ -17,6 +17,7 @@ const attendedVisit = visit.pick({
   id: true,
   propertyId: true,
   slotStart: true,
+  isVideo: true,
   feedback: true,
   privateNote: true
 })
@@ -27,7 +28,9 @@ export const followUp = attendedVisit.extend({
   name: z.string(),
   phone: z.string().nullable(),
   isGuest: visit.shape.isGuest,
-  plans: visit.shape.plans
+  plans: visit.shape.plans,
+  /** When they come to that listing again, if that is confirmed. */
+  comingAt: z.date().nullable()
 })
 export type FollowUp = Received<typeof followUp>
 

@@ -9,6 +9,7 @@ import { DECIDING_DAYS, type FollowUp } from '@/contract/visits/afterwards'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useFollowUpsInfiniteQuery } from '@/lib/api/afterVisits'
 import { openLink } from '@/lib/navigation'
+import { dayAndTime } from '@/lib/visits/times'
 import { formatNearDay } from '@/utils/time'
 
 import { PlansLine } from '../PlansLine'
@@ -28,7 +29,7 @@ interface CardProps {
 }
 
 function FollowUpCard({ visitor, onNotGoingAhead }: CardProps): ReactElement {
-  const { id, name, propertyTitle, slotStart, feedback, privateNote } = visitor
+  const { id, name, propertyTitle, slotStart, feedback, privateNote, isVideo, comingAt } = visitor
   const verdict = feedbackLine(visitor)
   return (
     <Card className="pb-3 pt-1" actions={<DecisionButtons {...{ visitor, onNotGoingAhead }} />}>
@@ -40,6 +41,14 @@ function FollowUpCard({ visitor, onNotGoingAhead }: CardProps): ReactElement {
       />
       {verdict && !!feedback?.reason && (
         <IconLine {...verdict} text={`“${feedback.reason}”`} lines={2} />
+      )}
+      {isVideo && <IconLine icon="videocam-outline" text="Saw it by video call" />}
+      {!!comingAt && (
+        <IconLine
+          icon="calendar-outline"
+          tone="info"
+          text={`Next visit: ${dayAndTime(comingAt)}`}
+        />
       )}
       <PlansLine plans={visitor.plans} />
       {!!privateNote && <IconLine icon="lock-closed-outline" text={privateNote} lines={3} />}

@@ -86,7 +86,7 @@ export function HomeColumn({ home, width }: { home: VisitedHome; width: number }
         <Line>{property.area ?? property.city}</Line>
       </Cell>
       <Cell
-        label={`Verdict · ${formatNearDay(dayOf(slotStart))}`}
+        label={`${home.isVideo ? 'By video' : 'Verdict'} · ${formatNearDay(dayOf(slotStart))}`}
         onPress={() => openLink(visitPath(id))}>
         <Badge {...verdictLook(home)} />
         <Text variant="detail" numberOfLines={1}>

@@ -21,6 +21,13 @@ export const visitorPhone = sql<string | null>`coalesce(${users.phone}, ${users.
 /** Someone whom the team added, and who later asked from their own account, is one person. */
 export const visitorKey = sql<string>`coalesce(${visitorPhone}, ${users.id}::text)`
 
+/** Whether another visit, under this name, is the same person's to the same listing. */
+export const isSameVisitors = (other: string): SQL => sql`(
+  ${sql.identifier(other)}.property_id = ${visits.propertyId}
+  and ${sql.identifier(other)}.tenant_id = any(array(
+    select id from users same where same.id = ${visits.tenantId} or same.phone = ${users.guestPhone}
+      or (same.is_guest and same.role = 'tenant' and same.guest_phone = ${users.phone}))))`
+
 /** `feedbackOf` in SQL, with its time. History from before the visit is another visit's. */
 export const verdict = sql<VisitSummary['feedback']>`(
   select jsonb_build_object(
@@ -61,7 +68,8 @@ const isSinceAsking = sql`${bookings.createdAt} >= ${visits.createdAt}`
 
 export const bookedThisListing = hasStay(sql`${isHere} and ${isSinceAsking}`)
 
-/** They have since taken any home of this owner's, or they live in this one. */
+/** They have booked this listing or live there, or have since rented another of its owner's by the month. */
 export const bookedWithOwner = (now: Date): SQL<boolean> =>
   hasStay(sql`${bookings.ownerId} = ${visits.ownerId}
-    and (${isSinceAsking} or (${isHere} and ${isLiveBooking(now)}))`)
+    and case when ${isHere} then ${isSinceAsking} or ${isLiveBooking(now)}
+      else ${isSinceAsking} and ${bookings.unit} = 'month' end`)

@@ -29,9 +29,11 @@ describe('the follow-up list', () => {
     expect(await toFollowUp()).toEqual(['Yet to come'])
   })
 
-  it('drops one who books any of the owner’s homes, until that booking is cancelled', async () => {
+  it('drops one who rents any of the owner’s homes, but not for a few nights or a cancelled booking', async () => {
     const { owner, tenant, elsewhere, visit, toFollowUp, figures } = await afterwardsScene(server)
     const seen = await visit()
+    const nights = { unit: 'night', status: 'completed', holdsBed: false }
+    await addBooking(server, elsewhere, tenant, nights)
     await addBooking(server, elsewhere, tenant, { status: 'cancelled', holdsBed: false })
     expect(await toFollowUp()).toEqual([tenant.name])
     await addBooking(server, elsewhere, tenant)
@@ -60,10 +62,14 @@ describe('the follow-up list', () => {
   })
 
   it('knows a caller who later books from an account with that number', async () => {
-    const { tenant, listing, visit, toFollowUp, figures } = await afterwardsScene(server)
-    await visit({ visitor: { name: 'Asha', phone: tenant.phone } })
+    const { owner, tenant, listing, visit, figures } = await afterwardsScene(server)
+    const called = await visit({ visitor: { name: 'Asha', phone: tenant.phone } })
+    await owner.put(`${called.path}/private-note`, { text: 'Will haggle' })
     await visit()
-    expect(await toFollowUp()).toEqual([tenant.name])
+    expect((await owner.get('/visit-follow-ups')).items).toMatchObject([
+      { name: tenant.name, privateNote: 'Will haggle' }
+    ])
+    expect((await tenant.get('/me/visited-homes')).items[0]).not.toHaveProperty('privateNote')
     await addBooking(server, listing, tenant)
     expect(await figures()).toMatchObject({ attended: 2, booked: 1 })
   })
@@ -96,6 +102,16 @@ describe('the follow-up list', () => {
     expect(await toFollowUp()).toEqual([])
     await tenant.post(`${again.path}/feedback`, yes())
     expect(await toFollowUp()).toEqual([tenant.name])
+  })
+
+  it('says that a first look was by video, and when they come in person', async () => {
+    const { owner, listing, visit, at, book } = await afterwardsScene(server)
+    await owner.patch(`/properties/${listing.id}/visit-settings`, { offersVideoCall: true })
+    await visit({ isVideo: true })
+    await book(at('11:00', 3))
+    expect((await owner.get('/visit-follow-ups')).items).toMatchObject([
+      { isVideo: true, comingAt: at('11:00', 3) }
+    ])
   })
 
   it('leaves out a visitor who has deleted their account', async () => {

@@ -17,6 +17,7 @@ import { placeColumns } from '../schedule-queries'
 import {
   bookedWithOwner,
   closure,
+  isSameVisitors,
   verdict,
   visitorKey,
   visitorPhone,
@@ -35,9 +36,14 @@ const cursorKey = z.tuple([z.int().min(NOT_INTERESTED).max(INTERESTED), cursorIn
 /** A second look need not have a note of its own. */
 const latestNoteOf = (actor: Actor): SQL<string | null> => sql`(
   select note.text from visits noted join visit_notes note on note.request_id = noted.request_id
-  where noted.tenant_id = ${visits.tenantId} and noted.property_id = ${visits.propertyId}
-    and note.side = ${scopeOf(actor).side}
+  where ${isSameVisitors('noted')} and note.side = ${scopeOf(actor).side}
   order by noted.slot_start desc limit 1)`
+
+const comingAt = (now: Date): SQL<Date | null> =>
+  sql`(select min(again.slot_start) from visits again
+    where ${isSameVisitors('again')} and again.status = 'confirmed' and again.slot_start > ${now})`.mapWith(
+    visits.slotStart
+  )
 
 /** Each person's latest visit to each listing, the keenest and then the newest first. */
 async function pageOfAttended(
@@ -74,7 +80,9 @@ async function pageOfAttended(
       propertyId: visits.propertyId,
       tenantId: visits.tenantId,
       slotStart: visits.slotStart,
+      isVideo: visits.isVideo,
       plans: visits.plans,
+      comingAt: comingAt(now),
       keenness,
       feedback: verdict,
       note: latestNoteOf(actor),
@@ -92,7 +100,12 @@ async function pageOfAttended(
     .where(and(isListed, isBeyondCursor))
     .orderBy(desc(keenness), desc(visits.slotStart), desc(visits.id))
     .limit(limit + 1)
-  return toPage(rows, limit, (row) => [row.keenness, row.slotStart, row.id])
+  const shown = rows.map((row) => ({
+    ...row,
+    isVideo: row.isVideo || undefined,
+    privateNote: row.note ?? undefined
+  }))
+  return toPage(shown, limit, (row) => [row.keenness, row.slotStart, row.id])
 }
 
 /** The visitor is still looking for a home, and the listing still exists. */
@@ -115,8 +128,7 @@ export async function listFollowUps(
       ...row,
       propertyTitle: row.place.title,
       isGuest: row.isGuest || undefined,
-      plans: row.plans ?? undefined,
-      privateNote: row.note ?? undefined
+      plans: row.plans ?? undefined
     }))
   }
 }
@@ -132,8 +144,7 @@ export async function listVisitedHomes(
     items: items.map((row) => ({
       ...row,
       property: presentPlace(ctx, row.place),
-      terms: row.isPublic ? row.terms : null,
-      privateNote: row.note ?? undefined
+      terms: row.isPublic ? row.terms : null
     }))
   }
 }
