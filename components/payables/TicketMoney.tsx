@@ -13,7 +13,7 @@ import type { Ticket } from '@/contract/tickets/records'
 import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useCan } from '@/hooks/tickets/useCan'
-import { usePayableQuery, useSettleResidentShareMutation } from '@/lib/api/payables'
+import { usePayableJobsInfiniteQuery, useSettleResidentShareMutation } from '@/lib/api/payables'
 import { openLink } from '@/lib/navigation'
 import { balanceLabel, dateOf } from '@/lib/payables/wording'
 
@@ -21,15 +21,17 @@ import { ShareSheet } from './ShareSheet'
 
 type Share = NonNullable<Ticket['residentShare']>
 
-function PayRow({ assigneeId, name }: { assigneeId: string; name: string | null }): ReactElement {
-  const due = usePayableQuery({ assigneeId }).data?.due
-  const isPaid = due !== undefined && due <= 0
+function PayRow({ ticket, assigneeId }: { ticket: Ticket; assigneeId: string }): ReactElement {
+  const latest = usePayableJobsInfiniteQuery({ assigneeId }).data?.pages[0]?.items ?? []
+  const job = latest.find(({ id }) => id === ticket.id)
+  // The oldest are paid first, so a job before these is paid once any of these is, even in part.
+  const isPaid = job ? !job.due : latest.some(({ due, earned }) => due < earned)
   return (
     <Row
       icon={isPaid ? 'checkmark' : 'wallet-outline'}
       tone={isPaid ? 'success' : 'warning'}
-      title={isPaid ? `Paid to ${name}` : `Pay ${name}`}
-      detail={due ? `${balanceLabel(due)} for all their jobs` : null}
+      title={`${isPaid ? 'Paid to' : 'Pay'} ${ticket.assigneeName}`}
+      detail={job?.due ? balanceLabel(job.due) : null}
       onPress={() => openLink(payableLink(assigneeId))}
     />
   )
@@ -84,7 +86,7 @@ function OwnersMoney({ ticket }: { ticket: Ticket }): ReactElement | null {
     <>
       {(owedTo || offersShare) && (
         <Rows>
-          {owedTo && <PayRow assigneeId={owedTo} name={ticket.assigneeName} />}
+          {owedTo && <PayRow ticket={ticket} assigneeId={owedTo} />}
           {offersShare && (
             <Row icon="receipt-outline" title="Put part on the resident" onPress={sheet.open} />
           )}

@@ -7,6 +7,8 @@ import { ticketLink, ticketName } from '@/contract/tickets/wording'
 
 import { noticeKind } from './notice'
 
+const ticket = z.object({ category: ticketCategory, number: z.number() })
+
 const shareChange = z.enum(['charged', 'changed', 'settled', 'removed'])
 export type ShareChange = z.output<typeof shareChange>
 
@@ -35,10 +37,20 @@ export const payableNotices = {
     })
   }),
 
+  'payable.raised': noticeKind({
+    category: 'tickets',
+    values: z.object({ ticket, actorName: z.string(), before: z.number(), now: z.number() }),
+    inApp: ({ ticket, actorName, before, now }, id) => ({
+      title: `${ticketName(ticket)}: ${formatRupees(now - before)} more to pay`,
+      body: `${actorName} changed what you owe for it from ${formatRupees(before)} to ${formatRupees(now)}.`,
+      link: ticketLink(id)
+    })
+  }),
+
   'ticket.share': noticeKind({
     category: 'tickets',
     values: z.object({
-      ticket: z.object({ category: ticketCategory, number: z.number() }),
+      ticket,
       amount: z.number(),
       reason: z.string(),
       change: shareChange

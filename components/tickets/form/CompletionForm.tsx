@@ -11,6 +11,7 @@ import type { Ticket } from '@/contract/tickets/records'
 import { MAX_TICKET_PHOTOS, whyNot } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useApiForm } from '@/hooks/common/useApiForm'
+import { useMe } from '@/hooks/common/useMe'
 import { useNow } from '@/hooks/common/useNow'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
@@ -20,9 +21,10 @@ import { whoReads } from '@/lib/tickets/readers'
 import { toast } from '@/lib/toast'
 
 import { costsOf, typedCosts } from '../CostFields'
+import { PaidDirectlyField } from '../PaidDirectlyField'
 import { Bill } from './Bill'
 
-const schema = typedCosts.extend({ note: completion.shape.note })
+const schema = typedCosts.extend(completion.pick({ note: true, paidDirectly: true }).shape)
 
 interface Props {
   ticket: Ticket
@@ -43,16 +45,26 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
   const [fixMyself] = useFixTicketMyselfMutation()
   const refusal = whyNot(byMyself ? 'fixMyself' : 'complete', ticket.side, ticket, useNow())
 
+  const me = useMe()
+  const workerId = byMyself ? me.id : ticket.assigneeId
+  const asksWhoPaid = ticket.side === 'team' && workerId !== ticket.ownerId
+
   const form = useApiForm({
     schema,
     // Someone who has agreed a price should not be owed nothing for leaving the bill alone.
-    defaultValues: { note: '', partsCost: null, labourCost: (!byMyself && approvedAmount) || null },
+    defaultValues: {
+      note: '',
+      partsCost: null,
+      labourCost: (!byMyself && approvedAmount) || null,
+      paidDirectly: asksWhoPaid ? 'nothing' : undefined
+    },
     draftKey,
     async onSubmit(values): Promise<void> {
       const [beforePhotos, photos, billPhotos] = await Promise.all(
         drafts.map((each) => each.upload())
       )
-      const done = { id, note: values.note, ...costsOf(values), beforePhotos, photos, billPhotos }
+      const { note, paidDirectly } = values
+      const done = { id, note, paidDirectly, ...costsOf(values), beforePhotos, photos, billPhotos }
       await (byMyself ? fixMyself(done) : changeStatus({ ...done, status: 'completed' })).unwrap()
       drafts.forEach((each) => each.clearSent())
       toast.success(`#${number} completed`)
@@ -98,6 +110,9 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         inputClassName="min-h-20"
       />
       <Bill form={form} photos={bill} approvedAmount={approvedAmount} />
+      {asksWhoPaid && (
+        <PaidDirectlyField form={form} owedTo={workerId === me.id ? 'you' : ticket.assigneeName} />
+      )}
     </Screen>
   )
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
-import { FormChips } from '@/components/common/FormFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { Sheet } from '@/components/common/Sheet'
 import { costs } from '@/contract/tickets/inputs'
@@ -9,17 +8,12 @@ import { useApiForm } from '@/hooks/common/useApiForm'
 import { useSetTicketCostsMutation } from '@/lib/api/tickets'
 
 import { CostFields, costsOf, typedCosts } from '../CostFields'
+import { PaidDirectlyField } from '../PaidDirectlyField'
 import { RECONNECT, type TicketSheetProps } from './types'
 
 const FIELD_NAMES = { partsCost: 'parts', labourCost: 'labour', paidDirectly: 'who paid' }
 
 const schema = typedCosts.extend({ paidDirectly: costs.shape.paidDirectly })
-
-const PAID_DIRECTLY = [
-  { value: 'nothing', label: 'Nothing' },
-  { value: 'parts', label: 'The parts' },
-  { value: 'all', label: 'All of it' }
-]
 
 export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { id, partsCost, labourCost, paidDirectly } = ticket
@@ -47,13 +41,7 @@ export function CostsSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement
       <RestoredDraft draftKeys={[draftKey]} names={FIELD_NAMES} onDiscard={form.discard} />
       <CostFields form={form} />
       {ticket.assigneeId !== ticket.ownerId && (
-        <FormChips
-          form={form}
-          name="paidDirectly"
-          label="Paid directly by the owner"
-          hint={`Whatever is left is owed to ${ticket.assigneeName}.`}
-          options={PAID_DIRECTLY}
-        />
+        <PaidDirectlyField form={form} owedTo={ticket.assigneeName} />
       )}
     </Sheet>
   )

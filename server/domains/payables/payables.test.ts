@@ -57,6 +57,20 @@ describe('what a worker is owed', () => {
     expect((await owner.get('/payables')).items).toEqual([])
   })
 
+  it('is not the worker’s to mark as paid, nor a manager’s to raise unseen', async () => {
+    const manager = await hire('Manju', { manages: 'all' })
+    const marked = repair(owner, plumber, await report(), { labourCost: 100, paidDirectly: 'all' })
+    await expect(marked).rejects.toThrow('403')
+
+    const costs = { labourCost: 20_000, paidDirectly: 'all' }
+    const ticket = await act(manager, await report(), 'fixed-myself', costs)
+    await act(manager, ticket, 'costs', { paidDirectly: 'nothing' })
+    await act(manager, ticket, 'costs', { labourCost: 15_000 })
+    expect((await inboxOf(owner)).filter(({ kind }) => kind === 'payable.raised')).toMatchObject([
+      { body: 'Manju changed what you owe for it from ₹0 to ₹200.' }
+    ])
+  })
+
   it('goes below zero when a paid cost is lowered, and the next job makes it up', async () => {
     const ticket = await job(0, 500)
     await pay(500)

@@ -165,8 +165,9 @@ describe('a schedule', () => {
     expect((await read(schedule)).nextDay).toBe('2027-02-28')
     expect(await turnsOf(schedule)).toMatchObject([{ outcome: 'skipped', ticket: null }])
 
-    await change(schedule, { firstDay: '2027-01-31' })
     await goTo('2027-01-31')
+    await change(schedule, { firstDay: '2027-01-31' })
+    await server.runJobs()
     expect(await turnsOf(schedule)).toMatchObject([{ outcome: 'opened' }])
   })
 

@@ -92,7 +92,7 @@ export async function changeSchedule(
 ): Promise<void> {
   const before = await lockRunning(tx, actor, id, sent.assigneeId)
   const { every = before.every } = sent
-  const isRestarted = !!firstDay && (firstDay !== before.firstDay || firstDay > todayOf(tx))
+  const isRestarted = !!firstDay && (firstDay !== before.firstDay || firstDay >= todayOf(tx))
   if (isRestarted) await restartOn(tx, id, firstDay)
   const nextDay = isRestarted ? firstDay : before.nextDay
   // A new interval keeps the next day, and the old first day too if that still leads to it.

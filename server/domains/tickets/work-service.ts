@@ -12,6 +12,7 @@ import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
 import { type LoadedTicket } from './queries'
 import { flagHighBill } from './quote-service'
+import { tellOwnerIfOwingMore } from './raised-costs'
 import { assertCoversShares } from './shares'
 import { assignStep, costsStep, moveStep, startStep, type Person } from './steps'
 import { applyStep } from './timeline'
@@ -58,6 +59,9 @@ async function setCosts(
 ): Promise<void> {
   const { partsCost = ticket.partsCost, labourCost = ticket.labourCost } = sent
   const costs = { partsCost, labourCost, paidDirectly: sent.paidDirectly ?? ticket.paidDirectly }
+  if (costs.paidDirectly !== ticket.paidDirectly && sideOf(actor, ticket) !== 'team') {
+    throw forbidden('Only the owner or a manager can say what the owner paid')
+  }
   if (isMatch(ticket, costs) && !photoIds.length) return
   const [before, total] = [ticket.partsCost + ticket.labourCost, partsCost + labourCost]
   if (total < before) await assertCoversShares(tx, ticket.id, total)
@@ -138,5 +142,7 @@ export async function correctCosts(
   id: string,
   costs: Costs
 ): Promise<void> {
-  await setCosts(tx, actor, await lockFor(tx, actor, 'editCosts', id), costs)
+  const ticket = await lockFor(tx, actor, 'editCosts', id)
+  await setCosts(tx, actor, ticket, costs)
+  await tellOwnerIfOwingMore(tx, actor, ticket)
 }
