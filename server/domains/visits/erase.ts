@@ -5,6 +5,7 @@ import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type StoredEvent } from '../../db/schema/visits'
 import { eraseGuests } from '../people'
 import { dropRules } from './availability-service'
+import { rememberPlans } from './plans-service'
 import { visitorIdsOf } from './visitor-queries'
 import { withdraw } from './withdrawal'
 
@@ -20,6 +21,7 @@ async function blankWords(tx: Context, among: SQL, author: Partial<StoredEvent>)
     .update(visits)
     .set({
       note: author.by === 'tenant' ? null : undefined,
+      plans: author.by === 'tenant' ? null : undefined,
       reason: sql`case when not ${visits.history} @> jsonb_build_array(
         ${asJson(author)} || jsonb_build_object('text', ${visits.reason})) then ${visits.reason} end`,
       history: sql`(
@@ -57,4 +59,5 @@ export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<
     .where(eq(properties.ownerId, id))
   await tx.db.delete(visitSettings).where(inArray(visitSettings.propertyId, listings))
   await dropRules(tx, id)
+  await rememberPlans(tx, id, null)
 }

@@ -1,8 +1,10 @@
+import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 
 import { addDays, DAY, dayOf } from '@/contract/time'
 
 import { tenantPlans } from '../../db/schema/visit-plans'
+import { visits } from '../../db/schema/visits'
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
 import { visitScene } from '../../testing/visits'
@@ -52,6 +54,17 @@ test('a move-in date that has passed is refused, and is not remembered', async (
   await ask(at('10:00'), { plans: plansFor(0) })
   server.clock.advance(DAY)
   expect(await remembered(tenant)).toEqual({ people: 3, kind: 'family' })
+})
+
+test('those of a visitor whom the team added are erased with the owner', async () => {
+  const { owner, listing, at } = await visitScene(server)
+  const visitor = { name: 'Ravi', phone: '9845012345' }
+  const body = { propertyId: listing.id, slotStart: at('10:00'), visitor, plans: plansFor(20) }
+  const { id, plans } = await owner.post('/visits', body)
+  expect(plans).toEqual(body.plans)
+  await owner.delete('/me')
+  const [kept] = await server.ctx.db.select().from(visits).where(eq(visits.id, id))
+  expect(kept.plans).toBeNull()
 })
 
 test('they are erased with the account', async () => {
