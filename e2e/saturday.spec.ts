@@ -141,6 +141,11 @@ test('a caller’s open link follows a new time, and says when it has ended', as
   await button(caller, 'Running late').click()
   await expect(text(host, 'Kiran is running late')).toBeVisible()
 
+  await button(host, 'Edit the visitor’s name or number').click()
+  await host.getByRole('textbox', { name: 'Name' }).fill('Karan Rao')
+  await button(host, 'Save').click()
+  await expect(text(host, 'Karan is running late')).toBeVisible()
+
   await button(host, 'End the visit link').click()
   await button(host, 'End link').click()
   await expect(text(host, 'The link has ended')).toBeVisible()

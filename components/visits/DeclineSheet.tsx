@@ -3,7 +3,13 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { SwitchRow } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
-import { LET_REASON, MAX_VISIT_TEXT, saysLet, type VisitSummary } from '@/contract/visits'
+import {
+  LET_REASON,
+  MAX_VISIT_TEXT,
+  saysLet,
+  VISITOR_CANCELLED,
+  type VisitSummary
+} from '@/contract/visits'
 import { useAction } from '@/hooks/common/useAction'
 import { usePosition } from '@/hooks/common/usePosition'
 import { useOffering } from '@/hooks/visits/useOffering'
@@ -84,7 +90,7 @@ export function DeclineSheet({ visit, ...sheet }: Props): ReactElement {
       title={title}
       subtitle={`${counterpart.name} · ${dayAndTime(mainTime(visit))}`}
       draftKey={`visit-refusal:${id}`}
-      presets={presets}
+      presets={visit.isGuest ? [VISITOR_CANCELLED, ...presets] : presets}
       maxLength={MAX_VISIT_TEXT}
       danger={(reason) => !offered(reason).length}
       confirmLabel={confirmLabel}

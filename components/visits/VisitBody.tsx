@@ -29,6 +29,7 @@ import { QuickActions } from './QuickActions'
 import { SignalButtons } from './SignalButtons'
 import { VisitHero } from './VisitHero'
 import { VisitHistory } from './VisitHistory'
+import { EditVisitor } from './visitors/EditVisitor'
 import { EndGuestLink } from './visitors/GuestLink'
 
 function contactLine({
@@ -87,7 +88,13 @@ export function VisitBody({ visit, children }: Props): ReactElement {
           leading={<Avatar name={counterpart.name} size={44} />}
           title={counterpart.name}
           detail={contactLine(visit)}
-          trailing={!isComing && !visit.followUp && <ChatButton visit={visit} />}
+          trailing={
+            side === 'owner' && visit.isGuest ? (
+              <EditVisitor visit={visit} />
+            ) : (
+              !isComing && !visit.followUp && <ChatButton visit={visit} />
+            )
+          }
         />
         <PlansLine plans={visit.plans} isOwn={side === 'tenant'} />
         {!!lastNoShowId && (

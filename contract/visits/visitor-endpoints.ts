@@ -4,6 +4,7 @@ import { endpoint } from '../endpoint'
 import { done, idParams } from '../fields'
 import { visitMove } from './inputs'
 import { visit } from './records'
+import { visitor } from './visitors'
 
 const onVisit = { method: 'POST', params: idParams, response: visit } as const
 
@@ -33,10 +34,19 @@ export const moveVisit = endpoint({
   body: visitMove
 })
 
+export const correctVisitor = endpoint({
+  ...onVisit,
+  method: 'PUT',
+  path: '/visits/:id/visitor',
+  summary: 'Correct the name or phone of a visitor whom the team added. A new phone ends the link',
+  access: ['manageVisits'],
+  body: visitor
+})
+
 export const answerStillComing = endpoint({
   ...onVisit,
   path: '/visits/:id/still-coming',
-  summary: 'Say whether you are still coming. No cancels the visit',
+  summary: 'Say whether you are still coming. No gives up the time, and leaves a move waiting',
   access: ['tenant'],
   links: ['visit'],
   body: z.object({ coming: z.boolean('Say whether you are coming') })

@@ -15,6 +15,9 @@ export const teamSources = ['call', 'walk_in'] as const satisfies VisitSource[]
 export const visitor = z.object({ name: personName, phone }, 'Give the visitor’s name and phone')
 export type Visitor = z.output<typeof visitor>
 
+/** The team's reason when a visitor with no account rings to cancel. */
+export const VISITOR_CANCELLED = 'The visitor asked to cancel'
+
 /** How long a visit's link outlasts the visit, so that it can say what became of it. */
 export const VISIT_LINK_AFTERLIFE = 7 * DAY
 

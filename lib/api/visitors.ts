@@ -5,6 +5,7 @@ import { api, write } from './base'
 export const visitorsApi = api.injectEndpoints({
   endpoints: (build) => ({
     moveVisit: write(build, visits.moveVisit, 'visit'),
+    correctVisitor: write(build, visits.correctVisitor, 'visit'),
     makeVisitLink: write(build, visits.makeVisitLink),
     endVisitLink: write(build, visits.endVisitLink),
     answerStillComing: write(build, visits.answerStillComing, 'visit'),
@@ -15,6 +16,7 @@ export const visitorsApi = api.injectEndpoints({
 
 export const {
   useMoveVisitMutation,
+  useCorrectVisitorMutation,
   useMakeVisitLinkMutation,
   useEndVisitLinkMutation,
   useAnswerStillComingMutation,

@@ -14,7 +14,12 @@ import { firstName } from '@/lib/visits/wording'
 export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
   const [answer] = useAnswerStillComingMutation()
   const dialog = useDisclosure()
-  const { id, counterpart } = visit
+  const { id, counterpart, related, otherTimes } = visit
+  const consequences = [
+    `${firstName(counterpart.name)} is told, and someone else can take the time.`,
+    related ? 'Your request for another time still stands.' : 'The visit is cancelled.',
+    otherTimes.length > 0 && 'To come at a time that was proposed, take that time instead.'
+  ]
   return (
     <>
       {isAskedIfComing(visit, useNow()) && (
@@ -47,7 +52,7 @@ export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
         danger
         needsNetwork
         title="Give up this time?"
-        message={`The visit is cancelled, ${firstName(counterpart.name)} is told, and someone else can take the time.`}
+        message={consequences.filter(Boolean).join(' ')}
         confirmLabel="Give it up"
         cancelLabel="Keep it"
         onConfirm={() => answer({ id, coming: false })}

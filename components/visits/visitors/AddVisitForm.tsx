@@ -7,16 +7,24 @@ import { FormChips, FormText } from '@/components/common/FormFields'
 import { RestoredDraft } from '@/components/common/RestoredDraft'
 import { SwitchRow } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
+import { Text } from '@/components/common/Text'
 import { PropertyField } from '@/components/residents/PropertyField'
 import { timeOf } from '@/contract/time'
-import { SLOT_TIMES, slotUnderWay, teamSources, visitor, visitPath } from '@/contract/visits'
+import {
+  FULL_DAY,
+  SLOT_TIMES,
+  slotUnderWay,
+  teamSources,
+  visitor,
+  visitPath
+} from '@/contract/visits'
 import { useApiForm } from '@/hooks/common/useApiForm'
 import { useNow } from '@/hooks/common/useNow'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useOffering } from '@/hooks/visits/useOffering'
 import { useTurningAway } from '@/hooks/visits/useTurningAway'
 import { useRequestVisitMutation } from '@/lib/api/visits'
-import { dayAndTime } from '@/lib/visits/times'
+import { dayAndTime, formatHours } from '@/lib/visits/times'
 
 import { TurnAwaySheet } from '../TurnAwaySheet'
 import { OneTime } from './OneTime'
@@ -112,6 +120,11 @@ export function AddVisitForm({ properties }: Props): ReactElement {
       <FormChips form={form} name="source" label="How they asked" options={SOURCES} />
       {canShowNow && (
         <SwitchRow label="Show them round now" value={wantsNow} onChange={setWantsNow} />
+      )}
+      {source === 'walk_in' && !canShowNow && (
+        <Text variant="detail">
+          Visiting hours are {formatHours(FULL_DAY)}, so pick a time for them to come back.
+        </Text>
       )}
       {hasProperty && !isNow && <OneTime {...offering} />}
       {turning.question && <TurnAwaySheet {...turning.question} />}

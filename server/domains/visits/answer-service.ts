@@ -1,4 +1,11 @@
-import { isLive, saysLet, withoutNotice, type Cancellation, type Refusal } from '@/contract/visits'
+import {
+  isLive,
+  saysLet,
+  VISITOR_CANCELLED,
+  withoutNotice,
+  type Cancellation,
+  type Refusal
+} from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -70,7 +77,8 @@ export async function cancel(
   tx: Context,
   actor: Actor,
   id: string,
-  input: Cancellation
+  input: Cancellation,
+  { keepsMoves = false } = {}
 ): Promise<VisitDetail> {
   const { reason: text, otherTimes = [] } = input ?? {}
   const was = await lockFor(tx, 'cancel', actor, id)
@@ -87,7 +95,7 @@ export async function cancel(
   })
   const heldSlot = was.status === 'confirmed'
   // Its moves, waiting or refused, go with it, and leave asking for a new time to the visit itself.
-  const moves = (heldSlot ? await relativesOf(tx, was) : [])
+  const moves = (heldSlot && !keepsMoves ? await relativesOf(tx, was) : [])
     .filter(({ listedUntil }) => listedUntil > closing.at)
     .map((move) =>
       closed(isLive(move.status) ? ended(move, { ...closing, text }) : move, closing.at)
@@ -95,7 +103,8 @@ export async function cancel(
   await saveVisits(tx, visit, ...moves)
   if (author.by === 'owner') await notices.markAnswered(tx, [visit, ...moves])
   await notices.tell(tx, visit, ...notices.fellThrough(visit, actor))
-  if (heldSlot && author.by === 'tenant') await tellThoseWhoLost(tx, visit)
+  const isVisitorsChoice = author.by === 'tenant' || text === VISITOR_CANCELLED
+  if (heldSlot && isVisitorsChoice) await tellThoseWhoLost(tx, visit)
   return readVisit(tx, actor, was)
 }
 

@@ -38,6 +38,13 @@ export async function lockFor(
   throw conflict(`visit_${visit.status}`, refusal)
 }
 
+/** For what the team may do only for a visitor whom it added. */
+export async function lockGuestVisit(tx: Context, actor: Actor, id: string): Promise<NamedVisit> {
+  const visit = await lockVisit(tx, actor, id)
+  if (visit.isGuest) return visit
+  throw conflict('has_account', `${visit.tenantName} has this visit in their own app.`)
+}
+
 export function requireOpen({ takesVisits }: { takesVisits: boolean }): void {
   if (!takesVisits) throw conflict('unavailable', 'This property is not taking visits now.')
 }

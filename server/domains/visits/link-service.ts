@@ -9,6 +9,7 @@ import { visits, type VisitRow } from '../../db/schema/visits'
 import { conflict, found, notFound } from '../../errors'
 import { endLinks, makeLink } from '../links'
 import { lockVisit } from './change-queries'
+import { lockGuestVisit } from './guards'
 
 const isLongOver = (ctx: Context, { liveUntil }: Pick<VisitRow, 'liveUntil'>): boolean =>
   after(liveUntil, VISIT_LINK_AFTERLIFE) <= ctx.clock.now()
@@ -19,10 +20,7 @@ export async function giveVisitLink(
   actor: Actor,
   id: string
 ): Promise<{ url: string }> {
-  const visit = await lockVisit(tx, actor, id)
-  if (!visit.isGuest) {
-    throw conflict('has_account', `${visit.tenantName} has this visit in their own app.`)
-  }
+  const visit = await lockGuestVisit(tx, actor, id)
   if (visit.ending === 'moved') throw conflict('visit_cancelled', 'This visit has been moved.')
   if (isLongOver(tx, visit)) throw conflict(`visit_${visit.status}`, 'This visit is over.')
   return { url: await makeLink(tx, 'visit', id, { personId: visit.tenantId }) }

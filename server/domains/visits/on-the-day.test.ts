@@ -48,6 +48,17 @@ describe('“Still coming?”', () => {
     expect((await agenda()).map(({ saidComing }) => saidComing)).toEqual([undefined])
   })
 
+  it('leaves a request to move the visit waiting after a No', async () => {
+    const { owner, tenant, at, book } = await teamScene(server)
+    const visit = await book(at('12:00', 0))
+    const move = await tenant.post(`/visits/${visit.id}/reschedule`, { slotStart: at('12:00') })
+    expect(await answer(tenant, visit, false)).toMatchObject({
+      status: 'cancelled',
+      related: { id: move.id }
+    })
+    expect((await owner.post(`/visits/${move.id}/confirm`)).status).toBe('confirmed')
+  })
+
   it('is not asked of someone who is already on their way', async () => {
     const { tenant, at, book } = await teamScene(server)
     const { id } = await book(at('15:00', 0))

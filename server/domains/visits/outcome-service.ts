@@ -66,7 +66,7 @@ export const signal = (tx: Context, actor: Actor, id: string, kind: Signal): Pro
     return [withEvent(visit, { kind, ...author, at }), notices.signalled(visit, actor, kind)]
   })
 
-const NOT_COMING = 'I can no longer come'
+const NOT_COMING = 'I cannot come at that time'
 
 export async function answerStillComing(
   tx: Context,
@@ -76,7 +76,8 @@ export async function answerStillComing(
 ): Promise<VisitDetail> {
   if (!isComing) {
     await lockFor(tx, 'stillComing', tenant, id)
-    return cancel(tx, tenant, id, { reason: NOT_COMING, otherTimes: [] })
+    // Someone who has asked to move it says No to this time, not to the visit.
+    return cancel(tx, tenant, id, { reason: NOT_COMING, otherTimes: [] }, { keepsMoves: true })
   }
   return annotate(tx, 'stillComing', tenant, id, (visit, at) =>
     saidComing(visit) ? undefined : [withEvent(visit, { kind: 'still_coming', by: 'tenant', at })]

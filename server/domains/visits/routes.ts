@@ -41,7 +41,7 @@ import { acceptOffer, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
 import { readSchedule } from './schedule-queries'
 import { readSettings, saveSettings } from './settings-service'
-import { createVisit, moveVisit } from './visitor-service'
+import { correctVisitor, createVisit, moveVisit } from './visitor-service'
 
 const watchSlots = socketRoute(
   { event: api.WATCH_SLOTS, access: ['tenant'], payload: api.slotWatch },
@@ -99,6 +99,9 @@ export const visits: Domain = {
     ),
     transactionRoute(api.moveVisit, (tx, { actor, params, body }) =>
       moveVisit(tx, actor, params.id, body)
+    ),
+    transactionRoute(api.correctVisitor, (tx, { actor, params, body }) =>
+      correctVisitor(tx, actor, params.id, body)
     ),
     transactionRoute(api.makeVisitLink, (tx, { actor, params }) =>
       giveVisitLink(tx, actor, params.id)

@@ -19,11 +19,13 @@ import type { Context } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { conflict, forbidden, found, invalid, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
-import { moveLinks } from '../links'
-import { createGuest, lockPeople } from '../people'
+import { endLinks, moveLinks } from '../links'
+import { createGuest, lockPeople, readPerson, updateGuest } from '../people'
 import { authorOf, isManagedListing } from './access'
+import { announceVisits } from './announcements'
 import { teamOf, upcomingOf, type NamedVisit } from './change-queries'
-import { lockFor, requireFree, requireOpen, requireVideoOffered } from './guards'
+import { tellThoseWhoLost } from './freed-time'
+import { lockFor, lockGuestVisit, requireFree, requireOpen, requireVideoOffered } from './guards'
 import { peopleNamed } from './lookup-queries'
 import * as notices from './notices'
 import { readVisit, type VisitDetail } from './reading-service'
@@ -176,5 +178,24 @@ export async function moveVisit(
   const guest = { id: tenantId, name: tenantName }
   const visit = await bookForGuest(tx, actor, { ...move, propertyId, guest, isVideo, earlier })
   await moveLinks(tx, 'visit', id, visit.id)
+  await tellThoseWhoLost(tx, earlier)
+  return readVisit(tx, actor, visit)
+}
+
+/** A link that was sent to the wrong number must not go on working. */
+export async function correctVisitor(
+  tx: Context,
+  actor: Actor,
+  id: string,
+  visitor: Visitor
+): Promise<VisitDetail> {
+  const visit = await lockGuestVisit(tx, actor, id)
+  const { guestPhone } = await readPerson(tx, visit.tenantId)
+  await updateGuest(tx, visit.tenantId, visitor)
+  if (guestPhone !== visitor.phone) {
+    const others = await upcomingOf(tx, visit.tenantId)
+    for (const each of [visit, ...others]) await endLinks(tx, 'visit', each.id)
+  }
+  await announceVisits(tx, [visit])
   return readVisit(tx, actor, visit)
 }

@@ -107,6 +107,32 @@ describe('a visit that the team adds', () => {
     expect((await tenant.get('/visits')).items).toEqual([])
   })
 
+  it.each([
+    ['move', { slotStart: '2027-01-09T10:30:00Z' }, ['declined', 'time_freed']],
+    ['cancel', { reason: 'The visitor asked to cancel' }, ['declined', 'time_freed']],
+    ['cancel', { reason: 'I am unwell' }, ['declined']]
+  ])('tells whoever lost its time after a %s with %j', async (action, input, told) => {
+    const { owner, tenant, at, ask, add } = await callerScene()
+    await ask(at('11:00'))
+    await owner.post(`/visits/${(await add(at('11:00'))).id}/${action}`, input)
+    expect(await noticeKinds(tenant)).toEqual(told)
+  })
+
+  it('takes a corrected name, and a corrected number, which ends its link', async () => {
+    const { manager, at, add, book, linkTo } = await callerScene()
+    const visit = await add(at('11:00'))
+    const url = await linkTo(visit)
+    const correct = ({ id }, fields) =>
+      manager.try.put(`/visits/${id}/visitor`, { ...KIRAN, ...fields })
+    expect((await correct(visit, { name: 'Karan Rao' })).body.counterpart.name).toBe('Karan Rao')
+    expect(await opening(url)).toBe(200)
+    expect((await correct(visit, { phone: '9845054321' })).body.counterpart.phone).toBe(
+      '+919845054321'
+    )
+    expect(await opening(url)).toBe(404)
+    expect(await refusalOf(correct(await book(at('12:00')), {}))).toEqual([409, 'has_account'])
+  })
+
   it('has no chat and takes no offer', async () => {
     const { owner, at, add } = await callerScene()
     const { id, propertyId, tenantId } = await add(at('11:00'))

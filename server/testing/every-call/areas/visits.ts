@@ -73,6 +73,7 @@ export const calls = {
   'POST /visits/:id/signal': about(both, '$visit', { signal: 'on_my_way' }),
   'POST /visits/:id/link': about(team, '$addedVisit'),
   'DELETE /visits/:id/link': about(team, '$addedVisit'),
+  'PUT /visits/:id/visitor': about(team, '$addedVisit', { name: 'Kiran', phone: '98450 54321' }),
   'POST /visits/:id/move': about(team, '$addedVisit', slot),
   'POST /visits/:id/still-coming': about(tenant, '$imminentVisit', { coming: true }),
   'POST /visits/:id/came': about(team, '$pastVisit'),
