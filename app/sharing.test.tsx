@@ -6,7 +6,7 @@ import { completeOnboarding, getMe, requestCode, verifyCode } from '@/contract/a
 import { getSharedListing } from '@/contract/sharing'
 import { getHealth } from '@/contract/system'
 import { listEmergencies } from '@/contract/tickets/endpoints'
-import { requestVisit } from '@/contract/visits'
+import { getOwnPlans, requestVisit } from '@/contract/visits'
 import * as navigation from '@/lib/navigation'
 import { endSession } from '@/lib/session/lifecycle'
 import { store } from '@/lib/store'
@@ -83,15 +83,17 @@ it('sends no code without a name, and then makes a tenant and sends their reques
   expect(store.getState().session.wish).toBeUndefined()
 })
 
-it('keeps a tenant’s own name, and their request through a failure', async () => {
+it('keeps a tenant’s own name and plans, and their request through a failure', async () => {
   await pickEleven({ role: 'tenant' })
   server.on(requestVisit, refusal(503, 'The server is busy'))
+  server.on(getOwnPlans, { plans: { kind: 'student' } })
   await signInAs('K')
   await screen.findByText('The server is busy')
   server.on(requestVisit, visitWith())
   await press('Retry')
   await waitFor(() => expect(navigation.replaceLink).toHaveBeenCalledWith('/visits/visit-1'))
   expect(server.callsTo(completeOnboarding)).toEqual([])
+  expect(server.callsTo(requestVisit)[1].plans).toEqual({ kind: 'student' })
 })
 
 it('tells an owner why their number cannot ask', async () => {

@@ -4,12 +4,13 @@ import { ErrorState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
 import type { SharedListing } from '@/contract/sharing'
-import { visitPath } from '@/contract/visits'
+import { getOwnPlans, visitPath, type Plans } from '@/contract/visits'
 import { useMe } from '@/hooks/common/useMe'
 import { useRetryOnReconnect } from '@/hooks/common/useRetryOnReconnect'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { forgetWish } from '@/hooks/sharing/useVisitWish'
 import { noteDraftKey } from '@/hooks/visits/useVisitRequest'
+import { call } from '@/lib/api/call'
 import { isApiError, isTemporary } from '@/lib/api/errors'
 import { useRequestVisitMutation } from '@/lib/api/visits'
 import { saveDraft } from '@/lib/offline/drafts'
@@ -18,6 +19,13 @@ import { toast } from '@/lib/toast'
 
 /** The picker explains these itself. */
 const SHOWN_BY_PICKER = /^(slot_|already_requested|unavailable)/
+
+/** They are optional, so a request goes without them if they cannot be read. */
+const rememberedPlans = (): Promise<Plans | undefined> =>
+  call(getOwnPlans, undefined).then(
+    ({ plans }) => plans ?? undefined,
+    () => undefined
+  )
 
 interface Props {
   shared: SharedListing
@@ -30,7 +38,6 @@ export function SendWish({ shared: { listing, source }, wish, start }: Props): R
   const me = useMe()
   const [request, { error, isError }] = useRequestVisitMutation()
   const { replaceLink } = useScreenLinks()
-  const plans = wish.plans ?? undefined
   const isVideo = wish.isVideo || undefined
 
   function moveOn(link: string): void {
@@ -39,7 +46,7 @@ export function SendWish({ shared: { listing, source }, wish, start }: Props): R
   }
 
   function openPicker(): void {
-    if (plans) saveDraft(noteDraftKey(listing.id), { plans })
+    if (wish.plans) saveDraft(noteDraftKey(listing.id), { plans: wish.plans })
     moveOn(
       `/properties/${listing.id}/visit?start=${encodeURIComponent(start)}${isVideo ? '&by=video' : ''}`
     )
@@ -48,6 +55,7 @@ export function SendWish({ shared: { listing, source }, wish, start }: Props): R
   async function send(): Promise<void> {
     // Only whoever asked for the code has agreed to send it.
     if (wish.phone !== me.phone) return openPicker()
+    const plans = wish.plans ?? (await rememberedPlans())
     const sent = await request({ propertyId: listing.id, slotStart: start, plans, isVideo, source })
     if (sent.data) return moveOn(visitPath(sent.data.id))
     if (isTemporary(sent.error) || !isApiError(sent.error)) return

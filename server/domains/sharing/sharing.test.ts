@@ -98,13 +98,22 @@ test.each([
   ['Call +91 98450-12345 or 080 2345 6789', 'Call ••• or •••'],
   ['9845012345/9845012346', '•••/•••'],
   ['फ़ोन ९८४५०१२३४५', 'फ़ोन •••'],
+  ['call98450 12345 or ९८४५० १२३४५', 'call••• or •••'],
+  ['98450-12345,9845 012 346', '•••,•••'],
+  ['Map: https://maps.app.goo.gl/AbC123 or maps.app.goo.gl/AbC123', 'Map: ••• or •••'],
+  ['Pin 12.9352, 77.6245', 'Pin •••'],
+  ['At #12 5th Cross - 6th Block, near the park', 'At #•••, near the park'],
+  ['Free from 01-02-2027 10 am, at 65000-70000', null],
   ['Rent 8,500 to 12,000, deposit 100000, PIN 560095, from 01-02-2027', null],
   ['Rooms at 12000-15000, or 18000 25000 with food', null]
-])('a stranger reads “%s” with only its numbers to call hidden', async (description, expected) => {
-  const { owner, listing } = await visitScene(server, { description })
-  const { body } = await shown((await share(owner, listing)).url)
-  expect(body.listing.description).toBe(expected ?? description)
-})
+])(
+  'a stranger reads “%s” with only its contacts and address hidden',
+  async (description, expected) => {
+    const { owner, listing } = await visitScene(server, { description })
+    const { body } = await shown((await share(owner, listing)).url)
+    expect(body.listing.description).toBe(expected ?? description)
+  }
+)
 
 test('a draft’s link shows nothing until it is listed again, and a deleted one’s never', async () => {
   const { owner, listing } = await visitScene(server)
