@@ -1,15 +1,10 @@
 import { placesScene, visitScene } from '@/server/testing/visits'
 
 import { expect, test } from './support/test'
+import { button, pastToasts, sheet, slot, text } from './support/visits'
 
 // A Wednesday, 10:00 in India.
 test.use({ serverOptions: { now: '2027-01-06T04:30:00Z' } })
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
-const slot = (page, name) => page.getByRole('checkbox', { name })
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first()
-const sheet = (page, name) => page.getByRole('dialog', { name })
-const pastToasts = (page) => page.clock.fastForward(7000)
 
 test('an owner shows two at a time, offers the third another time, and moves it', async ({
   server,
