@@ -64,7 +64,7 @@ it('names the clock time, so that one which rings late is still true', () => {
     name: 'Omkar'
   }
   const reminders = ['tenant', 'owner'].flatMap((side) => remindersOf([visit], side))
-  expect(reminders.map(({ title }) => title)).toEqual(
-    Array(3).fill(expect.stringMatching(/ at 10:00.*IST$/))
+  expect(reminders.map(({ title, body }) => `${title} ${body}`)).toEqual(
+    Array(4).fill(expect.stringMatching(/ at 10:00.*IST/))
   )
 })
