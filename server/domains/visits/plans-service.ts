@@ -1,17 +1,13 @@
-import { and, eq, isNotNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { dayOf } from '@/contract/time'
 import { plansInput, type Plans } from '@/contract/visits'
 
 import type { Context } from '../../context'
 import { tenantPlans } from '../../db/schema/visit-plans'
-import { visits } from '../../db/schema/visits'
 import { invalid } from '../../errors'
 
 const hasPassed = (ctx: Context, day?: string): boolean => !!day && day < dayOf(ctx.clock.now())
-
-const forgetPlans = (tx: Context, tenantId: string): Promise<unknown> =>
-  tx.db.delete(tenantPlans).where(eq(tenantPlans.tenantId, tenantId))
 
 /** Null forgets them. The caller holds the tenant's lock. */
 export async function rememberPlans(
@@ -19,7 +15,8 @@ export async function rememberPlans(
   tenantId: string,
   plans: Plans | null
 ): Promise<void> {
-  if (!plans) return void (await forgetPlans(tx, tenantId))
+  if (!plans)
+    return void (await tx.db.delete(tenantPlans).where(eq(tenantPlans.tenantId, tenantId)))
   if (hasPassed(tx, plans.moveIn)) throw invalid('plans', 'That move-in date has passed')
   await tx.db
     .insert(tenantPlans)
@@ -32,12 +29,4 @@ export async function readPlans(ctx: Context, tenantId: string): Promise<Plans |
   if (!row) return null
   const { moveIn, ...rest } = row.plans
   return hasPassed(ctx, moveIn) ? (plansInput.parse(rest) ?? null) : row.plans
-}
-
-export async function erasePlans(tx: Context, { id }: { id: string }): Promise<void> {
-  await forgetPlans(tx, id)
-  await tx.db
-    .update(visits)
-    .set({ plans: null })
-    .where(and(eq(visits.tenantId, id), isNotNull(visits.plans)))
 }

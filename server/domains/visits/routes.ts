@@ -35,7 +35,7 @@ import {
   unmarkCame
 } from './outcome-service'
 import { keepTime, propose } from './proposal-service'
-import { erasePlans, readPlans } from './plans-service'
+import { readPlans } from './plans-service'
 import { listSlotsOn, listVisits, readSlotDays, readVisit } from './reading-service'
 import { acceptOffer, reschedule } from './request-service'
 import { keepVisits, readReview, reviewVisitsAfterBooking } from './review-service'
@@ -150,7 +150,6 @@ export const visits: Domain = {
     on(linkOpened, refuseOldVisitLink),
     on(accountErased, eraseNotes),
     on(accountErased, eraseVisits),
-    on(accountErased, erasePlans),
     on(becameStaff, withdrawVisitsOf),
     on(managerChanged, passVisitsToOwner),
     on(staffLeft, (tx, { userId }) => dropRules(tx, userId)),
