@@ -8,10 +8,11 @@ import { EmptyState, ErrorState } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
 import { Skeleton } from '@/components/common/Skeleton'
 import { SECOND } from '@/contract/time'
+import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { LinkContext } from '@/hooks/common/useLink'
 import { api, everythingChanged } from '@/lib/api/base'
 import { putInFront } from '@/lib/links/front'
-import { createLinkSession, isAnyoneSignedIn, type LinkSession } from '@/lib/links/session'
+import { createLinkSession, type LinkSession } from '@/lib/links/session'
 import { isInFront } from '@/lib/liveUpdates'
 import { leaveRecordLink } from '@/lib/navigation'
 import { isOnline, onlineChanged } from '@/lib/offline/connectivity'
@@ -53,12 +54,13 @@ export function LinkShell({ token, screens }: Props): ReactElement {
     return keepReading(session)
   }, [token, session])
 
-  const hasAccount = isAnyoneSignedIn()
-  const canLeave = hasAccount || Platform.OS !== 'web'
+  const { userId, user } = useAppSelector((state) => state.session)
+  const isSeenByTeam = !!user && opened?.user.ownerId === (user.ownerId ?? user.id)
+  const canLeave = !!userId || Platform.OS !== 'web'
   const { kind, subjectId } = opened ?? {}
   const link = useMemo(
-    () => kind && subjectId && { kind, subjectId, token, hasAccount },
-    [kind, subjectId, token, hasAccount]
+    () => kind && subjectId && { kind, subjectId, token, isSeenByTeam },
+    [kind, subjectId, token, isSeenByTeam]
   )
 
   if (link) {

@@ -120,18 +120,24 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await expectOnRereading(button(van, 'Complete'))
   })
 
-  await test.step('he completes with a photo and his bill, which outlast a reload', async () => {
+  await test.step('he completes with a photo and his bill, which outlast the page', async () => {
     await button(van, 'Complete').click()
     await expect(van.getByLabel('Labour')).toHaveValue('1,200')
     await choosePhotos(van, button(van, 'Choose photos').last(), await jpeg())
     await expect(text(van, '1 of 5')).toBeVisible()
     await van.getByLabel('Parts').fill('150')
+    await expect(van.getByLabel('Labour')).toHaveValue('1,050')
+    await van.getByLabel('Labour').fill('1200')
     await expect
       .poll(() => van.evaluate(() => Object.values(localStorage).join()))
-      .toMatch(/^(?=.*uploadedAt)(?=.*partsCost)/)
-    await van.reload()
+      .toMatch(/^(?=.*uploadedAt)(?=.*partsCost)(?!.*labourCost)/)
+    // A start with nobody signed in clears away the account's photos, and must leave the link's.
+    const address = van.url()
+    await van.goto('/app/')
+    await expect(text(van, 'Welcome home')).toBeVisible()
+    await van.goto(address)
     await expect(text(van, '₹150 above the quote')).toBeVisible()
-    await expect(button(van, 'Remove photo 1')).toBeVisible()
+    await expect(van.getByRole('img', { name: 'Photo 1' })).not.toHaveJSProperty('naturalWidth', 0)
     await button(van, 'Add a photo of the bill').click()
     await choosePhotos(van, button(van, 'Choose photos').last(), await jpeg())
     await expect(van.getByText('1 of 5')).toHaveCount(2)

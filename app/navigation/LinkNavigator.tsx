@@ -1,16 +1,13 @@
-import { NavigationContainer, NavigationRouteContext, useRoute } from '@react-navigation/native'
-import noop from 'lodash/noop'
-import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react'
-import { Platform } from 'react-native'
+import { NavigationRouteContext, useRoute } from '@react-navigation/native'
+import { useMemo, type ComponentType, type ReactElement } from 'react'
 
 import { pathOfToken } from '@/contract/links'
 import { NothingBehindContext, type ShownLink } from '@/hooks/common/useLink'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
-import { connectNavigator, navigationRef, RECORD_ROUTE, type LinkConfig } from '@/lib/navigation'
-import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
+import { RECORD_ROUTE, type LinkConfig } from '@/lib/navigation'
 
 import type { StackScreen } from '../areas/types'
-import { Stack, theme } from './stack'
+import { Container, Stack } from './Container'
 
 /** The record's id comes from the link, so that the address stays the one that was sent. */
 function WithRecord({ id, Content }: { id: string; Content: ComponentType }): ReactElement {
@@ -35,7 +32,7 @@ export function LinkNavigator({
   screens,
   canLeave
 }: Props): ReactElement {
-  const { first, others, paths, linking } = useMemo(() => {
+  const { first, others, paths } = useMemo(() => {
     const first = screens.find(({ opensBy }) => opensBy === kind)
     if (!first) throw new Error(`No screen opens by a ${kind} link`)
     const others = screens.filter(({ links }) => links?.includes(kind))
@@ -46,19 +43,11 @@ export function LinkNavigator({
         ...Object.fromEntries(others.map(({ path }) => [path, path]))
       }
     }
-    const config = { ...paths, path: LINK_BASE + pathOfToken(kind, token) }
-    const linking = { enabled: Platform.OS === 'web', prefixes: [], config }
-    return { first, others, paths, linking }
-  }, [kind, token, screens])
-  useEffect(() => () => connectNavigator(null), [])
-
-  function onReady(): void {
-    connectNavigator(paths)
-    resumeInterruptedPick().catch(noop)
-  }
+    return { first, others, paths }
+  }, [kind, screens])
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
+    <Container paths={paths} base={LINK_BASE && LINK_BASE + pathOfToken(kind, token)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={RECORD_ROUTE} options={{ title: first.title }}>
           {() => (
@@ -71,6 +60,6 @@ export function LinkNavigator({
           <Stack.Screen key={path} name={path} component={Content} options={{ title }} />
         ))}
       </Stack.Navigator>
-    </NavigationContainer>
+    </Container>
   )
 }

@@ -1,7 +1,5 @@
-import { NavigationContainer } from '@react-navigation/native'
 import noop from 'lodash/noop'
 import { useEffect, useMemo, type ReactElement } from 'react'
-import { Platform } from 'react-native'
 
 import { EmptyState, NOT_FOUND } from '@/components/common/EmptyState'
 import { Screen } from '@/components/common/Screen'
@@ -10,14 +8,13 @@ import type { Position } from '@/contract/rights'
 import { SECOND } from '@/contract/time'
 import { LINK_BASE } from '@/lib/device/incomingLinks'
 import { prepareOfflineStart } from '@/lib/device/offlineStart'
-import { connectNavigator, navigationRef, TABS_ROUTE } from '@/lib/navigation'
+import { TABS_ROUTE } from '@/lib/navigation'
 import { keepCurrent } from '@/lib/offline/keepCurrent'
-import { resumeInterruptedPick } from '@/lib/photos/photoDraft'
 
 import { areas } from '../areas'
 import { loadLazyScreens } from '../lazyScreen'
+import { Container, Stack } from './Container'
 import { linkConfigFor, NOT_FOUND_ROUTE, screensFor } from './links'
-import { Stack, theme } from './stack'
 import { TabNavigator } from './TabNavigator'
 
 /** Long enough for the first screen to have had the network to itself. */
@@ -37,17 +34,7 @@ function Background({ useWork }: { useWork: () => void }): null {
 /** A change of position keeps the screens that the new one has too, with what is typed in them. */
 export function Navigator({ position }: { position: Position }): ReactElement {
   const paths = useMemo(() => linkConfigFor(position), [position])
-  const linking = useMemo(
-    // Only a browser's address bar is left to React Navigation. A phone's links go through
-    // `openLink`, which holds them until someone has signed in.
-    () => ({ enabled: Platform.OS === 'web', prefixes: [], config: { ...paths, path: LINK_BASE } }),
-    [paths]
-  )
 
-  useEffect(() => {
-    if (navigationRef.isReady()) connectNavigator(paths)
-  }, [paths])
-  useEffect(() => () => connectNavigator(null), [])
   useEffect(() => {
     let stopKeeping: () => void = noop
     const timer = setTimeout(() => {
@@ -60,13 +47,8 @@ export function Navigator({ position }: { position: Position }): ReactElement {
     }
   }, [position])
 
-  function onReady(): void {
-    connectNavigator(paths)
-    resumeInterruptedPick().catch(noop)
-  }
-
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
+    <Container paths={paths} base={LINK_BASE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={TABS_ROUTE}>{() => <TabNavigator position={position} />}</Stack.Screen>
         {screensFor(position).map(({ path, title, Content }) => (
@@ -84,6 +66,6 @@ export function Navigator({ position }: { position: Position }): ReactElement {
           (work, index) =>
             work.positions.includes(position) && <Background key={index} useWork={work.useWork} />
         )}
-    </NavigationContainer>
+    </Container>
   )
 }

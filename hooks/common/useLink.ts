@@ -4,8 +4,8 @@ import type { OpenedLink } from '@/lib/links/session'
 
 export type ShownLink = Pick<OpenedLink, 'kind' | 'subjectId'> & {
   token: string
-  /** Someone is signed in on this device, behind the link. */
-  hasAccount: boolean
+  /** Someone who works for the link's owner is signed in behind it, and may only be checking it. */
+  isSeenByTeam: boolean
 }
 
 export const LinkContext = createContext<ShownLink | null>(null)

@@ -1,5 +1,7 @@
-import { clear, del, get, set } from 'idb-keyval'
+import { del, delMany, get, keys, set } from 'idb-keyval'
 import memoize from 'lodash/memoize'
+
+import { isLinkPhoto } from '@/lib/photos/stagedIds'
 
 import { blobAt } from './upload.web'
 
@@ -16,4 +18,5 @@ export const stagedUri = memoize(async (id: string): Promise<string> =>
 
 export const deleteStagedFile = (id: string): Promise<void> => del(id)
 
-export const eraseStagedFiles = (): Promise<void> => clear()
+export const eraseStagedFiles = async (): Promise<void> =>
+  delMany((await keys<string>()).filter((id) => !isLinkPhoto(id)))

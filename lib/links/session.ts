@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import noop from 'lodash/noop'
 import { persistStore } from 'redux-persist'
 
@@ -6,10 +5,12 @@ import type { ResponseOf } from '@/contract/endpoint'
 import { openRecordLink } from '@/contract/links'
 import { call, type Caller } from '@/lib/api/call'
 import { SIGNED_OUT, statusOf } from '@/lib/api/errors'
+import { draftSaved } from '@/lib/offline/draftsSlice'
 import { signedIn, userRead } from '@/lib/session/slice'
 import { createSignal, type Signal } from '@/lib/signal'
-import { createStore, store as accountStore } from '@/lib/store'
+import { createStore } from '@/lib/store'
 
+import { eraseAbandonedDrafts, eraseDrafts, keptFor, OPENED_AT } from './drafts'
 import type { Scope } from './front'
 
 export type OpenedLink = ResponseOf<typeof openRecordLink>
@@ -27,9 +28,6 @@ export interface LinkSession extends Scope {
   /** Trades the token for access. However many ask at once, the server is asked once. */
   open: () => Promise<void>
 }
-
-/** Enough of a token to tell its drafts from another link's, and too little to open it. */
-const draftsKeyOf = (token: string): string => `link:${token.slice(0, 9)}`
 
 /** What one link reads and writes, apart from the account. Only its drafts are kept on the device. */
 export function createLinkSession(token: string): LinkSession {
@@ -55,20 +53,26 @@ export function createLinkSession(token: string): LinkSession {
       }
     }
   }
-  const store = createStore(caller, {
-    key: draftsKeyOf(token),
-    storage: AsyncStorage,
-    whitelist: ['drafts']
-  })
+  const kept = keptFor(token)
+  const store = createStore(caller, kept)
+  eraseAbandonedDrafts(kept).catch(noop)
   let onRestored: () => void = noop
   const restored = new Promise<void>((resolve) => (onRestored = resolve))
   const persistor = persistStore(store, null, onRestored)
+
+  async function erase(): Promise<void> {
+    await restored
+    persistor.pause()
+    await persistor.flush()
+    await eraseDrafts(kept, store.getState().drafts)
+  }
 
   async function ask(): Promise<void> {
     try {
       const [opened] = await Promise.all([call(openRecordLink, { token }), restored])
       store.dispatch(signedIn(opened.user.id))
       store.dispatch(userRead(opened.user))
+      store.dispatch(draftSaved({ key: OPENED_AT, value: Date.now() }))
       state = { opened }
     } catch (error) {
       if (statusOf(error) !== 404) {
@@ -76,8 +80,7 @@ export function createLinkSession(token: string): LinkSession {
         throw error
       }
       state = { hasEnded: true }
-      persistor.pause()
-      void restored.then(persistor.purge).catch(noop)
+      erase().catch(noop)
     } finally {
       opening = undefined
       changed.emit()
@@ -87,5 +90,3 @@ export function createLinkSession(token: string): LinkSession {
 
   return { store, caller, changed, open, read: () => state }
 }
-
-export const isAnyoneSignedIn = (): boolean => !!accountStore.getState().session.userId

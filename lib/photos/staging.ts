@@ -2,11 +2,13 @@ import { nanoid } from '@reduxjs/toolkit'
 import { ImageManipulator } from 'expo-image-manipulator'
 
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE, uploadPhoto, type Photo } from '@/contract/media'
+import { account } from '@/lib/api/call'
 import { upload } from '@/lib/api/upload'
 import { decodableUri, protectTransparency } from '@/lib/device/pickedImages'
 import { sizeOfFile, stagedUri, stageFile } from '@/lib/device/stagedFiles'
 import { inFront } from '@/lib/links/front'
 
+import { LINK_PHOTO_PREFIX } from './stagedIds'
 import { uploadEnded, uploadProgressed } from './uploadsSlice'
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2]
@@ -34,7 +36,7 @@ export async function stagePhoto(uri: string): Promise<StagedPhoto> {
     for (const compress of QUALITIES) {
       const saved = await image.saveAsync({ format, compress })
       if ((await sizeOfFile(saved.uri)) > MAX_PHOTO_BYTES) continue
-      const id = nanoid()
+      const id = (inFront().caller === account ? '' : LINK_PHOTO_PREFIX) + nanoid()
       await stageFile(id, saved.uri)
       return { id, width: saved.width, height: saved.height }
     }

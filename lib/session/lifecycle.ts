@@ -20,7 +20,7 @@ import { forgetAddress, onIncomingLink } from '@/lib/device/incomingLinks'
 import { clearReminders } from '@/lib/device/reminders'
 import { eraseSharedFiles } from '@/lib/device/share'
 import { eraseStagedFiles } from '@/lib/device/stagedFiles'
-import { openLink, readRecordLink } from '@/lib/navigation'
+import { openLink } from '@/lib/navigation'
 import { onlineChanged, watchConnectivity } from '@/lib/offline/connectivity'
 import { dropAllCopies, eraseCopies, openCopies } from '@/lib/offline/copies'
 import { store } from '@/lib/store'
@@ -206,8 +206,7 @@ export async function startSession(): Promise<void> {
   } else {
     // A phone that was restored from a backup has its drafts but not its keychain.
     if (store.getState().session.userId) store.dispatch(signInEnded())
-    // A link's drafts have photos too.
-    await eraseFiles({ keepDrafts: !!(draftsOwnerId() || readRecordLink()) })
+    await eraseFiles({ keepDrafts: !!draftsOwnerId() })
   }
   followAccessChanges()
   catchUpWithServer()

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { useWatch, type Control, type FieldValues } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
@@ -16,6 +16,7 @@ interface Props<Values extends FieldValues> {
   form: { control: Control<Values> }
   photos: PhotoDraft
   approvedAmount?: number | null
+  setLabour: (amount: number | null) => void
 }
 
 const amountOf = (typed: unknown): number => (typeof typed === 'number' ? typed : 0)
@@ -24,12 +25,25 @@ const amountOf = (typed: unknown): number => (typeof typed === 'number' ? typed 
 export function Bill<Values extends FieldValues & TypedCosts>({
   form,
   photos,
-  approvedAmount
+  approvedAmount,
+  setLabour
 }: Props<Values>): ReactElement {
   const typed = useWatch({ control: form.control }) as TypedCosts
   const costs = { partsCost: amountOf(typed.partsCost), labourCost: amountOf(typed.labourCost) }
   const total = costs.partsCost + costs.labourCost
   const [wantsPhotos, setWantsPhotos] = useState(false)
+
+  // A quote is the whole price, so parts come out of it until the labour is changed by hand.
+  const earlierParts = useRef(costs.partsCost)
+  const keepToQuote = useEffectEvent((parts: number): void => {
+    const restOf = (cost: number): number => Math.max(0, (approvedAmount ?? 0) - cost)
+    const followsQuote =
+      !!approvedAmount && (typed.labourCost ?? 0) === restOf(earlierParts.current)
+    if (followsQuote && parts !== earlierParts.current) setLabour(restOf(parts) || null)
+    earlierParts.current = parts
+  })
+  useEffect(() => keepToQuote(costs.partsCost), [costs.partsCost])
+
   return (
     <Section ruled title="Bill">
       <CostFields form={form} />

@@ -109,7 +109,12 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         hint={whoReads(ticket)}
         inputClassName="min-h-20"
       />
-      <Bill form={form} photos={bill} approvedAmount={approvedAmount} />
+      <Bill
+        form={form}
+        photos={bill}
+        approvedAmount={approvedAmount}
+        setLabour={(amount) => form.setValue('labourCost', amount)}
+      />
       {asksWhoPaid && (
         <PaidDirectlyField form={form} owedTo={workerId === me.id ? 'you' : ticket.assigneeName} />
       )}

@@ -7,7 +7,7 @@ import { completedAgo, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
 
 import { TaskView } from './TaskView'
 
-const LINK = { kind: 'job', subjectId: 'ticket-7', token: 'jToken', hasAccount: false }
+const LINK = { kind: 'job', subjectId: 'ticket-7', token: 'jToken', isSeenByTeam: false }
 const TILES = ['Set time', 'On my way', 'Quote', 'Need to wait', 'Add a note']
 const STEPS = ['Yes', 'No', ...TILES, 'Start work', 'Complete', 'I cannot do this job']
 

@@ -53,13 +53,22 @@ interface Props {
 export function TaskView({ ticket, onRefresh }: Props): ReactElement {
   const [shown, show] = useState<SheetName>()
   const now = useNow()
-  const isReadOnly = !!useLink() && !isOpen(ticket.status)
+  const link = useLink()
+  const isReadOnly = !!link && !isOpen(ticket.status)
   const asksForAnswer = isUntaken(ticket)
   return (
     <Screen
       title={ticketName(ticket)}
       onRefresh={onRefresh}
       footer={!isReadOnly && <TaskFooter ticket={ticket} show={show} />}>
+      {link?.isSeenByTeam && (
+        <Callout
+          tone="warning"
+          icon="eye"
+          title={`This is what ${ticket.assigneeName} sees`}
+          message="Whatever you tap here counts as theirs."
+        />
+      )}
       <JobStanding ticket={ticket} />
       <OfferedTimes ticket={ticket} />
       <FaultSummary ticket={ticket} />
