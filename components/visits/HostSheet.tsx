@@ -7,11 +7,14 @@ import { Sheet } from '@/components/common/Sheet'
 import type { Host, Visit } from '@/contract/visits'
 import { useMe } from '@/hooks/common/useMe'
 import { useOnline } from '@/hooks/common/useOnline'
+import { useTurningAway, type TurningAway } from '@/hooks/visits/useTurningAway'
 import { messageOf, statusOf } from '@/lib/api/errors'
 import { useChangeVisitHostMutation } from '@/lib/api/visits'
 import { toast } from '@/lib/toast'
 import { whoKnows } from '@/lib/visits/visitors'
 import { firstName } from '@/lib/visits/wording'
+
+import { TurnAwaySheet } from './TurnAwaySheet'
 
 interface Props {
   visit: Visit
@@ -19,7 +22,7 @@ interface Props {
   onClose: () => void
 }
 
-function Hosts({ visit, onClose }: Props): ReactElement {
+function Hosts({ visit, onClose, attempt }: Props & Pick<TurningAway, 'attempt'>): ReactElement {
   const me = useMe()
   const online = useOnline()
   const [change, { isLoading }] = useChangeVisitHostMutation()
@@ -27,7 +30,11 @@ function Hosts({ visit, onClose }: Props): ReactElement {
 
   async function handTo({ id: hostId, name }: Host): Promise<void> {
     try {
-      await change({ id: visit.id, hostId }).unwrap()
+      await attempt({
+        slotStart: visit.slotStart,
+        send: (terms) => change({ id: visit.id, hostId, ...terms }).unwrap(),
+        onAsk: onClose
+      })
     } catch (error) {
       if (statusOf(error) !== 409) throw error
       return setWhyNotFree(messageOf(error))
@@ -58,13 +65,19 @@ function Hosts({ visit, onClose }: Props): ReactElement {
   )
 }
 
-/** Picking a name hands the visit over at once. */
-export const HostSheet = (props: Props): ReactElement => (
-  <Sheet
-    visible={props.visible}
-    onClose={props.onClose}
-    title="Who shows this visit?"
-    subtitle={`${firstName(props.visit.counterpart.name)} is told, and calls the new host.`}>
-    <Hosts {...props} />
-  </Sheet>
-)
+/** Picking a name hands the visit over at once, unless that turns away the new host's requests. */
+export function HostSheet(props: Props): ReactElement {
+  const { attempt, question } = useTurningAway()
+  return (
+    <>
+      <Sheet
+        visible={props.visible}
+        onClose={props.onClose}
+        title="Who shows this visit?"
+        subtitle={`${firstName(props.visit.counterpart.name)} is told, and calls the new host.`}>
+        <Hosts {...props} attempt={attempt} />
+      </Sheet>
+      {question && <TurnAwaySheet {...question} />}
+    </>
+  )
+}

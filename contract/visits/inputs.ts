@@ -76,7 +76,8 @@ export const acceptance = z.object({ slotStart: instant })
 /** Without a time, it withdraws all that were offered. */
 export const offerWithdrawal = z.object({ slotStart: instant.optional() }).nullish()
 
-export const hostChange = z.object({ hostId: id })
+export const hostChange = turningAway.extend({ hostId: id })
+export type HostChange = z.output<typeof hostChange>
 
 const MOST_CONFIRMED_VISITS = PICKER_DAYS * SLOT_TIMES.length * MAX_VISITORS_PER_SLOT
 

@@ -4,6 +4,7 @@ export {
   endLinks,
   endLinksOf,
   endLinksMadeFor,
+  endLinksToAny,
   findLink,
   linkOfToken,
   makeLink,

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto'
 
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, lte, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 import { isLinkToken, linkKinds, type LinkKind } from '@/contract/links'
 import { DAY } from '@/contract/time'
@@ -71,6 +71,15 @@ export async function makeLink(
 
 export async function endLinks(tx: Context, kind: LinkKind, subjectId: string): Promise<void> {
   await tx.db.delete(links).where(leadingTo(kind, subjectId))
+}
+
+/** `subjectIds` is a query. */
+export async function endLinksToAny(
+  tx: Context,
+  kind: LinkKind,
+  subjectIds: SQLWrapper
+): Promise<void> {
+  await tx.db.delete(links).where(and(eq(links.kind, kind), inArray(links.subjectId, subjectIds)))
 }
 
 /** Without `subjectId`, to whatever they lead. */

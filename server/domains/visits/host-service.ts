@@ -9,6 +9,7 @@ import {
   slotRule,
   withoutNotice,
   type Host,
+  type HostChange,
   type ClosedReason
 } from '@/contract/visits'
 
@@ -70,7 +71,7 @@ export async function changeHost(
   tx: Context,
   actor: Actor,
   id: string,
-  hostId: string
+  { hostId, ...turningAway }: HostChange
 ): Promise<VisitDetail> {
   const was = await lockFor(tx, 'changeHost', actor, id)
   const host = await requireHost(tx, { id: was.propertyId, ownerId: was.ownerId }, hostId)
@@ -88,7 +89,7 @@ export async function changeHost(
   const visit = await narrowChoices(tx, handed, isOpen, hostNotFree(handed))
   await saveVisits(tx, visit)
   if (visit.status === 'confirmed') {
-    await settleRivals(tx, [visit], schedule)
+    await settleRivals(tx, [visit], schedule, { ...turningAway, actor })
     if (was.hostId !== actor.id) await notices.tell(tx, was, notices.takenOverBy(was, visit))
   }
   if (host.id !== actor.id) await notices.tell(tx, visit, notices.handedToHost(visit, actor))

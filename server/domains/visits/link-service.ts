@@ -1,13 +1,14 @@
-import { eq } from 'drizzle-orm'
+import { eq, lte } from 'drizzle-orm'
 
-import { after } from '@/contract/time'
+import { after, DAY } from '@/contract/time'
 import { VISIT_LINK_AFTERLIFE } from '@/contract/visits'
 
 import type { Actor, LinkAccess } from '../../actor'
 import type { Context } from '../../context'
 import { visits, type VisitRow } from '../../db/schema/visits'
 import { conflict, found, notFound } from '../../errors'
-import { endLinks, makeLink } from '../links'
+import { recurringJob } from '../../jobs/job'
+import { endLinks, endLinksToAny, makeLink } from '../links'
 import { lockVisit } from './change-queries'
 import { lockGuestVisit } from './guards'
 
@@ -41,3 +42,8 @@ export async function refuseOldVisitLink(tx: Context, link: LinkAccess): Promise
   )
   if (isLongOver(tx, visit)) throw notFound()
 }
+
+export const dropOldVisitLinks = recurringJob('visits.drop-old-links', DAY, (ctx) => {
+  const isOld = lte(visits.liveUntil, after(ctx.clock.now(), -VISIT_LINK_AFTERLIFE))
+  return endLinksToAny(ctx, 'visit', ctx.db.select({ id: visits.id }).from(visits).where(isOld))
+})

@@ -213,6 +213,25 @@ describe('turning others away', () => {
     expect(taken.status).toBe('confirmed')
   })
 
+  it('is said first when a visit is handed to a host whom others have asked for', async () => {
+    const { owner, listing, at, book, askAs } = await placesScene(server, 1)
+    const manager = await server.person('staff', { ownerId: owner.id, manages: [listing.id] })
+    await owner.patch(`/properties/${listing.id}/visit-settings`, { hostId: manager.id })
+    const { id } = await book(at('11:00'))
+    const far = await addListing(server, owner, WHITEFIELD)
+    const [rival] = await askAs(['Bina'], at('11:00'), { at: far })
+    const hand = (terms) => owner.try.post(`/visits/${id}/host`, { hostId: owner.id, ...terms })
+
+    const { body } = await hand({ turnAwayAtMost: 0 })
+    expect(body.error.turnedAway).toMatchObject({ count: 1, requests: [{ name: 'Bina' }] })
+    expect((await owner.get(`/visits/${id}`)).hostId).toBe(manager.id)
+    expect((await hand({ turnAwayAtMost: 1, otherTimes: [at('16:00')] })).status).toBe(200)
+    expect(await owner.get(`/visits/${rival.id}`)).toMatchObject({
+      status: 'declined',
+      otherTimes: [at('16:00')]
+    })
+  })
+
   it('tells a manager only how many wait at other properties, and offers those nothing', async () => {
     const { owner, listing, at, askAs } = await placesScene(server, 1)
     const manager = await server.person('staff', { ownerId: owner.id, manages: [listing.id] })

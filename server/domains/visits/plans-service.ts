@@ -9,6 +9,10 @@ import { invalid } from '../../errors'
 
 const hasPassed = (ctx: Context, day?: string): boolean => !!day && day < dayOf(ctx.clock.now())
 
+export function requireAhead(ctx: Context, plans: Plans | null | undefined): void {
+  if (hasPassed(ctx, plans?.moveIn)) throw invalid('plans', 'That move-in date has passed')
+}
+
 /** Null forgets them. The caller holds the tenant's lock. */
 export async function rememberPlans(
   tx: Context,
@@ -17,7 +21,7 @@ export async function rememberPlans(
 ): Promise<void> {
   if (!plans)
     return void (await tx.db.delete(tenantPlans).where(eq(tenantPlans.tenantId, tenantId)))
-  if (hasPassed(tx, plans.moveIn)) throw invalid('plans', 'That move-in date has passed')
+  requireAhead(tx, plans)
   await tx.db
     .insert(tenantPlans)
     .values({ tenantId, plans })

@@ -127,7 +127,7 @@ export async function readVisit(
   return {
     ...summary,
     privateNote: (!actor.link && record.privateNote) || undefined,
-    followUp: isTeam && hasCome ? await followUpOf(ctx, id) : undefined,
+    followUp: isTeam && hasCome ? await followUpOf(ctx, actor, id) : undefined,
     homeIsLet,
     // A link opens one visit, and says nothing of the visitor's others.
     related: actor.link ? null : summary.related,

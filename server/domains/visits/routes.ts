@@ -23,7 +23,7 @@ import { readFunnel } from './funnel-queries'
 import { listRequestGroups } from './group-queries'
 import { changeHost, passVisitsToOwner } from './host-service'
 import { advanceVisit } from './jobs'
-import { endVisitLink, giveVisitLink, refuseOldVisitLink } from './link-service'
+import { dropOldVisitLinks, endVisitLink, giveVisitLink, refuseOldVisitLink } from './link-service'
 import { applyListingEditToVisits, cancelVisitsAt, settleStoredRequests } from './listing-changes'
 import {
   answerStillComing,
@@ -92,7 +92,7 @@ export const visits: Domain = {
       withdrawOffer(tx, actor, params.id, body?.slotStart)
     ),
     transactionRoute(api.changeVisitHost, (tx, { actor, params, body }) =>
-      changeHost(tx, actor, params.id, body.hostId)
+      changeHost(tx, actor, params.id, body)
     ),
     transactionRoute(api.sendVisitSignal, (tx, { actor, params, body }) =>
       signal(tx, actor, params.id, body.signal)
@@ -144,7 +144,7 @@ export const visits: Domain = {
     ...afterwardsRoutes
   ],
   sockets: [watchSlots],
-  jobs: [advanceVisit, settleStoredRequests],
+  jobs: [advanceVisit, settleStoredRequests, dropOldVisitLinks],
   hooks: [
     on(alertsDue, dropUntrueAlerts),
     on(linkOpened, refuseOldVisitLink),

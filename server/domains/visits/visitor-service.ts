@@ -19,7 +19,7 @@ import type { Context } from '../../context'
 import { properties } from '../../db/schema/properties'
 import { conflict, forbidden, found, invalid, notFound } from '../../errors'
 import { consumeRateLimit, type RateLimit } from '../../rate-limits'
-import { endLinks, moveLinks } from '../links'
+import { endLinksOf, moveLinks } from '../links'
 import { createGuest, lockPeople, readPerson, updateGuest } from '../people'
 import { authorOf, isManagedListing } from './access'
 import { announceVisits } from './announcements'
@@ -28,13 +28,14 @@ import { tellThoseWhoLost } from './freed-time'
 import { lockFor, lockGuestVisit, requireFree, requireOpen, requireVideoOffered } from './guards'
 import { peopleNamed } from './lookup-queries'
 import * as notices from './notices'
+import { requireAhead } from './plans-service'
 import { readVisit, type VisitDetail } from './reading-service'
 import { request } from './request-service'
 import { addVisit } from './save-queries'
 import { readSchedule, type ListingSchedule } from './schedule-queries'
 import { takeSlot } from './settlement'
 import { recordSource } from './source-queries'
-import { confirmed, isSameTime, newVisit, withEvent } from './states'
+import { arrivalOf, confirmed, isSameTime, newVisit, withEvent } from './states'
 import { findVisitor } from './visitor-queries'
 
 type Asked = z.output<typeof visitRequest>
@@ -118,7 +119,7 @@ async function addForVisitor(
   const ownerId = await lockListing(tx, actor, propertyId)
   const known = await findVisitor(tx, ownerId, visitor)
   const live = (known ? await upcomingOf(tx, known.id) : []).find(
-    (visit) => visit.propertyId === propertyId && visit.status === 'confirmed'
+    (visit) => visit.propertyId === propertyId && visit.status === 'confirmed' && !arrivalOf(visit)
   )
   if (live) {
     throw conflict(
@@ -154,6 +155,7 @@ export async function createVisit(tx: Context, actor: Actor, asked: Asked): Prom
   }
 
   if (asked.backups.length) throw invalid('backups', 'A visit that you add has one time')
+  requireAhead(tx, asked.plans)
   const visit = await addForVisitor(tx, actor, asked, visitor)
   await recordSource(
     tx,
@@ -192,10 +194,7 @@ export async function correctVisitor(
   const visit = await lockGuestVisit(tx, actor, id)
   const { guestPhone } = await readPerson(tx, visit.tenantId)
   await updateGuest(tx, visit.tenantId, visitor)
-  if (guestPhone !== visitor.phone) {
-    const others = await upcomingOf(tx, visit.tenantId)
-    for (const each of [visit, ...others]) await endLinks(tx, 'visit', each.id)
-  }
-  await announceVisits(tx, [visit])
+  if (guestPhone !== visitor.phone) await endLinksOf(tx, visit.tenantId)
+  await announceVisits(tx, [visit, ...(await upcomingOf(tx, visit.tenantId))])
   return readVisit(tx, actor, visit)
 }

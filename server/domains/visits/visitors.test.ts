@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest'
 import { after, DAY, MINUTE } from '@/contract/time'
 
 import { users } from '../../db/schema/accounts'
+import { links } from '../../db/schema/links'
 import { visits } from '../../db/schema/visits'
 import { onPostgres } from '../../testing/database'
 import { tokenIn } from '../../testing/joining'
@@ -118,8 +119,24 @@ describe('a visit that the team adds', () => {
     expect(await noticeKinds(tenant)).toEqual(told)
   })
 
-  it('takes a corrected name, and a corrected number, which ends its link', async () => {
-    const { manager, at, add, book, linkTo } = await callerScene()
+  it('can be given a second visit while they are being shown round', async () => {
+    const { at, add } = await callerScene()
+    server.clock.set(at('11:10'))
+    const first = await add(at('11:00'), { source: 'walk_in' })
+    expect(await add(at('17:00'))).toMatchObject({ status: 'confirmed', tenantId: first.tenantId })
+  })
+
+  it('refuses a move-in date that has passed', async () => {
+    const { owner, at, body } = await callerScene()
+    const late = body(at('11:00'), { plans: { moveIn: '2020-01-01' } })
+    expect(await refusalOf(owner.try.post('/visits', late))).toEqual([400, 'invalid'])
+  })
+
+  it('takes a corrected name, and a corrected number, which ends all their links', async () => {
+    const { owner, manager, at, add, book, linkTo } = await callerScene()
+    const earlier = await add(at('10:00'))
+    const earlierUrl = await linkTo(earlier)
+    await owner.post(`/visits/${earlier.id}/cancel`, { reason: 'The visitor asked to cancel' })
     const visit = await add(at('11:00'))
     const url = await linkTo(visit)
     const correct = ({ id }, fields) =>
@@ -129,7 +146,7 @@ describe('a visit that the team adds', () => {
     expect((await correct(visit, { phone: '9845054321' })).body.counterpart.phone).toBe(
       '+919845054321'
     )
-    expect(await opening(url)).toBe(404)
+    expect([await opening(url), await opening(earlierUrl)]).toEqual([404, 404])
     expect(await refusalOf(correct(await book(at('12:00')), {}))).toEqual([409, 'has_account'])
   })
 
@@ -263,6 +280,17 @@ describe('a visit’s link', () => {
     server.clock.advance(MINUTE)
     expect(await opening(url)).toBe(404)
     expect((await owner.try.post(`/visits/${id}/link`)).status).toBe(409)
+  })
+
+  it('is no longer stored once it has ended', async () => {
+    const { elsewhere, at, add, linkTo } = await callerScene()
+    const old = await add(at('11:00'))
+    const recent = await add(at('11:00', 3), { propertyId: elsewhere.id })
+    for (const visit of [old, recent]) await linkTo(visit)
+    server.clock.set(at('11:00', 9))
+    await server.runJobs()
+    const stored = await server.ctx.db.select().from(links).where(eq(links.personId, old.tenantId))
+    expect(stored).toMatchObject([{ subjectId: recent.id }])
   })
 })
 

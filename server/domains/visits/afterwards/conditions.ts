@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm'
 
 import type { VisitSide, VisitSummary } from '@/contract/visits'
 
+import { managedBy, type Actor } from '../../../actor'
 import { isLiveBooking } from '../../../db/conditions/bookings'
 import { users } from '../../../db/schema/accounts'
 import { closedFollowUps, visitNotes } from '../../../db/schema/after-visits'
@@ -68,8 +69,8 @@ const isSinceAsking = sql`${bookings.createdAt} >= ${visits.createdAt}`
 
 export const bookedThisListing = hasStay(sql`${isHere} and ${isSinceAsking}`)
 
-/** They have booked this listing or live there, or have since rented another of its owner's by the month. */
-export const bookedWithOwner = (now: Date): SQL<boolean> =>
-  hasStay(sql`${bookings.ownerId} = ${visits.ownerId}
+/** They have booked this listing or live there, or have since rented another of the reader's by the month. */
+export const bookedWith = (reader: Actor, now: Date): SQL<boolean> =>
+  hasStay(sql`${managedBy(reader, bookings.ownerId, bookings.propertyId)}
     and case when ${isHere} then ${isSinceAsking} or ${isLiveBooking(now)}
       else ${isSinceAsking} and ${bookings.unit} = 'month' end`)

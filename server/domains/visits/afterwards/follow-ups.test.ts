@@ -45,6 +45,20 @@ describe('the follow-up list', () => {
     expect((await figures()).booked).toBe(0)
   })
 
+  it('tells a manager nothing of a home rented at a property that is not theirs', async () => {
+    const { manager, tenant, listing, elsewhere, visit, toFollowUp } = await afterwardsScene(server)
+    const own = await visit()
+    const typed = await visit({ visitor: { name: 'Anyone', phone: tenant.phone } })
+    await addBooking(server, elsewhere, tenant)
+    expect([await toFollowUp(), await toFollowUp(manager)]).toEqual([[], ['Anyone']])
+    for (const { path } of [own, typed]) {
+      expect((await manager.get(path)).followUp.outcome).toBe('open')
+    }
+    expect((await drop(manager, own)).followUp.outcome).toBe('not_going_ahead')
+    await addBooking(server, listing, tenant)
+    expect((await manager.get(own.path)).followUp.outcome).toBe('booked')
+  })
+
   it('counts a new resident as booked before they accept, and after their number is corrected', async () => {
     const { owner, listing, visit, toFollowUp, figures } = await afterwardsScene(server)
     const visitor = { name: 'Kiran', phone: server.newPhone() }

@@ -15,7 +15,7 @@ import { scopeOf, visibleTo } from '../access'
 import { presentPlace } from '../presenting'
 import { placeColumns } from '../schedule-queries'
 import {
-  bookedWithOwner,
+  bookedWith,
   closure,
   isSameVisitors,
   verdict,
@@ -120,7 +120,7 @@ export async function listFollowUps(
   actor: Actor,
   query: PageQuery & { propertyId?: string }
 ): Promise<Page<z.output<typeof followUp>>> {
-  const isOpen = and(canBeFollowedUp, isNull(closure), not(bookedWithOwner(ctx.clock.now())))
+  const isOpen = and(canBeFollowedUp, isNull(closure), not(bookedWith(actor, ctx.clock.now())))
   const { items, nextCursor } = await pageOfAttended(ctx, actor, query, isOpen)
   return {
     nextCursor,

@@ -47,7 +47,7 @@ export async function closeFollowUp(
   reason: string | null = null
 ): Promise<VisitDetail> {
   const visit = await lockVisit(tx, actor, id)
-  const outcome = (await followUpOf(tx, id))?.outcome
+  const outcome = (await followUpOf(tx, actor, id))?.outcome
   if (!outcome)
     throw conflict('not_attended', 'Only someone who came to their visit is followed up.')
   if (outcome === 'booked') throw conflict('already_booked', 'They have booked with you.')
