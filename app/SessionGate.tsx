@@ -3,7 +3,7 @@ import { memo, useEffect, useSyncExternalStore, type ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { Waiting } from '@/components/common/QueryState'
 import { Screen } from '@/components/common/Screen'
-import { tokenInPath } from '@/contract/links'
+import { listingTokenInPath, tokenInPath } from '@/contract/links'
 import { positionOf } from '@/contract/rights'
 import { useAppSelector } from '@/hooks/common/useAppSelector'
 import { useMeQuery } from '@/lib/api/account'
@@ -41,7 +41,7 @@ function leaveLink(): void {
 function WayIn({ children }: { children: ReactElement }): ReactElement {
   const link = useSyncExternalStore(waitingLinkChanged.listen, readWaitingLink)
   const building = link && tokenInPath('building', link)
-  const listing = link && tokenInPath('listing', link)
+  const listing = link && listingTokenInPath(link)
   if (building) return <JoinBuilding token={building} onLeave={leaveLink} />
   return listing ? <SharedListing key={listing} token={listing} onLeave={leaveLink} /> : children
 }

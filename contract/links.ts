@@ -31,6 +31,15 @@ export function tokenInPath(kind: LinkKind, path: string): string | null {
 export const recordTokenInPath = (path: string): string | null =>
   tokenInPath('job', path) ?? tokenInPath('visit', path)
 
+/** Where a listing is for those who are signed in. They copy these addresses too. */
+export const listingPaths = ['/properties/:id', '/properties/:id/listing']
+
+/** What opens a listing to a stranger: the token in its link's path, or the id in its own. */
+export const listingTokenInPath = (path: string): string | null =>
+  tokenInPath('listing', path) ??
+  /^\/properties\/([\da-f-]{36})(?:\/listing)?(?:\?|$)/.exec(path)?.[1] ??
+  null
+
 export const openRecordLink = endpoint({
   method: 'POST',
   path: '/links/open',

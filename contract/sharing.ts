@@ -43,7 +43,8 @@ export type SharedListing = Received<typeof sharedListing>
 export const getSharedListing = endpoint({
   method: 'GET',
   path: '/home/:token',
-  summary: 'Read a link’s listing and free times, without its address, exact pin or contacts',
+  summary:
+    'Read a listing and its free times by a link’s token or its id, without its address, exact pin or contacts',
   access: 'public',
   params: tokenParams,
   response: sharedListing

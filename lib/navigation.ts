@@ -25,15 +25,23 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>()
 
 let config: LinkConfig | null = null
 let waitingLink: string | null = null
+let waitsForSignIn = false
 let recordLink: string | null = null
 
 export const waitingLinkChanged = createSignal()
 
-/** The link that came while there were no screens to open it in. */
-export const readWaitingLink = (): string | null => waitingLink
+/** The link that came while there were no screens to open it in, unless it was put off. */
+export const readWaitingLink = (): string | null => (waitsForSignIn ? null : waitingLink)
 
 function setWaitingLink(link: string | null): void {
   waitingLink = link
+  waitsForSignIn = false
+  waitingLinkChanged.emit()
+}
+
+/** Shows the usual sign-in, and opens the waiting link after it. */
+export function putOffWaitingLink(): void {
+  waitsForSignIn = true
   waitingLinkChanged.emit()
 }
 

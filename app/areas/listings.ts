@@ -40,7 +40,7 @@ export const listingsArea: Area = {
     },
     {
       path: '/properties/:id/listing',
-      positions: ['owner'],
+      positions: ['tenant', ...team],
       title: 'Listing',
       Content: lazyScreen('ListingScreen')
     },

@@ -25,6 +25,8 @@ export interface ContactProofProps {
   verify: (identifier: string, code: string) => Promise<unknown>
   /** Other fields of the first step. */
   above?: ReactNode
+  /** For a screen that keeps what is typed. */
+  onType?: (typed: string) => void
   /** Checks those fields before a code is sent. */
   mayRequest?: (identifier: string) => boolean
   /** Shown beneath the first step only. */
@@ -39,6 +41,7 @@ export function ContactProof({
   request,
   verify,
   above,
+  onType,
   mayRequest = () => true,
   children
 }: ContactProofProps): ReactElement {
@@ -88,6 +91,7 @@ export function ContactProof({
         kind={kind}
         initial={formatContact(proving?.identifier ?? given ?? '')}
         sendAtOnce={sendAtOnce && !proving}
+        onType={onType}
         onSend={async (identifier) => (mayRequest(identifier) ? send(identifier) : undefined)}
       />
       {children}

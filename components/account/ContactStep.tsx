@@ -53,10 +53,17 @@ interface Props {
   initial: string
   /** Sends at once, for a number that was typed on the screen before. */
   sendAtOnce?: boolean
+  onType?: (typed: string) => void
   onSend: (contact: string) => Promise<void>
 }
 
-export function ContactStep({ kind, initial, sendAtOnce = false, onSend }: Props): ReactElement {
+export function ContactStep({
+  kind,
+  initial,
+  sendAtOnce = false,
+  onType,
+  onSend
+}: Props): ReactElement {
   const { schema, field } = contactKinds[kind]
   const [typed, setTyped] = useState(initial)
   const [mistake, setMistake] = useState<string>()
@@ -83,6 +90,7 @@ export function ContactStep({ kind, initial, sendAtOnce = false, onSend }: Props
         error={mistake ?? refusal.message}
         onChangeText={(next) => {
           setTyped(next)
+          onType?.(next)
           setMistake(undefined)
           refusal.clear()
         }}

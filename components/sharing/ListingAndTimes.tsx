@@ -17,6 +17,7 @@ import type { SharedListing } from '@/contract/sharing'
 import { useTimeChoice } from '@/hooks/visits/useTimeChoice'
 import type { VisitKind } from '@/hooks/visits/useVisitKind'
 import { headingOf } from '@/lib/listings/wording'
+import { putOffWaitingLink } from '@/lib/navigation'
 
 interface Props extends Pick<SharedListing, 'listing' | 'slots'> {
   kind: VisitKind
@@ -47,12 +48,13 @@ export function ListingAndTimes({
     <Screen
       title={headingOf(listing)}
       onBack={onLeave}
+      actions={<Button small variant="link" label="Sign in" onPress={putOffWaitingLink} />}
       className="gap-0 p-0"
       footer={
         takesVisits ? (
           !wantsTimes && <Button label="See free times" onPress={() => setWantsTimes(true)} />
         ) : (
-          <Button label="Sign in to see other homes" onPress={onLeave} />
+          <Button label="See other homes" onPress={onLeave} />
         )
       }>
       <Gallery listing={listing} />

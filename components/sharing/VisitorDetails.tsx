@@ -19,6 +19,7 @@ import { useAppSelector } from '@/hooks/common/useAppSelector'
 import type { ChangeWish } from '@/hooks/sharing/useVisitWish'
 import { isFreeIn } from '@/hooks/visits/useTimeChoice'
 import { useOnboarding } from '@/lib/api/account'
+import { useBackButton } from '@/lib/device/backButton'
 import { requestSignInCode, signIn, signOut } from '@/lib/session/lifecycle'
 import type { VisitWish } from '@/lib/session/slice'
 import { dayAndTime } from '@/lib/visits/times'
@@ -37,7 +38,7 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
   const provenPhone = user?.phone
   const [mistake, setMistake] = useState<string>()
   const [complete] = useOnboarding()
-  const pickAgain = (): void => onChange({ start: undefined })
+  const pickAgain = useBackButton(() => onChange({ start: undefined }))
 
   function agree(phone: string): boolean {
     const { success, error } = personName.safeParse(wish.name)
@@ -73,7 +74,13 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
       />
     </>
   )
-  const proof = { kind: 'phone', above: fields, mayRequest: agree } as const
+  const proof = {
+    kind: 'phone',
+    given: wish.typedPhone ?? user?.unprovenPhone,
+    above: fields,
+    onType: (typedPhone: string) => onChange({ typedPhone }),
+    mayRequest: agree
+  } as const
 
   return (
     <Screen
@@ -100,7 +107,7 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
       )}
       <OfflineNote reason="Reconnect to ask for a visit." />
       {!user && <ContactProof {...proof} request={requestSignInCode} verify={signIn} />}
-      {user && !provenPhone && <AddContact {...proof} given={user.unprovenPhone} />}
+      {user && !provenPhone && <AddContact {...proof} />}
       {!!provenPhone && (
         <>
           {fields}

@@ -173,6 +173,8 @@ export const appointment = z.object({
   /** The visitor's name, or for the visitor the host's. */
   name: z.string(),
   ...hosting,
+  /** For the tenant: they need not be asked "Still coming?". */
+  hasAnswered: z.literal(true).optional(),
   /** The tenant's own note, for the tenant. */
   note: z.string().nullish()
 })

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test'
 
+import { listingTokenInPath } from '@/contract/links'
 import { startTestServer } from '@/server/testing/server'
 
 import { signIn } from './sign-in'
@@ -42,6 +43,9 @@ export const test = base.extend({
       })
       const page = await context.newPage()
       await page.goto(`/app${path}`)
+      if (person && listingTokenInPath(path)) {
+        await page.getByRole('button', { name: 'Sign in', exact: true }).click()
+      }
       if (person) await signIn(page, person.phone)
       return page
     })

@@ -68,3 +68,10 @@ it('names the clock time, so that one which rings late is still true', () => {
     Array(4).fill(expect.stringMatching(/ at 10:00.*IST/))
   )
 })
+
+it('does not ask "Still coming?" of someone who has answered', () => {
+  const visit = { status: 'confirmed', start: '2027-06-01T04:30:00Z', title: 'Flat', name: 'Omkar' }
+  const asks = (each) => remindersOf([each], 'tenant').map(({ title }) => title === 'Still coming?')
+  expect(asks(visit)).toEqual([false, true, false])
+  expect(asks({ ...visit, hasAnswered: true })).toEqual([false, false])
+})

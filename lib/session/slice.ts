@@ -19,6 +19,7 @@ export interface VisitWish {
   start?: string
   isVideo?: boolean
   name: string
+  typedPhone?: string
   plans?: Plans | null
   /** The number that they have agreed to send it from. */
   phone?: string

@@ -21,11 +21,13 @@ export function remindersOf(appointments: Appointment[], side: VisitSide): Remin
   const slotOf = ({ propertyId, start }: Appointment): string => propertyId + start
   const sizes = countBy(own, slotOf)
   return uniqBy(own, slotOf).flatMap((appointment) =>
-    remindersFor[side].map((kind) => ({
-      ...reminderText(kind, side, { ...appointment, groupSize: sizes[slotOf(appointment)] }),
-      at: after(appointment.start, -reminderLeads[kind]),
-      link: visitPath(appointment.visitId)
-    }))
+    remindersFor[side]
+      .filter((kind) => kind !== 'check' || !appointment.hasAnswered)
+      .map((kind) => ({
+        ...reminderText(kind, side, { ...appointment, groupSize: sizes[slotOf(appointment)] }),
+        at: after(appointment.start, -reminderLeads[kind]),
+        link: visitPath(appointment.visitId)
+      }))
   )
 }
 

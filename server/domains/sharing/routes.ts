@@ -1,4 +1,4 @@
-import { pathOfToken } from '@/contract/links'
+import { listingPaths, pathOfToken } from '@/contract/links'
 import * as api from '@/contract/sharing'
 
 import { on } from '../../hooks'
@@ -23,15 +23,17 @@ export const sharing: Domain = {
     route(api.getSharedListing, (ctx, { params }) => readSharedListing(ctx, params.token))
   ],
   setUp(scope, ctx, guard) {
-    scope.get<{ Params: { token: string } }>(
-      `/app${pathOfToken('listing', ':token')}`,
-      { schema: { hide: true } },
-      async (request, reply) => {
-        guard.admitStranger(request.ip)
-        const preview = await previewOf(contextFor(ctx, request), request.params.token)
-        return webAppPage(ctx.config, reply, preview)
-      }
-    )
+    for (const path of [pathOfToken('listing', ':id'), ...listingPaths]) {
+      scope.get<{ Params: { id: string } }>(
+        `/app${path}`,
+        { schema: { hide: true } },
+        async (request, reply) => {
+          guard.admitStranger(request.ip)
+          const preview = await previewOf(contextFor(ctx, request), request.params.id)
+          return webAppPage(ctx.config, reply, preview)
+        }
+      )
+    }
   },
   hooks: [
     on(linkOpened, refuseUnlisted),

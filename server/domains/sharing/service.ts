@@ -1,5 +1,6 @@
 import type { z } from 'zod'
 
+import { id as recordId } from '@/contract/fields'
 import type { getSharedListing, ListingLink } from '@/contract/sharing'
 
 import { actorOf, isManagedBy, type Actor, type LinkAccess } from '../../actor'
@@ -43,8 +44,12 @@ export async function refuseUnlisted(tx: Context, { kind, subjectId }: LinkAcces
   if (kind === 'listing') await readProperty(tx, holderOf(tx, subjectId), subjectId)
 }
 
+/** A listing's id stands for a link, since the address that a signed-in person copies has only that. */
 export async function listingOfToken(ctx: Context, token: string): Promise<Omit<Shared, 'slots'>> {
-  const { subjectId, madeFor } = await linkOfToken(ctx, 'listing', token)
+  const id = recordId.safeParse(token).data
+  const { subjectId, madeFor } = id
+    ? { subjectId: id, madeFor: null }
+    : await linkOfToken(ctx, 'listing', token)
   const listing = await readProperty(ctx, holderOf(ctx, subjectId), subjectId)
   return { listing, source: madeFor === SIGN ? 'sign' : 'link' }
 }

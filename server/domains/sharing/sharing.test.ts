@@ -135,6 +135,32 @@ test('a draft’s link shows nothing until it is listed again, and a deleted one
   await expectNothingAt(url)
 })
 
+test('a listing’s own address shows what its link does, and a draft’s or deleted one’s nothing', async () => {
+  const { owner, listing } = await visitScene(server)
+  await addCover(owner, listing)
+  const path = `/properties/${listing.id}`
+  const { url } = await share(owner, listing)
+  const byId = () => server.anonymous.try.get(`/home/${listing.id}`)
+  const pages = () =>
+    Promise.all(
+      [path, `${path}/listing`].map(
+        async (each) => (await server.anonymous.try.get(`/app${each}`)).body
+      )
+    )
+
+  expect((await byId()).body).toEqual((await shown(url)).body)
+  expect(await pages()).toEqual(Array(2).fill((await pageAt(url)).body))
+  expect((await server.anonymous.try.get(path)).status).toBe(401)
+  expect((await server.anonymous.try.get('/app/properties/new')).body).toContain('<div id="root">')
+
+  for (const takeDown of [() => owner.patch(path, { status: 'draft' }), () => owner.delete(path)]) {
+    await owner.patch(path, { status: 'available' })
+    await takeDown()
+    expect((await byId()).status).toBe(404)
+    expect((await pages()).join()).not.toMatch(/og:|Sunny/)
+  }
+})
+
 test('a link goes with the account of whoever made it', async () => {
   const { owner, tenant, listing } = await visitScene(server)
   const [teams, tenants] = [await share(owner, listing), await share(tenant, listing)]

@@ -9,6 +9,7 @@ import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
 import { scopeOf, sideOf, visibleTo } from './access'
 import { isComing } from './lookup-queries'
+import { hasAnsweredCheck } from './states'
 
 /** With the listing's visiting hours, by which a collision is judged. */
 export type AgendaEntry = z.output<typeof appointment> & { slotStart: string; slotEnd: string }
@@ -29,6 +30,8 @@ export async function readAppointments(
       choices: visits.choices,
       note: visits.note,
       isVideo: visits.isVideo,
+      // An owner's agenda is long, and only a tenant is asked "Still coming?".
+      ...(!actor.ownerId && { history: visits.history, confirmedAt: visits.confirmedAt }),
       title: properties.title,
       area: sql<string>`coalesce(${properties.area}, ${properties.city})`,
       lat: properties.lat,
@@ -43,18 +46,23 @@ export async function readAppointments(
     .where(and(visibleTo(actor), where))
 
   return rows
-    .flatMap(({ choices, note, tenantName, ...row }): AgendaEntry[] => {
-      const entry = {
-        ...row,
-        ...(sideOf(actor, row) === 'tenant' ? { name: row.hostName, note } : { name: tenantName }),
-        isVideo: row.isVideo || undefined,
-        isHost: row.hostId === actor.id
+    .flatMap(
+      ({ choices, note, tenantName, history = [], confirmedAt = null, ...row }): AgendaEntry[] => {
+        const entry = {
+          ...row,
+          ...(sideOf(actor, row) === 'tenant'
+            ? { name: row.hostName, note }
+            : { name: tenantName }),
+          isVideo: row.isVideo || undefined,
+          hasAnswered: hasAnsweredCheck({ history, confirmedAt }) || undefined,
+          isHost: row.hostId === actor.id
+        }
+        if (!choices.length) return [{ ...entry, status: 'confirmed' }]
+        return choices
+          .filter((start) => start > ctx.clock.now())
+          .map((start) => ({ ...entry, start, status: 'pending' }))
       }
-      if (!choices.length) return [{ ...entry, status: 'confirmed' }]
-      return choices
-        .filter((start) => start > ctx.clock.now())
-        .map((start) => ({ ...entry, start, status: 'pending' }))
-    })
+    )
     .sort((a, b) => +a.start - +b.start)
 }
 

@@ -7,7 +7,7 @@ import { visits } from '../../db/schema/visits'
 import type { DueAlert } from '../alerts'
 import { readVisits, teamOf, upcomingOf, type NamedVisit } from './change-queries'
 import { isStillFree } from './freed-time'
-import { isSameTime, saidComing } from './states'
+import { hasAnsweredCheck, isSameTime } from './states'
 
 /** What became of the visit is old news once its visitor has arranged another at that listing. */
 async function isOvertaken(tx: Context, visit: NamedVisit, isTenant: boolean): Promise<boolean> {
@@ -29,7 +29,7 @@ async function isStillTrue(tx: Context, alert: DueAlert, visit: NamedVisit): Pro
   }
   if (kind === 'visit_requested') return visit.status === 'pending'
   if (kind === 'visit_proposed') return visit.status === 'confirmed' && !!visit.otherTimes.length
-  if (kind === 'visit_still_coming') return visit.status === 'confirmed' && !saidComing(visit)
+  if (kind === 'visit_still_coming') return visit.status === 'confirmed' && !hasAnsweredCheck(visit)
   if (kind === 'visit_handed_over') return visit.status !== 'confirmed' || userId !== visit.hostId
   if (!isTenant && (userId !== visit.hostId || !visit.confirmedAt)) return false
   if (kind === 'visit_declined' || kind === 'visit_cancelled') {

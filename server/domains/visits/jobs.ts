@@ -8,7 +8,7 @@ import { lockStoredVisit, type NamedVisit } from './change-queries'
 import { idsInGroupOf, relativesOf } from './lookup-queries'
 import * as notices from './notices'
 import { saveVisits } from './save-queries'
-import { asOf, feedbackOf, noShowsOf, signalOf } from './states'
+import { asOf, feedbackOf, noShowsOf, hasAnsweredCheck } from './states'
 
 const NUDGE_LEAD = 3 * HOUR
 
@@ -53,7 +53,7 @@ export async function remindHost(
 async function remind(tx: Context, visit: NamedVisit, kind: ReminderKind): Promise<void> {
   const isNoLongerTomorrow = kind === 'day' && dayOf(visit.slotStart) === dayOf(tx.clock.now())
   if (isNoLongerTomorrow || visit.slotStart <= tx.clock.now()) return
-  if (kind === 'check' && signalOf(visit, 'tenant')) return
+  if (kind === 'check' && hasAnsweredCheck(visit)) return
   await notices.tell(tx, visit, notices.reminder(visit, kind, 'tenant'))
   if (remindersFor.owner.includes(kind)) await remindHost(tx, visit, kind)
 }

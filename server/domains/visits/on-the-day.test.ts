@@ -48,6 +48,18 @@ describe('“Still coming?”', () => {
     expect((await agenda()).map(({ saidComing }) => saidComing)).toEqual([undefined])
   })
 
+  it('is answered by a later "On my way", for the text and for the phone’s own reminder', async () => {
+    const { tenant, at, book } = await teamScene(server)
+    const { id } = await book(at('15:00', 0))
+    const isAnswered = async () => (await tenant.get('/me/agenda')).appointments[0].hasAnswered
+    await runUntil('12:05')
+    expect(await isAnswered()).toBeUndefined()
+    await tenant.post(`/visits/${id}/signal`, { signal: 'on_my_way' })
+    expect(await isAnswered()).toBe(true)
+    await runUntil('12:20')
+    expect(linesOf(tenant).join()).not.toContain('still_coming')
+  })
+
   it('leaves a request to move the visit waiting after a No', async () => {
     const { owner, tenant, at, book } = await teamScene(server)
     const visit = await book(at('12:00', 0))

@@ -165,9 +165,11 @@ const CONFIRMATIONS: StoredEvent['kind'][] = [
   'time_changed'
 ]
 
+type Confirmation = Pick<VisitRow, 'history' | 'confirmedAt'>
+
 /** The newest event that matches since this visit, not one that it replaced, was confirmed. */
 function lastSinceConfirmed(
-  { history, confirmedAt }: VisitRow,
+  { history, confirmedAt }: Confirmation,
   matches: (event: StoredEvent) => boolean
 ): StoredEvent | undefined {
   if (!confirmedAt) return undefined
@@ -175,7 +177,7 @@ function lastSinceConfirmed(
   return event && matches(event) ? event : undefined
 }
 
-export function signalOf(visit: VisitRow, side: VisitSide): Signal | null {
+export function signalOf(visit: Confirmation, side: VisitSide): Signal | null {
   const kinds: readonly string[] = signals
   // What one host said does not hold for the next.
   const event = lastSinceConfirmed(
@@ -191,8 +193,12 @@ export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
   return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
 }
 
-export const saidComing = (visit: VisitRow): boolean =>
+export const saidComing = (visit: Confirmation): boolean =>
   !!lastSinceConfirmed(visit, ({ kind }) => kind === 'still_coming')
+
+/** "On my way" and "Running late" answer "Still coming?" too. */
+export const hasAnsweredCheck = (visit: Confirmation): boolean =>
+  saidComing(visit) || !!signalOf(visit, 'tenant')
 
 export const arrivalOf = (visit: VisitRow): StoredEvent | undefined =>
   lastSinceConfirmed(visit, ({ kind }) => kind === 'came')
