@@ -10,7 +10,7 @@ import { countingRowsOf } from '../../testing/rows-read'
 import { act, addHousehold, inboxOf, repair } from '../../testing/tickets'
 import { useServer } from '../../testing/use-server'
 import { readPerson } from '../people'
-import { pageOfJobs, payablesOf } from './queries'
+import { dueByJob, pageOfJobs, payablesOf } from './queries'
 
 const server = useServer()
 
@@ -125,6 +125,15 @@ describe('what a worker is owed', () => {
     })
     expect(result).toMatchObject([{ due: 2001 * 500 }])
     expect(rowsRead).toBeLessThan(100)
+
+    const hoursAgo = (hours) => new Date(server.clock.now() - hours * HOUR)
+    const dueLongAgo = (tx) => dueByJob(tx, owner.id, hoursAgo(2000), hoursAgo(1997))
+    await pay(750)
+    expect([...(await dueLongAgo(server.ctx)).values()]).toEqual([500, 250, 0])
+    await pay(1990 * 500)
+    const settled = await countingRowsOf(server.ctx, 'tickets', dueLongAgo)
+    expect(settled.result.size).toBe(0)
+    expect(settled.rowsRead).toBeLessThan(100)
   })
 })
 

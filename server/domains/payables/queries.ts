@@ -13,6 +13,7 @@ import { cursorInstant, cursorNumber, readCursor, toPage } from '../../db/paging
 import { users } from '../../db/schema/accounts'
 import { workBalances, workPayments, type WorkPaymentRow } from '../../db/schema/payables'
 import { tickets } from '../../db/schema/tickets'
+import { ONE_ROW } from '../../db/tuned'
 import { found, notFound } from '../../errors'
 
 export type Crew = Actor<'owner' | 'staff'>
@@ -57,7 +58,7 @@ export async function readPayable(ctx: Context, actor: Crew, assigneeId: string)
 const { number, closedAt, earned } = tickets
 const LATEST_FIRST = [desc(closedAt), desc(number)]
 
-const earningJobsOf = (ownerId: string, assigneeId: string): SQL | undefined =>
+const earningJobsOf = (ownerId: string, assigneeId: string | Column): SQL | undefined =>
   and(eq(tickets.ownerId, ownerId), eq(tickets.assigneeId, assigneeId), sql`${earned} > 0`)
 
 /** Payments settle the oldest job first, so a balance lies on the latest. `jobs` are latest first. */
@@ -73,9 +74,17 @@ function withDue<Job extends { earned: number }>(
   })
 }
 
-async function earnedFrom(ctx: Context, jobs: SQL | undefined): Promise<number> {
-  const total = amount(sql`sum(${earned})`)
-  return onlyRow(await ctx.db.select({ total }).from(tickets).where(jobs)).total
+/** What is left of a balance for the jobs before `later`. It reads back only as far as is unpaid. */
+function leftAfter(ctx: Context, balance: SQL, later: SQL | undefined): SQL<number> {
+  const soFar = sql`sum(${earned}) over (
+    order by ${sql.join(LATEST_FIRST, sql`, `)} rows unbounded preceding)`.as('so_far')
+  const running = ctx.db.select({ soFar }).from(tickets).where(later)
+  const total = ctx.db
+    .select({ total: amount(sql`sum(${earned})`) })
+    .from(tickets)
+    .where(later)
+  return amount(sql`case when not exists (select from ${running} running where so_far >= ${balance})
+    then ${balance} - ${total} end`)
 }
 
 export async function pageOfJobs(
@@ -101,32 +110,35 @@ export async function pageOfJobs(
     .where(and(theirs, beyondCursor('<')))
     .orderBy(...LATEST_FIRST)
     .limit(limit + 1)
-  const onLaterJobs = last && due > 0 ? await earnedFrom(ctx, and(theirs, beyondCursor('>='))) : 0
+  const left = leftAfter(ctx, sql`${due}::bigint`, and(theirs, beyondCursor('>=')))
+  const balance = last ? onlyRow(await ctx.db.select({ left }).from(ONE_ROW)).left : due
   const jobs = rows.map((job) => ({ ...job, aboveQuote: billAboveQuote(job) }))
-  return toPage(withDue(jobs, due - onLaterJobs), limit, (job) => [job.completedAt, job.number])
+  return toPage(withDue(jobs, balance), limit, (job) => [job.completedAt, job.number])
 }
 
-/** What is still due on each of an owner's jobs since a time, by ticket. Paid ones may be absent. */
+/** What is still due on each of an owner's jobs in a period, by ticket. Paid ones may be absent. */
 export async function dueByJob(
   ctx: Context,
   ownerId: string,
-  since: Date
+  from: Date,
+  until: Date
 ): Promise<Map<string, number>> {
-  const rows = await ctx.db
-    .select({ id: tickets.id, earned, assigneeId: tickets.assigneeId, balance: amount(balanceDue) })
+  const { assigneeId } = workBalances
+  const later = and(earningJobsOf(ownerId, assigneeId), gte(closedAt, until))
+  const owed = await ctx.db
+    .select({ assigneeId, left: leftAfter(ctx, balanceDue, later) })
     .from(workBalances)
-    .innerJoin(tickets, isBalanceOf(ownerId, tickets.assigneeId))
-    .where(
-      and(
-        eq(tickets.ownerId, ownerId),
-        sql`${balanceDue} > 0 and ${earned} > 0`,
-        gte(closedAt, since)
-      )
-    )
+    .where(and(eq(workBalances.ownerId, ownerId), sql`${balanceDue} > 0`))
+  if (!owed.some(({ left }) => left > 0)) return new Map()
+
+  const rows = await ctx.db
+    .select({ id: tickets.id, earned, assigneeId: tickets.assigneeId })
+    .from(workBalances)
+    .innerJoin(tickets, earningJobsOf(ownerId, assigneeId))
+    .where(and(eq(workBalances.ownerId, ownerId), gte(closedAt, from), lt(closedAt, until)))
     .orderBy(...LATEST_FIRST)
-  const jobs = Object.values(groupBy(rows, 'assigneeId')).flatMap((theirs) =>
-    withDue(theirs, onlyRow(theirs).balance)
-  )
+  const byPerson = groupBy(rows, 'assigneeId')
+  const jobs = owed.flatMap((each) => withDue(byPerson[each.assigneeId] ?? [], each.left))
   return new Map(jobs.map(({ id, due }) => [id, due]))
 }
 

@@ -1,4 +1,5 @@
 import { totalOf, type MaintenanceReport, type Spending } from '@/contract/reports'
+import { shiftMonth } from '@/contract/time'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
@@ -62,7 +63,9 @@ export async function reportOn(
   const [figures, completed, due] = await Promise.all([
     figuresOf(ctx, actor, month),
     completedJobs(ctx, actor, month),
-    actor.role === 'owner' ? dueByJob(ctx, actor.id, startOf(month)) : undefined
+    actor.role === 'owner'
+      ? dueByJob(ctx, actor.id, startOf(month), startOf(shiftMonth(month, 1)))
+      : undefined
   ])
   const jobs = completed.map((job) => ({ ...job, unpaid: due && (due.get(job.id) ?? 0) }))
   return {
