@@ -46,6 +46,12 @@ export function assertLinkOpens({ link }: Actor, params: unknown): void {
   if (link && id && id.toLowerCase() !== link.subjectId) throw notFound()
 }
 
+/** One tradesperson has a link for each job, and none may read the answers kept for another. */
+export function assertLinkWrote(actor: Actor, path: string): void {
+  const [, id] = /^\/tickets\/([^/]+)/.exec(path) ?? []
+  assertLinkOpens(actor, { id })
+}
+
 export function assertLinkWrites({ link }: Actor): void {
   if (link?.isReadOnly) throw new ApiError(403, 'read_only', 'This link can only be read now')
 }

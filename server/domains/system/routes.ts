@@ -7,6 +7,7 @@ import { getHealth, getOutcome, getReadiness } from '@/contract/system'
 import type { Context } from '../../context'
 import { deadlines } from '../../db/deadlines'
 import { ApiError } from '../../errors'
+import { assertLinkWrote } from '../../http/guard'
 import { dropOldIdempotencyKeys, outcomeOf } from '../../http/idempotency'
 import { route, type Domain } from '../../http/route'
 import { dropLapsedRateLimits } from '../../rate-limits'
@@ -29,7 +30,10 @@ export const system: Domain = {
         retryAfterSeconds: 2
       })
     }),
-    route(getOutcome, (ctx, { actor, query }) => outcomeOf(ctx, { actor, ...query }))
+    route(getOutcome, (ctx, { actor, query }) => {
+      assertLinkWrote(actor, query.path)
+      return outcomeOf(ctx, { actor, ...query })
+    })
   ],
   jobs: [dropOldIdempotencyKeys, dropLapsedRateLimits]
 }

@@ -95,7 +95,7 @@ export async function group(tx: Context, actor: Actor, sent: Grouping): Promise<
   let parent = existing ?? (await openParent(tx, actor, reports, sent.title))
   parent = await advanceTo(tx, actor, parent, furthestOf(reports))
   parent = await carryJobToGroup(tx, parent, reports)
-  ;[parent, reports] = await mergeQuotes(tx, parent, reports)
+  ;[parent, reports] = await mergeQuotes(tx, actor, parent, reports)
   parent = await applyFacts(tx, parent, factsOnJoining(parent, reports, earlier))
   parent = await keepPlans(tx, actor, parent, reports)
 

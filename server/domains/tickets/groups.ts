@@ -69,6 +69,7 @@ export async function applyFacts(
   if (hasMoved) await watchDueTime(tx, group)
   if (hasMoved || group.urgency !== before.urgency)
     await applyStep(tx, null, group, triageStep(group))
+  if (before.urgency !== 'emergency' && group.urgency === 'emergency') await awaitAnswer(tx, group)
   if (before.urgency === 'emergency' && group.urgency !== 'emergency') await endEmergency(tx, group)
   return group
 }
@@ -95,6 +96,16 @@ async function retakeFacts(tx: Context, group: LoadedTicket): Promise<LoadedTick
   return applyFacts(tx, group, factsOnUngrouping(group, own, await everyReportOf(tx, group.id)))
 }
 
+/** The report becomes a job of its own, to which the group's link and quote do not extend. */
+async function standAlone(tx: Context, left: LoadedTicket, group: LoadedTicket): Promise<void> {
+  const jobState = group.jobState === 'turned_down' ? 'turned_down' : 'assigned'
+  const report = group.jobState ? await updateTicket(tx, left, jobOf(jobState)) : left
+  await awaitAnswer(tx, report)
+  if (group.waitingQuoteId && report.waitingOn === 'owner') {
+    await writeStep(tx, null, report, waitingStep(group.waitBehindQuote ?? NOT_WAITING))
+  }
+}
+
 /** For a report that was just cancelled, or that the team says is another fault after all. */
 export async function leaveGroup(tx: Context, author: Author, report: LoadedTicket): Promise<void> {
   const { parentId, status } = report
@@ -102,10 +113,7 @@ export async function leaveGroup(tx: Context, author: Author, report: LoadedTick
   const cancelledFromId = status === 'cancelled' ? parentId : null
   const left = await updateTicket(tx, report, { parentId: null, cancelledFromId })
   const counted = await recountReports(tx, parentId)
-  // It is now a job of its own, which the group's tradesperson has yet to be sent.
-  if (counted.jobState && !cancelledFromId) {
-    await awaitAnswer(tx, await updateTicket(tx, left, jobOf('assigned')))
-  }
+  if (!cancelledFromId) await standAlone(tx, left, counted)
   const group = cancelledFromId ? counted : await retakeFacts(tx, counted)
 
   if (group.waitingOn === 'tenant' && !awaitedAmong(await reportsUnder(tx, parentId)).length) {

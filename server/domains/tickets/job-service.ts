@@ -11,7 +11,7 @@ import { endLinks, endLinksMadeFor, endLinksOf, findLink, makeLink, moveLinks } 
 import { readPerson } from '../people'
 import { assertAllowed, lockFor, lockOwnerTickets, lockTicket } from './access'
 import { markAcknowledged } from './emergencies'
-import { jobOf } from './job-state'
+import { awaitAnswer, awaitAnswerToLink, jobOf } from './job-state'
 import { tellTeamOfJob } from './notices'
 import { loadTickets, updateTicket, type LoadedTicket } from './queries'
 import { withdrawQuote } from './quote-service'
@@ -21,6 +21,7 @@ import { announceTicket, applyStep, writeStep } from './timeline'
 /** Each of the team sends a link of their own, so that it can end with their rights. */
 export async function linkToJob(tx: Context, actor: Actor, id: string): Promise<string> {
   const ticket = await lockFor(tx, actor, 'sendLink', id)
+  if (!(await findLink(tx, 'job', id))) await awaitAnswerToLink(tx, ticket)
   announceTicket(tx, ticket)
   return makeLink(tx, 'job', id, { personId: ticket.assigneeId ?? undefined, madeFor: actor.id })
 }
@@ -129,6 +130,12 @@ export async function turnDown(
   if (before.jobState === 'accepted' && ticket.repairAt) {
     await applyStep(tx, null, ticket, repairTimeStep(null, tx.clock.now()))
   }
+}
+
+/** For a job given once more to the one who turned it down. The resident knew of no change. */
+export async function askAgain(tx: Context, actor: Actor, ticket: LoadedTicket): Promise<void> {
+  const step = { kind: 'reassigned', private: true, changes: jobOf('assigned') } as const
+  await awaitAnswer(tx, await writeStep(tx, actor, ticket, step))
 }
 
 export async function sayOnTheWay(tx: Context, actor: Actor, id: string): Promise<void> {

@@ -3,7 +3,7 @@ import { after, DAY } from '@/contract/time'
 
 import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
-import { job, schedule } from '../../jobs/job'
+import { isScheduled, job, schedule } from '../../jobs/job'
 import { endLinks, findLink, makeLinksReadOnly } from '../links'
 import { readPerson } from '../people'
 import { tellTeamOfJob } from './notices'
@@ -47,6 +47,11 @@ export async function awaitAnswer(tx: Context, ticket: LoadedTicket): Promise<vo
   if (!isUnanswered(ticket)) return
   const at = after(tx.clock.now(), ANSWER_WITHIN[ticket.urgency])
   await schedule(tx, nudgeTeam, { id: ticket.id }, { at, key: ticket.id })
+}
+
+/** A link may be sent long after the assignment, as for planned work, which opens at midnight. */
+export async function awaitAnswerToLink(tx: Context, ticket: LoadedTicket): Promise<void> {
+  if (!(await isScheduled(tx, nudgeTeam, ticket.id))) await awaitAnswer(tx, ticket)
 }
 
 /** Keeps the link and the nudge in line with a step that has been written. */

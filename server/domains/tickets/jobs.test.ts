@@ -175,6 +175,15 @@ describe('what a link shows', () => {
     expect(await everything(link)).not.toMatch(new RegExp(`not pay|Rude|${photo.id}`))
   })
 
+  it('is no answer that was kept for his other job', async () => {
+    const path = `/tickets/${ticket.id}/accept`
+    await link.post(path, undefined, { 'idempotency-key': '1' })
+    const other = await sendJob(server, owner, await home.report({}, home.neighbour), imran)
+    const asked = `/me/outcome?method=POST&path=${path}&key=1`
+    expect((await link.get(asked)).state).toBe('done')
+    expect((await other.try.get(asked)).status).toBe(404)
+  })
+
   it('is nothing of an earlier attempt, or of the one after', async () => {
     await repair(owner, link, ticket, { note: 'Taped the joint' })
     const followUp = await act(tenant, ticket, 'not-fixed', { note: 'It still drips' })
@@ -262,6 +271,13 @@ describe('in a group', () => {
 
     const alone = await act(owner, other, 'ungroup')
     expect(alone).toMatchObject({ assigneeId: imran.id, jobState: 'assigned', hasJobLink: false })
+  })
+
+  it('a report taken out of one that he turned down still needs someone', async () => {
+    const group = await owner.post('/tickets/group', { ticketIds: [ticket.id], title: 'No water' })
+    await act(owner, group, 'turn-down')
+    expect((await act(owner, ticket, 'ungroup')).jobState).toBe('turned_down')
+    expect(await read(tenant)).not.toHaveProperty('worker')
   })
 
   it('his link ends when his report joins someone else’s', async () => {

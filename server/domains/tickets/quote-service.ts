@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { formatRupees } from '@/contract/money'
 import { billAboveQuote, isWithinLimit, MAX_QUOTES } from '@/contract/tickets/quote-rules'
-import type { NewQuote } from '@/contract/tickets/quotes'
+import type { NewQuote, QuoteLimits } from '@/contract/tickets/quotes'
 import { isReport } from '@/contract/tickets/rules'
 
 import type { Actor } from '../../actor'
@@ -43,6 +43,23 @@ function writeAnswer(
   return applyStep(tx, author, ticket, { kind, private: true, note, details, changes })
 }
 
+async function askForAnswer(
+  tx: Context,
+  actor: Actor,
+  ticket: LoadedTicket,
+  amount: number,
+  limits: QuoteLimits
+): Promise<void> {
+  const worker = await readPerson(tx, ticket.assigneeId as string)
+  const { values, subject } = briefingOn(ticket, [worker.id])
+  const canAnswer = teamOf(ticket).filter((each) => !whyNotAnswer(each, ticket, amount, limits))
+  await notify(tx, besides(actor, canAnswer), {
+    kind: 'ticket.quoted',
+    values: { ...values, amount, workerName: worker.name },
+    subject
+  })
+}
+
 export async function sendQuote(
   tx: Context,
   actor: Actor,
@@ -74,14 +91,7 @@ export async function sendQuote(
     return
   }
   await showWait(tx, ticket)
-  const worker = await readPerson(tx, ticket.assigneeId as string)
-  const { values, subject } = briefingOn(ticket, [worker.id])
-  const canAnswer = teamOf(ticket).filter((each) => !whyNotAnswer(each, ticket, amount, limits))
-  await notify(tx, besides(actor, canAnswer), {
-    kind: 'ticket.quoted',
-    values: { ...values, amount, workerName: worker.name },
-    subject
-  })
+  await askForAnswer(tx, actor, ticket, amount, limits)
 }
 
 /** A quote never changes, so its id names the amount that was seen. */
@@ -138,6 +148,7 @@ export async function flagHighBill(tx: Context, actor: Actor, ticket: LoadedTick
 /** Copies the report's approved quote, with its approval, and any that waits. */
 async function copyQuotes(
   tx: Context,
+  actor: Actor,
   report: LoadedTicket,
   before: LoadedTicket
 ): Promise<LoadedTicket> {
@@ -159,6 +170,10 @@ async function copyQuotes(
     const pointed = { ...details, quoteId: copyIds.get(details.quoteId) }
     await writeEvent(tx, author, group, group, { ...copy, details: pointed }, photoIds)
   }
+  const waiting = events.find(({ id }) => id === report.waitingQuoteId)
+  if (waiting) {
+    await askForAnswer(tx, actor, group, amountOf(waiting), await limitsOf(tx, group.ownerId))
+  }
   return showWait(tx, group)
 }
 
@@ -168,12 +183,13 @@ async function copyQuotes(
  */
 export async function mergeQuotes(
   tx: Context,
+  actor: Actor,
   before: LoadedTicket,
   joining: LoadedTicket[]
 ): Promise<[group: LoadedTicket, reports: LoadedTicket[]]> {
   const hasPrice = (each: LoadedTicket): boolean => !!(each.waitingQuoteId || each.approvedAmount)
   const source = joining.find((each) => hasPrice(each) && each.assigneeId === before.assigneeId)
-  const group = source && !hasPrice(before) ? await copyQuotes(tx, source, before) : before
+  const group = source && !hasPrice(before) ? await copyQuotes(tx, actor, source, before) : before
   const reports: LoadedTicket[] = []
   for (const report of joining) {
     const bare = report.approvedAmount === null ? report : await updateTicket(tx, report, NO_QUOTE)

@@ -240,6 +240,27 @@ test('a group takes over its worker’s quote, and no resident learns the price'
   }
 })
 
+test('the owner is asked again for a quote that a manager has moved to a group', async () => {
+  const ticket = await task()
+  await quote(ticket, 777_700)
+  const manager = await hire('Lakshmi', { manages: 'all' })
+  await manager.post('/tickets/group', { ticketIds: [ticket.id], title: 'Dry' })
+  const asked = (await inboxOf(owner)).filter(({ kind }) => kind === 'ticket.quoted')
+  expect(asked.filter(({ readAt }) => !readAt)).toMatchObject([
+    { title: 'Ravi Kumar quotes ₹7,777: Plumbing #2' }
+  ])
+})
+
+test.each([null, 'part'])('a report that leaves a quoted group waits for %s', async (waitingOn) => {
+  const ticket = await task()
+  const group = await owner.post('/tickets/group', { ticketIds: [ticket.id], title: 'Dry' })
+  await act(plumber, group, 'waiting', { waitingOn })
+  await quote(group, 777_700)
+  await act(owner, ticket, 'ungroup')
+  expect((await read(tenant, ticket)).waitingOn).toBe(waitingOn)
+  expect((await read(owner, group)).waitingOn).toBe('owner')
+})
+
 test('through any steps, the ticket agrees with its quotes, and waits on the owner for one', async () => {
   await setLimits({ automaticLimit: 300 })
   const steps = fc.oneof(

@@ -10,6 +10,7 @@ import { holdStaffMember } from '../staff'
 import { assertAllowed, lockFor, lockTicket, lockTickets, sideOf } from './access'
 import { applyAcknowledgement, markAcknowledged } from './emergencies'
 import { leaveGroup } from './groups'
+import { askAgain } from './job-service'
 import { type LoadedTicket } from './queries'
 import { flagHighBill } from './quote-service'
 import { tellOwnerIfOwingMore } from './raised-costs'
@@ -26,6 +27,7 @@ async function giveTo(
 ): Promise<LoadedTicket> {
   if (ticket.assigneeId === to.id) {
     await applyAcknowledgement(tx, actor, ticket)
+    if (ticket.jobState === 'turned_down') await askAgain(tx, actor, ticket)
     return ticket
   }
   await markAcknowledged(tx, actor, ticket)
