@@ -1,19 +1,19 @@
 import { addCover, visitScene } from '@/server/testing/visits'
 
+import { signIn } from './support/sign-in'
 import { expect, test } from './support/test'
+import { button, slot, text } from './support/visits'
 
 // A Wednesday, 10:00 in India.
 test.use({ serverOptions: { now: '2027-01-06T04:30:00Z' } })
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first()
 const codeField = (page) => page.getByLabel('Code', { exact: true })
 
 /** Five taps, counting the one into the phone's field, and two typed fields. */
 async function askForThursday(page, time, phone) {
   await button(page, 'See free times').click()
   await page.getByRole('radio', { name: /^Thursday 7 January/ }).click()
-  await page.getByRole('checkbox', { name: time }).click()
+  await slot(page, time).click()
   await expect(page.getByLabel('Full name')).toBeFocused()
   await page.keyboard.type('Kiran Rao')
   await page.getByLabel('Phone number').fill(phone)
@@ -76,6 +76,41 @@ test('a stranger goes from the sign on the gate to a booked home', async ({
     const figures = await owner.get(`/properties/${listing.id}/visit-funnel`)
     expect(figures).toMatchObject({ requests: 1, attended: 1, booked: 1 })
   })
+})
+
+test('an address copied by someone signed in opens like the link, and Back loses nothing', async ({
+  server,
+  openApp
+}) => {
+  const { owner, listing } = await visitScene(server)
+  const path = `/properties/${listing.id}`
+  const page = await openApp(null, path)
+  await expect(page).toHaveTitle(listing.title)
+  await slot(page, '3:00 pm').click()
+  await page.getByLabel('Full name').fill('Kiran Rao')
+  await page.getByLabel('Phone number').fill('9160954321')
+  await page.goBack()
+  await expect(page.getByText('5th Cross')).toHaveCount(0)
+  await slot(page, '4:00 pm').click()
+  await button(page, 'Change the time').click()
+  await slot(page, '5:00 pm').click()
+  await button(page, 'Send code').click()
+  await expect(codeField(page)).toBeFocused()
+  await page.reload()
+  await codeField(page).fill('000000')
+  await expect(text(page, /^Pending$/)).toBeVisible()
+  await expect(text(page, '5:00 pm')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(button(page, 'Book now')).toBeVisible()
+
+  await owner.patch(path, { status: 'draft' })
+  const later = await openApp(null, path)
+  await expect(text(later, 'This home is not listed')).toBeVisible()
+  await expect(later).not.toHaveTitle(listing.title)
+  await button(later, 'Sign in').click()
+  await signIn(later, owner.phone)
+  await expect(text(later, listing.title)).toBeVisible()
+  await expect(later).toHaveURL(new RegExp(`${path}$`))
 })
 
 test('a time that goes during sign-in gives way to the nearest, and what was said stays', async ({

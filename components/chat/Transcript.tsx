@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { Platform, View } from 'react-native'
 
 import { IconButton } from '@/components/common/IconButton'
+import { ListCell } from '@/components/common/ListCell'
 import { PhotoViewer } from '@/components/common/PhotoViewer'
 import type { Conversation } from '@/contract/chat'
 import { useFollowEnd } from '@/hooks/chat/useFollowEnd'
@@ -36,6 +37,7 @@ export function Transcript({ conversation, thread, rows }: Props): ReactElement 
       <FlashList
         ref={list}
         testID="transcript"
+        CellRendererComponent={ListCell}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -15,6 +15,7 @@ import { cn } from '@/utils/classes'
 
 import { Button } from './Button'
 import { EmptyState, type EmptyStateProps } from './EmptyState'
+import { ListCell } from './ListCell'
 import { answerOf, Waiting, type Query, type WaitingProps } from './QueryState'
 import { Divider } from './Section'
 
@@ -74,6 +75,7 @@ export function EndlessList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ruled ? Divider : Gap}
       ListHeaderComponent={
         header ? <View className={cn('gap-3 pb-3', gutter)}>{header}</View> : null

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
+import { ListCell } from '@/components/common/ListCell'
 import { Screen } from '@/components/common/Screen'
 import { Divider } from '@/components/common/Section'
 import { Text } from '@/components/common/Text'
@@ -81,6 +82,7 @@ export function SheetPreview({ onAdd, onSeeResidents, ...props }: Props): ReactE
       footer={sheet.progress ? <ImportProgress progress={sheet.progress} count={ready} /> : action}>
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={({ line }) => String(line)}
         renderItem={({ item }) => (
           <PreviewRow

@@ -66,8 +66,8 @@ export function ResidentForm({ properties, propertyId, person }: Props): ReactEl
       footer={<Button needsNetwork label="Add resident" onPress={form.submit} />}>
       <RestoredDraft draftKeys={[draftKey]} onDiscard={form.discard} />
       <Text variant="detail">
-        They take a bed at once, and can report repairs once they sign in. Their rent stays outside
-        the app.
+        They take their bed or home at once, and can report repairs once they sign in. Their rent
+        stays outside the app.
       </Text>
       {person ? (
         <Row

@@ -19,7 +19,7 @@ import { ContactButtons, DecisionButtons } from './FollowUpButtons'
 import { NotGoingAheadSheet } from './NotGoingAheadSheet'
 
 function headingOf({ feedback }: FollowUp): string {
-  if (!feedback) return 'Have not said'
+  if (!feedback) return 'Still deciding'
   return feedback.interested ? 'Interested' : 'Not interested'
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { Controller, useWatch } from 'react-hook-form'
+import { View } from 'react-native'
 import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
@@ -126,7 +127,12 @@ export function AddVisitForm({ properties }: Props): ReactElement {
           Visiting hours are {formatHours(FULL_DAY)}, so pick a time for them to come back.
         </Text>
       )}
-      {hasProperty && !isNow && <OneTime {...offering} />}
+      {hasProperty && !isNow && (
+        <View className="gap-2">
+          <Text variant="label">When</Text>
+          <OneTime {...offering} />
+        </View>
+      )}
       {turning.question && <TurnAwaySheet {...turning.question} />}
     </Screen>
   )
