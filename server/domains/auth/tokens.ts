@@ -1,4 +1,5 @@
 import { createSigner, createVerifier } from 'fast-jwt'
+import { LRUCache } from 'lru-cache'
 
 import { MINUTE, SECOND } from '@/contract/time'
 
@@ -41,12 +42,18 @@ export const makeLinkAccessToken = (ctx: Context, tokenHash: string): string =>
 export function accessTokenReader(ctx: Context): (token: unknown) => AccessClaims | undefined {
   const key = keyFrom(ctx.config.signingSecret)
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true })
+  // An app sends one token many times. The library's own cache would keep refused ones too.
+  const genuine = new LRUCache<string, AccessClaims>({
+    max: 10_000,
+    memoMethod(token) {
+      const { sid, link, exp } = verify(token)
+      return { sessionId: sid, isLink: !!link, expiresAt: exp * SECOND }
+    }
+  })
   return (token) => {
     try {
-      const { sid, link, exp } = verify(token as string)
-      const expiresAt = exp * SECOND
-      if (expiresAt <= ctx.clock.now().getTime()) return undefined
-      return { sessionId: sid, isLink: !!link, expiresAt }
+      const claims = genuine.memo(token as string)
+      return claims.expiresAt > ctx.clock.now().getTime() ? claims : undefined
     } catch {
       return undefined
     }

@@ -78,7 +78,10 @@ export function authorOf(actor: Actor, visit: Parties): Author {
 }
 
 /** The person behind an event, unless the clock or another visit caused it. */
-export function actorIdOf(visit: VisitRow, { by, managerId }: StoredEvent): string | undefined {
+export function actorIdOf(
+  visit: Pick<VisitRow, 'tenantId' | 'ownerId'>,
+  { by, managerId }: StoredEvent
+): string | undefined {
   if (!by) return undefined
   return by === 'tenant' ? visit.tenantId : (managerId ?? visit.ownerId)
 }

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm'
+import omit from 'lodash/omit'
 import { z } from 'zod'
 
 import type { Json } from '@/contract/endpoint'
@@ -15,8 +16,9 @@ import { visits } from '../../db/schema/visits'
 import { jsonOf, preparedByShape, rowReader, type Placeholders } from '../../db/tuned'
 import { inScope, preparedScope, splitScope, type ScopeShape, type ScopeValues } from './access'
 import { visitColumns } from './change-queries'
-import { recordFields, type VisitRecord } from './record-queries'
+import { surroundings, type VisitRecord } from './record-queries'
 import { placeColumns, type Place } from './schedule-queries'
+import { BOOKKEEPING } from './states'
 
 const { status, liveUntil, listedUntil, slotStart } = visits
 
@@ -80,6 +82,11 @@ function conditions(
   }
 }
 
+const shownColumns = omit(visitColumns, BOOKKEEPING)
+
+/** A summary takes nothing from the history of a request that still waits. */
+const history = sql`case when ${status} = 'pending' then '[]' else ${visits.history} end`
+
 const place = sql<Place>`(
   select ${jsonOf(placeColumns)} from ${properties} where ${properties.id} = ${visits.propertyId})`
 
@@ -108,7 +115,7 @@ function sectionQuery(shape: Shape, values: Placeholders<Values>, section: Secti
           ${firstPage}) as visits
         ${firstPage}) as visits`
     : sql`${visits} where ${inScope(scope)} and ${isListed}`
-  const record = jsonOf({ ...recordFields(scope, values.now), place })
+  const record = jsonOf({ ...shownColumns, history, ...surroundings(scope, values.now), place })
   return sql`(select ${section}::text as section, ${record} as record from ${source} ${firstPage})`
 }
 
@@ -121,7 +128,7 @@ const readPage = preparedByShape((db: Db, values: Placeholders<Values>, shape: S
     .limit(values.limit)
 })
 
-const withDates = rowReader(visitColumns)
+const withDates = rowReader(shownColumns)
 
 function sectionsOf({ status, view, date }: VisitQuery): [Section, ...Section[]] {
   const only = date ? 'day' : (status ?? view)

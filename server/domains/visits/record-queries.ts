@@ -25,6 +25,7 @@ import { privateNoteOf } from './afterwards/conditions'
 import { visitColumns } from './change-queries'
 import { placeColumns, type Place } from './schedule-queries'
 import { visitSource } from './source-queries'
+import type { ShownVisit } from './states'
 
 interface Contact {
   name: string
@@ -41,7 +42,7 @@ interface Surroundings {
   demand: Record<string, Rival[] | null> | null
   earlierNoShows: number | null
 }
-export type VisitRecord = VisitRow & Surroundings & { place: Place }
+export type VisitRecord = ShownVisit & Surroundings & { place: Place }
 
 const NOTHING = sql<null>`null`
 
@@ -89,11 +90,10 @@ const missedVisits = (scope: Scope, now: Bound<Date>): SQL => sql`from visits mi
     and missed.tenant_id = ${visits.tenantId} and missed.id <> ${visits.id}
     and missed.slot_start > ${now}::timestamptz - ${sql.raw(`interval '${NO_SHOW_MEMORY / DAY} days'`)}`
 
-/** A visit with all that its summary shows but its place. */
-export function recordFields(scope: Scope, now: Bound<Date>) {
+/** All that a visit's summary shows but its own columns and its place. */
+export function surroundings(scope: Scope, now: Bound<Date>) {
   const isTeam = scope.side === 'owner'
   return {
-    ...visitColumns,
     tenant,
     host,
     related: related(now),
@@ -104,7 +104,7 @@ export function recordFields(scope: Scope, now: Bound<Date>) {
   }
 }
 
-export interface FullRecord extends VisitRecord {
+export interface FullRecord extends VisitRecord, VisitRow {
   meetingInstructions: string | null
   /** How the tenant's visits to the listing have ended since this one did, itself included. */
   laterEndings: Pick<VisitRow, 'ending' | 'reason'>[] | null
@@ -130,7 +130,8 @@ function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
     select missed.id ${missedVisits(scope, now)} order by missed.slot_start desc limit 1)`
   return db
     .select({
-      ...recordFields(scope, now),
+      ...visitColumns,
+      ...surroundings(scope, now),
       place: placeColumns,
       meetingInstructions: visitSettings.meetingInstructions,
       laterEndings,

@@ -15,7 +15,7 @@ import type { Context } from '../../context'
 import { onlyRow, type Db } from '../../db/database'
 import { properties, type PropertyRow } from '../../db/schema/properties'
 import { hostAvailability, visits, visitSettings } from '../../db/schema/visits'
-import { prepared, type Placeholders } from '../../db/tuned'
+import { jsonOf, prepared, type Placeholders } from '../../db/tuned'
 import { found } from '../../errors'
 
 export const isPaused = sql<boolean>`(not ${properties.listed} or ${properties.status} <> 'available')`
@@ -66,29 +66,30 @@ const startInMillis: SQL = sql`extract(epoch from slot_start) * 1000`
 
 const scheduleOfListing = prepared((db: Db, values: Placeholders<Values>) => {
   const hostId = sql<string>`coalesce(${values.hostId}::uuid, ${listingHostId})`
-  return db
-    .select({
-      listing: placeColumns,
-      ownerId: properties.ownerId,
-      hostId,
-      listed: properties.listed,
-      archived: sql<boolean>`${properties.archivedAt} is not null`,
-      autoConfirm: visitSettings.autoConfirm,
-      visitorsPerSlot: visitSettings.visitorsPerSlot,
-      offersVideoCall: visitSettings.offersVideoCall,
-      rules: hostAvailability.rules,
-      hostVisits: sql<ListingSchedule['hostVisits'] | null>`(
+  const schedule = jsonOf({
+    listing: jsonOf(placeColumns),
+    ownerId: properties.ownerId,
+    hostId,
+    listed: properties.listed,
+    archived: sql<boolean>`${properties.archivedAt} is not null`,
+    autoConfirm: visitSettings.autoConfirm,
+    visitorsPerSlot: visitSettings.visitorsPerSlot,
+    offersVideoCall: visitSettings.offersVideoCall,
+    rules: hostAvailability.rules,
+    hostVisits: sql<ListingSchedule['hostVisits'] | null>`(
         select json_agg(json_build_object('start', ${startInMillis}, 'propertyId', property_id,
           'isVideo', is_video, 'seat', seat))
         from visits
         where owner_id = ${properties.ownerId} and status in ('confirmed', 'done')
           and slot_start >= ${values.since}
           and (host_id = ${hostId} or property_id = ${properties.id}))`,
-      tenantVisits: sql<number[] | null>`(
+    tenantVisits: sql<number[] | null>`(
         select json_agg(${startInMillis}) from visits
         where tenant_id = ${values.tenantId} and status = 'confirmed'
           and listed_until > ${values.now})`
-    })
+  })
+  return db
+    .select({ schedule })
     .from(properties)
     .leftJoin(visitSettings, eq(visitSettings.propertyId, properties.id))
     .leftJoin(hostAvailability, eq(hostAvailability.hostId, hostId))
@@ -126,7 +127,7 @@ export async function readSchedule(
   { tenantId = null, hostId = null, isVideo }: Whose & Pick<HostSchedule, 'isVideo'> = {}
 ): Promise<ListingSchedule> {
   const now = ctx.clock.now()
-  const row = found(
+  const { schedule: row } = found(
     await scheduleOfListing(ctx, {
       propertyId,
       tenantId,

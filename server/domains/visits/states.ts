@@ -15,6 +15,18 @@ import {
 
 import type { StoredEvent, VisitRow } from '../../db/schema/visits'
 
+/** The columns that no list shows. */
+export const BOOKKEEPING = [
+  'hostChanges',
+  'doubleBooked',
+  'calendarUid',
+  'requestId',
+  'nudged',
+  'answeredAt',
+  'autoConfirmed'
+] as const
+export type ShownVisit = Omit<VisitRow, (typeof BOOKKEEPING)[number]>
+
 /** How long a visit that fell through stays among the tenant's upcoming ones, asking for a time. */
 const SECOND_CHANCE = 2 * DAY
 const MAX_HISTORY = 60
@@ -122,7 +134,7 @@ export const listedAfterLoss = (at: Date, offered: Date[]): Date =>
   latest([after(at, SECOND_CHANCE), ...offered])
 
 /** `times` are those offered instead. */
-export function ended<V extends VisitRow>(visit: V, closing: Closing): V {
+export function ended<V extends ShownVisit>(visit: V, closing: Closing): V {
   const { kind, at, times = [], text } = closing
   const outcome = { ending: kind, reason: text ?? stockReasons[kind] ?? null }
   return {
@@ -138,14 +150,14 @@ export function ended<V extends VisitRow>(visit: V, closing: Closing): V {
 }
 
 /** A visit that fell through, once it offers no times and asks for none. */
-export const closed = <V extends VisitRow>(visit: V, at: Date): V => ({
+export const closed = <V extends ShownVisit>(visit: V, at: Date): V => ({
   ...visit,
   otherTimes: [],
   listedUntil: at
 })
 
 /** What the clock has made of a stored visit, whether or not a job has written that down yet. */
-export function asOf<V extends VisitRow>(visit: V, now: Date): V {
+export function asOf<V extends ShownVisit>(visit: V, now: Date): V {
   const { status, slotStart, liveUntil: at } = visit
   if (status === 'confirmed' && at <= now) {
     return { ...withEvent(visit, { kind: 'done', by: null, at }), status: 'done', otherTimes: [] }
@@ -165,7 +177,7 @@ const CONFIRMATIONS: StoredEvent['kind'][] = [
   'time_changed'
 ]
 
-type Confirmation = Pick<VisitRow, 'history' | 'confirmedAt'>
+type Confirmation = Pick<ShownVisit, 'history' | 'confirmedAt'>
 
 /** The newest event that matches since this visit, not one that it replaced, was confirmed. */
 function lastSinceConfirmed(
@@ -188,7 +200,7 @@ export function signalOf(visit: Confirmation, side: VisitSide): Signal | null {
   return signals.find((signal) => signal === event?.kind) ?? null
 }
 
-export function feedbackOf(visit: VisitRow): VisitSummary['feedback'] {
+export function feedbackOf(visit: ShownVisit): VisitSummary['feedback'] {
   const event = lastSinceConfirmed(visit, ({ kind }) => kind.endsWith('interested'))
   return event ? { interested: event.kind === 'interested', reason: event.text ?? null } : null
 }
@@ -200,18 +212,18 @@ export const saidComing = (visit: Confirmation): boolean =>
 export const hasAnsweredCheck = (visit: Confirmation): boolean =>
   saidComing(visit) || !!signalOf(visit, 'tenant')
 
-export const arrivalOf = (visit: VisitRow): StoredEvent | undefined =>
+export const arrivalOf = (visit: ShownVisit): StoredEvent | undefined =>
   lastSinceConfirmed(visit, ({ kind }) => kind === 'came')
 
 export const absenceOf = { tenant: 'tenantAbsent', owner: 'ownerAbsent' } as const
 
-export const noShowsOf = (visit: VisitRow): VisitSide[] =>
+export const noShowsOf = (visit: ShownVisit): VisitSide[] =>
   visitRoles.filter((side) => visit[absenceOf[side]])
 
-export const noShowRecordedBy = (visit: VisitRow, side: VisitSide): StoredEvent | undefined =>
+export const noShowRecordedBy = (visit: ShownVisit, side: VisitSide): StoredEvent | undefined =>
   lastSinceConfirmed(visit, ({ kind, by }) => kind === 'no_show' && by === side)
 
-export function cameWithBackups({ history }: VisitRow): boolean {
+export function cameWithBackups({ history }: ShownVisit): boolean {
   const request = history.findLast(({ kind }) => kind === 'requested' || kind === 'move_requested')
   return (request?.times?.length ?? 0) > 1
 }
