@@ -55,7 +55,7 @@ test('an owner pays part, undoes it, and settles a resident’s share', async ({
   await expect(button(van, /^My pay/)).toContainText('₹500 due')
   await back(desk)
 
-  await button(desk, 'Put part on the resident').click()
+  await button(desk, 'Charge the resident a share').click()
   const share = sheet(desk, 'The resident’s share')
   await share.getByLabel('Amount').fill('250')
   await share.getByLabel('Reason').fill('The tap was forced')

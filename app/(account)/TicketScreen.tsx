@@ -21,7 +21,7 @@ import { TicketQueryScreen } from '@/components/tickets/TicketQueryScreen'
 import { OfferedTimes } from '@/components/tickets/times/OfferedTimes'
 import { TimeAnswer } from '@/components/tickets/times/TimeAnswer'
 import { JobPanel } from '@/components/tradespeople/JobPanel'
-import { isForSide } from '@/contract/tickets/rules'
+import { isForSide, isOpen } from '@/contract/tickets/rules'
 import { ticketName } from '@/contract/tickets/wording'
 import { useReadNoticesAbout } from '@/hooks/account/useReadNoticesAbout'
 import { useParams } from '@/hooks/common/useParams'
@@ -54,7 +54,7 @@ export default function TicketScreen(): ReactElement {
             <LostReports ticket={ticket} show={show} />
             <QuoteCard ticket={ticket} />
             <OfferedTimes ticket={ticket} />
-            <JobPanel ticket={ticket} show={show} />
+            {isOpen(ticket.status) && <JobPanel ticket={ticket} show={show} />}
             <Progress ticket={ticket} />
             <TimeAnswer ticket={ticket} />
             {ticket.side === 'tenant' ? (
@@ -63,6 +63,7 @@ export default function TicketScreen(): ReactElement {
               <Plan ticket={ticket} show={show} />
             )}
             <TicketMoney ticket={ticket} show={show} />
+            {!isOpen(ticket.status) && <JobPanel ticket={ticket} show={show} />}
             <PlannedRow ticket={ticket} />
             <LinkedTickets ticket={ticket} />
             <GettingThere ticket={ticket} />

@@ -6,7 +6,7 @@ import { Screen } from '@/components/common/Screen'
 import { Segments } from '@/components/common/Segments'
 import { NextStepButton } from '@/components/tickets/NextStepButton'
 import { TicketCard } from '@/components/tickets/TicketCard'
-import { isOpen } from '@/contract/tickets/rules'
+import type { TicketSummary } from '@/contract/tickets/records'
 import { useNow } from '@/hooks/common/useNow'
 import { OPEN_TASKS, useTicketsInfiniteQuery } from '@/lib/api/tickets'
 
@@ -29,6 +29,10 @@ const EMPTY: Record<Stage, EmptyStateProps> = {
   }
 }
 
+/** A row cannot tell a waiting quote, which bars completing, from any other wait. */
+const hasNextStep = ({ status, waitingOn }: TicketSummary): boolean =>
+  status === 'assigned' || (status === 'in_progress' && !waitingOn)
+
 export default function TasksScreen(): ReactElement {
   const now = useNow()
   const [stage, setStage] = useState<Stage>('open')
@@ -45,7 +49,7 @@ export default function TasksScreen(): ReactElement {
           <TicketCard
             ticket={task}
             now={now}
-            action={isOpen(task.status) && <NextStepButton key={task.id} small ticket={task} />}
+            action={hasNextStep(task) && <NextStepButton key={task.id} small ticket={task} />}
           />
         )}
       />

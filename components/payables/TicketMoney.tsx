@@ -88,7 +88,7 @@ function OwnersMoney({ ticket }: { ticket: Ticket }): ReactElement | null {
         <Rows>
           {owedTo && <PayRow ticket={ticket} assigneeId={owedTo} />}
           {offersShare && (
-            <Row icon="receipt-outline" title="Put part on the resident" onPress={sheet.open} />
+            <Row icon="receipt-outline" title="Charge the resident a share" onPress={sheet.open} />
           )}
         </Rows>
       )}

@@ -72,7 +72,9 @@ export function ScheduleDetail({ schedule }: { schedule: Schedule }): ReactEleme
 
   const actions = !!nextDay && (
     <ButtonRow>
-      {!!every && !paused && <Button {...action} label="Skip next" onPress={askToSkip} />}
+      {!!every && !paused && (
+        <Button {...action} label="Skip" spokenLabel="Skip next" onPress={askToSkip} />
+      )}
       <Button
         {...action}
         label={paused ? 'Resume' : 'Pause'}

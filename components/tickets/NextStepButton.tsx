@@ -15,9 +15,11 @@ interface Props {
   ticket: TicketSummary
   /** In a list, where a screen reader also needs the ticket's number. */
   small?: boolean
+  /** Where a narrow phone has room for the word alone. */
+  isBare?: boolean
 }
 
-export function NextStepButton({ ticket, small }: Props): ReactElement {
+export function NextStepButton({ ticket, small, isBare }: Props): ReactElement {
   const { id, number, status, assigneeId } = ticket
   const start = useMe().id === assigneeId ? 'Start work' : 'Mark started'
   const [changeStatus] = useChangeTicketStatusMutation()
@@ -27,7 +29,7 @@ export function NextStepButton({ ticket, small }: Props): ReactElement {
     <Button
       needsNetwork
       small={small}
-      icon={isStarted ? 'checkmark-circle' : 'play'}
+      icon={isBare ? undefined : isStarted ? 'checkmark-circle' : 'play'}
       label={label}
       spokenLabel={small ? `${label} #${number}` : undefined}
       onPress={() => (isStarted ? openCompletion(id) : changeStatus({ id, status: 'in_progress' }))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Icon } from '@/components/common/Icon'
+import { Icon, type IconName } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
 import { Touchable } from '@/components/common/Touchable'
 import { cn } from '@/utils/classes'
@@ -10,6 +10,7 @@ export interface DescribedOption<Value> {
   value: Value
   label: string
   detail?: string
+  icon?: IconName
 }
 
 interface Props<Value> {
@@ -44,6 +45,7 @@ export function OptionRows<Value>({ label, options, value, onChange }: Props<Val
               <Text className={chosen ? 'font-semibold' : 'font-normal'}>{option.label}</Text>
               {!!option.detail && <Text variant="detail">{option.detail}</Text>}
             </View>
+            {option.icon && <Icon name={option.icon} size={24} />}
           </Touchable>
         )
       })}

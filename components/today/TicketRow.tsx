@@ -57,7 +57,7 @@ export function TicketRow({ ticket, now, time, onAssign }: Props): ReactElement 
     if (ticket.waitingOn && isHeld)
       return <OpenButton label="Open" name={`#${number}`} link={ticketLink(id)} />
     const isStuck = !time && isOverdue(ticket, now) && assigneeId !== me.id
-    if (isHeld && !isStuck) return <NextStepButton small ticket={ticket} />
+    if (isHeld && !isStuck) return <NextStepButton small isBare ticket={ticket} />
     const label = assigneeId ? 'Reassign' : 'Assign'
     return (
       <Button

@@ -33,7 +33,11 @@ function NumberSwitch({ ticket }: { ticket: Ticket }): ReactElement {
   return (
     <SwitchRow
       label="Show the tenant’s number"
-      detail="On this job’s link, until it is done"
+      detail={
+        ticket.entryPermission === 'call_first'
+          ? 'They asked for a call before anyone comes'
+          : 'On this job’s link, until it is done'
+      }
       value={!!ticket.sharesResidentNumber}
       disabled={!online || isLoading}
       onChange={set}
@@ -41,12 +45,13 @@ function NumberSwitch({ ticket }: { ticket: Ticket }): ReactElement {
   )
 }
 
-interface JobCardProps extends TicketPartProps {
+interface JobCardProps {
+  ticket: Ticket
   onRecord: () => void
   onLink: () => void
 }
 
-function JobCard({ ticket, show, onRecord, onLink }: JobCardProps): ReactElement {
+function JobCard({ ticket, onRecord, onLink }: JobCardProps): ReactElement {
   const can = useCan(ticket)
   const sendLinks = useSendJobLinks()
   const { jobState, hasJobLink, people } = ticket
@@ -54,8 +59,7 @@ function JobCard({ ticket, show, onRecord, onLink }: JobCardProps): ReactElement
   const flag = jobFlagOf(ticket)
   const isTurnedDown = jobState === 'turned_down'
 
-  function nextStep(): ButtonProps {
-    if (isTurnedDown) return { label: 'Reassign', onPress: () => show('assign') }
+  function linkButton(): ButtonProps {
     if (hasJobLink) return { variant: 'soft', icon: 'link', label: 'Job link', onPress: onLink }
     return { icon: 'share-outline', label: 'Send link', onPress: () => sendLinks(name, [ticket]) }
   }
@@ -81,7 +85,7 @@ function JobCard({ ticket, show, onRecord, onLink }: JobCardProps): ReactElement
       )}
       <ButtonRow>
         <Button small needsNetwork variant="soft" label="Record a step" onPress={onRecord} />
-        <Button small needsNetwork {...nextStep()} />
+        {(hasJobLink || !isTurnedDown) && <Button small needsNetwork {...linkButton()} />}
       </ButtonRow>
     </Card>
   )
@@ -97,7 +101,7 @@ export function JobPanel({ ticket, show }: TicketPartProps): ReactElement | null
   return (
     <View>
       {isUnderWay ? (
-        <JobCard ticket={ticket} show={show} onRecord={steps.open} onLink={link.open} />
+        <JobCard ticket={ticket} onRecord={steps.open} onLink={link.open} />
       ) : (
         <Row
           icon="link"

@@ -36,7 +36,7 @@ export function useAssigning(tickets: TicketSummary[], onAssigned: () => void): 
     onAssigned()
     const done = `${nameOfTickets(tickets)} assigned to ${assigneeId === me.id ? 'you' : name}`
     if (!isTradesperson) return toast.success(done)
-    // Safari opens its share sheet only straight from a tap.
+    // For a share sheet that was closed by mistake.
     toast.info(done, { action: { label: 'Send link', onPress: () => send(name) } })
     send(name)
   }

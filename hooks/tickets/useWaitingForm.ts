@@ -29,7 +29,7 @@ interface WaitingForm {
   discard: () => void
   error: string | undefined
   save: () => unknown
-  /** Absent unless the form shows the ticket's current wait, whose readers get the note. */
+  /** Absent unless the form shows the ticket's current wait, whose readers get the note. Only an answer ends a quote's. */
   end: (() => unknown) | undefined
 }
 
@@ -84,6 +84,7 @@ export function useWaitingForm(ticket: Ticket, sheet: Parameters<typeof useEdits
 
   const showsCurrentWait =
     waitingOn === ticket.waitingOn && !(namesResidents && xor(awaited, reportIds).length)
+  const waitsForQuote = !!ticket.waitingQuoteId && ticket.waitingOn === 'owner'
   return {
     values,
     edit,
@@ -94,6 +95,6 @@ export function useWaitingForm(ticket: Ticket, sheet: Parameters<typeof useEdits
     },
     error: wasRefused && lacksResident ? NOBODY_CHOSEN : undefined,
     save,
-    end: showsCurrentWait ? () => send({ waitingOn: null }) : undefined
+    end: showsCurrentWait && !waitsForQuote ? () => send({ waitingOn: null }) : undefined
   }
 }

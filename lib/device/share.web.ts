@@ -1,15 +1,27 @@
-import noop from 'lodash/noop'
-
 import { MINUTE } from '@/contract/time'
 import { toast } from '@/lib/toast'
 
 import type { TextFile } from './share'
 
-export async function shareText(text: string): Promise<void> {
-  // The browser reports a dismissed share sheet as an error.
-  if (navigator.share) return navigator.share({ text }).catch(noop)
+async function handOver(text: string): Promise<void> {
+  if (navigator.share) return navigator.share({ text })
   await navigator.clipboard.writeText(text)
   toast.success('Copied to the clipboard')
+}
+
+/** Runs `onRefusal` unless the person dismissed the share sheet, which is reported as an error too. */
+const tryHandOver = (text: string, onRefusal: () => void): Promise<void> =>
+  handOver(text).catch(({ name }: Error) => {
+    if (name !== 'AbortError') onRefusal()
+  })
+
+/** Browsers share and copy only straight from a tap, so a text that had to be fetched may need another. */
+export function shareText(text: string): Promise<void> {
+  const onPress = (): void =>
+    void tryHandOver(text, () => toast.error('This browser does not allow sharing or copying'))
+  return tryHandOver(text, () =>
+    toast.info('Your message is ready', { action: { label: 'Share', onPress } })
+  )
 }
 
 export async function shareFile({ name, mimeType, content }: TextFile): Promise<void> {

@@ -36,11 +36,16 @@ export function duePhrase(ticket: Pick<TicketSummary, 'status' | 'dueAt'>, now: 
 export const formatHours = ({ from, to }: { from: string; to: string }): string =>
   `${formatTimeOfDay(from)} to ${formatTimeOfDay(to)}`
 
-export const entryPhrase = ({ entryPermission, entryHours }: Ticket): string =>
-  [
-    entryPermission && ENTRY_LABELS[entryPermission],
-    entryHours && `Prefers ${formatHours(entryHours)}`
-  ]
+/** A link that does not show the resident's number is told whom to call in their place. */
+export function entryLabel({ entryPermission, side, people }: Ticket): string {
+  if (entryPermission === 'call_first' && side === 'assignee' && people && !people.tenant?.phone) {
+    return `Call ${(people.managers[0] ?? people.owner).name} before coming`
+  }
+  return entryPermission ? ENTRY_LABELS[entryPermission] : ''
+}
+
+export const entryPhrase = (ticket: Ticket): string =>
+  [entryLabel(ticket), ticket.entryHours && `Prefers ${formatHours(ticket.entryHours)}`]
     .filter(Boolean)
     .join('. ')
 

@@ -33,7 +33,7 @@ export function whoIsTold({ reports = [], ...ticket }: Ticket): string | undefin
   const reporters = isReport(ticket) ? [ticket] : reports
   if (!reporters.length) return undefined
   const unreached = reporters.filter(hasNotJoined)
-  if (!unreached.length) return 'Whoever reported it is told at once'
+  if (!unreached.length) return `We will tell the tenant${reporters.length > 1 ? 's' : ''}`
   return `Call those who have not joined: ${unreached.map(({ tenantName }) => tenantName).join(', ')}`
 }
 

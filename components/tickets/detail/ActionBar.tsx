@@ -107,15 +107,17 @@ export function ActionBar({ ticket, show }: TicketPartProps): ReactElement {
     )
   }
 
-  const nextStep =
-    can('start') || can('complete') ? (
-      <NextStepButton ticket={ticket} />
-    ) : (
-      can('assign') &&
-      !ticket.assigneeId && (
-        <Button needsNetwork icon="person-add" label="Assign" onPress={() => show('assign')} />
-      )
-    )
+  const needsSomeone = can('assign') && (!ticket.assigneeId || ticket.jobState === 'turned_down')
+  const nextStep = needsSomeone ? (
+    <Button
+      needsNetwork
+      icon="person-add"
+      label={ticket.assigneeId ? 'Reassign' : 'Assign'}
+      onPress={() => show('assign')}
+    />
+  ) : (
+    (can('start') || can('complete')) && <NextStepButton ticket={ticket} />
+  )
   return (
     <View className="flex-row gap-2">
       {nextStep && (

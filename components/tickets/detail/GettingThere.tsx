@@ -6,10 +6,9 @@ import { IconButton } from '@/components/common/IconButton'
 import { Row, Rows } from '@/components/common/Row'
 import type { Ticket, TicketContact } from '@/contract/tickets/records'
 import { isOpen } from '@/contract/tickets/rules'
-import { ENTRY_LABELS } from '@/contract/tickets/terms'
 import { useMe } from '@/hooks/common/useMe'
 import { callPhone, openDirections } from '@/lib/device/otherApps'
-import { formatHours } from '@/lib/tickets/phrases'
+import { entryLabel, formatHours } from '@/lib/tickets/phrases'
 
 function Contact({
   person: { name, phone },
@@ -41,10 +40,11 @@ function Contact({
 export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | null {
   const me = useMe()
   const { place, people, worker, entryPermission, entryHours } = ticket
+  const hasJobCard = ticket.side === 'team' && !!ticket.jobState && isOpen(ticket.status)
   const contacts = uniqBy(
     [
       { part: 'Tenant', person: people?.tenant },
-      { part: 'Doing the repair', person: people?.assignee ?? worker },
+      { part: 'Doing the repair', person: !hasJobCard && (people?.assignee ?? worker) },
       ...(people?.managers ?? []).map((person) => ({ part: 'Manager', person })),
       { part: 'Owner', person: people?.owner }
     ],
@@ -72,7 +72,7 @@ export function GettingThere({ ticket }: { ticket: Ticket }): ReactElement | nul
       {showsEntry && (
         <Row
           icon="key-outline"
-          title={ENTRY_LABELS[entryPermission]}
+          title={entryLabel(ticket)}
           detail={entryHours ? `Preferred hours: ${formatHours(entryHours)}` : 'At any hour'}
         />
       )}

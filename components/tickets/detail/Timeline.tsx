@@ -195,6 +195,11 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
     hasEarlier: !!ticket.earlierCursor
   })
 
+  // The wait that a quote brings is for residents. Whoever sees the quote has been told already.
+  const items = ticket.quotes?.length
+    ? entries.items.filter(({ kind, actorId }) => kind !== 'waiting' || actorId)
+    : entries.items
+
   function describe(event: TimelineEntry): string {
     const { reportIds, waitingUntil } = event.details
     if (reportIds)
@@ -203,7 +208,7 @@ export function Timeline({ ticket }: { ticket: Ticket }): ReactElement {
     return (isReportsMove && REPORT_HEADLINES[event.toStatus]) || headlineOf(event)
   }
 
-  return <History title="Timeline" {...entries} describe={describe} />
+  return <History title="Timeline" {...entries} items={items} describe={describe} />
 }
 
 export function EarlierAttempts({ ticket }: { ticket: Ticket }): ReactElement | null {

@@ -124,7 +124,7 @@ export function InboxHeader({
           isOwner && {
             icon: 'people-outline',
             title: 'Staff',
-            detail: 'Managers, trades and automatic assignment',
+            detail: 'Your team, tradespeople and quote limits',
             onPress: () => openLink('/staff')
           }
         ]}

@@ -55,6 +55,7 @@ export function QuoteAnswer({ ticket, quote, small, onDecline }: Props): ReactEl
       <Button
         needsNetwork
         small={small}
+        className="grow"
         variant="outline"
         label="Decline"
         spokenLabel={`Decline ${what}`}
@@ -63,6 +64,7 @@ export function QuoteAnswer({ ticket, quote, small, onDecline }: Props): ReactEl
       <Button
         needsNetwork
         small={small}
+        className="grow"
         label={`Approve ${amount}`}
         spokenLabel={`Approve ${what}`}
         onPress={() => answer(approve, 'approved')}

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Badge, type BadgeProps } from '@/components/common/Badge'
+import { Badge } from '@/components/common/Badge'
 import { Button } from '@/components/common/Button'
 import { Callout } from '@/components/common/Callout'
+import { Icon } from '@/components/common/Icon'
 import { PhotoStrip } from '@/components/common/PhotoStrip'
 import { ReasonSheet } from '@/components/common/ReasonSheet'
 import { IconLine } from '@/components/common/Row'
 import { Text } from '@/components/common/Text'
+import { colors, tones } from '@/constants/theme'
 import { formatRupees } from '@/contract/money'
 import { billAboveQuote, type QuoteStatus } from '@/contract/tickets/quote-rules'
 import type { Quote, Ticket } from '@/contract/tickets/records'
@@ -16,14 +18,15 @@ import { useDisclosure } from '@/hooks/common/useDisclosure'
 import { useMe } from '@/hooks/common/useMe'
 import { useDeclineQuoteMutation } from '@/lib/api/quotes'
 
+import type { Look } from '../looks'
 import { QuoteAnswer, tellWorker } from './QuoteAnswer'
 
-const BADGES: Record<QuoteStatus, BadgeProps> = {
+const LOOKS: Record<QuoteStatus, Look & { label: string }> = {
   pending: { label: 'Waiting', icon: 'hourglass', tone: 'warning' },
-  approved: { label: 'Approved', icon: 'checkmark-circle', tone: 'success' },
-  declined: { label: 'Declined', icon: 'close-circle', tone: 'danger' },
-  replaced: { label: 'Replaced' },
-  withdrawn: { label: 'Not answered' }
+  approved: { label: 'Approved', icon: 'thumbs-up', tone: 'success' },
+  declined: { label: 'Declined', icon: 'thumbs-down', tone: 'danger' },
+  replaced: { label: 'Replaced', icon: 'swap-horizontal', tone: 'neutral' },
+  withdrawn: { label: 'Not answered', icon: 'remove-circle', tone: 'neutral' }
 }
 
 const REASONS = ['Too high', 'Send a photo', 'Call me first', 'Not needed now']
@@ -65,6 +68,38 @@ export function HighBill(bill: Parameters<typeof billAboveQuote>[0]): ReactEleme
   )
 }
 
+/** For its worker, the answer is a picture and a colour before it is a word. */
+function OwnPrice({ quote: { amount, status } }: { quote: Quote }): ReactElement {
+  const { icon, tone, label } = LOOKS[status]
+  return (
+    <View
+      className="flex-row items-center gap-3 rounded-2xl p-3"
+      style={{ backgroundColor: colors[tones[tone].ground] }}>
+      <Icon name={icon} size={32} color={tones[tone].text} />
+      <View className="flex-1">
+        <Text variant="title">{formatRupees(amount)}</Text>
+        <Text variant="strong" tone={tone}>
+          Your quote: {label}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const TheirPrice = ({
+  quote: { amount, status, assigneeName }
+}: {
+  quote: Quote
+}): ReactElement => (
+  <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="shrink">
+      <Text variant="caption">Quote from {assigneeName || 'a deleted account'}</Text>
+      <Text variant="title">{formatRupees(amount)}</Text>
+    </View>
+    <Badge {...LOOKS[status]} className="self-center" />
+  </View>
+)
+
 /** The price of the job as it stands. Earlier quotes are on the timeline. */
 export function QuoteCard({ ticket }: { ticket: Ticket }): ReactElement | null {
   const me = useMe()
@@ -76,16 +111,11 @@ export function QuoteCard({ ticket }: { ticket: Ticket }): ReactElement | null {
   const isMine = quote.assigneeId === me.id
   const answeredBy = answer?.actorId === me.id ? 'You' : answer?.actorName
   return (
-    <View role="group" aria-label="Quote" className="gap-3 rounded-2xl border border-line p-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="shrink">
-          <Text variant="caption">
-            {isMine ? 'Your quote' : `Quote from ${quote.assigneeName || 'a deleted account'}`}
-          </Text>
-          <Text variant="title">{formatRupees(quote.amount)}</Text>
-        </View>
-        <Badge {...BADGES[status]} className="self-center" />
-      </View>
+    <View
+      role="group"
+      aria-label="Quote"
+      className={isMine ? 'gap-2' : 'gap-3 rounded-2xl border border-line p-3'}>
+      {isMine ? <OwnPrice quote={quote} /> : <TheirPrice quote={quote} />}
       {!!quote.note && <Text selectable>{quote.note}</Text>}
       <PhotoStrip photos={quote.photos} label="Quote photo" size={72} />
       {!!answer?.note && <IconLine icon="chatbubble" text={`${answeredBy}: ${answer.note}`} />}

@@ -15,6 +15,8 @@ import { OptionRows } from '../OptionRows'
 import { ComingDays } from './MomentPicker'
 import { RECONNECT, type TicketSheetProps } from './types'
 
+const ICONS = { part: 'cube-outline', tenant: 'person-outline', owner: 'key-outline' } as const
+
 export function WaitingSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement {
   const { values, edit, draftKey, discard, error, save, end } = useWaitingForm(ticket, sheet)
   const { waitingOn, waitingUntil, reportIds, note } = values
@@ -40,6 +42,7 @@ export function WaitingSheet({ ticket, ...sheet }: TicketSheetProps): ReactEleme
         label="Waiting for"
         options={reasons.map((value) => ({
           value,
+          icon: ICONS[value],
           label:
             value === 'tenant' && reports.length ? 'Waiting for a resident' : WAITING_LABELS[value]
         }))}

@@ -33,11 +33,7 @@ function TaskFooter({ ticket, show }: TicketPartProps): ReactElement {
   return (
     <>
       {awaitsApproval && (
-        <Callout
-          tone="warning"
-          icon="hourglass"
-          title="Wait for the owner’s answer to your quote"
-        />
+        <Callout tone="warning" icon="hourglass" title="Wait for the owner’s answer" />
       )}
       <ActionBar ticket={ticket} show={show} />
     </>
@@ -75,9 +71,9 @@ export function TaskView({ ticket, onRefresh }: Props): ReactElement {
       {/* His yes acknowledges an emergency too. */}
       {!asksForAnswer && <Acknowledgement ticket={ticket} />}
       <LostReports ticket={ticket} show={show} />
+      <QuoteCard ticket={ticket} />
       {!asksForAnswer && <TaskSteps ticket={ticket} show={show} />}
       {!asksForAnswer && <RemindMe ticket={ticket} />}
-      <QuoteCard ticket={ticket} />
       {!isOpen(ticket.status) && <Plan ticket={ticket} show={show} />}
       <GettingThere ticket={ticket} />
       <Progress ticket={ticket} />

@@ -43,11 +43,18 @@ export function TimeAnswer({ ticket }: { ticket: Ticket }): ReactElement | null 
             <Text variant="detail">The first time stands until one of these is taken.</Text>
           )}
           <ButtonRow>
-            <Button small variant="outline" label={otherTimes} onPress={sheet.open} />
+            <Button
+              small
+              className="grow"
+              variant="outline"
+              label={otherTimes}
+              onPress={sheet.open}
+            />
             {mayAccept && (
               <Button
                 small
                 needsNetwork
+                className="grow"
                 variant={offered.length ? 'outline' : 'primary'}
                 label={offered.length ? 'Keep the first time' : 'Accept'}
                 onPress={() => accept({ id, repairAt })}
