@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+
 import { SECOND } from '@/contract/time'
 import { jpeg } from '@/server/testing/images'
 import { tokenIn } from '@/server/testing/joining'
@@ -29,12 +31,13 @@ const expectOnRereading = (locator) =>
     await expect(locator).toBeVisible({ timeout: 2 * SECOND })
   }).toPass()
 
-/** Gives the function that reads what the page last put in the share sheet. */
+/** Gives the function that takes the next text from the page's share sheet. */
 async function watchShareSheet(page) {
   await page.evaluate(() => {
-    navigator.share = async (shared) => void (window.shared = shared.text)
+    window.shared = []
+    navigator.share = async ({ text }) => void window.shared.push(text)
   })
-  return async () => (await page.waitForFunction(() => window.shared)).jsonValue()
+  return async () => (await page.waitForFunction(() => window.shared.shift())).jsonValue()
 }
 
 test('a leak goes from report to paid, with a plumber who never signs in', async ({
@@ -49,6 +52,8 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     openApp(null)
   ])
 
+  const shared = await watchShareSheet(office)
+
   await test.step('the resident reports it', async () => {
     await button(home, 'Report a problem').click()
     await radio(home, 'Plumbing').click()
@@ -60,7 +65,6 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
   })
 
   await test.step('the owner saves her plumber and sends him the job', async () => {
-    const shared = await watchShareSheet(office)
     await card(office, 1).click()
     await button(office, 'Add a note').click()
     await tab(office, 'Private').click()
@@ -99,6 +103,14 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await expectOnRereading(otherTime)
     await otherTime.click()
     await expect(text(home, /4:00\spm · Agreed/)).toBeVisible()
+    await expect(button(van, /^Time agreed/)).toBeVisible()
+    const [reminder] = await Promise.all([
+      van.waitForEvent('download'),
+      button(van, 'Remind me').click()
+    ])
+    expect(await readFile(await reminder.path(), 'utf8')).toMatch(
+      /DTSTART:20270106T103000Z.*VALARM/s
+    )
     await button(van, 'On my way').click()
     await expect(text(home, 'Imran Pasha is on the way')).toBeVisible()
     await expect(button(home, 'Call Imran Pasha')).toBeVisible()
@@ -117,7 +129,11 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await tab(office, 'Dashboard').click()
     await button(office, 'Approve ₹1,200 for #1').click()
     await expect(text(office, 'Approved ₹1,200 for #1')).toBeVisible()
+    await button(office, 'Tell them').click()
+    expect(await shared()).toBe('Plumbing #1: your quote of ₹1,200 is approved.')
     await expectOnRereading(button(van, 'Complete'))
+    await expect(text(van, 'Your quote: Approved')).toBeVisible()
+    await expect(timeline(van).filter({ hasText: /waiting/i })).toHaveCount(0)
   })
 
   await test.step('he completes with a photo and his bill, which outlast the page', async () => {
@@ -157,6 +173,7 @@ test('a leak goes from report to paid, with a plumber who never signs in', async
     await expect(text(office, '₹150 above the quote')).toBeVisible()
     await expect(button(office, /^Bill, /)).toHaveCount(1)
     await button(office, /^Pay Imran Pasha/).click()
+    await expect(text(office, '₹150 not approved')).toBeVisible()
     await button(office, 'Record payment').click()
     await expect(office.getByLabel('Amount')).toHaveValue('1,350')
     await office.getByLabel('Reference (optional)').fill('UPI 4417')

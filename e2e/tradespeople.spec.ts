@@ -39,6 +39,8 @@ test('an owner saves a plumber while assigning, follows his answer, and ends his
   await expect(card(page, 1)).toContainText('Turned down')
 
   await card(page, 1).click()
+  await expect(button(page, 'Reassign')).toBeVisible()
+  await expect(button(page, 'Mark started')).toBeHidden()
   await fromMenu(page, 'Record a step', 'Accepted')
   await expect(timeline(page).first()).toContainText(
     /Imran Pasha accepted the job.*Recorded for Imran Pasha by you/
@@ -47,6 +49,18 @@ test('an owner saves a plumber while assigning, follows his answer, and ends his
   expect(await numberOnLink()).toBeNull()
   await page.getByRole('switch', { name: 'Show the tenant’s number' }).click()
   await expect.poll(numberOnLink).toBe(tenant.phone)
+
+  // As Safari does when the tap is no longer fresh.
+  await page.evaluate(() => {
+    navigator.share = async () => {
+      navigator.share = async ({ text }) => void (window.shared = text)
+      throw new DOMException('No gesture', 'NotAllowedError')
+    }
+  })
+  await fromMenu(page, 'Job link', 'Send it again')
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await button(page, 'Share').click()
+  await expect.poll(() => page.evaluate(() => window.shared)).toContain(url)
 
   await fromMenu(page, 'Job link', 'Withdraw the link')
   await button(page, 'Withdraw').click()

@@ -1,13 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
-import { getTicket } from '@/contract/tickets/endpoints'
+import { CompletionForm } from '@/components/tickets/form/CompletionForm'
+import { getTicket, listTickets } from '@/contract/tickets/endpoints'
 import { approveQuote } from '@/contract/tickets/quotes'
 import { acceptRepairTime } from '@/contract/tickets/repair-times'
 import { HOUR } from '@/contract/time'
 import { refusal, renderScreen, server } from '@/lib/testing'
 import { InFront } from '@/lib/testing/InFront'
-import { ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
+import { pageWith, ticketWith, WITH_SUNIL } from '@/lib/testing/tickets'
 
+import TasksScreen from '../(staff)/TasksScreen'
 import TicketScreen from './TicketScreen'
 
 const button = (name) => screen.findByRole('button', { name })
@@ -59,4 +61,21 @@ test('the resident accepts the repair time in a tap', async () => {
   await userEvent.press(await button('Accept'))
   await screen.findByText(/· Agreed$/)
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull()
+})
+
+test('My Tasks offers Complete only on a task that waits for nothing', async () => {
+  const started = { ...WITH_SUNIL, side: 'assignee', status: 'in_progress' }
+  const tasks = [{ number: 1, waitingOn: 'owner' }, { number: 2 }]
+  server.on(listTickets, pageWith(...tasks.map((task) => ticketWith({ ...started, ...task }))))
+  await renderScreen(<TasksScreen />, { as: 'staff' })
+  await button('Complete #2')
+  expect(screen.queryByRole('button', { name: 'Complete #1' })).toBeNull()
+})
+
+test('an emergency’s bill starts from the quote that still waits', async () => {
+  const ticket = { ...quotedAt(80_000), side: 'assignee', urgency: 'emergency' }
+  await renderScreen(<CompletionForm ticket={ticket} byMyself={false} />, { as: 'staff' })
+  expect(screen.getByLabelText('Labour')).toHaveDisplayValue('800')
+  await userEvent.type(screen.getByLabelText('Parts'), '300')
+  expect(screen.getByLabelText('Labour')).toHaveDisplayValue('500')
 })

@@ -45,7 +45,7 @@ export const JobRow = ({ job }: { job: PayableJob }): ReactElement => (
       <Badge
         tone="warning"
         icon="alert-circle"
-        label={`${formatRupees(job.aboveQuote)} above the quote`}
+        label={`${formatRupees(job.aboveQuote)} not approved`}
         className="mb-2.5"
       />
     )}

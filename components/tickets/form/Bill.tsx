@@ -16,6 +16,8 @@ interface Props<Values extends FieldValues> {
   form: { control: Control<Values> }
   photos: PhotoDraft
   approvedAmount?: number | null
+  /** The price that the bill starts from. */
+  quoted: number | null
   setLabour: (amount: number | null) => void
 }
 
@@ -26,6 +28,7 @@ export function Bill<Values extends FieldValues & TypedCosts>({
   form,
   photos,
   approvedAmount,
+  quoted,
   setLabour
 }: Props<Values>): ReactElement {
   const typed = useWatch({ control: form.control }) as TypedCosts
@@ -36,9 +39,8 @@ export function Bill<Values extends FieldValues & TypedCosts>({
   // A quote is the whole price, so parts come out of it until the labour is changed by hand.
   const earlierParts = useRef(costs.partsCost)
   const keepToQuote = useEffectEvent((parts: number): void => {
-    const restOf = (cost: number): number => Math.max(0, (approvedAmount ?? 0) - cost)
-    const followsQuote =
-      !!approvedAmount && (typed.labourCost ?? 0) === restOf(earlierParts.current)
+    const restOf = (cost: number): number => Math.max(0, (quoted ?? 0) - cost)
+    const followsQuote = !!quoted && (typed.labourCost ?? 0) === restOf(earlierParts.current)
     if (followsQuote && parts !== earlierParts.current) setLabour(restOf(parts) || null)
     earlierParts.current = parts
   })

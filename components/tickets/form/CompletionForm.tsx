@@ -18,6 +18,7 @@ import { useScreenLinks } from '@/hooks/common/useScreenLinks'
 import { useChangeTicketStatusMutation, useFixTicketMyselfMutation } from '@/lib/api/tickets'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
 import { whoReads } from '@/lib/tickets/readers'
+import { standingPrice } from '@/lib/tickets/standingPrice'
 import { toast } from '@/lib/toast'
 
 import { costsOf, typedCosts } from '../CostFields'
@@ -49,13 +50,15 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
   const workerId = byMyself ? me.id : ticket.assigneeId
   const asksWhoPaid = ticket.side === 'team' && workerId !== ticket.ownerId
 
+  const quoted = (!byMyself && standingPrice(ticket)) || null
+
   const form = useApiForm({
     schema,
-    // Someone who has agreed a price should not be owed nothing for leaving the bill alone.
+    // Someone who has given a price should not be owed nothing for leaving the bill alone.
     defaultValues: {
       note: '',
       partsCost: null,
-      labourCost: (!byMyself && approvedAmount) || null,
+      labourCost: quoted,
       paidDirectly: asksWhoPaid ? 'nothing' : undefined
     },
     draftKey,
@@ -113,6 +116,7 @@ export function CompletionForm({ ticket, byMyself }: Props): ReactElement {
         form={form}
         photos={bill}
         approvedAmount={approvedAmount}
+        quoted={quoted}
         setLabour={(amount) => form.setValue('labourCost', amount)}
       />
       {asksWhoPaid && (

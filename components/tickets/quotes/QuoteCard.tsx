@@ -69,7 +69,7 @@ export function HighBill(bill: Parameters<typeof billAboveQuote>[0]): ReactEleme
 }
 
 /** For its worker, the answer is a picture and a colour before it is a word. */
-function OwnPrice({ quote: { amount, status } }: { quote: Quote }): ReactElement {
+function OwnPrice({ quote: { amount, status, answer } }: { quote: Quote }): ReactElement {
   const { icon, tone, label } = LOOKS[status]
   return (
     <View
@@ -81,6 +81,7 @@ function OwnPrice({ quote: { amount, status } }: { quote: Quote }): ReactElement
         <Text variant="strong" tone={tone}>
           Your quote: {label}
         </Text>
+        {!!answer?.note && <Text selectable>{answer.note}</Text>}
       </View>
     </View>
   )
@@ -118,7 +119,9 @@ export function QuoteCard({ ticket }: { ticket: Ticket }): ReactElement | null {
       {isMine ? <OwnPrice quote={quote} /> : <TheirPrice quote={quote} />}
       {!!quote.note && <Text selectable>{quote.note}</Text>}
       <PhotoStrip photos={quote.photos} label="Quote photo" size={72} />
-      {!!answer?.note && <IconLine icon="chatbubble" text={`${answeredBy}: ${answer.note}`} />}
+      {!!answer?.note && !isMine && (
+        <IconLine icon="chatbubble" text={`${answeredBy}: ${answer.note}`} />
+      )}
       {answer && !answer.actorId && !isMine && (
         <IconLine icon="flash" text="Within the limit, so approved automatically" />
       )}

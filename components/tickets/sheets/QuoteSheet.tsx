@@ -13,6 +13,7 @@ import { useMe } from '@/hooks/common/useMe'
 import { usePhotoDraft } from '@/hooks/common/usePhotoDraft'
 import { useSendQuoteMutation } from '@/lib/api/quotes'
 import { photoDraftKey } from '@/lib/photos/photoDraft'
+import { standingPrice } from '@/lib/tickets/standingPrice'
 import { toast } from '@/lib/toast'
 
 import type { TicketSheetProps } from './types'
@@ -25,8 +26,7 @@ export function QuoteSheet({ ticket, ...sheet }: TicketSheetProps): ReactElement
   const [sendQuote] = useSendQuoteMutation()
   const draftKey = `ticket-quote:${id}`
   const photos = usePhotoDraft(draftKey, { max: MAX_TICKET_PHOTOS })
-  const standing = ticket.quotes?.findLast(({ status }) => status === 'pending')?.amount
-  const earlier = standing ?? ticket.approvedAmount
+  const earlier = standingPrice(ticket)
 
   const form = useApiForm({
     schema,

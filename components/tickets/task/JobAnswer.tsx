@@ -26,7 +26,10 @@ function standingOf(ticket: Ticket): (Look & { words: string }) | null {
     return { icon: 'checkmark-circle', tone: 'success', words: 'Job done. Thank you' }
   }
   if (isUnanswered(ticket)) {
-    return { icon: 'construct', tone: 'info', words: `New job from ${ticket.people?.owner.name}` }
+    const from = `from ${ticket.people?.owner.name}`
+    return ticket.urgency === 'emergency'
+      ? { icon: 'warning', tone: 'danger', words: `Urgent job ${from}` }
+      : { icon: 'construct', tone: 'info', words: `New job ${from}` }
   }
   return isUntaken(ticket) ? { icon: 'thumbs-down', tone: 'danger', words: 'You said no' } : null
 }

@@ -50,3 +50,22 @@ test('offers a link neither a private note nor a wait for residents whom it cann
   await screen.findByLabelText('Note')
   expect(screen.queryByText('Private')).toBeNull()
 })
+
+test.each([
+  ['hides', null, 'Call Omkar Owner before coming'],
+  ['shows', '+919845012345', 'Call before coming']
+])(
+  'a link that %s the resident’s number asks for a call that can be made',
+  async (_, phone, rule) => {
+    const { people } = ticketWith()
+    await open({ ...STARTED, people: { ...people, tenant: { ...people.tenant, phone } } })
+    expect(screen.getByText(rule)).toBeOnTheScreen()
+  }
+)
+
+test('does not offer to end the wait that only an answer to the quote ends', async () => {
+  await open({ ...QUOTED, waitingOn: 'owner' })
+  await userEvent.press(screen.getByRole('button', { name: 'Waiting for: The owner' }))
+  await screen.findByRole('radio', { name: 'Waiting for a part' })
+  expect(screen.queryByRole('button', { name: 'No longer waiting' })).toBeNull()
+})
