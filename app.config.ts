@@ -9,7 +9,7 @@ const configWith = ({
 }: NodeJS.ProcessEnv): ExpoConfig => ({
   name: 'Rental Platform',
   slug: 'rental-platform',
-  version: '0.4.0',
+  version: '0.5.0',
   scheme: 'rentalplatform',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
