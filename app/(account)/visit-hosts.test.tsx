@@ -105,6 +105,21 @@ it('hands a visit over, and says why when that host is not free', async () => {
   expect(await screen.findByText('Handed to Lata Rao')).toBeOnTheScreen()
 })
 
+it('asks first when handing a visit over turns a request away', async () => {
+  const requests = [{ name: 'Bina Shah', title: 'Lake view', propertyId: 'flat-2', isVideo: false }]
+  server.on(api.changeVisitHost, ({ turnAwayAtMost }) =>
+    turnAwayAtMost
+      ? teamVisitWith()
+      : refusal(409, 'Others', undefined, { turnedAway: { count: 1, requests } })
+  )
+  await open(teamVisitWith({ otherHosts: [RAVI] }), 'owner')
+  await press('button', 'Change host')
+  await press('button', /Ravi Kumar/)
+  expect(await screen.findByText('This turns away Bina')).toBeOnTheScreen()
+  await press('button', 'Confirm anyway')
+  expect(await screen.findByText('Handed to Ravi Kumar')).toBeOnTheScreen()
+})
+
 it('checks a request against its own host’s day, and not the reader’s', async () => {
   const choices = ['10:00', '12:00', '15:00'].map((time) => ({ start: at(time), rivals: 0 }))
   const weekly = Array(7).fill(null)

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 
 import type { VisitSide, VisitSummary } from '@/contract/visits'
 
@@ -8,26 +9,37 @@ import { users } from '../../../db/schema/accounts'
 import { closedFollowUps, visitNotes } from '../../../db/schema/after-visits'
 import { bookings } from '../../../db/schema/bookings'
 import { visits } from '../../../db/schema/visits'
+import { inScope, scopeOf } from '../access'
 
 // Each is for a query on `visits`, joined to its visitor in `users`.
 
+export const theirs = alias(visits, 'theirs')
+
 /** It ended with no no-show, or it has begun and its host has marked that they came. */
-export const wasAttended = (now: Date): SQL<boolean> =>
-  sql`(${visits.status} in ('confirmed', 'done') and ${visits.slotStart} <= ${now}
-    and (${visits.liveUntil} <= ${now} or ${visits.history} @> '[{"kind": "came"}]')
-    and not ${visits.tenantAbsent} and not ${visits.ownerAbsent})`
+export const wasAttended = (
+  now: Date,
+  visit: typeof visits | typeof theirs = visits
+): SQL<boolean> =>
+  sql`(${visit.status} in ('confirmed', 'done') and ${visit.slotStart} <= ${now}
+    and (${visit.liveUntil} <= ${now} or ${visit.history} @> '[{"kind": "came"}]')
+    and not ${visit.tenantAbsent} and not ${visit.ownerAbsent})`
 
 export const visitorPhone = sql<string | null>`coalesce(${users.phone}, ${users.guestPhone})`
 
 /** Someone whom the team added, and who later asked from their own account, is one person. */
 export const visitorKey = sql<string>`coalesce(${visitorPhone}, ${users.id}::text)`
 
-/** Whether another visit, under this name, is the same person's to the same listing. */
-export const isSameVisitors = (other: string): SQL => sql`(
-  ${sql.identifier(other)}.property_id = ${visits.propertyId}
-  and ${sql.identifier(other)}.tenant_id = any(array(
-    select id from users same where same.id = ${visits.tenantId} or same.phone = ${users.guestPhone}
-      or (same.is_guest and same.role = 'tenant' and same.guest_phone = ${users.phone}))))`
+/**
+ * The same person's visits to the same listing that the reader may see, as `theirs`. The offset
+ * makes PostgreSQL find them by the person, since a listing may have thousands.
+ */
+export const visitsOfVisitor = (reader: Actor): SQL => sql`(
+  select * from (
+    select * from visits theirs where theirs.tenant_id = any(array(
+      select id from users same where same.id = ${visits.tenantId} or same.phone = ${visitorPhone}
+        or (same.is_guest and same.role = 'tenant' and same.guest_phone = ${visitorPhone})))
+    offset 0) theirs
+  where ${theirs.propertyId} = ${visits.propertyId} and ${inScope(scopeOf(reader), theirs)}) theirs`
 
 /** `feedbackOf` in SQL, with its time. History from before the visit is another visit's. */
 export const verdict = sql<VisitSummary['feedback']>`(
