@@ -17,6 +17,7 @@ export class VisitModel {
   bookedAt = new Map()
   /** By host. */
   blockedDays = new Map()
+  places = 1
 
   constructor(now, owner) {
     this.now = now
@@ -30,13 +31,23 @@ export class VisitModel {
   relativesOf = (visit) =>
     this.visits.filter((each) => each !== visit && each.request === visit.request)
 
+  heldAt = (time) =>
+    this.visits.filter(({ status, start }) => status === 'confirmed' && start === time)
+  placesLeft = (time) => Math.max(0, this.places - this.heldAt(time).length)
+
   areFree = (times, host = this.host) =>
     times.every(
       (time) =>
-        time > this.now() &&
-        dayOf(time) !== this.blockedDays.get(host) &&
-        !this.visits.some(({ status, start }) => status === 'confirmed' && start === time)
+        time > this.now() && dayOf(time) !== this.blockedDays.get(host) && this.placesLeft(time)
     )
+
+  /** A slot may have room and already be this tenant's. */
+  areFreeFor = (tenant, times, host?) =>
+    this.areFree(times, host) &&
+    !times.flatMap(this.heldAt).some((visit) => visit.tenant === tenant)
+
+  /** A proposal goes by its visit's host, and an offer by the listing's. */
+  hostOfOffers = (visit) => (visit.status === 'confirmed' ? visit.host : this.host)
 
   mayRecordNoShow = ({ status, start, verdict }) =>
     ['confirmed', 'done'].includes(status) &&
@@ -47,10 +58,14 @@ export class VisitModel {
   noShowsBesides = (visit) =>
     this.of(visit.tenant).filter((each) => each !== visit && each.noShow).length
 
+  offer(visit, times) {
+    visit.offers = times.toSorted((a, b) => a - b)
+    visit.everOffered = [...visit.offers]
+  }
+
   end(visit, status, { asksAgain = false, offers = [], at = this.now() } = {}) {
-    const sorted = offers.toSorted((a, b) => a - b)
     Object.assign(visit, { status, asksAgain, endedAt: at, choices: [] })
-    Object.assign(visit, { offers: sorted, everOffered: [...sorted] })
+    this.offer(visit, offers)
     if (status === 'declined' && !visit.isLost) visit.answeredAt = at
   }
 
@@ -75,9 +90,9 @@ export class VisitModel {
     }
   }
 
-  add(id, tenant, request, choices) {
+  add(id, tenant, request, choices, host = this.host) {
     for (const earlier of this.of(tenant)) {
-      earlier.offers = []
+      if (earlier.status !== 'confirmed') earlier.offers = []
       if (earlier.status === 'pending') this.end(earlier, 'cancelled')
     }
     const visit = {
@@ -85,7 +100,7 @@ export class VisitModel {
       tenant,
       request,
       choices,
-      host: this.host,
+      host,
       status: 'pending',
       askedAt: this.now()
     }
@@ -115,8 +130,9 @@ export class VisitModel {
     const news = replaced[0] && (replaced[0].status === 'done' ? 'moved after its time' : 'moved')
     for (const each of replaced) this.end(each, 'cancelled')
     Object.assign(visit, { status: 'confirmed', start, choices: [], wasConfirmed: true })
-    for (const rival of this.waiting()) this.lose(rival, (time) => time === start)
-    return news
+    if (this.placesLeft(start)) return news
+    const lost = this.waiting().filter((rival) => this.lose(rival, (time) => time === start))
+    return news ?? (lost.length && this.places > 1 ? 'lost to a full group' : undefined)
   }
 
   confirm(visit, start) {
@@ -124,8 +140,10 @@ export class VisitModel {
     return this.hold(visit, start)
   }
 
-  accept(id, { tenant, request }, start) {
-    this.hold(this.add(id, tenant, request, []), start)
+  accept(id, visit, start) {
+    const isProposal = visit.status === 'confirmed'
+    this.hold(this.add(id, visit.tenant, visit.request, [], this.hostOfOffers(visit)), start)
+    return isProposal ? 'proposal taken' : undefined
   }
 
   cancel(visit, how) {
@@ -153,8 +171,10 @@ export class VisitModel {
   /** Gives how many requests fell through. A manager's change reaches only their own times. */
   settle(by = this.owner) {
     const isReached = (host) => by === this.owner || by === host
-    for (const visit of isReached(this.host) ? this.visits : [])
-      visit.offers = visit.offers.filter((time) => this.areFree([time]))
+    for (const visit of this.visits) {
+      const host = this.hostOfOffers(visit)
+      if (isReached(host)) visit.offers = visit.offers.filter((time) => this.areFree([time], host))
+    }
     return this.waiting().filter(
       (visit) =>
         isReached(visit.host) && this.lose(visit, (time) => !this.areFree([time], visit.host))
@@ -164,6 +184,12 @@ export class VisitModel {
   block(host, date) {
     this.blockedDays.set(host, date)
     return this.settle(host) ? 'lost to a block' : undefined
+  }
+
+  setPlaces(places) {
+    const areFewer = places < this.places
+    this.places = places
+    return areFewer && this.settle() ? 'lost to fewer places' : undefined
   }
 
   setHost(host) {

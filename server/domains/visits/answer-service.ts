@@ -40,6 +40,9 @@ export async function offerable(
   if (times.some((time) => isAmong(time, [visit.slotStart, ...visit.choices]))) {
     throw invalid('otherTimes', 'Offer a different time from the one that was asked for')
   }
+  if (visit.standsAt && isAmong(visit.standsAt, times)) {
+    throw invalid('otherTimes', 'Their visit already stands at that time')
+  }
   const schedule = await readSchedule(tx, visit.propertyId, { hostId, isVideo: visit.isVideo })
   requireOpen(schedule)
   requireFree(withoutNotice(schedule), 'owner', 'otherTimes', times)

@@ -11,16 +11,20 @@ import { addCover, visitScene } from '../../testing/visits'
 const server = useServer()
 
 const LET = 'It has been let'
+const TIMES = ['10:00', '16:00']
 const slot = fc.record({
   days: fc.integer({ min: 1, max: 3 }),
-  time: fc.constantFrom('10:00', '16:00')
+  time: fc.constantFrom(...TIMES)
 })
 const WEIGHTS = {
   ask: 12,
   confirm: 14,
   decline: 12,
   cancel: 5,
-  accept: 7,
+  accept: 9,
+  propose: 5,
+  keep: 1,
+  places: 4,
   withdraw: 4,
   noShow: 12,
   retract: 4,
@@ -45,12 +49,35 @@ const step = fc.noBias(
   })
 )
 
-/** What chance seldom gives: an offer that ends with its visit, a late move, and a loss to a block. */
-const RARE_STEPS = [
-  ...[['ask', 1], ['confirm'], ['ask', 2], ['decline', 3], ['cancel', 2]],
-  ...[['ask', 1], ['confirm'], ['ask', 3], ['wait'], ['confirm']],
-  ...[['ask', 1], ['block', 1], ['wait']]
-].map(([kind, days = 1]) => ({ kinds: [kind], pick: 6, roll: 9, slots: [{ days, time: '10:00' }] }))
+const scripted = (...steps) =>
+  steps.map(([kind, days = 1, more]) => ({
+    ...{ kinds: [kind], pick: 6, roll: 9, slots: [{ days, time: '10:00' }] },
+    ...more
+  }))
+const allAsk = (days) => [100, 300, 500].map((pick) => ['ask', days, { pick }])
+
+/** What chance seldom gives. */
+const RARE_STORIES = [
+  scripted(
+    ...[['ask', 1], ['confirm'], ['ask', 2], ['decline', 3], ['cancel', 2]],
+    ...[['ask', 1], ['confirm'], ['ask', 3], ['wait'], ['confirm']],
+    ...[['ask', 1], ['block', 1], ['wait']]
+  ),
+  scripted(
+    ...[['places'], ...allAsk(1), ['confirm'], ['confirm']],
+    ...[...allAsk(2), ['confirm'], ['places', 1, { roll: 0 }]],
+    ...[['propose', 3], ['accept'], ['propose', 2], ['keep']]
+  ),
+  scripted(['places'], ['ask', 1], ['confirm'], ['ask', 2], ['decline', 1], ['propose', 1]),
+  scripted(
+    ['ask', 1],
+    ['confirm'],
+    ['wait', 1, { roll: 2 }],
+    ['noShow'],
+    ['cancel', 2],
+    ['retract']
+  )
+]
 
 const isWaiting = ({ status }) => status === 'pending'
 
@@ -59,6 +86,8 @@ const suits = {
   confirm: isWaiting,
   decline: isWaiting,
   cancel: ({ status }) => status === 'confirmed',
+  propose: ({ status }) => status === 'confirmed',
+  keep: ({ status, offers }) => status === 'confirmed' && offers.length,
   hand: (visit, model) => model.liveOf(visit.tenant).includes(visit),
   accept: ({ everOffered }, model) => everOffered[0] > model.now(),
   withdraw: ({ offers }) => offers.length,
@@ -70,7 +99,7 @@ const suits = {
 async function newWorld() {
   const { owner, tenant, listing } = await visitScene(server, { type: 'pg', bedrooms: 5 })
   await addCover(owner, listing)
-  const tenants = [tenant, await server.person('tenant')]
+  const tenants = [tenant, await server.person('tenant'), await server.person('tenant')]
   const manager = await server.person('staff', { ownerId: owner.id, manages: [listing.id] })
   const model = new VisitModel(() => +server.clock.now(), owner.id)
   return { owner, manager, tenants, listing, model }
@@ -82,7 +111,7 @@ const iso = (time) => new Date(time).toISOString()
 async function play({ owner, manager, tenants, listing, model }, { kinds, pick, slots, roll }) {
   const today = dayOf(server.clock.now())
   const times = slots.map(({ days, time }) => +instantAt(addDays(today, days), time))
-  const tenant = tenants[pick % 2]
+  const tenant = tenants[Math.floor(pick / 200)]
   const member = pick % 3 ? owner : manager
   const host = pick % 5 < 2 ? owner : manager
   const suitedTo = (action) => model.visits.filter((visit) => suits[action](visit, model))
@@ -111,7 +140,7 @@ async function play({ owner, manager, tenants, listing, model }, { kinds, pick, 
     const sending = live
       ? post(tenant, live, 'reschedule', body)
       : tenant.try.post('/visits', { propertyId: listing.id, ...body })
-    return tried(sending, model.areFree(times), ({ id }) => model.ask(id, tenant, times))
+    return tried(sending, model.areFreeFor(tenant, times), ({ id }) => model.ask(id, tenant, times))
   }
   if (kind === 'block') {
     const date = roll > 3 ? dayOf(times[0]) : null
@@ -121,6 +150,11 @@ async function play({ owner, manager, tenants, listing, model }, { kinds, pick, 
   if (kind === 'host') {
     await owner.patch(`/properties/${listing.id}/visit-settings`, { hostId: host.id })
     return model.setHost(host.id) ?? kind
+  }
+  if (kind === 'places') {
+    const visitorsPerSlot = roll < 4 ? 1 : roll < 5 ? 3 : 2
+    await owner.patch(`/properties/${listing.id}/visit-settings`, { visitorsPerSlot })
+    return model.setPlaces(visitorsPerSlot) ?? kind
   }
   if (kind === 'demote') {
     for (const manages of [[], [listing.id]]) await owner.patch(`/staff/${manager.id}`, { manages })
@@ -134,7 +168,7 @@ async function play({ owner, manager, tenants, listing, model }, { kinds, pick, 
   }
   if (kind === 'book') {
     if (!model.bookedAt.has(tenant)) {
-      await addBooking(server, listing, tenant, { bed: 1 + (pick % 2) })
+      await addBooking(server, listing, tenant, { bed: 1 + tenants.indexOf(tenant) })
       model.bookedAt.set(tenant, model.now())
     }
     return kind
@@ -144,7 +178,8 @@ async function play({ owner, manager, tenants, listing, model }, { kinds, pick, 
   const pool = pick % 7 ? suitedTo(kind) : model.visits
   const visit = pool[Math.floor(pick / 2) % pool.length]
   if (!visit) return 'nothing'
-  const mayOffer = model.areFree(offered) && !offered.some((time) => visit.choices.includes(time))
+  const mayOffer =
+    model.areFreeFor(visit.tenant, offered) && !offered.some((time) => visit.choices.includes(time))
 
   switch (kind) {
     case 'confirm': {
@@ -176,9 +211,23 @@ async function play({ owner, manager, tenants, listing, model }, { kinds, pick, 
     case 'accept': {
       const start = visit.everOffered[0] ?? times[0]
       const sending = post(visit.tenant, visit, kind, { slotStart: iso(start) })
-      const allowed = visit.offers.includes(start) && model.areFree([start])
+      const allowed =
+        visit.offers.includes(start) &&
+        model.areFreeFor(visit.tenant, [start], model.hostOfOffers(visit))
       return tried(sending, allowed, ({ id }) => model.accept(id, visit, start))
     }
+    case 'propose':
+      return tried(
+        post(member, visit, kind, { otherTimes: times.map(iso) }),
+        visit.status === 'confirmed' && model.areFreeFor(visit.tenant, times, visit.host),
+        () => model.offer(visit, times)
+      )
+    case 'keep':
+      return tried(
+        post(visit.tenant, visit, 'keep-time'),
+        visit.status === 'confirmed',
+        () => void (visit.offers = [])
+      )
     case 'withdraw':
       if (!visit.offers.length) return 'nothing'
       return tried(
@@ -236,6 +285,17 @@ async function expectSameVisits({ model }, reader) {
   expect(Object.fromEntries(shown)).toEqual(Object.fromEntries(expected))
 }
 
+async function expectSamePlaces({ owner, listing, model }) {
+  const { days } = await owner.get(`/properties/${listing.id}/slot-days`)
+  for (const { date, times, placesLeft } of days.slice(1, 4)) {
+    for (const time of TIMES) {
+      const start = +instantAt(date, time)
+      const shown = times.includes(time) ? (placesLeft?.[times.indexOf(time)] ?? 1) : 0
+      expect(shown, iso(start)).toBe(model.areFree([start]) ? model.placesLeft(start) : 0)
+    }
+  }
+}
+
 async function expectSameFigures({ owner, listing, model }) {
   const figures = await owner.get(`/properties/${listing.id}/visit-funnel`)
   const { medianAnswerMinutes, ...counts } = model.figures()
@@ -243,7 +303,7 @@ async function expectSameFigures({ owner, listing, model }) {
   expect(Math.abs(figures.medianAnswerMinutes - medianAnswerMinutes)).toBeLessThanOrEqual(0.5)
 }
 
-it('keeps offers, moves, hosts, no-shows and the listing’s figures as a plain model does', async () => {
+it('keeps places, offers, proposals, moves, hosts, no-shows and the listing’s figures as a plain model does', async () => {
   const seen = new Set()
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 80, maxLength: 80 }), async (steps) => {
@@ -256,16 +316,22 @@ it('keeps offers, moves, hosts, no-shows and the listing’s figures as a plain 
         // Reading costs more than acting, and a difference seldom goes away by itself.
         if (index % 4 === 3)
           await expectSameVisits(world, index % 8 === 3 ? world.owner : world.manager)
+        if (index % 8 === 7) await expectSamePlaces(world)
         if (index % 20 === 19) await expectSameFigures(world)
       }
     }),
-    { numRuns: 6, examples: [[RARE_STEPS]], endOnFailure: true }
+    { numRuns: 8, examples: RARE_STORIES.map((steps) => [steps]), endOnFailure: true }
   )
   if (process.env.TEST_SEED) return
   expect([...seen]).toEqual(
     expect.arrayContaining([
       'accept',
       'accept refused',
+      'propose refused',
+      'proposal taken',
+      'keep',
+      'lost to a full group',
+      'lost to fewer places',
       'withdraw',
       'verdict',
       'moved',
