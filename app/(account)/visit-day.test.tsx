@@ -3,6 +3,8 @@ import { Linking } from 'react-native'
 
 import { AddVisitForm } from '@/components/visits/visitors/AddVisitForm'
 import * as api from '@/contract/visits'
+import { everythingChanged } from '@/lib/api/base'
+import { store } from '@/lib/store'
 import { openedLinks, refusal, renderScreen, server } from '@/lib/testing'
 import { InFront } from '@/lib/testing/InFront'
 import {
@@ -57,6 +59,15 @@ describe('adding a visit', () => {
     await press('button', 'Confirm for Tomorrow, 11:00 am')
     expect(await screen.findByText(/^Enter a valid phone number/)).toBeOnTheScreen()
     expect(server.callsTo(api.requestVisit)).toEqual([])
+  })
+
+  it('says when the picked time has gone, and offers the nearest', async () => {
+    await fill('98450 12345')
+    server.on(api.getSlotDays, slotDaysWithout(at('11:00')))
+    await act(async () => store.dispatch(everythingChanged()))
+    await screen.findByText(/11:00 am is no longer free/)
+    await press('button', '11:30 am')
+    await screen.findByRole('button', { name: 'Confirm for Tomorrow, 11:30 am' })
   })
 
   it('keeps what was typed when the time has gone, and then takes a walk-in now', async () => {

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button'
 import { QueryScreen, Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { TurnAwaySheet } from '@/components/visits/TurnAwaySheet'
-import { OneTime } from '@/components/visits/visitors/OneTime'
+import { OneTime, OneTimeLost } from '@/components/visits/visitors/OneTime'
 import { visitPath, type Visit } from '@/contract/visits'
 import { useParams } from '@/hooks/common/useParams'
 import { useScreenLinks } from '@/hooks/common/useScreenLinks'
@@ -18,7 +18,7 @@ const TITLE = 'Change time'
 
 function Loaded({ visit }: { visit: Visit }): ReactElement {
   const { id, slotStart: was, counterpart } = visit
-  const [move] = useMoveVisitMutation()
+  const [move, { isLoading, isSuccess }] = useMoveVisitMutation()
   const { replaceLink } = useScreenLinks()
   const turning = useTurningAway()
   const offering = useOffering({
@@ -44,12 +44,15 @@ function Loaded({ visit }: { visit: Visit }): ReactElement {
       subtitle={counterpart.name}
       offlineReason="Reconnect to change the time."
       footer={
-        <Button
-          needsNetwork
-          label={slotStart ? `Move to ${dayAndTime(slotStart)}` : 'Pick a time'}
-          disabled={!slotStart}
-          onPress={submit}
-        />
+        <>
+          {!isLoading && !isSuccess && <OneTimeLost {...offering} />}
+          <Button
+            needsNetwork
+            label={slotStart ? `Move to ${dayAndTime(slotStart)}` : 'Pick a time'}
+            disabled={!slotStart}
+            onPress={submit}
+          />
+        </>
       }>
       <Text variant="detail">
         It moves from {dayAndTime(was)} at once, so agree it with them first. Their link shows the

@@ -33,6 +33,12 @@ export const listingsArea: Area = {
       Content: lazyScreen('ShareListingScreen')
     },
     {
+      path: '/share-listing',
+      positions: ['manager'],
+      title: 'Share a listing',
+      Content: lazyScreen('ChooseListingScreen')
+    },
+    {
       path: '/home/:token',
       positions: everyone,
       title: 'Property',

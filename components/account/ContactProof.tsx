@@ -25,6 +25,7 @@ export interface ContactProofProps {
   verify: (identifier: string, code: string) => Promise<unknown>
   /** Other fields of the first step. */
   above?: ReactNode
+  below?: ReactNode
   /** For a screen that keeps what is typed. */
   onType?: (typed: string) => void
   /** Checks those fields before a code is sent. */
@@ -41,6 +42,7 @@ export function ContactProof({
   request,
   verify,
   above,
+  below,
   onType,
   mayRequest = () => true,
   children
@@ -92,8 +94,9 @@ export function ContactProof({
         initial={formatContact(proving?.identifier ?? given ?? '')}
         sendAtOnce={sendAtOnce && !proving}
         onType={onType}
-        onSend={async (identifier) => (mayRequest(identifier) ? send(identifier) : undefined)}
-      />
+        onSend={async (identifier) => (mayRequest(identifier) ? send(identifier) : undefined)}>
+        {below}
+      </ContactStep>
       {children}
     </>
   )

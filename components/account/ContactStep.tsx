@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
@@ -55,6 +55,8 @@ interface Props {
   sendAtOnce?: boolean
   onType?: (typed: string) => void
   onSend: (contact: string) => Promise<void>
+  /** Stands between the field and its button. */
+  children?: ReactNode
 }
 
 export function ContactStep({
@@ -62,7 +64,8 @@ export function ContactStep({
   initial,
   sendAtOnce = false,
   onType,
-  onSend
+  onSend,
+  children
 }: Props): ReactElement {
   const { schema, field } = contactKinds[kind]
   const [typed, setTyped] = useState(initial)
@@ -96,6 +99,7 @@ export function ContactStep({
         }}
         onSubmitEditing={send.run}
       />
+      {children}
       <Button
         needsNetwork
         label="Send code"

@@ -56,28 +56,27 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
   const goOn = useEffectEvent(() => provenPhone === wish.phone && becomeTenant.run())
   useEffect(() => void (provenPhone && goOn()), [provenPhone])
 
-  const fields = (
-    <>
-      <PlansField value={wish.plans} onChange={(plans) => onChange({ plans })} />
-      <TextField
-        autoFocus={!wish.name}
-        label="Full name"
-        icon="person-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        value={wish.name}
-        error={mistake}
-        onChangeText={(name) => {
-          setMistake(undefined)
-          onChange({ name })
-        }}
-      />
-    </>
+  const plansField = <PlansField value={wish.plans} onChange={(plans) => onChange({ plans })} />
+  const nameField = (
+    <TextField
+      autoFocus={!wish.name}
+      label="Full name"
+      icon="person-outline"
+      autoComplete="name"
+      autoCapitalize="words"
+      value={wish.name}
+      error={mistake}
+      onChangeText={(name) => {
+        setMistake(undefined)
+        onChange({ name })
+      }}
+    />
   )
   const proof = {
     kind: 'phone',
     given: wish.typedPhone ?? user?.unprovenPhone,
-    above: fields,
+    above: nameField,
+    below: plansField,
     onType: (typedPhone: string) => onChange({ typedPhone }),
     mayRequest: agree
   } as const
@@ -86,21 +85,22 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
     <Screen
       title={`${autoConfirm ? 'Book' : 'Request'} ${wish.isVideo ? 'video call' : 'visit'}`}
       onBack={pickAgain}>
-      <Card className="p-3">
+      <Card className="gap-1 p-3 pb-1">
         <PlaceLine property={property}>
-          <View className="-my-2 flex-row items-center">
-            <Text variant="label" className="flex-1">
-              {dayAndTime(start)}
-            </Text>
-            <Button
-              small
-              variant="link"
-              label="Change"
-              spokenLabel="Change the time"
-              onPress={pickAgain}
-            />
-          </View>
+          <Text variant="detail">{property.area ?? property.city}</Text>
         </PlaceLine>
+        <View className="flex-row items-center">
+          <Text variant="strong" className="flex-1">
+            {dayAndTime(start)}
+          </Text>
+          <Button
+            small
+            variant="link"
+            label="Change"
+            spokenLabel="Change the time"
+            onPress={pickAgain}
+          />
+        </View>
       </Card>
       {!isFreeIn(days, start) && (
         <LostTimes lost={[start]} days={days} onPick={(other) => onChange({ start: other })} />
@@ -110,7 +110,8 @@ export function VisitorDetails({ slots, wish, start, onChange }: Props): ReactEl
       {user && !provenPhone && <AddContact {...proof} />}
       {!!provenPhone && (
         <>
-          {fields}
+          {nameField}
+          {plansField}
           <Button
             needsNetwork
             label="Send request"

@@ -35,6 +35,14 @@ export function TeamProfileRows(): ReactElement {
           detail="Weekly hours, blocked dates and notice"
           onPress={() => openLink('/availability')}
         />
+        {!isOwner && (
+          <Row
+            icon="share-outline"
+            title="Share a listing"
+            detail="Its link, and a sign for the gate"
+            onPress={() => openLink('/share-listing')}
+          />
+        )}
         {isOwner ? (
           <StaffRow />
         ) : (

@@ -32,7 +32,7 @@ export function PlansField({ value, onChange, error }: Props): ReactElement {
     <UnfoldingField
       label="About you (optional)"
       icon="people-outline"
-      placeholder="Move-in date, who is moving"
+      placeholder="Move-in date, people"
       chosen={value && describePlans(value)}
       error={error}>
       {() => (

@@ -15,6 +15,19 @@ const press = (page, name) => page.getByRole('button', { name }).click()
 
 export default [
   { name: 'share-listing', as: 'owner', path: screenOf('share'), shows: 'Gate sign', docs: true },
+  {
+    name: 'share-as-manager',
+    as: 'manager',
+    path: '/profile',
+    async steps(page) {
+      await press(page, /^Share a listing/)
+      await page
+        .getByRole('button', { name: /Gulmohar/ })
+        .last()
+        .click()
+    },
+    shows: 'Gate sign'
+  },
   { name: 'link-listing', as: null, path: link, shows: 'See free times', docs: true },
   {
     name: 'link-times',

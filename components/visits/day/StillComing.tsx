@@ -31,7 +31,6 @@ export function StillComing({ visit }: { visit: VisitSummary }): ReactElement {
             <Button
               small
               needsNetwork
-              icon="checkmark"
               label="Yes"
               spokenLabel="Yes, I am coming"
               onPress={() => answer({ id, coming: true })}

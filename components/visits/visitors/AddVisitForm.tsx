@@ -28,7 +28,7 @@ import { useRequestVisitMutation } from '@/lib/api/visits'
 import { dayAndTime, formatHours } from '@/lib/visits/times'
 
 import { TurnAwaySheet } from '../TurnAwaySheet'
-import { OneTime } from './OneTime'
+import { OneTime, OneTimeLost } from './OneTime'
 
 export const ADD_VISIT = 'Add a visit'
 
@@ -50,7 +50,7 @@ interface Props {
 }
 
 export function AddVisitForm({ properties }: Props): ReactElement {
-  const [add] = useRequestVisitMutation()
+  const [add, { isLoading, isSuccess }] = useRequestVisitMutation()
   const { replaceLink } = useScreenLinks()
   const turning = useTurningAway()
   const form = useApiForm({
@@ -86,12 +86,15 @@ export function AddVisitForm({ properties }: Props): ReactElement {
       title={ADD_VISIT}
       offlineReason="Reconnect to add this visit."
       footer={
-        <Button
-          needsNetwork
-          label={when ? `Confirm for ${when}` : missing}
-          disabled={!when}
-          onPress={form.submit}
-        />
+        <>
+          {!isNow && !isLoading && !isSuccess && <OneTimeLost {...offering} />}
+          <Button
+            needsNetwork
+            label={when ? `Confirm for ${when}` : missing}
+            disabled={!when}
+            onPress={form.submit}
+          />
+        </>
       }>
       <RestoredDraft draftKeys={[DRAFT_KEY]} onDiscard={form.discard} />
       <FormText
