@@ -6,7 +6,7 @@ import type { getSharedListing, ListingLink } from '@/contract/sharing'
 import { actorOf, isManagedBy, type Actor, type LinkAccess } from '../../actor'
 import type { Context } from '../../context'
 import { stranger } from '../auth'
-import { endLinksMadeFor, linkOfToken, makeLink } from '../links'
+import { endLinksMadeFor, findLink, linkOfToken, makeLink } from '../links'
 import { lockListing, readProperty } from '../properties'
 import { readSlotDays } from '../visits'
 
@@ -15,23 +15,25 @@ const SIGN = 'sign'
 
 export type Shared = z.output<typeof getSharedListing.response>
 
-/** The team has one link between them, and anyone else their own, which only they can end. */
-async function lockAsSharer(tx: Context, actor: Actor, id: string): Promise<string> {
-  const { ownerId } = await readProperty(tx, actor, id)
-  await lockListing(tx, id)
-  return isManagedBy(actor, { ownerId, propertyId: id }) ? TEAM : actor.id
+async function lockAsSharer(tx: Context, actor: Actor, id: string): Promise<{ isTeam: boolean }> {
+  const { ownerId } = await lockListing(tx, id)
+  return { isTeam: isManagedBy(actor, { ownerId, propertyId: id }) }
 }
 
+/** The team has one link between them, and anyone else their own, which only they can end. */
 export async function shareListing(tx: Context, actor: Actor, id: string): Promise<ListingLink> {
-  const madeFor = await lockAsSharer(tx, actor, id)
-  const url = await makeLink(tx, 'listing', id, { madeFor })
-  if (madeFor !== TEAM) return { url }
+  await readProperty(tx, actor, id)
+  const { isTeam } = await lockAsSharer(tx, actor, id)
+  const url = await makeLink(tx, 'listing', id, { madeFor: isTeam ? TEAM : actor.id })
+  if (!isTeam) return { url }
   return { url, signUrl: await makeLink(tx, 'listing', id, { madeFor: SIGN }) }
 }
 
+/** One's own link can be ended while the listing is a draft, since it would open again later. */
 export async function stopSharing(tx: Context, actor: Actor, id: string): Promise<void> {
-  const madeFor = await lockAsSharer(tx, actor, id)
-  await endLinksMadeFor(tx, madeFor === TEAM ? [TEAM, SIGN] : [madeFor], id)
+  if (!(await findLink(tx, 'listing', id, actor.id))) await readProperty(tx, actor, id)
+  const { isTeam } = await lockAsSharer(tx, actor, id)
+  await endLinksMadeFor(tx, isTeam ? [actor.id, TEAM, SIGN] : [actor.id], id)
 }
 
 const holderOf = (ctx: Context, subjectId: string): Actor => ({

@@ -161,6 +161,18 @@ test('a listing’s own address shows what its link does, and a draft’s or del
   }
 })
 
+test('a tenant can end their link while the listing is a draft', async () => {
+  const { owner, tenant, listing } = await visitScene(server)
+  await addCover(owner, listing)
+  const path = `/properties/${listing.id}`
+  const { url } = await share(tenant, listing)
+  await owner.patch(path, { status: 'draft' })
+  await tenant.delete(`${path}/link`)
+  expect((await tenant.try.delete(`${path}/link`)).status).toBe(404)
+  await owner.patch(path, { status: 'available' })
+  await expectNothingAt(url)
+})
+
 test('a link goes with the account of whoever made it', async () => {
   const { owner, tenant, listing } = await visitScene(server)
   const [teams, tenants] = [await share(owner, listing), await share(tenant, listing)]

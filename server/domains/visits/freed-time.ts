@@ -24,7 +24,8 @@ function lostTimes({ history, choices }: NamedVisit): Date[] {
 export async function isStillFree(tx: Context, visit: NamedVisit, time: Date): Promise<boolean> {
   const { propertyId, tenantId, isVideo } = visit
   const schedule = await readSchedule(tx, propertyId, { tenantId, isVideo })
-  return schedule.takesVisits && !slotRule(schedule).whyNot(time)
+  const isOffered = schedule.takesVisits && (!isVideo || schedule.offersVideoCall)
+  return isOffered && !slotRule(schedule).whyNot(time)
 }
 
 /** The requests near that time that lost it or a choice, and whose tenants have not asked since. */

@@ -104,6 +104,44 @@ describe.runIf(onPostgres)('at the same moment', () => {
     expect((await race(20)).answers).toEqual({ 200: 1, 409: 19 })
   }, 120_000)
 
+  it('confirming, adding, moving and accepting share a slot’s six places, while its host leaves', async () => {
+    const { owner, listing, at, askAs } = await placesScene(server, 6)
+    const manager = await server.person('staff', { ownerId: owner.id, manages: [listing.id] })
+    await owner.patch(`/properties/${listing.id}/visit-settings`, { hostId: manager.id })
+    const slotStart = at('11:00')
+    const names = ['Anil', 'Bina', 'Chetan', 'Divya']
+    const adding = (name, start) => ({
+      ...{ propertyId: listing.id, slotStart: start },
+      visitor: { name, phone: server.newPhone() }
+    })
+    const waiting = await askAs(names, slotStart)
+    const proposed = await askAs(names, at('15:00'))
+    for (const { id } of proposed) {
+      await owner.post(`/visits/${id}/confirm`)
+      await owner.post(`/visits/${id}/propose`, { otherTimes: [slotStart] })
+    }
+    const callers = await many(4, (n) => owner.post('/visits', adding(names[n], at('17:00'))))
+
+    const [, ...answers] = await Promise.all([
+      owner.patch(`/staff/${manager.id}`, { manages: [] }),
+      ...names.flatMap((name, n) => [
+        owner.try.post(`/visits/${waiting[n].id}/confirm`),
+        proposed[n].person.try.post(`/visits/${proposed[n].id}/accept`, { slotStart }),
+        owner.try.post(`/visits/${callers[n].id}/move`, { slotStart }),
+        owner.try.post('/visits', adding(name, slotStart))
+      ])
+    ])
+    expect(tally(answers.map(({ status, body }) => (status < 300 ? body.status : status)))).toEqual(
+      {
+        confirmed: 6,
+        409: 10
+      }
+    )
+    const { items } = await owner.get('/visits?status=confirmed')
+    expect(items.filter((visit) => visit.slotStart === slotStart)).toHaveLength(6)
+    expect(items.filter(({ hostId }) => hostId !== owner.id)).toEqual([])
+  }, 60_000)
+
   it('owners who confirm the same tenants as groups give each tenant one visit', async () => {
     const scenes = await many(6, () => placesScene(server, 6))
     const slotStart = scenes[0].at('11:00')

@@ -4,7 +4,7 @@ import { timeOf } from '@/contract/time'
 
 import { addListing } from '../../testing/listings'
 import { useServer } from '../../testing/use-server'
-import { visitNotices, visitScene, WHITEFIELD } from '../../testing/visits'
+import { noticeKinds, visitNotices, visitScene, WHITEFIELD } from '../../testing/visits'
 
 const server = useServer()
 
@@ -26,6 +26,19 @@ it('is neither offered nor taken unless the listing offers it', async () => {
   expect(await timesAt(listing, true)).toEqual([])
   await expect(ask(at('10:00'), { isVideo: true })).rejects.toThrow(/no_video_calls/)
   expect(await ask(at('10:00'))).not.toHaveProperty('isVideo')
+})
+
+it.each([
+  [true, ['declined', 'time_freed']],
+  [false, ['declined']]
+])('tells of a freed time only while calls are offered: %s', async (offersVideoCall, told) => {
+  const { tenant, at, ask, book, settings } = await videoScene()
+  const loser = await server.person('tenant')
+  await ask(at('10:00'), { by: loser, isVideo: true })
+  const { id } = await book(at('10:00'))
+  await settings({ offersVideoCall })
+  await tenant.post(`/visits/${id}/cancel`)
+  expect(await noticeKinds(loser)).toEqual(told)
 })
 
 it('takes the host’s half hour, with no travel time before or after it', async () => {
