@@ -2,12 +2,10 @@ import { z } from 'zod'
 
 import { formatRupees } from '@/contract/money'
 import { payableLink } from '@/contract/payables'
-import { ticketCategory } from '@/contract/ticket-categories'
 import { ticketLink, ticketName } from '@/contract/tickets/wording'
 
 import { noticeKind } from './notice'
-
-const ticket = z.object({ category: ticketCategory, number: z.number() })
+import { ticket } from './tickets'
 
 const shareChange = z.enum(['charged', 'changed', 'settled', 'removed'])
 export type ShareChange = z.output<typeof shareChange>

@@ -16,9 +16,9 @@ import { properties } from '../../db/schema/properties'
 import { schedules, scheduleTurns, type ScheduleRow } from '../../db/schema/schedules'
 import { conflict, invalid } from '../../errors'
 import { lockListing } from '../properties'
-import { lockOwnerTickets } from '../tickets'
+import { holdAssignee, lockOwnerTickets } from '../tickets'
 import { nextDayOf, visibleSchedule } from './queries'
-import { announceSchedule, holdAssignee, updateSchedule, watchNextDay } from './turns'
+import { announceSchedule, updateSchedule, watchNextDay } from './turns'
 
 type Team = Actor<'owner' | 'staff'>
 type Running = ScheduleRow & { nextDay: string }

@@ -8,19 +8,11 @@ import type { Context } from '../../context'
 import { schedules, scheduleTurns, type ScheduleRow } from '../../db/schema/schedules'
 import { job, schedule as scheduleJob } from '../../jobs/job'
 import { notify } from '../notifications'
-import { readPerson } from '../people'
-import { automaticAssignee, holdStaffMember, teamAt } from '../staff'
-import { lockOwnerTickets, openPlannedTicket } from '../tickets'
+import { automaticAssignee, teamAt } from '../staff'
+import { holdAssignee, lockOwnerTickets, openPlannedTicket } from '../tickets'
 import { loadSchedules, type LoadedSchedule } from './queries'
 
 // The lock on an owner's tickets guards their schedules too. People are held before it is taken.
-
-export const holdAssignee = (
-  tx: Context,
-  ownerId: string,
-  id: string
-): Promise<{ id: string; name: string } | undefined> =>
-  id === ownerId ? readPerson(tx, id) : holdStaffMember(tx, ownerId, id)
 
 /**
  * The job has no key, so that no request waits for its row while it waits for their lock. One left

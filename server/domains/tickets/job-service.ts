@@ -9,6 +9,7 @@ import { links } from '../../db/schema/links'
 import { ticketEvents, tickets } from '../../db/schema/tickets'
 import { endLinks, endLinksMadeFor, endLinksOf, findLink, makeLink, moveLinks } from '../links'
 import { readPerson } from '../people'
+import { holdStaffMember } from '../staff'
 import { assertAllowed, lockFor, lockOwnerTickets, lockTicket } from './access'
 import { markAcknowledged } from './emergencies'
 import { awaitAnswer, awaitAnswerToLink, jobOf } from './job-state'
@@ -19,8 +20,14 @@ import { repairTimeStep, type Person } from './steps'
 import { announceTicket, applyStep, writeStep } from './timeline'
 
 /** Each of the team sends a link of their own, so that it can end with their rights. */
-export async function linkToJob(tx: Context, actor: Actor, id: string): Promise<string> {
-  const ticket = await lockFor(tx, actor, 'sendLink', id)
+export async function linkToJob(
+  tx: Context,
+  actor: Actor<'owner' | 'staff'>,
+  id: string
+): Promise<string> {
+  // Held and read again, or a link made as a manager's rights end would outlive them.
+  const held = actor.role === 'owner' ? actor : await holdStaffMember(tx, actor.ownerId, actor.id)
+  const ticket = await lockFor(tx, { ...actor, manages: held?.manages ?? [] }, 'sendLink', id)
   if (!(await findLink(tx, 'job', id))) await awaitAnswerToLink(tx, ticket)
   announceTicket(tx, ticket)
   return makeLink(tx, 'job', id, { personId: ticket.assigneeId ?? undefined, madeFor: actor.id })

@@ -1,13 +1,14 @@
 import { ANSWER_WITHIN, isUnanswered, LINK_READABLE_DAYS } from '@/contract/tickets/rules'
 import { after, DAY } from '@/contract/time'
 
+import { announce } from '../../announce'
 import type { Context } from '../../context'
 import type { TicketRow } from '../../db/schema/tickets'
 import { isScheduled, job, schedule } from '../../jobs/job'
 import { endLinks, findLink, makeLinksReadOnly } from '../links'
 import { readPerson } from '../people'
 import { tellTeamOfJob } from './notices'
-import { ticketWithId, type LoadedTicket } from './queries'
+import { reportsUnder, ticketWithId, type LoadedTicket } from './queries'
 import type { Author, Step } from './steps'
 
 // A ticket has a `jobState` while a tradesperson holds it and it follows no group. Every step passes
@@ -54,6 +55,12 @@ export async function awaitAnswerToLink(tx: Context, ticket: LoadedTicket): Prom
   if (!(await isScheduled(tx, nudgeTeam, ticket.id))) await awaitAnswer(tx, ticket)
 }
 
+/** A refusal is private, yet residents' screens must stop offering a call to whoever refused. */
+async function announceToReporters(tx: Context, ticket: LoadedTicket): Promise<void> {
+  const reports = ticket.reportCount ? await reportsUnder(tx, ticket.id) : [ticket]
+  for (const { id, tenantId } of reports) announce(tx, [tenantId], { topic: 'ticket', id })
+}
+
 /** Keeps the link and the nudge in line with a step that has been written. */
 export async function followJob(
   tx: Context,
@@ -69,6 +76,9 @@ export async function followJob(
     } else if (hasMoved && ticket.status === 'completed') {
       await makeLinksReadOnly(tx, 'job', ticket.id, after(tx.clock.now(), LINK_READABLE_DAYS * DAY))
     }
+  }
+  if ((before.jobState === 'turned_down') !== (ticket.jobState === 'turned_down')) {
+    await announceToReporters(tx, ticket)
   }
   const isNowEmergency = ticket.urgency === 'emergency' && before.urgency !== 'emergency'
   if (assignee || isNowEmergency) await awaitAnswer(tx, ticket)

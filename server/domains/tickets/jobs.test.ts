@@ -273,9 +273,15 @@ describe('in a group', () => {
     expect(alone).toMatchObject({ assigneeId: imran.id, jobState: 'assigned', hasJobLink: false })
   })
 
-  it('a report taken out of one that he turned down still needs someone', async () => {
+  it('his refusal refreshes each report, and goes with one that is taken out', async () => {
     const group = await owner.post('/tickets/group', { ticketIds: [ticket.id], title: 'No water' })
+    const socket = await tenant.connect()
     await act(owner, group, 'turn-down')
+    await socket.caughtUp()
+    expect(socket.heard().map(({ payload }) => payload)).toEqual([
+      { topic: 'ticket', id: ticket.id }
+    ])
+    socket.close()
     expect((await act(owner, ticket, 'ungroup')).jobState).toBe('turned_down')
     expect(await read(tenant)).not.toHaveProperty('worker')
   })

@@ -26,10 +26,10 @@ const reportersOf = ({ tenantId, ownerId }: LoadedTicket): MaybeId[] => [tenantI
 export const besides = (author: Author, ids: MaybeId[]): MaybeId[] =>
   ids.filter((id) => id && id !== author?.id)
 
-/** `names` are any others whom the notice will name. */
 const soonIfEmergency = (tx: Context, { urgency }: LoadedTicket): Date | null =>
   urgency === 'emergency' ? after(tx.clock.now(), TOO_NEAR_TO_WAIT) : null
 
+/** `names` are any others whom the notice will name. */
 export const briefingOn = (
   ticket: LoadedTicket,
   names: MaybeId[] = []

@@ -34,17 +34,21 @@ async function giveTo(
   return applyStep(tx, actor, ticket, assignStep(ticket, to, tx.clock.now()))
 }
 
+/** The owner, or one of their staff or tradespeople, who cannot then leave until the commit. */
+export const holdAssignee = (
+  tx: Context,
+  ownerId: string,
+  id: string
+): Promise<Person | undefined> =>
+  id === ownerId ? readPerson(tx, id) : holdStaffMember(tx, ownerId, id)
+
 export async function assign(
   tx: Context,
   actor: Actor<'owner' | 'staff'>,
   ids: string[],
   assigneeId: string
 ): Promise<void> {
-  const { ownerId } = actor
-  const assignee =
-    assigneeId === ownerId
-      ? await readPerson(tx, ownerId)
-      : await holdStaffMember(tx, ownerId, assigneeId)
+  const assignee = await holdAssignee(tx, actor.ownerId, assigneeId)
   if (!assignee) throw notFound()
   for (const ticket of await lockTickets(tx, actor, ids)) {
     assertAllowed(tx, actor, 'assign', ticket)
