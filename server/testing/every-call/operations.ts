@@ -1,3 +1,6 @@
+import isPlainObject from 'lodash/isPlainObject'
+import mapValues from 'lodash/mapValues'
+
 import { demoDomains } from '../../demo/parts'
 import { csv, importSheet, residentRows } from '../sheets'
 
@@ -10,13 +13,20 @@ async function overSocket(person, event, payload) {
   return { status: body.error ? (STATUS_OF[body.error.code] ?? 400) : 200, body }
 }
 
+const asText = (value) =>
+  Array.isArray(value)
+    ? value.map(asText).join()
+    : isPlainObject(value)
+      ? JSON.stringify(value)
+      : value
+
 function overHttp(person, { method, path, uploads }, { on = [], send }) {
   if (path === '/residents/import') return importSheet(person.try, csv(residentRows(1)), send)
   if (uploads) return person.try.upload()
   const parameters = [...on]
   const url = path.replace(/:\w+/g, () => encodeURIComponent(parameters.shift()))
   return method === 'GET'
-    ? person.try.get(`${url}?${new URLSearchParams(send)}`)
+    ? person.try.get(`${url}?${new URLSearchParams(mapValues(send, asText))}`)
     : person.try[method.toLowerCase()](url, send)
 }
 
