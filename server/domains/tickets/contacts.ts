@@ -2,13 +2,11 @@ import { sql, type SQL } from 'drizzle-orm'
 
 import type { EmergencyContact, TicketContact } from '@/contract/tickets/records'
 
+import { fromManagers } from '../../db/conditions/managers'
+
 // Subqueries, so that reading a ticket brings its people. `table` has an owner_id and a property_id.
 
 type Table = 'tickets' | 'bookings'
-
-/** The contract's `managesProperty` in SQL. */
-const fromManagers = (table: Table): string => `from users where owner_id = ${table}.owner_id
-  and (manages = '"all"' or manages @> to_jsonb(${table}.property_id::text)) order by name, id`
 
 const CONTACT = `json_build_object('id', id, 'name', name, 'phone', coalesce(phone, guest_phone))`
 

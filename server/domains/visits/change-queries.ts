@@ -18,6 +18,7 @@ import type { HostSchedule } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
+import { fromManagers } from '../../db/conditions/managers'
 import { users } from '../../db/schema/accounts'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
@@ -48,7 +49,7 @@ export interface NamedVisit extends VisitRow {
   isGuest?: boolean
   /** The confirmed time that this request would move. */
   standsAt?: Date | null
-  /** The owner and the listing's managers, read once for the visit that a change locks. */
+  /** The owner and the listing's managers. */
   team?: string[]
 }
 
@@ -70,7 +71,8 @@ const namedVisit = wholeRow({
   }),
   tenantName: tenant.name,
   isGuest: tenant.isGuest,
-  hostName: host.name
+  hostName: host.name,
+  team: sql<string[]>`${visits.ownerId} || array(select id ${sql.raw(fromManagers('visits'))})`
 })
 
 const standsAt = sql`(
@@ -122,8 +124,7 @@ export async function lockStoredVisit(
   const isThisOne = eq(visits.id, id)
   const where = actor ? and(isThisOne, visibleTo(actor)) : isThisOne
   found(await lockAccounts(tx, sql`(select array[owner_id, tenant_id] from visits where ${where})`))
-  const visit = found(await lockRows(tx, isThisOne))
-  return { ...visit, team: await teamOf(tx, visit) }
+  return found(await lockRows(tx, isThisOne))
 }
 
 export const lockVisit = async (tx: Context, actor: Actor, id: string): Promise<NamedVisit> =>
