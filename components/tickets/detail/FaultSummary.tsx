@@ -21,7 +21,12 @@ export function FaultSummary({ ticket }: { ticket: Ticket }): ReactElement {
   const complaint = complaintOf(ticket)
   const headline = title ?? description
   // These have fuller lines of their own further down.
-  const untold = { waitingOn: null, hasLostReports: false, followUpOfGroup: null, jobState: undefined }
+  const untold = {
+    waitingOn: null,
+    hasLostReports: false,
+    followUpOfGroup: null,
+    jobState: undefined
+  }
   // A group is not fixed while any of its residents says so.
   const followUpId =
     ticket.followUpId ?? reports.find((each) => each.followUpId)?.followUpId ?? null

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache'
+
 import { boundsAround, boundsOf, type Bounds } from '@/contract/map'
 import { isBlank } from '@/contract/typed'
 
@@ -80,8 +82,7 @@ const neighbourhoodsOf = (postalCode: string): Reading[] =>
     filters: areaInCity(placeKey(area.name), placeKey(area.city))
   }))
 
-/** Turns a search box's text into keys, whether or not the index has heard of the place. */
-export function resolvePlace(typed: string): ResolvedPlace {
+function readPlace(typed: string): ResolvedPlace {
   const text = typed.replace(BUDGET, '$1')
   const { postalCode, rest } = takePostalCode(text)
   if (postalCode) {
@@ -103,3 +104,9 @@ export function resolvePlace(typed: string): ResolvedPlace {
     otherReadings: () => readingsOf(text)
   }
 }
+
+// Most searches name one of a few places, and each further page or filter names it again.
+const recent = new LRUCache<string, ResolvedPlace>({ max: 2000, memoMethod: readPlace })
+
+/** Turns a search box's text into keys, whether or not the index has heard of the place. */
+export const resolvePlace = (typed: string): ResolvedPlace => recent.memo(typed)

@@ -9,11 +9,11 @@ import type { VisitQuery } from '@/contract/visits'
 
 import type { Actor } from '../../actor'
 import type { Context } from '../../context'
-import type { Db } from '../../db/database'
+import { onlyRow, type Db } from '../../db/database'
 import { cursorId, cursorInstant, NIL_ID, readCursor, toPage } from '../../db/paging'
 import { properties } from '../../db/schema/properties'
 import { visits } from '../../db/schema/visits'
-import { jsonOf, preparedByShape, rowReader, type Placeholders } from '../../db/tuned'
+import { jsonOf, ONE_ROW, preparedByShape, rowReader, type Placeholders } from '../../db/tuned'
 import { inScope, preparedScope, splitScope, type ScopeShape, type ScopeValues } from './access'
 import { visitColumns } from './change-queries'
 import { surroundings, type VisitRecord } from './record-queries'
@@ -115,17 +115,22 @@ function sectionQuery(shape: Shape, values: Placeholders<Values>, section: Secti
           ${firstPage}) as visits
         ${firstPage}) as visits`
     : sql`${visits} where ${inScope(scope)} and ${isListed}`
-  const record = jsonOf({ ...shownColumns, history, ...surroundings(scope, values.now), place })
-  return sql`(select ${section}::text as section, ${record} as record from ${source} ${firstPage})`
+  const record = jsonOf({
+    ...shownColumns,
+    history,
+    ...surroundings(scope, values.now),
+    place,
+    section: sql`${section}::text`
+  })
+  return sql`(select ${record} as record from ${source} ${firstPage})`
 }
 
 /** A section is read only when those before it leave room on the page. */
 const readPage = preparedByShape((db: Db, values: Placeholders<Values>, shape: Shape) => {
   const parts = shape.sections.map((section) => sectionQuery(shape, values, section))
-  return db
-    .select({ section: sql<Section>`section`, record: sql<Json<VisitRecord>>`record` })
-    .from(sql`(${sql.join(parts, sql` union all `)}) as sections`)
-    .limit(values.limit)
+  const records = sql<Json<VisitRecord & { section: Section }>[]>`to_json(array(
+    select record from (${sql.join(parts, sql` union all `)}) as sections limit ${values.limit}))`
+  return db.select({ records }).from(ONE_ROW)
 })
 
 const withDates = rowReader(shownColumns)
@@ -144,7 +149,9 @@ export async function pageOfRecords(
   const now = ctx.clock.now()
   const earliest = date ? instantAt(date) : after(now, -LONGEST_LISTED)
   const all = sectionsOf(query)
-  const cursor = readCursor(z.tuple([z.enum(all), cursorInstant, cursorId]), query.cursor)
+  const cursor = query.cursor
+    ? readCursor(z.tuple([z.enum(all), cursorInstant, cursorId]), query.cursor)
+    : undefined
   const beginning = ORDERS[all[0]] === 'asc' ? earliest : 'infinity'
   const [first, afterStart, afterId] = cursor ?? [all[0], beginning, NIL_ID]
 
@@ -169,11 +176,6 @@ export async function pageOfRecords(
       afterId
     }
   )
-  const listed = rows.map(({ section, record }) => ({ section, record: withDates(record) }))
-  const page = toPage(listed, limit, ({ section, record }) => [
-    section,
-    record.slotStart,
-    record.id
-  ])
-  return { ...page, items: page.items.map(({ record }) => record) }
+  const records = onlyRow(rows).records.map(withDates)
+  return toPage(records, limit, ({ section, slotStart, id }) => [section, slotStart, id])
 }
