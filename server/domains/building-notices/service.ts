@@ -1,4 +1,4 @@
-import { and, arrayContains, eq } from 'drizzle-orm'
+import { and, arrayContains, eq, or } from 'drizzle-orm'
 import countBy from 'lodash/countBy'
 
 import {
@@ -164,13 +164,12 @@ export const forgetBuilding = (tx: Context, userId: string, propertyId: string):
 
 /** An owner's notices, and those that a manager wrote. Their notifications name both, and go too. */
 export async function eraseNoticesOf(tx: Context, { id }: { id: string }): Promise<void> {
-  await tx.db.delete(buildingNotices).where(eq(buildingNotices.ownerId, id))
   const written = await tx.db
     .delete(buildingNotices)
-    .where(eq(buildingNotices.authorId, id))
+    .where(or(eq(buildingNotices.ownerId, id), eq(buildingNotices.authorId, id)))
     .returning()
   const today = dayOf(tx.clock.now())
   for (const { ownerId, propertyIds, until } of written) {
-    if (until >= today) await announceNotice(tx, ownerId, propertyIds)
+    if (ownerId !== id && until >= today) await announceNotice(tx, ownerId, propertyIds)
   }
 }

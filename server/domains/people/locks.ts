@@ -22,7 +22,7 @@ export async function lockPeople<const Ids extends string[]>(
   ctx: Context,
   ...ids: Ids
 ): Promise<{ [Index in keyof Ids]: UserRow }> {
-  const rows = await lockRows(ctx, { ids })
+  const rows = ids.length ? await lockRows(ctx, { ids }) : []
   const inOrderAsked = ids.map((id) => found(rows.filter((row) => row.id === id)))
   return inOrderAsked as { [Index in keyof Ids]: UserRow }
 }

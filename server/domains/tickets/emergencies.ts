@@ -7,7 +7,7 @@ import { assertAllowed, lockTicket } from './access'
 import { scheduleEmergencyTexts } from './emergency-texts'
 import { earliest } from './group-facts'
 import { sendBriefing } from './notices'
-import { loadedFields, teamOf, updateTicket, type LoadedTicket } from './queries'
+import { teamOf, updateTicket, updateTickets, type LoadedTicket } from './queries'
 import type { Person } from './steps'
 import { announceTicket, applyStep, writeStep } from './timeline'
 
@@ -30,11 +30,11 @@ export async function markAcknowledged(
   ticket: LoadedTicket
 ): Promise<LoadedTicket[]> {
   if (!ticket.unacknowledgedSince) return []
-  return tx.db
-    .update(tickets)
-    .set({ unacknowledgedSince: null, acknowledgedAt: tx.clock.now(), acknowledgedById: by.id })
-    .where(and(withItsReports(ticket), isNotNull(tickets.unacknowledgedSince)))
-    .returning(loadedFields)
+  return updateTickets(tx, and(withItsReports(ticket), isNotNull(tickets.unacknowledgedSince)), {
+    unacknowledgedSince: null,
+    acknowledgedAt: tx.clock.now(),
+    acknowledgedById: by.id
+  })
 }
 
 /** As a step of its own. */
@@ -70,11 +70,7 @@ export async function beginEmergency(tx: Context, by: Person, before: LoadedTick
 
 /** For a ticket whose urgency has just been lowered from emergency. */
 export async function endEmergency(tx: Context, ticket: LoadedTicket): Promise<void> {
-  const ended = await tx.db
-    .update(tickets)
-    .set(NO_EMERGENCY)
-    .where(withItsReports(ticket))
-    .returning(loadedFields)
+  const ended = await updateTickets(tx, withItsReports(ticket), NO_EMERGENCY)
   for (const each of ended) announceTicket(tx, each)
 }
 

@@ -10,7 +10,7 @@ import { job, schedule } from '../../jobs/job'
 import { sendEmergency } from '../alerts'
 import { readPerson } from '../people'
 import { lockOwnerTickets, visibleTo } from './access'
-import { loadedFields, loadTickets, ticketWithId, type LoadedTicket } from './queries'
+import { loadTickets, ticketWithId, updateTickets, type LoadedTicket } from './queries'
 import type { Person } from './steps'
 import { announceTicket } from './timeline'
 
@@ -182,13 +182,11 @@ export async function noteEmergencySent(
       )
     )
   const ids = [ticketId, ...(await counted).map(({ id }) => id)]
-  const texted = await tx.db
-    .update(tickets)
-    .set({ textedAt: now })
-    .where(
-      and(or(inArray(tickets.id, ids), inArray(tickets.parentId, ids)), isNull(tickets.textedAt))
-    )
-    .returning(loadedFields)
+  const texted = await updateTickets(
+    tx,
+    and(or(inArray(tickets.id, ids), inArray(tickets.parentId, ids)), isNull(tickets.textedAt)),
+    { textedAt: now }
+  )
   for (const each of texted) announceTicket(tx, each)
 }
 

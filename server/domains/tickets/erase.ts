@@ -21,7 +21,6 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
     .from(ticketEvents)
     .where(and(byThem, isNull(ticketEvents.fromStatus)))
   await tx.db.update(tickets).set({ coverPhotoId: null }).where(inArray(tickets.id, opened))
-  await tx.db.update(ticketEvents).set({ note: null, photoIds: [] }).where(byThem)
   const theirTradespeople = tx.db
     .select({ id: tradespeople.userId })
     .from(tradespeople)
@@ -29,7 +28,7 @@ async function blankWordsAndPhotos(tx: Context, id: string): Promise<void> {
   await tx.db
     .update(ticketEvents)
     .set({ note: null, photoIds: [] })
-    .where(inArray(ticketEvents.actorId, theirTradespeople))
+    .where(sql`${ticketEvents.actorId} = any(${id}::uuid || array(${theirTradespeople}))`)
 
   const isOwnedByThem = eq(tickets.ownerId, id)
   const isReportedByThem = or(

@@ -13,7 +13,7 @@ import { categoryOf, factsOnUngrouping, type Facts, type Member } from './group-
 import { awaitAnswer, jobOf } from './job-state'
 import { sendBriefing, tellFormerAssignee } from './notices'
 import { watchDueTime } from './overdue'
-import { loadedFields, reportsUnder, teamOf, updateTicket, type LoadedTicket } from './queries'
+import { reportsUnder, teamOf, updateTicket, updateTickets, type LoadedTicket } from './queries'
 import {
   assignStep,
   waitingStep,
@@ -47,11 +47,10 @@ export async function recountReports(tx: Context, id: string): Promise<LoadedTic
   const reliedOnThem = sql`${tickets.chosenDueAt} is null
     or exists (select from tickets where cancelled_from_id = ${id})`
   const group = onlyRow(
-    await tx.db
-      .update(tickets)
-      .set({ reportCount: count, hasLostReports: sql`${count} = 0 and (${reliedOnThem})` })
-      .where(eq(tickets.id, id))
-      .returning(loadedFields)
+    await updateTickets(tx, eq(tickets.id, id), {
+      reportCount: count,
+      hasLostReports: sql`${count} = 0 and (${reliedOnThem})`
+    })
   )
   announceTicket(tx, group)
   return group

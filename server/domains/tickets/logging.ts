@@ -13,7 +13,7 @@ import { lockListing } from '../properties'
 import { isStaying, readResident, type ResidentRecord } from '../residents'
 import { lockOwnerTickets } from './access'
 import { sendBriefing } from './notices'
-import { loadedFields, loadTickets, type LoadedTicket } from './queries'
+import { loadTickets, updateTickets, type LoadedTicket } from './queries'
 import { announceTicket } from './timeline'
 
 // A ticket that the team logs belongs to the stay, and so to whichever account has accepted it.
@@ -52,11 +52,7 @@ async function setTenantOfLogged(
   tenantId: string | null
 ): Promise<LoadedTicket[]> {
   await lockOwnerTickets(tx, resident.ownerId)
-  return tx.db
-    .update(tickets)
-    .set({ tenantId, rating: null })
-    .where(loggedFor(resident))
-    .returning(loadedFields)
+  return updateTickets(tx, loggedFor(resident), { tenantId, rating: null })
 }
 
 export async function giveLoggedTickets(tx: Context, { resident, userId }: Link): Promise<void> {

@@ -9,7 +9,7 @@ import { ticketCounters, tickets, type NewTicketRow, type TicketRow } from '../.
 import { scheduleEmergencyTexts } from './emergency-texts'
 import { sendBriefing, tellTeamOfNew, type NotFixed } from './notices'
 import { watchDueTime } from './overdue'
-import { loadedFields, type LoadedTicket } from './queries'
+import { loaded, type LoadedTicket } from './queries'
 import type { Author } from './steps'
 import { announceTicket, writeEvent } from './timeline'
 
@@ -77,7 +77,7 @@ export async function storeTicket(
     dueAt: fault.dueAt ?? dueTime(now, fault.urgency)
   }
   values.isRepeat = await isRepeat(tx, values)
-  const ticket = onlyRow(await tx.db.insert(tickets).values(values).returning(loadedFields))
+  const { ticket } = onlyRow(await tx.db.insert(tickets).values(values).returning(loaded))
   const details = fault.isLogged && !followUp ? { logged: true } : {}
   const opening = { kind: 'status', note: followUp?.complaint, photoIds, details } as const
   await writeEvent(tx, reporter, null, ticket, opening, followUp?.carriedPhotoIds)

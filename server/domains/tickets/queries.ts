@@ -1,4 +1,5 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import map from 'lodash/map'
 
 import type { Context } from '../../context'
@@ -21,14 +22,14 @@ export const propertyTitle = sql<string>`(select title from properties where id 
 export const isTurnedDown = sql<boolean>`(case when tickets.parent_id is null then tickets.job_state
   else (select job_state from tickets parent where id = tickets.parent_id) end = 'turned_down') is true`
 
-export const loadedFields = { ...getTableColumns(tickets), managerIds, propertyTitle }
+export const loaded = {
+  ticket: wholeRow({ ...getTableColumns(tickets), managerIds, propertyTitle })
+}
 
 export const teamOf = (ticket: LoadedTicket): string[] => [ticket.ownerId, ...ticket.managerIds]
 
-const loaded = { row: wholeRow(loadedFields) }
-
 export const loadTickets = async (ctx: Context, where: SQL | undefined): Promise<LoadedTicket[]> =>
-  map(await ctx.db.select(loaded).from(tickets).where(where).orderBy(tickets.number), 'row')
+  map(await ctx.db.select(loaded).from(tickets).where(where).orderBy(tickets.number), 'ticket')
 
 export const ticketWithId = async (ctx: Context, id: string): Promise<LoadedTicket> =>
   onlyRow(await loadTickets(ctx, eq(tickets.id, id)))
@@ -45,3 +46,11 @@ export async function updateTicket(
   await tx.db.update(tickets).set(changes).where(eq(tickets.id, ticket.id))
   return { ...ticket, ...changes }
 }
+
+/** Gives the tickets as they then are. */
+export const updateTickets = async (
+  tx: Context,
+  where: SQL | undefined,
+  changes: PgUpdateSetSource<typeof tickets>
+): Promise<LoadedTicket[]> =>
+  map(await tx.db.update(tickets).set(changes).where(where).returning(loaded), 'ticket')

@@ -50,7 +50,7 @@ export async function eraseVisits(tx: Context, { id }: { id: string }): Promise<
   await blankWords(tx, hasEventsBy(id), { managerId: id })
 
   const visitorIds = await visitorIdsOf(tx, id)
-  await blankWords(tx, isAnyOf(visitorIds), { by: 'tenant' })
+  if (visitorIds.length) await blankWords(tx, isAnyOf(visitorIds), { by: 'tenant' })
   await eraseGuests(tx, visitorIds)
 
   const listings = tx.db

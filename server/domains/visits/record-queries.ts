@@ -9,7 +9,7 @@ import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 import { properties } from '../../db/schema/properties'
 import { visits, visitSettings, type VisitRow } from '../../db/schema/visits'
-import { preparedByShape, type Placeholders } from '../../db/tuned'
+import { jsonOf, preparedByShape, rowReader, type Placeholders } from '../../db/tuned'
 import { found } from '../../errors'
 import {
   inScope,
@@ -125,21 +125,24 @@ const laterEndings = sql<FullRecord['laterEndings']>`(
   where later.tenant_id = ${visits.tenantId} and later.property_id = ${visits.propertyId}
     and later.ending is not null and later.live_until >= ${visits.liveUntil})`
 
+const withDates = rowReader(visitColumns)
+
 function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
   const lastNoShowId = sql<string | null>`(
     select missed.id ${missedVisits(scope, now)} order by missed.slot_start desc limit 1)`
+  const record = jsonOf({
+    ...visitColumns,
+    ...surroundings(scope, now),
+    place: jsonOf(placeColumns),
+    meetingInstructions: visitSettings.meetingInstructions,
+    laterEndings,
+    privateNote: privateNoteOf(scope.side),
+    bothHaveChats,
+    source: scope.side === 'owner' ? visitSource : NOTHING,
+    lastNoShowId: scope.side === 'owner' ? lastNoShowId : NOTHING
+  })
   return db
-    .select({
-      ...visitColumns,
-      ...surroundings(scope, now),
-      place: placeColumns,
-      meetingInstructions: visitSettings.meetingInstructions,
-      laterEndings,
-      privateNote: privateNoteOf(scope.side),
-      bothHaveChats,
-      source: scope.side === 'owner' ? visitSource : NOTHING,
-      lastNoShowId: scope.side === 'owner' ? lastNoShowId : NOTHING
-    })
+    .select({ record })
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
     .leftJoin(visitSettings, eq(visitSettings.propertyId, visits.propertyId))
@@ -147,8 +150,10 @@ function selectRecords(db: Db, scope: Scope, now: Bound<Date>, where: SQL) {
 }
 
 /** Those of these visits that the actor may see, soonest first. */
-export const readRecords = (ctx: Context, actor: Actor, where: SQL): Promise<FullRecord[]> =>
-  selectRecords(ctx.db, scopeOf(actor), ctx.clock.now(), where).orderBy(visits.slotStart)
+export async function readRecords(ctx: Context, actor: Actor, where: SQL): Promise<FullRecord[]> {
+  const records = selectRecords(ctx.db, scopeOf(actor), ctx.clock.now(), where)
+  return (await records.orderBy(visits.slotStart)).map(({ record }) => withDates(record))
+}
 
 // Every write answers with this, and it is as wide as a row of the inbox.
 const recordById = preparedByShape(
@@ -158,5 +163,7 @@ const recordById = preparedByShape(
 
 export async function readRecord(ctx: Context, actor: Actor, id: string): Promise<FullRecord> {
   const { shape, values } = splitScope(actor)
-  return found(await recordById(ctx, shape, { ...values, id, now: ctx.clock.now() }))
+  return withDates(
+    found(await recordById(ctx, shape, { ...values, id, now: ctx.clock.now() })).record
+  )
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm'
 
 import type { Context } from '../../../context'
 import { closedFollowUps, visitNotes } from '../../../db/schema/after-visits'
@@ -20,7 +20,8 @@ export async function eraseNotes(tx: Context, { id }: { id: string }): Promise<v
     .from(properties)
     .where(eq(properties.ownerId, id))
   await tx.db.delete(closedFollowUps).where(inArray(closedFollowUps.propertyId, listings))
-  for (const person of [closedFollowUps.tenantId, closedFollowUps.authorId]) {
-    await tx.db.update(closedFollowUps).set({ reason: null }).where(eq(person, id))
-  }
+  await tx.db
+    .update(closedFollowUps)
+    .set({ reason: null })
+    .where(or(eq(closedFollowUps.tenantId, id), eq(closedFollowUps.authorId, id)))
 }
