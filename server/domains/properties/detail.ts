@@ -33,12 +33,14 @@ interface Values extends Reader {
 const readDetail = prepared((db, values: Placeholders<Values>) =>
   db
     .select({
-      summary: jsonOf(summaryFields(values)),
-      gallery,
-      description: properties.description,
-      slotStart: properties.slotStart,
-      slotEnd: properties.slotEnd,
-      ownerName: users.name
+      row: jsonOf({
+        ...summaryFields(values),
+        gallery,
+        description: properties.description,
+        slotStart: properties.slotStart,
+        slotEnd: properties.slotEnd,
+        ownerName: users.name
+      })
     })
     .from(properties)
     .innerJoin(users, eq(users.id, properties.ownerId))
@@ -66,11 +68,9 @@ const seenByLink = (listing: Detail): Detail => ({
 export async function readProperty(ctx: Context, actor: Actor, id: string): Promise<Detail> {
   const moment = momentAt(ctx.clock.now())
   const teamOwnerId = managesProperty(actor, id) ? actor.ownerId : null
-  const { summary, gallery, ...rest } = found(
-    await readDetail(ctx, { id, readerId: actor.id, teamOwnerId, ...moment })
-  )
-  const listing = Object.assign(presentSummary(ctx, summary, moment.today), rest, {
-    photos: gallery.map((photo) => presentPhoto(ctx, photo))
+  const { row } = found(await readDetail(ctx, { id, readerId: actor.id, teamOwnerId, ...moment }))
+  const listing = Object.assign(presentSummary(ctx, row, moment.today), {
+    photos: row.gallery.map((photo) => presentPhoto(ctx, photo))
   })
   return actor.link ? seenByLink(listing) : listing
 }

@@ -41,7 +41,11 @@ type SummaryRow = Omit<JsonRow<ReturnType<typeof summaryFields>>, 'createdAt'> &
   createdAt: string | Date
 }
 
-export const presentSummary = (ctx: Context, row: SummaryRow, today: string): Summary =>
+export const presentSummary = <Row extends SummaryRow>(
+  ctx: Context,
+  row: Row,
+  today: string
+): Omit<Row, 'createdAt'> & Summary =>
   Object.assign(row, {
     createdAt: typeof row.createdAt === 'string' ? new ReadInstant(row.createdAt) : row.createdAt,
     cover: row.coverPhotoId ? publicUrls(ctx, row.coverPhotoId) : null,
