@@ -21,4 +21,6 @@ export interface Config {
   /** The operator's own street tiles, in place of the bundled ones. */
   mapTileUrl: string | null
   mapTileCredit: string | null
+  /** In place of the packed web build. */
+  webAppFolder?: string
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
 
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance, FastifyReply } from 'fastify'
@@ -10,13 +11,15 @@ import { webAppPolicy } from './headers'
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}[.@]/
 
+const folderOf = ({ webAppFolder = packagePath('dist/web') }: Config): string => webAppFolder
+
 /** The web app's page, for a route that gives it a title and tags of its own. They must be escaped. */
 export async function webAppPage(
   config: Config,
   reply: FastifyReply,
   head?: string
 ): Promise<string> {
-  const page = await readFile(packagePath('dist/web/index.html'), 'utf8')
+  const page = await readFile(join(folderOf(config), 'index.html'), 'utf8')
   reply.type('text/html; charset=utf-8').header('content-security-policy', webAppPolicy(config))
   return page.replace(/<title>.*<\/title>/, (title) => head ?? title)
 }
@@ -29,7 +32,7 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
   await app.register(
     async (scope) => {
       await scope.register(fastifyStatic, {
-        root: packagePath('dist/web'),
+        root: folderOf(config),
         preCompressed: true,
         cacheControl: false
       })

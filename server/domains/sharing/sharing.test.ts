@@ -1,16 +1,14 @@
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 
+import { packagePath } from '../../paths'
 import { tokenIn } from '../../testing/joining'
 import { useServer } from '../../testing/use-server'
 import { addCover, teamScene, visitScene } from '../../testing/visits'
 
 // These tests run before any build, so the page that the build starts from stands in for it.
-vi.mock('../../paths', async (original) => {
-  const { packagePath } = await original()
-  return { packagePath: (path) => packagePath(path.replace('dist/web', 'public')) }
+const server = useServer({
+  change: ({ config }) => ({ config: { ...config, webAppFolder: packagePath('public') } })
 })
-
-const server = useServer()
 
 const share = (person, { id }) => person.post(`/properties/${id}/link`)
 const shown = (url) => server.anonymous.try.get(`/home/${tokenIn(url)}`)
